@@ -1,0 +1,45 @@
+"""The PostgreSQL engine. The database holds rate-limit counters only."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import URL, Connection, Engine, create_engine, exc, make_url
+from sqlalchemy.orm import DeclarativeBase
+
+from inkhop_api.errors import ServiceUnavailableError
+
+DATABASE_TIMEOUT_SECONDS = 2
+RETRY_AFTER_SECONDS = 5
+
+
+class Base(DeclarativeBase):
+    pass
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Return a plain postgresql:// `database_url` with psycopg 3 as its driver."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        isolation_level="AUTOCOMMIT",
+        pool_pre_ping=True,
+        pool_timeout=DATABASE_TIMEOUT_SECONDS,
+        connect_args={"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+    )
+
+
+@contextmanager
+def open_connection(database: Engine) -> Iterator[Connection]:
+    """Yield a connection, and raise ServiceUnavailableError when `database` is unreachable."""
+    try:
+        with database.connect() as connection:
+            yield connection
+    except (exc.OperationalError, exc.TimeoutError) as error:
+        raise ServiceUnavailableError(
+            "database_unavailable",
+            "the database is unreachable",
+            retry_after_seconds=RETRY_AFTER_SECONDS,
+        ) from error

@@ -1,0 +1,124 @@
+"""The request and reply of POST /extract."""
+
+from typing import Annotated, Literal
+
+from pydantic import Field
+from typing_extensions import TypeAliasType
+
+from inkhop_api.extraction.fields import (
+    BoardingPassFields,
+    BusinessCardFields,
+    DocumentFields,
+    EventFields,
+    LabelFields,
+    MedicineFields,
+    MenuFields,
+    ReceiptFields,
+    WifiFields,
+)
+from inkhop_api.schemas import ApiModel
+
+MAX_TEXT_LINE_COUNT = 1000
+MAX_TEXT_LINE_LENGTH = 500
+
+Fraction = Annotated[float, Field(ge=0, le=1)]
+
+ActionType = TypeAliasType(
+    "ActionType",
+    Literal[
+        "addContact",
+        "createEvent",
+        "createReminder",
+        "logExpense",
+        "saveNote",
+        "joinWifi",
+        "translate",
+    ],
+)
+
+
+class BoundingBox(ApiModel):
+    """A rectangle as fractions of the upright image, with the origin at the top left."""
+
+    x: Fraction
+    y: Fraction
+    width: Fraction
+    height: Fraction
+
+
+class TextLine(ApiModel):
+    text: Annotated[str, Field(max_length=MAX_TEXT_LINE_LENGTH)]
+    bounding_box: BoundingBox
+    confidence: Fraction | None = None
+
+
+class SuggestedAction(ApiModel):
+    type: ActionType
+    confidence: Fraction
+
+
+class ExtractionBase(ApiModel):
+    suggested_actions: list[SuggestedAction]
+    source_lang: str | None
+    recognized_text: str
+    uncertain_fields: list[str]
+    field_regions: dict[str, BoundingBox]
+
+
+class BusinessCardExtraction(ExtractionBase):
+    kind: Literal["businessCard"]
+    fields: BusinessCardFields
+
+
+class ReceiptExtraction(ExtractionBase):
+    kind: Literal["receipt"]
+    fields: ReceiptFields
+
+
+class EventExtraction(ExtractionBase):
+    kind: Literal["poster", "chatScreenshot"]
+    fields: EventFields
+
+
+class BoardingPassExtraction(ExtractionBase):
+    kind: Literal["boardingPass"]
+    fields: BoardingPassFields
+
+
+class MenuExtraction(ExtractionBase):
+    kind: Literal["menu"]
+    fields: MenuFields
+
+
+class MedicineExtraction(ExtractionBase):
+    kind: Literal["medicine"]
+    fields: MedicineFields
+
+
+class DocumentExtraction(ExtractionBase):
+    kind: Literal["document", "whiteboard", "sign"]
+    fields: DocumentFields
+
+
+class WifiExtraction(ExtractionBase):
+    kind: Literal["wifi"]
+    fields: WifiFields
+
+
+class LabelExtraction(ExtractionBase):
+    kind: Literal["other"]
+    fields: LabelFields
+
+
+Extraction = TypeAliasType(
+    "Extraction",
+    BusinessCardExtraction
+    | ReceiptExtraction
+    | EventExtraction
+    | BoardingPassExtraction
+    | MenuExtraction
+    | MedicineExtraction
+    | DocumentExtraction
+    | WifiExtraction
+    | LabelExtraction,
+)

@@ -1,0 +1,29 @@
+from typing import Literal
+
+from fastapi import APIRouter, Request
+from sqlalchemy import select
+
+from inkhop_api.database import open_connection
+from inkhop_api.errors import describe_errors
+from inkhop_api.rate_limit.models import RateLimitCounter
+from inkhop_api.schemas import ApiModel
+
+router = APIRouter(prefix="/health")
+
+
+class HealthReply(ApiModel):
+    status: Literal["ok"] = "ok"
+
+
+@router.get("/live")
+async def check_liveness() -> HealthReply:
+    """Report that the process serves requests."""
+    return HealthReply()
+
+
+@router.get("/ready", responses=describe_errors(503))
+def check_readiness(request: Request) -> HealthReply:
+    """Report that the database is reachable and migrated."""
+    with open_connection(request.app.state.database) as connection:
+        connection.execute(select(RateLimitCounter.key).limit(1))
+    return HealthReply()

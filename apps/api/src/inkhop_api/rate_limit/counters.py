@@ -1,0 +1,55 @@
+"""Fixed-window counters in PostgreSQL, shared by every server process."""
+
+import asyncio
+from contextlib import suppress
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy import Connection, Engine, case, delete, func
+from sqlalchemy.dialects.postgresql import insert
+
+from inkhop_api.database import open_connection
+from inkhop_api.errors import ServiceUnavailableError
+from inkhop_api.rate_limit.models import RateLimitCounter
+
+WINDOW_DURATION = timedelta(minutes=1)
+
+
+@dataclass(frozen=True)
+class WindowUsage:
+    request_count: int
+    remaining_duration: timedelta
+
+
+def increment_counter(connection: Connection, key: bytes) -> WindowUsage:
+    """Count one request under `key` atomically. A window starts with its first request."""
+    is_expired = RateLimitCounter.expires_at <= func.now()
+    window_end = func.now() + WINDOW_DURATION
+    statement = (
+        insert(RateLimitCounter)
+        .values(key=key, request_count=1, expires_at=window_end)
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key],
+            set_={
+                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
+                "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
+            },
+        )
+        .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at, func.now())
+    )
+    request_count, expires_at, now = connection.execute(statement).one()
+    return WindowUsage(request_count, expires_at - now)
+
+
+def delete_expired_counters(database: Engine) -> None:
+    statement = delete(RateLimitCounter).where(RateLimitCounter.expires_at <= func.now())
+    with open_connection(database) as connection:
+        connection.execute(statement)
+
+
+async def delete_expired_counters_periodically(database: Engine) -> None:
+    while True:
+        # During a database outage the next iteration retries.
+        with suppress(ServiceUnavailableError):
+            await asyncio.to_thread(delete_expired_counters, database)
+        await asyncio.sleep(WINDOW_DURATION.total_seconds())
