@@ -4,9 +4,8 @@ from inkhop_api.concurrency import WorkerPool
 from inkhop_api.errors import InvalidInputError
 from inkhop_api.extraction.engine import ExtractionInput, RawExtraction
 from inkhop_api.extraction.image import decode_jpeg
-from inkhop_api.extraction.layout import build_layout
 from inkhop_api.extraction.ocr.recognizer import TextRecognizer
-from inkhop_api.extraction.parsers.document import parse_document
+from inkhop_api.extraction.parsing import parse_lines
 
 
 class BuiltinExtractionEngine:
@@ -21,6 +20,4 @@ class BuiltinExtractionEngine:
         lines = self._recognizer.recognize_lines(decode_jpeg(extraction_input.jpeg_bytes))
         if not lines:
             raise InvalidInputError("no_text_found", "image contains no readable text")
-        layout = build_layout(lines)
-        candidates = parse_document(layout, extraction_input.context)
-        return RawExtraction("document", candidates, layout.text, None)
+        return parse_lines(lines, extraction_input.context, extraction_input.kind_hint)

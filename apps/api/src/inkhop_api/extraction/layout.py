@@ -1,40 +1,84 @@
-"""Recognized lines, arranged into rows in reading order."""
+"""Recognized lines, arranged into rows in reading order, with geometric look-ups."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import cached_property
+from statistics import median
 
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.rows import Row, group_rows
+
+MAX_NEIGHBOR_ROW_COUNT = 4
+MAX_NEIGHBOR_GAP_IN_LINE_HEIGHTS = 2.5
 
 
-@dataclass(frozen=True)
-class Row:
-    """The lines that share a baseline, from left to right."""
-
-    lines: list[Line]
-
-    @property
-    def text(self) -> str:
-        return " ".join(line.text for line in self.lines)
-
-
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Layout:
+    """Has at least one row."""
+
     rows: list[Row]
 
-    @property
+    @cached_property
     def lines(self) -> list[Line]:
         return [line for row in self.rows for line in row.lines]
 
-    @property
+    @cached_property
     def text(self) -> str:
         return "\n".join(row.text for row in self.rows)
 
+    @cached_property
+    def folded_text(self) -> str:
+        return "\n".join(row.folded_text for row in self.rows)
+
+    @cached_property
+    def median_line_height(self) -> float:
+        return median(line.height for line in self.lines)
+
+    @cached_property
+    def _row_indexes(self) -> dict[Line, int]:
+        return {line: index for index, row in enumerate(self.rows) for line in row.lines}
+
+    @cached_property
+    def _vertical_extent(self) -> tuple[float, float]:
+        return min(line.top for line in self.lines), max(line.bottom for line in self.lines)
+
+    def get_row_index(self, line: Line) -> int:
+        return self._row_indexes[line]
+
+    def get_relative_height(self, line: Line) -> float:
+        """Return the height of `line` as a multiple of the median line height."""
+        return line.height / self.median_line_height
+
+    def get_relative_top(self, line: Line) -> float:
+        """Return the position of `line`, from 0 at the top of the text to 1 at its bottom."""
+        top, bottom = self._vertical_extent
+        return (line.top - top) / max(bottom - top, 1)
+
+    def find_line_right_of(self, line: Line) -> Line | None:
+        row_lines = self.rows[self.get_row_index(line)].lines
+        return next(iter(row_lines[row_lines.index(line) + 1 :]), None)
+
+    def find_line_below(self, line: Line) -> Line | None:
+        """Return the nearest line under `line` that overlaps it horizontally, unless it is far."""
+        start = self.get_row_index(line) + 1
+        return find_vertical_neighbor(line, self.rows[start : start + MAX_NEIGHBOR_ROW_COUNT])
+
+    def find_line_above(self, line: Line) -> Line | None:
+        end = self.get_row_index(line)
+        rows = self.rows[max(end - MAX_NEIGHBOR_ROW_COUNT, 0) : end]
+        return find_vertical_neighbor(line, reversed(rows))
+
+
+def find_vertical_neighbor(line: Line, rows: Iterable[Row]) -> Line | None:
+    for row in rows:
+        neighbor = max(row.lines, key=line.measure_horizontal_overlap)
+        if line.measure_horizontal_overlap(neighbor) > 0:
+            gap = max(neighbor.top - line.bottom, line.top - neighbor.bottom)
+            max_gap = MAX_NEIGHBOR_GAP_IN_LINE_HEIGHTS * max(line.height, neighbor.height)
+            return neighbor if gap <= max_gap else None
+    return None
+
 
 def build_layout(lines: Iterable[Line]) -> Layout:
-    groups: list[list[Line]] = []
-    for line in sorted(lines, key=lambda line: line.center_y):
-        if groups and line.center_y - groups[-1][0].center_y < line.height / 2:
-            groups[-1].append(line)
-        else:
-            groups.append([line])
-    return Layout([Row(sorted(group, key=lambda line: line.left)) for group in groups])
+    """Return the layout of `lines`, which may be in any order and must not be empty."""
+    return Layout(group_rows(lines))

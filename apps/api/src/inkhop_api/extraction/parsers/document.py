@@ -1,6 +1,12 @@
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
 from inkhop_api.extraction.layout import Layout
 
+BASE_SCORE = 0.4
+
+
+def score_document(layout: Layout, context: CaptureContext) -> float:
+    return BASE_SCORE
+
 
 def parse_document(layout: Layout, context: CaptureContext) -> FieldCandidates:
     title_line = max(layout.lines, key=lambda line: line.height)
