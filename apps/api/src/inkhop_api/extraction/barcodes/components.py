@@ -1,0 +1,29 @@
+"""The BEGIN:…END: components that vCard and iCalendar share."""
+
+import re
+from typing import Any
+
+import vobject
+from vobject.base import VObjectError
+
+# vobject's content lines, keyed by lowercase property name.
+Properties = dict[str, list[Any]]
+
+
+def read_component(payload: str, component_name: str) -> Properties | None:
+    """Return the properties of the first `component_name`, or None if it is absent or malformed."""
+    pattern = rf"BEGIN:{component_name}\b.*?END:{component_name}"
+    if not (match := re.search(pattern, payload, re.DOTALL | re.IGNORECASE)):
+        return None
+    # vobject decodes the dates of an event only inside a calendar, which QR codes usually omit.
+    is_event = component_name == "VEVENT"
+    text = f"BEGIN:VCALENDAR\n{match[0]}\nEND:VCALENDAR" if is_event else match[0]
+    try:
+        root = vobject.readOne(text, allowQP=True, ignoreUnreadable=True)
+    except (VObjectError, ValueError, LookupError):
+        return None
+    return dict(root.vevent.contents if is_event else root.contents)
+
+
+def get_property_text(properties: Properties, name: str) -> str:
+    return str(properties[name][0].value) if name in properties else ""

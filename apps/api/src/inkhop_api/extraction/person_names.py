@@ -1,0 +1,40 @@
+"""The form of a person's name."""
+
+import re
+
+from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.text_folding import fold_text
+
+KEYWORDS = load_keywords("names")
+MAX_NAME_WORD_COUNT = 4
+
+HONORIFICS_PATTERN = re.compile(rf"(?:(?:{KEYWORDS['honorifics'].pattern.pattern})(?:\. ?| ))+")
+DEGREES_PATTERN = re.compile(rf"[ ,(]+(?:{KEYWORDS['degrees'].pattern.pattern}).*")
+# Catches the credentials that no list holds: "Ada Sample, CRS, GRI".
+ACRONYMS_PATTERN = re.compile(r"(?:, ?[A-Z][A-Z.®-]{1,4})+,?$")
+NAME_WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’.-][^\W\d_]+)*\.?")
+# A family name in Han characters, then a given name in Han characters or kana.
+CJK_NAME_PATTERN = re.compile(r"[一-鿿][一-鿿々ヶケノ]{0,3}[一-鿿々ぁ-ゖァ-ー]{1,4}")
+
+
+def remove_honorifics(text: str) -> str:
+    """Return `text` without the honorifics before a name and the degrees after it."""
+    if honorifics := HONORIFICS_PATTERN.match(fold_text(text)):
+        text = text[honorifics.end() :]
+    if degrees := DEGREES_PATTERN.search(fold_text(text)):
+        text = text[: degrees.start()]
+    return ACRONYMS_PATTERN.sub("", text).strip(" ,")
+
+
+def is_cjk_name(text: str) -> bool:
+    return bool(CJK_NAME_PATTERN.fullmatch("".join(text.split())))
+
+
+def has_name_form(text: str) -> bool:
+    """Return whether `text` could be a full name, whatever its words mean."""
+    words = [word for word in text.split() if fold_text(word) not in KEYWORDS["particles"].phrases]
+    return is_cjk_name(text) or (
+        2 <= len(words) <= MAX_NAME_WORD_COUNT
+        and all(NAME_WORD_PATTERN.fullmatch(word) for word in words)
+        and (text.islower() or all(word[0].isupper() for word in words))
+    )
