@@ -1,0 +1,107 @@
+import { sumEvidence } from './evidence';
+import { matchMachineReadableZone } from './machineReadableZone';
+import type { KeywordGroup, TextAnalysis } from './textAnalysis';
+
+const WEIGHTS = {
+  partialZone: 0.6,
+  documentTitle: 0.4,
+  numberedLicenceFields: 0.35,
+  nationalNumber: 0.35,
+  birthDateLabel: 0.3,
+  lifetimeDateSpan: 0.25,
+  issuingState: 0.2,
+  identityLabel: 0.15,
+  commonLabel: 0.07,
+  numberWithTitle: 0.1,
+  otherSubject: -0.35,
+  contactDetails: -0.25,
+  noValues: -0.3,
+};
+/** Personal details without a document's title may be a form or a membership card: ask at most. */
+const MAX_UNTITLED_SCORE = 0.8;
+
+/** Labels that few subjects other than identity documents have. */
+const IDENTITY_LABELS: KeywordGroup[] = [
+  'documentNumber',
+  'nationality',
+  'birthPlace',
+  'sex',
+  'physicalDescription',
+  'civilStatus',
+  'issuingAuthority',
+  'licenceCategory',
+];
+/** Labels that tickets, forms and packaging have too. */
+const COMMON_LABELS: KeywordGroup[] = [
+  'name',
+  'givenName',
+  'address',
+  'issueDate',
+  'expiryDate',
+  'signature',
+];
+
+const NATIONAL_NUMBER_PATTERNS = Object.values({
+  unitedStatesSsn: /\d{3}-\d\d-\d{4}/,
+  britishNationalInsurance: /[a-z]{2} \d\d \d\d \d\d [a-d]/,
+  britishDriverNumber: /[a-z][a-z9]{4}\d{6}[a-z][a-z9]\d[a-z]{2}/,
+  frenchNir: /[12] \d\d [01]\d \d[\dab] \d{3} \d{3}(?: \d\d)?/,
+  italianFiscalCode: /[a-z]{6}\d\d[a-z]\d\d[a-z]\d{3}[a-z]/,
+  swissAhv: /756\.\d{4}\.\d{4}\.\d\d/,
+  brazilianCpf: /\d{3}\.\d{3}\.\d{3}-\d\d/,
+  mexicanCurp: /[a-z]{4}\d{6}[hm][a-z]{5}[a-z\d]\d/,
+  indianAadhaar: /\d{4} \d{4} \d{4}/,
+  indianPan: /[a-z]{5}\d{4}[a-z]/,
+  pakistaniCnic: /\d{5}-\d{7}-\d/,
+  emiratesId: /784-\d{4}-\d{7}-\d/,
+  chineseResidentId: /\d{6}(?:19|20)\d\d[01]\d[0-3]\d{4}[\dx]/,
+  koreanResidentId: /\d\d[01]\d[0-3]\d-[1-8]\d{6}/,
+  malaysianMyKad: /\d\d[01]\d[0-3]\d-\d\d-\d{4}/,
+  thaiNationalId: /\d \d{4} \d{5} \d\d \d/,
+}).map(({ source }) => source);
+/** The lookarounds reject a part of a longer number. */
+const NATIONAL_NUMBER = new RegExp(
+  `\\b(?<!\\d[ -]|\\+)(?:${NATIONAL_NUMBER_PATTERNS.join('|')})\\b(?![ -]\\d)`,
+);
+/** ISO 18013 numbers a licence's issue date 4a, expiry date 4b, authority 4c and number 4d. */
+const LICENCE_FIELD_NUMBER = /\b4[a-d](?=[.) ]|\d\d[./-]|iss|exp|dl)/g;
+const YEAR_IN_DATE =
+  /\d\d?[./ -]{1,2}(?:\d\d?|[a-z]{3,9})[./ -]{1,2}((?:19|20)\d\d)(?!\d)|\b((?:19|20)\d\d)[./-]\d\d[./-]\d\d/g;
+/** The least time between an adult's birth date and the issue or expiry date. */
+const MIN_LIFETIME_SPAN_YEARS = 16;
+const LONG_NUMBER = /\d{7}/;
+const NUMERIC_VALUE = /\d{3}|\d\d[./-]\d\d/;
+const CONTACT_DETAILS = /\w@[\w-]+\.[a-z]|\bwww\.|https?:|\b(?:tel|phone|fax|call)\b/;
+
+export function scoreIdentityDocument(analysis: TextAnalysis): number {
+  const { lines, labelGroups, hasOtherSubject } = analysis;
+  const zoneMatch = matchMachineReadableZone(lines);
+  if (zoneMatch === 'complete') return 1;
+
+  const text = lines.join('\n');
+  const years = listYearsInDates(text);
+  const hasTitle = labelGroups.has('documentTitle');
+  const score = sumEvidence(WEIGHTS, {
+    partialZone: zoneMatch === 'partial',
+    documentTitle: hasTitle,
+    numberedLicenceFields: new Set(text.match(LICENCE_FIELD_NUMBER)).size > 1,
+    nationalNumber: NATIONAL_NUMBER.test(text),
+    birthDateLabel: labelGroups.has('birthDate'),
+    lifetimeDateSpan: Math.max(...years) - Math.min(...years) >= MIN_LIFETIME_SPAN_YEARS,
+    issuingState: labelGroups.has('issuingState'),
+    identityLabel: IDENTITY_LABELS.filter((group) => labelGroups.has(group)).length,
+    commonLabel: COMMON_LABELS.filter((group) => labelGroups.has(group)).length,
+    numberWithTitle: hasTitle && LONG_NUMBER.test(text),
+    otherSubject: hasOtherSubject,
+    contactDetails: CONTACT_DETAILS.test(text),
+    noValues: zoneMatch === 'none' && !NUMERIC_VALUE.test(text),
+  });
+  return hasTitle || zoneMatch === 'partial' ? score : Math.min(score, MAX_UNTITLED_SCORE);
+}
+
+function listYearsInDates(text: string): number[] {
+  const years = Array.from(text.matchAll(YEAR_IN_DATE), ([, trailingYear, leadingYear]) =>
+    Number(trailingYear ?? leadingYear),
+  );
+  return [...new Set(years)];
+}

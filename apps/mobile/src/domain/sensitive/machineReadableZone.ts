@@ -1,0 +1,43 @@
+/** Finds the machine-readable zone (ICAO 9303) of a passport, visa or identity card. */
+
+export type ZoneMatch = 'complete' | 'partial' | 'none';
+
+/** A whole line has 30, 36 or 44 characters; recognizers drop part of a run of fillers. */
+const MIN_LINE_LENGTH = 18;
+const CHECK_DIGIT_WEIGHTS = [7, 3, 1, 7, 3, 1];
+
+const FILLER_LOOKALIKES = /[«‹〈く]/g;
+const ZONE_CHARACTERS = new RegExp(`[a-z\\d<]{${MIN_LINE_LENGTH},}`, 'g');
+/** The document code, a filler and the issuing state, then a name or a document number. */
+const DOCUMENT_HEADER = /^[pvia]<(?:[a-z0]{3}|d<<)[a-z\d]{2}/;
+const SEPARATED_FIELDS = /[a-z\d]{2}<+[a-z\d]/;
+const FILLER_RUN = '<<<';
+/** The birth date, the sex and the expiry date. Each date is YYMMDD and a check digit. */
+const DATE_FIELDS = /(\d\d[01]\d[0-3]\d\d)[mfx<](\d\d[01]\d[0-3]\d\d)/;
+
+export function matchMachineReadableZone(normalizedLines: string[]): ZoneMatch {
+  const matches = normalizedLines
+    .map((line) => line.replaceAll(' ', '').replace(FILLER_LOOKALIKES, '<'))
+    .flatMap((line) => line.match(ZONE_CHARACTERS) ?? [])
+    .map(matchZoneLine)
+    .filter((match) => match !== 'none');
+
+  if (matches.length > 1) return 'complete';
+  return matches[0] ?? 'none';
+}
+
+function matchZoneLine(line: string): ZoneMatch {
+  const dates = DATE_FIELDS.exec(line.replaceAll('o', '0').replace(/[il]/g, '1'))?.slice(1);
+  if (dates?.every(hasValidCheckDigit)) return 'complete';
+  if (dates && line.includes('<')) return 'partial';
+  if (!line.includes(FILLER_RUN) || !SEPARATED_FIELDS.test(line)) return 'none';
+  return DOCUMENT_HEADER.test(line) ? 'complete' : 'partial';
+}
+
+function hasValidCheckDigit(dateField: string): boolean {
+  const sum = CHECK_DIGIT_WEIGHTS.reduce(
+    (total, weight, index) => total + weight * Number(dateField[index]),
+    0,
+  );
+  return dateField.endsWith(String(sum % 10));
+}
