@@ -7,7 +7,7 @@ from alembic import command
 from alembic.config import Config
 from sqlalchemy import URL, NullPool, create_engine, exc, text
 
-from inkhop_api.config import DatabaseSettings
+from inkhop_api.config import DatabaseSettings, load_settings
 from inkhop_api.database import parse_database_url
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
@@ -25,7 +25,7 @@ def create_missing_database(url: URL) -> None:
 
 
 def prepare_database() -> None:
-    url = parse_database_url(DatabaseSettings().database_url)
+    url = parse_database_url(load_settings(DatabaseSettings).database_url)
     try:
         create_missing_database(url)
     except exc.DBAPIError as error:

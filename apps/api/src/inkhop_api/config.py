@@ -1,9 +1,46 @@
 """Settings, read from environment variables."""
 
-from typing import Annotated
+import re
+import sys
+from typing import Annotated, Literal, Self, TypeVar
 
-from pydantic import Field, HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic import (
+    BeforeValidator,
+    HttpUrl,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from inkhop_api.translation.schemas import LanguageCode
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 6
+PLACEHOLDER_PATTERN = re.compile("change|replace|placeholder|example|your.?secret", re.IGNORECASE)
+
+# A setting on the left has no effect without those on the right.
+SETTING_DEPENDENCIES = {
+    "model_base_url": ["model_name"],
+    "model_name": ["model_base_url"],
+    "model_api_key": ["model_base_url", "model_name"],
+    "transcription_base_url": ["transcription_model_name"],
+    "transcription_model_name": ["transcription_base_url"],
+    "transcription_api_key": ["transcription_base_url", "transcription_model_name"],
+}
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+EntryT = TypeVar("EntryT")
+
+
+def split_comma_separated(value: object) -> object:
+    return [entry.strip() for entry in value.split(",")] if isinstance(value, str) else value
+
+
+CommaSeparated = Annotated[tuple[EntryT, ...], NoDecode, BeforeValidator(split_comma_separated)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -13,10 +50,19 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str = "postgresql:///inkhop"
 
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_scheme(cls, url: str) -> str:
+        if not url.startswith(("postgresql://", "postgres://")):
+            raise ValueError("must start with postgresql://")
+        return url
+
 
 class Settings(DatabaseSettings):
-    rate_limit_secret: Annotated[SecretStr, Field(min_length=32)]
-    cors_origins: Annotated[list[str], NoDecode] = []
+    rate_limit_secret: SecretStr
+    cors_origins: CommaSeparated[str] = ()
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+    upload_timeout_seconds: PositiveFloat = 60
 
     extract_requests_per_minute: PositiveInt = 30
     chat_requests_per_minute: PositiveInt = 30
@@ -27,10 +73,42 @@ class Settings(DatabaseSettings):
     model_base_url: HttpUrl | None = None
     model_name: str | None = None
     model_api_key: SecretStr | None = None
+    model_languages: CommaSeparated[LanguageCode] = ()
     transcription_base_url: HttpUrl | None = None
     transcription_model_name: str | None = None
+    transcription_api_key: SecretStr | None = None
 
-    @field_validator("cors_origins", mode="before")
+    @field_validator("rate_limit_secret")
     @classmethod
-    def split_cors_origins(cls, value: str | list[str]) -> list[str]:
-        return [origin.strip() for origin in value.split(",")] if isinstance(value, str) else value
+    def validate_secret_strength(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if (
+            len(value) < MIN_SECRET_LENGTH
+            or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS
+            or PLACEHOLDER_PATTERN.search(value)
+        ):
+            raise ValueError(
+                f"must be at least {MIN_SECRET_LENGTH} random characters, not a placeholder; "
+                "generate it with `openssl rand -hex 32`"
+            )
+        return secret
+
+    @model_validator(mode="after")
+    def validate_dependencies(self) -> Self:
+        for name, required_names in SETTING_DEPENDENCIES.items():
+            missing_names = [other.upper() for other in required_names if not getattr(self, other)]
+            if getattr(self, name) and missing_names:
+                raise ValueError(f"{name.upper()} is set without {' and '.join(missing_names)}")
+        return self
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Read `settings_type` from the environment, or exit with one line that names each fault."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        descriptions = []
+        for detail in error.errors():
+            prefix = f"{str(detail['loc'][0]).upper()}: " if detail["loc"] else ""
+            descriptions.append(prefix + detail["msg"].removeprefix("Value error, "))
+        sys.exit(f"Invalid settings. {'. '.join(descriptions)}.")

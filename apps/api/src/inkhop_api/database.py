@@ -1,5 +1,6 @@
 """The PostgreSQL engine. The database holds rate-limit counters only."""
 
+import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -10,6 +11,8 @@ from inkhop_api.errors import ServiceUnavailableError
 
 DATABASE_TIMEOUT_SECONDS = 2
 RETRY_AFTER_SECONDS = 5
+
+logger = logging.getLogger(__name__)
 
 
 class Base(DeclarativeBase):
@@ -22,24 +25,30 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str) -> Engine:
+    timeout_ms = DATABASE_TIMEOUT_SECONDS * 1000
     return create_engine(
         parse_database_url(database_url),
         isolation_level="AUTOCOMMIT",
         pool_pre_ping=True,
         pool_timeout=DATABASE_TIMEOUT_SECONDS,
-        connect_args={"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+            "tcp_user_timeout": timeout_ms,
+            "options": f"-c statement_timeout={timeout_ms}",
+        },
     )
 
 
 @contextmanager
 def open_connection(database: Engine) -> Iterator[Connection]:
-    """Yield a connection, and raise ServiceUnavailableError when `database` is unreachable."""
+    """Yield a connection, and raise ServiceUnavailableError when `database` fails."""
     try:
         with database.connect() as connection:
             yield connection
-    except (exc.OperationalError, exc.TimeoutError) as error:
+    except (exc.DBAPIError, exc.TimeoutError) as error:
+        logger.warning("database failure: %s", type(error.__cause__ or error).__name__)
         raise ServiceUnavailableError(
             "database_unavailable",
-            "the database is unreachable",
+            "the database is unreachable or not migrated",
             retry_after_seconds=RETRY_AFTER_SECONDS,
         ) from error

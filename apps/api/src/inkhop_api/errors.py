@@ -13,22 +13,28 @@ from inkhop_api.schemas import ErrorReply
 MAX_REPORTED_VALIDATION_ERRORS = 5
 
 
-class ApiError(Exception):
+class ApiError(HTTPException):
+    """An HTTPException, because FastAPI turns any other error in reading a body into a 400."""
+
     status_code = HTTPStatus.INTERNAL_SERVER_ERROR
 
     def __init__(self, code: str, message: str, *, retry_after_seconds: int | None = None) -> None:
-        super().__init__(message)
+        headers = {"Retry-After": str(retry_after_seconds)} if retry_after_seconds else None
+        super().__init__(self.status_code, message, headers)
         self.code = code
         self.message = message
-        self.retry_after_seconds = retry_after_seconds
 
     def to_response(self) -> JSONResponse:
-        headers = {"Retry-After": str(self.retry_after_seconds)} if self.retry_after_seconds else {}
-        return JSONResponse({"code": self.code, "message": self.message}, self.status_code, headers)
+        content = {"code": self.code, "message": self.message}
+        return JSONResponse(content, self.status_code, self.headers)
 
 
 class UnauthorizedError(ApiError):
     status_code = HTTPStatus.UNAUTHORIZED
+
+
+class RequestTimeoutError(ApiError):
+    status_code = HTTPStatus.REQUEST_TIMEOUT
 
 
 class ContentTooLargeError(ApiError):

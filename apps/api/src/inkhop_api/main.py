@@ -1,7 +1,6 @@
 """The application factory: `uvicorn --factory inkhop_api.main:create_app`."""
 
 import asyncio
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -9,35 +8,36 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.formparsers import MultiPartParser
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from inkhop_api import health
-from inkhop_api.config import Settings
+from inkhop_api.body_limits import MAX_BODY_BYTES, BodyLimitMiddleware
+from inkhop_api.cancellation import CancelOnDisconnectMiddleware
+from inkhop_api.chat import router as chat
+from inkhop_api.config import Settings, load_settings
 from inkhop_api.database import create_database_engine
+from inkhop_api.engines import attach_engines
 from inkhop_api.errors import register_error_handlers
 from inkhop_api.extraction import router as extraction
 from inkhop_api.rate_limit.counters import delete_expired_counters_periodically
-from inkhop_api.request_logging import configure_logging, log_request
-
-MAX_BODY_BYTES = 5 * 1024 * 1024
+from inkhop_api.request_logging import RequestLoggingMiddleware, configure_logging
+from inkhop_api.transcription import router as transcription
+from inkhop_api.translation import router as translation
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    app.state.database = create_database_engine(settings.database_url)
-    app.state.extraction_engine = extraction.create_extraction_engine(settings)
-    cleanup_task = asyncio.create_task(delete_expired_counters_periodically(app.state.database))
-    yield
-    cleanup_task.cancel()
-    app.state.database.dispose()
+    async with attach_engines(app.state, settings):
+        app.state.database = create_database_engine(settings.database_url)
+        cleanup_task = asyncio.create_task(delete_expired_counters_periodically(app.state.database))
+        yield
+        cleanup_task.cancel()
+        app.state.database.dispose()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
-    settings = settings or Settings()
-    configure_logging()
-    # Uvicorn's access log records client addresses.
-    logging.getLogger("uvicorn.access").disabled = True
+    settings = settings or load_settings(Settings)
+    configure_logging(settings.log_level)
     # Starlette writes an upload above this size to a temporary file.
     MultiPartParser.spool_max_size = MAX_BODY_BYTES + 1
 
@@ -54,8 +54,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     register_error_handlers(app)
     # The middleware added last is the outermost, so every error carries the CORS headers.
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-    app.middleware("http")(log_request)
+    app.add_middleware(BodyLimitMiddleware, timeout_seconds=settings.upload_timeout_seconds)
+    app.add_middleware(RequestLoggingMiddleware)
+    app.add_middleware(CancelOnDisconnectMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -63,6 +64,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_headers=["X-Install-Id"],
         expose_headers=["Retry-After"],
     )
-    app.include_router(health.router)
-    app.include_router(extraction.router)
+    for module in (health, extraction, translation, chat, transcription):
+        app.include_router(module.router)
     return app

@@ -4,29 +4,52 @@ import logging
 import time
 import traceback
 
-from fastapi import Request, Response
-from starlette.middleware.base import RequestResponseEndpoint
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from inkhop_api.errors import ApiError
 
-logger = logging.getLogger("inkhop_api")
+# The nginx convention for a request that ended before a response was sent.
+CLIENT_CLOSED_STATUS_CODE = 499
+
+logger = logging.getLogger(__name__)
 
 
-def configure_logging() -> None:
+def configure_logging(level: str) -> None:
     logging.basicConfig(format="%(asctime)s %(levelname)s %(message)s")
-    logger.setLevel(logging.INFO)
+    logging.getLogger("inkhop_api").setLevel(level)
+    # Uvicorn's access log records client addresses.
+    logging.getLogger("uvicorn.access").disabled = True
+    # The parser's warnings quote bytes of a malformed body.
+    logging.getLogger("python_multipart").setLevel(logging.CRITICAL)
 
 
-async def log_request(request: Request, call_next: RequestResponseEndpoint) -> Response:
-    start_time = time.perf_counter()
-    try:
-        response = await call_next(request)
-    except Exception as error:
-        # An exception message can hold request content, so only the type and stack are logged.
-        stack = "".join(traceback.format_tb(error.__traceback__))
-        logger.error("unhandled %s\n%s", type(error).__name__, stack)
-        response = ApiError("internal_error", "the request failed unexpectedly").to_response()
-    route_path = getattr(request.scope.get("route"), "path", "(unmatched)")
-    duration_ms = (time.perf_counter() - start_time) * 1000
-    logger.info("%s %d %.0f ms", route_path, response.status_code, duration_ms)
-    return response
+class RequestLoggingMiddleware:
+    """Also answers an unhandled exception, which Uvicorn would log with its message."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+
+        start_time = time.perf_counter()
+        status_code = CLIENT_CLOSED_STATUS_CODE
+
+        async def send_and_record_status(message: Message) -> None:
+            nonlocal status_code
+            status_code = message.get("status", status_code)
+            await send(message)
+
+        try:
+            await self._app(scope, receive, send_and_record_status)
+        except Exception as error:
+            stack = "".join(traceback.format_tb(error.__traceback__))
+            logger.error("unhandled %s\n%s", type(error).__name__, stack)
+            response = ApiError("internal_error", "the request failed unexpectedly").to_response()
+            await response(scope, receive, send_and_record_status)
+        finally:
+            route_path = getattr(scope.get("route"), "path", "(unmatched)")
+            duration_ms = (time.perf_counter() - start_time) * 1000
+            logger.info("%s %d %.0f ms", route_path, status_code, duration_ms)

@@ -5,9 +5,7 @@ from fastapi import APIRouter, File, Form, Request, UploadFile
 from pydantic import Field, Json
 
 from inkhop_api.concurrency import enforce_deadline
-from inkhop_api.config import Settings
 from inkhop_api.errors import describe_errors
-from inkhop_api.extraction.builtin_engine import BuiltinExtractionEngine
 from inkhop_api.extraction.engine import CaptureContext, ExtractionEngine, ExtractionInput
 from inkhop_api.extraction.fields import CaptureKind, CurrencyCode, LocalDateTime
 from inkhop_api.extraction.reply import build_reply
@@ -16,6 +14,7 @@ from inkhop_api.rate_limit.dependency import limit_requests
 from inkhop_api.schemas import LocaleTag
 
 DEADLINE_SECONDS = 28
+PLAUSIBLE_YEARS = range(1990, 2200)
 
 TextLines = Annotated[list[TextLine], Field(max_length=MAX_TEXT_LINE_COUNT)]
 
@@ -24,11 +23,14 @@ router = APIRouter(
 )
 
 
-def create_extraction_engine(settings: Settings) -> ExtractionEngine:
-    return BuiltinExtractionEngine()
+def resolve_capture_time(captured_at: datetime | None) -> datetime:
+    """Return `captured_at`, or the current time if it is missing or comes from an unset clock."""
+    return captured_at if captured_at and captured_at.year in PLAUSIBLE_YEARS else datetime.now()
 
 
-@router.post("/extract", responses=describe_errors(400, 401, 413, 415, 422, 429, 502, 503, 504))
+@router.post(
+    "/extract", responses=describe_errors(400, 401, 408, 413, 415, 422, 429, 502, 503, 504)
+)
 async def extract_fields(
     request: Request,
     image: Annotated[UploadFile, File()],
@@ -40,7 +42,7 @@ async def extract_fields(
 ) -> Extraction:
     """Classify a JPEG photo and extract the fields of its kind."""
     engine: ExtractionEngine = request.app.state.extraction_engine
-    context = CaptureContext(captured_at or datetime.now(), locale, home_currency)
+    context = CaptureContext(resolve_capture_time(captured_at), locale, home_currency)
     extraction_input = ExtractionInput(await image.read(), context, kind_hint, text_lines or ())
     async with enforce_deadline(DEADLINE_SECONDS):
         return build_reply(await engine.extract_candidates(extraction_input), context)

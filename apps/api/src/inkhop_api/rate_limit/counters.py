@@ -4,8 +4,9 @@ import asyncio
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 
-from sqlalchemy import Connection, Engine, case, delete, func
+from sqlalchemy import Connection, Engine, Executable, bindparam, case, delete, func
 from sqlalchemy.dialects.postgresql import insert
 
 from inkhop_api.database import open_connection
@@ -21,13 +22,13 @@ class WindowUsage:
     remaining_duration: timedelta
 
 
-def increment_counter(connection: Connection, key: bytes) -> WindowUsage:
-    """Count one request under `key` atomically. A window starts with its first request."""
+@cache
+def build_increment_statement() -> Executable:
     is_expired = RateLimitCounter.expires_at <= func.now()
     window_end = func.now() + WINDOW_DURATION
-    statement = (
+    return (
         insert(RateLimitCounter)
-        .values(key=key, request_count=1, expires_at=window_end)
+        .values(key=bindparam("key"), request_count=1, expires_at=window_end)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key],
             set_={
@@ -37,7 +38,12 @@ def increment_counter(connection: Connection, key: bytes) -> WindowUsage:
         )
         .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at, func.now())
     )
-    request_count, expires_at, now = connection.execute(statement).one()
+
+
+def increment_counter(connection: Connection, key: bytes) -> WindowUsage:
+    """Count one request under `key` atomically. A window starts with its first request."""
+    result = connection.execute(build_increment_statement(), {"key": key})
+    request_count, expires_at, now = result.one()
     return WindowUsage(request_count, expires_at - now)
 
 

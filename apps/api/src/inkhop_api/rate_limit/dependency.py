@@ -3,6 +3,7 @@
 import hmac
 import math
 from collections.abc import Callable
+from ipaddress import IPv6Address, IPv6Network
 
 from fastapi import Request, params
 
@@ -12,6 +13,18 @@ from inkhop_api.database import open_connection
 from inkhop_api.errors import RateLimitedError
 from inkhop_api.rate_limit.counters import increment_counter
 
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+
+def normalize_client_address(host: str) -> str:
+    """Return `host`, or its network if it is IPv6, where one subscriber holds a whole prefix."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    network = IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network)
+
 
 def limit_requests(route_group: str, get_limit: Callable[[Settings], int]) -> params.Depends:
     """Return a dependency that allows an install `get_limit(settings)` requests a minute."""
@@ -19,7 +32,7 @@ def limit_requests(route_group: str, get_limit: Callable[[Settings], int]) -> pa
     def enforce_rate_limits(request: Request, install_id: InstallId) -> None:
         settings: Settings = request.app.state.settings
         secret = settings.rate_limit_secret.get_secret_value().encode()
-        client_address = request.client.host if request.client else ""
+        client_address = normalize_client_address(request.client.host if request.client else "")
         install_limit = get_limit(settings)
         # The install is checked first, so its rejected requests do not count against an address
         # that other installs share.
