@@ -36,8 +36,12 @@ const CARD_NUMBER = new RegExp(
   'g',
 );
 const NUMBER_FRAGMENT = new RegExp(`^${DIGIT}{4,}(?: ${DIGIT}{2,})*$`);
-const IBAN = /\b[a-z]{2}\d\d(?: [a-z\d]{4})(?: \d{4}){2,}/;
-const OTHER_NUMBER_LABEL = /\b(?:iban|imei|iccid|s\/?n|serial|ref|reference|tracking|order|key)\b/;
+/** The first digit that ISO 7812 assigns to payment networks. */
+const ISSUER_PREFIX = /^[2-6]/;
+const EAN_13 = /^\d{13}$/;
+const IBAN = /\b[a-z]{2}\d\d [a-z\d]{4}(?: \d{4}){2,}/;
+const OTHER_NUMBER_LABEL =
+  /\b(?:iban|imei|iccid|s\/?n|serial|ref|reference|tracking|order|key|tel|phone|fax)\b/;
 const YEAR_OR_ROUND_PRICE = /^(?:(?:19|20)\d\d|[1-9]\d+0)$/;
 
 const STANDARD_DIGIT_COUNT = 16;
@@ -60,7 +64,7 @@ function matchWithinLines(lines: string[]): CardNumberMatch[] {
   return lines
     .filter((line) => !IBAN.test(line) && !OTHER_NUMBER_LABEL.test(line))
     .flatMap((line) => line.match(CARD_NUMBER) ?? [])
-    .filter(isMostlyDigits)
+    .filter((candidate) => isMostlyDigits(candidate) && !areYearsOrPrices(candidate.split(' ')))
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((candidate) => {
       const digits = restoreDigits(candidate);
@@ -76,7 +80,8 @@ function matchWithinLines(lines: string[]): CardNumberMatch[] {
 function matchAcrossLines(lines: string[]): CardNumberMatch[] {
   const fragments = lines
     .map((text, lineIndex) => ({ text, lineIndex }))
-    .filter(({ text }) => NUMBER_FRAGMENT.test(text) && isMostlyDigits(text));
+    .filter(({ text }) => NUMBER_FRAGMENT.test(text) && isMostlyDigits(text))
+    .filter(({ text }) => !EAN_13.test(text));
   if (fragments.length > MAX_FRAGMENT_COUNT) return [];
 
   return listSlices(fragments).map(matchFragments);
@@ -86,7 +91,7 @@ function matchFragments(fragments: Fragment[]): CardNumberMatch {
   const parts = fragments.map(({ text }) => restoreDigits(text));
   const digitCount = parts.join('').length;
   if (digitCount < MIN_PARTIAL_DIGIT_COUNT || digitCount > MAX_PARTIAL_DIGIT_COUNT) return 'none';
-  if (parts.every((part) => YEAR_OR_ROUND_PRICE.test(part))) return 'none';
+  if (areYearsOrPrices(parts) || !parts.some((part) => ISSUER_PREFIX.test(part))) return 'none';
   if (parts.length === 1) return 'partial';
 
   const isInGroupsOfFour =
@@ -102,6 +107,10 @@ function matchFragments(fragments: Fragment[]): CardNumberMatch {
 function areAdjacent(fragments: Fragment[]): boolean {
   const lineIndexes = fragments.map(({ lineIndex }) => lineIndex);
   return Math.max(...lineIndexes) - Math.min(...lineIndexes) < fragments.length;
+}
+
+function areYearsOrPrices(numbers: string[]): boolean {
+  return numbers.every((number) => YEAR_OR_ROUND_PRICE.test(number));
 }
 
 /** Counts the letter o as a digit, since a whole group of zeros may be read as letters. */

@@ -1,8 +1,8 @@
+import type { TextLine } from '../../api/generated';
 import { isIdentityBarcode } from './identityBarcode';
 import { scoreIdentityDocument } from './identityDocument';
 import { scorePaymentCard } from './paymentCard';
 import { analyzeText } from './textAnalysis';
-import type { TextLine } from '../../api/generated';
 
 export type Sensitivity = 'clear' | 'unsure' | 'certain';
 

@@ -1,6 +1,6 @@
 import { sumEvidence } from './evidence';
 import { matchMachineReadableZone } from './machineReadableZone';
-import type { KeywordGroup, TextAnalysis } from './textAnalysis';
+import { countGroups, type KeywordGroup, type TextAnalysis } from './textAnalysis';
 
 const WEIGHTS = {
   partialZone: 0.6,
@@ -14,7 +14,7 @@ const WEIGHTS = {
   commonLabel: 0.07,
   numberWithTitle: 0.1,
   otherSubject: -0.35,
-  contactDetails: -0.25,
+  contactDetails: -0.15,
   noValues: -0.3,
 };
 /** Personal details without a document's title may be a form or a membership card: ask at most. */
@@ -64,21 +64,19 @@ const NATIONAL_NUMBER = new RegExp(
   `\\b(?<!\\d[ -]|\\+)(?:${NATIONAL_NUMBER_PATTERNS.join('|')})\\b(?![ -]\\d)`,
 );
 /** ISO 18013 numbers a licence's issue date 4a, expiry date 4b, authority 4c and number 4d. */
-const LICENCE_FIELD_NUMBER = /\b4[a-d](?=[.) ]|\d\d[./-]|iss|exp|dl)/g;
+const LICENCE_FIELD_NUMBER = /(?<![a-z])4[a-d](?=[.) ]|\d\d[./-]|iss|exp|dl)/g;
 const YEAR_IN_DATE =
   /\d\d?[./ -]{1,2}(?:\d\d?|[a-z]{3,9})[./ -]{1,2}((?:19|20)\d\d)(?!\d)|\b((?:19|20)\d\d)[./-]\d\d[./-]\d\d/g;
 /** The least time between an adult's birth date and the issue or expiry date. */
 const MIN_LIFETIME_SPAN_YEARS = 16;
-const LONG_NUMBER = /\d{7}/;
+const LONG_NUMBER = /\d{7}|\d{3} \d{3,5} \d/;
 const NUMERIC_VALUE = /\d{3}|\d\d[./-]\d\d/;
-const CONTACT_DETAILS = /\w@[\w-]+\.[a-z]|\bwww\.|https?:|\b(?:tel|phone|fax|call)\b/;
 
 export function scoreIdentityDocument(analysis: TextAnalysis): number {
-  const { lines, labelGroups, hasOtherSubject } = analysis;
+  const { text, lines, labelGroups, hasContactDetails, hasOtherSubject } = analysis;
   const zoneMatch = matchMachineReadableZone(lines);
   if (zoneMatch === 'complete') return 1;
 
-  const text = lines.join('\n');
   const years = listYearsInDates(text);
   const hasTitle = labelGroups.has('documentTitle');
   const score = sumEvidence(WEIGHTS, {
@@ -89,11 +87,11 @@ export function scoreIdentityDocument(analysis: TextAnalysis): number {
     birthDateLabel: labelGroups.has('birthDate'),
     lifetimeDateSpan: Math.max(...years) - Math.min(...years) >= MIN_LIFETIME_SPAN_YEARS,
     issuingState: labelGroups.has('issuingState'),
-    identityLabel: IDENTITY_LABELS.filter((group) => labelGroups.has(group)).length,
-    commonLabel: COMMON_LABELS.filter((group) => labelGroups.has(group)).length,
+    identityLabel: countGroups(labelGroups, IDENTITY_LABELS),
+    commonLabel: countGroups(labelGroups, COMMON_LABELS),
     numberWithTitle: hasTitle && LONG_NUMBER.test(text),
     otherSubject: hasOtherSubject,
-    contactDetails: CONTACT_DETAILS.test(text),
+    contactDetails: hasContactDetails,
     noValues: zoneMatch === 'none' && !NUMERIC_VALUE.test(text),
   });
   return hasTitle || zoneMatch === 'partial' ? score : Math.min(score, MAX_UNTITLED_SCORE);

@@ -55,13 +55,21 @@ function splitWords(normalizedText: string): string[] {
     .replace(/([a-z])0(?=[a-z])/g, '$1o')
     .replace(/([a-z])1(?=[a-z])/g, '$1i')
     .replaceAll('l', 'i')
-    .split(NON_LETTERS);
+    .split(NON_LETTERS)
+    .filter((word) => word !== '');
 }
 
-/** Tries adjacent pairs too, for short keywords of two words such as "ID no". */
-function matchWholeWords<Group>(words: string[], groupsByWord: Map<string, Group[]>): Group[] {
-  const wordPairs = words.slice(1).map((word, index) => `${words[index]}${word}`);
-  return [...words, ...wordPairs].flatMap((word) => groupsByWord.get(word) ?? []);
+/** Also joins adjacent words, for "ID no" and "D.O.B." */
+function matchWholeWords<Group>(words: string[], groupsByWord: Map<string, Group[]>): Set<Group> {
+  const groups = new Set<Group>();
+  for (let start = 0; start < words.length; start += 1) {
+    let letters = '';
+    for (let end = start; end < words.length && letters.length < MIN_SUBSTRING_LENGTH; end += 1) {
+      letters += words[end];
+      groupsByWord.get(letters)?.forEach((group) => groups.add(group));
+    }
+  }
+  return groups;
 }
 
 function matchSubstrings<Group>(

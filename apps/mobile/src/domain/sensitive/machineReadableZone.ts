@@ -10,8 +10,10 @@ const FILLER_LOOKALIKES = /[«‹〈く]/g;
 const ZONE_CHARACTERS = new RegExp(`[a-z\\d<]{${MIN_LINE_LENGTH},}`, 'g');
 /** The document code, a filler and the issuing state, then a name or a document number. */
 const DOCUMENT_HEADER = /^[pvia]<(?:[a-z0]{3}|d<<)[a-z\d]{2}/;
-const SEPARATED_FIELDS = /[a-z\d]{2}<+[a-z\d]/;
-const FILLER_RUN = '<<<';
+/** Names that one or two fillers separate, or a padded number. Arrows on a sign have neither. */
+const DELIMITED_FIELD = /[a-z\d]{2}<{1,2}[a-z\d]|\d{6}<{6}/;
+/** Recognizers read some fillers as K or C. */
+const FILLER_RUN = /<<<|[<kc]{6}/;
 /** The birth date, the sex and the expiry date. Each date is YYMMDD and a check digit. */
 const DATE_FIELDS = /(\d\d[01]\d[0-3]\d\d)[mfx<](\d\d[01]\d[0-3]\d\d)/;
 
@@ -30,7 +32,7 @@ function matchZoneLine(line: string): ZoneMatch {
   const dates = DATE_FIELDS.exec(line.replaceAll('o', '0').replace(/[il]/g, '1'))?.slice(1);
   if (dates?.every(hasValidCheckDigit)) return 'complete';
   if (dates && line.includes('<')) return 'partial';
-  if (!line.includes(FILLER_RUN) || !SEPARATED_FIELDS.test(line)) return 'none';
+  if (!FILLER_RUN.test(line) || !DELIMITED_FIELD.test(line)) return 'none';
   return DOCUMENT_HEADER.test(line) ? 'complete' : 'partial';
 }
 

@@ -1,9 +1,9 @@
+import type { TextLine } from '../../api/generated';
+import { normalizeSearchText } from '../searchText';
 import { createKeywordMatcher } from './keywordMatcher';
 import identityKeywords from './keywords/identityDocument.json';
 import otherSubjectKeywords from './keywords/otherSubjects.json';
 import paymentCardKeywords from './keywords/paymentCard.json';
-import type { TextLine } from '../../api/generated';
-import { normalizeSearchText } from '../searchText';
 
 const KEYWORDS = { ...identityKeywords, ...otherSubjectKeywords, ...paymentCardKeywords };
 
@@ -11,41 +11,55 @@ export type KeywordGroup = keyof typeof KEYWORDS;
 
 export type TextAnalysis = {
   /** In lower case, without accents, with single spaces. */
+  text: string;
+  /** The lines of `text`. */
   lines: string[];
   /** The groups with a keyword anywhere in the text. */
   keywordGroups: Set<KeywordGroup>;
   /** The groups with a keyword in a heading or a field label, as opposed to a sentence. */
   labelGroups: Set<KeywordGroup>;
-  /** True if the text has the vocabulary of a receipt, a ticket or the like, or exceeds a card's. */
+  /** True if the text has a website or a phone number. */
+  hasContactDetails: boolean;
+  /** True if the length or vocabulary suggests a page, a business card, a ticket or the like. */
   hasOtherSubject: boolean;
 };
 
-/** A longer line does not fit on a card, even in small print. */
-const MAX_LINE_LENGTH = 200;
 const MAX_CARD_TEXT_LENGTH = 1500;
+/** A longer line does not fit on a card, even in small print, so its keywords are irrelevant. */
+const MAX_CARD_LINE_LENGTH = 160;
 const MAX_LABEL_LENGTH = 50;
 const MAX_LABEL_WORD_COUNT = 6;
 const LABEL_SEPARATOR = /[/|:]|\d{2,}/;
+const EMAIL_ADDRESS = /\w@[\w-]+\.[a-z]/;
+const WEBSITE_OR_PHONE = /\bwww\.|https?:|\b(?:tel|phone|fax|call)\b|\+\d|\b\d{3}[ .-]\d{4}$/m;
 const OTHER_SUBJECT_GROUPS = Object.keys(otherSubjectKeywords) as KeywordGroup[];
 
 const findKeywordGroups = createKeywordMatcher(KEYWORDS);
 
 export function analyzeText(textLines: TextLine[]): TextAnalysis {
-  const textLength = textLines.reduce((total, { text }) => total + text.length, 0);
-  const lines = textLines
-    .filter(({ text }) => text.length <= MAX_LINE_LENGTH)
-    .map(({ text }) => normalizeSearchText(text).replace(/\s+/g, ' ').trim());
-  const labels = lines.flatMap((line) => line.split(LABEL_SEPARATOR)).filter(hasLabelLength);
-  const keywordGroups = findKeywordGroups(lines.join('\n'));
+  const rawText = textLines.map((line) => line.text.trim()).join('\n');
+  const text = normalizeSearchText(rawText).replace(/[ \t]{2,}/g, ' ');
+  const lines = text.split('\n');
+  const shortLines = lines.filter((line) => line.length <= MAX_CARD_LINE_LENGTH);
+  const labels = shortLines.flatMap((line) => line.split(LABEL_SEPARATOR)).filter(hasLabelLength);
+  const keywordGroups = findKeywordGroups(shortLines.join('\n'));
 
   return {
+    text,
     lines,
     keywordGroups,
     labelGroups: findKeywordGroups(labels.join('\n')),
+    hasContactDetails: WEBSITE_OR_PHONE.test(text),
     hasOtherSubject:
-      textLength > MAX_CARD_TEXT_LENGTH ||
-      OTHER_SUBJECT_GROUPS.some((group) => keywordGroups.has(group)),
+      text.length > MAX_CARD_TEXT_LENGTH ||
+      EMAIL_ADDRESS.test(text) ||
+      countGroups(keywordGroups, OTHER_SUBJECT_GROUPS) > 0,
   };
+}
+
+/** Counts the members of `groups` that are in `foundGroups`. */
+export function countGroups(foundGroups: Set<KeywordGroup>, groups: KeywordGroup[]): number {
+  return groups.filter((group) => foundGroups.has(group)).length;
 }
 
 function hasLabelLength(text: string): boolean {
