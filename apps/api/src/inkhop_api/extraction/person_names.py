@@ -38,3 +38,10 @@ def has_name_form(text: str) -> bool:
         and all(NAME_WORD_PATTERN.fullmatch(word) for word in words)
         and (text.islower() or all(word[0].isupper() for word in words))
     )
+
+
+def starts_with_frequent_name(text: str) -> bool:
+    first_word = re.split(r"[ -]", fold_text(text))[0]
+    return first_word in KEYWORDS["given_names"].phrases or bool(
+        KEYWORDS["family_names"].pattern.match(text.replace(" ", ""))
+    )

@@ -6,7 +6,12 @@ from datetime import time
 from typing import Literal
 
 from inkhop_api.extraction.dates.date_spans import find_dates, mask_span
-from inkhop_api.extraction.dates.vocabulary import RANGE_CONNECTOR, get_pattern
+from inkhop_api.extraction.dates.vocabulary import (
+    HOUR_NUMBERS,
+    RANGE_CONNECTOR,
+    build_name_pattern,
+    get_pattern,
+)
 from inkhop_api.text_folding import fold_text
 
 Period = Literal["am", "pm"]
@@ -16,7 +21,8 @@ CLOCK_PATTERN = re.compile(
     rf"(?:(?P<half_to>{get_pattern('half_to')}) |(?P<half_past>{get_pattern('half_past')}) "
     rf"|(?P<morning>{get_pattern('morning')})|(?P<afternoon>{get_pattern('afternoon')})"
     rf"|(?P<prefix>{get_pattern('time_prefixes')}):? ?)?"
-    r"(?<![0-9$€£¥#])(?<![0-9][.:,/])(?P<hour>2[0-4]|[01]?[0-9])"
+    r"(?<![0-9$€£¥#])(?<![0-9][.:,/])"
+    rf"(?P<hour>2[0-4]|[01]?[0-9]|{build_name_pattern(HOUR_NUMBERS)})"
     r"(?: ?(?P<cjk_unit>[時时点點])(?!間)(?: ?(?P<cjk_minute>[0-5]?[0-9])分?)?"
     r"|(?P<separator>: ?|[.hu])(?P<minute>[0-5][0-9])(?::[0-5][0-9])?)?"
     r"(?![0-9]|[.,/:][0-9]| ?[%€$£])"
@@ -74,9 +80,10 @@ def find_times(text: str) -> list[TimeSpan]:
 def read_clock(match: re.Match[str]) -> Clock:
     if not match["hour"]:
         return Clock(*match.span(), 12, 0, "pm" if match["noon"] else "am", has_time_syntax=True)
-    hour, minute = int(match["hour"]), int(match["minute"] or match["cjk_minute"] or 0)
+    printed_hour = HOUR_NUMBERS.get(match["hour"]) or int(match["hour"])
+    hour, minute = printed_hour, int(match["minute"] or match["cjk_minute"] or 0)
     if has_half := any(match.group("half_to", "half_past", "trailing_half")):
-        hour, minute = hour - bool(match["half_to"]), 30
+        hour, minute = (hour - bool(match["half_to"])) % 24, 30
     has_unit = any(match.group("meridiem", "suffix_12_hour", "suffix_24_hour", "cjk_unit"))
     # "19.30" without a unit or a prefix is more often a price.
     has_minutes = bool(match["minute"] and (match["separator"] != "." or match["prefix"]))
@@ -85,21 +92,20 @@ def read_clock(match: re.Match[str]) -> Clock:
         match.end(),
         hour,
         minute,
-        read_period(match),
+        read_period(match, printed_hour),
         has_time_syntax=has_unit or has_minutes,
         has_time_prefix=bool(match["prefix"]) or has_half,
     )
 
 
-def read_period(match: re.Match[str]) -> Period | None:
-    hour = int(match["hour"])
+def read_period(match: re.Match[str], hour: int) -> Period | None:
     if hour > 12:
         return "am" if hour == 24 else "pm"
     if match["meridiem"] == "p" or match["afternoon"]:
         return "pm"
     if match["meridiem"] == "a" or match["morning"] or match["hour"].startswith("0"):
         return "am"
-    if match["separator"] == "h" or match["suffix_24_hour"]:
+    if match["hour"].isdigit() and (match["separator"] == "h" or match["suffix_24_hour"]):
         return "pm" if hour == 12 else "am"
     return None
 

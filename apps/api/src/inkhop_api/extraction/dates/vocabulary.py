@@ -6,11 +6,17 @@ from typing import Literal
 from babel import Locale
 from babel.dates import get_day_names, get_month_names
 
-from inkhop_api.extraction.keywords import KEYWORDS_DIRECTORY, KeywordList, load_keywords
+from inkhop_api.extraction.keywords import KeywordList, load_keywords
+from inkhop_api.extraction.keywords.files import load_phrases_by_language
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("dates")
-LOCALES = [Locale(path.parent.name) for path in sorted(KEYWORDS_DIRECTORY.glob("*/dates.toml"))]
+LOCALES = [Locale(language) for language in load_phrases_by_language("dates")]
+HOUR_NUMBERS = {
+    fold_text(name): number
+    for phrases in load_phrases_by_language("dates").values()
+    for number, name in enumerate(phrases.get("hour_names", []), start=1)
+}
 
 
 def list_month_numbers(locales: Iterable[Locale]) -> dict[str, int]:

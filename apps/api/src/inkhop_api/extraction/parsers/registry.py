@@ -6,7 +6,22 @@ from dataclasses import dataclass
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
 from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.parsers.boarding_pass.parser import (
+    parse_boarding_pass,
+    score_boarding_pass,
+)
+from inkhop_api.extraction.parsers.business_card.parser import (
+    parse_business_card,
+    score_business_card,
+)
+from inkhop_api.extraction.parsers.chat_screenshot.parser import (
+    parse_chat_screenshot,
+    score_chat_screenshot,
+)
 from inkhop_api.extraction.parsers.document import parse_document, score_document
+from inkhop_api.extraction.parsers.medicine import parse_medicine, score_medicine
+from inkhop_api.extraction.parsers.poster.parser import parse_poster, score_poster
+from inkhop_api.extraction.parsers.wifi.parser import parse_wifi, score_wifi
 
 
 @dataclass(frozen=True)
@@ -21,5 +36,11 @@ class KindParser:
 
 
 PARSERS: dict[CaptureKind, KindParser] = {
+    "businessCard": KindParser(score_business_card, parse_business_card, ("phones", "emails")),
+    "poster": KindParser(score_poster, parse_poster, ("start",)),
+    "chatScreenshot": KindParser(score_chat_screenshot, parse_chat_screenshot, ("start",)),
+    "boardingPass": KindParser(score_boarding_pass, parse_boarding_pass, ("start",)),
+    "wifi": KindParser(score_wifi, parse_wifi, ("ssid",)),
+    "medicine": KindParser(score_medicine, parse_medicine, ("name",)),
     "document": KindParser(score_document, parse_document, ("title", "body")),
 }

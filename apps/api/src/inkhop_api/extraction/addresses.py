@@ -1,0 +1,33 @@
+"""Recognition of the lines of a postal address."""
+
+import re
+
+from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.text_folding import fold_text
+
+KEYWORDS = load_keywords("address")
+
+STREET_ENDINGS = "|".join(map(re.escape, sorted(KEYWORDS["street_endings"].phrases)))
+COMPOUND_STREET_PATTERN = re.compile(rf"[a-z](?:{STREET_ENDINGS}) ?[0-9]")
+POSTAL_CODE_PATTERN = re.compile(
+    r"[a-z][,.]? ?\b[a-z]{2}\.? ?[0-9]{5}(?:-[0-9]{4})?(?![ -]?[0-9])"  # Oakland, CA 94607
+    r"|\b[a-z]{1,2}[0-9][a-z0-9]? [0-9][a-z]{2}\b(?<![ap]m)"  # EC1A 1BB
+    r"|\b[a-z][0-9][a-z] ?[0-9][a-z][0-9]\b"  # K1A 0B1
+    r"|(?:^|[,·•|-] ?)[0-9]{5} [a-z]{3}"  # 10115 Berlin
+    r"|(?:^|[,·•|] ?)[0-9]{4}(?: ?[a-z]{2}|-[0-9]{3}) [a-z]{3}"  # 1012 AB Amsterdam
+)
+LABEL_PATTERN = re.compile(rf"(?:{KEYWORDS['labels'].pattern.pattern})\.? ?: ?")
+
+
+def is_address(folded_text: str) -> bool:
+    """Return whether `folded_text` has a street with a number, or a postal code."""
+    return any(map(str.isdigit, folded_text)) and bool(
+        KEYWORDS["streets"].search(folded_text)
+        or COMPOUND_STREET_PATTERN.search(folded_text)
+        or POSTAL_CODE_PATTERN.search(folded_text)
+    )
+
+
+def remove_address_label(text: str) -> str:
+    label = LABEL_PATTERN.match(fold_text(text))
+    return text[label.end() :] if label else text

@@ -1,0 +1,80 @@
+"""The start, end and all_day fields of an event, from its days and times."""
+
+from dataclasses import replace
+from datetime import date, datetime, time
+
+from inkhop_api.extraction.dates.date_spans import DateSpan
+from inkhop_api.extraction.dates.resolution import ResolvedDate, is_day_first_locale, resolve_date
+from inkhop_api.extraction.dates.time_spans import TimeSpan
+from inkhop_api.extraction.dates.vocabulary import KEYWORDS
+from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
+from inkhop_api.extraction.line import merge_regions
+from inkhop_api.language_detection import detect_language
+
+# Without other evidence, "at 8" is in the evening and "at 9" is in the morning.
+EARLIEST_MORNING_HOUR = 9
+# No event starts at night, so "at 6" is not a guess.
+LATEST_CERTAIN_AFTERNOON_HOUR = 6
+
+
+def resolve_event_date(span: DateSpan, text: str, context: CaptureContext) -> ResolvedDate | None:
+    """The language of `text` gives the day and month order, except English, which has both."""
+    language = detect_language(text) if span.is_numeric else None
+    locale_tag = language if language and language != "en" else context.locale
+    return resolve_date(
+        span,
+        context.captured_at.date(),
+        is_day_first=is_day_first_locale(locale_tag),
+        direction="future",
+    )
+
+
+def add_days(day: date, day_count: int) -> date:
+    """Saturates at `date.min` and `date.max`, which a request may name as its capture date."""
+    return date.fromordinal(min(max(day.toordinal() + day_count, 1), date.max.toordinal()))
+
+
+def infer_period(times: Candidate[TimeSpan], folded_text: str) -> Candidate[TimeSpan]:
+    """Decide between 7:30 and 19:30 by words such as "breakfast" and "tonight" in `folded_text`."""
+    span, hour = times.value, times.value.start_time.hour
+    if not span.is_period_ambiguous or hour == 12:
+        return times
+    is_morning, is_afternoon = (
+        bool(KEYWORDS[name].search(folded_text)) for name in ("morning", "afternoon")
+    )
+    if hour <= LATEST_CERTAIN_AFTERNOON_HOUR and not is_morning:
+        is_afternoon = True
+    elif is_morning == is_afternoon:
+        is_afternoon = hour < EARLIEST_MORNING_HOUR
+        times = replace(times, is_uncertain=times.is_uncertain or hour <= EARLIEST_MORNING_HOUR)
+    if not is_afternoon:
+        return times
+    end_time = span.end_time and add_twelve_hours(span.end_time)
+    return replace(
+        times, value=replace(span, start_time=add_twelve_hours(span.start_time), end_time=end_time)
+    )
+
+
+def add_twelve_hours(value: time) -> time:
+    return value.replace(hour=(value.hour + 12) % 24)
+
+
+def build_schedule(
+    day: Candidate[date] | None, times: Candidate[TimeSpan] | None, last_day: date | None = None
+) -> FieldCandidates:
+    """Without `times`, the event lasts all day and its end is the start of `last_day`."""
+    if not day:
+        return {}
+    if not times:
+        start = Candidate(datetime.combine(day.value, time.min), day.region, day.is_uncertain)
+        end = replace(start, value=datetime.combine(last_day, time.min)) if last_day else None
+        return {"start": start, "end": end, "all_day": Candidate(True)}
+    regions = [region for region in (day.region, times.region) if region]
+    region = merge_regions(regions) if regions else None
+    is_uncertain = day.is_uncertain or times.is_uncertain
+    start_time, end_time = times.value.start_time, times.value.end_time
+    start = Candidate(datetime.combine(day.value, start_time), region, is_uncertain)
+    if end_time is None:
+        return {"start": start}
+    end_day = add_days(last_day or day.value, 1 if end_time <= start_time else 0)
+    return {"start": start, "end": replace(start, value=datetime.combine(end_day, end_time))}

@@ -1,0 +1,93 @@
+"""Reassembly of the headings and paragraphs that OCR splits into words and lines."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cached_property
+from statistics import fmean
+
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line, join_lines
+from inkhop_api.extraction.rows import Row
+
+# Distances in line heights.
+MAX_WORD_GAP = 0.7
+MAX_CJK_WORD_GAP = 2.0
+MAX_LINE_GAP = 0.7
+MIN_HEIGHT_RATIO = 0.68
+MAX_CJK_WORD_LENGTH = 3
+
+
+@dataclass(frozen=True)
+class Paragraph:
+    """Lines that are read as one text, from top to bottom."""
+
+    lines: tuple[Line, ...]
+
+    @cached_property
+    def text(self) -> str:
+        return " ".join(line.text for line in self.lines)
+
+    @cached_property
+    def folded_text(self) -> str:
+        return " ".join(line.folded_text for line in self.lines)
+
+    @cached_property
+    def height(self) -> float:
+        return fmean(map(get_font_size, self.lines))
+
+
+def get_font_size(line: Line) -> float:
+    """Return the height of `line`, or its width if it runs vertically."""
+    return max(min(line.height, line.width), 1)
+
+
+def have_similar_size(first: Line, second: Line) -> bool:
+    smaller, larger = sorted(map(get_font_size, (first, second)))
+    return smaller / larger >= MIN_HEIGHT_RATIO
+
+
+def are_stacked(upper: Line, lower: Line) -> bool:
+    return lower.top - upper.bottom <= MAX_LINE_GAP * min(upper.height, lower.height)
+
+
+def are_words_of_one_phrase(left: Line, right: Line) -> bool:
+    # Japanese and Chinese names and titles are set with wide spaces between their characters.
+    is_cjk = all(
+        len(line.text) <= MAX_CJK_WORD_LENGTH and line.text >= "々" for line in (left, right)
+    )
+    max_gap = (MAX_CJK_WORD_GAP if is_cjk else MAX_WORD_GAP) * min(left.height, right.height)
+    is_vertical = any(len(line.text) > 1 and line.height > 2 * line.width for line in (left, right))
+    return right.left - left.right <= max_gap and have_similar_size(left, right) and not is_vertical
+
+
+def merge_adjacent_lines(layout: Layout) -> Layout:
+    """Return `layout` with the close, equally sized lines of each row joined."""
+    rows = []
+    for row in layout.rows:
+        phrases = [[row.lines[0]]]
+        for line in row.lines[1:]:
+            if are_words_of_one_phrase(phrases[-1][-1], line):
+                phrases[-1].append(line)
+            else:
+                phrases.append([line])
+        rows.append(Row([join_lines(words) if words[1:] else words[0] for words in phrases]))
+    return Layout(rows)
+
+
+def group_paragraphs(layout: Layout, lines: Sequence[Line]) -> list[Paragraph]:
+    """Return `lines`, which are in reading order, as runs of stacked lines of one size."""
+    ungrouped_lines = dict.fromkeys(lines)
+    paragraphs = []
+    while ungrouped_lines:
+        run = [next(iter(ungrouped_lines))]
+        while (
+            (lower := layout.find_line_below(run[-1]))
+            and lower in ungrouped_lines
+            and are_stacked(run[-1], lower)
+            and have_similar_size(run[-1], lower)
+        ):
+            run.append(lower)
+        for line in run:
+            del ungrouped_lines[line]
+        paragraphs.append(Paragraph(tuple(run)))
+    return paragraphs

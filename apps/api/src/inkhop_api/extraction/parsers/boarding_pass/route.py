@@ -1,0 +1,88 @@
+"""The origin and the destination that a boarding pass prints."""
+
+import re
+from collections.abc import Iterator
+from typing import NamedTuple
+
+from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.capitalization import restore_case
+from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.engine import Candidate
+from inkhop_api.extraction.flights import load_airports
+from inkhop_api.extraction.headings import get_font_size
+from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.labels import find_labelled_values
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line
+from inkhop_api.text_folding import fold_text
+
+KEYWORDS = load_keywords("boarding_pass")
+
+SIZE_WEIGHT = 0.5
+ISOLATED_CODE_WEIGHT = 1.5
+CITY_WEIGHT = 1.5
+LABEL_WEIGHT = 1.5
+MIN_CODE_SCORE = 1.5
+
+CODE_PATTERN = re.compile(r"(?<![A-Z0-9])[A-Z]{3}(?![A-Za-z0-9])")
+CITY_PATTERN = re.compile(r"[^\W\d_]{2,}(?:[ ./-]+[^\W\d_]+){0,3}")
+
+
+class AirportMention(NamedTuple):
+    code: str
+    line: Line
+    score: float
+
+
+def find_airport_mentions(layout: Layout) -> Iterator[AirportMention]:
+    labelled_lines = {
+        value.line
+        for list_name in ("origin", "destination")
+        for value in find_labelled_values(layout, KEYWORDS[list_name])
+    }
+    for line in layout.lines:
+        for code in CODE_PATTERN.findall(line.text):
+            airport = load_airports().get(code)
+            if not airport:
+                continue
+            has_city = bool(airport.city) and fold_text(airport.city) in layout.folded_text
+            # OCR reads the aeroplane between two codes as one arbitrary character.
+            is_isolated = f"({code})" in line.text or bool(
+                re.fullmatch(r"\W*[A-Z]{3}(?:\W*(?:\w|to)?\W*[A-Z]{3})?\W*", line.text)
+            )
+            is_word = code.lower() in KEYWORDS["non_airport_words"].phrases or any(
+                code in line.text[span.start : span.end] for span in find_dates(line.text)
+            )
+            score = (
+                SIZE_WEIGHT * get_font_size(line) / layout.median_line_height
+                + ISOLATED_CODE_WEIGHT * is_isolated
+                + CITY_WEIGHT * has_city
+                + LABEL_WEIGHT * (line in labelled_lines)
+            )
+            if score >= MIN_CODE_SCORE and (not is_word or (has_city and is_isolated)):
+                yield AirportMention(code, line, score)
+
+
+def extract_city(layout: Layout, list_name: str) -> Candidate[str] | None:
+    for value in find_labelled_values(layout, KEYWORDS[list_name]):
+        starts_line = KEYWORDS[list_name].pattern.match(value.label_line.folded_text)
+        is_label = any(
+            labels.pattern.fullmatch(fold_text(value.text)) for labels in KEYWORDS.values()
+        )
+        if starts_line and CITY_PATTERN.fullmatch(value.text) and not is_label:
+            return create_candidate(restore_case(value.text), [value.line], is_uncertain=True)
+    return None
+
+
+def extract_route(layout: Layout) -> tuple[Candidate[str] | None, Candidate[str] | None]:
+    """Return the two most prominent airport codes in reading order, or else the labelled cities."""
+    mentions = list(find_airport_mentions(layout))
+    best_mentions = {item.code: item for item in sorted(mentions, key=lambda item: item.score)}
+    stops = sorted(best_mentions.values(), key=lambda item: -item.score)[:2]
+    if len(stops) < 2:
+        return extract_city(layout, "origin"), extract_city(layout, "destination")
+    origin, destination = sorted(stops, key=mentions.index)
+    return (
+        create_candidate(origin.code, [origin.line]),
+        create_candidate(destination.code, [destination.line]),
+    )

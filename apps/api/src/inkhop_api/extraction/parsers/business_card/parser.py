@@ -1,0 +1,124 @@
+import re
+from collections.abc import Sequence
+
+from inkhop_api.extraction.addresses import is_address, remove_address_label
+from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
+from inkhop_api.extraction.headings import group_paragraphs, merge_adjacent_lines
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.parsers.business_card.company import extract_company, find_company
+from inkhop_api.extraction.parsers.business_card.person import (
+    extract_job_title,
+    extract_name,
+    find_person,
+    is_certain_person,
+)
+from inkhop_api.extraction.parsers.business_card.phones import (
+    NUMBER_PATTERN,
+    PHONE_LABEL,
+    extract_phones,
+)
+from inkhop_api.extraction.parsers.business_card.text_evidence import Card, is_job_title
+from inkhop_api.extraction.parsers.business_card.web_addresses import (
+    extract_web_addresses,
+    find_websites,
+    get_domain_name,
+    is_shared_domain,
+)
+
+PHONE_WEIGHT = 0.4
+EMAIL_WEIGHT = 0.5
+WEBSITE_WEIGHT = 0.15
+ADDRESS_WEIGHT = 0.25
+JOB_TITLE_WEIGHT = 0.3
+DATE_WEIGHT = -0.4
+PRICE_WEIGHT = -0.4
+MAX_CARD_TEXT_LENGTH = 800
+MAX_FREE_LINE_COUNT = 60
+
+PRICE_PATTERN = re.compile(r"(?<![0-9.])[0-9]+[.,][0-9]{2}$", re.MULTILINE)
+TRAILING_PHONE_PATTERN = re.compile(rf"\W+(?:{PHONE_LABEL})[^0-9]{{1,8}}{NUMBER_PATTERN.pattern}")
+
+
+def score_business_card(layout: Layout, context: CaptureContext) -> float:
+    if len(layout.text) > MAX_CARD_TEXT_LENGTH:
+        return 0
+    emails, website = extract_web_addresses(layout)
+    return (
+        PHONE_WEIGHT * bool(extract_phones(layout))
+        + EMAIL_WEIGHT * bool(emails)
+        + WEBSITE_WEIGHT * bool(website)
+        + ADDRESS_WEIGHT * any(is_address(line.folded_text) for line in layout.lines)
+        + JOB_TITLE_WEIGHT * any(is_job_title(line.folded_text) for line in layout.lines)
+        + DATE_WEIGHT
+        * any(span.has_year or not span.is_numeric for span in find_dates(layout.text))
+        + PRICE_WEIGHT * bool(PRICE_PATTERN.search(layout.text))
+    )
+
+
+def parse_business_card(layout: Layout, context: CaptureContext) -> FieldCandidates:
+    phones = extract_phones(layout)
+    layout = merge_adjacent_lines(layout)
+    emails, website = extract_web_addresses(layout)
+    card = build_card(layout, [address.value for address in (*emails, website) if address])
+
+    person = find_person(card)
+    lines = exclude_lines(card.free_lines, person.paragraph.lines if person else ())
+    company = find_company(card, lines)
+    if person and not company and not is_certain_person(card, person):
+        # A shop's card has a single heading, which has the form of a name but is the shop's.
+        company, person = person.paragraph, None
+    lines = exclude_lines(lines, company.lines if company else ())
+    return {
+        "name": extract_name(card, person) if person else None,
+        "title": extract_job_title(card, person, lines) if person else None,
+        "company": extract_company(card, company) if company else None,
+        "phones": phones,
+        "emails": emails,
+        "website": website,
+        "address": extract_address(layout),
+    }
+
+
+def exclude_lines(lines: Sequence[Line], excluded_lines: Sequence[Line]) -> list[Line]:
+    return [line for line in lines if line not in excluded_lines]
+
+
+def has_web_address(line: Line) -> bool:
+    return "@" in line.text or bool(find_websites(line.folded_text))
+
+
+def build_card(layout: Layout, web_addresses: list[str]) -> Card:
+    free_lines = [
+        line
+        for line in layout.lines
+        if line.letter_count > 1
+        and line.is_mostly_letters
+        and not has_web_address(line)
+        and not NUMBER_PATTERN.search(line.folded_text)
+        and not is_address(line.folded_text)
+    ]
+    return Card(
+        layout,
+        free_lines[:MAX_FREE_LINE_COUNT],
+        mailbox_names=[re.sub("@.*|[^a-z]", "", item) for item in web_addresses if "@" in item],
+        domain_names=[
+            get_domain_name(item) for item in web_addresses if not is_shared_domain(item)
+        ],
+    )
+
+
+def extract_address(layout: Layout) -> Candidate[str] | None:
+    lines = [
+        line for line in layout.lines if is_address(line.folded_text) and not has_web_address(line)
+    ]
+    if not lines:
+        return None
+    address = max(group_paragraphs(layout, lines), key=lambda paragraph: len(paragraph.text))
+    parts = []
+    for line in address.lines:
+        phone = TRAILING_PHONE_PATTERN.search(line.folded_text)
+        parts.append(line.text[: phone.start() if phone else None].strip(" ,·•|"))
+    return create_candidate(remove_address_label(", ".join(parts)), address.lines)

@@ -1,0 +1,150 @@
+"""The name and the job title on a business card."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.capitalization import restore_case
+from inkhop_api.extraction.engine import Candidate
+from inkhop_api.extraction.headings import Paragraph, have_similar_size
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.parsers.business_card.text_evidence import (
+    Card,
+    has_keyword,
+    is_job_title,
+    is_organization,
+    measure_coverage,
+)
+from inkhop_api.extraction.person_names import (
+    has_name_form,
+    is_cjk_name,
+    remove_honorifics,
+    starts_with_frequent_name,
+)
+from inkhop_api.text_folding import fold_text
+
+SIZE_WEIGHT = 2.0
+MAILBOX_WEIGHT = 3.0
+HONORIFIC_WEIGHT = 2.5
+FREQUENT_NAME_WEIGHT = 2.0
+TITLE_BELOW_WEIGHT = 2.0
+TITLE_ABOVE_WEIGHT = 1.0
+# A card in Japanese or Chinese repeats the name in smaller Latin letters, which the email matches.
+LARGE_CJK_WEIGHT = 4.5
+DOMAIN_WEIGHT = -1.5
+ORGANIZATION_WEIGHT = -4.0
+SENTENCE_WEIGHT = -2.5
+MIN_LARGE_SIZE_RATIO = 0.85
+MIN_MAILBOX_COVERAGE = 0.4
+MIN_NAME_SCORE = 0.8
+MIN_CERTAIN_NAME_SCORE = 3.0
+
+# "Ada Sample | Owner", and "課長 山田 太郎" at any of its spaces.
+SEGMENT_SEPARATOR_PATTERN = re.compile(r" ?[,|/•·] ?| [-–—] |(?<=[ぁ-鿿]) ")
+
+
+@dataclass(frozen=True)
+class Person:
+    paragraph: Paragraph
+    printed_name: str
+    # A job title on the same line as the name.
+    inline_title: str | None = None
+
+    @property
+    def name(self) -> str:
+        return remove_honorifics(self.printed_name)
+
+
+def find_possible_people(card: Card) -> Iterator[Person]:
+    for line in card.free_lines:
+        paragraph = Paragraph((line,))
+        yield Person(paragraph, line.text)
+        for separator in SEGMENT_SEPARATOR_PATTERN.finditer(line.text):
+            before, after = line.text[: separator.start()], line.text[separator.end() :]
+            for name, title in ((before, after), (after, before)):
+                if is_job_title(fold_text(title)):
+                    yield Person(paragraph, name, title)
+    for pair in card.find_stacked_pairs(card.free_lines):
+        if have_similar_size(*pair.lines) and is_wrapped_name(card, pair):
+            yield Person(pair, pair.text)
+
+
+def is_wrapped_name(card: Card, pair: Paragraph) -> bool:
+    """Return whether the lower line continues a name that starts in the upper line."""
+    upper, lower = pair.lines
+    if upper.text.isupper() != lower.text.isupper():
+        return False
+    return " " not in upper.text + lower.text or (
+        measure_coverage(lower.folded_text, card.mailbox_names) > 0
+        and (
+            starts_with_frequent_name(upper.text)
+            or measure_coverage(upper.folded_text, card.mailbox_names) > 0
+        )
+    )
+
+
+def is_possible_name(name: str) -> bool:
+    folded_name = fold_text(name)
+    return has_name_form(name) and not (
+        is_job_title(folded_name)
+        or has_keyword("legal_forms", folded_name)
+        or has_keyword("departments", folded_name)
+    )
+
+
+def score_person(card: Card, person: Person) -> float:
+    lines, folded_name = person.paragraph.lines, fold_text(person.name)
+    lower, upper = card.layout.find_line_below(lines[-1]), card.layout.find_line_above(lines[0])
+    size_ratio = person.paragraph.height / card.max_font_size
+    return (
+        SIZE_WEIGHT * size_ratio
+        + MAILBOX_WEIGHT
+        * (measure_coverage(folded_name, card.mailbox_names) >= MIN_MAILBOX_COVERAGE)
+        + HONORIFIC_WEIGHT * (person.name != person.printed_name.strip(" ,"))
+        + FREQUENT_NAME_WEIGHT * starts_with_frequent_name(person.name)
+        + TITLE_BELOW_WEIGHT
+        * bool(person.inline_title or (lower and is_job_title(lower.folded_text)))
+        + TITLE_ABOVE_WEIGHT * bool(upper and is_job_title(upper.folded_text))
+        + LARGE_CJK_WEIGHT * (is_cjk_name(person.name) and size_ratio >= MIN_LARGE_SIZE_RATIO)
+        + DOMAIN_WEIGHT * measure_coverage(folded_name, card.domain_names)
+        + ORGANIZATION_WEIGHT * is_organization(fold_text(person.printed_name))
+        + SENTENCE_WEIGHT * has_keyword("sentence_words", folded_name)
+    )
+
+
+def find_person(card: Card) -> Person | None:
+    people = [person for person in find_possible_people(card) if is_possible_name(person.name)]
+    person = max(people, key=lambda person: score_person(card, person), default=None)
+    return person if person and score_person(card, person) >= MIN_NAME_SCORE else None
+
+
+def is_certain_person(card: Card, person: Person) -> bool:
+    return score_person(card, person) >= MIN_CERTAIN_NAME_SCORE
+
+
+def extract_name(card: Card, person: Person) -> Candidate[str]:
+    return create_candidate(
+        person.name.title() if person.name.islower() else restore_case(person.name),
+        person.paragraph.lines,
+        is_uncertain=not is_certain_person(card, person),
+    )
+
+
+def extract_job_title(card: Card, person: Person, lines: Sequence[Line]) -> Candidate[str] | None:
+    """Return the job title in `lines` that is nearest to the name, or else the line under it."""
+    name_line = person.paragraph.lines[-1]
+    if person.inline_title:
+        return create_candidate(restore_case(person.inline_title), [name_line])
+
+    def measure_distance(line: Line) -> float:
+        horizontal_gap = max(-line.measure_horizontal_overlap(name_line), 0)
+        return abs(line.center_y - name_line.center_y) + horizontal_gap
+
+    if title_lines := [line for line in lines if is_job_title(line.folded_text)]:
+        line = min(title_lines, key=measure_distance)
+        return create_candidate(restore_case(line.text).rstrip(","), [line])
+    lower = card.layout.find_line_below(name_line)
+    if lower and lower in lines and not has_keyword("sentence_words", lower.folded_text):
+        return create_candidate(restore_case(lower.text), [lower], is_uncertain=True)
+    return None

@@ -1,0 +1,158 @@
+"""Medicine boxes, blister packs and pharmacy labels."""
+
+import re
+from calendar import monthrange
+from datetime import date
+
+from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.capitalization import restore_case
+from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.dates.schedule import resolve_event_date
+from inkhop_api.extraction.dates.vocabulary import MONTH_NUMBERS, build_name_pattern
+from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
+from inkhop_api.extraction.headings import (
+    Paragraph,
+    are_stacked,
+    get_font_size,
+    group_paragraphs,
+    merge_adjacent_lines,
+)
+from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.labels import find_labelled_values
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line
+from inkhop_api.text_folding import fold_text
+
+KEYWORDS = load_keywords("medicine")
+
+STRENGTH_WEIGHT = 0.4
+FORM_WEIGHT = 0.4
+SUBSTANCE_WEIGHT = 0.4
+MEDICAL_WORD_WEIGHT = 0.25
+MAX_MEDICAL_WORD_COUNT = 3
+
+# A pharmacy label prints the pharmacy's name largest, and the drug's next to its strength.
+STRENGTH_LINE_FACTOR = 1.3
+MAX_CERTAIN_RIVAL_RATIO = 0.8
+MIN_NAME_LENGTH = 3
+MAX_NAME_LINE_COUNT = 2
+
+NUMBER = r"[0-9]+(?:[.,][0-9]+)?"
+DOSE = rf"{NUMBER} ?(?:mg|mcg|[µμu]g|i\.?u|u\.?i|i\.e|毫克)(?![a-z])"
+STRENGTH_PATTERN = re.compile(
+    rf"(?<![0-9.,])(?:{NUMBER} ?/ ?)?{DOSE}(?: ?[/+] ?(?:{DOSE}|(?:{NUMBER} ?)?(?:ml|g)\b))*"
+)
+# Grams and percentages are also pack sizes and discounts.
+WEAK_STRENGTH_PATTERN = re.compile(r"(?<![0-9.,])[0-9](?:[.,][0-9]+)? ?(?:%|g\b)")
+SUBSTANCE_PATTERN = re.compile(
+    rf"[a-z]{{2}}(?:{'|'.join(KEYWORDS['substance_endings'].phrases)})\b"
+)
+EXPIRY_MONTH = rf"(?P<month>1[0-2]|0?[1-9]|{build_name_pattern(MONTH_NUMBERS)})"
+EXPIRY_MONTH_PATTERNS = (
+    re.compile(
+        rf"{EXPIRY_MONTH}[ ./-]{{1,2}}(?:20)?(?P<year>[0-9]{{2}})(?![0-9]|[./-][0-9]|,? 20)"
+    ),
+    re.compile(rf"20(?P<year>[0-9]{{2}})[ ./年-]{EXPIRY_MONTH}(?![./月-]?[0-9])"),
+)
+
+
+def score_medicine(layout: Layout, context: CaptureContext) -> float:
+    text = layout.folded_text
+    word_count = KEYWORDS["medical_words"].count_distinct(text)
+    return (
+        STRENGTH_WEIGHT * bool(STRENGTH_PATTERN.search(text))
+        + FORM_WEIGHT * bool(KEYWORDS["forms"].search(text))
+        + SUBSTANCE_WEIGHT * bool(SUBSTANCE_PATTERN.search(text))
+        + MEDICAL_WORD_WEIGHT * min(word_count, MAX_MEDICAL_WORD_COUNT)
+    )
+
+
+def parse_medicine(layout: Layout, context: CaptureContext) -> FieldCandidates:
+    layout = merge_adjacent_lines(layout)
+    return {
+        "name": extract_name(layout),
+        "strength": extract_strength(layout),
+        "instructions": extract_instructions(layout),
+        "expiry_date": extract_expiry_date(layout, context),
+    }
+
+
+def get_product_name(text: str) -> str:
+    """Return the part of `text` before its strength and its dosage form."""
+    patterns = (STRENGTH_PATTERN, WEAK_STRENGTH_PATTERN, KEYWORDS["forms"].pattern)
+    matches = (pattern.search(fold_text(text)) for pattern in patterns)
+    name = text[: min((match.start() for match in matches if match), default=None)]
+    return " ".join(re.sub("[®™*]", " ", name).split())
+
+
+def extract_name(layout: Layout) -> Candidate[str] | None:
+    def score_name(paragraph: Paragraph) -> float:
+        has_strength = STRENGTH_PATTERN.search(paragraph.folded_text)
+        return paragraph.height * (STRENGTH_LINE_FACTOR if has_strength else 1)
+
+    lines = [
+        line
+        for line in layout.lines
+        if line.width > line.height
+        and sum(map(str.isalpha, get_product_name(line.text))) >= MIN_NAME_LENGTH
+    ]
+    if not lines:
+        return None
+    best, *rivals = sorted(group_paragraphs(layout, lines), key=score_name, reverse=True)
+    has_rival = any(
+        score_name(rival) > MAX_CERTAIN_RIVAL_RATIO * score_name(best) for rival in rivals
+    )
+    name = Paragraph(best.lines[:MAX_NAME_LINE_COUNT])
+    return create_candidate(
+        restore_case(get_product_name(name.text)), name.lines, is_uncertain=has_rival
+    )
+
+
+def extract_strength(layout: Layout) -> Candidate[str] | None:
+    for pattern in (STRENGTH_PATTERN, WEAK_STRENGTH_PATTERN):
+        for line in sorted(layout.lines, key=get_font_size, reverse=True):
+            if match := pattern.search(line.folded_text):
+                strength = line.text[match.start() : match.end()].replace("MG", "mg")
+                return create_candidate(
+                    strength, [line], is_uncertain=pattern is WEAK_STRENGTH_PATTERN
+                )
+    return None
+
+
+def starts_other_section(line: Line) -> bool:
+    return any(
+        KEYWORDS[name].pattern.match(line.folded_text)
+        for name in ("other_headings", "expiry_labels")
+    )
+
+
+def extract_instructions(layout: Layout) -> Candidate[str] | None:
+    """Return the printed directions word for word, without their heading."""
+    for line in layout.lines:
+        heading = KEYWORDS["instruction_headings"].pattern.match(line.folded_text)
+        if not heading and not KEYWORDS["instruction_verbs"].pattern.match(line.folded_text):
+            continue
+        lines = [line]
+        while (lower := layout.find_line_below(lines[-1])) and are_stacked(lines[-1], lower):
+            if starts_other_section(lower):
+                break
+            lines.append(lower)
+        text = Paragraph(tuple(lines)).text[heading.end() if heading else 0 :]
+        if instructions := text.lstrip(" :：-】]"):
+            return create_candidate(instructions, lines)
+    return None
+
+
+def extract_expiry_date(layout: Layout, context: CaptureContext) -> Candidate[date] | None:
+    """A pack that prints only a month expires on that month's last day."""
+    for value in find_labelled_values(layout, KEYWORDS["expiry_labels"]):
+        text = fold_text(value.text).lstrip(" .:")
+        for pattern in EXPIRY_MONTH_PATTERNS:
+            if match := pattern.match(text):
+                year = 2000 + int(match["year"])
+                month = MONTH_NUMBERS.get(match["month"]) or int(match["month"])
+                return create_candidate(date(year, month, monthrange(year, month)[1]), [value.line])
+        for span in find_dates(text):
+            if day := resolve_event_date(span, layout.text, context):
+                return create_candidate(day.value, [value.line], is_uncertain=day.is_ambiguous)
+    return None

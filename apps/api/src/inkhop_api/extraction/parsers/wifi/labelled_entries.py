@@ -1,0 +1,106 @@
+"""The "label: value" entries of a router sticker or a Wi-Fi sign."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from typing import Literal
+
+from inkhop_api.extraction.keywords import KeywordList, load_keywords
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line
+
+KEYWORDS = load_keywords("wifi")
+# The columns of a table are much further apart than its rows.
+HORIZONTAL_GAP_DISCOUNT = 4
+
+# "heading" is a label such as "Free Wi-Fi", which the network's name may follow.
+Role = Literal["ssid", "password", "heading", "other"]
+
+# The first list that matches a label decides its role.
+ROLES_BY_LIST_NAME: dict[str, Role] = {
+    "other_labels": "other",
+    "password_labels": "password",
+    "ssid_labels": "ssid",
+    "wifi_words": "heading",
+}
+LABEL_WORDS = KeywordList(
+    phrase for name in (*ROLES_BY_LIST_NAME, "label_fillers") for phrase in KEYWORDS[name].phrases
+)
+LABEL_WORD = (
+    rf"(?:(?:2[.,]4|5|6) ?g(?:hz)?|(?:{LABEL_WORDS.pattern.pattern})(?:(?<=wpa|sid)[123])?)"
+)
+# A run of label words, as in "Wi-Fi name (SSID)", that is not part of a value such as "Free_Wifi".
+LABEL_PATTERN = re.compile(
+    rf"(?<![a-z0-9_-]){LABEL_WORD}(?:[ /()&-]{{0,3}}{LABEL_WORD}){{0,7}}\)?"
+    r"(?:\.? ?(?P<colon>[:=;]) ?|\.?$| [-|>] | )"
+)
+
+
+@dataclass(frozen=True)
+class Label:
+    role: Role
+    start: int
+    end: int
+    has_colon: bool
+    mentions_wifi: bool
+
+
+@dataclass(frozen=True)
+class Entry:
+    label: Label
+    value: str
+    line: Line
+    is_inline: bool
+
+
+def find_labels(line: Line) -> list[Label]:
+    labels: list[Label] = []
+    for match in LABEL_PATTERN.finditer(line.folded_text):
+        roles = [
+            role for name, role in ROLES_BY_LIST_NAME.items() if KEYWORDS[name].search(match[0])
+        ]
+        if not roles:
+            continue
+        label = Label(roles[0], *match.span(), bool(match["colon"]), "heading" in roles)
+        # The value of the previous label may hold label words too: "Network: Cafe WiFi".
+        introduces_value = label.has_colon or (
+            label.role == "password" and label.end < len(line.text)
+        )
+        if not labels or (introduces_value and (label.has_colon or label.start > labels[-1].end)):
+            labels.append(label)
+    return labels
+
+
+def is_value_line(line: Line) -> bool:
+    """Return whether `line` has no label, other than the "WiFi" in a name such as "Cafe WiFi"."""
+    return all(
+        label.role == "heading" and not label.has_colon and label.end - label.start < len(line.text)
+        for label in find_labels(line)
+    )
+
+
+def find_entries(layout: Layout) -> Iterator[Entry]:
+    """Yield each label with the text after it, or else with the line to its right or below it."""
+    for line in layout.lines:
+        labels = find_labels(line)
+        value_ends = [*(label.start for label in labels[1:]), None]
+        for label, value_end in zip(labels, value_ends, strict=False):
+            if value := line.text[label.end : value_end].strip(" ,/|" if value_end else " "):
+                yield Entry(label, value, line, is_inline=True)
+            elif value_line := find_value_line(layout, line):
+                yield Entry(label, value_line.text.lstrip(" :："), value_line, is_inline=False)
+
+
+def find_value_line(layout: Layout, label_line: Line) -> Line | None:
+    right, lower = layout.find_line_right_of(label_line), layout.find_line_below(label_line)
+    neighbors = [
+        line for line in (right, lower) if line and len(line.text) > 1 and is_value_line(line)
+    ]
+    return min(
+        neighbors,
+        key=lambda line: (
+            max(line.left - label_line.right, 0) / HORIZONTAL_GAP_DISCOUNT
+            + abs(line.center_y - label_line.center_y)
+        ),
+        default=None,
+    )

@@ -1,0 +1,142 @@
+"""Router stickers and Wi-Fi signs."""
+
+import re
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
+from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.parsers.wifi.labelled_entries import Entry, find_entries, is_value_line
+
+KEYWORDS = load_keywords("wifi")
+
+WIFI_WORD_WEIGHT = 0.35
+SHORT_SIGN_WEIGHT = 0.35
+MAX_SHORT_SIGN_LENGTH = 120
+SSID_ENTRY_WEIGHT = 0.4
+PASSWORD_ENTRY_WEIGHT = 0.7
+MAX_SIGN_TEXT_LENGTH = 1000
+
+WIFI_LABEL_WEIGHT = 1.0
+HEADING_WEIGHT = -2.0
+COLON_WEIGHT = 0.5
+PROSE_WEIGHT = -2.0
+SHORT_PASSWORD_WEIGHT = -1.5
+MIN_ENTRY_SCORE = -2.0
+MIN_CERTAIN_ENTRY_SCORE = -0.5
+MIN_PASSWORD_LENGTH = 8
+
+QUOTES = '"“”„«»「」'
+# Routers print long keys in groups of four, which are typed without the spaces.
+GROUPED_KEY_PATTERN = re.compile(r"(?=.*[0-9])(?:\w{4} ){2,}\w{1,4}|[0-9 ]+")
+UNLABELLED_PASSWORD_PATTERN = re.compile(r"(?!www\.|http|@)[!-~]{8,}")
+# Glyphs that many typefaces draw alike, where the neighbouring characters do not decide them.
+CONFUSABLE_PATTERN = re.compile(r"[0-9][OIl]|[OI][0-9]|[A-Z][01l][A-Z]|[a-z]I|[a-z][01][a-z]")
+
+
+class Credential(NamedTuple):
+    text: str
+    line: Line
+    is_guess: bool
+
+
+def score_wifi(layout: Layout, context: CaptureContext) -> float:
+    text = layout.folded_text
+    has_wifi_word = len(text) <= MAX_SIGN_TEXT_LENGTH and bool(KEYWORDS["wifi_words"].search(text))
+    is_short = len(text) <= MAX_SHORT_SIGN_LENGTH
+    if not has_wifi_word and not is_short:
+        return 0
+    roles = {entry.label.role for entry in find_entries(layout) if score_entry(entry) >= 0}
+    if not has_wifi_word and not {"ssid", "password"} <= roles:
+        return 0
+    return (
+        WIFI_WORD_WEIGHT * has_wifi_word
+        + SHORT_SIGN_WEIGHT * is_short
+        + SSID_ENTRY_WEIGHT * ("ssid" in roles)
+        + PASSWORD_ENTRY_WEIGHT * ("password" in roles)
+    )
+
+
+def parse_wifi(layout: Layout, context: CaptureContext) -> FieldCandidates:
+    text = layout.folded_text
+    is_open = bool(KEYWORDS["open_network"].search(text))
+    entries = [entry for entry in find_entries(layout) if score_entry(entry) >= MIN_ENTRY_SCORE]
+    password = None if is_open else find_password(layout, entries)
+    ssid = find_ssid(layout, entries, password)
+    is_wep = re.search(r"\bwep\b", text) and "wpa" not in text
+    return {
+        "ssid": ssid and create_credential_candidate(ssid),
+        "password": password and create_credential_candidate(password),
+        "security": Candidate("nopass" if is_open else "WEP" if is_wep else "WPA"),
+        "is_wpa3": Candidate("wpa3" in text and "wpa2" not in text),
+    }
+
+
+def score_entry(entry: Entry) -> float:
+    label = entry.label
+    has_spaces = " " in entry.value and not GROUPED_KEY_PATTERN.fullmatch(entry.value)
+    is_prose = has_spaces and not label.has_colon and (entry.is_inline or label.role == "password")
+    return (
+        WIFI_LABEL_WEIGHT * label.mentions_wifi
+        + HEADING_WEIGHT * (label.role == "heading")
+        + COLON_WEIGHT * label.has_colon
+        + PROSE_WEIGHT * is_prose
+        + SHORT_PASSWORD_WEIGHT
+        * (label.role == "password" and len(entry.value) < MIN_PASSWORD_LENGTH)
+    )
+
+
+def select_entry(entries: Sequence[Entry]) -> Credential | None:
+    if not (entry := max(entries, key=score_entry, default=None)):
+        return None
+    return Credential(entry.value, entry.line, score_entry(entry) < MIN_CERTAIN_ENTRY_SCORE)
+
+
+def list_unlabelled_values(layout: Layout, entries: Sequence[Entry]) -> list[Credential]:
+    """The text before a colon is dropped: it is an icon, or a label in an unknown language."""
+    labelled_lines = {entry.line for entry in entries if entry.label.role != "heading"}
+    return [
+        Credential(value, line, is_guess=True)
+        for line in layout.lines
+        if line not in labelled_lines
+        and is_value_line(line)
+        and len(value := re.split("[:：]", line.text, maxsplit=1)[-1].strip()) > 1
+    ]
+
+
+def find_password(layout: Layout, entries: Sequence[Entry]) -> Credential | None:
+    if password := select_entry([entry for entry in entries if entry.label.role == "password"]):
+        is_grouped = GROUPED_KEY_PATTERN.fullmatch(password.text)
+        return password._replace(text=password.text.replace(" ", "")) if is_grouped else password
+    values = [
+        value
+        for value in reversed(list_unlabelled_values(layout, entries))
+        if UNLABELLED_PASSWORD_PATTERN.fullmatch(value.text)
+    ]
+    return max(values, key=lambda value: any(map(str.isdigit, value.text)), default=None)
+
+
+def find_ssid(
+    layout: Layout, entries: Sequence[Entry], password: Credential | None
+) -> Credential | None:
+    ssid_entries = [
+        entry
+        for entry in entries
+        if entry.label.role in ("ssid", "heading")
+        and not (password and entry.value == password.text)
+    ]
+    if ssid_entries or not password:
+        return select_entry(ssid_entries)
+    values = list_unlabelled_values(layout, entries)
+    upper_values = [value for value in values if value.line.center_y < password.line.top]
+    return upper_values[-1] if upper_values else None
+
+
+def create_credential_candidate(credential: Credential) -> Candidate[str]:
+    is_uncertain = credential.is_guess or bool(CONFUSABLE_PATTERN.search(credential.text))
+    return create_candidate(
+        credential.text.strip(QUOTES), [credential.line], is_uncertain=is_uncertain
+    )
