@@ -14,6 +14,7 @@ test.each([
   [['4012 8888 8888 1882'], 'unverified'],
   [['6200 0000 0000 0006'], 'unverified'],
   [['4012', 'room', '8888', 'room', '8888', 'room', '1881'], 'unverified'],
+  [['4000', '1234 5678 9020'], 'unverified'],
   [['4012888888881882'], 'partial'],
   [['4012 8888 8888'], 'partial'],
 ])('the lines %j match as %s', (lines, expected) => {

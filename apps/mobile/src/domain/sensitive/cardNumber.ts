@@ -16,13 +16,16 @@ export type CardNumberMatch = (typeof MATCH_RANKING)[number] | 'none';
 const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   o: '0',
   d: '0',
+  u: '0',
   i: '1',
   z: '2',
   e: '2',
+  a: '4',
   h: '4',
   s: '5',
   b: '6',
   l: '6',
+  t: '7',
   '?': '7',
   g: '9',
   q: '9',
@@ -40,9 +43,9 @@ const NUMBER_FRAGMENT = new RegExp(`^${DIGIT}{4,}(?: ${DIGIT}{2,})*$`);
 const ISSUER_PREFIX = /^[2-6]/;
 const EAN_13 = /^\d{13}$/;
 const IBAN = /\b[a-z]{2}\d\d [a-z\d]{4}(?: \d{4}){2,}/;
-const OTHER_NUMBER_LABEL =
-  /\b(?:iban|imei|iccid|s\/?n|serial|ref|reference|tracking|order|key|tel|phone|fax)\b/;
-const YEAR_OR_ROUND_PRICE = /^(?:(?:19|20)\d\d|[1-9]\d+0)$/;
+const LABELLED_OTHER_NUMBER =
+  /\b(?:imei|iccid|s\/?n|serial|ref|reference|tracking|order|key|tel|phone|fax) ?(?:no|number|id)?[ .:#]*\d[\d -]*/g;
+const YEAR_OR_ROUND_PRICE = /^(?:(?:19|20)\d\d|[1-9]\d{2,4}0)$/;
 
 const STANDARD_DIGIT_COUNT = 16;
 const AMEX_DIGIT_COUNT = 15;
@@ -56,13 +59,15 @@ const MAX_CANDIDATE_COUNT = 100;
 type Fragment = { text: string; lineIndex: number };
 
 export function matchCardNumber(normalizedLines: string[]): CardNumberMatch {
-  const matches = [...matchWithinLines(normalizedLines), ...matchAcrossLines(normalizedLines)];
+  const lines = normalizedLines
+    .filter((line) => !IBAN.test(line))
+    .map((line) => line.replace(LABELLED_OTHER_NUMBER, ''));
+  const matches = [...matchWithinLines(lines), ...matchAcrossLines(lines)];
   return MATCH_RANKING.find((match) => matches.includes(match)) ?? 'none';
 }
 
 function matchWithinLines(lines: string[]): CardNumberMatch[] {
   return lines
-    .filter((line) => !IBAN.test(line) && !OTHER_NUMBER_LABEL.test(line))
     .flatMap((line) => line.match(CARD_NUMBER) ?? [])
     .filter((candidate) => isMostlyDigits(candidate) && !areYearsOrPrices(candidate.split(' ')))
     .slice(0, MAX_CANDIDATE_COUNT)

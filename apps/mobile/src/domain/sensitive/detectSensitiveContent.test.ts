@@ -20,6 +20,7 @@ describe('payment cards', () => {
     ['an upside-down card, read from its last line', 'ADA SAMPLE\n1881\n8888\n8888\n4012'],
     ['a card with overlapping fragments', 'DEBIT\n242424242\n4242\n4242\n08/29\nVALID THRU'],
     ['a card on top of a receipt', 'Tea 2.50\nTOTAL 2.50\n4242 4242 4242 4242\n08/29'],
+    ['a number after an unrelated label', 'Can you order with 4242 4242 4242 4242'],
     ['a number typed in a chat', 'Use my card, it is 4242-4242-4242-4242\nThanks!'],
     [
       'the back of a card',
@@ -35,6 +36,7 @@ describe('payment cards', () => {
     ['misread digits with an expiry date', '4000 1234 5L78 OOOO\n08/29'],
     ['misread digits with a network', '5412 OOOO 5L78 9011\nmastercard'],
     ['a number with a covered group', '4242 4242 4242\n08/29\nADA SAMPLE'],
+    ['a front with an unread number', 'VALID THRU 08/29\nADA SAMPLE'],
     ['a valid number without groups', '4012888888881881'],
     ['a front without a number', 'Harborlark\nADA SAMPLE\nVISA\nDebit'],
     ['a signature panel', 'AUTHORIZED SIGNATURE\n123\nNOT VALID UNLESS SIGNED'],
@@ -66,6 +68,7 @@ describe('machine-readable zones', () => {
     ['fillers read as guillemets', 'P<UTO SAMPLE«ADA«««««««« ««««««'],
     ['0 read as O in the document number', 'X12345673OUTO9002155F3106305<<<<<<<<<<<<<<06'],
     ['0 read as O in the dates', 'X123456730UTO9OO2155F31O63O5<<<<<<<<<<<<<<06'],
+    ['its padding cut off', 'P<UTOSAMPLE<<ADA<MARIA'],
     ['no fillers', 'X123456730UTO9002155F3106305'],
     ['two damaged lines', 'IDUTO123456789<<<<<<<<<<<<\nSAMPLE<<ADA<MARIA<<<<<<<<<<'],
   ])('a zone with %s is certain', (_, text) => {
@@ -74,6 +77,7 @@ describe('machine-readable zones', () => {
 
   test.each([
     ['a name line', 'SAMPLE<<ADA<MARIA<<<<<<<<<<<<<'],
+    ['a truncated data line', 'X1234567<3UTO9002155F310'],
     ['a line with wrong check digits', '9002151F3106301UTO<<<<<<<<<<<6'],
   ])('%s alone is unsure', (_, text) => {
     expect(detectText(text)).toBe('unsure');
@@ -116,6 +120,7 @@ describe('identity documents without a machine-readable zone', () => {
       'Library card\nName\nAda Sample\nMember number\n2048 7731\nDate of birth\n17 May 1991',
     ],
     ['a licence with an unread title', '1. SAMPLE\n3. 15.02.1990\n4a. 01.07.2021\n4b. 30.06.2031'],
+    ['a licence with half its title', 'LICENSE\nSAMPLE, ADA\nDOB 02/15/90'],
     ['a social security card', 'SOCIAL SECURITY\n000-12-3456\nADA SAMPLE'],
     ['a French health card', 'carte vitale\nADA SAMPLE\n2 90 02 75 123 456 78'],
     ['an Aadhaar card', 'Government of India\nAda Sample\nDOB: 15/02/1990\nFemale\n9999 1234 5678'],
@@ -199,6 +204,8 @@ describe('other subjects', () => {
       "an official's business card",
       'Republic of Utopia\nPassport Office\nAda Sample\nTel 2025550142\nada@utopia.example',
     ],
+    ["a French banker's business card", 'Ada Sample\nVisa Crédit\nBanque du Port\n01 99 00 12 34'],
+    ["a driving school's poster", 'Führerschein ab 17\n030 23125042'],
     ['a router sticker', 'SSID Attic\nWPA key 4242 4242 4242 4242\nS/N\n4012888888881881'],
     ['a pharmacy label', 'Name: Ada Sample\nDOB 02/15/1990\nTake one tablet daily\nExp 06/30/2028'],
     ['a product label', 'Discover Platinum\n4001234520025'],

@@ -9,12 +9,13 @@ const WEIGHTS = {
   nationalNumber: 0.35,
   birthDateLabel: 0.3,
   lifetimeDateSpan: 0.25,
+  partialTitle: 0.2,
   issuingState: 0.2,
   identityLabel: 0.15,
   commonLabel: 0.07,
   numberWithTitle: 0.1,
   otherSubject: -0.35,
-  contactDetails: -0.15,
+  contactDetails: -0.2,
   noValues: -0.3,
 };
 /** Personal details without a document's title may be a form or a membership card: ask at most. */
@@ -82,6 +83,7 @@ export function scoreIdentityDocument(analysis: TextAnalysis): number {
   const score = sumEvidence(WEIGHTS, {
     partialZone: zoneMatch === 'partial',
     documentTitle: hasTitle,
+    partialTitle: !hasTitle && labelGroups.has('titleWord'),
     numberedLicenceFields: new Set(text.match(LICENCE_FIELD_NUMBER)).size > 1,
     nationalNumber: NATIONAL_NUMBER.test(text),
     birthDateLabel: labelGroups.has('birthDate'),

@@ -14,8 +14,11 @@ const DOCUMENT_HEADER = /^[pvia]<(?:[a-z0]{3}|d<<)[a-z\d]{2}/;
 const DELIMITED_FIELD = /[a-z\d]{2}<{1,2}[a-z\d]|\d{6}<{6}/;
 /** Recognizers read some fillers as K or C. */
 const FILLER_RUN = /<<<|[<kc]{6}/;
-/** The birth date, the sex and the expiry date. Each date is YYMMDD and a check digit. */
-const DATE_FIELDS = /(\d\d[01]\d[0-3]\d\d)[mfx<](\d\d[01]\d[0-3]\d\d)/;
+/** YYMMDD and a check digit. */
+const DATE_FIELD = '(\\d\\d[01]\\d[0-3]\\d\\d)';
+const BIRTH_DATE_AND_SEX = new RegExp(`${DATE_FIELD}[mf]\\d`);
+/** The birth date, the sex and the expiry date. */
+const DATE_FIELDS = new RegExp(`${DATE_FIELD}[mfx<]${DATE_FIELD}`);
 
 export function matchMachineReadableZone(normalizedLines: string[]): ZoneMatch {
   const matches = normalizedLines
@@ -29,11 +32,13 @@ export function matchMachineReadableZone(normalizedLines: string[]): ZoneMatch {
 }
 
 function matchZoneLine(line: string): ZoneMatch {
-  const dates = DATE_FIELDS.exec(line.replaceAll('o', '0').replace(/[il]/g, '1'))?.slice(1);
-  if (dates?.every(hasValidCheckDigit)) return 'complete';
-  if (dates && line.includes('<')) return 'partial';
-  if (!FILLER_RUN.test(line) || !DELIMITED_FIELD.test(line)) return 'none';
-  return DOCUMENT_HEADER.test(line) ? 'complete' : 'partial';
+  const numericLine = line.replaceAll('o', '0').replace(/[il]/g, '1');
+  if (DATE_FIELDS.exec(numericLine)?.slice(1).every(hasValidCheckDigit)) return 'complete';
+  if (DOCUMENT_HEADER.test(line) && line.includes('<<')) return 'complete';
+
+  const isDataLine = line.includes('<') && BIRTH_DATE_AND_SEX.test(numericLine);
+  const isPaddedLine = FILLER_RUN.test(line) && DELIMITED_FIELD.test(line);
+  return isDataLine || isPaddedLine ? 'partial' : 'none';
 }
 
 function hasValidCheckDigit(dateField: string): boolean {

@@ -16,7 +16,7 @@ const WEIGHTS = {
   cardholderLabel: 0.15,
   securityCodeLabel: 0.25,
   cardBackNotice: 0.25,
-  sparseTextWithNumber: 0.1,
+  sparseTextWithCardData: 0.1,
   sparseTextWithOneNetwork: 0.2,
   otherSubject: -0.35,
 };
@@ -52,6 +52,7 @@ export function scorePaymentCard(analysis: TextAnalysis): number {
   const hasValidityLabel = keywordGroups.has('cardValidity');
   // By itself, 08/29 is as likely a day in August.
   const hasExpiryDate = (hasNumber || hasValidityLabel) && EXPIRY_DATE.test(text);
+  const hasCardData = hasNumber || hasExpiryDate;
   const isSparse = text.length <= MAX_SPARSE_TEXT_LENGTH && !hasContactDetails;
   // A receipt prints long numbers and names the card that paid, so neither is evidence there.
   const isReceipt = hasReceiptContent(analysis);
@@ -69,14 +70,14 @@ export function scorePaymentCard(analysis: TextAnalysis): number {
     unverifiedNumber: numberMatch === 'unverified',
     partialNumber: !isReceipt && numberMatch === 'partial',
     expiryDate: hasExpiryDate,
-    validityLabel: hasValidityLabel && (hasNumber || hasExpiryDate),
+    validityLabel: hasValidityLabel && hasCardData,
     network: networkCount > 0,
     product: !isReceipt && keywordGroups.has('cardProduct'),
     bank: !isReceipt && keywordGroups.has('bank'),
-    cardholderLabel: !isReceipt && (hasNumber || hasExpiryDate) && keywordGroups.has('cardholder'),
+    cardholderLabel: !isReceipt && hasCardData && keywordGroups.has('cardholder'),
     securityCodeLabel: keywordGroups.has('securityCode') && SECURITY_CODE.test(text),
     cardBackNotice: noticeCount,
-    sparseTextWithNumber: isSparse && hasNumber,
+    sparseTextWithCardData: isSparse && hasCardData,
     // Many cards have no number on the front.
     sparseTextWithOneNetwork: isSparse && !hasNumber && hasOneNetwork,
     otherSubject: (hasOtherSubject || isReceipt) && !isCorroborated,

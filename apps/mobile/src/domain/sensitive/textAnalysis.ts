@@ -31,7 +31,13 @@ const MAX_LABEL_LENGTH = 50;
 const MAX_LABEL_WORD_COUNT = 6;
 const LABEL_SEPARATOR = /[/|:]|\d{2,}/;
 const EMAIL_ADDRESS = /\w@[\w-]+\.[a-z]/;
-const WEBSITE_OR_PHONE = /\bwww\.|https?:|\b(?:tel|phone|fax|call)\b|\+\d|\b\d{3}[ .-]\d{4}$/m;
+const CONTACT_PATTERNS = Object.values({
+  website: /\bwww\.|https?:/,
+  phoneLabel: /\b(?:tel|phone|fax|call)\b/,
+  internationalPhone: /\+\d[\d ()-]{7}/,
+  northAmericanPhone: /\b\d{3}[ .-]\d{4}$/m,
+  phoneWithTrunkPrefix: /^0[1-9](?=.* )(?: ?\d){7,10}$/m,
+});
 const OTHER_SUBJECT_GROUPS = Object.keys(otherSubjectKeywords) as KeywordGroup[];
 
 const findKeywordGroups = createKeywordMatcher(KEYWORDS);
@@ -49,7 +55,7 @@ export function analyzeText(textLines: TextLine[]): TextAnalysis {
     lines,
     keywordGroups,
     labelGroups: findKeywordGroups(labels.join('\n')),
-    hasContactDetails: WEBSITE_OR_PHONE.test(text),
+    hasContactDetails: CONTACT_PATTERNS.some((pattern) => pattern.test(text)),
     hasOtherSubject:
       text.length > MAX_CARD_TEXT_LENGTH ||
       EMAIL_ADDRESS.test(text) ||
