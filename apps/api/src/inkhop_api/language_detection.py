@@ -5,21 +5,38 @@ from functools import cache
 
 from py3langid.langid import MODEL_FILE, LanguageIdentifier
 
-LANGUAGES = ("en", "es", "fr", "de", "it", "pt", "nl", "ja", "zh")
+from inkhop_api.extraction.keywords import load_vocabularies
+from inkhop_api.text_folding import fold_text
+
+VOCABULARIES = load_vocabularies()
+# Identified in addition to the languages that have keyword files.
+OTHER_LANGUAGES = {"ar", "el", "he", "hi", "hu", "no", "ro", "ru", "th", "uk"}
 MAX_SAMPLE_LENGTH = 2000
-MIN_PROBABILITY = 0.4
+# Character statistics are unreliable on a few words, so a keyword multiplies its language's odds.
+KEYWORD_ODDS_FACTOR = 6
+MAX_COUNTED_KEYWORDS = 3
+MIN_KEYWORD_LENGTH = 3
+MIN_PROBABILITY = 0.5
+
 WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
 
 
 @cache
 def load_language_identifier() -> LanguageIdentifier:
     identifier = LanguageIdentifier.from_model_file(MODEL_FILE, norm_probs=True)
-    identifier.set_languages(LANGUAGES)
+    identifier.set_languages(OTHER_LANGUAGES.union(VOCABULARIES))
     return identifier
 
 
 def detect_language(text: str) -> str | None:
     """Return the ISO 639-1 code of the language of `text`, or None if it is inconclusive."""
-    sample = " ".join(WORD_PATTERN.findall(text[:MAX_SAMPLE_LENGTH].lower()))
-    language, probability = load_language_identifier().classify(f" {sample} ")
-    return str(language) if sample and probability >= MIN_PROBABILITY else None
+    words = WORD_PATTERN.findall(text[:MAX_SAMPLE_LENGTH].lower())
+    if not words:
+        return None
+    folded_words = {fold_text(word) for word in words if len(word) >= MIN_KEYWORD_LENGTH}
+    odds: dict[str, float] = dict(load_language_identifier().rank(f" {' '.join(words)} "))
+    for language, vocabulary in VOCABULARIES.items():
+        keyword_count = min(len(folded_words & vocabulary), MAX_COUNTED_KEYWORDS)
+        odds[language] *= KEYWORD_ODDS_FACTOR**keyword_count
+    best_language = max(odds, key=lambda language: odds[language])
+    return best_language if odds[best_language] >= MIN_PROBABILITY * sum(odds.values()) else None

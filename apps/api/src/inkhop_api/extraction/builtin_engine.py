@@ -1,23 +1,44 @@
-"""Extraction without a model server: text lines, layout, kind, then that kind's parser."""
+"""Extraction without a model server: from the phone's text lines if they suffice, else by OCR."""
 
 from inkhop_api.concurrency import WorkerPool
 from inkhop_api.errors import InvalidInputError
+from inkhop_api.extraction.barcodes.reader import read_barcode_extraction
 from inkhop_api.extraction.engine import ExtractionInput, RawExtraction
+from inkhop_api.extraction.fast_path import parse_text_lines
 from inkhop_api.extraction.image import decode_jpeg
 from inkhop_api.extraction.ocr.recognizer import TextRecognizer
-from inkhop_api.extraction.parsing import parse_lines
+from inkhop_api.extraction.parsing import parse_lines, parse_with_barcode
+from inkhop_api.language_detection import load_language_identifier
 
 
 class BuiltinExtractionEngine:
     def __init__(self) -> None:
         self._recognizer = TextRecognizer()
-        self._worker_pool = WorkerPool(thread_count=1, max_job_count=16)
+        self._ocr_pool = WorkerPool(thread_count=1, max_job_count=16)
+        # A separate pool keeps the requests that need no OCR from queueing behind it.
+        self._parsing_pool = WorkerPool(thread_count=2, max_job_count=64)
+        load_language_identifier()
 
     async def extract_candidates(self, extraction_input: ExtractionInput) -> RawExtraction:
-        return await self._worker_pool.run_job(lambda: self._read_image(extraction_input))
+        phone_result = None
+        if extraction_input.text_lines:
+            phone_result = await self._parsing_pool.run_job(
+                lambda: parse_text_lines(extraction_input)
+            )
+        if phone_result and phone_result.is_sufficient:
+            return phone_result.extraction
 
-    def _read_image(self, extraction_input: ExtractionInput) -> RawExtraction:
-        lines = self._recognizer.recognize_lines(decode_jpeg(extraction_input.jpeg_bytes))
-        if not lines:
+        extraction = await self._ocr_pool.run_job(lambda: self._read_image(extraction_input))
+        if phone_result and (extraction is None or phone_result.is_better_than(extraction)):
+            return phone_result.extraction
+        if extraction is None:
             raise InvalidInputError("no_text_found", "image contains no readable text")
-        return parse_lines(lines, extraction_input.context, extraction_input.kind_hint)
+        return extraction
+
+    def _read_image(self, extraction_input: ExtractionInput) -> RawExtraction | None:
+        context, kind_hint = extraction_input.context, extraction_input.kind_hint
+        image = decode_jpeg(extraction_input.jpeg_bytes)
+        lines = self._recognizer.recognize_lines(image)
+        if barcode := read_barcode_extraction(image, context):
+            return parse_with_barcode(lines, barcode, context, kind_hint)
+        return parse_lines(lines, context, kind_hint) if lines else None

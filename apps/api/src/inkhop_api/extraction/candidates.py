@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from typing import TypeVar
 
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.schemas import BoundingBox
+from inkhop_api.extraction.line import Line, merge_regions
 
 MIN_RELIABLE_CONFIDENCE = 0.85
+MAX_POORLY_READ_SHARE = 0.25
 
 ValueT = TypeVar("ValueT")
 
@@ -24,8 +24,7 @@ def has_low_confidence(line: Line) -> bool:
     return line.confidence is not None and line.confidence < MIN_RELIABLE_CONFIDENCE
 
 
-def merge_regions(regions: Sequence[BoundingBox]) -> BoundingBox:
-    left, top = min(region.x for region in regions), min(region.y for region in regions)
-    right = min(max(region.x + region.width for region in regions), 1)
-    bottom = min(max(region.y + region.height for region in regions), 1)
-    return BoundingBox(x=left, y=top, width=right - left, height=bottom - top)
+def is_poorly_read(lines: Sequence[Line]) -> bool:
+    """Return whether a large share of the characters of `lines` have a low confidence."""
+    poorly_read_length = sum(len(line.text) for line in lines if has_low_confidence(line))
+    return poorly_read_length > MAX_POORLY_READ_SHARE * sum(len(line.text) for line in lines)

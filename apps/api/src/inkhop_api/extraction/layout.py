@@ -7,6 +7,7 @@ from statistics import median
 
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.rows import Row, group_rows
+from inkhop_api.language_detection import detect_language
 
 MAX_NEIGHBOR_ROW_COUNT = 4
 MAX_NEIGHBOR_GAP_IN_LINE_HEIGHTS = 2.5
@@ -29,6 +30,10 @@ class Layout:
     @cached_property
     def folded_text(self) -> str:
         return "\n".join(row.folded_text for row in self.rows)
+
+    @cached_property
+    def language(self) -> str | None:
+        return detect_language(self.text)
 
     @cached_property
     def median_line_height(self) -> float:

@@ -1,5 +1,6 @@
 """A line of recognized text, from the server's OCR or from the phone's."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
@@ -27,6 +28,14 @@ class Line:
     def folded_text(self) -> str:
         return fold_text(self.text)
 
+    @cached_property
+    def letter_count(self) -> int:
+        return sum(map(str.isalpha, self.text))
+
+    @property
+    def is_mostly_letters(self) -> bool:
+        return self.letter_count > len(self.text.replace(" ", "")) / 2
+
     @property
     def width(self) -> float:
         return self.right - self.left
@@ -47,3 +56,24 @@ class Line:
     def measure_horizontal_overlap(self, other: "Line") -> float:
         """Return the width that both lines span, in pixels. A gap between them is negative."""
         return min(self.right, other.right) - max(self.left, other.left)
+
+
+def join_lines(lines: Sequence[Line]) -> Line:
+    """Return the lines of one row as a single line, at the height of the longest of them."""
+    longest_line = max(lines, key=lambda line: len(line.text))
+    return Line(
+        " ".join(line.text for line in lines),
+        lines[0].left,
+        longest_line.top,
+        lines[-1].right,
+        longest_line.bottom,
+        merge_regions([line.region for line in lines]),
+        min((line.confidence for line in lines if line.confidence is not None), default=None),
+    )
+
+
+def merge_regions(regions: Sequence[BoundingBox]) -> BoundingBox:
+    left, top = min(region.x for region in regions), min(region.y for region in regions)
+    right = min(max(region.x + region.width for region in regions), 1)
+    bottom = min(max(region.y + region.height for region in regions), 1)
+    return BoundingBox(x=left, y=top, width=right - left, height=bottom - top)

@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from inkhop_api.extraction.actions import rank_actions
 from inkhop_api.extraction.engine import Candidate, CaptureContext, RawExtraction
 from inkhop_api.extraction.fields import FIELD_MODELS
+from inkhop_api.extraction.locale_tags import get_language
 from inkhop_api.extraction.normalization import normalize_field
 from inkhop_api.extraction.schemas import Extraction
 
@@ -34,8 +35,7 @@ def build_reply(raw: RawExtraction, context: CaptureContext) -> Extraction:
     if "end" in values and ("start" not in values or values["end"] < values["start"]):
         del values["end"], candidates_by_path["end"]
 
-    phone_language = context.locale.replace("_", "-").split("-")[0].lower()
-    is_foreign_language = raw.source_lang not in (None, phone_language)
+    is_foreign_language = raw.source_lang not in (None, get_language(context.locale))
     return extraction_adapter.validate_python(
         {
             "kind": raw.kind,

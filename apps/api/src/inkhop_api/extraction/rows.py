@@ -1,10 +1,25 @@
-"""Grouping of lines into rows."""
+"""Grouping of lines into rows, also where a curled or tilted page makes the rows slope."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import pairwise
+from statistics import fmean
+
+import numpy as np
 
 from inkhop_api.extraction.line import Line
+
+CANDIDATE_SLOPES = np.linspace(-0.15, 0.15, 61)
+# Each line is paired with this many of its successors in vertical order.
+MAX_PARTNER_COUNT = 16
+# Distances in line heights.
+MAX_HORIZONTAL_OVERLAP = 1.0
+MAX_BASELINE_OFFSET = 0.55
+ALIGNMENT_TOLERANCE = 0.25
+SLOPE_WINDOW = 5.0
+# The alignment, averaged over a window, that a slope of 1 must gain over level rows.
+SLOPE_PENALTY = 3.0
 
 
 @dataclass(frozen=True, eq=False)
@@ -35,11 +50,69 @@ class Row:
         return lines
 
 
-def group_rows(lines: Iterable[Line]) -> list[Row]:
-    groups: list[list[Line]] = []
-    for line in sorted(lines, key=lambda line: line.center_y):
-        if groups and line.center_y - groups[-1][0].center_y < line.height / 2:
-            groups[-1].append(line)
-        else:
-            groups.append([line])
-    return [Row(sorted(group, key=lambda line: line.left)) for group in groups]
+def group_rows(unordered_lines: Iterable[Line]) -> list[Row]:
+    """Return the rows from top to bottom. The best-aligned pairs of lines are joined first."""
+    lines = sorted(unordered_lines, key=lambda line: (line.center_y, line.left, line.text))
+    slopes = dict(zip(lines, estimate_row_slopes(lines), strict=True))
+    offsets = {
+        (line, partner): measure_baseline_offset(line, partner, slopes[line])
+        for index, line in enumerate(lines)
+        for partner in lines[index + 1 : index + 1 + MAX_PARTNER_COUNT]
+    }
+    aligned_pairs = [pair for pair, offset in offsets.items() if offset < MAX_BASELINE_OFFSET]
+    rows_by_line = {line: Row([line]) for line in lines}
+    for line, partner in sorted(aligned_pairs, key=lambda pair: offsets[pair]):
+        if rows_by_line[line] is rows_by_line[partner]:
+            continue
+        members = sorted(rows_by_line[line].lines + rows_by_line[partner].lines, key=get_left)
+        if all(are_side_by_side(*neighbors) for neighbors in pairwise(members)):
+            rows_by_line.update(dict.fromkeys(members, Row(members)))
+
+    page_center_x = fmean(line.center_x for line in lines)
+
+    def get_level_y(row: Row) -> float:
+        return fmean(
+            line.center_y - slopes[line] * (line.center_x - page_center_x) for line in row.lines
+        )
+
+    return sorted(dict.fromkeys(rows_by_line.values()), key=get_level_y)
+
+
+def get_left(line: Line) -> float:
+    return line.left
+
+
+def are_side_by_side(line: Line, partner: Line) -> bool:
+    max_overlap = min(
+        MAX_HORIZONTAL_OVERLAP * min(line.height, partner.height),
+        min(line.width, partner.width) / 2,
+    )
+    return line.measure_horizontal_overlap(partner) < max_overlap
+
+
+def measure_baseline_offset(line: Line, partner: Line, slope: float) -> float:
+    """Return how far `partner` is from the row through `line`, in line heights."""
+    expected_y = line.center_y + slope * (partner.center_x - line.center_x)
+    return abs(partner.center_y - expected_y) / ((line.height + partner.height) / 2)
+
+
+def estimate_row_slopes(lines: list[Line]) -> list[float]:
+    """Return for each line the slope that aligns the most lines near it with a partner.
+
+    `lines` must be in vertical order.
+    """
+    x, y, widths, heights = np.array(
+        [(line.center_x, line.center_y, line.width, line.height) for line in lines]
+    ).T
+    index_offsets = np.arange(-MAX_PARTNER_COUNT, MAX_PARTNER_COUNT + 1)
+    partners = np.clip(np.arange(len(lines))[:, None] + index_offsets, 0, len(lines) - 1)
+    # Axes: line, partner.
+    delta_x, delta_y = x[partners] - x[:, None], y[partners] - y[:, None]
+    is_beside = np.abs(delta_x) > (widths[partners] + widths[:, None]) / 2
+    # Axes: slope, line, partner.
+    offsets = (delta_y - CANDIDATE_SLOPES[:, None, None] * delta_x) / heights[:, None]
+    alignments = (is_beside * np.exp(-((offsets / ALIGNMENT_TOLERANCE) ** 2))).max(axis=2)
+    window = np.exp(-(((y - y[:, None]) / (SLOPE_WINDOW * np.median(heights))) ** 2))
+    local_alignments = np.einsum("sl,lm->sm", alignments, window / window.sum(axis=0))
+    scores = local_alignments - SLOPE_PENALTY * np.abs(CANDIDATE_SLOPES)[:, None]
+    return [float(CANDIDATE_SLOPES[index]) for index in scores.argmax(axis=0)]

@@ -3,21 +3,30 @@
 from collections.abc import Sequence
 
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.orientation import rotate_upright
 from inkhop_api.extraction.schemas import TextLine
+
+# Phones report lower confidences than the server's OCR does for equally good readings. Raising
+# them to this power maps 0.45, below which a phone's line is unreliable, to the server's 0.85.
+CONFIDENCE_EXPONENT = 0.2
 
 
 def convert_text_lines(text_lines: Sequence[TextLine], image_size: tuple[int, int]) -> list[Line]:
-    width, height = image_size
-    return [
-        Line(
-            text,
-            box.x * width,
-            box.y * height,
-            (box.x + box.width) * width,
-            (box.y + box.height) * height,
-            box,
-            text_line.confidence,
-        )
-        for text_line in text_lines
-        if (text := " ".join(text_line.text.split())) and (box := text_line.bounding_box)
+    """Return the non-blank `text_lines` level and upright. `image_size` is (width, height)."""
+    lines = [
+        create_line(text_line, *image_size) for text_line in text_lines if text_line.text.strip()
     ]
+    return rotate_upright(lines) if lines else []
+
+
+def create_line(text_line: TextLine, image_width: int, image_height: int) -> Line:
+    box, confidence = text_line.bounding_box, text_line.confidence
+    return Line(
+        text=" ".join(text_line.text.split()),
+        left=box.x * image_width,
+        top=box.y * image_height,
+        right=(box.x + box.width) * image_width,
+        bottom=(box.y + box.height) * image_height,
+        region=box,
+        confidence=None if confidence is None else confidence**CONFIDENCE_EXPONENT,
+    )

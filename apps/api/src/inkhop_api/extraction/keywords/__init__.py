@@ -4,15 +4,16 @@ A file maps list names to phrases, such as `total = ["total", "amount due"]`.
 """
 
 import re
-import tomllib
 from collections import defaultdict
 from collections.abc import Iterable
 from functools import cache
-from pathlib import Path
 
+from inkhop_api.extraction.keywords.files import (
+    KEYWORDS_DIRECTORY,
+    load_phrases_by_language,
+    read_lists,
+)
 from inkhop_api.text_folding import fold_text
-
-KEYWORDS_DIRECTORY = Path(__file__).parent
 
 
 class KeywordList:
@@ -40,7 +41,16 @@ class KeywordList:
 def load_keywords(topic: str) -> dict[str, KeywordList]:
     """Return the lists of `topic` by name, each with the phrases of every language."""
     phrases_by_name: dict[str, list[str]] = defaultdict(list)
-    for path in sorted(KEYWORDS_DIRECTORY.glob(f"*/{topic}.toml")):
-        for name, phrases in tomllib.loads(path.read_text(encoding="utf-8")).items():
+    for lists in load_phrases_by_language(topic).values():
+        for name, phrases in lists.items():
             phrases_by_name[name] += phrases
     return {name: KeywordList(phrases) for name, phrases in phrases_by_name.items()}
+
+
+def load_vocabularies() -> dict[str, set[str]]:
+    """Return the folded words of all the phrases of each language."""
+    vocabularies: dict[str, set[str]] = defaultdict(set)
+    for path in KEYWORDS_DIRECTORY.glob("*/*.toml"):
+        for phrases in read_lists(path).values():
+            vocabularies[path.parent.name].update(fold_text(" ".join(phrases)).split())
+    return dict(vocabularies)

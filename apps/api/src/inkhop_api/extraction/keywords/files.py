@@ -4,11 +4,16 @@ import tomllib
 from functools import cache
 from pathlib import Path
 
+KEYWORDS_DIRECTORY = Path(__file__).parent
+
+
+@cache
+def read_lists(path: Path) -> dict[str, list[str]]:
+    return tomllib.loads(path.read_text(encoding="utf-8"))
+
 
 @cache
 def load_phrases_by_language(topic: str) -> dict[str, dict[str, list[str]]]:
     """Return the lists of `<language>/<topic>.toml` by language and list name."""
-    return {
-        path.parent.name: tomllib.loads(path.read_text(encoding="utf-8"))
-        for path in sorted(Path(__file__).parent.glob(f"*/{topic}.toml"))
-    }
+    paths = sorted(KEYWORDS_DIRECTORY.glob(f"*/{topic}.toml"))
+    return {path.parent.name: read_lists(path) for path in paths}

@@ -1,0 +1,139 @@
+"""Rendering of recognized lines as Markdown with headings, lists and joined paragraphs."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import groupby, pairwise
+from statistics import median
+
+from inkhop_api.extraction.columns import split_blocks
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line, join_lines
+
+# Distances in line heights.
+PARAGRAPH_EXTRA_GAP = 0.4
+LIST_INDENT_RANGE = (0.45, 3.0)
+MAX_LEFT_EDGE_OFFSET = 0.4
+MIN_HEADING_HEIGHT_RATIO = 1.3
+MAX_HEADING_WORD_COUNT = 6
+# A shorter line is not taken to have wrapped merely because it reaches the margin.
+MIN_WRAPPED_LINE_LENGTH = 30
+
+BULLET_PATTERN = re.compile(r"(?:[•·●○◦▪■□☐‣・➢➤►→✓✔] ?|[-–—*>.](?: |(?=[^\W\d])))")
+NUMBER_PATTERN = re.compile(r"\(?([0-9]{1,2})[.)] ?(?![0-9])")
+SENTENCE_ENDINGS = (".", "!", "?", ":", "。")
+UNSPACED_SCRIPT_PATTERN = re.compile(r"[　-鿿＀-￯]")
+
+
+@dataclass
+class Element:
+    """A paragraph, or a list item if it has a `marker`."""
+
+    marker: str
+    text: str
+    lines: list[Line]
+    has_gap_above: bool
+
+
+def render_markdown(layout: Layout, lines: Sequence[Line]) -> str:
+    """Return `lines`, a subset of those of `layout`, column by column."""
+    blocks = [join_rows(layout, block) for block in split_blocks(lines)]
+    return "\n\n".join(render_block(block, layout.median_line_height) for block in blocks)
+
+
+def join_rows(layout: Layout, block: list[Line]) -> list[Line]:
+    lines = sorted(block, key=lambda line: (layout.get_row_index(line), line.left))
+    return [join_lines(list(row)) for _, row in groupby(lines, layout.get_row_index)]
+
+
+def render_block(lines: list[Line], body_height: float) -> str:
+    elements = group_elements(lines)
+    markdown, is_after_list_item, is_after_heading = "", False, False
+    for element, following in zip(elements, [*elements[1:], None], strict=True):
+        is_current_heading = is_heading(element, following, body_height)
+        if element.marker:
+            is_contiguous = is_after_list_item
+        else:
+            is_contiguous = not (
+                element.has_gap_above
+                or is_current_heading
+                or is_after_heading
+                or is_after_list_item
+            )
+        markdown += "\n" if is_contiguous else "\n\n"
+        markdown += ("## " if is_current_heading else element.marker) + element.text
+        is_after_list_item, is_after_heading = bool(element.marker), is_current_heading
+    return markdown.strip()
+
+
+def group_elements(lines: list[Line]) -> list[Element]:
+    gaps = {lower: (lower.top - upper.bottom) / lower.height for upper, lower in pairwise(lines)}
+    max_line_gap = min(median(gaps.values()), 1) + PARAGRAPH_EXTRA_GAP if gaps else 0
+    right_margin = max(line.right for line in lines)
+    indented_lines = find_indented_lines(lines)
+    elements: list[Element] = []
+    for line in lines:
+        marker, text = split_marker(line.text)
+        has_gap_above = line not in gaps or gaps[line] > max_line_gap
+        if not (marker or has_gap_above) and is_wrapped(elements[-1].lines[-1], line, right_margin):
+            elements[-1].text = join_wrapped_text(elements[-1].text, text)
+            elements[-1].lines.append(line)
+        else:
+            implied_marker = "- " if line in indented_lines else ""
+            elements.append(Element(marker or implied_marker, text, [line], has_gap_above))
+    return elements
+
+
+def split_marker(text: str) -> tuple[str, str]:
+    """Return the Markdown list marker that `text` starts with, if any, and the rest of `text`."""
+    if (bullet := BULLET_PATTERN.match(text)) and text[bullet.end() :]:
+        return "- ", text[bullet.end() :]
+    if (number := NUMBER_PATTERN.match(text)) and text[number.end() :]:
+        return f"{number[1]}. ", text[number.end() :]
+    return "", text
+
+
+def find_indented_lines(lines: list[Line]) -> set[Line]:
+    """Return the runs of equally indented lines, which are lists whose bullets OCR dropped."""
+    runs = [[lines[0]]]
+    for upper, lower in pairwise(lines):
+        if abs(lower.left - upper.left) <= MAX_LEFT_EDGE_OFFSET * lower.height:
+            runs[-1].append(lower)
+        else:
+            runs.append([lower])
+    min_indent, max_indent = LIST_INDENT_RANGE
+    return {
+        line
+        for upper_run, run in pairwise(runs)
+        if min_indent <= (run[0].left - upper_run[-1].left) / run[0].height <= max_indent
+        and (run[1:] or BULLET_PATTERN.match(upper_run[-1].text))
+        for line in run
+    }
+
+
+def is_wrapped(upper: Line, lower: Line, right_margin: float) -> bool:
+    first_word_width = lower.width * (len(lower.text.split()[0]) + 1) / len(lower.text)
+    is_full = upper.right + first_word_width > right_margin
+    if len(upper.text.encode()) >= MIN_WRAPPED_LINE_LENGTH and is_full:
+        return True
+    is_long = upper.right + 2 * first_word_width + upper.height > right_margin
+    return is_long and lower.text[0].islower() and not upper.text.endswith(SENTENCE_ENDINGS)
+
+
+def join_wrapped_text(text: str, continuation: str) -> str:
+    if text.endswith("-") and text[-2:-1].isalpha():
+        return (text[:-1] if continuation[0].islower() else text) + continuation
+    separator = "" if UNSPACED_SCRIPT_PATTERN.match(continuation) else " "
+    return text + separator + continuation
+
+
+def is_heading(element: Element, following: Element | None, body_height: float) -> bool:
+    """A short line that is large, or that stands apart and introduces a list or a paragraph."""
+    line = element.lines[0]
+    if element.marker or element.lines[1:] or not following or not line.is_mostly_letters:
+        return False
+    if len(line.text.split()) > MAX_HEADING_WORD_COUNT or line.text.endswith((".", ",", ";", "。")):
+        return False
+    introduces_text = element.has_gap_above and bool(following.marker or following.lines[1:])
+    is_large = line.height >= MIN_HEADING_HEIGHT_RATIO * body_height
+    return not line.text[0].islower() and (is_large or introduces_text)

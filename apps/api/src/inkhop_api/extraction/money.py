@@ -1,0 +1,81 @@
+"""Amounts of money in a line of text."""
+
+import re
+from dataclasses import dataclass
+from decimal import Decimal
+
+from babel.numbers import get_currency_precision
+from price_parser import Price
+
+from inkhop_api.extraction.currency_marks import CURRENCY_MARK
+
+UNIT = r"(?:%|(?:[lg]|(?i:[cdm]l|[km]g|oz|lbs?|[ckm]m|[ap]m))(?![A-Za-z]))"
+AMOUNT_PATTERN = re.compile(
+    rf"""
+    (?P<leading_sign>(?<![\w-])-)?
+    (?:(?P<prefix>{CURRENCY_MARK})[ :.]{{0,2}}(?P<inner_sign>-)? | (?<![0-9]) (?<![0-9][.,:/'-]))
+    (?P<integer>
+        [1-9][0-9]{{0,2}} (?:[.,'][0-9]{{3}}){{1,3}}
+      | [1-9][0-9]? (?:,[0-9]{{2}}){{1,2}} ,[0-9]{{3}}      # Indian grouping: 1,23,456
+      | [1-9][0-9]{{0,2}} (?:\ [0-9]{{3}}){{1,2}} (?=,[0-9]{{2}}(?![0-9])|\ ?(?:{CURRENCY_MARK}))
+      | [0-9]{{1,9}}
+      | (?<![\w.]) (?=\.[0-9]{{2}})
+    )
+    (?:
+        (?:[.,]\ ?|\ [.,]|€) (?P<fraction>[0-9]{{2}})
+      | [.,] (?P<short_fraction>[0-9]|[0-9]{{3}}|-{{1,2}})
+    )?
+    (?![0-9]) (?![.,:/-][0-9]) (?<=[0-9-])
+    (?!\ ?{UNIT})
+    (?P<trailing_sign>(?<=[.,][0-9]{{2}})-(?!-))?
+    (?:\ ?(?P<suffix>{CURRENCY_MARK})(?!\ ?[-.]?[0-9]))?
+    """,
+    re.VERBOSE,
+)
+HALF_WIDTH_FORMS = str.maketrans("０１２３４５６７８９，．：％－−–’￥＄￡", "0123456789,.:%---'¥$£")
+THREE_DECIMAL_PRECISION = 3
+
+
+@dataclass(frozen=True)
+class PrintedAmount:
+    """`value` is the absolute value. `start` and `end` include the sign and the currency mark."""
+
+    value: Decimal
+    start: int
+    end: int
+    currency_mark: str | None
+    has_decimals: bool
+    has_digit_groups: bool
+    is_negative: bool
+
+    @property
+    def is_formatted_as_money(self) -> bool:
+        return self.has_decimals or self.has_digit_groups or self.currency_mark is not None
+
+
+def find_amounts(text: str, currency: str | None = None) -> list[PrintedAmount]:
+    """Return the numbers in `text` that can be money: no dates, times, percentages or measures.
+
+    `currency` decides whether the last three digits of "4.750" are decimals.
+    """
+    matches = AMOUNT_PATTERN.finditer(text.translate(HALF_WIDTH_FORMS))
+    return [parse_amount(match, currency) for match in matches]
+
+
+def parse_amount(match: re.Match[str], currency: str | None) -> PrintedAmount:
+    integer = match["integer"] or "0"
+    fraction = match["fraction"] or match["short_fraction"]
+    if fraction:
+        number, decimal_separator = f"{integer.replace('.', ',')}.{fraction}", "."
+    elif currency and get_currency_precision(currency) == THREE_DECIMAL_PRECISION:
+        number, decimal_separator = integer, "," if "," in integer else "."
+    else:
+        number, decimal_separator = integer, None
+    return PrintedAmount(
+        Price.fromstring(number, decimal_separator=decimal_separator).amount or Decimal(0),
+        *match.span(),
+        currency_mark=match["prefix"] or match["suffix"],
+        has_decimals=fraction is not None,
+        has_digit_groups=not integer.isdigit(),
+        is_negative=any(match.group("leading_sign", "inner_sign", "trailing_sign")),
+    )

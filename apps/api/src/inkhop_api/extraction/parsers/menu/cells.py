@@ -1,0 +1,80 @@
+"""The lines of a menu, each with the price that is printed in it or to its right."""
+
+import re
+from dataclasses import dataclass
+
+from inkhop_api.extraction.columns import split_blocks
+from inkhop_api.extraction.currency_marks import CURRENCY_MARK_PATTERN
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line, join_lines
+from inkhop_api.extraction.money import PrintedAmount, find_amounts
+from inkhop_api.extraction.rows import Row
+
+MAX_UNFORMATTED_PRICE = 9999
+LEADER_CHARACTERS = " .…·_-–—:|/=*"
+
+# Between the prices of several sizes, or after the last one.
+PRICE_SEPARATOR_PATTERN = re.compile(r"[ /|.,*-]{0,4}[^\W\d]?[ /|]{0,3}")
+WORD_PATTERN = re.compile(r"[^\W\d_]{2}")
+
+
+@dataclass(frozen=True)
+class Cell:
+    line: Line
+    price: PrintedAmount | None
+
+    @property
+    def label(self) -> str:
+        """The text before the price or, if the price comes first, after it."""
+        if not self.price:
+            return self.line.text
+        parts = (self.line.text[: self.price.start], self.line.text[self.price.end :])
+        return next((part.strip(LEADER_CHARACTERS) for part in parts if has_words(part)), "")
+
+
+def read_cells(layout: Layout, currency: str | None = None) -> list[Cell]:
+    """Bare whole numbers count as prices only on a menu that mostly prints its prices so."""
+    lines = [line for row in layout.rows for line in attach_prices(row)]
+    prices = [find_price(line.text, currency) for line in lines]
+    formatted_prices = [
+        price if price and price.is_formatted_as_money else None for price in prices
+    ]
+    if 2 * sum(map(bool, formatted_prices)) > sum(map(bool, prices)):
+        prices = formatted_prices
+    return [Cell(line, price) for line, price in zip(lines, prices, strict=True)]
+
+
+def split_cell_blocks(cells: list[Cell]) -> list[list[Cell]]:
+    cells_by_line = {cell.line: cell for cell in cells}
+    return [[cells_by_line[line] for line in block] for block in split_blocks(list(cells_by_line))]
+
+
+def attach_prices(row: Row) -> list[Line]:
+    """Return the lines of `row`, with each wordless line joined to the one on its left."""
+    groups = [[row.lines[0]]]
+    for line in row.lines[1:]:
+        if has_words(line.text) and any(has_words(member.text) for member in groups[-1][:2]):
+            groups.append([line])
+        else:
+            groups[-1].append(line)
+    return [join_lines(group) if group[1:] else group[0] for group in groups]
+
+
+def has_words(text: str) -> bool:
+    return bool(WORD_PATTERN.search(CURRENCY_MARK_PATTERN.sub("", text)))
+
+
+def find_price(text: str, currency: str | None) -> PrintedAmount | None:
+    """Return the first of the prices that end `text`, or else an amount with a currency mark."""
+    amounts = [
+        amount
+        for amount in find_amounts(text, currency)
+        if amount.value and (amount.is_formatted_as_money or amount.value <= MAX_UNFORMATTED_PRICE)
+    ]
+    price, end = None, len(text)
+    for amount in reversed(amounts):
+        has_same_form = not price or amount.is_formatted_as_money == price.is_formatted_as_money
+        if not (has_same_form and PRICE_SEPARATOR_PATTERN.fullmatch(text, amount.end, end)):
+            break
+        price, end = amount, amount.start
+    return price or next((amount for amount in amounts if amount.currency_mark), None)

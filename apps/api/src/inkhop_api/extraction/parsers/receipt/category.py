@@ -1,0 +1,26 @@
+"""The expense category that the words on a receipt suggest."""
+
+from inkhop_api.extraction.engine import Candidate
+from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.text_folding import fold_text
+
+KEYWORDS_BY_CATEGORY = load_keywords("expense_category")
+DISHES = load_keywords("menu")["dishes"]
+MERCHANT_WORD_WEIGHT = 2.0
+# Hotels and filling stations sell food too.
+DISH_WEIGHT = 0.6
+
+
+def infer_category(layout: Layout, merchant: Candidate[str] | None) -> Candidate[str] | None:
+    merchant_name = fold_text(merchant.value) if merchant else ""
+    scores = {
+        category: keywords.count_distinct(layout.folded_text)
+        + MERCHANT_WORD_WEIGHT * keywords.count_distinct(merchant_name)
+        for category, keywords in KEYWORDS_BY_CATEGORY.items()
+    }
+    scores["food"] += DISH_WEIGHT * DISHES.count_distinct(layout.folded_text)
+    best_category, runner_up, *_ = sorted(scores, key=lambda category: -scores[category])
+    if not scores[best_category]:
+        return None
+    return Candidate(best_category, is_uncertain=scores[runner_up] > scores[best_category] / 2)

@@ -1,0 +1,68 @@
+"""The purchased items of a receipt."""
+
+import re
+
+from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.capitalization import restore_case
+from inkhop_api.extraction.engine import Candidate
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.parsers.receipt.arithmetic import compute_item_totals
+from inkhop_api.extraction.parsers.receipt.entries import (
+    KEYWORDS,
+    MAX_LABEL_LENGTH,
+    Entry,
+    Role,
+    list_purchase_entries,
+)
+from inkhop_api.extraction.rows import Row
+
+# Quantities and article numbers before and after a name.
+PREFIX_PATTERN = re.compile(r"^[\W_]*(?:[0-9]{1,3} ?[xX×*] |[0-9]{1,2}\.? |[0-9]{4,} ){0,3}")
+SUFFIX_PATTERN = re.compile(r"(?: [0-9]{5,}(?: [A-Z])?| [0-9]+ ?[xX×@*]| [xX×]| ?[@*:.=#-])+$")
+NAME_PATTERN = re.compile(r"[^\W\d_]{3}|[぀-힣]")
+
+
+def extract_items(layout: Layout, entries: list[Entry]) -> list[Candidate[object]]:
+    """Return the items without discounts. They are uncertain if no printed sum matches them."""
+    purchases = list_purchase_entries(entries)
+    printed_sums = {entry.value for entry in entries[len(purchases) :]}
+    is_uncertain = printed_sums.isdisjoint(compute_item_totals(entries))
+    used_rows = {entry.row for entry in entries}
+    items: list[Candidate[object]] = []
+    for entry in purchases:
+        if entry.role is not Role.ITEM or entry.signed_value <= 0:
+            continue
+        name, lines = read_name(entry.row, entry.amounts[0].start), entry.row.lines
+        if not name and (name_row := find_name_row(layout, entry.row, used_rows)):
+            used_rows.add(name_row)
+            name, lines = read_name(name_row, len(name_row.text)), lines + name_row.lines
+        if name:
+            item = {"name": restore_case(name), "amount": entry.value}
+            items.append(create_candidate(item, lines, is_uncertain=is_uncertain))
+    return items
+
+
+def read_name(row: Row, end: int) -> str | None:
+    """Return the item name in `row.text[:end]`, without the columns of quantities and tax codes."""
+    text = row.text[:end].strip()
+    for line in reversed(row.get_lines_in_span(0, len(text))):
+        if NAME_PATTERN.search(line.text):
+            break
+        text = text.removesuffix(line.text).strip()
+    name = SUFFIX_PATTERN.sub("", PREFIX_PATTERN.sub("", text[:MAX_LABEL_LENGTH]))
+    return name if NAME_PATTERN.search(name) else None
+
+
+def find_name_row(layout: Layout, amount_row: Row, used_rows: set[Row]) -> Row | None:
+    """Return the row above, or else below, that names an item printed on two rows."""
+    index = layout.get_row_index(amount_row.lines[0])
+    return next(
+        (
+            row
+            for row in layout.rows[max(index - 1, 0) : index + 2]
+            if row not in used_rows
+            and NAME_PATTERN.search(row.text)
+            and not KEYWORDS["column_headings"].search(row.folded_text)
+        ),
+        None,
+    )

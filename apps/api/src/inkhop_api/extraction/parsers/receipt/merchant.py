@@ -1,0 +1,168 @@
+"""The merchant's name in the header of a receipt."""
+
+import re
+
+from rapidfuzz import fuzz
+
+from inkhop_api.extraction.addresses import is_address
+from inkhop_api.extraction.candidates import create_candidate, has_low_confidence
+from inkhop_api.extraction.capitalization import restore_case
+from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.engine import Candidate
+from inkhop_api.extraction.headings import are_stacked, have_similar_size, merge_adjacent_lines
+from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.money import find_amounts
+from inkhop_api.extraction.parsers.receipt.entries import KEYWORDS
+from inkhop_api.text_folding import fold_text
+
+LEGAL_FORMS = load_keywords("business_card")["legal_forms"]
+BUSINESS_WORDS = (
+    load_keywords("business_card")["organizations"],
+    *load_keywords("expense_category").values(),
+)
+NON_NAME_LISTS = ("headings", "boilerplate", "column_headings", "tax", "date_labels")
+
+HEADER_ROW_COUNT = 12
+MAX_NAME_LENGTH = 80
+MIN_LOGO_RELATIVE_HEIGHT = 1.3
+MIN_NAME_SIMILARITY = 85
+
+LEGAL_FORM_WEIGHT = 3.0
+GREETING_WEIGHT = 2.0
+FIRST_NAME_LINE_WEIGHT = 1.5
+SIZE_WEIGHT = 1.2
+ABOVE_ADDRESS_WEIGHT = 0.8
+REPETITION_WEIGHT = 1.0
+BUSINESS_WORD_WEIGHT = 0.8
+ROW_INDEX_PENALTY = 0.15
+BELOW_ADDRESS_PENALTY = 1.5
+LOW_CONFIDENCE_PENALTY = 1.5
+LOWER_CASE_PENALTY = 1.0
+MIN_CERTAIN_SCORE = 1.5
+MIN_CERTAIN_MARGIN = 0.7
+
+# A registration or branch number, and whatever follows it.
+NUMBER_SUFFIX_PATTERN = re.compile(r" ?(?:[(（<][^()]*[0-9]{3}|#\s?[0-9]| [0-9]{5}).*")
+DECORATION_CHARACTERS = " *=~_-–·•:,<>|\"'"
+WEB_ADDRESS_PATTERN = re.compile(r"www\.|https?:|@[a-z0-9-]+\.")
+
+
+def extract_merchant(receipt_layout: Layout) -> Candidate[str] | None:
+    layout = merge_adjacent_lines(receipt_layout)
+    header_lines = list_header_lines(layout)
+    name_lines = [line for line in header_lines if can_be_name(line)]
+    if not name_lines:
+        return None
+    address_line = next((line for line in header_lines if is_address(line.folded_text)), None)
+    scores = {
+        line: score_text(line, layout)
+        + score_position(line, layout, address_line)
+        + FIRST_NAME_LINE_WEIGHT * (line is name_lines[0])
+        for line in name_lines
+    }
+    best_line = max(scores, key=lambda line: scores[line])
+    lines = collect_name_lines(best_line, layout, name_lines)
+    name = " ".join(map(read_name, lines))
+    rival_scores = [
+        score for line, score in scores.items() if not is_similar(read_name(line), name)
+    ]
+    min_score = max(MIN_CERTAIN_SCORE, max(rival_scores, default=0) + MIN_CERTAIN_MARGIN)
+    return create_candidate(restore_case(name), lines, is_uncertain=scores[best_line] < min_score)
+
+
+def list_header_lines(layout: Layout) -> list[Line]:
+    """Return the lines of the top rows that have no amount."""
+    return [
+        line
+        for row in layout.rows[:HEADER_ROW_COUNT]
+        if not any(amount.has_decimals for amount in find_amounts(row.text))
+        for line in row.lines
+    ]
+
+
+def read_name(line: Line) -> str:
+    greeting = KEYWORDS["greetings"].search(line.folded_text)
+    text = line.text[greeting.end() :].rstrip("!.") if greeting else line.text
+    return NUMBER_SUFFIX_PATTERN.sub("", text).strip(DECORATION_CHARACTERS)
+
+
+def can_be_name(line: Line) -> bool:
+    if len(line.text) > MAX_NAME_LENGTH:
+        return False
+    name = fold_text(read_name(line))
+    if sum(map(str.isalpha, name)) <= max(len(name) / 2, 1):
+        return False
+    is_other_text = any(KEYWORDS[list_name].search(name) for list_name in NON_NAME_LISTS)
+    return not (
+        is_other_text
+        or (is_address(line.folded_text) and not LEGAL_FORMS.search(name))
+        or WEB_ADDRESS_PATTERN.search(name)
+        or find_dates(name)
+        or ":" in name
+    )
+
+
+def score_text(line: Line, layout: Layout) -> float:
+    name = fold_text(read_name(line))
+    legal_form = LEGAL_FORMS.search(name)
+    occurrence_count = remove_separators(layout.folded_text).count(remove_separators(name))
+    return (
+        LEGAL_FORM_WEIGHT * bool(legal_form)
+        + GREETING_WEIGHT * bool(KEYWORDS["greetings"].search(line.folded_text))
+        + BUSINESS_WORD_WEIGHT * any(words.search(name) for words in BUSINESS_WORDS)
+        + REPETITION_WEIGHT * (occurrence_count > 1)
+        - LOW_CONFIDENCE_PENALTY * has_low_confidence(line)
+        - LOWER_CASE_PENALTY * line.text.islower()
+    )
+
+
+def score_position(line: Line, layout: Layout, address_line: Line | None) -> float:
+    row_index = layout.get_row_index(line)
+    address_distance = layout.get_row_index(address_line) - row_index if address_line else 0
+    return (
+        SIZE_WEIGHT * min(layout.get_relative_height(line) - 1, 1)
+        + ABOVE_ADDRESS_WEIGHT * (address_distance == 1)
+        - BELOW_ADDRESS_PENALTY * (address_distance < 0)
+        - ROW_INDEX_PENALTY * row_index
+    )
+
+
+def collect_name_lines(line: Line, layout: Layout, name_lines: list[Line]) -> list[Line]:
+    """Return `line` with the line above or below it if the name wraps."""
+    upper_line, lower_line = layout.find_line_above(line), layout.find_line_below(line)
+    if upper_line and upper_line in name_lines and is_wrapped_name(upper_line, line, layout):
+        return [upper_line, line]
+    if lower_line and lower_line in name_lines and is_wrapped_name(line, lower_line, layout):
+        return [line, lower_line]
+    return [line]
+
+
+def is_wrapped_name(upper: Line, lower: Line, layout: Layout) -> bool:
+    if not (are_stacked(upper, lower) and have_similar_size(upper, lower)):
+        return False
+    if is_similar(upper.text, lower.text):
+        return False
+    is_logo = all(
+        layout.get_relative_height(line) >= MIN_LOGO_RELATIVE_HEIGHT
+        and not LEGAL_FORMS.search(line.folded_text)
+        for line in (upper, lower)
+    )
+    return is_logo or upper.text.endswith("&") or is_name_ending(lower)
+
+
+def is_name_ending(line: Line) -> bool:
+    """Return whether `line` has only words that cannot be a name alone, as in "Trading Ltd"."""
+    remainder = re.sub(r"^&.*|\(.*?\)", "", fold_text(read_name(line)))
+    for words in (LEGAL_FORMS, *BUSINESS_WORDS):
+        remainder = words.pattern.sub("", remainder)
+    return not remove_separators(remainder)
+
+
+def is_similar(first_name: str, second_name: str) -> bool:
+    return fuzz.partial_ratio(first_name, second_name, processor=fold_text) >= MIN_NAME_SIMILARITY
+
+
+def remove_separators(text: str) -> str:
+    return re.sub(r"\W+", "", text)

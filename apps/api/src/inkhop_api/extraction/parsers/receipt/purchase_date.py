@@ -1,0 +1,94 @@
+"""The date of purchase on a receipt."""
+
+from collections import Counter
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+
+from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.country import detect_country
+from inkhop_api.extraction.currency import INTERNATIONAL_LANGUAGE
+from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
+from inkhop_api.extraction.dates.resolution import ResolvedDate, is_day_first_locale, resolve_date
+from inkhop_api.extraction.dates.time_spans import find_times
+from inkhop_api.extraction.engine import Candidate, CaptureContext
+from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.parsers.receipt.entries import KEYWORDS
+from inkhop_api.extraction.rows import Row
+
+YEAR_WEIGHT = 3.0
+MONTH_NAME_WEIGHT = 1.5
+TIME_WEIGHT = 1.5
+DATE_LABEL_WEIGHT = 1.5
+RECENCY_WEIGHT = 2.5
+REPETITION_WEIGHT = 0.5
+OTHER_DATE_LABEL_PENALTY = 4.0
+# Rejects a bare "1/2", which is more often a fraction.
+MIN_FORM_SCORE = 1.0
+# A time zone can put the purchase one day after the capture.
+RECENT_AGES_IN_DAYS = range(-1, 400)
+
+
+@dataclass(frozen=True)
+class PrintedDate:
+    row: Row
+    span: DateSpan
+    resolved: ResolvedDate
+    form_score: float
+
+
+def extract_purchase_date(
+    layout: Layout, context: CaptureContext, currency: Candidate[str] | None
+) -> Candidate[date] | None:
+    capture_date = context.captured_at.date()
+    printed_locale = detect_printed_locale(layout, currency)
+    is_day_first = is_day_first_locale(printed_locale or context.locale)
+    printed_dates = [
+        printed for row in layout.rows for printed in read_dates(row, capture_date, is_day_first)
+    ]
+    if not printed_dates:
+        return None
+    date_counts = Counter(printed.resolved.value for printed in printed_dates)
+    recent_dates = {day for day in date_counts if (capture_date - day).days in RECENT_AGES_IN_DAYS}
+    best_date = max(
+        printed_dates,
+        key=lambda printed: (
+            printed.form_score
+            + RECENCY_WEIGHT * (printed.resolved.value in recent_dates)
+            + REPETITION_WEIGHT * (date_counts[printed.resolved.value] > 1)
+        ),
+    )
+    value = best_date.resolved.value
+    is_order_guessed = best_date.resolved.is_ambiguous and printed_locale is None
+    return create_candidate(
+        value,
+        best_date.row.get_lines_in_span(best_date.span.start, best_date.span.end),
+        is_uncertain=is_order_guessed or value not in recent_dates,
+    )
+
+
+def detect_printed_locale(layout: Layout, currency: Candidate[str] | None) -> str | None:
+    """Return a locale that orders day and month as the receipt does, if the receipt shows one."""
+    if country := detect_country(layout.folded_text):
+        return f"und-{country}"
+    if layout.language not in (None, INTERNATIONAL_LANGUAGE):
+        return layout.language
+    if currency and not currency.is_uncertain:
+        # An ISO 4217 code starts with the code of its territory.
+        return f"und-{currency.value[:2]}"
+    return None
+
+
+def read_dates(row: Row, capture_date: date, is_day_first: bool) -> Iterator[PrintedDate]:
+    if not (spans := find_dates(row.text)):
+        return
+    row_score = (
+        TIME_WEIGHT * bool(find_times(row.text))
+        + DATE_LABEL_WEIGHT * bool(KEYWORDS["date_labels"].search(row.folded_text))
+        - OTHER_DATE_LABEL_PENALTY * bool(KEYWORDS["other_date_labels"].search(row.folded_text))
+    )
+    for span in spans:
+        score = row_score + YEAR_WEIGHT * span.has_year + MONTH_NAME_WEIGHT * (not span.is_numeric)
+        resolved = resolve_date(span, capture_date, is_day_first=is_day_first, direction="past")
+        if resolved and score >= MIN_FORM_SCORE:
+            yield PrintedDate(row, span, resolved, score)
