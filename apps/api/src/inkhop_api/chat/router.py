@@ -13,7 +13,7 @@ router = APIRouter(
 )
 
 
-@router.post("/chat", responses=describe_errors(400, 401, 413, 422, 429, 502, 503, 504))
+@router.post("/chat", responses=describe_errors(400, 401, 408, 413, 422, 429, 502, 503, 504))
 async def answer_question(request: Request, body: ChatRequest) -> ChatReply:
     """Answer a question from the fields and the text of one capture."""
     engine: ChatEngine = request.app.state.chat_engine

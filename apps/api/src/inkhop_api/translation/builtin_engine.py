@@ -1,30 +1,55 @@
-"""Translation without a model server: phrase look-ups in the lexicon."""
+"""Translation without a model server: phrase by phrase, from the lexicon."""
 
-import csv
 from collections.abc import Sequence
-from pathlib import Path
 
+from inkhop_api.concurrency import WorkerPool
+from inkhop_api.errors import InvalidInputError
+from inkhop_api.translation.identification import (
+    find_main_language,
+    is_unsupported_language,
+    segment_blocks,
+)
+from inkhop_api.translation.languages import LANGUAGES, LANGUAGES_BY_CODE
+from inkhop_api.translation.phrase_index import load_phrase_index
+from inkhop_api.translation.rendering import translate_block
 from inkhop_api.translation.schemas import TranslatedBlock, TranslateReply, TranslateRequest
-
-LANGUAGES = ("en", "es", "fr", "de", "it", "pt", "nl", "ja", "zh")
+from inkhop_api.translation.senses import measure_menu_evidence
 
 
 class BuiltinTranslationEngine:
     def __init__(self) -> None:
-        self._rows_by_phrase = {
-            phrase.casefold(): row
-            for path in (Path(__file__).parent / "data").glob("*.csv")
-            for row in csv.DictReader(path.read_text("utf-8").splitlines(), delimiter="|")
-            for phrase in row.values()
-        }
+        for language in LANGUAGES:
+            load_phrase_index(language)
+        # The second thread serves live frames while the first works on a large request.
+        self._worker_pool = WorkerPool(thread_count=2, max_job_count=256)
 
     def get_target_languages(self) -> Sequence[str]:
-        return LANGUAGES
+        return list(LANGUAGES_BY_CODE)
 
     async def translate_blocks(self, request: TranslateRequest) -> TranslateReply:
-        blocks = []
-        for source in request.blocks:
-            row = self._rows_by_phrase.get(source.casefold(), {})
-            target = row.get(request.target_lang, source)
-            blocks.append(TranslatedBlock(source=source, target=target))
-        return TranslateReply(blocks=blocks, source_lang=request.source_lang, is_approximate=True)
+        return await self._worker_pool.run_job(lambda: translate_request(request))
+
+
+def translate_request(request: TranslateRequest) -> TranslateReply:
+    if request.source_lang and request.source_lang not in LANGUAGES_BY_CODE:
+        raise InvalidInputError("unsupported_language", "sourceLang is not listed by /languages")
+    hint = LANGUAGES_BY_CODE[request.source_lang] if request.source_lang else None
+    blocks = segment_blocks(request.blocks, hint)
+    if is_unsupported_language(blocks):
+        raise InvalidInputError(
+            "unsupported_language", "the language of blocks is not listed by /languages"
+        )
+
+    target = LANGUAGES_BY_CODE[request.target_lang]
+    is_menu = sum(map(measure_menu_evidence, blocks)) > 0
+    source = find_main_language(blocks) or hint
+    return TranslateReply(
+        blocks=[
+            TranslatedBlock(
+                source=text, target=translate_block(block, target, is_menu=is_menu) or text
+            )
+            for text, block in zip(request.blocks, blocks, strict=True)
+        ],
+        source_lang=source.code if source else None,
+        is_approximate=True,
+    )

@@ -15,7 +15,7 @@ router = APIRouter(
 )
 
 
-@router.post("/translate", responses=describe_errors(400, 401, 413, 422, 429, 502, 503, 504))
+@router.post("/translate", responses=describe_errors(400, 401, 408, 413, 422, 429, 502, 503, 504))
 async def translate_blocks(request: Request, body: TranslateRequest) -> TranslateReply:
     """Translate each text block into the target language."""
     engine: TranslationEngine = request.app.state.translation_engine

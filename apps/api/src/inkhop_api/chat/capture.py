@@ -1,0 +1,90 @@
+"""Read access to a capture whose fields may be invalid or half-typed."""
+
+import re
+from collections.abc import Mapping
+from dataclasses import dataclass
+from decimal import Decimal
+from functools import cached_property
+
+from price_parser import Price
+
+from inkhop_api.extraction.fields import CaptureKind
+
+MAX_LIST_LENGTH = 1000
+MAX_ITEM_TEXT_LENGTH = 500
+MAX_FIELD_LENGTH = 100_000
+TYPED_AMOUNT_PATTERN = re.compile(r"[0-9][0-9 .,]{0,15}")
+CURRENCY_PATTERN = re.compile("[A-Z]{3}")
+MARKDOWN_PREFIX_PATTERN = re.compile(r"^\s*(#+|[-*•]( \[[ x]\])?)\s+")
+
+
+@dataclass(frozen=True)
+class Item:
+    """A dish on a menu or a line on a receipt."""
+
+    name: str
+    description: str
+    amount: Decimal | None
+
+
+@dataclass(frozen=True)
+class Capture:
+    kind: CaptureKind
+    fields: Mapping[str, object]
+    recognized_text: str
+    locale: str | None
+
+    def get_text(self, field_name: str) -> str:
+        """Return the field on one line, a list joined by commas, or "" if it has no text."""
+        value = self.fields.get(field_name)
+        entries = value[:MAX_LIST_LENGTH] if isinstance(value, list) else [value]
+        return ", ".join(filter(None, map(parse_text, entries)))
+
+    def get_amount(self, field_name: str) -> Decimal | None:
+        return parse_amount(self.fields.get(field_name))
+
+    @property
+    def currency(self) -> str | None:
+        code = self.get_text("currency").upper()
+        return code if CURRENCY_PATTERN.fullmatch(code) else None
+
+    @cached_property
+    def items(self) -> list[Item]:
+        entries = self.fields.get("items")
+        return [
+            Item(
+                name[:MAX_ITEM_TEXT_LENGTH],
+                parse_text(entry.get("description"))[:MAX_ITEM_TEXT_LENGTH],
+                parse_amount(entry.get("price") or entry.get("amount")),
+            )
+            for entry in (entries[:MAX_LIST_LENGTH] if isinstance(entries, list) else [])
+            if isinstance(entry, dict) and (name := parse_text(entry.get("name")))
+        ]
+
+    @cached_property
+    def lines(self) -> list[str]:
+        """The lines of the body, which holds the user's edits, or else of the recognized text."""
+        body = self.fields.get("body")
+        if isinstance(body, str) and body.strip():
+            texts = [self.get_text("title"), body[:MAX_FIELD_LENGTH]]
+        else:
+            texts = [self.recognized_text, self.get_text("notes"), self.get_text("instructions")]
+        lines = (
+            parse_text(MARKDOWN_PREFIX_PATTERN.sub("", line))
+            for text in texts
+            for line in text.splitlines()
+        )
+        return list(dict.fromkeys(filter(None, lines)))[:MAX_LIST_LENGTH]
+
+
+def parse_text(value: object) -> str:
+    is_text = isinstance(value, str | int | float) and not isinstance(value, bool)
+    return " ".join(str(value)[:MAX_FIELD_LENGTH].split()) if is_text else ""
+
+
+def parse_amount(value: object) -> Decimal | None:
+    """Return the positive amount in "23.40", "23,40" or "1 234.50", else None."""
+    text = parse_text(value)
+    if not TYPED_AMOUNT_PATTERN.fullmatch(text):
+        return None
+    return Price.fromstring(text).amount or None

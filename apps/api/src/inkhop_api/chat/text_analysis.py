@@ -1,0 +1,40 @@
+"""English translations and lexicon terms for the texts of a capture."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from inkhop_api.chat.question import split_words
+from inkhop_api.translation.identification import SegmentedBlock, segment_blocks
+from inkhop_api.translation.languages import ENGLISH
+from inkhop_api.translation.rendering import translate_block
+from inkhop_api.translation.senses import Term, select_terms
+
+
+@dataclass(frozen=True)
+class AnalyzedText:
+    text: str
+    # None if the text is English, mostly unknown, or the same words in English.
+    translation: str | None
+    # Ordered so that "without" precedes its object in every language.
+    terms: Sequence[Term]
+
+    @property
+    def searchable_text(self) -> str:
+        return f"{self.text} {self.translation or ''}"
+
+
+def analyze_texts(texts: Sequence[str], *, is_menu: bool) -> list[AnalyzedText]:
+    return [
+        analyze_block(text, block, is_menu=is_menu)
+        for text, block in zip(texts, segment_blocks(texts), strict=True)
+    ]
+
+
+def analyze_block(text: str, block: SegmentedBlock, *, is_menu: bool) -> AnalyzedText:
+    translation = translate_block(block, ENGLISH, is_menu=is_menu)
+    if translation and set(split_words(translation)) <= set(split_words(text)):
+        translation = None
+    terms = select_terms(block, is_menu=is_menu)
+    return AnalyzedText(
+        text, translation, terms[::-1] if block.language.has_postpositions else terms
+    )

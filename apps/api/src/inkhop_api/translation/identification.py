@@ -1,0 +1,165 @@
+"""Identification of each block's language by lexicon coverage.
+
+A statistical identifier is unreliable on lines of two or three words, so it is consulted only
+about text that the lexicon covers poorly.
+"""
+
+import re
+from collections import Counter
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from py3langid.langid import MODEL_FILE, LanguageIdentifier
+
+from inkhop_api.language_detection import detect_language
+from inkhop_api.translation.languages import (
+    CHINESE,
+    ENGLISH,
+    JAPANESE,
+    LANGUAGES,
+    LANGUAGES_BY_CODE,
+    Language,
+)
+from inkhop_api.translation.lexicon import CONTENT_ROLES
+from inkhop_api.translation.phrase_index import load_phrase_index
+from inkhop_api.translation.segmentation import Segment, split_segments
+from inkhop_api.translation.tokens import HAN_RANGE, KANA_RANGE, Token, normalize_text, split_tokens
+
+MIN_COVERAGE = 0.5
+MIN_CERTAIN_COVERAGE = 0.7
+# The coverage by which a language must beat that of the other blocks to be chosen for one block.
+CONTEXT_WEIGHT = 0.3
+SEGMENT_PENALTY = 0.01
+MAX_UNSUPPORTED_COVERAGE = 0.3
+MIN_SAMPLE_LENGTH = 25
+MAX_SAMPLE_LENGTH = 2000
+MIN_UNSUPPORTED_PROBABILITY = 0.9
+KANA_PATTERN = re.compile("[ぁ-ゖァ-ヺ]")
+HAN_PATTERN = re.compile(f"[{HAN_RANGE}]")
+SUPPORTED_LETTER_PATTERN = re.compile(f"[ a-zß-ɏ{KANA_RANGE}{HAN_RANGE}]")
+
+
+@dataclass(frozen=True)
+class SegmentedBlock:
+    text: str
+    language: Language
+    segments: Sequence[Segment]
+    word_count: int
+    known_word_count: int
+
+    @property
+    def coverage(self) -> float:
+        return self.known_word_count / max(self.word_count, 1)
+
+    @property
+    def is_translatable(self) -> bool:
+        return self.coverage >= MIN_COVERAGE
+
+
+def segment_blocks(texts: Sequence[str], hint: Language | None = None) -> list[SegmentedBlock]:
+    """Segment each text in its own language. `hint`, or the other texts, decide close cases."""
+    normalized_texts = [normalize_text(text) for text in texts]
+    token_lists = [split_tokens(text) for text in normalized_texts]
+    priors = estimate_priors([token for tokens in token_lists for token in tokens], hint)
+    blocks = [
+        segment_in_best_language(text, tokens, priors)
+        for text, tokens in zip(normalized_texts, token_lists, strict=True)
+    ]
+    if hint or not any(map(is_doubtful, blocks)) or detect_language(" ".join(texts)) != "en":
+        return blocks
+    return [
+        segment_in_language(block.text, tokens, ENGLISH) if is_doubtful(block) else block
+        for block, tokens in zip(blocks, token_lists, strict=True)
+    ]
+
+
+def is_doubtful(block: SegmentedBlock) -> bool:
+    """Return whether `block` may be English that matches by coincidence, as "Launch plan" does."""
+    is_spaced = bool(block.language.word_separator)
+    return is_spaced and MIN_COVERAGE <= block.coverage < MIN_CERTAIN_COVERAGE
+
+
+def estimate_priors(tokens: Sequence[Token], hint: Language | None) -> dict[Language, float]:
+    """Score each language from 0 to 1 by the letters of `tokens` that its vocabulary covers."""
+    if hint:
+        return {language: float(language is hint) for language in LANGUAGES}
+    words = {token.folded for token in tokens}
+    letter_counts = {
+        language: sum(map(len, words & load_phrase_index(language).vocabulary))
+        for language in LANGUAGES
+    }
+    max_letter_count = max(*letter_counts.values(), 1)
+    return {language: count / max_letter_count for language, count in letter_counts.items()}
+
+
+def segment_in_best_language(
+    text: str, tokens: Sequence[Token], priors: Mapping[Language, float]
+) -> SegmentedBlock:
+    def score_block(block: SegmentedBlock) -> float:
+        penalty = SEGMENT_PENALTY * len(block.segments)
+        return block.coverage + CONTEXT_WEIGHT * priors[block.language] - penalty
+
+    languages = sorted(get_script_languages(text), key=lambda language: -priors[language])
+    best_block = segment_in_language(text, tokens, languages[0])
+    for language in languages[1:]:
+        is_fully_known = best_block.known_word_count == best_block.word_count
+        if is_fully_known and priors[language] < priors[best_block.language]:
+            break
+        best_block = max(best_block, segment_in_language(text, tokens, language), key=score_block)
+    return best_block
+
+
+def get_script_languages(text: str) -> Sequence[Language]:
+    if KANA_PATTERN.search(text):
+        return [JAPANESE]
+    if HAN_PATTERN.search(text):
+        return [CHINESE, JAPANESE]
+    return [language for language in LANGUAGES if language.word_separator]
+
+
+def segment_in_language(text: str, tokens: Sequence[Token], language: Language) -> SegmentedBlock:
+    segments = split_segments(tokens, load_phrase_index(language))
+    word_count = sum(token.folded.isalpha() for token in tokens)
+    unknown_count = sum(
+        segment.tokens[0].folded.isalpha() for segment in segments if not segment.match
+    )
+    # Function words alone match by coincidence in any language.
+    has_content = any(
+        concept.role in CONTENT_ROLES
+        for segment in segments
+        if segment.match
+        for concept in segment.match.concepts
+    )
+    known_word_count = word_count - unknown_count if has_content else 0
+    return SegmentedBlock(text, language, segments, word_count, known_word_count)
+
+
+def find_main_language(blocks: Sequence[SegmentedBlock]) -> Language | None:
+    word_counts: Counter[Language] = Counter()
+    for block in blocks:
+        if block.is_translatable:
+            word_counts[block.language] += block.known_word_count
+    return word_counts.most_common(1)[0][0] if word_counts else None
+
+
+@cache
+def load_unrestricted_identifier() -> LanguageIdentifier:
+    """Unlike `detect_language`, this identifier can name a language that the lexicon lacks."""
+    return LanguageIdentifier.from_model_file(MODEL_FILE, norm_probs=True)
+
+
+def is_unsupported_language(blocks: Sequence[SegmentedBlock]) -> bool:
+    """Return whether `blocks` are clearly in a language that the lexicon lacks."""
+    known_word_count = sum(block.known_word_count for block in blocks if block.is_translatable)
+    if known_word_count >= MAX_UNSUPPORTED_COVERAGE * sum(block.word_count for block in blocks):
+        return False
+    tokens = (token for block in blocks for segment in block.segments for token in segment.tokens)
+    sample = " ".join(token.spelling for token in tokens if token.folded.isalpha())
+    sample = sample[:MAX_SAMPLE_LENGTH]
+    if len(SUPPORTED_LETTER_PATTERN.findall(sample)) < len(sample) / 2:
+        return True
+    if len(sample) < MIN_SAMPLE_LENGTH:
+        return False
+    code, probability = load_unrestricted_identifier().classify(sample)
+    return code not in LANGUAGES_BY_CODE and probability >= MIN_UNSUPPORTED_PROBABILITY

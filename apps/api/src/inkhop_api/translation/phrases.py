@@ -1,0 +1,78 @@
+"""Conversion of terms to target-language phrases, still in the order of the source."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from inkhop_api.translation.languages import ENGLISH, Language
+from inkhop_api.translation.lexicon import Role, get_concept
+from inkhop_api.translation.senses import Term
+
+ENGLISH_PLURAL_PATTERN = re.compile(r"(?<=o)es$|(?<![su'])s$")
+
+
+@dataclass(frozen=True)
+class Phrase:
+    text: str
+    # None for punctuation and unknown words, which keep their source text.
+    role: Role | None
+    # The form in front of another noun, if it differs: "mushroom" for "mushrooms".
+    singular_text: str | None = None
+    # The adjectives at the start of `text`, which stay in front of a noun modifier.
+    adjective_prefix: str = ""
+
+    @property
+    def modifier_text(self) -> str:
+        return self.singular_text or self.text
+
+
+def create_phrase(english_text: str, target: Language) -> Phrase:
+    concept = get_concept(english_text)
+    return Phrase(concept.get_text(target), concept.role)
+
+
+def translate_terms(text: str, terms: Sequence[Term], target: Language) -> list[Phrase]:
+    """Translate the `terms` of `text`. Adjacent untranslated terms become one verbatim phrase."""
+    phrases: list[Phrase] = []
+    verbatim_start = None
+    for index, term in enumerate(terms):
+        if term.concept is None or is_label(term, terms[index + 1 :]):
+            if verbatim_start is None:
+                verbatim_start = term.start
+            else:
+                phrases.pop()
+            verbatim_text = text[verbatim_start : term.end]
+            is_number = term.role is Role.NUMBER and verbatim_text[0].isdigit()
+            phrases.append(Phrase(verbatim_text, Role.NUMBER if is_number else None))
+            continue
+        verbatim_start = None
+        # The lexicon has no genders, and menus and signs read well without articles.
+        if term.role is not Role.ARTICLE:
+            phrases.append(translate_term(term, term.concept.synonyms[target], target))
+    return phrases
+
+
+def is_label(term: Term, following_terms: Sequence[Term]) -> bool:
+    """Return whether `term` is a letter such as the "A" of "Salida A", not a function word."""
+    is_capital_letter = len(term.source_text) == 1 and term.source_text.isupper()
+    return is_capital_letter and (
+        not following_terms
+        or following_terms[0].start == term.end
+        or not following_terms[0].source_text[0].isalnum()
+    )
+
+
+def translate_term(term: Term, synonyms: Sequence[str], target: Language) -> Phrase:
+    text = synonyms[0]
+    if target is not ENGLISH:
+        return Phrase(text, term.role)
+    # A row such as "egg;eggs" is singular in every language, so an inflected match is a plural.
+    if term.is_inflected and len(synonyms) > 1 and singularize_english(synonyms[1]) == text:
+        return Phrase(synonyms[1], term.role, text)
+    return Phrase(text, term.role, singularize_english(text))
+
+
+def singularize_english(text: str) -> str:
+    if text.endswith("ies"):
+        return f"{text.removesuffix('ies')}y"
+    return ENGLISH_PLURAL_PATTERN.sub("", text)

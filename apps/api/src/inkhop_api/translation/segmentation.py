@@ -1,0 +1,93 @@
+"""Division of a block's tokens into the longest phrases that the lexicon knows."""
+
+from collections.abc import Iterator, Sequence
+from typing import NamedTuple
+
+from inkhop_api.translation.lexicon import CONTENT_ROLES
+from inkhop_api.translation.phrase_index import Match, PhraseIndex
+from inkhop_api.translation.tokens import Token
+
+MAX_COMPOUND_LENGTH = 40
+MAX_COMPOUND_PART_COUNT = 4
+MIN_SPACED_PART_LENGTH = 3
+MIN_KATAKANA_PART_LENGTH = 2
+PHRASE_COST = 1.0
+INFLECTED_PHRASE_COST = 1.1
+UNKNOWN_TOKEN_COST = 3.0
+
+
+class Segment(NamedTuple):
+    tokens: Sequence[Token]
+    # None for a number, punctuation or an unknown word.
+    match: Match | None
+
+
+def split_segments(tokens: Sequence[Token], index: PhraseIndex) -> list[Segment]:
+    """Return the segmentation with the fewest unknown tokens and the fewest phrases."""
+    stems = [index.language.stem_word(token.folded) for token in tokens]
+    # Element i describes the cheapest segmentation of tokens[i:].
+    costs = [0.0] * (len(tokens) + 1)
+    first_segments = [Segment([token], None) for token in tokens]
+    for start in reversed(range(len(tokens))):
+        costs[start] = UNKNOWN_TOKEN_COST + costs[start + 1]
+        for end, match in find_phrases(tokens, stems, start, index):
+            cost = (INFLECTED_PHRASE_COST if match.is_inflected else PHRASE_COST) + costs[end]
+            if cost <= costs[start]:
+                costs[start] = cost
+                first_segments[start] = Segment(tokens[start:end], match)
+
+    segments: list[Segment] = []
+    start = 0
+    while start < len(tokens):
+        segment = first_segments[start]
+        may_be_compound = segment.match is None and index.language.has_compounds
+        parts = split_compound(tokens[start], index) if may_be_compound else None
+        segments.extend(parts or [segment])
+        start += len(segment.tokens)
+    return segments
+
+
+def find_phrases(
+    tokens: Sequence[Token], stems: Sequence[str], start: int, index: PhraseIndex
+) -> Iterator[tuple[int, Match]]:
+    """Yield the end index and the match of each phrase that begins at `start`, shortest first."""
+    for end in range(start + 1, len(tokens) + 1):
+        key = index.language.join_words(*stems[start:end])
+        if not index.has_key_prefix(key):
+            return
+        if match := index.find_match(key, tokens[start:end]):
+            yield end, match
+
+
+def split_compound(
+    token: Token, index: PhraseIndex, max_part_count: int = MAX_COMPOUND_PART_COUNT
+) -> list[Segment] | None:
+    """Return the parts of a compound such as "Kürbiscremesuppe", or None if one is unknown."""
+    length = len(token.folded)
+    if max_part_count == 0 or length > MAX_COMPOUND_LENGTH or not token.folded.isalpha():
+        return None
+    is_spaced = bool(index.language.word_separator)
+    min_length = MIN_SPACED_PART_LENGTH if is_spaced else MIN_KATAKANA_PART_LENGTH
+    for part_length in range(length, min_length - 1, -1):
+        if not (part := match_compound_part(slice_token(token, 0, part_length), index)):
+            continue
+        if part_length == length:
+            return [part]
+        remainder = slice_token(token, part_length, length)
+        if remaining_parts := split_compound(remainder, index, max_part_count - 1):
+            return [part, *remaining_parts]
+    return None
+
+
+def match_compound_part(part: Token, index: PhraseIndex) -> Segment | None:
+    # Stemming also removes a linking element, such as the "s" of "Kalbsleber".
+    match = index.find_match(index.language.stem_word(part.folded), [part])
+    if match is None:
+        return None
+    concepts = tuple(concept for concept in match.concepts if concept.role in CONTENT_ROLES)
+    return Segment([part], Match(concepts, match.is_inflected)) if concepts else None
+
+
+def slice_token(token: Token, start: int, end: int) -> Token:
+    spelling, folded = token.spelling[start:end], token.folded[start:end]
+    return Token(spelling, folded, token.start + start, token.start + end)

@@ -1,0 +1,97 @@
+"""Choice of one concept for each segment: "entrée" is a starter or an entrance."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from inkhop_api.translation.identification import SegmentedBlock
+from inkhop_api.translation.lexicon import FOOD_ROLES, Concept, Domain, Role, get_concept
+from inkhop_api.translation.segmentation import Segment
+
+RANGE_BOUND_ROLES = frozenset({Role.TIME, Role.NUMBER, Role.UNIT})
+CONTEXT_TERM_COUNT = 3
+NUMBER_PATTERN = re.compile(r"\d")
+
+
+@dataclass(frozen=True)
+class Term:
+    """A span of a block. Without a concept it is a number, punctuation or an unknown word."""
+
+    source_text: str
+    start: int
+    end: int
+    concept: Concept | None
+    is_inflected: bool = False
+
+    @property
+    def role(self) -> Role | None:
+        if self.concept:
+            return self.concept.role
+        return Role.NUMBER if NUMBER_PATTERN.match(self.source_text) else None
+
+    @property
+    def tags(self) -> frozenset[str]:
+        return self.concept.tags if self.concept else frozenset()
+
+    @property
+    def is_unknown_word(self) -> bool:
+        return self.concept is None and self.source_text.isalpha()
+
+
+def measure_menu_evidence(block: SegmentedBlock) -> int:
+    """Return the number of menu-only phrases in `block` minus that of sign-only phrases."""
+    domain_sets = [
+        {concept.domain for concept in segment.match.concepts}
+        for segment in block.segments
+        if segment.match
+    ]
+    return domain_sets.count({Domain.MENU}) - domain_sets.count({Domain.SIGNS})
+
+
+def select_terms(block: SegmentedBlock, *, is_menu: bool) -> list[Term]:
+    """Return the terms of `block`. `is_menu` applies if the block itself gives no evidence."""
+    evidence = measure_menu_evidence(block)
+    excluded_domain = Domain.SIGNS if (evidence > 0 if evidence else is_menu) else Domain.MENU
+    terms: list[Term] = []
+    for segment in block.segments:
+        start, end = segment.tokens[0].start, segment.tokens[-1].end
+        concept = select_concept(segment, excluded_domain, terms[-1].role if terms else None)
+        is_inflected = bool(segment.match and segment.match.is_inflected)
+        terms.append(Term(block.text[start:end], start, end, concept, is_inflected))
+    # Right to left, so that every article of a name such as "de la Vega" sees the name after it.
+    for index in reversed(range(len(terms) - 1)):
+        if (concept := resolve_function_word(terms, index)) is not terms[index].concept:
+            terms[index] = replace(terms[index], concept=concept)
+    return terms
+
+
+def select_concept(
+    segment: Segment, excluded_domain: Domain, previous_role: Role | None
+) -> Concept | None:
+    if segment.match is None:
+        return None
+
+    def rank_concept(concept: Concept) -> tuple[bool, ...]:
+        continues_range = previous_role in RANGE_BOUND_ROLES and concept.role is Role.TO
+        is_counted = previous_role is Role.NUMBER and concept.role is Role.UNIT
+        is_expected = continues_range or is_counted
+        return not is_expected, concept.domain is excluded_domain, concept.role is Role.TO
+
+    return min(segment.match.concepts, key=rank_concept)
+
+
+def resolve_function_word(terms: Sequence[Term], index: int) -> Concept | None:
+    """Return the concept of `terms[index]` given its neighbours; None keeps the source text."""
+    term, next_term = terms[index], terms[index + 1]
+    following_roles = {later.role for later in terms[index + 1 : index + 1 + CONTEXT_TERM_COUNT]}
+    if term.role is Role.ARTICLE and next_term.role is None:
+        return None
+    if term.source_text.lower() in ("ne", "n") and Role.NEGATION in following_roles:
+        # French "ne ... pas" is one negation, so "ne" is dropped like an article.
+        return get_concept("the")
+    if term.role is Role.TO and index > 0 and terms[index - 1].role in FOOD_ROLES | {None}:
+        # "Spaghetti alla Nerano" names a style, not a destination.
+        return None if next_term.is_unknown_word else term.concept
+    if term.role is Role.OF and next_term.role in RANGE_BOUND_ROLES and Role.TO in following_roles:
+        return get_concept("from")
+    return term.concept
