@@ -1,45 +1,56 @@
-import os
 from contextlib import ExitStack
 from pathlib import Path
 from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url
 
-from inkhop_api.config import DatabaseSettings, Settings
+from inkhop_api.config import Settings
 from inkhop_api.main import create_app
-from scripts.prepare_database import prepare_database
+from inkhop_api.transcription.audio import decode_audio
 
 SAMPLES_DIRECTORY = Path(__file__).parents[3] / "dev" / "samples"
 
+pytest_plugins = [
+    "tests.fixtures.database",
+    "tests.fixtures.live_server",
+    "tests.fixtures.model_stub",
+]
+
+
+@pytest.fixture(scope="session", autouse=True)
+def clear_settings_environment():
+    """Keep the developer's own settings, such as a model server's address, out of the tests."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        for name in Settings.model_fields.keys() - {"database_url"}:
+            monkeypatch.delenv(name.upper(), raising=False)
+        yield
+
 
 @pytest.fixture(scope="session")
-def database_url():
-    """The address of a migrated database named after DATABASE_URL's, with the suffix _test."""
-    url = make_url(DatabaseSettings().database_url)
-    test_url = url.set(database=f"{url.database}_test").render_as_string(hide_password=False)
-    os.environ["DATABASE_URL"] = test_url
-    prepare_database()
-    return test_url
+def build_app(database_url):
+    """Build an app with the given settings. Its random secret isolates its rate-limit counters."""
+
+    def build(**overrides):
+        defaults = {"database_url": database_url, "rate_limit_secret": uuid4().hex}
+        return create_app(Settings(**defaults | overrides))
+
+    return build
 
 
-@pytest.fixture(scope="session")
-def start_client(database_url):
-    """Start an app with the given settings. Its random secret isolates its rate-limit counters."""
+@pytest.fixture
+def start_client(build_app):
+    """Start an app with the given settings, and return an authenticated client of it."""
     with ExitStack() as exit_stack:
-
-        def start(**overrides):
-            settings = {"database_url": database_url, "rate_limit_secret": uuid4().hex} | overrides
-            app = create_app(Settings(**settings))
-            return exit_stack.enter_context(TestClient(app, headers={"X-Install-Id": str(uuid4())}))
-
-        yield start
+        yield lambda **overrides: exit_stack.enter_context(
+            TestClient(build_app(**overrides), headers={"X-Install-Id": str(uuid4())})
+        )
 
 
 @pytest.fixture(scope="session")
-def shared_client(start_client):
-    return start_client(address_limit_multiplier=10_000)
+def shared_client(build_app):
+    with TestClient(build_app(address_limit_multiplier=10_000)) as test_client:
+        yield test_client
 
 
 @pytest.fixture
@@ -52,3 +63,8 @@ def client(shared_client):
 @pytest.fixture(scope="session")
 def read_sample():
     return lambda name: (SAMPLES_DIRECTORY / name).read_bytes()
+
+
+@pytest.fixture(scope="session")
+def question_samples(read_sample):
+    return decode_audio(read_sample("question-vegetarian.wav"))

@@ -18,6 +18,7 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from inkhop_api.translation.schemas import LanguageCode
 
+DEFAULT_MODEL_LANGUAGES = ("en", "es", "fr", "de", "it", "pt", "nl", "ja", "zh")
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 6
 PLACEHOLDER_PATTERN = re.compile("change|replace|placeholder|example|your.?secret", re.IGNORECASE)
@@ -73,7 +74,7 @@ class Settings(DatabaseSettings):
     model_base_url: HttpUrl | None = None
     model_name: str | None = None
     model_api_key: SecretStr | None = None
-    model_languages: CommaSeparated[LanguageCode] = ()
+    model_languages: CommaSeparated[LanguageCode] = DEFAULT_MODEL_LANGUAGES
     transcription_base_url: HttpUrl | None = None
     transcription_model_name: str | None = None
     transcription_api_key: SecretStr | None = None

@@ -11,7 +11,6 @@ from inkhop_api.chat.engine import ChatEngine
 from inkhop_api.config import Settings
 from inkhop_api.extraction.builtin_engine import BuiltinExtractionEngine
 from inkhop_api.extraction.engine import ExtractionEngine
-from inkhop_api.language_detection import LANGUAGES
 from inkhop_api.model_server.chat import ModelChatEngine
 from inkhop_api.model_server.client import ModelClient, open_model_client
 from inkhop_api.model_server.extraction import ModelExtractionEngine
@@ -35,7 +34,7 @@ def select_extraction_engine(client: ModelClient | None) -> ExtractionEngine:
 
 def select_translation_engine(client: ModelClient | None, settings: Settings) -> TranslationEngine:
     if client:
-        return ModelTranslationEngine(client, settings.model_languages or LANGUAGES)
+        return ModelTranslationEngine(client, settings.model_languages)
     return load_builtin_translation_engine()
 
 

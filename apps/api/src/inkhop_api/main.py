@@ -1,10 +1,10 @@
 """The application factory: `uvicorn --factory inkhop_api.main:create_app`."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import anyio
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.formparsers import MultiPartParser
@@ -27,12 +27,12 @@ from inkhop_api.translation import router as translation
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    async with attach_engines(app.state, settings):
-        app.state.database = create_database_engine(settings.database_url)
-        cleanup_task = asyncio.create_task(delete_expired_counters_periodically(app.state.database))
+    app.state.database = create_database_engine(settings.database_url)
+    async with attach_engines(app.state, settings), anyio.create_task_group() as task_group:
+        task_group.start_soon(delete_expired_counters_periodically, app.state.database)
         yield
-        cleanup_task.cancel()
-        app.state.database.dispose()
+        task_group.cancel_scope.cancel()
+    app.state.database.dispose()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:

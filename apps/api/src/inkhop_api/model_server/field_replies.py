@@ -15,7 +15,7 @@ from inkhop_api.extraction.fields import Amount, CurrencyCode, LocalDate, LocalD
 from inkhop_api.schemas import ApiModel
 
 FORMAT_DESCRIPTIONS: dict[object, str] = {
-    Amount: "A positive decimal with a point, without symbol or grouping: 1234.50",
+    Amount: "A positive decimal without symbol or grouping: 1234.50",
     CurrencyCode: "An ISO 4217 code",
     LocalDate: "YYYY-MM-DD",
     LocalDateTime: "YYYY-MM-DDTHH:MM:SS in the printed local time, without an offset",

@@ -1,11 +1,11 @@
 """Fixed-window counters in PostgreSQL, shared by every server process."""
 
-import asyncio
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import cache
 
+import anyio
 from sqlalchemy import Connection, Engine, Executable, bindparam, case, delete, func
 from sqlalchemy.dialects.postgresql import insert
 
@@ -57,5 +57,5 @@ async def delete_expired_counters_periodically(database: Engine) -> None:
     while True:
         # During a database outage the next iteration retries.
         with suppress(ServiceUnavailableError):
-            await asyncio.to_thread(delete_expired_counters, database)
-        await asyncio.sleep(WINDOW_DURATION.total_seconds())
+            await anyio.to_thread.run_sync(delete_expired_counters, database)
+        await anyio.sleep(WINDOW_DURATION.total_seconds())

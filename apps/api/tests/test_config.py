@@ -1,0 +1,64 @@
+import secrets
+
+import pytest
+
+from inkhop_api.config import Settings, load_settings
+
+
+@pytest.fixture
+def load_from_environment(monkeypatch):
+    def load(**variables):
+        for name, value in ({"RATE_LIMIT_SECRET": secrets.token_hex()} | variables).items():
+            monkeypatch.setenv(name, value)
+        return load_settings(Settings)
+
+    return load
+
+
+def test_no_model_server_is_configured_by_default(load_from_environment):
+    settings = load_from_environment()
+
+    assert (settings.model_base_url, settings.transcription_base_url) == (None, None)
+
+
+def test_origins_are_separated_by_commas(load_from_environment):
+    settings = load_from_environment(CORS_ORIGINS="https://a.test, https://b.test")
+
+    assert settings.cors_origins == ("https://a.test", "https://b.test")
+
+
+def test_a_missing_secret_is_refused_in_one_line(load_from_environment):
+    with pytest.raises(SystemExit) as exit_info:
+        load_from_environment(RATE_LIMIT_SECRET="")
+
+    assert exit_info.value.code == "Invalid settings. RATE_LIMIT_SECRET: Field required."
+
+
+@pytest.mark.parametrize("secret", ["7f3a9c1e5b", "x" * 40, "please-change-this-before-production"])
+def test_a_weak_secret_is_refused_without_being_printed(load_from_environment, secret):
+    with pytest.raises(SystemExit, match="RATE_LIMIT_SECRET: must be at least 32") as exit_info:
+        load_from_environment(RATE_LIMIT_SECRET=secret)
+
+    assert secret not in exit_info.value.code
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "missing_names"),
+    [
+        ("MODEL_BASE_URL", "http://models.test/v1", "MODEL_NAME"),
+        ("MODEL_NAME", "vision-model", "MODEL_BASE_URL"),
+        ("MODEL_API_KEY", "model-key", "MODEL_BASE_URL and MODEL_NAME"),
+        ("TRANSCRIPTION_BASE_URL", "http://models.test/v1", "TRANSCRIPTION_MODEL_NAME"),
+        ("TRANSCRIPTION_MODEL_NAME", "speech-model", "TRANSCRIPTION_BASE_URL"),
+    ],
+)
+def test_incomplete_model_settings_are_refused(load_from_environment, name, value, missing_names):
+    with pytest.raises(SystemExit) as exit_info:
+        load_from_environment(**{name: value})
+
+    assert exit_info.value.code == f"Invalid settings. {name} is set without {missing_names}."
+
+
+def test_another_database_system_is_refused(load_from_environment):
+    with pytest.raises(SystemExit, match="DATABASE_URL: must start with postgresql://"):
+        load_from_environment(DATABASE_URL="sqlite:///inkhop.db")
