@@ -1,0 +1,42 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { Event } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+
+import { type CalendarEvent, getEventInstants } from '../../domain/calendarEvent';
+import { getDatePart, HOUR_MS } from '../../domain/localTime';
+
+const UTC_DAY_MS = 24 * HOUR_MS;
+
+type EventTimes = Pick<Event, 'startDate' | 'endDate' | 'allDay'> &
+  Partial<Pick<Event, 'timeZone' | 'endTimeZone'>>;
+
+/** Android defaults each of the two zones to the phone's. iOS ignores `endTimeZone`. */
+function toNativeTimeZones(timeZone: string | null): Partial<EventTimes> {
+  return timeZone ? { timeZone, endTimeZone: timeZone } : {};
+}
+
+function toAllDayTimes({ start, end }: CalendarEvent): EventTimes {
+  const firstDay = getDatePart(start);
+  const lastDay = getDatePart(end ?? start);
+
+  if (Platform.OS === 'ios') {
+    // EventKit reads the days in the phone's zone, and the end lies within the last day.
+    return {
+      allDay: true,
+      startDate: parseISO(`${firstDay}T00:00:00`),
+      endDate: parseISO(`${lastDay}T23:59:59`),
+    };
+  }
+  // Android's calendar provider requires midnight in UTC, and the end is exclusive.
+  return {
+    allDay: true,
+    startDate: new Date(`${firstDay}T00:00:00Z`),
+    endDate: new Date(Date.parse(`${lastDay}T00:00:00Z`) + UTC_DAY_MS),
+    ...toNativeTimeZones('UTC'),
+  };
+}
+
+export function toEventTimes(event: CalendarEvent): EventTimes {
+  if (event.allDay) return toAllDayTimes(event);
+  return { allDay: false, ...getEventInstants(event), ...toNativeTimeZones(event.timeZone) };
+}

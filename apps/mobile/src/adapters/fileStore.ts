@@ -1,0 +1,62 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { BLOCKED_DIRECTORY, CAPTURES_DIRECTORY, type FileStore } from '../services/persistence';
+
+/** The cache subdirectory for the files that the app hands to the share sheet. */
+export const EXPORT_DIRECTORY = 'Export';
+
+/** The cache subdirectories that hold temporary files. Each library chooses its own name. */
+const TEMPORARY_DIRECTORIES = [
+  'Camera',
+  'ImagePicker',
+  'ImageManipulator',
+  'ExpoAudio', // iOS
+  'Audio', // Android
+  EXPORT_DIRECTORY,
+];
+
+/** Both platforms back up the document directory, and neither backs up the cache directory. */
+function getRootDirectory(path: string): Directory {
+  return path.startsWith(BLOCKED_DIRECTORY) ? Paths.cache : Paths.document;
+}
+
+function getFile(path: string): File {
+  return new File(getRootDirectory(path), path);
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+async function moveFileToPath(file: File, path: string): Promise<void> {
+  const destination = getFile(path);
+  destination.parentDirectory.create({ idempotent: true });
+  await file.move(destination, { overwrite: true });
+}
+
+function listPaths(directoryName: string): string[] {
+  const directory = new Directory(getRootDirectory(directoryName), directoryName);
+  return directory.exists ? directory.list().map(({ name }) => `${directoryName}/${name}`) : [];
+}
+
+/** On Android the cutout library writes its output to the top of the document directory. */
+function listTemporaryCutouts(): (File | Directory)[] {
+  return Paths.document.list().filter(({ name }) => name.endsWith('.png'));
+}
+
+export const fileStore: FileStore = {
+  storeTemporaryFile: async (uri, path) => moveFileToPath(new File(uri), path),
+  moveFile: async (sourcePath, destinationPath) =>
+    moveFileToPath(getFile(sourcePath), destinationPath),
+  hasFile: async (path) => getFile(path).exists,
+  deleteFile: async (path) => deleteIfPresent(getFile(path)),
+  listFiles: async () => [CAPTURES_DIRECTORY, BLOCKED_DIRECTORY].flatMap(listPaths),
+  getUri: (path) => getFile(path).uri,
+  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+  async deleteAllTemporaryFiles() {
+    const directories = TEMPORARY_DIRECTORIES.map((name) => new Directory(Paths.cache, name));
+    [...directories, ...listTemporaryCutouts()].forEach(deleteIfPresent);
+  },
+  // React Native's FormData streams a file from its URI.
+  createUploadPart: async (file) => file,
+};

@@ -1,0 +1,53 @@
+import { removeBackground } from '@six33/react-native-bg-removal';
+import { Mutex } from 'async-mutex';
+import { Platform } from 'react-native';
+
+import type { SubjectCutout } from '../services/imaging';
+import type { KeyValueStore } from '../services/persistence';
+
+const MIN_IOS_VERSION = 17;
+/** ML Kit's segmenter is reported to crash the process on Android 16 (API level 36). */
+const MAX_ANDROID_API_LEVEL = 35;
+/** One unfinished attempt may be the user closing the app. Two in a row are taken as crashes. */
+const MAX_UNFINISHED_ATTEMPT_COUNT = 2;
+
+function isCutoutSupported(): boolean {
+  const majorVersion = parseInt(String(Platform.Version), 10);
+  return Platform.OS === 'ios'
+    ? majorVersion >= MIN_IOS_VERSION
+    : majorVersion <= MAX_ANDROID_API_LEVEL;
+}
+
+async function runSegmenter(uri: string): Promise<string | null> {
+  // It rejects if it finds no subject, and on Android until its model has been downloaded.
+  const cutoutUri = await removeBackground(uri, { trim: true }).catch(() => null);
+  // The iOS simulator returns the input, which the caller would then move.
+  return cutoutUri === uri ? null : cutoutUri;
+}
+
+/** JavaScript cannot catch a native crash, so each attempt is recorded before it starts. */
+async function runSegmenterWithCrashGuard(
+  uri: string,
+  keyValueStore: KeyValueStore,
+): Promise<string | null> {
+  // The version in the key enables the cutout again after a system update.
+  const storageKey = `cutoutUnfinishedAttemptCount:${Platform.Version}`;
+  const unfinishedAttemptCount = Number(await keyValueStore.getItem(storageKey));
+  if (unfinishedAttemptCount >= MAX_UNFINISHED_ATTEMPT_COUNT) return null;
+
+  await keyValueStore.setItem(storageKey, String(unfinishedAttemptCount + 1));
+  const cutoutUri = await runSegmenter(uri);
+  await keyValueStore.removeItem(storageKey);
+  return cutoutUri;
+}
+
+export function createSubjectCutout(keyValueStore: KeyValueStore): SubjectCutout {
+  // The Android module rejects a call while another one runs.
+  const mutex = new Mutex();
+  return {
+    async cutOutSubject(uri) {
+      if (!isCutoutSupported()) return null;
+      return mutex.runExclusive(() => runSegmenterWithCrashGuard(uri, keyValueStore));
+    },
+  };
+}
