@@ -13,9 +13,9 @@ VOCABULARIES = load_vocabularies()
 OTHER_LANGUAGES = {"ar", "el", "he", "hi", "hu", "no", "ro", "ru", "th", "uk"}
 MAX_SAMPLE_LENGTH = 2000
 # Character statistics are unreliable on a few words, so a keyword multiplies its language's odds.
-KEYWORD_ODDS_FACTOR = 6
+KEYWORD_ODDS_FACTOR = 8
 MAX_COUNTED_KEYWORDS = 3
-MIN_KEYWORD_LENGTH = 3
+MIN_KEYWORD_BYTE_COUNT = 3
 MIN_PROBABILITY = 0.5
 
 WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
@@ -33,7 +33,9 @@ def detect_language(text: str) -> str | None:
     words = WORD_PATTERN.findall(text[:MAX_SAMPLE_LENGTH].lower())
     if not words:
         return None
-    folded_words = {fold_text(word) for word in words if len(word) >= MIN_KEYWORD_LENGTH}
+    folded_words = {
+        fold_text(word) for word in words if len(word.encode()) >= MIN_KEYWORD_BYTE_COUNT
+    }
     odds: dict[str, float] = dict(load_language_identifier().rank(f" {' '.join(words)} "))
     for language, vocabulary in VOCABULARIES.items():
         keyword_count = min(len(folded_words & vocabulary), MAX_COUNTED_KEYWORDS)

@@ -3,7 +3,8 @@
 import unicodedata
 from functools import lru_cache
 
-PUNCTUATION_EQUIVALENTS = {"’": "'", "‘": "'", "´": "'", "`": "'", "–": "-", "—": "-", "−": "-"}
+# Unicode has no decomposition for these characters.
+EQUIVALENTS = dict(zip("’‘´`–—−ßøıłæœđ", "''''---soilaod", strict=True))
 
 
 def fold_text(text: str) -> str:
@@ -16,8 +17,8 @@ def fold_text(text: str) -> str:
 
 @lru_cache(maxsize=8192)
 def fold_character(character: str) -> str:
-    if character in PUNCTUATION_EQUIVALENTS:
-        return PUNCTUATION_EQUIVALENTS[character]
+    if equivalent := EQUIVALENTS.get(character.lower()):
+        return equivalent
     decomposed = unicodedata.normalize("NFKD", character)
     base = "".join(part for part in decomposed if not unicodedata.combining(part))
     return (base if len(base) == 1 and base.isascii() else character).lower()[0]

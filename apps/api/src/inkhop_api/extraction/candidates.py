@@ -1,6 +1,7 @@
 """Construction of field candidates from the lines that they were read from."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from typing import TypeVar
 
 from inkhop_api.extraction.engine import Candidate
@@ -18,6 +19,11 @@ def create_candidate(
     """Return `value` with the region of `lines`. A poorly read line also makes it uncertain."""
     region = merge_regions([line.region for line in lines]) if lines else None
     return Candidate(value, region, is_uncertain or any(map(has_low_confidence, lines)))
+
+
+def create_text_candidate(text: str, lines: Sequence[Line]) -> Candidate[str]:
+    """Return a text of many lines, which one poorly read line does not make uncertain."""
+    return replace(create_candidate(text, lines), is_uncertain=is_poorly_read(lines))
 
 
 def has_low_confidence(line: Line) -> bool:

@@ -43,10 +43,12 @@ def split_blocks(lines: Sequence[Line], max_depth: int = MAX_SPLIT_DEPTH) -> lis
 def find_column_splits(lines: list[Line]) -> Iterator[ColumnSplit]:
     """Yield each run of consecutive `lines` that a vertical gutter passes through."""
     page_left, page_right = min(line.left for line in lines), max(line.right for line in lines)
+    # The boxes of neighboring columns may touch or overlap slightly.
+    extents = [(line.left + line.height / 2, line.right - line.height / 2) for line in lines]
     for step in range(1, GUTTER_POSITION_COUNT):
         gutter_x = page_left + (page_right - page_left) * step / GUTTER_POSITION_COUNT
         end = 0
-        for is_crossing, group in groupby([line.left < gutter_x < line.right for line in lines]):
+        for is_crossing, group in groupby([left < gutter_x < right for left, right in extents]):
             start, end = end, end + len(list(group))
             left = [line for line in lines[start:end] if line.center_x < gutter_x]
             right = [line for line in lines[start:end] if line.center_x >= gutter_x]

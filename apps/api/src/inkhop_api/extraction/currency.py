@@ -34,7 +34,10 @@ def find_marked_currencies(layout: Layout, likely_currencies: list[str]) -> list
     A mark without an amount may be an ordinary abbreviation, so it must be a likely currency's.
     """
     marks = Counter(
-        amount.currency_mark for amount in find_amounts(layout.text) if amount.currency_mark
+        mark
+        for amount in find_amounts(layout.text)
+        if (mark := amount.currency_mark)
+        and (amount.has_decimals or amount.has_digit_groups or not is_abbreviation(mark))
     )
     marks.update(
         mark
@@ -42,6 +45,11 @@ def find_marked_currencies(layout: Layout, likely_currencies: list[str]) -> list
         if set(CURRENCIES_BY_MARK[mark]).intersection(likely_currencies)
     )
     return CURRENCIES_BY_MARK[marks.most_common(1)[0][0]] if marks else []
+
+
+def is_abbreviation(mark: str) -> bool:
+    """Such a mark before a whole number may be something else, as in "RM 204" for a room."""
+    return len(mark) == 2 and mark.isascii() and mark.isupper() and mark.isalpha()
 
 
 def list_likely_currencies(language: str | None, context: CaptureContext) -> list[str]:

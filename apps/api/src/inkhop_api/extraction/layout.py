@@ -40,6 +40,10 @@ class Layout:
         return median(line.height for line in self.lines)
 
     @cached_property
+    def body_text_size(self) -> float:
+        return median(line.text_size for line in self.lines)
+
+    @cached_property
     def _row_indexes(self) -> dict[Line, int]:
         return {line: index for index, row in enumerate(self.rows) for line in row.lines}
 
@@ -53,6 +57,9 @@ class Layout:
     def get_relative_height(self, line: Line) -> float:
         """Return the height of `line` as a multiple of the median line height."""
         return line.height / self.median_line_height
+
+    def get_relative_text_size(self, line: Line) -> float:
+        return line.text_size / self.body_text_size
 
     def get_relative_top(self, line: Line) -> float:
         """Return the position of `line`, from 0 at the top of the text to 1 at its bottom."""

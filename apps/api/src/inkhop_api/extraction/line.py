@@ -1,11 +1,17 @@
 """A line of recognized text, from the server's OCR or from the phone's."""
 
+import math
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
 from inkhop_api.extraction.schemas import BoundingBox
 from inkhop_api.text_folding import fold_text
+
+# The height of a line of text over the width of one narrow character.
+TYPICAL_GLYPH_ASPECT_RATIO = 2.2
+WIDE_CHARACTER_PATTERN = re.compile("[\u3000-\ud7a3\uff01-\uff60]")
 
 
 @dataclass(frozen=True, eq=False)
@@ -44,6 +50,17 @@ class Line:
     def height(self) -> float:
         """At least one pixel, so that it can be a divisor."""
         return max(self.bottom - self.top, 1)
+
+    @cached_property
+    def column_count(self) -> int:
+        """The length of the text in narrow characters. A Chinese or Japanese one counts twice."""
+        return max(len(self.text) + len(WIDE_CHARACTER_PATTERN.findall(self.text)), 1)
+
+    @cached_property
+    def text_size(self) -> float:
+        """The height, steadied by the character width: descenders and padding change a box."""
+        character_width = max(self.width, 1) / self.column_count
+        return math.sqrt(self.height * character_width * TYPICAL_GLYPH_ASPECT_RATIO)
 
     @property
     def center_x(self) -> float:

@@ -4,30 +4,32 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import groupby, pairwise
-from statistics import median
 
 from inkhop_api.extraction.columns import split_blocks
 from inkhop_api.extraction.layout import Layout
-from inkhop_api.extraction.line import Line, join_lines
+from inkhop_api.extraction.line import WIDE_CHARACTER_PATTERN, Line, join_lines
 
 # Distances in line heights.
-PARAGRAPH_EXTRA_GAP = 0.4
+MAX_LINE_PITCH = 2.5
 LIST_INDENT_RANGE = (0.45, 3.0)
 MAX_LEFT_EDGE_OFFSET = 0.4
-MIN_HEADING_HEIGHT_RATIO = 1.3
+
+MIN_PARAGRAPH_PITCH_RATIO = 1.35
+MIN_HEADING_SIZE_RATIO = 1.3
+MAX_WRAPPED_SIZE_RATIO = 1.25
 MAX_HEADING_WORD_COUNT = 6
 # A shorter line is not taken to have wrapped merely because it reaches the margin.
 MIN_WRAPPED_LINE_LENGTH = 30
 
+HEADING_MARKER = "## "
 BULLET_PATTERN = re.compile(r"(?:[•·●○◦▪■□☐‣・➢➤►→✓✔] ?|[-–—*>.](?: |(?=[^\W\d])))")
 NUMBER_PATTERN = re.compile(r"\(?([0-9]{1,2})[.)] ?(?![0-9])")
 SENTENCE_ENDINGS = (".", "!", "?", ":", "。")
-UNSPACED_SCRIPT_PATTERN = re.compile(r"[　-鿿＀-￯]")
 
 
 @dataclass
 class Element:
-    """A paragraph, or a list item if it has a `marker`."""
+    """A paragraph, or a heading or list item if it has a `marker`."""
 
     marker: str
     text: str
@@ -38,7 +40,7 @@ class Element:
 def render_markdown(layout: Layout, lines: Sequence[Line]) -> str:
     """Return `lines`, a subset of those of `layout`, column by column."""
     blocks = [join_rows(layout, block) for block in split_blocks(lines)]
-    return "\n\n".join(render_block(block, layout.median_line_height) for block in blocks)
+    return "\n\n".join(render_block(block, layout.body_text_size) for block in blocks)
 
 
 def join_rows(layout: Layout, block: list[Line]) -> list[Line]:
@@ -46,35 +48,37 @@ def join_rows(layout: Layout, block: list[Line]) -> list[Line]:
     return [join_lines(list(row)) for _, row in groupby(lines, layout.get_row_index)]
 
 
-def render_block(lines: list[Line], body_height: float) -> str:
+def render_block(lines: list[Line], body_text_size: float) -> str:
     elements = group_elements(lines)
-    markdown, is_after_list_item, is_after_heading = "", False, False
-    for element, following in zip(elements, [*elements[1:], None], strict=True):
-        is_current_heading = is_heading(element, following, body_height)
-        if element.marker:
-            is_contiguous = is_after_list_item
-        else:
-            is_contiguous = not (
-                element.has_gap_above
-                or is_current_heading
-                or is_after_heading
-                or is_after_list_item
-            )
-        markdown += "\n" if is_contiguous else "\n\n"
-        markdown += ("## " if is_current_heading else element.marker) + element.text
-        is_after_list_item, is_after_heading = bool(element.marker), is_current_heading
-    return markdown.strip()
+    for element, following in pairwise(elements):
+        if is_heading(element, following, body_text_size):
+            element.marker = HEADING_MARKER
+    separators = ["", *(choose_separator(*pair) for pair in pairwise(elements))]
+    return "".join(
+        separator + element.marker + element.text
+        for separator, element in zip(separators, elements, strict=True)
+    )
+
+
+def choose_separator(upper: Element, lower: Element) -> str:
+    markers = {upper.marker, lower.marker}
+    are_list_items = markers.isdisjoint(("", HEADING_MARKER))
+    are_adjacent_lines = markers == {""} and not lower.has_gap_above
+    return "\n" if are_list_items or are_adjacent_lines else "\n\n"
 
 
 def group_elements(lines: list[Line]) -> list[Element]:
-    gaps = {lower: (lower.top - upper.bottom) / lower.height for upper, lower in pairwise(lines)}
-    max_line_gap = min(median(gaps.values()), 1) + PARAGRAPH_EXTRA_GAP if gaps else 0
+    pitches = {lower: lower.center_y - upper.center_y for upper, lower in pairwise(lines)}
+    # A letter has nearly as many gaps between its paragraphs as inside them.
+    typical_pitch = sorted(pitches.values())[len(pitches) // 4] if pitches else 0
     right_margin = max(line.right for line in lines)
     indented_lines = find_indented_lines(lines)
     elements: list[Element] = []
     for line in lines:
         marker, text = split_marker(line.text)
-        has_gap_above = line not in gaps or gaps[line] > max_line_gap
+        has_gap_above = line not in pitches or pitches[line] > min(
+            MIN_PARAGRAPH_PITCH_RATIO * typical_pitch, MAX_LINE_PITCH * line.height
+        )
         if not (marker or has_gap_above) and is_wrapped(elements[-1].lines[-1], line, right_margin):
             elements[-1].text = join_wrapped_text(elements[-1].text, text)
             elements[-1].lines.append(line)
@@ -95,7 +99,7 @@ def split_marker(text: str) -> tuple[str, str]:
 
 def find_indented_lines(lines: list[Line]) -> set[Line]:
     """Return the runs of equally indented lines, which are lists whose bullets OCR dropped."""
-    runs = [[lines[0]]]
+    runs = [lines[:1]]
     for upper, lower in pairwise(lines):
         if abs(lower.left - upper.left) <= MAX_LEFT_EDGE_OFFSET * lower.height:
             runs[-1].append(lower)
@@ -112,9 +116,12 @@ def find_indented_lines(lines: list[Line]) -> set[Line]:
 
 
 def is_wrapped(upper: Line, lower: Line, right_margin: float) -> bool:
-    first_word_width = lower.width * (len(lower.text.split()[0]) + 1) / len(lower.text)
+    if upper.text_size > MAX_WRAPPED_SIZE_RATIO * lower.text_size:
+        return False
+    first_word = WIDE_CHARACTER_PATTERN.sub(" ", lower.text).partition(" ")[0]
+    first_word_width = lower.width * (len(first_word) + 2) / len(lower.text)
     is_full = upper.right + first_word_width > right_margin
-    if len(upper.text.encode()) >= MIN_WRAPPED_LINE_LENGTH and is_full:
+    if upper.column_count >= MIN_WRAPPED_LINE_LENGTH and is_full:
         return True
     is_long = upper.right + 2 * first_word_width + upper.height > right_margin
     return is_long and lower.text[0].islower() and not upper.text.endswith(SENTENCE_ENDINGS)
@@ -123,17 +130,19 @@ def is_wrapped(upper: Line, lower: Line, right_margin: float) -> bool:
 def join_wrapped_text(text: str, continuation: str) -> str:
     if text.endswith("-") and text[-2:-1].isalpha():
         return (text[:-1] if continuation[0].islower() else text) + continuation
-    separator = "" if UNSPACED_SCRIPT_PATTERN.match(continuation) else " "
+    separator = "" if WIDE_CHARACTER_PATTERN.match(continuation) else " "
     return text + separator + continuation
 
 
-def is_heading(element: Element, following: Element | None, body_height: float) -> bool:
+def is_heading(element: Element, following: Element, body_text_size: float) -> bool:
     """A short line that is large, or that stands apart and introduces a list or a paragraph."""
     line = element.lines[0]
-    if element.marker or element.lines[1:] or not following or not line.is_mostly_letters:
+    if element.marker or element.lines[1:] or not line.is_mostly_letters:
         return False
     if len(line.text.split()) > MAX_HEADING_WORD_COUNT or line.text.endswith((".", ",", ";", "。")):
         return False
     introduces_text = element.has_gap_above and bool(following.marker or following.lines[1:])
-    is_large = line.height >= MIN_HEADING_HEIGHT_RATIO * body_height
+    is_large = line.text_size >= MIN_HEADING_SIZE_RATIO * max(
+        body_text_size, following.lines[0].text_size
+    )
     return not line.text[0].islower() and (is_large or introduces_text)

@@ -13,7 +13,10 @@ UNIT = r"(?:%|(?:[lg]|(?i:[cdm]l|[km]g|oz|lbs?|[ckm]m|[ap]m))(?![A-Za-z]))"
 AMOUNT_PATTERN = re.compile(
     rf"""
     (?P<leading_sign>(?<![\w-])-)?
-    (?:(?P<prefix>{CURRENCY_MARK})[ :.]{{0,2}}(?P<inner_sign>-)? | (?<![0-9]) (?<![0-9][.,:/'-]))
+    (?:
+        (?P<prefix>{CURRENCY_MARK})(?:(?<=[A-Za-z])\.)?[ :]{{0,2}}(?P<inner_sign>-)?
+      | (?<![0-9]) (?<![0-9][.,:/'-])
+    )
     (?P<integer>
         [1-9][0-9]{{0,2}} (?:[.,'][0-9]{{3}}){{1,3}}
       | [1-9][0-9]? (?:,[0-9]{{2}}){{1,2}} ,[0-9]{{3}}      # Indian grouping: 1,23,456
@@ -58,24 +61,25 @@ def find_amounts(text: str, currency: str | None = None) -> list[PrintedAmount]:
 
     `currency` decides whether the last three digits of "4.750" are decimals.
     """
+    if not re.search(r"\d", text):
+        return []
     matches = AMOUNT_PATTERN.finditer(text.translate(HALF_WIDTH_FORMS))
     return [parse_amount(match, currency) for match in matches]
 
 
 def parse_amount(match: re.Match[str], currency: str | None) -> PrintedAmount:
-    integer = match["integer"] or "0"
+    number = integer = match["integer"] or "0"
     fraction = match["fraction"] or match["short_fraction"]
+    has_decimals, decimal_separator = fraction is not None, None
     if fraction:
-        number, decimal_separator = f"{integer.replace('.', ',')}.{fraction}", "."
+        number, decimal_separator = f"{number.replace('.', ',')}.{fraction}", "."
     elif currency and get_currency_precision(currency) == THREE_DECIMAL_PRECISION:
-        number, decimal_separator = integer, "," if "," in integer else "."
-    else:
-        number, decimal_separator = integer, None
+        has_decimals, decimal_separator = not number.isdigit(), "." if "." in number else ","
     return PrintedAmount(
         Price.fromstring(number, decimal_separator=decimal_separator).amount or Decimal(0),
         *match.span(),
         currency_mark=match["prefix"] or match["suffix"],
-        has_decimals=fraction is not None,
+        has_decimals=has_decimals,
         has_digit_groups=not integer.isdigit(),
         is_negative=any(match.group("leading_sign", "inner_sign", "trailing_sign")),
     )

@@ -14,7 +14,9 @@ MAX_ALIGNED_OFFSET = 0.5
 MIN_RAGGED_OFFSET = 1.5
 # Right-aligned designs exist, so a horizontal page is turned over only on this many votes.
 MIN_UPSIDE_DOWN_VOTES = 6
-MIN_DECISIVE_VOTES = 2
+MIN_DECISIVE_VOTES = 3
+MAX_UPWARD_STEP_SHARE = 0.7
+MIN_SIDEWAYS_ASPECT_RATIO = 1.5
 
 
 def rotate_upright(lines: Sequence[Line]) -> list[Line]:
@@ -28,9 +30,15 @@ def rotate_upright(lines: Sequence[Line]) -> list[Line]:
 
 
 def has_certain_orientation(lines: Sequence[Line]) -> bool:
-    """Return whether the result of `rotate_upright` is unlikely to be upside down."""
+    """Return whether `lines`, as `rotate_upright` returned them, are unlikely to be upside down."""
+    # The order of the lines is not guaranteed, but recognizers mostly list them as they are read.
+    steps_up = [line.center_y < previous.top for previous, line in pairwise(lines)]
+    if sum(steps_up) > MAX_UPWARD_STEP_SHARE * len(steps_up):
+        return False
     longest_line = max(lines, key=lambda line: line.width)
-    was_sideways = longest_line.region.height > longest_line.region.width
+    was_sideways = (
+        longest_line.region.height > MIN_SIDEWAYS_ASPECT_RATIO * longest_line.region.width
+    )
     votes = count_upright_votes(lines)
     return votes >= MIN_DECISIVE_VOTES if was_sideways else votes > -MIN_DECISIVE_VOTES
 

@@ -1,83 +1,75 @@
 """Removal of the skew of text, estimated from its axis-aligned bounding boxes."""
 
-import math
 from collections.abc import Sequence
-from itertools import combinations
-from statistics import median
+from dataclasses import replace
 
-from inkhop_api.extraction.line import Line
+import numpy as np
+from numpy.typing import NDArray
 
-MIN_MEASURED_CHARACTER_COUNT = 4
-MAX_MEASURED_LINE_COUNT = 60
-MAX_SKEW_DEGREES = 30
-SKEW_SEARCH_OFFSETS_DEGREES = (0, -0.5, 0.5, -1, 1, -1.5, 1.5, -2, 2)
-# In character widths.
-ALIGNMENT_TOLERANCE = 0.6
+from inkhop_api.extraction.line import TYPICAL_GLYPH_ASPECT_RATIO, Line
+
+CANDIDATE_DEGREES = np.linspace(-30, 30, 241)
+MIN_MEASURED_CHARACTER_COUNT = 3
+MAX_MEASURED_LINE_COUNT = 80
+MIN_HEIGHT_IN_CHARACTER_WIDTHS = 1.0
+ALIGNMENT_TOLERANCE_IN_CHARACTER_WIDTHS = 0.6
 ALIGNMENT_NEIGHBOR_COUNT = 4
-MIN_HEIGHT_PER_CHARACTER_WIDTH = 1.0
+GLYPH_SHAPE_WEIGHT = 1.0
+PENALTY_PER_DEGREE = 0.01
 
 
 def remove_skew(lines: Sequence[Line]) -> list[Line]:
-    skew_degrees = estimate_skew_degrees(lines)
-    return [level_line(line, skew_degrees) for line in lines]
-
-
-def level_line(line: Line, skew_degrees: float) -> Line:
-    """Return the level box of text whose baseline descends by `skew_degrees` inside `line`."""
-    cosine, sine = math.cos(math.radians(skew_degrees)), math.sin(math.radians(skew_degrees))
-    x = line.center_x * cosine + line.center_y * sine
-    y = line.center_y * cosine - line.center_x * sine
-    determinant = cosine**2 - sine**2
-    width = max((line.width * cosine - line.height * abs(sine)) / determinant, line.width / 2)
-    min_height = min(MIN_HEIGHT_PER_CHARACTER_WIDTH * width / len(line.text), line.height)
-    height = max((line.height * cosine - line.width * abs(sine)) / determinant, min_height)
-    left, top = x - width / 2, y - height / 2
-    return Line(line.text, left, top, left + width, top + height, line.region, line.confidence)
-
-
-def estimate_skew_degrees(lines: Sequence[Line]) -> float:
-    """The shapes of the boxes give the size of the skew, and their alignment gives its sign."""
-    sample = sorted(
-        (
-            line
-            for line in lines
-            if len(line.text) >= MIN_MEASURED_CHARACTER_COUNT and line.width > 1
-        ),
-        key=lambda line: line.center_y,
-    )[:MAX_MEASURED_LINE_COUNT]
-    magnitude = estimate_skew_magnitude(sample)
-    candidates = [
-        sign * magnitude + offset for offset in SKEW_SEARCH_OFFSETS_DEGREES for sign in (1, -1)
+    x, y, widths, heights = compute_level_boxes(lines, np.array([estimate_skew_degrees(lines)]))[
+        :, 0
     ]
-    return max(
-        candidates,
-        key=lambda degrees: score_alignment([level_line(line, degrees) for line in sample]),
+    edges = np.stack([x - widths / 2, y - heights / 2, x + widths / 2, y + heights / 2], axis=1)
+    return [
+        replace(line, left=left, top=top, right=right, bottom=bottom)
+        for line, (left, top, right, bottom) in zip(lines, edges.tolist(), strict=True)
+    ]
+
+
+def compute_level_boxes(lines: Sequence[Line], degrees: NDArray[np.float64]) -> NDArray[np.float64]:
+    """Return the boxes that the text has if its baseline descends by each of `degrees`.
+
+    The axes are (center x, center y, width, height), angle and line.
+    """
+    x, y, widths, heights = np.array(
+        [(line.center_x, line.center_y, max(line.width, 1), line.height) for line in lines]
+    ).T
+    cosine, sine = np.cos(np.radians(degrees))[:, None], np.sin(np.radians(degrees))[:, None]
+    determinant = cosine**2 - sine**2
+    level_widths = (widths * cosine - heights * np.abs(sine)) / determinant
+    level_heights = (heights * cosine - widths * np.abs(sine)) / determinant
+    # A line that is less skewed than the page would otherwise get a negative height.
+    character_widths = widths / [line.column_count for line in lines]
+    min_heights = np.minimum(MIN_HEIGHT_IN_CHARACTER_WIDTHS * character_widths, heights)
+    return np.stack(
+        [
+            x * cosine + y * sine,
+            y * cosine - x * sine,
+            np.maximum(level_widths, widths / 2),
+            np.maximum(level_heights, min_heights),
+        ]
     )
 
 
-def estimate_skew_magnitude(lines: Sequence[Line]) -> float:
-    """Fit height / width = k / character_count + tan(skew) with the Theil-Sen estimator."""
-    points = [(1 / len(line.text), line.height / line.width) for line in lines]
-    slopes = [(y2 - y1) / (x2 - x1) for (x1, y1), (x2, y2) in combinations(points, 2) if x1 != x2]
-    if not slopes:
+def estimate_skew_degrees(lines: Sequence[Line]) -> float:
+    """Return the angle at which the lines align best and their glyphs have a typical shape."""
+    sample = [line for line in lines if len(line.text) >= MIN_MEASURED_CHARACTER_COUNT]
+    sample = sorted(sample, key=lambda line: line.center_y)[:MAX_MEASURED_LINE_COUNT]
+    if len(sample) < 2:
         return 0
-    slope = median(slopes)
-    tangent = median(y - slope * x for x, y in points)
-    return min(max(math.degrees(math.atan(tangent)), 0), MAX_SKEW_DEGREES)
+    x, y, widths, heights = compute_level_boxes(sample, CANDIDATE_DEGREES)
+    character_widths = widths / [line.column_count for line in sample]
+    shape_errors = np.abs(np.log(heights / character_widths / TYPICAL_GLYPH_ASPECT_RATIO))
+    scores = -GLYPH_SHAPE_WEIGHT * shape_errors.mean(axis=1)
 
-
-def score_alignment(lines: Sequence[Line]) -> float:
-    """Return a soft count of the nearby pairs of lines that share an edge, an axis or a row."""
-    score = 0.0
-    for index, line in enumerate(lines):
-        for other in lines[index + 1 : index + 1 + ALIGNMENT_NEIGHBOR_COUNT]:
-            offset = min(
-                abs(line.left - other.left),
-                abs(line.right - other.right),
-                abs(line.center_x - other.center_x),
-                abs(line.center_y - other.center_y),
-            )
-            score += math.exp(
-                -((offset / (ALIGNMENT_TOLERANCE * line.width / len(line.text))) ** 2)
-            )
-    return score
+    # Two lines are aligned if they share a left edge, a right edge, a vertical axis or a row.
+    guides = np.stack([x - widths / 2, x + widths / 2, x, y])
+    tolerances = ALIGNMENT_TOLERANCE_IN_CHARACTER_WIDTHS * character_widths
+    for distance in range(1, ALIGNMENT_NEIGHBOR_COUNT + 1):
+        offsets = np.abs(guides[..., distance:] - guides[..., :-distance]).min(axis=0)
+        scores += np.exp(-((offsets / tolerances[:, distance:]) ** 2)).sum(axis=1) / len(sample)
+    scores -= PENALTY_PER_DEGREE * np.abs(CANDIDATE_DEGREES)
+    return float(CANDIDATE_DEGREES[scores.argmax()])

@@ -1,6 +1,5 @@
 """The most prominent text of a page, as its title."""
 
-import math
 from collections.abc import Sequence
 
 from inkhop_api.extraction.candidates import create_candidate
@@ -12,44 +11,33 @@ from inkhop_api.extraction.line import Line
 
 MIN_TITLE_LETTER_COUNT = 2
 MAX_TITLE_LENGTH = 90
-MAX_TITLE_LINE_COUNT = 4
-MIN_CONTINUATION_HEIGHT_RATIO = 0.8
-# Heights as multiples of the body text's.
-MIN_HEADING_HEIGHT = 1.2
-MIN_DISPLAY_HEIGHT = 2.0
+MAX_CONTINUATION_LINE_COUNT = 2
+MIN_CONTINUATION_SIZE_RATIO = 0.82
+# Text sizes as multiples of the body's.
+MIN_HEADING_SIZE = 1.2
+MIN_DISPLAY_SIZE = 2.2
 # The factor by which a line at the bottom must be larger than one at the top to outrank it.
-BOTTOM_HEIGHT_FACTOR = 2.5
-SHORT_LINE_LETTER_COUNT = 5
+BOTTOM_SIZE_FACTOR = 1.8
+MIN_FULL_WORD_COLUMN_COUNT = 4
 
 
 def find_title(layout: Layout, lines: Sequence[Line]) -> Paragraph | None:
-    """Return the most prominent of `lines`, with the lines that continue it."""
-    eligible_lines = [line for line in lines if can_be_title(line)]
-    if not eligible_lines:
+    """Return the most prominent of `lines`, with those above and below it that continue it."""
+    if not (eligible_lines := [line for line in lines if can_be_title(line)]):
         return None
     main_line = max(eligible_lines, key=lambda line: score_prominence(line, layout))
-
-    def continues_title(line: Line) -> bool:
-        relative_height = layout.get_relative_height(line)
-        has_title_size = relative_height >= MIN_DISPLAY_HEIGHT or (
-            relative_height >= MIN_HEADING_HEIGHT
-            and line.height >= MIN_CONTINUATION_HEIGHT_RATIO * main_line.height
-        )
-        return has_title_size and line in eligible_lines and len(run) < MAX_TITLE_LINE_COUNT
-
+    min_size = MIN_CONTINUATION_SIZE_RATIO * layout.get_relative_text_size(main_line)
+    min_size = min(max(min_size, MIN_HEADING_SIZE), MIN_DISPLAY_SIZE)
+    large_lines = {
+        line for line in eligible_lines if layout.get_relative_text_size(line) >= min_size
+    }
     run = [main_line]
-    while (
-        (line := layout.find_line_above(run[0]))
-        and are_stacked(line, run[0])
-        and continues_title(line)
-    ):
-        run.insert(0, line)
-    while (
-        (line := layout.find_line_below(run[-1]))
-        and are_stacked(run[-1], line)
-        and continues_title(line)
-    ):
-        run.append(line)
+    for _ in range(MAX_CONTINUATION_LINE_COUNT):
+        upper, lower = layout.find_line_above(run[0]), layout.find_line_below(run[-1])
+        if upper and upper in large_lines and are_stacked(upper, run[0]):
+            run.insert(0, upper)
+        if lower and lower in large_lines and are_stacked(run[-1], lower):
+            run.append(lower)
     return Paragraph(tuple(run))
 
 
@@ -63,9 +51,9 @@ def can_be_title(line: Line) -> bool:
 
 def score_prominence(line: Line, layout: Layout) -> float:
     """Large, high on the page, and longer than the fragments that OCR finds in pictures."""
-    length_factor = min(len(line.text.encode()) / SHORT_LINE_LETTER_COUNT, 1)
-    position_divisor = 1 + (BOTTOM_HEIGHT_FACTOR - 1) * math.sqrt(layout.get_relative_top(line))
-    return line.height * length_factor / position_divisor
+    length_factor = min(line.column_count / MIN_FULL_WORD_COLUMN_COUNT, 1)
+    position_divisor = 1 + (BOTTOM_SIZE_FACTOR - 1) * layout.get_relative_top(line)
+    return line.text_size * length_factor / position_divisor
 
 
 def create_title(paragraph: Paragraph) -> Candidate[str]:

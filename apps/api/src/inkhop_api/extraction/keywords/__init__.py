@@ -7,6 +7,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable
 from functools import cache
+from itertools import chain
 
 from inkhop_api.extraction.keywords.files import (
     KEYWORDS_DIRECTORY,
@@ -14,6 +15,9 @@ from inkhop_api.extraction.keywords.files import (
     read_lists,
 )
 from inkhop_api.text_folding import fold_text
+
+# OCR loses spaces, and abbreviations are printed with or without a period.
+WORD_SEPARATOR = r"\.? ?"
 
 
 class KeywordList:
@@ -24,8 +28,14 @@ class KeywordList:
 
     def __init__(self, phrases: Iterable[str]) -> None:
         self.phrases = frozenset(map(fold_text, phrases))
-        longest_first = sorted(self.phrases, key=lambda phrase: (-len(phrase), phrase))
-        alternatives = "|".join(" ?".join(map(re.escape, item.split())) for item in longest_first)
+        # Branching on the first character spares the regex engine a try at every phrase.
+        endings_by_initial = defaultdict(list)
+        for phrase in sorted(self.phrases, key=lambda phrase: (-len(phrase), phrase)):
+            ending = WORD_SEPARATOR.join(map(re.escape, phrase[1:].split(" ")))
+            endings_by_initial[re.escape(phrase[0])].append(ending)
+        alternatives = "|".join(
+            f"{initial}(?:{'|'.join(endings)})" for initial, endings in endings_by_initial.items()
+        )
         # Only a boundary between two Latin letters is refused: Chinese and Japanese have no spaces.
         boundary = "(?:(?<![a-z])|(?![a-z]))"
         self.pattern = re.compile(f"{boundary}(?:{alternatives}){boundary}")
@@ -48,9 +58,10 @@ def load_keywords(topic: str) -> dict[str, KeywordList]:
 
 
 def load_vocabularies() -> dict[str, set[str]]:
-    """Return the folded words of all the phrases of each language."""
+    """Return the folded words of each language's phrases, and the phrases without spaces."""
     vocabularies: dict[str, set[str]] = defaultdict(set)
     for path in KEYWORDS_DIRECTORY.glob("*/*.toml"):
-        for phrases in read_lists(path).values():
-            vocabularies[path.parent.name].update(fold_text(" ".join(phrases)).split())
+        for phrase in chain.from_iterable(read_lists(path).values()):
+            words = fold_text(phrase).split()
+            vocabularies[path.parent.name].update(words, ["".join(words)])
     return dict(vocabularies)

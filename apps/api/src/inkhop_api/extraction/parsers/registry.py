@@ -21,7 +21,6 @@ from inkhop_api.extraction.parsers.chat_screenshot.parser import (
 from inkhop_api.extraction.parsers.document import (
     parse_document,
     score_document,
-    score_sign,
     score_whiteboard,
 )
 from inkhop_api.extraction.parsers.label.parser import parse_label, score_label
@@ -29,6 +28,7 @@ from inkhop_api.extraction.parsers.medicine import parse_medicine, score_medicin
 from inkhop_api.extraction.parsers.menu.parser import parse_menu, score_menu
 from inkhop_api.extraction.parsers.poster.parser import parse_poster, score_poster
 from inkhop_api.extraction.parsers.receipt.parser import parse_receipt, score_receipt
+from inkhop_api.extraction.parsers.sign import parse_sign, score_sign
 from inkhop_api.extraction.parsers.wifi.parser import parse_wifi, score_wifi
 
 
@@ -52,7 +52,7 @@ PARSERS: dict[CaptureKind, KindParser] = {
     "medicine": KindParser(score_medicine, parse_medicine, ("name",)),
     "document": KindParser(score_document, parse_document, ("title", "body")),
     "whiteboard": KindParser(score_whiteboard, parse_document, ("title", "body")),
-    "sign": KindParser(score_sign, parse_document, ("title", "body")),
+    "sign": KindParser(score_sign, parse_sign, ("title", "body")),
     "other": KindParser(score_label, parse_label, ("title", "price"), ("price",)),
     "menu": KindParser(score_menu, parse_menu, ("items",)),
     "receipt": KindParser(score_receipt, parse_receipt, ("total",), ("total",)),

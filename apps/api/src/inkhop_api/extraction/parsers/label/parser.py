@@ -1,6 +1,6 @@
 """The kind "other": price tags, product labels, and photos with next to no text."""
 
-from inkhop_api.extraction.candidates import create_candidate, has_low_confidence
+from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.currency import extract_currency
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
 from inkhop_api.extraction.headings import Paragraph, group_paragraphs
@@ -20,7 +20,7 @@ PRICE_TAG_WORD_WEIGHT = 0.15
 PRODUCT_DETAIL_WEIGHT = 0.45
 MAX_COUNTED_KEYWORDS = 3
 NO_LEGIBLE_TEXT_SCORE = 0.5
-MIN_LEGIBLE_BYTE_COUNT = 3
+MIN_LEGIBLE_COLUMN_COUNT = 3
 MAX_PRICE_TAG_LINE_COUNT = 25
 MIN_CERTAIN_PROMINENCE_RATIO = 1.2
 TYPICAL_NAME_LENGTH = 25
@@ -28,8 +28,7 @@ MAX_NAME_LINE_COUNT = 2
 
 
 def score_label(layout: Layout, context: CaptureContext) -> float:
-    legible_text = "".join(line.text for line in layout.lines if not has_low_confidence(line))
-    if len(legible_text.encode()) < MIN_LEGIBLE_BYTE_COUNT:
+    if sum(line.column_count for line in layout.lines) < MIN_LEGIBLE_COLUMN_COUNT:
         return NO_LEGIBLE_TEXT_SCORE
     score = PRODUCT_DETAIL_WEIGHT * count_keywords(layout, "product_details")
     if len(layout.lines) <= MAX_PRICE_TAG_LINE_COUNT and (prices := find_prices(layout)):

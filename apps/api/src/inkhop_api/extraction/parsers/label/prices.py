@@ -14,6 +14,7 @@ from inkhop_api.extraction.money import PrintedAmount, find_amounts
 KEYWORDS = load_keywords("label")
 MAX_PRICES_PER_LINE = 3
 MIN_PROMINENT_RELATIVE_HEIGHT = 1.5
+MAX_CENTS_GAP_IN_LINE_HEIGHTS = 1.2
 OTHER_PRICE_FACTOR = 0.4
 
 CENTS_PATTERN = re.compile(r"[.,]?([0-9]{2})\W{0,2}")
@@ -50,17 +51,20 @@ def read_price(
     if KEYWORDS["other_price_labels"].search(line.folded_text):
         prominence *= OTHER_PRICE_FACTOR
     is_whole_line = amount.end - amount.start >= len(line.text.strip(".,* "))
+    is_prominent = prominence >= MIN_PROMINENT_RELATIVE_HEIGHT
     if is_whole_line and not amount.has_decimals:
         if cents_line := find_raised_cents(line, layout):
             cents = Decimal(CENTS_PATTERN.sub(r"\1", cents_line.text))
             return TagPrice(amount.value + cents / 100, [line, cents_line], prominence)
         has_cents = not currency or get_currency_precision(currency) > 0
-        is_prominent = prominence >= MIN_PROMINENT_RELATIVE_HEIGHT
         if is_prominent and has_cents and MERGED_CENTS_PATTERN.fullmatch(line.text):
             return TagPrice(amount.value / 100, [line], prominence, is_guess=True)
         if is_prominent and not amount.is_formatted_as_money:
             return TagPrice(amount.value, [line], prominence, is_guess=True)
-    return TagPrice(amount.value, [line], prominence) if amount.is_formatted_as_money else None
+    stands_out = is_whole_line or is_prominent or KEYWORDS["price_tag"].search(line.folded_text)
+    if amount.currency_mark or (amount.is_formatted_as_money and stands_out):
+        return TagPrice(amount.value, [line], prominence)
+    return None
 
 
 def find_raised_cents(units_line: Line, layout: Layout) -> Line | None:
@@ -73,7 +77,9 @@ def find_raised_cents(units_line: Line, layout: Layout) -> Line | None:
             for line in row.lines
             if CENTS_PATTERN.fullmatch(line.text)
             and units_line.top < line.center_y < units_line.bottom
-            and units_line.center_x < line.left < units_line.right + line.height
+            and units_line.center_x
+            < line.left
+            < units_line.right + MAX_CENTS_GAP_IN_LINE_HEIGHTS * line.height
         ),
         None,
     )

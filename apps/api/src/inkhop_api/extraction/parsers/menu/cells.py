@@ -1,16 +1,19 @@
 """The lines of a menu, each with the price that is printed in it or to its right."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import chain, pairwise
 
 from inkhop_api.extraction.columns import split_blocks
 from inkhop_api.extraction.currency_marks import CURRENCY_MARK_PATTERN
+from inkhop_api.extraction.headings import are_words_of_one_phrase
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line, join_lines
 from inkhop_api.extraction.money import PrintedAmount, find_amounts
 from inkhop_api.extraction.rows import Row
 
 MAX_UNFORMATTED_PRICE = 9999
+MAX_COLUMN_COUNT = 4
 LEADER_CHARACTERS = " .…·_-–—:|/=*"
 
 # Between the prices of several sizes, or after the last one.
@@ -50,14 +53,38 @@ def split_cell_blocks(cells: list[Cell]) -> list[list[Cell]]:
 
 
 def attach_prices(row: Row) -> list[Line]:
-    """Return the lines of `row`, with each wordless line joined to the one on its left."""
-    groups = [[row.lines[0]]]
-    for line in row.lines[1:]:
-        if has_words(line.text) and any(has_words(member.text) for member in groups[-1][:2]):
-            groups.append([line])
-        else:
+    """Return the lines of `row`, with each price joined to the name on its left."""
+    groups: list[list[Line]] = []
+    for line in chain.from_iterable(map(split_after_prices, row.lines)):
+        if groups and continues_cell(groups[-1], line):
             groups[-1].append(line)
+        else:
+            groups.append([line])
     return [join_lines(group) if group[1:] else group[0] for group in groups]
+
+
+def continues_cell(cell_lines: list[Line], line: Line) -> bool:
+    last_line = cell_lines[-1]
+    is_after_item_number = len(cell_lines) == 1 and not has_words(last_line.text)
+    is_next_word = has_words(last_line.text[-2:]) and are_words_of_one_phrase(last_line, line)
+    return not has_words(line.text) or is_after_item_number or is_next_word
+
+
+def split_after_prices(line: Line) -> list[Line]:
+    """Split a line that runs across several columns, as in "Soup 4.00 Salad 5.50"."""
+    prices = [amount for amount in find_amounts(line.text) if amount.is_formatted_as_money]
+    offsets = [
+        price.end
+        for price, following in pairwise(prices[:MAX_COLUMN_COUNT])
+        if has_words(line.text[: price.start]) and has_words(line.text[price.end : following.start])
+    ]
+    spans = pairwise([0, *offsets, len(line.text)])
+    return [slice_line(line, start, end) for start, end in spans] if offsets else [line]
+
+
+def slice_line(line: Line, start: int, end: int) -> Line:
+    left, right = (line.left + line.width * offset / len(line.text) for offset in (start, end))
+    return replace(line, text=line.text[start:end].strip(), left=left, right=right)
 
 
 def has_words(text: str) -> bool:
@@ -76,5 +103,7 @@ def find_price(text: str, currency: str | None) -> PrintedAmount | None:
         has_same_form = not price or amount.is_formatted_as_money == price.is_formatted_as_money
         if not (has_same_form and PRICE_SEPARATOR_PATTERN.fullmatch(text, amount.end, end)):
             break
-        price, end = amount, amount.start
+        is_in_thousands = text[amount.end : end].strip(" /|") in ("k", "K")
+        price = replace(amount, value=amount.value * 1000) if is_in_thousands else amount
+        end = amount.start
     return price or next((amount for amount in amounts if amount.currency_mark), None)

@@ -16,7 +16,7 @@ KEYWORDS = load_keywords("menu")
 MAX_GAP_WITHIN_DISH = 0.8
 MIN_GAP_DIFFERENCE = 0.25
 MIN_HEADING_HEIGHT_RATIO = 1.5
-MAX_CELLS_PER_DISH = 5
+MAX_ADJOINING_CELLS = 4
 MAX_SECTION_HEADING_WORDS = 3
 
 NUMBERING_PATTERN = re.compile(r"^(?:[\W_]+|[A-Z]?[0-9]{1,3}[a-z]?[.)] ?(?![0-9]))")
@@ -34,8 +34,10 @@ def extract_dishes(cells: list[Cell]) -> list[Candidate[object]]:
     return [create_dish(group) for group in groups if is_dish_name(group[0])]
 
 
-def measure_gap(upper: Cell, lower: Cell) -> float:
-    return (lower.line.top - upper.line.bottom) / min(upper.line.height, lower.line.height)
+def measure_gap(first: Cell, second: Cell) -> float:
+    """Return the vertical gap between two cells, in line heights."""
+    gap = max(first.line.top - second.line.bottom, second.line.top - first.line.bottom)
+    return gap / min(first.line.height, second.line.height)
 
 
 def are_prices_below_names(blocks: list[list[Cell]]) -> bool:
@@ -50,27 +52,30 @@ def are_prices_below_names(blocks: list[list[Cell]]) -> bool:
 
 
 def group_dishes(block: list[Cell], is_price_last: bool) -> Iterator[list[Cell]]:
-    """Yield each priced cell of `block` with the unpriced cells that adjoin it."""
+    """Yield each priced cell of `block` with the unpriced cells that adjoin it, top to bottom."""
     for index, cell in enumerate(block):
         if not cell.price:
             continue
-        group = [cell]
         if is_price_last or not cell.label:
-            for upper in reversed(block[max(index - MAX_CELLS_PER_DISH + 1, 0) : index]):
-                if not can_adjoin(upper, group[0], measure_gap(upper, group[0])):
-                    break
-                group.insert(0, upper)
+            cells_above = block[max(index - MAX_ADJOINING_CELLS, 0) : index]
+            yield collect_adjoining_cells(cell, cells_above[::-1])[::-1]
         else:
-            for lower in block[index + 1 : index + MAX_CELLS_PER_DISH]:
-                if not can_adjoin(lower, group[-1], measure_gap(group[-1], lower)):
-                    break
-                group.append(lower)
-        yield group
+            yield collect_adjoining_cells(cell, block[index + 1 : index + 1 + MAX_ADJOINING_CELLS])
 
 
-def can_adjoin(cell: Cell, neighbor: Cell, gap: float) -> bool:
-    is_much_larger = cell.line.height > MIN_HEADING_HEIGHT_RATIO * neighbor.line.height
-    return gap <= MAX_GAP_WITHIN_DISH and not (cell.price or is_much_larger or is_section(cell))
+def collect_adjoining_cells(priced_cell: Cell, neighbors: list[Cell]) -> list[Cell]:
+    """Return `priced_cell` and those of `neighbors`, nearest first, that belong to its dish."""
+    group = [priced_cell]
+    for cell in neighbors:
+        if group[-1].label and cell.line.measure_horizontal_overlap(group[-1].line) <= 0:
+            continue
+        is_heading = (
+            is_section(cell) or cell.line.height > MIN_HEADING_HEIGHT_RATIO * group[-1].line.height
+        )
+        if cell.price or is_heading or measure_gap(cell, group[-1]) > MAX_GAP_WITHIN_DISH:
+            break
+        group.append(cell)
+    return group
 
 
 def is_section(cell: Cell) -> bool:

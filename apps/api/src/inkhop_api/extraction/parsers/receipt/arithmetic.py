@@ -3,13 +3,8 @@
 from decimal import Decimal
 from functools import reduce
 
-from inkhop_api.extraction.parsers.receipt.entries import (
-    ADJUSTMENT_ROLES,
-    SUM_ROLES,
-    Entry,
-    Role,
-    list_purchase_entries,
-)
+from inkhop_api.extraction.parsers.receipt.entries import Entry, list_purchase_entries
+from inkhop_api.extraction.parsers.receipt.roles import ADJUSTMENT_ROLES, SUM_ROLES, Role
 
 MAX_ADJUSTMENT_COUNT = 6
 MAX_PAYMENT_COUNT = 6
@@ -31,9 +26,9 @@ def compute_item_totals(entries: list[Entry]) -> set[Decimal]:
     purchases = list_purchase_entries(entries)
     items = [entry for entry in purchases if entry.role is Role.ITEM]
     item_sum = sum((entry.signed_value for entry in items), Decimal(0))
-    purchase_sum = sum((entry.signed_value for entry in purchases), Decimal(0))
-    adjustments = [entry for entry in purchases if entry.role is not Role.ITEM]
-    return {purchase_sum} | apply_adjustments(item_sum, adjustments[:MAX_ADJUSTMENT_COUNT])
+    adjustments = [entry for entry in purchases if entry.role in ADJUSTMENT_ROLES]
+    purchase_sum = sum((entry.signed_value for entry in adjustments), item_sum)
+    return {purchase_sum} | reduce(apply_adjustment, adjustments[:MAX_ADJUSTMENT_COUNT], {item_sum})
 
 
 def find_adjusted_sums(entries: list[Entry]) -> list[tuple[Entry, Entry]]:
@@ -53,15 +48,11 @@ def find_adjusted_sums(entries: list[Entry]) -> list[tuple[Entry, Entry]]:
     return pairs
 
 
-def apply_adjustments(value: Decimal, adjustments: list[Entry]) -> set[Decimal]:
-    return reduce(apply_adjustment, adjustments, {value})
-
-
 def apply_adjustment(values: set[Decimal], entry: Entry) -> set[Decimal]:
     """Return `values` with and without `entry`, since a printed tax may already be included."""
     if entry.role is Role.ROUNDING:
         deltas = [entry.value, -entry.value]
-    elif entry.role in (*ADJUSTMENT_ROLES, Role.ITEM):
+    elif entry.role in (*ADJUSTMENT_ROLES, Role.UNKNOWN):
         deltas = [entry.signed_value]
     else:
         deltas = []

@@ -3,48 +3,26 @@
 import re
 from dataclasses import dataclass, replace
 from decimal import Decimal
-from enum import StrEnum, auto
 from itertools import takewhile
 
-from rapidfuzz import process
-from rapidfuzz.distance import Hamming
-
-from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.money import PrintedAmount, find_amounts
+from inkhop_api.extraction.parsers.receipt.roles import (
+    KEYWORDS,
+    SUM_ROLES,
+    TOTAL_ROLES,
+    Role,
+    classify_label,
+)
 from inkhop_api.extraction.rows import Row
 
-KEYWORDS = load_keywords("receipt")
-MIN_CORRECTED_WORD_LENGTH = 5
-MAX_LABEL_LENGTH = 80
-MAX_TAX_CODE_LENGTH = 3
+MAX_AMOUNTS_PER_ROW = 6
+MAX_TAX_CODE_LENGTH = 6
 MAX_UNGROUPED_VALUE = 1_000_000
 
-CORRECTABLE_WORD_PATTERN = re.compile(rf"\b[a-z0-9]{{{MIN_CORRECTED_WORD_LENGTH},}}\b")
-TOTAL_WORDS = sorted(KEYWORDS["total"].phrases | KEYWORDS["subtotal"].phrases)
-
-
-class Role(StrEnum):
-    """The values name keyword lists. If a label has words of several roles, the first one wins."""
-
-    NON_MONETARY = auto()
-    CHANGE = auto()
-    REFUND = auto()
-    SUBTOTAL = auto()
-    TAX = auto()
-    DISCOUNT = auto()
-    FINAL_TOTAL = auto()
-    ROUNDING = auto()
-    PAYMENT = auto()
-    TOTAL = auto()
-    SURCHARGE = auto()
-    ITEM = auto()
-
-
-TOTAL_ROLES = (Role.TOTAL, Role.FINAL_TOTAL)
-SUM_ROLES = (Role.SUBTOTAL, *TOTAL_ROLES)
-ADJUSTMENT_ROLES = (Role.TAX, Role.DISCOUNT, Role.ROUNDING, Role.SURCHARGE)
+# The end of "2 x" or "0.5 kg @", which precede a unit price.
+MULTIPLIER_PATTERN = re.compile(r"[0-9] ?[a-z]{0,4}\.? ?[x×@] ?$")
 
 
 @dataclass(frozen=True, eq=False)
@@ -77,71 +55,75 @@ class Entry:
 
 
 def read_entries(layout: Layout, currency: str | None = None) -> list[Entry]:
-    amounts_by_row = find_row_amounts(layout, currency)
-    entries = []
-    previous_label = ""
-    for row, amounts in amounts_by_row.items():
-        if amounts:
-            has_label = any(map(str.isalpha, row.text[: amounts[-1].start]))
-            label = row.folded_text if has_label else f"{previous_label} {row.folded_text}"
-            entries.append(Entry(row, classify_label(label[:MAX_LABEL_LENGTH]), amounts))
-        previous_label = "" if amounts else row.folded_text
-    entries = [entry for entry in entries if entry.role is not Role.NON_MONETARY]
+    entries: list[Entry] = []
+    # The role of the previous row if it has no amount, because the amount is below it or illegible.
+    pending_role = Role.UNKNOWN
+    is_above_sums = True
+    for row, amounts in find_row_amounts(layout, currency).items():
+        role = classify_label(row.folded_text)
+        if role is Role.UNKNOWN and len(amounts) == 1 and amounts[0].start == 0:
+            role = pending_role
+        if role is Role.UNKNOWN and is_above_sums and is_item_row(row, amounts):
+            role = Role.ITEM
+        if amounts and role is not Role.NON_MONETARY:
+            entries.append(Entry(row, role, amounts))
+        if entries and role in SUM_ROLES and not is_column_heading(row):
+            is_above_sums = False
+        pending_role = Role.UNKNOWN if amounts else role
     return reclassify_early_payments(entries)
 
 
 def find_row_amounts(layout: Layout, currency: str | None) -> dict[Row, list[PrintedAmount]]:
-    """Whole numbers count only on a receipt whose amounts mostly have no decimals."""
-    numbers_by_row = {row: find_amounts(row.text, currency) for row in layout.rows}
-    formatted_amounts = [
-        number
+    numbers_by_row = {
+        row: find_amounts(row.text, currency)[-MAX_AMOUNTS_PER_ROW:] for row in layout.rows
+    }
+    decimal_flags = [
+        number.has_decimals
         for numbers in numbers_by_row.values()
         for number in numbers
         if number.is_formatted_as_money
     ]
-    decimal_count = sum(amount.has_decimals for amount in formatted_amounts)
-    uses_decimals = decimal_count > len(formatted_amounts) / 2
+    is_amount = (
+        is_decimal_amount if sum(decimal_flags) > len(decimal_flags) / 2 else is_whole_amount
+    )
     return {
-        row: [
-            number
-            for number in numbers
-            if number.is_formatted_as_money or (not uses_decimals and is_whole_amount(number, row))
-        ]
+        row: [number for number in numbers if is_amount(number, row)]
         for row, numbers in numbers_by_row.items()
     }
 
 
+def is_decimal_amount(number: PrintedAmount, row: Row) -> bool:
+    """On a receipt that prints decimals, only a rounded total or a marked amount may lack them."""
+    if number.has_decimals or number.currency_mark:
+        return True
+    label = row.folded_text[: number.start].strip(" :")
+    return number.end == len(row.text) and any(
+        KEYWORDS[role].pattern.fullmatch(label) for role in TOTAL_ROLES
+    )
+
+
 def is_whole_amount(number: PrintedAmount, row: Row) -> bool:
-    ends_row = len(row.text) - number.end <= MAX_TAX_CODE_LENGTH
-    is_in_amount_column = len(row.lines) > 1 and row.lines[-1].text[0].isdigit()
+    """On a receipt without decimals, a bare number needs a label or a column of its own."""
+    if number.is_formatted_as_money:
+        return True
+    is_in_amount_column = len(row.lines) > 1 and row.lines[-1].text[0] in "123456789"
     return (
-        ends_row
+        number.end == len(row.text)
         and number.value < MAX_UNGROUPED_VALUE
         and not KEYWORDS["boilerplate"].search(row.folded_text)
-        and (is_in_amount_column or classify_label(row.folded_text) is not Role.ITEM)
+        and (is_in_amount_column or classify_label(row.folded_text) is not Role.UNKNOWN)
     )
 
 
-def classify_label(folded_label: str) -> Role:
-    label = CORRECTABLE_WORD_PATTERN.sub(correct_total_word, folded_label)
-    matches = {role: KEYWORDS[role].search(label) for role in Role if role is not Role.ITEM}
-    role, match = next((item for item in matches.items() if item[1]), (Role.ITEM, None))
-    total_match = matches[Role.FINAL_TOTAL] or matches[Role.TOTAL]
-    if role in ADJUSTMENT_ROLES and match and total_match and total_match.start() < match.start():
-        if KEYWORDS["inclusive"].search(label):
-            return Role.TOTAL
-        if KEYWORDS["exclusive"].search(label):
-            return Role.SUBTOTAL
-    return role
+def is_item_row(row: Row, amounts: list[PrintedAmount]) -> bool:
+    if not amounts or len(row.text) - amounts[-1].end > MAX_TAX_CODE_LENGTH:
+        return False
+    return not MULTIPLIER_PATTERN.search(row.folded_text, 0, amounts[-1].start)
 
 
-def correct_total_word(match: re.Match[str]) -> str:
-    """Return the word for "total" that differs from the matched one in one misread character."""
-    same_length_words = [word for word in TOTAL_WORDS if len(word) == len(match[0])]
-    nearest = process.extractOne(
-        match[0], same_length_words, scorer=Hamming.distance, score_cutoff=1
-    )
-    return nearest[0] if nearest else match[0]
+def is_column_heading(row: Row) -> bool:
+    min_keyword_count = 2 if any(map(str.isdigit, row.text)) else 1
+    return KEYWORDS["column_headings"].count_distinct(row.folded_text) >= min_keyword_count
 
 
 def reclassify_early_payments(entries: list[Entry]) -> list[Entry]:
@@ -149,12 +131,10 @@ def reclassify_early_payments(entries: list[Entry]) -> list[Entry]:
     sum_index = next((index for index, entry in enumerate(entries) if entry.role in SUM_ROLES), 0)
     return [
         replace(entry, role=Role.ITEM)
-        if entry.role is Role.PAYMENT
-        and index < sum_index
-        and entry.value < entries[sum_index].value
+        if entry.role is Role.PAYMENT and entry.value < entries[sum_index].value
         else entry
-        for index, entry in enumerate(entries)
-    ]
+        for entry in entries[:sum_index]
+    ] + entries[sum_index:]
 
 
 def list_purchase_entries(entries: list[Entry]) -> list[Entry]:

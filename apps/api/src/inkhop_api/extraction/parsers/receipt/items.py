@@ -8,16 +8,16 @@ from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.parsers.receipt.arithmetic import compute_item_totals
 from inkhop_api.extraction.parsers.receipt.entries import (
-    KEYWORDS,
-    MAX_LABEL_LENGTH,
     Entry,
-    Role,
+    is_column_heading,
     list_purchase_entries,
 )
+from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS, MAX_LABEL_LENGTH, Role
 from inkhop_api.extraction.rows import Row
 
+QUANTITY = rf"[0-9]{{1,3}} ?(?i:[x×*]|{KEYWORDS['units'].pattern.pattern})\.?|[0-9]{{1,2}}\.?"
 # Quantities and article numbers before and after a name.
-PREFIX_PATTERN = re.compile(r"^[\W_]*(?:[0-9]{1,3} ?[xX×*] |[0-9]{1,2}\.? |[0-9]{4,} ){0,3}")
+PREFIX_PATTERN = re.compile(rf"^[\W_]*(?:(?:{QUANTITY}|[0-9]{{4,}})(?: |$)){{0,3}}")
 SUFFIX_PATTERN = re.compile(r"(?: [0-9]{5,}(?: [A-Z])?| [0-9]+ ?[xX×@*]| [xX×]| ?[@*:.=#-])+$")
 NAME_PATTERN = re.compile(r"[^\W\d_]{3}|[぀-힣]")
 
@@ -25,7 +25,7 @@ NAME_PATTERN = re.compile(r"[^\W\d_]{3}|[぀-힣]")
 def extract_items(layout: Layout, entries: list[Entry]) -> list[Candidate[object]]:
     """Return the items without discounts. They are uncertain if no printed sum matches them."""
     purchases = list_purchase_entries(entries)
-    printed_sums = {entry.value for entry in entries[len(purchases) :]}
+    printed_sums = {entry.value for entry in entries if entry.role is not Role.ITEM}
     is_uncertain = printed_sums.isdisjoint(compute_item_totals(entries))
     used_rows = {entry.row for entry in entries}
     items: list[Candidate[object]] = []
@@ -38,7 +38,13 @@ def extract_items(layout: Layout, entries: list[Entry]) -> list[Candidate[object
             name, lines = read_name(name_row, len(name_row.text)), lines + name_row.lines
         if name:
             item = {"name": restore_case(name), "amount": entry.value}
-            items.append(create_candidate(item, lines, is_uncertain=is_uncertain))
+            items.append(
+                create_candidate(
+                    item,
+                    [line for line in lines if line.letter_count] + entry.amount_lines,
+                    is_uncertain=is_uncertain,
+                )
+            )
     return items
 
 
@@ -60,9 +66,7 @@ def find_name_row(layout: Layout, amount_row: Row, used_rows: set[Row]) -> Row |
         (
             row
             for row in layout.rows[max(index - 1, 0) : index + 2]
-            if row not in used_rows
-            and NAME_PATTERN.search(row.text)
-            and not KEYWORDS["column_headings"].search(row.folded_text)
+            if row not in used_rows and NAME_PATTERN.search(row.text) and not is_column_heading(row)
         ),
         None,
     )

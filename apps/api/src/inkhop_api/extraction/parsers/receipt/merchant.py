@@ -10,23 +10,30 @@ from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.headings import are_stacked, have_similar_size, merge_adjacent_lines
-from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.keywords import KeywordList, load_keywords
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.money import find_amounts
-from inkhop_api.extraction.parsers.receipt.entries import KEYWORDS
+from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS
 from inkhop_api.text_folding import fold_text
 
 LEGAL_FORMS = load_keywords("business_card")["legal_forms"]
 BUSINESS_WORDS = (
+    KEYWORDS["business_types"],
     load_keywords("business_card")["organizations"],
     *load_keywords("expense_category").values(),
 )
-NON_NAME_LISTS = ("headings", "boilerplate", "column_headings", "tax", "date_labels")
+TILL_WORDS = KeywordList(
+    phrase
+    for list_name in ("headings", "boilerplate", "column_headings", "tax", "date_labels")
+    for phrase in KEYWORDS[list_name].phrases
+)
 
 HEADER_ROW_COUNT = 12
 MAX_NAME_LENGTH = 80
-MIN_LOGO_RELATIVE_HEIGHT = 1.3
+MIN_LOGO_RELATIVE_SIZE = 1.3
+MAX_TILL_WORD_SHARE = 0.4
+MIN_LOGO_LENGTH = 4
 MIN_NAME_SIMILARITY = 85
 
 LEGAL_FORM_WEIGHT = 3.0
@@ -35,16 +42,20 @@ FIRST_NAME_LINE_WEIGHT = 1.5
 SIZE_WEIGHT = 1.2
 ABOVE_ADDRESS_WEIGHT = 0.8
 REPETITION_WEIGHT = 1.0
+SPELLED_OUT_LOGO_WEIGHT = 1.5
 BUSINESS_WORD_WEIGHT = 0.8
 ROW_INDEX_PENALTY = 0.15
 BELOW_ADDRESS_PENALTY = 1.5
 LOW_CONFIDENCE_PENALTY = 1.5
-LOWER_CASE_PENALTY = 1.0
+TILL_WORD_PENALTY = 1.5
+UNLIKE_NAME_PENALTY = 1.5
 MIN_CERTAIN_SCORE = 1.5
 MIN_CERTAIN_MARGIN = 0.7
 
-# A registration or branch number, and whatever follows it.
-NUMBER_SUFFIX_PATTERN = re.compile(r" ?(?:[(（<][^()]*[0-9]{3}|#\s?[0-9]| [0-9]{5}).*")
+# A branch, or a registration number, and whatever follows it.
+SUFFIX_PATTERN = re.compile(r"(?:[(<\[][^()]*[0-9]{3}|# ?[0-9]| [0-9]{5}| - |,.*[0-9]).*")
+# Several words in lower case, an exclamation, or seven words.
+UNLIKE_NAME_PATTERN = re.compile(r"^[a-z]+ [a-z ]+$|!|(?: \S+){6}")
 DECORATION_CHARACTERS = " *=~_-–·•:,<>|\"'"
 WEB_ADDRESS_PATTERN = re.compile(r"www\.|https?:|@[a-z0-9-]+\.")
 
@@ -59,8 +70,9 @@ def extract_merchant(receipt_layout: Layout) -> Candidate[str] | None:
     scores = {
         line: score_text(line, layout)
         + score_position(line, layout, address_line)
-        + FIRST_NAME_LINE_WEIGHT * (line is name_lines[0])
-        for line in name_lines
+        + FIRST_NAME_LINE_WEIGHT * (index == 0)
+        + SPELLED_OUT_LOGO_WEIGHT * count_contained_lines(line, name_lines[:index])
+        for index, line in enumerate(name_lines)
     }
     best_line = max(scores, key=lambda line: scores[line])
     lines = collect_name_lines(best_line, layout, name_lines)
@@ -73,11 +85,12 @@ def extract_merchant(receipt_layout: Layout) -> Candidate[str] | None:
 
 
 def list_header_lines(layout: Layout) -> list[Line]:
-    """Return the lines of the top rows that have no amount."""
+    """Return the lines of the top rows, without the rows of amounts and of labelled values."""
     return [
         line
         for row in layout.rows[:HEADER_ROW_COUNT]
         if not any(amount.has_decimals for amount in find_amounts(row.text))
+        and not (row.lines[1:] and KEYWORDS["boilerplate"].pattern.match(row.folded_text))
         for line in row.lines
     ]
 
@@ -85,7 +98,9 @@ def list_header_lines(layout: Layout) -> list[Line]:
 def read_name(line: Line) -> str:
     greeting = KEYWORDS["greetings"].search(line.folded_text)
     text = line.text[greeting.end() :].rstrip("!.") if greeting else line.text
-    return NUMBER_SUFFIX_PATTERN.sub("", text).strip(DECORATION_CHARACTERS)
+    name = SUFFIX_PATTERN.sub("", text).strip(DECORATION_CHARACTERS)
+    legal_form_ends = [match.end() for match in LEGAL_FORMS.pattern.finditer(fold_text(name), 1)]
+    return name[: legal_form_ends[-1] + 1].strip() if legal_form_ends else name
 
 
 def can_be_name(line: Line) -> bool:
@@ -94,9 +109,11 @@ def can_be_name(line: Line) -> bool:
     name = fold_text(read_name(line))
     if sum(map(str.isalpha, name)) <= max(len(name) / 2, 1):
         return False
-    is_other_text = any(KEYWORDS[list_name].search(name) for list_name in NON_NAME_LISTS)
+    till_word_length = len("".join(TILL_WORDS.pattern.findall(name)))
+    has_number = any(map(str.isdigit, line.text))
+    is_till_text = till_word_length > (0 if has_number else MAX_TILL_WORD_SHARE * len(name))
     return not (
-        is_other_text
+        is_till_text
         or (is_address(line.folded_text) and not LEGAL_FORMS.search(name))
         or WEB_ADDRESS_PATTERN.search(name)
         or find_dates(name)
@@ -113,8 +130,9 @@ def score_text(line: Line, layout: Layout) -> float:
         + GREETING_WEIGHT * bool(KEYWORDS["greetings"].search(line.folded_text))
         + BUSINESS_WORD_WEIGHT * any(words.search(name) for words in BUSINESS_WORDS)
         + REPETITION_WEIGHT * (occurrence_count > 1)
+        - TILL_WORD_PENALTY * bool(TILL_WORDS.search(name))
         - LOW_CONFIDENCE_PENALTY * has_low_confidence(line)
-        - LOWER_CASE_PENALTY * line.text.islower()
+        - UNLIKE_NAME_PENALTY * bool(UNLIKE_NAME_PATTERN.search(read_name(line)) and not legal_form)
     )
 
 
@@ -122,39 +140,56 @@ def score_position(line: Line, layout: Layout, address_line: Line | None) -> flo
     row_index = layout.get_row_index(line)
     address_distance = layout.get_row_index(address_line) - row_index if address_line else 0
     return (
-        SIZE_WEIGHT * min(layout.get_relative_height(line) - 1, 1)
+        SIZE_WEIGHT * min(layout.get_relative_text_size(line) - 1, 1)
         + ABOVE_ADDRESS_WEIGHT * (address_distance == 1)
         - BELOW_ADDRESS_PENALTY * (address_distance < 0)
         - ROW_INDEX_PENALTY * row_index
     )
 
 
+def count_contained_lines(line: Line, upper_lines: list[Line]) -> int:
+    """A till often prints the name again below the logo, in full and more legibly."""
+    name = read_name(line)
+    return sum(
+        MIN_LOGO_LENGTH <= len(upper.text) <= len(name) and is_similar(upper.text, name)
+        for upper in upper_lines
+    )
+
+
 def collect_name_lines(line: Line, layout: Layout, name_lines: list[Line]) -> list[Line]:
-    """Return `line` with the line above or below it if the name wraps."""
-    upper_line, lower_line = layout.find_line_above(line), layout.find_line_below(line)
-    if upper_line and upper_line in name_lines and is_wrapped_name(upper_line, line, layout):
-        return [upper_line, line]
-    if lower_line and lower_line in name_lines and is_wrapped_name(line, lower_line, layout):
-        return [line, lower_line]
-    return [line]
+    """Return `line` with the lines above or below it over which the name wraps."""
+    lines = [line]
+    while (
+        (upper := layout.find_line_above(lines[0])) in name_lines
+        and upper
+        and is_wrapped_name(upper, lines, layout)
+    ):
+        lines.insert(0, upper)
+    if (
+        (lower := layout.find_line_below(line)) in name_lines
+        and lower
+        and is_wrapped_name(line, [lower], layout)
+    ):
+        lines.append(lower)
+    return lines
 
 
-def is_wrapped_name(upper: Line, lower: Line, layout: Layout) -> bool:
+def is_wrapped_name(upper: Line, lower_lines: list[Line], layout: Layout) -> bool:
+    lower = lower_lines[0]
     if not (are_stacked(upper, lower) and have_similar_size(upper, lower)):
         return False
-    if is_similar(upper.text, lower.text):
-        return False
-    is_logo = all(
-        layout.get_relative_height(line) >= MIN_LOGO_RELATIVE_HEIGHT
+    is_logo = not is_similar(upper.text, lower.text) and all(
+        layout.get_relative_text_size(line) >= MIN_LOGO_RELATIVE_SIZE
         and not LEGAL_FORMS.search(line.folded_text)
         for line in (upper, lower)
     )
-    return is_logo or upper.text.endswith("&") or is_name_ending(lower)
+    ending = " ".join(map(read_name, lower_lines))
+    return is_logo or upper.text.endswith("&") or is_name_ending(ending)
 
 
-def is_name_ending(line: Line) -> bool:
-    """Return whether `line` has only words that cannot be a name alone, as in "Trading Ltd"."""
-    remainder = re.sub(r"^&.*|\(.*?\)", "", fold_text(read_name(line)))
+def is_name_ending(text: str) -> bool:
+    """Return whether `text` has only words that cannot be a name alone, as in "Trading Ltd"."""
+    remainder = re.sub(r"^&.*|(?:^|\()[^()]*\)", "", fold_text(text))
     for words in (LEGAL_FORMS, *BUSINESS_WORDS):
         remainder = words.pattern.sub("", remainder)
     return not remove_separators(remainder)

@@ -1,20 +1,17 @@
 """Receipts and invoices."""
 
+import re
+
 from inkhop_api.extraction.currency import extract_currency
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.parsers.receipt.arithmetic import compute_item_totals
 from inkhop_api.extraction.parsers.receipt.category import infer_category
-from inkhop_api.extraction.parsers.receipt.entries import (
-    KEYWORDS,
-    SUM_ROLES,
-    TOTAL_ROLES,
-    Role,
-    read_entries,
-)
+from inkhop_api.extraction.parsers.receipt.entries import read_entries
 from inkhop_api.extraction.parsers.receipt.items import extract_items
 from inkhop_api.extraction.parsers.receipt.merchant import extract_merchant
 from inkhop_api.extraction.parsers.receipt.purchase_date import extract_purchase_date
+from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS, TOTAL_ROLES, Role
 from inkhop_api.extraction.parsers.receipt.tax import extract_tax
 from inkhop_api.extraction.parsers.receipt.total import extract_total
 
@@ -25,25 +22,32 @@ ITEM_SUM_WEIGHT = 0.6
 HEADING_WEIGHT = 0.3
 TILL_WORD_WEIGHT = 0.1
 MAX_COUNTED_TILL_WORDS = 5
+TIMESTAMP_WEIGHT = 0.5
+
+# A numeric date followed by a time that, unlike an event's, is not on a quarter of an hour.
+TIMESTAMP_PATTERN = re.compile(
+    r"[0-9][-/.年][0-9]{1,2}[-/.月][0-9].{0,12}[0-9]:(?!00|15|30|45)[0-5][0-9]"
+)
 
 
 def score_receipt(layout: Layout, context: CaptureContext) -> float:
     if not (entries := read_entries(layout)):
         return 0
     roles = {entry.role for entry in entries}
-    item_totals = compute_item_totals(entries)
+    item_totals = compute_item_totals(entries) if Role.ITEM in roles else set()
     has_item_sum = any(
-        entry.value and entry.value in item_totals for entry in entries if entry.role in SUM_ROLES
+        entry.value in item_totals for entry in entries if entry.role is not Role.ITEM
     )
     till_word_count = sum(
         KEYWORDS[list_name].count_distinct(layout.folded_text)
-        for list_name in ("boilerplate", "column_headings", "tax")
+        for list_name in ("boilerplate", "column_headings", "total", "tax", "payment")
     )
     return (
         TOTAL_WEIGHT * (not roles.isdisjoint(TOTAL_ROLES))
         + SETTLEMENT_ROLE_WEIGHT * len(roles & SETTLEMENT_ROLES)
         + ITEM_SUM_WEIGHT * has_item_sum
         + HEADING_WEIGHT * bool(KEYWORDS["headings"].search(layout.folded_text))
+        + TIMESTAMP_WEIGHT * bool(TIMESTAMP_PATTERN.search(layout.folded_text))
         + TILL_WORD_WEIGHT * min(till_word_count, MAX_COUNTED_TILL_WORDS)
     )
 

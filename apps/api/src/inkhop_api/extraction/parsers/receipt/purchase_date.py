@@ -13,7 +13,7 @@ from inkhop_api.extraction.dates.resolution import ResolvedDate, is_day_first_lo
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext
 from inkhop_api.extraction.layout import Layout
-from inkhop_api.extraction.parsers.receipt.entries import KEYWORDS
+from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS
 from inkhop_api.extraction.rows import Row
 
 YEAR_WEIGHT = 3.0

@@ -5,10 +5,10 @@ from itertools import permutations
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.parsers.receipt.entries import Entry, Role, list_purchase_entries
+from inkhop_api.extraction.parsers.receipt.entries import Entry
+from inkhop_api.extraction.parsers.receipt.roles import Role
 
 MAX_TAX_SHARE_OF_TOTAL = Decimal("0.25")
-MAX_TABLE_COLUMN_COUNT = 4
 
 
 def extract_tax(entries: list[Entry], total: Decimal) -> Candidate[Decimal] | None:
@@ -17,10 +17,9 @@ def extract_tax(entries: list[Entry], total: Decimal) -> Candidate[Decimal] | No
         return None
     lines = [line for entry in taxes for line in entry.amount_lines]
     largest_tax, tax_sum = max(taxes.values()), sum(taxes.values(), Decimal(0))
-    printed_values = {amount.value for entry in entries for amount in entry.amounts}
     # Several rows are either separate taxes, or one tax repeated or itemized.
     for tax in (tax_sum, largest_tax):
-        if total - tax in printed_values:
+        if total - tax in collect_values(entries):
             return create_candidate(tax, lines)
     is_repeated = len(set(taxes.values())) == 1 or tax_sum == 2 * largest_tax
     return create_candidate(
@@ -38,14 +37,19 @@ def find_labelled_taxes(entries: list[Entry], total: Decimal) -> dict[Entry, Dec
 
 
 def find_tabulated_taxes(entries: list[Entry], total: Decimal) -> dict[Entry, Decimal]:
-    """Return the tax of each row in which tax and net add up to its gross amount or to `total`."""
-    taxes = {}
-    for entry in entries[len(list_purchase_entries(entries)) :]:
-        values = [amount.value for amount in entry.amounts[-MAX_TABLE_COLUMN_COUNT:]]
-        for tax, net in permutations(values, 2):
-            if tax + net in (total, *values) and is_plausible_tax(tax, tax + net):
-                taxes[entry] = tax
-    return taxes
+    """Return the tax of each row in which a tax and a net amount add up to a printed amount."""
+    printed_values = {value for value in collect_values(entries) if value <= total}
+    return {
+        entry: tax.value
+        for entry in entries
+        if entry.role is Role.UNKNOWN
+        for tax, net in permutations(entry.amounts, 2)
+        if (gross := tax.value + net.value) in printed_values and is_plausible_tax(tax.value, gross)
+    }
+
+
+def collect_values(entries: list[Entry]) -> set[Decimal]:
+    return {amount.value for entry in entries for amount in entry.amounts}
 
 
 def is_plausible_tax(tax: Decimal, gross: Decimal) -> bool:

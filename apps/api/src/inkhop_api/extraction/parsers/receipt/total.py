@@ -13,13 +13,15 @@ from inkhop_api.extraction.parsers.receipt.arithmetic import (
     find_adjusted_sums,
     get_change,
 )
-from inkhop_api.extraction.parsers.receipt.entries import KEYWORDS, TOTAL_ROLES, Entry, Role
+from inkhop_api.extraction.parsers.receipt.entries import Entry
+from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS, TOTAL_ROLES, Role
 
 LABEL_WEIGHTS = {
     Role.FINAL_TOTAL: 4.0,
     Role.TOTAL: 3.0,
     Role.PAYMENT: 1.5,
     Role.SUBTOTAL: 1.0,
+    Role.UNKNOWN: 0.2,
     Role.ITEM: 0.0,
 }
 TABLE_ROW_LABEL_FACTOR = 0.3
@@ -51,6 +53,9 @@ def extract_total(layout: Layout, entries: list[Entry]) -> Candidate[Decimal] | 
     best_entry = max(scores, key=lambda entry: scores[entry])
     rival_scores = [score for entry, score in scores.items() if entry.value != best_entry.value]
     candidate = create_candidate(best_entry.value, best_entry.amount_lines)
+    if best_entry.value != round(best_entry.value, 2):
+        # The reply has two decimals, and some dinars have three.
+        return replace(candidate, is_uncertain=True)
     if confirmations[best_entry]:
         margin = scores[best_entry] - max(rival_scores, default=0)
         return replace(candidate, is_uncertain=margin < MIN_CERTAIN_MARGIN)

@@ -1,0 +1,77 @@
+from textwrap import dedent
+
+import pytest
+
+
+@pytest.fixture
+def read_body(extract_text):
+    return lambda text: extract_text(f"# Title\n{dedent(text)}", "document")["fields"]["body"]
+
+
+def test_the_title_is_the_largest_text_and_may_wrap(extract_text):
+    text = "Issue 4\n# A year in\n# the garden\nBy Ada\nSpring came late.\nSo did summer."
+
+    assert extract_text(text, "document")["fields"]["title"] == "A year in the garden"
+
+
+def test_wrapped_lines_are_joined_into_paragraphs(read_body):
+    text = """
+        The garden reopens in March with a new green-
+        house, and every plot gets compost from
+        Alder Farm.
+
+        Keys are at the office.
+    """
+
+    assert read_body(text) == (
+        "The garden reopens in March with a new greenhouse, and every plot gets compost from"
+        " Alder Farm.\n\nKeys are at the office."
+    )
+
+
+def test_japanese_lines_are_joined_without_a_space(read_body):
+    text = "来週の会議は都合により三階の会議室で\n行います。"
+
+    assert read_body(text) == "来週の会議は都合により三階の会議室で行います。"
+
+
+def test_bullets_and_numbers_become_list_items(read_body):
+    assert read_body("• Seeds\n* Twine\n1) Dig\n2.Sow") == "- Seeds\n- Twine\n1. Dig\n2. Sow"
+
+
+def test_indented_lines_under_a_heading_become_a_list(read_body):
+    assert read_body("To buy\n  Seeds\n  Twine") == "## To buy\n\n- Seeds\n- Twine"
+
+
+def test_two_columns_are_read_one_after_the_other(read_body):
+    text = """
+        Apples      Hammer
+        Pears       Nails
+        Plums       Glue
+    """
+
+    assert read_body(text) == "Apples\nPears\nPlums\n\nHammer\nNails\nGlue"
+
+
+def test_the_numbers_of_a_table_stay_in_their_rows(read_body):
+    text = """
+        Apples      120
+        Pears       85
+        Plums       40
+    """
+
+    assert read_body(text) == "Apples 120\nPears 85\nPlums 40"
+
+
+def test_the_first_line_of_a_paragraph_stays_in_the_body_if_there_is_no_heading(extract_text):
+    text = "The garden reopens in March with a larger\ngreenhouse and new beds."
+
+    reply = extract_text(text, "document")
+
+    assert reply["fields"]["body"] == text.replace("\n", " ")
+
+
+def test_a_poorly_read_body_is_uncertain(extract_text):
+    reply = extract_text("# Plan\nsow beans", "whiteboard", confidence=0.6)
+
+    assert "body" in reply["uncertainFields"]

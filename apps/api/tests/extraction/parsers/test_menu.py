@@ -1,0 +1,89 @@
+import pytest
+
+
+@pytest.fixture
+def read_dishes(extract_text):
+    """Return the name, description and price of each dish."""
+    return lambda text: [
+        tuple(item.values()) for item in extract_text(text, "menu")["fields"]["items"]
+    ]
+
+
+def test_a_description_follows_its_name_and_price(read_dishes):
+    text = """
+        Leek soup           6.50
+        with rye bread
+
+        Fish pie           14.00
+    """
+
+    assert read_dishes(text) == [
+        ("Leek soup", "with rye bread", "6.50"),
+        ("Fish pie", None, "14.00"),
+    ]
+
+
+def test_a_price_may_end_the_description(read_dishes):
+    text = """
+        Leek soup
+        with rye bread $6.50
+
+        Fish pie
+        cod, prawns, peas $14.00
+    """
+
+    assert read_dishes(text) == [
+        ("Leek soup", "with rye bread", "6.50"),
+        ("Fish pie", "cod, prawns, peas", "14.00"),
+    ]
+
+
+def test_a_price_may_have_a_line_of_its_own(read_dishes):
+    assert read_dishes("Leek soup\nwith rye bread\n€6") == [("Leek soup", "with rye bread", "6.00")]
+
+
+def test_two_columns_are_read_one_after_the_other(read_dishes):
+    text = """
+        Soup      6      Tea       2
+        Salad     7      Coffee    3
+        Pie       9      Juice     4
+    """
+
+    names = [name for name, _, _ in read_dishes(text)]
+
+    assert names == ["Soup", "Salad", "Pie", "Tea", "Coffee", "Juice"]
+
+
+def test_one_line_across_two_columns_holds_two_dishes(read_dishes):
+    assert read_dishes("Soup 6.00 Tea 2.50") == [("Soup", None, "6.00"), ("Tea", None, "2.50")]
+
+
+@pytest.mark.parametrize(
+    ("row", "dish"),
+    [
+        ("12. Linsensuppe (2,4) ........ 4,80 €", ("Linsensuppe", None, "4.80")),
+        ("Feta (mit Oliven)  5,-", ("Feta", "mit Oliven", "5.00")),
+        ("Latte  3.20  3.80", ("Latte", None, "3.20")),
+        ("House red 175 ml  6 / 22", ("House red 175 ml", None, "6.00")),
+        ("$9 FISH TACOS", ("Fish Tacos", None, "9.00")),
+        ("天ぷらうどん 850円", ("天ぷらうどん", None, "850.00")),
+        ("Nasi uduk  25K", ("Nasi uduk", None, "25000.00")),
+        ("Open sandwich  8.00", ("Open sandwich", None, "8.00")),
+    ],
+)
+def test_a_row_gives_one_dish(read_dishes, row, dish):
+    assert read_dishes(row) == [dish]
+
+
+def test_a_section_heading_is_not_a_description(read_dishes):
+    assert read_dishes("Pie  9.00\nDesserts\nTart  5.00")[0] == ("Pie", None, "9.00")
+
+
+def test_a_menu_without_prices_lists_its_dishes(read_dishes):
+    text = "Starters\nLeek soup\nMains\nRoast chicken"
+
+    assert read_dishes(text) == [("Leek soup", None, None), ("Roast chicken", None, None)]
+
+
+def test_a_section_heading_is_not_the_title(extract_text):
+    assert extract_text("# Starters\nSoup  6.00", "menu")["fields"]["title"] is None

@@ -1,0 +1,89 @@
+import pytest
+
+
+@pytest.fixture
+def read_fields(extract_text):
+    return lambda *rows, **options: extract_text("\n".join(rows), "receipt", **options)["fields"]
+
+
+@pytest.mark.parametrize(
+    ("rows", "merchant"),
+    [
+        (["TAX INVOICE", "HARBOUR LIGHTS", "12 Quay Street"], "Harbour Lights"),
+        (["Welcome to Fern & Finch!", "Table 4"], "Fern & Finch"),
+        (["*** Copper Kettle #2041 ***", "Tel 555 0142"], "Copper Kettle"),
+        (["Open every day", "Alder Tools Ltd (20481024)", "3 Mill Road"], "Alder Tools Ltd"),
+        (["NORTHGATE TIMBER", "TRADING LTD", "3 Mill Road"], "Northgate Timber Trading Ltd"),
+        (["# BLUE", "# HERON", "3 Mill Road", "Table 4", "Tea  3.00"], "Blue Heron"),
+        (["# MARIGOLO", "Marigold Bakery Ltd", "3 Mill Road"], "Marigold Bakery Ltd"),
+        (["領収書", "株式会社あおば商店", "電話 03-5550-0142"], "株式会社あおば商店"),
+        (["The Copper Table", "3 Mill Road", "Table 4"], "The Copper Table"),
+        (["RECEIPT", "3 Mill Road"], None),
+    ],
+)
+def test_the_merchant_is_the_name_in_the_header(read_fields, rows, merchant):
+    assert read_fields(*rows, "TOTAL  3.00")["merchant"] == merchant
+
+
+def test_the_language_of_a_receipt_outranks_the_locale_of_the_phone(read_fields):
+    fields = read_fields("Lyon 03/04/2026", "TOTAL TTC 9,80 €", locale="en-US")
+
+    assert (fields["date"], fields["currency"]) == ("2026-04-03", "EUR")
+
+
+def test_a_us_address_puts_the_month_first(read_fields):
+    fields = read_fields("Salem, OR 97301", "03/04/2026", "TOTAL 9.80", locale="de-DE")
+
+    assert fields["date"] == "2026-03-04"
+
+
+def test_a_date_whose_order_only_the_phone_suggests_is_uncertain(extract_text):
+    reply = extract_text("03/04/2026\nTOTAL 9.80", "receipt", locale="en-GB")
+
+    assert reply["fields"]["date"] == "2026-04-03"
+    assert "date" in reply["uncertainFields"]
+
+
+def test_a_date_without_a_year_lies_in_the_past(read_fields):
+    assert read_fields("18 Dec", captured_at="2027-01-03T10:00:00")["date"] == "2026-12-18"
+
+
+def test_an_expiry_date_is_not_the_date_of_purchase(read_fields):
+    assert read_fields("Valid until 5 Jan 2027", "20 Dec 2026")["date"] == "2026-12-20"
+
+
+def test_a_fraction_is_not_a_date(read_fields):
+    assert read_fields("1/2 Chicken  9.00")["date"] is None
+
+
+@pytest.mark.parametrize(
+    ("rows", "name"),
+    [
+        (["2 x GREEN TEA  6.00 A"], "Green Tea"),
+        (["Green tea    2    3.00    6.00"], "Green tea"),
+        (["Green tea", "2 pcs  3.00  6.00"], "Green tea"),
+        (["Green tea  6.00", "2 x 3.00"], "Green tea"),
+        (["Item  Qty  Amount", "4001234520025  2  6.00", "Green tea"], "Green tea"),
+        (["Green tea 004001234520 F  6.00 N"], "Green tea"),
+        (["Green tea  6.00", "Discount  1.00"], "Green tea"),
+        (["Birthday card  6.00"], "Birthday card"),
+    ],
+)
+def test_an_item_has_its_name_and_line_amount(read_fields, rows, name):
+    fields = read_fields(*rows, "TOTAL  6.50", "Cash  10.00")
+
+    assert fields["items"] == [{"name": name, "amount": "6.00"}]
+
+
+@pytest.mark.parametrize(
+    ("rows", "category"),
+    [
+        (["Corner Bistro", "Soup  6.00"], "food"),
+        (["City Cars", "Taxi fare  16.00"], "travel"),
+        (["Hotel Alder", "2 nights  180.00", "Coffee  3.00"], "lodging"),
+        (["Quill & Co", "Envelopes  4.00", "Toner  30.00"], "office"),
+        (["Alder Tools", "Hammer  12.00"], "other"),
+    ],
+)
+def test_the_category_follows_from_the_merchant_and_the_items(read_fields, rows, category):
+    assert read_fields(*rows)["category"] == category

@@ -1,0 +1,55 @@
+import pytest
+
+
+@pytest.fixture
+def read_currency(extract_text):
+    """Return the currency of a receipt and whether it is uncertain."""
+
+    def read(text, **options):
+        reply = extract_text(text, "receipt", **options)
+        return reply["fields"]["currency"], "currency" in reply["uncertainFields"]
+
+    return read
+
+
+def test_a_missing_currency_is_inferred_from_the_language(read_currency):
+    text = "Summe 9,80\nVielen Dank für Ihren Einkauf"
+
+    assert read_currency(text, home_currency="GBP") == ("EUR", True)
+
+
+def test_a_missing_currency_is_the_home_currency_if_the_language_is_no_guide(read_currency):
+    assert read_currency("TOTAL 9.80", home_currency="GBP") == ("GBP", True)
+
+
+def test_the_language_of_the_phone_suggests_the_currency_of_its_country(read_currency):
+    text = "Total 98.00\nGracias por su compra"
+
+    assert read_currency(text, locale="es-MX") == ("MXN", True)
+
+
+@pytest.mark.parametrize(
+    ("header", "currency"),
+    [
+        ("Ottawa ON K1A 0B1", "CAD"),
+        ("ABN 12 345 678 901", "AUD"),
+        ("Tel +65 6555 0142", "SGD"),
+        ("www.example.co.nz", "NZD"),
+        ("Santiago, Chile", "CLP"),
+        ("Salem, OR 97301", "USD"),
+    ],
+)
+def test_the_country_decides_which_dollar_is_meant(read_currency, header, currency):
+    assert read_currency(f"{header}\nTOTAL $9.80", locale="de-DE") == (currency, False)
+
+
+def test_a_north_american_phone_number_leaves_a_canadian_dollar_canadian(read_currency):
+    assert read_currency("(613) 555-0142\nTOTAL $9.80", locale="en-CA") == ("CAD", False)
+
+
+def test_a_dollar_without_a_country_is_uncertain(read_currency):
+    assert read_currency("TOTAL $9.80", locale="de-DE") == ("USD", True)
+
+
+def test_a_room_number_is_not_an_amount_in_ringgit(read_currency):
+    assert read_currency("RM 204\nTOTAL 98.00") == ("USD", True)
