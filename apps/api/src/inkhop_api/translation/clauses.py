@@ -1,7 +1,6 @@
 """The order of verbs, adpositions, prohibitions and warnings within a clause."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 from itertools import groupby
 
 from inkhop_api.translation.languages import Language
@@ -71,6 +70,8 @@ def move_predicate_to_front(clause: list[Phrase], source: Language) -> list[Phra
     roles = [phrase.role for phrase in objects]
     if Role.AUXILIARY in roles:
         prefix_count = roles.index(Role.AUXILIARY) + 1
+    elif Role.NEGATION in roles:
+        prefix_count = roles.index(Role.NEGATION) + 1
     else:
         prefix_count = count_predicate_phrases(objects)
     return [*objects[:prefix_count], *predicate, *objects[prefix_count:]]
@@ -99,13 +100,17 @@ def attach_notice(clause: list[Phrase], target: Language) -> list[Phrase]:
         subject = subject[1:]
     if notice.role is Role.PROHIBITION and subject[0].role is Role.VERB:
         return [create_phrase("do not", target), *subject]
+    if notice.role is Role.PROHIBITION and len(subject) == 1 and not target.is_head_first:
+        return [*subject, notice]
     if subject[0].role in ADPOSITION_ROLES:
         return [notice, *subject]
-    return [replace(notice, text=f"{notice.text}:"), *subject]
+    return [notice._replace(text=f"{notice.text}:"), *subject]
 
 
 def mark_negative_commands(clause: list[Phrase], target: Language) -> list[Phrase]:
     """Turn "not touch", "no touch" and "touch not" into "do not touch"."""
+    if all(phrase.role is not Role.NEGATION for phrase in clause):
+        return clause
     not_text, no_text = create_phrase("not", target).text, create_phrase("no", target).text
     result = list(clause)
     for index in range(len(result) - 1):

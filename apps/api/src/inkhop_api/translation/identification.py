@@ -30,7 +30,6 @@ MIN_COVERAGE = 0.5
 MIN_CERTAIN_COVERAGE = 0.7
 # The coverage by which a language must beat that of the other blocks to be chosen for one block.
 CONTEXT_WEIGHT = 0.3
-SEGMENT_PENALTY = 0.01
 MAX_UNSUPPORTED_COVERAGE = 0.3
 MIN_SAMPLE_LENGTH = 25
 MAX_SAMPLE_LENGTH = 2000
@@ -84,9 +83,9 @@ def estimate_priors(tokens: Sequence[Token], hint: Language | None) -> dict[Lang
     """Score each language from 0 to 1 by the letters of `tokens` that its vocabulary covers."""
     if hint:
         return {language: float(language is hint) for language in LANGUAGES}
-    words = {token.folded for token in tokens}
+    words = {token.folded for token in tokens if token.folded.isalpha()}
     letter_counts = {
-        language: sum(map(len, words & load_phrase_index(language).vocabulary))
+        language: sum(map(len, load_phrase_index(language).stems_by_word.keys() & words))
         for language in LANGUAGES
     }
     max_letter_count = max(*letter_counts.values(), 1)
@@ -96,15 +95,14 @@ def estimate_priors(tokens: Sequence[Token], hint: Language | None) -> dict[Lang
 def segment_in_best_language(
     text: str, tokens: Sequence[Token], priors: Mapping[Language, float]
 ) -> SegmentedBlock:
-    def score_block(block: SegmentedBlock) -> float:
-        penalty = SEGMENT_PENALTY * len(block.segments)
-        return block.coverage + CONTEXT_WEIGHT * priors[block.language] - penalty
+    def score_block(block: SegmentedBlock) -> tuple[float, int]:
+        return block.coverage + CONTEXT_WEIGHT * priors[block.language], -len(block.segments)
 
     languages = sorted(get_script_languages(text), key=lambda language: -priors[language])
     best_block = segment_in_language(text, tokens, languages[0])
     for language in languages[1:]:
-        is_fully_known = best_block.known_word_count == best_block.word_count
-        if is_fully_known and priors[language] < priors[best_block.language]:
+        max_score = 1 + CONTEXT_WEIGHT * priors[language]
+        if best_block.word_count == 0 or max_score < score_block(best_block)[0]:
             break
         best_block = max(best_block, segment_in_language(text, tokens, language), key=score_block)
     return best_block
@@ -120,10 +118,6 @@ def get_script_languages(text: str) -> Sequence[Language]:
 
 def segment_in_language(text: str, tokens: Sequence[Token], language: Language) -> SegmentedBlock:
     segments = split_segments(tokens, load_phrase_index(language))
-    word_count = sum(token.folded.isalpha() for token in tokens)
-    unknown_count = sum(
-        segment.tokens[0].folded.isalpha() for segment in segments if not segment.match
-    )
     # Function words alone match by coincidence in any language.
     has_content = any(
         concept.role in CONTENT_ROLES
@@ -131,8 +125,21 @@ def segment_in_language(text: str, tokens: Sequence[Token], language: Language) 
         if segment.match
         for concept in segment.match.concepts
     )
-    known_word_count = word_count - unknown_count if has_content else 0
-    return SegmentedBlock(text, language, segments, word_count, known_word_count)
+    known_count = sum(len(segment.tokens) for segment in segments if segment.match)
+    word_count = known_count + count_unknown_words(text, segments)
+    return SegmentedBlock(text, language, segments, word_count, known_count if has_content else 0)
+
+
+def count_unknown_words(text: str, segments: Sequence[Segment]) -> int:
+    """A name such as "Saint-Lazare" counts as one word."""
+    count = 0
+    is_within_name = False
+    for segment in segments:
+        word = "" if segment.match else text[segment.tokens[0].start : segment.tokens[0].end]
+        if word.isalpha() and not (is_within_name and word.istitle()):
+            count += 1
+        is_within_name = word.istitle()
+    return count
 
 
 def find_main_language(blocks: Sequence[SegmentedBlock]) -> Language | None:

@@ -45,10 +45,10 @@ def create_stemmer(suffix_pattern: str, *substitutions: tuple[str, str]) -> Call
 
 ENGLISH = Language("en", create_stemmer("(?<=[sxoh])es|(?<!s)s", ("ies$", "y")))
 SPANISH = Language("es", create_stemmer("[aeo]s?|s", ("ces$", "z")), modifier_link="de")
-FRENCH = Language("fr", create_stemmer("e{0,2}[sx]?", ("œ", "oe")), modifier_link="de")
+FRENCH = Language("fr", create_stemmer("e{0,2}[sx]?"), modifier_link="de")
 GERMAN = Language(
     "de",
-    create_stemmer("(?<=el)n|(?:(?<!s)s)?(?:ern|e[mnrs]?){0,2}", ("ß", "ss"), ("(?<=[aou])e", "")),
+    create_stemmer("(?<=el)n|(?:(?<!s)s)?(?:ern|e[mnrs]?){0,2}", ("(?<=[aou])e", "")),
     has_compounds=True,
     is_verb_final=True,
 )

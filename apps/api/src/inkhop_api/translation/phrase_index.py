@@ -1,9 +1,9 @@
 """Look-up of one language's phrases, tolerant of inflection, case and lost accents."""
 
-from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Sequence
 from functools import cache
+from itertools import accumulate
 from typing import NamedTuple
 
 from inkhop_api.translation.languages import Language
@@ -12,16 +12,18 @@ from inkhop_api.translation.tokens import Token, split_tokens
 
 
 class Entry(NamedTuple):
-    spelling: str
-    folded: str
-    synonym_index: int
+    spellings: list[str]
+    folded_words: list[str]
+    is_synonym: bool
     concept: Concept
 
 
 class Match(NamedTuple):
     # The senses of the phrase, the most usual first.
-    concepts: tuple[Concept, ...]
+    concepts: Sequence[Concept]
     is_inflected: bool
+    # The senses that share its stems: "grigliata" is a noun, and also a form of "grigliato".
+    stem_concepts: Sequence[Concept] = ()
 
 
 class PhraseIndex:
@@ -29,42 +31,46 @@ class PhraseIndex:
 
     def __init__(self, language: Language) -> None:
         self.language = language
-        self.vocabulary: set[str] = set()
+        # Holds the words of the lexicon only, never those of a request.
+        self.stems_by_word: dict[str, str] = {}
+        self.key_prefixes: set[str] = set()
         self._entries_by_key: dict[str, list[Entry]] = defaultdict(list)
         for concept in load_concepts():
-            for synonym_index, phrase in enumerate(concept.synonyms[language]):
-                tokens = split_tokens(phrase)
-                key = language.join_words(*(language.stem_word(token.folded) for token in tokens))
-                self._entries_by_key[key].append(
-                    Entry(*join_tokens(tokens), synonym_index, concept)
-                )
-                self.vocabulary.update(token.folded for token in tokens if token.folded.isalpha())
+            for index, phrase in enumerate(concept.synonyms[language]):
+                self._add_phrase(split_tokens(phrase), concept, is_synonym=index > 0)
         for entries in self._entries_by_key.values():
-            entries.sort(key=lambda entry: entry.synonym_index > 0)
-        self._sorted_keys = sorted(self._entries_by_key)
+            entries.sort(key=lambda entry: entry.is_synonym)
 
-    def has_key_prefix(self, prefix: str) -> bool:
-        index = bisect_left(self._sorted_keys, prefix)
-        return index < len(self._sorted_keys) and self._sorted_keys[index].startswith(prefix)
+    def _add_phrase(self, tokens: Sequence[Token], concept: Concept, *, is_synonym: bool) -> None:
+        words = [token.folded for token in tokens]
+        stems = [self.get_stem(word) for word in words]
+        self.stems_by_word.update(zip(words, stems, strict=True))
+        key = self.language.join_words(*stems)
+        entry = Entry([token.spelling for token in tokens], words, is_synonym, concept)
+        self._entries_by_key[key].append(entry)
+        # A katakana word may be written in hiragana, where each character is a token.
+        units = stems if self.language.word_separator else list(key)
+        self.key_prefixes.update(accumulate(units[:-1], self.language.join_words))
+
+    def get_stem(self, word: str) -> str:
+        return self.stems_by_word.get(word) or self.language.stem_word(word)
 
     def find_match(self, key: str, tokens: Sequence[Token]) -> Match | None:
         """Match `tokens` by spelling, else without accents, else by their stems in `key`."""
         if not (entries := self._entries_by_key.get(key)):
             return None
-        spelling, folded = join_tokens(tokens)
-        if concepts := tuple(entry.concept for entry in entries if entry.spelling == spelling):
+        spellings = [token.spelling for token in tokens]
+        concepts = [entry.concept for entry in entries if entry.spellings == spellings]
+        if len(concepts) == len(entries):
             return Match(concepts, is_inflected=False)
-        if concepts := tuple(entry.concept for entry in entries if entry.folded == folded):
-            return Match(concepts, is_inflected=False)
-        concepts = tuple(
+        words = [token.folded for token in tokens]
+        concepts = concepts or [entry.concept for entry in entries if entry.folded_words == words]
+        stem_concepts = [
             entry.concept for entry in entries if entry.concept.role in INFLECTED_ROLES
-        )
-        return Match(concepts, is_inflected=True) if concepts else None
-
-
-def join_tokens(tokens: Sequence[Token]) -> tuple[str, str]:
-    """Return the spelling and the folded form of a phrase."""
-    return "".join(token.spelling for token in tokens), "".join(token.folded for token in tokens)
+        ]
+        if concepts:
+            return Match(concepts, is_inflected=False, stem_concepts=stem_concepts)
+        return Match(stem_concepts, is_inflected=True) if stem_concepts else None
 
 
 @cache

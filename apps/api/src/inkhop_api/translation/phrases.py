@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from inkhop_api.translation.languages import ENGLISH, Language
 from inkhop_api.translation.lexicon import Role, get_concept
@@ -11,8 +11,7 @@ from inkhop_api.translation.senses import Term
 ENGLISH_PLURAL_PATTERN = re.compile(r"(?<=o)es$|(?<![su'])s$")
 
 
-@dataclass(frozen=True)
-class Phrase:
+class Phrase(NamedTuple):
     text: str
     # None for punctuation and unknown words, which keep their source text.
     role: Role | None
@@ -36,7 +35,7 @@ def translate_terms(text: str, terms: Sequence[Term], target: Language) -> list[
     phrases: list[Phrase] = []
     verbatim_start = None
     for index, term in enumerate(terms):
-        if term.concept is None or is_label(term, terms[index + 1 :]):
+        if term.concept is None or is_label(term, terms[index + 1 : index + 2]):
             if verbatim_start is None:
                 verbatim_start = term.start
             else:

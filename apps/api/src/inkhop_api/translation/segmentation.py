@@ -24,22 +24,22 @@ class Segment(NamedTuple):
 
 def split_segments(tokens: Sequence[Token], index: PhraseIndex) -> list[Segment]:
     """Return the segmentation with the fewest unknown tokens and the fewest phrases."""
-    stems = [index.language.stem_word(token.folded) for token in tokens]
-    # Element i describes the cheapest segmentation of tokens[i:].
+    stems = [index.get_stem(token.folded) for token in tokens]
+    # Entry i describes the cheapest segmentation of tokens[i:].
     costs = [0.0] * (len(tokens) + 1)
-    first_segments = [Segment([token], None) for token in tokens]
+    first_phrases: dict[int, Segment] = {}
     for start in reversed(range(len(tokens))):
         costs[start] = UNKNOWN_TOKEN_COST + costs[start + 1]
         for end, match in find_phrases(tokens, stems, start, index):
             cost = (INFLECTED_PHRASE_COST if match.is_inflected else PHRASE_COST) + costs[end]
             if cost <= costs[start]:
                 costs[start] = cost
-                first_segments[start] = Segment(tokens[start:end], match)
+                first_phrases[start] = Segment(tokens[start:end], match)
 
     segments: list[Segment] = []
     start = 0
     while start < len(tokens):
-        segment = first_segments[start]
+        segment = first_phrases.get(start) or Segment([tokens[start]], None)
         may_be_compound = segment.match is None and index.language.has_compounds
         parts = split_compound(tokens[start], index) if may_be_compound else None
         segments.extend(parts or [segment])
@@ -52,11 +52,11 @@ def find_phrases(
 ) -> Iterator[tuple[int, Match]]:
     """Yield the end index and the match of each phrase that begins at `start`, shortest first."""
     for end in range(start + 1, len(tokens) + 1):
-        key = index.language.join_words(*stems[start:end])
-        if not index.has_key_prefix(key):
-            return
+        key = index.language.word_separator.join(stems[start:end])
         if match := index.find_match(key, tokens[start:end]):
             yield end, match
+        if key not in index.key_prefixes:
+            return
 
 
 def split_compound(
@@ -81,7 +81,7 @@ def split_compound(
 
 def match_compound_part(part: Token, index: PhraseIndex) -> Segment | None:
     # Stemming also removes a linking element, such as the "s" of "Kalbsleber".
-    match = index.find_match(index.language.stem_word(part.folded), [part])
+    match = index.find_match(index.get_stem(part.folded), [part])
     if match is None:
         return None
     concepts = tuple(concept for concept in match.concepts if concept.role in CONTENT_ROLES)

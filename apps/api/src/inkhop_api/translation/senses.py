@@ -1,33 +1,27 @@
 """Choice of one concept for each segment: "entrée" is a starter or an entrance."""
 
-import re
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from typing import NamedTuple
 
 from inkhop_api.translation.identification import SegmentedBlock
 from inkhop_api.translation.lexicon import FOOD_ROLES, Concept, Domain, Role, get_concept
 from inkhop_api.translation.segmentation import Segment
 
 RANGE_BOUND_ROLES = frozenset({Role.TIME, Role.NUMBER, Role.UNIT})
+CONTEXT_DEPENDENT_ROLES = frozenset({Role.ARTICLE, Role.NEGATION, Role.TO, Role.OF})
+MODIFIED_ROLES = FOOD_ROLES | {Role.ADJECTIVE}
 CONTEXT_TERM_COUNT = 3
-NUMBER_PATTERN = re.compile(r"\d")
 
 
-@dataclass(frozen=True)
-class Term:
+class Term(NamedTuple):
     """A span of a block. Without a concept it is a number, punctuation or an unknown word."""
 
     source_text: str
     start: int
     end: int
     concept: Concept | None
-    is_inflected: bool = False
-
-    @property
-    def role(self) -> Role | None:
-        if self.concept:
-            return self.concept.role
-        return Role.NUMBER if NUMBER_PATTERN.match(self.source_text) else None
+    role: Role | None
+    is_inflected: bool
 
     @property
     def tags(self) -> frozenset[str]:
@@ -57,11 +51,15 @@ def select_terms(block: SegmentedBlock, *, is_menu: bool) -> list[Term]:
         start, end = segment.tokens[0].start, segment.tokens[-1].end
         concept = select_concept(segment, excluded_domain, terms[-1].role if terms else None)
         is_inflected = bool(segment.match and segment.match.is_inflected)
-        terms.append(Term(block.text[start:end], start, end, concept, is_inflected))
+        verbatim_role = Role.NUMBER if block.text[start].isdigit() else None
+        role = concept.role if concept else verbatim_role
+        terms.append(Term(block.text[start:end], start, end, concept, role, is_inflected))
     # Right to left, so that every article of a name such as "de la Vega" sees the name after it.
     for index in reversed(range(len(terms) - 1)):
-        if (concept := resolve_function_word(terms, index)) is not terms[index].concept:
-            terms[index] = replace(terms[index], concept=concept)
+        if terms[index].role in CONTEXT_DEPENDENT_ROLES:
+            concept = resolve_function_word(terms, index)
+            role = concept.role if concept else None
+            terms[index] = terms[index]._replace(concept=concept, role=role)
     return terms
 
 
@@ -70,6 +68,14 @@ def select_concept(
 ) -> Concept | None:
     if segment.match is None:
         return None
+    concepts = segment.match.concepts
+    if previous_role in MODIFIED_ROLES and concepts[0].role is Role.DISH:
+        # After a food, "grigliata" means "grilled" and not "grill platter".
+        for concept in (*concepts, *segment.match.stem_concepts):
+            if concept.role is Role.ADJECTIVE:
+                return concept
+    if len(concepts) == 1:
+        return concepts[0]
 
     def rank_concept(concept: Concept) -> tuple[bool, ...]:
         continues_range = previous_role in RANGE_BOUND_ROLES and concept.role is Role.TO
@@ -77,7 +83,7 @@ def select_concept(
         is_expected = continues_range or is_counted
         return not is_expected, concept.domain is excluded_domain, concept.role is Role.TO
 
-    return min(segment.match.concepts, key=rank_concept)
+    return min(concepts, key=rank_concept)
 
 
 def resolve_function_word(terms: Sequence[Term], index: int) -> Concept | None:

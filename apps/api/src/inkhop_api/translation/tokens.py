@@ -25,7 +25,7 @@ TOKEN_PATTERN = re.compile(
 
 
 class Token(NamedTuple):
-    # Lower case, with accents.
+    # Lower case, with accents, and with "ß" and "œ" spelled out.
     spelling: str
     folded: str
     start: int
@@ -44,5 +44,6 @@ def split_tokens(text: str) -> list[Token]:
     tokens = []
     for match in TOKEN_PATTERN.finditer(fold_text(text)):
         start, end = match.span("token")
-        tokens.append(Token(text[start:end].lower(), match["token"], start, end))
+        spelling = text[start:end].casefold().replace("œ", "oe")
+        tokens.append(Token(spelling, fold_text(spelling), start, end))
     return tokens

@@ -15,7 +15,10 @@ MAX_TIP_PERCENTAGE = 100
 MAX_PERSON_COUNT = 1000
 DEFAULT_DECIMAL_COUNT = 2
 TIP_KEYWORDS = "tip|tipping|gratuity"
-SPLIT_KEYWORDS = "split|splitting|divide|divided|share|each pay|pay each|each owe|each person|much each|per person|per head|ways|of us|halves"
+SPLIT_KEYWORDS = (
+    "split|splitting|divide|share|ways|of us|per person|per head"
+    "|each pay|pay each|each owe|each person|much each"
+)
 FOLLOW_UP_KEYWORDS = "between|among|people|person|instead|make|add|plus|only|without|no"
 CURRENCY_KEYWORDS = "euro|dollar|pound|yen|€|$|£|¥"
 PERCENTAGE_PATTERN = re.compile(r"(-?\d+(?:[.,]\d+)?) %")

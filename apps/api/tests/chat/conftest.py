@@ -1,0 +1,97 @@
+from uuid import uuid4
+
+import pytest
+
+from inkhop_api.chat.builtin_engine import build_answer
+from inkhop_api.chat.schemas import ChatRequest, ChatTurn
+
+EVENT_FIELDS = {
+    "title": "Harbour Jazz Night",
+    "start": "2027-03-13T19:30:00",
+    "end": None,
+    "allDay": False,
+    "location": "Pier Hall",
+}
+NOTE_FIELDS = {
+    "title": "Launch plan",
+    "body": "## Milestones\n- 22 January: samples approved\n- Budget is with Priya",
+}
+FIELDS_BY_KIND = {
+    "menu": {
+        "title": "Nonna Ada",
+        "currency": "EUR",
+        "items": [
+            {"name": "Bruschetta al pomodoro", "price": "7"},
+            {"name": "Vitello tonnato", "price": "12"},
+            {"name": "Risotto ai funghi", "price": "15"},
+            {"name": "Ravioli della casa", "price": "13.50"},
+            {"name": "Acqua minerale", "price": "2"},
+        ],
+    },
+    "receipt": {
+        "merchant": "Caffè Lumina",
+        "date": "2027-01-09",
+        "total": "23.40",
+        "currency": "EUR",
+        "tax": None,
+        "items": [
+            {"name": "Cappuccino", "amount": "3.40"},
+            {"name": "Torta al limone", "amount": "20.00"},
+        ],
+    },
+    "businessCard": {
+        "name": "Mara Lindqvist",
+        "company": "Fjord Studio",
+        "title": "Design Lead",
+        "phones": ["+46 8 555 0100"],
+        "emails": ["mara@fjord.example"],
+        "address": "Kajgatan 4, Stockholm",
+    },
+    "poster": EVENT_FIELDS,
+    "chatScreenshot": EVENT_FIELDS,
+    "boardingPass": {
+        "flightNumber": "TP 1351",
+        "origin": "LHR",
+        "destination": "LIS",
+        "start": "2027-02-02T08:05:00",
+        "seat": "14C",
+        "gate": "B32",
+    },
+    "medicine": {
+        "name": "Ibuprofen",
+        "strength": "200 mg",
+        "instructions": "Take 1 tablet every 6 hours with food.",
+        "expiryDate": "2028-05-31",
+    },
+    "document": NOTE_FIELDS,
+    "whiteboard": NOTE_FIELDS,
+    "sign": {"title": "Chiuso il lunedì", "body": "Vietato fumare"},
+    "wifi": {"ssid": "CasaLimone_5G", "security": "WPA", "isHidden": False, "isWpa3": False},
+    "other": {"title": "Linen shirt", "body": "Size M", "price": "39.90", "currency": "GBP"},
+}
+
+
+@pytest.fixture(scope="session")
+def ask_questions():
+    """Ask each question in one thread about a sample capture, and return the last answer."""
+
+    def ask(kind, *questions, recognized_text=None, locale=None, **field_overrides):
+        history = []
+        for question in questions:
+            request = ChatRequest(
+                capture_id=uuid4(),
+                kind=kind,
+                fields=FIELDS_BY_KIND[kind] | field_overrides,
+                question=question,
+                recognized_text=recognized_text,
+                locale=locale,
+                history=history,
+            )
+            answer = build_answer(request)
+            history += [
+                ChatTurn(role="user", text=question),
+                ChatTurn(role="assistant", text=answer),
+            ]
+        return answer
+
+    return ask

@@ -1,0 +1,94 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from inkhop_api.chat.field_topics import FIELD_TOPICS
+from inkhop_api.extraction.fields import FIELD_MODELS
+
+
+@pytest.mark.parametrize(
+    ("kind", "question", "expected"),
+    [
+        ("businessCard", "What's the phone number?", "The phone number is +46 8 555 0100."),
+        ("businessCard", "Where do they work?", "The company is Fjord Studio."),
+        ("businessCard", "whats her email address", "The email address is mara@fjord.example."),
+        ("receipt", "How much did I spend?", "The total is €23.40."),
+        ("poster", "When does it start?", "It starts on Saturday, 13 March 2027 at 19:30."),
+        ("chatScreenshot", "Where is it?", "The location is Pier Hall."),
+        ("boardingPass", "What's my seat?", "Your seat is 14C."),
+        ("boardingPass", "Which gate?", "Your gate is B32."),
+        ("boardingPass", "When does it leave?", "It leaves on Tuesday, 2 February 2027 at 08:05."),
+        ("medicine", "When does it expire?", "The expiry date is Wednesday, 31 May 2028."),
+        ("wifi", "What's the network name?", "The network name is CasaLimone_5G."),
+        ("wifi", "What security does it use?", "The network uses WPA or WPA2."),
+        ("other", "How much is it?", "The price is £39.90."),
+    ],
+)
+def test_a_field_is_read_out(ask_questions, kind, question, expected):
+    assert ask_questions(kind, question) == expected
+
+
+@pytest.mark.parametrize("kind", FIELD_MODELS)
+def test_every_topic_names_a_field_of_its_kind(kind):
+    field_names = {field.alias for field in FIELD_MODELS[kind].model_fields.values()}
+
+    assert {topic.field_name for topic in FIELD_TOPICS[kind]} <= field_names
+
+
+def test_an_all_day_event_has_no_time(ask_questions):
+    answer = ask_questions("poster", "When is it?", allDay=True)
+
+    assert answer == "It starts on Saturday, 13 March 2027."
+
+
+def test_a_us_locale_puts_the_month_first(ask_questions):
+    assert "March 13, 2027" in ask_questions("poster", "When is it?", locale="en-US")
+
+
+def test_an_empty_field_is_not_guessed(ask_questions):
+    assert (
+        ask_questions("poster", "When does it end?") == "I can't find the end time in this capture."
+    )
+
+
+@pytest.mark.parametrize(
+    ("kind", "question"),
+    [
+        ("businessCard", "What's the fax number?"),
+        ("poster", "Where is the cloakroom?"),
+        ("boardingPass", "When does the gate close?"),
+    ],
+)
+def test_a_related_field_is_not_given_as_the_answer(ask_questions, kind, question):
+    assert ask_questions(kind, question).startswith("I can't find that in this capture.")
+
+
+def test_a_password_question_points_to_the_card(ask_questions):
+    assert "on the card" in ask_questions("wifi", "What's the password?")
+
+
+@pytest.mark.parametrize("question", ["What's the password?", "Summarize it"])
+def test_a_password_sent_by_mistake_is_not_repeated(ask_questions, question):
+    assert "lago-sole" not in ask_questions("wifi", question, password="lago-sole")
+
+
+def test_a_value_cannot_add_a_bullet(ask_questions):
+    answer = ask_questions("poster", "Where is it?", location="Pier Hall\n- Room 2")
+
+    assert answer == "The location is Pier Hall - Room 2."
+
+
+SCALARS = st.none() | st.booleans() | st.floats() | st.text() | st.from_regex(r"\A[0-9.,:T -]+\Z")
+ITEMS = st.dictionaries(st.sampled_from(["name", "description", "price", "amount"]), SCALARS)
+QUESTIONS = st.text(min_size=1) | st.sampled_from(
+    ["Summarize it", "15% tip between 3", "What's cheapest?", "Anything vegan?", "Which dates?"]
+)
+
+
+@settings(deadline=None)
+@given(data=st.data(), kind=st.sampled_from(list(FIELD_MODELS)), question=QUESTIONS)
+def test_any_field_values_get_an_answer(ask_questions, data, kind, question):
+    names = st.sampled_from([field.alias for field in FIELD_MODELS[kind].model_fields.values()])
+    fields = data.draw(st.dictionaries(names, SCALARS | st.lists(SCALARS | ITEMS, max_size=3)))
+
+    assert ask_questions(kind, question, **fields) != ""

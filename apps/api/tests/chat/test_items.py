@@ -1,0 +1,54 @@
+import pytest
+
+BRUSCHETTA = "- Bruschetta al pomodoro\n  Tomato bruschetta · €7"
+RISOTTO = "- Risotto ai funghi\n  Mushroom risotto · €15"
+
+
+@pytest.mark.parametrize("question", ["What's cheapest?", "what is the least expensive dish"])
+def test_the_cheapest_dish_is_not_a_drink(ask_questions, question):
+    assert ask_questions("menu", question) == f"The cheapest is:\n\n{BRUSCHETTA}"
+
+
+def test_drinks_are_compared_on_request(ask_questions):
+    assert "- Acqua minerale" in ask_questions("menu", "What's the cheapest drink?")
+
+
+def test_the_most_expensive_dish_is_found(ask_questions):
+    assert ask_questions("menu", "What's most expensive?") == f"The most expensive is:\n\n{RISOTTO}"
+
+
+def test_a_comparison_can_be_limited_to_an_ingredient(ask_questions):
+    assert "- Vitello tonnato" in ask_questions("menu", "What's the cheapest fish dish?")
+
+
+def test_dishes_under_a_price_are_listed(ask_questions):
+    assert ask_questions("menu", "anything under ten euros") == f"Under €10:\n\n{BRUSCHETTA}"
+
+
+@pytest.mark.parametrize("name", ["risotto ai funghi", "mushroom risotto", "rissotto"])
+def test_a_dish_is_found_by_its_name_or_its_translation(ask_questions, name):
+    assert ask_questions("menu", f"How much is the {name}?") == f"It's €15.\n\n{RISOTTO}"
+
+
+def test_a_dish_is_explained(ask_questions):
+    assert "Veal in tuna sauce" in ask_questions("menu", "What is vitello tonnato?")
+
+
+def test_a_dish_that_is_not_on_the_menu_is_explained_as_such(ask_questions):
+    assert ask_questions("menu", "What is ossobuco?") == (
+        "I can't find it in this capture, but here's what it means:\n\n"
+        "- ossobuco\n  braised veal shank"
+    )
+
+
+def test_it_refers_to_the_dish_of_the_previous_answer(ask_questions):
+    answer = ask_questions("menu", "What is vitello tonnato?", "How much is it?")
+
+    assert answer.startswith("It's €12.")
+
+
+def test_the_items_of_a_receipt_are_listed(ask_questions):
+    assert ask_questions("receipt", "What did I buy?") == (
+        "Here's what's on the receipt:\n\n"
+        "- Cappuccino\n  €3.40\n- Torta al limone\n  Lemon cake · €20"
+    )
