@@ -15,7 +15,8 @@ CODE_PATTERN = re.compile(r"(?!(?:st|rd|dr|mrs?|ltd|blvd)$)[b-df-hj-np-tv-xz]+|.
 
 def restore_case(text: str) -> str:
     """Return `text` in title case if it is all capitals, and otherwise unchanged."""
-    if not text.isupper() or len(text) <= MAX_ACRONYM_LENGTH:
+    has_only_capitals = all(character.isupper() for character in text if character.isalpha())
+    if not has_only_capitals or len(text) <= MAX_ACRONYM_LENGTH:
         return text
     return WORD_PATTERN.sub(restore_word_case, text)
 

@@ -12,8 +12,8 @@ from inkhop_api.extraction.rows import Row
 # Distances in line heights.
 MAX_WORD_GAP = 0.7
 MAX_CJK_WORD_GAP = 2.0
-MAX_LINE_GAP = 0.7
-MIN_HEIGHT_RATIO = 0.68
+MAX_LINE_GAP = 0.8
+MIN_HEIGHT_RATIO = 0.75
 MAX_CJK_WORD_LENGTH = 3
 
 
@@ -85,6 +85,7 @@ def group_paragraphs(layout: Layout, lines: Sequence[Line]) -> list[Paragraph]:
             and lower in ungrouped_lines
             and are_stacked(run[-1], lower)
             and have_similar_size(run[-1], lower)
+            and have_similar_size(run[0], lower)
         ):
             run.append(lower)
         for line in run:

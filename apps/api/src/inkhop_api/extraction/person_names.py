@@ -2,6 +2,7 @@
 
 import re
 
+from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.text_folding import fold_text
 
@@ -11,10 +12,14 @@ MAX_NAME_WORD_COUNT = 4
 HONORIFICS_PATTERN = re.compile(rf"(?:(?:{KEYWORDS['honorifics'].pattern.pattern})(?:\. ?| ))+")
 DEGREES_PATTERN = re.compile(rf"[ ,(]+(?:{KEYWORDS['degrees'].pattern.pattern}).*")
 # Catches the credentials that no list holds: "Ada Sample, CRS, GRI".
-ACRONYMS_PATTERN = re.compile(r"(?:, ?[A-Z][A-Z.®-]{1,4})+,?$")
+ACRONYMS_PATTERN = re.compile(r"(?:(?:,|(?<=[a-z]{3})\.) ?[A-Za-z][A-Z.][A-Za-z.®-]{1,4})+,?$")
 NAME_WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’.-][^\W\d_]+)*\.?")
 # A family name in Han characters, then a given name in Han characters or kana.
 CJK_NAME_PATTERN = re.compile(r"[一-鿿][一-鿿々ヶケノ]{0,3}[一-鿿々ぁ-ゖァ-ー]{1,4}")
+# A frequent family name, or what precedes a given name in kana or one of two characters.
+JAPANESE_FAMILY_NAME_PATTERN = re.compile(
+    rf"(?:{KEYWORDS['family_names'].pattern.pattern})(?<=..)|.+?(?=[ぁ-ー]+$)|.{{2,}}(?=..$)"
+)
 
 
 def remove_honorifics(text: str) -> str:
@@ -36,7 +41,7 @@ def has_name_form(text: str) -> bool:
     return is_cjk_name(text) or (
         2 <= len(words) <= MAX_NAME_WORD_COUNT
         and all(NAME_WORD_PATTERN.fullmatch(word) for word in words)
-        and (text.islower() or all(word[0].isupper() for word in words))
+        and (text.islower() or sum(word[0].isupper() for word in words) >= max(len(words) - 1, 2))
     )
 
 
@@ -45,3 +50,14 @@ def starts_with_frequent_name(text: str) -> bool:
     return first_word in KEYWORDS["given_names"].phrases or bool(
         KEYWORDS["family_names"].pattern.match(text.replace(" ", ""))
     )
+
+
+def format_name(name: str) -> str:
+    """Return `name` in title case, or a Japanese one with a single space after the family name."""
+    if not is_cjk_name(name):
+        return restore_case(name.upper()) if name.islower() else restore_case(name)
+    if name.count(" ") == 1:
+        return name
+    characters = "".join(name.split())
+    family_name = JAPANESE_FAMILY_NAME_PATTERN.match(characters)
+    return f"{family_name[0]} {characters[family_name.end() :]}" if family_name else characters

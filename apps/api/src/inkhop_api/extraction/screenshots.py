@@ -22,5 +22,5 @@ def is_status_bar(row: Row) -> bool:
 
 
 def remove_status_bar(layout: Layout) -> Layout:
-    rows = [row for row in layout.rows if not is_status_bar(row)]
-    return Layout(rows) if rows else layout
+    first_row, *other_rows = layout.rows
+    return Layout(other_rows) if other_rows and is_status_bar(first_row) else layout

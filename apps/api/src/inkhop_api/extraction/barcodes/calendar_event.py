@@ -1,8 +1,9 @@
 """Events encoded as an iCalendar VEVENT."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, time
 
 from inkhop_api.extraction.barcodes.components import get_property_text, read_component
+from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
 
 
@@ -18,17 +19,17 @@ def parse_vevent(payload: str, context: CaptureContext) -> FieldCandidates | Non
     if not properties or "dtstart" not in properties:
         return None
     start = properties["dtstart"][0].value
-    end = properties["dtend"][0].value if "dtend" in properties else None
-    if not isinstance(start, date):
+    end = properties["dtend"][0].value if "dtend" in properties else start
+    if not (isinstance(start, date) and isinstance(end, date)):
         return None
     is_all_day = not isinstance(start, datetime)
-    if end and is_all_day:
+    if is_all_day:
         # iCalendar's DTEND is exclusive; the reply's `end` is the event's last day.
-        end -= timedelta(days=1)
+        end = max(add_days(end, -1), start)
     return {
         "title": Candidate(get_property_text(properties, "summary")),
         "start": convert_to_local_time(start),
-        "end": convert_to_local_time(end) if end and end != start else None,
+        "end": convert_to_local_time(end) if end != start else None,
         "all_day": Candidate(is_all_day),
         "location": Candidate(get_property_text(properties, "location")),
         "notes": Candidate(get_property_text(properties, "description")),

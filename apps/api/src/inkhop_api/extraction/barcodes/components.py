@@ -1,10 +1,14 @@
 """The BEGIN:…END: components that vCard and iCalendar share."""
 
+import logging
 import re
 from typing import Any
 
 import vobject
-from vobject.base import VObjectError
+from vobject.base import ContentLine, VObjectError
+
+# vobject logs the text of each line that it cannot parse, and the server logs no user data.
+logging.getLogger("vobject.base").disabled = True
 
 # vobject's content lines, keyed by lowercase property name.
 Properties = dict[str, list[Any]]
@@ -20,9 +24,18 @@ def read_component(payload: str, component_name: str) -> Properties | None:
     text = f"BEGIN:VCALENDAR\n{match[0]}\nEND:VCALENDAR" if is_event else match[0]
     try:
         root = vobject.readOne(text, allowQP=True, ignoreUnreadable=True)
-    except (VObjectError, ValueError, LookupError):
+    except (VObjectError, LookupError, TypeError, ValueError):
         return None
-    return dict(root.vevent.contents if is_event else root.contents)
+    return {
+        name: text_lines
+        for name, lines in (root.vevent if is_event else root).contents.items()
+        if (text_lines := [line for line in lines if is_text_line(line)])
+    }
+
+
+def is_text_line(line: object) -> bool:
+    """False for a nested component, and for binary data such as a photo."""
+    return isinstance(line, ContentLine) and not isinstance(line.value, bytes)
 
 
 def get_property_text(properties: Properties, name: str) -> str:

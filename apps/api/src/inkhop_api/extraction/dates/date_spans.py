@@ -26,13 +26,14 @@ ERA_OFFSETS = {
     "民国": 1911,
 }
 MAX_WEEKDAY_DISTANCE = 20
+MASK = "\0"
 
 ERA = build_name_pattern(ERA_OFFSETS)
 DAY = r"(?:3[01]|[12][0-9]|0?[1-9])"
 MONTH = r"(?:1[0-2]|0?[1-9])"
 FULL_YEAR = r"(?:19|20)[0-9]{2}"
 ORDINAL = rf"(?:\.| ?{get_pattern('ordinal_suffixes')})?"
-SEPARATOR = rf"[ ,./-]{{0,3}}(?:{get_pattern('date_connectors')} )?"
+SEPARATOR = rf"[ ,./|·•-]{{0,3}}(?:{get_pattern('date_connectors')} )?"
 NUMBER_START = r"(?<![0-9$€£¥#])(?<![0-9][.:/])"
 # OCR often drops the space between a date and the time that follows it.
 NUMBER_END = r"(?:(?![0-9])|(?=[0-9]{2}:[0-9]{2}))"
@@ -53,10 +54,16 @@ DATE_PATTERNS = [
         # 2027-05-14
         rf"(?<![0-9])(?P<year>{FULL_YEAR}) ?[-/.年] ?(?P<month>{MONTH}) ?[-/.] ?(?P<day>{DAY})"
         rf"{NUMBER_END}",
+        # 14.-16.05.2027
+        rf"{NUMBER_START}(?P<first_day>{DAY})\.{RANGE_CONNECTOR}(?P<day>{DAY})\.(?P<month>{MONTH})\."
+        rf"(?P<year>{FULL_YEAR}|[0-9]{{2}})?",
         # 14/05/2027, 5-14-27
-        rf"{NUMBER_START}(?<![0-9]-)(?P<first>{DAY}) ?(?P<separator>[-/.|]) ?(?P<second>{DAY})"
+        rf"{NUMBER_START}(?<![0-9]-)(?P<first>{DAY}) ?(?P<separator>[-/.|·•]) ?(?P<second>{DAY})"
         rf" ?(?P=separator)(?: ?(?={FULL_YEAR}))?(?P<year>{FULL_YEAR}|[0-9]{{2}}){NUMBER_END}"
         r"(?![-/.][0-9]{2}(?![0-9]*[:/.]))",
+        # 14 05 2027
+        rf"(?<![0-9] ){NUMBER_START}(?P<first>[0-3][0-9]) (?P<second>[0-3][0-9])"
+        r" (?P<year>20[0-9]{2})(?![0-9])",
         # 14 May 2027, 14-16 de mayo, 14MAY27; not the "5 May" of "Room 5 May 14th"
         rf"{NUMBER_START}(?:(?P<first_day>{DAY}){ORDINAL}{RANGE_CONNECTOR})?(?P<day>{DAY}){ORDINAL}"
         rf"{SEPARATOR}(?P<month>{build_name_pattern(MONTH_NUMBERS)})"
@@ -100,6 +107,11 @@ class DateSpan:
     def has_year(self) -> bool:
         return self.readings[0].year is not None
 
+    @property
+    def may_be_fraction(self) -> bool:
+        """True for "1/2", which is also a fraction or a page number."""
+        return self.is_numeric and not self.has_year
+
 
 def find_dates(text: str) -> list[DateSpan]:
     """Return the dates in `text` from left to right. "14-16 May" gives two."""
@@ -116,7 +128,7 @@ def find_dates(text: str) -> list[DateSpan]:
 
 def mask_span(text: str, start: int, end: int) -> str:
     """Return `text` with the same length and with nothing to match from `start` to `end`."""
-    return text[:start] + "\0" * (end - start) + text[end:]
+    return text[:start] + MASK * (end - start) + text[end:]
 
 
 def create_spans(match: re.Match[str], folded_text: str) -> Iterator[DateSpan]:

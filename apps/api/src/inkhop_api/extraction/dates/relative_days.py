@@ -1,6 +1,7 @@
 """Days that are named relative to the capture: "tomorrow", "Saturday", "next Friday"."""
 
 import re
+from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date
 
@@ -16,7 +17,7 @@ from inkhop_api.text_folding import fold_text
 DAY_OFFSETS = {"day_after_tomorrow": 2, "today": 0, "tomorrow": 1}
 MAX_MODIFIER_DISTANCE = 24
 
-# Latin abbreviations are also words ("sat", "mon"), so they count only in front of a time.
+# Latin abbreviations are also words ("sat", "mon"), so they count only before a time or a "?".
 LATIN_ABBREVIATIONS = [name for name in WEEKDAY_NUMBERS if name.isascii() and len(name) > 2]
 UNAMBIGUOUS_NAMES = [
     *FULL_WEEKDAY_NUMBERS,
@@ -26,7 +27,10 @@ RELATIVE_DAY_PATTERN = re.compile(
     "|".join(rf"(?P<{name}>{get_pattern(name)})" for name in DAY_OFFSETS)
     + rf"|(?P<weekday>{build_name_pattern(UNAMBIGUOUS_NAMES)}"
     + rf"|{build_name_pattern(LATIN_ABBREVIATIONS)}"
-    + rf"(?=[.,]? (?:{get_pattern('time_prefixes')} )?[0-9]))"
+    + rf"(?=[.,]? (?:{get_pattern('time_prefixes')} )?[0-9]|\?))"
+    # "the 23rd", but not "the 3rd floor".
+    + rf"|{get_pattern('day_prefixes')} (?P<day>3[01]|[12][0-9]|[1-9])(?![0-9]|[.:,][0-9])"
+    + rf"{get_pattern('ordinal_suffixes')}?(?=[.,!?]|$| {get_pattern('time_prefixes')})"
     # Consumes "guten Morgen" and "por la mañana", which end in a word for tomorrow.
     + rf"|{get_pattern('morning')}"
 )
@@ -46,9 +50,17 @@ def find_relative_days(text: str, reference: date) -> list[RelativeDay]:
     for match in RELATIVE_DAY_PATTERN.finditer(fold_text(text)):
         if match.lastgroup == "weekday":
             days.append(read_weekday(match, reference))
+        elif match.lastgroup == "day":
+            days.append(read_day_of_month(match, reference))
         elif match.lastgroup:
             days.append(RelativeDay(*match.span(), DAY_OFFSETS[match.lastgroup], False))
     return days
+
+
+def read_day_of_month(match: re.Match[str], reference: date) -> RelativeDay:
+    _, month_length = monthrange(reference.year, reference.month)
+    day_offset = (int(match["day"]) - reference.day) % month_length
+    return RelativeDay(*match.span(), day_offset, is_ambiguous=True)
 
 
 def read_weekday(match: re.Match[str], reference: date) -> RelativeDay:
@@ -57,7 +69,7 @@ def read_weekday(match: re.Match[str], reference: date) -> RelativeDay:
     offset_in_week = WEEKDAY_NUMBERS[match["weekday"]] - reference.weekday()
     if KEYWORDS["next_week"].search(nearby_text):
         return RelativeDay(start, end, offset_in_week + 7, is_ambiguous=False)
-    if KEYWORDS["next"].search(nearby_text):
-        # Said on a Monday, "next Friday" can be in this week or in the following one.
-        return RelativeDay(start, end, offset_in_week % 7 or 7, is_ambiguous=offset_in_week > 0)
-    return RelativeDay(start, end, offset_in_week % 7, is_ambiguous=offset_in_week == 0)
+    # Said on a Monday, "next Friday" and "Monday" can both be in this week or in the next.
+    has_next = bool(KEYWORDS["next"].search(nearby_text))
+    is_ambiguous = offset_in_week > 0 if has_next else offset_in_week == 0
+    return RelativeDay(start, end, offset_in_week % 7 or 7, is_ambiguous)

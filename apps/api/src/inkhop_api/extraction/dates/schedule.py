@@ -3,30 +3,15 @@
 from dataclasses import replace
 from datetime import date, datetime, time
 
-from inkhop_api.extraction.dates.date_spans import DateSpan
-from inkhop_api.extraction.dates.resolution import ResolvedDate, is_day_first_locale, resolve_date
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.dates.vocabulary import KEYWORDS
-from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
+from inkhop_api.extraction.engine import Candidate, FieldCandidates
 from inkhop_api.extraction.line import merge_regions
-from inkhop_api.language_detection import detect_language
 
 # Without other evidence, "at 8" is in the evening and "at 9" is in the morning.
 EARLIEST_MORNING_HOUR = 9
 # No event starts at night, so "at 6" is not a guess.
 LATEST_CERTAIN_AFTERNOON_HOUR = 6
-
-
-def resolve_event_date(span: DateSpan, text: str, context: CaptureContext) -> ResolvedDate | None:
-    """The language of `text` gives the day and month order, except English, which has both."""
-    language = detect_language(text) if span.is_numeric else None
-    locale_tag = language if language and language != "en" else context.locale
-    return resolve_date(
-        span,
-        context.captured_at.date(),
-        is_day_first=is_day_first_locale(locale_tag),
-        direction="future",
-    )
 
 
 def add_days(day: date, day_count: int) -> date:
@@ -76,5 +61,5 @@ def build_schedule(
     start = Candidate(datetime.combine(day.value, start_time), region, is_uncertain)
     if end_time is None:
         return {"start": start}
-    end_day = add_days(last_day or day.value, 1 if end_time <= start_time else 0)
+    end_day = last_day or add_days(day.value, 1 if end_time <= start_time else 0)
     return {"start": start, "end": replace(start, value=datetime.combine(end_day, end_time))}

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import time
 from typing import Literal
 
-from inkhop_api.extraction.dates.date_spans import find_dates, mask_span
+from inkhop_api.extraction.dates.date_spans import MASK, find_dates, mask_span
 from inkhop_api.extraction.dates.vocabulary import (
     HOUR_NUMBERS,
     RANGE_CONNECTOR,
@@ -26,7 +26,7 @@ CLOCK_PATTERN = re.compile(
     r"(?: ?(?P<cjk_unit>[時时点點])(?!間)(?: ?(?P<cjk_minute>[0-5]?[0-9])分?)?"
     r"|(?P<separator>: ?|[.hu])(?P<minute>[0-5][0-9])(?::[0-5][0-9])?)?"
     r"(?![0-9]|[.,/:][0-9]| ?[%€$£])"
-    rf"(?: ?(?:(?P<meridiem>[ap])(?:\.? ?m\b\.?|(?<=[0-9][ap])\b)"
+    rf"(?: ?(?:(?P<meridiem>[ap])(?:\.? ?m\b\.?|(?<=:[0-9][0-9][ap])\b)"
     rf"|(?P<suffix_12_hour>{get_pattern('suffixes_12_hour')})"
     rf"|(?P<suffix_24_hour>{get_pattern('suffixes_24_hour')}))|(?![a-z]))"
     rf"(?: ?(?P<trailing_half>{get_pattern('half_past')})(?! ?[a-z]{{4}}))?"
@@ -85,8 +85,11 @@ def read_clock(match: re.Match[str]) -> Clock:
     if has_half := any(match.group("half_to", "half_past", "trailing_half")):
         hour, minute = (hour - bool(match["half_to"])) % 24, 30
     has_unit = any(match.group("meridiem", "suffix_12_hour", "suffix_24_hour", "cjk_unit"))
-    # "19.30" without a unit or a prefix is more often a price.
-    has_minutes = bool(match["minute"] and (match["separator"] != "." or match["prefix"]))
+    # "19.30" is more often a price, unless it follows a prefix or a masked date.
+    is_introduced = match["prefix"] or match.string[: match.start()].rstrip(" ,·•|/-").endswith(
+        MASK
+    )
+    has_minutes = bool(match["minute"] and (match["separator"] != "." or is_introduced))
     return Clock(
         match.start("hour"),
         match.end(),
@@ -118,13 +121,14 @@ def convert_to_time(clock: Clock, period: Period | None) -> time:
 def is_time_range(first: Clock, last: Clock, folded_text: str) -> bool:
     is_connected = RANGE_CONNECTOR_PATTERN.fullmatch(folded_text, first.end, last.start)
     have_minutes = all("." in folded_text[clock.start : clock.end] for clock in (first, last))
-    return bool(is_connected) and (last.has_time_syntax or have_minutes)
+    return bool(is_connected) and (last.has_time_syntax or first.has_time_prefix or have_minutes)
 
 
 def create_range(first: Clock, last: Clock) -> TimeSpan:
     """A side without a period takes the one that makes the range shortest: "1-2:30pm", "9-2am"."""
     periods: list[Period] = ["am", "pm"]
     is_ambiguous = first.period is None and last.period is None
+    is_bare = first.has_time_prefix and not (first.has_time_syntax or last.has_time_syntax)
     start_periods = [first.period] if first.period or is_ambiguous or last.hour > 12 else periods
     start_time, end_time = min(
         (
@@ -134,7 +138,7 @@ def create_range(first: Clock, last: Clock) -> TimeSpan:
         ),
         key=lambda times: measure_duration_minutes(*times),
     )
-    return TimeSpan(first.start, last.end, start_time, end_time, is_ambiguous, False)
+    return TimeSpan(first.start, last.end, start_time, end_time, is_ambiguous, is_bare)
 
 
 def measure_duration_minutes(start_time: time, end_time: time) -> int:

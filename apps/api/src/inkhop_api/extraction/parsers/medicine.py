@@ -6,8 +6,7 @@ from datetime import date
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.capitalization import restore_case
-from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.schedule import resolve_event_date
+from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.vocabulary import MONTH_NUMBERS, build_name_pattern
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
 from inkhop_api.extraction.headings import (
@@ -32,7 +31,8 @@ MEDICAL_WORD_WEIGHT = 0.25
 MAX_MEDICAL_WORD_COUNT = 3
 
 # A pharmacy label prints the pharmacy's name largest, and the drug's next to its strength.
-STRENGTH_LINE_FACTOR = 1.3
+STRENGTH_LINE_FACTOR = 1.15
+MEDICAL_WORD_FACTOR = 0.6
 MAX_CERTAIN_RIVAL_RATIO = 0.8
 MIN_NAME_LENGTH = 3
 MAX_NAME_LINE_COUNT = 2
@@ -47,6 +47,7 @@ WEAK_STRENGTH_PATTERN = re.compile(r"(?<![0-9.,])[0-9](?:[.,][0-9]+)? ?(?:%|g\b)
 SUBSTANCE_PATTERN = re.compile(
     rf"[a-z]{{2}}(?:{'|'.join(KEYWORDS['substance_endings'].phrases)})\b"
 )
+VARIANT_PATTERN = re.compile(rf"(?:(?:{KEYWORDS['variants'].pattern.pattern})[ &+]*)+")
 EXPIRY_MONTH = rf"(?P<month>1[0-2]|0?[1-9]|{build_name_pattern(MONTH_NUMBERS)})"
 EXPIRY_MONTH_PATTERNS = (
     re.compile(
@@ -85,27 +86,43 @@ def get_product_name(text: str) -> str:
     return " ".join(re.sub("[®™*]", " ", name).split())
 
 
-def extract_name(layout: Layout) -> Candidate[str] | None:
-    def score_name(paragraph: Paragraph) -> float:
-        has_strength = STRENGTH_PATTERN.search(paragraph.folded_text)
-        return paragraph.height * (STRENGTH_LINE_FACTOR if has_strength else 1)
+def score_name(paragraph: Paragraph) -> float:
+    return (
+        paragraph.height
+        * (STRENGTH_LINE_FACTOR if STRENGTH_PATTERN.search(paragraph.folded_text) else 1)
+        * (
+            MEDICAL_WORD_FACTOR
+            if KEYWORDS["medical_words"].search(paragraph.lines[0].folded_text)
+            else 1
+        )
+    )
 
+
+def list_possible_names(layout: Layout) -> list[Paragraph]:
+    """Only single words are stacked: a longer line above the drug's is the patient's name."""
     lines = [
         line
         for line in layout.lines
         if line.width > line.height
         and sum(map(str.isalpha, get_product_name(line.text))) >= MIN_NAME_LENGTH
     ]
-    if not lines:
+    stacks = group_paragraphs(layout, [line for line in lines if " " not in line.text])
+    return [
+        *(Paragraph(stack.lines[:MAX_NAME_LINE_COUNT]) for stack in stacks),
+        *(Paragraph((line,)) for line in lines if " " in line.text),
+    ]
+
+
+def extract_name(layout: Layout) -> Candidate[str] | None:
+    if not (names := list_possible_names(layout)):
         return None
-    best, *rivals = sorted(group_paragraphs(layout, lines), key=score_name, reverse=True)
-    has_rival = any(
-        score_name(rival) > MAX_CERTAIN_RIVAL_RATIO * score_name(best) for rival in rivals
-    )
-    name = Paragraph(best.lines[:MAX_NAME_LINE_COUNT])
-    return create_candidate(
-        restore_case(get_product_name(name.text)), name.lines, is_uncertain=has_rival
-    )
+    best, *rivals = sorted(names, key=score_name, reverse=True)
+    has_rival = bool(rivals) and score_name(rivals[0]) > MAX_CERTAIN_RIVAL_RATIO * score_name(best)
+    neighbors = (layout.find_line_right_of(best.lines[-1]), layout.find_line_below(best.lines[-1]))
+    variants = [line for line in neighbors if line and VARIANT_PATTERN.fullmatch(line.folded_text)]
+    lines = [*best.lines, *variants]
+    name = " ".join(restore_case(get_product_name(line.text)) for line in lines)
+    return create_candidate(name, lines, is_uncertain=has_rival)
 
 
 def extract_strength(layout: Layout) -> Candidate[str] | None:
@@ -152,7 +169,6 @@ def extract_expiry_date(layout: Layout, context: CaptureContext) -> Candidate[da
                 year = 2000 + int(match["year"])
                 month = MONTH_NUMBERS.get(match["month"]) or int(match["month"])
                 return create_candidate(date(year, month, monthrange(year, month)[1]), [value.line])
-        for span in find_dates(text):
-            if day := resolve_event_date(span, layout.text, context):
-                return create_candidate(day.value, [value.line], is_uncertain=day.is_ambiguous)
+        if days := next(EventDayReader(layout, context).find_days(text), None):
+            return create_candidate(days.first_day, [value.line], is_uncertain=days.is_ambiguous)
     return None

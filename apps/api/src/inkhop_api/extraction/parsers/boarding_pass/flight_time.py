@@ -8,7 +8,8 @@ from zoneinfo import ZoneInfo
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.schedule import build_schedule, resolve_event_date
+from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.schedule import build_schedule
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
 from inkhop_api.extraction.flights import Airport
@@ -38,10 +39,10 @@ def find_labelled_time(layout: Layout, list_name: str) -> LabelledTime | None:
 
 def extract_day(layout: Layout, context: CaptureContext) -> Candidate[date] | None:
     labelled_lines = [value.line for value in find_labelled_values(layout, KEYWORDS["date"])]
+    day_reader = EventDayReader(layout, context)
     for line in (*labelled_lines, *layout.lines):
-        for span in find_dates(line.text):
-            if day := resolve_event_date(span, layout.text, context):
-                return create_candidate(day.value, [line], is_uncertain=day.is_ambiguous)
+        if days := next(day_reader.find_days(line.folded_text), None):
+            return create_candidate(days.first_day, [line], is_uncertain=days.is_ambiguous)
     return None
 
 
@@ -55,7 +56,8 @@ def extract_departure_time(layout: Layout) -> Candidate[TimeSpan] | None:
     labelled_times = {item.span.start_time for item in (boarding, gate_closing, arrival) if item}
     for line in layout.lines:
         for span in find_times(line.text):
-            if span.start_time not in labelled_times and not span.is_bare_number:
+            is_scheduled = span.start_time.minute % 5 == 0 and not span.is_bare_number
+            if is_scheduled and span.start_time not in labelled_times:
                 return create_candidate(span, [line], is_uncertain=True)
     earlier = boarding or gate_closing
     return (

@@ -34,12 +34,14 @@ class AirportMention(NamedTuple):
     score: float
 
 
+def find_labelled_lines(layout: Layout, list_name: str) -> set[Line]:
+    return {value.line for value in find_labelled_values(layout, KEYWORDS[list_name])}
+
+
 def find_airport_mentions(layout: Layout) -> Iterator[AirportMention]:
-    labelled_lines = {
-        value.line
-        for list_name in ("origin", "destination")
-        for value in find_labelled_values(layout, KEYWORDS[list_name])
-    }
+    labelled_lines = find_labelled_lines(layout, "origin") | find_labelled_lines(
+        layout, "destination"
+    )
     for line in layout.lines:
         for code in CODE_PATTERN.findall(line.text):
             airport = load_airports().get(code)
@@ -82,6 +84,9 @@ def extract_route(layout: Layout) -> tuple[Candidate[str] | None, Candidate[str]
     if len(stops) < 2:
         return extract_city(layout, "origin"), extract_city(layout, "destination")
     origin, destination = sorted(stops, key=mentions.index)
+    origin_lines = find_labelled_lines(layout, "origin")
+    if destination.line in origin_lines and origin.line not in origin_lines:
+        origin, destination = destination, origin
     return (
         create_candidate(origin.code, [origin.line]),
         create_candidate(destination.code, [destination.line]),

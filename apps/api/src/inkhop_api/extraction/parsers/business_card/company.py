@@ -1,19 +1,21 @@
 """The company on a business card."""
 
-from collections.abc import Sequence
+from rapidfuzz import fuzz
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.headings import Paragraph, get_font_size, have_similar_size
-from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.parsers.business_card.person import Person, find_subtitle
 from inkhop_api.extraction.parsers.business_card.text_evidence import (
     Card,
     has_keyword,
     is_job_title,
     is_organization,
     measure_coverage,
+    split_words,
 )
+from inkhop_api.text_folding import fold_text
 
 SIZE_WEIGHT = 2.0
 DOMAIN_WEIGHT = 3.0
@@ -27,7 +29,8 @@ DEPARTMENT_WEIGHT = -1.5
 SENTENCE_WEIGHT = -1.0
 MAX_WORD_COUNT = 6
 MAX_DESCRIPTOR_WORD_COUNT = 2
-MIN_COMPANY_SCORE = 1.0
+MIN_MISREAD_SIMILARITY = 70
+MIN_COMPANY_SCORE = 1.8
 MIN_CERTAIN_COMPANY_SCORE = 3.2
 
 LOGO_CHARACTERS = " >*•·|®™©"
@@ -62,16 +65,38 @@ def score_company(card: Card, paragraph: Paragraph) -> float:
     )
 
 
-def find_company(card: Card, lines: Sequence[Line]) -> Paragraph | None:
+def find_company(card: Card, person: Person | None) -> Paragraph | None:
+    lines = card.list_lines_except(person.paragraph if person else None)
     paragraphs = [Paragraph((line,)) for line in lines]
     paragraphs += filter(is_two_line_name, card.find_stacked_pairs(lines))
-    company = max(paragraphs, key=lambda paragraph: score_company(card, paragraph), default=None)
-    return company if company and score_company(card, company) >= MIN_COMPANY_SCORE else None
+    subtitle = person and find_subtitle(card, person)
+
+    def has_enough_evidence(paragraph: Paragraph) -> bool:
+        # The line under a name is the job title, unless it clearly names a company.
+        min_score = MIN_CERTAIN_COMPANY_SCORE if subtitle in paragraph.lines else MIN_COMPANY_SCORE
+        return score_company(card, paragraph) >= min_score
+
+    companies = filter(has_enough_evidence, paragraphs)
+    return max(companies, key=lambda paragraph: score_company(card, paragraph), default=None)
 
 
 def extract_company(card: Card, company: Paragraph) -> Candidate[str]:
-    return create_candidate(
-        restore_case(company.text.strip(LOGO_CHARACTERS)),
-        company.lines,
-        is_uncertain=score_company(card, company) < MIN_CERTAIN_COMPANY_SCORE,
+    name = " ".join(restore_case(line.text.strip(LOGO_CHARACTERS)) for line in company.lines)
+    letters = "".join(split_words(company.folded_text))
+    # A logo's lettering is misread more often than the plain print of the domain.
+    is_misread = letters not in card.domain_names and any(
+        fuzz.ratio(letters, domain_name) >= MIN_MISREAD_SIMILARITY
+        and abs(len(letters) - len(domain_name)) <= 1
+        for domain_name in card.domain_names
     )
+    is_uncertain = is_misread or score_company(card, company) < MIN_CERTAIN_COMPANY_SCORE
+    return create_candidate(name, company.lines, is_uncertain=is_uncertain)
+
+
+def infer_company(card: Card, person: Person | None) -> Candidate[str] | None:
+    """Return the name in the card's domain, unless it is the person's own."""
+    for domain_name in card.domain_names:
+        if not (person and measure_coverage(fold_text(person.name), [domain_name])):
+            name = restore_case(domain_name.replace("-", " ").upper())
+            return Candidate(name, is_uncertain=True)
+    return None

@@ -1,14 +1,18 @@
 import re
-from collections.abc import Sequence
 
 from inkhop_api.extraction.addresses import is_address, remove_address_label
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
 from inkhop_api.extraction.headings import group_paragraphs, merge_adjacent_lines
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.parsers.business_card.company import extract_company, find_company
+from inkhop_api.extraction.parsers.business_card.company import (
+    extract_company,
+    find_company,
+    infer_company,
+)
 from inkhop_api.extraction.parsers.business_card.person import (
     extract_job_title,
     extract_name,
@@ -28,13 +32,13 @@ from inkhop_api.extraction.parsers.business_card.web_addresses import (
     is_shared_domain,
 )
 
-PHONE_WEIGHT = 0.4
+PHONE_WEIGHT = 0.55
 EMAIL_WEIGHT = 0.5
-WEBSITE_WEIGHT = 0.15
-ADDRESS_WEIGHT = 0.25
-JOB_TITLE_WEIGHT = 0.3
-DATE_WEIGHT = -0.4
-PRICE_WEIGHT = -0.4
+WEBSITE_WEIGHT = 0.25
+ADDRESS_WEIGHT = 0.3
+JOB_TITLE_WEIGHT = 0.35
+DATE_WEIGHT = -0.6
+PRICE_WEIGHT = -0.5
 MAX_CARD_TEXT_LENGTH = 800
 MAX_FREE_LINE_COUNT = 60
 
@@ -52,8 +56,7 @@ def score_business_card(layout: Layout, context: CaptureContext) -> float:
         + WEBSITE_WEIGHT * bool(website)
         + ADDRESS_WEIGHT * any(is_address(line.folded_text) for line in layout.lines)
         + JOB_TITLE_WEIGHT * any(is_job_title(line.folded_text) for line in layout.lines)
-        + DATE_WEIGHT
-        * any(span.has_year or not span.is_numeric for span in find_dates(layout.text))
+        + DATE_WEIGHT * any(not span.may_be_fraction for span in find_dates(layout.text))
         + PRICE_WEIGHT * bool(PRICE_PATTERN.search(layout.text))
     )
 
@@ -64,26 +67,22 @@ def parse_business_card(layout: Layout, context: CaptureContext) -> FieldCandida
     emails, website = extract_web_addresses(layout)
     card = build_card(layout, [address.value for address in (*emails, website) if address])
 
+    address = extract_address(layout)
     person = find_person(card)
-    lines = exclude_lines(card.free_lines, person.paragraph.lines if person else ())
-    company = find_company(card, lines)
-    if person and not company and not is_certain_person(card, person):
+    company = find_company(card, person)
+    if person and address and not company and not is_certain_person(card, person):
         # A shop's card has a single heading, which has the form of a name but is the shop's.
         company, person = person.paragraph, None
-    lines = exclude_lines(lines, company.lines if company else ())
+    lines = card.list_lines_except(company, person.paragraph if person else None)
     return {
         "name": extract_name(card, person) if person else None,
         "title": extract_job_title(card, person, lines) if person else None,
-        "company": extract_company(card, company) if company else None,
+        "company": extract_company(card, company) if company else infer_company(card, person),
         "phones": phones,
         "emails": emails,
         "website": website,
-        "address": extract_address(layout),
+        "address": address,
     }
-
-
-def exclude_lines(lines: Sequence[Line], excluded_lines: Sequence[Line]) -> list[Line]:
-    return [line for line in lines if line not in excluded_lines]
 
 
 def has_web_address(line: Line) -> bool:
@@ -110,13 +109,24 @@ def build_card(layout: Layout, web_addresses: list[str]) -> Card:
     )
 
 
+def is_address_part(line: Line) -> bool:
+    """Any line with a number may continue an address, as in "New Delhi 110075"."""
+    text = line.folded_text
+    has_other_number = NUMBER_PATTERN.search(text) or find_times(text)
+    is_continuation = line.letter_count and re.search("[0-9]", text) and not has_other_number
+    return bool(is_address(text) or is_continuation) and not has_web_address(line)
+
+
 def extract_address(layout: Layout) -> Candidate[str] | None:
-    lines = [
-        line for line in layout.lines if is_address(line.folded_text) and not has_web_address(line)
+    paragraphs = group_paragraphs(layout, list(filter(is_address_part, layout.lines)))
+    addresses = [
+        paragraph
+        for paragraph in paragraphs
+        if any(is_address(line.folded_text) for line in paragraph.lines)
     ]
-    if not lines:
+    if not addresses:
         return None
-    address = max(group_paragraphs(layout, lines), key=lambda paragraph: len(paragraph.text))
+    address = max(addresses, key=lambda paragraph: len(paragraph.text))
     parts = []
     for line in address.lines:
         phone = TRAILING_PHONE_PATTERN.search(line.folded_text)

@@ -10,6 +10,7 @@ from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.headings import Paragraph, have_similar_size
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.parsers.business_card.text_evidence import (
+    KEYWORDS,
     Card,
     has_keyword,
     is_job_title,
@@ -17,6 +18,7 @@ from inkhop_api.extraction.parsers.business_card.text_evidence import (
     measure_coverage,
 )
 from inkhop_api.extraction.person_names import (
+    format_name,
     has_name_form,
     is_cjk_name,
     remove_honorifics,
@@ -33,15 +35,15 @@ TITLE_ABOVE_WEIGHT = 1.0
 # A card in Japanese or Chinese repeats the name in smaller Latin letters, which the email matches.
 LARGE_CJK_WEIGHT = 4.5
 DOMAIN_WEIGHT = -1.5
-ORGANIZATION_WEIGHT = -4.0
+ORGANIZATION_WEIGHT = -4.5
 SENTENCE_WEIGHT = -2.5
-MIN_LARGE_SIZE_RATIO = 0.85
+MIN_LARGE_RELATIVE_SIZE = 1.3
 MIN_MAILBOX_COVERAGE = 0.4
+MIN_CJK_NAME_LENGTH = 3
 MIN_NAME_SCORE = 0.8
 MIN_CERTAIN_NAME_SCORE = 3.0
 
-# "Ada Sample | Owner", and "課長 山田 太郎" at any of its spaces.
-SEGMENT_SEPARATOR_PATTERN = re.compile(r" ?[,|/•·] ?| [-–—] |(?<=[ぁ-鿿]) ")
+SEGMENT_SEPARATOR_PATTERN = re.compile(r" ?[,|/•·] ?| [-–—] ")
 
 
 @dataclass(frozen=True)
@@ -53,34 +55,54 @@ class Person:
 
     @property
     def name(self) -> str:
-        return remove_honorifics(self.printed_name)
+        return re.sub(r"\b- | -\b", "-", remove_honorifics(self.printed_name))
 
 
 def find_possible_people(card: Card) -> Iterator[Person]:
     for line in card.free_lines:
         paragraph = Paragraph((line,))
         yield Person(paragraph, line.text)
-        for separator in SEGMENT_SEPARATOR_PATTERN.finditer(line.text):
-            before, after = line.text[: separator.start()], line.text[separator.end() :]
-            for name, title in ((before, after), (after, before)):
-                if is_job_title(fold_text(title)):
-                    yield Person(paragraph, name, title)
+        for name, title in split_name_and_title(card, line):
+            if is_job_title(fold_text(title)):
+                yield Person(paragraph, name.strip(), title)
     for pair in card.find_stacked_pairs(card.free_lines):
-        if have_similar_size(*pair.lines) and is_wrapped_name(card, pair):
+        if is_wrapped_name(card, pair):
             yield Person(pair, pair.text)
+
+
+def split_name_and_title(card: Card, line: Line) -> Iterator[tuple[str, str]]:
+    """Yield each way to read `line` as a name and a title."""
+    text = line.text
+    for separator in SEGMENT_SEPARATOR_PATTERN.finditer(text):
+        before, after = text[: separator.start()], text[separator.end() :]
+        yield before, after
+        # In "Director, Key Accounts", the second part belongs to the title.
+        if has_name_evidence(card, after):
+            yield after, before
+    for keyword in KEYWORDS["job_titles"].pattern.finditer(line.folded_text):
+        if is_cjk_name(text[keyword.end() :]) and len(text) - keyword.end() >= MIN_CJK_NAME_LENGTH:
+            yield text[keyword.end() :], text[: keyword.end()]
+        elif has_name_evidence(card, text[: keyword.start()]):
+            yield text[: keyword.start()], text[keyword.start() :]
+
+
+def matches_mailbox(card: Card, text: str) -> bool:
+    return measure_coverage(fold_text(text), card.mailbox_names) >= MIN_MAILBOX_COVERAGE
+
+
+def has_name_evidence(card: Card, text: str) -> bool:
+    return starts_with_frequent_name(text) or matches_mailbox(card, text)
 
 
 def is_wrapped_name(card: Card, pair: Paragraph) -> bool:
     """Return whether the lower line continues a name that starts in the upper line."""
     upper, lower = pair.lines
-    if upper.text.isupper() != lower.text.isupper():
+    if upper.text.isupper() != lower.text.isupper() or is_cjk_name(pair.text):
         return False
     return " " not in upper.text + lower.text or (
-        measure_coverage(lower.folded_text, card.mailbox_names) > 0
-        and (
-            starts_with_frequent_name(upper.text)
-            or measure_coverage(upper.folded_text, card.mailbox_names) > 0
-        )
+        have_similar_size(upper, lower)
+        and has_name_evidence(card, upper.text)
+        and matches_mailbox(card, lower.text)
     )
 
 
@@ -97,16 +119,18 @@ def score_person(card: Card, person: Person) -> float:
     lines, folded_name = person.paragraph.lines, fold_text(person.name)
     lower, upper = card.layout.find_line_below(lines[-1]), card.layout.find_line_above(lines[0])
     size_ratio = person.paragraph.height / card.max_font_size
+    is_large = person.paragraph.height >= min(
+        MIN_LARGE_RELATIVE_SIZE * card.layout.median_line_height, card.max_font_size
+    )
     return (
         SIZE_WEIGHT * size_ratio
-        + MAILBOX_WEIGHT
-        * (measure_coverage(folded_name, card.mailbox_names) >= MIN_MAILBOX_COVERAGE)
-        + HONORIFIC_WEIGHT * (person.name != person.printed_name.strip(" ,"))
+        + MAILBOX_WEIGHT * matches_mailbox(card, person.name)
+        + HONORIFIC_WEIGHT * (remove_honorifics(person.printed_name) != person.printed_name)
         + FREQUENT_NAME_WEIGHT * starts_with_frequent_name(person.name)
         + TITLE_BELOW_WEIGHT
         * bool(person.inline_title or (lower and is_job_title(lower.folded_text)))
         + TITLE_ABOVE_WEIGHT * bool(upper and is_job_title(upper.folded_text))
-        + LARGE_CJK_WEIGHT * (is_cjk_name(person.name) and size_ratio >= MIN_LARGE_SIZE_RATIO)
+        + LARGE_CJK_WEIGHT * (is_cjk_name(person.name) and is_large)
         + DOMAIN_WEIGHT * measure_coverage(folded_name, card.domain_names)
         + ORGANIZATION_WEIGHT * is_organization(fold_text(person.printed_name))
         + SENTENCE_WEIGHT * has_keyword("sentence_words", folded_name)
@@ -125,10 +149,19 @@ def is_certain_person(card: Card, person: Person) -> bool:
 
 def extract_name(card: Card, person: Person) -> Candidate[str]:
     return create_candidate(
-        person.name.title() if person.name.islower() else restore_case(person.name),
+        format_name(person.name),
         person.paragraph.lines,
         is_uncertain=not is_certain_person(card, person),
     )
+
+
+def find_subtitle(card: Card, person: Person) -> Line | None:
+    name_line = person.paragraph.lines[-1]
+    lower = card.layout.find_line_below(name_line)
+    # Under a name in Han characters stands its romanization.
+    if not lower or (is_cjk_name(person.name) and lower.text.isascii()):
+        return None
+    return lower if lower.top - name_line.bottom < name_line.height else None
 
 
 def extract_job_title(card: Card, person: Person, lines: Sequence[Line]) -> Candidate[str] | None:
@@ -143,8 +176,11 @@ def extract_job_title(card: Card, person: Person, lines: Sequence[Line]) -> Cand
 
     if title_lines := [line for line in lines if is_job_title(line.folded_text)]:
         line = min(title_lines, key=measure_distance)
-        return create_candidate(restore_case(line.text).rstrip(","), [line])
-    lower = card.layout.find_line_below(name_line)
+        lower = card.layout.find_line_below(line)
+        is_wrapped = lower in lines and line.folded_text.endswith(("&", ",", "/", "-"))
+        title = Paragraph((line, lower) if lower and is_wrapped else (line,))
+        return create_candidate(restore_case(title.text).rstrip(","), title.lines)
+    lower = find_subtitle(card, person)
     if lower and lower in lines and not has_keyword("sentence_words", lower.folded_text):
         return create_candidate(restore_case(lower.text), [lower], is_uncertain=True)
     return None

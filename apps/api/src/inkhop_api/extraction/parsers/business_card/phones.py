@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from typing import NamedTuple
 
 import phonenumbers
 
@@ -11,13 +12,17 @@ from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.rows import Row
 
 KEYWORDS = load_keywords("business_card")
 MIN_DIGIT_COUNT = 7
 MAX_DIGIT_COUNT = 15
 MAX_POSTAL_CODE_DIGIT_COUNT = 9
 MAX_LABEL_LENGTH = 16
+MAX_UNLABELLED_PHONE_COUNT = 2
 
+DIGITS_BY_LETTER = {"o": "0", "i": "1", "l": "1", "s": "5"}
+MISREAD_DIGIT_PATTERN = re.compile(r"(?<=[0-9])[oils](?![a-z])|(?<=[0-9][.-])[oils](?=[0-9])")
 NUMBER_PATTERN = re.compile(
     r"(?<![0-9#])\(?(?:\+ ?)?\(?[0-9](?:[ ()./·•-]{0,3}[0-9]){6,}(?![0-9]*(?:@|:[0-9]))"
 )
@@ -26,51 +31,75 @@ OTHER_NUMBER_PATTERN = re.compile(
     r"[0-9]{1,2}([./-])[0-9]{1,2}\1(?:19|20)[0-9]{2}\b.*|(?:19|20)[0-9]{2} ?- ?20[0-9]{2}"
     r"|20[0-9]{2}([./-])[01][0-9]\2[0-3][0-9]|[0-9]{1,2}\.[03]0 ?- ?[0-9]{1,2}\.[03]0"
 )
+JAPANESE_POSTAL_CODE_PATTERN = re.compile(r"[0-9]{3}-[0-9]{4}")
 FAX_LABEL = KEYWORDS["fax_labels"].pattern.pattern
 PHONE_LABEL = KEYWORDS["phone_labels"].pattern.pattern
-LEADING_FAX_PATTERN = re.compile(rf"(?:{FAX_LABEL})(?: no)?\W*$")
+FAX_LABEL_PATTERN = re.compile(rf"(?:{FAX_LABEL})(?: no)?\W*$")
 SHARED_LINE_PATTERN = re.compile(rf"(?:{PHONE_LABEL})\.? ?[/&・+e-] ?(?:{FAX_LABEL})")
-TRAILING_LABEL_PATTERN = re.compile(rf" ?[(\[]?(?:(?P<fax>{FAX_LABEL})|{PHONE_LABEL})[)\].]?")
+TRAILING_LABEL_PATTERN = re.compile(rf" ?[(\[]?(?:{FAX_LABEL}|{PHONE_LABEL})[)\].]?")
+
+
+class PrintedNumber(NamedTuple):
+    text: str
+    label: str
+    line: Line
 
 
 def extract_phones(layout: Layout) -> list[Candidate[str]]:
     phones: dict[str, Candidate[str]] = {}
-    for row in layout.rows:
-        for previous_line, line in zip([None, *row.lines], row.lines, strict=False):
-            is_label = previous_line and not count_digits(previous_line.text)
-            row_label = previous_line.folded_text if previous_line and is_label else ""
-            for number in find_phone_numbers(line, row_label):
-                candidate = create_candidate(number, [line], is_uncertain=has_wrong_length(number))
-                phones.setdefault(phonenumbers.normalize_digits_only(number), candidate)
+    for printed in (number for row in layout.rows for number in find_numbers(row)):
+        if not is_phone_number(printed, layout):
+            continue
+        for number in split_numbers(printed.text):
+            # A card with icons in place of labels lists its fax number last.
+            may_be_fax = len(phones) >= MAX_UNLABELLED_PHONE_COUNT and not has_phone_label(printed)
+            is_repaired = number not in printed.line.folded_text
+            candidate = create_candidate(
+                re.sub("[·•]", " ", number),
+                [printed.line],
+                is_uncertain=may_be_fax or is_repaired or has_wrong_length(number),
+            )
+            phones.setdefault(phonenumbers.normalize_digits_only(number), candidate)
     return list(phones.values())
 
 
-def find_phone_numbers(line: Line, row_label: str) -> Iterator[str]:
-    """`row_label` is the text to the left of `line`, which labels a number that has no label."""
-    text = line.folded_text
-    matches = list(NUMBER_PATTERN.finditer(text))
-    has_trailing_labels = matches and TRAILING_LABEL_PATTERN.fullmatch(text, matches[-1].end())
-    label_start = 0
-    for match in matches:
-        label = (text[label_start : match.start()].strip() or row_label)[-MAX_LABEL_LENGTH:]
-        trailing_label = has_trailing_labels and TRAILING_LABEL_PATTERN.match(text, match.end())
-        label_start = trailing_label.end() if trailing_label else match.end()
-        is_fax = trailing_label["fax"] if trailing_label else is_fax_label(label)
-        if not is_fax and is_phone_number(match[0], label, text):
-            yield from (re.sub("[·•]", " ", number) for number in split_numbers(match[0]))
+def find_numbers(row: Row) -> Iterator[PrintedNumber]:
+    """A label precedes its number, unless the line ends in a label: "555 0143 (fax)"."""
+    row_label = ""
+    for line in row.lines:
+        text = MISREAD_DIGIT_PATTERN.sub(lambda match: DIGITS_BY_LETTER[match[0]], line.folded_text)
+        matches = list(NUMBER_PATTERN.finditer(text))
+        has_trailing_labels = matches and TRAILING_LABEL_PATTERN.fullmatch(text, matches[-1].end())
+        gaps = [gap.strip() for gap in NUMBER_PATTERN.split(text)]
+        labels = gaps[1:] if has_trailing_labels else [gaps[0] or row_label, *gaps[1:]]
+        for match, label in zip(matches, labels, strict=False):
+            yield PrintedNumber(match[0], label[-MAX_LABEL_LENGTH:], line)
+        row_label = "" if count_digits(text) else text
 
 
-def is_fax_label(label: str) -> bool:
-    return bool(LEADING_FAX_PATTERN.search(label) and not SHARED_LINE_PATTERN.search(label))
+def has_phone_label(number: PrintedNumber) -> bool:
+    return bool(KEYWORDS["phone_labels"].search(number.label))
 
 
-def is_phone_number(number: str, label: str, line_text: str) -> bool:
-    if KEYWORDS["identifier_labels"].search(label) or OTHER_NUMBER_PATTERN.fullmatch(number):
-        return False
-    # A single letter is no proof: OCR reads the postal mark 〒 as "T".
-    has_phone_label = any(len(word) > 1 for word in KEYWORDS["phone_labels"].pattern.findall(label))
-    is_postal_code = count_digits(number) <= MAX_POSTAL_CODE_DIGIT_COUNT and is_address(line_text)
-    return has_phone_label or not is_postal_code
+def is_postal_code(number: PrintedNumber, layout: Layout) -> bool:
+    # No label can mark a Japanese one, because OCR reads the postal mark 〒 as "T".
+    if JAPANESE_POSTAL_CODE_PATTERN.fullmatch(number.text) and re.search("[一-鿿]", layout.text):
+        return True
+    return (
+        count_digits(number.text) <= MAX_POSTAL_CODE_DIGIT_COUNT
+        and is_address(number.line.folded_text)
+        and not has_phone_label(number)
+    )
+
+
+def is_phone_number(number: PrintedNumber, layout: Layout) -> bool:
+    is_fax = FAX_LABEL_PATTERN.search(number.label) and not SHARED_LINE_PATTERN.search(number.label)
+    return not (
+        is_fax
+        or KEYWORDS["identifier_labels"].search(number.label)
+        or OTHER_NUMBER_PATTERN.fullmatch(number.text)
+        or is_postal_code(number, layout)
+    )
 
 
 def split_numbers(text: str) -> list[str]:

@@ -33,6 +33,10 @@ class Card:
     def max_font_size(self) -> float:
         return max(map(get_font_size, self.free_lines))
 
+    def list_lines_except(self, *paragraphs: Paragraph | None) -> list[Line]:
+        used_lines = {line for paragraph in paragraphs if paragraph for line in paragraph.lines}
+        return [line for line in self.free_lines if line not in used_lines]
+
     def find_stacked_pairs(self, lines: Sequence[Line]) -> Iterator[Paragraph]:
         for upper in lines:
             lower = self.layout.find_line_below(upper)

@@ -26,6 +26,10 @@ DOMAIN = r"(?:[a-z0-9-]+\.)+[a-z]{2,}"
 EMAIL_PATTERN = re.compile(
     rf"(?<![a-z0-9_.+-])(?:e-?mail[.-])?([a-z0-9_.+-]+)(?: @ |@ ?| @)({DOMAIN})"
 )
+# A network's name or a phone number in front of a social handle: "Instagram @ada.studio".
+HANDLE_CONTEXT_PATTERN = re.compile(
+    rf"{KEYWORDS['shared_domains'].pattern.pattern}|(?:[0-9]+[.-])*[0-9]{{1,4}}"
+)
 WEBSITE_PATTERN = re.compile(
     rf"(?:(?P<prefix>https?://(?:www\.)?|www\.)|(?<![a-z0-9@._-]))(?P<domain>{DOMAIN})"
     r"(?![a-z0-9._-]*@)(?:/[!-~]*)?"
@@ -42,9 +46,9 @@ def has_known_ending(domain: str) -> bool:
 
 def get_domain_name(address: str) -> str:
     """Return the registered name of an email or web address: "acme" for "a@mail.acme.co.uk"."""
-    host = re.sub(r".*(?:@|://)", "", address).partition("/")[0]
+    host = re.sub(r"^(?:[^/]*@|https?://)?(?:www\.(?=[^/]*\.))?", "", address).partition("/")[0]
     labels = host.split(".")[:-1]
-    return next((label for label in reversed(labels) if label not in TOP_LEVEL_DOMAINS), host)
+    return next((label for label in reversed(labels) if label not in TOP_LEVEL_DOMAINS), labels[0])
 
 
 def is_shared_domain(address: str) -> bool:
@@ -61,7 +65,11 @@ def is_valid_email(address: str) -> bool:
 
 def find_emails(folded_text: str) -> list[str]:
     matches = EMAIL_PATTERN.findall(repair_punctuation(folded_text)) if "@" in folded_text else []
-    return [f"{local_part.lstrip('.-')}@{domain}" for local_part, domain in matches]
+    return [
+        f"{local_part.lstrip('.-')}@{domain}"
+        for local_part, domain in matches
+        if not HANDLE_CONTEXT_PATTERN.fullmatch(local_part)
+    ]
 
 
 def find_websites(folded_text: str) -> list[str]:

@@ -13,12 +13,13 @@ from inkhop_api.extraction.dates.resolution import (
     resolve_date,
 )
 from inkhop_api.extraction.dates.schedule import add_days
+from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.dates.vocabulary import KEYWORDS as DATE_KEYWORDS
 from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.headings import group_paragraphs
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout import Layout, build_layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.screenshots import remove_status_bar
 
@@ -30,6 +31,7 @@ MIN_COMPOSER_TOP = 0.4
 MAX_SEPARATOR_CENTER_OFFSET = 0.06
 MAX_TIMESTAMP_GAP_MINUTES = 45
 MIN_TIMESTAMP_CLUSTER_SIZE = 3
+MAX_TIMESTAMP_RELATIVE_HEIGHT = 0.9
 MAX_CONTACT_WORD_COUNT = 5
 
 # OCR reads the delivery ticks after a timestamp as a few arbitrary characters.
@@ -77,10 +79,14 @@ def find_timestamp_offsets(layout: Layout) -> dict[Line, int]:
         gaps = (abs(other_minutes - minutes[line]) for other_minutes in minutes.values())
         return sum(gap <= MAX_TIMESTAMP_GAP_MINUTES for gap in gaps) >= MIN_TIMESTAMP_CLUSTER_SIZE
 
+    def is_time_proposal(line: Line) -> bool:
+        has_message_size = layout.get_relative_height(line) > MAX_TIMESTAMP_RELATIVE_HEIGHT
+        return has_message_size and minutes[line] % 15 == 0
+
     return {
         line: match.start()
         for line, match in matches.items()
-        if match.start() == 0 or is_in_cluster(line)
+        if is_in_cluster(line) or (match.start() == 0 and not is_time_proposal(line))
     }
 
 
@@ -114,7 +120,8 @@ def find_contact_line(lines: Sequence[Line]) -> Line | None:
         and line.letter_count > 1
         and line.is_mostly_letters
         and len(line.text.split()) <= MAX_CONTACT_WORD_COUNT
-        and not re.search("[?!:]", line.text)
+        and not re.search("[?!]", line.text)
+        and not find_times(line.text)
     ]
     return max(header_lines[:2], key=lambda line: line.height, default=None)
 
@@ -137,9 +144,8 @@ def read_conversation(layout: Layout, context: CaptureContext) -> Conversation:
             days_by_line[line] = sent_on
 
     contact_line = find_contact_line(list(days_by_line))
-    paragraphs = group_paragraphs(
-        layout, [line for line in days_by_line if line is not contact_line]
-    )
+    lines = [line for line in days_by_line if line is not contact_line]
+    paragraphs = group_paragraphs(build_layout(lines), lines) if lines else []
     messages = [
         Message(
             " ".join(line.text[: timestamp_offsets.get(line)].strip() for line in paragraph.lines),

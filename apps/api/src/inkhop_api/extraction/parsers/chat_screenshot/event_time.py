@@ -6,16 +6,15 @@ from dataclasses import dataclass, replace
 from datetime import date
 
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.schedule import (
     add_days,
     build_schedule,
     infer_period,
-    resolve_event_date,
 )
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
-from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
+from inkhop_api.extraction.engine import Candidate, FieldCandidates
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.parsers.chat_screenshot.conversation import Message
 from inkhop_api.text_folding import fold_text
@@ -26,21 +25,21 @@ CLAUSE_END_PATTERN = re.compile(r"(?<=[.,!?] )|(?<=[。、，！？])")
 
 
 @dataclass(frozen=True)
-class Proposal:
-    day: Candidate[date] | None
-    times: Candidate[TimeSpan] | None
-    is_question: bool
+class Plan:
+    day: Candidate[date] | None = None
+    last_day: date | None = None
+    times: Candidate[TimeSpan] | None = None
+    has_printed_date: bool = False
 
 
-def remove_refusals(text: str) -> str:
-    clauses = CLAUSE_END_PATTERN.split(text)
-    return "".join(item for item in clauses if not KEYWORDS["refusals"].search(fold_text(item)))
+def remove_refusals(folded_text: str) -> str:
+    clauses = CLAUSE_END_PATTERN.split(folded_text)
+    return "".join(clause for clause in clauses if not KEYWORDS["refusals"].search(clause))
 
 
-def read_day(text: str, message: Message, context: CaptureContext) -> Candidate[date] | None:
-    for span in reversed(find_dates(text)):
-        if day := resolve_event_date(span, text, context):
-            return create_candidate(day.value, message.lines, is_uncertain=day.is_ambiguous)
+def read_day(text: str, message: Message, days: EventDays | None) -> Candidate[date] | None:
+    if days:
+        return create_candidate(days.first_day, message.lines, is_uncertain=days.is_ambiguous)
     if relative_days := find_relative_days(text, message.sent_on):
         value = add_days(message.sent_on, relative_days[-1].day_offset)
         has_alternatives = len({day.day_offset for day in relative_days}) > 1
@@ -49,28 +48,43 @@ def read_day(text: str, message: Message, context: CaptureContext) -> Candidate[
     return None
 
 
-def read_proposal(message: Message, context: CaptureContext) -> Proposal:
-    text = remove_refusals(message.text)
+def read_proposal(message: Message, day_reader: EventDayReader) -> Plan:
+    text = remove_refusals(fold_text(message.text))
+    days = next(day_reader.find_days(text), None)
     spans = sorted(find_times(text), key=lambda span: span.is_bare_number)
-    times = (
-        create_candidate(spans[0], message.lines, is_uncertain=len(spans) > 1) if spans else None
+    return Plan(
+        read_day(text, message, days),
+        days.last_day if days else None,
+        create_candidate(spans[0], message.lines, is_uncertain=len(spans) > 1) if spans else None,
+        has_printed_date=days is not None,
     )
-    return Proposal(read_day(text, message, context), times, "?" in fold_text(text))
 
 
-def extract_schedule(messages: Sequence[Message], context: CaptureContext) -> FieldCandidates:
-    day: Candidate[date] | None = None
-    times: Candidate[TimeSpan] | None = None
+def confirms_day(proposal: Plan, plan: Plan) -> bool:
+    """After "Friday 12 March", a plain "Friday" means that day and not the coming Friday."""
+    if not (proposal.day and plan.day) or proposal.has_printed_date:
+        return False
+    day_count = (plan.day.value - proposal.day.value).days
+    return day_count >= 0 and day_count % 7 == 0
+
+
+def update_plan(plan: Plan, proposal: Plan, *, is_question: bool) -> Plan:
+    if not proposal.day or confirms_day(proposal, plan):
+        return replace(plan, times=proposal.times or plan.times)
+    # Once there is a plan, a remark such as "I'll book it today" only casts doubt on it.
+    if plan.day and plan.times and not (proposal.times or is_question):
+        is_uncertain = plan.day.is_uncertain or proposal.day.value != plan.day.value
+        return replace(plan, day=replace(plan.day, is_uncertain=is_uncertain))
+    return replace(proposal, times=proposal.times or plan.times)
+
+
+def extract_schedule(messages: Sequence[Message], day_reader: EventDayReader) -> FieldCandidates:
+    plan = Plan()
     for message in messages:
-        proposal = read_proposal(message, context)
-        # Once there is a plan, a remark such as "I'll book it today" does not move it.
-        if day and times and not (proposal.times or proposal.is_question):
-            if proposal.day and proposal.day.value != day.value:
-                day = replace(day, is_uncertain=True)
-            continue
-        day, times = proposal.day or day, proposal.times or times
-    if not times:
-        return build_schedule(day, None)
+        is_question = "?" in fold_text(message.text)
+        plan = update_plan(plan, read_proposal(message, day_reader), is_question=is_question)
+    if not plan.times:
+        return build_schedule(plan.day, None, plan.last_day)
     folded_text = fold_text("\n".join(message.text for message in messages))
-    day = day or Candidate(messages[-1].sent_on, is_uncertain=True)
-    return build_schedule(day, infer_period(times, folded_text))
+    day = plan.day or Candidate(messages[-1].sent_on, is_uncertain=True)
+    return build_schedule(day, infer_period(plan.times, folded_text), plan.last_day)

@@ -29,6 +29,10 @@ PROPER_NAME_PATTERN = re.compile(
     rf"(?: (?:(?:&|of|de|del|di|du|la) )?{CAPITALIZED_WORD}| [0-9]+\w?\b)*"
 )
 PREPOSITION_PATTERN = re.compile(rf"(?:{KEYWORDS['location_prepositions'].pattern.pattern}) $")
+LOWERCASE_NAME_PATTERN = re.compile(
+    rf"(?=(?:{KEYWORDS['definite_prepositions'].pattern.pattern}))\w+ "
+    r"(?P<name>[a-z']+(?: [a-z']+){1,3})(?! ?[a-z'])"
+)
 
 
 @dataclass(frozen=True)
@@ -50,8 +54,8 @@ def mask_schedule(message: Message) -> str:
 
 
 def find_places(message: Message) -> Iterator[Place]:
-    folded_text = fold_text(message.text)
-    for match in PROPER_NAME_PATTERN.finditer(mask_schedule(message)):
+    folded_text, masked_text = fold_text(message.text), mask_schedule(message)
+    for match in PROPER_NAME_PATTERN.finditer(masked_text):
         name, has_several_words = fold_text(match[0]), " " in match[0]
         score = (
             PREPOSITION_WEIGHT * bool(PREPOSITION_PATTERN.search(folded_text, 0, match.start()))
@@ -59,6 +63,8 @@ def find_places(message: Message) -> Iterator[Place]:
             + SEVERAL_WORDS_WEIGHT * has_several_words
         )
         yield Place(match[0], message, score)
+    for match in LOWERCASE_NAME_PATTERN.finditer(fold_text(masked_text)):
+        yield Place(message.text[match.start("name") : match.end("name")], message, MIN_SCORE)
 
 
 def extract_location(messages: Sequence[Message]) -> Candidate[str] | None:

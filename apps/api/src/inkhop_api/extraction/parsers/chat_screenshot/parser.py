@@ -1,6 +1,7 @@
 import re
 
 from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
 from inkhop_api.extraction.keywords import KeywordList, load_keywords
 from inkhop_api.extraction.keywords.files import load_phrases_by_language
@@ -30,6 +31,7 @@ STATUS_BAR_WEIGHT = 0.3
 COMPOSER_WEIGHT = 0.7
 STATUS_WEIGHT = 0.25
 TIMESTAMPS_WEIGHT = 0.35
+STATUS_BAR_AND_TIMESTAMPS_WEIGHT = 0.6
 MIN_TIMESTAMP_COUNT = 3
 QUESTION_WEIGHT = 0.2
 CONVERSATION_WORD_WEIGHT = 0.2
@@ -41,11 +43,14 @@ def score_chat_screenshot(layout: Layout, context: CaptureContext) -> float:
     if len(layout.text) / len(layout.lines) > MAX_MEAN_LINE_LENGTH:
         return 0
     word_count = KEYWORDS["conversation_words"].count_distinct(layout.folded_text)
+    has_status_bar = is_status_bar(layout.rows[0])
+    has_timestamps = len(find_timestamp_offsets(layout)) >= MIN_TIMESTAMP_COUNT
     return (
-        STATUS_BAR_WEIGHT * is_status_bar(layout.rows[0])
+        STATUS_BAR_WEIGHT * has_status_bar
         + COMPOSER_WEIGHT * any(map(is_composer, layout.lines))
         + STATUS_WEIGHT * any(map(is_status, layout.lines))
-        + TIMESTAMPS_WEIGHT * (len(find_timestamp_offsets(layout)) >= MIN_TIMESTAMP_COUNT)
+        + TIMESTAMPS_WEIGHT * has_timestamps
+        + STATUS_BAR_AND_TIMESTAMPS_WEIGHT * (has_status_bar and has_timestamps)
         + QUESTION_WEIGHT * ("?" in layout.folded_text)
         + CONVERSATION_WORD_WEIGHT * min(word_count, MAX_CONVERSATION_WORD_COUNT)
     )
@@ -55,7 +60,7 @@ def parse_chat_screenshot(layout: Layout, context: CaptureContext) -> FieldCandi
     conversation = read_conversation(layout, context)
     return {
         "title": extract_title(conversation),
-        **extract_schedule(conversation.messages, context),
+        **extract_schedule(conversation.messages, EventDayReader(layout, context)),
         "location": extract_location(conversation.messages),
     }
 

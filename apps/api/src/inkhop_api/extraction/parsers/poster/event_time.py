@@ -1,176 +1,109 @@
-"""The choice of the event's day and time among all those that a poster prints."""
+"""The choice of the event's start and end among the times that a poster prints."""
 
 import re
-from collections.abc import Iterator
-from dataclasses import dataclass
-from datetime import date
-from itertools import islice, zip_longest
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.relative_days import find_relative_days
-from inkhop_api.extraction.dates.resolution import is_plausible_date
-from inkhop_api.extraction.dates.schedule import (
-    add_days,
-    build_schedule,
-    infer_period,
-    resolve_event_date,
-)
+from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.schedule import build_schedule, infer_period
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times, measure_duration_minutes
-from inkhop_api.extraction.dates.vocabulary import (
-    RANGE_CONNECTOR,
-    WEEKDAY_NUMBERS,
-    build_name_pattern,
-)
+from inkhop_api.extraction.dates.vocabulary import RANGE_CONNECTOR
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.parsers.poster.event_day import is_other_date_label, select_day
 from inkhop_api.extraction.rows import Row
 
 KEYWORDS = load_keywords("poster")
 
-SIZE_WEIGHT = 0.5
-MAX_RELATIVE_HEIGHT = 3.0
-UPCOMING_WEIGHT = 1.5
-WEEKDAY_WEIGHT = 1.0
-DATE_LABEL_WEIGHT = 1.0
-# "1/2" is also a fraction or a page number.
-FRACTION_WEIGHT = -1.0
-OTHER_DATE_WEIGHT = -3.0
-MIN_CERTAIN_SCORE_MARGIN = 0.4
-
-ROW_DISTANCE_WEIGHT = -0.3
+# Per row between the time and the day.
+DISTANCE_WEIGHT = -0.3
+BARE_NUMBER_DISTANCE_WEIGHT = -1.5
 TIME_RANGE_WEIGHT = 0.3
 ROUND_MINUTE_WEIGHT = 2.0
-BARE_NUMBER_WEIGHT = -1.5
-MIN_TIME_SCORE = -1.0
+OTHER_TIME_WEIGHT = -3.0
+MIN_SCORE = -1.0
 MAX_DOORS_TO_START_MINUTES = 150
-MAX_STACKED_LINE_LENGTH = 12
-MAX_MENTION_COUNT = 40
+MAX_END_INTRODUCTION_LENGTH = 36
 
-DAY_RANGE_PATTERN = re.compile(
-    rf"(?:\w{{0,2}}|\.| ?\(\w+\)){RANGE_CONNECTOR}(?:{build_name_pattern(WEEKDAY_NUMBERS)}\W*)?"
+END_INTRODUCTION_PATTERN = re.compile(
+    rf"\s*(?:{RANGE_CONNECTOR}|\W*(?:{KEYWORDS['end_labels'].pattern.pattern}))"
 )
-
-
-@dataclass(frozen=True)
-class DayMention:
-    value: date
-    last_day: date | None
-    lines: list[Line]
-    score: float
-    is_ambiguous: bool
 
 
 @dataclass(frozen=True)
 class TimeMention:
     span: TimeSpan
-    lines: list[Line]
     row: Row
     row_index: int
 
-
-def list_date_texts(layout: Layout) -> list[Row]:
-    """Return the rows, and the stacks of short lines that make a date, such as "23" above "JAN"."""
-    short_lines = [
-        line
-        for row in layout.rows
-        if not find_dates(row.text)
-        for line in row.lines
-        if len(line.text) <= MAX_STACKED_LINE_LENGTH
-    ]
-    stacks = [
-        Row([line, lower])
-        for line in short_lines
-        if (lower := layout.find_line_below(line)) and lower in short_lines
-    ]
-    return layout.rows + stacks
+    @property
+    def lines(self) -> list[Line]:
+        return self.row.get_lines_in_span(self.span.start, self.span.end)
 
 
-def find_day_mentions(layout: Layout, context: CaptureContext) -> Iterator[DayMention]:
-    for row in list_date_texts(layout):
-        spans = find_dates(row.text)
-        last_day = None
-        for span, next_span in zip_longest(spans, spans[1:]):
-            day = resolve_event_date(span, layout.text, context)
-            if not day or day.value == last_day:
-                continue
-            is_range = next_span and DAY_RANGE_PATTERN.fullmatch(
-                row.folded_text, span.end, next_span.start
-            )
-            range_end = resolve_event_date(next_span, layout.text, context) if is_range else None
-            last_day = range_end.value if range_end and range_end.value > day.value else None
-            lines = row.get_lines_in_span(span.start, (next_span if last_day else span).end)
-            label = row.folded_text[: span.start]
-            score = (
-                SIZE_WEIGHT * min(layout.get_relative_height(lines[0]), MAX_RELATIVE_HEIGHT)
-                + UPCOMING_WEIGHT
-                * is_plausible_date(day.value, context.captured_at.date(), "future")
-                + WEEKDAY_WEIGHT * (span.weekday == day.value.weekday())
-                + DATE_LABEL_WEIGHT * bool(KEYWORDS["date_labels"].search(label))
-                + FRACTION_WEIGHT * (span.is_numeric and not span.has_year)
-                + OTHER_DATE_WEIGHT * bool(KEYWORDS["other_dates"].search(label))
-            )
-            yield DayMention(day.value, last_day, lines, score, day.is_ambiguous)
-
-
-def find_relative_mentions(layout: Layout, context: CaptureContext) -> Iterator[DayMention]:
-    """These are always ambiguous, since "this Friday" may have been printed weeks ago."""
-    reference = context.captured_at.date()
-    for row in layout.rows:
-        for day in find_relative_days(row.text, reference):
-            lines = row.get_lines_in_span(day.start, day.end)
-            yield DayMention(add_days(reference, day.day_offset), None, lines, 0, is_ambiguous=True)
-
-
-def select_time(layout: Layout, day_row_index: int) -> TimeMention | None:
-    def score_time(mention: TimeMention) -> float:
-        span = mention.span
-        return (
-            ROW_DISTANCE_WEIGHT * abs(mention.row_index - day_row_index)
-            + TIME_RANGE_WEIGHT * (span.end_time is not None)
-            + ROUND_MINUTE_WEIGHT * (span.start_time.minute % 5 == 0)
-            + BARE_NUMBER_WEIGHT
-            * span.is_bare_number
-            * (1 + abs(mention.row_index - day_row_index))
-            + OTHER_DATE_WEIGHT
-            * bool(KEYWORDS["other_dates"].search(mention.row.folded_text[: span.start]))
-        )
-
-    mentions = [
-        TimeMention(span, row.get_lines_in_span(span.start, span.end), row, row_index)
-        for row_index, row in enumerate(layout.rows)
-        for span in find_times(row.text)
-    ]
-    best = max(mentions, key=score_time, default=None)
-    if not best or score_time(best) < MIN_TIME_SCORE:
-        return None
-    if not KEYWORDS["doors"].search(best.row.folded_text):
-        return best
-    later_mentions = (
-        mention
-        for mention in mentions
-        if measure_duration_minutes(best.span.start_time, mention.span.start_time)
-        <= MAX_DOORS_TO_START_MINUTES
+def score_time(mention: TimeMention, day_row_index: int) -> float:
+    span, distance = mention.span, abs(mention.row_index - day_row_index)
+    return (
+        DISTANCE_WEIGHT * distance
+        + BARE_NUMBER_DISTANCE_WEIGHT * span.is_bare_number * (distance + 1)
+        + TIME_RANGE_WEIGHT * (span.end_time is not None)
+        + ROUND_MINUTE_WEIGHT * (span.start_time.minute % 5 == 0)
+        + OTHER_TIME_WEIGHT * is_other_date_label(mention.row.folded_text[: span.start])
     )
-    return next(later_mentions, best)
+
+
+def select_start(mentions: Sequence[TimeMention], day_row_index: int) -> TimeMention | None:
+    best = max(mentions, key=lambda mention: score_time(mention, day_row_index), default=None)
+    if not best or score_time(best, day_row_index) < MIN_SCORE:
+        return None
+    if KEYWORDS["doors"].search(best.row.folded_text):
+        for mention in mentions:
+            delay = measure_duration_minutes(best.span.start_time, mention.span.start_time)
+            if delay <= MAX_DOORS_TO_START_MINUTES:
+                return mention
+    return best
+
+
+def get_text_between(layout: Layout, first: TimeMention, last: TimeMention) -> str:
+    rows = layout.rows[first.row_index : last.row_index]
+    text = " ".join([*(row.folded_text for row in rows), last.row.folded_text[: last.span.start]])
+    return text[first.span.end :]
+
+
+def find_separate_end(
+    layout: Layout, mentions: Sequence[TimeMention], start: TimeMention
+) -> TimeMention | None:
+    """Return the time after `start` if a dash or a word like "Ends" leads to it, across rows."""
+    if start.span.end_time or start is mentions[-1]:
+        return None
+    end = mentions[mentions.index(start) + 1]
+    text = get_text_between(layout, start, end)
+    is_end = len(text) <= MAX_END_INTRODUCTION_LENGTH and END_INTRODUCTION_PATTERN.match(text)
+    return end if is_end else None
 
 
 def extract_schedule(layout: Layout, context: CaptureContext) -> tuple[FieldCandidates, list[Line]]:
     """Return the start, end and all_day candidates, and the lines that they were read from."""
-    mentions = list(islice(find_day_mentions(layout, context), MAX_MENTION_COUNT))
-    mentions = mentions or list(find_relative_mentions(layout, context))
-    if not mentions:
+    if not (mention := select_day(layout, context)):
         return {}, []
-    # Of equally prominent days, such as those of a tour, the first is chosen.
-    min_score = max(mention.score for mention in mentions) - MIN_CERTAIN_SCORE_MARGIN
-    best, *rivals = (mention for mention in mentions if mention.score >= min_score)
-    is_uncertain = best.is_ambiguous or any(rival.value != best.value for rival in rivals)
-    day = create_candidate(best.value, best.lines, is_uncertain=is_uncertain)
+    day = create_candidate(mention.first_day, mention.lines, is_uncertain=mention.is_ambiguous)
+    time_mentions = [
+        TimeMention(span, row, row_index)
+        for row_index, row in enumerate(layout.rows)
+        for span in find_times(row.text)
+    ]
+    if not (start := select_start(time_mentions, layout.get_row_index(mention.lines[-1]))):
+        return build_schedule(day, None, mention.last_day), mention.lines
 
-    if not (time := select_time(layout, layout.get_row_index(best.lines[-1]))):
-        return build_schedule(day, None, best.last_day), best.lines
-    times = create_candidate(time.span, time.lines, is_uncertain=time.span.is_bare_number)
-    schedule = build_schedule(day, infer_period(times, layout.folded_text), best.last_day)
-    return schedule, best.lines + time.lines
+    span, time_lines, last_day = start.span, start.lines, mention.last_day
+    if end := find_separate_end(layout, time_mentions, start):
+        span, time_lines = replace(span, end_time=end.span.start_time), time_lines + end.lines
+        end_days = EventDayReader(layout, context).find_days(get_text_between(layout, start, end))
+        last_day = next((days.first_day for days in end_days), last_day)
+    has_later_rival = not end and start.span != find_times(start.row.text)[-1]
+    times = create_candidate(span, time_lines, is_uncertain=span.is_bare_number or has_later_rival)
+    schedule = build_schedule(day, infer_period(times, layout.folded_text), last_day)
+    return schedule, mention.lines + time_lines

@@ -23,6 +23,7 @@ LABEL_WEIGHT = 5.0
 VENUE_WEIGHT = 2.0
 ADDRESS_WEIGHT = 2.5
 PREPOSITION_WEIGHT = 1.0
+ROOM_NUMBER_WEIGHT = 1.4
 # Divided by the number of rows between the text and the date or time.
 PROXIMITY_WEIGHT = 1.0
 BELOW_DATE_WEIGHT = 0.3
@@ -30,15 +31,18 @@ CREDIT_WEIGHT = -2.5
 EVENT_WORD_WEIGHT = -0.7
 SENTENCE_WEIGHT = -1.5
 MIN_SCORE = 1.0
-MIN_CERTAIN_SCORE = 2.5
+MIN_CERTAIN_SCORE = 2.75
 MIN_LETTER_COUNT = 3
-MAX_PART_ROW_DISTANCE = 2
+MAX_PART_DISTANCE_IN_LINE_HEIGHTS = 3.5
+MAX_PART_LENGTH = 45
 
-SEPARATORS = " ,·•|/-–—"
+SEPARATORS = " ,·•|/-–—】"
 PREPOSITION_PATTERN = re.compile(rf"(?:{KEYWORDS['location_prepositions'].pattern.pattern}) ")
 WEB_ADDRESS_PATTERN = re.compile(r"www\.|https?:|@\w|[a-z]{3}\.[a-z]{2,3}\b")
-# Three words in lower case, or a full stop after a long word.
-SENTENCE_PATTERN = re.compile(r"(?:\b[a-z]+,? ){2}[a-z]|[a-z]{5}[.!]$")
+# A building and a room: "Science B204".
+ROOM_NUMBER_PATTERN = re.compile(r"(?:[a-z]{2,} ){1,2}[a-z]?[0-9]{3}[a-z]?")
+# Three words in lower case, two at the end, or a full stop after a long word.
+SENTENCE_PATTERN = re.compile(r"(?:\b[a-z]+,? ){2}[a-z]|(?: [a-z]+){2}$|[a-z]{5}[.!]$")
 
 
 @dataclass(frozen=True)
@@ -68,6 +72,7 @@ def score_place(line: Line, text: str, row_offset: int, *, is_labelled: bool) ->
         LABEL_WEIGHT * is_labelled
         + VENUE_WEIGHT * bool(KEYWORDS["venues"].search(folded_text))
         + ADDRESS_WEIGHT * is_address(folded_text)
+        + ROOM_NUMBER_WEIGHT * bool(ROOM_NUMBER_PATTERN.fullmatch(folded_text))
         + PREPOSITION_WEIGHT * bool(preposition)
         + CREDIT_WEIGHT * bool(KEYWORDS["credits"].search(folded_text))
         + EVENT_WORD_WEIGHT * bool(KEYWORDS["event_words"].search(folded_text))
@@ -105,11 +110,12 @@ def list_places(
 
 def is_part_of_location(layout: Layout, place: Place, best: Place) -> bool:
     """Return whether `place` is a room or an address near `best`, or the name above an address."""
-    row_distance = abs(layout.get_row_index(place.line) - layout.get_row_index(best.line))
-    if (
-        row_distance > MAX_PART_ROW_DISTANCE
-        or place.line.measure_horizontal_overlap(best.line) <= 0
-    ):
+    is_near = (
+        abs(place.line.center_y - best.line.center_y)
+        < MAX_PART_DISTANCE_IN_LINE_HEIGHTS * best.line.height
+        and place.line.measure_horizontal_overlap(best.line) > 0
+    )
+    if not is_near or len(place.text) > MAX_PART_LENGTH:
         return False
     return place.is_explicit or (
         place.line is layout.find_line_above(best.line)

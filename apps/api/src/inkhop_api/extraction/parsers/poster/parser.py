@@ -5,12 +5,11 @@ from itertools import accumulate
 
 from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate, has_low_confidence
-from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.relative_days import find_relative_days
-from inkhop_api.extraction.dates.schedule import resolve_event_date
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.headings import merge_adjacent_lines
+from inkhop_api.extraction.headings import group_paragraphs, merge_adjacent_lines
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
@@ -29,8 +28,9 @@ EVENT_WORD_WEIGHT = 0.15
 MAX_EVENT_WORD_COUNT = 3
 PLACE_WEIGHT = 0.1
 LONG_TEXT_WEIGHT = -0.4
+# A chat or a boarding pass has all of this evidence too, and its own must outweigh it.
+MAX_SCORE = 1.2
 MAX_POSTER_TEXT_LENGTH = 1200
-MAX_SCORED_DATE_COUNT = 5
 MAX_DAYS_AHEAD = 300
 
 MAX_NOTES_LENGTH = 300
@@ -41,23 +41,25 @@ def score_poster(layout: Layout, context: CaptureContext) -> float:
     text = remove_status_bar(layout).folded_text[:MAX_POSTER_TEXT_LENGTH]
     today = context.captured_at.date()
     has_time = any(not span.is_bare_number for span in find_times(text))
-    spans = [
-        span
-        for span in find_dates(text.replace("\n", " "))
-        if span.has_year or not span.is_numeric or has_time
+    first_days = [
+        days.first_day
+        for days in EventDayReader(layout, context).find_days(text.replace("\n", " "))
+        if has_time or not days.first_span.may_be_fraction
     ]
-    days = [resolve_event_date(span, text, context) for span in spans[:MAX_SCORED_DATE_COUNT]]
-    return (
-        DATE_WEIGHT * any(days)
-        + UPCOMING_DATE_WEIGHT
-        * any(0 < (day.value - today).days <= MAX_DAYS_AHEAD for day in days if day)
-        + WEEKDAY_WEIGHT * (len(find_relative_days(text, today)) == 1)
+    is_upcoming = any(0 < (day - today).days <= MAX_DAYS_AHEAD for day in first_days)
+    # Opening hours name several weekdays.
+    names_one_day = len(find_relative_days(text, today)) == 1
+    event_word_count = KEYWORDS["event_words"].count_distinct(text)
+    score = (
+        DATE_WEIGHT * (bool(first_days) or (names_one_day and has_time))
+        + UPCOMING_DATE_WEIGHT * is_upcoming
+        + WEEKDAY_WEIGHT * names_one_day
         + TIME_WEIGHT * has_time
-        + EVENT_WORD_WEIGHT
-        * min(KEYWORDS["event_words"].count_distinct(text), MAX_EVENT_WORD_COUNT)
+        + EVENT_WORD_WEIGHT * min(event_word_count, MAX_EVENT_WORD_COUNT)
         + PLACE_WEIGHT * bool(KEYWORDS["venues"].search(text) or is_address(text))
         + LONG_TEXT_WEIGHT * (len(layout.text) > MAX_POSTER_TEXT_LENGTH)
     )
+    return min(score, MAX_SCORE)
 
 
 def parse_poster(layout: Layout, context: CaptureContext) -> FieldCandidates:
@@ -70,15 +72,15 @@ def parse_poster(layout: Layout, context: CaptureContext) -> FieldCandidates:
     return {"title": title, **schedule, "location": location, "notes": notes}
 
 
-def extract_notes(layout: Layout, used_lines: Sequence[Line]) -> Candidate[str] | None:
-    """Return the well-read rows that no other field uses, as many as fit MAX_NOTES_LENGTH."""
-    rows = [
-        row
-        for row in layout.rows
-        if sum(map(str.isalnum, row.text)) >= MIN_NOTE_LENGTH
-        and not any(line in used_lines or has_low_confidence(line) for line in row.lines)
+def extract_notes(layout: Layout, used_lines: Sequence[Line]) -> Candidate[str]:
+    """Return the well-read paragraphs that no other field uses, as many as fit MAX_NOTES_LENGTH."""
+    lines = [
+        line for line in layout.lines if line not in used_lines and not has_low_confidence(line)
     ]
-    lengths = accumulate(len(row.text) for row in rows)
-    rows = [row for row, length in zip(rows, lengths, strict=True) if length <= MAX_NOTES_LENGTH]
-    lines = [line for row in rows for line in row.lines]
-    return create_candidate("\n".join(row.text for row in rows), lines) if rows else None
+    paragraphs = [
+        item for item in group_paragraphs(layout, lines) if len(item.text) >= MIN_NOTE_LENGTH
+    ]
+    lengths = accumulate(len(paragraph.text) for paragraph in paragraphs)
+    notes = paragraphs[: sum(length <= MAX_NOTES_LENGTH for length in lengths)]
+    note_lines = [line for note in notes for line in note.lines]
+    return create_candidate("\n".join(note.text for note in notes), note_lines)

@@ -9,7 +9,7 @@ from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.headings import Paragraph, group_paragraphs
+from inkhop_api.extraction.headings import Paragraph, are_stacked, group_paragraphs
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
@@ -27,6 +27,8 @@ SHORT_TEXT_FACTOR = 0.5
 LONG_TEXT_FACTOR = 0.6
 MIN_TITLE_LENGTH = 4
 MAX_TITLE_LENGTH = 90
+MAX_TITLE_PART_LETTER_COUNT = 16
+MIN_TITLE_PART_SIZE_RATIO = 0.4
 MAX_CERTAIN_RIVAL_RATIO = 0.75
 
 
@@ -43,7 +45,6 @@ def score_title(layout: Layout, paragraph: Paragraph, schedule_lines: Sequence[L
     text = paragraph.folded_text
     is_other_field = (
         paragraph.lines[0] in schedule_lines
-        or text in WEEKDAY_NUMBERS
         or is_address(text)
         or KEYWORDS["credits"].search(text)
         or WEB_ADDRESS_PATTERN.search(text)
@@ -58,6 +59,26 @@ def score_title(layout: Layout, paragraph: Paragraph, schedule_lines: Sequence[L
     )
 
 
+def extend_title(layout: Layout, title: Paragraph, lines: Sequence[Line]) -> Paragraph:
+    """Add the short, large `lines` that adjoin `title`, since a title often mixes font sizes."""
+
+    def is_title_part(line: Line) -> bool:
+        return (
+            line in lines
+            and line.letter_count <= MAX_TITLE_PART_LETTER_COUNT
+            and line.height >= MIN_TITLE_PART_SIZE_RATIO * title.height
+            and line.height > layout.median_line_height
+        )
+
+    parts = list(title.lines)
+    upper, lower = layout.find_line_above(parts[0]), layout.find_line_below(parts[-1])
+    if upper and is_title_part(upper) and are_stacked(upper, parts[0]):
+        parts.insert(0, upper)
+    if lower and is_title_part(lower) and are_stacked(parts[-1], lower):
+        parts.append(lower)
+    return Paragraph(tuple(parts))
+
+
 def extract_title(
     layout: Layout, schedule_lines: Sequence[Line]
 ) -> tuple[Candidate[str] | None, Sequence[Line]]:
@@ -66,13 +87,18 @@ def extract_title(
     if labelled and labelled.position != "below":
         return create_candidate(restore_case(labelled.text), [labelled.line]), [labelled.line]
 
-    lines = [line for line in layout.lines if line.letter_count > 1]
+    lines = [
+        line
+        for line in layout.lines
+        if line.letter_count > 1 and line.folded_text not in WEEKDAY_NUMBERS
+    ]
     separate_lines = [
         line
         for line in lines
         if line in schedule_lines or KEYWORDS["credits"].search(line.folded_text)
     ]
-    paragraphs = group_paragraphs(layout, [line for line in lines if line not in separate_lines])
+    heading_lines = [line for line in lines if line not in separate_lines]
+    paragraphs = group_paragraphs(layout, heading_lines)
     paragraphs += [Paragraph((line,)) for line in separate_lines]
     scores = {
         paragraph: score_title(layout, paragraph, schedule_lines)
@@ -82,6 +108,11 @@ def extract_title(
     if not scores:
         return None, []
     best, *rivals = sorted(scores, key=lambda paragraph: -scores[paragraph])
-    is_uncertain = any(scores[rival] > MAX_CERTAIN_RIVAL_RATIO * scores[best] for rival in rivals)
-    title = restore_case(get_title_text(best))
-    return create_candidate(title, best.lines, is_uncertain=is_uncertain), best.lines
+    title = extend_title(layout, best, heading_lines)
+    is_uncertain = any(
+        scores[rival] > MAX_CERTAIN_RIVAL_RATIO * scores[best]
+        for rival in rivals
+        if rival.lines[0] not in title.lines
+    )
+    text = restore_case(get_title_text(title))
+    return create_candidate(text, title.lines, is_uncertain=is_uncertain), title.lines

@@ -20,19 +20,21 @@ Role = Literal["ssid", "password", "heading", "other"]
 ROLES_BY_LIST_NAME: dict[str, Role] = {
     "other_labels": "other",
     "password_labels": "password",
+    # A café's sign may call its network's name a username.
+    "username_labels": "heading",
     "ssid_labels": "ssid",
     "wifi_words": "heading",
 }
-LABEL_WORDS = KeywordList(
-    phrase for name in (*ROLES_BY_LIST_NAME, "label_fillers") for phrase in KEYWORDS[name].phrases
-)
-LABEL_WORD = (
-    rf"(?:(?:2[.,]4|5|6) ?g(?:hz)?|(?:{LABEL_WORDS.pattern.pattern})(?:(?<=wpa|sid)[123])?)"
-)
+ROLE_WORDS = KeywordList(phrase for name in ROLES_BY_LIST_NAME for phrase in KEYWORDS[name].phrases)
+ROLE_WORD = rf"(?:{ROLE_WORDS.pattern.pattern})(?:(?<=wpa|sid)[123])?"
+FILLER = rf"(?:{KEYWORDS['label_fillers'].pattern.pattern})"
+SUFFIX = rf"(?:(?:2[.,]4|5|6) ?g(?:hz)?|{KEYWORDS['label_suffixes'].pattern.pattern})"
+GAP = "[ /()&-]{0,3}"
 # A run of label words, as in "Wi-Fi name (SSID)", that is not part of a value such as "Free_Wifi".
 LABEL_PATTERN = re.compile(
-    rf"(?<![a-z0-9_-]){LABEL_WORD}(?:[ /()&-]{{0,3}}{LABEL_WORD}){{0,7}}\)?"
-    r"(?:\.? ?(?P<colon>[:=;]) ?|\.?$| [-|>] | )"
+    rf"(?<![a-z0-9_-])(?:(?:{ROLE_WORD}|{FILLER}|{SUFFIX}){GAP}){{0,6}}{ROLE_WORD}(?:{GAP}{SUFFIX})*\)?"
+    r"(?:\.? ?(?P<colon>[:=;]) ?|[.!]?$| [-|>] |\.? |(?<![ -~])"
+    r"|(?<=id|pw)[._)-]|(?<=pw)(?=[0-9])|(?<=password)-)"
 )
 
 
@@ -61,7 +63,8 @@ def find_labels(line: Line) -> list[Label]:
         ]
         if not roles:
             continue
-        label = Label(roles[0], *match.span(), bool(match["colon"]), "heading" in roles)
+        mentions_wifi = bool(KEYWORDS["wifi_words"].search(match[0]))
+        label = Label(roles[0], *match.span(), bool(match["colon"]), mentions_wifi)
         # The value of the previous label may hold label words too: "Network: Cafe WiFi".
         introduces_value = label.has_colon or (
             label.role == "password" and label.end < len(line.text)
@@ -71,11 +74,20 @@ def find_labels(line: Line) -> list[Label]:
     return labels
 
 
-def is_value_line(line: Line) -> bool:
-    """Return whether `line` has no label, other than the "WiFi" in a name such as "Cafe WiFi"."""
-    return all(
-        label.role == "heading" and not label.has_colon and label.end - label.start < len(line.text)
+def is_value_line(line: Line, role: Role | None = None) -> bool:
+    """Return whether `line` can be the value of a label with `role`, instead of a label itself."""
+    return not any(
+        label.has_colon or (label.start == 0 and (role, label.role) != ("ssid", "heading"))
         for label in find_labels(line)
+    )
+
+
+def follows_username(layout: Layout, line: Line) -> bool:
+    """On a router, the password after a username is that of the settings page."""
+    upper = layout.find_line_above(line)
+    text = f"{upper.folded_text if upper else ''} {line.folded_text}"
+    return bool(KEYWORDS["username_labels"].search(text)) and (
+        len(KEYWORDS["password_labels"].pattern.findall(layout.folded_text)) > 1
     )
 
 
@@ -83,18 +95,20 @@ def find_entries(layout: Layout) -> Iterator[Entry]:
     """Yield each label with the text after it, or else with the line to its right or below it."""
     for line in layout.lines:
         labels = find_labels(line)
+        if labels and follows_username(layout, line):
+            labels = [label for label in labels if label.role != "password" or label.mentions_wifi]
         value_ends = [*(label.start for label in labels[1:]), None]
         for label, value_end in zip(labels, value_ends, strict=False):
             if value := line.text[label.end : value_end].strip(" ,/|" if value_end else " "):
                 yield Entry(label, value, line, is_inline=True)
-            elif value_line := find_value_line(layout, line):
+            elif value_line := find_value_line(layout, line, label.role):
                 yield Entry(label, value_line.text.lstrip(" :："), value_line, is_inline=False)
 
 
-def find_value_line(layout: Layout, label_line: Line) -> Line | None:
+def find_value_line(layout: Layout, label_line: Line, role: Role) -> Line | None:
     right, lower = layout.find_line_right_of(label_line), layout.find_line_below(label_line)
     neighbors = [
-        line for line in (right, lower) if line and len(line.text) > 1 and is_value_line(line)
+        line for line in (right, lower) if line and len(line.text) > 1 and is_value_line(line, role)
     ]
     return min(
         neighbors,

@@ -32,9 +32,16 @@ MIN_PASSWORD_LENGTH = 8
 QUOTES = '"“”„«»「」'
 # Routers print long keys in groups of four, which are typed without the spaces.
 GROUPED_KEY_PATTERN = re.compile(r"(?=.*[0-9])(?:\w{4} ){2,}\w{1,4}|[0-9 ]+")
+# "Attic_7B3A Attic_7B3A_5G" names two networks.
+DUAL_BAND_PATTERN = re.compile(r"^((\S{4})\S*?)[ ,/]+\2\S*$")
+# An icon or a label in an unknown script, read as arbitrary characters.
+UNREAD_LABEL_PATTERN = re.compile(r"^(?:[^:：]*[:：] ?|.*[^ -ɏ] ?(?=[!-~]{4,}$))")
 UNLABELLED_PASSWORD_PATTERN = re.compile(r"(?!www\.|http|@)[!-~]{8,}")
-# Glyphs that many typefaces draw alike, where the neighbouring characters do not decide them.
-CONFUSABLE_PATTERN = re.compile(r"[0-9][OIl]|[OI][0-9]|[A-Z][01l][A-Z]|[a-z]I|[a-z][01][a-z]")
+# Glyphs that many typefaces draw alike, where the neighbouring characters do not decide them,
+# and a space that may be an underscore.
+CONFUSABLE_PATTERN = re.compile(
+    r"[0-9][OIl]|[OI][0-9]|[A-Z][01l][A-Z]|[a-z]I|[a-z][01][a-z]|[A-Z0-9] "
+)
 
 
 class Credential(NamedTuple):
@@ -49,8 +56,10 @@ def score_wifi(layout: Layout, context: CaptureContext) -> float:
     is_short = len(text) <= MAX_SHORT_SIGN_LENGTH
     if not has_wifi_word and not is_short:
         return 0
-    roles = {entry.label.role for entry in find_entries(layout) if score_entry(entry) >= 0}
-    if not has_wifi_word and not {"ssid", "password"} <= roles:
+    entries = [entry for entry in find_entries(layout) if score_entry(entry) >= 0]
+    # Without a word for Wi-Fi, "key" or "name" is a label only in front of a colon.
+    roles = {entry.label.role for entry in entries if has_wifi_word or entry.label.has_colon}
+    if not has_wifi_word and "password" not in roles:
         return 0
     return (
         WIFI_WORD_WEIGHT * has_wifi_word
@@ -92,18 +101,18 @@ def score_entry(entry: Entry) -> float:
 def select_entry(entries: Sequence[Entry]) -> Credential | None:
     if not (entry := max(entries, key=score_entry, default=None)):
         return None
-    return Credential(entry.value, entry.line, score_entry(entry) < MIN_CERTAIN_ENTRY_SCORE)
+    value = DUAL_BAND_PATTERN.sub(r"\1", entry.value)
+    return Credential(value, entry.line, score_entry(entry) < MIN_CERTAIN_ENTRY_SCORE)
 
 
 def list_unlabelled_values(layout: Layout, entries: Sequence[Entry]) -> list[Credential]:
-    """The text before a colon is dropped: it is an icon, or a label in an unknown language."""
     labelled_lines = {entry.line for entry in entries if entry.label.role != "heading"}
     return [
         Credential(value, line, is_guess=True)
         for line in layout.lines
-        if line not in labelled_lines
-        and is_value_line(line)
-        and len(value := re.split("[:：]", line.text, maxsplit=1)[-1].strip()) > 1
+        if line not in labelled_lines and is_value_line(line)
+        for part in line.text.split(" / ")
+        if len(value := UNREAD_LABEL_PATTERN.sub("", part)) > 1
     ]
 
 
@@ -125,14 +134,18 @@ def find_ssid(
     ssid_entries = [
         entry
         for entry in entries
-        if entry.label.role in ("ssid", "heading")
-        and not (password and entry.value == password.text)
+        if entry.label.role == "ssid"
+        or (entry.label.role == "heading" and (entry.is_inline or not password))
     ]
     if ssid_entries or not password:
         return select_entry(ssid_entries)
-    values = list_unlabelled_values(layout, entries)
-    upper_values = [value for value in values if value.line.center_y < password.line.top]
-    return upper_values[-1] if upper_values else None
+    earlier_values = [
+        value
+        for value in list_unlabelled_values(layout, entries)
+        if value.text != password.text
+        and (value.line is password.line or value.line.center_y < password.line.top)
+    ]
+    return earlier_values[-1] if earlier_values else None
 
 
 def create_credential_candidate(credential: Credential) -> Candidate[str]:

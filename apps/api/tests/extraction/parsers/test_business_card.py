@@ -1,0 +1,145 @@
+import pytest
+
+
+@pytest.fixture
+def read_card(extract_text):
+    return lambda text: extract_text(text, "businessCard")["fields"]
+
+
+def test_the_sample_photo_gives_every_field(client, read_sample):
+    reply = client.post("/extract", files={"image": read_sample("business-card.jpg")}).json()
+
+    assert reply["kind"] == "businessCard"
+    assert reply["fields"] == {
+        "name": "Maya Lindqvist",
+        "company": "Fernhill Studio",
+        "title": "Creative Director",
+        "phones": ["+1 415-555-0142"],
+        "emails": ["maya.lind@example.com"],
+        "website": "fernhill.example.com",
+        "address": "18 Alder Lane, Oakland",
+    }
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [
+        ("## Dr. Lotte van den Akker DDS", "Lotte van den Akker"),
+        ("## Prof. Dr.-Ing. Ortrud Weßling", "Ortrud Weßling"),
+        ("## Ngozi T. Abara, CRS, GRI", "Ngozi T. Abara"),
+        ("## ORLA MCGINTY\nSenior Editor", "Orla McGinty"),
+        ("# ORLA\n# QUINLAN\nSenior Editor", "Orla Quinlan"),
+        ("# Blue Kestrel\n\nTomasz Wrobel\n\n\ntwrobel@bluekestrel.example", "Tomasz Wrobel"),
+        ("# Blue Kestrel\n\nTomasz Wrobel\nAccount Manager", "Tomasz Wrobel"),
+        ("# Blue Kestrel\n\nSusan Wrobel\n\n\n202-555-0142", "Susan Wrobel"),
+        ("## Tomasz Wrobel\nProduct Design\ntomasz@bluekestrel.example", "Tomasz Wrobel"),
+        ("## 森川 さやか\nSayaka Morikawa\nmorikawa@kumo.example", "森川 さやか"),
+        ("## 森  川    健  太\nmorikawa@kumo.example", "森川 健太"),
+    ],
+)
+def test_the_name_is_read(read_card, text, expected_name):
+    assert read_card(text)["name"] == expected_name
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Tomasz Wrobel | Owner", ("Tomasz Wrobel", "Owner")),
+        ("Susan Wrobel Sales Manager", ("Susan Wrobel", "Sales Manager")),
+        ("代表取締役 森川 健太", ("森川 健太", "代表取締役")),
+        ("代表取締役森川健太", ("森川 健太", "代表取締役")),
+    ],
+)
+def test_a_name_and_a_title_on_one_line_are_separated(read_card, text, expected):
+    fields = read_card(text)
+
+    assert (fields["name"], fields["title"]) == expected
+
+
+def test_an_unknown_title_under_the_name_is_uncertain(extract_text):
+    reply = extract_text("## Susan Wrobel\nPuppet Maker\nsusan@wrobel.example", "businessCard")
+
+    assert reply["fields"]["title"] == "Puppet Maker"
+    assert reply["uncertainFields"] == ["title"]
+
+
+def test_the_heading_of_a_shop_card_is_the_company(read_card):
+    fields = read_card("# Golden Thimble\n12 Mill Road\n020 7946 0321")
+
+    assert (fields["name"], fields["company"]) == (None, "Golden Thimble")
+
+
+def test_a_company_inferred_from_the_domain_is_uncertain(extract_text):
+    reply = extract_text("## Susan Wrobel\nOwner\nsusan@blue-kestrel.example")
+
+    assert reply["fields"]["company"] == "Blue Kestrel"
+    assert reply["uncertainFields"] == ["company"]
+
+
+def test_the_company_that_matches_the_domain_outranks_a_larger_slogan(read_card):
+    fields = read_card(
+        "## Built to last\n\nSusan Wrobel\nOwner\n\nQuillon\n\nsusan@quillon.example"
+    )
+
+    assert fields["company"] == "Quillon"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_phones"),
+    [
+        ("T (202) 555-0142\nF (202) 555-0143", ["202 555-0142"]),
+        ("Tel 202.555.0142 Fax 202.555.0143", ["202-555-0142"]),
+        ("Phone    202 555 0142\nFax      202 555 0143", ["202 555 0142"]),
+        ("202 555 0142 office 202 555 0143 fax", ["202 555 0142"]),
+        ("202 555 0142 (cell)\n202 555 0143 (fax)", ["202 555 0142"]),
+        ("Tel/Fax: 5550-0142", ["5550-0142"]),
+        ("+44 (0)20 7946 0321 ext. 27", ["+44 20 7946 0321"]),
+        ("5550-0142 / 5550-0177", ["5550-0142", "5550-0177"]),
+        ("202 555 0142 202 555 0177", ["202 555 0142", "202 555 0177"]),
+        ("Fon 089 / 99998 317", ["089 99998 317"]),
+        ("Tel 2O2-555-O142", ["202-555-0142"]),
+        ("Albany, NY 12207-1234", []),
+        ("〒100-0005\n東京都千代田区1-2-3", []),
+        ("T100-0005\n東京都千代田区1-2-3", []),
+        ("VAT 123 4567 89", []),
+    ],
+)
+def test_only_phone_numbers_are_listed(read_card, text, expected_phones):
+    assert read_card(text)["phones"] == expected_phones
+
+
+def test_an_international_number_of_the_wrong_length_is_uncertain(extract_text):
+    assert extract_text("+1 202 555 014", "businessCard")["uncertainFields"] == ["phones.0"]
+
+
+def test_a_third_number_without_a_label_may_be_the_fax(extract_text):
+    reply = extract_text("202 555 0142\n917 555 0188\n202 555 0143", "businessCard")
+
+    assert reply["uncertainFields"] == ["phones.2"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["E-mail: Ada@Quillon.com", "ada @ quillon.com", "ada@quillon,com", "e ada@quillon. com"],
+)
+def test_an_email_address_is_read(read_card, text):
+    fields = read_card(text)
+
+    assert (fields["emails"], fields["website"]) == (["ada@quillon.com"], None)
+
+
+@pytest.mark.parametrize("text", ["Instagram @quillon.studio", "202.555.0142 @quillon.studio"])
+def test_a_social_handle_is_not_an_email_address(read_card, text):
+    assert read_card(text)["emails"] == []
+
+
+def test_domains_that_differ_by_one_letter_are_uncertain(extract_text):
+    reply = extract_text("ada@quil1on.example\nwww.quillon.example", "businessCard")
+
+    assert {"emails.0", "website"} <= set(reply["uncertainFields"])
+
+
+def test_the_lines_of_an_address_are_joined(read_card):
+    fields = read_card("Lindenweg 14\n60327 Frankfurt\nTel. 069 90009 214")
+
+    assert fields["address"] == "Lindenweg 14, 60327 Frankfurt"

@@ -1,0 +1,85 @@
+import pytest
+
+TUESDAY_NOON = "2027-01-12T12:00:00"
+
+
+@pytest.fixture
+def extract_chat(extract_text):
+    def extract(*messages):
+        text = "\n\n".join(["9:41", "## Ada Sample", *messages])
+        return extract_text(text, "chatScreenshot", captured_at=TUESDAY_NOON)
+
+    return extract
+
+
+def test_the_sample_screenshot_gives_every_field(client, read_sample):
+    reply = client.post(
+        "/extract", files={"image": read_sample("chat.jpg")}, data={"capturedAt": TUESDAY_NOON}
+    ).json()
+
+    assert reply["kind"] == "chatScreenshot"
+    assert reply["fields"] == {
+        "title": "Dinner with Sofia Marin",
+        "start": "2027-01-13T19:30:00",
+        "end": None,
+        "allDay": False,
+        "location": "Nonna Ada",
+        "notes": None,
+    }
+
+
+def test_tomorrow_is_relative_to_the_capture_time(extract_text):
+    reply = extract_text("tomorrow at 7pm", "chatScreenshot", captured_at="2026-03-30T09:00:00")
+
+    assert reply["fields"]["start"] == "2026-03-31T19:00:00"
+
+
+@pytest.mark.parametrize(
+    ("messages", "expected_start"),
+    [
+        (["Dinner tomorrow at 8?"], "2027-01-13T20:00:00"),
+        (["Breakfast tomorrow at 8?"], "2027-01-13T08:00:00"),
+        (["Free on Friday night?", "Yes, half seven?"], "2027-01-15T19:30:00"),
+        (["Friday at 2pm?", "Could we do 3:30pm?"], "2027-01-15T15:30:00"),
+        (["Friday at 2pm?", "How about Saturday?"], "2027-01-16T14:00:00"),
+        (["Thursday at 2pm works, I can't do Friday"], "2027-01-14T14:00:00"),
+        (["Friday at 2pm?", "Great, I'll book it today"], "2027-01-15T14:00:00"),
+        (["Friday at 2pm?", "9:15", "Sure 9:20", "See you 9:22"], "2027-01-15T14:00:00"),
+        (["Friday 12 March at 2pm?", "Friday at 3pm is better"], "2027-03-12T15:00:00"),
+        (["What time on Friday?", "7:30pm"], "2027-01-15T19:30:00"),
+        (["Can you do the 3rd at 2pm?"], "2027-02-03T14:00:00"),
+        (["¿Cenamos mañana a las nueve?"], "2027-01-13T21:00:00"),
+        (["明日の19時はどう？"], "2027-01-13T19:00:00"),
+        (["Thanks for the photos!"], None),
+    ],
+)
+def test_the_agreed_start_is_read(extract_chat, messages, expected_start):
+    assert extract_chat(*messages)["fields"]["start"] == expected_start
+
+
+def test_a_time_without_a_day_is_uncertain(extract_chat):
+    reply = extract_chat("See you at 6pm")
+
+    assert reply["fields"]["start"] == "2027-01-12T18:00:00"
+    assert "start" in reply["uncertainFields"]
+
+
+@pytest.mark.parametrize(
+    ("messages", "expected_location"),
+    [
+        (["Lunch at The Tin Whistle Friday?"], "The Tin Whistle"),
+        (["Lunch at The Tin Whistle?", "Closed. Juniper Diner instead"], "Juniper Diner"),
+        (["Come to 12 Mill Road at 8pm"], "12 Mill Road"),
+        (["Um 15 Uhr im Café Morgenrot"], "Café Morgenrot"),
+        (["lunch tomorrow at the tin whistle?"], "the tin whistle"),
+        (["Lunch on Friday?"], None),
+    ],
+)
+def test_the_agreed_location_is_read(extract_chat, messages, expected_location):
+    assert extract_chat(*messages)["fields"]["location"] == expected_location
+
+
+def test_the_title_is_in_the_language_of_the_conversation(extract_chat):
+    reply = extract_chat("Hast du am Samstag Zeit für einen Kaffee?")
+
+    assert reply["fields"]["title"] == "Kaffee mit Ada Sample"

@@ -1,0 +1,124 @@
+import pytest
+
+
+@pytest.fixture
+def read_poster(extract_text):
+    return lambda text, **options: extract_text(text, "poster", **options)["fields"]
+
+
+def test_the_sample_photo_gives_every_field(client, read_sample):
+    reply = client.post(
+        "/extract",
+        files={"image": read_sample("poster.jpg")},
+        data={"capturedAt": "2027-01-09T12:00:00"},
+    ).json()
+
+    assert reply["kind"] == "poster"
+    assert reply["fields"] == {
+        "title": "Blue Hour Jazz",
+        "start": "2027-01-23T19:30:00",
+        "end": None,
+        "allDay": False,
+        "location": "The Lantern Room, 8 Quay St",
+        "notes": "Nora Vale Quartet · Free entry",
+    }
+
+
+def test_a_date_without_a_time_is_an_all_day_event(read_poster):
+    assert read_poster("Craft fair 14 May 2027") == {
+        "title": "Craft fair",
+        "start": "2027-05-14T00:00:00",
+        "end": None,
+        "allDay": True,
+        "location": None,
+        "notes": None,
+    }
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_start", "expected_end"),
+    [
+        ("31 Dec 2027 9pm-2am", "2027-12-31T21:00:00", "2028-01-01T02:00:00"),
+        ("5 Jun 2027 1-2:30pm", "2027-06-05T13:00:00", "2027-06-05T14:30:00"),
+        ("14. März 19 Uhr", "2027-03-14T19:00:00", None),
+        ("samedi 30 janvier à 20h30", "2027-01-30T20:30:00", None),
+        ("14-16 May", "2027-05-14T00:00:00", "2027-05-16T00:00:00"),
+        ("Fri 30 April - Sun 2 May", "2027-04-30T00:00:00", "2027-05-02T00:00:00"),
+        ("30 April - 2 May 2028", "2028-04-30T00:00:00", "2028-05-02T00:00:00"),
+        ("14.-16.05.2027", "2027-05-14T00:00:00", "2027-05-16T00:00:00"),
+        ("14\nMAY\n\n8pm", "2027-05-14T20:00:00", None),
+        ("14 May 19.30", "2027-05-14T19:30:00", None),
+        ("14 May\nTickets 12.50", "2027-05-14T00:00:00", None),
+        ("14 May\nTickets from 15", "2027-05-14T00:00:00", None),
+        ("May 14\n5:30", "2027-05-14T17:30:00", None),
+        ("May 14\nDoors 7pm\nShow 8pm", "2027-05-14T20:00:00", None),
+        ("2027年5月14日(金) 開場18:00 開演18:30", "2027-05-14T18:30:00", None),
+        ("14 May\n10 AM -\n4 PM", "2027-05-14T10:00:00", "2027-05-14T16:00:00"),
+        ("Start: May 14 6pm\nEnd: May 16 9am", "2027-05-14T18:00:00", "2027-05-16T09:00:00"),
+        ("RSVP by May 1\nMay 14 at 6pm", "2027-05-14T18:00:00", None),
+    ],
+)
+def test_the_start_and_the_end_are_read(read_poster, text, expected_start, expected_end):
+    fields = read_poster(f"# Spring Gala\n{text}")
+
+    assert (fields["start"], fields["end"]) == (expected_start, expected_end)
+
+
+def test_a_date_without_a_year_lies_ahead(read_poster):
+    fields = read_poster("Fri 8 Jan", captured_at="2026-12-20T12:00:00")
+
+    assert fields["start"] == "2027-01-08T00:00:00"
+
+
+def test_the_language_of_the_poster_outranks_the_locale_of_the_phone(read_poster):
+    fields = read_poster("# Fête de la musique\nEntrée libre pour tous\n03/04/2027", locale="en-US")
+
+    assert fields["start"] == "2027-04-03T00:00:00"
+
+
+def test_the_first_of_several_equal_dates_is_uncertain(extract_text):
+    reply = extract_text("# Spring Tour\n14 May\n21 May\n28 May", "poster")
+
+    assert reply["fields"]["start"] == "2027-05-14T00:00:00"
+    assert "start" in reply["uncertainFields"]
+
+
+def test_a_poster_without_a_date_has_no_start(read_poster):
+    assert read_poster("# Spring Gala\nComing soon")["start"] is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_location"),
+    [
+        ("14 May\nWhere: The Old Mill", "The Old Mill"),
+        ("14 May, 7pm at The Old Mill", "The Old Mill"),
+        ("Town Hall · 14 May", "Town Hall"),
+        ("14 May\nThe Old Mill\n12 River Road", "The Old Mill, 12 River Road"),
+        ("14 May\nBring a friend and dance in the street all night.\nTOWN HALL", "Town Hall"),
+        ("5月14日\n会場：青葉市民ホール", "青葉市民ホール"),
+        ("14 May\nwww.gala.example.com", None),
+    ],
+)
+def test_the_location_is_read(read_poster, text, expected_location):
+    assert read_poster(f"# Spring Gala\n{text}")["location"] == expected_location
+
+
+def test_a_large_date_is_not_the_title(read_poster):
+    assert read_poster("# SATURDAY\n# 15 MAY\n## Plant Swap\nAll welcome")["title"] == "Plant Swap"
+
+
+def test_a_ticket_is_read_by_its_labels(extract_text):
+    reply = extract_text("""
+        ## Your tickets
+        Ordered    3 Jan 2027 10:42
+        Event      Winter Strings
+        Date       6 Feb 2027 20:00
+        Venue      The Old Mill
+    """)
+
+    assert reply["kind"] == "poster"
+    assert [reply["fields"][name] for name in ("title", "start", "location")] == [
+        "Winter Strings",
+        "2027-02-06T20:00:00",
+        "The Old Mill",
+    ]

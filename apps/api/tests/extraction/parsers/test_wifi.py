@@ -1,0 +1,83 @@
+import pytest
+
+
+def test_the_sample_sticker_gives_the_wifi_key(client, read_sample):
+    reply = client.post("/extract", files={"image": read_sample("router-sticker.jpg")}).json()
+
+    assert reply["kind"] == "wifi"
+    assert reply["fields"] == {
+        "ssid": "CasaLimone_5G",
+        "password": "lago-sole-48",
+        "security": "WPA",
+        "isHidden": False,
+        "isWpa3": False,
+    }
+
+
+def test_the_wifi_key_outranks_the_admin_password_and_the_wps_pin(extract_text):
+    reply = extract_text("""
+        Admin password: Zk4r8PuA
+        WPS PIN: 17740263
+        SSID: Attic
+        Wi-Fi key: MapleTree4471
+    """)
+
+    assert reply["fields"]["password"] == "MapleTree4471"
+
+
+def test_the_password_under_a_username_is_not_the_wifi_key(extract_text):
+    reply = extract_text("Username: root\nPassword: Zk4r8PuA\nSSID: Attic\nPassword: maple-4471")
+
+    assert reply["fields"]["password"] == "maple-4471"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_ssid"),
+    [
+        ("Network: Corner Cafe WiFi\nPassword: maple-4471", "Corner Cafe WiFi"),
+        ("WIFI PASSWORD\nID: corner\nPW: maple-4471", "corner"),
+        ("Wi-Fi\nID : corner / PW : maple-4471", "corner"),
+        ("Wi-Fi\nID corner_5G\nPW maple-4471", "corner_5G"),
+        ("Wi-Fi\nI D : corner\nP W : maple-4471", "corner"),
+        ("Wi-Fi\nID.corner\nPW.maple-4471", "corner"),
+        ("WIFI\ncorner / maple-4471", "corner"),
+        ("corner_5G\nPW: maple-4471", "corner_5G"),
+        ("WiFi: Guest\nPassword: maple-4471", "Guest"),
+        ("Free WiFi\nNetwork Guest\nPassword maple-4471", "Guest"),
+        ("Free WiFi\nNETWORK\nGuest WiFi\nPASSWORD\nmaple-4471", "Guest WiFi"),
+        ("Free WiFi\nNETWORK\nCorner Network\nPASSWORD\nmaple-4471", "Corner Network"),
+        ("Free WiFi!\nCorner Guest\npassword\nmaple-4471", "Corner Guest"),
+        ("Wireless name     Wireless password\nAttic-5G          maple-4471", "Attic-5G"),
+        ("WLAN-Name (SSID):    WLAN-R8T4\nWLAN-Schlüssel:      maple-4471", "WLAN-R8T4"),
+        ("Free WiFi\nPlease connect to Corner-Guest\nThe password is “maple-4471”", "Corner-Guest"),
+        ("와이파이\n아이디 corner\n비밀번호 maple-4471", "corner"),
+        ("WiFi名称corner\n密码maple-4471", "corner"),
+        ("# FREE\n# Wi-Fi\nCorner_Wifi\nmaple-4471", "Corner_Wifi"),
+    ],
+)
+def test_a_sign_is_read(extract_text, text, expected_ssid):
+    fields = extract_text(text)["fields"]
+
+    assert (fields.get("ssid"), fields.get("password")) == (expected_ssid, "maple-4471")
+
+
+def test_values_without_labels_are_uncertain(extract_text):
+    assert extract_text("Wi-Fi\ncorner\nmaple-4471")["uncertainFields"] == ["ssid", "password"]
+
+
+def test_a_key_printed_in_groups_is_joined(extract_text):
+    reply = extract_text("SSID: Attic\nWPA key: 7F3A C92E 41D6 B8")
+
+    assert reply["fields"]["password"] == "7F3AC92E41D6B8"
+
+
+def test_a_key_with_look_alike_characters_is_uncertain(extract_text):
+    assert extract_text("SSID: Attic\nWPA key: x7O4kI9w")["uncertainFields"] == ["password"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_security"),
+    [("No password needed", "nopass"), ("WEP key: 1A2B3C4D5E", "WEP")],
+)
+def test_the_printed_security_is_read(extract_text, text, expected_security):
+    assert extract_text(f"SSID: Attic\n{text}")["fields"]["security"] == expected_security
