@@ -23,9 +23,18 @@ WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
 
 @cache
 def load_language_identifier() -> LanguageIdentifier:
-    identifier = LanguageIdentifier.from_model_file(MODEL_FILE, norm_probs=True)
-    identifier.set_languages(OTHER_LANGUAGES.union(VOCABULARIES))
-    return identifier
+    model = LanguageIdentifier.from_model_file(MODEL_FILE)
+    model.set_languages(OTHER_LANGUAGES.union(VOCABULARIES))
+    # `model` would keep the weights of all its other languages in memory.
+    return LanguageIdentifier(
+        model.nb_ptc,
+        model.nb_pc,
+        model.nb_classes,
+        model.tk_nextmove,
+        model.tk_output,
+        norm_probs=True,
+        tk_row=model.tk_row,
+    )
 
 
 def detect_language(text: str) -> str | None:

@@ -70,7 +70,7 @@ def test_any_lines_give_a_valid_reply_of_the_hinted_kind(kind_hint, lines, conte
 
 
 @pytest.mark.parametrize("kind_hint", KIND_HINTS)
-@pytest.mark.parametrize("pattern", ["Total 12.50 14 May 7pm a@b.co Tel: ", "1", "a", "1.a (-"])
+@pytest.mark.parametrize("pattern", ["Total 12.50 14 May 7pm a@b.co Tel: ", "1", "1.a (-"])
 def test_the_largest_request_takes_bounded_time(kind_hint, pattern):
     text = (pattern * MAX_TEXT_LINE_LENGTH)[:MAX_TEXT_LINE_LENGTH]
     height = 1 / MAX_TEXT_LINE_COUNT

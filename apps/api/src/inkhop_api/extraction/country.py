@@ -2,44 +2,58 @@
 
 import re
 from collections import Counter
+from collections.abc import Iterator
 
+import phonenumbers
 from babel import Locale
 from babel.core import get_global
-from phonenumbers import COUNTRY_CODE_TO_REGION_CODE, SUPPORTED_REGIONS
 
 from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, read_lists
 from inkhop_api.extraction.locale_tags import get_territory
 from inkhop_api.text_folding import fold_text
 
 MARKER_PATTERNS = [
-    (country, re.compile(rf"\b(?:{marker})\b", re.MULTILINE))
+    (country, re.compile(rf"(?<![a-z0-9])(?:{marker})(?![a-z0-9])", re.MULTILINE))
     for country, markers in read_lists(KEYWORDS_DIRECTORY / "countries.toml").items()
     for marker in markers
 ]
-COUNTRIES_BY_NAME = {
-    fold_text(name): country
-    for country, name in Locale("en").territories.items()
-    if country in SUPPORTED_REGIONS
-}
+# Time zones are named after major cities.
+COUNTRIES_BY_PLACE = {
+    zone.rpartition("/")[2].replace("_", " ").lower(): country
+    for zone, country in get_global("zone_territories").items()
+} | {fold_text(name): country for country, name in Locale("en").territories.items()}
+AMBIGUOUS_PLACES = {"center", "georgia", "jersey", "jordan", "turkey"}
 # Country domains that are mostly used as generic ones.
 GENERIC_DOMAINS = {"ai", "cc", "co", "fm", "gl", "io", "ly", "me", "to", "tv"}
 
 CALLING_CODE_PATTERN = re.compile(r"\+([0-9]{1,3})[ ().-]{1,2}[0-9][0-9 ().-]{6}")
 DOMAIN_PATTERN = re.compile(r"(?:www\.|@)[a-z0-9.-]{2,60}\.([a-z]{2})(?![a-z.])")
-ADDRESS_ENDING_PATTERN = re.compile(r", ?([a-z][a-z ]{3,24})[ .0-9]*$", re.MULTILINE)
+NORTH_AMERICAN_PHONE_PATTERN = re.compile(
+    r"(?<![0-9-])(?:\([2-9][0-9]{2}\)[ -]?|[2-9][0-9]{2}[.-])[0-9]{3}[.-][0-9]{4}(?![0-9-])"
+)
+ADDRESS_ENDING_PATTERN = re.compile(
+    r"(?:, ?|[0-9]{4} )([a-z][a-z ]{2,24}[a-z])[ .,0-9]*$", re.MULTILINE
+)
 
 
 def detect_country(folded_text: str) -> str | None:
     """Return the ISO 3166 code that the addresses and identifiers in `folded_text` point to."""
-    countries = [country for country, pattern in MARKER_PATTERNS if pattern.search(folded_text)]
-    for calling_code in CALLING_CODE_PATTERN.findall(folded_text)[:1]:
-        countries += COUNTRY_CODE_TO_REGION_CODE.get(int(calling_code), ())[:1]
-    domains = set(DOMAIN_PATTERN.findall(folded_text)) - GENERIC_DOMAINS
-    countries += sorted(map(str.upper, domains))
-    names = ADDRESS_ENDING_PATTERN.findall(folded_text)
-    countries += [COUNTRIES_BY_NAME[name] for name in names if name in COUNTRIES_BY_NAME]
-    votes = Counter(country for country in countries if country in SUPPORTED_REGIONS)
+    votes = Counter(
+        code for code in find_country_codes(folded_text) if code in phonenumbers.SUPPORTED_REGIONS
+    )
     return votes.most_common(1)[0][0] if votes else None
+
+
+def find_country_codes(folded_text: str) -> Iterator[str | None]:
+    """Yield a code for each piece of evidence, the most reliable first."""
+    yield from (country for country, pattern in MARKER_PATTERNS if pattern.search(folded_text))
+    if calling_code := CALLING_CODE_PATTERN.search(folded_text):
+        yield phonenumbers.region_code_for_country_code(int(calling_code[1]))
+    if phone := NORTH_AMERICAN_PHONE_PATTERN.search(folded_text):
+        yield phonenumbers.region_code_for_number(phonenumbers.parse(phone[0], "US"))
+    yield from map(str.upper, sorted(set(DOMAIN_PATTERN.findall(folded_text)) - GENERIC_DOMAINS))
+    places = set(ADDRESS_ENDING_PATTERN.findall(folded_text)) - AMBIGUOUS_PLACES
+    yield from map(COUNTRIES_BY_PLACE.get, sorted(places))
 
 
 def get_likely_country(language: str) -> str | None:

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cached_property
-from statistics import median
+from statistics import median, median_low
 
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.rows import Row, group_rows
@@ -41,7 +41,7 @@ class Layout:
 
     @cached_property
     def body_text_size(self) -> float:
-        return median(line.text_size for line in self.lines)
+        return median_low(line.text_size for line in self.lines)
 
     @cached_property
     def _row_indexes(self) -> dict[Line, int]:

@@ -11,6 +11,7 @@ from inkhop_api.text_folding import fold_text
 
 # The height of a line of text over the width of one narrow character.
 TYPICAL_GLYPH_ASPECT_RATIO = 2.2
+MAX_IMPLIED_HEIGHT_RATIO = 1.4
 WIDE_CHARACTER_PATTERN = re.compile("[\u3000-\ud7a3\uff01-\uff60]")
 
 
@@ -59,8 +60,9 @@ class Line:
     @cached_property
     def text_size(self) -> float:
         """The height, steadied by the character width: descenders and padding change a box."""
-        character_width = max(self.width, 1) / self.column_count
-        return math.sqrt(self.height * character_width * TYPICAL_GLYPH_ASPECT_RATIO)
+        implied_height = TYPICAL_GLYPH_ASPECT_RATIO * max(self.width, 1) / self.column_count
+        # The bound covers letter-spaced text, and lines of which OCR dropped characters.
+        return math.sqrt(self.height * min(implied_height, MAX_IMPLIED_HEIGHT_RATIO * self.height))
 
     @property
     def center_x(self) -> float:

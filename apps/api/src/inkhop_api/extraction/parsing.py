@@ -1,16 +1,21 @@
 """From text lines to field candidates: layout, kind, then that kind's parser."""
 
+from bisect import bisect
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import accumulate
 
 from inkhop_api.extraction.barcodes.merging import merge_candidates
 from inkhop_api.extraction.barcodes.reader import BarcodeExtraction
 from inkhop_api.extraction.classifier import classify_layout
 from inkhop_api.extraction.engine import CaptureContext, RawExtraction
 from inkhop_api.extraction.fields import CaptureKind
-from inkhop_api.extraction.layout import build_layout
+from inkhop_api.extraction.layout import Layout, build_layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.parsers.registry import PARSERS
+
+# Bounds the time spent searching for fields. A dense page has about a quarter of this.
+MAX_SEARCHED_CHARACTER_COUNT = 20_000
 
 
 def parse_lines(
@@ -18,9 +23,17 @@ def parse_lines(
 ) -> RawExtraction:
     """Parse `lines`, which must not be empty, as `kind`, or else as the best-scoring kind."""
     layout = build_layout(lines)
-    kind = kind or classify_layout(layout, context)
-    candidates = PARSERS[kind].parse(layout, context)
+    leading_layout = truncate_layout(layout)
+    kind = kind or classify_layout(leading_layout, context)
+    parser = PARSERS[kind]
+    candidates = parser.parse(layout if "body" in parser.main_fields else leading_layout, context)
     return RawExtraction(kind, candidates, layout.text, layout.language)
+
+
+def truncate_layout(layout: Layout) -> Layout:
+    character_counts = list(accumulate(len(line.text) for line in layout.lines))
+    line_count = bisect(character_counts, MAX_SEARCHED_CHARACTER_COUNT) + 1
+    return build_layout(layout.lines[:line_count]) if line_count < len(layout.lines) else layout
 
 
 def parse_with_barcode(

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from inkhop_api.extraction.candidates import create_candidate
+from inkhop_api.extraction.candidates import create_candidate, has_low_confidence
 from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.headings import Paragraph, are_stacked
@@ -18,14 +18,18 @@ MIN_HEADING_SIZE = 1.2
 MIN_DISPLAY_SIZE = 2.2
 # The factor by which a line at the bottom must be larger than one at the top to outrank it.
 BOTTOM_SIZE_FACTOR = 1.8
+POORLY_READ_FACTOR = 0.7
+LOWER_CASE_FACTOR = 0.75
 MIN_FULL_WORD_COLUMN_COUNT = 4
 
 
 def find_title(layout: Layout, lines: Sequence[Line]) -> Paragraph | None:
-    """Return the most prominent of `lines`, with those above and below it that continue it."""
+    """Return the most prominent of `lines`, with those that continue it, or else the first."""
     if not (eligible_lines := [line for line in lines if can_be_title(line)]):
         return None
     main_line = max(eligible_lines, key=lambda line: score_prominence(line, layout))
+    if not is_large(main_line, layout):
+        return Paragraph((eligible_lines[0],))
     min_size = MIN_CONTINUATION_SIZE_RATIO * layout.get_relative_text_size(main_line)
     min_size = min(max(min_size, MIN_HEADING_SIZE), MIN_DISPLAY_SIZE)
     large_lines = {
@@ -49,11 +53,17 @@ def can_be_title(line: Line) -> bool:
     )
 
 
+def is_large(line: Line, layout: Layout) -> bool:
+    return layout.get_relative_text_size(line) >= MIN_HEADING_SIZE
+
+
 def score_prominence(line: Line, layout: Layout) -> float:
-    """Large, high on the page, and longer than the fragments that OCR finds in pictures."""
+    """Large, high on the page, and unlike the fragments that OCR finds in pictures."""
     length_factor = min(line.column_count / MIN_FULL_WORD_COLUMN_COUNT, 1)
     position_divisor = 1 + (BOTTOM_SIZE_FACTOR - 1) * layout.get_relative_top(line)
-    return line.text_size * length_factor / position_divisor
+    legibility_factor = POORLY_READ_FACTOR if has_low_confidence(line) else 1
+    case_factor = LOWER_CASE_FACTOR if line.text[0].islower() else 1
+    return line.text_size * length_factor * legibility_factor * case_factor / position_divisor
 
 
 def create_title(paragraph: Paragraph) -> Candidate[str]:

@@ -44,6 +44,16 @@ def test_a_date_whose_order_only_the_phone_suggests_is_uncertain(extract_text):
     assert "date" in reply["uncertainFields"]
 
 
+def test_the_day_of_the_capture_outranks_the_local_date_order(read_fields):
+    fields = read_fields("03/04/2026", locale="en-US", captured_at="2026-04-03T19:00:00")
+
+    assert fields["date"] == "2026-04-03"
+
+
+def test_a_japanese_date_may_start_with_a_short_year(read_fields):
+    assert read_fields("26/12/18 13:09", "合計  ¥990")["date"] == "2026-12-18"
+
+
 def test_a_date_without_a_year_lies_in_the_past(read_fields):
     assert read_fields("18 Dec", captured_at="2027-01-03T10:00:00")["date"] == "2026-12-18"
 

@@ -11,7 +11,7 @@ from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.markdown import find_indented_lines, render_markdown, split_marker
-from inkhop_api.extraction.titles import MIN_HEADING_SIZE, create_title, find_title
+from inkhop_api.extraction.titles import create_title, find_title, is_large
 
 KEYWORDS = load_keywords("document")
 
@@ -20,22 +20,20 @@ FALLBACK_SCORE = 0.4
 MAX_COUNTED_KEYWORDS = 2
 KEYWORD_WEIGHT = 0.15
 PROSE_LINE_WEIGHT = 0.08
-MAX_COUNTED_PROSE_LINES = 10
+MAX_STRUCTURE_SCORE = 0.6
 MIN_PROSE_COLUMN_COUNT = 34
 LIST_ITEM_WEIGHT = 0.1
+MIN_LIST_ITEM_COUNT = 3
 MAX_COUNTED_LIST_ITEMS = 4
 LARGE_WRITING_WEIGHT = 0.03
 MIN_LARGE_WRITING_HEIGHT_FRACTION = 0.03
 
 
 def score_document(layout: Layout, context: CaptureContext) -> float:
-    prose_line_count = sum(map(is_prose, layout.lines))
+    structure_score = PROSE_LINE_WEIGHT * sum(map(is_prose, layout.lines)) + score_lists(layout)
+    keyword_count = max(count_keywords(layout, list_name) for list_name in KEYWORDS)
     return (
-        FALLBACK_SCORE
-        + PROSE_LINE_WEIGHT * min(prose_line_count, MAX_COUNTED_PROSE_LINES)
-        + score_lists(layout)
-        + KEYWORD_WEIGHT * count_keywords(layout, "printed_matter")
-        + KEYWORD_WEIGHT * count_keywords(layout, "board_notes")
+        FALLBACK_SCORE + min(structure_score, MAX_STRUCTURE_SCORE) + KEYWORD_WEIGHT * keyword_count
     )
 
 
@@ -48,8 +46,10 @@ def score_whiteboard(layout: Layout, context: CaptureContext) -> float:
 
 
 def score_lists(layout: Layout) -> float:
-    lines = [line for line in layout.lines if line.is_mostly_letters]
+    lines = [line for line in layout.lines if line.is_mostly_letters and " " in line.text]
     list_items = find_indented_lines(lines) | {line for line in lines if split_marker(line.text)[0]}
+    if len(list_items) < MIN_LIST_ITEM_COUNT:
+        return 0
     return LIST_ITEM_WEIGHT * min(len(list_items), MAX_COUNTED_LIST_ITEMS)
 
 
@@ -70,7 +70,7 @@ def parse_document(page_layout: Layout, context: CaptureContext) -> FieldCandida
     if not (paragraph := find_title(layout, layout.lines)):
         return {"body": create_body(layout, layout.lines)}
     title, first_line = create_title(paragraph), paragraph.lines[0]
-    if layout.get_relative_text_size(first_line) < MIN_HEADING_SIZE:
+    if not is_large(first_line, layout):
         title = replace(title, is_uncertain=True)
         if is_prose(first_line):
             return {"title": title, "body": create_body(layout, layout.lines)}

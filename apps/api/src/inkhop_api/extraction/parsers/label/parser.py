@@ -1,7 +1,10 @@
 """The kind "other": price tags, product labels, and photos with next to no text."""
 
+import re
+
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.currency import extract_currency
+from inkhop_api.extraction.currency_marks import CURRENCY_MARK_PATTERN
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
 from inkhop_api.extraction.headings import Paragraph, group_paragraphs
 from inkhop_api.extraction.layout import Layout
@@ -14,28 +17,47 @@ from inkhop_api.extraction.parsers.label.prices import (
 )
 from inkhop_api.extraction.titles import can_be_title, create_title
 
-PROMINENT_PRICE_WEIGHT = 0.7
-PRICE_WEIGHT = 0.35
+PRICE_WEIGHT = 0.4
+PROMINENT_PRICE_WEIGHT = 0.3
+PACKAGE_SIZE_WEIGHT = 0.25
+ARTICLE_NUMBER_WEIGHT = 0.2
 PRICE_TAG_WORD_WEIGHT = 0.15
-PRODUCT_DETAIL_WEIGHT = 0.45
-MAX_COUNTED_KEYWORDS = 3
+PRODUCT_DETAIL_WEIGHT = 0.5
+MAX_COUNTED_KEYWORDS = 2
 NO_LEGIBLE_TEXT_SCORE = 0.5
 MIN_LEGIBLE_COLUMN_COUNT = 3
-MAX_PRICE_TAG_LINE_COUNT = 25
+MAX_PRICE_TAG_TEXT_LENGTH = 400
 MIN_CERTAIN_PROMINENCE_RATIO = 1.2
 TYPICAL_NAME_LENGTH = 25
 MAX_NAME_LINE_COUNT = 2
+
+PACKAGE_SIZE_PATTERN = re.compile(r"[0-9] ?(?:[cm]?l|k?g|gm|oz|lb|ct|pk|pack)\b")
+ARTICLE_NUMBER_PATTERN = re.compile(r"[0-9]{5,6} ?[0-9]{5,7}")
 
 
 def score_label(layout: Layout, context: CaptureContext) -> float:
     if sum(line.column_count for line in layout.lines) < MIN_LEGIBLE_COLUMN_COUNT:
         return NO_LEGIBLE_TEXT_SCORE
-    score = PRODUCT_DETAIL_WEIGHT * count_keywords(layout, "product_details")
-    if len(layout.lines) <= MAX_PRICE_TAG_LINE_COUNT and (prices := find_prices(layout)):
-        is_prominent = prices[0].prominence >= MIN_PROMINENT_RELATIVE_HEIGHT
-        score += PROMINENT_PRICE_WEIGHT if is_prominent and not prices[0].is_guess else PRICE_WEIGHT
-        score += PRICE_TAG_WORD_WEIGHT * count_keywords(layout, "price_tag")
-    return score
+    product_score = PRODUCT_DETAIL_WEIGHT * count_keywords(layout, "product_details")
+    return max(product_score, score_price_tag(layout))
+
+
+def score_price_tag(layout: Layout) -> float:
+    if len(layout.text) > MAX_PRICE_TAG_TEXT_LENGTH:
+        return 0
+    prices = find_prices(layout)
+    if not prices and not CURRENCY_MARK_PATTERN.search(layout.text):
+        return 0
+    is_price_prominent = any(
+        price.prominence >= MIN_PROMINENT_RELATIVE_HEIGHT and not price.is_guess for price in prices
+    )
+    return (
+        PRICE_WEIGHT * bool(prices)
+        + PROMINENT_PRICE_WEIGHT * is_price_prominent
+        + PRICE_TAG_WORD_WEIGHT * count_keywords(layout, "price_tag")
+        + PACKAGE_SIZE_WEIGHT * bool(PACKAGE_SIZE_PATTERN.search(layout.folded_text))
+        + ARTICLE_NUMBER_WEIGHT * bool(ARTICLE_NUMBER_PATTERN.search(layout.text))
+    )
 
 
 def count_keywords(layout: Layout, list_name: str) -> int:

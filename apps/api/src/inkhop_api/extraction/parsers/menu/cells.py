@@ -13,11 +13,13 @@ from inkhop_api.extraction.money import PrintedAmount, find_amounts
 from inkhop_api.extraction.rows import Row
 
 MAX_UNFORMATTED_PRICE = 9999
+MIN_COMMON_FORM_SHARE = 0.2
 MAX_COLUMN_COUNT = 4
 LEADER_CHARACTERS = " .…·_-–—:|/=*"
 
 # Between the prices of several sizes, or after the last one.
 PRICE_SEPARATOR_PATTERN = re.compile(r"[ /|.,*-]{0,4}[^\W\d]?[ /|]{0,3}")
+MISREAD_MARK_PATTERN = re.compile(r"\b[A-Za-z]{1,2}$")
 WORD_PATTERN = re.compile(r"[^\W\d_]{2}")
 
 
@@ -31,20 +33,38 @@ class Cell:
         """The text before the price or, if the price comes first, after it."""
         if not self.price:
             return self.line.text
-        parts = (self.line.text[: self.price.start], self.line.text[self.price.end :])
+        parts = (
+            MISREAD_MARK_PATTERN.sub("", self.line.text[: self.price.start]),
+            self.line.text[self.price.end :],
+        )
         return next((part.strip(LEADER_CHARACTERS) for part in parts if has_words(part)), "")
+
+    @property
+    def has_misread_price(self) -> bool:
+        """True if letters touch the price, as when "$12" is read as "S12" or "SI2"."""
+        return bool(self.price and MISREAD_MARK_PATTERN.search(self.line.text, 0, self.price.start))
 
 
 def read_cells(layout: Layout, currency: str | None = None) -> list[Cell]:
-    """Bare whole numbers count as prices only on a menu that mostly prints its prices so."""
     lines = [line for row in layout.rows for line in attach_prices(row)]
     prices = [find_price(line.text, currency) for line in lines]
-    formatted_prices = [
-        price if price and price.is_formatted_as_money else None for price in prices
+    plausible_prices = select_plausible_prices([price for price in prices if price])
+    return [
+        Cell(line, price if price in plausible_prices else None)
+        for line, price in zip(lines, prices, strict=True)
     ]
-    if 2 * sum(map(bool, formatted_prices)) > sum(map(bool, prices)):
-        prices = formatted_prices
-    return [Cell(line, price) for line, price in zip(lines, prices, strict=True)]
+
+
+def select_plausible_prices(prices: list[PrintedAmount]) -> set[PrintedAmount]:
+    """Beside formatted prices, bare whole numbers count only if common and of a similar size."""
+    formatted_prices = [price for price in prices if price.is_formatted_as_money]
+    if len(formatted_prices) < MIN_COMMON_FORM_SHARE * len(prices):
+        return set(prices)
+    if len(formatted_prices) >= (1 - MIN_COMMON_FORM_SHARE) * len(prices):
+        return set(formatted_prices)
+    values = [price.value for price in formatted_prices]
+    min_value, max_value = min(values) / 2, max(values) * 2
+    return {price for price in prices if min_value <= price.value <= max_value}
 
 
 def split_cell_blocks(cells: list[Cell]) -> list[list[Cell]]:

@@ -7,6 +7,7 @@ from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.engine import Candidate
+from inkhop_api.extraction.food_words import count_food_words
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.parsers.menu.cells import Cell, has_words, split_cell_blocks
 from inkhop_api.text_folding import fold_text
@@ -17,6 +18,8 @@ MAX_GAP_WITHIN_DISH = 0.8
 MIN_GAP_DIFFERENCE = 0.25
 MIN_HEADING_HEIGHT_RATIO = 1.5
 MAX_ADJOINING_CELLS = 4
+# With fewer prices per line of food, every such line is a dish, as on a set menu.
+MIN_PRICED_SHARE = 0.2
 MAX_SECTION_HEADING_WORDS = 3
 
 NUMBERING_PATTERN = re.compile(r"^(?:[\W_]+|[A-Z]?[0-9]{1,3}[a-z]?[.)] ?(?![0-9]))")
@@ -26,11 +29,11 @@ REFERENCE_PATTERN = re.compile(r" ?\((?:[0-9]{1,2}|[A-Za-z](?=[,.)]))[0-9A-Z,. ]
 
 def extract_dishes(cells: list[Cell]) -> list[Candidate[object]]:
     blocks = split_cell_blocks(cells)
-    if not any(cell.price for cell in cells):
-        groups = [[cell] for block in blocks for cell in block if is_unpriced_dish(cell)]
-    else:
-        is_price_last = are_prices_below_names(blocks)
-        groups = [group for block in blocks for group in group_dishes(block, is_price_last)]
+    is_price_last = are_prices_below_names(blocks)
+    groups = [group for block in blocks for group in group_dishes(block, is_price_last)]
+    food_groups = [[cell] for block in blocks for cell in block if names_food(cell)]
+    if len(groups) < MIN_PRICED_SHARE * len(food_groups):
+        groups = food_groups
     return [create_dish(group) for group in groups if is_dish_name(group[0])]
 
 
@@ -85,8 +88,8 @@ def is_section(cell: Cell) -> bool:
     )
 
 
-def is_unpriced_dish(cell: Cell) -> bool:
-    return bool(KEYWORDS["dishes"].search(cell.line.folded_text)) and not is_section(cell)
+def names_food(cell: Cell) -> bool:
+    return count_food_words(cell.line.folded_text) > 0 and not is_section(cell)
 
 
 def is_dish_name(cell: Cell) -> bool:
@@ -107,4 +110,5 @@ def create_dish(group: list[Cell]) -> Candidate[object]:
         "description": description if "(" in description else description.replace(")", ""),
         "price": price,
     }
-    return create_candidate(dish, [cell.line for cell in group if cell is group[0] or cell.price])
+    lines = [cell.line for cell in group if cell is group[0] or cell.price]
+    return create_candidate(dish, lines, is_uncertain=any(cell.has_misread_price for cell in group))

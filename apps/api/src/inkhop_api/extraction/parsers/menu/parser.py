@@ -1,9 +1,11 @@
 """Menus and price lists."""
 
-from itertools import takewhile
+import math
 
 from inkhop_api.extraction.currency import extract_currency
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
+from inkhop_api.extraction.food_words import count_food_words
+from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.parsers.menu.cells import Cell, read_cells
 from inkhop_api.extraction.parsers.menu.dishes import (
@@ -12,32 +14,48 @@ from inkhop_api.extraction.parsers.menu.dishes import (
     is_dish_name,
     is_section,
 )
-from inkhop_api.extraction.titles import create_title, find_title
+from inkhop_api.extraction.titles import create_title, find_title, is_large
+
+RECEIPT_KEYWORDS = load_keywords("receipt")
 
 FORMATTED_PRICE_WEIGHT = 0.11
 BARE_PRICE_WEIGHT = 0.04
-MAX_PRICE_SCORE = 0.7
-DISH_WEIGHT = 0.08
-MAX_COUNTED_DISHES = 5
+MAX_PRICE_SCORE = 0.8
+FOOD_WORD_WEIGHT = 0.06
+MAX_COUNTED_FOOD_WORDS = 15
+PRICED_FOOD_WEIGHT = 0.4
+MIN_PRICED_FOOD_COUNT = 3
 SECTION_WEIGHT = 0.15
 MAX_COUNTED_SECTIONS = 3
 TITLE_WEIGHT = 0.25
+# Receipts and recipes list food too.
+OTHER_FOOD_LIST_FACTOR = 0.5
+MIN_RECIPE_WORD_COUNT = 2
 
 
 def score_menu(layout: Layout, context: CaptureContext) -> float:
     cells = read_cells(layout)
-    price_score = sum(
+    price_weights = [
         FORMATTED_PRICE_WEIGHT if cell.price.is_formatted_as_money else BARE_PRICE_WEIGHT
         for cell in cells
         if cell.price
-    )
-    dish_count = KEYWORDS["dishes"].count_distinct(layout.folded_text)
+    ]
+    food_word_count = count_food_words(layout.folded_text)
     section_count = sum(is_section(cell) for cell in cells if not cell.price)
-    return (
-        min(price_score, MAX_PRICE_SCORE)
-        + DISH_WEIGHT * min(dish_count, MAX_COUNTED_DISHES)
+    score = (
+        min(sum(price_weights), MAX_PRICE_SCORE)
+        + FOOD_WORD_WEIGHT * min(food_word_count, MAX_COUNTED_FOOD_WORDS)
+        + PRICED_FOOD_WEIGHT * (min(len(price_weights), food_word_count) >= MIN_PRICED_FOOD_COUNT)
         + SECTION_WEIGHT * min(section_count, MAX_COUNTED_SECTIONS)
         + TITLE_WEIGHT * bool(KEYWORDS["titles"].search(layout.folded_text))
+    )
+    return score * (OTHER_FOOD_LIST_FACTOR if is_receipt_or_recipe(layout.folded_text) else 1)
+
+
+def is_receipt_or_recipe(folded_text: str) -> bool:
+    is_recipe = KEYWORDS["recipe_words"].count_distinct(folded_text) >= MIN_RECIPE_WORD_COUNT
+    return is_recipe or any(
+        RECEIPT_KEYWORDS[name].search(folded_text) for name in ("total", "subtotal", "final_total")
     )
 
 
@@ -53,10 +71,14 @@ def parse_menu(layout: Layout, context: CaptureContext) -> FieldCandidates:
 
 def extract_title(layout: Layout, cells: list[Cell]) -> Candidate[str] | None:
     """Return the largest text above the first section heading or dish."""
-    header_cells = takewhile(
-        lambda cell: not (is_section(cell) or (cell.price and is_dish_name(cell))), cells
+    body_top = min(
+        (
+            cell.line.top
+            for cell in cells
+            if is_section(cell) or (cell.price and is_dish_name(cell))
+        ),
+        default=math.inf,
     )
-    header_bottom = max((cell.line.bottom for cell in header_cells), default=None)
-    lines = [line for line in layout.lines if header_bottom and line.center_y < header_bottom]
+    lines = [line for line in layout.lines if line.center_y < body_top and is_large(line, layout)]
     paragraph = find_title(layout, lines)
     return create_title(paragraph) if paragraph else None

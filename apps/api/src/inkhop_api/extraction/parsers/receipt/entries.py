@@ -18,6 +18,8 @@ from inkhop_api.extraction.parsers.receipt.roles import (
 from inkhop_api.extraction.rows import Row
 
 MAX_AMOUNTS_PER_ROW = 6
+MIN_COLUMN_COUNT = 2
+MAX_BARE_LABEL_WORD_COUNT = 2
 MAX_TAX_CODE_LENGTH = 6
 MAX_UNGROUPED_VALUE = 1_000_000
 
@@ -60,6 +62,10 @@ def read_entries(layout: Layout, currency: str | None = None) -> list[Entry]:
     pending_role = Role.UNKNOWN
     is_above_sums = True
     for row, amounts in find_row_amounts(layout, currency).items():
+        if is_above_sums and not amounts and count_column_headings(row) >= MIN_COLUMN_COUNT:
+            # The numbers above the table of items are addresses and opening hours.
+            entries.clear()
+            continue
         role = classify_label(row.folded_text)
         if role is Role.UNKNOWN and len(amounts) == 1 and amounts[0].start == 0:
             role = pending_role
@@ -67,7 +73,11 @@ def read_entries(layout: Layout, currency: str | None = None) -> list[Entry]:
             role = Role.ITEM
         if amounts and role is not Role.NON_MONETARY:
             entries.append(Entry(row, role, amounts))
-        if entries and role in SUM_ROLES and not is_column_heading(row):
+        if (
+            entries
+            and role in SUM_ROLES
+            and (amounts or len(row.lines[0].text.split()) <= MAX_BARE_LABEL_WORD_COUNT)
+        ):
             is_above_sums = False
         pending_role = Role.UNKNOWN if amounts else role
     return reclassify_early_payments(entries)
@@ -121,9 +131,8 @@ def is_item_row(row: Row, amounts: list[PrintedAmount]) -> bool:
     return not MULTIPLIER_PATTERN.search(row.folded_text, 0, amounts[-1].start)
 
 
-def is_column_heading(row: Row) -> bool:
-    min_keyword_count = 2 if any(map(str.isdigit, row.text)) else 1
-    return KEYWORDS["column_headings"].count_distinct(row.folded_text) >= min_keyword_count
+def count_column_headings(row: Row) -> int:
+    return KEYWORDS["column_headings"].count_distinct(row.folded_text)
 
 
 def reclassify_early_payments(entries: list[Entry]) -> list[Entry]:

@@ -9,7 +9,7 @@ from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.parsers.receipt.arithmetic import compute_item_totals
 from inkhop_api.extraction.parsers.receipt.entries import (
     Entry,
-    is_column_heading,
+    count_column_headings,
     list_purchase_entries,
 )
 from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS, MAX_LABEL_LENGTH, Role
@@ -19,7 +19,7 @@ QUANTITY = rf"[0-9]{{1,3}} ?(?i:[x×*]|{KEYWORDS['units'].pattern.pattern})\.?|[
 # Quantities and article numbers before and after a name.
 PREFIX_PATTERN = re.compile(rf"^[\W_]*(?:(?:{QUANTITY}|[0-9]{{4,}})(?: |$)){{0,3}}")
 SUFFIX_PATTERN = re.compile(r"(?: [0-9]{5,}(?: [A-Z])?| [0-9]+ ?[xX×@*]| [xX×]| ?[@*:.=#-])+$")
-NAME_PATTERN = re.compile(r"[^\W\d_]{3}|[぀-힣]")
+NAME_PATTERN = re.compile(r"[^\W\d_]{3,}+(?!\d)|[\u3040-\ud7a3]{2}")
 
 
 def extract_items(layout: Layout, entries: list[Entry]) -> list[Candidate[object]]:
@@ -41,7 +41,7 @@ def extract_items(layout: Layout, entries: list[Entry]) -> list[Candidate[object
             items.append(
                 create_candidate(
                     item,
-                    [line for line in lines if line.letter_count] + entry.amount_lines,
+                    [line for line in lines if NAME_PATTERN.search(line.text)] + entry.amount_lines,
                     is_uncertain=is_uncertain,
                 )
             )
@@ -66,7 +66,9 @@ def find_name_row(layout: Layout, amount_row: Row, used_rows: set[Row]) -> Row |
         (
             row
             for row in layout.rows[max(index - 1, 0) : index + 2]
-            if row not in used_rows and NAME_PATTERN.search(row.text) and not is_column_heading(row)
+            if row not in used_rows
+            and NAME_PATTERN.search(row.text)
+            and not count_column_headings(row)
         ),
         None,
     )

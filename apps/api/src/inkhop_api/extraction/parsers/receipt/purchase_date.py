@@ -1,6 +1,5 @@
 """The date of purchase on a receipt."""
 
-from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
@@ -9,7 +8,11 @@ from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.country import detect_country
 from inkhop_api.extraction.currency import INTERNATIONAL_LANGUAGE
 from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
-from inkhop_api.extraction.dates.resolution import ResolvedDate, is_day_first_locale, resolve_date
+from inkhop_api.extraction.dates.resolution import (
+    is_day_first_locale,
+    list_possible_dates,
+    resolve_date,
+)
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext
 from inkhop_api.extraction.layout import Layout
@@ -21,20 +24,25 @@ MONTH_NAME_WEIGHT = 1.5
 TIME_WEIGHT = 1.5
 DATE_LABEL_WEIGHT = 1.5
 RECENCY_WEIGHT = 2.5
-REPETITION_WEIGHT = 0.5
+LOCAL_ORDER_WEIGHT = 0.5
+JUST_BOUGHT_WEIGHT = 0.7
 OTHER_DATE_LABEL_PENALTY = 4.0
 # Rejects a bare "1/2", which is more often a fraction.
 MIN_FORM_SCORE = 1.0
 # A time zone can put the purchase one day after the capture.
 RECENT_AGES_IN_DAYS = range(-1, 400)
+JUST_BOUGHT_AGES_IN_DAYS = range(3)
 
 
 @dataclass(frozen=True)
 class PrintedDate:
     row: Row
     span: DateSpan
-    resolved: ResolvedDate
+    value: date
     form_score: float
+    is_ambiguous: bool
+    # False if day, month and year are read in another order than the locale's.
+    has_local_order: bool
 
 
 def extract_purchase_date(
@@ -48,22 +56,22 @@ def extract_purchase_date(
     ]
     if not printed_dates:
         return None
-    date_counts = Counter(printed.resolved.value for printed in printed_dates)
-    recent_dates = {day for day in date_counts if (capture_date - day).days in RECENT_AGES_IN_DAYS}
-    best_date = max(
-        printed_dates,
-        key=lambda printed: (
-            printed.form_score
-            + RECENCY_WEIGHT * (printed.resolved.value in recent_dates)
-            + REPETITION_WEIGHT * (date_counts[printed.resolved.value] > 1)
-        ),
+    best_date = max(printed_dates, key=lambda printed: score_date(printed, capture_date))
+    is_order_guessed = not best_date.has_local_order or (
+        best_date.is_ambiguous and not printed_locale
     )
-    value = best_date.resolved.value
-    is_order_guessed = best_date.resolved.is_ambiguous and printed_locale is None
-    return create_candidate(
-        value,
-        best_date.row.get_lines_in_span(best_date.span.start, best_date.span.end),
-        is_uncertain=is_order_guessed or value not in recent_dates,
+    is_recent = (capture_date - best_date.value).days in RECENT_AGES_IN_DAYS
+    lines = best_date.row.get_lines_in_span(best_date.span.start, best_date.span.end)
+    return create_candidate(best_date.value, lines, is_uncertain=is_order_guessed or not is_recent)
+
+
+def score_date(printed: PrintedDate, capture_date: date) -> float:
+    age_in_days = (capture_date - printed.value).days
+    return (
+        printed.form_score
+        + LOCAL_ORDER_WEIGHT * printed.has_local_order
+        + RECENCY_WEIGHT * (age_in_days in RECENT_AGES_IN_DAYS)
+        + JUST_BOUGHT_WEIGHT * (age_in_days in JUST_BOUGHT_AGES_IN_DAYS)
     )
 
 
@@ -90,5 +98,10 @@ def read_dates(row: Row, capture_date: date, is_day_first: bool) -> Iterator[Pri
     for span in spans:
         score = row_score + YEAR_WEIGHT * span.has_year + MONTH_NAME_WEIGHT * (not span.is_numeric)
         resolved = resolve_date(span, capture_date, is_day_first=is_day_first, direction="past")
-        if resolved and score >= MIN_FORM_SCORE:
-            yield PrintedDate(row, span, resolved, score)
+        if not resolved or score < MIN_FORM_SCORE:
+            continue
+        for reading in span.readings:
+            for value in list_possible_dates(reading, capture_date):
+                yield PrintedDate(
+                    row, span, value, score, resolved.is_ambiguous, value == resolved.value
+                )

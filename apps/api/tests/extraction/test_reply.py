@@ -1,0 +1,43 @@
+from datetime import datetime
+from decimal import Decimal
+
+import pytest
+
+from inkhop_api.extraction.engine import Candidate, CaptureContext, RawExtraction
+from inkhop_api.extraction.reply import build_reply
+
+
+def build_reply_for(kind, candidates, source_lang=None):
+    raw_extraction = RawExtraction(kind, candidates, "", source_lang)
+    return build_reply(raw_extraction, CaptureContext(datetime(2027, 1, 9), "en-US"))
+
+
+def test_an_amount_has_two_decimals():
+    assert build_reply_for("receipt", {"total": Candidate(Decimal("7.5"))}).fields.total == "7.50"
+
+
+def test_an_invalid_value_is_dropped_with_its_uncertainty():
+    reply = build_reply_for("receipt", {"currency": Candidate("euros", is_uncertain=True)})
+
+    assert (reply.fields.currency, reply.uncertain_fields) == (None, [])
+
+
+def test_a_list_entry_is_named_by_its_index_among_the_valid_entries():
+    emails = [Candidate("not an address"), Candidate("ada@example.com", is_uncertain=True)]
+
+    assert build_reply_for("businessCard", {"emails": emails}).uncertain_fields == ["emails.0"]
+
+
+def test_an_end_before_the_start_is_dropped():
+    candidates = {"start": Candidate(datetime(2027, 5, 2)), "end": Candidate(datetime(2027, 5, 1))}
+
+    assert build_reply_for("poster", candidates).fields.end is None
+
+
+@pytest.mark.parametrize(("source_lang", "action_type"), [("it", "translate"), ("en", "saveNote")])
+def test_a_menu_is_translated_first_only_if_its_language_is_foreign(source_lang, action_type):
+    assert build_reply_for("menu", {}, source_lang).suggested_actions[0].type == action_type
+
+
+def test_an_action_without_its_field_ranks_lower():
+    assert build_reply_for("chatScreenshot", {}).suggested_actions[0].type == "createReminder"
