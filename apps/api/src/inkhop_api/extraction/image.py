@@ -1,18 +1,40 @@
 """Validation and decoding of the uploaded JPEG."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
 
 from inkhop_api.errors import ContentTooLargeError, InvalidInputError, UnsupportedMediaTypeError
 
 MAX_PIXEL_COUNT = 16_000_000
 JPEG_SIGNATURE = b"\xff\xd8\xff"
+SIDEWAYS_EXIF_ORIENTATIONS = (5, 6, 7, 8)
 
 
 def decode_jpeg(jpeg_bytes: bytes) -> Image.Image:
     """Return `jpeg_bytes` as an RGB image with its EXIF orientation applied."""
+    with _open_jpeg(jpeg_bytes) as image:
+        ImageOps.exif_transpose(image, in_place=True)
+        return image.convert("RGB")
+
+
+def measure_jpeg(jpeg_bytes: bytes) -> tuple[int, int]:
+    """Return the size that `decode_jpeg` would give, and raise its errors, in less time."""
+    with _open_jpeg(jpeg_bytes) as image:
+        width, height = image.size
+        # Decoding the luminance at 1/8 scale is enough to detect truncation.
+        image.draft("L", (1, 1))
+        image.load()
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+        return (height, width) if orientation in SIDEWAYS_EXIF_ORIENTATIONS else (width, height)
+
+
+@contextmanager
+def _open_jpeg(jpeg_bytes: bytes) -> Iterator[JpegImageFile]:
+    """Check the header, and convert decoding errors in the `with` block into API errors."""
     if not jpeg_bytes:
         raise InvalidInputError("empty_image", "image has 0 bytes")
     if not jpeg_bytes.startswith(JPEG_SIGNATURE):
@@ -23,7 +45,6 @@ def decode_jpeg(jpeg_bytes: bytes) -> Image.Image:
             raise ContentTooLargeError(
                 "image_too_large", f"image has {pixel_count} pixels; the limit is {MAX_PIXEL_COUNT}"
             )
-        ImageOps.exif_transpose(image, in_place=True)
-        return image.convert("RGB")
+        yield image
     except (OSError, SyntaxError, ValueError):
         raise InvalidInputError("corrupt_image", "image is truncated or corrupt") from None

@@ -1,0 +1,68 @@
+"""Rewrites a PP-OCRv4 graph into equivalent operators that ONNX Runtime fuses into convolutions.
+
+The exported graphs spell out each activation and each learnable affine block as element-wise
+operators, which cost as much time as the convolutions themselves.
+"""
+
+import numpy as np
+from onnx import ModelProto, NodeProto, TensorProto, helper, numpy_helper, version_converter
+
+HARD_SWISH_OPSET_VERSION = 14
+# x * clip(x + 3, 0, 6) / 6
+HARD_SWISH_OPERATORS = ["Add", "Clip", "Mul", "Div"]
+# scale * x + offset
+AFFINE_OPERATORS = ["Mul", "Add"]
+
+
+def fuse_operators(exported_model: ModelProto) -> ModelProto:
+    model = version_converter.convert_version(exported_model, HARD_SWISH_OPSET_VERSION)
+    constant_nodes = [node for node in model.graph.node if node.op_type == "Constant"]
+    constants = {node.output[0]: node.attribute[0].t for node in constant_nodes}
+    nodes: list[NodeProto] = []
+    for node in model.graph.node:
+        if node.op_type == "Constant":
+            continue
+        nodes.append(node)
+        if _ends_with(nodes, HARD_SWISH_OPERATORS):
+            add, _clip, _multiply, divide = nodes[-4:]
+            nodes[-4:] = [helper.make_node("HardSwish", add.input[:1], divide.output)]
+        elif _ends_with(nodes, AFFINE_OPERATORS) and nodes[-2].input[0] in constants:
+            convolution = next(node for node in reversed(nodes) if node.op_type == "Conv")
+            channel_count = constants[convolution.input[1]].dims[0]
+            nodes[-2:] = _build_batch_normalization(nodes[-2], node, constants, channel_count)
+    used_names = {name for node in nodes for name in node.input}
+    model.graph.ClearField("node")
+    model.graph.node.extend(node for node in constant_nodes if node.output[0] in used_names)
+    model.graph.node.extend(nodes)
+    return model
+
+
+def _ends_with(nodes: list[NodeProto], operators: list[str]) -> bool:
+    return [node.op_type for node in nodes[-len(operators) :]] == operators
+
+
+def _build_batch_normalization(
+    multiply: NodeProto, add: NodeProto, constants: dict[str, TensorProto], channel_count: int
+) -> list[NodeProto]:
+    """Return the nodes of a BatchNormalization that computes `add` of `multiply`."""
+    scale_name, input_name = multiply.input
+    parameters = {
+        f"{add.output[0]}.scale": numpy_helper.to_array(constants[scale_name]).item(),
+        f"{add.output[0]}.offset": numpy_helper.to_array(constants[add.input[1]]).item(),
+        f"{add.output[0]}.mean": 0,
+        f"{add.output[0]}.variance": 1,
+    }
+    parameter_nodes = [
+        helper.make_node(
+            "Constant",
+            [],
+            [name],
+            value=numpy_helper.from_array(np.full(channel_count, value, "f4")),
+        )
+        for name, value in parameters.items()
+    ]
+    inputs = [input_name, *parameters]
+    return [
+        *parameter_nodes,
+        helper.make_node("BatchNormalization", inputs, add.output, epsilon=0.0),
+    ]

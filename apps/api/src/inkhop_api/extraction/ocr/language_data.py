@@ -1,0 +1,36 @@
+"""The location of Tesseract's language data, which a system package installs."""
+
+import os
+import sys
+from pathlib import Path
+from typing import Literal, get_args
+
+TesseractModel = Literal["Latin", "jpn", "jpn_vert"]
+
+# Debian's directory, then Homebrew's on Apple silicon and on Intel.
+DEFAULT_DIRECTORIES = [
+    "/usr/share/tesseract-ocr/5/tessdata",
+    "/opt/homebrew/share/tessdata",
+    "/usr/local/share/tessdata",
+]
+DEBIAN_PACKAGES = "tesseract-ocr-script-latn tesseract-ocr-jpn tesseract-ocr-jpn-vert"
+
+
+def check_language_data() -> None:
+    """Exit with one line that names the fix if a model is missing."""
+    for model in get_args(TesseractModel):
+        find_model_directory(model)
+
+
+def find_model_directory(model: TesseractModel) -> Path:
+    configured_directory = os.environ.get("TESSDATA_PREFIX")
+    directories = [configured_directory] if configured_directory else DEFAULT_DIRECTORIES
+    for directory in directories:
+        # Homebrew keeps the script models in a subdirectory; Debian does not.
+        for candidate in (Path(directory), Path(directory, "script")):
+            if (candidate / f"{model}.traineddata").is_file():
+                return candidate
+    sys.exit(
+        f"Tesseract's {model}.traineddata is missing. Run `apt-get install {DEBIAN_PACKAGES}` or "
+        "`brew install tesseract-lang`, or set TESSDATA_PREFIX to the directory that holds it."
+    )

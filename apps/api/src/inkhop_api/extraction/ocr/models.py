@@ -1,0 +1,35 @@
+"""The PP-OCRv4 networks that the rapidocr wheel bundles, run with ONNX Runtime."""
+
+from importlib.metadata import distribution
+
+import cv2
+import onnx
+from cv2.typing import MatLike
+from onnxruntime import InferenceSession, SessionOptions
+
+from inkhop_api.extraction.ocr.graph_fusion import fuse_operators
+
+DETECTION_MODEL = "ch_PP-OCRv4_det_mobile.onnx"
+RECOGNITION_MODEL = "ch_PP-OCRv4_rec_mobile.onnx"
+
+
+def get_model_path(file_name: str) -> str:
+    return str(distribution("rapidocr").locate_file(f"rapidocr/models/{file_name}"))
+
+
+def load_model(file_name: str, *, thread_count: int) -> InferenceSession:
+    options = SessionOptions()
+    options.intra_op_num_threads = thread_count
+    # A memory pattern is cached for each input shape, and almost every input has a new shape.
+    options.enable_mem_pattern = False
+    # Idle threads would otherwise busy-wait on the cores that the next stage needs.
+    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
+    model = fuse_operators(onnx.load(get_model_path(file_name)))
+    return InferenceSession(model.SerializeToString(), options, ["CPUExecutionProvider"])
+
+
+def run_model(session: InferenceSession, rgb_pixels: MatLike) -> MatLike:
+    """Return the output for one image. The networks take BGR channels scaled to [-1, 1]."""
+    batch = cv2.dnn.blobFromImage(rgb_pixels, 1 / 127.5, mean=(127.5,) * 3, swapRB=True)
+    output: MatLike = session.run(None, {"x": batch})[0][0]
+    return output

@@ -1,0 +1,53 @@
+"""The text that a recognizer read from one line."""
+
+import re
+from dataclasses import dataclass
+from statistics import fmean
+
+# PP-OCRv4 underrates spaces, so the threshold is far below one half.
+MIN_SPACE_PROBABILITY = 0.1
+# The side bearings of an at sign are as wide as a space.
+SPACED_AT_SIGN_PATTERN = re.compile(r"(?<=\w) ?@ ?(?=[\w-]+\.[a-zA-Z]{2})")
+# Raising confidences to this power keeps many doubtful characters from outscoring a few sure ones.
+SCORE_EXPONENT = 4
+
+
+@dataclass(frozen=True)
+class Character:
+    """One character other than a space. `space_probability` is that of a space before it."""
+
+    value: str
+    confidence: float
+    space_probability: float = 0
+
+
+@dataclass(frozen=True)
+class Reading:
+    characters: list[Character]
+    # The highest probability that PP-OCRv4 gave to an accented letter or a foreign sign.
+    accent_probability: float = 0
+
+    @property
+    def text(self) -> str:
+        text = "".join(
+            f" {character.value}"
+            if character.space_probability >= MIN_SPACE_PROBABILITY
+            else character.value
+            for character in self.characters
+        )
+        return SPACED_AT_SIGN_PATTERN.sub("@", text.lstrip())
+
+    @property
+    def mean_confidence(self) -> float:
+        return fmean([character.confidence for character in self.characters] or [0])
+
+    @property
+    def min_confidence(self) -> float:
+        """The confidence of the most doubtful letter or digit."""
+        confidences = [item.confidence for item in self.characters if item.value.isalnum()]
+        return min(confidences, default=self.mean_confidence)
+
+    @property
+    def score(self) -> float:
+        """About the number of sure characters, for comparing two readings of the same pixels."""
+        return sum(character.confidence**SCORE_EXPONENT for character in self.characters)

@@ -1,0 +1,138 @@
+"""Decides which lines Tesseract reads again, and with which model.
+
+Tesseract takes more than twice PP-OCRv4's time for a line. It therefore starts with a sample of
+the page, and reads the rest only if the sample has characters that PP-OCRv4 cannot write.
+"""
+
+import re
+from collections.abc import Callable
+from concurrent.futures import Executor
+from dataclasses import replace
+from functools import partial
+
+from cv2.typing import MatLike
+
+from inkhop_api.extraction.ocr.merging import (
+    JAPANESE_SUPPLEMENT_PATTERN,
+    LATIN_SUPPLEMENT_PATTERN,
+    is_supplement,
+    merge_readings,
+)
+from inkhop_api.extraction.ocr.page import Page, Readings
+from inkhop_api.extraction.ocr.reading import Reading
+from inkhop_api.extraction.ocr.tesseract_reader import TesseractReader
+from inkhop_api.extraction.ocr.text_box import TextBox, limit_total_length
+
+# Lengths of text are sums of aspect ratios, to which reading time is proportional.
+JAPANESE_SAMPLE_LENGTH = 40
+LATIN_SAMPLE_LENGTH = 60
+MAX_REFINED_LENGTH = 500
+
+# Names and titles are set in the largest type.
+PROMINENT_LINE_COUNT = 3
+MIN_ACCENT_PROBABILITY = 0.002
+
+HAN_PATTERN = re.compile("[一-鿿]")
+# Hiragana, the postal mark, "company", or katakana without the repetition of a misread pattern.
+JAPANESE_PATTERN = re.compile(r"[ぁ-ゖ]|〒|会社|(?:([ァ-ヺー])(?!\1)){3}")
+CLIPPED_LONG_VOWEL_PATTERN = re.compile("[ァ-ヺ]-$")
+MIN_JAPANESE_CONFIDENCE = 0.85
+MIN_JAPANESE_CHARACTER_COUNT = 3
+# PP-OCRv4 drops kana, which leaves a line with few characters for its length.
+MIN_CHARACTERS_PER_LENGTH = 0.5
+
+
+class ReadingRefiner:
+    def __init__(self, executor: Executor, *, thread_count: int) -> None:
+        self._executor = executor
+        self._latin_reader = TesseractReader("Latin", engine_count=thread_count)
+        self._japanese_reader = TesseractReader("jpn", engine_count=1)
+        self._vertical_japanese_reader = TesseractReader("jpn_vert", engine_count=1)
+
+    def refine_readings(self, page: Page) -> Readings:
+        return page.readings | (self._refine_japanese(page) or self._refine_latin(page))
+
+    def _refine_japanese(self, page: Page) -> Readings:
+        """Return the refined readings, or none if `page` is not Japanese."""
+        boxes = [box for box, reading in page.readings.items() if _may_be_japanese(box, reading)]
+        boxes.sort(key=lambda box: box.width, reverse=True)
+        sample = limit_total_length(boxes, JAPANESE_SAMPLE_LENGTH)
+        readings = self._read_boxes(self._read_japanese_line, page, sample)
+        if not any(map(_is_japanese, readings.values())):
+            return {}
+        readings |= self._read_boxes(self._read_japanese_line, page, boxes[len(sample) :])
+        return _merge_into_page(page, readings, JAPANESE_SUPPLEMENT_PATTERN)
+
+    def _refine_latin(self, page: Page) -> Readings:
+        boxes = _rank_latin_boxes(page.readings)
+        sample = limit_total_length(boxes, LATIN_SAMPLE_LENGTH)
+        readings = self._read_boxes(self._latin_reader.read_line, page, sample)
+        if any(map(_has_latin_supplement, readings.values())):
+            readings |= self._read_boxes(self._latin_reader.read_line, page, boxes[len(sample) :])
+        return _merge_into_page(page, readings, LATIN_SUPPLEMENT_PATTERN)
+
+    def _read_boxes(
+        self, read_line: Callable[[MatLike, TextBox], Reading], page: Page, boxes: list[TextBox]
+    ) -> Readings:
+        boxes = limit_total_length(boxes, MAX_REFINED_LENGTH)
+        readings = self._executor.map(partial(read_line, page.pixels), boxes)
+        return dict(zip(boxes, readings, strict=True))
+
+    def _read_japanese_line(self, pixels: MatLike, box: TextBox) -> Reading:
+        reading = self._japanese_reader.read_line(pixels, box)
+        if reading.mean_confidence >= MIN_JAPANESE_CONFIDENCE:
+            return _restore_long_vowel_mark(reading)
+        vertical_reading = self._vertical_japanese_reader.read_line(pixels, box)
+        return max(reading, vertical_reading, key=lambda item: item.mean_confidence)
+
+
+def _merge_into_page(
+    page: Page, readings: Readings, supplement_pattern: re.Pattern[str]
+) -> Readings:
+    return {
+        box: merge_readings(page.readings[box], reading, supplement_pattern)
+        for box, reading in readings.items()
+    }
+
+
+def _restore_long_vowel_mark(reading: Reading) -> Reading:
+    """The box often ends inside a final long vowel mark, whose remainder reads as a hyphen."""
+    if not CLIPPED_LONG_VOWEL_PATTERN.search(reading.text):
+        return reading
+    *characters, hyphen = reading.characters
+    return Reading([*characters, replace(hyphen, value="ー")])
+
+
+def _may_be_japanese(box: TextBox, reading: Reading) -> bool:
+    is_sparse = len(reading.characters) + 1 < MIN_CHARACTERS_PER_LENGTH * box.aspect_ratio
+    return is_sparse or HAN_PATTERN.search(reading.text) is not None
+
+
+def _is_japanese(reading: Reading) -> bool:
+    return (
+        reading.mean_confidence >= MIN_JAPANESE_CONFIDENCE
+        and len(reading.characters) >= MIN_JAPANESE_CHARACTER_COUNT
+        and JAPANESE_PATTERN.search(reading.text) is not None
+    )
+
+
+def _has_latin_supplement(reading: Reading) -> bool:
+    return any(is_supplement(item, LATIN_SUPPLEMENT_PATTERN) for item in reading.characters)
+
+
+def _rank_latin_boxes(readings: Readings) -> list[TextBox]:
+    """Return the boxes of Latin text, starting with those that gain most from a second reading."""
+    boxes = [
+        box
+        for box, reading in readings.items()
+        if reading.characters and not HAN_PATTERN.search(reading.text)
+    ]
+    prominent_boxes = sorted(boxes, key=lambda box: box.height)[-PROMINENT_LINE_COUNT:]
+    return sorted(
+        boxes,
+        key=lambda box: (
+            box not in prominent_boxes,
+            readings[box].accent_probability < MIN_ACCENT_PROBABILITY,
+            readings[box].min_confidence,
+        ),
+    )
