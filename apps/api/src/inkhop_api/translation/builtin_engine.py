@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from inkhop_api.concurrency import WorkerPool
 from inkhop_api.errors import InvalidInputError
+from inkhop_api.language_detection import load_language_identifier
 from inkhop_api.translation.identification import (
     find_main_language,
     is_unsupported_language,
@@ -20,6 +21,7 @@ class BuiltinTranslationEngine:
     def __init__(self) -> None:
         for language in LANGUAGES:
             load_phrase_index(language)
+        load_language_identifier()
         # The second thread serves live frames while the first works on a large request.
         self._worker_pool = WorkerPool(thread_count=2, max_job_count=256)
 

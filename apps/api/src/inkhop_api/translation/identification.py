@@ -8,9 +8,6 @@ import re
 from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
-
-from py3langid.langid import MODEL_FILE, LanguageIdentifier
 
 from inkhop_api.language_detection import detect_language
 from inkhop_api.translation.languages import (
@@ -32,8 +29,6 @@ MIN_CERTAIN_COVERAGE = 0.7
 CONTEXT_WEIGHT = 0.3
 MAX_UNSUPPORTED_COVERAGE = 0.3
 MIN_SAMPLE_LENGTH = 25
-MAX_SAMPLE_LENGTH = 2000
-MIN_UNSUPPORTED_PROBABILITY = 0.9
 KANA_PATTERN = re.compile("[ぁ-ゖァ-ヺ]")
 HAN_PATTERN = re.compile(f"[{HAN_RANGE}]")
 SUPPORTED_LETTER_PATTERN = re.compile(f"[ a-zß-ɏ{KANA_RANGE}{HAN_RANGE}]")
@@ -150,12 +145,6 @@ def find_main_language(blocks: Sequence[SegmentedBlock]) -> Language | None:
     return word_counts.most_common(1)[0][0] if word_counts else None
 
 
-@cache
-def load_unrestricted_identifier() -> LanguageIdentifier:
-    """Unlike `detect_language`, this identifier can name a language that the lexicon lacks."""
-    return LanguageIdentifier.from_model_file(MODEL_FILE, norm_probs=True)
-
-
 def is_unsupported_language(blocks: Sequence[SegmentedBlock]) -> bool:
     """Return whether `blocks` are clearly in a language that the lexicon lacks."""
     known_word_count = sum(block.known_word_count for block in blocks if block.is_translatable)
@@ -163,10 +152,7 @@ def is_unsupported_language(blocks: Sequence[SegmentedBlock]) -> bool:
         return False
     tokens = (token for block in blocks for segment in block.segments for token in segment.tokens)
     sample = " ".join(token.spelling for token in tokens if token.folded.isalpha())
-    sample = sample[:MAX_SAMPLE_LENGTH]
     if len(SUPPORTED_LETTER_PATTERN.findall(sample)) < len(sample) / 2:
         return True
-    if len(sample) < MIN_SAMPLE_LENGTH:
-        return False
-    code, probability = load_unrestricted_identifier().classify(sample)
-    return code not in LANGUAGES_BY_CODE and probability >= MIN_UNSUPPORTED_PROBABILITY
+    code = detect_language(sample) if len(sample) >= MIN_SAMPLE_LENGTH else None
+    return code is not None and code not in LANGUAGES_BY_CODE

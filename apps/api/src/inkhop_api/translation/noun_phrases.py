@@ -14,7 +14,8 @@ PairMerger = Callable[[Phrase, Phrase], Phrase | None]
 
 def build_noun_phrases(phrases: list[Phrase], source: Language, target: Language) -> list[Phrase]:
     def merge_compound(left: Phrase, right: Phrase) -> Phrase | None:
-        is_compound = {left.role, right.role} <= FOOD_ROLES or left.role is right.role is Role.NOUN
+        are_foods = left.role in FOOD_ROLES and right.role in FOOD_ROLES
+        is_compound = are_foods or left.role is right.role is Role.NOUN
         return attach_noun(right, left, target) if is_compound else None
 
     def merge_trailing_adjective(left: Phrase, right: Phrase) -> Phrase | None:

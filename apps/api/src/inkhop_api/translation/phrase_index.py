@@ -6,24 +6,18 @@ from functools import cache
 from itertools import accumulate
 from typing import NamedTuple
 
+from inkhop_api.text_folding import fold_text
 from inkhop_api.translation.languages import Language
 from inkhop_api.translation.lexicon import INFLECTED_ROLES, Concept, load_concepts
-from inkhop_api.translation.tokens import Token, split_tokens
-
-
-class Entry(NamedTuple):
-    spellings: list[str]
-    folded_words: list[str]
-    is_synonym: bool
-    concept: Concept
+from inkhop_api.translation.tokens import split_tokens
 
 
 class Match(NamedTuple):
     # The senses of the phrase, the most usual first.
     concepts: Sequence[Concept]
-    is_inflected: bool
     # The senses that share its stems: "grigliata" is a noun, and also a form of "grigliato".
-    stem_concepts: Sequence[Concept] = ()
+    stem_concepts: Sequence[Concept]
+    is_inflected: bool
 
 
 class PhraseIndex:
@@ -33,44 +27,47 @@ class PhraseIndex:
         self.language = language
         # Holds the words of the lexicon only, never those of a request.
         self.stems_by_word: dict[str, str] = {}
+        self.keys: set[str] = set()
         self.key_prefixes: set[str] = set()
-        self._entries_by_key: dict[str, list[Entry]] = defaultdict(list)
+        self._concepts_by_spelling: dict[str, list[Concept]] = defaultdict(list)
+        self._concepts_by_folded_spelling: dict[str, list[Concept]] = defaultdict(list)
+        self._inflected_concepts_by_key: dict[str, list[Concept]] = defaultdict(list)
+        # A phrase means the concept that lists it first rather than one that has it as a synonym.
         for concept in load_concepts():
-            for index, phrase in enumerate(concept.synonyms[language]):
-                self._add_phrase(split_tokens(phrase), concept, is_synonym=index > 0)
-        for entries in self._entries_by_key.values():
-            entries.sort(key=lambda entry: entry.is_synonym)
+            self._add_phrase(concept.get_text(language), concept)
+        for concept in load_concepts():
+            for synonym in concept.synonyms[language][1:]:
+                self._add_phrase(synonym, concept)
 
-    def _add_phrase(self, tokens: Sequence[Token], concept: Concept, *, is_synonym: bool) -> None:
-        words = [token.folded for token in tokens]
-        stems = [self.get_stem(word) for word in words]
-        self.stems_by_word.update(zip(words, stems, strict=True))
+    def _add_phrase(self, phrase: str, concept: Concept) -> None:
+        tokens = split_tokens(phrase)
+        stems = [self.get_stem(token.folded) for token in tokens]
+        self.stems_by_word.update(zip((token.folded for token in tokens), stems, strict=True))
         key = self.language.join_words(*stems)
-        entry = Entry([token.spelling for token in tokens], words, is_synonym, concept)
-        self._entries_by_key[key].append(entry)
+        self.keys.add(key)
         # A katakana word may be written in hiragana, where each character is a token.
         units = stems if self.language.word_separator else list(key)
         self.key_prefixes.update(accumulate(units[:-1], self.language.join_words))
 
+        spelling = self.language.join_words(*(token.spelling for token in tokens))
+        self._concepts_by_spelling[spelling].append(concept)
+        self._concepts_by_folded_spelling[fold_text(spelling)].append(concept)
+        if concept.role in INFLECTED_ROLES:
+            self._inflected_concepts_by_key[key].append(concept)
+
     def get_stem(self, word: str) -> str:
         return self.stems_by_word.get(word) or self.language.stem_word(word)
 
-    def find_match(self, key: str, tokens: Sequence[Token]) -> Match | None:
-        """Match `tokens` by spelling, else without accents, else by their stems in `key`."""
-        if not (entries := self._entries_by_key.get(key)):
+    def find_match(self, key: str, spelling: str) -> Match | None:
+        """Match a phrase by `spelling`, else without accents, else by the stems in `key`."""
+        if key not in self.keys:
             return None
-        spellings = [token.spelling for token in tokens]
-        concepts = [entry.concept for entry in entries if entry.spellings == spellings]
-        if len(concepts) == len(entries):
-            return Match(concepts, is_inflected=False)
-        words = [token.folded for token in tokens]
-        concepts = concepts or [entry.concept for entry in entries if entry.folded_words == words]
-        stem_concepts = [
-            entry.concept for entry in entries if entry.concept.role in INFLECTED_ROLES
-        ]
+        stem_concepts = self._inflected_concepts_by_key.get(key, ())
+        concepts = self._concepts_by_spelling.get(spelling)
+        concepts = concepts or self._concepts_by_folded_spelling.get(fold_text(spelling))
         if concepts:
-            return Match(concepts, is_inflected=False, stem_concepts=stem_concepts)
-        return Match(stem_concepts, is_inflected=True) if stem_concepts else None
+            return Match(concepts, stem_concepts, is_inflected=False)
+        return Match(stem_concepts, stem_concepts, is_inflected=True) if stem_concepts else None
 
 
 @cache

@@ -51,12 +51,15 @@ def find_phrases(
     tokens: Sequence[Token], stems: Sequence[str], start: int, index: PhraseIndex
 ) -> Iterator[tuple[int, Match]]:
     """Yield the end index and the match of each phrase that begins at `start`, shortest first."""
+    separator = index.language.word_separator
+    key, spelling = stems[start], tokens[start].spelling
     for end in range(start + 1, len(tokens) + 1):
-        key = index.language.word_separator.join(stems[start:end])
-        if match := index.find_match(key, tokens[start:end]):
+        if match := index.find_match(key, spelling):
             yield end, match
-        if key not in index.key_prefixes:
+        if key not in index.key_prefixes or end == len(tokens):
             return
+        key += separator + stems[end]
+        spelling += separator + tokens[end].spelling
 
 
 def split_compound(
@@ -81,11 +84,11 @@ def split_compound(
 
 def match_compound_part(part: Token, index: PhraseIndex) -> Segment | None:
     # Stemming also removes a linking element, such as the "s" of "Kalbsleber".
-    match = index.find_match(index.get_stem(part.folded), [part])
+    match = index.find_match(index.get_stem(part.folded), part.spelling)
     if match is None:
         return None
     concepts = tuple(concept for concept in match.concepts if concept.role in CONTENT_ROLES)
-    return Segment([part], Match(concepts, match.is_inflected)) if concepts else None
+    return Segment([part], match._replace(concepts=concepts)) if concepts else None
 
 
 def slice_token(token: Token, start: int, end: int) -> Token:

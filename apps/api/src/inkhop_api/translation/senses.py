@@ -33,13 +33,14 @@ class Term(NamedTuple):
 
 
 def measure_menu_evidence(block: SegmentedBlock) -> int:
-    """Return the number of menu-only phrases in `block` minus that of sign-only phrases."""
-    domain_sets = [
-        {concept.domain for concept in segment.match.concepts}
+    """Return the number of menu senses among the phrases of `block` minus that of sign senses."""
+    domains = [
+        concept.domain
         for segment in block.segments
         if segment.match
+        for concept in segment.match.concepts
     ]
-    return domain_sets.count({Domain.MENU}) - domain_sets.count({Domain.SIGNS})
+    return domains.count(Domain.MENU) - domains.count(Domain.SIGNS)
 
 
 def select_terms(block: SegmentedBlock, *, is_menu: bool) -> list[Term]:
