@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Migrations, icons and illustrations are imported as strings.
+  plugins: [['inline-import', { extensions: ['.sql', '.svg'] }]],
+};
