@@ -1,0 +1,42 @@
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { LocalDateTime } from '../api/generated';
+import { HOUR_MS } from './localTime';
+
+export const DEFAULT_EVENT_DURATION_MS = HOUR_MS;
+
+export type CalendarEvent = {
+  title: string;
+  start: LocalDateTime;
+  /** Null means one hour, or one day if `allDay`. An all-day event includes the day of `end`. */
+  end: LocalDateTime | null;
+  /** If true, the times of day in `start` and `end` are ignored. */
+  allDay: boolean;
+  /** The IANA zone of `start` and `end`, or null for the phone's zone. */
+  timeZone: string | null;
+  location: string;
+  notes: string;
+};
+
+export type Reminder = {
+  title: string;
+  notes: string;
+  /** Null for an undated reminder. */
+  dueAt: LocalDateTime | null;
+  /** The IANA zone of `dueAt`, or null for the phone's zone. */
+  timeZone: string | null;
+};
+
+export function toInstant(dateTime: LocalDateTime, timeZone: string | null): Date {
+  return timeZone ? fromZonedTime(dateTime, timeZone) : parseISO(dateTime);
+}
+
+/** Returns the instants of an event that is not all-day. */
+export function getEventInstants(event: CalendarEvent): { startDate: Date; endDate: Date } {
+  const startDate = toInstant(event.start, event.timeZone);
+  const endDate = event.end
+    ? toInstant(event.end, event.timeZone)
+    : new Date(startDate.getTime() + DEFAULT_EVENT_DURATION_MS);
+  return { startDate, endDate };
+}

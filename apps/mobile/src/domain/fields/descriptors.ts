@@ -1,0 +1,148 @@
+/** The one description of each kind's fields, from which cards, validation and notes are built. */
+import type { CaptureKind } from '../../api/generated';
+import { zExpenseCategory, zWifiSecurity } from '../../api/generated/zod.gen';
+
+export type TextFormat =
+  | 'name'
+  | 'sentence'
+  | 'paragraph'
+  | 'markdown'
+  | 'code'
+  | 'amount'
+  | 'phone'
+  | 'email'
+  | 'url'
+  | 'ssid'
+  | 'password'
+  | 'timeZone';
+
+export type ColumnName = 'value' | 'name' | 'description' | 'amount' | 'price';
+export type Column = { name: ColumnName; format: TextFormat };
+
+type FieldDefinition = {
+  /** The key in the API's `fields` object, where it differs from the field id. */
+  apiName?: string;
+} & (
+  | { type: 'text'; format: TextFormat }
+  | { type: 'date' | 'dateTime' | 'switch' | 'currency' }
+  | { type: 'choice'; options: readonly string[] }
+  // A `list` has the single column `value`; the API sends its entries as strings.
+  | { type: 'list' | 'table'; columns: readonly [Column, ...Column[]] }
+);
+
+const FIELD_DEFINITIONS = {
+  address: { type: 'text', format: 'name' },
+  allDay: { type: 'switch' },
+  body: { type: 'text', format: 'markdown' },
+  bookingReference: { type: 'text', format: 'code' },
+  category: { type: 'choice', options: zExpenseCategory.options },
+  company: { type: 'text', format: 'name' },
+  currency: { type: 'currency' },
+  date: { type: 'date' },
+  destination: { type: 'text', format: 'code' },
+  dishes: {
+    type: 'table',
+    apiName: 'items',
+    columns: [
+      { name: 'name', format: 'sentence' },
+      { name: 'description', format: 'sentence' },
+      { name: 'price', format: 'amount' },
+    ],
+  },
+  dueAt: { type: 'dateTime' },
+  emails: { type: 'list', columns: [{ name: 'value', format: 'email' }] },
+  end: { type: 'dateTime' },
+  expiryDate: { type: 'date' },
+  flightNumber: { type: 'text', format: 'code' },
+  gate: { type: 'text', format: 'code' },
+  instructions: { type: 'text', format: 'paragraph' },
+  isHidden: { type: 'switch' },
+  isWpa3: { type: 'switch' },
+  items: {
+    type: 'table',
+    columns: [
+      { name: 'name', format: 'sentence' },
+      { name: 'amount', format: 'amount' },
+    ],
+  },
+  jobTitle: { type: 'text', format: 'name', apiName: 'title' },
+  location: { type: 'text', format: 'name' },
+  merchant: { type: 'text', format: 'name' },
+  name: { type: 'text', format: 'name' },
+  notes: { type: 'text', format: 'paragraph' },
+  origin: { type: 'text', format: 'code' },
+  password: { type: 'text', format: 'password' },
+  phones: { type: 'list', columns: [{ name: 'value', format: 'phone' }] },
+  price: { type: 'text', format: 'amount' },
+  seat: { type: 'text', format: 'code' },
+  security: { type: 'choice', options: zWifiSecurity.options },
+  ssid: { type: 'text', format: 'ssid' },
+  start: { type: 'dateTime' },
+  strength: { type: 'text', format: 'sentence' },
+  tax: { type: 'text', format: 'amount' },
+  timeZone: { type: 'text', format: 'timeZone' },
+  title: { type: 'text', format: 'sentence' },
+  total: { type: 'text', format: 'amount' },
+  website: { type: 'text', format: 'url' },
+} as const satisfies Record<string, FieldDefinition>;
+
+export type FieldId = keyof typeof FIELD_DEFINITIONS;
+export type FieldDescriptor = FieldDefinition & { id: FieldId; apiName: string };
+
+/** An extracted entry's `key` is its index in the reply, so it keeps its region when others go. */
+export type ListEntry = { key: string; values: Partial<Record<ColumnName, string>> };
+
+/** A field's value as the user sees and types it, before normalization. */
+export type FieldDraft = string | boolean | ListEntry[];
+export type FieldEdits = Partial<Record<FieldId, FieldDraft>>;
+
+const EVENT_FIELD_IDS = ['title', 'start', 'end', 'allDay', 'location', 'notes'] as const;
+const DOCUMENT_FIELD_IDS = ['title', 'body'] as const;
+
+/** In display order. The first field of a kind is its card's title. */
+const FIELD_IDS_BY_KIND: Record<CaptureKind, readonly [FieldId, ...FieldId[]]> = {
+  businessCard: ['name', 'company', 'jobTitle', 'phones', 'emails', 'website', 'address'],
+  receipt: ['merchant', 'total', 'currency', 'date', 'tax', 'category', 'items'],
+  poster: EVENT_FIELD_IDS,
+  chatScreenshot: EVENT_FIELD_IDS,
+  boardingPass: [
+    'title',
+    'flightNumber',
+    'origin',
+    'destination',
+    'start',
+    'end',
+    'seat',
+    'gate',
+    'bookingReference',
+    'timeZone',
+    'allDay',
+    'location',
+    'notes',
+  ],
+  menu: ['title', 'dishes', 'currency'],
+  sign: DOCUMENT_FIELD_IDS,
+  medicine: ['name', 'strength', 'instructions', 'expiryDate'],
+  document: DOCUMENT_FIELD_IDS,
+  whiteboard: DOCUMENT_FIELD_IDS,
+  wifi: ['ssid', 'password', 'security', 'isHidden', 'isWpa3'],
+  other: ['title', 'price', 'currency', 'body'],
+};
+
+export function getFieldDescriptor(id: FieldId): FieldDescriptor {
+  const definition: FieldDefinition = FIELD_DEFINITIONS[id];
+  return { ...definition, id, apiName: definition.apiName ?? id };
+}
+
+/** Returns the fields that the API has for `kind`. `dueAt` exists only on the phone. */
+export function getKindDescriptors(kind: CaptureKind): FieldDescriptor[] {
+  return FIELD_IDS_BY_KIND[kind].map(getFieldDescriptor);
+}
+
+export function getTitleFieldId(kind: CaptureKind): FieldId {
+  return FIELD_IDS_BY_KIND[kind][0];
+}
+
+export function hasField(kind: CaptureKind, fieldId: FieldId): boolean {
+  return FIELD_IDS_BY_KIND[kind].includes(fieldId);
+}

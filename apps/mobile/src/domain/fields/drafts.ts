@@ -1,0 +1,92 @@
+/** Reads a card's values as the user sees them: the edits laid over the extracted fields. */
+import type { Capture } from '../capture';
+import { addWallClockDuration, getDatePart, getWallClockDurationMs } from '../localTime';
+import {
+  type ColumnName,
+  type FieldDraft,
+  type FieldId,
+  getFieldDescriptor,
+  getKindDescriptors,
+  hasField,
+  type ListEntry,
+} from './descriptors';
+import type { FieldPath } from './fieldPath';
+
+export type CardSource = Pick<Capture, 'kind' | 'fields' | 'edits'>;
+
+type ExtractedEntry = string | Partial<Record<ColumnName, string | null>>;
+type ExtractedFields = Partial<Record<string, string | boolean | null | ExtractedEntry[]>>;
+
+/** The fields that the API never leaves null, for a card that is filled in by hand. */
+const DEFAULT_DRAFTS: Partial<Record<FieldId, string>> = { category: 'other', security: 'WPA' };
+const ALL_DAY_REMINDER_TIME = '09:00:00';
+
+function toListEntry(entry: ExtractedEntry, index: number): ListEntry {
+  const cells = Object.entries(typeof entry === 'string' ? { value: entry } : entry);
+  return {
+    key: String(index),
+    values: Object.fromEntries(cells.map(([column, text]) => [column, text ?? ''])),
+  };
+}
+
+function getDraft({ fields, edits }: CardSource, fieldId: FieldId): FieldDraft | undefined {
+  const extractedFields: ExtractedFields = fields ?? {};
+  const extracted = extractedFields[getFieldDescriptor(fieldId).apiName] ?? DEFAULT_DRAFTS[fieldId];
+  return edits[fieldId] ?? (Array.isArray(extracted) ? extracted.map(toListEntry) : extracted);
+}
+
+function getStoredText(source: CardSource, fieldId: FieldId): string {
+  const draft = getDraft(source, fieldId);
+  return typeof draft === 'string' ? draft : '';
+}
+
+export function isSwitchOn(source: CardSource, fieldId: FieldId): boolean {
+  return getDraft(source, fieldId) === true;
+}
+
+export function hasTimeOfDay(source: CardSource, fieldId: FieldId): boolean {
+  if (fieldId === 'start' || fieldId === 'end') return !isSwitchOn(source, 'allDay');
+  return getFieldDescriptor(fieldId).type === 'dateTime';
+}
+
+export function getListEntries(source: CardSource, fieldId: FieldId): ListEntry[] {
+  const draft = getDraft(source, fieldId);
+  return Array.isArray(draft) ? draft : [];
+}
+
+/** A printed end keeps its distance from the start when the start is edited. */
+function getDefaultEnd(source: CardSource): string {
+  const unedited = { ...source, edits: {} };
+  const printedStart = getStoredText(unedited, 'start');
+  const printedEnd = getStoredText(unedited, 'end');
+  const start = getStoredText(source, 'start');
+  if (!printedStart || !printedEnd || !start) return printedEnd;
+  return addWallClockDuration(start, getWallClockDurationMs(printedStart, printedEnd));
+}
+
+function getDefaultDueAt(source: CardSource): string {
+  const start = hasField(source.kind, 'start') ? getStoredText(source, 'start') : '';
+  const isAllDay = start !== '' && isSwitchOn(source, 'allDay');
+  return isAllDay ? `${getDatePart(start)}T${ALL_DAY_REMINDER_TIME}` : start;
+}
+
+export function getDraftText(source: CardSource, { fieldId, cell }: FieldPath): string {
+  if (cell) {
+    const entry = getListEntries(source, fieldId).find(({ key }) => key === cell.entryKey);
+    return entry?.values[cell.column] ?? '';
+  }
+  if (fieldId === 'end' && source.edits.end === undefined) return getDefaultEnd(source);
+  if (fieldId === 'dueAt' && source.edits.dueAt === undefined) return getDefaultDueAt(source);
+  return getStoredText(source, fieldId);
+}
+
+/** Returns the path of every value of the card's kind, in display order. */
+export function listFieldPaths(source: CardSource): FieldPath[] {
+  return getKindDescriptors(source.kind).flatMap((descriptor): FieldPath[] => {
+    const fieldId = descriptor.id;
+    if (!('columns' in descriptor)) return [{ fieldId }];
+    return getListEntries(source, fieldId).flatMap(({ key }) =>
+      descriptor.columns.map(({ name }) => ({ fieldId, cell: { entryKey: key, column: name } })),
+    );
+  });
+}

@@ -1,0 +1,32 @@
+/** Which rows a card shows for its lists, and the order in which Previous and Next visit values. */
+import { type FieldId, getKindDescriptors } from './descriptors';
+import { type CardSource, getListEntries } from './drafts';
+import type { FieldPath } from './fieldPath';
+
+/** The key of the row that an empty list shows. Typing in it creates the entry. */
+const FIRST_ENTRY_KEY = 'first';
+
+/** Includes the entry at `activePath`, which is not stored until something is typed in it. */
+export function listEntryKeys(
+  source: CardSource,
+  fieldId: FieldId,
+  activePath: FieldPath | null,
+): string[] {
+  const keys = new Set(getListEntries(source, fieldId).map(({ key }) => key));
+  if (activePath?.fieldId === fieldId && activePath.cell) keys.add(activePath.cell.entryKey);
+  return keys.size > 0 ? [...keys] : [FIRST_ENTRY_KEY];
+}
+
+/** Returns the values that are edited inside the card, as opposed to in a sheet or by a switch. */
+export function listFocusablePaths(source: CardSource, activePath: FieldPath | null): FieldPath[] {
+  const paths = getKindDescriptors(source.kind).flatMap((descriptor): FieldPath[] => {
+    const fieldId = descriptor.id;
+    if (!('columns' in descriptor)) {
+      return ['text', 'date', 'dateTime'].includes(descriptor.type) ? [{ fieldId }] : [];
+    }
+    return listEntryKeys(source, fieldId, activePath).flatMap((entryKey) =>
+      descriptor.columns.map(({ name }) => ({ fieldId, cell: { entryKey, column: name } })),
+    );
+  });
+  return [...paths, { fieldId: 'dueAt' }];
+}

@@ -1,0 +1,39 @@
+/** Dates and times without an offset: what a poster prints and a wall clock shows. */
+import { format } from 'date-fns/format';
+
+import type { LocalDate, LocalDateTime } from '../api/generated';
+
+export const HOUR_MS = 60 * 60 * 1000;
+
+export function toLocalDateTime(instant: Date): LocalDateTime {
+  return format(instant, "yyyy-MM-dd'T'HH:mm:ss");
+}
+
+export function toLocalDate(instant: Date): LocalDate {
+  return format(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the local calendar month of `instant` as YYYY-MM. */
+export function getMonthKey(instant: Date): string {
+  return format(instant, 'yyyy-MM');
+}
+
+export function getDatePart(dateTime: LocalDateTime): LocalDate {
+  return dateTime.slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function getMonthPart(date: LocalDate): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+// The two functions below compute at a fixed offset, so that the daylight-saving rules of the
+// phone's time zone cannot shift a time that belongs to another zone.
+
+export function getWallClockDurationMs(start: LocalDateTime, end: LocalDateTime): number {
+  return Date.parse(`${end}Z`) - Date.parse(`${start}Z`);
+}
+
+export function addWallClockDuration(dateTime: LocalDateTime, durationMs: number): LocalDateTime {
+  const result = new Date(Date.parse(`${dateTime}Z`) + durationMs);
+  return result.toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
+}

@@ -1,0 +1,57 @@
+/**
+ * The line-based Markdown subset of bodies, notes and chat answers: headings, lists and bold.
+ * Recognized text is full of characters that CommonMark would consume, so all others are literal.
+ */
+
+export type TextSpan = { text: string; isBold: boolean };
+
+export type MarkdownBlock = { spans: TextSpan[] } & (
+  | { type: 'heading' | 'paragraph' }
+  // `detail` holds the indented lines that follow the item.
+  | { type: 'listItem'; number: string | null; detail: string }
+);
+
+const HEADING_PATTERN = /^#{1,6}\s+(.*)$/;
+const LIST_ITEM_PATTERN = /^\s*(?:[-*•]|(\d{1,3})[.)])\s+(.*)$/;
+const BOLD_PATTERN = /\*\*([^*\s][^*]*)\*\*(?!\*)/;
+
+function parseSpans(text: string): TextSpan[] {
+  return text.split(BOLD_PATTERN).map((part, index) => ({ text: part, isBold: index % 2 === 1 }));
+}
+
+export function parseMarkdown(markdown: string): MarkdownBlock[] {
+  const blocks: MarkdownBlock[] = [];
+  for (const line of markdown.split(/\r?\n/).filter((text) => text.trim() !== '')) {
+    const previousBlock = blocks.at(-1);
+    const [, headingText] = HEADING_PATTERN.exec(line) ?? [];
+    const [, number = null, itemText] = LIST_ITEM_PATTERN.exec(line) ?? [];
+
+    if (headingText !== undefined) {
+      blocks.push({ type: 'heading', spans: parseSpans(headingText) });
+    } else if (itemText !== undefined) {
+      blocks.push({ type: 'listItem', spans: parseSpans(itemText), number, detail: '' });
+    } else if (previousBlock?.type === 'listItem' && /^\s/.test(line)) {
+      previousBlock.detail = `${previousBlock.detail}\n${line.trim()}`.trim();
+    } else {
+      blocks.push({ type: 'paragraph', spans: parseSpans(line.trim()) });
+    }
+  }
+  return blocks;
+}
+
+/** Returns the lines of `markdown` without heading, list and bold markers. */
+export function listPlainLines(markdown: string): string[] {
+  return parseMarkdown(markdown).flatMap((block) => {
+    const text = block.spans.map((span) => span.text).join('');
+    return block.type === 'listItem' && block.detail ? [text, block.detail] : text;
+  });
+}
+
+/** Returns `markdown` as it reads best in an app that shows plain text. */
+export function toPlainText(markdown: string): string {
+  return markdown
+    .split('\n')
+    .map((line) => line.replace(HEADING_PATTERN, '$1').replace(/^[-*] /, '• '))
+    .map((line) => line.split(BOLD_PATTERN).join(''))
+    .join('\n');
+}

@@ -1,0 +1,13 @@
+export type InputError =
+  | 'invalidAmount'
+  | 'amountNotPositive'
+  | 'tooManyDecimals'
+  | 'ambiguousAmount'
+  | 'invalidPhone'
+  | 'invalidEmail'
+  | 'invalidUrl'
+  | 'invalidTimeZone'
+  | 'ssidTooLong'
+  | 'endBeforeStart';
+
+export type ParseResult = { value: string; error?: never } | { value?: never; error: InputError };

@@ -1,0 +1,33 @@
+import type { Capture } from './capture';
+import { getDisplayValue } from './fields/cardValues';
+import { listFieldPaths } from './fields/drafts';
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+
+/** Drops case, accents and typographic quotes, so that "caffe" finds "Caffè". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđı]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
+}
+
+export function buildCaptureSearchText(capture: Capture): string {
+  const values = listFieldPaths(capture).map((path) => getDisplayValue(capture, path));
+  const translations = capture.translation?.blocks.map(({ target }) => target) ?? [];
+  const recognizedText =
+    capture.recognizedText || capture.textLines.map(({ text }) => text).join('\n');
+  return normalizeSearchText([...values, ...translations, recognizedText].join('\n'));
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { zCurrencyCode } from '../api/generated/zod.gen';
+
+export const settingsSchema = z.object({
+  installId: z.uuid(),
+  targetLang: z.string().min(2),
+  homeCurrency: zCurrencyCode,
+  crashReports: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type DeviceLocale = {
+  languageTag: string;
+  languageCode: string | null;
+  regionCode: string | null;
+  currencyCode: string | null;
+};
+
+export function createDefaultSettings(installId: string, locale: DeviceLocale): Settings {
+  return {
+    installId,
+    targetLang: locale.languageCode ?? 'en',
+    homeCurrency: locale.currencyCode ?? 'USD',
+    crashReports: true,
+  };
+}

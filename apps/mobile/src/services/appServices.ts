@@ -1,0 +1,67 @@
+import type { AxiosInstance } from 'axios';
+
+import type { DeviceLocale } from '../domain/settings';
+import type { Speech, UseRecorder } from './audio';
+import type { Billing } from './billing';
+import type { CrashReporter } from './crashReporter';
+import type {
+  BarcodeReader,
+  CameraView,
+  ImageEditor,
+  ImagePicker,
+  SubjectCutout,
+  TextRecognizer,
+} from './imaging';
+import type { Calendar, Contacts, Reminders, Wifi } from './nativeApps';
+import type { FileStore, KeyValueStore, SqlConnection } from './persistence';
+import type {
+  AppLifecycle,
+  Clipboard,
+  Clock,
+  Connectivity,
+  DatePicker,
+  Haptics,
+  KeepScreenAwake,
+  Permissions,
+  Sharing,
+} from './system';
+
+/** Everything that touches the phone or the network. Each entry point builds one of these. */
+export type AppServices = {
+  appVersion: string;
+  locale: DeviceLocale;
+  clock: Clock;
+  createUuid: () => string;
+  /** Has the API's address as its `baseURL`. */
+  httpClient: AxiosInstance;
+  connectivity: Connectivity;
+  appLifecycle: AppLifecycle;
+  permissions: Permissions;
+
+  openSqlConnection: () => Promise<SqlConnection>;
+  keyValueStore: KeyValueStore;
+  fileStore: FileStore;
+
+  CameraView: CameraView;
+  imagePicker: ImagePicker;
+  imageEditor: ImageEditor;
+  textRecognizer: TextRecognizer;
+  barcodeReader: BarcodeReader;
+  subjectCutout: SubjectCutout;
+
+  contacts: Contacts;
+  calendar: Calendar;
+  reminders: Reminders;
+  wifi: Wifi;
+
+  useRecorder: UseRecorder;
+  speech: Speech;
+  sharing: Sharing;
+  clipboard: Clipboard;
+  haptics: Haptics;
+  keepScreenAwake: KeepScreenAwake;
+  DatePicker: DatePicker;
+
+  billing: Billing;
+  crashReporter: CrashReporter;
+};

@@ -1,0 +1,47 @@
+/** The phone's own apps, which actions write to. The caller has obtained the permission. */
+import type { CalendarEvent, Reminder } from '../domain/calendarEvent';
+import type { ContactChanges, ContactDetails, ContactSummary } from '../domain/contact';
+import type { WifiNetwork } from '../domain/wifi';
+import type { PermissionName } from './system';
+
+export type Contacts = {
+  listContacts: () => Promise<ContactSummary[]>;
+  /** Returns null if the contact has been deleted. */
+  getContact: (id: string) => Promise<ContactDetails | null>;
+  /** Returns the new contact's id. */
+  createContact: (details: ContactDetails) => Promise<string>;
+  updateContact: (id: string, changes: ContactChanges) => Promise<void>;
+  openContact: (id: string) => Promise<void>;
+};
+
+export type Calendar = {
+  /** Updates the event `existingId`, or creates one if that is null. Returns the event's id. */
+  saveEvent: (event: CalendarEvent, existingId: string | null) => Promise<string>;
+  hasEvent: (id: string) => Promise<boolean>;
+  openEvent: (id: string) => Promise<void>;
+};
+
+/** Android has no reminders store: a dated reminder goes to the calendar, an undated one is shared. */
+export type SavedReminder =
+  { destination: 'reminders' | 'calendar'; id: string } | { destination: 'shareSheet'; id: null };
+
+export type Reminders = {
+  /** Returns the permission that saving `reminder` and accessing `existingId` need, if any. */
+  getRequiredPermission: (reminder: Reminder, existingId: string | null) => PermissionName | null;
+  /** Updates the reminder `existingId`, or creates one if that is null. A dated one has an alert. */
+  saveReminder: (reminder: Reminder, existingId: string | null) => Promise<SavedReminder>;
+  hasReminder: (id: string) => Promise<boolean>;
+  openReminder: (id: string) => Promise<void>;
+};
+
+/**
+ * `saved`: the system stored the network and connects by itself. `declined`: the user dismissed
+ * the system's confirmation. `failed`: a wrong password, which the system does not distinguish
+ * from a network out of range. `unsupported`: the network must be joined in the system settings.
+ */
+export type WifiJoinResult = 'joined' | 'saved' | 'declined' | 'failed' | 'unsupported';
+
+export type Wifi = {
+  joinNetwork: (network: WifiNetwork) => Promise<WifiJoinResult>;
+  openWifiSettings: () => Promise<void>;
+};

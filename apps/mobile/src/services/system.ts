@@ -1,0 +1,50 @@
+import type { ComponentType } from 'react';
+
+import type { LocalDateTime } from '../api/generated';
+
+export type Unsubscribe = () => void;
+
+export type Clock = { getNow: () => Date };
+
+export type Connectivity = {
+  isOnline: () => boolean;
+  subscribe: (listener: () => void) => Unsubscribe;
+};
+
+export type AppLifecycle = {
+  isForeground: () => boolean;
+  subscribe: (listener: () => void) => Unsubscribe;
+};
+
+export type PermissionName = 'camera' | 'microphone' | 'contacts' | 'calendar' | 'reminders';
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export type Permissions = {
+  getStatus: (name: PermissionName) => Promise<PermissionStatus>;
+  /** Shows the system prompt if the system still allows it. */
+  requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
+  openSettings: () => Promise<void>;
+};
+
+export type Haptics = { playFeedback: (type: 'light' | 'success' | 'warning') => void };
+
+export type Clipboard = { copyText: (text: string) => Promise<void> };
+
+export type Sharing = {
+  shareText: (content: { title: string; text: string }) => Promise<void>;
+  shareCsvFile: (file: { name: string; content: string }) => Promise<void>;
+};
+
+/** Keeps the screen on until the returned function is called. */
+export type KeepScreenAwake = () => () => void;
+
+export type DatePickerProps = {
+  label: string;
+  /** In `date` mode the picker keeps the time of day of `value`. */
+  mode: 'date' | 'dateTime';
+  value: LocalDateTime;
+  onChange: (value: LocalDateTime) => void;
+};
+
+/** The platform's picker, rendered inline. */
+export type DatePicker = ComponentType<DatePickerProps>;
