@@ -1,0 +1,40 @@
+export const capture = {
+  hint: 'Point at a receipt, poster or menu',
+  offlineHint: "Offline. We'll read it later.",
+  checking: 'Checking on this phone',
+  importing: 'Importing {{position}} of {{total}}',
+  takePhoto: 'Take photo',
+  import: 'Import',
+  translateLive: 'Translate live',
+  turnTorchOn: 'Turn torch on',
+  turnTorchOff: 'Turn torch off',
+  photoFailed: "Couldn't save that photo. Check your free storage and try again.",
+  importFailed_one: "Couldn't import 1 photo. Try a screenshot of it.",
+  importFailed_other: "Couldn't import {{count}} photos. Try screenshots of them.",
+  imported: 'Imported {{count}} photos.',
+  camera: {
+    undetermined: {
+      title: 'Snap it. Use it.',
+      message: 'Turn cards, receipts and posters into contacts, expenses and events.',
+      action: 'Turn on camera',
+    },
+    denied: {
+      title: 'Camera access is off',
+      message: "Turn it on to capture what's in front of you, or import a photo you already have.",
+      action: 'Open settings',
+    },
+    failed: {
+      title: "The camera didn't start",
+      message: 'Another app may be using it. You can still import a photo.',
+      action: 'Retry',
+    },
+  },
+  sensitive: {
+    blockedTitle: 'Looks like a payment card or ID. Not uploaded.',
+    blockedMessage: 'It stays on this phone and is deleted after 24 hours.',
+    discard: 'Discard',
+    unsureTitle: 'This may contain a card or ID. Upload anyway?',
+    unsureMessage: "It hasn't left this phone.",
+    upload: 'Upload',
+  },
+} as const;

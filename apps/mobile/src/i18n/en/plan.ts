@@ -1,0 +1,4 @@
+export const plan = {
+  remaining: '{{remainingCount}} of {{limit}} left this month',
+  unlimited: 'Unlimited',
+} as const;

@@ -1,0 +1,30 @@
+import { getDisplayValue } from '../domain/fields/cardValues';
+import { getFieldDescriptor } from '../domain/fields/descriptors';
+import { type CardSource, hasTimeOfDay, isSwitchOn } from '../domain/fields/drafts';
+import type { FieldPath } from '../domain/fields/fieldPath';
+import { formatDate, formatDateTime } from './formatters';
+import { i18n } from './i18n';
+
+export function getOptionLabel(option: string): string {
+  return i18n.t(`options.${option}`, option);
+}
+
+export function getFieldLabel({ fieldId, cell }: FieldPath): string {
+  return cell && cell.column !== 'value'
+    ? i18n.t(`result.columns.${cell.column}`)
+    : i18n.t(`fields.${fieldId}.label`);
+}
+
+/** Returns the value at `path` as it is shown, or "" if it is empty or a switch that is off. */
+export function formatFieldValue(source: CardSource, path: FieldPath): string {
+  const { type } = getFieldDescriptor(path.fieldId);
+  if (type === 'switch') return isSwitchOn(source, path.fieldId) ? i18n.t('result.yes') : '';
+
+  const value = getDisplayValue(source, path);
+  if (value === '') return '';
+  if (type === 'choice') return getOptionLabel(value);
+  if (type === 'date' || type === 'dateTime') {
+    return hasTimeOfDay(source, path.fieldId) ? formatDateTime(value) : formatDate(value);
+  }
+  return value;
+}

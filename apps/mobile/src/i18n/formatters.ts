@@ -1,0 +1,39 @@
+import { code as findCurrency } from 'currency-codes';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { LocalDate, LocalDateTime } from '../api/generated';
+import { getDatePart } from '../domain/localTime';
+
+/** Formats the day of a local date or date-time, by default as "Sat 9 Jan 2027". */
+export function formatDate(date: LocalDate | LocalDateTime, pattern = 'EEE d MMM yyyy'): string {
+  return format(parseISO(getDatePart(date)), pattern);
+}
+
+/** Reads the digits directly, because the time may not exist in the phone's time zone. */
+export function formatTime(dateTime: LocalDateTime): string {
+  return dateTime.slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:mm'.length);
+}
+
+export function formatDateTime(dateTime: LocalDateTime): string {
+  return `${formatDate(dateTime)}, ${formatTime(dateTime)}`;
+}
+
+export function formatMonth(monthKey: string): string {
+  return formatDate(`${monthKey}-01`, 'MMMM yyyy');
+}
+
+/** Formats a decimal string as "1,204.50", or as "8,400" in a currency without minor units. */
+export function formatAmount(amount: string, currency?: string | null): string {
+  const value = Number(amount);
+  const hasMinorUnits = !currency || findCurrency(currency)?.digits !== 0;
+  const fractionDigits = hasMinorUnits || !Number.isInteger(value) ? 2 : 0;
+  return value.toLocaleString('en', {
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
+}
+
+export function formatMoney(amount: string, currency: string): string {
+  return `${formatAmount(amount, currency)} ${currency}`;
+}

@@ -1,0 +1,53 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plurals.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { actions } from './en/actions';
+import { capture } from './en/capture';
+import { chat } from './en/chat';
+import { common, kinds } from './en/common';
+import { expenses } from './en/expenses';
+import { fields, inputErrors, options } from './en/fields';
+import { history } from './en/history';
+import { liveTranslate } from './en/liveTranslate';
+import { notes } from './en/notes';
+import { plan } from './en/plan';
+import { result } from './en/result';
+import { settings } from './en/settings';
+
+const english = {
+  translation: {
+    actions,
+    capture,
+    chat,
+    common,
+    expenses,
+    fields,
+    history,
+    inputErrors,
+    kinds,
+    liveTranslate,
+    notes,
+    options,
+    plan,
+    result,
+    settings,
+  },
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: typeof english;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: english },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,6 @@
+import ISO6391 from 'iso-639-1';
+
+/** Returns the English name of an ISO 639-1 code. Hermes has no Intl.DisplayNames. */
+export function getLanguageName(languageCode: string): string {
+  return ISO6391.getName(languageCode) || languageCode.toUpperCase();
+}

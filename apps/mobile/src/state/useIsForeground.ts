@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from '../services/ServicesContext';
+
+export function useIsForeground(): boolean {
+  const { appLifecycle } = useServices();
+  return useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isForeground);
+}

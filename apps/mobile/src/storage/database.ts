@@ -1,0 +1,69 @@
+import { Mutex } from 'async-mutex';
+import { sql } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlConnection } from '../services/persistence';
+import type { Unsubscribe } from '../services/system';
+import migrationBundle from './migrations/migrations';
+
+export type QueryBuilder = Pick<
+  SqliteRemoteDatabase,
+  'select' | 'selectDistinct' | 'insert' | 'update' | 'delete'
+>;
+
+/** Reads and writes run one at a time in call order, so a read sees every earlier write. */
+export type Database = {
+  runQuery: <Result>(query: (builder: QueryBuilder) => PromiseLike<Result>) => Promise<Result>;
+  runTransaction: <Result>(
+    write: (builder: QueryBuilder) => PromiseLike<Result>,
+  ) => Promise<Result>;
+  subscribeToWrites: (listener: () => void) => Unsubscribe;
+};
+
+/** Orders rows that have the same timestamp by their insertion. */
+export const ROW_ID = sql<number>`rowid`;
+
+/** `PRAGMA user_version` holds the number of migrations that have been applied. */
+async function applyMigrations(orm: SqliteRemoteDatabase): Promise<void> {
+  const [versionRow] = await orm.values<[number]>(sql`PRAGMA user_version`);
+  const appliedCount = versionRow?.[0] ?? 0;
+  const migrations: string[] = Object.values(migrationBundle.migrations);
+
+  for (const [index, migration] of migrations.entries()) {
+    if (index < appliedCount) continue;
+    await orm.transaction(async (transaction) => {
+      for (const statement of migration.split('--> statement-breakpoint')) {
+        await transaction.run(sql.raw(statement));
+      }
+      await transaction.run(sql.raw(`PRAGMA user_version = ${index + 1}`));
+    });
+  }
+}
+
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  const orm = drizzle(async (statement, parameters) => ({
+    rows: await connection.executeStatement(statement, parameters),
+  }));
+  // Foreign keys are enabled afterwards: a migration that rebuilds a table must not cascade.
+  await applyMigrations(orm);
+  await orm.run(sql`PRAGMA foreign_keys = ON`);
+  // Overwrites deleted text instead of leaving it in the file's free pages.
+  await orm.run(sql`PRAGMA secure_delete = ON`);
+
+  const mutex = new Mutex();
+  const writeListeners = new Set<() => void>();
+  return {
+    runQuery: (query) => mutex.runExclusive(async () => query(orm)),
+    async runTransaction(write) {
+      const result = await mutex.runExclusive(() =>
+        orm.transaction(async (transaction) => write(transaction)),
+      );
+      writeListeners.forEach((listener) => listener());
+      return result;
+    },
+    subscribeToWrites(listener) {
+      writeListeners.add(listener);
+      return () => writeListeners.delete(listener);
+    },
+  };
+}

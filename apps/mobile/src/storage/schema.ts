@@ -1,0 +1,99 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Capture } from '../domain/capture';
+import type { ChatMessage } from '../domain/chatMessage';
+import type { Expense } from '../domain/expense';
+
+// SQLite reads a row from its start, so the columns that lists use precede the large JSON ones.
+export const captures = sqliteTable(
+  'captures',
+  {
+    id: text().primaryKey(),
+    createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
+    capturedAt: text().notNull(),
+    imagePath: text().notNull(),
+    imageWidth: integer().notNull(),
+    imageHeight: integer().notNull(),
+    tileSourcePath: text(),
+    cutoutPath: text(),
+    status: text().$type<Capture['status']>().notNull(),
+    pendingReason: text().$type<Capture['pendingReason']>(),
+    failureReason: text().$type<Capture['failureReason']>(),
+    sensitivity: text().$type<Capture['sensitivity']>().notNull(),
+    attemptCount: integer().notNull(),
+    countedMonthKey: text(),
+    kind: text().$type<Capture['kind']>().notNull(),
+    sourceLang: text(),
+    // `title` and `searchText` are derived from the other columns on every write.
+    title: text().notNull(),
+    searchText: text().notNull(),
+    completedActions: text({ mode: 'json' }).$type<Capture['completedActions']>().notNull(),
+    suggestedActions: text({ mode: 'json' }).$type<Capture['suggestedActions']>().notNull(),
+    fields: text({ mode: 'json' }).$type<Capture['fields']>(),
+    edits: text({ mode: 'json' }).$type<Capture['edits']>().notNull(),
+    uncertainFields: text({ mode: 'json' }).$type<string[]>().notNull(),
+    confirmedFields: text({ mode: 'json' }).$type<string[]>().notNull(),
+    fieldRegions: text({ mode: 'json' }).$type<Capture['fieldRegions']>().notNull(),
+    translation: text({ mode: 'json' }).$type<Capture['translation']>(),
+    recognizedText: text().notNull(),
+    textLines: text({ mode: 'json' }).$type<Capture['textLines']>().notNull(),
+  },
+  (table) => [
+    index('captures_created_at').on(table.createdAt),
+    index('captures_kind_created_at').on(table.kind, table.createdAt),
+    index('captures_status').on(table.status),
+    index('captures_counted_month_key').on(table.countedMonthKey),
+  ],
+);
+
+export const expenses = sqliteTable(
+  'expenses',
+  {
+    id: text().primaryKey(),
+    captureId: text().references(() => captures.id, { onDelete: 'set null' }),
+    createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
+    merchant: text().notNull(),
+    date: text().notNull(),
+    amount: text().notNull(),
+    currency: text().notNull(),
+    category: text().$type<Expense['category']>().notNull(),
+    note: text().notNull(),
+  },
+  (table) => [
+    index('expenses_date').on(table.date),
+    index('expenses_capture_id').on(table.captureId),
+  ],
+);
+
+export const notes = sqliteTable(
+  'notes',
+  {
+    id: text().primaryKey(),
+    captureId: text().references(() => captures.id, { onDelete: 'set null' }),
+    createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
+    updatedAt: integer({ mode: 'timestamp_ms' }).notNull(),
+    title: text().notNull(),
+    // Derived from `title` and `body` on every write.
+    searchText: text().notNull(),
+    body: text().notNull(),
+  },
+  (table) => [
+    index('notes_created_at').on(table.createdAt),
+    index('notes_capture_id').on(table.captureId),
+  ],
+);
+
+export const chatMessages = sqliteTable(
+  'chat_messages',
+  {
+    id: text().primaryKey(),
+    captureId: text()
+      .notNull()
+      .references(() => captures.id, { onDelete: 'cascade' }),
+    createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
+    role: text().$type<ChatMessage['role']>().notNull(),
+    isSpoken: integer({ mode: 'boolean' }).notNull(),
+    text: text().notNull(),
+  },
+  (table) => [index('chat_messages_capture_id').on(table.captureId)],
+);

@@ -1,0 +1,71 @@
+import type { Expense } from '../../domain/expense';
+import { getCardFields } from '../../domain/fields/cardValues';
+import { getDatePart, getMonthKey, getMonthPart } from '../../domain/localTime';
+import { formatDate, formatMoney, formatMonth } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
+import { findExpense, hasDuplicateExpense, saveExpense } from '../../storage/expenses';
+import type { ActionDefinition } from './actionDefinition';
+import { getEntryTitle } from './cardText';
+
+type ExpenseInput = Pick<Expense, 'merchant' | 'date' | 'amount' | 'currency' | 'category'>;
+
+/** An update copies only what changed on the card, which keeps edits made under Expenses. */
+function getChangedValues(previous: ExpenseInput, current: ExpenseInput): Partial<ExpenseInput> {
+  const previousValues: Record<string, string> = previous;
+  return Object.fromEntries(
+    Object.entries(current).filter(([key, value]) => previousValues[key] !== value),
+  );
+}
+
+function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: Date): string {
+  const money = formatMoney(amount, currency);
+  const monthKey = getMonthPart(date);
+  return monthKey === getMonthKey(now)
+    ? i18n.t('actions.logExpense.created', { money })
+    : i18n.t('actions.logExpense.createdInMonth', { money, month: formatMonth(monthKey) });
+}
+
+export const logExpenseAction: ActionDefinition<ExpenseInput> = {
+  validatedFieldIds: ['total', 'price'],
+
+  readInput(capture) {
+    const { total, price, currency, date, category } = getCardFields(capture);
+    const amount = total ?? price;
+    if (!amount) return { missingFieldId: capture.kind === 'receipt' ? 'total' : 'price' };
+    if (!currency) return { missingFieldId: 'currency' };
+    return {
+      input: {
+        merchant: getEntryTitle(capture),
+        date: date ?? getDatePart(capture.capturedAt),
+        amount,
+        currency,
+        category: category ?? 'other',
+      },
+    };
+  },
+
+  hasEntry: async ({ database }, id) => (await findExpense(database, id)) !== null,
+
+  async writeEntry({ database, services }, { capture, input, previous, duplicateChoice }) {
+    const expense = previous && (await findExpense(database, previous.targetId));
+    if (previous && expense) {
+      await saveExpense(database, { ...expense, ...getChangedValues(previous.input, input) });
+      const message = i18n.t('actions.logExpense.updated');
+      return { status: 'written', message, targetId: expense.id };
+    }
+
+    if (duplicateChoice !== 'addNew' && (await hasDuplicateExpense(database, input))) {
+      const message = i18n.t('actions.logExpense.duplicate', {
+        money: formatMoney(input.amount, input.currency),
+        merchant: input.merchant,
+        date: formatDate(input.date),
+      });
+      return { status: 'duplicate', message };
+    }
+
+    const id = services.createUuid();
+    const createdAt = services.clock.getNow();
+    await saveExpense(database, { ...input, id, captureId: capture.id, createdAt, note: '' });
+    return { status: 'written', message: getLoggedMessage(input, createdAt), targetId: id };
+  },
+};

@@ -1,0 +1,37 @@
+import { ApiError } from '../../api/apiError';
+import type { CaptureKind } from '../../api/generated';
+import { READY_STATE } from '../../domain/capture';
+import { updateCapture } from '../../storage/captures';
+import type { WorkflowContext } from '../workflowContext';
+import { uploadCapture, type UploadRefusal } from './uploadCapture';
+
+/** Turns a failed capture into an empty card of `kind`, without using the quota. */
+export async function enterDetailsByHand(
+  { database }: WorkflowContext,
+  captureId: string,
+  kind: CaptureKind,
+): Promise<void> {
+  await updateCapture(database, captureId, ({ status }) =>
+    status === 'failed' ? { ...READY_STATE, kind } : {},
+  );
+}
+
+/** Extracts a ready capture again as `kind`. Its fields stay until the new ones replace them. */
+export async function changeKind(
+  context: WorkflowContext,
+  captureId: string,
+  kind: CaptureKind,
+): Promise<UploadRefusal | null> {
+  // A card that is filled in by hand has no extracted fields to replace, so it changes at once
+  // and keeps the new kind if its photo is still unreadable.
+  const capture = await updateCapture(context.database, captureId, ({ fields }) =>
+    fields === null ? { kind } : {},
+  );
+  try {
+    if (!context.services.connectivity.isOnline()) throw new ApiError('network');
+    return await uploadCapture(context, captureId, kind);
+  } catch (error) {
+    if (error instanceof ApiError && capture?.kind === kind) return null;
+    throw error;
+  }
+}

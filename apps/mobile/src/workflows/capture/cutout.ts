@@ -1,0 +1,24 @@
+import type { Capture } from '../../domain/capture';
+import { CAPTURES_DIRECTORY } from '../../services/persistence';
+import { updateCapture } from '../../storage/captures';
+import type { WorkflowContext } from '../workflowContext';
+
+async function addCutout(context: WorkflowContext, capture: Capture): Promise<void> {
+  const { fileStore, subjectCutout } = context.services;
+  const cutoutUri = await subjectCutout.cutOutSubject(fileStore.getUri(capture.imagePath));
+  if (!cutoutUri) return;
+
+  const cutoutPath = `${CAPTURES_DIRECTORY}/${capture.id}-cutout.png`;
+  await context.locks.files.runExclusive(async () => {
+    await fileStore.storeTemporaryFile(cutoutUri, cutoutPath);
+    const updatedCapture = await updateCapture(context.database, capture.id, () => ({
+      cutoutPath,
+    }));
+    if (!updatedCapture) await fileStore.deleteFile(cutoutPath);
+  });
+}
+
+/** The cutout is decoration: it never delays a capture, and without it the photo is shown. */
+export function addCutoutInBackground(context: WorkflowContext, capture: Capture): void {
+  addCutout(context, capture).catch(context.services.crashReporter.reportError);
+}

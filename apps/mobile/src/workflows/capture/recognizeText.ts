@@ -1,0 +1,70 @@
+/** On-device text recognition of a stored capture. */
+import type { TextLine } from '../../api/generated';
+import type { Capture } from '../../domain/capture';
+import { mapTileLines, splitIntoTiles } from '../../domain/tiling';
+import type { AppServices } from '../../services/appServices';
+import type { RenderOptions } from '../../services/imaging';
+
+const MIN_READABLE_CHARACTER_COUNT = 20;
+const MIN_READABLE_LINE_LENGTH = 4;
+const MIN_READABLE_CONFIDENCE = 0.8;
+
+type RecognizedText = {
+  /** The lines of the unrotated image, or none if it did not read well. */
+  uprightLines: TextLine[];
+  /** The lines of each rotation that was tried. */
+  readings: TextLine[][];
+};
+
+/** A recognizer returns nothing, or a few low-confidence fragments, for rotated text. */
+function isReadable(lines: TextLine[]): boolean {
+  const readableLines = lines.filter(
+    ({ text, confidence }) =>
+      text.length >= MIN_READABLE_LINE_LENGTH && (confidence ?? 1) >= MIN_READABLE_CONFIDENCE,
+  );
+  return readableLines.map(({ text }) => text).join('').length >= MIN_READABLE_CHARACTER_COUNT;
+}
+
+async function recognizeEditedCopy(
+  { imageEditor, textRecognizer, fileStore }: AppServices,
+  uri: string,
+  options: RenderOptions,
+): Promise<TextLine[]> {
+  const image = await imageEditor.renderJpeg(uri, options);
+  try {
+    return await textRecognizer.recognizeLines(image);
+  } finally {
+    await fileStore.deleteTemporaryFile(image.uri);
+  }
+}
+
+async function recognizeTiles(services: AppServices, uri: string): Promise<TextLine[]> {
+  const size = await services.imageEditor.measureImage(uri);
+  const lines: TextLine[] = [];
+  for (const tile of splitIntoTiles(size)) {
+    const tileLines = await recognizeEditedCopy(services, uri, { crop: tile });
+    lines.push(...mapTileLines(tileLines, tile, size.height));
+  }
+  return lines;
+}
+
+export async function recognizeText(
+  services: AppServices,
+  capture: Capture,
+): Promise<RecognizedText> {
+  if (capture.tileSourcePath) {
+    const lines = await recognizeTiles(services, services.fileStore.getUri(capture.tileSourcePath));
+    return { uprightLines: lines, readings: [lines] };
+  }
+
+  const uri = services.fileStore.getUri(capture.imagePath);
+  const image = { uri, width: capture.imageWidth, height: capture.imageHeight };
+  const uprightLines = await services.textRecognizer.recognizeLines(image);
+  const readings = [uprightLines];
+  if (isReadable(uprightLines)) return { uprightLines, readings };
+
+  for (const rotationDegrees of [90, 270, 180] as const) {
+    readings.push(await recognizeEditedCopy(services, uri, { rotationDegrees }));
+  }
+  return { uprightLines: [], readings };
+}

@@ -1,0 +1,71 @@
+import { type Capture, toPendingState, type Translation } from '../../domain/capture';
+import { toLocalDateTime } from '../../domain/localTime';
+import { needsTiling } from '../../domain/tiling';
+import type { SourcePhoto } from '../../services/imaging';
+import { CAPTURES_DIRECTORY } from '../../services/persistence';
+import { insertCapture } from '../../storage/captures';
+import type { WorkflowContext } from '../workflowContext';
+
+const MAX_LONG_EDGE_PX = 1600;
+
+const NEW_CAPTURE_DEFAULTS = {
+  ...toPendingState('unchecked'),
+  cutoutPath: null,
+  sensitivity: 'unchecked',
+  attemptCount: 0,
+  countedMonthKey: null,
+  textLines: [],
+  kind: 'other',
+  fields: null,
+  uncertainFields: [],
+  fieldRegions: {},
+  recognizedText: '',
+  sourceLang: null,
+  suggestedActions: [],
+  edits: {},
+  confirmedFields: [],
+  completedActions: {},
+} satisfies Partial<Capture>;
+
+/** Normalizes `photo`, stores it as an unchecked capture and returns the capture's id. */
+export function storePhoto(
+  { services, database, locks }: WorkflowContext,
+  photo: SourcePhoto,
+  translation: Translation | null = null,
+): Promise<string> {
+  const { fileStore, imageEditor } = services;
+  const id = services.createUuid();
+  const createdAt = services.clock.getNow();
+  const imagePath = `${CAPTURES_DIRECTORY}/${id}.jpg`;
+  const tileSourcePath = `${CAPTURES_DIRECTORY}/${id}-full.jpg`;
+
+  return locks.files.runExclusive(async () => {
+    try {
+      const image = await imageEditor.renderJpeg(photo.uri, { maxLongEdge: MAX_LONG_EDGE_PX });
+      await fileStore.storeTemporaryFile(image.uri, imagePath);
+      const isTiled = needsTiling(image.sourceSize);
+      if (isTiled) {
+        const fullSizeImage = await imageEditor.renderJpeg(photo.uri, {});
+        await fileStore.storeTemporaryFile(fullSizeImage.uri, tileSourcePath);
+      }
+      await insertCapture(database, {
+        ...NEW_CAPTURE_DEFAULTS,
+        id,
+        createdAt,
+        capturedAt: photo.takenAt ?? toLocalDateTime(createdAt),
+        imagePath,
+        imageWidth: image.width,
+        imageHeight: image.height,
+        tileSourcePath: isTiled ? tileSourcePath : null,
+        translation,
+      });
+      return id;
+    } catch (error) {
+      await fileStore.deleteFile(imagePath);
+      await fileStore.deleteFile(tileSourcePath);
+      throw error;
+    } finally {
+      await fileStore.deleteTemporaryFile(photo.uri);
+    }
+  });
+}

@@ -1,0 +1,65 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { type ApiClient, createApiClient } from '../api/apiClient';
+import { type Entitlement, entitlementSchema, NO_ENTITLEMENT } from '../domain/entitlement';
+import { createEmptyQuota, type Quota, quotaSchema } from '../domain/quota';
+import { createDefaultSettings, type Settings, settingsSchema } from '../domain/settings';
+import type { AppServices } from '../services/appServices';
+import { type Database, openDatabase } from '../storage/database';
+import { openPersistedStore, type PersistedStore } from '../storage/persistedStore';
+
+type ActiveUpload = { captureId: string; controller: AbortController; isSent: boolean };
+
+export type WorkflowContext = {
+  services: AppServices;
+  api: ApiClient;
+  database: Database;
+  settings: PersistedStore<Settings>;
+  quota: PersistedStore<Quota>;
+  entitlement: PersistedStore<Entitlement>;
+  activeUpload: StoreApi<ActiveUpload | null>;
+  /** Entries are "<captureId>:<actionType>". */
+  runningActionKeys: Set<string>;
+  locks: {
+    /** Held from storing a file until a row refers to it, and by the orphan sweep. */
+    files: Mutex;
+    /** Held during a capture's on-device check. */
+    check: Mutex;
+    /** Held from the quota check until the capture is counted. */
+    upload: Mutex;
+  };
+};
+
+export async function openWorkflowContext(services: AppServices): Promise<WorkflowContext> {
+  const { keyValueStore } = services;
+  const [database, settings, quota, entitlement] = await Promise.all([
+    services.openSqlConnection().then(openDatabase),
+    openPersistedStore(keyValueStore, {
+      key: 'settings',
+      schema: settingsSchema,
+      defaults: createDefaultSettings(services.createUuid(), services.locale),
+    }),
+    openPersistedStore(keyValueStore, {
+      key: 'quota',
+      schema: quotaSchema,
+      defaults: createEmptyQuota(services.clock.getNow()),
+    }),
+    openPersistedStore(keyValueStore, {
+      key: 'entitlement',
+      schema: entitlementSchema,
+      defaults: NO_ENTITLEMENT,
+    }),
+  ]);
+  return {
+    services,
+    api: createApiClient(services.httpClient, settings.getState().installId),
+    database,
+    settings,
+    quota,
+    entitlement,
+    activeUpload: createStore<ActiveUpload | null>(() => null),
+    runningActionKeys: new Set(),
+    locks: { files: new Mutex(), check: new Mutex(), upload: new Mutex() },
+  };
+}
