@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+
+import type { ColorName } from '../theme/colors';
+import type { IconName } from '../theme/icons';
+import { DISABLED_OPACITY, getHitSlop, radii, spacing } from '../theme/metrics';
+import { createThemedStyles, type ForegroundColor } from '../theme/useColors';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Spinner } from './ProgressRing';
+import { ScalePressable, type ScalePressableProps } from './ScalePressable';
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  outline: 'textPrimary',
+  surface: 'textPrimary',
+  muted: 'textPrimary',
+  success: 'successText',
+  destructive: 'errorText',
+  plain: 'textSecondary',
+  plainDestructive: 'errorText',
+} satisfies Record<string, ColorName>;
+
+const SIZES = {
+  large: { minHeight: 58, iconSize: 22, textVariant: 'button' },
+  medium: { minHeight: 50, iconSize: 22, textVariant: 'button' },
+  pill: { minHeight: 44, iconSize: 18, textVariant: 'chip' },
+  chip: { minHeight: 38, iconSize: 18, textVariant: 'chip' },
+} as const;
+
+export type ButtonProps = Omit<ScalePressableProps, 'children'> & {
+  label: string;
+  variant?: keyof typeof LABEL_COLORS;
+  size?: keyof typeof SIZES;
+  icon?: IconName;
+  iconColor?: ForegroundColor;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+};
+
+export function Button({
+  label,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  iconColor = LABEL_COLORS[variant],
+  isBusy = false,
+  disabled,
+  style,
+  ...pressableProps
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const { minHeight, iconSize, textVariant } = SIZES[size];
+  return (
+    <ScalePressable
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      hitSlop={getHitSlop(minHeight)}
+      style={[styles.button, styles[variant], { minHeight }, disabled && styles.disabled, style]}
+      {...pressableProps}
+    >
+      {isBusy && <Spinner size={iconSize} color={iconColor} />}
+      {!isBusy && icon && <Icon name={icon} size={iconSize} color={iconColor} />}
+      <AppText variant={textVariant} color={LABEL_COLORS[variant]} align="center">
+        {label}
+      </AppText>
+    </ScalePressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 7,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+  primary: { backgroundColor: colors.primaryFill },
+  outline: { backgroundColor: colors.surface, borderColor: colors.controlBorder },
+  surface: { backgroundColor: colors.surface, borderColor: colors.divider },
+  muted: { backgroundColor: colors.surfaceMuted },
+  success: { backgroundColor: colors.successTint, borderColor: colors.successFill },
+  destructive: { backgroundColor: colors.errorTint },
+  plain: {},
+  plainDestructive: {},
+}));

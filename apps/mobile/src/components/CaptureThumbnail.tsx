@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { canDisplayPhoto, type Capture } from '../domain/capture';
+import { kindAppearance } from '../theme/kindAppearance';
+import { useColors } from '../theme/useColors';
+import { CutoutSticker } from './CutoutSticker';
+import { Icon } from './Icon';
+import { StoredImage } from './StoredImage';
+
+const CORNER_RADIUS_RATIO = 0.29;
+
+type CaptureThumbnailProps = {
+  capture: Pick<Capture, 'kind' | 'status' | 'sensitivity' | 'imagePath' | 'cutoutPath'>;
+  size: number;
+};
+
+function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): ReactNode {
+  // A path instead of a flag, because a list recycles this component for other captures.
+  const [missingPath, setMissingPath] = useState<string | null>(null);
+  const cutoutPath = capture.status === 'ready' ? capture.cutoutPath : null;
+  const path = cutoutPath ?? capture.imagePath;
+  const handleError = (): void => setMissingPath(path);
+
+  if (!canDisplayPhoto(capture)) return <Icon name="shieldCheck" size={26} color="neutral" />;
+  if (path === missingPath) {
+    const { icon, tone } = kindAppearance[capture.kind];
+    return <Icon name={icon} size={26} color={tone} />;
+  }
+  return cutoutPath ? (
+    <CutoutSticker path={path} outlineWidth={2} onError={handleError} style={styles.sticker} />
+  ) : (
+    <StoredImage path={path} onError={handleError} style={StyleSheet.absoluteFill} />
+  );
+}
+
+export function CaptureThumbnail({ capture, size }: CaptureThumbnailProps): ReactNode {
+  const backgroundColor = useColors().tones[kindAppearance[capture.kind].tone].tint;
+  const borderRadius = size * CORNER_RADIUS_RATIO;
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size, height: size, borderRadius, backgroundColor }]}
+    >
+      <ThumbnailContent capture={capture} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  sticker: { width: '74%', height: '74%', transform: [{ rotate: '-5deg' }] },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { type IconName, icons } from '../theme/icons';
+import { type ForegroundColor, useForegroundColor } from '../theme/useColors';
+
+type IconProps = { name: IconName; size?: number; color?: ForegroundColor; strokeWidth?: number };
+
+export function Icon({
+  name,
+  size = 20,
+  color = 'textPrimary',
+  strokeWidth = 1.8,
+}: IconProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <SvgXml
+        xml={icons[name]}
+        width={size}
+        height={size}
+        color={useForegroundColor(color)}
+        strokeWidth={strokeWidth}
+      />
+    </View>
+  );
+}

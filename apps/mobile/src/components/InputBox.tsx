@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radii, spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/useColors';
+import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
+
+type InputBoxProps = {
+  label: string;
+  isFocused: boolean;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** The input or the picker. */
+  children: ReactNode;
+};
+
+/** The frame of an input: its label, focus ring and error. */
+export function InputBox({
+  label,
+  isFocused,
+  error,
+  leading,
+  trailing,
+  children,
+}: InputBoxProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.box, isFocused && styles.focusedBox, error !== undefined && styles.invalidBox]}
+    >
+      {leading}
+      <View style={styles.content}>
+        <AppText aria-hidden variant="caption" color="textTertiary">
+          {label}
+        </AppText>
+        {children}
+        <ErrorText message={error} />
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 62,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+    borderWidth: 1.5,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.primaryFill },
+  invalidBox: { borderColor: colors.errorText },
+  content: { flex: 1 },
+}));

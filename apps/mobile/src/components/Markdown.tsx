@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { type MarkdownBlock, parseMarkdown, type TextSpan } from '../domain/markdown';
+import { radii, spacing } from '../theme/metrics';
+import { fontFamilies } from '../theme/typography';
+import { createThemedStyles, type ForegroundColor } from '../theme/useColors';
+import { AppText } from './AppText';
+
+function Spans({ spans }: { spans: TextSpan[] }): ReactNode {
+  const styles = useStyles();
+  return spans.map(({ text, isBold }, index) =>
+    isBold ? (
+      <Text key={index} style={styles.bold}>
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+}
+
+type BlockProps = { block: MarkdownBlock; color: ForegroundColor; isFirst: boolean };
+
+function Block({ block, color, isFirst }: BlockProps): ReactNode {
+  const styles = useStyles();
+  const spans = <Spans spans={block.spans} />;
+  switch (block.type) {
+    case 'heading':
+      return (
+        <AppText role="heading" variant="section" style={!isFirst && styles.heading}>
+          {spans}
+        </AppText>
+      );
+    case 'paragraph':
+      return <AppText color={color}>{spans}</AppText>;
+    case 'listItem':
+      return (
+        <View style={styles.listItem}>
+          {block.number === null ? (
+            <View style={styles.bullet} />
+          ) : (
+            <AppText color="accentText" isTabular style={styles.number}>
+              {block.number}.
+            </AppText>
+          )}
+          <View style={styles.listItemTexts}>
+            <AppText color={color}>{spans}</AppText>
+            {block.detail !== '' && (
+              <AppText variant="meta" color="textTertiary">
+                {block.detail}
+              </AppText>
+            )}
+          </View>
+        </View>
+      );
+  }
+}
+
+type MarkdownProps = { text: string; color?: ForegroundColor };
+
+export function Markdown({ text, color = 'textPrimary' }: MarkdownProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.blocks}>
+      {parseMarkdown(text).map((block, index) => (
+        <Block key={index} block={block} color={color} isFirst={index === 0} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  blocks: { flexShrink: 1, gap: spacing.sm },
+  heading: { marginTop: spacing.md },
+  bold: { fontFamily: fontFamilies[600], color: colors.textPrimary },
+  listItem: { flexDirection: 'row', gap: spacing.md },
+  listItemTexts: { flexShrink: 1 },
+  bullet: {
+    width: 7,
+    height: 7,
+    marginTop: 9,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentFill,
+  },
+  number: { flexShrink: 0 },
+}));

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '../theme/icons';
+import { radii, spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/useColors';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+type NoticeProps = { icon: IconName; title: string; message?: string };
+
+export function Notice({ icon, title, message }: NoticeProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <Icon name={icon} color="textSecondary" />
+      <View style={styles.texts}>
+        <AppText variant="chip">{title}</AppText>
+        {message !== undefined && (
+          <AppText variant="meta" color="textSecondary">
+            {message}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+  texts: { flex: 1 },
+}));

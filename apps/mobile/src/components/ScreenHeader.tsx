@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+/** The header of a tab: a large title, and `children` at the right end. */
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  return (
+    <View style={[styles.header, styles.tabHeader]}>
+      <AppText role="heading" variant="screenTitle">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+export function BackButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="navArrowLeft" label={t('common.back')} onPress={() => navigation.goBack()} />
+  );
+}
+
+type StackHeaderProps = { left?: ReactNode; center?: ReactNode; right?: ReactNode };
+
+export function StackHeader({ left = <BackButton />, center, right }: StackHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{left}</View>
+      {center}
+      <View style={[styles.side, styles.rightSide]}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minHeight: 60,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xs,
+  },
+  tabHeader: { flexWrap: 'wrap', alignContent: 'center' },
+  side: { flex: 1, flexDirection: 'row', minWidth: sizes.headerButton },
+  rightSide: { justifyContent: 'flex-end' },
+});

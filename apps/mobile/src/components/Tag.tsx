@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import type { IconName } from '../theme/icons';
+import { radii, spacing } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const VARIANTS = {
+  success: { fill: 'successTint', text: 'successText' },
+  warning: { fill: 'warningTint', text: 'warningText' },
+  error: { fill: 'errorTint', text: 'errorText' },
+  neutral: { fill: 'surfaceMuted', text: 'textSecondary' },
+  highlight: { fill: 'badgeFill', text: 'onAccent' },
+} satisfies Record<string, { fill: ColorName; text: ColorName }>;
+
+export type TagProps = { label: string; variant: keyof typeof VARIANTS; icon?: IconName };
+
+export function Tag({ label, variant, icon }: TagProps): ReactNode {
+  const { fill, text } = VARIANTS[variant];
+  return (
+    <View style={[styles.tag, { backgroundColor: useColors()[fill] }]}>
+      {icon && <Icon name={icon} size={14} color={text} strokeWidth={2.2} />}
+      <AppText variant="tag" color={text}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 24,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+  },
+});

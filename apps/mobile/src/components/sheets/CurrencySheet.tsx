@@ -1,0 +1,30 @@
+import { codes as listCurrencyCodes, code as findCurrency } from 'currency-codes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSettings } from '../../state/useSettings';
+import { OptionSheet, type OptionSheetProps } from './OptionSheet';
+
+const COMMON_CURRENCY_CODES = ['EUR', 'USD', 'GBP', 'JPY'];
+/** ISO 4217 also lists metals, funds and test codes, all starting with X except these currencies. */
+const NON_CURRENCY_PATTERN = /^X(?!AF|CD|CG|OF|PF)/;
+
+type CurrencySheetProps = Omit<OptionSheetProps, 'options' | 'searchLabel'>;
+
+/** Lists the selected, home and most common currencies first. */
+export function CurrencySheet(props: CurrencySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { homeCurrency } = useSettings();
+  const currencyCodes = new Set([
+    props.selectedValue || homeCurrency,
+    homeCurrency,
+    ...COMMON_CURRENCY_CODES,
+    ...listCurrencyCodes().filter((code) => !NON_CURRENCY_PATTERN.test(code)),
+  ]);
+  const options = [...currencyCodes].map((code) => ({
+    value: code,
+    label: code,
+    description: findCurrency(code)?.currency,
+  }));
+  return <OptionSheet {...props} options={options} searchLabel={t('common.searchCurrencies')} />;
+}

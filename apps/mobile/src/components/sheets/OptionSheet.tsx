@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { normalizeSearchText } from '../../domain/searchText';
+import { radii, spacing } from '../../theme/metrics';
+import { useColors } from '../../theme/useColors';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { SearchInput } from '../SearchInput';
+import { Sheet } from './Sheet';
+
+export type Option = { value: string; label: string; description?: string };
+
+export type OptionSheetProps = {
+  title: string;
+  options: Option[];
+  selectedValue: string | null;
+  /** Adds a search box with this placeholder. */
+  searchLabel?: string;
+  /** Called after `onClose`. */
+  onSelect: (value: string) => void;
+  onClose: () => void;
+};
+
+export function OptionSheet({
+  title,
+  options,
+  selectedValue,
+  searchLabel,
+  onSelect,
+  onClose,
+}: OptionSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [query, setQuery] = useState('');
+  const searchTerm = normalizeSearchText(query.trim());
+  const matchingOptions = options.filter(({ label, description = '' }) =>
+    normalizeSearchText(`${label} ${description}`).includes(searchTerm),
+  );
+
+  function selectOption(value: string): void {
+    onClose();
+    onSelect(value);
+  }
+
+  return (
+    <Sheet onClose={onClose} isTall={searchLabel !== undefined}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {searchLabel !== undefined && (
+          <SearchInput label={searchLabel} value={query} onChangeText={setQuery} />
+        )}
+      </View>
+      <FlatList
+        data={matchingOptions}
+        keyExtractor={({ value }) => value}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        initialNumToRender={14}
+        ListEmptyComponent={
+          <AppText color="textSecondary" align="center" style={styles.emptyMessage}>
+            {t('common.noMatches')}
+          </AppText>
+        }
+        renderItem={({ item: { value, label, description } }) => (
+          <Row
+            role="radio"
+            aria-checked={value === selectedValue}
+            onPress={() => selectOption(value)}
+            style={[styles.row, value === selectedValue && { backgroundColor: colors.accentTint }]}
+          >
+            <AppText variant="bodyStrong" style={styles.label}>
+              {label}
+            </AppText>
+            <AppText variant="small" color="textSecondary" style={styles.description}>
+              {description}
+            </AppText>
+            {value === selectedValue && <Icon name="check" color="accentText" strokeWidth={2.4} />}
+          </Row>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  row: { borderRadius: radii.input },
+  label: { minWidth: 40 },
+  description: { flex: 1 },
+  emptyMessage: { padding: spacing.xl },
+});

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../services/ServicesContext';
+import { showToast } from './toastStore';
+
+/** Returns the handler for a failed local write: it reports the error and tells the user. */
+export function useSaveErrorHandler(): (error: unknown) => void {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices();
+  return (error) => {
+    crashReporter.reportError(error);
+    showToast({ type: 'error', message: t('common.saveFailed') });
+  };
+}

@@ -1,0 +1,160 @@
+/** Iconoir icons, imported one by one as SVG markup so that only these are bundled. */
+import airplane from 'iconoir/icons/regular/airplane.svg';
+import alignLeft from 'iconoir/icons/regular/align-left.svg';
+import arrowRight from 'iconoir/icons/regular/arrow-right.svg';
+import arrowUpRight from 'iconoir/icons/regular/arrow-up-right.svg';
+import attachment from 'iconoir/icons/regular/attachment.svg';
+import bell from 'iconoir/icons/regular/bell.svg';
+import bug from 'iconoir/icons/regular/bug.svg';
+import building from 'iconoir/icons/regular/building.svg';
+import calendar from 'iconoir/icons/regular/calendar.svg';
+import calendarPlus from 'iconoir/icons/regular/calendar-plus.svg';
+import camera from 'iconoir/icons/regular/camera.svg';
+import chatBubble from 'iconoir/icons/regular/chat-bubble.svg';
+import chatLines from 'iconoir/icons/regular/chat-lines.svg';
+import check from 'iconoir/icons/regular/check.svg';
+import checkCircle from 'iconoir/icons/regular/check-circle.svg';
+import clock from 'iconoir/icons/regular/clock.svg';
+import clockRotateRight from 'iconoir/icons/regular/clock-rotate-right.svg';
+import coins from 'iconoir/icons/regular/coins.svg';
+import copy from 'iconoir/icons/regular/copy.svg';
+import cutlery from 'iconoir/icons/regular/cutlery.svg';
+import editPencil from 'iconoir/icons/regular/edit-pencil.svg';
+import expand from 'iconoir/icons/regular/expand.svg';
+import eye from 'iconoir/icons/regular/eye.svg';
+import eyeClosed from 'iconoir/icons/regular/eye-closed.svg';
+import flash from 'iconoir/icons/regular/flash.svg';
+import flashOff from 'iconoir/icons/regular/flash-off.svg';
+import globe from 'iconoir/icons/regular/globe.svg';
+import hashtag from 'iconoir/icons/regular/hashtag.svg';
+import homeSimpleDoor from 'iconoir/icons/regular/home-simple-door.svg';
+import hourglass from 'iconoir/icons/regular/hourglass.svg';
+import infinite from 'iconoir/icons/regular/infinite.svg';
+import infoCircle from 'iconoir/icons/regular/info-circle.svg';
+import journalPage from 'iconoir/icons/regular/journal-page.svg';
+import key from 'iconoir/icons/regular/key.svg';
+import label from 'iconoir/icons/regular/label.svg';
+import link from 'iconoir/icons/regular/link.svg';
+import list from 'iconoir/icons/regular/list.svg';
+import lock from 'iconoir/icons/regular/lock.svg';
+import logIn from 'iconoir/icons/regular/log-in.svg';
+import mail from 'iconoir/icons/regular/mail.svg';
+import mapPin from 'iconoir/icons/regular/map-pin.svg';
+import mediaImage from 'iconoir/icons/regular/media-image.svg';
+import microphone from 'iconoir/icons/regular/microphone.svg';
+import navArrowDown from 'iconoir/icons/regular/nav-arrow-down.svg';
+import navArrowLeft from 'iconoir/icons/regular/nav-arrow-left.svg';
+import navArrowRight from 'iconoir/icons/regular/nav-arrow-right.svg';
+import navArrowUp from 'iconoir/icons/regular/nav-arrow-up.svg';
+import notes from 'iconoir/icons/regular/notes.svg';
+import page from 'iconoir/icons/regular/page.svg';
+import percentage from 'iconoir/icons/regular/percentage.svg';
+import pharmacyCrossCircle from 'iconoir/icons/regular/pharmacy-cross-circle.svg';
+import phone from 'iconoir/icons/regular/phone.svg';
+import plus from 'iconoir/icons/regular/plus.svg';
+import presentation from 'iconoir/icons/regular/presentation.svg';
+import refreshDouble from 'iconoir/icons/regular/refresh-double.svg';
+import search from 'iconoir/icons/regular/search.svg';
+import settings from 'iconoir/icons/regular/settings.svg';
+import shareIos from 'iconoir/icons/regular/share-ios.svg';
+import shieldAlert from 'iconoir/icons/regular/shield-alert.svg';
+import shieldCheck from 'iconoir/icons/regular/shield-check.svg';
+import shop from 'iconoir/icons/regular/shop.svg';
+import smartphoneDevice from 'iconoir/icons/regular/smartphone-device.svg';
+import sofa from 'iconoir/icons/regular/sofa.svg';
+import suitcase from 'iconoir/icons/regular/suitcase.svg';
+import text from 'iconoir/icons/regular/text.svg';
+import train from 'iconoir/icons/regular/train.svg';
+import translate from 'iconoir/icons/regular/translate.svg';
+import trash from 'iconoir/icons/regular/trash.svg';
+import userPlus from 'iconoir/icons/regular/user-plus.svg';
+import userSquare from 'iconoir/icons/regular/user-square.svg';
+import wallet from 'iconoir/icons/regular/wallet.svg';
+import warningCircle from 'iconoir/icons/regular/warning-circle.svg';
+import wifi from 'iconoir/icons/regular/wifi.svg';
+import wifiOff from 'iconoir/icons/regular/wifi-off.svg';
+import xmark from 'iconoir/icons/regular/xmark.svg';
+import xmarkCircle from 'iconoir/icons/regular/xmark-circle.svg';
+import zoomIn from 'iconoir/icons/regular/zoom-in.svg';
+
+export const icons = {
+  airplane,
+  alignLeft,
+  arrowRight,
+  arrowUpRight,
+  attachment,
+  bell,
+  bug,
+  building,
+  calendar,
+  calendarPlus,
+  camera,
+  chatBubble,
+  chatLines,
+  check,
+  checkCircle,
+  clock,
+  clockRotateRight,
+  coins,
+  copy,
+  cutlery,
+  editPencil,
+  expand,
+  eye,
+  eyeClosed,
+  flash,
+  flashOff,
+  globe,
+  hashtag,
+  homeSimpleDoor,
+  hourglass,
+  infinite,
+  infoCircle,
+  journalPage,
+  key,
+  label,
+  link,
+  list,
+  lock,
+  logIn,
+  mail,
+  mapPin,
+  mediaImage,
+  microphone,
+  navArrowDown,
+  navArrowLeft,
+  navArrowRight,
+  navArrowUp,
+  notes,
+  page,
+  percentage,
+  pharmacyCrossCircle,
+  phone,
+  plus,
+  presentation,
+  refreshDouble,
+  search,
+  settings,
+  shareIos,
+  shieldAlert,
+  shieldCheck,
+  shop,
+  smartphoneDevice,
+  sofa,
+  suitcase,
+  text,
+  train,
+  translate,
+  trash,
+  userPlus,
+  userSquare,
+  wallet,
+  warningCircle,
+  wifi,
+  wifiOff,
+  xmark,
+  xmarkCircle,
+  zoomIn,
+};
+
+export type IconName = keyof typeof icons;

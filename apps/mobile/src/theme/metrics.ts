@@ -1,0 +1,41 @@
+/** Sizes in points and durations in milliseconds. */
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+
+export const radii = {
+  panel: 32,
+  card: 24,
+  bubble: 22,
+  toast: 20,
+  thumbnail: 18,
+  input: 16,
+  tile: 12,
+  textBlock: 8,
+  full: 999,
+} as const;
+
+export const sizes = { touchTarget: 48, headerButton: 44, row: 56 } as const;
+
+export const shadows = {
+  card: '0 6px 14px rgba(42, 37, 48, 0.04)',
+  floating: '0 12px 24px rgba(42, 37, 48, 0.12)',
+  textBlock: '0 1px 3px rgba(42, 37, 48, 0.14)',
+} as const;
+
+export const DISABLED_OPACITY = 0.4;
+
+export const motion = {
+  pressedScale: 0.97,
+  pressInMs: 90,
+  pressOutMs: 140,
+  enterMs: 260,
+  enterDistance: 8,
+  reducedMotionFadeMs: 150,
+  scanLineMs: 1450,
+  spinnerMs: 900,
+} as const;
+
+/** Returns the `hitSlop` that extends a control of `size` points to a full touch target. */
+export function getHitSlop(size: number): number {
+  return Math.max(0, (sizes.touchTarget - size) / 2);
+}
