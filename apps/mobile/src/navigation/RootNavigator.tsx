@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { CaptureScreen } from '../screens/capture/CaptureScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
+import { EditExpenseScreen } from '../screens/editExpense/EditExpenseScreen';
+import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { NoteScreen } from '../screens/note/NoteScreen';
+import { PhotoScreen } from '../screens/photo/PhotoScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { ResultScreen } from '../screens/result/ResultScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
+import { useColors } from '../theme/useColors';
+import type { StackRoutes, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Capture" component={CaptureScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Expenses" component={ExpensesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const { background } = useColors();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+          <Stack.Screen name="EditExpense" component={EditExpenseScreen} />
+          <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

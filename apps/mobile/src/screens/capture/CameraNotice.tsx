@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { createThemedStyles } from '../../theme/useColors';
+import type { CameraUnavailableReason } from './useCamera';
+
+type CameraNoticeProps = { reason: CameraUnavailableReason; onEnable: () => void };
+
+export function CameraNotice({ reason, onEnable }: CameraNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      <EmptyState
+        illustration={reason === 'undetermined' ? 'historyEmpty' : 'cameraDenied'}
+        title={t(`capture.camera.${reason}.title`)}
+        message={t(`capture.camera.${reason}.message`)}
+      >
+        <Button
+          label={t(`capture.camera.${reason}.action`)}
+          onPress={onEnable}
+          style={styles.button}
+        />
+      </EmptyState>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { flex: 1, backgroundColor: colors.accentTint },
+  button: { alignSelf: 'stretch' },
+}));

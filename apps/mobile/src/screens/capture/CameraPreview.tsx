@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+
+import { IconButton } from '../../components/IconButton';
+import type { CameraViewProps } from '../../services/imaging';
+import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+import type { Camera } from './useCamera';
+
+const ZOOM_PER_PINCH_SCALE = 0.35;
+
+type LiveViewProps = { camera: Camera; mode: CameraViewProps['mode'] };
+
+/** Unmounting it releases the camera, and resets the torch and the zoom. */
+function LiveView({ camera: { viewProps, setIsReady }, mode }: LiveViewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { CameraView } = useServices();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [zoom, setZoom] = useState(0);
+
+  useEffect(() => () => setIsReady(false), [setIsReady]);
+
+  const pinchGesture = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => {
+      setZoom((current) => clamp(current + (scaleChange - 1) * ZOOM_PER_PINCH_SCALE, 0, 1));
+    });
+
+  return (
+    <>
+      <GestureDetector gesture={pinchGesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <CameraView {...viewProps} mode={mode} isTorchOn={isTorchOn} zoom={zoom} />
+        </View>
+      </GestureDetector>
+      <IconButton
+        icon={isTorchOn ? 'flash' : 'flashOff'}
+        label={t(isTorchOn ? 'capture.turnTorchOff' : 'capture.turnTorchOn')}
+        variant={isTorchOn ? 'accent' : 'camera'}
+        onPress={() => setIsTorchOn(!isTorchOn)}
+        style={styles.torchButton}
+      />
+    </>
+  );
+}
+
+type CameraPreviewProps = LiveViewProps & { isActive: boolean; children: ReactNode };
+
+/** Shows a blank panel while `isActive` is false. */
+export function CameraPreview({ camera, mode, isActive, children }: CameraPreviewProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      {isActive && camera.isGranted && <LiveView camera={camera} mode={mode} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { flex: 1, backgroundColor: colors.cameraBackground },
+  torchButton: { position: 'absolute', top: spacing.xxl, right: spacing.xxl },
+}));

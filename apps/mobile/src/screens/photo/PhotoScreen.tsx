@@ -1,0 +1,57 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { StoredImage } from '../../components/StoredImage';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useCapture } from '../../state/useCapture';
+import { spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+import { ZoomView } from './ZoomView';
+
+export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + spacing.md;
+  const imagePath = useCapture(route.params.captureId, (capture) => capture.imagePath);
+  const [isMissing, setIsMissing] = useState(false);
+
+  return (
+    <View style={styles.screen}>
+      <StatusBar style="light" />
+      {isMissing && (
+        <AppText color="onCamera" align="center">
+          {t('result.photoMissing')}
+        </AppText>
+      )}
+      {imagePath && !isMissing && (
+        <ZoomView>
+          <StoredImage
+            path={imagePath}
+            alt={t('result.photo')}
+            contentFit="contain"
+            allowDownscaling={false}
+            onError={() => setIsMissing(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        </ZoomView>
+      )}
+      <IconButton
+        icon="xmark"
+        label={t('common.close')}
+        variant="camera"
+        onPress={() => navigation.goBack()}
+        style={[styles.closeButton, { top }]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.photoViewerBackground },
+  closeButton: { position: 'absolute', left: spacing.gutter },
+}));

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useLayoutSize } from '../../components/useLayoutSize';
+import type { Size } from '../../domain/imageGeometry';
+
+const MAX_SCALE = 6;
+const DOUBLE_TAP_SCALE = 2.5;
+
+type Transform = { scale: number; x: number; y: number };
+
+const IDENTITY: Transform = { scale: 1, x: 0, y: 0 };
+
+/** Keeps the scaled content covering the view. */
+function clampTransform({ scale, x, y }: Transform, view: Size): Transform {
+  'worklet';
+  const maxX = (view.width * (scale - 1)) / 2;
+  const maxY = (view.height * (scale - 1)) / 2;
+  return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
+}
+
+/** Scales by `factor`, keeping the point under (`focalX`, `focalY`) where it is. */
+function scaleAround(
+  transform: Transform,
+  { factor, focalX, focalY }: { factor: number; focalX: number; focalY: number },
+  view: Size,
+): Transform {
+  'worklet';
+  const scale = clamp(transform.scale * factor, 1, MAX_SCALE);
+  const ratio = scale / transform.scale;
+  const x = (focalX - view.width / 2) * (1 - ratio) + transform.x * ratio;
+  const y = (focalY - view.height / 2) * (1 - ratio) + transform.y * ratio;
+  return clampTransform({ scale, x, y }, view);
+}
+
+/** Zooms its content with a pinch or a double tap, and pans it with a drag. */
+export function ZoomView({ children }: { children: ReactNode }): ReactNode {
+  const [layoutSize, handleLayout] = useLayoutSize();
+  const view = layoutSize ?? { width: 0, height: 0 };
+  const transform = useSharedValue(IDENTITY);
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    transform.set(scaleAround(transform.get(), { factor: scaleChange, focalX, focalY }, view));
+  });
+  const pan = Gesture.Pan().onChange(({ changeX, changeY }) => {
+    const { scale, x, y } = transform.get();
+    transform.set(clampTransform({ scale, x: x + changeX, y: y + changeY }, view));
+  });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(({ x, y }) => {
+      const zoomed = scaleAround(
+        IDENTITY,
+        { factor: DOUBLE_TAP_SCALE, focalX: x, focalY: y },
+        view,
+      );
+      transform.set(withTiming(transform.get().scale > 1 ? IDENTITY : zoomed));
+    });
+
+  const contentStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = transform.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+      <View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
+        <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ActionType } from '../../../api/generated';
+import { Pill } from '../../../components/Pill';
+import { listCardActions } from '../../../domain/cardActions';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useSettings } from '../../../state/useSettings';
+import { spacing } from '../../../theme/metrics';
+import { useCaptureId, useCard, useCardEditor } from '../card/CardContext';
+import { ActionButton } from './ActionButton';
+
+/** The primary action and the two pills that fit beside Ask. */
+const ACTION_BAR_CAPACITY = 3;
+
+function useCardActions(): ActionType[] {
+  const { targetLang } = useSettings();
+  return useCard((capture) => listCardActions(capture, targetLang)) ?? [];
+}
+
+export function ActionBar(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const captureId = useCaptureId();
+  const { setActivePath } = useCardEditor();
+  const [primaryAction, ...secondaryActions] = useCardActions().slice(0, ACTION_BAR_CAPACITY);
+
+  function openChat(): void {
+    setActivePath(null);
+    navigation.navigate('Chat', { captureId });
+  }
+
+  return (
+    <View style={styles.bar}>
+      {primaryAction && <ActionButton key={primaryAction} type={primaryAction} isPrimary />}
+      <View style={styles.pills}>
+        {secondaryActions.map((type) => (
+          <ActionButton key={type} type={type} style={styles.pill} />
+        ))}
+        <Pill icon="chatBubble" label={t('result.ask')} onPress={openChat} style={styles.pill} />
+      </View>
+    </View>
+  );
+}
+
+/** The actions that do not fit in the bar, shown at the end of the card. */
+export function FurtherActions(): ReactNode {
+  const actions = useCardActions().slice(ACTION_BAR_CAPACITY);
+  if (actions.length === 0) return null;
+  return (
+    <View style={[styles.pills, styles.wrappingPills]}>
+      {actions.map((type) => (
+        <ActionButton key={type} type={type} style={styles.pill} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 10 },
+  pills: { flexDirection: 'row', gap: spacing.sm },
+  wrappingPills: { flexWrap: 'wrap' },
+  pill: { flexGrow: 1, flexShrink: 1, minWidth: 68, gap: 5, paddingHorizontal: 6 },
+});

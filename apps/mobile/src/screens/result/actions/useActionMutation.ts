@@ -1,0 +1,76 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { ActionType } from '../../../api/generated';
+import { hideToast, showToast, type ToastAction } from '../../../components/toast/toastStore';
+import { getErrorMessage } from '../../../i18n/apiErrorText';
+import { useRuntime } from '../../../state/RuntimeContext';
+import type { DuplicateChoice } from '../../../workflows/actions/actionDefinition';
+import { type ActionOutcome, runAction } from '../../../workflows/actions/runAction';
+import { shareNote } from '../../../workflows/shareNote';
+import { useCaptureId, useCardEditor } from '../card/CardContext';
+import { useCopyPassword } from './useCopyPassword';
+import { useOpenEntry } from './useOpenEntry';
+
+/** Runs the action and gives its feedback. The outcomes that need a sheet are left in `data`. */
+export function useActionMutation(
+  type: ActionType,
+): UseMutationResult<ActionOutcome, Error, DuplicateChoice | undefined> {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const captureId = useCaptureId();
+  const { setActivePath } = useCardEditor();
+  const openEntry = useOpenEntry();
+  const copyPassword = useCopyPassword();
+  const { haptics } = runtime.services;
+
+  function listEntryActions(targetId: string | null): ToastAction[] {
+    if (targetId === null) return [];
+    const open = {
+      label: t('actions.openInApp'),
+      opensEntry: true,
+      onPress: () => openEntry(type, targetId),
+    };
+    const share = { label: t('common.share'), onPress: () => void shareNote(runtime, targetId) };
+    return type === 'saveNote' ? [share, open] : [open];
+  }
+
+  function showFailure(message: string): void {
+    const copy = { label: t('result.password.copy'), onPress: () => void copyPassword() };
+    haptics.playFeedback('warning');
+    showToast({ type: 'error', message, actions: type === 'joinWifi' ? [copy] : [] });
+  }
+
+  function handleOutcome(outcome: ActionOutcome): void {
+    switch (outcome.status) {
+      case 'written':
+        haptics.playFeedback('success');
+        showToast({
+          type: 'success',
+          message: outcome.message,
+          actions: listEntryActions(outcome.targetId),
+        });
+        break;
+      case 'alreadyDone':
+        openEntry(type, outcome.targetId);
+        break;
+      case 'failed':
+        showFailure(outcome.message);
+        break;
+      case 'needsValue':
+        haptics.playFeedback('warning');
+        setActivePath(outcome.path);
+        break;
+    }
+  }
+
+  return useMutation({
+    onMutate() {
+      setActivePath(null);
+      hideToast();
+    },
+    mutationFn: (duplicateChoice) => runAction(runtime, { captureId, type, duplicateChoice }),
+    onSuccess: handleOutcome,
+    onError: (error) => showFailure(getErrorMessage(error, t(`actions.${type}.failed`))),
+  });
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ActionType } from '../../../api/generated';
+import { showToast } from '../../../components/toast/toastStore';
+import { getMonthPart } from '../../../domain/localTime';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useRuntime } from '../../../state/RuntimeContext';
+import { findExpense } from '../../../storage/expenses';
+
+/** Returns a function that opens the entry that an action wrote. */
+export function useOpenEntry(): (type: ActionType, targetId: string) => void {
+  const { t } = useTranslation();
+  const { services, database } = useRuntime();
+  const navigation = useStackNavigation();
+
+  async function openExpenseMonth(expenseId: string): Promise<void> {
+    const expense = await findExpense(database, expenseId);
+    const params = expense ? { monthKey: getMonthPart(expense.date) } : undefined;
+    navigation.popTo('Tabs', { screen: 'Expenses', params });
+  }
+
+  const openers: Partial<Record<ActionType, (targetId: string) => Promise<void>>> = {
+    addContact: services.contacts.openContact,
+    createEvent: services.calendar.openEvent,
+    createReminder: services.reminders.openReminder,
+    logExpense: openExpenseMonth,
+    saveNote: async (noteId) => navigation.navigate('Note', { noteId }),
+  };
+
+  return (type, targetId) => {
+    openers[type]?.(targetId).catch(() =>
+      showToast({ type: 'error', message: t('actions.openFailed') }),
+    );
+  };
+}

@@ -1,0 +1,108 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { CutoutSticker } from '../../../components/CutoutSticker';
+import { ScalePressable } from '../../../components/ScalePressable';
+import { StoredImage } from '../../../components/StoredImage';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
+import { useLayoutSize } from '../../../components/useLayoutSize';
+import { fitSize } from '../../../domain/imageGeometry';
+import { useStackNavigation } from '../../../navigation/routes';
+import { radii, shadows, spacing } from '../../../theme/metrics';
+import { createThemedStyles, useColors } from '../../../theme/useColors';
+import { useCaptureId, useCard, useCardTone } from './CardContext';
+import { getHighlight, Highlight } from './Highlight';
+
+const OUTLINE_WIDTH = 4;
+const MIN_PANEL_HEIGHT = { regular: 175, withHighlight: 208, shortScreen: 148 };
+
+/** The cutout, or else the photo with the same outline. Pressing it opens the photo. */
+function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const captureId = useCaptureId();
+  const image = useCard(({ imagePath, cutoutPath, imageWidth, imageHeight }) => ({
+    imagePath,
+    cutoutPath,
+    size: { width: imageWidth, height: imageHeight },
+  }));
+  const [bounds, handleLayout] = useLayoutSize();
+  const [isCutoutMissing, setIsCutoutMissing] = useState(false);
+  const [isPhotoMissing, setIsPhotoMissing] = useState(false);
+  if (!image) return null;
+
+  if (isPhotoMissing) {
+    return (
+      <AppText variant="small" color="textSecondary" align="center" style={styles.missingMessage}>
+        {t('result.photoMissing')}
+      </AppText>
+    );
+  }
+  return (
+    <ScalePressable
+      aria-label={t('result.openPhoto')}
+      onPress={() => navigation.navigate('Photo', { captureId })}
+      style={styles.subject}
+    >
+      <View onLayout={handleLayout} style={[styles.bounds, { transform: [{ rotate: tilt }] }]}>
+        {image.cutoutPath && !isCutoutMissing ? (
+          <CutoutSticker
+            path={image.cutoutPath}
+            outlineWidth={OUTLINE_WIDTH}
+            onError={() => setIsCutoutMissing(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          bounds && (
+            <View style={[styles.photoFrame, fitSize(image.size, bounds)]}>
+              <StoredImage
+                path={image.imagePath}
+                onError={() => setIsPhotoMissing(true)}
+                style={styles.photo}
+              />
+            </View>
+          )
+        )}
+      </View>
+    </ScalePressable>
+  );
+}
+
+export function SubjectPanel(): ReactNode {
+  const styles = useStyles();
+  const backgroundColor = useColors().tones[useCardTone()].tint;
+  const hasHighlight = useCard((capture) => getHighlight(capture) !== null);
+  const tallScreenLayout = hasHighlight ? 'withHighlight' : 'regular';
+  const minHeight = MIN_PANEL_HEIGHT[useIsShortScreen() ? 'shortScreen' : tallScreenLayout];
+  return (
+    <View style={[styles.panel, { backgroundColor, minHeight }]}>
+      <Highlight />
+      <Subject tilt={hasHighlight ? '5deg' : '-4deg'} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.gutter,
+    borderRadius: radii.panel,
+  },
+  subject: { flex: 1 },
+  bounds: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  photoFrame: {
+    padding: OUTLINE_WIDTH,
+    borderRadius: radii.tile,
+    backgroundColor: colors.cutoutOutline,
+    boxShadow: shadows.floating,
+  },
+  photo: { flex: 1, borderRadius: radii.textBlock },
+  missingMessage: { flex: 1, alignSelf: 'center' },
+}));

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { ScalePressable } from '../../../components/ScalePressable';
+import { StoredImage } from '../../../components/StoredImage';
+import { useLayoutSize } from '../../../components/useLayoutSize';
+import { type FieldPath, getValueKey } from '../../../domain/fields/fieldPath';
+import { frameRegion, type Rectangle } from '../../../domain/imageGeometry';
+import { useStackNavigation } from '../../../navigation/routes';
+import { radii, spacing } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/useColors';
+import { useCaptureId, useCard, useCardTone } from '../card/CardContext';
+
+const CROP_HEIGHT = 98;
+const HIGHLIGHT_PADDING = 6;
+
+function toPositionStyle({ x, y, width, height }: Rectangle, padding = 0): ViewStyle {
+  return {
+    position: 'absolute',
+    left: x - padding,
+    top: y - padding,
+    width: width + 2 * padding,
+    height: height + 2 * padding,
+  };
+}
+
+/** The part of the photo that the value at `path` was read from. Pressing it opens the photo. */
+export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const tone = useCardTone();
+  const navigation = useStackNavigation();
+  const captureId = useCaptureId();
+  const [viewport, handleLayout] = useLayoutSize();
+  const source = useCard(({ imagePath, imageWidth, imageHeight, fieldRegions }) => ({
+    imagePath,
+    imageSize: { width: imageWidth, height: imageHeight },
+    region: fieldRegions[getValueKey(path)],
+  }));
+  if (!source?.region) return null;
+
+  const frame = viewport && frameRegion(source.imageSize, source.region, viewport);
+  return (
+    <ScalePressable onPress={() => navigation.navigate('Photo', { captureId })}>
+      <View style={styles.header}>
+        <Icon name="zoomIn" color={tone} />
+        <AppText variant="chip" color={tone} style={styles.heading}>
+          {t('result.editor.source')}
+        </AppText>
+        <Icon name="expand" size={16} color={tone} strokeWidth={2.2} />
+      </View>
+      <View style={styles.border}>
+        <View onLayout={handleLayout} style={styles.viewport}>
+          {frame && (
+            <>
+              <View style={toPositionStyle(frame.image)}>
+                <StoredImage path={source.imagePath} style={styles.image} />
+              </View>
+              <View style={[styles.highlight, toPositionStyle(frame.region, HIGHLIGHT_PADDING)]} />
+            </>
+          )}
+        </View>
+      </View>
+    </ScalePressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: 10,
+  },
+  heading: { flex: 1 },
+  border: { padding: 3, borderRadius: radii.input, backgroundColor: colors.cutoutOutline },
+  viewport: {
+    height: CROP_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radii.input - 3,
+    backgroundColor: colors.surfaceMuted,
+  },
+  image: { flex: 1 },
+  highlight: { borderRadius: radii.textBlock, borderWidth: 2.5, borderColor: colors.accentFill },
+}));

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { ErrorText } from '../../../components/ErrorText';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import type { Column, ColumnName, FieldId } from '../../../domain/fields/descriptors';
+import type { FieldPath } from '../../../domain/fields/fieldPath';
+import { spacing } from '../../../theme/metrics';
+import { useActivePath, useCard, useCardEditor, useCardTone } from '../card/CardContext';
+import { EditorPanel } from '../editor/EditorPanel';
+import { TextEditor } from '../editor/TextEditor';
+import { EditIndicator, FieldRow } from './FieldRow';
+import { useFieldDisplay } from './useFieldDisplay';
+
+type GetCellPath = (column: ColumnName) => FieldPath;
+
+function useTranslatedText(text: string): string {
+  const block = useCard(
+    ({ translation }) => translation?.blocks.find(({ source }) => source === text) ?? null,
+  );
+  return block?.target ?? text;
+}
+
+function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }): ReactNode {
+  const tone = useCardTone();
+  const { setActivePath } = useCardEditor();
+  const name = useFieldDisplay(getPath('name'));
+  const amount = useFieldDisplay(getPath(isDish ? 'price' : 'amount'));
+  const translatedName = useTranslatedText(name.value);
+  const description = useTranslatedText(useFieldDisplay(getPath('description')).value);
+  const details = [translatedName !== name.value && name.value, description].filter(Boolean);
+  if (!name.value && !amount.value && !description) return <FieldRow path={getPath('name')} />;
+
+  return (
+    <Row onPress={() => setActivePath(getPath('name'))}>
+      <Icon name="editPencil" color={tone} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{translatedName}</AppText>
+        {details.length > 0 && (
+          <AppText variant="meta" color="textTertiary">
+            {details.join('\n')}
+          </AppText>
+        )}
+        <ErrorText message={amount.error} />
+      </View>
+      <View style={styles.amount}>
+        <AppText variant="bodyStrong" isTabular>
+          {amount.value}
+        </AppText>
+        {name.isGuess && <EditIndicator isGuess />}
+      </View>
+    </Row>
+  );
+}
+
+type TableEntryProps = { fieldId: FieldId; entryKey: string; columns: readonly Column[] };
+
+/** An item or a dish: a row that turns into an editor with an input for each column. */
+export function TableEntry({ fieldId, entryKey, columns }: TableEntryProps): ReactNode {
+  const getPath: GetCellPath = (column) => ({ fieldId, cell: { entryKey, column } });
+  const isActive = useActivePath(
+    (activePath) => activePath?.fieldId === fieldId && activePath.cell?.entryKey === entryKey,
+  );
+  if (!isActive) return <EntryRow getPath={getPath} isDish={fieldId === 'dishes'} />;
+  return (
+    <EditorPanel path={getPath('name')}>
+      {columns.map(({ name, format }) => (
+        <TextEditor key={name} path={getPath(name)} format={format} />
+      ))}
+    </EditorPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  amount: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '40%' },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { type FieldPath, getTextFormat, isSamePath } from '../../../domain/fields/fieldPath';
+import { useActivePath } from '../card/CardContext';
+import { DateEditor } from '../editor/DateEditor';
+import { EditorPanel } from '../editor/EditorPanel';
+import { TextEditor } from '../editor/TextEditor';
+import { BodyRow } from './BodyRow';
+import { FieldRow } from './FieldRow';
+import { PasswordRow } from './PasswordRow';
+
+/** A text or a date: a row that turns into its editor when it is pressed. */
+export function ValueField({ path }: { path: FieldPath }): ReactNode {
+  const isActive = useActivePath((activePath) => isSamePath(activePath, path));
+  const format = getTextFormat(path);
+
+  if (isActive) {
+    return (
+      <EditorPanel path={path}>
+        {format ? <TextEditor path={path} format={format} /> : <DateEditor path={path} />}
+      </EditorPanel>
+    );
+  }
+  if (format === 'password') return <PasswordRow path={path} />;
+  if (format === 'markdown') return <BodyRow path={path} />;
+  return <FieldRow path={path} />;
+}

@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card, Divider } from '../../../components/Card';
+import { CheckMark } from '../../../components/CheckMark';
+import { ProgressRing, Spinner } from '../../../components/ProgressRing';
+import { Skeleton } from '../../../components/Skeleton';
+import { useSaveErrorHandler } from '../../../components/toast/useSaveErrorHandler';
+import type { Capture } from '../../../domain/capture';
+import { useRuntime } from '../../../state/RuntimeContext';
+import { sizes, spacing } from '../../../theme/metrics';
+import { deleteCapture } from '../../../workflows/capture/deleteCapture';
+import { PendingLayout } from './PendingLayout';
+
+type StageProps = { label: string; isStarted: boolean; isDone: boolean };
+
+function Stage({ label, isStarted, isDone }: StageProps): ReactNode {
+  const isRunning = isStarted && !isDone;
+  return (
+    <View style={styles.stage}>
+      {isDone && <CheckMark />}
+      {isRunning && <Spinner size={24} />}
+      {!isStarted && <ProgressRing size={24} fraction={0} color="textTertiary" />}
+      <AppText
+        variant={isRunning ? 'bodyStrong' : 'body'}
+        color={isRunning ? 'textPrimary' : 'textSecondary'}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+function SkeletonRow({ valueWidth }: { valueWidth: number }): ReactNode {
+  return (
+    <View style={styles.skeletonRow}>
+      <Skeleton width={20} height={20} />
+      <View style={styles.skeletonTexts}>
+        <Skeleton width={valueWidth / 3} height={8} />
+        <Skeleton width={valueWidth} height={12} />
+      </View>
+    </View>
+  );
+}
+
+export function ExtractingResult({ capture }: { capture: Capture }): ReactNode {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const handleSaveError = useSaveErrorHandler();
+  const upload = useStore(runtime.activeUpload);
+  const isChecked = capture.sensitivity === 'clear';
+  const isSent = upload?.captureId === capture.id && upload.isSent;
+  const unsentStage = capture.pendingReason === 'queued' ? 'queued' : 'sending';
+
+  const cancelButton = (
+    <Button
+      label={t('common.cancel')}
+      variant="outline"
+      size="medium"
+      onPress={() => void deleteCapture(runtime, capture.id).catch(handleSaveError)}
+    />
+  );
+  return (
+    <PendingLayout
+      capture={capture}
+      isScanning
+      title={t('result.progress.title')}
+      footer={cancelButton}
+    >
+      <View style={styles.stages}>
+        <Stage
+          label={t(`result.progress.${isChecked ? 'checked' : 'checking'}`)}
+          isStarted
+          isDone={isChecked}
+        />
+        <Stage
+          label={t(`result.progress.${isSent ? 'sent' : unsentStage}`)}
+          isStarted={isChecked}
+          isDone={isSent}
+        />
+        <Stage label={t('result.progress.extracting')} isStarted={isSent} isDone={false} />
+      </View>
+      <Card>
+        <SkeletonRow valueWidth={176} />
+        <Divider />
+        <SkeletonRow valueWidth={124} />
+      </Card>
+    </PendingLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  stages: { gap: spacing.md, marginBottom: spacing.sm, paddingHorizontal: spacing.xs },
+  stage: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  skeletonRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    height: sizes.row,
+    paddingHorizontal: spacing.lg,
+  },
+  skeletonTexts: { gap: spacing.sm },
+});
