@@ -1,0 +1,134 @@
+import type { ActionType, CaptureKind, Extraction } from '@inkhop/mobile/src/api/generated';
+import { zExtraction } from '@inkhop/mobile/src/api/generated/zod.gen';
+
+type CannedCard = { fields: Extraction['fields']; actions: ActionType[]; sourceLang?: string };
+
+const EVENT_ACTIONS: ActionType[] = ['createEvent', 'createReminder', 'saveNote'];
+const EMPTY_EVENT = { end: null, allDay: false, location: null, notes: null };
+
+const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
+  businessCard: {
+    actions: ['addContact', 'createReminder', 'saveNote'],
+    fields: {
+      name: 'Maya Lindqvist',
+      company: 'Fernhill Studio',
+      title: 'Creative Director',
+      phones: ['+1 415-555-0142'],
+      emails: ['maya.lind@example.com'],
+      website: 'fernhill.example.com',
+      address: '18 Alder Lane, Oakland',
+    },
+  },
+  receipt: {
+    actions: ['logExpense', 'saveNote', 'translate'],
+    sourceLang: 'it',
+    fields: {
+      merchant: 'Caffè Lumina',
+      date: '2027-01-09',
+      total: '23.40',
+      currency: 'EUR',
+      tax: '2.13',
+      category: 'food',
+      items: [
+        { name: 'Cappuccino', amount: '7.00' },
+        { name: 'Focaccia', amount: '6.50' },
+        { name: 'Insalata', amount: '9.90' },
+      ],
+    },
+  },
+  poster: {
+    actions: EVENT_ACTIONS,
+    fields: {
+      ...EMPTY_EVENT,
+      title: 'Blue Hour Jazz',
+      start: '2027-01-23T19:30:00',
+      location: 'The Lantern Room, 8 Quay St',
+      notes: 'Nora Vale Quartet. Free entry.',
+    },
+  },
+  chatScreenshot: {
+    actions: EVENT_ACTIONS,
+    fields: { ...EMPTY_EVENT, title: 'Dinner with Sofia Marin', start: '2027-01-10T19:30:00' },
+  },
+  boardingPass: {
+    actions: EVENT_ACTIONS,
+    fields: {
+      ...EMPTY_EVENT,
+      title: 'Flight ZT482 to Oslo',
+      start: '2027-02-14T09:40:00',
+      flightNumber: 'ZT482',
+      origin: 'LIS',
+      destination: 'OSL',
+      seat: '17C',
+      gate: 'B12',
+      bookingReference: 'K7RM4P',
+      timeZone: 'Europe/Lisbon',
+    },
+  },
+  menu: {
+    actions: ['translate', 'saveNote'],
+    sourceLang: 'it',
+    fields: {
+      title: 'Nonna Ada',
+      currency: 'EUR',
+      items: [
+        { name: 'Vitello tonnato', description: 'capperi e limone', price: '12.00' },
+        { name: 'Risotto ai funghi', description: null, price: '15.00' },
+      ],
+    },
+  },
+  sign: {
+    actions: ['translate', 'saveNote'],
+    sourceLang: 'es',
+    fields: { title: 'Prohibido aparcar', body: 'Salida de vehículos' },
+  },
+  medicine: {
+    actions: ['createReminder', 'saveNote'],
+    fields: {
+      name: 'Calmivera',
+      strength: '200 mg',
+      instructions: 'Take 1 tablet every 4 to 6 hours with water.',
+      expiryDate: '2028-08-31',
+    },
+  },
+  document: {
+    actions: ['saveNote'],
+    fields: { title: 'Your plot renewal for 2027', body: 'The garden reopens on 6 March.' },
+  },
+  whiteboard: {
+    actions: ['saveNote'],
+    fields: {
+      title: 'Spring launch plan',
+      body: '## This week\n\n- Finish the landing page\n- Book the photo shoot',
+    },
+  },
+  wifi: {
+    actions: ['joinWifi', 'saveNote'],
+    fields: {
+      ssid: 'CasaLimone_5G',
+      password: 'lago-sole-48',
+      security: 'WPA',
+      isHidden: false,
+      isWpa3: false,
+    },
+  },
+  other: {
+    actions: ['saveNote', 'logExpense'],
+    fields: { title: 'Linen table runner', body: null, price: '18.50', currency: 'EUR' },
+  },
+};
+
+export function getCannedExtraction(kind: CaptureKind): Extraction {
+  const { fields, actions, sourceLang = 'en' } = CANNED_CARDS[kind];
+  return zExtraction.parse({
+    kind,
+    fields,
+    sourceLang,
+    suggestedActions: actions.map((type, index) => ({ type, confidence: 0.9 / (index + 1) })),
+    recognizedText: Object.values(fields)
+      .filter((value) => typeof value === 'string')
+      .join('\n'),
+    uncertainFields: [],
+    fieldRegions: {},
+  });
+}

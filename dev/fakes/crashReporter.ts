@@ -1,0 +1,8 @@
+import type { CrashReporter } from '@inkhop/mobile/src/services/crashReporter';
+
+/** Sends nothing. Writing each error to the console makes it fail a test. */
+export const consoleCrashReporter: CrashReporter = {
+  startReporting: async () => undefined,
+  stopReporting: async () => undefined,
+  reportError: (error) => console.error(error),
+};

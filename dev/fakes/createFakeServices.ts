@@ -1,0 +1,89 @@
+/** A complete AppServices that runs in Node, for tests and benchmarks. */
+import { randomUUID } from 'node:crypto';
+
+import type { AppServices } from '@inkhop/mobile/src/services/appServices';
+import type { CameraViewProps } from '@inkhop/mobile/src/services/imaging';
+import type { DatePickerProps } from '@inkhop/mobile/src/services/system';
+import { create as createAxios } from 'axios';
+import { createElement, type ReactNode, useEffect, useImperativeHandle } from 'react';
+
+import { type ApiStub, createApiStub } from '../api-stub/apiStub';
+import { createFakeBilling } from './billing';
+import { consoleCrashReporter } from './crashReporter';
+import { createFakeDevice, type FakeDevice, type FakeDeviceState } from './device';
+import { createFakeImaging, type FakeImaging, type PhotoDescription } from './imaging';
+import { createFakeNativeApps } from './nativeApps';
+import { PHOTOS } from './photos';
+import { createInMemoryKeyValueStore, createInMemorySqlConnection } from './storage';
+import { createFakeSystem } from './system';
+
+export type Fakes = {
+  services: AppServices;
+  device: FakeDevice;
+  apiStub: ApiStub;
+  imaging: FakeImaging;
+  /** The content of the key-value store. */
+  storedItems: Map<string, string>;
+  /** What the camera points at, and what the image picker returns. */
+  photoSources: { camera: PhotoDescription; library: PhotoDescription[] };
+};
+
+/** A text input that takes a local date and time, for `fireEvent.changeText`. */
+function FakeDatePicker({ label, value, onChange }: DatePickerProps): ReactNode {
+  return createElement('TextInput', { 'aria-label': label, value, onChangeText: onChange });
+}
+
+export async function createFakeServices(
+  deviceState: Partial<FakeDeviceState> = {},
+): Promise<Fakes> {
+  const device = createFakeDevice({ fixedTime: '2027-01-09T12:00:00', ...deviceState });
+  const apiStub = createApiStub();
+  const imaging = createFakeImaging();
+  const storedItems = new Map<string, string>();
+  const sqlConnection = await createInMemorySqlConnection();
+  const photoSources: Fakes['photoSources'] = { camera: PHOTOS.receipt, library: [] };
+
+  function FakeCameraView({ ref, onReady }: CameraViewProps): ReactNode {
+    useImperativeHandle(ref, () => ({
+      takePhoto: async () => ({ uri: imaging.createPhoto(photoSources.camera) }),
+    }));
+    useEffect(onReady, [onReady]);
+    return null;
+  }
+
+  const recorder = {
+    startRecording: async () => undefined,
+    stopRecording: async () => ({
+      uri: imaging.createPhoto({}),
+      name: 'question.m4a',
+      type: 'audio/mp4',
+    }),
+    getLevel: () => 0.5,
+  } satisfies ReturnType<AppServices['useRecorder']>;
+
+  const services: AppServices = {
+    ...createFakeSystem(device),
+    ...createFakeNativeApps(device),
+    ...imaging.services,
+    appVersion: '1.0.0',
+    locale: { languageTag: 'en-IE', languageCode: 'en', regionCode: 'IE', currencyCode: 'EUR' },
+    createUuid: randomUUID,
+    httpClient: createAxios({ adapter: apiStub.handleRequest }),
+    openSqlConnection: async () => sqlConnection,
+    keyValueStore: createInMemoryKeyValueStore(storedItems),
+    CameraView: FakeCameraView,
+    imagePicker: {
+      pickPhotos: async () =>
+        photoSources.library.map((photo) => ({ uri: imaging.createPhoto(photo) })),
+    },
+    subjectCutout: { cutOutSubject: async () => null },
+    useRecorder: () => recorder,
+    speech: { speakText: async () => undefined, stopSpeaking: async () => undefined },
+    haptics: { playFeedback: () => undefined },
+    keepScreenAwake: () => () => undefined,
+    DatePicker: FakeDatePicker,
+    billing: createFakeBilling(device),
+    crashReporter: { ...consoleCrashReporter },
+  };
+  return { services, device, apiStub, imaging, storedItems, photoSources };
+}

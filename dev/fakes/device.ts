@@ -1,0 +1,73 @@
+/** The state of a simulated phone. Tests and the preview's panel read it and change it. */
+import type { CalendarEvent, Reminder } from '@inkhop/mobile/src/domain/calendarEvent';
+import type { ContactDetails } from '@inkhop/mobile/src/domain/contact';
+import type { WifiNetwork } from '@inkhop/mobile/src/domain/wifi';
+import type { WifiJoinResult } from '@inkhop/mobile/src/services/nativeApps';
+import type { PermissionName, PermissionStatus } from '@inkhop/mobile/src/services/system';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export type BillingOutcome = 'succeed' | 'cancel' | 'fail' | 'expire' | 'unavailable';
+
+export type FakeDeviceState = {
+  /** A local date and time at which the clock stands still, or null for the real time. */
+  fixedTime: string | null;
+  isOnline: boolean;
+  isForeground: boolean;
+  /** A request grants an `undetermined` permission. */
+  permissions: Record<PermissionName, PermissionStatus>;
+  billingOutcome: BillingOutcome;
+  subscription: { productId: string; expiresAt: string } | null;
+  wifiJoinResult: WifiJoinResult;
+
+  contacts: Record<string, ContactDetails>;
+  events: Record<string, CalendarEvent>;
+  reminders: Record<string, Reminder>;
+  createdEntryCount: number;
+  joinedNetwork: WifiNetwork | null;
+  clipboardText: string;
+  sharedItems: { name: string; content: string }[];
+  /** The id of the entry, or the name of the system settings page, that the app last opened. */
+  openedTarget: { id: string } | null;
+};
+
+export type FakeDevice = StoreApi<FakeDeviceState>;
+
+export const INITIAL_DEVICE_STATE: FakeDeviceState = {
+  fixedTime: null,
+  isOnline: true,
+  isForeground: true,
+  permissions: {
+    camera: 'granted',
+    microphone: 'granted',
+    contacts: 'undetermined',
+    calendar: 'undetermined',
+    reminders: 'undetermined',
+  },
+  billingOutcome: 'succeed',
+  subscription: null,
+  wifiJoinResult: 'joined',
+  contacts: {},
+  events: {},
+  reminders: {},
+  createdEntryCount: 0,
+  joinedNetwork: null,
+  clipboardText: '',
+  sharedItems: [],
+  openedTarget: null,
+};
+
+export function createFakeDevice(overrides: Partial<FakeDeviceState> = {}): FakeDevice {
+  return createStore(() => ({ ...INITIAL_DEVICE_STATE, ...overrides }));
+}
+
+export function getDeviceTime(device: FakeDevice): Date {
+  return new Date(device.getState().fixedTime ?? Date.now());
+}
+
+export function setPermission(
+  device: FakeDevice,
+  name: PermissionName,
+  status: PermissionStatus,
+): void {
+  device.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: status } }));
+}

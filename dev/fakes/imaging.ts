@@ -1,0 +1,121 @@
+/** Files, image editing and recognition for tests, in which an image is a description of it. */
+import type { TextLine } from '@inkhop/mobile/src/api/generated';
+import { fitSize, type Rectangle } from '@inkhop/mobile/src/domain/imageGeometry';
+import type { AppServices } from '@inkhop/mobile/src/services/appServices';
+import type { FileStore } from '@inkhop/mobile/src/services/persistence';
+
+const STORE_PREFIX = 'file:///store/';
+const TEMPORARY_PREFIX = 'file:///temporary/';
+const LINE_HEIGHT_PX = 40;
+
+export type PhotoDescription = {
+  width?: number;
+  height?: number;
+  /** Lines of text, spread evenly from top to bottom. */
+  texts?: string[];
+  barcodes?: string[];
+  /** The text is readable only after a clockwise rotation by this angle. */
+  readableAtDegrees?: number;
+  isCorrupt?: boolean;
+};
+
+type FakeImage = Required<Omit<PhotoDescription, 'texts'>> & {
+  lines: { text: string; y: number }[];
+};
+
+export type FakeImaging = {
+  services: Pick<AppServices, 'fileStore' | 'imageEditor' | 'textRecognizer' | 'barcodeReader'>;
+  /** Returns the URI of a new temporary file. */
+  createPhoto: (description: PhotoDescription) => string;
+  listTemporaryFiles: () => string[];
+};
+
+function cropImage(image: FakeImage, { y: top, width, height }: Rectangle): FakeImage {
+  const lines = image.lines
+    .map(({ text, y }) => ({ text, y: y - top }))
+    .filter(({ y }) => y >= 0 && y + LINE_HEIGHT_PX <= height);
+  return { ...image, width, height, lines };
+}
+
+function readTextLines({ lines, height, readableAtDegrees }: FakeImage): TextLine[] {
+  if (readableAtDegrees !== 0) return [];
+  return lines.map(({ text, y }) => ({
+    text,
+    boundingBox: { x: 0.1, y: y / height, width: 0.8, height: LINE_HEIGHT_PX / height },
+  }));
+}
+
+export function createFakeImaging(): FakeImaging {
+  const files = new Map<string, FakeImage>();
+  let temporaryFileCount = 0;
+
+  const listUris = (prefix: string): string[] =>
+    [...files.keys()].filter((uri) => uri.startsWith(prefix));
+
+  function readImage(uri: string): FakeImage {
+    const image = files.get(uri);
+    if (!image || image.isCorrupt) throw new Error(`${uri} is missing or corrupt`);
+    return image;
+  }
+
+  function writeTemporaryFile(image: FakeImage): string {
+    temporaryFileCount += 1;
+    const uri = `${TEMPORARY_PREFIX}${temporaryFileCount}`;
+    files.set(uri, image);
+    return uri;
+  }
+
+  async function moveIntoStore(uri: string, path: string): Promise<void> {
+    files.set(STORE_PREFIX + path, readImage(uri));
+    files.delete(uri);
+  }
+
+  const fileStore: FileStore = {
+    storeTemporaryFile: moveIntoStore,
+    moveFile: (sourcePath, destinationPath) =>
+      moveIntoStore(STORE_PREFIX + sourcePath, destinationPath),
+    hasFile: async (path) => files.has(STORE_PREFIX + path),
+    deleteFile: async (path) => void files.delete(STORE_PREFIX + path),
+    listFiles: async () => listUris(STORE_PREFIX).map((uri) => uri.slice(STORE_PREFIX.length)),
+    getUri: (path) => STORE_PREFIX + path,
+    deleteTemporaryFile: async (uri) => void files.delete(uri),
+    deleteAllTemporaryFiles: async () =>
+      listUris(TEMPORARY_PREFIX).forEach((uri) => files.delete(uri)),
+    createUploadPart: async (file) => file,
+  };
+
+  return {
+    services: {
+      fileStore,
+      imageEditor: {
+        measureImage: async (uri) => readImage(uri),
+        async renderJpeg(uri, { crop, rotationDegrees = 0, maxLongEdge = Infinity }) {
+          const source = crop ? cropImage(readImage(uri), crop) : readImage(uri);
+          const longEdge = Math.min(maxLongEdge, Math.max(source.width, source.height));
+          const size = fitSize(source, { width: longEdge, height: longEdge });
+          const renderedUri = writeTemporaryFile({
+            ...source,
+            ...size,
+            lines: source.lines.map(({ text, y }) => ({
+              text,
+              y: (y * size.height) / source.height,
+            })),
+            readableAtDegrees: source.readableAtDegrees - rotationDegrees,
+          });
+          return { ...size, uri: renderedUri, sourceSize: source };
+        },
+      },
+      textRecognizer: {
+        isAccurate: true,
+        recognizeLines: async ({ uri }) => readTextLines(readImage(uri)),
+      },
+      barcodeReader: { readBarcodes: async (uri) => readImage(uri).barcodes },
+    },
+    createPhoto({ texts = [], height = 1600, ...description }) {
+      const lines = texts.map((text, index) => ({ text, y: (index * height) / texts.length }));
+      const defaults = { width: 1200, barcodes: [], readableAtDegrees: 0, isCorrupt: false };
+      return writeTemporaryFile({ ...defaults, ...description, height, lines });
+    },
+    listTemporaryFiles: () => listUris(TEMPORARY_PREFIX),
+  };
+}

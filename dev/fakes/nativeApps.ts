@@ -1,0 +1,72 @@
+import { CONTACT_LIST_KEYS } from '@inkhop/mobile/src/domain/contact';
+import type { AppServices } from '@inkhop/mobile/src/services/appServices';
+
+import type { FakeDevice, FakeDeviceState } from './device';
+
+type Collection = 'contacts' | 'events' | 'reminders';
+type NativeApps = Pick<AppServices, 'contacts' | 'calendar' | 'reminders' | 'wifi'>;
+
+export function createFakeNativeApps(device: FakeDevice): NativeApps {
+  function saveEntry<Name extends Collection>(
+    collection: Name,
+    entry: FakeDeviceState[Name][string],
+    existingId: string | null,
+  ): string {
+    const state = device.getState();
+    const createdEntryCount = state.createdEntryCount + (existingId ? 0 : 1);
+    const id = existingId ?? `entry-${createdEntryCount}`;
+    device.setState({ [collection]: { ...state[collection], [id]: entry }, createdEntryCount });
+    return id;
+  }
+
+  async function openTarget(id: string): Promise<void> {
+    device.setState({ openedTarget: { id } });
+  }
+
+  return {
+    contacts: {
+      listContacts: async () =>
+        Object.entries(device.getState().contacts).map(([id, contact]) => ({
+          id,
+          fullName: `${contact.givenName} ${contact.familyName}`.trim(),
+          phones: contact.phones,
+          emails: contact.emails,
+        })),
+      getContact: async (id) => device.getState().contacts[id] ?? null,
+      createContact: async (details) => saveEntry('contacts', details, null),
+      async updateContact(id, { texts, added, removed }) {
+        const contact = device.getState().contacts[id];
+        if (!contact) throw new Error(`contact ${id} does not exist`);
+        const updatedContact = { ...contact, ...texts };
+        for (const key of CONTACT_LIST_KEYS) {
+          const keptValues = contact[key].filter((value) => !removed[key].includes(value));
+          updatedContact[key] = [...keptValues, ...added[key]];
+        }
+        saveEntry('contacts', updatedContact, id);
+      },
+      openContact: openTarget,
+    },
+    calendar: {
+      saveEvent: async (event, existingId) => saveEntry('events', event, existingId),
+      hasEvent: async (id) => id in device.getState().events,
+      openEvent: openTarget,
+    },
+    reminders: {
+      getRequiredPermission: () => 'reminders',
+      saveReminder: async (reminder, existingId) => ({
+        destination: 'reminders',
+        id: saveEntry('reminders', reminder, existingId),
+      }),
+      hasReminder: async (id) => id in device.getState().reminders,
+      openReminder: openTarget,
+    },
+    wifi: {
+      async joinNetwork(network) {
+        const result = device.getState().wifiJoinResult;
+        if (result === 'joined' || result === 'saved') device.setState({ joinedNetwork: network });
+        return result;
+      },
+      openWifiSettings: () => openTarget('wifiSettings'),
+    },
+  };
+}

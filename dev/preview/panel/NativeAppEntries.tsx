@@ -1,0 +1,77 @@
+import { type CalendarEvent, getEventInstants } from '@inkhop/mobile/src/domain/calendarEvent';
+import { toLocalDateTime } from '@inkhop/mobile/src/domain/localTime';
+import { formatDate, formatDateTime } from '@inkhop/mobile/src/i18n/formatters';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { device } from '../previewState';
+
+/** The first line is the entry's title. */
+type Entry = { id: string; lines: (string | null)[] };
+
+function scrollIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
+function EntryList({ title, entries }: { title: string; entries: Entry[] }): ReactNode {
+  const openedId = useStore(device, ({ openedTarget }) => openedTarget?.id);
+  return (
+    <section aria-label={title}>
+      <h2>{title}</h2>
+      {entries.length === 0 && <p>Empty</p>}
+      {entries.map(({ id, lines }) => (
+        <article
+          key={id}
+          aria-current={id === openedId}
+          ref={id === openedId ? scrollIntoView : null}
+        >
+          {lines.filter(Boolean).join('\n')}
+        </article>
+      ))}
+    </section>
+  );
+}
+
+/** As a calendar app shows it: in the phone's time zone. */
+function formatEventTime(event: CalendarEvent): string {
+  if (event.allDay)
+    return `All day, ${formatDate(event.start)} to ${formatDate(event.end ?? event.start)}`;
+  const { startDate, endDate } = getEventInstants(event);
+  return [startDate, endDate]
+    .map((instant) => formatDateTime(toLocalDateTime(instant)))
+    .join(' to ');
+}
+
+export function NativeAppEntries(): ReactNode {
+  const { contacts, events, reminders, joinedNetwork, sharedItems, clipboardText } =
+    useStore(device);
+  const entriesByApp: Record<string, Entry[]> = {
+    Contacts: Object.entries(contacts).map(([id, { givenName, familyName, ...details }]) => ({
+      id,
+      lines: [`${givenName} ${familyName}`, ...Object.values(details).flat()],
+    })),
+    Calendar: Object.entries(events).map(([id, event]) => ({
+      id,
+      lines: [event.title, formatEventTime(event), event.location, event.notes],
+    })),
+    Reminders: Object.entries(reminders).map(([id, { title, dueAt, notes }]) => ({
+      id,
+      lines: [title, dueAt ? formatDateTime(dueAt) : 'No date', notes],
+    })),
+    'Joined network': joinedNetwork
+      ? [
+          {
+            id: 'network',
+            lines: [joinedNetwork.ssid, joinedNetwork.security, joinedNetwork.password],
+          },
+        ]
+      : [],
+    'Share sheet': sharedItems
+      .slice(-1)
+      .map(({ name, content }) => ({ id: name, lines: [name, content] })),
+    Clipboard: clipboardText ? [{ id: 'clipboard', lines: [clipboardText] }] : [],
+  };
+  return Object.entries(entriesByApp).map(([title, entries]) => (
+    <EntryList key={title} title={title} entries={entries} />
+  ));
+}

@@ -1,0 +1,69 @@
+import mobilePackage from '@inkhop/mobile/package.json';
+import { getDeviceLocale } from '@inkhop/mobile/src/adapters/deviceLocale';
+import { createHttpClient } from '@inkhop/mobile/src/adapters/httpClient';
+import { imageEditor } from '@inkhop/mobile/src/adapters/imageEditor';
+import { imagePicker } from '@inkhop/mobile/src/adapters/imagePicker';
+import { useRecorder } from '@inkhop/mobile/src/adapters/recorder';
+import { speech } from '@inkhop/mobile/src/adapters/speech';
+import { openSqlConnection } from '@inkhop/mobile/src/adapters/sqlConnection';
+import type { AppServices } from '@inkhop/mobile/src/services/appServices';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AxiosError, type AxiosInstance } from 'axios';
+
+import { createFakeBilling } from '../fakes/billing';
+import { consoleCrashReporter } from '../fakes/crashReporter';
+import { createFakeNativeApps } from '../fakes/nativeApps';
+import { createFakeSystem } from '../fakes/system';
+import { apiStub, controls, device } from './previewState';
+import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { openBrowserFileStore } from './standIns/fileStore';
+import { createBarcodeReader, createTextRecognizer } from './standIns/recognizers';
+import { SampleCameraView, sampleCutout } from './standIns/SampleCameraView';
+
+function createPreviewHttpClient(): AxiosInstance {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl)
+    throw new Error('EXPO_PUBLIC_API_URL is not set; start the preview with `npm run dev`');
+  const httpClient = createHttpClient(apiUrl);
+  httpClient.interceptors.request.use((config) => {
+    if (!device.getState().isOnline) throw new AxiosError('offline', AxiosError.ERR_NETWORK);
+    return controls.getState().usesApiStub ? { ...config, adapter: apiStub.handleRequest } : config;
+  });
+  return httpClient;
+}
+
+export async function createPreviewServices(): Promise<AppServices> {
+  const nativeApps = createFakeNativeApps(device);
+  return {
+    ...createFakeSystem(device),
+    ...nativeApps,
+    wifi: {
+      ...nativeApps.wifi,
+      // The browser's dialog stands in for the system's confirmation.
+      joinNetwork: async (network) =>
+        confirm(`Join the Wi-Fi network "${network.ssid}"?`)
+          ? nativeApps.wifi.joinNetwork(network)
+          : 'declined',
+    },
+    appVersion: mobilePackage.version,
+    locale: getDeviceLocale(),
+    createUuid: () => crypto.randomUUID(),
+    httpClient: createPreviewHttpClient(),
+    openSqlConnection,
+    keyValueStore: AsyncStorage,
+    fileStore: await openBrowserFileStore(),
+    CameraView: SampleCameraView,
+    imagePicker,
+    imageEditor,
+    textRecognizer: createTextRecognizer(),
+    barcodeReader: createBarcodeReader(),
+    subjectCutout: sampleCutout,
+    useRecorder,
+    speech,
+    haptics: { playFeedback: () => undefined },
+    keepScreenAwake: () => () => undefined,
+    DatePicker: BrowserDatePicker,
+    billing: createFakeBilling(device),
+    crashReporter: consoleCrashReporter,
+  };
+}

@@ -1,0 +1,24 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createApiStub } from '../api-stub/apiStub';
+import { createFakeDevice } from '../fakes/device';
+import type { SampleName } from './samples';
+
+export const device = createFakeDevice();
+export const apiStub = createApiStub();
+export const controls = createStore<{ sample: SampleName; usesApiStub: boolean }>(() => ({
+  sample: 'business-card',
+  usesApiStub: false,
+}));
+
+function persistStore<State>(key: string, store: StoreApi<State>): void {
+  store.setState(JSON.parse(localStorage.getItem(key) ?? '{}'));
+  store.subscribe((state) => localStorage.setItem(key, JSON.stringify(state)));
+}
+
+persistStore('preview.device', device);
+persistStore('preview.apiStub', apiStub);
+persistStore('preview.controls', controls);
+
+// End-to-end tests and the browser console reach the simulated phone through this global.
+Object.assign(window, { preview: { device, apiStub, controls } });

@@ -1,0 +1,43 @@
+import { imageEditor } from '@inkhop/mobile/src/adapters/imageEditor';
+import type { CameraViewProps, SubjectCutout } from '@inkhop/mobile/src/services/imaging';
+import { type ReactNode, useImperativeHandle } from 'react';
+import { useStore } from 'zustand';
+
+import { controls } from '../previewState';
+import { getCutoutUrl, getSampleUrl } from '../samples';
+
+/** A camera that points at the sample chosen in the control panel. */
+export function SampleCameraView({
+  ref,
+  zoom,
+  isTorchOn,
+  onReady,
+  onError,
+}: CameraViewProps): ReactNode {
+  const sampleUrl = useStore(controls, ({ sample }) => getSampleUrl(sample));
+  useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: sampleUrl }) }));
+  return (
+    <img
+      className="sample-camera"
+      src={sampleUrl}
+      alt=""
+      onLoad={onReady}
+      onError={onError}
+      style={{ scale: String(1 + 3 * zoom), filter: isTorchOn ? 'brightness(1.2)' : undefined }}
+    />
+  );
+}
+
+async function getByteCount(uri: string): Promise<number> {
+  return (await (await fetch(uri)).blob()).size;
+}
+
+/** A browser cannot cut out a subject, so only the camera's sample gets one: its prepared PNG. */
+export const sampleCutout: SubjectCutout = {
+  async cutOutSubject(uri) {
+    const { sample } = controls.getState();
+    const sampleImage = await imageEditor.renderJpeg(getSampleUrl(sample), {});
+    const isSample = (await getByteCount(sampleImage.uri)) === (await getByteCount(uri));
+    return isSample ? getCutoutUrl(sample) : null;
+  },
+};

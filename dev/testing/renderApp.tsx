@@ -1,0 +1,77 @@
+/** Renders the whole app on the fakes, for tests that act as a user. */
+import type { CaptureKind } from '@inkhop/mobile/src/api/generated';
+import { createApp } from '@inkhop/mobile/src/App';
+import { hideToast } from '@inkhop/mobile/src/components/toast/toastStore';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+
+import type { ApiStubState } from '../api-stub/apiStub';
+import { createFakeServices, type Fakes } from '../fakes/createFakeServices';
+import type { FakeDeviceState } from '../fakes/device';
+
+const SETTLE_STEP_COUNT = 4;
+const SETTLE_STEP_MS = 10;
+
+jest.useFakeTimers();
+
+/** Advances the timers, and renders what results from them and from pending promises. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs a few rounds of query and render, since each render can start further queries. */
+export async function settleApp() {
+  for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) await advanceTime(SETTLE_STEP_MS);
+}
+
+async function mountApp({ services }: Fakes) {
+  hideToast();
+  const App = createApp(services);
+  render(<App />);
+  await settleApp();
+}
+
+type RenderOptions = {
+  device?: Partial<FakeDeviceState>;
+  /** Prepares the fakes before the app launches. */
+  prepareFakes?: (fakes: Fakes) => void | Promise<void>;
+};
+
+export async function renderApp({ device, prepareFakes }: RenderOptions = {}) {
+  const fakes = await createFakeServices(device);
+  await prepareFakes?.(fakes);
+  await mountApp(fakes);
+  const user = userEvent.setup();
+
+  async function pressElement(role: string, name: string | RegExp) {
+    await user.press(await screen.findByRole(role, { name }));
+    await settleApp();
+  }
+
+  return {
+    ...fakes,
+    user,
+    pressElement,
+    pressButton: (name: string | RegExp) => pressElement('button', name),
+    openTab: (name: string) => pressElement('tab', name),
+    async setDeviceState(changes: Partial<FakeDeviceState>) {
+      act(() => fakes.device.setState(changes));
+      await settleApp();
+    },
+    /** Replaces the text of the input with this label. */
+    async typeText(label: string, text: string) {
+      await user.clear(screen.getByLabelText(label));
+      await user.type(screen.getByLabelText(label), text);
+      await settleApp();
+    },
+    /** Takes a photo for which the API stub returns a card of `kind`. */
+    async captureCard(kind: CaptureKind, overrides: ApiStubState['overrides'] = {}) {
+      fakes.apiStub.setState({ kind, overrides });
+      await pressElement('button', 'Take photo');
+      await screen.findByRole('button', { name: 'Ask' });
+    },
+    async restartApp() {
+      screen.unmount();
+      await mountApp(fakes);
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { ApiStubState } from '../../dev/api-stub/apiStub';
+import type { FakeDeviceState } from '../../dev/fakes/device';
+import type { SampleName } from '../../dev/preview/samples';
+
+const FIXED_TIME = '2027-01-09T13:14';
+
+const SCREENSHOT_VARIANTS = [
+  { width: 390, height: 844, colorScheme: 'light' },
+  { width: 360, height: 640, colorScheme: 'light' },
+  { width: 360, height: 640, colorScheme: 'dark' },
+  { width: 430, height: 932, colorScheme: 'dark' },
+  { width: 430, height: 932, colorScheme: 'light' },
+] as const;
+const ANIMATION_DURATION_MS = 450;
+
+type LaunchOptions = {
+  device?: Partial<FakeDeviceState>;
+  /** The app's stored `settings`, `quota` or `entitlement`. */
+  storage?: Record<string, object>;
+};
+
+/** Drives the app in the browser preview, and the phone that the preview simulates. */
+export class PreviewApp {
+  /** The path of each request that the page has sent to the real server. */
+  readonly apiRequests: string[] = [];
+
+  constructor(readonly page: Page) {
+    page.on('request', (request) => {
+      if (request.headers()['x-install-id']) this.apiRequests.push(new URL(request.url()).pathname);
+    });
+  }
+
+  async launchApp({ device, storage }: LaunchOptions = {}) {
+    const items = { ...storage, 'preview.device': { fixedTime: FIXED_TIME, ...device } };
+    await this.page.addInitScript((initialItems) => {
+      for (const [key, value] of Object.entries(initialItems)) {
+        localStorage[key] ??= JSON.stringify(value);
+      }
+    }, items);
+    await this.page.goto('/');
+    await expect(this.page.getByRole('tab', { name: 'Capture' })).toBeVisible();
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Ignores the screens below the current one, which stay in the document. */
+  getText(text: string | RegExp) {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([aria-hidden=true] *):visible'));
+  }
+
+  async pressButton(name: string | RegExp) {
+    await this.getButton(name).click();
+  }
+
+  async openTab(name: 'Capture' | 'History' | 'Expenses' | 'Settings') {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async pointCameraAt(sample: SampleName) {
+    await this.page.evaluate((name) => window.preview.controls.setState({ sample: name }), sample);
+  }
+
+  async takePhoto(sample: SampleName) {
+    await this.pointCameraAt(sample);
+    await this.pressButton('Take photo');
+  }
+
+  /** Takes the photo and waits for its result card. */
+  async captureCard(sample: SampleName) {
+    await this.takePhoto(sample);
+    await expect(this.getButton('Ask')).toBeVisible();
+  }
+
+  async importPhotos(paths: string[]) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton('Import');
+    await (await fileChooser).setFiles(paths);
+  }
+
+  getDeviceState(): Promise<FakeDeviceState> {
+    return this.page.evaluate(() => window.preview.device.getState());
+  }
+
+  async setDeviceState(changes: Partial<FakeDeviceState>) {
+    await this.page.evaluate((state) => window.preview.device.setState(state), changes);
+  }
+
+  async setPermissions(changes: Partial<FakeDeviceState['permissions']>) {
+    const { permissions } = await this.getDeviceState();
+    await this.setDeviceState({ permissions: { ...permissions, ...changes } });
+  }
+
+  /** Sends the app's later requests to the API stub instead of the real server. */
+  async stubApi(changes: Partial<ApiStubState>) {
+    await this.page.evaluate((state) => {
+      window.preview.controls.setState({ usesApiStub: true });
+      window.preview.apiStub.setState(state);
+    }, changes);
+  }
+
+  /** Writes screenshots/<name>/<width>-<theme>.png for three phone sizes and both themes. */
+  async saveScreenshots(name: string) {
+    for (const { width, height, colorScheme } of SCREENSHOT_VARIANTS) {
+      await this.page.setViewportSize({ width, height });
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+      await this.page.screenshot({
+        path: `screenshots/${name}/${width}-${colorScheme}.png`,
+        style: '.panel-handle { display: none }',
+      });
+    }
+    await this.page.setViewportSize({ width: 390, height: 844 });
+  }
+}
