@@ -2,6 +2,7 @@
 import airplane from 'iconoir/icons/regular/airplane.svg';
 import alignLeft from 'iconoir/icons/regular/align-left.svg';
 import arrowRight from 'iconoir/icons/regular/arrow-right.svg';
+import arrowUp from 'iconoir/icons/regular/arrow-up.svg';
 import arrowUpRight from 'iconoir/icons/regular/arrow-up-right.svg';
 import attachment from 'iconoir/icons/regular/attachment.svg';
 import bell from 'iconoir/icons/regular/bell.svg';
@@ -42,15 +43,18 @@ import mail from 'iconoir/icons/regular/mail.svg';
 import mapPin from 'iconoir/icons/regular/map-pin.svg';
 import mediaImage from 'iconoir/icons/regular/media-image.svg';
 import microphone from 'iconoir/icons/regular/microphone.svg';
+import microphoneMute from 'iconoir/icons/regular/microphone-mute.svg';
 import navArrowDown from 'iconoir/icons/regular/nav-arrow-down.svg';
 import navArrowLeft from 'iconoir/icons/regular/nav-arrow-left.svg';
 import navArrowRight from 'iconoir/icons/regular/nav-arrow-right.svg';
 import navArrowUp from 'iconoir/icons/regular/nav-arrow-up.svg';
 import notes from 'iconoir/icons/regular/notes.svg';
 import page from 'iconoir/icons/regular/page.svg';
+import pause from 'iconoir/icons/regular/pause.svg';
 import percentage from 'iconoir/icons/regular/percentage.svg';
 import pharmacyCrossCircle from 'iconoir/icons/regular/pharmacy-cross-circle.svg';
 import phone from 'iconoir/icons/regular/phone.svg';
+import play from 'iconoir/icons/regular/play.svg';
 import plus from 'iconoir/icons/regular/plus.svg';
 import presentation from 'iconoir/icons/regular/presentation.svg';
 import refreshDouble from 'iconoir/icons/regular/refresh-double.svg';
@@ -61,7 +65,10 @@ import shieldAlert from 'iconoir/icons/regular/shield-alert.svg';
 import shieldCheck from 'iconoir/icons/regular/shield-check.svg';
 import shop from 'iconoir/icons/regular/shop.svg';
 import smartphoneDevice from 'iconoir/icons/regular/smartphone-device.svg';
+import snowFlake from 'iconoir/icons/regular/snow-flake.svg';
 import sofa from 'iconoir/icons/regular/sofa.svg';
+import soundHigh from 'iconoir/icons/regular/sound-high.svg';
+import soundOff from 'iconoir/icons/regular/sound-off.svg';
 import suitcase from 'iconoir/icons/regular/suitcase.svg';
 import text from 'iconoir/icons/regular/text.svg';
 import train from 'iconoir/icons/regular/train.svg';
@@ -69,6 +76,7 @@ import translate from 'iconoir/icons/regular/translate.svg';
 import trash from 'iconoir/icons/regular/trash.svg';
 import userPlus from 'iconoir/icons/regular/user-plus.svg';
 import userSquare from 'iconoir/icons/regular/user-square.svg';
+import voice from 'iconoir/icons/regular/voice.svg';
 import wallet from 'iconoir/icons/regular/wallet.svg';
 import warningCircle from 'iconoir/icons/regular/warning-circle.svg';
 import wifi from 'iconoir/icons/regular/wifi.svg';
@@ -81,6 +89,7 @@ export const icons = {
   airplane,
   alignLeft,
   arrowRight,
+  arrowUp,
   arrowUpRight,
   attachment,
   bell,
@@ -121,15 +130,18 @@ export const icons = {
   mapPin,
   mediaImage,
   microphone,
+  microphoneMute,
   navArrowDown,
   navArrowLeft,
   navArrowRight,
   navArrowUp,
   notes,
   page,
+  pause,
   percentage,
   pharmacyCrossCircle,
   phone,
+  play,
   plus,
   presentation,
   refreshDouble,
@@ -140,7 +152,10 @@ export const icons = {
   shieldCheck,
   shop,
   smartphoneDevice,
+  snowFlake,
   sofa,
+  soundHigh,
+  soundOff,
   suitcase,
   text,
   train,
@@ -148,6 +163,7 @@ export const icons = {
   trash,
   userPlus,
   userSquare,
+  voice,
   wallet,
   warningCircle,
   wifi,

@@ -19,6 +19,8 @@ export type OptionSheetProps = {
   selectedValue: string | null;
   /** Adds a search box with this placeholder. */
   searchLabel?: string;
+  /** Replaces the list while the options are unavailable. */
+  placeholder?: ReactNode;
   /** Called after `onClose`. */
   onSelect: (value: string) => void;
   onClose: () => void;
@@ -29,6 +31,7 @@ export function OptionSheet({
   options,
   selectedValue,
   searchLabel,
+  placeholder,
   onSelect,
   onClose,
 }: OptionSheetProps): ReactNode {
@@ -55,7 +58,7 @@ export function OptionSheet({
           <SearchInput label={searchLabel} value={query} onChangeText={setQuery} />
         )}
       </View>
-      <FlatList
+      {placeholder ? <View style={styles.header}>{placeholder}</View> : <FlatList
         data={matchingOptions}
         keyExtractor={({ value }) => value}
         keyboardShouldPersistTaps="handled"
@@ -82,7 +85,7 @@ export function OptionSheet({
             {value === selectedValue && <Icon name="check" color="accentText" strokeWidth={2.4} />}
           </Row>
         )}
-      />
+      />}
     </Sheet>
   );
 }
