@@ -15,6 +15,16 @@ def load_from_environment(monkeypatch):
     return load
 
 
+@pytest.fixture
+def get_refusal(load_from_environment, capsys):
+    def get_error_output(**variables):
+        with pytest.raises(SystemExit, match=r"^3$"):
+            load_from_environment(**variables)
+        return capsys.readouterr().err
+
+    return get_error_output
+
+
 def test_no_model_server_is_configured_by_default(load_from_environment):
     settings = load_from_environment()
 
@@ -27,19 +37,18 @@ def test_origins_are_separated_by_commas(load_from_environment):
     assert settings.cors_origins == ("https://a.test", "https://b.test")
 
 
-def test_a_missing_secret_is_refused_in_one_line(load_from_environment):
-    with pytest.raises(SystemExit) as exit_info:
-        load_from_environment(RATE_LIMIT_SECRET="")
+def test_a_missing_secret_is_refused_in_one_line(get_refusal):
+    expected_output = "Invalid settings. RATE_LIMIT_SECRET: Field required.\n"
 
-    assert exit_info.value.code == "Invalid settings. RATE_LIMIT_SECRET: Field required."
+    assert get_refusal(RATE_LIMIT_SECRET="") == expected_output
 
 
 @pytest.mark.parametrize("secret", ["7f3a9c1e5b", "x" * 40, "please-change-this-before-production"])
-def test_a_weak_secret_is_refused_without_being_printed(load_from_environment, secret):
-    with pytest.raises(SystemExit, match="RATE_LIMIT_SECRET: must be at least 32") as exit_info:
-        load_from_environment(RATE_LIMIT_SECRET=secret)
+def test_a_weak_secret_is_refused_without_being_printed(get_refusal, secret):
+    output = get_refusal(RATE_LIMIT_SECRET=secret)
 
-    assert secret not in exit_info.value.code
+    assert "RATE_LIMIT_SECRET: must be at least 32 random characters" in output
+    assert secret not in output
 
 
 @pytest.mark.parametrize(
@@ -52,13 +61,11 @@ def test_a_weak_secret_is_refused_without_being_printed(load_from_environment, s
         ("TRANSCRIPTION_MODEL_NAME", "speech-model", "TRANSCRIPTION_BASE_URL"),
     ],
 )
-def test_incomplete_model_settings_are_refused(load_from_environment, name, value, missing_names):
-    with pytest.raises(SystemExit) as exit_info:
-        load_from_environment(**{name: value})
-
-    assert exit_info.value.code == f"Invalid settings. {name} is set without {missing_names}."
+def test_incomplete_model_settings_are_refused(get_refusal, name, value, missing_names):
+    assert f"{name} is set without {missing_names}." in get_refusal(**{name: value})
 
 
-def test_another_database_system_is_refused(load_from_environment):
-    with pytest.raises(SystemExit, match="DATABASE_URL: must start with postgresql://"):
-        load_from_environment(DATABASE_URL="sqlite:///inkhop.db")
+def test_another_database_system_is_refused(get_refusal):
+    output = get_refusal(DATABASE_URL="sqlite:///inkhop.db")
+
+    assert "DATABASE_URL: must start with postgresql://" in output

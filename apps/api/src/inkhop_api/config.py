@@ -22,6 +22,8 @@ DEFAULT_MODEL_LANGUAGES = ("en", "es", "fr", "de", "it", "pt", "nl", "ja", "zh")
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 6
 PLACEHOLDER_PATTERN = re.compile("change|replace|placeholder|example|your.?secret", re.IGNORECASE)
+# Uvicorn restarts a worker that exits with any other code.
+STARTUP_FAILURE_EXIT_CODE = 3
 
 # A setting on the left has no effect without those on the right.
 SETTING_DEPENDENCIES = {
@@ -112,4 +114,5 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         for detail in error.errors():
             prefix = f"{str(detail['loc'][0]).upper()}: " if detail["loc"] else ""
             descriptions.append(prefix + detail["msg"].removeprefix("Value error, "))
-        sys.exit(f"Invalid settings. {'. '.join(descriptions)}.")
+        print(f"Invalid settings. {'. '.join(descriptions)}.", file=sys.stderr)
+        sys.exit(STARTUP_FAILURE_EXIT_CODE)

@@ -13,7 +13,7 @@ MAX_JOB_COUNT = 16
 QUEUE_TIMEOUT_SECONDS = 7
 PEAK_AMPLITUDE = 0.9
 # The model's memory use grows quadratically with the length of its input.
-MAX_SEGMENT_SECONDS = 12
+MAX_SEGMENT_SECONDS = 8
 # Moonshine's voice activity detection is off: it cuts into the first word of a question, and it
 # carries state from one recording to the next.
 TRANSCRIBER_OPTIONS = {"vad_threshold": 0, "return_audio_data": "false"}
