@@ -21,6 +21,12 @@ def test_a_comparison_can_be_limited_to_an_ingredient(ask_questions):
     assert "- Vitello tonnato" in ask_questions("menu", "What's the cheapest fish dish?")
 
 
+def test_two_named_dishes_are_compared(ask_questions):
+    answer = ask_questions("menu", "Is the risotto cheaper than the ravioli?")
+
+    assert answer.startswith("The cheapest is:\n\n- Ravioli della casa")
+
+
 def test_dishes_under_a_price_are_listed(ask_questions):
     assert ask_questions("menu", "anything under ten euros") == f"Under €10:\n\n{BRUSCHETTA}"
 

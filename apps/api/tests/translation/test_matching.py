@@ -66,6 +66,10 @@ def test_unspaced_text_is_segmented(translate_line, text, expected):
     assert translate_line(text) == expected
 
 
+def test_the_food_in_a_partly_unknown_compound_is_translated(translate_line):
+    assert translate_line("Hochzeitssuppe mit Ei") == "Hochzeits soup with egg"
+
+
 def test_traditional_chinese_matches(translate_line):
     assert translate_line("紅燒牛肉麵") == "Soy-braised beef noodles"
 

@@ -10,8 +10,8 @@ from price_parser import Price
 
 from inkhop_api.extraction.fields import CaptureKind
 
+# The schema does not limit `fields`, so these bound the work of one request.
 MAX_LIST_LENGTH = 1000
-MAX_ITEM_TEXT_LENGTH = 500
 MAX_FIELD_LENGTH = 100_000
 TYPED_AMOUNT_PATTERN = re.compile(r"[0-9][0-9 .,]{0,15}")
 CURRENCY_PATTERN = re.compile("[A-Z]{3}")
@@ -51,15 +51,18 @@ class Capture:
     @cached_property
     def items(self) -> list[Item]:
         entries = self.fields.get("items")
-        return [
-            Item(
-                name[:MAX_ITEM_TEXT_LENGTH],
-                parse_text(entry.get("description"))[:MAX_ITEM_TEXT_LENGTH],
-                parse_amount(entry.get("price") or entry.get("amount")),
-            )
-            for entry in (entries[:MAX_LIST_LENGTH] if isinstance(entries, list) else [])
-            if isinstance(entry, dict) and (name := parse_text(entry.get("name")))
-        ]
+        items = []
+        text_length = 0
+        for entry in entries[:MAX_LIST_LENGTH] if isinstance(entries, list) else []:
+            if not isinstance(entry, dict) or not (name := parse_text(entry.get("name"))):
+                continue
+            description = parse_text(entry.get("description"))
+            text_length += len(name) + len(description)
+            if text_length > MAX_FIELD_LENGTH:
+                break
+            amount = parse_amount(entry.get("price") or entry.get("amount"))
+            items.append(Item(name, description, amount))
+        return items
 
     @cached_property
     def lines(self) -> list[str]:

@@ -12,7 +12,7 @@ from inkhop_api.translation.lexicon import FOOD_ROLES, Role
 
 ANIMAL_TAGS = frozenset({"meat", "fish", "shellfish"})
 GENERIC_KEYWORDS = "dish|item|thing|option|food|meal|menu|receipt|ones|order|eat|serve"
-PRONOUNS = "it|that|this"
+PRONOUN_KEYWORDS = "is it|is that|does it|does that|in it|in that|that 1"
 
 
 @dataclass(frozen=True)
@@ -74,6 +74,8 @@ def find_dishes(words: Sequence[str], dishes: Sequence[Dish]) -> list[Dish]:
 
 def find_antecedent(question: Question, dishes: Sequence[Dish]) -> list[Dish]:
     """Return the dish that "it" refers to: the only one that the previous answer lists."""
+    if not question.has_keyword(PRONOUN_KEYWORDS) or question.has_keyword("say|which|anything"):
+        return []
     answer_lines = question.previous_answer.splitlines()
     listed_dishes = [dish for dish in dishes if format_bullet(dish.name.text) in answer_lines]
-    return listed_dishes if len(listed_dishes) == 1 and question.has_keyword(PRONOUNS) else []
+    return listed_dishes if len(listed_dishes) == 1 else []

@@ -13,6 +13,7 @@ from inkhop_api.text_folding import fold_text
 from inkhop_api.translation.languages import ENGLISH, create_stemmer
 
 RECENT_TURN_COUNT = 8
+MAX_CONTENT_WORD_COUNT = 20
 # A keyword tolerates one edit from 6 letters and two from 9. Shorter ones are too alike.
 MIN_LENGTHS_PER_EDIT = (6, 9)
 WORD_PATTERN = re.compile(r"(?<!\S)-\d+|\d+(?:[.,]\d+)?|[%€$£¥]|[^\W\d_]+")
@@ -56,7 +57,8 @@ class Question:
 
     @property
     def content_words(self) -> list[str]:
-        return [word for word in self.words if not STOP_WORD_PATTERN.fullmatch(word)]
+        words = [word for word in self.words if not STOP_WORD_PATTERN.fullmatch(word)]
+        return words[:MAX_CONTENT_WORD_COUNT]
 
     @property
     def is_elliptical(self) -> bool:

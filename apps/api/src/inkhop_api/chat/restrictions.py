@@ -103,10 +103,12 @@ def has_label(dish: Dish, restriction: Restriction) -> bool:
             continue
         for index, term in enumerate(terms):
             neighbors = terms[max(index - 1, 0) : index + 2]
-            foods = [neighbor for neighbor in neighbors if neighbor.role in FOOD_ROLES]
+            is_standalone = not any(
+                neighbor.role in FOOD_ROLES or neighbor.is_unknown_word for neighbor in neighbors
+            )
             precedes_sides = all(earlier.role is not Role.WITH for earlier in terms[:index])
             is_on_main_part = terms is dish.name.terms and precedes_sides
-            if label_tags <= term.tags and (is_on_main_part or not foods):
+            if label_tags <= term.tags and (is_on_main_part or is_standalone):
                 return True
     return False
 

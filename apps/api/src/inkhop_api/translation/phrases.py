@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from inkhop_api.translation.languages import ENGLISH, Language
-from inkhop_api.translation.lexicon import Role, get_concept
+from inkhop_api.translation.lexicon import Concept, Role, get_concept
 from inkhop_api.translation.senses import Term
 
 ENGLISH_PLURAL_PATTERN = re.compile(r"(?<=o)es$|(?<![su'])s$")
@@ -47,7 +47,10 @@ def translate_terms(text: str, terms: Sequence[Term], target: Language) -> list[
         verbatim_start = None
         # The lexicon has no genders, and menus and signs read well without articles.
         if term.role is not Role.ARTICLE:
-            phrases.append(translate_term(term, term.concept.synonyms[target], target))
+            previous = terms[max(index - 1, 0)]
+            is_counted = previous.role is Role.NUMBER and previous.source_text != "1"
+            is_plural = term.is_inflected or (is_counted and term.role is Role.UNIT)
+            phrases.append(translate_concept(term.concept, target, is_plural=is_plural))
     return phrases
 
 
@@ -61,14 +64,14 @@ def is_label(term: Term, following_terms: Sequence[Term]) -> bool:
     )
 
 
-def translate_term(term: Term, synonyms: Sequence[str], target: Language) -> Phrase:
-    text = synonyms[0]
+def translate_concept(concept: Concept, target: Language, *, is_plural: bool) -> Phrase:
+    text, *synonyms = concept.synonyms[target]
     if target is not ENGLISH:
-        return Phrase(text, term.role)
-    # A row such as "egg;eggs" is singular in every language, so an inflected match is a plural.
-    if term.is_inflected and len(synonyms) > 1 and singularize_english(synonyms[1]) == text:
-        return Phrase(synonyms[1], term.role, text)
-    return Phrase(text, term.role, singularize_english(text))
+        return Phrase(text, concept.role)
+    # Only a row such as "egg;eggs", which is singular in the other languages, has a plural.
+    if is_plural and synonyms and singularize_english(synonyms[0]) == text:
+        return Phrase(synonyms[0], concept.role, text)
+    return Phrase(text, concept.role, singularize_english(text))
 
 
 def singularize_english(text: str) -> str:

@@ -1,9 +1,9 @@
 """Division of a block's tokens into the longest phrases that the lexicon knows."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Sequence, Set
 from typing import NamedTuple
 
-from inkhop_api.translation.lexicon import CONTENT_ROLES
+from inkhop_api.translation.lexicon import CONTENT_ROLES, FOOD_ROLES, Role
 from inkhop_api.translation.phrase_index import Match, PhraseIndex
 from inkhop_api.translation.tokens import Token
 
@@ -11,6 +11,7 @@ MAX_COMPOUND_LENGTH = 40
 MAX_COMPOUND_PART_COUNT = 4
 MIN_SPACED_PART_LENGTH = 3
 MIN_KATAKANA_PART_LENGTH = 2
+MIN_FOOD_SUFFIX_LENGTH = 5
 PHRASE_COST = 1.0
 INFLECTED_PHRASE_COST = 1.1
 UNKNOWN_TOKEN_COST = 3.0
@@ -40,9 +41,11 @@ def split_segments(tokens: Sequence[Token], index: PhraseIndex) -> list[Segment]
     start = 0
     while start < len(tokens):
         segment = first_phrases.get(start) or Segment([tokens[start]], None)
-        may_be_compound = segment.match is None and index.language.has_compounds
-        parts = split_compound(tokens[start], index) if may_be_compound else None
-        segments.extend(parts or [segment])
+        if segment.match or not index.language.has_compounds:
+            segments.append(segment)
+        else:
+            token = tokens[start]
+            segments += split_compound(token, index) or split_food_suffix(token, index) or [segment]
         start += len(segment.tokens)
     return segments
 
@@ -82,12 +85,27 @@ def split_compound(
     return None
 
 
-def match_compound_part(part: Token, index: PhraseIndex) -> Segment | None:
+def split_food_suffix(token: Token, index: PhraseIndex) -> list[Segment] | None:
+    """Split off the last part of a compound if it is a food: a "Hochzeitssuppe" is a soup."""
+    length = len(token.folded)
+    # The unknown prefix is copied from the source, where a "ß" would shift its offsets.
+    if length > MAX_COMPOUND_LENGTH or length != token.end - token.start:
+        return None
+    for start in range(MIN_SPACED_PART_LENGTH, length - MIN_FOOD_SUFFIX_LENGTH + 1):
+        suffix = match_compound_part(slice_token(token, start, length), index, FOOD_ROLES)
+        if suffix:
+            return [Segment([slice_token(token, 0, start)], None), suffix]
+    return None
+
+
+def match_compound_part(
+    part: Token, index: PhraseIndex, roles: Set[Role] = CONTENT_ROLES
+) -> Segment | None:
     # Stemming also removes a linking element, such as the "s" of "Kalbsleber".
     match = index.find_match(index.get_stem(part.folded), part.spelling)
     if match is None:
         return None
-    concepts = tuple(concept for concept in match.concepts if concept.role in CONTENT_ROLES)
+    concepts = tuple(concept for concept in match.concepts if concept.role in roles)
     return Segment([part], match._replace(concepts=concepts)) if concepts else None
 
 

@@ -53,7 +53,11 @@ def select_compared_dishes(question: Question, capture: Capture, keywords: str) 
     """Return the dishes that the words other than `keywords` name; by default, all but drinks."""
     dishes = analyze_dishes(capture)
     if words := question.get_other_words(f"{keywords}|{PRICE_KEYWORDS}|{FRAMING_KEYWORDS}"):
-        return find_dishes(words, dishes)
+        # "Risotto or ravioli" names two dishes, and "mushroom risotto" one.
+        alternatives = [
+            dish for dish in dishes if any(find_dishes([word], [dish]) for word in words)
+        ]
+        return alternatives if question.has_keyword("or|than") else find_dishes(words, dishes)
     foods = [dish for dish in dishes if not dish.is_drink]
     return foods if foods and capture.kind == "menu" else dishes
 
