@@ -1,0 +1,1 @@
+module.exports = require('@inkhop/mobile/babel.config');
