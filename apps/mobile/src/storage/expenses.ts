@@ -38,3 +38,10 @@ export async function saveExpense(database: Database, expense: Expense): Promise
       .onConflictDoUpdate({ target: expenses.id, set: expense }),
   );
 }
+
+export async function deleteExpenseRow(database: Database, id: string): Promise<Expense | null> {
+  const [expense] = await database.runTransaction((builder) =>
+    builder.delete(expenses).where(eq(expenses.id, id)).returning(),
+  );
+  return expense ?? null;
+}

@@ -5,6 +5,10 @@ import { normalizeSearchText } from '../domain/searchText';
 import type { Database } from './database';
 import { notes } from './schema';
 
+function buildSearchText({ title, body }: Pick<Note, 'title' | 'body'>): string {
+  return normalizeSearchText(`${title}\n${body}`);
+}
+
 export async function findNote(database: Database, id: string): Promise<Note | null> {
   const [note] = await database.runQuery((builder) =>
     builder.select().from(notes).where(eq(notes.id, id)),
@@ -13,8 +17,27 @@ export async function findNote(database: Database, id: string): Promise<Note | n
 }
 
 export async function saveNote(database: Database, note: Note): Promise<void> {
-  const row = { ...note, searchText: normalizeSearchText(`${note.title}\n${note.body}`) };
+  const row = { ...note, searchText: buildSearchText(note) };
   await database.runTransaction((builder) =>
     builder.insert(notes).values(row).onConflictDoUpdate({ target: notes.id, set: row }),
   );
+}
+
+/** Leaves `captureId` as it is stored, since the capture may have been deleted meanwhile. */
+export async function updateNote(
+  database: Database,
+  id: string,
+  changes: Pick<Note, 'title' | 'body' | 'updatedAt'>,
+): Promise<void> {
+  const row = { ...changes, searchText: buildSearchText(changes) };
+  await database.runTransaction((builder) =>
+    builder.update(notes).set(row).where(eq(notes.id, id)),
+  );
+}
+
+export async function deleteNoteRow(database: Database, id: string): Promise<Note | null> {
+  const [note] = await database.runTransaction((builder) =>
+    builder.delete(notes).where(eq(notes.id, id)).returning(),
+  );
+  return note ?? null;
 }

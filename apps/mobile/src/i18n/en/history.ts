@@ -1,1 +1,44 @@
-export const history = {} as const;
+export const history = {
+  search: 'Search captures and notes',
+  filters: 'Filters',
+  all: 'All',
+  notes: 'Notes',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  loading: 'Loading',
+  newCapture: 'New capture',
+  blockedCapture: 'Possible card or ID',
+  openCamera: 'Open camera',
+  pipelineStates: {
+    unchecked: 'Checking on this phone',
+    consent: 'Needs your OK',
+    queued: 'Waiting its turn',
+    connection: 'Waiting for connection',
+    quota: 'Waiting for a free capture',
+    extracting: 'Reading',
+    failed: "Couldn't read",
+    blockedSensitive: 'Not uploaded',
+  },
+  outcomes: {
+    addContact: 'Added',
+    createEvent: 'Scheduled',
+    createReminder: 'Reminder set',
+    logExpense: 'Logged',
+    saveNote: 'Saved',
+    joinWifi: 'Joined',
+    translate: 'Translated',
+  },
+  noCaptures: {
+    title: 'No captures yet — snap something.',
+    message: 'Cards, receipts, posters and menus all land here, ready to use.',
+  },
+  noNotes: {
+    title: 'No notes yet.',
+    message: 'Snap a whiteboard or a page, then tap Save note.',
+  },
+  noMatches: {
+    title: 'No matches',
+    message: 'Try another word, or look through everything.',
+    action: 'Clear filters',
+  },
+} as const;

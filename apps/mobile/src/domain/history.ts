@@ -1,0 +1,52 @@
+import type { ActionType, CaptureKind } from '../api/generated';
+import type { Capture, PendingReason } from './capture';
+import type { Note } from './note';
+
+export type HistoryFilter = { scope: 'all' | 'notes' | CaptureKind; query: string };
+
+export const EMPTY_HISTORY_FILTER: HistoryFilter = { scope: 'all', query: '' };
+
+export type CaptureEntry = { type: 'capture'; title: string } & Pick<
+  Capture,
+  | 'id'
+  | 'createdAt'
+  | 'kind'
+  | 'status'
+  | 'pendingReason'
+  | 'sensitivity'
+  | 'imagePath'
+  | 'cutoutPath'
+  | 'completedActions'
+>;
+
+export type NoteEntry = Pick<Note, 'id' | 'createdAt' | 'title'> & {
+  type: 'note';
+  /** The start of the note's Markdown body. */
+  excerpt: string;
+};
+
+export type HistoryEntry = CaptureEntry | NoteEntry;
+
+/** Why a capture has no card. */
+export type PipelineState = PendingReason | 'blockedSensitive' | 'extracting' | 'failed';
+
+/** The actions that are particular to a kind precede those that any capture offers. */
+const ACTIONS_BY_PRIORITY: ActionType[] = [
+  'logExpense',
+  'addContact',
+  'createEvent',
+  'joinWifi',
+  'createReminder',
+  'saveNote',
+  'translate',
+];
+
+/** Returns null for a capture that is ready. */
+export function getPipelineState({ status, pendingReason }: CaptureEntry): PipelineState | null {
+  if (status === 'ready') return null;
+  return status === 'pending' ? pendingReason : status;
+}
+
+export function findMainCompletedAction({ completedActions }: CaptureEntry): ActionType | null {
+  return ACTIONS_BY_PRIORITY.find((type) => type in completedActions) ?? null;
+}

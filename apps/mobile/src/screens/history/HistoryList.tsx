@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+
+import { GroupedList } from '../../components/GroupedList';
+import { DeleteCaptureSheet } from '../../components/sheets/DeleteCaptureSheet';
+import { DeleteNoteSheet } from '../../components/sheets/DeleteNoteSheet';
+import type { HistoryEntry, HistoryFilter } from '../../domain/history';
+import { toLocalDate } from '../../domain/localTime';
+import { formatRelativeDay } from '../../i18n/dayText';
+import { useStackNavigation } from '../../navigation/routes';
+import { useClock } from '../../state/useClock';
+import { EntrySummary } from './EntrySummary';
+import { SwipeableRow } from './SwipeableRow';
+
+type HistoryListProps = {
+  entries: HistoryEntry[];
+  filter: HistoryFilter;
+  onEndReached: () => void;
+};
+
+export function HistoryList({ entries, filter, onEndReached }: HistoryListProps): ReactNode {
+  const navigation = useStackNavigation();
+  const today = useClock(toLocalDate);
+  const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
+  const closeSheet = (): void => setEntryToDelete(null);
+
+  function openEntry({ type, id }: HistoryEntry): void {
+    if (type === 'capture') navigation.navigate('Result', { captureId: id });
+    else navigation.navigate('Note', { noteId: id });
+  }
+
+  return (
+    <>
+      <GroupedList
+        rows={entries}
+        getGroupKey={({ createdAt }) => toLocalDate(createdAt)}
+        formatHeading={(date) => formatRelativeDay(date, today)}
+        renderRow={(entry) => (
+          <SwipeableRow
+            entryId={entry.id}
+            onPress={() => openEntry(entry)}
+            onDelete={() => setEntryToDelete(entry)}
+          >
+            <EntrySummary entry={entry} />
+          </SwipeableRow>
+        )}
+        onEndReached={onEndReached}
+        scrollResetKey={filter}
+      />
+      {entryToDelete?.type === 'capture' && (
+        <DeleteCaptureSheet captureId={entryToDelete.id} onClose={closeSheet} />
+      )}
+      {entryToDelete?.type === 'note' && (
+        <DeleteNoteSheet noteId={entryToDelete.id} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

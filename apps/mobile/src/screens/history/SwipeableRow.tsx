@@ -1,0 +1,85 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { ScalePressable } from '../../components/ScalePressable';
+import { radii, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+
+type SwipeableRowProps = {
+  entryId: string;
+  onPress: () => void;
+  onDelete: () => void;
+  children: ReactNode;
+};
+
+/** A swipe to the left reveals Delete. Screen readers get it as an action of the row instead. */
+export function SwipeableRow({
+  entryId,
+  onPress,
+  onDelete,
+  children,
+}: SwipeableRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  // The list recycles an open row for another entry.
+  useEffect(() => swipeableRef.current?.reset(), [entryId]);
+
+  function handleDelete(): void {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootFriction={8}
+      renderRightActions={() => (
+        <ScalePressable aria-hidden onPress={handleDelete} style={styles.deleteButton}>
+          <Icon name="trash" color="errorText" />
+          <AppText variant="tag" color="errorText">
+            {t('common.delete')}
+          </AppText>
+        </ScalePressable>
+      )}
+    >
+      <Row
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' && onDelete()
+        }
+        onPress={onPress}
+        style={styles.row}
+      >
+        {children}
+      </Row>
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    gap: 14,
+    minHeight: 74,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 6,
+    backgroundColor: colors.background,
+  },
+  deleteButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: 76,
+    marginVertical: 6,
+    marginRight: spacing.gutter,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.errorTint,
+  },
+}));

@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { HistoryEntry, HistoryFilter } from '../domain/history';
+import {
+  FIRST_HISTORY_CURSOR,
+  type HistoryOverview,
+  listHistoryPage,
+  readHistoryOverview,
+} from '../storage/history';
+import { useDatabaseQueryOptions } from './databaseQueries';
+import { useRuntime } from './RuntimeContext';
+import { type PagedRows, usePagedRows } from './usePagedRows';
+
+export function useHistoryEntries(filter: HistoryFilter): PagedRows<HistoryEntry> {
+  const { database } = useRuntime();
+  return usePagedRows(['history', filter], FIRST_HISTORY_CURSOR, (cursor) =>
+    listHistoryPage(database, filter, cursor),
+  );
+}
+
+/** Returns undefined while loading. */
+export function useHistoryOverview(): HistoryOverview | undefined {
+  const { database } = useRuntime();
+  return useQuery({
+    ...useDatabaseQueryOptions('historyOverview'),
+    queryFn: () => readHistoryOverview(database),
+  }).data;
+}

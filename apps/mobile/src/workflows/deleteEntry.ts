@@ -1,0 +1,27 @@
+import type { ActionType } from '../api/generated';
+import { updateCapture } from '../storage/captures';
+import type { Database } from '../storage/database';
+import { deleteExpenseRow } from '../storage/expenses';
+import { deleteNoteRow } from '../storage/notes';
+import type { WorkflowContext } from './workflowContext';
+
+/** Makes the capture that produced `deletedEntry` offer the action again instead of "done". */
+async function resetCompletedAction(
+  database: Database,
+  type: ActionType,
+  deletedEntry: { id: string; captureId: string | null } | null,
+): Promise<void> {
+  if (!deletedEntry?.captureId) return;
+  await updateCapture(database, deletedEntry.captureId, ({ completedActions }) => {
+    const { [type]: action, ...otherActions } = completedActions;
+    return action?.targetId === deletedEntry.id ? { completedActions: otherActions } : {};
+  });
+}
+
+export async function deleteExpense({ database }: WorkflowContext, id: string): Promise<void> {
+  await resetCompletedAction(database, 'logExpense', await deleteExpenseRow(database, id));
+}
+
+export async function deleteNote({ database }: WorkflowContext, id: string): Promise<void> {
+  await resetCompletedAction(database, 'saveNote', await deleteNoteRow(database, id));
+}
