@@ -32,13 +32,13 @@ class Paragraph:
         return " ".join(line.folded_text for line in self.lines)
 
     @cached_property
-    def height(self) -> float:
+    def font_size(self) -> float:
         return fmean(map(get_font_size, self.lines))
 
 
 def get_font_size(line: Line) -> float:
-    """Return the height of `line`, or its width if it runs vertically."""
-    return max(min(line.height, line.width), 1)
+    """Return the text size of `line`, or its width if it runs vertically."""
+    return line.text_size if line.width > line.height else max(line.width, 1)
 
 
 def have_similar_size(first: Line, second: Line) -> bool:

@@ -37,7 +37,9 @@ def is_cjk_name(text: str) -> bool:
 
 def has_name_form(text: str) -> bool:
     """Return whether `text` could be a full name, whatever its words mean."""
-    words = [word for word in text.split() if fold_text(word) not in KEYWORDS["particles"].phrases]
+    # As the first or the last word, "Al" or "Le" is a name and not a particle.
+    words, particles = text.split(), KEYWORDS["particles"].phrases
+    words[1:-1] = [word for word in words[1:-1] if fold_text(word) not in particles]
     return is_cjk_name(text) or (
         2 <= len(words) <= MAX_NAME_WORD_COUNT
         and all(NAME_WORD_PATTERN.fullmatch(word) for word in words)

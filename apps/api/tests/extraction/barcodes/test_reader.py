@@ -172,7 +172,14 @@ def test_other_and_malformed_payloads_are_ignored(payload):
     assert parse_payload(payload, CaptureContext(datetime(2027, 1, 9))) is None
 
 
-def test_an_unreadable_vcard_line_is_not_logged(extract_payload, caplog):
-    extract_payload(build_component("VCARD", "FN:Nia Okafor", "private text"))
+@pytest.mark.parametrize(
+    "payload",
+    [
+        build_component("VCARD", "FN:Nia Okafor", "private text"),
+        build_component("VEVENT", "DTSTART;TZID=private text:20270514T190000"),
+    ],
+)
+def test_the_unreadable_parts_of_a_payload_are_not_logged(extract_payload, caplog, payload):
+    extract_payload(payload)
 
     assert "private text" not in caplog.text

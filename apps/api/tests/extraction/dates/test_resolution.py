@@ -66,7 +66,9 @@ def test_other_numbers_are_not_dates(text):
     assert read_dates(text) == []
 
 
-@pytest.mark.parametrize("text", ["14-16 May", "May 14-16, 2027", "du 14 au 16 mai", "5/14-5/16"])
+@pytest.mark.parametrize(
+    "text", ["14-16 May", "May 14-16, 2027", "du 14 au 16 mai", "5/14-5/16", "May 14 - May 16"]
+)
 def test_a_range_gives_its_first_and_last_day(text):
     assert read_dates(text) == ["2027-05-14", "2027-05-16"]
 

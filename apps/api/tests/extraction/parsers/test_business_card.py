@@ -27,6 +27,7 @@ def test_the_sample_photo_gives_every_field(client, read_sample):
         ("## Dr. Lotte van den Akker DDS", "Lotte van den Akker"),
         ("## Prof. Dr.-Ing. Ortrud Weßling", "Ortrud Weßling"),
         ("## Ngozi T. Abara, CRS, GRI", "Ngozi T. Abara"),
+        ("## Bin Le\nSenior Editor", "Bin Le"),
         ("## ORLA MCGINTY\nSenior Editor", "Orla McGinty"),
         ("# ORLA\n# QUINLAN\nSenior Editor", "Orla Quinlan"),
         ("# Blue Kestrel\n\nTomasz Wrobel\n\n\ntwrobel@bluekestrel.example", "Tomasz Wrobel"),

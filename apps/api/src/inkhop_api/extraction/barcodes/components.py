@@ -22,6 +22,8 @@ def read_component(payload: str, component_name: str) -> Properties | None:
     # vobject decodes the dates of an event only inside a calendar, which QR codes usually omit.
     is_event = component_name == "VEVENT"
     text = f"BEGIN:VCALENDAR\n{match[0]}\nEND:VCALENDAR" if is_event else match[0]
+    # Replies hold wall-clock times, and vobject would look up and log the zone of a TZID.
+    text = re.sub(r"\bTZID(?=[=:])", "X-ZONE", text, flags=re.IGNORECASE)
     try:
         root = vobject.readOne(text, allowQP=True, ignoreUnreadable=True)
     except (VObjectError, LookupError, TypeError, ValueError):

@@ -16,20 +16,35 @@ from inkhop_api.text_folding import fold_text
 
 Period = Literal["am", "pm"]
 
-CLOCK_PATTERN = re.compile(
-    rf"(?:12 ?)?(?:(?P<noon>{get_pattern('noon')})|(?P<midnight>{get_pattern('midnight')}))|"
-    rf"(?:(?P<half_to>{get_pattern('half_to')}) |(?P<half_past>{get_pattern('half_past')}) "
+NAMED_TIME = (
+    rf"(?:12 ?)?(?:(?P<noon>{get_pattern('noon')})|(?P<midnight>{get_pattern('midnight')}))"
+)
+# "halb", "half past", "午後", "at"
+PREFIX = (
+    rf"(?P<half_to>{get_pattern('half_to')}) |(?P<half_past>{get_pattern('half_past')}) "
     rf"|(?P<morning>{get_pattern('morning')})|(?P<afternoon>{get_pattern('afternoon')})"
-    rf"|(?P<prefix>{get_pattern('time_prefixes')}):? ?)?"
-    r"(?<![0-9$€£¥#])(?<![0-9][.:,/])"
-    rf"(?P<hour>2[0-4]|[01]?[0-9]|{build_name_pattern(HOUR_NUMBERS)})"
-    r"(?: ?(?P<cjk_unit>[時时点點])(?!間)(?: ?(?P<cjk_minute>[0-5]?[0-9])分?)?"
-    r"|(?P<separator>: ?|[.hu])(?P<minute>[0-5][0-9])(?::[0-5][0-9])?)?"
-    r"(?![0-9]|[.,/:][0-9]| ?[%€$£])"
-    rf"(?: ?(?:(?P<meridiem>[ap])(?:\.? ?m\b\.?|(?<=:[0-9][0-9][ap])\b)"
+    rf"|(?P<prefix>{get_pattern('time_prefixes')}):? ?"
+)
+HOUR = rf"(?P<hour>2[0-4]|[01]?[0-9]|{build_name_pattern(HOUR_NUMBERS)})"
+# "時30分", ":30", ".30", "h30"
+MINUTES = (
+    r" ?(?P<cjk_unit>[時时点點])(?!間)(?: ?(?P<cjk_minute>[0-5]?[0-9])分?)?"
+    r"|(?P<separator>: ?|[.hu])(?P<minute>[0-5][0-9])(?::[0-5][0-9])?"
+)
+# "pm", the "p" of "7:30p", "o'clock", "Uhr"
+UNIT = (
+    r"(?P<meridiem>[ap])(?:\.? ?m\b\.?|(?<=:[0-9][0-9][ap])\b)"
     rf"|(?P<suffix_12_hour>{get_pattern('suffixes_12_hour')})"
-    rf"|(?P<suffix_24_hour>{get_pattern('suffixes_24_hour')}))|(?![a-z]))"
-    rf"(?: ?(?P<trailing_half>{get_pattern('half_past')})(?! ?[a-z]{{4}}))?"
+    rf"|(?P<suffix_24_hour>{get_pattern('suffixes_24_hour')})"
+)
+# "y media", but not "half price"
+TRAILING_HALF = rf" ?(?P<trailing_half>{get_pattern('half_past')})(?! ?[a-z]{{4}})"
+NOT_INSIDE_A_WORD = "(?<![a-z](?=[a-z]))"
+NOT_AFTER_A_NUMBER = "(?<![0-9$€£¥#])(?<![0-9][.:,/])"
+NOT_BEFORE_A_NUMBER = "(?![0-9]|[.,/:][0-9]| ?[%€$£])"
+CLOCK_PATTERN = re.compile(
+    rf"{NOT_INSIDE_A_WORD}(?:{NAMED_TIME}|(?:{PREFIX})?{NOT_AFTER_A_NUMBER}{HOUR}(?:{MINUTES})?"
+    rf"{NOT_BEFORE_A_NUMBER}(?: ?(?:{UNIT})|(?![a-z]))(?:{TRAILING_HALF})?)"
 )
 RANGE_CONNECTOR_PATTERN = re.compile(RANGE_CONNECTOR)
 

@@ -88,7 +88,7 @@ def get_product_name(text: str) -> str:
 
 def score_name(paragraph: Paragraph) -> float:
     return (
-        paragraph.height
+        paragraph.font_size
         * (STRENGTH_LINE_FACTOR if STRENGTH_PATTERN.search(paragraph.folded_text) else 1)
         * (
             MEDICAL_WORD_FACTOR
@@ -118,8 +118,13 @@ def extract_name(layout: Layout) -> Candidate[str] | None:
         return None
     best, *rivals = sorted(names, key=score_name, reverse=True)
     has_rival = bool(rivals) and score_name(rivals[0]) > MAX_CERTAIN_RIVAL_RATIO * score_name(best)
-    neighbors = (layout.find_line_right_of(best.lines[-1]), layout.find_line_below(best.lines[-1]))
-    variants = [line for line in neighbors if line and VARIANT_PATTERN.fullmatch(line.folded_text)]
+    variants = [
+        line
+        for line in layout.lines
+        if line not in best.lines
+        and abs(line.center_y - best.lines[-1].center_y) < best.font_size
+        and VARIANT_PATTERN.fullmatch(line.folded_text)
+    ]
     lines = [*best.lines, *variants]
     name = " ".join(restore_case(get_product_name(line.text)) for line in lines)
     return create_candidate(name, lines, is_uncertain=has_rival)

@@ -6,7 +6,8 @@ from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.headings import Paragraph, get_font_size, have_similar_size
-from inkhop_api.extraction.parsers.business_card.person import Person, find_subtitle
+from inkhop_api.extraction.parsers.business_card.job_title import find_subtitle
+from inkhop_api.extraction.parsers.business_card.person import Person
 from inkhop_api.extraction.parsers.business_card.text_evidence import (
     Card,
     has_keyword,

@@ -13,8 +13,8 @@ from inkhop_api.extraction.parsers.business_card.company import (
     find_company,
     infer_company,
 )
+from inkhop_api.extraction.parsers.business_card.job_title import extract_job_title
 from inkhop_api.extraction.parsers.business_card.person import (
-    extract_job_title,
     extract_name,
     find_person,
     is_certain_person,
@@ -76,7 +76,7 @@ def parse_business_card(layout: Layout, context: CaptureContext) -> FieldCandida
     lines = card.list_lines_except(company, person.paragraph if person else None)
     return {
         "name": extract_name(card, person) if person else None,
-        "title": extract_job_title(card, person, lines) if person else None,
+        "title": extract_job_title(card, person, lines),
         "company": extract_company(card, company) if company else infer_company(card, person),
         "phones": phones,
         "emails": emails,

@@ -1,11 +1,10 @@
-"""The name and the job title on a business card."""
+"""The person on a business card."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.headings import Paragraph, have_similar_size
 from inkhop_api.extraction.line import Line
@@ -37,6 +36,7 @@ LARGE_CJK_WEIGHT = 4.5
 DOMAIN_WEIGHT = -1.5
 ORGANIZATION_WEIGHT = -4.5
 SENTENCE_WEIGHT = -2.5
+LOWERCASE_WORD_WEIGHT = -1.0
 MIN_LARGE_RELATIVE_SIZE = 1.3
 MIN_MAILBOX_COVERAGE = 0.4
 MIN_CJK_NAME_LENGTH = 3
@@ -118,8 +118,8 @@ def is_possible_name(name: str) -> bool:
 def score_person(card: Card, person: Person) -> float:
     lines, folded_name = person.paragraph.lines, fold_text(person.name)
     lower, upper = card.layout.find_line_below(lines[-1]), card.layout.find_line_above(lines[0])
-    size_ratio = person.paragraph.height / card.max_font_size
-    is_large = person.paragraph.height >= min(
+    size_ratio = person.paragraph.font_size / card.max_font_size
+    is_large = person.paragraph.font_size >= min(
         MIN_LARGE_RELATIVE_SIZE * card.layout.median_line_height, card.max_font_size
     )
     return (
@@ -133,6 +133,7 @@ def score_person(card: Card, person: Person) -> float:
         + LARGE_CJK_WEIGHT * (is_cjk_name(person.name) and is_large)
         + DOMAIN_WEIGHT * measure_coverage(folded_name, card.domain_names)
         + ORGANIZATION_WEIGHT * is_organization(fold_text(person.printed_name))
+        + LOWERCASE_WORD_WEIGHT * any(map(str.islower, person.name.split()))
         + SENTENCE_WEIGHT * has_keyword("sentence_words", folded_name)
     )
 
@@ -153,34 +154,3 @@ def extract_name(card: Card, person: Person) -> Candidate[str]:
         person.paragraph.lines,
         is_uncertain=not is_certain_person(card, person),
     )
-
-
-def find_subtitle(card: Card, person: Person) -> Line | None:
-    name_line = person.paragraph.lines[-1]
-    lower = card.layout.find_line_below(name_line)
-    # Under a name in Han characters stands its romanization.
-    if not lower or (is_cjk_name(person.name) and lower.text.isascii()):
-        return None
-    return lower if lower.top - name_line.bottom < name_line.height else None
-
-
-def extract_job_title(card: Card, person: Person, lines: Sequence[Line]) -> Candidate[str] | None:
-    """Return the job title in `lines` that is nearest to the name, or else the line under it."""
-    name_line = person.paragraph.lines[-1]
-    if person.inline_title:
-        return create_candidate(restore_case(person.inline_title), [name_line])
-
-    def measure_distance(line: Line) -> float:
-        horizontal_gap = max(-line.measure_horizontal_overlap(name_line), 0)
-        return abs(line.center_y - name_line.center_y) + horizontal_gap
-
-    if title_lines := [line for line in lines if is_job_title(line.folded_text)]:
-        line = min(title_lines, key=measure_distance)
-        lower = card.layout.find_line_below(line)
-        is_wrapped = lower in lines and line.folded_text.endswith(("&", ",", "/", "-"))
-        title = Paragraph((line, lower) if lower and is_wrapped else (line,))
-        return create_candidate(restore_case(title.text).rstrip(","), title.lines)
-    lower = find_subtitle(card, person)
-    if lower and lower in lines and not has_keyword("sentence_words", lower.folded_text):
-        return create_candidate(restore_case(lower.text), [lower], is_uncertain=True)
-    return None

@@ -24,7 +24,7 @@ MAX_UNLABELLED_PHONE_COUNT = 2
 DIGITS_BY_LETTER = {"o": "0", "i": "1", "l": "1", "s": "5"}
 MISREAD_DIGIT_PATTERN = re.compile(r"(?<=[0-9])[oils](?![a-z])|(?<=[0-9][.-])[oils](?=[0-9])")
 NUMBER_PATTERN = re.compile(
-    r"(?<![0-9#])\(?(?:\+ ?)?\(?[0-9](?:[ ()./·•-]{0,3}[0-9]){6,}(?![0-9]*(?:@|:[0-9]))"
+    r"(?<![0-9#])(?![0-9]+@)\(?(?:\+ ?)?\(?[0-9](?:[ ()./·•-]{0,3}[0-9]){6,}(?![0-9]*:[0-9])"
 )
 # A date, a range of years or opening hours.
 OTHER_NUMBER_PATTERN = re.compile(

@@ -20,7 +20,7 @@ TOP_LEVEL_DOMAINS = KEYWORDS["top_level_domains"].phrases | COUNTRY_DOMAINS
 # OCR puts spaces around "@" and before a dot, and reads a dot as a comma.
 LOOSE_PUNCTUATION_PATTERN = re.compile(
     rf"(?: ?[.,] ?)(?=(?:{KEYWORDS['top_level_domains'].pattern.pattern})(?:$|[./]))"
-    r"|(?<=www)[., ] ?| \.(?=[a-z])"
+    r"|(?<=www)[., ]{1,3}| \.(?=[a-z])"
 )
 DOMAIN = r"(?:[a-z0-9-]+\.)+[a-z]{2,}"
 EMAIL_PATTERN = re.compile(

@@ -75,7 +75,12 @@ def parse_poster(layout: Layout, context: CaptureContext) -> FieldCandidates:
 def extract_notes(layout: Layout, used_lines: Sequence[Line]) -> Candidate[str]:
     """Return the well-read paragraphs that no other field uses, as many as fit MAX_NOTES_LENGTH."""
     lines = [
-        line for line in layout.lines if line not in used_lines and not has_low_confidence(line)
+        line
+        for line in layout.lines
+        if line not in used_lines
+        # The line to the left of a used one is its label.
+        and layout.find_line_right_of(line) not in used_lines
+        and not has_low_confidence(line)
     ]
     paragraphs = [
         item for item in group_paragraphs(layout, lines) if len(item.text) >= MIN_NOTE_LENGTH

@@ -50,7 +50,7 @@ def score_title(layout: Layout, paragraph: Paragraph, schedule_lines: Sequence[L
         or WEB_ADDRESS_PATTERN.search(text)
     )
     return (
-        paragraph.height
+        paragraph.font_size
         * (1 - (1 - BOTTOM_FACTOR) * layout.get_relative_top(paragraph.lines[0]))
         * (EVENT_WORD_FACTOR if KEYWORDS["event_words"].search(text) else 1)
         * (OTHER_FIELD_FACTOR if is_other_field else 1)
@@ -66,7 +66,7 @@ def extend_title(layout: Layout, title: Paragraph, lines: Sequence[Line]) -> Par
         return (
             line in lines
             and line.letter_count <= MAX_TITLE_PART_LETTER_COUNT
-            and line.height >= MIN_TITLE_PART_SIZE_RATIO * title.height
+            and line.height >= MIN_TITLE_PART_SIZE_RATIO * title.font_size
             and line.height > layout.median_line_height
         )
 

@@ -30,11 +30,19 @@ ROLE_WORD = rf"(?:{ROLE_WORDS.pattern.pattern})(?:(?<=wpa|sid)[123])?"
 FILLER = rf"(?:{KEYWORDS['label_fillers'].pattern.pattern})"
 SUFFIX = rf"(?:(?:2[.,]4|5|6) ?g(?:hz)?|{KEYWORDS['label_suffixes'].pattern.pattern})"
 GAP = "[ /()&-]{0,3}"
+LABEL_ENDINGS = (
+    r"\.? ?(?P<colon>[:=;]) ?",
+    r"[.!]?$",
+    r" [-|>] |\.? ",
+    # A label in Chinese, Japanese or Korean needs no separator.
+    r"(?<![ -~])",
+    # "ID.corner", "PW12345678", "Password-maple"
+    r"(?<=id|pw)[._)-]|(?<=pw)(?=[0-9])|(?<=password)-",
+)
 # A run of label words, as in "Wi-Fi name (SSID)", that is not part of a value such as "Free_Wifi".
 LABEL_PATTERN = re.compile(
-    rf"(?<![a-z0-9_-])(?:(?:{ROLE_WORD}|{FILLER}|{SUFFIX}){GAP}){{0,6}}{ROLE_WORD}(?:{GAP}{SUFFIX})*\)?"
-    r"(?:\.? ?(?P<colon>[:=;]) ?|[.!]?$| [-|>] |\.? |(?<![ -~])"
-    r"|(?<=id|pw)[._)-]|(?<=pw)(?=[0-9])|(?<=password)-)"
+    rf"(?<![a-z0-9_-])(?:(?:{ROLE_WORD}|{FILLER}|{SUFFIX}){GAP}){{0,6}}"
+    rf"{ROLE_WORD}(?:{GAP}{SUFFIX})*\)?(?:{'|'.join(LABEL_ENDINGS)})"
 )
 
 

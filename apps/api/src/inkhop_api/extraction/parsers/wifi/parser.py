@@ -27,6 +27,7 @@ PROSE_WEIGHT = -2.0
 SHORT_PASSWORD_WEIGHT = -1.5
 MIN_ENTRY_SCORE = -2.0
 MIN_CERTAIN_ENTRY_SCORE = -0.5
+MAX_RIVAL_SCORE_GAP = 0.5
 MIN_PASSWORD_LENGTH = 8
 
 QUOTES = '"“”„«»「」'
@@ -102,7 +103,12 @@ def select_entry(entries: Sequence[Entry]) -> Credential | None:
     if not (entry := max(entries, key=score_entry, default=None)):
         return None
     value = DUAL_BAND_PATTERN.sub(r"\1", entry.value)
-    return Credential(value, entry.line, score_entry(entry) < MIN_CERTAIN_ENTRY_SCORE)
+    has_rival = entry.label.role == "password" and any(
+        rival.value != entry.value
+        and score_entry(rival) >= score_entry(entry) - MAX_RIVAL_SCORE_GAP
+        for rival in entries
+    )
+    return Credential(value, entry.line, has_rival or score_entry(entry) < MIN_CERTAIN_ENTRY_SCORE)
 
 
 def list_unlabelled_values(layout: Layout, entries: Sequence[Entry]) -> list[Credential]:
@@ -149,7 +155,8 @@ def find_ssid(
 
 
 def create_credential_candidate(credential: Credential) -> Candidate[str]:
-    is_uncertain = credential.is_guess or bool(CONFUSABLE_PATTERN.search(credential.text))
-    return create_candidate(
-        credential.text.strip(QUOTES), [credential.line], is_uncertain=is_uncertain
+    text = re.sub(" ?_ ?", "_", credential.text.strip(QUOTES))
+    is_uncertain = (
+        credential.is_guess or not text.isascii() or bool(CONFUSABLE_PATTERN.search(text))
     )
+    return create_candidate(text, [credential.line], is_uncertain=is_uncertain)
