@@ -1,3 +1,4 @@
+import json
 from uuid import uuid4
 
 import pytest
@@ -10,7 +11,9 @@ def post_question(client, **overrides):
         "fields": {"total": "30.00", "currency": "EUR"},
         "question": "Split it between 3",
     }
-    return client.post("/chat", json=body | overrides)
+    return client.post(
+        "/chat", content=json.dumps(body | overrides), headers={"Content-Type": "application/json"}
+    )
 
 
 def test_the_answer_comes_from_the_fields(client):
@@ -21,6 +24,12 @@ def test_a_half_typed_field_does_not_fail_the_request(client):
     fields = {"total": "30,00", "currency": "EU", "date": "2027-0", "items": [None, {"name": 3}]}
 
     assert post_question(client, fields=fields).json() == {"answer": "30 between 3 is 10 each."}
+
+
+def test_half_an_emoji_in_a_field_does_not_fail_the_request(client):
+    response = post_question(client, fields={"merchant": "Caf\ud83d"}, question="Which merchant?")
+
+    assert response.json() == {"answer": "It's from Caf?"}
 
 
 @pytest.mark.parametrize(

@@ -44,6 +44,7 @@ def test_a_final_verb_moves_before_its_object(translate_line, text, expected):
     ("text", "expected"),
     [
         ("Pizza senza formaggio", "Pizza without cheese"),
+        ("Sojafrei", "Without soy"),
         ("No tocar", "Do not touch"),
         ("Ne touchez pas", "Do not touch"),
         ("Vietato attraversare i binari", "Do not cross tracks"),
@@ -57,6 +58,10 @@ def test_a_final_verb_moves_before_its_object(translate_line, text, expected):
 )
 def test_a_negation_is_kept(translate_line, text, expected):
     assert translate_line(text) == expected
+
+
+def test_an_english_no_is_kept_on_a_portuguese_menu(translate_line):
+    assert translate_line("No pizza", "Frango assado com batatas") == "No pizza"
 
 
 def test_a_preposition_follows_its_object_in_japanese(translate_line):

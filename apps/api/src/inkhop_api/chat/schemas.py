@@ -1,9 +1,10 @@
 """The request and reply of POST /chat."""
 
+import json
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.schemas import ApiModel, LocaleTag
@@ -14,6 +15,11 @@ MAX_TURN_COUNT = 50
 MAX_TURN_LENGTH = 20_000
 
 
+def replace_lone_surrogates(fields: dict[str, Any]) -> dict[str, Any]:
+    """A string cut in the middle of an emoji is valid JSON, but has no UTF-8 encoding."""
+    return dict(json.loads(json.dumps(fields, ensure_ascii=False).encode(errors="replace")))
+
+
 class ChatTurn(ApiModel):
     role: Literal["user", "assistant"]
     text: Annotated[str, Field(max_length=MAX_TURN_LENGTH)]
@@ -22,7 +28,7 @@ class ChatTurn(ApiModel):
 class ChatRequest(ApiModel):
     capture_id: UUID
     kind: CaptureKind
-    fields: dict[str, Any] = Field(
+    fields: Annotated[dict[str, Any], AfterValidator(replace_lone_surrogates)] = Field(
         description="The kind's fields as the user edited them, without the Wi-Fi password. "
         "They are not validated, so an invalid value does not fail the request."
     )

@@ -86,7 +86,7 @@ def split_compound(
 
 
 def split_food_suffix(token: Token, index: PhraseIndex) -> list[Segment] | None:
-    """Split off the last part of a compound if it is a food: a "Hochzeitssuppe" is a soup."""
+    """Split off the last part of a compound if it is a food: "Spreewaldgurken" are cucumbers."""
     length = len(token.folded)
     # The unknown prefix is copied from the source, where a "ß" would shift its offsets.
     if length > MAX_COMPOUND_LENGTH or length != token.end - token.start:

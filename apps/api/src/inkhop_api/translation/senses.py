@@ -1,16 +1,29 @@
 """Choice of one concept for each segment: "entrée" is a starter or an entrance."""
 
+import re
 from collections.abc import Sequence
+from itertools import pairwise
 from typing import NamedTuple
 
 from inkhop_api.translation.identification import SegmentedBlock
-from inkhop_api.translation.lexicon import FOOD_ROLES, Concept, Domain, Role, get_concept
-from inkhop_api.translation.segmentation import Segment
+from inkhop_api.translation.languages import Language
+from inkhop_api.translation.lexicon import (
+    FOOD_ROLES,
+    NOUN_ROLES,
+    Concept,
+    Domain,
+    Role,
+    get_concept,
+)
+from inkhop_api.translation.segmentation import Match
 
 RANGE_BOUND_ROLES = frozenset({Role.TIME, Role.NUMBER, Role.UNIT})
-CONTEXT_DEPENDENT_ROLES = frozenset({Role.ARTICLE, Role.NEGATION, Role.TO, Role.OF})
+CONTEXT_DEPENDENT_ROLES = frozenset(
+    {Role.ARTICLE, Role.NEGATION, Role.TO, Role.OF, Role.PREPOSITION}
+)
 MODIFIED_ROLES = FOOD_ROLES | {Role.ADJECTIVE}
 CONTEXT_TERM_COUNT = 3
+PRIVATIVE_SUFFIX_PATTERN = re.compile("frei(e[mnrs]?)?|vrije?|free", re.IGNORECASE)
 
 
 class Term(NamedTuple):
@@ -50,8 +63,12 @@ def select_terms(block: SegmentedBlock, *, is_menu: bool) -> list[Term]:
     terms: list[Term] = []
     for segment in block.segments:
         start, end = segment.tokens[0].start, segment.tokens[-1].end
-        concept = select_concept(segment, excluded_domain, terms[-1].role if terms else None)
-        is_inflected = bool(segment.match and segment.match.is_inflected)
+        concept, is_inflected = None, False
+        if match := segment.match:
+            previous_role = terms[-1].role if terms else None
+            concept = find_adjective_sense(match, previous_role, block.language)
+            concept = concept or select_concept(match.concepts, excluded_domain, previous_role)
+            is_inflected = match.is_inflected
         verbatim_role = Role.NUMBER if block.text[start].isdigit() else None
         role = concept.role if concept else verbatim_role
         terms.append(Term(block.text[start:end], start, end, concept, role, is_inflected))
@@ -61,20 +78,25 @@ def select_terms(block: SegmentedBlock, *, is_menu: bool) -> list[Term]:
             concept = resolve_function_word(terms, index)
             role = concept.role if concept else None
             terms[index] = terms[index]._replace(concept=concept, role=role)
-    return terms
+    return move_privative_suffixes(terms, block.text)
+
+
+def find_adjective_sense(
+    match: Match, previous_role: Role | None, language: Language
+) -> Concept | None:
+    """Return the adjective that shares the stem of a dish, where it is the likelier sense.
+
+    After a food, "grigliata" is "grilled" and not "grill platter". So is an unlisted inflection.
+    """
+    follows_food = language.is_head_first and previous_role in MODIFIED_ROLES
+    if match.concepts[0].role is not Role.DISH or not (follows_food or match.is_inflected):
+        return None
+    return next((sense for sense in match.stem_concepts if sense.role is Role.ADJECTIVE), None)
 
 
 def select_concept(
-    segment: Segment, excluded_domain: Domain, previous_role: Role | None
-) -> Concept | None:
-    if segment.match is None:
-        return None
-    concepts = segment.match.concepts
-    if previous_role in MODIFIED_ROLES and concepts[0].role is Role.DISH:
-        # After a food, "grigliata" means "grilled" and not "grill platter".
-        for concept in (*concepts, *segment.match.stem_concepts):
-            if concept.role is Role.ADJECTIVE:
-                return concept
+    concepts: Sequence[Concept], excluded_domain: Domain, previous_role: Role | None
+) -> Concept:
     if len(concepts) == 1:
         return concepts[0]
 
@@ -93,6 +115,9 @@ def resolve_function_word(terms: Sequence[Term], index: int) -> Concept | None:
     following_roles = {later.role for later in terms[index + 1 : index + 1 + CONTEXT_TERM_COUNT]}
     if term.role is Role.ARTICLE and next_term.role is None:
         return None
+    if index == 0 and term.role is Role.PREPOSITION and term.source_text.lower() == "no":
+        # Portuguese for "in the", but at the start of a block it may be an English negation.
+        return None
     if term.source_text.lower() in ("ne", "n") and Role.NEGATION in following_roles:
         # French "ne ... pas" is one negation, so "ne" is dropped like an article.
         return get_concept("the")
@@ -102,3 +127,14 @@ def resolve_function_word(terms: Sequence[Term], index: int) -> Concept | None:
     if term.role is Role.OF and next_term.role in RANGE_BOUND_ROLES and Role.TO in following_roles:
         return get_concept("from")
     return term.concept
+
+
+def move_privative_suffixes(terms: list[Term], text: str) -> list[Term]:
+    """Turn "sojafrei" and "soy-free" into "without soy"."""
+    result = list(terms)
+    for index, (noun, suffix) in enumerate(pairwise(terms)):
+        is_attached = noun.role in NOUN_ROLES and text[noun.end : suffix.start] in ("", "-")
+        if is_attached and PRIVATIVE_SUFFIX_PATTERN.fullmatch(suffix.source_text):
+            without = suffix._replace(concept=get_concept("without"), role=Role.WITHOUT)
+            result[index : index + 2] = without, noun
+    return result
