@@ -46,7 +46,7 @@ CLOCK_PATTERN = re.compile(
     rf"{NOT_INSIDE_A_WORD}(?:{NAMED_TIME}|(?:{PREFIX})?{NOT_AFTER_A_NUMBER}{HOUR}(?:{MINUTES})?"
     rf"{NOT_BEFORE_A_NUMBER}(?: ?(?:{UNIT})|(?![a-z]))(?:{TRAILING_HALF})?)"
 )
-RANGE_CONNECTOR_PATTERN = re.compile(RANGE_CONNECTOR)
+RANGE_GAP_PATTERN = re.compile(rf"(?: {get_pattern('time_zones')})?{RANGE_CONNECTOR}(?:{PREFIX})?")
 
 
 @dataclass(frozen=True)
@@ -134,7 +134,7 @@ def convert_to_time(clock: Clock, period: Period | None) -> time:
 
 
 def is_time_range(first: Clock, last: Clock, folded_text: str) -> bool:
-    is_connected = RANGE_CONNECTOR_PATTERN.fullmatch(folded_text, first.end, last.start)
+    is_connected = RANGE_GAP_PATTERN.fullmatch(folded_text, first.end, last.start)
     have_minutes = all("." in folded_text[clock.start : clock.end] for clock in (first, last))
     return bool(is_connected) and (last.has_time_syntax or first.has_time_prefix or have_minutes)
 
