@@ -15,7 +15,7 @@ from inkhop_api.translation.lexicon import (
     Role,
     get_concept,
 )
-from inkhop_api.translation.segmentation import Match
+from inkhop_api.translation.phrase_index import Match
 
 RANGE_BOUND_ROLES = frozenset({Role.TIME, Role.NUMBER, Role.UNIT})
 CONTEXT_DEPENDENT_ROLES = frozenset(
