@@ -13,6 +13,8 @@ const CORNER_RADIUS_RATIO = 0.29;
 type CaptureThumbnailProps = {
   capture: Pick<Capture, 'kind' | 'status' | 'sensitivity' | 'imagePath' | 'cutoutPath'>;
   size: number;
+  /** Defaults to `size`, which gives a square. */
+  width?: number;
 };
 
 function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): ReactNode {
@@ -34,13 +36,17 @@ function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): 
   );
 }
 
-export function CaptureThumbnail({ capture, size }: CaptureThumbnailProps): ReactNode {
+export function CaptureThumbnail({
+  capture,
+  size,
+  width = size,
+}: CaptureThumbnailProps): ReactNode {
   const backgroundColor = useColors().tones[kindAppearance[capture.kind].tone].tint;
   const borderRadius = size * CORNER_RADIUS_RATIO;
   return (
     <View
       aria-hidden
-      style={[styles.frame, { width: size, height: size, borderRadius, backgroundColor }]}
+      style={[styles.frame, { width, height: size, borderRadius, backgroundColor }]}
     >
       <ThumbnailContent capture={capture} />
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { radii, spacing } from '../theme/metrics';
+import { radii, sizes, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
@@ -9,6 +9,8 @@ import { ErrorText } from './ErrorText';
 type InputBoxProps = {
   label: string;
   isFocused: boolean;
+  /** Draws the box as a row of a card: without a border until it is focused. */
+  isInCard?: boolean;
   error?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -20,6 +22,7 @@ type InputBoxProps = {
 export function InputBox({
   label,
   isFocused,
+  isInCard = false,
   error,
   leading,
   trailing,
@@ -28,7 +31,12 @@ export function InputBox({
   const styles = useStyles();
   return (
     <View
-      style={[styles.box, isFocused && styles.focusedBox, error !== undefined && styles.invalidBox]}
+      style={[
+        styles.box,
+        isInCard && styles.cardRow,
+        isFocused && styles.focusedBox,
+        error !== undefined && styles.invalidBox,
+      ]}
     >
       {leading}
       <View style={styles.content}>
@@ -55,6 +63,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
+  },
+  cardRow: {
+    minHeight: sizes.row,
+    paddingVertical: 7,
+    borderRadius: radii.card - 1,
+    borderColor: 'transparent',
   },
   focusedBox: { borderColor: colors.primaryFill },
   invalidBox: { borderColor: colors.errorText },

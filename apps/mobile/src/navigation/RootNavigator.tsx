@@ -8,6 +8,7 @@ import { ChatScreen } from '../screens/chat/ChatScreen';
 import { EditExpenseScreen } from '../screens/editExpense/EditExpenseScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { EditNoteScreen } from '../screens/note/EditNoteScreen';
 import { NoteScreen } from '../screens/note/NoteScreen';
 import { PhotoScreen } from '../screens/photo/PhotoScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="EditExpense" component={EditExpenseScreen} />
+          <Stack.Screen name="EditNote" component={EditNoteScreen} />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -17,6 +17,7 @@ export type StackRoutes = {
   Photo: { captureId: string };
   Chat: { captureId: string };
   Note: { noteId: string };
+  EditNote: { noteId: string };
   /** Without `expenseId`, adds an expense by hand. */
   EditExpense: { expenseId?: string };
   Upgrade: undefined;

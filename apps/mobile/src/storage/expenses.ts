@@ -1,9 +1,19 @@
-import { and, eq } from 'drizzle-orm';
+import { and, between, desc, eq, max, min, type SQL, sql } from 'drizzle-orm';
 
-import type { Expense } from '../domain/expense';
+import type { Expense, ExpenseDetails } from '../domain/expense';
+import type { CategorizedAmount } from '../domain/expenseSummary';
+import { getMonthPart } from '../domain/localTime';
 import { normalizeSearchText } from '../domain/searchText';
-import type { Database } from './database';
+import { type Database, ROW_ID } from './database';
+import { createPage, type Page, PAGE_SIZE } from './paging';
 import { expenses } from './schema';
+
+export type ExpenseListItem = Omit<Expense, 'captureId' | 'createdAt' | 'note'>;
+export type MonthRange = { firstMonthKey: string; lastMonthKey: string };
+
+function isInMonth(monthKey: string): SQL {
+  return between(expenses.date, `${monthKey}-01`, `${monthKey}-31`);
+}
 
 export async function findExpense(database: Database, id: string): Promise<Expense | null> {
   const [expense] = await database.runQuery((builder) =>
@@ -39,9 +49,74 @@ export async function saveExpense(database: Database, expense: Expense): Promise
   );
 }
 
+/** Leaves `captureId` as it is stored, since the capture may have been deleted meanwhile. */
+export async function updateExpense(
+  database: Database,
+  id: string,
+  details: ExpenseDetails,
+): Promise<void> {
+  await database.runTransaction((builder) =>
+    builder.update(expenses).set(details).where(eq(expenses.id, id)),
+  );
+}
+
 export async function deleteExpenseRow(database: Database, id: string): Promise<Expense | null> {
   const [expense] = await database.runTransaction((builder) =>
     builder.delete(expenses).where(eq(expenses.id, id)).returning(),
   );
   return expense ?? null;
+}
+
+/** Returns the expenses from `offset` on, newest first. */
+export async function listExpensePage(
+  database: Database,
+  offset: number,
+): Promise<Page<ExpenseListItem, number>> {
+  const { id, merchant, date, amount, currency, category } = expenses;
+  const rows = await database.runQuery((builder) =>
+    builder
+      .select({ id, merchant, date, amount, currency, category })
+      .from(expenses)
+      .orderBy(desc(date), desc(ROW_ID))
+      .limit(PAGE_SIZE)
+      .offset(offset),
+  );
+  return createPage(rows, offset + rows.length);
+}
+
+/** Returns the month's expenses, oldest first. */
+export function listMonthExpenses(database: Database, monthKey: string): Promise<Expense[]> {
+  return database.runQuery((builder) =>
+    builder.select().from(expenses).where(isInMonth(monthKey)).orderBy(expenses.date, ROW_ID),
+  );
+}
+
+/** The caller sums these, because SQLite would sum them in floating point. */
+export function listMonthAmounts(
+  database: Database,
+  monthKey: string,
+): Promise<CategorizedAmount[]> {
+  const { amount, currency, category } = expenses;
+  return database.runQuery((builder) =>
+    builder.select({ amount, currency, category }).from(expenses).where(isInMonth(monthKey)),
+  );
+}
+
+/** Returns null if there are no expenses. */
+export function findExpenseMonthRange(database: Database): Promise<MonthRange | null> {
+  return database.runQuery(async (builder) => {
+    // SQLite answers a single min or max from the index, but scans for both in one statement.
+    const [first] = await builder.select({ date: min(expenses.date) }).from(expenses);
+    const [last] = await builder.select({ date: max(expenses.date) }).from(expenses);
+    if (!first?.date || !last?.date) return null;
+    return { firstMonthKey: getMonthPart(first.date), lastMonthKey: getMonthPart(last.date) };
+  });
+}
+
+export async function listExpenseMonthKeys(database: Database): Promise<string[]> {
+  const monthKey = sql<string>`substr(${expenses.date}, 1, ${'YYYY-MM'.length})`;
+  const rows = await database.runQuery((builder) =>
+    builder.selectDistinct({ monthKey }).from(expenses),
+  );
+  return rows.map((row) => row.monthKey);
 }

@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  fromCapture: 'From capture',
   notNow: 'Not now',
   offline: 'Offline',
   openSettings: 'Open settings',
@@ -17,6 +18,12 @@ export const common = {
   wordByWord: 'Word by word',
   saveFailed: "Couldn't save that. Free up some storage and try again.",
   tabs: { Capture: 'Capture', History: 'History', Expenses: 'Expenses', Settings: 'Settings' },
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: "They haven't been saved.",
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
   launchError: {
     title: "Couldn't open your captures",
     message: 'Nothing was deleted. Check that this phone has free storage, then try again.',

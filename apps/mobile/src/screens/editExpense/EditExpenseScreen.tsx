@@ -1,7 +1,91 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { TabHeader } from '../../components/ScreenHeader';
+import { MissingEntryScreen } from '../../components/MissingEntryScreen';
+import { showToast } from '../../components/toast/toastStore';
+import type { Expense, ExpenseDetails } from '../../domain/expense';
+import { getMonthPart, toLocalDate } from '../../domain/localTime';
+import { formatAmount } from '../../i18n/formatters';
+import { type StackScreenProps, useStackNavigation } from '../../navigation/routes';
+import { useRuntime } from '../../state/RuntimeContext';
+import { useClock } from '../../state/useClock';
+import { useExpense } from '../../state/useExpenses';
+import { useSettings } from '../../state/useSettings';
+import { saveExpense, updateExpense } from '../../storage/expenses';
+import { getLoggedMessage } from '../../workflows/actions/logExpense';
+import { DeleteExpenseButton } from './DeleteExpenseButton';
+import { ExpenseForm } from './ExpenseForm';
+import { SourceCaptureRow } from './SourceCaptureRow';
 
-export function EditExpenseScreen(): ReactNode {
-  return <TabHeader title="EditExpense" />;
+function NewExpenseForm(): ReactNode {
+  const { t } = useTranslation();
+  const { database, services } = useRuntime();
+  const navigation = useStackNavigation();
+  const date = useClock(toLocalDate);
+  const currency = useSettings().homeCurrency;
+  // One id for the life of the form, so that a double tap on Save writes one expense.
+  const [id] = useState(services.createUuid);
+
+  function showSavedExpense(details: ExpenseDetails): void {
+    navigation.popTo('Tabs', {
+      screen: 'Expenses',
+      params: { monthKey: getMonthPart(details.date) },
+    });
+    services.haptics.playFeedback('success');
+    showToast({ type: 'success', message: getLoggedMessage(details, services.clock.getNow()) });
+  }
+
+  return (
+    <ExpenseForm
+      title={t('expenses.add')}
+      values={{ merchant: '', date, amount: '', currency, category: 'other', note: '' }}
+      saveValues={(details) =>
+        saveExpense(database, {
+          ...details,
+          id,
+          captureId: null,
+          createdAt: services.clock.getNow(),
+        })
+      }
+      onSaved={showSavedExpense}
+    />
+  );
+}
+
+function toFormValues({
+  merchant,
+  date,
+  amount,
+  currency,
+  category,
+  note,
+}: Expense): ExpenseDetails {
+  // With a group separator, deleting the last digit of "8,400" would leave 8.40.
+  const amountText = formatAmount(amount, currency).replaceAll(',', '');
+  return { merchant, date, amount: amountText, currency, category, note };
+}
+
+function StoredExpenseForm({ expenseId }: { expenseId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { database } = useRuntime();
+  const navigation = useStackNavigation();
+  const expense = useExpense(expenseId);
+  if (!expense) return <MissingEntryScreen isDeleted={expense === null} />;
+
+  return (
+    <ExpenseForm
+      title={t('expenses.editor.heading')}
+      values={toFormValues(expense)}
+      saveValues={(details) => updateExpense(database, expenseId, details)}
+      onSaved={() => navigation.goBack()}
+    >
+      {expense.captureId !== null && <SourceCaptureRow captureId={expense.captureId} />}
+      <DeleteExpenseButton expenseId={expenseId} />
+    </ExpenseForm>
+  );
+}
+
+export function EditExpenseScreen({ route }: StackScreenProps<'EditExpense'>): ReactNode {
+  const { expenseId } = route.params;
+  return expenseId === undefined ? <NewExpenseForm /> : <StoredExpenseForm expenseId={expenseId} />;
 }

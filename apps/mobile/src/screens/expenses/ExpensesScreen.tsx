@@ -1,7 +1,101 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { GroupedList } from '../../components/GroupedList';
+import { IconButton } from '../../components/IconButton';
+import { ListSkeleton } from '../../components/ListSkeleton';
+import { Pill } from '../../components/Pill';
+import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { getMonthKey, getMonthPart } from '../../domain/localTime';
+import { formatMonth } from '../../i18n/formatters';
+import { type TabRoutes, useStackNavigation } from '../../navigation/routes';
+import { useClock } from '../../state/useClock';
+import { useExpenseList, useMonthSummary } from '../../state/useExpenses';
+import { spacing } from '../../theme/metrics';
+import { ExpenseRow } from './ExpenseRow';
+import { ExportButton } from './ExportButton';
+import { SummaryCard } from './SummaryCard';
 
-export function ExpensesScreen(): ReactNode {
-  return <TabHeader title="Expenses" />;
+function EmptyExpenses({ onAddExpense }: { onAddExpense: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <EmptyState
+      illustration="expensesEmpty"
+      title={t('expenses.empty.title')}
+      message={t('expenses.empty.message')}
+    >
+      <Button
+        icon="camera"
+        label={t('expenses.empty.openCamera')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Capture' })}
+        style={styles.cameraButton}
+      />
+      <Pill icon="plus" variant="plain" label={t('expenses.add')} onPress={onAddExpense} />
+    </EmptyState>
+  );
 }
+
+/** The route parameter is the only record of the selected month, so any screen can set it. */
+export function ExpensesScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Expenses'>): ReactNode {
+  const { t } = useTranslation();
+  const stackNavigation = useStackNavigation();
+  const currentMonthKey = useClock(getMonthKey);
+  const summary = useMonthSummary(route.params?.monthKey ?? currentMonthKey);
+  const { rows: expenses, loadNextPage } = useExpenseList();
+  const title = t('common.tabs.Expenses');
+  const addExpense = (): void => stackNavigation.navigate('EditExpense', {});
+
+  function formatHeading(monthKey: string): string {
+    const isLatest = monthKey === currentMonthKey && expenses?.[0]?.date.startsWith(monthKey);
+    return isLatest ? t('expenses.latest') : formatMonth(monthKey);
+  }
+
+  if (!summary || !expenses?.length) {
+    return (
+      <Screen header={<TabHeader title={title} />}>
+        {expenses?.length === 0 ? <EmptyExpenses onAddExpense={addExpense} /> : <ListSkeleton />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={
+        <TabHeader title={title}>
+          <View style={styles.headerButtons}>
+            <IconButton icon="plus" label={t('expenses.add')} onPress={addExpense} />
+            <ExportButton summary={summary} />
+          </View>
+        </TabHeader>
+      }
+    >
+      <GroupedList
+        rows={expenses}
+        getGroupKey={({ date }) => getMonthPart(date)}
+        formatHeading={formatHeading}
+        renderRow={(expense) => <ExpenseRow expense={expense} />}
+        onEndReached={loadNextPage}
+        header={
+          <SummaryCard
+            summary={summary}
+            onSelectMonth={(monthKey) => navigation.setParams({ monthKey })}
+          />
+        }
+        scrollResetKey={route.params}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  cameraButton: { paddingHorizontal: spacing.xxl },
+});

@@ -1,7 +1,132 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
-import { TabHeader } from '../../components/ScreenHeader';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Markdown } from '../../components/Markdown';
+import { MissingEntryScreen } from '../../components/MissingEntryScreen';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { DeleteNoteSheet } from '../../components/sheets/DeleteNoteSheet';
+import { showToast } from '../../components/toast/toastStore';
+import { toLocalDateTime } from '../../domain/localTime';
+import { formatDateTime } from '../../i18n/formatters';
+import { type StackScreenProps, useStackNavigation } from '../../navigation/routes';
+import { useRuntime } from '../../state/RuntimeContext';
+import { useNote } from '../../state/useNote';
+import { radii, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+import { shareNote } from '../../workflows/shareNote';
+import { SourceCaptureCard } from './SourceCaptureCard';
 
-export function NoteScreen(): ReactNode {
-  return <TabHeader title="Note" />;
+function NoteHeader({ noteId }: { noteId: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <StackHeader
+        center={
+          <View style={styles.chip}>
+            <Icon name="notes" size={18} color="amber" />
+            <AppText variant="chip" color="amber">
+              {t('notes.note')}
+            </AppText>
+          </View>
+        }
+        right={
+          <IconButton
+            icon="trash"
+            label={t('common.delete')}
+            onPress={() => setIsConfirming(true)}
+          />
+        }
+      />
+      {isConfirming && <DeleteNoteSheet noteId={noteId} onClose={() => setIsConfirming(false)} />}
+    </>
+  );
 }
+
+function NoteActions({ noteId }: { noteId: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const runtime = useRuntime();
+  const navigation = useStackNavigation();
+
+  function handleShare(): void {
+    shareNote(runtime, noteId).catch(() =>
+      showToast({ type: 'error', message: t('notes.shareFailed') }),
+    );
+  }
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        icon="editPencil"
+        label={t('notes.edit')}
+        variant="outline"
+        onPress={() => navigation.navigate('EditNote', { noteId })}
+        style={styles.action}
+      />
+      <Button
+        icon="shareIos"
+        label={t('common.share')}
+        onPress={handleShare}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+export function NoteScreen({ route }: StackScreenProps<'Note'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { noteId } = route.params;
+  const note = useNote(noteId);
+  if (!note) return <MissingEntryScreen isDeleted={note === null} />;
+
+  return (
+    <Screen header={<NoteHeader noteId={noteId} />} footer={<NoteActions noteId={noteId} />}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="screenTitle">
+            {note.title || t('notes.untitled')}
+          </AppText>
+          <AppText variant="meta" color="textTertiary">
+            {t('notes.edited', { time: formatDateTime(toLocalDateTime(note.updatedAt)) })}
+          </AppText>
+        </View>
+        {note.captureId !== null && <SourceCaptureCard captureId={note.captureId} />}
+        {note.body.trim() === '' ? (
+          <AppText color="textTertiary">{t('notes.emptyBody')}</AppText>
+        ) : (
+          <Markdown text={note.body} color="textSecondary" />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 38,
+    paddingHorizontal: 14,
+    borderRadius: radii.full,
+    backgroundColor: colors.tones.amber.tint,
+  },
+  content: {
+    gap: 14,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 10,
+    paddingBottom: spacing.xl,
+  },
+  titles: { gap: spacing.xs },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+}));

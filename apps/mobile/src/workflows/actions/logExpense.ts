@@ -17,7 +17,7 @@ function getChangedValues(previous: ExpenseInput, current: ExpenseInput): Partia
   );
 }
 
-function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: Date): string {
+export function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: Date): string {
   const money = formatMoney(amount, currency);
   const monthKey = getMonthPart(date);
   return monthKey === getMonthKey(now)

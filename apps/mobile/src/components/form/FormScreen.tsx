@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type FieldValues, FormProvider, type Resolver, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { spacing } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Pill } from '../Pill';
+import { Screen } from '../Screen';
+import { StackHeader } from '../ScreenHeader';
+import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
+import { useBottomInset } from '../useBottomInset';
+import { DiscardChangesGuard } from './DiscardChangesGuard';
+
+/** Room between the caret and the keyboard for the Save button. */
+const CARET_CLEARANCE = 100;
+
+export type FormScreenProps<Values extends FieldValues> = {
+  title: string;
+  /** Each field follows its value here until the user changes that field. */
+  values: Values;
+  resolver?: Resolver<Values>;
+  /** If this rejects, the form stays open with its input. */
+  saveValues: (values: Values) => Promise<void>;
+  /** Leaves the screen. Called when doing so no longer asks for confirmation. */
+  onSaved: (values: Values) => void;
+  children?: ReactNode;
+};
+
+/** A scrolling form with Cancel at the top, and Save at the bottom or above the keyboard. */
+export function FormScreen<Values extends FieldValues>({
+  title,
+  values,
+  resolver,
+  saveValues,
+  onSaved,
+  children,
+}: FormScreenProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const form = useForm<Values>({ values, resolver, resetOptions: { keepDirtyValues: true } });
+  const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
+  const saveMutation = useMutation({
+    // The keyboard would cover the toast of a failed save.
+    onMutate: () => Keyboard.dismiss(),
+    mutationFn: saveValues,
+    onError: useSaveErrorHandler(),
+  });
+  const submitForm = form.handleSubmit((validValues) => saveMutation.mutate(validValues));
+
+  const savedValues = saveMutation.isSuccess ? saveMutation.variables : null;
+  const handleSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (savedValues) handleSaved(savedValues);
+  }, [savedValues]);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          left={<Pill label={t('common.cancel')} onPress={() => navigation.goBack()} />}
+          center={
+            <AppText role="heading" variant="section" align="center">
+              {title}
+            </AppText>
+          }
+        />
+      }
+      footer={
+        <KeyboardStickyView offset={{ opened: bottomInset - spacing.sm }}>
+          <Button
+            label={t('common.save')}
+            isBusy={saveMutation.isPending || saveMutation.isSuccess}
+            onPress={() => void submitForm()}
+          />
+        </KeyboardStickyView>
+      }
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <FormProvider {...form}>{children}</FormProvider>
+      </KeyboardAwareScrollView>
+      <DiscardChangesGuard isEnabled={hasChanges && !saveMutation.isSuccess} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: 14,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { zExpenseCategory } from '../../api/generated/zod.gen';
+import { AppText } from '../../components/AppText';
+import { ChoicePill } from '../../components/ChoicePill';
+import type { ExpenseDetails } from '../../domain/expense';
+import { categoryAppearance } from '../../theme/categoryAppearance';
+import { spacing } from '../../theme/metrics';
+
+export function CategoryPicker(): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController<ExpenseDetails, 'category'>({ name: 'category' });
+  const label = t('expenses.fields.category');
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="overline" color="textTertiary" style={styles.heading}>
+        {label}
+      </AppText>
+      <View role="radiogroup" aria-label={label} style={styles.options}>
+        {zExpenseCategory.options.map((category) => (
+          <ChoicePill
+            key={category}
+            icon={categoryAppearance[category].icon}
+            tone={categoryAppearance[category].tone}
+            label={t(`options.${category}`)}
+            isSelected={category === field.value}
+            onPress={() => field.onChange(category)}
+            style={styles.option}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 10, marginVertical: spacing.sm },
+  heading: { marginLeft: spacing.xs },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: { minWidth: '31.5%', paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+
+import { storeExpenses } from '../../../../../dev/testing/expenses';
+import { renderApp } from '../../../../../dev/testing/renderApp';
+
+const NOVEMBER_TRIP = { merchant: 'Lario Rail', date: '2026-11-20', amount: '58.00' };
+
+async function renderExpenses(...expenses) {
+  const app = await renderApp({ prepareFakes: (fakes) => storeExpenses(fakes, expenses) });
+  await app.openTab('Expenses');
+  return app;
+}
+
+test('the app starts without expenses', async () => {
+  await renderExpenses();
+
+  expect(screen.getByText('No expenses logged.')).toBeOnTheScreen();
+});
+
+test('one currency needs no currency choice', async () => {
+  await renderExpenses({ amount: '0.10' }, { amount: '0.20' });
+
+  expect(screen.getByLabelText('This month: 0.30 EUR')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('choosing a currency shows its chart', async () => {
+  const { pressElement } = await renderExpenses(
+    {},
+    { amount: '8400.00', currency: 'JPY', category: 'travel' },
+  );
+
+  await pressElement('radio', '8,400 JPY');
+
+  expect(screen.getByRole('img', { name: 'Travel 8,400 JPY' })).toBeOnTheScreen();
+});
+
+test('a month without expenses says so and cannot be exported', async () => {
+  const { pressButton } = await renderExpenses({}, NOVEMBER_TRIP);
+
+  await pressButton('Previous month');
+
+  expect(screen.getByText('No expenses in December 2026.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+});
+
+test('the switcher changes the summary and leaves the list whole', async () => {
+  const { pressButton, pressElement } = await renderExpenses({}, NOVEMBER_TRIP);
+
+  await pressButton('January 2027');
+  await pressElement('radio', 'November 2026');
+
+  expect(screen.getByLabelText('Month total: 58.00 EUR')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Caffè Lumina/ })).toBeOnTheScreen();
+});
+
+test('the arrows stop at the first expense and at the current month', async () => {
+  const { pressButton } = await renderExpenses({ date: '2026-12-31' });
+  expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+
+  await pressButton('Previous month');
+
+  expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+});
+
+test('a logged receipt opens its month each time, whichever month was selected since', async () => {
+  const { openTab, captureCard, pressButton } = await renderExpenses({});
+  await openTab('Capture');
+  await captureCard('receipt', { fields: { merchant: 'Old receipt', date: '2026-11-20' } });
+  await pressButton('Log expense');
+  await pressButton('Open in app');
+  expect(screen.getByRole('button', { name: 'November 2026' })).toBeOnTheScreen();
+  await pressButton('Next month');
+
+  await pressButton(/Old receipt/);
+  await pressButton(/From capture/);
+  await pressButton('Expense logged');
+
+  expect(screen.getByRole('button', { name: 'November 2026' })).toBeOnTheScreen();
+});
+
+test('Export shares the selected month', async () => {
+  const { pressButton, device } = await renderExpenses({}, { date: '2026-12-31' });
+  await pressButton('Previous month');
+
+  await pressButton('Export');
+
+  expect(device.getState().sharedItems).toMatchObject([{ name: 'inkhop-expenses-2026-12.csv' }]);
+});
+
+test('a failed export is reported', async () => {
+  const { pressButton, services } = await renderExpenses({});
+  jest.spyOn(services.sharing, 'shareCsvFile').mockRejectedValue(new Error('disk full'));
+
+  await pressButton('Export');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't export this month/);
+});

@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../../../dev/testing/renderApp';
+
+async function renderNote() {
+  const app = await renderApp();
+  await app.captureCard('whiteboard');
+  await app.pressButton('Save note');
+  await app.pressButton('Open in app');
+  return app;
+}
+
+test('a note shows its headings and list items without their markers', async () => {
+  await renderNote();
+
+  expect(screen.getByRole('heading', { name: 'This week' })).toBeOnTheScreen();
+  expect(screen.getByText('Book the photo shoot')).toBeOnTheScreen();
+});
+
+test('"From capture" opens the result card', async () => {
+  const { pressButton } = await renderNote();
+
+  await pressButton(/From capture/);
+
+  expect(screen.getByRole('button', { name: 'Note saved' })).toBeOnTheScreen();
+});
+
+test('Share sends the note as plain text', async () => {
+  const { pressButton, device } = await renderNote();
+
+  await pressButton('Share');
+
+  expect(device.getState().sharedItems).toEqual([
+    {
+      name: 'Spring launch plan',
+      content:
+        'Spring launch plan\n\nThis week\n\n• Finish the landing page\n• Book the photo shoot',
+    },
+  ]);
+});
+
+test('a saved edit is shown with its time', async () => {
+  const { pressButton, typeText, setDeviceState } = await renderNote();
+  await setDeviceState({ fixedTime: '2027-01-10T08:30:00' });
+  await pressButton('Edit');
+  await typeText('Text', '# Goal');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Goal' })).toBeOnTheScreen();
+  expect(screen.getByText('Edited Sun 10 Jan 2027, 08:30')).toBeOnTheScreen();
+});
+
+test('a note whose title is cleared is called untitled', async () => {
+  const { pressButton, typeText } = await renderNote();
+  await pressButton('Edit');
+  await typeText('Title', ' ');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Untitled note' })).toBeOnTheScreen();
+});
+
+test('Cancel asks before it discards typed text', async () => {
+  const { pressButton, typeText } = await renderNote();
+  await pressButton('Edit');
+  await typeText('Title', 'Plan');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('deleting a note returns to its card, which offers to save it again', async () => {
+  const { pressButton } = await renderNote();
+
+  await pressButton('Delete');
+  await pressButton('Delete note');
+
+  expect(await screen.findByRole('button', { name: 'Save note' })).toBeOnTheScreen();
+});

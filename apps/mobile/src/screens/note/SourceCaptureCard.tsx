@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { CaptureThumbnail } from '../../components/CaptureThumbnail';
+import { Icon } from '../../components/Icon';
+import { ScalePressable } from '../../components/ScalePressable';
+import { useStackNavigation } from '../../navigation/routes';
+import { useCapture } from '../../state/useCapture';
+import { kindAppearance } from '../../theme/kindAppearance';
+import { radii, spacing } from '../../theme/metrics';
+import { useColors } from '../../theme/useColors';
+
+export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { tones } = useColors();
+  const capture = useCapture(captureId, (storedCapture) => storedCapture);
+  if (!capture) return null;
+
+  const { tone } = kindAppearance[capture.kind];
+  return (
+    <ScalePressable
+      onPress={() => navigation.navigate('Result', { captureId }, { pop: true })}
+      style={[styles.card, { backgroundColor: tones[tone].tint }]}
+    >
+      <CaptureThumbnail capture={capture} size={92} width={138} />
+      <View style={styles.texts}>
+        <AppText variant="caption" color={tone}>
+          {t('common.fromCapture')}
+        </AppText>
+        <AppText variant="bodyStrong">{t(`kinds.${capture.kind}`)}</AppText>
+      </View>
+      <Icon name="navArrowRight" color={tone} />
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginBottom: spacing.md,
+    padding: 6,
+    paddingRight: spacing.lg,
+    borderRadius: radii.panel,
+  },
+  texts: { flex: 1 },
+});
