@@ -23,6 +23,7 @@ MIN_WRAPPED_LINE_LENGTH = 30
 
 HEADING_MARKER = "## "
 BULLET_PATTERN = re.compile(r"(?:[•·●○◦▪■□☐‣・➢➤►→✓✔] ?|[-–—*>.](?: |(?=[^\W\d])))")
+MISREAD_BULLET_PATTERN = re.compile(r"^[eo°] (?=[A-Z])")
 NUMBER_PATTERN = re.compile(r"\(?([0-9]{1,2})[.)] ?(?![0-9])")
 SENTENCE_ENDINGS = (".", "!", "?", ":", "。")
 
@@ -76,6 +77,8 @@ def group_elements(lines: list[Line]) -> list[Element]:
     elements: list[Element] = []
     for line in lines:
         marker, text = split_marker(line.text)
+        if elements and elements[-1].marker and MISREAD_BULLET_PATTERN.match(text):
+            marker, text = "- ", MISREAD_BULLET_PATTERN.sub("", text)
         has_gap_above = line not in pitches or pitches[line] > min(
             MIN_PARAGRAPH_PITCH_RATIO * typical_pitch, MAX_LINE_PITCH * line.height
         )
@@ -135,14 +138,14 @@ def join_wrapped_text(text: str, continuation: str) -> str:
 
 
 def is_heading(element: Element, following: Element, body_text_size: float) -> bool:
-    """A short line that is large, or that stands apart and introduces a list or a paragraph."""
+    """A short line that stands apart, and is large or introduces a list or a paragraph."""
     line = element.lines[0]
     if element.marker or element.lines[1:] or not line.is_mostly_letters:
         return False
     if len(line.text.split()) > MAX_HEADING_WORD_COUNT or line.text.endswith((".", ",", ";", "。")):
         return False
-    introduces_text = element.has_gap_above and bool(following.marker or following.lines[1:])
+    introduces_text = bool(following.marker or following.lines[1:])
     is_large = line.text_size >= MIN_HEADING_SIZE_RATIO * max(
         body_text_size, following.lines[0].text_size
     )
-    return not line.text[0].islower() and (is_large or introduces_text)
+    return element.has_gap_above and not line.text[0].islower() and (is_large or introduces_text)

@@ -39,6 +39,10 @@ def test_bullets_and_numbers_become_list_items(read_body):
     assert read_body("• Seeds\n* Twine\n1) Dig\n2.Sow") == "- Seeds\n- Twine\n1. Dig\n2. Sow"
 
 
+def test_a_bullet_that_is_read_as_a_letter_continues_a_list(read_body):
+    assert read_body("• Seeds\ne Twine") == "- Seeds\n- Twine"
+
+
 def test_indented_lines_under_a_heading_become_a_list(read_body):
     assert read_body("To buy\n  Seeds\n  Twine") == "## To buy\n\n- Seeds\n- Twine"
 

@@ -75,6 +75,20 @@ def test_a_row_gives_one_dish(read_dishes, row, dish):
     assert read_dishes(row) == [dish]
 
 
+def test_a_year_is_not_a_price(read_dishes):
+    assert [price for _, _, price in read_dishes("Winter 2027\nSoup  6\nPie  9")] == [
+        "6.00",
+        "9.00",
+    ]
+
+
+def test_a_price_with_a_misread_currency_symbol_is_uncertain(extract_text):
+    reply = extract_text("Leek soup S6.50", "menu")
+
+    assert reply["fields"]["items"][0]["name"] == "Leek soup"
+    assert "items.0" in reply["uncertainFields"]
+
+
 def test_a_section_heading_is_not_a_description(read_dishes):
     assert read_dishes("Pie  9.00\nDesserts\nTart  5.00")[0] == ("Pie", None, "9.00")
 

@@ -19,9 +19,12 @@ KEYWORDS = load_keywords("document")
 FALLBACK_SCORE = 0.4
 MAX_COUNTED_KEYWORDS = 2
 KEYWORD_WEIGHT = 0.15
+LETTER_WEIGHT = 0.001
+MAX_SHORT_NOTE_LETTER_COUNT = 300
 PROSE_LINE_WEIGHT = 0.08
 MAX_STRUCTURE_SCORE = 0.6
 MIN_PROSE_COLUMN_COUNT = 34
+MAX_PROSE_CAPITAL_SHARE = 0.1
 LIST_ITEM_WEIGHT = 0.1
 MIN_LIST_ITEM_COUNT = 3
 MAX_COUNTED_LIST_ITEMS = 4
@@ -30,7 +33,12 @@ MIN_LARGE_WRITING_HEIGHT_FRACTION = 0.03
 
 
 def score_document(layout: Layout, context: CaptureContext) -> float:
-    structure_score = PROSE_LINE_WEIGHT * sum(map(is_prose, layout.lines)) + score_lists(layout)
+    letter_count = sum(line.letter_count for line in layout.lines)
+    structure_score = (
+        LETTER_WEIGHT * max(letter_count - MAX_SHORT_NOTE_LETTER_COUNT, 0)
+        + PROSE_LINE_WEIGHT * sum(map(is_prose, layout.lines))
+        + score_lists(layout)
+    )
     keyword_count = max(count_keywords(layout, list_name) for list_name in KEYWORDS)
     return (
         FALLBACK_SCORE + min(structure_score, MAX_STRUCTURE_SCORE) + KEYWORD_WEIGHT * keyword_count
@@ -58,11 +66,11 @@ def count_keywords(layout: Layout, list_name: str) -> int:
 
 
 def is_prose(line: Line) -> bool:
-    return (
-        line.column_count >= MIN_PROSE_COLUMN_COUNT
-        and line.is_mostly_letters
-        and not line.text.isupper()
-    )
+    """A long line with fewer capitals and digits than an address or a list of names has."""
+    if line.column_count < MIN_PROSE_COLUMN_COUNT or not line.is_mostly_letters:
+        return False
+    count = sum(character.isupper() or character.isdigit() for character in line.text)
+    return count <= MAX_PROSE_CAPITAL_SHARE * len(line.text)
 
 
 def parse_document(page_layout: Layout, context: CaptureContext) -> FieldCandidates:

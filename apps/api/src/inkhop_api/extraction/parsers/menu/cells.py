@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass, replace
 from itertools import chain, pairwise
+from statistics import median
 
 from inkhop_api.extraction.columns import split_blocks
 from inkhop_api.extraction.currency_marks import CURRENCY_MARK_PATTERN
@@ -12,8 +13,9 @@ from inkhop_api.extraction.line import Line, join_lines
 from inkhop_api.extraction.money import PrintedAmount, find_amounts
 from inkhop_api.extraction.rows import Row
 
-MAX_UNFORMATTED_PRICE = 9999
-MIN_COMMON_FORM_SHARE = 0.2
+MAX_BARE_PRICE = 999_000
+MIN_BARE_PRICE_SHARE = 0.2
+MAX_PRICE_RATIO = 12
 MAX_COLUMN_COUNT = 4
 LEADER_CHARACTERS = " .…·_-–—:|/=*"
 
@@ -56,15 +58,15 @@ def read_cells(layout: Layout, currency: str | None = None) -> list[Cell]:
 
 
 def select_plausible_prices(prices: list[PrintedAmount]) -> set[PrintedAmount]:
-    """Beside formatted prices, bare whole numbers count only if common and of a similar size."""
+    """A bare whole number counts only if such numbers are common and it has a typical size."""
     formatted_prices = [price for price in prices if price.is_formatted_as_money]
-    if len(formatted_prices) < MIN_COMMON_FORM_SHARE * len(prices):
-        return set(prices)
-    if len(formatted_prices) >= (1 - MIN_COMMON_FORM_SHARE) * len(prices):
+    if len(prices) - len(formatted_prices) <= MIN_BARE_PRICE_SHARE * len(prices):
         return set(formatted_prices)
-    values = [price.value for price in formatted_prices]
-    min_value, max_value = min(values) / 2, max(values) * 2
-    return {price for price in prices if min_value <= price.value <= max_value}
+    typical_value = median(price.value for price in prices)
+    min_value, max_value = typical_value / MAX_PRICE_RATIO, typical_value * MAX_PRICE_RATIO
+    return {price for price in prices if min_value <= price.value <= max_value}.union(
+        formatted_prices
+    )
 
 
 def split_cell_blocks(cells: list[Cell]) -> list[list[Cell]]:
@@ -116,7 +118,7 @@ def find_price(text: str, currency: str | None) -> PrintedAmount | None:
     amounts = [
         amount
         for amount in find_amounts(text, currency)
-        if amount.value and (amount.is_formatted_as_money or amount.value <= MAX_UNFORMATTED_PRICE)
+        if amount.value and (amount.is_formatted_as_money or amount.value <= MAX_BARE_PRICE)
     ]
     price, end = None, len(text)
     for amount in reversed(amounts):

@@ -53,7 +53,8 @@ class Entry:
 
     @property
     def amount_lines(self) -> list[Line]:
-        return self.row.get_lines_in_span(self.amounts[-1].start, self.amounts[-1].end)
+        lines = self.row.get_lines_in_span(self.amounts[-1].start, self.amounts[-1].end)
+        return [line for line in lines if any(map(str.isdigit, line.text))]
 
 
 def read_entries(layout: Layout, currency: str | None = None) -> list[Entry]:

@@ -36,7 +36,7 @@ MAX_TILL_WORD_SHARE = 0.4
 MIN_LOGO_LENGTH = 4
 MIN_NAME_SIMILARITY = 85
 
-LEGAL_FORM_WEIGHT = 3.0
+LEGAL_FORM_WEIGHT = 3.5
 GREETING_WEIGHT = 2.0
 FIRST_NAME_LINE_WEIGHT = 1.5
 SIZE_WEIGHT = 1.2
@@ -46,14 +46,14 @@ SPELLED_OUT_LOGO_WEIGHT = 1.5
 BUSINESS_WORD_WEIGHT = 0.8
 ROW_INDEX_PENALTY = 0.15
 BELOW_ADDRESS_PENALTY = 1.5
-LOW_CONFIDENCE_PENALTY = 1.5
+LOW_CONFIDENCE_PENALTY = 1.0
 TILL_WORD_PENALTY = 1.5
 UNLIKE_NAME_PENALTY = 2.0
 MIN_CERTAIN_SCORE = 1.5
 MIN_CERTAIN_MARGIN = 0.7
 
 # A branch, or a registration number, and whatever follows it.
-SUFFIX_PATTERN = re.compile(r"(?:[(<\[][^()]*[0-9]{3}|# ?[0-9]| [0-9]{5}| - |,.*[0-9]).*")
+SUFFIX_PATTERN = re.compile(r"(?:[(<{\[][^()]*[0-9]{3}|# ?[0-9]| [0-9]{5}| - |,.*[0-9]).*")
 # Several words in lower case, an exclamation, or seven words.
 UNLIKE_NAME_PATTERN = re.compile(r"^[a-z]+ [a-z ]+$|!|(?: \S+){6}")
 DECORATION_CHARACTERS = " *=~_-–·•:,<>|\"'"

@@ -5,9 +5,8 @@ from dataclasses import dataclass
 from datetime import date
 
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.country import detect_country
-from inkhop_api.extraction.currency import INTERNATIONAL_LANGUAGE
 from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
+from inkhop_api.extraction.dates.event_days import detect_printed_locale
 from inkhop_api.extraction.dates.resolution import (
     is_day_first_locale,
     list_possible_dates,
@@ -49,7 +48,7 @@ def extract_purchase_date(
     layout: Layout, context: CaptureContext, currency: Candidate[str] | None
 ) -> Candidate[date] | None:
     capture_date = context.captured_at.date()
-    printed_locale = detect_printed_locale(layout, currency)
+    printed_locale = detect_printed_locale(layout) or get_currency_locale(currency)
     is_day_first = is_day_first_locale(printed_locale or context.locale)
     printed_dates = [
         printed for row in layout.rows for printed in read_dates(row, capture_date, is_day_first)
@@ -75,16 +74,9 @@ def score_date(printed: PrintedDate, capture_date: date) -> float:
     )
 
 
-def detect_printed_locale(layout: Layout, currency: Candidate[str] | None) -> str | None:
-    """Return a locale that orders day and month as the receipt does, if the receipt shows one."""
-    if country := detect_country(layout.folded_text):
-        return f"und-{country}"
-    if layout.language not in (None, INTERNATIONAL_LANGUAGE):
-        return layout.language
-    if currency and not currency.is_uncertain:
-        # An ISO 4217 code starts with the code of its territory.
-        return f"und-{currency.value[:2]}"
-    return None
+def get_currency_locale(currency: Candidate[str] | None) -> str | None:
+    """An ISO 4217 code starts with the code of its territory."""
+    return f"und-{currency.value[:2]}" if currency and not currency.is_uncertain else None
 
 
 def read_dates(row: Row, capture_date: date, is_day_first: bool) -> Iterator[PrintedDate]:
