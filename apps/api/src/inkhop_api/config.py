@@ -2,7 +2,7 @@
 
 import re
 import sys
-from typing import Annotated, Literal, Self, TypeVar
+from typing import Annotated, Literal, NoReturn, Self, TypeVar
 
 from pydantic import (
     BeforeValidator,
@@ -105,6 +105,11 @@ class Settings(DatabaseSettings):
         return self
 
 
+def abort_startup(message: str) -> NoReturn:
+    print(message, file=sys.stderr)
+    sys.exit(STARTUP_FAILURE_EXIT_CODE)
+
+
 def load_settings(settings_type: type[SettingsT]) -> SettingsT:
     """Read `settings_type` from the environment, or exit with one line that names each fault."""
     try:
@@ -114,5 +119,4 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         for detail in error.errors():
             prefix = f"{str(detail['loc'][0]).upper()}: " if detail["loc"] else ""
             descriptions.append(prefix + detail["msg"].removeprefix("Value error, "))
-        print(f"Invalid settings. {'. '.join(descriptions)}.", file=sys.stderr)
-        sys.exit(STARTUP_FAILURE_EXIT_CODE)
+        abort_startup(f"Invalid settings. {'. '.join(descriptions)}.")

@@ -1,5 +1,6 @@
 """The application factory: `uvicorn --factory inkhop_api.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -18,6 +19,7 @@ from inkhop_api.database import create_database_engine
 from inkhop_api.engines import attach_engines
 from inkhop_api.errors import register_error_handlers
 from inkhop_api.extraction import router as extraction
+from inkhop_api.extraction.ocr.language_data import check_language_data
 from inkhop_api.rate_limit.counters import delete_expired_counters_periodically
 from inkhop_api.request_logging import RequestLoggingMiddleware, configure_logging
 from inkhop_api.transcription import router as transcription
@@ -30,13 +32,18 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.database = create_database_engine(settings.database_url)
     async with attach_engines(app.state, settings), anyio.create_task_group() as task_group:
         task_group.start_soon(delete_expired_counters_periodically, app.state.database)
+        # A full collection over the engines' data would pause every request.
+        gc.freeze()
         yield
+        gc.unfreeze()
         task_group.cancel_scope.cancel()
     app.state.database.dispose()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or load_settings(Settings)
+    if settings.model_base_url is None:
+        check_language_data()
     configure_logging(settings.log_level)
     # Starlette writes an upload above this size to a temporary file.
     MultiPartParser.spool_max_size = MAX_BODY_BYTES + 1

@@ -100,8 +100,7 @@ def get_complete_content(choice: CompletionChoice) -> str:
 def build_user_content(
     data: Mapping[str, object], jpeg_bytes: bytes | None
 ) -> list[ChatCompletionContentPartParam]:
-    # A JSON request can hold a lone surrogate, which UTF-8 cannot encode.
-    text = json.dumps(data, ensure_ascii=False).encode(errors="replace").decode()
+    text = json.dumps(data, ensure_ascii=False)
     parts: list[ChatCompletionContentPartParam] = [{"type": "text", "text": text}]
     if jpeg_bytes:
         data_uri = f"data:image/jpeg;base64,{base64.b64encode(jpeg_bytes).decode()}"
