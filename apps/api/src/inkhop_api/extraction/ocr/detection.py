@@ -15,13 +15,17 @@ from inkhop_api.extraction.ocr.text_box import Points, TextBox
 # Sizes of the network's input.
 STANDARD_PIXEL_COUNT = 700_000
 SMALL_TEXT_PIXEL_COUNT = 1_300_000
-DISPLAY_TEXT_PIXEL_COUNT = 80_000
-# In pixels of the network's input. Lower lines are outlined poorly.
-MIN_INPUT_LINE_HEIGHT = 22
+DISPLAY_TEXT_PIXEL_COUNT = 200_000
+MAX_TILE_PIXEL_COUNT = 780_000
+MAX_ENLARGEMENT = 2
+
+# In pixels of the network's input.
+MIN_LINE_HEIGHT = 22
+MIN_DISPLAY_LINE_HEIGHT = 16
 TEXT_AREA_MARGIN = 48
+TILE_OVERLAP = 64
 INPUT_STRIDE = 32
 MAX_INPUT_SIDE = 8192
-MAX_ENLARGEMENT = 2
 
 MIN_PIXEL_PROBABILITY = 0.3
 MIN_KERNEL_PROBABILITY = 0.5
@@ -37,7 +41,7 @@ class TextDetector:
         """Return a box for each line. Its angle may be a half turn off the reading direction."""
         boxes = self._detect_at_size(pixels, STANDARD_PIXEL_COUNT)
         scale = _compute_scale(pixels, STANDARD_PIXEL_COUNT)
-        if not boxes or median(box.height for box in boxes) * scale >= MIN_INPUT_LINE_HEIGHT:
+        if not boxes or median(box.height for box in boxes) * scale >= MIN_LINE_HEIGHT:
             return boxes
         # The text is small, so the area that holds it is searched again at a higher resolution.
         corners = np.vstack([box.corners for box in boxes])
@@ -51,7 +55,7 @@ class TextDetector:
         """Return the lines that are so large that `detect_boxes` may miss or split them."""
         boxes = self._detect_at_size(pixels, DISPLAY_TEXT_PIXEL_COUNT)
         scale = _compute_scale(pixels, DISPLAY_TEXT_PIXEL_COUNT)
-        return [box for box in boxes if box.height * scale >= MIN_INPUT_LINE_HEIGHT]
+        return [box for box in boxes if box.height * scale >= MIN_DISPLAY_LINE_HEIGHT]
 
     def _detect_at_size(self, pixels: MatLike, pixel_count: int) -> list[TextBox]:
         size = np.array(pixels.shape[1::-1])
@@ -59,8 +63,22 @@ class TextDetector:
         input_size = np.maximum(np.round(size * scale / INPUT_STRIDE), 1).astype(int) * INPUT_STRIDE
         interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
         network_input = cv2.resize(pixels, input_size.tolist(), interpolation=interpolation)
-        outlines = _find_kernel_outlines(run_model(self._session, network_input)[0])
+        outlines = _find_kernel_outlines(self._predict_probabilities(network_input))
         return fit_line_boxes([outline * (size / input_size) for outline in outlines])
+
+    def _predict_probabilities(self, network_input: MatLike) -> MatLike:
+        """Return each pixel's probability of text. A large input is halved, to bound memory."""
+        height, width = network_input.shape[:2]
+        if height * width <= MAX_TILE_PIXEL_COUNT:
+            return run_model(self._session, network_input).reshape(height, width)
+        axis, length = (0, height) if height >= width else (1, width)
+        middle = length // (2 * INPUT_STRIDE) * INPUT_STRIDE
+        first, second = (
+            self._predict_probabilities(network_input.take(indexes, axis))
+            for indexes in (range(middle + TILE_OVERLAP), range(middle - TILE_OVERLAP, length))
+        )
+        halves = [first.take(range(middle), axis), np.delete(second, range(TILE_OVERLAP), axis)]
+        return np.concatenate(halves, axis)
 
 
 def _compute_scale(pixels: MatLike, pixel_count: int) -> float:

@@ -5,17 +5,16 @@ operators, which cost as much time as the convolutions themselves.
 """
 
 import numpy as np
-from onnx import ModelProto, NodeProto, TensorProto, helper, numpy_helper, version_converter
+from onnx import ModelProto, NodeProto, TensorProto, helper, numpy_helper
 
-HARD_SWISH_OPSET_VERSION = 14
 # x * clip(x + 3, 0, 6) / 6
 HARD_SWISH_OPERATORS = ["Add", "Clip", "Mul", "Div"]
 # scale * x + offset
 AFFINE_OPERATORS = ["Mul", "Add"]
 
 
-def fuse_operators(exported_model: ModelProto) -> ModelProto:
-    model = version_converter.convert_version(exported_model, HARD_SWISH_OPSET_VERSION)
+def fuse_operators(model: ModelProto) -> None:
+    """Rewrite `model` in place."""
     constant_nodes = [node for node in model.graph.node if node.op_type == "Constant"]
     constants = {node.output[0]: node.attribute[0].t for node in constant_nodes}
     nodes: list[NodeProto] = []
@@ -24,8 +23,7 @@ def fuse_operators(exported_model: ModelProto) -> ModelProto:
             continue
         nodes.append(node)
         if _ends_with(nodes, HARD_SWISH_OPERATORS):
-            add, _clip, _multiply, divide = nodes[-4:]
-            nodes[-4:] = [helper.make_node("HardSwish", add.input[:1], divide.output)]
+            nodes[-4:] = _build_hard_swish(nodes[-4].input[0], node.output[0])
         elif _ends_with(nodes, AFFINE_OPERATORS) and nodes[-2].input[0] in constants:
             convolution = next(node for node in reversed(nodes) if node.op_type == "Conv")
             channel_count = constants[convolution.input[1]].dims[0]
@@ -34,11 +32,18 @@ def fuse_operators(exported_model: ModelProto) -> ModelProto:
     model.graph.ClearField("node")
     model.graph.node.extend(node for node in constant_nodes if node.output[0] in used_names)
     model.graph.node.extend(nodes)
-    return model
 
 
 def _ends_with(nodes: list[NodeProto], operators: list[str]) -> bool:
     return [node.op_type for node in nodes[-len(operators) :]] == operators
+
+
+def _build_hard_swish(input_name: str, output_name: str) -> list[NodeProto]:
+    gate_name = f"{output_name}.gate"
+    return [
+        helper.make_node("HardSigmoid", [input_name], [gate_name], alpha=1 / 6, beta=0.5),
+        helper.make_node("Mul", [input_name, gate_name], [output_name]),
+    ]
 
 
 def _build_batch_normalization(

@@ -1,9 +1,10 @@
 """The location of Tesseract's language data, which a system package installs."""
 
 import os
-import sys
 from pathlib import Path
 from typing import Literal, get_args
+
+from inkhop_api.config import abort_startup
 
 TesseractModel = Literal["Latin", "jpn", "jpn_vert"]
 
@@ -25,12 +26,12 @@ def check_language_data() -> None:
 def find_model_directory(model: TesseractModel) -> Path:
     configured_directory = os.environ.get("TESSDATA_PREFIX")
     directories = [configured_directory] if configured_directory else DEFAULT_DIRECTORIES
-    for directory in directories:
-        # Homebrew keeps the script models in a subdirectory; Debian does not.
-        for candidate in (Path(directory), Path(directory, "script")):
-            if (candidate / f"{model}.traineddata").is_file():
-                return candidate
-    sys.exit(
-        f"Tesseract's {model}.traineddata is missing. Run `apt-get install {DEBIAN_PACKAGES}` or "
-        "`brew install tesseract-lang`, or set TESSDATA_PREFIX to the directory that holds it."
-    )
+    # Homebrew keeps the script models in a subdirectory; Debian does not.
+    candidates = [Path(directory, name) for directory in directories for name in ("", "script")]
+    matches = [path for path in candidates if (path / f"{model}.traineddata").is_file()]
+    if not matches:
+        abort_startup(
+            f"Tesseract's {model}.traineddata is missing. Run `apt-get install {DEBIAN_PACKAGES}` or "
+            "`brew install tesseract-lang`, or set TESSDATA_PREFIX to the directory that holds it."
+        )
+    return matches[0]

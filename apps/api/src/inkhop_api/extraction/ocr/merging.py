@@ -12,12 +12,15 @@ from inkhop_api.extraction.ocr.reading import Character, Reading
 from inkhop_api.text_folding import fold_text
 
 # Characters that PP-OCRv4 drops or replaces while staying confident.
-LATIN_SUPPLEMENT_PATTERN = re.compile("[À-ÖØ-öø-žƠ-ưẠ-ỹ€£¿¡]")
+ACCENTED_LETTER_PATTERN = re.compile("[À-ÖØ-öø-žƠ-ưẠ-ỹ]")
+LATIN_SUPPLEMENT_PATTERN = re.compile("[ß$€£¿¡]")
 JAPANESE_SUPPLEMENT_PATTERN = re.compile("[、-ヿ一-鿿]")
+# Level 1 of JIS X 0208, which excludes the simplified Chinese forms that PP-OCRv4 substitutes.
+COMMON_KANJI_SHIFT_JIS_CODES = range(0x889F, 0x9873)
 
 # Thresholds on Tesseract's confidence.
 MIN_LINE_CONFIDENCE = 0.5
-MIN_ACCENT_CONFIDENCE = 0.6
+MIN_ACCENT_CONFIDENCE = 0.65
 MIN_SURE_CONFIDENCE = 0.8
 MIN_CORRECTION_CONFIDENCE = 0.88
 # A character that PP-OCRv4 read with a higher confidence is never corrected.
@@ -25,7 +28,7 @@ MAX_CORRECTABLE_CONFIDENCE = 0.8
 
 # Applied to PP-OCRv4's space probability where Tesseract does or does not start a word.
 CONFIRMED_SPACE_FACTOR = 50
-REFUTED_SPACE_FACTOR = 0.1
+REFUTED_SPACE_FACTOR = 0.12
 
 
 def merge_readings(
@@ -60,7 +63,7 @@ def _merge_characters(
         return Character(paddle.value, confidence, space_probability)
     is_replaced = (
         _adds_accent(tesseract, paddle)
-        or (is_supplement(tesseract, supplement_pattern) and not _is_sure_digit(paddle))
+        or (_is_supplement(tesseract, supplement_pattern) and _may_be_substitute(paddle))
         or _is_correction([tesseract], [paddle])
     )
     return replace(tesseract if is_replaced else paddle, space_probability=space_probability)
@@ -85,30 +88,41 @@ def _merge_spans(
     if not is_at_edge and _is_correction(tesseract_span, paddle_span):
         return tesseract_span
     supplements = [item for item in tesseract_span if supplement_pattern.match(item.value)]
-    is_sure = any(is_supplement(item, supplement_pattern) for item in supplements)
-    return supplements if is_sure and len(supplements) >= len(paddle_span) else paddle_span
+    sure_count = sum(_is_supplement(item, supplement_pattern) for item in supplements)
+    sure_paddle_count = sum(item.confidence > MAX_CORRECTABLE_CONFIDENCE for item in paddle_span)
+    is_replaced = sure_count > sure_paddle_count and len(supplements) >= len(paddle_span)
+    return supplements if is_replaced else paddle_span
 
 
 def _is_correction(tesseract_span: list[Character], paddle_span: list[Character]) -> bool:
+    tesseract_confidence = min((item.confidence for item in tesseract_span), default=0)
+    if not paddle_span:
+        # Tesseract invents accented letters between the characters of a random string.
+        has_accent = any(ACCENTED_LETTER_PATTERN.match(item.value) for item in tesseract_span)
+        return tesseract_confidence >= MIN_SURE_CONFIDENCE and not has_accent
     return (
-        min((item.confidence for item in tesseract_span), default=0) >= MIN_CORRECTION_CONFIDENCE
-        and min((item.confidence for item in paddle_span), default=0) <= MAX_CORRECTABLE_CONFIDENCE
+        tesseract_confidence >= MIN_CORRECTION_CONFIDENCE
+        and min(item.confidence for item in paddle_span) <= MAX_CORRECTABLE_CONFIDENCE
     )
 
 
 def _adds_accent(tesseract: Character, paddle: Character) -> bool:
     return (
         tesseract.confidence >= MIN_ACCENT_CONFIDENCE
-        and LATIN_SUPPLEMENT_PATTERN.match(tesseract.value) is not None
+        and ACCENTED_LETTER_PATTERN.match(tesseract.value) is not None
         and fold_text(tesseract.value) == fold_text(paddle.value)
     )
 
 
-def _is_sure_digit(paddle: Character) -> bool:
-    return paddle.value.isdigit() and paddle.confidence > MAX_CORRECTABLE_CONFIDENCE
+def _may_be_substitute(paddle: Character) -> bool:
+    """Return whether PP-OCRv4 may have written `paddle` for a character outside its alphabet."""
+    if paddle.confidence <= MAX_CORRECTABLE_CONFIDENCE:
+        return True
+    code = int.from_bytes(paddle.value.encode("shift_jis", errors="ignore"))
+    return paddle.value.isalpha() and code not in COMMON_KANJI_SHIFT_JIS_CODES
 
 
-def is_supplement(character: Character, supplement_pattern: re.Pattern[str]) -> bool:
+def _is_supplement(character: Character, supplement_pattern: re.Pattern[str]) -> bool:
     return (
         character.confidence >= MIN_SURE_CONFIDENCE
         and supplement_pattern.match(character.value) is not None

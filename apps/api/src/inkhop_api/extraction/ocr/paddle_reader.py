@@ -1,21 +1,22 @@
 """Reads one line with the PP-OCRv4 recognizer, whose alphabet is Chinese and English."""
 
-import numpy as np
 from cv2.typing import MatLike
 
+from inkhop_api.extraction.ocr.ctc import decode_ctc
 from inkhop_api.extraction.ocr.models import RECOGNITION_MODEL, load_model, run_model
-from inkhop_api.extraction.ocr.reading import Character, Reading
+from inkhop_api.extraction.ocr.reading import Reading
 from inkhop_api.extraction.ocr.text_box import TextBox, crop_box
 
 INPUT_HEIGHT = 48
 STEP_WIDTH = 8
 MIN_STEP_COUNT = 4
 MAX_STEP_COUNT = 400
-BLANK_INDEX = 0
 
 # Condensed type has too few time steps for its characters, so a doubtful line of it is read again
 # at a greater width. The density is in characters for each line height of width.
 MIN_CONDENSED_DENSITY = 2.2
+# In a short line, such as a double-height total, the dropped characters hide the density.
+MAX_SHORT_ASPECT_RATIO = 1.8
 MIN_FINAL_CONFIDENCE = 0.8
 CONDENSED_STRETCH = 1.5
 
@@ -37,7 +38,8 @@ class PaddleReader:
     def read_line(self, pixels: MatLike, box: TextBox) -> Reading:
         reading = self._read_stretched_line(pixels, box, 1)
         is_condensed = len(reading.characters) / box.aspect_ratio >= MIN_CONDENSED_DENSITY
-        if not is_condensed or reading.min_confidence >= MIN_FINAL_CONFIDENCE:
+        is_doubtful = reading.min_confidence < MIN_FINAL_CONFIDENCE
+        if not (box.aspect_ratio <= MAX_SHORT_ASPECT_RATIO or (is_condensed and is_doubtful)):
             return reading
         stretched_reading = self._read_stretched_line(pixels, box, CONDENSED_STRETCH)
         return max(reading, stretched_reading, key=lambda item: item.score)
@@ -49,25 +51,3 @@ class PaddleReader:
         probabilities = run_model(self._session, crop)
         accent_probability = float(probabilities[:, self._accent_indexes].sum(axis=1).max())
         return Reading(decode_ctc(probabilities, self._labels), accent_probability)
-
-
-def decode_ctc(probabilities: MatLike, labels: list[str]) -> list[Character]:
-    """Greedily decode `probabilities` (time step by label), whose last label is the space.
-
-    The network underrates spaces, which seldom win a time step, so each character records the
-    space probability that accumulated since the previous one.
-    """
-    characters: list[Character] = []
-    space_probability = 0.0
-    previous_index = BLANK_INDEX
-    for step, index in enumerate(np.argmax(probabilities, axis=1).tolist()):
-        confidence = float(probabilities[step, index])
-        if not labels[index].strip():
-            space_probability += float(probabilities[step, -1])
-        elif index != previous_index:
-            characters.append(Character(labels[index], confidence, space_probability))
-            space_probability = 0
-        elif confidence > characters[-1].confidence:
-            characters[-1] = Character(labels[index], confidence, characters[-1].space_probability)
-        previous_index = index
-    return characters

@@ -6,8 +6,8 @@ from statistics import fmean
 
 # PP-OCRv4 underrates spaces, so the threshold is far below one half.
 MIN_SPACE_PROBABILITY = 0.1
-# The side bearings of an at sign are as wide as a space.
-SPACED_AT_SIGN_PATTERN = re.compile(r"(?<=\w) ?@ ?(?=[\w-]+\.[a-zA-Z]{2})")
+# The gaps beside the at sign of an address, and above an underscore, are as wide as spaces.
+FALSE_SPACE_PATTERN = re.compile(r"(?<=\w) ?(@(?= ?[\w-]+\.[a-zA-Z]{2})|_(?= ?\w)) ?")
 # Raising confidences to this power keeps many doubtful characters from outscoring a few sure ones.
 SCORE_EXPONENT = 4
 
@@ -20,6 +20,10 @@ class Character:
     confidence: float
     space_probability: float = 0
 
+    @property
+    def starts_word(self) -> bool:
+        return self.space_probability >= MIN_SPACE_PROBABILITY
+
 
 @dataclass(frozen=True)
 class Reading:
@@ -30,12 +34,10 @@ class Reading:
     @property
     def text(self) -> str:
         text = "".join(
-            f" {character.value}"
-            if character.space_probability >= MIN_SPACE_PROBABILITY
-            else character.value
+            f" {character.value}" if character.starts_word else character.value
             for character in self.characters
         )
-        return SPACED_AT_SIGN_PATTERN.sub("@", text.lstrip())
+        return FALSE_SPACE_PATTERN.sub(r"\1", text.lstrip())
 
     @property
     def mean_confidence(self) -> float:

@@ -1,5 +1,6 @@
 """The OCR pipeline: PP-OCRv4 finds and reads the lines, then Tesseract refines the readings."""
 
+import math
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from functools import partial
@@ -23,6 +24,8 @@ from inkhop_api.extraction.ocr.text_box import (
 )
 
 THREAD_COUNT = 2
+# OpenCV remaps with 16-bit coordinates, while a JPEG may be twice as long.
+MAX_IMAGE_SIDE = 32_000
 # Bounds the reading time of a page. A sum of aspect ratios, about 8,000 characters.
 MAX_TEXT_LENGTH = 3000
 
@@ -30,18 +33,20 @@ ORIENTATION_SAMPLE_SIZE = 5
 MIN_UPRIGHT_CONFIDENCE = 0.93
 # The score by which a line of display text must exceed that of the fragments that it replaces.
 MIN_DISPLAY_SCORE_GAIN = 0.7
+MIN_READ_WIDTH_SHARE = 0.85
+MIN_READ_CONFIDENCE = 0.9
 
 
 class TextRecognizer:
     def __init__(self) -> None:
         self._executor = ThreadPoolExecutor(THREAD_COUNT)
-        self._refiner = ReadingRefiner(self._executor, thread_count=THREAD_COUNT)
         self._detector = TextDetector(thread_count=THREAD_COUNT)
         self._reader = PaddleReader()
+        self._refiner = ReadingRefiner(self._executor, thread_count=THREAD_COUNT)
 
     def recognize_lines(self, image: Image) -> list[Line]:
         """Return the lines of the RGB `image`, whose text may be skewed, sideways or inverted."""
-        page = self._read_upright_page(np.asarray(image))
+        page = self._read_upright_page(np.asarray(_limit_size(image)))
         page = replace(page, readings=self._add_display_text(page))
         page = replace(page, readings=self._refiner.refine_readings(page))
         return build_lines(page)
@@ -77,13 +82,13 @@ class TextRecognizer:
     def _add_display_text(self, page: Page) -> Readings:
         """Return the readings of `page` with the very large text that they miss or split."""
         readings = dict(page.readings)
-        display_boxes = self._detector.detect_display_boxes(page.pixels)
+        display_boxes = [
+            box
+            for box in self._detector.detect_display_boxes(page.pixels)
+            if not _is_already_read(box, readings)
+        ]
         for display_box, reading in self._read_boxes(page.pixels, display_boxes).items():
-            fragments = [
-                box
-                for box in readings
-                if display_box.contains_point(box.center) or box.contains_point(display_box.center)
-            ]
+            fragments = _find_fragments(display_box, readings)
             fragment_score = sum(readings[box].score for box in fragments)
             if reading.score >= fragment_score + MIN_DISPLAY_SCORE_GAIN:
                 readings = {box: readings[box] for box in readings if box not in fragments}
@@ -100,3 +105,25 @@ class TextRecognizer:
         candidates = [box, box.reverse_direction()] if is_vertical(box.angle) else [box]
         results = [(item, self._reader.read_line(pixels, item)) for item in candidates]
         return max(results, key=lambda result: result[1].score)
+
+
+def _limit_size(image: Image) -> Image:
+    factor = math.ceil(max(image.size) / MAX_IMAGE_SIDE)
+    return image.reduce(factor) if factor > 1 else image
+
+
+def _find_fragments(display_box: TextBox, readings: Readings) -> list[TextBox]:
+    return [
+        box
+        for box in readings
+        if display_box.contains_point(box.center) or box.contains_point(display_box.center)
+    ]
+
+
+def _is_already_read(display_box: TextBox, readings: Readings) -> bool:
+    read_width = sum(
+        box.width
+        for box in _find_fragments(display_box, readings)
+        if readings[box].mean_confidence >= MIN_READ_CONFIDENCE
+    )
+    return read_width >= MIN_READ_WIDTH_SHARE * display_box.width

@@ -13,9 +13,9 @@ from functools import partial
 from cv2.typing import MatLike
 
 from inkhop_api.extraction.ocr.merging import (
+    ACCENTED_LETTER_PATTERN,
     JAPANESE_SUPPLEMENT_PATTERN,
     LATIN_SUPPLEMENT_PATTERN,
-    is_supplement,
     merge_readings,
 )
 from inkhop_api.extraction.ocr.page import Page, Readings
@@ -26,18 +26,24 @@ from inkhop_api.extraction.ocr.text_box import TextBox, limit_total_length
 # Lengths of text are sums of aspect ratios, to which reading time is proportional.
 JAPANESE_SAMPLE_LENGTH = 40
 LATIN_SAMPLE_LENGTH = 60
-MAX_REFINED_LENGTH = 500
+MAX_REFINED_LENGTH = 400
 
 # Names and titles are set in the largest type.
 PROMINENT_LINE_COUNT = 3
 MIN_ACCENT_PROBABILITY = 0.002
+# The accents and signs that the sample must gain. A single one is often a speck.
+MIN_SUPPLEMENT_GAIN = 2
 
 HAN_PATTERN = re.compile("[一-鿿]")
-# Hiragana, the postal mark, "company", or katakana without the repetition of a misread pattern.
-JAPANESE_PATTERN = re.compile(r"[ぁ-ゖ]|〒|会社|(?:([ァ-ヺー])(?!\1)){3}")
+JAPANESE_PATTERN = re.compile(
+    r"""
+    [一-鿿][ぁ-ゖ] | 〒\d | 会社  # An inflected word, a postal code or "company".
+    | (?: ([ぁ-ゖァ-ヺー]) (?!\1) ){3}  # Kana, without the repetition of a misread ornament.
+    """,
+    re.VERBOSE,
+)
 CLIPPED_LONG_VOWEL_PATTERN = re.compile("[ァ-ヺ]-$")
 MIN_JAPANESE_CONFIDENCE = 0.85
-MIN_JAPANESE_CHARACTER_COUNT = 3
 # PP-OCRv4 drops kana, which leaves a line with few characters for its length.
 MIN_CHARACTERS_PER_LENGTH = 0.5
 
@@ -67,9 +73,15 @@ class ReadingRefiner:
         boxes = _rank_latin_boxes(page.readings)
         sample = limit_total_length(boxes, LATIN_SAMPLE_LENGTH)
         readings = self._read_boxes(self._latin_reader.read_line, page, sample)
-        if any(map(_has_latin_supplement, readings.values())):
-            readings |= self._read_boxes(self._latin_reader.read_line, page, boxes[len(sample) :])
-        return _merge_into_page(page, readings, LATIN_SUPPLEMENT_PATTERN)
+        refined = _merge_into_page(page, readings, LATIN_SUPPLEMENT_PATTERN)
+        gain = sum(
+            _count_supplements(refined[box]) - _count_supplements(page.readings[box])
+            for box in sample
+        )
+        if gain < MIN_SUPPLEMENT_GAIN:
+            return refined
+        readings = self._read_boxes(self._latin_reader.read_line, page, boxes[len(sample) :])
+        return refined | _merge_into_page(page, readings, LATIN_SUPPLEMENT_PATTERN)
 
     def _read_boxes(
         self, read_line: Callable[[MatLike, TextBox], Reading], page: Page, boxes: list[TextBox]
@@ -109,15 +121,16 @@ def _may_be_japanese(box: TextBox, reading: Reading) -> bool:
 
 
 def _is_japanese(reading: Reading) -> bool:
-    return (
-        reading.mean_confidence >= MIN_JAPANESE_CONFIDENCE
-        and len(reading.characters) >= MIN_JAPANESE_CHARACTER_COUNT
-        and JAPANESE_PATTERN.search(reading.text) is not None
+    sure_text = "".join(
+        item.value if item.confidence >= MIN_JAPANESE_CONFIDENCE else " "
+        for item in reading.characters
     )
+    return JAPANESE_PATTERN.search(sure_text) is not None
 
 
-def _has_latin_supplement(reading: Reading) -> bool:
-    return any(is_supplement(item, LATIN_SUPPLEMENT_PATTERN) for item in reading.characters)
+def _count_supplements(reading: Reading) -> int:
+    patterns = (ACCENTED_LETTER_PATTERN, LATIN_SUPPLEMENT_PATTERN)
+    return sum(len(pattern.findall(reading.text)) for pattern in patterns)
 
 
 def _rank_latin_boxes(readings: Readings) -> list[TextBox]:

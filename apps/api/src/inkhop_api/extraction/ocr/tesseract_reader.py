@@ -27,8 +27,12 @@ class TesseractReader:
 
     def __init__(self, model: TesseractModel, *, engine_count: int) -> None:
         directory = str(find_model_directory(model))
-        # The crop's polarity is known, which saves Tesseract a second pass over the negative.
-        variables = {"tessedit_do_invert": "0"}
+        variables = {
+            # The crop's polarity is known, which saves a second pass over its negative.
+            "tessedit_do_invert": "0",
+            # Whether to load the dictionary. The Latin one, for dozens of languages, takes 85 MB.
+            "lstm_use_matrix": "0" if model == "Latin" else "1",
+        }
         self._idle_engines: SimpleQueue[PyTessBaseAPI] = SimpleQueue()
         for _ in range(engine_count):
             engine = PyTessBaseAPI(directory, model, variables=variables)

@@ -1,0 +1,32 @@
+import string
+
+import numpy as np
+
+from inkhop_api.extraction.ocr.ctc import decode_ctc
+from inkhop_api.extraction.ocr.reading import Reading
+
+LABELS = ["", *string.digits, *string.ascii_letters, " "]
+
+
+def decode_steps(*steps):
+    """Each step maps labels to probabilities. The empty label is the blank."""
+    probabilities = np.array([[step.get(label, 0) for label in LABELS] for step in steps])
+    return Reading(decode_ctc(probabilities, LABELS)).text
+
+
+def test_a_label_repeats_only_across_a_blank():
+    assert decode_steps({"l": 1}, {"l": 1}, {"": 1}, {"l": 1}) == "ll"
+
+
+def test_a_space_that_wins_no_time_step_is_recovered():
+    gap = {"": 0.92, " ": 0.08}
+
+    assert decode_steps({"a": 1}, gap, gap, {"b": 1}) == "a b"
+
+
+def test_a_doubtful_digit_between_letters_is_a_letter():
+    assert decode_steps({"B": 1}, {"0": 0.7, "O": 0.3}, {"X": 1}) == "BOX"
+
+
+def test_a_sure_digit_between_letters_stays_a_digit():
+    assert decode_steps({"B": 1}, {"0": 0.98, "O": 0.02}, {"X": 1}) == "B0X"
