@@ -13,6 +13,8 @@ export type FakeDeviceState = {
   fixedTime: string | null;
   isOnline: boolean;
   isForeground: boolean;
+  /** Incrementing it presses Android's back button. */
+  backPressCount: number;
   /** A request grants an `undetermined` permission. */
   permissions: Record<PermissionName, PermissionStatus>;
   billingOutcome: BillingOutcome;
@@ -36,6 +38,7 @@ export const INITIAL_DEVICE_STATE: FakeDeviceState = {
   fixedTime: null,
   isOnline: true,
   isForeground: true,
+  backPressCount: 0,
   permissions: {
     camera: 'granted',
     microphone: 'granted',

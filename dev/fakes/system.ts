@@ -4,7 +4,7 @@ import { type FakeDevice, getDeviceTime, setPermission } from './device';
 
 type SystemServices = Pick<
   AppServices,
-  'clock' | 'connectivity' | 'appLifecycle' | 'permissions' | 'clipboard' | 'sharing'
+  'clock' | 'connectivity' | 'appLifecycle' | 'backButton' | 'permissions' | 'clipboard' | 'sharing'
 >;
 
 export function createFakeSystem(device: FakeDevice): SystemServices {
@@ -28,6 +28,12 @@ export function createFakeSystem(device: FakeDevice): SystemServices {
           // On a phone, changing a permission means leaving the app and returning to it.
           const hasChangedPermission = state.permissions !== previous.permissions;
           if (hasChangedPermission || state.isForeground !== previous.isForeground) listener();
+        }),
+    },
+    backButton: {
+      subscribe: (listener) =>
+        device.subscribe((state, previous) => {
+          if (state.backPressCount !== previous.backPressCount) listener();
         }),
     },
     permissions: {

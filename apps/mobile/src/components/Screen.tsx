@@ -12,21 +12,33 @@ type ScreenProps = {
   header?: ReactNode;
   /** The controls that stay at the bottom. Toasts appear just above them. */
   footer?: ReactNode;
+  /** Extends the body under the status bar and the home bar. */
+  isFullScreen?: boolean;
+  /** The content then keeps itself clear of the status bar. */
+  extendsUnderStatusBar?: boolean;
   children: ReactNode;
 };
 
 /** Keeps a screen clear of the status bar and the home bar. */
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  extendsUnderStatusBar,
+  isFullScreen = false,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
-  const paddingTop = Math.max(useSafeAreaInsets().top, spacing.xs);
+  const topInset = Math.max(useSafeAreaInsets().top, spacing.xs);
+  const paddingTop = extendsUnderStatusBar ? 0 : topInset;
   const bottomInset = useBottomInset();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = isAboveTabBar ? 0 : bottomInset;
   return (
-    <View style={[styles.screen, { paddingTop, paddingBottom: isAboveTabBar ? 0 : bottomInset }]}>
+    <View style={[styles.screen, !isFullScreen && { paddingTop, paddingBottom }]}>
       {header}
       <View style={styles.body}>
         {children}
-        <ToastHost />
+        <ToastHost bottomInset={isFullScreen ? bottomInset : 0} />
       </View>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
     </View>

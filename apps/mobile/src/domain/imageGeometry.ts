@@ -9,6 +9,14 @@ export function fitSize(content: Size, bounds: Size): Size {
   return { width: content.width * scale, height: content.height * scale };
 }
 
+/** Returns where `content` lies when it is centered and scaled to cover all of `viewport`. */
+export function getAspectFillBounds(content: Size, viewport: Size): Rectangle {
+  const scale = Math.max(viewport.width / content.width, viewport.height / content.height);
+  const width = content.width * scale;
+  const height = content.height * scale;
+  return { x: (viewport.width - width) / 2, y: (viewport.height - height) / 2, width, height };
+}
+
 /** The share of the viewport that a framed region may take up. The rest shows its surroundings. */
 const MAX_REGION_SHARE = { width: 0.82, height: 0.6 };
 const MAX_MAGNIFICATION = 2;

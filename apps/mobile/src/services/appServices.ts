@@ -16,6 +16,7 @@ import type { Calendar, Contacts, Reminders, Wifi } from './nativeApps';
 import type { FileStore, KeyValueStore, SqlConnection } from './persistence';
 import type {
   AppLifecycle,
+  BackButton,
   Clipboard,
   Clock,
   Connectivity,
@@ -36,6 +37,7 @@ export type AppServices = {
   httpClient: AxiosInstance;
   connectivity: Connectivity;
   appLifecycle: AppLifecycle;
+  backButton: BackButton;
   permissions: Permissions;
 
   openSqlConnection: () => Promise<SqlConnection>;

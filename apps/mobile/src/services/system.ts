@@ -16,6 +16,9 @@ export type AppLifecycle = {
   subscribe: (listener: () => void) => Unsubscribe;
 };
 
+/** Android's back button. While a listener is subscribed, a press does nothing else. */
+export type BackButton = { subscribe: (listener: () => void) => Unsubscribe };
+
 export type PermissionName = 'camera' | 'microphone' | 'contacts' | 'calendar' | 'reminders';
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 

@@ -24,7 +24,7 @@ export type WorkflowContext = {
   locks: {
     /** Held from storing a file until a row refers to it, and by the orphan sweep. */
     files: Mutex;
-    /** Held during a capture's on-device check. */
+    /** Held during the on-device check of a capture or a live frame. */
     check: Mutex;
     /** Held from the quota check until the capture is counted. */
     upload: Mutex;

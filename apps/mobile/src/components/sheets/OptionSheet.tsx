@@ -58,34 +58,43 @@ export function OptionSheet({
           <SearchInput label={searchLabel} value={query} onChangeText={setQuery} />
         )}
       </View>
-      {placeholder ? <View style={styles.header}>{placeholder}</View> : <FlatList
-        data={matchingOptions}
-        keyExtractor={({ value }) => value}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        initialNumToRender={14}
-        ListEmptyComponent={
-          <AppText color="textSecondary" align="center" style={styles.emptyMessage}>
-            {t('common.noMatches')}
-          </AppText>
-        }
-        renderItem={({ item: { value, label, description } }) => (
-          <Row
-            role="radio"
-            aria-checked={value === selectedValue}
-            onPress={() => selectOption(value)}
-            style={[styles.row, value === selectedValue && { backgroundColor: colors.accentTint }]}
-          >
-            <AppText variant="bodyStrong" style={styles.label}>
-              {label}
+      {placeholder ? (
+        <View style={styles.header}>{placeholder}</View>
+      ) : (
+        <FlatList
+          data={matchingOptions}
+          keyExtractor={({ value }) => value}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          initialNumToRender={14}
+          ListEmptyComponent={
+            <AppText color="textSecondary" align="center" style={styles.emptyMessage}>
+              {t('common.noMatches')}
             </AppText>
-            <AppText variant="small" color="textSecondary" style={styles.description}>
-              {description}
-            </AppText>
-            {value === selectedValue && <Icon name="check" color="accentText" strokeWidth={2.4} />}
-          </Row>
-        )}
-      />}
+          }
+          renderItem={({ item: { value, label, description } }) => (
+            <Row
+              role="radio"
+              aria-checked={value === selectedValue}
+              onPress={() => selectOption(value)}
+              style={[
+                styles.row,
+                value === selectedValue && { backgroundColor: colors.accentTint },
+              ]}
+            >
+              <AppText variant="bodyStrong" style={styles.label}>
+                {label}
+              </AppText>
+              <AppText variant="small" color="textSecondary" style={styles.description}>
+                {description}
+              </AppText>
+              {value === selectedValue && (
+                <Icon name="check" color="accentText" strokeWidth={2.4} />
+              )}
+            </Row>
+          )}
+        />
+      )}
     </Sheet>
   );
 }

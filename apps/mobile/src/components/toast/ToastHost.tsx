@@ -13,8 +13,8 @@ import { hideToast, type ToastAction, useToastStore } from './toastStore';
 
 const VISIBLE_DURATION_MS = 6000;
 
-/** Draws the current toast over the bottom edge of its parent. */
-export function ToastHost(): ReactNode {
+/** Draws the current toast `bottomInset` above the bottom edge of its parent. */
+export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const toast = useToastStore((state) => (isFocused ? state.toast : null));
@@ -32,7 +32,7 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   return (
-    <EnterView key={toast.message} style={styles.toast}>
+    <EnterView key={toast.message} style={[styles.toast, { marginBottom: bottomInset }]}>
       <Pressable role="alert" onPress={hideToast} style={styles.message}>
         {toast.type === 'success' ? (
           <CheckMark />

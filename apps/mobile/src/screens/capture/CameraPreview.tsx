@@ -1,13 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
-import { IconButton } from '../../components/IconButton';
 import type { CameraViewProps } from '../../services/imaging';
 import { useServices } from '../../services/ServicesContext';
-import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import type { Camera } from './useCamera';
 
@@ -16,14 +13,14 @@ const ZOOM_PER_PINCH_SCALE = 0.35;
 type LiveViewProps = { camera: Camera; mode: CameraViewProps['mode'] };
 
 /** Unmounting it releases the camera, and resets the torch and the zoom. */
-function LiveView({ camera: { viewProps, setIsReady }, mode }: LiveViewProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
+function LiveView({
+  camera: { viewProps, isTorchOn, resetCamera },
+  mode,
+}: LiveViewProps): ReactNode {
   const { CameraView } = useServices();
-  const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoom, setZoom] = useState(0);
 
-  useEffect(() => () => setIsReady(false), [setIsReady]);
+  useEffect(() => () => resetCamera(), [resetCamera]);
 
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)
@@ -32,20 +29,11 @@ function LiveView({ camera: { viewProps, setIsReady }, mode }: LiveViewProps): R
     });
 
   return (
-    <>
-      <GestureDetector gesture={pinchGesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <CameraView {...viewProps} mode={mode} isTorchOn={isTorchOn} zoom={zoom} />
-        </View>
-      </GestureDetector>
-      <IconButton
-        icon={isTorchOn ? 'flash' : 'flashOff'}
-        label={t(isTorchOn ? 'capture.turnTorchOff' : 'capture.turnTorchOn')}
-        variant={isTorchOn ? 'accent' : 'camera'}
-        onPress={() => setIsTorchOn(!isTorchOn)}
-        style={styles.torchButton}
-      />
-    </>
+    <GestureDetector gesture={pinchGesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <CameraView {...viewProps} mode={mode} isTorchOn={isTorchOn} zoom={zoom} />
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -64,5 +52,4 @@ export function CameraPreview({ camera, mode, isActive, children }: CameraPrevie
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flex: 1, backgroundColor: colors.cameraBackground },
-  torchButton: { position: 'absolute', top: spacing.xxl, right: spacing.xxl },
 }));

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,9 @@ import { CameraNotice } from './CameraNotice';
 import { CameraPreview } from './CameraPreview';
 import { CaptureControls } from './CaptureControls';
 import { CaptureHint } from './CaptureHint';
+import { LiveTranslate } from './liveTranslate/LiveTranslate';
 import { QuotaBadge } from './QuotaBadge';
+import { TorchButton } from './TorchButton';
 import { useCamera } from './useCamera';
 import { useCaptureFlow } from './useCaptureFlow';
 import { ViewfinderCorners } from './ViewfinderCorners';
@@ -21,33 +23,55 @@ export function CaptureScreen(): ReactNode {
   const isFocused = useIsFocused();
   const camera = useCamera();
   const flow = useCaptureFlow();
+  const [isLiveRequested, setIsLiveRequested] = useState(false);
+  const isLive = isLiveRequested && !camera.unavailableReason;
+  const isBusy = flow.progressMessage !== null;
 
+  const header = (
+    <TabHeader title={t('common.tabs.Capture')}>
+      <QuotaBadge />
+    </TabHeader>
+  );
+  const footer = (
+    <CaptureControls
+      isCameraReady={camera.isReady}
+      isBusy={isBusy}
+      onTakePhoto={() => flow.capturePhoto(camera.takePhoto)}
+      onImport={flow.importFromLibrary}
+      onTranslateLive={() => setIsLiveRequested(true)}
+    />
+  );
+
+  // Both modes share one CameraPreview: on Android, unmounting a camera view unbinds all others.
   return (
-    <Screen
-      header={
-        <TabHeader title={t('common.tabs.Capture')}>
-          <QuotaBadge />
-        </TabHeader>
-      }
-      footer={
-        <CaptureControls
-          isCameraReady={camera.isReady}
-          isBusy={flow.progressMessage !== null}
-          onTakePhoto={() => flow.capturePhoto(camera.takePhoto)}
-          onImport={flow.importFromLibrary}
-          onTranslateLive={() => undefined}
-        />
-      }
-    >
-      <View style={styles.viewfinder}>
+    <Screen {...(isLive ? { isFullScreen: true } : { header, footer })}>
+      <View style={[styles.viewfinder, !isLive && styles.framedViewfinder]}>
         {camera.unavailableReason ? (
           <CameraNotice reason={camera.unavailableReason} onEnable={camera.enableCamera} />
         ) : (
-          <CameraPreview camera={camera} mode="photo" isActive={isFocused && !flow.prompt}>
-            <ViewfinderCorners />
+          <CameraPreview
+            camera={camera}
+            mode={isLive ? 'frames' : 'photo'}
+            isActive={isFocused && !flow.prompt}
+          >
+            {isLive ? (
+              <LiveTranslate
+                camera={camera}
+                isFreezing={isBusy}
+                onFreeze={(translation) => flow.capturePhoto(camera.takePhoto, translation)}
+                onClose={() => setIsLiveRequested(false)}
+              />
+            ) : (
+              <>
+                <ViewfinderCorners />
+                <TorchButton camera={camera} style={styles.torchButton} />
+              </>
+            )}
           </CameraPreview>
         )}
-        <CaptureHint progressMessage={flow.progressMessage} isCameraReady={camera.isReady} />
+        {!isLive && (
+          <CaptureHint progressMessage={flow.progressMessage} isCameraReady={camera.isReady} />
+        )}
       </View>
       {flow.prompt && <SensitivePrompt {...flow.prompt} onDecided={flow.closePrompt} />}
     </Screen>
@@ -55,10 +79,7 @@ export function CaptureScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {
-    flex: 1,
-    overflow: 'hidden',
-    marginHorizontal: spacing.md,
-    borderRadius: radii.panel,
-  },
+  viewfinder: { flex: 1, overflow: 'hidden' },
+  framedViewfinder: { marginHorizontal: spacing.md, borderRadius: radii.panel },
+  torchButton: { position: 'absolute', top: spacing.xxl, right: spacing.xxl },
 });

@@ -1,4 +1,5 @@
-import { type Ref, useRef, useState } from 'react';
+import { Mutex } from 'async-mutex';
+import { type Ref, useCallback, useRef, useState } from 'react';
 
 import type { CameraHandle, SourcePhoto } from '../../services/imaging';
 import { usePermission } from '../../state/usePermission';
@@ -11,17 +12,23 @@ export type Camera = {
   unavailableReason: CameraUnavailableReason | null;
   /** Takes the step that `unavailableReason` calls for. */
   enableCamera: () => void;
+  /** Waits for any photo that is being taken, because the camera rejects overlapping calls. */
   takePhoto: () => Promise<SourcePhoto>;
+  isTorchOn: boolean;
+  toggleTorch: () => void;
   /** Connects the CameraView to this hook. */
   viewProps: { ref: Ref<CameraHandle>; onReady: () => void; onError: () => void };
-  setIsReady: (isReady: boolean) => void;
+  /** To be called when the CameraView unmounts. */
+  resetCamera: () => void;
 };
 
 export function useCamera(): Camera {
   const permission = usePermission('camera');
   const handleRef = useRef<CameraHandle>(null);
+  const photoMutexRef = useRef(new Mutex());
   const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
 
   function getUnavailableReason(): CameraUnavailableReason | null {
     if (permission.status && permission.status !== 'granted') return permission.status;
@@ -34,10 +41,21 @@ export function useCamera(): Camera {
     setHasFailed(false);
   }
 
-  async function takePhoto(): Promise<SourcePhoto> {
-    if (!handleRef.current) throw new Error('takePhoto requires a mounted CameraView');
-    return handleRef.current.takePhoto();
-  }
+  const takePhoto = useCallback(
+    () =>
+      photoMutexRef.current.runExclusive(() => {
+        if (!handleRef.current) throw new Error('takePhoto requires a mounted CameraView');
+        return handleRef.current.takePhoto();
+      }),
+    [],
+  );
+
+  const resetCamera = useCallback(() => {
+    // A photo that the unmounted view was taking may never settle.
+    photoMutexRef.current = new Mutex();
+    setIsReady(false);
+    setIsTorchOn(false);
+  }, []);
 
   return {
     isGranted: permission.status === 'granted',
@@ -45,11 +63,13 @@ export function useCamera(): Camera {
     unavailableReason: getUnavailableReason(),
     enableCamera,
     takePhoto,
+    isTorchOn,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
     viewProps: {
       ref: handleRef,
       onReady: () => setIsReady(true),
       onError: () => setHasFailed(true),
     },
-    setIsReady,
+    resetCamera,
   };
 }
