@@ -31,6 +31,7 @@ export type ButtonProps = Omit<ScalePressableProps, 'children'> & {
   label: string;
   variant?: keyof typeof LABEL_COLORS;
   size?: keyof typeof SIZES;
+  labelColor?: ForegroundColor;
   icon?: IconName;
   iconColor?: ForegroundColor;
   /** Shows a spinner and ignores presses. */
@@ -41,8 +42,9 @@ export function Button({
   label,
   variant = 'primary',
   size = 'large',
+  labelColor = LABEL_COLORS[variant],
   icon,
-  iconColor = LABEL_COLORS[variant],
+  iconColor = labelColor,
   isBusy = false,
   disabled,
   style,
@@ -60,7 +62,7 @@ export function Button({
     >
       {isBusy && <Spinner size={iconSize} color={iconColor} />}
       {!isBusy && icon && <Icon name={icon} size={iconSize} color={iconColor} />}
-      <AppText variant={textVariant} color={LABEL_COLORS[variant]} align="center">
+      <AppText variant={textVariant} color={labelColor} align="center">
         {label}
       </AppText>
     </ScalePressable>

@@ -7,9 +7,9 @@ import { createThemedStyles } from '../theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-type NoticeProps = { icon: IconName; title: string; message?: string };
+type NoticeProps = { icon: IconName; title: string; message?: string; action?: ReactNode };
 
-export function Notice({ icon, title, message }: NoticeProps): ReactNode {
+export function Notice({ icon, title, message, action }: NoticeProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
@@ -22,6 +22,7 @@ export function Notice({ icon, title, message }: NoticeProps): ReactNode {
           </AppText>
         )}
       </View>
+      {action}
     </View>
   );
 }

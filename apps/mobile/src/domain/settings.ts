@@ -7,6 +7,8 @@ export const settingsSchema = z.object({
   targetLang: z.string().min(2),
   homeCurrency: zCurrencyCode,
   crashReports: z.boolean(),
+  /** Whether the answer to a spoken question is read aloud. */
+  speakAnswers: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -24,5 +26,6 @@ export function createDefaultSettings(installId: string, locale: DeviceLocale): 
     targetLang: locale.languageCode ?? 'en',
     homeCurrency: locale.currencyCode ?? 'USD',
     crashReports: true,
+    speakAnswers: true,
   };
 }

@@ -1,1 +1,51 @@
-export const chat = {} as const;
+const EVENT_SUGGESTIONS = ['When does it start?', 'Where is it?'] as const;
+const TEXT_SUGGESTIONS = ['What does it say?', 'Which dates are mentioned?'] as const;
+
+export const chat = {
+  subtitle: '{{kind}} · {{language}}',
+  speakAnswers: 'Read answers aloud',
+  freeQuestions: "Questions don't use captures.",
+  emptyTitle: 'What would you like to know?',
+  youSaid: 'You said',
+  transcribing: 'Transcribing',
+  answering: 'Looking at your capture',
+  answerFailedTitle: "Couldn't get an answer",
+  answerFailedMessage: 'Your question is saved. Try again.',
+  question: 'Question',
+  placeholder: 'Type, or hold to talk',
+  typingOnlyPlaceholder: 'Type a question',
+  send: 'Send',
+  offlineMessage: "Type now, and send when you're back online.",
+  microphoneDenied: { title: 'Microphone is off', message: 'You can still type.' },
+  recording: {
+    start: 'Hold to talk',
+    startHint: 'Activate once to start recording, and again to send',
+    send: 'Send recording',
+    cancel: 'Cancel recording',
+    slideToCancel: 'Slide to cancel',
+    releaseToCancel: 'Release to cancel',
+    remainingTime: '{{secondCount}} s left',
+  },
+  typeInstead: 'Type instead',
+  voiceProblems: {
+    permissionRequested: { title: 'Microphone is ready', message: 'Hold it while you speak.' },
+    tooShort: { title: 'That was too short', message: 'Hold the microphone while you speak.' },
+    recorderFailed: { title: "Couldn't record", message: 'Another app may be recording.' },
+    silence: { title: 'No speech heard', message: 'Try a little closer.' },
+    transcriptionFailed: { title: "Couldn't transcribe", message: 'Try saying it again.' },
+  },
+  suggestions: {
+    businessCard: ["What's the phone number?", 'Where do they work?'],
+    receipt: ["What's a 15% tip?", 'Split it between 3', 'What did I buy?'],
+    poster: EVENT_SUGGESTIONS,
+    chatScreenshot: EVENT_SUGGESTIONS,
+    boardingPass: ["What's my seat?", 'Which gate?', 'When does it leave?'],
+    menu: ['Which dishes are vegetarian?', "What's cheapest?", 'Anything without dairy?'],
+    sign: TEXT_SUGGESTIONS,
+    medicine: ['How do I take it?', 'When does it expire?'],
+    document: TEXT_SUGGESTIONS,
+    whiteboard: TEXT_SUGGESTIONS,
+    wifi: ["What's the network name?", 'What security does it use?'],
+    other: ['How much is it?', 'What does it say?'],
+  },
+} as const;

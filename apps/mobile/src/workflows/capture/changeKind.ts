@@ -1,6 +1,8 @@
 import { ApiError } from '../../api/apiError';
 import type { CaptureKind } from '../../api/generated';
-import { READY_STATE } from '../../domain/capture';
+import { type Capture, READY_STATE } from '../../domain/capture';
+import { getDraftText } from '../../domain/fields/drafts';
+import { setFieldDraft } from '../../domain/fields/editing';
 import { updateCapture } from '../../storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 import { uploadCapture, type UploadRefusal } from './uploadCapture';
@@ -16,6 +18,12 @@ export async function enterDetailsByHand(
   );
 }
 
+/** Another kind's text can contain the Wi-Fi password, and chat needs its value to remove it. */
+function retainPassword(capture: Capture): Partial<Capture> {
+  const password = getDraftText(capture, { fieldId: 'password' });
+  return password === '' ? {} : setFieldDraft(capture, 'password', password);
+}
+
 /** Extracts a ready capture again as `kind`. Its fields stay until the new ones replace them. */
 export async function changeKind(
   context: WorkflowContext,
@@ -24,8 +32,8 @@ export async function changeKind(
 ): Promise<UploadRefusal | null> {
   // A card that is filled in by hand has no extracted fields to replace, so it changes at once
   // and keeps the new kind if its photo is still unreadable.
-  const capture = await updateCapture(context.database, captureId, ({ fields }) =>
-    fields === null ? { kind } : {},
+  const capture = await updateCapture(context.database, captureId, (current) =>
+    current.fields === null ? { kind } : retainPassword(current),
   );
   try {
     if (!context.services.connectivity.isOnline()) throw new ApiError('network');

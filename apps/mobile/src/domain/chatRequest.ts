@@ -1,0 +1,50 @@
+import type { ChatRequest } from '../api/generated';
+import type { Capture } from './capture';
+import type { ChatMessage } from './chatMessage';
+import { getCardFields } from './fields/cardValues';
+import { createPasswordRedactor } from './passwordRedaction';
+
+/** The API's limits, in code points. */
+export const MAX_QUESTION_LENGTH = 1000;
+const MAX_TURN_LENGTH = 20_000;
+const MAX_RECOGNIZED_TEXT_LENGTH = 100_000;
+/** Even, so that the history starts with a question. */
+const MAX_TURN_COUNT = 12;
+
+function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : [...text].slice(0, maxLength).join('');
+}
+
+/** Leaves out unanswered questions, because a model's chat template needs alternating roles. */
+function listRecentTurns(messages: ChatMessage[]): ChatMessage[] {
+  return messages
+    .filter(({ role }, index) => role === 'assistant' || messages[index + 1]?.role === 'assistant')
+    .slice(-MAX_TURN_COUNT);
+}
+
+/** The request has the card's edited fields, and no Wi-Fi password in any of its parts. */
+export function buildChatRequest(
+  capture: Capture,
+  question: string,
+  messages: ChatMessage[],
+): ChatRequest {
+  const redactPasswords = createPasswordRedactor(capture);
+  const fieldsJson = JSON.stringify(
+    { ...getCardFields(capture), password: undefined },
+    (_key, value: unknown) => (typeof value === 'string' ? redactPasswords(value) : value),
+  );
+  // A router's sticker also shows secrets that are in no field, such as its admin password.
+  const recognizedText = capture.kind === 'wifi' ? '' : redactPasswords(capture.recognizedText);
+
+  return {
+    captureId: capture.id,
+    kind: capture.kind,
+    fields: JSON.parse(fieldsJson),
+    question: truncateText(redactPasswords(question), MAX_QUESTION_LENGTH),
+    recognizedText: truncateText(recognizedText, MAX_RECOGNIZED_TEXT_LENGTH),
+    history: listRecentTurns(messages).map(({ role, text }) => ({
+      role,
+      text: truncateText(redactPasswords(text), MAX_TURN_LENGTH),
+    })),
+  };
+}

@@ -1,0 +1,108 @@
+import { memo, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { EnterView } from '../../components/EnterView';
+import { Icon } from '../../components/Icon';
+import { Markdown } from '../../components/Markdown';
+import { Pill } from '../../components/Pill';
+import { Spinner } from '../../components/ProgressRing';
+import type { ChatMessage } from '../../domain/chatMessage';
+import { getErrorMessage } from '../../i18n/apiErrorText';
+import { radii, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+
+const SENDER_CORNER_RADIUS = 8;
+
+type MessageBubbleProps = Pick<ChatMessage, 'role' | 'text' | 'isSpoken'>;
+
+export const MessageBubble = memo(function MessageBubble({
+  role,
+  text,
+  isSpoken,
+}: MessageBubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <EnterView accessible style={[styles.bubble, styles[role]]}>
+      {isSpoken && (
+        <View style={styles.row}>
+          <Icon name="voice" size={18} color="toastAction" />
+          <AppText variant="tab" color="toastAction">
+            {t('chat.youSaid')}
+          </AppText>
+        </View>
+      )}
+      {role === 'user' ? <AppText color="onPrimary">{text}</AppText> : <Markdown text={text} />}
+    </EnterView>
+  );
+});
+
+/** Takes the position of the transcript or the answer until it arrives. */
+export function PendingBubble({ step }: { step: 'transcribing' | 'answering' }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const role = step === 'transcribing' ? 'user' : 'assistant';
+  return (
+    <EnterView accessible aria-live="polite" style={[styles.bubble, styles[role], styles.row]}>
+      <Spinner size={16} color={role === 'user' ? 'toastAction' : 'accentText'} />
+      <AppText color={role === 'user' ? 'onPrimary' : 'textSecondary'}>{t(`chat.${step}`)}</AppText>
+    </EnterView>
+  );
+}
+
+type ErrorBubbleProps = { error: Error | null; onRetry: () => void };
+
+export function ErrorBubble({ error, onRetry }: ErrorBubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = t('chat.answerFailedTitle');
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  return (
+    <EnterView style={[styles.bubble, styles.assistant, styles.error]}>
+      <View accessible role="alert">
+        <View style={styles.row}>
+          <Icon name="warningCircle" size={18} color="errorText" />
+          <AppText variant="bodyStrong" color="errorText">
+            {title}
+          </AppText>
+        </View>
+        <AppText variant="small" style={styles.errorMessage}>
+          {getErrorMessage(error, t('chat.answerFailedMessage'))}
+        </AppText>
+      </View>
+      <Pill size="chip" icon="refreshDouble" label={t('common.retry')} onPress={onRetry} />
+    </EnterView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bubble: {
+    maxWidth: '90%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.bubble,
+  },
+  user: {
+    alignSelf: 'flex-end',
+    marginTop: 10,
+    borderBottomRightRadius: SENDER_CORNER_RADIUS,
+    backgroundColor: colors.primaryFill,
+  },
+  assistant: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: SENDER_CORNER_RADIUS,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  error: {
+    alignItems: 'flex-start',
+    gap: 10,
+    borderColor: colors.errorTint,
+    backgroundColor: colors.errorTint,
+  },
+  errorMessage: { marginTop: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

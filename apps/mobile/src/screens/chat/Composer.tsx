@@ -1,0 +1,104 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TextInput, View } from 'react-native';
+
+import { AppTextInput } from '../../components/AppTextInput';
+import { IconButton } from '../../components/IconButton';
+import { useSaveErrorHandler } from '../../components/toast/useSaveErrorHandler';
+import { MAX_QUESTION_LENGTH } from '../../domain/chatRequest';
+import { useChatDraft } from '../../state/useChatDraft';
+import type { ChatThread } from '../../state/useChatThread';
+import { sizes, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+import type { RecordingDecision } from '../../workflows/chat/voiceQuestion';
+import { ComposerNotice } from './ComposerNotice';
+import { MicrophoneButton } from './MicrophoneButton';
+import { RecordingBar } from './RecordingBar';
+import { useVoiceInput } from './useVoiceInput';
+
+type ComposerProps = { captureId: string; thread: ChatThread };
+
+export function Composer({ captureId, thread }: ComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const handleSaveError = useSaveErrorHandler();
+  const voiceInput = useVoiceInput(thread.sendRecording);
+  const inputRef = useRef<TextInput>(null);
+  const [draft, setDraft] = useChatDraft(captureId);
+  const [holdDecision, setHoldDecision] = useState<RecordingDecision | null>(null);
+  const { isDenied, isRecording } = voiceInput;
+  const hasDraft = draft.trim() !== '';
+  const canSendDraft = hasDraft && thread.canSend && !isRecording;
+
+  function sendDraft(): void {
+    if (!canSendDraft) return;
+    setDraft('');
+    voiceInput.clearProblem();
+    thread.sendQuestion({ text: draft.trim(), isSpoken: false }).catch((error) => {
+      setDraft(draft);
+      handleSaveError(error);
+    });
+  }
+
+  function focusInput(): void {
+    voiceInput.clearProblem();
+    inputRef.current?.focus();
+  }
+
+  return (
+    <>
+      <ComposerNotice voiceInput={voiceInput} onTypeInstead={focusInput} />
+      <View style={styles.row}>
+        <View style={styles.inputContainer}>
+          <AppTextInput
+            ref={inputRef}
+            label={t('chat.question')}
+            placeholder={t(isDenied ? 'chat.typingOnlyPlaceholder' : 'chat.placeholder')}
+            variant="body"
+            value={draft}
+            onChangeText={setDraft}
+            onFocus={voiceInput.clearProblem}
+            onSubmitEditing={sendDraft}
+            maxLength={MAX_QUESTION_LENGTH}
+            multiline
+            submitBehavior="submit"
+            enterKeyHint="send"
+            style={styles.input}
+          />
+          {isRecording && <RecordingBar voiceInput={voiceInput} holdDecision={holdDecision} />}
+        </View>
+        {!isRecording && (hasDraft || isDenied) ? (
+          <IconButton
+            icon="arrowUp"
+            label={t('chat.send')}
+            variant="accent"
+            size={sizes.row}
+            disabled={!canSendDraft}
+            onPress={sendDraft}
+          />
+        ) : (
+          <MicrophoneButton
+            voiceInput={voiceInput}
+            disabled={!thread.canSend && !isRecording}
+            onHoldChange={setHoldDecision}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
+  inputContainer: { flex: 1 },
+  input: {
+    minHeight: sizes.row,
+    maxHeight: 128,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 15,
+    borderRadius: sizes.row / 2,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,93 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { ApiError } from '../../api/apiError';
+import type { FileReference } from '../../services/persistence';
+import { useServices } from '../../services/ServicesContext';
+import { usePermission } from '../../state/usePermission';
+import {
+  type RecordingDecision,
+  type RecordingSession,
+  startRecordingSession,
+} from '../../workflows/chat/voiceQuestion';
+
+type VoiceProblem =
+  'permissionRequested' | 'tooShort' | 'recorderFailed' | 'silence' | 'transcriptionFailed';
+
+export type VoiceInput = {
+  isDenied: boolean;
+  openSettings: () => void;
+  isRecording: boolean;
+  getLevel: () => number;
+  startRecording: () => void;
+  endRecording: (decision: RecordingDecision) => void;
+  /** Why the last press produced no question. */
+  problem: VoiceProblem | null;
+  clearProblem: () => void;
+};
+
+function getTranscriptionProblem(error: unknown): VoiceProblem {
+  const isSilence = error instanceof ApiError && error.code === 'no_speech_found';
+  return isSilence ? 'silence' : 'transcriptionFailed';
+}
+
+export function useVoiceInput(
+  sendRecording: (recording: FileReference) => Promise<void>,
+): VoiceInput {
+  const services = useServices();
+  const { haptics, useRecorder } = services;
+  const recorder = useRecorder();
+  const permission = usePermission('microphone');
+  // A release can arrive before the render that follows the press.
+  const sessionRef = useRef<RecordingSession>(null);
+  const [isRecording, setIsRecording] = useState(false);
+  const [problem, setProblem] = useState<VoiceProblem | null>(null);
+
+  function showProblem(newProblem: VoiceProblem): void {
+    haptics.playFeedback('warning');
+    setProblem(newProblem);
+  }
+
+  async function recordQuestion(): Promise<void> {
+    sessionRef.current = startRecordingSession(services, recorder);
+    setIsRecording(true);
+    const outcome = await sessionRef.current.outcome.catch(() => 'recorderFailed' as const);
+    sessionRef.current = null;
+    setIsRecording(false);
+
+    if (outcome === 'cancelled') return;
+    if (outcome === 'tooShort' || outcome === 'recorderFailed') return showProblem(outcome);
+    await sendRecording(outcome).catch((error) => showProblem(getTranscriptionProblem(error)));
+  }
+
+  function startRecording(): void {
+    if (sessionRef.current) return;
+    if (permission.status === 'granted') {
+      haptics.playFeedback('light');
+      setProblem(null);
+      void recordQuestion();
+    } else {
+      // The user has to let go to answer the system's prompt, so this press records nothing.
+      setProblem('permissionRequested');
+      permission.requestPermission();
+    }
+  }
+
+  function endRecording(decision: RecordingDecision): void {
+    sessionRef.current?.endRecording(decision);
+  }
+
+  // A recorder cannot be stopped once its screen has unmounted, so going back only cancels.
+  usePreventRemove(isRecording, () => endRecording('cancel'));
+
+  return {
+    isDenied: permission.status === 'denied',
+    openSettings: permission.openSettings,
+    isRecording,
+    getLevel: recorder.getLevel,
+    startRecording,
+    endRecording,
+    problem: permission.status === 'granted' ? problem : null,
+    clearProblem: () => setProblem(null),
+  };
+}
