@@ -18,18 +18,22 @@ AMOUNT_PATTERN = re.compile(
       | (?<![0-9]) (?<![0-9][.,:/'-])
     )
     (?P<integer>
+        # 1,234,567
         [1-9][0-9]{{0,2}} (?:[.,'][0-9]{{3}}){{1,3}}
-      | [1-9][0-9]? (?:,[0-9]{{2}}){{1,2}} ,[0-9]{{3}}      # Indian grouping: 1,23,456
+        # 12,34,567
+      | [1-9][0-9]? (?:,[0-9]{{2}}){{1,2}} ,[0-9]{{3}}
+        # 1 234,50 and 1 234 kr, but not a quantity and a price as in 2 150.00
       | [1-9][0-9]{{0,2}} (?:\ [0-9]{{3}}){{1,2}} (?=,[0-9]{{2}}(?![0-9])|\ ?(?:{CURRENCY_MARK}))
       | [0-9]{{1,9}}
+        # .75
       | (?<![\w.]) (?=\.[0-9]{{2}})
     )
     (?:
-        (?:[.,]\ ?|\ [.,]|€) (?P<fraction>[0-9]{{2}})
-      | [.,] (?P<short_fraction>[0-9]|[0-9]{{3}}|-{{1,2}})
+        (?:[.,]\ ?|\ [.,]|€) (?P<cents>[0-9]{{2}})
+      | [.,] (?P<other_fraction>[0-9]|[0-9]{{3}}|-{{1,2}})
     )?
-    (?![0-9]) (?![.,:/-][0-9]) (?<=[0-9-])
-    (?!\ ?{UNIT})
+    # The number ends here, and is not the start of a date, a time or a measure.
+    (?<=[0-9-]) (?![0-9]) (?![.,:/-][0-9]) (?!\ ?{UNIT})
     (?P<trailing_sign>(?<=[.,][0-9]{{2}})-(?!-))?
     (?:\ ?(?P<suffix>{CURRENCY_MARK})(?!\ ?[-.]?[0-9]))?
     """,
@@ -68,18 +72,16 @@ def find_amounts(text: str, currency: str | None = None) -> list[PrintedAmount]:
 
 
 def parse_amount(match: re.Match[str], currency: str | None) -> PrintedAmount:
-    number = integer = match["integer"] or "0"
-    fraction = match["fraction"] or match["short_fraction"]
-    has_decimals, decimal_separator = fraction is not None, None
-    if fraction:
-        number, decimal_separator = f"{number.replace('.', ',')}.{fraction}", "."
-    elif currency and get_currency_precision(currency) == THREE_DECIMAL_PRECISION:
-        has_decimals, decimal_separator = not number.isdigit(), "." if "." in number else ","
+    integer, fraction = match["integer"] or "0", match["cents"] or match["other_fraction"]
+    has_three_decimals = currency and get_currency_precision(currency) == THREE_DECIMAL_PRECISION
+    if has_three_decimals and not fraction and not integer.isdigit():
+        integer, fraction = integer[:-4], integer[-3:]
+    price = Price.fromstring(f"{integer.replace('.', ',')}.{fraction or ''}", decimal_separator=".")
     return PrintedAmount(
-        Price.fromstring(number, decimal_separator=decimal_separator).amount or Decimal(0),
+        price.amount or Decimal(0),
         *match.span(),
         currency_mark=match["prefix"] or match["suffix"],
-        has_decimals=has_decimals,
+        has_decimals=fraction is not None,
         has_digit_groups=not integer.isdigit(),
         is_negative=any(match.group("leading_sign", "inner_sign", "trailing_sign")),
     )

@@ -76,6 +76,8 @@ def test_a_fraction_is_not_a_date(read_fields):
         (["Item  Qty  Amount", "4001234520025  2  6.00", "Green tea"], "Green tea"),
         (["Green tea 004001234520 F  6.00 N"], "Green tea"),
         (["Green tea  6.00", "Discount  1.00"], "Green tea"),
+        (["001 789100 Green tea 2 UN X 3.00  6.00"], "Green tea"),
+        (["Diesel  6.00", "Per gallon  $3.459"], "Diesel"),
         (["Birthday card  6.00"], "Birthday card"),
     ],
 )

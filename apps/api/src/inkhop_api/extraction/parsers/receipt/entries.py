@@ -18,6 +18,7 @@ from inkhop_api.extraction.parsers.receipt.roles import (
 from inkhop_api.extraction.rows import Row
 
 MAX_AMOUNTS_PER_ROW = 6
+MIN_DECIMAL_SHARE = 0.4
 MIN_COLUMN_COUNT = 2
 MAX_BARE_LABEL_WORD_COUNT = 2
 MAX_TAX_CODE_LENGTH = 6
@@ -25,6 +26,8 @@ MAX_UNGROUPED_VALUE = 1_000_000
 
 # The end of "2 x" or "0.5 kg @", which precede a unit price.
 MULTIPLIER_PATTERN = re.compile(r"[0-9] ?[a-z]{0,4}\.? ?[x×@] ?$")
+# "$3.459" has three decimals, and no thousands.
+FUEL_PRICE_PATTERN = re.compile(r"(?<![0-9])[0-9]\.[0-9]{3}$")
 
 
 @dataclass(frozen=True, eq=False)
@@ -74,11 +77,8 @@ def read_entries(layout: Layout, currency: str | None = None) -> list[Entry]:
             role = Role.ITEM
         if amounts and role is not Role.NON_MONETARY:
             entries.append(Entry(row, role, amounts))
-        if (
-            entries
-            and role in SUM_ROLES
-            and (amounts or len(row.lines[0].text.split()) <= MAX_BARE_LABEL_WORD_COUNT)
-        ):
+        is_label = bool(amounts) or len(row.lines[0].text.split()) <= MAX_BARE_LABEL_WORD_COUNT
+        if entries and role in SUM_ROLES and is_label:
             is_above_sums = False
         pending_role = Role.UNKNOWN if amounts else role
     return reclassify_early_payments(entries)
@@ -94,9 +94,8 @@ def find_row_amounts(layout: Layout, currency: str | None) -> dict[Row, list[Pri
         for number in numbers
         if number.is_formatted_as_money
     ]
-    is_amount = (
-        is_decimal_amount if sum(decimal_flags) > len(decimal_flags) / 2 else is_whole_amount
-    )
+    prints_decimals = sum(decimal_flags) > MIN_DECIMAL_SHARE * len(decimal_flags)
+    is_amount = is_decimal_amount if prints_decimals else is_whole_amount
     return {
         row: [number for number in numbers if is_amount(number, row)]
         for row, numbers in numbers_by_row.items()
@@ -106,7 +105,7 @@ def find_row_amounts(layout: Layout, currency: str | None) -> dict[Row, list[Pri
 def is_decimal_amount(number: PrintedAmount, row: Row) -> bool:
     """On a receipt that prints decimals, only a rounded total or a marked amount may lack them."""
     if number.has_decimals or number.currency_mark:
-        return True
+        return number.has_decimals or not FUEL_PRICE_PATTERN.search(row.text, 0, number.end)
     label = row.folded_text[: number.start].strip(" :")
     return number.end == len(row.text) and any(
         KEYWORDS[role].pattern.fullmatch(label) for role in TOTAL_ROLES

@@ -15,10 +15,12 @@ from inkhop_api.extraction.parsers.receipt.entries import (
 from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS, MAX_LABEL_LENGTH, Role
 from inkhop_api.extraction.rows import Row
 
-QUANTITY = rf"[0-9]{{1,3}} ?(?i:[x×*]|{KEYWORDS['units'].pattern.pattern})\.?|[0-9]{{1,2}}\.?"
+QUANTITY = rf"[0-9]{{1,3}} ?(?i:[x×@]|{KEYWORDS['units'].pattern.pattern})"
 # Quantities and article numbers before and after a name.
-PREFIX_PATTERN = re.compile(rf"^[\W_]*(?:(?:{QUANTITY}|[0-9]{{4,}})(?: |$)){{0,3}}")
-SUFFIX_PATTERN = re.compile(r"(?: [0-9]{5,}(?: [A-Z])?| [0-9]+ ?[xX×@*]| [xX×]| ?[@*:.=#-])+$")
+PREFIX_PATTERN = re.compile(
+    rf"^[\W_]*(?:(?:{QUANTITY}|[0-9]{{1,2}}|0[0-9]+|[0-9/.-]{{4,}})[.*]?(?: |$)){{0,3}}"
+)
+SUFFIX_PATTERN = re.compile(rf"(?: [0-9]{{5,}}(?: [A-Z]{{1,2}})?| {QUANTITY}| [xX×]| ?[@*:.=#-])+$")
 NAME_PATTERN = re.compile(r"[^\W\d_]{3,}+(?!\d)|[\u3040-\ud7a3]{2}")
 
 

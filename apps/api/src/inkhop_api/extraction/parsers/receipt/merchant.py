@@ -96,6 +96,7 @@ def list_header_lines(layout: Layout) -> list[Line]:
 
 
 def read_name(line: Line) -> str:
+    """Return the text of `line` without a greeting, a branch or a registration number."""
     greeting = KEYWORDS["greetings"].search(line.folded_text)
     text = line.text[greeting.end() :].rstrip("!.") if greeting else line.text
     name = SUFFIX_PATTERN.sub("", text).strip(DECORATION_CHARACTERS)
@@ -159,17 +160,12 @@ def count_contained_lines(line: Line, upper_lines: list[Line]) -> int:
 def collect_name_lines(line: Line, layout: Layout, name_lines: list[Line]) -> list[Line]:
     """Return `line` with the lines above or below it over which the name wraps."""
     lines = [line]
-    while (
-        (upper := layout.find_line_above(lines[0])) in name_lines
-        and upper
-        and is_wrapped_name(upper, lines, layout)
-    ):
+    while upper := layout.find_line_above(lines[0]):
+        if upper not in name_lines or not is_wrapped_name(upper, lines, layout):
+            break
         lines.insert(0, upper)
-    if (
-        (lower := layout.find_line_below(line)) in name_lines
-        and lower
-        and is_wrapped_name(line, [lower], layout)
-    ):
+    lower = layout.find_line_below(line)
+    if lower and lower in name_lines and is_wrapped_name(line, [lower], layout):
         lines.append(lower)
     return lines
 

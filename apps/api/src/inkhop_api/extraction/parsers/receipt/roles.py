@@ -43,6 +43,9 @@ def classify_label(folded_label: str) -> Role:
     label = CORRECTABLE_WORD_PATTERN.sub(correct_total_word, folded_label[:MAX_LABEL_LENGTH])
     matches = {role: KEYWORDS[role].search(label) for role in Role if role in KEYWORDS}
     role, match = next((item for item in matches.items() if item[1]), (Role.UNKNOWN, None))
+    # A count may share its row with the subtotal, as in "Total qty 5  Subtotal 9.00".
+    if role is Role.NON_MONETARY and matches[Role.SUBTOTAL]:
+        return Role.SUBTOTAL
     total_match = matches[Role.FINAL_TOTAL] or matches[Role.TOTAL]
     # "Total incl. tax" is a sum, whereas "Total tax" and "Tax included in total" are the tax.
     if role in ADJUSTMENT_ROLES and match and total_match and total_match.start() < match.start():

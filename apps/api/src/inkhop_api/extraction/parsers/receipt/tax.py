@@ -6,7 +6,7 @@ from itertools import permutations
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.parsers.receipt.entries import Entry
-from inkhop_api.extraction.parsers.receipt.roles import Role
+from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS, Role
 
 MAX_TAX_SHARE_OF_TOTAL = Decimal("0.25")
 
@@ -31,7 +31,7 @@ def find_labelled_taxes(entries: list[Entry], total: Decimal) -> dict[Entry, Dec
     return {
         entry: tax
         for entry in entries
-        if entry.role is Role.TAX
+        if KEYWORDS["tax"].search(entry.row.folded_text)
         and is_plausible_tax(tax := min(amount.value for amount in entry.amounts), total)
     }
 

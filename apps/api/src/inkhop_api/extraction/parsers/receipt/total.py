@@ -92,13 +92,12 @@ def weigh_confirmations(entries: list[Entry]) -> dict[Entry, float]:
 
 
 def is_refund(layout: Layout, entries: list[Entry]) -> bool:
-    refund_pattern = KEYWORDS["refund"].pattern
-    if any(refund_pattern.fullmatch(row.folded_text.strip("*-=#<> ")) for row in layout.rows):
+    header_rows = layout.rows[: layout.rows.index(entries[0].row)]
+    headings = (row.folded_text.strip("*-=#<> ") for row in header_rows)
+    if any(map(KEYWORDS["refund"].pattern.fullmatch, headings)):
         return True
     totals = [entry for entry in entries if entry.role in TOTAL_ROLES and entry.value]
-    refunded_values = {
-        entry.value for entry in entries if entry.role is Role.REFUND and entry.value
-    }
+    refunds = {entry.value for entry in entries if entry.role is Role.REFUND and entry.value}
     if not totals:
-        return bool(refunded_values)
-    return totals[0].is_negative or totals[0].value in refunded_values
+        return bool(refunds)
+    return totals[0].is_negative or totals[0].value in refunds
