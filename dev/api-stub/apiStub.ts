@@ -1,4 +1,4 @@
-/** An axios adapter that stands in for the API, with canned replies and failure switches. */
+/** An axios adapter that stands in for the API, with canned replies and switches for failures. */
 import type { CaptureKind, Extraction, TranslateRequest } from '@inkhop/mobile/src/api/generated';
 import { zCaptureKind } from '@inkhop/mobile/src/api/generated/zod.gen';
 import {

@@ -1,4 +1,5 @@
-import type { Billing, Product } from '@inkhop/mobile/src/services/billing';
+import type { Product } from '@inkhop/mobile/src/domain/product';
+import type { Billing } from '@inkhop/mobile/src/services/billing';
 import { addMonths } from 'date-fns/addMonths';
 
 import { createFakeDevice, type FakeDevice, getDeviceTime } from './device';

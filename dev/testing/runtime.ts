@@ -23,6 +23,7 @@ export async function launchRuntime(fakes: Fakes) {
     appProcess.killProcess();
   }
   stopFunctions.push(stopRuntime);
+  await flushPromises();
 
   /** Returns once the capture is checked and queued. */
   function takePhoto(photo: PhotoDescription = PHOTOS.receipt) {

@@ -37,3 +37,8 @@ export function formatAmount(amount: string, currency?: string | null): string {
 export function formatMoney(amount: string, currency: string): string {
   return `${formatAmount(amount, currency)} ${currency}`;
 }
+
+/** Formats a store price with its currency symbol, as "€29.99". */
+export function formatPrice(price: string, currency: string): string {
+  return Number(price).toLocaleString('en', { style: 'currency', currency });
+}

@@ -1,12 +1,5 @@
 import type { Entitlement } from '../domain/entitlement';
-
-export type Product = {
-  id: string;
-  period: 'month' | 'year';
-  /** A decimal string. */
-  price: string;
-  currency: string;
-};
+import type { Product } from '../domain/product';
 
 export type StoreEntitlement = Omit<Entitlement, 'lastCheckedAt'>;
 

@@ -17,6 +17,11 @@ export async function invalidateDatabaseQueries(queryClient: QueryClient): Promi
   await queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
 }
 
+/** Drops every cached row, so that no screen shows deleted data while it reloads. */
+export function resetDatabaseQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.resetQueries({ queryKey: DATABASE_QUERY_KEY });
+}
+
 /** Returns the options to spread into `useQuery` or `useInfiniteQuery`. */
 export function useDatabaseQueryOptions(...keyParts: unknown[]): DatabaseQueryOptions {
   return {

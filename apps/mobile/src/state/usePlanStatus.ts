@@ -1,16 +1,27 @@
 import { useStore } from 'zustand';
 
+import type { LocalDate } from '../api/generated';
 import { isEntitlementActive } from '../domain/entitlement';
-import { getRemainingCaptureCount } from '../domain/quota';
+import { toLocalDate } from '../domain/localTime';
+import { getQuotaResetDate, getRemainingCaptureCount } from '../domain/quota';
 import { useRuntime } from './RuntimeContext';
 import { useClock } from './useClock';
 
-export function usePlanStatus(): { isUnlimited: boolean; remainingCount: number } {
+type PlanStatus = {
+  isUnlimited: boolean;
+  planEndDate: LocalDate | null;
+  remainingCount: number;
+  quotaResetDate: LocalDate;
+};
+
+export function usePlanStatus(): PlanStatus {
   const runtime = useRuntime();
   const quota = useStore(runtime.quota);
   const entitlement = useStore(runtime.entitlement);
   return {
     isUnlimited: useClock((now) => isEntitlementActive(entitlement, now)),
+    planEndDate: entitlement.expiresAt && toLocalDate(new Date(entitlement.expiresAt)),
     remainingCount: useClock((now) => getRemainingCaptureCount(quota, now)),
+    quotaResetDate: useClock(getQuotaResetDate),
   };
 }

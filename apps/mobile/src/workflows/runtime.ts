@@ -27,15 +27,25 @@ export function startBackgroundWork(runtime: AppRuntime): () => void {
     if (!appLifecycle.isForeground()) return;
     sweepBlockedCaptures();
     void runtime.queue.processCaptures();
+    // While the store is unreachable, the last known entitlement holds until it expires.
+    refreshEntitlement(runtime).catch(() => undefined);
   }
 
+  function applyCrashReportSetting(): void {
+    const { crashReports, installId } = runtime.settings.getState();
+    void (crashReports ? crashReporter.startReporting(installId) : crashReporter.stopReporting());
+  }
+
+  applyCrashReportSetting();
   resumeWork();
-  // While the store is unreachable, the last known entitlement holds until it expires.
-  refreshEntitlement(runtime).catch(() => undefined);
   deleteOrphanFiles(runtime).catch(crashReporter.reportError);
   fileStore.deleteAllTemporaryFiles().catch(crashReporter.reportError);
 
-  const subscriptions = [appLifecycle.subscribe(resumeWork), connectivity.subscribe(resumeWork)];
+  const subscriptions = [
+    appLifecycle.subscribe(resumeWork),
+    connectivity.subscribe(resumeWork),
+    runtime.settings.subscribe(applyCrashReportSetting),
+  ];
   const sweepTimer = setInterval(sweepBlockedCaptures, BLOCKED_SWEEP_INTERVAL_MS);
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());

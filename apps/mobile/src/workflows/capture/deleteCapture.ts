@@ -5,8 +5,9 @@ import {
   type CaptureFiles,
   deleteCaptureRow,
   listBlockedCaptureIds,
-  listCaptureFiles,
+  listCaptureFilePage,
 } from '../../storage/captures';
+import type { Database } from '../../storage/database';
 import type { WorkflowContext } from '../workflowContext';
 
 const BLOCKED_RETENTION_HOURS = 24;
@@ -37,10 +38,22 @@ export async function deleteExpiredBlockedCaptures(context: WorkflowContext): Pr
   }
 }
 
+/** Reads a page at a time, so that a screen's query never waits for the whole table. */
+async function listReferencedPaths(database: Database): Promise<Set<string>> {
+  const paths = new Set<string>();
+  let cursor: number | null = 0;
+  while (cursor !== null) {
+    const page = await listCaptureFilePage(database, cursor);
+    for (const path of page.rows.flatMap(listFilePaths)) paths.add(path);
+    cursor = page.nextCursor;
+  }
+  return paths;
+}
+
 /** Deletes the files that no capture refers to, which a killed app can leave behind. */
 export function deleteOrphanFiles({ services, database, locks }: WorkflowContext): Promise<void> {
   return locks.files.runExclusive(async () => {
-    const referencedPaths = new Set((await listCaptureFiles(database)).flatMap(listFilePaths));
+    const referencedPaths = await listReferencedPaths(database);
     for (const path of await services.fileStore.listFiles()) {
       if (!referencedPaths.has(path)) await services.fileStore.deleteFile(path);
     }

@@ -1,0 +1,31 @@
+import { parseText } from './textFormats';
+
+test.each([
+  ['phone', '(202) 555-0142', '202 555-0142'],
+  ['phone', ' +44 (0)20 7946.0018 ', '+44 20 7946-0018'],
+  ['phone', '(+49) 30/123456', '+49 30 123456'],
+  ['phone', '\u202a+1\u00a0415\u2011555\u20110142\u202c', '+1 415-555-0142'],
+  ['phone', '０３－５５５０－０１４２', '03-5550-0142'],
+  ['email', ' maya @ example. com ', 'maya@example.com'],
+  ['email', 'mailto:zoë@example.com', 'zoë@example.com'],
+  ['url', ' fernhill. example.com ', 'fernhill.example.com'],
+  ['name', '  Maya   Lindqvist ', 'Maya Lindqvist'],
+  ['code', ' 17c', '17C'],
+  ['timeZone', 'america/new york', 'America/New_York'],
+  ['password', ' two words ', ' two words '],
+  ['ssid', 'a'.repeat(32), 'a'.repeat(32)],
+  ['amount', '   ', ''],
+])('the %s %j is normalized to %j', (format, text, expected) => {
+  expect(parseText(format, text)).toEqual({ value: expected });
+});
+
+test.each([
+  ['phone', '555-CALL', 'invalidPhone'],
+  ['email', 'maya@example', 'invalidEmail'],
+  ['email', 'maya lind@example.com', 'invalidEmail'],
+  ['url', 'fernhill', 'invalidUrl'],
+  ['timeZone', 'Lisbon', 'invalidTimeZone'],
+  ['ssid', '網'.repeat(11), 'ssidTooLong'],
+])('the %s %j is refused as %s', (format, text, expected) => {
+  expect(parseText(format, text)).toEqual({ error: expected });
+});

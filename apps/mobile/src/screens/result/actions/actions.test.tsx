@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+
+import { INITIAL_DEVICE_STATE } from '../../../../../../dev/fakes/device';
+import { renderApp } from '../../../../../../dev/testing/renderApp';
+
+async function renderAddedContact() {
+  const app = await renderApp();
+  await app.captureCard('businessCard');
+  await app.pressButton('Add contact');
+  return app;
+}
+
+test.each(['Open in app', 'Contact added'])('%s opens the new entry', async (buttonName) => {
+  const { pressButton, device } = await renderAddedContact();
+
+  await pressButton(buttonName);
+
+  expect(device.getState().openedTarget).toEqual({ id: 'entry-1' });
+});
+
+test('an action is still done after a restart', async () => {
+  const { pressButton, restartApp, openTab } = await renderAddedContact();
+
+  await restartApp();
+  await openTab('History');
+  await pressButton(/Maya Lindqvist/);
+
+  expect(screen.getByRole('button', { name: 'Contact added' })).toBeOnTheScreen();
+});
+
+test('after an edit, the button offers to update the entry', async () => {
+  const { pressButton, typeText } = await renderAddedContact();
+
+  await pressButton(/^Company/);
+  await typeText('Company', 'Moss');
+
+  expect(screen.getByRole('button', { name: 'Update contact' })).toBeOnTheScreen();
+});
+
+test('a denied permission shows a prompt that opens the system settings', async () => {
+  const permissions = { ...INITIAL_DEVICE_STATE.permissions, calendar: 'denied' };
+  const { captureCard, pressButton, device } = await renderApp({ device: { permissions } });
+  await captureCard('poster');
+  await pressButton('Create event');
+
+  await pressButton('Open settings');
+
+  expect(device.getState().openedTarget).toEqual({ id: 'appSettings' });
+  expect(screen.getByRole('button', { name: 'Create event' })).toBeOnTheScreen();
+});
+
+test('a write that throws shows an error', async () => {
+  const { captureCard, pressButton, services } = await renderApp();
+  jest.spyOn(services.calendar, 'saveEvent').mockRejectedValue(new Error('no writable calendar'));
+  await captureCard('poster');
+
+  await pressButton('Create event');
+
+  expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save the event. Try again.");
+});
+
+test('a failed Wi-Fi join offers to copy the password', async () => {
+  const { captureCard, pressButton, user, device } = await renderApp({
+    device: { wifiJoinResult: 'failed' },
+  });
+  await captureCard('wifi');
+  await pressButton('Join Wi-Fi');
+  const [, toastButton] = screen.getAllByRole('button', { name: 'Copy password' });
+
+  await user.press(toastButton);
+
+  expect(await screen.findByText('Password copied.')).toBeOnTheScreen();
+  expect(device.getState().clipboardText).toBe('lago-sole-48');
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card, DividedList } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Spinner } from '../../components/ProgressRing';
+import { Row } from '../../components/Row';
+import type { ToneName } from '../../theme/colors';
+import type { IconName } from '../../theme/icons';
+import { spacing } from '../../theme/metrics';
+
+const DIVIDER_INSET = 62;
+
+export function SettingsSection({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="overline" color="textTertiary" style={styles.sectionTitle}>
+        {title}
+      </AppText>
+      <Card>
+        <DividedList inset={DIVIDER_INSET}>{children}</DividedList>
+      </Card>
+    </View>
+  );
+}
+
+type SettingRowProps = {
+  icon: IconName;
+  tone: ToneName;
+  label: string;
+  value?: string;
+  isBusy?: boolean;
+  onPress: () => void;
+};
+
+export function SettingRow({
+  icon,
+  tone,
+  label,
+  value,
+  isBusy = false,
+  onPress,
+}: SettingRowProps): ReactNode {
+  return (
+    <Row aria-busy={isBusy} disabled={isBusy} onPress={onPress}>
+      <IconTile icon={icon} tone={tone} />
+      <AppText variant="bodyStrong" style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.accessory}>
+        {value !== undefined && <AppText color="textTertiary">{value}</AppText>}
+        {isBusy ? (
+          <Spinner size={18} />
+        ) : (
+          <Icon name="navArrowRight" size={18} color="textSecondary" />
+        )}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  sectionTitle: { paddingLeft: spacing.xs },
+  label: { flex: 1 },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '45%' },
+});

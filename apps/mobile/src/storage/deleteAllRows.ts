@@ -1,0 +1,8 @@
+import type { Database } from './database';
+import { captures, chatMessages, expenses, notes } from './schema';
+
+export function deleteAllRows(database: Database): Promise<void> {
+  return database.runTransaction(async (builder) => {
+    for (const table of [chatMessages, expenses, notes, captures]) await builder.delete(table);
+  });
+}

@@ -1,0 +1,66 @@
+import { startCard } from '../../../../../dev/testing/card';
+
+test('the event holds the values of the card', async () => {
+  const { pressAction, device } = await startCard('poster');
+
+  await pressAction('createEvent');
+
+  expect(device.getState().events['entry-1']).toEqual({
+    title: 'Blue Hour Jazz',
+    start: '2027-01-23T19:30:00',
+    end: null,
+    allDay: false,
+    timeZone: null,
+    location: 'The Lantern Room, 8 Quay St',
+    notes: 'Nora Vale Quartet. Free entry.',
+  });
+});
+
+test('a flight has its time zone, and its details in the notes', async () => {
+  const { pressAction, device } = await startCard('boardingPass');
+
+  await pressAction('createEvent');
+
+  expect(device.getState().events['entry-1']).toMatchObject({
+    timeZone: 'Europe/Lisbon',
+    notes: 'Flight: ZT482\nFrom: LIS\nTo: OSL\nSeat: 17C\nGate: B12\nBooking reference: K7RM4P',
+  });
+});
+
+test('without a start, the action asks for that field', async () => {
+  const { pressAction } = await startCard('poster', { start: null });
+
+  expect(await pressAction('createEvent')).toEqual({
+    status: 'needsValue',
+    path: { fieldId: 'start' },
+  });
+});
+
+test('an end before the start stops the action at the end', async () => {
+  const { pressAction, editText } = await startCard('poster');
+  await editText('end', '2027-01-23T18:00:00');
+
+  expect(await pressAction('createEvent')).toEqual({
+    status: 'needsValue',
+    path: { fieldId: 'end' },
+  });
+});
+
+test('after an edit, the action updates the same event', async () => {
+  const { pressAction, editText, device } = await startCard('poster');
+  await pressAction('createEvent');
+  await editText('title', 'Jazz with Sofia');
+
+  await pressAction('createEvent');
+
+  expect(Object.values(device.getState().events)).toMatchObject([{ title: 'Jazz with Sofia' }]);
+});
+
+test('an edit whose write has not finished is included', async () => {
+  const { pressAction, editText, device } = await startCard('poster');
+
+  void editText('location', 'Pier 4');
+  await pressAction('createEvent');
+
+  expect(device.getState().events['entry-1'].location).toBe('Pier 4');
+});

@@ -1,0 +1,99 @@
+import { PHOTOS } from '../../../../../dev/fakes/photos';
+import { startRuntime } from '../../../../../dev/testing/runtime';
+import { getCardFields } from '../../domain/fields/cardValues';
+import { changeKind, enterDetailsByHand } from './changeKind';
+import { startCard } from '../../../../../dev/testing/card';
+
+test('changing the kind extracts again with a hint', async () => {
+  const { runtime, captureId, readCard, apiStub } = await startCard('receipt');
+
+  await changeKind(runtime, captureId, 'menu');
+
+  expect(apiStub.requests[1].body.kindHint).toBe('menu');
+  expect(await readCard()).toMatchObject({ kind: 'menu', fields: { title: 'Nonna Ada' } });
+});
+
+test('an edit to a field that both kinds have is kept', async () => {
+  const { runtime, captureId, readCard, editText } = await startCard('poster');
+  await editText('location', 'Pier 4');
+
+  await changeKind(runtime, captureId, 'chatScreenshot');
+
+  expect(getCardFields(await readCard())).toMatchObject({
+    title: 'Dinner with Sofia Marin',
+    location: 'Pier 4',
+  });
+});
+
+test('an edited job title does not become the title of an event', async () => {
+  const { runtime, captureId, readCard, editText } = await startCard('businessCard');
+  await editText('jobTitle', 'Founder');
+
+  await changeKind(runtime, captureId, 'poster');
+
+  expect(getCardFields(await readCard()).title).toBe('Blue Hour Jazz');
+});
+
+test('an edit made while the request runs survives the late reply', async () => {
+  const { runtime, captureId, readCard, editText, apiStub } = await startCard('poster');
+  apiStub.setState({ mode: 'noReply' });
+  const change = changeKind(runtime, captureId, 'document');
+  expect(await readCard()).toMatchObject({ status: 'ready', kind: 'poster' });
+
+  await editText('title', 'Programme');
+  apiStub.setState({ mode: 'normal' });
+  await change;
+
+  expect(await readCard()).toMatchObject({ kind: 'document', title: 'Programme' });
+});
+
+test('a done action stays done', async () => {
+  const { runtime, captureId, readCard, pressAction } = await startCard('poster');
+  await pressAction('createEvent');
+
+  await changeKind(runtime, captureId, 'document');
+
+  expect(Object.keys((await readCard()).completedActions)).toEqual(['createEvent']);
+  expect(await pressAction('createEvent')).toMatchObject({ status: 'alreadyDone' });
+});
+
+test('a failed change leaves the card as it was', async () => {
+  const { runtime, captureId, readCard, apiStub } = await startCard('receipt');
+  apiStub.setState({ mode: 'serverError' });
+
+  await expect(changeKind(runtime, captureId, 'menu')).rejects.toMatchObject({ kind: 'rejected' });
+
+  expect(await readCard()).toMatchObject({ status: 'ready', kind: 'receipt' });
+});
+
+test('a never-uploaded capture is counted when its kind changes', async () => {
+  const { runtime, processPhoto } = await startRuntime();
+  const { id } = await processPhoto(PHOTOS.wifiCode);
+
+  await changeKind(runtime, id, 'sign');
+
+  expect(runtime.quota.getState().countedCaptureIds).toEqual([id]);
+});
+
+test('a never-uploaded capture that the check was unsure about needs consent', async () => {
+  const { runtime, processPhoto, apiStub } = await startRuntime();
+  const { id } = await processPhoto({ ...PHOTOS.wifiCode, ...PHOTOS.membershipCard });
+
+  expect(await changeKind(runtime, id, 'sign')).toBe('needsConsent');
+  expect(apiStub.requests).toEqual([]);
+});
+
+test('a card that is filled in by hand changes its kind although the photo stays unreadable', async () => {
+  const { runtime, processPhoto, readCapture, apiStub } = await startRuntime();
+  apiStub.setState({ mode: 'serverError' });
+  const { id } = await processPhoto();
+  await enterDetailsByHand(runtime, id, 'receipt');
+
+  await changeKind(runtime, id, 'businessCard');
+
+  expect(await readCapture(id)).toMatchObject({
+    status: 'ready',
+    kind: 'businessCard',
+    countedMonthKey: null,
+  });
+});

@@ -1,0 +1,203 @@
+import { startRuntime } from '../../../../../dev/testing/runtime';
+import { deleteCapture } from './deleteCapture';
+import { resumeCapture } from './resumeCapture';
+
+jest.useFakeTimers();
+
+test('a photo becomes a ready capture with the extracted fields', async () => {
+  const { processPhoto } = await startRuntime();
+
+  expect(await processPhoto()).toMatchObject({
+    status: 'ready',
+    kind: 'receipt',
+    fields: { total: '23.40' },
+  });
+});
+
+test('the request carries the capture time, the locale and the home currency', async () => {
+  const { processPhoto, apiStub } = await startRuntime();
+
+  await processPhoto();
+
+  expect(apiStub.requests[0].body).toMatchObject({
+    capturedAt: '2027-01-09T12:00:00',
+    locale: 'en-IE',
+    homeCurrency: 'EUR',
+  });
+});
+
+test('the request carries the lines of an accurate recognizer', async () => {
+  const { processPhoto, apiStub } = await startRuntime();
+
+  await processPhoto();
+
+  expect(JSON.parse(apiStub.requests[0].body.textLines)[0].text).toBe('Caffè Lumina');
+});
+
+test('the lines of an inaccurate recognizer are not sent', async () => {
+  const { processPhoto, apiStub, services } = await startRuntime();
+  services.textRecognizer.isAccurate = false;
+
+  await processPhoto();
+
+  expect(apiStub.requests[0].body).not.toHaveProperty('textLines');
+});
+
+describe('without a connection', () => {
+  test('a capture waits and nothing is sent', async () => {
+    const { processPhoto, apiStub } = await startRuntime({ isOnline: false });
+
+    expect(await processPhoto()).toMatchObject({ status: 'pending', pendingReason: 'connection' });
+    expect(apiStub.requests).toEqual([]);
+  });
+
+  test('captures are extracted oldest first, with their own capture times, on reconnect', async () => {
+    const { processPhoto, readCapture, device, apiStub } = await startRuntime({ isOnline: false });
+    await processPhoto();
+    device.setState({ fixedTime: '2027-01-10T08:00:00' });
+    const { id } = await processPhoto();
+
+    device.setState({ isOnline: true, fixedTime: '2027-01-12T08:00:00' });
+
+    expect(await readCapture(id)).toMatchObject({ status: 'ready' });
+    expect(apiStub.requests.map(({ body }) => body.capturedAt)).toEqual([
+      '2027-01-09T12:00:00',
+      '2027-01-10T08:00:00',
+    ]);
+  });
+
+  test('an unreachable server is retried for as long as it takes', async () => {
+    const { processPhoto, readCapture, apiStub } = await startRuntime();
+    apiStub.setState({ mode: 'offline' });
+    const { id } = await processPhoto();
+    await jest.advanceTimersByTimeAsync(10 * 60_000);
+    expect(await readCapture(id)).toMatchObject({ pendingReason: 'connection' });
+
+    apiStub.setState({ mode: 'normal' });
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await readCapture(id)).toMatchObject({ status: 'ready' });
+  });
+
+  test('an upload that stalls for 30 s waits for a connection', async () => {
+    const { processPhoto, readCapture, apiStub } = await startRuntime();
+    apiStub.setState({ mode: 'stalledUpload' });
+    const { id } = await processPhoto();
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await readCapture(id)).toMatchObject({ status: 'pending', pendingReason: 'connection' });
+  });
+});
+
+describe('a busy server', () => {
+  test.each([429, 503])('is retried after the Retry-After of a %d', async (status) => {
+    const { processPhoto, readCapture, apiStub } = await startRuntime();
+    apiStub.setState({ error: { status, code: 'busy' } });
+    const { id } = await processPhoto();
+    apiStub.setState({ error: null });
+
+    await jest.advanceTimersByTimeAsync(4_999);
+    expect(await readCapture(id)).toMatchObject({ status: 'pending' });
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(await readCapture(id)).toMatchObject({ status: 'ready' });
+  });
+
+  test('gets no request for a new capture before its Retry-After has passed', async () => {
+    const { processPhoto, apiStub } = await startRuntime();
+    apiStub.setState({ mode: 'busy' });
+    await processPhoto();
+
+    await processPhoto();
+
+    expect(apiStub.requests).toHaveLength(1);
+  });
+
+  test('fails the capture after five attempts', async () => {
+    const { processPhoto, readCapture, apiStub } = await startRuntime();
+    apiStub.setState({ mode: 'busy' });
+    const { id } = await processPhoto();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(await readCapture(id)).toMatchObject({ status: 'failed', failureReason: 'serverBusy' });
+    expect(apiStub.requests).toHaveLength(5);
+  });
+});
+
+describe('a failed request', () => {
+  test.each([
+    ['malformed JSON', { mode: 'malformedJson' }],
+    ['a reply that breaks the schema', { overrides: { fields: { total: '23,4 euros' } } }],
+    ['invalid_model_reply', { error: { status: 502, code: 'invalid_model_reply' } }],
+  ])('with %s is retried once', async (_description, stubState) => {
+    const { processPhoto, apiStub } = await startRuntime();
+    apiStub.setState(stubState);
+
+    expect(await processPhoto()).toMatchObject({ status: 'failed', failureReason: 'unreadable' });
+    expect(apiStub.requests).toHaveLength(2);
+  });
+
+  test.each([
+    [500, 'internal_error', 'unreadable'],
+    [422, 'no_text_found', 'noText'],
+  ])('with status %d is neither retried nor counted', async (status, code, failureReason) => {
+    const { processPhoto, apiStub } = await startRuntime();
+    apiStub.setState({ error: { status, code } });
+
+    expect(await processPhoto()).toMatchObject({
+      status: 'failed',
+      failureReason,
+      countedMonthKey: null,
+    });
+    expect(apiStub.requests).toHaveLength(1);
+  });
+
+  test('times out 30 s after it was sent', async () => {
+    const { processPhoto, readCapture, apiStub } = await startRuntime();
+    apiStub.setState({ mode: 'noReply' });
+    const { id } = await processPhoto();
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await readCapture(id)).toMatchObject({ status: 'failed', failureReason: 'timeout' });
+  });
+
+  test('succeeds on Retry', async () => {
+    const { runtime, processPhoto, readCapture, apiStub } = await startRuntime();
+    apiStub.setState({ mode: 'serverError' });
+    const { id } = await processPhoto();
+    apiStub.setState({ mode: 'normal' });
+
+    await resumeCapture(runtime, id);
+
+    expect(await readCapture(id)).toMatchObject({ status: 'ready' });
+  });
+});
+
+describe('cancelling an extraction', () => {
+  async function cancelExtraction() {
+    const context = await startRuntime();
+    context.apiStub.setState({ mode: 'noReply' });
+    const { id } = await context.processPhoto();
+    await deleteCapture(context.runtime, id);
+    return { ...context, captureId: id };
+  }
+
+  test('aborts the request', async () => {
+    const { runtime, readCapture, captureId } = await cancelExtraction();
+
+    expect(await readCapture(captureId)).toBeNull();
+    expect(runtime.activeUpload.getState()).toBeNull();
+  });
+
+  test('is not counted when the reply would have arrived', async () => {
+    const { runtime, apiStub } = await cancelExtraction();
+
+    apiStub.setState({ mode: 'normal' });
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(runtime.quota.getState().countedCaptureIds).toEqual([]);
+  });
+});

@@ -1,0 +1,14 @@
+import { startRuntime } from '../../../../../dev/testing/runtime';
+import { deleteOrphanFiles } from './deleteCapture';
+import { storePhoto } from './storePhoto';
+
+test('the orphan sweep keeps the files of the captures beyond its first page', async () => {
+  const { runtime, services, imaging } = await startRuntime();
+  for (let index = 0; index < 401; index += 1) {
+    await storePhoto(runtime, { uri: imaging.createPhoto({}) });
+  }
+
+  await deleteOrphanFiles(runtime);
+
+  expect(await services.fileStore.listFiles()).toHaveLength(401);
+});
