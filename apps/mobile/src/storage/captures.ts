@@ -1,10 +1,13 @@
-import { and, eq, inArray, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
 
 import type { Capture, PendingReason } from '../domain/capture';
 import { getCardTitle } from '../domain/fields/cardValues';
 import { buildCaptureSearchText } from '../domain/searchText';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
+import type { Page } from './paging';
 import { captures } from './schema';
+
+const FILE_PAGE_SIZE = 200;
 
 export type CaptureFiles = Pick<Capture, 'imagePath' | 'tileSourcePath' | 'cutoutPath'>;
 
@@ -109,9 +112,19 @@ export async function replacePendingReason(
   );
 }
 
-export function listCaptureFiles(database: Database): Promise<CaptureFiles[]> {
+/** Returns the files of the captures that were inserted after the row `afterRowId`. */
+export async function listCaptureFilePage(
+  database: Database,
+  afterRowId: number,
+): Promise<Page<CaptureFiles, number>> {
   const { imagePath, tileSourcePath, cutoutPath } = captures;
-  return database.runQuery((builder) =>
-    builder.select({ imagePath, tileSourcePath, cutoutPath }).from(captures),
+  const rows = await database.runQuery((builder) =>
+    builder
+      .select({ rowId: ROW_ID, imagePath, tileSourcePath, cutoutPath })
+      .from(captures)
+      .where(gt(ROW_ID, afterRowId))
+      .orderBy(ROW_ID)
+      .limit(FILE_PAGE_SIZE),
   );
+  return { rows, nextCursor: rows[FILE_PAGE_SIZE - 1]?.rowId ?? null };
 }
