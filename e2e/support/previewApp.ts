@@ -83,6 +83,39 @@ export class PreviewApp {
     await (await fileChooser).setFiles(paths);
   }
 
+  /** Swipes a row of History to the left, which reveals its Delete button. */
+  async swipeRow(name: RegExp) {
+    const { x, y, width, height } = await this.getButton(name).boundingBox();
+    await this.page.mouse.move(x + width * 0.8, y + height / 2);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width * 0.4, y + height / 2, { steps: 12 });
+    await this.page.mouse.up();
+  }
+
+  /** Adds an expense by hand, starting on the Expenses tab. */
+  async addExpense({
+    amount,
+    merchant,
+    date,
+    currency,
+    category,
+  }: Partial<Record<string, string>>) {
+    await this.pressButton('Add expense');
+    await this.page.getByRole('textbox', { name: 'Amount' }).fill(amount);
+    await this.page.getByRole('textbox', { name: 'Merchant' }).fill(merchant);
+    if (date) {
+      await this.pressButton(/^Date/);
+      await this.page.getByLabel('Date', { exact: true }).fill(date);
+    }
+    if (currency) {
+      await this.pressButton(/^Currency/);
+      await this.page.getByRole('searchbox').fill(currency);
+      await this.page.getByRole('radio', { name: new RegExp(`^${currency}`) }).click();
+    }
+    if (category) await this.page.getByRole('radio', { name: category }).click();
+    await this.pressButton('Save');
+  }
+
   getDeviceState(): Promise<FakeDeviceState> {
     return this.page.evaluate(() => window.preview.device.getState());
   }

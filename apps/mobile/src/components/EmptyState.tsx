@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/metrics';
+import type { ToneName } from '../theme/colors';
+import { radii, spacing } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
 import { Illustration, type IllustrationName } from './Illustration';
 import { useIsShortScreen } from './useIsShortScreen';
@@ -10,21 +12,40 @@ const ILLUSTRATION_HEIGHT = { regular: 210, short: 104 };
 
 type EmptyStateProps = {
   illustration: IllustrationName;
+  /** Draws a circle of this tone's tint behind the illustration. */
+  tone?: ToneName;
   title: string;
   message: string;
   /** The buttons for the next step. */
   children?: ReactNode;
 };
 
-export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  illustration,
+  tone,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactNode {
+  const { tones } = useColors();
   const illustrationHeight = ILLUSTRATION_HEIGHT[useIsShortScreen() ? 'short' : 'regular'];
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Illustration name={illustration} height={illustrationHeight} />
+      <View style={styles.artwork}>
+        {tone && (
+          <View
+            style={[
+              styles.circle,
+              { width: illustrationHeight, backgroundColor: tones[tone].tint },
+            ]}
+          />
+        )}
+        <Illustration name={illustration} height={illustrationHeight} />
+      </View>
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
       <View style={styles.actions}>{children}</View>
@@ -41,6 +62,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
+  artwork: { alignSelf: 'stretch', alignItems: 'center' },
+  circle: { position: 'absolute', height: '100%', borderRadius: radii.full },
   title: { maxWidth: 280, marginTop: spacing.xs },
+  message: { maxWidth: 290 },
   actions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm, marginTop: spacing.md },
 });

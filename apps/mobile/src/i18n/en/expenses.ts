@@ -1,5 +1,6 @@
 export const expenses = {
   add: 'Add expense',
+  unnamed: 'Expense',
   latest: 'Latest',
   fields: {
     date: 'Date',

@@ -34,7 +34,7 @@ export const history = {
   },
   noNotes: {
     title: 'No notes yet.',
-    message: 'Snap a whiteboard or a page, then tap Save note.',
+    message: 'Snap a whiteboard or a page, then choose Save note to keep it here.',
   },
   noMatches: {
     title: 'No matches',

@@ -19,17 +19,16 @@ export function ExpenseRow({ expense }: { expense: ExpenseListItem }): ReactNode
   const navigation = useStackNavigation();
   const { id, merchant, date, amount, currency, category } = expense;
   const { icon, tone } = categoryAppearance[category];
-  const categoryName = t(`options.${category}`);
   return (
     <>
       <Row onPress={() => navigation.navigate('EditExpense', { expenseId: id })} style={styles.row}>
         <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={1}>
-            {merchant || categoryName}
+            {merchant || t('expenses.unnamed')}
           </AppText>
           <AppText variant="meta" color="textTertiary" numberOfLines={1}>
-            {formatDate(date, 'EEE d MMM')} · {categoryName}
+            {formatDate(date, 'EEE d MMM')} · {t(`options.${category}`)}
           </AppText>
         </View>
         <AppText variant="bodyStrong" align="right" isTabular style={styles.amount}>

@@ -27,6 +27,7 @@ function EmptyExpenses({ onAddExpense }: { onAddExpense: () => void }): ReactNod
   return (
     <EmptyState
       illustration="expensesEmpty"
+      tone="green"
       title={t('expenses.empty.title')}
       message={t('expenses.empty.message')}
     >

@@ -16,6 +16,7 @@ export function EmptyHistory({ reason }: { reason: 'noCaptures' | 'noNotes' }): 
   return (
     <EmptyState
       illustration="historyEmpty"
+      tone={reason === 'noNotes' ? 'amber' : 'pink'}
       title={t(`history.${reason}.title`)}
       message={t(`history.${reason}.message`)}
     >

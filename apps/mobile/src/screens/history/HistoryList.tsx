@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { GroupedList } from '../../components/GroupedList';
 import { DeleteCaptureSheet } from '../../components/sheets/DeleteCaptureSheet';
@@ -9,7 +9,7 @@ import { formatRelativeDay } from '../../i18n/dayText';
 import { useStackNavigation } from '../../navigation/routes';
 import { useClock } from '../../state/useClock';
 import { EntrySummary } from './EntrySummary';
-import { SwipeableRow } from './SwipeableRow';
+import { SwipeableRow, type SwipeableRowRef } from './SwipeableRow';
 
 type HistoryListProps = {
   entries: HistoryEntry[];
@@ -21,7 +21,13 @@ export function HistoryList({ entries, filter, onEndReached }: HistoryListProps)
   const navigation = useStackNavigation();
   const today = useClock(toLocalDate);
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
+  const swipedRowRef = useRef<SwipeableRowRef>(null);
   const closeSheet = (): void => setEntryToDelete(null);
+
+  function closeOtherSwipedRow(row: SwipeableRowRef): void {
+    if (swipedRowRef.current !== row) swipedRowRef.current?.current?.close();
+    swipedRowRef.current = row;
+  }
 
   function openEntry({ type, id }: HistoryEntry): void {
     if (type === 'capture') navigation.navigate('Result', { captureId: id });
@@ -39,6 +45,7 @@ export function HistoryList({ entries, filter, onEndReached }: HistoryListProps)
             entryId={entry.id}
             onPress={() => openEntry(entry)}
             onDelete={() => setEntryToDelete(entry)}
+            onSwipeStart={closeOtherSwipedRow}
           >
             <EntrySummary entry={entry} />
           </SwipeableRow>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -11,10 +11,14 @@ import { ScalePressable } from '../../components/ScalePressable';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 
+export type SwipeableRowRef = RefObject<SwipeableMethods | null>;
+
 type SwipeableRowProps = {
   entryId: string;
   onPress: () => void;
   onDelete: () => void;
+  /** Receives the row's handle, with which the list closes it when another row is swiped. */
+  onSwipeStart: (row: SwipeableRowRef) => void;
   children: ReactNode;
 };
 
@@ -23,14 +27,32 @@ export function SwipeableRow({
   entryId,
   onPress,
   onDelete,
+  onSwipeStart,
   children,
 }: SwipeableRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
 
   // The list recycles an open row for another entry.
-  useEffect(() => swipeableRef.current?.reset(), [entryId]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+  }, [entryId]);
+
+  function handleSwipeStart(): void {
+    isSwipedRef.current = true;
+    onSwipeStart(swipeableRef);
+  }
+
+  function handleClose(): void {
+    isSwipedRef.current = false;
+  }
+
+  function handlePress(): void {
+    if (!isSwipedRef.current) onPress();
+  }
 
   function handleDelete(): void {
     swipeableRef.current?.close();
@@ -41,6 +63,8 @@ export function SwipeableRow({
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootFriction={8}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableClose={handleClose}
       renderRightActions={() => (
         <ScalePressable aria-hidden onPress={handleDelete} style={styles.deleteButton}>
           <Icon name="trash" color="errorText" />
@@ -55,7 +79,7 @@ export function SwipeableRow({
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete()
         }
-        onPress={onPress}
+        onPress={handlePress}
         style={styles.row}
       >
         {children}

@@ -25,7 +25,7 @@ export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNo
       onPress={() => navigation.navigate('Result', { captureId }, { pop: true })}
       style={[styles.card, { backgroundColor: tones[tone].tint }]}
     >
-      <CaptureThumbnail capture={capture} size={92} width={138} />
+      <CaptureThumbnail capture={capture} size={96} width={128} />
       <View style={styles.texts}>
         <AppText variant="caption" color={tone}>
           {t('common.fromCapture')}
@@ -41,9 +41,9 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.md,
     marginBottom: spacing.md,
-    padding: 6,
+    padding: spacing.xs,
     paddingRight: spacing.lg,
     borderRadius: radii.panel,
   },
