@@ -84,6 +84,10 @@ def test_centered_text_has_a_certain_orientation_only_if_upright(build_lines, de
     assert has_certain_orientation(photograph_lines(lines, degrees)) == is_certain
 
 
+def test_text_that_is_poorly_read_throughout_has_no_language(build_lines):
+    assert build_layout(build_lines("Ausfahrt freihalten", confidence=0.5)).language is None
+
+
 def test_a_label_offers_the_text_after_it_beside_it_and_below_it(build_lines):
     layout = build_layout(build_lines("Gate: A1    B2\nC3"))
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from statistics import median, median_low
 
+from inkhop_api.extraction.candidates import has_low_confidence
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.rows import Row, group_rows
 from inkhop_api.language_detection import detect_language
@@ -33,7 +34,8 @@ class Layout:
 
     @cached_property
     def language(self) -> str | None:
-        return detect_language(self.text)
+        """None if every line is poorly read, as in a script that the recognizer lacks."""
+        return None if all(map(has_low_confidence, self.lines)) else detect_language(self.text)
 
     @cached_property
     def median_line_height(self) -> float:

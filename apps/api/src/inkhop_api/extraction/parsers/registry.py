@@ -43,7 +43,9 @@ class KindParser:
     cross_checked_fields: tuple[str, ...] = ()
 
 
+# The classifier tries the kinds in this order.
 PARSERS: dict[CaptureKind, KindParser] = {
+    "receipt": KindParser(score_receipt, parse_receipt, ("total",), ("total",)),
     "businessCard": KindParser(score_business_card, parse_business_card, ("phones", "emails")),
     "poster": KindParser(score_poster, parse_poster, ("start",)),
     "chatScreenshot": KindParser(score_chat_screenshot, parse_chat_screenshot, ("start",)),
@@ -55,5 +57,4 @@ PARSERS: dict[CaptureKind, KindParser] = {
     "sign": KindParser(score_sign, parse_sign, ("title", "body")),
     "other": KindParser(score_label, parse_label, ("title", "price"), ("price",)),
     "menu": KindParser(score_menu, parse_menu, ("items",)),
-    "receipt": KindParser(score_receipt, parse_receipt, ("total",), ("total",)),
 }
