@@ -22,7 +22,7 @@ export const history = {
   outcomes: {
     addContact: 'Added',
     createEvent: 'Scheduled',
-    createReminder: 'Reminder set',
+    createReminder: 'Reminder',
     logExpense: 'Logged',
     saveNote: 'Saved',
     joinWifi: 'Joined',

@@ -13,7 +13,7 @@ export const notes = {
   },
   deletion: {
     title: 'Delete this note?',
-    message: "This can't be undone. Your captures stay.",
+    message: "This can't be undone.",
     confirm: 'Delete note',
   },
 } as const;

@@ -21,7 +21,7 @@ const PLACEHOLDER = '0.00';
 /** Returns the largest variant in which `amountText` fits beside the currency on a small phone. */
 function getAmountVariant({ length }: string): TextVariant {
   if (length <= '999.99'.length) return 'total';
-  return length <= '9999999.99'.length ? 'title' : 'section';
+  return length <= '999999.99'.length ? 'title' : 'section';
 }
 
 function CurrencyPicker(): ReactNode {
@@ -79,7 +79,7 @@ export function AmountPanel({ autoFocus }: { autoFocus: boolean }): ReactNode {
             <AppText aria-hidden variant={variant} numberOfLines={1} style={styles.invisibleText}>
               {value || PLACEHOLDER}
             </AppText>
-            <Icon name="editPencil" size={18} color={tone} />
+            {variant !== 'section' && <Icon name="editPencil" size={18} color={tone} />}
             <AppTextInput
               ref={ref}
               label={t('expenses.fields.amount')}

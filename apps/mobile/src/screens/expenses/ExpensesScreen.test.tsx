@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { storeExpenses } from '../../../../../dev/testing/expenses';
 import { renderApp } from '../../../../../dev/testing/renderApp';
@@ -77,6 +77,14 @@ test('a logged receipt opens its month each time, whichever month was selected s
   await pressButton('Expense logged');
 
   expect(screen.getByRole('button', { name: 'November 2026' })).toBeOnTheScreen();
+});
+
+test('reaching the end of the list loads the next page', async () => {
+  await renderExpenses(NOVEMBER_TRIP, ...Array(40).fill({}));
+
+  fireEvent(screen.getByText('Latest'), 'endReached');
+
+  expect(await screen.findByText('Lario Rail')).toBeOnTheScreen();
 });
 
 test('Export shares the selected month', async () => {

@@ -46,7 +46,7 @@ function EntryTexts({ title, children }: { title: string; children: ReactNode })
 
 function DetailLine({ parts }: { parts: string[] }): ReactNode {
   return (
-    <AppText variant="meta" color="textTertiary" numberOfLines={1}>
+    <AppText variant="meta" color="textTertiary" numberOfLines={2}>
       {parts.join(' · ')}
     </AppText>
   );
