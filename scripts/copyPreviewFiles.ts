@@ -7,6 +7,8 @@ const RECOGNIZER_FILES = [
   'tesseract.js/dist/worker.min.js',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  '@tesseract.js-data/fra/4.0.0_best_int/fra.traineddata.gz',
+  '@tesseract.js-data/spa/4.0.0_best_int/spa.traineddata.gz',
   'zxing-wasm/reader/zxing_reader.wasm',
 ];
 

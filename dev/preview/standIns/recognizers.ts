@@ -4,9 +4,11 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 /** Without these local addresses, both libraries download their files from a CDN. */
 const FILES_URL = `${location.origin}/generated/recognizers`;
+/** The English model drops accented letters. The other two add those of most Western languages. */
+const LANGUAGES = ['eng', 'spa', 'fra'];
 
 async function startTesseractWorker(): Promise<Worker> {
-  const worker = await createWorker('eng', OEM.LSTM_ONLY, {
+  const worker = await createWorker(LANGUAGES, OEM.LSTM_ONLY, {
     workerPath: `${FILES_URL}/worker.min.js`,
     corePath: `${FILES_URL}/tesseract-core-simd-lstm.wasm.js`,
     langPath: FILES_URL,
