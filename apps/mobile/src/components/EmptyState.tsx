@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '../theme/colors';
@@ -11,7 +11,7 @@ import { useIsShortScreen } from './useIsShortScreen';
 const ILLUSTRATION_HEIGHT = { regular: 210, short: 104 };
 
 type EmptyStateProps = {
-  illustration: IllustrationName;
+  illustration: IllustrationName | ReactElement;
   /** Draws a circle of this tone's tint behind the illustration. */
   tone?: ToneName;
   title: string;
@@ -40,7 +40,11 @@ export function EmptyState({
             ]}
           />
         )}
-        <Illustration name={illustration} height={illustrationHeight} />
+        {typeof illustration === 'string' ? (
+          <Illustration name={illustration} height={illustrationHeight} />
+        ) : (
+          illustration
+        )}
       </View>
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}

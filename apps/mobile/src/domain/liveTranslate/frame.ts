@@ -3,7 +3,7 @@ import type { Size } from '../imageGeometry';
 import { normalizeSearchText } from '../searchText';
 import { detectSensitiveContent } from '../sensitive/detectSensitiveContent';
 
-export type TextFrame = { type: 'text'; size: Size; lines: TextLine[] };
+type TextFrame = { type: 'text'; size: Size; lines: TextLine[] };
 /** Only a `text` frame keeps its lines, so nothing from any other frame can be sent. */
 export type Frame = TextFrame | { type: 'empty' | 'landscape' | 'sensitive' | 'unreadable' };
 

@@ -5,7 +5,7 @@ import type { Size } from '../imageGeometry';
 import { type Frame, listTranslatableTexts } from './frame';
 import type { CachedTranslation, TranslationCache } from './translationCache';
 
-export type RequestFailure = 'offline' | 'failed';
+type RequestFailure = 'offline' | 'failed';
 
 export type OverlayStatus =
   | Exclude<Frame['type'], 'text'>
@@ -15,7 +15,7 @@ export type OverlayStatus =
   | 'translating';
 
 /** `target` is null for a line that has no translation, such as a price or a name. */
-export type OverlayLine = { source: string; target: string | null; boundingBox: BoundingBox };
+type OverlayLine = { source: string; target: string | null; boundingBox: BoundingBox };
 
 export type Overlay = {
   status: OverlayStatus;

@@ -5,7 +5,7 @@ export const chat = {
   subtitle: '{{kind}} · {{language}}',
   speakAnswers: 'Read answers aloud',
   freeQuestions: "Questions don't use captures.",
-  emptyTitle: 'What would you like to know?',
+  emptyTitle: 'Ask about this photo',
   youSaid: 'You said',
   transcribing: 'Transcribing',
   answering: 'Looking at your capture',
@@ -15,7 +15,7 @@ export const chat = {
   placeholder: 'Type, or hold to talk',
   typingOnlyPlaceholder: 'Type a question',
   send: 'Send',
-  offlineMessage: "Type now, and send when you're back online.",
+  offlineMessage: "Type now, send when you're online.",
   microphoneDenied: { title: 'Microphone is off', message: 'You can still type.' },
   recording: {
     start: 'Hold to talk',

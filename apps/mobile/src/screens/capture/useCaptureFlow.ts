@@ -58,10 +58,11 @@ export function useCaptureFlow(): CaptureFlow {
 
   async function importSeveralPhotos(photos: SourcePhoto[]): Promise<void> {
     const total = photos.length;
-    const { failedCount } = await importPhotos(runtime, photos, (processedCount) =>
+    const { failedCount, needsQuota } = await importPhotos(runtime, photos, (processedCount) =>
       setProgressMessage(t('capture.importing', { position: processedCount + 1, total })),
     );
     if (failedCount < total) navigation.navigate('Tabs', { screen: 'History' });
+    if (needsQuota) navigation.navigate('Upgrade');
     showToast(
       failedCount > 0
         ? { type: 'error', message: t('capture.importFailed', { count: failedCount }) }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
+import { MissingEntryScreen } from '../../components/MissingEntryScreen';
 import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/ScreenHeader';
 import { useBottomInset } from '../../components/useBottomInset';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useCapture } from '../../state/useCapture';
@@ -20,9 +20,10 @@ export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactNode {
   const { captureId } = route.params;
   const capture = useCapture(captureId, (storedCapture) => storedCapture);
   const thread = useChatThread(captureId, useAnswerSpeech());
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // The keyboard covers the home bar, so the screen's bottom inset may slide under it.
   const keyboardOffset = spacing.sm - useBottomInset();
-  if (!capture || !thread.messages) return <Screen header={<StackHeader />}>{null}</Screen>;
+  if (!capture || !thread.messages) return <MissingEntryScreen isDeleted={capture === null} />;
 
   const suggestions = <Suggestions kind={capture.kind} thread={thread} />;
   return (
@@ -40,15 +41,17 @@ export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactNode {
         ) : (
           <>
             <MessageList thread={thread} />
-            <ScrollView
-              horizontal
-              keyboardShouldPersistTaps="handled"
-              showsHorizontalScrollIndicator={false}
-              style={styles.suggestionRow}
-              contentContainerStyle={styles.suggestionRowContent}
-            >
-              {suggestions}
-            </ScrollView>
+            {!isKeyboardVisible && (
+              <ScrollView
+                horizontal
+                keyboardShouldPersistTaps="handled"
+                showsHorizontalScrollIndicator={false}
+                style={styles.suggestionRow}
+                contentContainerStyle={styles.suggestionRowContent}
+              >
+                {suggestions}
+              </ScrollView>
+            )}
           </>
         )}
       </Screen>
@@ -59,5 +62,6 @@ export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactNode {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   suggestionRow: { flexGrow: 0, flexShrink: 0 },
-  suggestionRowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  // The vertical padding holds the pills' hit slop, which cannot extend beyond their parent.
+  suggestionRowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 5 },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { CaptureKind } from '../../api/generated';
 import { Pill } from '../../components/Pill';
@@ -38,12 +37,7 @@ export function Suggestions({ kind, thread }: SuggestionsProps): ReactNode {
         size="chip"
         disabled={!thread.canSend}
         onPress={() => void thread.sendQuestion({ text, isSpoken: false }).catch(handleSaveError)}
-        style={[styles.pill, { backgroundColor }]}
+        style={{ backgroundColor }}
       />
     ));
 }
-
-const styles = StyleSheet.create({
-  // Leaves room for the pill's hit slop, which cannot extend beyond its parent.
-  pill: { marginVertical: 5 },
-});

@@ -89,7 +89,7 @@ export function LiveTranslate({
           />
           <View style={styles.spacer} />
         </View>
-        {overlay.isApproximate && <Tag label={t('common.wordByWord')} variant="neutral" />}
+        {overlay.isApproximate && <Tag label={t('common.wordByWord')} variant="camera" />}
       </View>
       <View style={[styles.footer, { bottom }]}>
         <LiveStatusHint status={getStatus()} />
