@@ -16,14 +16,15 @@ from inkhop_api.extraction.ocr.text_box import Points, TextBox
 STANDARD_PIXEL_COUNT = 700_000
 SMALL_TEXT_PIXEL_COUNT = 1_300_000
 DISPLAY_TEXT_PIXEL_COUNT = 200_000
-MAX_TILE_PIXEL_COUNT = 780_000
+MAX_TILE_PIXEL_COUNT = 480_000
 MAX_ENLARGEMENT = 2
+MIN_SCALE_GAIN = 1.2
 
 # In pixels of the network's input.
 MIN_LINE_HEIGHT = 22
 MIN_DISPLAY_LINE_HEIGHT = 16
 TEXT_AREA_MARGIN = 48
-TILE_OVERLAP = 64
+TILE_OVERLAP = 96
 INPUT_STRIDE = 32
 MAX_INPUT_SIDE = 8192
 
@@ -48,11 +49,14 @@ class TextDetector:
         margin = TEXT_AREA_MARGIN / scale
         left, top = np.maximum(corners.min(axis=0) - margin, 0).astype(int)
         right, bottom = (corners.max(axis=0) + margin).astype(int)
-        boxes = self._detect_at_size(pixels[top:bottom, left:right], SMALL_TEXT_PIXEL_COUNT)
+        text_area = pixels[top:bottom, left:right]
+        if _compute_scale(text_area, SMALL_TEXT_PIXEL_COUNT) < MIN_SCALE_GAIN * scale:
+            return boxes
+        boxes = self._detect_at_size(text_area, SMALL_TEXT_PIXEL_COUNT)
         return [replace(box, center=np.add(box.center, (left, top))) for box in boxes]
 
     def detect_display_boxes(self, pixels: MatLike) -> list[TextBox]:
-        """Return the lines that are so large that `detect_boxes` may miss or split them."""
+        """Return the large lines, which `detect_boxes` may miss or split."""
         boxes = self._detect_at_size(pixels, DISPLAY_TEXT_PIXEL_COUNT)
         scale = _compute_scale(pixels, DISPLAY_TEXT_PIXEL_COUNT)
         return [box for box in boxes if box.height * scale >= MIN_DISPLAY_LINE_HEIGHT]

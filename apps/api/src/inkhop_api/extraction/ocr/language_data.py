@@ -31,7 +31,8 @@ def find_model_directory(model: TesseractModel) -> Path:
     matches = [path for path in candidates if (path / f"{model}.traineddata").is_file()]
     if not matches:
         abort_startup(
-            f"Tesseract's {model}.traineddata is missing. Run `apt-get install {DEBIAN_PACKAGES}` or "
-            "`brew install tesseract-lang`, or set TESSDATA_PREFIX to the directory that holds it."
+            f"Tesseract's {model}.traineddata is missing. "
+            f"Run `apt-get install {DEBIAN_PACKAGES}` or `brew install tesseract-lang`, "
+            "or set TESSDATA_PREFIX to the directory that holds it."
         )
     return matches[0]

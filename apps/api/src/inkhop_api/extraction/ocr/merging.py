@@ -12,7 +12,7 @@ from inkhop_api.extraction.ocr.reading import Character, Reading
 from inkhop_api.text_folding import fold_text
 
 # Characters that PP-OCRv4 drops or replaces while staying confident.
-ACCENTED_LETTER_PATTERN = re.compile("[À-ÖØ-öø-žƠ-ưẠ-ỹ]")
+ACCENTED_LETTER_PATTERN = re.compile("[À-ÖØ-öø-ž]")
 LATIN_SUPPLEMENT_PATTERN = re.compile("[ß$€£¿¡]")
 JAPANESE_SUPPLEMENT_PATTERN = re.compile("[、-ヿ一-鿿]")
 # Level 1 of JIS X 0208, which excludes the simplified Chinese forms that PP-OCRv4 substitutes.

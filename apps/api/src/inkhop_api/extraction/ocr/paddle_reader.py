@@ -39,7 +39,8 @@ class PaddleReader:
         reading = self._read_stretched_line(pixels, box, 1)
         is_condensed = len(reading.characters) / box.aspect_ratio >= MIN_CONDENSED_DENSITY
         is_doubtful = reading.min_confidence < MIN_FINAL_CONFIDENCE
-        if not (box.aspect_ratio <= MAX_SHORT_ASPECT_RATIO or (is_condensed and is_doubtful)):
+        is_short = box.aspect_ratio <= MAX_SHORT_ASPECT_RATIO
+        if not (is_short or (is_condensed and is_doubtful)):
             return reading
         stretched_reading = self._read_stretched_line(pixels, box, CONDENSED_STRETCH)
         return max(reading, stretched_reading, key=lambda item: item.score)

@@ -44,6 +44,9 @@ def build_lines(page: Page) -> list[Line]:
         for box, reading in page.readings.items()
         if reading.mean_confidence >= MIN_MEAN_CONFIDENCE
     ]
+    # A cup or a wheel reads as a character, so isolated characters alone do not count as text.
+    if all(len(page.readings[box].characters) == 1 for box in boxes):
+        return []
     text_angle = estimate_text_angle(boxes)
     lines = [_build_line(page, box, text_angle) for box in boxes]
     return sorted(lines, key=lambda line: line.center_y)

@@ -26,13 +26,14 @@ from inkhop_api.extraction.ocr.text_box import (
 THREAD_COUNT = 2
 # OpenCV remaps with 16-bit coordinates, while a JPEG may be twice as long.
 MAX_IMAGE_SIDE = 32_000
-# Bounds the reading time of a page. A sum of aspect ratios, about 8,000 characters.
-MAX_TEXT_LENGTH = 3000
+# Bounds the reading time of a page. A sum of aspect ratios, about 6,000 characters.
+MAX_TEXT_LENGTH = 2400
 
 ORIENTATION_SAMPLE_SIZE = 5
 MIN_UPRIGHT_CONFIDENCE = 0.93
 # The score by which a line of display text must exceed that of the fragments that it replaces.
 MIN_DISPLAY_SCORE_GAIN = 0.7
+# A line is not read again if confident fragments cover this share of it.
 MIN_READ_WIDTH_SHARE = 0.85
 MIN_READ_CONFIDENCE = 0.9
 

@@ -56,7 +56,7 @@ class ReadingRefiner:
         self._vertical_japanese_reader = TesseractReader("jpn_vert", engine_count=1)
 
     def refine_readings(self, page: Page) -> Readings:
-        return page.readings | (self._refine_japanese(page) or self._refine_latin(page))
+        return page.readings | self._refine_latin(page) | self._refine_japanese(page)
 
     def _refine_japanese(self, page: Page) -> Readings:
         """Return the refined readings, or none if `page` is not Japanese."""
