@@ -1,0 +1,119 @@
+/** Opens the data that release 1.0.0 stored. Every later release must pass these tests. */
+import { readFileSync } from 'node:fs';
+
+import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createInMemorySqlConnection } from '../../../../dev/fakes/storage';
+import storedItems from '../../../../dev/testing/releases/1.0.0/storedItems.json';
+import { launchRuntime } from '../../../../dev/testing/runtime';
+import { getCardFields, getCardTitle } from '../domain/fields/cardValues';
+import { getRemainingCaptureCount } from '../domain/quota';
+import { getActionState } from '../workflows/actions/runAction';
+import { listChatMessages } from './chatMessages';
+import { ROW_ID } from './database';
+import { findExpense } from './expenses';
+import { findNote } from './notes';
+import { captures } from './schema';
+
+const DATABASE_PATH = `${__dirname}/../../../../dev/testing/releases/1.0.0/inkhop.db`;
+
+async function openRelease() {
+  const fakes = await createFakeServices({ isOnline: false });
+  const connection = await createInMemorySqlConnection(readFileSync(DATABASE_PATH));
+  fakes.services.openSqlConnection = async () => connection;
+  Object.entries(storedItems).forEach(([key, value]) => fakes.storedItems.set(key, value));
+  const { runtime } = await launchRuntime(fakes);
+  const rows = await runtime.database.runQuery((builder) =>
+    builder.select().from(captures).orderBy(ROW_ID),
+  );
+  return { ...runtime, rows, findCard: (kind) => rows.find((row) => row.kind === kind) };
+}
+
+test('every capture has its title, or its status', async () => {
+  const { rows } = await openRelease();
+
+  expect(rows.map((row) => getCardTitle(row) || row.pendingReason || row.status)).toEqual([
+    'Caffè Lumina',
+    'Maya Lindqvist',
+    'Blue Hour Jazz',
+    'Dinner with Sofia Marin',
+    'Flight ZT482 to Oslo',
+    'Nonna Ada',
+    'Prohibido aparcar',
+    'Calmivera',
+    'Your plot renewal for 2027',
+    'Spring launch plan',
+    'CasaLimone_5G',
+    'Linen table runner',
+    'blockedSensitive',
+    'consent',
+    'failed',
+    'connection',
+  ]);
+});
+
+test('the edits apply', async () => {
+  const { findCard } = await openRelease();
+
+  expect(getCardFields(findCard('receipt')).total).toBe('25.40');
+  expect(getCardFields(findCard('businessCard')).phones).toEqual([
+    '+1 415-555-0142',
+    '202 555-0142',
+  ]);
+});
+
+test('each of the seven actions is still done', async () => {
+  const { rows, settings } = await openRelease();
+
+  const states = rows.flatMap((row) =>
+    Object.keys(row.completedActions).map((type) => getActionState(row, type, settings.getState())),
+  );
+
+  expect(states).toEqual(Array(7).fill('done'));
+});
+
+test('the expense is linked to its receipt', async () => {
+  const { database, findCard } = await openRelease();
+  const { id, completedActions } = findCard('receipt');
+
+  expect(await findExpense(database, completedActions.logExpense.targetId)).toMatchObject({
+    captureId: id,
+    date: '2027-01-09',
+    amount: '25.40',
+    currency: 'EUR',
+  });
+});
+
+test('the note has its body', async () => {
+  const { database, findCard } = await openRelease();
+
+  const note = await findNote(database, findCard('whiteboard').completedActions.saveNote.targetId);
+
+  expect(note.body).toBe('## This week\n\n- Finish the landing page\n- Book the photo shoot');
+});
+
+test('the menu has its translation and its chat', async () => {
+  const { database, findCard } = await openRelease();
+  const { id, translation } = findCard('menu');
+
+  expect(translation.blocks[0]).toEqual({
+    source: 'Vitello tonnato',
+    target: '[en] Vitello tonnato',
+  });
+  expect(await listChatMessages(database, id)).toMatchObject([
+    { role: 'user', isSpoken: true },
+    { role: 'assistant' },
+  ]);
+});
+
+test('the settings, the quota and the plan are kept', async () => {
+  const { settings, quota, entitlement, services } = await openRelease();
+
+  expect(settings.getState()).toMatchObject({
+    installId: '0b0f6d1c-6a51-4c0e-9d0a-3f1e5b7c2a90',
+    homeCurrency: 'CHF',
+    crashReports: false,
+    speakAnswers: false,
+  });
+  expect(getRemainingCaptureCount(quota.getState(), services.clock.getNow())).toBe(3);
+  expect(entitlement.getState()).toMatchObject({ active: true, productId: 'inkhop.yearly' });
+});
