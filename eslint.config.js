@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
@@ -53,6 +53,7 @@ module.exports = defineConfig([
   {
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

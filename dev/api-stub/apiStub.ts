@@ -36,7 +36,7 @@ export type ApiStubState = {
   error: { status: number; code: string } | null;
 };
 
-export type StubRequest = { path: string; body: Record<string, unknown> };
+type StubRequest = { path: string; body: Record<string, unknown> };
 
 export type ApiStub = StoreApi<ApiStubState> & {
   /** Every request that the app has attempted, oldest first. */
@@ -68,11 +68,13 @@ function buildResponse(
   state: ApiStubState,
 ): Pick<AxiosResponse, 'status' | 'data' | 'headers'> {
   const headers = { 'retry-after': String(RETRY_AFTER_SECONDS) };
-  if (state.error)
+  if (state.error) {
     return { headers, status: state.error.status, data: { code: state.error.code, message: '' } };
+  }
   if (state.mode === 'serverError') return { headers, status: 500, data: 'Internal Server Error' };
-  if (state.mode === 'busy')
+  if (state.mode === 'busy') {
     return { headers, status: 503, data: { code: 'server_busy', message: '' } };
+  }
   if (state.mode === 'malformedJson') return { headers, status: 200, data: '{"kind": "rece' };
   return { headers, status: 200, data: buildReply(request, state) };
 }
@@ -101,8 +103,9 @@ export function createApiStub(): ApiStub {
   async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const request = { path: config.url ?? '', body: parseBody(config.data) };
     requests.push(request);
-    if (store.getState().mode === 'offline')
+    if (store.getState().mode === 'offline') {
       throw new AxiosError('offline', AxiosError.ERR_NETWORK);
+    }
 
     await waitWhileMode('stalledUpload', config);
     config.onUploadProgress?.({ progress: 1, loaded: 1, bytes: 1, lengthComputable: true });

@@ -6,7 +6,7 @@ import type { WifiJoinResult } from '@inkhop/mobile/src/services/nativeApps';
 import type { PermissionName, PermissionStatus } from '@inkhop/mobile/src/services/system';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type BillingOutcome = 'succeed' | 'cancel' | 'fail' | 'expire' | 'unavailable';
+type BillingOutcome = 'succeed' | 'cancel' | 'fail' | 'expire' | 'unavailable';
 
 export type FakeDeviceState = {
   /** A local date and time at which the clock stands still, or null for the real time. */

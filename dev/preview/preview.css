@@ -19,6 +19,12 @@ body > div * {
   scrollbar-width: none;
 }
 
+/* As on a phone, a covered screen keeps its layout, and so its scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .sample-camera {
   position: absolute;
   width: 100%;

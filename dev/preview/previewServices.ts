@@ -22,8 +22,9 @@ import { SampleCameraView, sampleCutout } from './standIns/SampleCameraView';
 
 function createPreviewHttpClient(): AxiosInstance {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (!apiUrl)
+  if (!apiUrl) {
     throw new Error('EXPO_PUBLIC_API_URL is not set; start the preview with `npm run dev`');
+  }
   const httpClient = createHttpClient(apiUrl);
   httpClient.interceptors.request.use((config) => {
     if (!device.getState().isOnline) throw new AxiosError('offline', AxiosError.ERR_NETWORK);

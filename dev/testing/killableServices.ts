@@ -13,8 +13,9 @@ export function createKillableServices(services: AppServices) {
   function guardService<Service extends object>(service: Service): Service {
     return new Proxy(service, {
       get(target, name: string) {
-        if (typeof target[name] !== 'function' || SYNCHRONOUS_METHODS.includes(name))
+        if (typeof target[name] !== 'function' || SYNCHRONOUS_METHODS.includes(name)) {
           return target[name];
+        }
         return (...parameters: unknown[]) => {
           remainingStepCount -= 1;
           return remainingStepCount < 0 ? NEVER : target[name](...parameters);

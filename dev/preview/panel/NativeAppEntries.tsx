@@ -34,8 +34,9 @@ function EntryList({ title, entries }: { title: string; entries: Entry[] }): Rea
 
 /** As a calendar app shows it: in the phone's time zone. */
 function formatEventTime(event: CalendarEvent): string {
-  if (event.allDay)
+  if (event.allDay) {
     return `All day, ${formatDate(event.start)} to ${formatDate(event.end ?? event.start)}`;
+  }
   const { startDate, endDate } = getEventInstants(event);
   return [startDate, endDate]
     .map((instant) => formatDateTime(toLocalDateTime(instant)))

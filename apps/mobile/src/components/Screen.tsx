@@ -12,33 +12,25 @@ type ScreenProps = {
   header?: ReactNode;
   /** The controls that stay at the bottom. Toasts appear just above them. */
   footer?: ReactNode;
-  /** Extends the body under the status bar and the home bar. */
+  /** Extends the body under the status bar, and in a tab also under the home bar. */
   isFullScreen?: boolean;
-  /** The content then keeps itself clear of the status bar. */
-  extendsUnderStatusBar?: boolean;
   children: ReactNode;
 };
 
 /** Keeps a screen clear of the status bar and the home bar. */
-export function Screen({
-  header,
-  footer,
-  extendsUnderStatusBar,
-  isFullScreen = false,
-  children,
-}: ScreenProps): ReactNode {
+export function Screen({ header, footer, isFullScreen = false, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const topInset = Math.max(useSafeAreaInsets().top, spacing.xs);
-  const paddingTop = extendsUnderStatusBar ? 0 : topInset;
+  const paddingTop = isFullScreen ? 0 : topInset;
   const bottomInset = useBottomInset();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = isAboveTabBar ? 0 : bottomInset;
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = isTab ? 0 : bottomInset;
   return (
-    <View style={[styles.screen, !isFullScreen && { paddingTop, paddingBottom }]}>
+    <View style={[styles.screen, { paddingTop, paddingBottom }]}>
       {header}
       <View style={styles.body}>
         {children}
-        <ToastHost bottomInset={isFullScreen ? bottomInset : 0} />
+        <ToastHost bottomInset={isFullScreen && isTab ? bottomInset : 0} />
       </View>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
     </View>

@@ -1,5 +1,5 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { parseISO } from 'date-fns/parseISO';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import type { LocalDateTime } from '../api/generated';
 import { HOUR_MS } from './localTime';

@@ -10,9 +10,12 @@ import type {
 } from '../api/generated';
 import type { FieldEdits } from './fields/descriptors';
 
-export type CaptureStatus = 'pending' | 'blockedSensitive' | 'extracting' | 'ready' | 'failed';
+type CaptureStatus = 'pending' | 'blockedSensitive' | 'extracting' | 'ready' | 'failed';
 
-/** What a `pending` capture waits for. The queue skips `consent` and `quota`. */
+/**
+ * What a `pending` capture waits for, or what an `extracting` one waited for.
+ * The queue skips `consent` and `quota`.
+ */
 export type PendingReason = 'unchecked' | 'consent' | 'queued' | 'connection' | 'quota';
 
 /** The result of the on-device check. The user's consent turns `unsure` into `clear`. */

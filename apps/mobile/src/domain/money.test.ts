@@ -27,6 +27,7 @@ test.each([
   ['0,00', 'amountNotPositive'],
   ['-12.90', 'amountNotPositive'],
   ['1.204', 'ambiguousAmount'],
+  ['4,750', 'ambiguousAmount'],
   ['12.3456', 'tooManyDecimals'],
   ['0.125', 'tooManyDecimals'],
   ['twelve', 'invalidAmount'],

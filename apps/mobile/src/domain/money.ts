@@ -7,18 +7,23 @@ const CURRENCY_MARK = String.raw`(?:[a-z]{0,2}[$€£¥₹₩₺₽₪฿₫₱�
 const CURRENCY_AFFIX_PATTERN = new RegExp(`^${CURRENCY_MARK}|${CURRENCY_MARK}$`, 'gi');
 /** Plain digits, or groups of three (two in the Indian system) with one kind of separator. */
 const NUMBER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d{0,2}))?$/;
-/** "1.204" is 1204 in German, and an amount with too many decimals in English. */
-const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
+/** "1.204" and "1,204" are each 1204 in one locale, and have too many decimals in another. */
+const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** With these currencies, a comma always separates thousands. */
+const COMMA_GROUPED_AMOUNT_PATTERN = /^[$£¥₹₩]\s*\d+,|,\d+\s*[円元]$/;
 
 /** Parses an amount as people type it ("23,40", "€ 1.204,50") into a decimal string. */
 export function parseAmount(text: string): ParseResult {
-  const number = text.normalize('NFKC').trim().replace(CURRENCY_AFFIX_PATTERN, '').trim();
+  const normalizedText = text.normalize('NFKC').trim();
+  const number = normalizedText.replace(CURRENCY_AFFIX_PATTERN, '').trim();
   if (/^[-−]/.test(number)) return { error: 'amountNotPositive' };
-  if (AMBIGUOUS_NUMBER_PATTERN.test(number)) return { error: 'ambiguousAmount' };
+  if (AMBIGUOUS_NUMBER_PATTERN.test(number) && !COMMA_GROUPED_AMOUNT_PATTERN.test(normalizedText))
+    return { error: 'ambiguousAmount' };
 
   const match = /\d/.test(number) ? NUMBER_PATTERN.exec(number) : null;
-  if (!match)
+  if (!match) {
     return { error: /^\d*[.,]\d{3,}$/.test(number) ? 'tooManyDecimals' : 'invalidAmount' };
+  }
   const [, integerPart = '', groupSeparator, decimalSeparator, fractionPart = ''] = match;
   if (groupSeparator && groupSeparator === decimalSeparator) return { error: 'invalidAmount' };
 

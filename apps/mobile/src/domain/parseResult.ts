@@ -1,4 +1,4 @@
-export type InputError =
+type InputError =
   | 'invalidAmount'
   | 'amountNotPositive'
   | 'tooManyDecimals'

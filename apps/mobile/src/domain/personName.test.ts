@@ -6,6 +6,8 @@ test.each([
   ['Okafor, Nia', 'Nia', 'Okafor'],
   ['Nia Okafor, Ph.D.', 'Nia', 'Okafor'],
   ['João da Silva', 'João', 'da Silva'],
+  ['Jane Smith, JD, P.E.', 'Jane', 'Smith'],
+  ['Dr. med. Hans Müller', 'Hans', 'Müller'],
   ['Lin Ma', 'Lin', 'Ma'],
   ['Zoë', 'Zoë', ''],
   ['山田 太郎', '太郎', '山田'],

@@ -1,8 +1,8 @@
-import { getDisplayValue } from '../domain/fields/cardValues';
+import { getDisplayValue, parseValue } from '../domain/fields/cardValues';
 import { getFieldDescriptor } from '../domain/fields/descriptors';
-import { type CardSource, hasTimeOfDay, isSwitchOn } from '../domain/fields/drafts';
-import type { FieldPath } from '../domain/fields/fieldPath';
-import { formatDate, formatDateTime } from './formatters';
+import { type CardSource, getDraftText, hasTimeOfDay, isSwitchOn } from '../domain/fields/drafts';
+import { type FieldPath, getTextFormat } from '../domain/fields/fieldPath';
+import { formatAmount, formatDate, formatDateTime } from './formatters';
 import { i18n } from './i18n';
 
 export function getOptionLabel(option: string): string {
@@ -26,5 +26,6 @@ export function formatFieldValue(source: CardSource, path: FieldPath): string {
   if (type === 'date' || type === 'dateTime') {
     return hasTimeOfDay(source, path.fieldId) ? formatDateTime(value) : formatDate(value);
   }
-  return value;
+  const isAmount = getTextFormat(path) === 'amount' && !parseValue(source, path).error;
+  return isAmount ? formatAmount(value, getDraftText(source, { fieldId: 'currency' })) : value;
 }

@@ -1,7 +1,7 @@
 import type { Entitlement } from '../domain/entitlement';
 import type { Product } from '../domain/product';
 
-export type StoreEntitlement = Omit<Entitlement, 'lastCheckedAt'>;
+type StoreEntitlement = Omit<Entitlement, 'lastCheckedAt'>;
 
 /** Each method rejects if the store cannot be reached or refuses the request. */
 export type Billing = {

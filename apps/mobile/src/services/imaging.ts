@@ -3,7 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import type { LocalDateTime, TextLine } from '../api/generated';
 import type { Rectangle, Size } from '../domain/imageGeometry';
 
-export type ImageFile = Size & { uri: string };
+type ImageFile = Size & { uri: string };
 
 /** A temporary file in any format, possibly with an EXIF orientation. */
 export type SourcePhoto = {

@@ -22,7 +22,7 @@ export type Calendar = {
 };
 
 /** Android has no reminders store: a dated reminder goes to the calendar, an undated one is shared. */
-export type SavedReminder =
+type SavedReminder =
   { destination: 'reminders' | 'calendar'; id: string } | { destination: 'shareSheet'; id: null };
 
 export type Reminders = {

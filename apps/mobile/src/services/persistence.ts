@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export type SqlConnection = {
   /** Executes one statement and returns its rows as arrays of column values. */

@@ -80,6 +80,13 @@ export function listPendingCaptureIds(
   return listCaptureIds(database, isPendingFor([reason]));
 }
 
+export function listUncheckedCaptureIds(database: Database): Promise<string[]> {
+  return listCaptureIds(
+    database,
+    and(eq(captures.status, 'pending'), eq(captures.sensitivity, 'unchecked')),
+  );
+}
+
 /** Includes the captures whose extraction was interrupted. */
 export function listUploadableCaptureIds(database: Database): Promise<string[]> {
   return listCaptureIds(

@@ -5,11 +5,13 @@ import type { AppRuntime } from './runtime';
 /** Asks the store for the entitlement and returns whether it is active. Rejects if that fails. */
 export async function refreshEntitlement(runtime: AppRuntime): Promise<boolean> {
   const { billing, clock } = runtime.services;
-  const storeEntitlement = await billing.getEntitlement();
-  const now = clock.getNow();
-  await runtime.entitlement.saveState({ ...storeEntitlement, lastCheckedAt: now.toISOString() });
+  await runtime.locks.entitlement.runExclusive(async () => {
+    const storeEntitlement = await billing.getEntitlement();
+    const lastCheckedAt = clock.getNow().toISOString();
+    await runtime.entitlement.saveState({ ...storeEntitlement, lastCheckedAt });
+  });
 
-  const isActive = isEntitlementActive(runtime.entitlement.getState(), now);
+  const isActive = isEntitlementActive(runtime.entitlement.getState(), clock.getNow());
   if (isActive) await resumeCapturesWaitingForQuota(runtime);
   return isActive;
 }

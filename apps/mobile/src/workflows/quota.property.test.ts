@@ -24,8 +24,9 @@ async function listCaptureIds({ runtime }, statuses) {
 function withCapture(statuses, runOperation) {
   return async (app, choice) => {
     const captureIds = await listCaptureIds(app, statuses);
-    if (captureIds.length > 0)
+    if (captureIds.length > 0) {
       await runOperation(app.runtime, captureIds[choice % captureIds.length]);
+    }
   };
 }
 

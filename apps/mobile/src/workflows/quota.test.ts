@@ -5,7 +5,7 @@ import { runAction } from './actions/runAction';
 import { changeKind } from './capture/changeKind';
 import { importPhotos } from './capture/createCapture';
 import { resumeCapture } from './capture/resumeCapture';
-import { purchaseProduct } from './plan';
+import { purchaseProduct, refreshEntitlement } from './plan';
 
 async function startWithUsedQuota(usedCount, deviceState) {
   const context = await startRuntime(deviceState);
@@ -82,6 +82,30 @@ describe('at zero', () => {
     expect(await readCapture(id)).toMatchObject({ pendingReason: 'consent' });
   });
 
+  test('a payment card is blocked at launch if the app was killed during its check', async () => {
+    const { takePhoto, restartRuntime, services } = await startWithUsedQuota(15);
+    jest
+      .spyOn(services.textRecognizer, 'recognizeLines')
+      .mockReturnValueOnce(new Promise(() => undefined));
+    const { captureId } = await takePhoto(PHOTOS.paymentCard);
+    await flushPromises();
+
+    const { readCapture } = await restartRuntime();
+
+    expect(await readCapture(captureId)).toMatchObject({ status: 'blockedSensitive' });
+  });
+
+  test("photos that are imported offline do not spend next month's quota", async () => {
+    const { runtime, imaging, device, apiStub } = await startWithUsedQuota(15, { isOnline: false });
+    const photos = [1, 2].map(() => ({ uri: imaging.createPhoto(PHOTOS.receipt) }));
+    await importPhotos(runtime, photos, () => undefined);
+
+    device.setState({ fixedTime: '2027-02-01T08:00:00', isOnline: true });
+    await flushPromises();
+
+    expect(apiStub.requests).toEqual([]);
+  });
+
   test('a Wi-Fi code is still read', async () => {
     const { processPhoto } = await startWithUsedQuota(15);
 
@@ -147,4 +171,29 @@ test('a plan that the store reports as expired ends at launch', async () => {
   const { takePhoto } = await restartRuntime();
 
   expect((await takePhoto()).status).toBe('needsQuota');
+});
+
+test('returning to a month that is used up gives no further capture', async () => {
+  const { processPhoto, takePhoto, device } = await startRuntime();
+  for (let index = 0; index < 15; index += 1) await processPhoto();
+  device.setState({ fixedTime: '2027-02-01T01:00:00' });
+  await processPhoto();
+
+  device.setState({ fixedTime: '2027-01-31T20:00:00' });
+
+  expect((await takePhoto()).status).toBe('needsQuota');
+});
+
+test('a slow entitlement reply from before a purchase does not undo it', async () => {
+  const { runtime, services } = await startRuntime();
+  const staleReply = flushPromises().then(() => ({
+    active: false,
+    productId: null,
+    expiresAt: null,
+  }));
+  jest.spyOn(services.billing, 'getEntitlement').mockReturnValueOnce(staleReply);
+
+  await Promise.all([refreshEntitlement(runtime), purchaseProduct(runtime, 'inkhop.monthly')]);
+
+  expect(runtime.entitlement.getState().active).toBe(true);
 });

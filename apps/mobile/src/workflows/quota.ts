@@ -4,7 +4,10 @@ import { addCountedCaptures, getRemainingCaptureCount, getUsedCaptureCount } fro
 import { listCountedCaptureIds } from '../storage/captures';
 import type { WorkflowContext } from './workflowContext';
 
-export function hasRemainingQuota({ services, quota, entitlement }: WorkflowContext): boolean {
+export async function hasRemainingQuota(context: WorkflowContext): Promise<boolean> {
+  const { services, quota, entitlement } = context;
+  // A flight west can return the phone to a month that the quota record has left.
+  await syncQuota(context);
   const now = services.clock.getNow();
   return (
     isEntitlementActive(entitlement.getState(), now) ||

@@ -31,21 +31,11 @@ export function startBackgroundWork(runtime: AppRuntime): () => void {
     refreshEntitlement(runtime).catch(() => undefined);
   }
 
-  function applyCrashReportSetting(): void {
-    const { crashReports, installId } = runtime.settings.getState();
-    void (crashReports ? crashReporter.startReporting(installId) : crashReporter.stopReporting());
-  }
-
-  applyCrashReportSetting();
   resumeWork();
   deleteOrphanFiles(runtime).catch(crashReporter.reportError);
   fileStore.deleteAllTemporaryFiles().catch(crashReporter.reportError);
 
-  const subscriptions = [
-    appLifecycle.subscribe(resumeWork),
-    connectivity.subscribe(resumeWork),
-    runtime.settings.subscribe(applyCrashReportSetting),
-  ];
+  const subscriptions = [appLifecycle.subscribe(resumeWork), connectivity.subscribe(resumeWork)];
   const sweepTimer = setInterval(sweepBlockedCaptures, BLOCKED_SWEEP_INTERVAL_MS);
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());

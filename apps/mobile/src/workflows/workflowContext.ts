@@ -28,18 +28,28 @@ export type WorkflowContext = {
     check: Mutex;
     /** Held from the quota check until the capture is counted. */
     upload: Mutex;
+    /** Held during an entitlement check, so that a slow, older reply cannot undo a purchase. */
+    entitlement: Mutex;
   };
 };
 
 export async function openWorkflowContext(services: AppServices): Promise<WorkflowContext> {
-  const { keyValueStore } = services;
-  const [database, settings, quota, entitlement] = await Promise.all([
+  const { keyValueStore, crashReporter } = services;
+  const settings = await openPersistedStore(keyValueStore, {
+    key: 'settings',
+    schema: settingsSchema,
+    defaults: createDefaultSettings(services.createUuid(), services.locale),
+  });
+
+  function applyCrashReportSetting({ crashReports, installId }: Settings): void {
+    void (crashReports ? crashReporter.startReporting(installId) : crashReporter.stopReporting());
+  }
+  // Before the database opens, so that a failure to open it is reported.
+  applyCrashReportSetting(settings.getState());
+  settings.subscribe(applyCrashReportSetting);
+
+  const [database, quota, entitlement] = await Promise.all([
     services.openSqlConnection().then(openDatabase),
-    openPersistedStore(keyValueStore, {
-      key: 'settings',
-      schema: settingsSchema,
-      defaults: createDefaultSettings(services.createUuid(), services.locale),
-    }),
     openPersistedStore(keyValueStore, {
       key: 'quota',
       schema: quotaSchema,
@@ -60,6 +70,11 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
     entitlement,
     activeUpload: createStore<ActiveUpload | null>(() => null),
     runningActionKeys: new Set(),
-    locks: { files: new Mutex(), check: new Mutex(), upload: new Mutex() },
+    locks: {
+      files: new Mutex(),
+      check: new Mutex(),
+      upload: new Mutex(),
+      entitlement: new Mutex(),
+    },
   };
 }

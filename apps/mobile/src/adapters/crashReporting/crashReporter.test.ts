@@ -1,7 +1,7 @@
 /** Runs the real Sentry client, and inspects the requests that its transport sends. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
-import { appLifecycle } from '../appLifecycle';
 import { createCrashReporter } from './crashReporter';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,8 +24,7 @@ let reporters = [];
 
 beforeEach(async () => {
   global.fetch = jest.fn().mockResolvedValue({ status: 200, headers: new Map() });
-  jest.spyOn(appLifecycle, 'isForeground').mockReturnValue(true);
-  jest.spyOn(appLifecycle, 'subscribe').mockReturnValue(() => undefined);
+  AppState.currentState = 'active';
   await AsyncStorage.clear();
 });
 
@@ -110,7 +109,7 @@ test('nothing is sent without a DSN', async () => {
 
 describe('a report that could not be delivered', () => {
   async function reportOffline() {
-    appLifecycle.isForeground.mockReturnValue(false);
+    AppState.currentState = 'background';
     fetch.mockRejectedValueOnce(new Error('offline'));
     const reporter = await startReporter();
     reporter.reportError(new RangeError('message'));

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { makeFetchTransport } from '@sentry/browser';
 import * as Sentry from '@sentry/react-native';
 import Constants from 'expo-constants';
+import { AppState } from 'react-native';
 
 import type { CrashReporter } from '../../services/crashReporter';
 import { appLifecycle } from '../appLifecycle';
@@ -13,7 +14,8 @@ import { createUnsentReports } from './unsentReports';
 const FOREGROUND_MARKER_KEY = 'crashReporting.isForeground';
 
 function updateForegroundMarker(): Promise<void> {
-  return appLifecycle.isForeground()
+  // On iOS an app is `inactive` in the app switcher, where the user may quit it.
+  return AppState.currentState === 'active'
     ? AsyncStorage.setItem(FOREGROUND_MARKER_KEY, 'true')
     : AsyncStorage.removeItem(FOREGROUND_MARKER_KEY);
 }
@@ -72,9 +74,10 @@ export function createCrashReporter(dsn = process.env.EXPO_PUBLIC_SENTRY_DSN): C
   return {
     async startReporting(installId) {
       if (!dsn || reporting) return;
+      const subscription = AppState.addEventListener('change', () => void updateForegroundMarker());
       const stopMonitors = [
         startFreezeMonitor(appLifecycle, () => reportWithoutStack('JavaScriptFreeze')),
-        appLifecycle.subscribe(() => void updateForegroundMarker()),
+        () => subscription.remove(),
       ];
       reporting = { installId, stopMonitors };
       initializeSentry();

@@ -58,6 +58,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.background,
+    // Separates the sheet from the scrim in the dark theme.
+    boxShadow: `0 0 0 1px ${colors.divider}`,
   },
   handle: {
     alignSelf: 'center',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from './toastStore';
@@ -9,6 +10,8 @@ export function useSaveErrorHandler(): (error: unknown) => void {
   const { crashReporter } = useServices();
   return (error) => {
     crashReporter.reportError(error);
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     showToast({ type: 'error', message: t('common.saveFailed') });
   };
 }

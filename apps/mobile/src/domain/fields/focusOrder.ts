@@ -28,5 +28,6 @@ export function listFocusablePaths(source: CardSource, activePath: FieldPath | n
       descriptor.columns.map(({ name }) => ({ fieldId, cell: { entryKey, column: name } })),
     );
   });
-  return [...paths, { fieldId: 'dueAt' }];
+  // The reminder time is not read from the photo, so Next does not lead to it.
+  return activePath?.fieldId === 'dueAt' ? [...paths, activePath] : paths;
 }

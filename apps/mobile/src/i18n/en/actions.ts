@@ -8,7 +8,7 @@ export const actions = {
     created: 'Added to Contacts.',
     updated: 'Contact updated.',
     failed: "Couldn't save the contact. Try again.",
-    duplicateTitle: 'Already in your contacts?',
+    duplicateTitle: 'Already in Contacts?',
     duplicate: '{{name}} has the same phone or email. Updating adds to it and erases nothing.',
     unnamedContact: 'A contact',
     merge: 'Update that contact',
@@ -29,8 +29,8 @@ export const actions = {
     created: {
       reminders: 'Added to Reminders.',
       calendar: 'Added to your calendar, with an alert.',
-      shareSheet: 'It has no date, so pick your task app to keep it.',
     },
+    shared: 'It has no date, so pick your task app to keep it.',
     updated: 'Reminder updated.',
     failed: "Couldn't save the reminder. Try again.",
   },

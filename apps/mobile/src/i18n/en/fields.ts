@@ -55,7 +55,7 @@ export const inputErrors = {
   invalidAmount: 'Enter an amount like 23.40.',
   amountNotPositive: 'Enter an amount above zero.',
   tooManyDecimals: 'Use at most two decimal places.',
-  ambiguousAmount: 'Use at most two decimal places, or leave out the thousands dot.',
+  ambiguousAmount: 'Use at most two decimal places, or leave out the thousands separator.',
   invalidPhone: 'Enter a number with only digits, +, spaces and dashes.',
   invalidEmail: 'Enter an email like name@example.com.',
   invalidUrl: 'Enter a website like example.com.',

@@ -34,7 +34,7 @@ export const plan = {
   },
   loading: 'Loading plans',
   unavailableTitle: "The store isn't available",
-  unavailableMessage: 'Everything you captured still works. Try again later.',
+  unavailableMessage: 'Your captures still work. Try again later.',
   purchased: "You're on Unlimited. Thank you!",
   purchasePending: 'The store is confirming your purchase. Your plan starts once it does.',
   purchaseFailed: "The purchase didn't go through. Try again.",

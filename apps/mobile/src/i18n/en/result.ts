@@ -33,7 +33,7 @@ export const result = {
     readOnPhone: 'Read on this phone',
     noQuotaUsed: "This didn't use a capture.",
     medicineTitle: 'Check against the label.',
-    medicineMessage: 'A photo can be misread. Ask a pharmacist if unsure.',
+    medicineMessage: 'A photo can be misread.',
   },
   kind: {
     button: 'Kind: {{kind}}',

@@ -23,7 +23,7 @@ export const settings = {
     },
     upload: {
       title: 'What leaves this phone',
-      body: 'A smaller copy of each photo without its location, the text on it, when it was taken, and your language and currency. Also the text you translate and the questions you type or speak. Each request has a random install ID. Wi-Fi QR codes are read here and never sent.',
+      body: 'A smaller copy of each photo, its text and time, and your language and currency, but never its location. Also the text you translate and the questions you type or speak. Each request has a random install ID. Wi-Fi QR codes are read here, and sent only if you change their kind.',
     },
     server: {
       title: 'What the server keeps',

@@ -93,15 +93,17 @@ function CaptureSummary({ capture }: { capture: CaptureEntry }): ReactNode {
 
 function NoteSummary({ note }: { note: NoteEntry }): ReactNode {
   const { t } = useTranslation();
+  // A note from a Wi-Fi card holds the password, which a list must not expose.
+  const previewLines = listPlainLines(note.excerpt).filter(
+    (line) => !line.startsWith(`${t('fields.password.label')}:`),
+  );
   return (
     <>
       <View style={useStyles().noteTile}>
         <Icon name="notes" size={26} color="amber" />
       </View>
       <EntryTexts title={note.title || t('notes.untitled')}>
-        <DetailLine
-          parts={[t('notes.note'), formatEntryTime(note), ...listPlainLines(note.excerpt)]}
-        />
+        <DetailLine parts={[t('notes.note'), formatEntryTime(note), ...previewLines]} />
       </EntryTexts>
       <Chevron />
     </>

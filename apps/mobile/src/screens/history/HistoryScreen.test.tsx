@@ -117,3 +117,15 @@ test('a note stays reachable after the last capture is deleted', async () => {
 
   expect(getRow(/Spring launch plan/)).toHaveTextContent(/Note · 12:00 · This week/);
 });
+
+test("the notes list does not show a Wi-Fi note's password", async () => {
+  const { captureCard, pressButton, pressElement, openTab } = await renderApp();
+  await captureCard('wifi');
+  await pressButton('Save note');
+  await pressButton('Back');
+  await openTab('History');
+
+  await pressElement('radio', 'Notes');
+
+  expect(screen.getByRole('button', { name: 'CasaLimone_5G' })).not.toHaveTextContent(/lago-sole/);
+});

@@ -51,7 +51,7 @@ export function UpgradeScreen({ navigation }: StackScreenProps<'Upgrade'>): Reac
 
   return (
     <Screen
-      extendsUnderStatusBar
+      isFullScreen
       footer={
         <PurchaseControls
           product={selectedProduct}

@@ -7,7 +7,7 @@ import type { WorkflowContext } from '../workflowContext';
 /** The user's answer when the entry that an action would write already exists. */
 export type DuplicateChoice = 'merge' | 'addNew';
 
-export type WriteRequest<Input> = {
+type WriteRequest<Input> = {
   capture: Capture;
   input: Input;
   /** The earlier run of this action, if its entry still exists. */
@@ -18,6 +18,8 @@ export type WriteRequest<Input> = {
 /** Each `message` is shown to the user. */
 export type WriteResult<Input = unknown> =
   | ({ status: 'written'; message: string } & Omit<CompletedAction<Input>, 'input'>)
+  // The share sheet does not report whether anything was saved, so the action stays not done.
+  | { status: 'shared'; message: string }
   | { status: 'duplicate'; message: string }
   | { status: 'failed'; message: string }
   | { status: 'needsSystemSettings' }

@@ -32,3 +32,13 @@ test("clearing an event's reminder time gives an undated reminder", async () => 
 test('a reminder never holds a Wi-Fi password', async () => {
   expect((await createReminder(await startCard('wifi'))).notes).toBe('Security: WPA');
 });
+
+test('a reminder that went to the share sheet is not marked as done', async () => {
+  const { pressAction, readCard, services } = await startCard('businessCard');
+  jest
+    .spyOn(services.reminders, 'saveReminder')
+    .mockResolvedValue({ destination: 'shareSheet', id: null });
+
+  expect((await pressAction('createReminder')).status).toBe('shared');
+  expect((await readCard()).completedActions).toEqual({});
+});

@@ -1,6 +1,7 @@
 import type { Reminder } from '../../domain/calendarEvent';
 import { getCardFields } from '../../domain/fields/cardValues';
 import { getDraftText } from '../../domain/fields/drafts';
+import { createPasswordRedactor } from '../../domain/passwordRedaction';
 import { i18n } from '../../i18n/i18n';
 import type { ActionDefinition } from './actionDefinition';
 import { getEntryTitle, listDetailFieldIds, listLabelledLines } from './cardText';
@@ -11,10 +12,11 @@ export const createReminderAction: ActionDefinition<Reminder> = {
   readInput(capture) {
     // A reminder appears on the lock screen, so it never holds a Wi-Fi password.
     const fieldIds = listDetailFieldIds(capture).filter((id) => id !== 'password');
+    const redactPasswords = createPasswordRedactor(capture);
     return {
       input: {
-        title: getEntryTitle(capture),
-        notes: listLabelledLines(capture, fieldIds).join('\n'),
+        title: redactPasswords(getEntryTitle(capture)),
+        notes: redactPasswords(listLabelledLines(capture, fieldIds).join('\n')),
         dueAt: getDraftText(capture, { fieldId: 'dueAt' }) || null,
         timeZone: getCardFields(capture).timeZone ?? null,
       },
@@ -29,10 +31,12 @@ export const createReminderAction: ActionDefinition<Reminder> = {
   async writeEntry({ services }, { input, previous }) {
     const existingId = previous?.targetId ?? null;
     const { id, destination } = await services.reminders.saveReminder(input, existingId);
-    const message =
-      existingId && id
-        ? i18n.t('actions.createReminder.updated')
-        : i18n.t(`actions.createReminder.created.${destination}`);
+    if (destination === 'shareSheet') {
+      return { status: 'shared', message: i18n.t('actions.createReminder.shared') };
+    }
+    const message = existingId
+      ? i18n.t('actions.createReminder.updated')
+      : i18n.t(`actions.createReminder.created.${destination}`);
     return { status: 'written', message, targetId: id };
   },
 };

@@ -49,3 +49,14 @@ test("declining the system's confirmation leaves the action not done", async () 
 
   expect((await readCard()).completedActions).toEqual({});
 });
+
+test('after its password is cleared, a joined network is not joined with the old one', async () => {
+  const { pressAction, editText } = await startCard('wifi');
+  await pressAction('joinWifi');
+  await editText('password', '');
+
+  expect(await pressAction('joinWifi')).toEqual({
+    status: 'needsValue',
+    path: { fieldId: 'password' },
+  });
+});

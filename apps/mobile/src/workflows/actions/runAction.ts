@@ -1,6 +1,7 @@
 import type { ActionType } from '../../api/generated';
 import type { Capture } from '../../domain/capture';
 import { findInvalidPath } from '../../domain/fields/cardValues';
+import type { FieldId } from '../../domain/fields/descriptors';
 import type { FieldPath } from '../../domain/fields/fieldPath';
 import type { Settings } from '../../domain/settings';
 import type { PermissionName } from '../../services/system';
@@ -53,6 +54,10 @@ export function getActionState(
   return hasChanged ? 'outdated' : 'done';
 }
 
+function requestValue(fieldId: FieldId): ActionOutcome {
+  return { status: 'needsValue', path: { fieldId } };
+}
+
 async function executeAction(
   context: WorkflowContext,
   { captureId, type, duplicateChoice }: ActionRequest,
@@ -67,10 +72,8 @@ async function executeAction(
   const invalidPath = findInvalidPath(capture, action.validatedFieldIds);
   if (invalidPath) return { status: 'needsValue', path: invalidPath };
   const reading = action.readInput(capture, settings);
-  if ('missingFieldId' in reading && !completedAction) {
-    return { status: 'needsValue', path: { fieldId: reading.missingFieldId } };
-  }
-  // After a change of kind, the card may no longer have the fields of an action that is done.
+  // A done action still opens its entry, also if a change of kind has removed its fields.
+  if ('missingFieldId' in reading && !completedAction) return requestValue(reading.missingFieldId);
   const input = 'input' in reading ? reading.input : completedAction?.input;
 
   const targetId = completedAction?.targetId ?? null;
@@ -86,6 +89,7 @@ async function executeAction(
     return { status: 'alreadyDone', targetId: previous.targetId };
   }
 
+  if ('missingFieldId' in reading) return requestValue(reading.missingFieldId);
   const result = await action.writeEntry(context, { capture, input, previous, duplicateChoice });
   if (result.status === 'written') {
     const completion = { targetId: result.targetId, input, addedInput: result.addedInput };

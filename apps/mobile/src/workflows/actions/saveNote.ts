@@ -24,9 +24,9 @@ function buildNoteBody(capture: Capture): string {
   for (const id of listDetailFieldIds(capture)) {
     const texts = listFieldTexts(capture, id);
     if (id === 'body') sections.push(...texts);
-    else if (getFieldDescriptor(id).type === 'table')
+    else if (getFieldDescriptor(id).type === 'table') {
       sections.push(formatSection(getLabel(id), texts));
-    else details.push(...texts.map((text) => `**${getLabel(id)}:** ${text}`));
+    } else details.push(...texts.map((text) => `**${getLabel(id)}:** ${text}`));
   }
   const translatedBlocks = capture.translation?.blocks ?? [];
   const translationSection = formatSection(

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import {
-  listPendingCaptureIds,
+  listUncheckedCaptureIds,
   listUploadableCaptureIds,
   replacePendingReason,
 } from '../../storage/captures';
@@ -61,7 +61,7 @@ export function createCaptureQueue(context: WorkflowContext): CaptureQueue {
   function processCaptures(): Promise<void> {
     return mutex.runExclusive(async () => {
       try {
-        for (const captureId of await listPendingCaptureIds(database, 'unchecked')) {
+        for (const captureId of await listUncheckedCaptureIds(database)) {
           await checkCapture(context, captureId);
         }
         await extractCaptures();

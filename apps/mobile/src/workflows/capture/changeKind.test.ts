@@ -1,8 +1,8 @@
 import { PHOTOS } from '../../../../../dev/fakes/photos';
+import { startCard } from '../../../../../dev/testing/card';
 import { startRuntime } from '../../../../../dev/testing/runtime';
 import { getCardFields } from '../../domain/fields/cardValues';
 import { changeKind, enterDetailsByHand } from './changeKind';
-import { startCard } from '../../../../../dev/testing/card';
 
 test('changing the kind extracts again with a hint', async () => {
   const { runtime, captureId, readCard, apiStub } = await startCard('receipt');

@@ -44,6 +44,19 @@ describe('a payment card', () => {
     },
   );
 
+  test('with little text is blocked although another rotation could not be read', async () => {
+    const { processPhoto, services } = await startRuntime();
+    const { recognizeLines } = services.textRecognizer;
+    jest
+      .spyOn(services.textRecognizer, 'recognizeLines')
+      .mockImplementationOnce(recognizeLines)
+      .mockRejectedValue(new Error('out of memory'));
+
+    const capture = await processPhoto({ texts: ['4242 4242 4242 4242'] });
+
+    expect(capture.status).toBe('blockedSensitive');
+  });
+
   test('beside a Wi-Fi code is blocked', async () => {
     const { processPhoto } = await startRuntime();
 

@@ -16,7 +16,7 @@ import { findCapture, updateCapture } from '../../storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 import { blockCapture } from './blockCapture';
 import { addCutoutInBackground } from './cutout';
-import { recognizeText } from './recognizeText';
+import { isReadable, recognizeRotatedText, recognizeUprightText } from './recognizeText';
 
 type Inspection = { sensitivity: Sensitivity; textLines: TextLine[]; wifi: WifiFields | null };
 
@@ -32,14 +32,29 @@ function findWifiFields(barcodes: string[]): WifiFields | null {
   return barcodes.map(parseWifiCode).find((fields) => fields !== null) ?? null;
 }
 
+async function inspectText(
+  services: AppServices,
+  capture: Capture,
+  barcodes: string[],
+): Promise<Omit<Inspection, 'wifi'>> {
+  const textLines = await recognizeUprightText(services, capture);
+  let sensitivity = detectSensitiveContent({ lines: textLines, barcodes });
+  if (isReadable(textLines)) return { sensitivity, textLines };
+
+  for (const rotationDegrees of [90, 270, 180] as const) {
+    if (sensitivity === 'certain') break;
+    const lines = await recognizeRotatedText(services, capture, rotationDegrees);
+    const rotatedSensitivity = detectSensitiveContent({ lines, barcodes });
+    if (rotatedSensitivity !== 'clear') sensitivity = rotatedSensitivity;
+  }
+  return { sensitivity, textLines: [] };
+}
+
 async function inspectImage(services: AppServices, capture: Capture): Promise<Inspection> {
   const barcodes = await readBarcodes(services, capture);
   const wifi = findWifiFields(barcodes);
   try {
-    const { uprightLines, readings } = await recognizeText(services, capture);
-    const results = readings.map((lines) => detectSensitiveContent({ lines, barcodes }));
-    const severeResult = (['certain', 'unsure'] as const).find((level) => results.includes(level));
-    return { sensitivity: severeResult ?? 'clear', textLines: uprightLines, wifi };
+    return { ...(await inspectText(services, capture, barcodes)), wifi };
   } catch {
     return { ...FAILED_INSPECTION, wifi };
   }
@@ -83,7 +98,8 @@ export function checkCapture(context: WorkflowContext, captureId: string): Promi
       attemptCount: 0,
     }));
     if (capture.tileSourcePath) await services.fileStore.deleteFile(capture.tileSourcePath);
-    if (inspection.wifi || inspection.sensitivity === 'clear')
+    if (inspection.wifi || inspection.sensitivity === 'clear') {
       addCutoutInBackground(context, capture);
+    }
   });
 }

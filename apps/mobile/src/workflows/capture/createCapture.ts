@@ -11,6 +11,27 @@ export type CaptureOutcome = {
   status: 'accepted' | 'blocked' | 'needsConsent' | 'needsQuota';
 };
 
+/** Makes a new capture wait if it needs quota and there is none. Returns whether it waits. */
+async function deferIfOverQuota(runtime: AppRuntime, captureId: string): Promise<boolean> {
+  if ((await hasRemainingQuota(runtime)) || (await hasWifiCode(runtime, captureId))) return false;
+  await updateCapture(runtime.database, captureId, ({ status }) =>
+    status === 'pending' ? toPendingState('quota') : {},
+  );
+  return true;
+}
+
+async function checkNewCapture(
+  runtime: AppRuntime,
+  captureId: string,
+): Promise<CaptureOutcome['status']> {
+  // Upgrade opens at once. The queue still checks the photo, so that a payment card is blocked.
+  if (await deferIfOverQuota(runtime, captureId)) return 'needsQuota';
+  await checkCapture(runtime, captureId);
+  const capture = await findCapture(runtime.database, captureId);
+  if (capture?.status === 'blockedSensitive') return 'blocked';
+  return capture?.pendingReason === 'consent' ? 'needsConsent' : 'accepted';
+}
+
 /** Stores `photo`, checks it on the phone and queues it for extraction. */
 export async function createCapture(
   runtime: AppRuntime,
@@ -18,22 +39,11 @@ export async function createCapture(
   translation?: Translation,
 ): Promise<CaptureOutcome> {
   const captureId = await storePhoto(runtime, photo, translation);
-
-  if (!hasRemainingQuota(runtime) && !(await hasWifiCode(runtime, captureId))) {
-    await updateCapture(runtime.database, captureId, ({ status }) =>
-      status === 'pending' ? toPendingState('quota') : {},
-    );
-    // Not awaited, so that Upgrade opens at once. A payment card is still blocked and deleted.
-    checkCapture(runtime, captureId).catch(runtime.services.crashReporter.reportError);
-    return { captureId, status: 'needsQuota' };
+  try {
+    return { captureId, status: await checkNewCapture(runtime, captureId) };
+  } finally {
+    void runtime.queue.processCaptures();
   }
-
-  await checkCapture(runtime, captureId);
-  const capture = await findCapture(runtime.database, captureId);
-  if (capture?.status === 'blockedSensitive') return { captureId, status: 'blocked' };
-  if (capture?.pendingReason === 'consent') return { captureId, status: 'needsConsent' };
-  void runtime.queue.processCaptures();
-  return { captureId, status: 'accepted' };
 }
 
 /** Stores all `photos`, then leaves their checks and extraction to the queue. */
@@ -41,16 +51,15 @@ export async function importPhotos(
   runtime: AppRuntime,
   photos: SourcePhoto[],
   onProgress: (processedCount: number) => void,
-): Promise<{ failedCount: number }> {
+): Promise<{ failedCount: number; needsQuota: boolean }> {
   let failedCount = 0;
+  let needsQuota = false;
   for (const [index, photo] of photos.entries()) {
     onProgress(index);
-    try {
-      await storePhoto(runtime, photo);
-    } catch {
-      failedCount += 1;
-    }
+    const captureId = await storePhoto(runtime, photo).catch(() => null);
+    if (captureId === null) failedCount += 1;
+    else if (await deferIfOverQuota(runtime, captureId)) needsQuota = true;
   }
   void runtime.queue.processCaptures();
-  return { failedCount };
+  return { failedCount, needsQuota };
 }

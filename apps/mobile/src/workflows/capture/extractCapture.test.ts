@@ -164,6 +164,17 @@ describe('a failed request', () => {
     expect(await readCapture(id)).toMatchObject({ status: 'failed', failureReason: 'timeout' });
   });
 
+  test('that timed out while the app was in the background waits for a connection', async () => {
+    const { processPhoto, readCapture, apiStub, device } = await startRuntime();
+    apiStub.setState({ mode: 'noReply' });
+    const { id } = await processPhoto();
+
+    device.setState({ isForeground: false });
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await readCapture(id)).toMatchObject({ status: 'pending', pendingReason: 'connection' });
+  });
+
   test('succeeds on Retry', async () => {
     const { runtime, processPhoto, readCapture, apiStub } = await startRuntime();
     apiStub.setState({ mode: 'serverError' });

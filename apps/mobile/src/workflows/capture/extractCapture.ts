@@ -49,16 +49,23 @@ export async function extractCapture(
 
   await updateCapture(database, captureId, () => ({
     status: 'extracting',
-    pendingReason: null,
     attemptCount: capture.attemptCount + 1,
   }));
+  let wasSuspended = false;
+  const unsubscribe = context.services.appLifecycle.subscribe(() => {
+    wasSuspended = true;
+  });
   try {
     const refusal = await uploadCapture(context, captureId);
     if (refusal) await updateCapture(database, captureId, () => STATE_BY_REFUSAL[refusal]);
     return null;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    await updateCapture(database, captureId, (current) => getStateAfterError(current, error));
-    return error;
+    // The system closes a suspended app's connections, and its overdue timer fires on resume.
+    const cause = error.kind === 'timeout' && wasSuspended ? new ApiError('network') : error;
+    await updateCapture(database, captureId, (current) => getStateAfterError(current, cause));
+    return cause;
+  } finally {
+    unsubscribe();
   }
 }

@@ -9,15 +9,8 @@ const MIN_READABLE_CHARACTER_COUNT = 20;
 const MIN_READABLE_LINE_LENGTH = 4;
 const MIN_READABLE_CONFIDENCE = 0.8;
 
-type RecognizedText = {
-  /** The lines of the unrotated image, or none if it did not read well. */
-  uprightLines: TextLine[];
-  /** The lines of each rotation that was tried. */
-  readings: TextLine[][];
-};
-
 /** A recognizer returns nothing, or a few low-confidence fragments, for rotated text. */
-function isReadable(lines: TextLine[]): boolean {
+export function isReadable(lines: TextLine[]): boolean {
   const readableLines = lines.filter(
     ({ text, confidence }) =>
       text.length >= MIN_READABLE_LINE_LENGTH && (confidence ?? 1) >= MIN_READABLE_CONFIDENCE,
@@ -48,23 +41,24 @@ async function recognizeTiles(services: AppServices, uri: string): Promise<TextL
   return lines;
 }
 
-export async function recognizeText(
+export function recognizeUprightText(services: AppServices, capture: Capture): Promise<TextLine[]> {
+  const { fileStore, textRecognizer } = services;
+  if (capture.tileSourcePath)
+    return recognizeTiles(services, fileStore.getUri(capture.tileSourcePath));
+  const uri = fileStore.getUri(capture.imagePath);
+  return textRecognizer.recognizeLines({
+    uri,
+    width: capture.imageWidth,
+    height: capture.imageHeight,
+  });
+}
+
+export function recognizeRotatedText(
   services: AppServices,
   capture: Capture,
-): Promise<RecognizedText> {
-  if (capture.tileSourcePath) {
-    const lines = await recognizeTiles(services, services.fileStore.getUri(capture.tileSourcePath));
-    return { uprightLines: lines, readings: [lines] };
-  }
-
-  const uri = services.fileStore.getUri(capture.imagePath);
-  const image = { uri, width: capture.imageWidth, height: capture.imageHeight };
-  const uprightLines = await services.textRecognizer.recognizeLines(image);
-  const readings = [uprightLines];
-  if (isReadable(uprightLines)) return { uprightLines, readings };
-
-  for (const rotationDegrees of [90, 270, 180] as const) {
-    readings.push(await recognizeEditedCopy(services, uri, { rotationDegrees }));
-  }
-  return { uprightLines: [], readings };
+  rotationDegrees: RenderOptions['rotationDegrees'],
+): Promise<TextLine[]> {
+  return recognizeEditedCopy(services, services.fileStore.getUri(capture.imagePath), {
+    rotationDegrees,
+  });
 }

@@ -21,7 +21,7 @@ async function findUploadRefusal(
 ): Promise<UploadRefusal | null> {
   if (!(await context.services.fileStore.hasFile(capture.imagePath))) return 'imageMissing';
   if (capture.sensitivity !== 'clear') return 'needsConsent';
-  if (capture.countedMonthKey === null && !hasRemainingQuota(context)) return 'needsQuota';
+  if (capture.countedMonthKey === null && !(await hasRemainingQuota(context))) return 'needsQuota';
   return null;
 }
 

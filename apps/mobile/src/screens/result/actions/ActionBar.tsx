@@ -49,7 +49,7 @@ export function FurtherActions(): ReactNode {
   const actions = useCardActions().slice(ACTION_BAR_CAPACITY);
   if (actions.length === 0) return null;
   return (
-    <View style={[styles.pills, styles.wrappingPills]}>
+    <View style={styles.pills}>
       {actions.map((type) => (
         <ActionButton key={type} type={type} style={styles.pill} />
       ))}
@@ -59,7 +59,6 @@ export function FurtherActions(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { gap: 10 },
-  pills: { flexDirection: 'row', gap: spacing.sm },
-  wrappingPills: { flexWrap: 'wrap' },
-  pill: { flexGrow: 1, flexShrink: 1, minWidth: 68, gap: 5, paddingHorizontal: 6 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pill: { flexGrow: 1, gap: 5, paddingHorizontal: 6 },
 });

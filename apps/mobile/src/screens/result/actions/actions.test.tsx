@@ -72,3 +72,13 @@ test('a failed Wi-Fi join offers to copy the password', async () => {
   expect(await screen.findByText('Password copied.')).toBeOnTheScreen();
   expect(device.getState().clipboardText).toBe('lago-sole-48');
 });
+
+test('without a start, Create event opens its picker, and Done accepts the time shown', async () => {
+  const { captureCard, pressButton } = await renderApp();
+  await captureCard('poster', { fields: { start: null } });
+  await pressButton('Create event');
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('button', { name: 'Starts' })).toHaveTextContent(/9 Jan 2027, 13:00/);
+});

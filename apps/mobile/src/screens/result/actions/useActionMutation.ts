@@ -51,6 +51,9 @@ export function useActionMutation(
           actions: listEntryActions(outcome.targetId),
         });
         break;
+      case 'shared':
+        showToast({ type: 'success', message: outcome.message });
+        break;
       case 'alreadyDone':
         openEntry(type, outcome.targetId);
         break;

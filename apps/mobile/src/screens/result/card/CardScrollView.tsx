@@ -40,6 +40,7 @@ export function CardScrollView({ children }: { children: ReactNode }): ReactNode
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={CARET_CLEARANCE}
+        disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {

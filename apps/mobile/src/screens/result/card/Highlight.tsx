@@ -6,9 +6,10 @@ import type { Capture } from '../../../domain/capture';
 import { getCardFields } from '../../../domain/fields/cardValues';
 import { formatAmount, formatDate } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
+import type { TextVariant } from '../../../theme/typography';
 import { useCard, useCardTone } from './CardContext';
 
-const MAX_LARGE_VALUE_LENGTH = 6;
+const MAX_VALUE_LENGTHS = { total: 6, title: 9 };
 
 type HighlightTexts = { overline: string; value: string; detail: string };
 
@@ -39,6 +40,12 @@ export function getHighlight(capture: Capture): HighlightTexts | null {
   };
 }
 
+/** Returns the largest type in which `value` fits on one line beside the subject. */
+function getValueVariant(value: string): TextVariant {
+  if (value.length <= MAX_VALUE_LENGTHS.total) return 'total';
+  return value.length <= MAX_VALUE_LENGTHS.title ? 'title' : 'section';
+}
+
 export function Highlight(): ReactNode {
   const tone = useCardTone();
   const highlight = useCard(getHighlight);
@@ -48,9 +55,7 @@ export function Highlight(): ReactNode {
       <AppText variant="overline" color={tone}>
         {highlight.overline}
       </AppText>
-      <AppText variant={highlight.value.length > MAX_LARGE_VALUE_LENGTH ? 'title' : 'total'}>
-        {highlight.value}
-      </AppText>
+      <AppText variant={getValueVariant(highlight.value)}>{highlight.value}</AppText>
       <AppText variant="bodyStrong" color={tone}>
         {highlight.detail}
       </AppText>

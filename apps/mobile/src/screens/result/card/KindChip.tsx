@@ -11,8 +11,8 @@ import { Spinner } from '../../../components/ProgressRing';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { ConsentSheet } from '../../../components/sheets/SensitiveSheets';
 import { showToast } from '../../../components/toast/toastStore';
-import { useStackNavigation } from '../../../navigation/routes';
 import { getErrorMessage } from '../../../i18n/apiErrorText';
+import { useStackNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../state/RuntimeContext';
 import { kindAppearance } from '../../../theme/kindAppearance';
 import { getHitSlop, radii } from '../../../theme/metrics';
@@ -42,8 +42,9 @@ export function KindChip({ kind }: { kind: CaptureKind }): ReactNode {
     },
     onSuccess(refusal) {
       if (refusal === 'needsQuota') navigation.navigate('Upgrade');
-      if (refusal === 'imageMissing')
+      if (refusal === 'imageMissing') {
         showToast({ type: 'error', message: t('result.photoMissing') });
+      }
     },
     onError(error) {
       if (error instanceof ApiError && error.kind === 'cancelled') return;

@@ -60,6 +60,7 @@ export function EditorPanel({ path, children }: EditorPanelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 10, padding: spacing.md },
+  // The negative margin covers the dividers above and below.
+  panel: { zIndex: 1, gap: 10, marginVertical: -1, padding: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import type { FieldPath } from '../../../domain/fields/fieldPath';
+import { acceptProposedTime } from '../../../domain/fields/pickerValue';
+import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/useColors';
 import { useActivePath, useCardEditor } from '../card/CardContext';
@@ -12,9 +14,15 @@ import { useFieldNavigation } from './useFieldNavigation';
 function Toolbar({ path }: { path: FieldPath }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { setActivePath } = useCardEditor();
+  const { clock } = useServices();
+  const { setActivePath, saveChanges } = useCardEditor();
   const { isFocusable, previousPath, nextPath, confirmAndMoveTo } = useFieldNavigation(path);
   if (!isFocusable) return null;
+
+  function finishEditing(): void {
+    saveChanges((capture) => acceptProposedTime(capture, path, clock.getNow()));
+    confirmAndMoveTo(null);
+  }
 
   return (
     <View role="toolbar" style={styles.toolbar}>
@@ -37,7 +45,7 @@ function Toolbar({ path }: { path: FieldPath }): ReactNode {
       <Button
         label={t('common.done')}
         size="chip"
-        onPress={() => confirmAndMoveTo(null)}
+        onPress={finishEditing}
         style={styles.doneButton}
       />
     </View>

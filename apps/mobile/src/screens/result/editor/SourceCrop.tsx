@@ -15,15 +15,15 @@ import { createThemedStyles } from '../../../theme/useColors';
 import { useCaptureId, useCard, useCardTone } from '../card/CardContext';
 
 const CROP_HEIGHT = 98;
-const HIGHLIGHT_PADDING = 6;
+const HIGHLIGHT_SIDE_PADDING = 8;
 
-function toPositionStyle({ x, y, width, height }: Rectangle, padding = 0): ViewStyle {
+function toPositionStyle({ x, y, width, height }: Rectangle, sidePadding = 0): ViewStyle {
   return {
     position: 'absolute',
-    left: x - padding,
-    top: y - padding,
-    width: width + 2 * padding,
-    height: height + 2 * padding,
+    left: x - sidePadding,
+    top: y,
+    width: width + 2 * sidePadding,
+    height,
   };
 }
 
@@ -59,7 +59,9 @@ export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
               <View style={toPositionStyle(frame.image)}>
                 <StoredImage path={source.imagePath} style={styles.image} />
               </View>
-              <View style={[styles.highlight, toPositionStyle(frame.region, HIGHLIGHT_PADDING)]} />
+              <View
+                style={[styles.highlight, toPositionStyle(frame.region, HIGHLIGHT_SIDE_PADDING)]}
+              />
             </>
           )}
         </View>
@@ -85,5 +87,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   image: { flex: 1 },
-  highlight: { borderRadius: radii.textBlock, borderWidth: 2.5, borderColor: colors.accentFill },
+  highlight: {
+    borderRadius: radii.textBlock,
+    borderWidth: 2.5,
+    borderColor: colors.accentFill,
+    // The spread dims everything around the region.
+    boxShadow: `0 0 0 400px ${colors.cropDimming}`,
+  },
 }));

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ErrorText } from '../../../components/ErrorText';
-import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import type { Column, ColumnName, FieldId } from '../../../domain/fields/descriptors';
 import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { spacing } from '../../../theme/metrics';
+import { radii, spacing } from '../../../theme/metrics';
+import { useForegroundColor } from '../../../theme/useColors';
 import { useActivePath, useCard, useCardEditor, useCardTone } from '../card/CardContext';
 import { EditorPanel } from '../editor/EditorPanel';
 import { TextEditor } from '../editor/TextEditor';
@@ -24,7 +24,7 @@ function useTranslatedText(text: string): string {
 }
 
 function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }): ReactNode {
-  const tone = useCardTone();
+  const bulletColor = useForegroundColor(useCardTone());
   const { setActivePath } = useCardEditor();
   const name = useFieldDisplay(getPath('name'));
   const amount = useFieldDisplay(getPath(isDish ? 'price' : 'amount'));
@@ -35,7 +35,7 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
 
   return (
     <Row onPress={() => setActivePath(getPath('name'))}>
-      <Icon name="editPencil" color={tone} />
+      <View style={[styles.bullet, { backgroundColor: bulletColor }]} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{translatedName}</AppText>
         {details.length > 0 && (
@@ -51,6 +51,7 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
         </AppText>
         {name.isGuess && <EditIndicator isGuess />}
       </View>
+      {!name.isGuess && <EditIndicator isGuess={false} />}
     </Row>
   );
 }
@@ -74,6 +75,7 @@ export function TableEntry({ fieldId, entryKey, columns }: TableEntryProps): Rea
 }
 
 const styles = StyleSheet.create({
+  bullet: { width: 6, height: 6, margin: 7, borderRadius: radii.full },
   texts: { flex: 1 },
   amount: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '40%' },
 });

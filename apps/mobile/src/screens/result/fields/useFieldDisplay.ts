@@ -1,10 +1,8 @@
-import { DEFAULT_EVENT_DURATION_MS } from '../../../domain/calendarEvent';
 import type { Capture } from '../../../domain/capture';
 import { parseValue } from '../../../domain/fields/cardValues';
-import { getDraftText } from '../../../domain/fields/drafts';
 import { isEndAssumed, isUnconfirmedGuess } from '../../../domain/fields/editing';
 import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { addWallClockDuration } from '../../../domain/localTime';
+import { getAssumedEnd } from '../../../domain/fields/pickerValue';
 import { formatFieldValue, getFieldLabel } from '../../../i18n/fieldText';
 import { formatDateTime } from '../../../i18n/formatters';
 import { i18n } from '../../../i18n/i18n';
@@ -15,9 +13,8 @@ type ValueDisplay = { value: string; isGuess: boolean; hint?: string; error?: st
 function getValueDisplay(capture: Capture, path: FieldPath): ValueDisplay {
   const isGuess = isUnconfirmedGuess(capture, path);
   if (path.fieldId === 'end' && isEndAssumed(capture)) {
-    const start = getDraftText(capture, { fieldId: 'start' });
     const hint = i18n.t(`result.assumedEnd.${capture.kind === 'poster' ? 'poster' : 'other'}`);
-    const value = formatDateTime(addWallClockDuration(start, DEFAULT_EVENT_DURATION_MS));
+    const value = formatDateTime(getAssumedEnd(capture));
     return { value, isGuess, hint: isGuess ? hint : undefined };
   }
   const { error } = parseValue(capture, path);

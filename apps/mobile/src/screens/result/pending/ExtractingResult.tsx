@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { CheckMark } from '../../../components/CheckMark';
 import { ProgressRing, Spinner } from '../../../components/ProgressRing';
+import { DeleteCaptureSheet } from '../../../components/sheets/DeleteCaptureSheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { useSaveErrorHandler } from '../../../components/toast/useSaveErrorHandler';
 import type { Capture } from '../../../domain/capture';
@@ -47,22 +47,24 @@ function SkeletonRow({ valueWidth }: { valueWidth: number }): ReactNode {
   );
 }
 
-export function ExtractingResult({ capture }: { capture: Capture }): ReactNode {
+type ExtractingResultProps = { capture: Capture; isSent: boolean };
+
+export function ExtractingResult({ capture, isSent }: ExtractingResultProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const handleSaveError = useSaveErrorHandler();
-  const upload = useStore(runtime.activeUpload);
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const isChecked = capture.sensitivity === 'clear';
-  const isSent = upload?.captureId === capture.id && upload.isSent;
   const unsentStage = capture.pendingReason === 'queued' ? 'queued' : 'sending';
 
+  function cancelExtraction(): void {
+    // After a wait, this button appears by itself where another one was, so a tap may be unintended.
+    if (capture.pendingReason === 'connection') setIsConfirmingCancel(true);
+    else deleteCapture(runtime, capture.id).catch(handleSaveError);
+  }
+
   const cancelButton = (
-    <Button
-      label={t('common.cancel')}
-      variant="outline"
-      size="medium"
-      onPress={() => void deleteCapture(runtime, capture.id).catch(handleSaveError)}
-    />
+    <Button label={t('common.cancel')} variant="outline" size="medium" onPress={cancelExtraction} />
   );
   return (
     <PendingLayout
@@ -89,6 +91,9 @@ export function ExtractingResult({ capture }: { capture: Capture }): ReactNode {
         <Divider />
         <SkeletonRow valueWidth={124} />
       </Card>
+      {isConfirmingCancel && (
+        <DeleteCaptureSheet captureId={capture.id} onClose={() => setIsConfirmingCancel(false)} />
+      )}
     </PendingLayout>
   );
 }

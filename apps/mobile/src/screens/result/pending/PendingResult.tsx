@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import {
   type SensitiveDecision,
   SensitivePrompt,
 } from '../../../components/sheets/SensitivePrompt';
 import { useStackNavigation } from '../../../navigation/routes';
+import { useRuntime } from '../../../state/RuntimeContext';
 import { useCapture } from '../../../state/useCapture';
 import { ExtractingResult } from './ExtractingResult';
 import { FailedResult } from './FailedResult';
@@ -15,6 +17,10 @@ import { WaitingForConnection, WaitingForQuota } from './WaitingResult';
 export function PendingResult({ captureId }: { captureId: string }): ReactNode {
   const navigation = useStackNavigation();
   const capture = useCapture(captureId, (storedCapture) => storedCapture);
+  const isSent = useStore(
+    useRuntime().activeUpload,
+    (upload) => upload?.captureId === captureId && upload.isSent,
+  );
   if (!capture) return null;
 
   function handleDecision(decision: SensitiveDecision): void {
@@ -30,7 +36,8 @@ export function PendingResult({ captureId }: { captureId: string }): ReactNode {
     );
   }
   if (capture.status === 'failed') return <FailedResult capture={capture} />;
-  if (capture.pendingReason === 'connection') return <WaitingForConnection capture={capture} />;
+  if (capture.pendingReason === 'connection' && !isSent)
+    return <WaitingForConnection capture={capture} />;
   if (capture.pendingReason === 'quota') return <WaitingForQuota capture={capture} />;
-  return <ExtractingResult capture={capture} />;
+  return <ExtractingResult capture={capture} isSent={isSent} />;
 }
