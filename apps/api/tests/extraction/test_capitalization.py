@@ -1,6 +1,6 @@
 import pytest
 
-from inkhop_api.extraction.capitalization import restore_case
+from inkhop_api.extraction.values.capitalization import restore_case
 
 
 @pytest.mark.parametrize(

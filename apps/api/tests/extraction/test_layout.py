@@ -6,11 +6,11 @@ from dataclasses import replace
 import pytest
 
 from inkhop_api.extraction.keywords import KeywordList
-from inkhop_api.extraction.labels import find_labelled_values
-from inkhop_api.extraction.layout import build_layout
-from inkhop_api.extraction.orientation import has_certain_orientation
+from inkhop_api.extraction.layout.labels import find_labelled_values
+from inkhop_api.extraction.layout.orientation import has_certain_orientation
+from inkhop_api.extraction.layout.page import build_layout
+from inkhop_api.extraction.layout.text_lines import convert_text_lines
 from inkhop_api.extraction.schemas import BoundingBox, TextLine
-from inkhop_api.extraction.text_lines import convert_text_lines
 
 RECEIPT = """
     Green tea                     3.00

@@ -1,6 +1,6 @@
 import pytest
 
-from inkhop_api.extraction.money import find_amounts
+from inkhop_api.extraction.values.money import find_amounts
 
 
 @pytest.mark.parametrize(

@@ -11,6 +11,7 @@ from hypothesis import strategies as st
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.extraction.keywords import load_vocabularies
+from inkhop_api.extraction.layout.text_lines import convert_text_lines
 from inkhop_api.extraction.parsing import parse_lines
 from inkhop_api.extraction.reply import build_reply, extraction_adapter
 from inkhop_api.extraction.schemas import (
@@ -19,7 +20,6 @@ from inkhop_api.extraction.schemas import (
     BoundingBox,
     TextLine,
 )
-from inkhop_api.extraction.text_lines import convert_text_lines
 
 KIND_HINTS = (None, *get_args(CaptureKind.__value__))
 # Far above any real timing: it catches only quadratic or exponential work.

@@ -2,7 +2,7 @@
 
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.fields import CaptureKind
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.parsers.registry import PARSERS
 
 # Two kinds hardly ever reach this score on one photo, so the remaining ones are not scored.

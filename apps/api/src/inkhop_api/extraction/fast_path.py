@@ -6,10 +6,10 @@ from inkhop_api.extraction.barcodes.reader import read_barcode_extraction
 from inkhop_api.extraction.candidates import is_poorly_read
 from inkhop_api.extraction.engine import Candidate, ExtractionInput, RawExtraction
 from inkhop_api.extraction.image import decode_jpeg, measure_jpeg
-from inkhop_api.extraction.orientation import has_certain_orientation
+from inkhop_api.extraction.layout.orientation import has_certain_orientation
+from inkhop_api.extraction.layout.text_lines import convert_text_lines
 from inkhop_api.extraction.parsers.registry import PARSERS
 from inkhop_api.extraction.parsing import parse_lines, parse_with_barcode
-from inkhop_api.extraction.text_lines import convert_text_lines
 
 # Decoding the image takes longer than parsing, so other kinds are not searched for a barcode.
 # A QR code with little text beside it is classified as a sign or as other.

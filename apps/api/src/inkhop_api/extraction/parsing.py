@@ -10,7 +10,7 @@ from inkhop_api.extraction.barcodes.reader import BarcodeExtraction
 from inkhop_api.extraction.classifier import classify_layout
 from inkhop_api.extraction.engine import CaptureContext, RawExtraction
 from inkhop_api.extraction.fields import CaptureKind
-from inkhop_api.extraction.layout import Layout, build_layout
+from inkhop_api.extraction.layout.page import Layout, build_layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.parsers.registry import PARSERS
 

@@ -9,9 +9,9 @@ from pydantic.alias_generators import to_camel
 from inkhop_api.extraction.actions import rank_actions
 from inkhop_api.extraction.engine import Candidate, CaptureContext, RawExtraction
 from inkhop_api.extraction.fields import FIELD_MODELS
-from inkhop_api.extraction.locale_tags import get_language
 from inkhop_api.extraction.normalization import normalize_field
 from inkhop_api.extraction.schemas import Extraction
+from inkhop_api.extraction.values.locale_tags import get_language
 
 extraction_adapter: TypeAdapter[Extraction] = TypeAdapter(Extraction)
 

@@ -6,7 +6,7 @@ from datetime import date, datetime, time, timedelta
 
 from inkhop_api.extraction.dates.resolution import list_adjacent_years, select_nearest_date
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.flights import describe_flight
+from inkhop_api.extraction.values.flights import describe_flight
 
 BCBP_PATTERN = re.compile(
     r"""M(?P<leg_count>[1-9]) (?P<passenger>.{20}) (?P<ticket_type>.) (?P<booking_reference>.{7})

@@ -7,7 +7,7 @@ from typing import Any
 
 from inkhop_api.extraction.barcodes.components import get_property_text, read_component
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.person_names import remove_honorifics
+from inkhop_api.extraction.values.person_names import remove_honorifics
 
 MECARD_PREFIX = "MECARD:"
 MECARD_PROPERTY_PATTERN = re.compile(r"([A-Za-z-]+):((?:\\.|[^;\\])*)")

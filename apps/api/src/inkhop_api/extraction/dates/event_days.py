@@ -6,7 +6,6 @@ from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
 
-from inkhop_api.extraction.country import detect_country
 from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
 from inkhop_api.extraction.dates.resolution import is_day_first_locale, resolve_date
 from inkhop_api.extraction.dates.vocabulary import (
@@ -15,7 +14,8 @@ from inkhop_api.extraction.dates.vocabulary import (
     build_name_pattern,
 )
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.values.country import detect_country
 
 WEEKDAY = build_name_pattern(WEEKDAY_NUMBERS)
 RANGE_GAP_PATTERN = re.compile(rf"\.?(?: ?\({WEEKDAY}\))?{RANGE_CONNECTOR}(?:{WEEKDAY}\W*)?")

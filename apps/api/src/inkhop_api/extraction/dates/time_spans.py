@@ -31,9 +31,9 @@ MINUTES = (
     r" ?(?P<cjk_unit>[時时点點])(?!間)(?: ?(?P<cjk_minute>[0-5]?[0-9])分?)?"
     r"|(?P<separator>: ?|[.hu])(?P<minute>[0-5][0-9])(?::[0-5][0-9])?"
 )
-# "pm", the "p" of "7:30p", "o'clock", "Uhr"
+# "pm", the "p" of "7:30p" and "7p-9p", "o'clock", "Uhr"
 UNIT = (
-    r"(?P<meridiem>[ap])(?:\.? ?m\b\.?|(?<=:[0-9][0-9][ap])\b)"
+    r"(?P<meridiem>[ap])(?:\.? ?m\b\.?|(?<=[:-][0-9][0-9][ap]|.-[0-9][ap])\b|(?=-[0-9:]+[ap]))"
     rf"|(?P<suffix_12_hour>{get_pattern('suffixes_12_hour')})"
     rf"|(?P<suffix_24_hour>{get_pattern('suffixes_24_hour')})"
 )

@@ -57,4 +57,4 @@ WEEKDAY_NUMBERS = list_weekday_numbers("abbreviated") | FULL_WEEKDAY_NUMBERS
 WEEKDAY_NUMBERS |= {
     name: WEEKDAY_NUMBERS[name[:3]] for name in KEYWORDS["weekday_abbreviations"].phrases
 }
-RANGE_CONNECTOR = rf" ?(?:[-‐―ー~〜→&]{{1,2}}|{get_pattern('range_connectors')}) ?"
+RANGE_CONNECTOR = rf" ?(?:[-‐―ー~〜→▶►>&]{{1,2}}|{get_pattern('range_connectors')}) ?"

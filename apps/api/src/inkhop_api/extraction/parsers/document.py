@@ -6,12 +6,12 @@ from statistics import median
 
 from inkhop_api.extraction.candidates import create_text_candidate
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.headings import merge_adjacent_lines
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.markdown import find_indented_lines, render_markdown, split_marker
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import merge_adjacent_lines
+from inkhop_api.extraction.layout.titles import create_title, find_title, is_large
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.markdown import find_indented_lines, render_markdown, split_marker
-from inkhop_api.extraction.titles import create_title, find_title, is_large
 
 KEYWORDS = load_keywords("document")
 

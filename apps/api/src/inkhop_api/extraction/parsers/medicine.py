@@ -5,21 +5,21 @@ from calendar import monthrange
 from datetime import date
 
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.vocabulary import MONTH_NUMBERS, build_name_pattern
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.headings import (
+from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.layout.labels import find_labelled_values
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import (
     Paragraph,
     are_stacked,
     get_font_size,
     group_paragraphs,
     merge_adjacent_lines,
 )
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.labels import find_labelled_values
-from inkhop_api.extraction.layout import Layout
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("medicine")
@@ -30,7 +30,6 @@ SUBSTANCE_WEIGHT = 0.4
 MEDICAL_WORD_WEIGHT = 0.25
 MAX_MEDICAL_WORD_COUNT = 3
 
-# A pharmacy label prints the pharmacy's name largest, and the drug's next to its strength.
 STRENGTH_LINE_FACTOR = 1.15
 MEDICAL_WORD_FACTOR = 0.6
 MAX_CERTAIN_RIVAL_RATIO = 0.8
@@ -113,9 +112,17 @@ def list_possible_names(layout: Layout) -> list[Paragraph]:
     ]
 
 
+def is_drug_line(paragraph: Paragraph) -> bool:
+    text = paragraph.folded_text
+    return bool(STRENGTH_PATTERN.search(text) or SUBSTANCE_PATTERN.search(text))
+
+
 def extract_name(layout: Layout) -> Candidate[str] | None:
     if not (names := list_possible_names(layout)):
         return None
+    if KEYWORDS["dispensing_words"].search(layout.folded_text):
+        # A pharmacy's label prints its own name and the patient's larger than the drug's.
+        names = list(filter(is_drug_line, names)) or names
     best, *rivals = sorted(names, key=score_name, reverse=True)
     has_rival = bool(rivals) and score_name(rivals[0]) > MAX_CERTAIN_RIVAL_RATIO * score_name(best)
     variants = [

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
 from inkhop_api.extraction.fields import CaptureKind
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.parsers.boarding_pass.parser import (
     parse_boarding_pass,
     score_boarding_pass,

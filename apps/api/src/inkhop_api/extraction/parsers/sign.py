@@ -2,18 +2,22 @@
 
 from inkhop_api.extraction.candidates import create_text_candidate
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
-from inkhop_api.extraction.headings import Paragraph, have_similar_size, merge_adjacent_lines
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
-from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.markdown import SENTENCE_ENDINGS
-from inkhop_api.extraction.parsers.document import FALLBACK_SCORE
-from inkhop_api.extraction.titles import (
+from inkhop_api.extraction.layout.markdown import SENTENCE_ENDINGS
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import (
+    Paragraph,
+    have_similar_size,
+    merge_adjacent_lines,
+)
+from inkhop_api.extraction.layout.titles import (
     MAX_TITLE_LENGTH,
     can_be_title,
     create_title,
     score_prominence,
 )
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.parsers.document import FALLBACK_SCORE
 
 KEYWORDS = load_keywords("sign")
 

@@ -12,10 +12,10 @@ from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.schedule import build_schedule
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.flights import Airport
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.labels import LabelledValue, find_labelled_values
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.labels import LabelledValue, find_labelled_values
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.values.flights import Airport
 
 KEYWORDS = load_keywords("boarding_pass")
 

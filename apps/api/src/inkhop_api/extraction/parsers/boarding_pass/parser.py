@@ -2,16 +2,16 @@ import re
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.flights import describe_flight, load_airports
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.labels import find_labelled_values
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.labels import find_labelled_values
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.parsers.boarding_pass.flight_time import (
     extract_boarding_note,
     extract_schedule,
 )
 from inkhop_api.extraction.parsers.boarding_pass.route import extract_route
-from inkhop_api.extraction.screenshots import remove_status_bar
+from inkhop_api.extraction.values.flights import describe_flight, load_airports
 
 KEYWORDS = load_keywords("boarding_pass")
 

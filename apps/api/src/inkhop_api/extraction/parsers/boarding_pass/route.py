@@ -5,15 +5,15 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.flights import load_airports
-from inkhop_api.extraction.headings import get_font_size
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.labels import find_labelled_values
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.labels import find_labelled_values
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import get_font_size
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.extraction.values.flights import load_airports
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("boarding_pass")
@@ -50,7 +50,7 @@ def find_airport_mentions(layout: Layout) -> Iterator[AirportMention]:
             has_city = bool(airport.city) and fold_text(airport.city) in layout.folded_text
             # OCR reads the aeroplane between two codes as one arbitrary character.
             is_isolated = f"({code})" in line.text or bool(
-                re.fullmatch(r"\W*[A-Z]{3}(?:\W*(?:\w|to)?\W*[A-Z]{3})?\W*", line.text)
+                re.fullmatch(r"\W*[A-Z]{3}(?:\W*(?:\w|to)?\W*[A-Z]{3})?\W*", line.text, re.ASCII)
             )
             is_word = code.lower() in KEYWORDS["non_airport_words"].phrases or any(
                 code in line.text[span.start : span.end] for span in find_dates(line.text)

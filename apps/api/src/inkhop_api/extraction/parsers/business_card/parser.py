@@ -1,17 +1,16 @@
 import re
 
-from inkhop_api.extraction.addresses import is_address, remove_address_label
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.headings import group_paragraphs, merge_adjacent_lines
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import group_paragraphs, merge_adjacent_lines
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.parsers.business_card.company import (
     extract_company,
-    find_company,
     infer_company,
+    rank_companies,
 )
 from inkhop_api.extraction.parsers.business_card.job_title import extract_job_title
 from inkhop_api.extraction.parsers.business_card.person import (
@@ -24,23 +23,27 @@ from inkhop_api.extraction.parsers.business_card.phones import (
     PHONE_LABEL,
     extract_phones,
 )
-from inkhop_api.extraction.parsers.business_card.text_evidence import Card, is_job_title
+from inkhop_api.extraction.parsers.business_card.text_evidence import (
+    build_card,
+    has_web_address,
+    is_job_title,
+    is_organization,
+)
 from inkhop_api.extraction.parsers.business_card.web_addresses import (
     extract_web_addresses,
-    find_websites,
-    get_domain_name,
-    is_shared_domain,
 )
+from inkhop_api.extraction.values.addresses import is_address, remove_address_label
 
 PHONE_WEIGHT = 0.55
 EMAIL_WEIGHT = 0.5
 WEBSITE_WEIGHT = 0.25
 ADDRESS_WEIGHT = 0.3
 JOB_TITLE_WEIGHT = 0.35
+# With an address, this tells a card whose phone number was not read from a sign.
+ORGANIZATION_WEIGHT = 0.18
 DATE_WEIGHT = -0.6
 PRICE_WEIGHT = -0.5
 MAX_CARD_TEXT_LENGTH = 800
-MAX_FREE_LINE_COUNT = 60
 
 PRICE_PATTERN = re.compile(r"(?<![0-9.])[0-9]+[.,][0-9]{2}$", re.MULTILINE)
 TRAILING_PHONE_PATTERN = re.compile(rf"\W+(?:{PHONE_LABEL})[^0-9]{{1,8}}{NUMBER_PATTERN.pattern}")
@@ -50,8 +53,10 @@ def score_business_card(layout: Layout, context: CaptureContext) -> float:
     if len(layout.text) > MAX_CARD_TEXT_LENGTH:
         return 0
     emails, website = extract_web_addresses(layout)
+    has_phone = bool(extract_phones(layout))
     return (
-        PHONE_WEIGHT * bool(extract_phones(layout))
+        PHONE_WEIGHT * has_phone
+        + ORGANIZATION_WEIGHT * (not has_phone and is_organization(layout.folded_text))
         + EMAIL_WEIGHT * bool(emails)
         + WEBSITE_WEIGHT * bool(website)
         + ADDRESS_WEIGHT * any(is_address(line.folded_text) for line in layout.lines)
@@ -69,44 +74,22 @@ def parse_business_card(layout: Layout, context: CaptureContext) -> FieldCandida
 
     address = extract_address(layout)
     person = find_person(card)
-    company = find_company(card, person)
-    if person and address and not company and not is_certain_person(card, person):
-        # A shop's card has a single heading, which has the form of a name but is the shop's.
-        company, person = person.paragraph, None
-    lines = card.list_lines_except(company, person.paragraph if person else None)
+    companies = rank_companies(card, person)
+    if person and not is_certain_person(card, person) and (shops := rank_companies(card, None)):
+        # The heading of a shop's card may have the form of a person's name.
+        is_shop = is_organization(shops[0].folded_text) or (address and not companies)
+        if is_shop and person.paragraph.lines[0] in shops[0].lines:
+            companies, person = shops, None
+    lines = card.list_lines_except(*companies[:1], person.paragraph if person else None)
     return {
         "name": extract_name(card, person) if person else None,
         "title": extract_job_title(card, person, lines),
-        "company": extract_company(card, company) if company else infer_company(card, person),
+        "company": extract_company(card, *companies) if companies else infer_company(card, person),
         "phones": phones,
         "emails": emails,
         "website": website,
         "address": address,
     }
-
-
-def has_web_address(line: Line) -> bool:
-    return "@" in line.text or bool(find_websites(line.folded_text))
-
-
-def build_card(layout: Layout, web_addresses: list[str]) -> Card:
-    free_lines = [
-        line
-        for line in layout.lines
-        if line.letter_count > 1
-        and line.is_mostly_letters
-        and not has_web_address(line)
-        and not NUMBER_PATTERN.search(line.folded_text)
-        and not is_address(line.folded_text)
-    ]
-    return Card(
-        layout,
-        free_lines[:MAX_FREE_LINE_COUNT],
-        mailbox_names=[re.sub("@.*|[^a-z]", "", item) for item in web_addresses if "@" in item],
-        domain_names=[
-            get_domain_name(item) for item in web_addresses if not is_shared_domain(item)
-        ],
-    )
 
 
 def is_address_part(line: Line) -> bool:

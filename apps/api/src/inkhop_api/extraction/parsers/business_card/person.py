@@ -6,8 +6,9 @@ from dataclasses import dataclass
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.headings import Paragraph, have_similar_size
+from inkhop_api.extraction.layout.paragraphs import Paragraph, have_similar_size
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.parsers.business_card.phones import NUMBER_PATTERN, PHONE_LABEL
 from inkhop_api.extraction.parsers.business_card.text_evidence import (
     KEYWORDS,
     Card,
@@ -16,7 +17,7 @@ from inkhop_api.extraction.parsers.business_card.text_evidence import (
     is_organization,
     measure_coverage,
 )
-from inkhop_api.extraction.person_names import (
+from inkhop_api.extraction.values.person_names import (
     format_name,
     has_name_form,
     is_cjk_name,
@@ -29,6 +30,7 @@ SIZE_WEIGHT = 2.0
 MAILBOX_WEIGHT = 3.0
 HONORIFIC_WEIGHT = 2.5
 FREQUENT_NAME_WEIGHT = 2.0
+INITIAL_WEIGHT = 1.0
 TITLE_BELOW_WEIGHT = 2.0
 TITLE_ABOVE_WEIGHT = 1.0
 # A card in Japanese or Chinese repeats the name in smaller Latin letters, which the email matches.
@@ -37,13 +39,15 @@ DOMAIN_WEIGHT = -1.5
 ORGANIZATION_WEIGHT = -4.5
 SENTENCE_WEIGHT = -2.5
 LOWERCASE_WORD_WEIGHT = -1.0
-MIN_LARGE_RELATIVE_SIZE = 1.3
 MIN_MAILBOX_COVERAGE = 0.4
 MIN_CJK_NAME_LENGTH = 3
 MIN_NAME_SCORE = 0.8
 MIN_CERTAIN_NAME_SCORE = 3.0
 
-SEGMENT_SEPARATOR_PATTERN = re.compile(r" ?[,|/•·] ?| [-–—] ")
+ROMANIZATION_PATTERN = re.compile("(?<=[ぁ-힣])[A-Za-z ]{5,}$")
+MISREAD_CASE_PATTERN = re.compile(r"[a-z](?<!Mc)(?<!Mac)[A-Z]")
+INITIAL_PATTERN = re.compile(r"\b[A-Z]\. ")
+SEGMENT_SEPARATOR_PATTERN = re.compile(r" ?[,|/•·~] ?| [-–—] |(?<=[一-힣]) (?=[^ ]+$|[ -~]+$)")
 
 
 @dataclass(frozen=True)
@@ -55,7 +59,8 @@ class Person:
 
     @property
     def name(self) -> str:
-        return re.sub(r"\b- | -\b", "-", remove_honorifics(self.printed_name))
+        name = ROMANIZATION_PATTERN.sub("", remove_honorifics(self.printed_name))
+        return re.sub(r"\b- | -\b", "-", name)
 
 
 def find_possible_people(card: Card) -> Iterator[Person]:
@@ -65,6 +70,12 @@ def find_possible_people(card: Card) -> Iterator[Person]:
         for name, title in split_name_and_title(card, line):
             if is_job_title(fold_text(title)):
                 yield Person(paragraph, name.strip(), title)
+    for line in card.layout.lines:
+        # "Call Ada Sample 555 0142"
+        if number := NUMBER_PATTERN.search(line.folded_text):
+            name = re.sub(PHONE_LABEL, "", line.text[: number.start()], flags=re.IGNORECASE)
+            if has_name_evidence(card, name := name.strip(" .,:|•·-")):
+                yield Person(Paragraph((line,)), name)
     for pair in card.find_stacked_pairs(card.free_lines):
         if is_wrapped_name(card, pair):
             yield Person(pair, pair.text)
@@ -119,20 +130,20 @@ def score_person(card: Card, person: Person) -> float:
     lines, folded_name = person.paragraph.lines, fold_text(person.name)
     lower, upper = card.layout.find_line_below(lines[-1]), card.layout.find_line_above(lines[0])
     size_ratio = person.paragraph.font_size / card.max_font_size
-    is_large = person.paragraph.font_size >= min(
-        MIN_LARGE_RELATIVE_SIZE * card.layout.median_line_height, card.max_font_size
-    )
+    is_large = person.paragraph.font_size >= min(card.min_large_font_size, card.max_font_size)
+    is_business = is_organization(fold_text(person.printed_name))
     return (
         SIZE_WEIGHT * size_ratio
         + MAILBOX_WEIGHT * matches_mailbox(card, person.name)
         + HONORIFIC_WEIGHT * (remove_honorifics(person.printed_name) != person.printed_name)
         + FREQUENT_NAME_WEIGHT * starts_with_frequent_name(person.name)
+        + INITIAL_WEIGHT * bool(INITIAL_PATTERN.search(person.name))
         + TITLE_BELOW_WEIGHT
         * bool(person.inline_title or (lower and is_job_title(lower.folded_text)))
         + TITLE_ABOVE_WEIGHT * bool(upper and is_job_title(upper.folded_text))
-        + LARGE_CJK_WEIGHT * (is_cjk_name(person.name) and is_large)
+        + LARGE_CJK_WEIGHT * (is_cjk_name(person.name) and is_large and not is_business)
         + DOMAIN_WEIGHT * measure_coverage(folded_name, card.domain_names)
-        + ORGANIZATION_WEIGHT * is_organization(fold_text(person.printed_name))
+        + ORGANIZATION_WEIGHT * is_business
         + LOWERCASE_WORD_WEIGHT * any(map(str.islower, person.name.split()))
         + SENTENCE_WEIGHT * has_keyword("sentence_words", folded_name)
     )
@@ -152,5 +163,6 @@ def extract_name(card: Card, person: Person) -> Candidate[str]:
     return create_candidate(
         format_name(person.name),
         person.paragraph.lines,
-        is_uncertain=not is_certain_person(card, person),
+        is_uncertain=not is_certain_person(card, person)
+        or bool(MISREAD_CASE_PATTERN.search(person.name)),
     )

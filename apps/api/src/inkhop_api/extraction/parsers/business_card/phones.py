@@ -6,13 +6,13 @@ from typing import NamedTuple
 
 import phonenumbers
 
-from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.rows import Row
+from inkhop_api.extraction.values.addresses import is_address
 
 KEYWORDS = load_keywords("business_card")
 MIN_DIGIT_COUNT = 7
@@ -22,6 +22,8 @@ MAX_LABEL_LENGTH = 16
 MAX_UNLABELLED_PHONE_COUNT = 2
 
 DIGITS_BY_LETTER = {"o": "0", "i": "1", "l": "1", "s": "5"}
+# Vertical Japanese text writes digits in Han characters.
+HAN_DIGIT_TABLE = str.maketrans("〇○一二三四五六七八九ー―", "00123456789--")
 MISREAD_DIGIT_PATTERN = re.compile(r"(?<=[0-9])[oils](?![a-z])|(?<=[0-9][.-])[oils](?=[0-9])")
 NUMBER_PATTERN = re.compile(
     r"(?<![0-9#])(?![0-9]+@)\(?(?:\+ ?)?\(?[0-9](?:[ ()./·•-]{0,3}[0-9]){6,}(?![0-9]*:[0-9])"
@@ -67,7 +69,8 @@ def find_numbers(row: Row) -> Iterator[PrintedNumber]:
     """A label precedes its number, unless the line ends in a label: "555 0143 (fax)"."""
     row_label = ""
     for line in row.lines:
-        text = MISREAD_DIGIT_PATTERN.sub(lambda match: DIGITS_BY_LETTER[match[0]], line.folded_text)
+        text = line.folded_text.translate(HAN_DIGIT_TABLE)
+        text = MISREAD_DIGIT_PATTERN.sub(lambda match: DIGITS_BY_LETTER[match[0]], text)
         matches = list(NUMBER_PATTERN.finditer(text))
         has_trailing_labels = matches and TRAILING_LABEL_PATTERN.fullmatch(text, matches[-1].end())
         gaps = [gap.strip() for gap in NUMBER_PATTERN.split(text)]

@@ -9,13 +9,14 @@ from rapidfuzz.distance import Levenshtein
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 
 KEYWORDS = load_keywords("business_card")
 MAX_MISREAD_CHARACTER_COUNT = 2
 
 COUNTRY_DOMAINS = {str(code).lower() for code in Locale("en").territories} | {"uk"}
 TOP_LEVEL_DOMAINS = KEYWORDS["top_level_domains"].phrases | COUNTRY_DOMAINS
+PUBLIC_SUFFIXES = KEYWORDS["second_level_domains"].phrases | TOP_LEVEL_DOMAINS
 
 # OCR puts spaces around "@" and before a dot, and reads a dot as a comma.
 LOOSE_PUNCTUATION_PATTERN = re.compile(
@@ -48,7 +49,7 @@ def get_domain_name(address: str) -> str:
     """Return the registered name of an email or web address: "acme" for "a@mail.acme.co.uk"."""
     host = re.sub(r"^(?:[^/]*@|https?://)?(?:www\.(?=[^/]*\.))?", "", address).partition("/")[0]
     labels = host.split(".")[:-1]
-    return next((label for label in reversed(labels) if label not in TOP_LEVEL_DOMAINS), labels[0])
+    return next((label for label in reversed(labels) if label not in PUBLIC_SUFFIXES), labels[0])
 
 
 def is_shared_domain(address: str) -> bool:

@@ -7,6 +7,7 @@ from datetime import date
 from math import inf
 
 from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.dates.event_days import WEEKDAY
 from inkhop_api.extraction.dates.resolution import (
     is_day_first_locale,
     is_plausible_date,
@@ -15,13 +16,13 @@ from inkhop_api.extraction.dates.resolution import (
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.dates.vocabulary import KEYWORDS as DATE_KEYWORDS
-from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS
+from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS, get_pattern
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.headings import group_paragraphs
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout, build_layout
+from inkhop_api.extraction.layout.page import Layout, build_layout
+from inkhop_api.extraction.layout.paragraphs import group_paragraphs
+from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.screenshots import remove_status_bar
 
 KEYWORDS = load_keywords("chat_screenshot")
 
@@ -35,8 +36,15 @@ MAX_TIMESTAMP_RELATIVE_HEIGHT = 0.9
 MAX_CONTACT_WORD_COUNT = 5
 
 # OCR reads the delivery ticks after a timestamp as a few arbitrary characters.
-TIMESTAMP_PATTERN = re.compile(r"([0-9]{1,2}):([0-9]{2})(?: ?[ap]\.?m\.?)? ?[^?!.]{0,2}$")
-STATUS_PATTERN = re.compile(rf"[^a-z]*(?:{KEYWORDS['statuses'].pattern.pattern})(?:[^a-z]|[ap]m)*")
+TIMESTAMP_PATTERN = re.compile(
+    r"(?:[上下]午|午[前後])? ?([0-9]{1,2}):([0-9]{2})(?: ?[ap]\.?m\.?)? ?[^?!.]{0,2}$"
+)
+STATUS_DAY = "|".join([get_pattern("today"), get_pattern("yesterday"), WEEKDAY])
+# "Delivered", "Read 9:12 PM", "last seen yesterday at 23:05"
+STATUS_PATTERN = re.compile(
+    rf"[^a-z]*(?:{KEYWORDS['statuses'].pattern.pattern})"
+    rf"(?:\W*(?:{STATUS_DAY})(?: [a-z() ]{{1,7}}(?= [0-9]+:))?)?(?:[^a-z]|[ap]\.? ?m)*"
+)
 
 
 @dataclass(frozen=True)
@@ -66,7 +74,8 @@ def is_status(line: Line) -> bool:
 def find_timestamp_offsets(layout: Layout) -> dict[Line, int]:
     """Return where the timestamp starts in each line that is one or ends in one.
 
-    A time at the end of a message is a timestamp only if other lines end in nearly the same time.
+    A time at the end of a message is a timestamp if other lines end in nearly the same time, or
+    if its minute is not a multiple of 5, as that of a plan would be.
     """
     matches = {
         line: match
@@ -86,7 +95,9 @@ def find_timestamp_offsets(layout: Layout) -> dict[Line, int]:
     return {
         line: match.start()
         for line, match in matches.items()
-        if is_in_cluster(line) or (match.start() == 0 and not is_time_proposal(line))
+        if minutes[line] % 5
+        or is_in_cluster(line)
+        or (match.start() == 0 and not is_time_proposal(line))
     }
 
 

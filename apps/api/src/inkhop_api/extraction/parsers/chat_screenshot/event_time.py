@@ -22,6 +22,10 @@ from inkhop_api.text_folding import fold_text
 KEYWORDS = load_keywords("chat_screenshot")
 
 CLAUSE_END_PATTERN = re.compile(r"(?<=[.,!?] )|(?<=[。、，！？])")
+# The position before the number in "Friday 7?" and "10 works", which no prefix marks as an hour.
+PROPOSED_HOUR_PATTERN = re.compile(
+    rf"(?<!\S)(?=[0-9]{{1,2}}(?:\.[0-9]{{2}})? ?(?:\?|{KEYWORDS['agreements'].pattern.pattern}))"
+)
 
 
 @dataclass(frozen=True)
@@ -51,7 +55,11 @@ def read_day(text: str, message: Message, days: EventDays | None) -> Candidate[d
 def read_proposal(message: Message, day_reader: EventDayReader) -> Plan:
     text = remove_refusals(fold_text(message.text))
     days = next(day_reader.find_days(text), None)
-    spans = sorted(find_times(text), key=lambda span: span.is_bare_number)
+    time_text = text if days else PROPOSED_HOUR_PATTERN.sub("at ", text)
+    spans = sorted(find_times(text) or find_times(time_text), key=lambda span: span.is_bare_number)
+    # Of "Wednesday at 4pm or Thursday at 9am", `read_day` takes the last day.
+    if not days and len(spans) == len(find_relative_days(text, message.sent_on)):
+        spans.reverse()
     return Plan(
         read_day(text, message, days),
         days.last_day if days else None,
@@ -68,14 +76,26 @@ def confirms_day(proposal: Plan, plan: Plan) -> bool:
     return day_count >= 0 and day_count % 7 == 0
 
 
+def update_times(
+    times: Candidate[TimeSpan] | None, proposed: Candidate[TimeSpan] | None
+) -> Candidate[TimeSpan] | None:
+    """After "7-9pm", "see you at 7" adds nothing. Another time may be a remark, not a change."""
+    if not (times and proposed):
+        return proposed or times
+    if f"{times.value.start_time:%I:%M}" != f"{proposed.value.start_time:%I:%M}":
+        return replace(proposed, is_uncertain=True)
+    return times if proposed.value.is_period_ambiguous or times.value.end_time else proposed
+
+
 def update_plan(plan: Plan, proposal: Plan, *, is_question: bool) -> Plan:
+    times = update_times(plan.times, proposal.times)
     if not proposal.day or confirms_day(proposal, plan):
-        return replace(plan, times=proposal.times or plan.times)
+        return replace(plan, times=times)
     # Once there is a plan, a remark such as "I'll book it today" only casts doubt on it.
     if plan.day and plan.times and not (proposal.times or is_question):
         is_uncertain = plan.day.is_uncertain or proposal.day.value != plan.day.value
         return replace(plan, day=replace(plan.day, is_uncertain=is_uncertain))
-    return replace(proposal, times=proposal.times or plan.times)
+    return replace(proposal, times=times)
 
 
 def extract_schedule(messages: Sequence[Message], day_reader: EventDayReader) -> FieldCandidates:

@@ -4,7 +4,6 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.dates.date_spans import find_dates, mask_span
 from inkhop_api.extraction.dates.relative_days import find_relative_days
@@ -12,6 +11,7 @@ from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.parsers.chat_screenshot.conversation import Message
+from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("chat_screenshot")
@@ -26,12 +26,16 @@ MIN_CERTAIN_SCORE = 3
 CAPITALIZED_WORD = r"(?!I\b)[A-ZÀ-Þ][\w'’&-]*"
 PROPER_NAME_PATTERN = re.compile(
     rf"\b(?:[0-9]+ )?{CAPITALIZED_WORD}"
-    rf"(?: (?:(?:&|of|de|del|di|du|la) )?{CAPITALIZED_WORD}| [0-9]+\w?\b)*"
+    rf"(?: (?:(?:&|of|da|de|del|des|di|do|du|la) )?{CAPITALIZED_WORD}| [0-9]+\w?\b)*"
 )
 PREPOSITION_PATTERN = re.compile(rf"(?:{KEYWORDS['location_prepositions'].pattern.pattern}) $")
 LOWERCASE_NAME_PATTERN = re.compile(
     rf"(?=(?:{KEYWORDS['definite_prepositions'].pattern.pattern}))\w+ "
     r"(?P<name>[a-z']+(?: [a-z']+){1,3})(?! ?[a-z'])"
+)
+# Han characters and katakana before a particle of place, or after the Chinese "at".
+CJK_NAME_PATTERN = re.compile(
+    r"(?<=在)[一-鿿]{2,12}?(?=[见見等吃]|碰面|集合)|[一-鿿ァ-ー]{2,12}(?=で(?![すしきも])|に?集合)"
 )
 
 
@@ -65,6 +69,9 @@ def find_places(message: Message) -> Iterator[Place]:
         yield Place(match[0], message, score)
     for match in LOWERCASE_NAME_PATTERN.finditer(fold_text(masked_text)):
         yield Place(message.text[match.start("name") : match.end("name")], message, MIN_SCORE)
+    for match in CJK_NAME_PATTERN.finditer(masked_text):
+        if not KEYWORDS["conversation_words"].search(match[0]):
+            yield Place(match[0], message, MIN_SCORE)
 
 
 def extract_location(messages: Sequence[Message]) -> Candidate[str] | None:

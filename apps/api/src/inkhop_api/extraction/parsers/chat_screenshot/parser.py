@@ -5,7 +5,8 @@ from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
 from inkhop_api.extraction.keywords import KeywordList, load_keywords
 from inkhop_api.extraction.keywords.files import load_phrases_by_language
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.screenshots import is_status_bar
 from inkhop_api.extraction.parsers.chat_screenshot.conversation import (
     Conversation,
     find_timestamp_offsets,
@@ -15,7 +16,6 @@ from inkhop_api.extraction.parsers.chat_screenshot.conversation import (
 )
 from inkhop_api.extraction.parsers.chat_screenshot.event_time import extract_schedule
 from inkhop_api.extraction.parsers.chat_screenshot.location import extract_location
-from inkhop_api.extraction.screenshots import is_status_bar
 from inkhop_api.language_detection import detect_language
 from inkhop_api.text_folding import fold_text
 
@@ -28,7 +28,7 @@ ACTIVITIES_BY_LANGUAGE = {
 DEFAULT_LANGUAGE = "en"
 
 STATUS_BAR_WEIGHT = 0.3
-COMPOSER_WEIGHT = 0.7
+COMPOSER_WEIGHT = 0.95
 STATUS_WEIGHT = 0.25
 TIMESTAMPS_WEIGHT = 0.35
 STATUS_BAR_AND_TIMESTAMPS_WEIGHT = 0.6

@@ -3,11 +3,10 @@
 import re
 
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.currency import extract_currency
-from inkhop_api.extraction.currency_marks import CURRENCY_MARK_PATTERN
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
-from inkhop_api.extraction.headings import Paragraph, group_paragraphs
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import Paragraph, group_paragraphs
+from inkhop_api.extraction.layout.titles import can_be_title, create_title
 from inkhop_api.extraction.parsers.document import create_body, parse_document
 from inkhop_api.extraction.parsers.label.prices import (
     KEYWORDS,
@@ -15,7 +14,8 @@ from inkhop_api.extraction.parsers.label.prices import (
     TagPrice,
     find_prices,
 )
-from inkhop_api.extraction.titles import can_be_title, create_title
+from inkhop_api.extraction.values.currency import extract_currency
+from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK_PATTERN
 
 PRICE_WEIGHT = 0.4
 PROMINENT_PRICE_WEIGHT = 0.3

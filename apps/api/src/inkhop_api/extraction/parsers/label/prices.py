@@ -7,9 +7,9 @@ from decimal import Decimal
 from babel.numbers import get_currency_precision
 
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.money import PrintedAmount, find_amounts
+from inkhop_api.extraction.values.money import PrintedAmount, find_amounts
 
 KEYWORDS = load_keywords("label")
 MAX_PRICES_PER_LINE = 3

@@ -5,13 +5,13 @@ from dataclasses import dataclass, replace
 from itertools import chain, pairwise
 from statistics import median
 
-from inkhop_api.extraction.columns import split_blocks
-from inkhop_api.extraction.currency_marks import CURRENCY_MARK_PATTERN
-from inkhop_api.extraction.headings import are_words_of_one_phrase
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.columns import split_blocks
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import are_words_of_one_phrase
+from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line, join_lines
-from inkhop_api.extraction.money import PrintedAmount, find_amounts
-from inkhop_api.extraction.rows import Row
+from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK_PATTERN
+from inkhop_api.extraction.values.money import PrintedAmount, find_amounts
 
 MAX_BARE_PRICE = 999_000
 MIN_BARE_PRICE_SHARE = 0.2

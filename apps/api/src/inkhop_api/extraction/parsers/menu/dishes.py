@@ -3,13 +3,13 @@
 import re
 from collections.abc import Iterator
 
-from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.food_words import count_food_words
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.parsers.menu.cells import Cell, has_words, split_cell_blocks
+from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.extraction.values.food_words import count_food_words
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("menu")

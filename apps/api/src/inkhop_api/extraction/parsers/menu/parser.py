@@ -2,11 +2,10 @@
 
 import math
 
-from inkhop_api.extraction.currency import extract_currency
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.food_words import count_food_words
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.titles import create_title, find_title, is_large
 from inkhop_api.extraction.parsers.menu.cells import Cell, read_cells
 from inkhop_api.extraction.parsers.menu.dishes import (
     KEYWORDS,
@@ -14,7 +13,8 @@ from inkhop_api.extraction.parsers.menu.dishes import (
     is_dish_name,
     is_section,
 )
-from inkhop_api.extraction.titles import create_title, find_title, is_large
+from inkhop_api.extraction.values.currency import extract_currency
+from inkhop_api.extraction.values.food_words import count_food_words
 
 RECEIPT_KEYWORDS = load_keywords("receipt")
 

@@ -12,9 +12,9 @@ from inkhop_api.extraction.dates.resolution import is_plausible_date
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.rows import Row
 
 KEYWORDS = load_keywords("poster")
 
@@ -39,8 +39,8 @@ class DayMention:
     is_ambiguous: bool
 
 
-def list_date_rows(layout: Layout) -> list[Row]:
-    """Return the rows, and each pair of stacked short lines as a row, for "23" above "JAN"."""
+def list_stacked_rows(layout: Layout) -> list[Row]:
+    """Return each pair of stacked short lines as a row, for "23" above "JAN"."""
     short_lines = dict.fromkeys(
         line
         for row in layout.rows
@@ -48,12 +48,11 @@ def list_date_rows(layout: Layout) -> list[Row]:
         for line in row.lines
         if len(line.text) <= MAX_STACKED_LINE_LENGTH
     )
-    stacks = [
+    return [
         Row([line, lower])
         for line in short_lines
         if (lower := layout.find_line_below(line)) and lower in short_lines
     ]
-    return layout.rows + stacks
 
 
 def score_days(days: EventDays, row: Row, today: date) -> float:
@@ -74,7 +73,7 @@ def is_other_date_label(folded_label: str) -> bool:
 
 def find_printed_mentions(layout: Layout, context: CaptureContext) -> Iterator[DayMention]:
     day_reader = EventDayReader(layout, context)
-    for row in list_date_rows(layout):
+    for row in layout.rows + list_stacked_rows(layout):
         for days in day_reader.find_days(row.folded_text):
             lines = row.get_lines_in_span(days.first_span.start, days.end)
             size = min(layout.get_relative_height(lines[0]), MAX_RELATIVE_HEIGHT)

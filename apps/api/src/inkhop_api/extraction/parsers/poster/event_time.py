@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.dates.event_days import EventDayReader
@@ -11,10 +12,10 @@ from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times, measure
 from inkhop_api.extraction.dates.vocabulary import RANGE_CONNECTOR
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.parsers.poster.event_day import is_other_date_label, select_day
-from inkhop_api.extraction.rows import Row
 
 KEYWORDS = load_keywords("poster")
 
@@ -73,16 +74,12 @@ def get_text_between(layout: Layout, first: TimeMention, last: TimeMention) -> s
     return text[first.span.end :]
 
 
-def find_separate_end(
-    layout: Layout, mentions: Sequence[TimeMention], start: TimeMention
-) -> TimeMention | None:
-    """Return the time after `start` if a dash or a word like "Ends" leads to it, across rows."""
-    if start.span.end_time or start is mentions[-1]:
-        return None
-    end = mentions[mentions.index(start) + 1]
-    text = get_text_between(layout, start, end)
-    is_end = len(text) <= MAX_END_INTRODUCTION_LENGTH and END_INTRODUCTION_PATTERN.match(text)
-    return end if is_end else None
+def is_continuation(layout: Layout, first: TimeMention, second: TimeMention) -> bool:
+    """Return whether `second` is the next slot of a programme, or follows a dash or "Ends"."""
+    if first.span.end_time:
+        return first.span.end_time == second.span.start_time
+    text = get_text_between(layout, first, second)
+    return len(text) <= MAX_END_INTRODUCTION_LENGTH and bool(END_INTRODUCTION_PATTERN.match(text))
 
 
 def extract_schedule(layout: Layout, context: CaptureContext) -> tuple[FieldCandidates, list[Line]]:
@@ -95,15 +92,27 @@ def extract_schedule(layout: Layout, context: CaptureContext) -> tuple[FieldCand
         for row_index, row in enumerate(layout.rows)
         for span in find_times(row.text)
     ]
-    if not (start := select_start(time_mentions, layout.get_row_index(mention.lines[-1]))):
+    successors = dict(pair for pair in pairwise(time_mentions) if is_continuation(layout, *pair))
+    continuations = set(successors.values())
+    starts = [time_mention for time_mention in time_mentions if time_mention not in continuations]
+    day_row_index = layout.get_row_index(mention.lines[-1])
+    if not (start := select_start(starts, day_row_index)):
         return build_schedule(day, None, mention.last_day), mention.lines
 
     span, time_lines, last_day = start.span, start.lines, mention.last_day
-    if end := find_separate_end(layout, time_mentions, start):
-        span, time_lines = replace(span, end_time=end.span.start_time), time_lines + end.lines
+    end = start
+    while end in successors:
+        end = successors[end]
+    if end is not start:
+        span = replace(span, end_time=end.span.end_time or end.span.start_time)
+        time_lines = time_lines + end.lines
         end_days = EventDayReader(layout, context).find_days(get_text_between(layout, start, end))
         last_day = next((days.first_day for days in end_days), last_day)
-    has_later_rival = not end and start.span != find_times(start.row.text)[-1]
-    times = create_candidate(span, time_lines, is_uncertain=span.is_bare_number or has_later_rival)
+    has_rival = any(
+        rival is not start and score_time(rival, day_row_index) >= 0 for rival in starts
+    )
+    # The times beside a range of days may be opening hours.
+    is_uncertain = span.is_bare_number or has_rival or mention.last_day is not None
+    times = create_candidate(span, time_lines, is_uncertain=is_uncertain)
     schedule = build_schedule(day, infer_period(times, layout.folded_text), last_day)
     return schedule, mention.lines + time_lines

@@ -3,8 +3,8 @@
 import re
 
 from inkhop_api.extraction.keywords import KeywordList
-from inkhop_api.extraction.labels import LabelledValue, find_labelled_values
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.labels import LabelledValue, find_labelled_values
+from inkhop_api.extraction.layout.page import Layout
 
 MAX_LABEL_HEIGHT_RATIO = 1.4
 

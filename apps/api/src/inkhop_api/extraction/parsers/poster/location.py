@@ -4,17 +4,17 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.parsers.poster.labelled_lines import find_form_value
+from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("poster")

@@ -3,20 +3,21 @@
 from collections.abc import Sequence
 from itertools import accumulate
 
-from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate, has_low_confidence
 from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
-from inkhop_api.extraction.headings import group_paragraphs, merge_adjacent_lines
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import group_paragraphs, merge_adjacent_lines
+from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.parsers.poster.event_day import list_stacked_rows
 from inkhop_api.extraction.parsers.poster.event_time import extract_schedule
 from inkhop_api.extraction.parsers.poster.location import extract_location
 from inkhop_api.extraction.parsers.poster.title import extract_title
-from inkhop_api.extraction.screenshots import remove_status_bar
+from inkhop_api.extraction.values.addresses import is_address
 
 KEYWORDS = load_keywords("poster")
 
@@ -31,6 +32,7 @@ LONG_TEXT_WEIGHT = -0.4
 # A chat or a boarding pass has all of this evidence too, and its own must outweigh it.
 MAX_SCORE = 1.2
 MAX_POSTER_TEXT_LENGTH = 1200
+MAX_STACKED_POSTER_LINE_COUNT = 30
 MAX_DAYS_AHEAD = 300
 
 MAX_NOTES_LENGTH = 300
@@ -41,9 +43,11 @@ def score_poster(layout: Layout, context: CaptureContext) -> float:
     text = remove_status_bar(layout).folded_text[:MAX_POSTER_TEXT_LENGTH]
     today = context.captured_at.date()
     has_time = any(not span.is_bare_number for span in find_times(text))
+    stacks = list_stacked_rows(layout) if len(layout.lines) <= MAX_STACKED_POSTER_LINE_COUNT else []
+    date_text = " ; ".join([text.replace("\n", " "), *(stack.folded_text for stack in stacks)])
     first_days = [
         days.first_day
-        for days in EventDayReader(layout, context).find_days(text.replace("\n", " "))
+        for days in EventDayReader(layout, context).find_days(date_text)
         if has_time or not days.first_span.may_be_fraction
     ]
     is_upcoming = any(0 < (day - today).days <= MAX_DAYS_AHEAD for day in first_days)

@@ -3,18 +3,18 @@
 import re
 from collections.abc import Sequence
 
-from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.headings import Paragraph, are_stacked, group_paragraphs
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import Paragraph, group_paragraphs
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.parsers.poster.labelled_lines import find_form_value
 from inkhop_api.extraction.parsers.poster.location import SEPARATORS, WEB_ADDRESS_PATTERN
+from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("poster")
@@ -29,7 +29,8 @@ MIN_TITLE_LENGTH = 4
 MAX_TITLE_LENGTH = 90
 MAX_TITLE_PART_LETTER_COUNT = 16
 MIN_TITLE_PART_SIZE_RATIO = 0.4
-MAX_CERTAIN_RIVAL_RATIO = 0.75
+MAX_TITLE_PART_GAP_RATIO = 0.7
+MAX_CERTAIN_RIVAL_RATIO = 0.6
 
 
 def get_title_text(paragraph: Paragraph) -> str:
@@ -62,9 +63,10 @@ def score_title(layout: Layout, paragraph: Paragraph, schedule_lines: Sequence[L
 def extend_title(layout: Layout, title: Paragraph, lines: Sequence[Line]) -> Paragraph:
     """Add the short, large `lines` that adjoin `title`, since a title often mixes font sizes."""
 
-    def is_title_part(line: Line) -> bool:
+    def is_title_part(line: Line, gap: float) -> bool:
         return (
             line in lines
+            and gap <= MAX_TITLE_PART_GAP_RATIO * (line.height + title.font_size) / 2
             and line.letter_count <= MAX_TITLE_PART_LETTER_COUNT
             and line.height >= MIN_TITLE_PART_SIZE_RATIO * title.font_size
             and line.height > layout.median_line_height
@@ -72,9 +74,9 @@ def extend_title(layout: Layout, title: Paragraph, lines: Sequence[Line]) -> Par
 
     parts = list(title.lines)
     upper, lower = layout.find_line_above(parts[0]), layout.find_line_below(parts[-1])
-    if upper and is_title_part(upper) and are_stacked(upper, parts[0]):
+    if upper and is_title_part(upper, parts[0].top - upper.bottom):
         parts.insert(0, upper)
-    if lower and is_title_part(lower) and are_stacked(parts[-1], lower):
+    if lower and is_title_part(lower, lower.top - parts[-1].bottom):
         parts.append(lower)
     return Paragraph(tuple(parts))
 

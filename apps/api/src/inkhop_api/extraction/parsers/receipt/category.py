@@ -1,9 +1,9 @@
 """The expense category that the words on a receipt suggest."""
 
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.food_words import count_food_words
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.values.food_words import count_food_words
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS_BY_CATEGORY = load_keywords("expense_category")

@@ -5,9 +5,9 @@ from dataclasses import dataclass, replace
 from decimal import Decimal
 from itertools import takewhile
 
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.money import PrintedAmount, find_amounts
 from inkhop_api.extraction.parsers.receipt.roles import (
     KEYWORDS,
     SUM_ROLES,
@@ -15,7 +15,7 @@ from inkhop_api.extraction.parsers.receipt.roles import (
     Role,
     classify_label,
 )
-from inkhop_api.extraction.rows import Row
+from inkhop_api.extraction.values.money import PrintedAmount, find_amounts
 
 MAX_AMOUNTS_PER_ROW = 6
 MIN_DECIMAL_SHARE = 0.4

@@ -3,9 +3,9 @@
 import re
 
 from inkhop_api.extraction.candidates import create_candidate
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.parsers.receipt.arithmetic import compute_item_totals
 from inkhop_api.extraction.parsers.receipt.entries import (
     Entry,
@@ -13,7 +13,7 @@ from inkhop_api.extraction.parsers.receipt.entries import (
     list_purchase_entries,
 )
 from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS, MAX_LABEL_LENGTH, Role
-from inkhop_api.extraction.rows import Row
+from inkhop_api.extraction.values.capitalization import restore_case
 
 QUANTITY = rf"[0-9]{{1,3}} ?(?i:[x×@]|{KEYWORDS['units'].pattern.pattern})"
 # Quantities and article numbers before and after a name.
@@ -37,7 +37,7 @@ def extract_items(layout: Layout, entries: list[Entry]) -> list[Candidate[object
         name, lines = read_name(entry.row, entry.amounts[0].start), entry.row.lines
         if not name and (name_row := find_name_row(layout, entry.row, used_rows)):
             used_rows.add(name_row)
-            name, lines = read_name(name_row, len(name_row.text)), lines + name_row.lines
+            name, lines = read_name(name_row, len(name_row.text)), [*lines, *name_row.lines]
         if name:
             item = {"name": restore_case(name), "amount": entry.value}
             items.append(

@@ -4,17 +4,21 @@ import re
 
 from rapidfuzz import fuzz
 
-from inkhop_api.extraction.addresses import is_address
 from inkhop_api.extraction.candidates import create_candidate, has_low_confidence
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.headings import are_stacked, have_similar_size, merge_adjacent_lines
 from inkhop_api.extraction.keywords import KeywordList, load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import (
+    are_stacked,
+    have_similar_size,
+    merge_adjacent_lines,
+)
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.money import find_amounts
 from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS
+from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.extraction.values.money import find_amounts
 from inkhop_api.text_folding import fold_text
 
 LEGAL_FORMS = load_keywords("business_card")["legal_forms"]
@@ -52,8 +56,10 @@ UNLIKE_NAME_PENALTY = 2.0
 MIN_CERTAIN_SCORE = 1.5
 MIN_CERTAIN_MARGIN = 0.7
 
-# A branch, or a registration number, and whatever follows it.
-SUFFIX_PATTERN = re.compile(r"(?:[(<{\[][^()]*[0-9]{3}|# ?[0-9]| [0-9]{5}| - |,.*[0-9]).*")
+# A leading tax identifier, or a branch or a registration number and whatever follows it.
+IDENTIFIER_PATTERN = re.compile(
+    r"^\w+:? ?[0-9][0-9./-]{9,} |(?:[(<{\[][^()]*[0-9]{3}|# ?[0-9]| [0-9]{5}| - |,.*[0-9]).*"
+)
 # Several words in lower case, an exclamation, or seven words.
 UNLIKE_NAME_PATTERN = re.compile(r"^[a-z]+ [a-z ]+$|!|(?: \S+){6}")
 DECORATION_CHARACTERS = " *=~_-–·•:,<>|\"'"
@@ -81,7 +87,9 @@ def extract_merchant(receipt_layout: Layout) -> Candidate[str] | None:
         score for line, score in scores.items() if not is_similar(read_name(line), name)
     ]
     min_score = max(MIN_CERTAIN_SCORE, max(rival_scores, default=0) + MIN_CERTAIN_MARGIN)
-    return create_candidate(restore_case(name), lines, is_uncertain=scores[best_line] < min_score)
+    # The company that runs a shop is often printed under the name by which people know it.
+    is_uncertain = scores[best_line] < min_score or not is_similar(read_name(name_lines[0]), name)
+    return create_candidate(restore_case(name), lines, is_uncertain=is_uncertain)
 
 
 def list_header_lines(layout: Layout) -> list[Line]:
@@ -99,7 +107,7 @@ def read_name(line: Line) -> str:
     """Return the text of `line` without a greeting, a branch or a registration number."""
     greeting = KEYWORDS["greetings"].search(line.folded_text)
     text = line.text[greeting.end() :].rstrip("!.") if greeting else line.text
-    name = SUFFIX_PATTERN.sub("", text).strip(DECORATION_CHARACTERS)
+    name = IDENTIFIER_PATTERN.sub("", text).strip(DECORATION_CHARACTERS)
     legal_form_ends = [match.end() for match in LEGAL_FORMS.pattern.finditer(fold_text(name), 1)]
     return name[: legal_form_ends[-1] + 1].strip() if legal_form_ends else name
 

@@ -2,9 +2,8 @@
 
 import re
 
-from inkhop_api.extraction.currency import extract_currency
 from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.parsers.receipt.arithmetic import compute_item_totals
 from inkhop_api.extraction.parsers.receipt.category import infer_category
 from inkhop_api.extraction.parsers.receipt.entries import read_entries
@@ -14,6 +13,7 @@ from inkhop_api.extraction.parsers.receipt.purchase_date import extract_purchase
 from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS, TOTAL_ROLES, Role
 from inkhop_api.extraction.parsers.receipt.tax import extract_tax
 from inkhop_api.extraction.parsers.receipt.total import extract_total
+from inkhop_api.extraction.values.currency import extract_currency
 
 TOTAL_WEIGHT = 0.8
 SETTLEMENT_ROLES = {Role.SUBTOTAL, Role.TAX, Role.PAYMENT, Role.CHANGE, Role.REFUND}

@@ -14,9 +14,9 @@ from inkhop_api.extraction.dates.resolution import (
 )
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import Candidate, CaptureContext
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.parsers.receipt.roles import KEYWORDS
-from inkhop_api.extraction.rows import Row
 
 YEAR_WEIGHT = 3.0
 MONTH_NAME_WEIGHT = 1.5

@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.parsers.receipt.arithmetic import (
     compute_item_totals,
     compute_paid_totals,

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Literal
 
 from inkhop_api.extraction.keywords import KeywordList, load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
 
 KEYWORDS = load_keywords("wifi")
@@ -29,11 +29,13 @@ ROLE_WORDS = KeywordList(phrase for name in ROLES_BY_LIST_NAME for phrase in KEY
 ROLE_WORD = rf"(?:{ROLE_WORDS.pattern.pattern})(?:(?<=wpa|sid)[123])?"
 FILLER = rf"(?:{KEYWORDS['label_fillers'].pattern.pattern})"
 SUFFIX = rf"(?:(?:2[.,]4|5|6) ?g(?:hz)?|{KEYWORDS['label_suffixes'].pattern.pattern})"
+QUOTES = '"“”„«»「」'
 GAP = "[ /()&-]{0,3}"
 LABEL_ENDINGS = (
-    r"\.? ?(?P<colon>[:=;]) ?",
+    # A leader, an arrow, a spaced dash and an opening quote do the work of a colon.
+    rf"\.? ?(?P<colon>[:=;\]】…→⇒▶►]|\.\.+|-+>|(?<= )[-|>] |(?=[{QUOTES}]\w)) ?",
     r"[.!]?$",
-    r" [-|>] |\.? ",
+    r"\.? ",
     # A label in Chinese, Japanese or Korean needs no separator.
     r"(?<![ -~])",
     # "ID.corner", "PW12345678", "Password-maple"
@@ -44,6 +46,9 @@ LABEL_PATTERN = re.compile(
     rf"(?<![a-z0-9_-])(?:(?:{ROLE_WORD}|{FILLER}|{SUFFIX}){GAP}){{0,6}}"
     rf"{ROLE_WORD}(?:{GAP}{SUFFIX})*\)?(?:{'|'.join(LABEL_ENDINGS)})"
 )
+QUOTED_PATTERN = re.compile(f"[{QUOTES}] ?(.+?) ?[{QUOTES}]")
+# Dots or an arrow before a value, and a remark such as "(all lower case)" after it.
+DECORATION_PATTERN = re.compile(r"^(?:[ :：…→⇒▶►»•·]|\.{2,}|[-–—=.>]+ )+| \([^()0-9]{6,}\)$")
 
 
 @dataclass(frozen=True)
@@ -72,7 +77,7 @@ def find_labels(line: Line) -> list[Label]:
         if not roles:
             continue
         mentions_wifi = bool(KEYWORDS["wifi_words"].search(match[0]))
-        label = Label(roles[0], *match.span(), bool(match["colon"]), mentions_wifi)
+        label = Label(roles[0], *match.span(), match["colon"] is not None, mentions_wifi)
         # The value of the previous label may hold label words too: "Network: Cafe WiFi".
         introduces_value = label.has_colon or (
             label.role == "password" and label.end < len(line.text)
@@ -83,8 +88,8 @@ def find_labels(line: Line) -> list[Label]:
 
 
 def is_value_line(line: Line, role: Role | None = None) -> bool:
-    """Return whether `line` can be the value of a label with `role`, instead of a label itself."""
-    return not any(
+    """Return whether `line` can be the value of a label with `role`, not a label or a remark."""
+    return not line.folded_text.startswith("(") and not any(
         label.has_colon or (label.start == 0 and (role, label.role) != ("ssid", "heading"))
         for label in find_labels(line)
     )
@@ -107,10 +112,18 @@ def find_entries(layout: Layout) -> Iterator[Entry]:
             labels = [label for label in labels if label.role != "password" or label.mentions_wifi]
         value_ends = [*(label.start for label in labels[1:]), None]
         for label, value_end in zip(labels, value_ends, strict=False):
-            if value := line.text[label.end : value_end].strip(" ,/|" if value_end else " "):
+            text = line.text[label.end : value_end].rstrip(" ,/|" if value_end else " ")
+            # Without a colon the entry is a sentence, whose period is not part of the value.
+            if value := read_value(text if label.has_colon else text.removesuffix(".")):
                 yield Entry(label, value, line, is_inline=True)
             elif value_line := find_value_line(layout, line, label.role):
-                yield Entry(label, value_line.text.lstrip(" :："), value_line, is_inline=False)
+                yield Entry(label, read_value(value_line.text), value_line, is_inline=False)
+
+
+def read_value(text: str) -> str:
+    """Return the quoted part of `text`, or else `text` without a leader and a remark."""
+    quoted = QUOTED_PATTERN.search(text)
+    return quoted[1] if quoted else DECORATION_PATTERN.sub("", text).strip(QUOTES)
 
 
 def find_value_line(layout: Layout, label_line: Line, role: Role) -> Line | None:

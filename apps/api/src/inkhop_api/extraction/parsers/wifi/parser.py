@@ -7,7 +7,7 @@ from typing import NamedTuple
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate, CaptureContext, FieldCandidates
 from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.parsers.wifi.labelled_entries import Entry, find_entries, is_value_line
 
@@ -30,7 +30,6 @@ MIN_CERTAIN_ENTRY_SCORE = -0.5
 MAX_RIVAL_SCORE_GAP = 0.5
 MIN_PASSWORD_LENGTH = 8
 
-QUOTES = '"“”„«»「」'
 # Routers print long keys in groups of four, which are typed without the spaces.
 GROUPED_KEY_PATTERN = re.compile(r"(?=.*[0-9])(?:\w{4} ){2,}\w{1,4}|[0-9 ]+")
 # "Attic_7B3A Attic_7B3A_5G" names two networks.
@@ -155,7 +154,7 @@ def find_ssid(
 
 
 def create_credential_candidate(credential: Credential) -> Candidate[str]:
-    text = re.sub(" ?_ ?", "_", credential.text.strip(QUOTES))
+    text = re.sub(" ?_ ?", "_", credential.text)
     is_uncertain = (
         credential.is_guess or not text.isascii() or bool(CONFUSABLE_PATTERN.search(text))
     )

@@ -2,8 +2,8 @@
 
 import re
 
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("names")
@@ -11,11 +11,13 @@ MAX_NAME_WORD_COUNT = 4
 
 HONORIFICS_PATTERN = re.compile(rf"(?:(?:{KEYWORDS['honorifics'].pattern.pattern})(?:\. ?| ))+")
 DEGREES_PATTERN = re.compile(rf"[ ,(]+(?:{KEYWORDS['degrees'].pattern.pattern}).*")
-# Catches the credentials that no list holds: "Ada Sample, CRS, GRI".
-ACRONYMS_PATTERN = re.compile(r"(?:(?:,|(?<=[a-z]{3})\.) ?[A-Za-z][A-Z.][A-Za-z.®-]{1,4})+,?$")
+# Credentials that no list holds: "Ada Sample, CRS, GRI", or without vowels "Ada Sample RDH".
+ACRONYMS_PATTERN = re.compile(
+    r"(?:(?:,|(?<=[a-z]{3})\.) ?[A-Za-z][A-Z.][A-Za-z.®-]{1,4}| [B-DF-HJ-NP-TV-XZ]{3,5})+,?$"
+)
 NAME_WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’.-][^\W\d_]+)*\.?")
-# A family name in Han characters, then a given name in Han characters or kana.
-CJK_NAME_PATTERN = re.compile(r"[一-鿿][一-鿿々ヶケノ]{0,3}[一-鿿々ぁ-ゖァ-ー]{1,4}")
+# A family name in Han characters, then a given name in Han characters or kana; or a Korean name.
+CJK_NAME_PATTERN = re.compile(r"[一-鿿][一-鿿々ヶケノ]{0,3}[一-鿿々ぁ-ゖァ-ー]{1,4}|[가-힣]{3}")
 # A frequent family name, or what precedes a given name in kana or one of two characters.
 JAPANESE_FAMILY_NAME_PATTERN = re.compile(
     rf"(?:{KEYWORDS['family_names'].pattern.pattern})(?<=..)|.+?(?=[ぁ-ー]+$)|.{{2,}}(?=..$)"

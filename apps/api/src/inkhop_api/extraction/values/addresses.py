@@ -9,6 +9,8 @@ KEYWORDS = load_keywords("address")
 
 STREET_ENDINGS = "|".join(map(re.escape, sorted(KEYWORDS["street_endings"].phrases)))
 COMPOUND_STREET_PATTERN = re.compile(rf"[a-z](?:{STREET_ENDINGS}) ?[0-9]")
+# Vertical Japanese text writes numbers in Han characters.
+HOUSE_NUMBER_PATTERN = re.compile("[0-9]|[〇一二三四五六七八九十][丁番号条ー-]")
 POSTAL_CODE_PATTERN = re.compile(
     r"[a-z][,.]? ?\b[a-z]{2}\.? ?[0-9]{5}(?:-[0-9]{4})?(?![ -]?[0-9])"  # Oakland, CA 94607
     r"|\b[a-z]{1,2}[0-9][a-z0-9]? [0-9][a-z]{2}\b(?<![ap]m)"  # EC1A 1BB
@@ -22,7 +24,7 @@ LABEL_PATTERN = re.compile(rf"(?:{KEYWORDS['labels'].pattern.pattern})\.? ?: ?")
 
 def is_address(folded_text: str) -> bool:
     """Return whether `folded_text` has a street with a number, or a postal code."""
-    return any(map(str.isdigit, folded_text)) and bool(
+    return bool(HOUSE_NUMBER_PATTERN.search(folded_text)) and bool(
         KEYWORDS["streets"].search(folded_text)
         or COMPOUND_STREET_PATTERN.search(folded_text)
         or POSTAL_CODE_PATTERN.search(folded_text)

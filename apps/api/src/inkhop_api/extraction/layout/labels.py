@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Literal
 
 from inkhop_api.extraction.keywords import KeywordList
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
 
 LABEL_SEPARATORS = " :：="

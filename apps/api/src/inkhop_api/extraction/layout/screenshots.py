@@ -2,8 +2,8 @@
 
 import re
 
-from inkhop_api.extraction.layout import Layout
-from inkhop_api.extraction.rows import Row
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
 
 # A fraction of the image height.
 MAX_STATUS_BAR_TOP = 0.06

@@ -3,11 +3,11 @@
 from collections.abc import Sequence
 
 from inkhop_api.extraction.candidates import create_candidate, has_low_confidence
-from inkhop_api.extraction.capitalization import restore_case
 from inkhop_api.extraction.engine import Candidate
-from inkhop_api.extraction.headings import Paragraph, are_stacked
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import Paragraph, are_stacked
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.capitalization import restore_case
 
 MIN_TITLE_LETTER_COUNT = 2
 MAX_TITLE_LENGTH = 90

@@ -1,13 +1,12 @@
 """Reassembly of the headings and paragraphs that OCR splits into words and lines."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from functools import cached_property
 from statistics import fmean
 
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import LineGroup, Row
 from inkhop_api.extraction.line import Line, join_lines
-from inkhop_api.extraction.rows import Row
 
 # Distances in line heights.
 MAX_WORD_GAP = 0.7
@@ -17,19 +16,8 @@ MIN_HEIGHT_RATIO = 0.75
 MAX_CJK_WORD_LENGTH = 3
 
 
-@dataclass(frozen=True)
-class Paragraph:
-    """Lines that are read as one text, from top to bottom."""
-
-    lines: tuple[Line, ...]
-
-    @cached_property
-    def text(self) -> str:
-        return " ".join(line.text for line in self.lines)
-
-    @cached_property
-    def folded_text(self) -> str:
-        return " ".join(line.folded_text for line in self.lines)
+class Paragraph(LineGroup):
+    """Stacked lines, from top to bottom."""
 
     @cached_property
     def font_size(self) -> float:
@@ -53,7 +41,8 @@ def are_stacked(upper: Line, lower: Line) -> bool:
 def are_words_of_one_phrase(left: Line, right: Line) -> bool:
     # Japanese and Chinese names and titles are set with wide spaces between their characters.
     is_cjk = all(
-        len(line.text) <= MAX_CJK_WORD_LENGTH and line.text >= "々" for line in (left, right)
+        len(line.text.replace(" ", "")) <= MAX_CJK_WORD_LENGTH and line.text >= "々"
+        for line in (left, right)
     )
     max_gap = (MAX_CJK_WORD_GAP if is_cjk else MAX_WORD_GAP) * min(left.height, right.height)
     is_vertical = any(len(line.text) > 1 and line.height > 2 * line.width for line in (left, right))

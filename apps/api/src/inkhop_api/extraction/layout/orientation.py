@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
+from inkhop_api.extraction.layout.skew import remove_skew
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.skew import remove_skew
 
 MIN_ELONGATED_CHARACTER_COUNT = 3
 # Distances in line heights.

@@ -9,7 +9,7 @@ from babel import Locale
 from babel.core import get_global
 
 from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, read_lists
-from inkhop_api.extraction.locale_tags import get_territory
+from inkhop_api.extraction.values.locale_tags import get_territory
 from inkhop_api.text_folding import fold_text
 
 MARKER_PATTERNS = [

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import groupby, pairwise
 
-from inkhop_api.extraction.columns import split_blocks
-from inkhop_api.extraction.layout import Layout
+from inkhop_api.extraction.layout.columns import split_blocks
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import WIDE_CHARACTER_PATTERN, Line, join_lines
 
 # Distances in line heights.

@@ -7,7 +7,7 @@ from decimal import Decimal
 from babel.numbers import get_currency_precision
 from price_parser import Price
 
-from inkhop_api.extraction.currency_marks import CURRENCY_MARK
+from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK
 
 UNIT = r"(?:%|(?:[lg]|(?i:[cdm]l|[km]g|oz|lbs?|[ckm]m|[ap]m))(?![A-Za-z]))"
 AMOUNT_PATTERN = re.compile(

@@ -6,8 +6,8 @@ from functools import cached_property
 from statistics import median, median_low
 
 from inkhop_api.extraction.candidates import has_low_confidence
+from inkhop_api.extraction.layout.rows import Row, group_rows
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.rows import Row, group_rows
 from inkhop_api.language_detection import detect_language
 
 MAX_NEIGHBOR_ROW_COUNT = 4

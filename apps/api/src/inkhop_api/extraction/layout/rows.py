@@ -1,6 +1,6 @@
 """Grouping of lines into rows, also where a curled or tilted page makes the rows slope."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import pairwise
@@ -23,10 +23,10 @@ SLOPE_PENALTY = 3.0
 
 
 @dataclass(frozen=True, eq=False)
-class Row:
-    """The lines that share a baseline, from left to right."""
+class LineGroup:
+    """Lines that are read as one text."""
 
-    lines: list[Line]
+    lines: Sequence[Line]
 
     @cached_property
     def text(self) -> str:
@@ -35,6 +35,10 @@ class Row:
     @cached_property
     def folded_text(self) -> str:
         return " ".join(line.folded_text for line in self.lines)
+
+
+class Row(LineGroup):
+    """The lines that share a baseline, from left to right."""
 
     @property
     def height(self) -> float:
@@ -64,7 +68,7 @@ def group_rows(unordered_lines: Iterable[Line]) -> list[Row]:
     for line, partner in sorted(aligned_pairs, key=lambda pair: offsets[pair]):
         if rows_by_line[line] is rows_by_line[partner]:
             continue
-        members = sorted(rows_by_line[line].lines + rows_by_line[partner].lines, key=get_left)
+        members = sorted([*rows_by_line[line].lines, *rows_by_line[partner].lines], key=get_left)
         if all(are_side_by_side(*neighbors) for neighbors in pairwise(members)):
             rows_by_line.update(dict.fromkeys(members, Row(members)))
 

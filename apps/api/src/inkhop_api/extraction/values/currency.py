@@ -4,12 +4,12 @@ from collections import Counter
 
 from babel.numbers import get_territory_currencies
 
-from inkhop_api.extraction.country import detect_country, get_likely_country
-from inkhop_api.extraction.currency_marks import CURRENCIES_BY_MARK, CURRENCY_MARK_PATTERN
 from inkhop_api.extraction.engine import Candidate, CaptureContext
-from inkhop_api.extraction.layout import Layout
-from inkhop_api.extraction.locale_tags import get_language, get_territory
-from inkhop_api.extraction.money import find_amounts
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.values.country import detect_country, get_likely_country
+from inkhop_api.extraction.values.currency_marks import CURRENCIES_BY_MARK, CURRENCY_MARK_PATTERN
+from inkhop_api.extraction.values.locale_tags import get_language, get_territory
+from inkhop_api.extraction.values.money import find_amounts
 
 # English is printed in too many countries to suggest one of them.
 INTERNATIONAL_LANGUAGE = "en"

@@ -2,8 +2,8 @@
 
 from collections.abc import Sequence
 
+from inkhop_api.extraction.layout.orientation import rotate_upright
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.orientation import rotate_upright
 from inkhop_api.extraction.schemas import TextLine
 
 # Phones report lower confidences than the server's OCR does for equally good readings. Raising
