@@ -80,7 +80,7 @@ def valid_requests(read_sample):
 
 @pytest.fixture(scope="module")
 def written_paths():
-    """The paths that Python code opens for writing, apart from its bytecode cache."""
+    """The paths that Python code opens for writing, except bytecode and the null device."""
     paths = []
 
     def record_write(event, arguments):
@@ -88,6 +88,7 @@ def written_paths():
         if (
             is_write
             and not isinstance(arguments[0], int)
+            and arguments[0] != os.devnull
             and "__pycache__" not in str(arguments[0])
         ):
             paths.append(arguments[0])
