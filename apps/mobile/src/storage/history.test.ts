@@ -49,6 +49,13 @@ test('captures are listed newest first, without notes', async () => {
   expect(await listTitles()).toEqual(['Blue Hour Jazz', 'Caffè Lumina']);
 });
 
+test("a business card without a person's name is listed under its company", async () => {
+  const { addCard, listTitles } = await startHistory();
+  await addCard('businessCard', { fields: { name: null } });
+
+  expect(await listTitles()).toEqual(['Fernhill Studio']);
+});
+
 test.each([
   ['a title without its case and accents', 'CAFFE'],
   ['a title despite added accents', 'lúmina'],

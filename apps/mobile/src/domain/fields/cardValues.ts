@@ -56,8 +56,11 @@ export function getDisplayValue(source: CardSource, path: FieldPath): string {
   return parseValue(source, path).value ?? getDraftText(source, path);
 }
 
+/** A business card without a person's name goes by its company. */
 export function getCardTitle(source: CardSource): string {
-  return getDisplayValue(source, { fieldId: getTitleFieldId(source.kind) });
+  const title = getDisplayValue(source, { fieldId: getTitleFieldId(source.kind) });
+  if (title || source.kind !== 'businessCard') return title;
+  return getDisplayValue(source, { fieldId: 'company' });
 }
 
 export function findInvalidPath(
