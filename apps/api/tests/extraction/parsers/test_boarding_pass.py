@@ -70,3 +70,10 @@ def test_the_route_is_read(extract_text, text, expected_route):
     fields = extract_text(text, "boardingPass")["fields"]
 
     assert (fields["origin"], fields["destination"]) == expected_route
+
+
+@pytest.mark.parametrize("route", ["パリ CDG → ロンドン LHR", "PARIS CDG    TO LONDRES LHR\n\nVOL"])
+def test_airport_codes_are_told_from_the_words_around_them(extract_text, route):
+    fields = extract_text(route, "boardingPass")["fields"]
+
+    assert (fields["origin"], fields["destination"]) == ("CDG", "LHR")

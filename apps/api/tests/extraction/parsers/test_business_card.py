@@ -144,3 +144,37 @@ def test_the_lines_of_an_address_are_joined(read_card):
     fields = read_card("Lindenweg 14\n60327 Frankfurt\nTel. 069 90009 214")
 
     assert fields["address"] == "Lindenweg 14, 60327 Frankfurt"
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("Anna Sample FRSC", "Anna Sample"),
+        ("Anna Sample, Dr. Eng.", "Anna Sample"),
+        ("Anna Sample 202-555-0177", "Anna Sample"),
+        ("王小明 销售经理", "王小明"),
+        ("林小美 Amy Lin", "林小美"),
+    ],
+)
+def test_a_name_excludes_the_rest_of_its_line(read_card, line, expected):
+    assert read_card(f"## {line}\n202-555-0142")["name"] == expected
+
+
+def test_a_position_outranks_a_department_as_the_title(read_card):
+    assert read_card("Manager\n\n## Anna Sample\nOverseas Sales")["title"] == "Manager"
+
+
+def test_a_title_continues_on_a_line_that_starts_with_and(read_card):
+    fields = read_card("## Anna Sample\nHead of Strategy\nand Growth")
+
+    assert fields["title"] == "Head of Strategy and Growth"
+
+
+def test_a_phone_number_may_be_in_han_numerals(read_card):
+    assert read_card("# 山田 花子\n電話 〇三ー五五五五ー〇一四二")["phones"] == ["03-5555-0142"]
+
+
+def test_a_company_and_an_address_in_han_numerals_make_a_card(extract_text):
+    reply = extract_text("株式会社見本\n# 山田 花子\n東京都港区芝一丁目二番")
+
+    assert reply["kind"] == "businessCard"

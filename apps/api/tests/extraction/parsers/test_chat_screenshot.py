@@ -83,3 +83,35 @@ def test_the_title_is_in_the_language_of_the_conversation(extract_chat):
     reply = extract_chat("Hast du am Samstag Zeit für einen Kaffee?")
 
     assert reply["fields"]["title"] == "Kaffee mit Ada Sample"
+
+
+@pytest.mark.parametrize("text", ["last seen today at 11:45", "上午10:05", "Fine by me 11:47"])
+def test_the_apps_own_times_are_not_the_plan(extract_chat, text):
+    assert extract_chat("Friday at 7pm?", text)["fields"]["start"] == "2027-01-15T19:00:00"
+
+
+@pytest.mark.parametrize(
+    ("answer", "expected"),
+    [("10 works", "10:00"), ("Yep, 6.30", "18:30"), ("2-4?", "14:00"), ("8 da noite", "20:00")],
+)
+def test_a_time_needs_no_prefix_in_an_answer(extract_chat, answer, expected):
+    assert extract_chat("Friday?", answer)["fields"]["start"] == f"2027-01-15T{expected}:00"
+
+
+def test_repeating_the_start_keeps_the_end(extract_chat):
+    assert extract_chat("Friday 7-9pm?", "See you at 7")["fields"]["end"] == "2027-01-15T21:00:00"
+
+
+def test_a_second_time_makes_the_start_uncertain(extract_chat):
+    assert "start" in extract_chat("Friday 7pm?", "Yes, I land at 3pm")["uncertainFields"]
+
+
+def test_a_day_without_a_time_is_uncertain(extract_chat):
+    assert "start" in extract_chat("Friday?", "Sure")["uncertainFields"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("7時に東京駅で", "東京駅"), ("在图书馆见", "图书馆")]
+)
+def test_a_place_may_be_in_japanese_or_chinese(extract_chat, text, expected):
+    assert extract_chat("Friday?", text)["fields"]["location"] == expected

@@ -54,3 +54,9 @@ def test_the_strength_is_read(extract_text, strength):
 )
 def test_the_expiry_date_is_read(extract_text, text, expected_date):
     assert extract_text(text, "medicine")["fields"]["expiryDate"] == expected_date
+
+
+def test_the_drug_outranks_a_large_pharmacy_logo(extract_text):
+    reply = extract_text("# Hillside\n## ADA SAMPLE\nLISINOPRIL 10 MG TABLET\nQty 90", "medicine")
+
+    assert reply["fields"]["name"] == "Lisinopril"

@@ -122,3 +122,25 @@ def test_a_ticket_is_read_by_its_labels(extract_text):
         "2027-02-06T20:00:00",
         "The Old Mill",
     ]
+
+
+@pytest.mark.parametrize(
+    "schedule",
+    [
+        "May 14\n6:30p-8p",
+        "May 14\n6:30 'til 8 pm",
+        "14 mai\n18 h 30 > 20 h",
+        "May 14\n6:30 - 7 pm  Welcome\n7 - 8 pm  Talks",
+        "MAY      6:30 PM -\n14       8 PM",
+        "Friday 5/14 from 6:30-8",
+    ],
+)
+def test_the_wordings_of_a_time_range_give_the_same_event(extract_text, schedule):
+    fields = extract_text(f"# Poetry Slam\n{schedule}")["fields"]
+
+    assert (fields["start"], fields["end"]) == ("2027-05-14T18:30:00", "2027-05-14T20:00:00")
+
+
+@pytest.mark.parametrize("schedule", ["May 14\n7-9pm\nHappy hour 4-6pm", "6 - 28 May\n10am-5pm"])
+def test_times_that_may_not_be_the_events_are_uncertain(extract_text, schedule):
+    assert extract_text(f"# Quiz\n{schedule}", "poster")["uncertainFields"] == ["start", "end"]

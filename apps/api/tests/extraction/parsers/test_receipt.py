@@ -99,3 +99,15 @@ def test_an_item_has_its_name_and_line_amount(read_fields, rows, name):
 )
 def test_the_category_follows_from_the_merchant_and_the_items(read_fields, rows, category):
     assert read_fields(*rows)["category"] == category
+
+
+def test_a_tax_identifier_before_the_merchant_is_dropped(extract_text):
+    reply = extract_text("CNPJ: 11.222.333/0001-44 Vale Verde Ltda\nTOTAL  9,80", "receipt")
+
+    assert reply["fields"]["merchant"] == "Vale Verde Ltda"
+
+
+def test_a_company_under_another_name_is_an_uncertain_merchant(extract_text):
+    reply = extract_text("Blue Door\nQuillon Holdings Ltd\nTOTAL  9.80", "receipt")
+
+    assert "merchant" in reply["uncertainFields"]

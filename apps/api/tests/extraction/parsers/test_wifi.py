@@ -81,3 +81,23 @@ def test_a_key_with_look_alike_characters_is_uncertain(extract_text):
 )
 def test_the_printed_security_is_read(extract_text, text, expected_security):
     assert extract_text(f"SSID: Attic\n{text}")["fields"]["security"] == expected_security
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Network → Attic\nPassword → maple4471",
+        "network... Attic\npassword... maple4471",
+        "Wifi - Attic\nPassword - maple4471 (all lower case)",
+        "Network: Attic\nPassword: maple4471 :)",
+        "Network: Attic\nWiFi password:\n(case sensitive)\nmaple4471",
+        'Connect to "Attic" and enter\nthe password "maple4471" to get online',
+        "For WiFi, select Attic.\nThe password is maple4471.",
+        "【SSID】Attic\n【パスワード】maple4471",
+        "W I F I\nAttic\nP A S S W O R D\nmaple4471",
+    ],
+)
+def test_credentials_exclude_the_wording_around_them(extract_text, text):
+    fields = extract_text(text)["fields"]
+
+    assert (fields["ssid"], fields["password"]) == ("Attic", "maple4471")

@@ -43,8 +43,8 @@ class DateSpan:
 
     @property
     def may_be_fraction(self) -> bool:
-        """True for "1/2", which is also a fraction or a page number."""
-        return self.is_numeric and not self.has_year
+        """True for "1/2", which without a weekday is also a fraction or a page number."""
+        return self.is_numeric and not self.has_year and self.weekday is None
 
 
 def find_dates(text: str) -> list[DateSpan]:

@@ -29,7 +29,7 @@ HOUR = rf"(?P<hour>2[0-4]|[01]?[0-9]|{build_name_pattern(HOUR_NUMBERS)})"
 # "時30分", ":30", ".30", "h30"
 MINUTES = (
     r" ?(?P<cjk_unit>[時时点點])(?!間)(?: ?(?P<cjk_minute>[0-5]?[0-9])分?)?"
-    r"|(?P<separator>: ?|[.hu])(?P<minute>[0-5][0-9])(?::[0-5][0-9])?"
+    r"|(?P<separator>: ?|[.u]| ?h| h )(?P<minute>[0-5][0-9])(?::[0-5][0-9])?"
 )
 # "pm", the "p" of "7:30p" and "7p-9p", "o'clock", "Uhr"
 UNIT = (
@@ -123,7 +123,7 @@ def read_period(match: re.Match[str], hour: int) -> Period | None:
         return "pm"
     if match["meridiem"] == "a" or match["morning"] or match["hour"].startswith("0"):
         return "am"
-    if match["hour"].isdigit() and (match["separator"] == "h" or match["suffix_24_hour"]):
+    if match["hour"].isdigit() and ("h" in (match["separator"] or "") or match["suffix_24_hour"]):
         return "pm" if hour == 12 else "am"
     return None
 

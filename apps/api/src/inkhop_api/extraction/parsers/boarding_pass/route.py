@@ -24,6 +24,8 @@ CITY_WEIGHT = 1.5
 LABEL_WEIGHT = 1.5
 MIN_CODE_SCORE = 1.5
 
+# A label such as the French "VOL" is an airport code too.
+PRINTED_WORDS = {phrase for words in KEYWORDS.values() for phrase in words.phrases}
 CODE_PATTERN = re.compile(r"(?<![A-Z0-9])[A-Z]{3}(?![A-Za-z0-9])")
 CITY_PATTERN = re.compile(r"[^\W\d_]{2,}(?:[ ./-]+[^\W\d_]+){0,3}")
 
@@ -52,7 +54,7 @@ def find_airport_mentions(layout: Layout) -> Iterator[AirportMention]:
             is_isolated = f"({code})" in line.text or bool(
                 re.fullmatch(r"\W*[A-Z]{3}(?:\W*(?:\w|to)?\W*[A-Z]{3})?\W*", line.text, re.ASCII)
             )
-            is_word = code.lower() in KEYWORDS["non_airport_words"].phrases or any(
+            is_word = code.lower() in PRINTED_WORDS or any(
                 code in line.text[span.start : span.end] for span in find_dates(line.text)
             )
             score = (

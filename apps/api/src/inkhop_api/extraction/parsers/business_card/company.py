@@ -10,7 +10,7 @@ from rapidfuzz import fuzz
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate
 from inkhop_api.extraction.layout.paragraphs import Paragraph, get_font_size, have_similar_size
-from inkhop_api.extraction.line import WIDE_CHARACTER_PATTERN, Line
+from inkhop_api.extraction.line import WIDE_CHARACTER_PATTERN
 from inkhop_api.extraction.parsers.business_card.job_title import find_subtitle
 from inkhop_api.extraction.parsers.business_card.person import Person
 from inkhop_api.extraction.parsers.business_card.text_evidence import (
@@ -40,9 +40,9 @@ EXTRA_LINE_WEIGHT = 0.1
 JOB_TITLE_WEIGHT = -3.0
 ABBREVIATION_WEIGHT = -1.5
 DEPARTMENT_WEIGHT = -1.5
-SENTENCE_WEIGHT = -1.0
+SENTENCE_WEIGHT = -1.4
 MAX_WORD_COUNT = 6
-MAX_DESCRIPTOR_WORD_COUNT = 2
+MAX_NAME_PART_WORD_COUNT = 2
 MIN_DOMAIN_COVERAGE = 0.6
 MIN_MISREAD_SIMILARITY = 70
 MIN_COMPANY_SCORE = 1.8
@@ -55,21 +55,20 @@ SEGMENT_SEPARATOR_PATTERN = re.compile(
 )
 
 
-def is_descriptor(line: Line) -> bool:
-    """Return whether `line` is like "Consulting", which stands above or below a name."""
-    return len(line.text.split()) <= MAX_DESCRIPTOR_WORD_COUNT and is_organization(line.folded_text)
-
-
-def is_two_line_name(pair: Paragraph) -> bool:
+def is_two_line_name(card: Card, pair: Paragraph) -> bool:
+    """Return whether `pair` is a wrapped name, or a name with its trade or its legal form."""
     upper, lower = pair.lines
-    if upper.folded_text in lower.folded_text:
-        return False
     if legal_form := KEYWORDS["legal_forms"].search(upper.folded_text):
         return legal_form[0] == upper.folded_text
-    if not have_similar_size(upper, lower):
-        return is_descriptor(min(pair.lines, key=get_font_size)) and not is_cjk(pair)
-    return len(lower.text.split()) <= MAX_DESCRIPTOR_WORD_COUNT and (
-        is_descriptor(lower) or (upper.text.isupper() == lower.text.isupper() and not is_cjk(pair))
+    if upper.folded_text in lower.folded_text or is_cjk(pair):
+        return False
+    if have_similar_size(upper, lower):
+        part, is_same_style = lower, upper.text.isupper() == lower.text.isupper()
+    else:
+        part = min(pair.lines, key=get_font_size)
+        is_same_style = get_font_size(part) >= card.min_large_font_size
+    return len(part.text.split()) <= MAX_NAME_PART_WORD_COUNT and (
+        is_same_style or is_organization(part.folded_text)
     )
 
 
@@ -96,12 +95,12 @@ def is_abbreviation(card: Card, folded_text: str) -> bool:
 def find_possible_companies(card: Card, person: Person | None) -> Iterator[Paragraph]:
     """Yield names of up to three lines, and those that share a line with a title or an address."""
     lines = card.list_lines_except(person.paragraph if person else None)
-    yield from (Paragraph([line]) for line in lines)
-    pairs = list(filter(is_two_line_name, card.find_stacked_pairs(lines)))
+    yield from (Paragraph((line,)) for line in lines)
+    pairs = [pair for pair in card.find_stacked_pairs(lines) if is_two_line_name(card, pair)]
     yield from pairs
     for upper_pair, lower_pair in product(pairs, pairs):
         if upper_pair.lines[1] is lower_pair.lines[0]:
-            yield Paragraph([*upper_pair.lines, lower_pair.lines[1]])
+            yield Paragraph((*upper_pair.lines, lower_pair.lines[1]))
     for line in card.layout.lines[:MAX_FREE_LINE_COUNT]:
         for text in SEGMENT_SEPARATOR_PATTERN.split(line.text, maxsplit=2):
             segment = replace(line, text=text)
@@ -113,7 +112,7 @@ def find_possible_companies(card: Card, person: Person | None) -> Iterator[Parag
                 and is_free_line(segment)
                 and is_confirmed_company(card, segment.folded_text)
             ):
-                yield Paragraph([segment])
+                yield Paragraph((segment,))
 
 
 def score_company(card: Card, paragraph: Paragraph) -> float:

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from inkhop_api.extraction.candidates import create_candidate
 from inkhop_api.extraction.engine import Candidate
@@ -17,6 +17,7 @@ from inkhop_api.extraction.parsers.business_card.text_evidence import (
     is_organization,
     measure_coverage,
 )
+from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.person_names import (
     format_name,
     has_name_form,
@@ -45,8 +46,15 @@ MIN_NAME_SCORE = 0.8
 MIN_CERTAIN_NAME_SCORE = 3.0
 
 ROMANIZATION_PATTERN = re.compile("(?<=[ぁ-힣])[A-Za-z ]{5,}$")
+# A capital inside a word is often a misread letter, such as "B" for "ß".
 MISREAD_CASE_PATTERN = re.compile(r"[a-z](?<!Mc)(?<!Mac)[A-Z]")
+LABELLED_PHONE = rf"\W{{0,3}}(?:{PHONE_LABEL})?\W{{0,3}}{NUMBER_PATTERN.pattern}"
+# A name before a comma or a phone number: "Ada Sample, Dr. Eng.", "Ada Sample 555 0142".
+LEADING_NAME_PATTERN = re.compile(
+    rf"(?P<name>[^,0-9]{{4,40}}?)(?:,| {LABELLED_PHONE})", re.IGNORECASE
+)
 INITIAL_PATTERN = re.compile(r"\b[A-Z]\. ")
+# Punctuation, or the last space of a Chinese, Japanese or Korean text.
 SEGMENT_SEPARATOR_PATTERN = re.compile(r" ?[,|/•·~] ?| [-–—] |(?<=[一-힣]) (?=[^ ]+$|[ -~]+$)")
 
 
@@ -71,11 +79,10 @@ def find_possible_people(card: Card) -> Iterator[Person]:
             if is_job_title(fold_text(title)):
                 yield Person(paragraph, name.strip(), title)
     for line in card.layout.lines:
-        # "Call Ada Sample 555 0142"
-        if number := NUMBER_PATTERN.search(line.folded_text):
-            name = re.sub(PHONE_LABEL, "", line.text[: number.start()], flags=re.IGNORECASE)
-            if has_name_evidence(card, name := name.strip(" .,:|•·-")):
-                yield Person(Paragraph((line,)), name)
+        match = LEADING_NAME_PATTERN.match(line.text)
+        is_other_field = is_address(line.folded_text) or is_organization(line.folded_text)
+        if match and has_name_evidence(card, match["name"]) and not is_other_field:
+            yield Person(Paragraph((line,)), match["name"])
     for pair in card.find_stacked_pairs(card.free_lines):
         if is_wrapped_name(card, pair):
             yield Person(pair, pair.text)
@@ -156,6 +163,8 @@ def find_person(card: Card) -> Person | None:
 
 
 def is_certain_person(card: Card, person: Person) -> bool:
+    """A mailbox at a mail provider is no evidence, since it is as often named after a shop."""
+    card = card if card.domain_names else replace(card, mailbox_names=[])
     return score_person(card, person) >= MIN_CERTAIN_NAME_SCORE
 
 

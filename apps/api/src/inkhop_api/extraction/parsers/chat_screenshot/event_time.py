@@ -22,9 +22,10 @@ from inkhop_api.text_folding import fold_text
 KEYWORDS = load_keywords("chat_screenshot")
 
 CLAUSE_END_PATTERN = re.compile(r"(?<=[.,!?] )|(?<=[。、，！？])")
-# The position before the number in "Friday 7?" and "10 works", which no prefix marks as an hour.
+AGREEMENT = KEYWORDS["agreements"].pattern.pattern
+# The position before a time that no prefix marks as one: "6.30", "Friday 2-4?", "10 works".
 PROPOSED_HOUR_PATTERN = re.compile(
-    rf"(?<!\S)(?=[0-9]{{1,2}}(?:\.[0-9]{{2}})? ?(?:\?|{KEYWORDS['agreements'].pattern.pattern}))"
+    rf"(?<!\S)(?=[0-9]{{1,2}}(?:\.(?:15|30|45)|(?:\.00|-[0-9]{{1,2}})? ?(?:\?|{AGREEMENT})))"
 )
 
 
@@ -104,7 +105,9 @@ def extract_schedule(messages: Sequence[Message], day_reader: EventDayReader) ->
         is_question = "?" in fold_text(message.text)
         plan = update_plan(plan, read_proposal(message, day_reader), is_question=is_question)
     if not plan.times:
-        return build_schedule(plan.day, None, plan.last_day)
+        # A plan nearly always has a time, which may be in a wording that was not understood.
+        uncertain_day = plan.day and replace(plan.day, is_uncertain=True)
+        return build_schedule(uncertain_day, None, plan.last_day)
     folded_text = fold_text("\n".join(message.text for message in messages))
     day = plan.day or Candidate(messages[-1].sent_on, is_uncertain=True)
     return build_schedule(day, infer_period(plan.times, folded_text), plan.last_day)

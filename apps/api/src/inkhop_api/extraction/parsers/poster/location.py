@@ -94,7 +94,8 @@ def list_places(
     for line in lines:
         is_labelled = labelled is not None and line is labelled.line
         text = labelled.text if labelled and is_labelled else line.text
-        text = remove_schedule(text) if line in schedule_lines else text
+        if line in schedule_lines or any(not span.is_bare_number for span in find_times(text)):
+            text = remove_schedule(text)
         word = fold_text(text).strip("().:")
         if (
             sum(map(str.isalpha, text)) >= MIN_LETTER_COUNT

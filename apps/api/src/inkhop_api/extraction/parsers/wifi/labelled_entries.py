@@ -47,8 +47,8 @@ LABEL_PATTERN = re.compile(
     rf"{ROLE_WORD}(?:{GAP}{SUFFIX})*\)?(?:{'|'.join(LABEL_ENDINGS)})"
 )
 QUOTED_PATTERN = re.compile(f"[{QUOTES}] ?(.+?) ?[{QUOTES}]")
-# Dots or an arrow before a value, and a remark such as "(all lower case)" after it.
-DECORATION_PATTERN = re.compile(r"^(?:[ :：…→⇒▶►»•·]|\.{2,}|[-–—=.>]+ )+| \([^()0-9]{6,}\)$")
+# Dots or an arrow before a value, and a smiley or a remark in brackets after it.
+DECORATION_PATTERN = re.compile(r"^(?:[ :：…→⇒▶►»•·]|\.{2,}|[-–—=.>]+ )+| (?:\(\D{6,}|[:;]-?)\)$")
 
 
 @dataclass(frozen=True)
