@@ -5,7 +5,7 @@ from io import BytesIO
 
 from inkhop_api.model_server.client import ModelClient
 from inkhop_api.model_server.language_codes import parse_language_code
-from inkhop_api.transcription.audio import SAMPLE_RATE_HZ, Samples
+from inkhop_api.transcription.samples import SAMPLE_RATE_HZ, Samples
 
 
 def encode_wav(samples: Samples) -> bytes:

@@ -7,11 +7,10 @@ from io import BytesIO
 import av
 import numpy as np
 from av.container import InputContainer
-from numpy.typing import NDArray
 
 from inkhop_api.errors import ContentTooLargeError, InvalidInputError, UnsupportedMediaTypeError
+from inkhop_api.transcription.samples import SAMPLE_RATE_HZ, Samples
 
-SAMPLE_RATE_HZ = 16_000
 MAX_INPUT_SAMPLE_RATE_HZ = 192_000
 MAX_DURATION_SECONDS = 30
 # A recorder that is stopped at the limit writes slightly more than the limit.
@@ -23,7 +22,6 @@ CODECS = ("aac", "opus", "vorbis", "pcm_u8", "pcm_s16le", "pcm_s24le", "pcm_s32l
 FFMPEG_OPTIONS = {"protocol_whitelist": "none", "codec_whitelist": ",".join(CODECS)}
 
 # Mono PCM at SAMPLE_RATE_HZ.
-Samples = NDArray[np.int16]
 
 
 def select_demuxer(audio_bytes: bytes) -> str:

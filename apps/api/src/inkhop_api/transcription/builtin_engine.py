@@ -3,8 +3,8 @@
 from anyio import CapacityLimiter, to_process
 
 from inkhop_api.concurrency import create_busy_error
-from inkhop_api.transcription.audio import Samples
 from inkhop_api.transcription.moonshine import recognize_words
+from inkhop_api.transcription.samples import Samples
 
 MAX_WAITING_JOB_COUNT = 10
 

@@ -2,7 +2,7 @@
 
 from typing import Protocol
 
-from inkhop_api.transcription.audio import Samples
+from inkhop_api.transcription.samples import Samples
 
 
 class TranscriptionEngine(Protocol):

@@ -6,7 +6,7 @@ from functools import cache
 import numpy as np
 from moonshine_voice import ModelArch, Transcriber, get_model_path
 
-from inkhop_api.transcription.audio import SAMPLE_RATE_HZ, Samples
+from inkhop_api.transcription.samples import SAMPLE_RATE_HZ, Samples
 from inkhop_api.transcription.speech_detection import split_at_pauses
 
 PEAK_AMPLITUDE = 0.9

@@ -3,7 +3,7 @@
 import numpy as np
 from numpy.typing import NDArray
 
-from inkhop_api.transcription.audio import SAMPLE_RATE_HZ, Samples
+from inkhop_api.transcription.samples import SAMPLE_RATE_HZ, Samples
 
 FRAME_SAMPLE_COUNT = SAMPLE_RATE_HZ // 50
 # 120 ms: longer than a tap on the microphone, shorter than a syllable.

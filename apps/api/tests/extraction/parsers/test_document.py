@@ -9,7 +9,7 @@ def read_body(extract_text):
 
 
 def test_the_title_is_the_largest_text_and_may_wrap(extract_text):
-    text = "Issue 4\n# A year in\n# the garden\nBy Ada\nSpring came late.\nSo did summer."
+    text = "Volume 4\n# A year in\n# the garden\nBy Ada\nSpring came late.\nSo did summer."
 
     assert extract_text(text, "document")["fields"]["title"] == "A year in the garden"
 

@@ -41,7 +41,7 @@ LABEL_ENDINGS = (
     # "ID.corner", "PW12345678", "Password-maple"
     r"(?<=id|pw)[._)-]|(?<=pw)(?=[0-9])|(?<=password)-",
 )
-# A run of label words, as in "Wi-Fi name (SSID)", that is not part of a value such as "Free_Wifi".
+# A run of label words, as in "Wi-Fi name (SSID)", that is not part of a value such as "Loft_Wifi".
 LABEL_PATTERN = re.compile(
     rf"(?<![a-z0-9_-])(?:(?:{ROLE_WORD}|{FILLER}|{SUFFIX}){GAP}){{0,6}}"
     rf"{ROLE_WORD}(?:{GAP}{SUFFIX})*\)?(?:{'|'.join(LABEL_ENDINGS)})"
