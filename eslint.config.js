@@ -53,7 +53,6 @@ module.exports = defineConfig([
   {
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
-      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

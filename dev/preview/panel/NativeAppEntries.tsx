@@ -49,7 +49,7 @@ export function NativeAppEntries(): ReactNode {
   const entriesByApp: Record<string, Entry[]> = {
     Contacts: Object.entries(contacts).map(([id, { givenName, familyName, ...details }]) => ({
       id,
-      lines: [`${givenName} ${familyName}`, ...Object.values(details).flat()],
+      lines: [`${givenName} ${familyName}`.trim(), ...Object.values(details).flat()],
     })),
     Calendar: Object.entries(events).map(([id, event]) => ({
       id,

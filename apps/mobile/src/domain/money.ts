@@ -17,8 +17,9 @@ export function parseAmount(text: string): ParseResult {
   const normalizedText = text.normalize('NFKC').trim();
   const number = normalizedText.replace(CURRENCY_AFFIX_PATTERN, '').trim();
   if (/^[-−]/.test(number)) return { error: 'amountNotPositive' };
-  if (AMBIGUOUS_NUMBER_PATTERN.test(number) && !COMMA_GROUPED_AMOUNT_PATTERN.test(normalizedText))
+  if (AMBIGUOUS_NUMBER_PATTERN.test(number) && !COMMA_GROUPED_AMOUNT_PATTERN.test(normalizedText)) {
     return { error: 'ambiguousAmount' };
+  }
 
   const match = /\d/.test(number) ? NUMBER_PATTERN.exec(number) : null;
   if (!match) {

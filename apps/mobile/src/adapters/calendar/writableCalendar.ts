@@ -9,8 +9,9 @@ import {
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
+import { lightColors } from '../../theme/colors';
+
 const LOCAL_CALENDAR_NAME = 'Inkhop';
-const LOCAL_CALENDAR_COLOR = '#FF8BA4';
 
 /** Each weight exceeds the sum of those after it. */
 const CALENDAR_WEIGHTS = { visible: 8, primary: 4, synced: 2, onlineAccount: 1 };
@@ -30,7 +31,7 @@ function createLocalCalendar(): Promise<string> {
     name: LOCAL_CALENDAR_NAME,
     ownerAccount: LOCAL_CALENDAR_NAME,
     source: { name: LOCAL_CALENDAR_NAME, type: SourceType.LOCAL, isLocalAccount: true },
-    color: LOCAL_CALENDAR_COLOR,
+    color: lightColors.accentFill,
     accessLevel: CalendarAccessLevel.OWNER,
     isVisible: true,
     isSynced: true,

@@ -22,8 +22,9 @@ export function getAssumedEnd(source: CardSource): LocalDateTime {
 export function getPickerValue(source: CardSource, path: FieldPath, now: Date): LocalDateTime {
   const draft = getDraftText(source, path);
   if (draft) return getFieldDescriptor(path.fieldId).type === 'date' ? `${draft}T12:00:00` : draft;
-  if (path.fieldId === 'end' && getDraftText(source, { fieldId: 'start' }))
+  if (path.fieldId === 'end' && getDraftText(source, { fieldId: 'start' })) {
     return getAssumedEnd(source);
+  }
   return toLocalDateTime(hasTimeOfDay(source, path.fieldId) ? addHours(startOfHour(now), 1) : now);
 }
 

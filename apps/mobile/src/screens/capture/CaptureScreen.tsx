@@ -64,7 +64,7 @@ export function CaptureScreen(): ReactNode {
             ) : (
               <>
                 <ViewfinderCorners />
-                <TorchButton camera={camera} style={styles.torchButton} />
+                {camera.isReady && <TorchButton camera={camera} style={styles.torchButton} />}
               </>
             )}
           </CameraPreview>

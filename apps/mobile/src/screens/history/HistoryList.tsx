@@ -1,8 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
 
 import { GroupedList } from '../../components/GroupedList';
-import { DeleteCaptureSheet } from '../../components/sheets/DeleteCaptureSheet';
-import { DeleteNoteSheet } from '../../components/sheets/DeleteNoteSheet';
+import { DeleteSheet } from '../../components/sheets/DeleteSheet';
 import type { HistoryEntry, HistoryFilter } from '../../domain/history';
 import { toLocalDate } from '../../domain/localTime';
 import { formatRelativeDay } from '../../i18n/dayText';
@@ -22,7 +21,6 @@ export function HistoryList({ entries, filter, onEndReached }: HistoryListProps)
   const today = useClock(toLocalDate);
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
   const swipedRowRef = useRef<SwipeableRowRef>(null);
-  const closeSheet = (): void => setEntryToDelete(null);
 
   function closeOtherSwipedRow(row: SwipeableRowRef): void {
     if (swipedRowRef.current !== row) swipedRowRef.current?.current?.close();
@@ -53,11 +51,12 @@ export function HistoryList({ entries, filter, onEndReached }: HistoryListProps)
         onEndReached={onEndReached}
         scrollResetKey={filter}
       />
-      {entryToDelete?.type === 'capture' && (
-        <DeleteCaptureSheet captureId={entryToDelete.id} onClose={closeSheet} />
-      )}
-      {entryToDelete?.type === 'note' && (
-        <DeleteNoteSheet noteId={entryToDelete.id} onClose={closeSheet} />
+      {entryToDelete && (
+        <DeleteSheet
+          type={entryToDelete.type}
+          id={entryToDelete.id}
+          onClose={() => setEntryToDelete(null)}
+        />
       )}
     </>
   );

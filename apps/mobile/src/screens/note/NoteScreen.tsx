@@ -1,16 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Markdown } from '../../components/Markdown';
 import { MissingEntryScreen } from '../../components/MissingEntryScreen';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
-import { DeleteNoteSheet } from '../../components/sheets/DeleteNoteSheet';
 import { showToast } from '../../components/toast/toastStore';
 import { toLocalDateTime } from '../../domain/localTime';
 import { formatDateTime } from '../../i18n/formatters';
@@ -25,28 +24,18 @@ import { SourceCaptureCard } from './SourceCaptureCard';
 function NoteHeader({ noteId }: { noteId: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <StackHeader
-        center={
-          <View style={styles.chip}>
-            <Icon name="notes" size={18} color="amber" />
-            <AppText variant="chip" color="amber">
-              {t('notes.note')}
-            </AppText>
-          </View>
-        }
-        right={
-          <IconButton
-            icon="trash"
-            label={t('common.delete')}
-            onPress={() => setIsConfirming(true)}
-          />
-        }
-      />
-      {isConfirming && <DeleteNoteSheet noteId={noteId} onClose={() => setIsConfirming(false)} />}
-    </>
+    <StackHeader
+      center={
+        <View style={styles.chip}>
+          <Icon name="notes" size={18} color="amber" />
+          <AppText variant="chip" color="amber">
+            {t('notes.note')}
+          </AppText>
+        </View>
+      }
+      right={<DeleteButton type="note" id={noteId} />}
+    />
   );
 }
 

@@ -43,8 +43,9 @@ async function recognizeTiles(services: AppServices, uri: string): Promise<TextL
 
 export function recognizeUprightText(services: AppServices, capture: Capture): Promise<TextLine[]> {
   const { fileStore, textRecognizer } = services;
-  if (capture.tileSourcePath)
+  if (capture.tileSourcePath) {
     return recognizeTiles(services, fileStore.getUri(capture.tileSourcePath));
+  }
   const uri = fileStore.getUri(capture.imagePath);
   return textRecognizer.recognizeLines({
     uri,

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { Card } from '../../../components/Card';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
 import { useBottomInset } from '../../../components/useBottomInset';
 import { useLayoutSize } from '../../../components/useLayoutSize';
 import { spacing } from '../../../theme/metrics';
 import { ActionBar, FurtherActions } from '../actions/ActionBar';
-import { DeleteButton } from '../DeleteButton';
 import { EditorToolbar } from '../editor/EditorToolbar';
 import { FieldGroup } from '../fields/FieldGroup';
 import { TitleField } from '../fields/TitleField';
@@ -33,7 +33,7 @@ export function ResultCard(): ReactNode {
       header={
         <StackHeader
           center={<KindChip kind={kind} />}
-          right={<DeleteButton captureId={captureId} />}
+          right={<DeleteButton type="capture" id={captureId} />}
         />
       }
       footer={

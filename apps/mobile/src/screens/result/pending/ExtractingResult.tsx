@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { CheckMark } from '../../../components/CheckMark';
 import { ProgressRing, Spinner } from '../../../components/ProgressRing';
-import { DeleteCaptureSheet } from '../../../components/sheets/DeleteCaptureSheet';
+import { DeleteSheet } from '../../../components/sheets/DeleteSheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { useSaveErrorHandler } from '../../../components/toast/useSaveErrorHandler';
 import type { Capture } from '../../../domain/capture';
@@ -92,7 +92,7 @@ export function ExtractingResult({ capture, isSent }: ExtractingResultProps): Re
         <SkeletonRow valueWidth={124} />
       </Card>
       {isConfirmingCancel && (
-        <DeleteCaptureSheet captureId={capture.id} onClose={() => setIsConfirmingCancel(false)} />
+        <DeleteSheet type="capture" id={capture.id} onClose={() => setIsConfirmingCancel(false)} />
       )}
     </PendingLayout>
   );

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { Icon } from '../../../components/Icon';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
@@ -9,7 +10,6 @@ import { StoredImage } from '../../../components/StoredImage';
 import { canDisplayPhoto, type Capture } from '../../../domain/capture';
 import { radii, spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/useColors';
-import { DeleteButton } from '../DeleteButton';
 import { ScanLine } from './ScanLine';
 
 type PendingLayoutProps = {
@@ -33,7 +33,9 @@ export function PendingLayout({
   const styles = useStyles();
   const [isImageMissing, setIsImageMissing] = useState(false);
   // While scanning, the footer's Cancel deletes the capture.
-  const header = <StackHeader right={!isScanning && <DeleteButton captureId={capture.id} />} />;
+  const header = (
+    <StackHeader right={!isScanning && <DeleteButton type="capture" id={capture.id} />} />
+  );
 
   return (
     <Screen header={header} footer={footer}>

@@ -36,8 +36,9 @@ export function PendingResult({ captureId }: { captureId: string }): ReactNode {
     );
   }
   if (capture.status === 'failed') return <FailedResult capture={capture} />;
-  if (capture.pendingReason === 'connection' && !isSent)
+  if (capture.pendingReason === 'connection' && !isSent) {
     return <WaitingForConnection capture={capture} />;
+  }
   if (capture.pendingReason === 'quota') return <WaitingForQuota capture={capture} />;
   return <ExtractingResult capture={capture} isSent={isSent} />;
 }
