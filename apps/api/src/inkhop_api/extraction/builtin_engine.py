@@ -1,5 +1,7 @@
 """Extraction without a model server: from the phone's text lines if they suffice, else by OCR."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 from inkhop_api.concurrency import WorkerPool
 from inkhop_api.errors import InvalidInputError
 from inkhop_api.extraction.barcodes.reader import read_barcode_extraction
@@ -17,6 +19,8 @@ class BuiltinExtractionEngine:
         self._ocr_pool = WorkerPool(thread_count=1, max_job_count=16)
         # A separate pool keeps the requests that need no OCR from queueing behind it.
         self._parsing_pool = WorkerPool(thread_count=2, max_job_count=64)
+        # The barcode search uses the core that the OCR's sequential steps leave idle.
+        self._barcode_executor = ThreadPoolExecutor(1)
         load_language_identifier()
 
     async def extract_candidates(self, extraction_input: ExtractionInput) -> RawExtraction:
@@ -38,7 +42,8 @@ class BuiltinExtractionEngine:
     def _read_image(self, extraction_input: ExtractionInput) -> RawExtraction | None:
         context, kind_hint = extraction_input.context, extraction_input.kind_hint
         image = decode_jpeg(extraction_input.jpeg_bytes)
+        barcode_search = self._barcode_executor.submit(read_barcode_extraction, image, context)
         lines = self._recognizer.recognize_lines(image)
-        if barcode := read_barcode_extraction(image, context):
+        if barcode := barcode_search.result():
             return parse_with_barcode(lines, barcode, context, kind_hint)
         return parse_lines(lines, context, kind_hint) if lines else None

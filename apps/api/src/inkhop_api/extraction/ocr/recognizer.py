@@ -31,6 +31,8 @@ MAX_TEXT_LENGTH = 2400
 
 ORIENTATION_SAMPLE_SIZE = 5
 MIN_UPRIGHT_CONFIDENCE = 0.93
+# A page with more lines is a receipt or a document, and is not searched for display text.
+MAX_DISPLAY_PAGE_LINE_COUNT = 35
 # The score by which a line of display text must exceed that of the fragments that it replaces.
 MIN_DISPLAY_SCORE_GAIN = 0.7
 # A line is not read again if confident fragments cover this share of it.
@@ -48,7 +50,8 @@ class TextRecognizer:
     def recognize_lines(self, image: Image) -> list[Line]:
         """Return the lines of the RGB `image`, whose text may be skewed, sideways or inverted."""
         page = self._read_upright_page(np.asarray(_limit_size(image)))
-        page = replace(page, readings=self._add_display_text(page))
+        if len(page.readings) <= MAX_DISPLAY_PAGE_LINE_COUNT:
+            page = replace(page, readings=self._add_display_text(page))
         page = replace(page, readings=self._refiner.refine_readings(page))
         return build_lines(page)
 

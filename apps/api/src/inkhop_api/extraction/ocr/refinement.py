@@ -25,7 +25,7 @@ from inkhop_api.extraction.ocr.text_box import TextBox, limit_total_length
 
 # Lengths of text are sums of aspect ratios, to which reading time is proportional.
 JAPANESE_SAMPLE_LENGTH = 40
-LATIN_SAMPLE_LENGTH = 60
+LATIN_SAMPLE_LENGTH = 35
 MAX_REFINED_LENGTH = 400
 
 # Names and titles are set in the largest type.
