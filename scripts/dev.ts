@@ -3,11 +3,10 @@ import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 
 import { copyPreviewFiles } from './copyPreviewFiles';
-import { requireFreePort, requireServerPackages } from './prerequisites';
+import { POETRY_RUN, requireFreePort, requireServerPackages } from './prerequisites';
 
 const API_PORT = Number(process.env.API_PORT ?? 8000);
 const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
-const POETRY_RUN = ['-C', 'apps/api', 'run'];
 
 function prepareDatabase(): void {
   const command = [...POETRY_RUN, 'python', '-m', 'scripts.prepare_database'];

@@ -1,8 +1,11 @@
 /** Checks that end the process with one line naming what is missing and how to get it. */
-import { existsSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
 import { createServer } from 'node:net';
 
 import which from 'which';
+
+/** The arguments with which Poetry runs a command in the server's environment. */
+export const POETRY_RUN = ['-C', 'apps/api', 'run'];
 
 export function exitWithMessage(message: string): never {
   console.error(message);
@@ -15,9 +18,18 @@ export function requireServerPackages(): void {
       'Poetry is not on PATH. Install Poetry 2, for example with `pipx install poetry`.',
     );
   }
-  if (!existsSync('apps/api/.venv') && !process.env.VIRTUAL_ENV) {
-    exitWithMessage("The server's packages are not installed. Run `poetry -C apps/api install`.");
-  }
+  const { status, stderr } = spawnSync('poetry', [
+    ...POETRY_RUN,
+    'python',
+    '-c',
+    'import cv2, inkhop_api',
+  ]);
+  if (status === 0) return;
+  exitWithMessage(
+    stderr.includes('cannot open shared object file')
+      ? 'OpenCV cannot load its system libraries. Run `apt-get install libgl1 libglib2.0-0`.'
+      : "The server's packages are not installed. Run `poetry -C apps/api install`.",
+  );
 }
 
 export function requireChromium(): string {
