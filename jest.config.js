@@ -38,6 +38,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first screen test of a run also transforms React Native.
   testTimeout: 120_000,
+  // Each test file leaves its copy of React Native in the heap, so workers are recycled.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
     createProject('android', ['**/adapters/**/*.test.ts?(x)']),
