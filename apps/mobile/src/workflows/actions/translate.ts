@@ -1,4 +1,3 @@
-import { ApiError } from '../../api/apiError';
 import type { Capture } from '../../domain/capture';
 import { getCardFields } from '../../domain/fields/cardValues';
 import { getTitleFieldId, hasField } from '../../domain/fields/descriptors';
@@ -6,6 +5,7 @@ import { listPlainLines } from '../../domain/markdown';
 import { i18n } from '../../i18n/i18n';
 import { getLanguageName } from '../../i18n/languageNames';
 import { updateCapture } from '../../storage/captures';
+import { assertOnline } from '../assertOnline';
 import { translateAllBlocks } from '../translation';
 import type { ActionDefinition } from './actionDefinition';
 
@@ -33,7 +33,7 @@ export const translateAction: ActionDefinition<TranslationInput> = {
   },
 
   async writeEntry({ api, database, services }, { capture, input }) {
-    if (!services.connectivity.isOnline()) throw new ApiError('network');
+    assertOnline(services);
     const { blocks, isApproximate } = await translateAllBlocks(api, input);
     const language = getLanguageName(input.targetLang);
     if (blocks.every(({ source, target }) => source === target)) {

@@ -4,6 +4,7 @@ import { type Capture, READY_STATE } from '../../domain/capture';
 import { getDraftText } from '../../domain/fields/drafts';
 import { setFieldDraft } from '../../domain/fields/editing';
 import { updateCapture } from '../../storage/captures';
+import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
 import { uploadCapture, type UploadRefusal } from './uploadCapture';
 
@@ -36,7 +37,7 @@ export async function changeKind(
     current.fields === null ? { kind } : retainPassword(current),
   );
   try {
-    if (!context.services.connectivity.isOnline()) throw new ApiError('network');
+    assertOnline(context.services);
     return await uploadCapture(context, captureId, kind);
   } catch (error) {
     if (error instanceof ApiError && capture?.kind === kind) return null;

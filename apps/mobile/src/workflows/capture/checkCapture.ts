@@ -13,6 +13,7 @@ import { detectSensitiveContent } from '../../domain/sensitive/detectSensitiveCo
 import { parseWifiCode } from '../../domain/wifi';
 import type { AppServices } from '../../services/appServices';
 import { findCapture, updateCapture } from '../../storage/captures';
+import { readBarcodes } from '../readBarcodes';
 import type { WorkflowContext } from '../workflowContext';
 import { blockCapture } from './blockCapture';
 import { addCutoutInBackground } from './cutout';
@@ -21,12 +22,6 @@ import { isReadable, recognizeRotatedText, recognizeUprightText } from './recogn
 type Inspection = { sensitivity: Sensitivity; textLines: TextLine[]; wifi: WifiFields | null };
 
 const FAILED_INSPECTION: Inspection = { sensitivity: 'unsure', textLines: [], wifi: null };
-
-/** An Android phone without Play services cannot read barcodes, which must not stop a capture. */
-function readBarcodes(services: AppServices, capture: Capture): Promise<string[]> {
-  const uri = services.fileStore.getUri(capture.imagePath);
-  return services.barcodeReader.readBarcodes(uri).catch(() => []);
-}
 
 function findWifiFields(barcodes: string[]): WifiFields | null {
   return barcodes.map(parseWifiCode).find((fields) => fields !== null) ?? null;
@@ -51,7 +46,7 @@ async function inspectText(
 }
 
 async function inspectImage(services: AppServices, capture: Capture): Promise<Inspection> {
-  const barcodes = await readBarcodes(services, capture);
+  const barcodes = await readBarcodes(services, services.fileStore.getUri(capture.imagePath));
   const wifi = findWifiFields(barcodes);
   try {
     return { ...(await inspectText(services, capture, barcodes)), wifi };
@@ -68,7 +63,9 @@ function getStateAfterCheck(capture: Capture, { sensitivity, wifi }: Inspection)
 
 export async function hasWifiCode(context: WorkflowContext, captureId: string): Promise<boolean> {
   const capture = await findCapture(context.database, captureId);
-  return capture !== null && findWifiFields(await readBarcodes(context.services, capture)) !== null;
+  if (!capture) return false;
+  const uri = context.services.fileStore.getUri(capture.imagePath);
+  return findWifiFields(await readBarcodes(context.services, uri)) !== null;
 }
 
 /** Does nothing for a capture that has already been checked or deleted. */

@@ -1,9 +1,9 @@
 /** A question is stored before it is sent, so a failed request can be retried at any later time. */
-import { ApiError } from '../../api/apiError';
 import { type ChatMessage, findUnansweredQuestion, type Question } from '../../domain/chatMessage';
 import { buildChatRequest } from '../../domain/chatRequest';
 import { findCapture } from '../../storage/captures';
 import { insertChatMessage, listChatMessages } from '../../storage/chatMessages';
+import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
 
 export type AnsweredQuestion = { question: Question; answer: string };
@@ -37,7 +37,7 @@ export async function answerLastQuestion(
   const messages = await listChatMessages(database, captureId);
   const question = findUnansweredQuestion(messages);
   if (!capture || !question) return null;
-  if (!services.connectivity.isOnline()) throw new ApiError('network');
+  assertOnline(services);
 
   const { answer } = await api.askQuestion({
     ...buildChatRequest(capture, question.text, messages),

@@ -1,6 +1,7 @@
 import { classifyFrame, type Frame } from '../../domain/liveTranslate/frame';
 import type { AppServices } from '../../services/appServices';
 import type { CameraHandle, SourcePhoto } from '../../services/imaging';
+import { readBarcodes } from '../readBarcodes';
 import type { WorkflowContext } from '../workflowContext';
 
 const MAX_FRAME_LONG_EDGE_PX = 1600;
@@ -10,7 +11,7 @@ async function recognizeFrame(
   photo: SourcePhoto,
   sourceLang: string | null,
 ): Promise<Frame> {
-  const { barcodeReader, fileStore, imageEditor, textRecognizer } = services;
+  const { fileStore, imageEditor, textRecognizer } = services;
   // Rendering applies the EXIF orientation, which Apple Vision would ignore.
   const image = await imageEditor
     .renderJpeg(photo.uri, { maxLongEdge: MAX_FRAME_LONG_EDGE_PX })
@@ -18,8 +19,7 @@ async function recognizeFrame(
   try {
     const [lines, barcodes] = await Promise.all([
       textRecognizer.recognizeLines(image, sourceLang ?? undefined),
-      // An Android phone without Play services cannot read barcodes.
-      barcodeReader.readBarcodes(image.uri).catch(() => []),
+      readBarcodes(services, image.uri),
     ]);
     return classifyFrame({ width: image.width, height: image.height }, lines, barcodes);
   } finally {

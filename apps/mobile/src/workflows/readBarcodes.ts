@@ -1,0 +1,6 @@
+import type { AppServices } from '../services/appServices';
+
+/** Returns none if the reader fails, as it does on an Android phone without Play services. */
+export function readBarcodes({ barcodeReader }: AppServices, uri: string): Promise<string[]> {
+  return barcodeReader.readBarcodes(uri).catch(() => []);
+}
