@@ -31,11 +31,11 @@ def clear_settings_environment():
 def build_app(database_url):
     """Build an app with the given settings. Its random secret isolates its rate-limit counters."""
 
-    def build(**overrides):
+    def _build_app(**overrides):
         defaults = {"database_url": database_url, "rate_limit_secret": uuid4().hex}
         return create_app(Settings(**defaults | overrides))
 
-    return build
+    return _build_app
 
 
 @pytest.fixture

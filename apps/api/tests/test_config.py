@@ -7,12 +7,12 @@ from inkhop_api.config import Settings, load_settings
 
 @pytest.fixture
 def load_from_environment(monkeypatch):
-    def load(**variables):
+    def _load_from_environment(**variables):
         for name, value in ({"RATE_LIMIT_SECRET": secrets.token_hex()} | variables).items():
             monkeypatch.setenv(name, value)
         return load_settings(Settings)
 
-    return load
+    return _load_from_environment
 
 
 @pytest.fixture

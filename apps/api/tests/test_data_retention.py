@@ -101,7 +101,7 @@ def written_paths():
 def start_server(build_app, serve_app):
     with ExitStack() as exit_stack:
 
-        def start(**settings):
+        def _start_server(**settings):
             app = build_app(**settings)
             host, port = serve_app(app)
             headers = {"X-Install-Id": INSTALL_ID}
@@ -111,7 +111,7 @@ def start_server(build_app, serve_app):
             exit_stack.enter_context(client).get("/health/ready")
             return app, client
 
-        yield start
+        yield _start_server
 
 
 @pytest.fixture

@@ -75,7 +75,7 @@ FIELDS_BY_KIND = {
 def ask_questions():
     """Ask each question in one thread about a sample capture, and return the last answer."""
 
-    def ask(kind, *questions, recognized_text=None, locale=None, **field_overrides):
+    def _ask_questions(kind, *questions, recognized_text=None, locale=None, **field_overrides):
         history = []
         for question in questions:
             request = ChatRequest(
@@ -94,4 +94,4 @@ def ask_questions():
             ]
         return answer
 
-    return ask
+    return _ask_questions

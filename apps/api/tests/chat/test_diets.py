@@ -9,11 +9,11 @@ ASK_THE_STAFF = "Not sure, so ask the staff:"
 def get_heading(ask_questions):
     """Return the heading of the group that a menu's only dish is put in."""
 
-    def get(name, description=None, question="Which dishes are vegetarian?"):
+    def _get_heading(name, description=None, question="Which dishes are vegetarian?"):
         items = [{"name": name, "description": description}]
         return ask_questions("menu", question, items=items).splitlines()[0]
 
-    return get
+    return _get_heading
 
 
 @pytest.mark.parametrize(

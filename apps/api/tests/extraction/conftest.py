@@ -24,7 +24,7 @@ def build_lines():
     Two or more spaces separate the lines of a row. "# " and "## " enlarge a row.
     """
 
-    def build(text, confidence=None):
+    def _build_lines(text, confidence=None):
         lines, top = [], 0
         for row_text in dedent(text).strip("\n").split("\n"):
             prefix = re.match(r"(##? )?", row_text)[0]
@@ -42,14 +42,14 @@ def build_lines():
             top = bottom + LINE_GAP
         return lines
 
-    return build
+    return _build_lines
 
 
 @pytest.fixture(scope="session")
 def extract_text(build_lines):
     """Return the JSON reply for a photo that shows `text`, laid out by `build_lines`."""
 
-    def extract(
+    def _extract_text(
         text,
         kind=None,
         *,
@@ -62,4 +62,4 @@ def extract_text(build_lines):
         raw_extraction = parse_lines(build_lines(text, confidence), context, kind)
         return build_reply(raw_extraction, context).model_dump(mode="json", by_alias=True)
 
-    return extract
+    return _extract_text

@@ -17,7 +17,7 @@ TEXTS_BY_KIND = {
 
 @pytest.fixture
 def post_extract(client, read_sample):
-    def post(kind, **form):
+    def _post_extract(kind, **form):
         lines = [
             {"text": text, "boundingBox": {"x": 0, "y": index / 10, "width": 0.8, "height": 0.05}}
             for index, text in enumerate(TEXTS_BY_KIND[kind])
@@ -25,7 +25,7 @@ def post_extract(client, read_sample):
         data = {"kindHint": kind, "textLines": json.dumps(lines), **form}
         return client.post("/extract", files={"image": read_sample("sign.jpg")}, data=data)
 
-    return post
+    return _post_extract
 
 
 @pytest.mark.parametrize("year", [1, 1970, 9999])

@@ -5,11 +5,11 @@ import pytest
 def read_currency(extract_text):
     """Return the currency of a receipt and whether it is uncertain."""
 
-    def read(text, **options):
+    def _read_currency(text, **options):
         reply = extract_text(text, "receipt", **options)
         return reply["fields"]["currency"], "currency" in reply["uncertainFields"]
 
-    return read
+    return _read_currency
 
 
 def test_a_missing_currency_is_inferred_from_the_language(read_currency):

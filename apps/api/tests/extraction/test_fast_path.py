@@ -11,7 +11,7 @@ CONSISTENT_RECEIPT = "Tea       3.00\nScone     4.50\nTOTAL     7.50"
 
 @pytest.fixture
 def post_text_lines(client, read_sample, build_lines):
-    def post(text, *, confidence=None, image=None, **form):
+    def _post_text_lines(text, *, confidence=None, image=None, **form):
         text_lines = [
             {"text": line.text, "boundingBox": line.region.model_dump(), "confidence": confidence}
             for line in build_lines(text)
@@ -22,7 +22,7 @@ def post_text_lines(client, read_sample, build_lines):
             data={"textLines": json.dumps(text_lines), **form},
         ).json()
 
-    return post
+    return _post_text_lines
 
 
 @pytest.fixture

@@ -30,13 +30,13 @@ def encode_jpeg(image, **options):
 
 @pytest.fixture
 def post_extract(model_client, model_stub):
-    def post(fields, *, classification=RECEIPT_CLASSIFICATION, image=None, form=None):
+    def _post_extract(fields, *, classification=RECEIPT_CLASSIFICATION, image=None, form=None):
         model_stub.queue_completion(classification)
         model_stub.queue_completion({"uncertainFields": []} | fields)
         image = image or encode_jpeg(Image.new("RGB", (60, 40)))
         return model_client.post("/extract", files={"image": image}, data=form).json()
 
-    return post
+    return _post_extract
 
 
 def test_the_reply_holds_the_kind_fields_and_text_from_the_model(post_extract):

@@ -8,8 +8,8 @@ from inkhop_api.translation.schemas import TranslateRequest
 def translate_line():
     """Translate `text` in one request with `other_blocks`, and return its translation."""
 
-    def translate(text, *other_blocks, target_lang="en"):
+    def _translate_line(text, *other_blocks, target_lang="en"):
         request = TranslateRequest(blocks=[text, *other_blocks], target_lang=target_lang)
         return translate_request(request).blocks[0].target
 
-    return translate
+    return _translate_line

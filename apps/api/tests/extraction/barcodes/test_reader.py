@@ -22,14 +22,14 @@ def build_component(name, *properties):
 def extract_payload(build_lines):
     """Return the JSON reply for a photo of a barcode that holds `payload`, beside `text`."""
 
-    def extract(payload, text="", captured_at="2026-12-31T12:00:00"):
+    def _extract_payload(payload, text="", captured_at="2026-12-31T12:00:00"):
         context = CaptureContext(datetime.fromisoformat(captured_at))
         barcode = parse_payload(payload, context)
         printed = parse_lines(build_lines(text), context, barcode.kind).candidates if text else {}
         raw_extraction = RawExtraction(barcode.kind, merge_candidates(barcode, printed), text, None)
         return build_reply(raw_extraction, context).model_dump(mode="json", by_alias=True)
 
-    return extract
+    return _extract_payload
 
 
 @pytest.mark.parametrize("format_name", ["PDF417", "Aztec", "QRCode"])

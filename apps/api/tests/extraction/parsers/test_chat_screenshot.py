@@ -5,11 +5,11 @@ TUESDAY_NOON = "2027-01-12T12:00:00"
 
 @pytest.fixture
 def extract_chat(extract_text):
-    def extract(*messages):
+    def _extract_chat(*messages):
         text = "\n\n".join(["9:41", "## Ada Sample", *messages])
         return extract_text(text, "chatScreenshot", captured_at=TUESDAY_NOON)
 
-    return extract
+    return _extract_chat
 
 
 def test_the_sample_screenshot_gives_every_field(client, read_sample):

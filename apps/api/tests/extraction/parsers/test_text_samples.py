@@ -5,11 +5,11 @@ import pytest
 
 @pytest.fixture
 def extract_sample(client, read_sample):
-    def extract(name, **form):
+    def _extract_sample(name, **form):
         data = {"capturedAt": "2027-01-09T14:00:00", **form}
         return client.post("/extract", files={"image": read_sample(name)}, data=data).json()
 
-    return extract
+    return _extract_sample
 
 
 def test_the_receipt_sample_gives_an_expense(extract_sample):
