@@ -51,12 +51,20 @@ module.exports = defineConfig([
   typescriptEslint.configs.recommended,
   prettierConfig,
   {
+    settings: {
+      'import/internal-regex': '^@(dev)?/',
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^\\.\\./\\.\\./(?!assets/)', message: 'Use @/ or @dev/.' }] },
+      ],
       'import/order': [
         'error',
         {
-          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
@@ -68,7 +76,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: { parserOptions: { project: 'tsconfig.json' } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'no-restricted-properties': ['error', ...BUILTINS_MISSING_IN_HERMES],

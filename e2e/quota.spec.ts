@@ -1,4 +1,4 @@
-import { createUsedQuota } from '../dev/testing/quota';
+import { createUsedQuota } from '@dev/testing/quota';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 1: a fresh install has 15 captures left and no history', async ({ app }) => {

@@ -1,6 +1,4 @@
 /** An axios adapter that stands in for the API, with canned replies and switches for failures. */
-import type { CaptureKind, Extraction, TranslateRequest } from '@inkhop/mobile/src/api/generated';
-import { zCaptureKind } from '@inkhop/mobile/src/api/generated/zod.gen';
 import {
   AxiosError,
   type AxiosResponse,
@@ -8,6 +6,8 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CaptureKind, Extraction, TranslateRequest } from '@/api/generated';
+import { zCaptureKind } from '@/api/generated/zod.gen';
 
 import { getCannedExtraction } from './cannedExtractions';
 

@@ -1,5 +1,5 @@
-import type { ActionType, CaptureKind, Extraction } from '@inkhop/mobile/src/api/generated';
-import { zExtraction } from '@inkhop/mobile/src/api/generated/zod.gen';
+import type { ActionType, CaptureKind, Extraction } from '@/api/generated';
+import { zExtraction } from '@/api/generated/zod.gen';
 
 type CannedCard = { fields: Extraction['fields']; actions: ActionType[]; sourceLang?: string };
 

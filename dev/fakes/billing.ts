@@ -1,6 +1,6 @@
-import type { Product } from '@inkhop/mobile/src/domain/product';
-import type { Billing } from '@inkhop/mobile/src/services/billing';
 import { addMonths } from 'date-fns/addMonths';
+import type { Product } from '@/domain/product';
+import type { Billing } from '@/services/billing';
 
 import { createFakeDevice, type FakeDevice, getDeviceTime } from './device';
 

@@ -1,4 +1,4 @@
-import type { CrashReporter } from '@inkhop/mobile/src/services/crashReporter';
+import type { CrashReporter } from '@/services/crashReporter';
 
 /** Sends nothing. Writing each error to the console makes it fail a test. */
 export const consoleCrashReporter: CrashReporter = {

@@ -1,11 +1,11 @@
 /** A complete AppServices that runs in Node, for tests and benchmarks. */
 import { randomUUID } from 'node:crypto';
 
-import type { AppServices } from '@inkhop/mobile/src/services/appServices';
-import type { CameraViewProps } from '@inkhop/mobile/src/services/imaging';
-import type { DatePickerProps } from '@inkhop/mobile/src/services/system';
 import { create as createAxios } from 'axios';
 import { createElement, type ReactNode, useEffect, useImperativeHandle } from 'react';
+import type { AppServices } from '@/services/appServices';
+import type { CameraViewProps } from '@/services/imaging';
+import type { DatePickerProps } from '@/services/system';
 
 import { type ApiStub, createApiStub } from '../api-stub/apiStub';
 import { createFakeBilling } from './billing';

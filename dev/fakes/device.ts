@@ -1,10 +1,10 @@
 /** The state of a simulated phone. Tests and the preview's panel read it and change it. */
-import type { CalendarEvent, Reminder } from '@inkhop/mobile/src/domain/calendarEvent';
-import type { ContactDetails } from '@inkhop/mobile/src/domain/contact';
-import type { WifiNetwork } from '@inkhop/mobile/src/domain/wifi';
-import type { WifiJoinResult } from '@inkhop/mobile/src/services/nativeApps';
-import type { PermissionName, PermissionStatus } from '@inkhop/mobile/src/services/system';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CalendarEvent, Reminder } from '@/domain/calendarEvent';
+import type { ContactDetails } from '@/domain/contact';
+import type { WifiNetwork } from '@/domain/wifi';
+import type { WifiJoinResult } from '@/services/nativeApps';
+import type { PermissionName, PermissionStatus } from '@/services/system';
 
 type BillingOutcome = 'succeed' | 'cancel' | 'fail' | 'expire' | 'unavailable';
 

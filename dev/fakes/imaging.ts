@@ -1,8 +1,8 @@
 /** Files, image editing and recognition for tests, in which an image is a description of it. */
-import type { TextLine } from '@inkhop/mobile/src/api/generated';
-import { fitSize, type Rectangle } from '@inkhop/mobile/src/domain/imageGeometry';
-import type { AppServices } from '@inkhop/mobile/src/services/appServices';
-import type { FileStore } from '@inkhop/mobile/src/services/persistence';
+import type { TextLine } from '@/api/generated';
+import { fitSize, type Rectangle } from '@/domain/imageGeometry';
+import type { AppServices } from '@/services/appServices';
+import type { FileStore } from '@/services/persistence';
 
 const STORE_PREFIX = 'file:///store/';
 const TEMPORARY_PREFIX = 'file:///temporary/';

@@ -1,5 +1,5 @@
-import { CONTACT_LIST_KEYS } from '@inkhop/mobile/src/domain/contact';
-import type { AppServices } from '@inkhop/mobile/src/services/appServices';
+import { CONTACT_LIST_KEYS } from '@/domain/contact';
+import type { AppServices } from '@/services/appServices';
 
 import type { FakeDevice, FakeDeviceState } from './device';
 

@@ -1,5 +1,5 @@
-import type { KeyValueStore, SqlConnection } from '@inkhop/mobile/src/services/persistence';
 import initSqlJs from 'sql.js';
+import type { KeyValueStore, SqlConnection } from '@/services/persistence';
 
 export type InMemorySqlConnection = SqlConnection & { exportFile: () => Uint8Array };
 

@@ -1,4 +1,4 @@
-import type { AppServices } from '@inkhop/mobile/src/services/appServices';
+import type { AppServices } from '@/services/appServices';
 
 import { type FakeDevice, getDeviceTime, setPermission } from './device';
 

@@ -1,7 +1,7 @@
-import { createDeviceServices } from '@inkhop/mobile/src/adapters/deviceServices';
-import { createApp } from '@inkhop/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { createDeviceServices } from '@/adapters/deviceServices';
+import { createApp } from '@/App';
 
 import { createFakeBilling } from '../fakes/billing';
 

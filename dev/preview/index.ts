@@ -1,5 +1,5 @@
-import { createApp } from '@inkhop/mobile/src/App';
 import { registerRootComponent } from 'expo';
+import { createApp } from '@/App';
 
 import { renderControlPanel } from './panel/ControlPanel';
 import { createPreviewServices } from './previewServices';

@@ -1,14 +1,14 @@
 import mobilePackage from '@inkhop/mobile/package.json';
-import { getDeviceLocale } from '@inkhop/mobile/src/adapters/deviceLocale';
-import { createHttpClient } from '@inkhop/mobile/src/adapters/httpClient';
-import { imageEditor } from '@inkhop/mobile/src/adapters/imageEditor';
-import { imagePicker } from '@inkhop/mobile/src/adapters/imagePicker';
-import { useRecorder } from '@inkhop/mobile/src/adapters/recorder';
-import { speech } from '@inkhop/mobile/src/adapters/speech';
-import { openSqlConnection } from '@inkhop/mobile/src/adapters/sqlConnection';
-import type { AppServices } from '@inkhop/mobile/src/services/appServices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AxiosError, type AxiosInstance } from 'axios';
+import { getDeviceLocale } from '@/adapters/deviceLocale';
+import { createHttpClient } from '@/adapters/httpClient';
+import { imageEditor } from '@/adapters/imageEditor';
+import { imagePicker } from '@/adapters/imagePicker';
+import { useRecorder } from '@/adapters/recorder';
+import { speech } from '@/adapters/speech';
+import { openSqlConnection } from '@/adapters/sqlConnection';
+import type { AppServices } from '@/services/appServices';
 
 import { createFakeBilling } from '../fakes/billing';
 import { consoleCrashReporter } from '../fakes/crashReporter';

@@ -1,4 +1,4 @@
-import type { CaptureKind } from '@inkhop/mobile/src/api/generated';
+import type { CaptureKind } from '@/api/generated';
 
 /** The photos in dev/samples, each with the kind that the API stub answers with. */
 export const SAMPLE_KINDS = {

@@ -1,10 +1,10 @@
-import type { ActionType, CaptureKind } from '@inkhop/mobile/src/api/generated';
-import type { FieldId } from '@inkhop/mobile/src/domain/fields/descriptors';
-import { setDraftText } from '@inkhop/mobile/src/domain/fields/editing';
-import type { Cell } from '@inkhop/mobile/src/domain/fields/fieldPath';
-import { updateCapture } from '@inkhop/mobile/src/storage/captures';
-import type { DuplicateChoice } from '@inkhop/mobile/src/workflows/actions/actionDefinition';
-import { runAction } from '@inkhop/mobile/src/workflows/actions/runAction';
+import type { ActionType, CaptureKind } from '@/api/generated';
+import type { FieldId } from '@/domain/fields/descriptors';
+import { setDraftText } from '@/domain/fields/editing';
+import type { Cell } from '@/domain/fields/fieldPath';
+import { updateCapture } from '@/storage/captures';
+import type { DuplicateChoice } from '@/workflows/actions/actionDefinition';
+import { runAction } from '@/workflows/actions/runAction';
 
 import { startRuntime } from './runtime';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Expense } from '@inkhop/mobile/src/domain/expense';
-import { openDatabase } from '@inkhop/mobile/src/storage/database';
-import { saveExpense } from '@inkhop/mobile/src/storage/expenses';
+import type { Expense } from '@/domain/expense';
+import { openDatabase } from '@/storage/database';
+import { saveExpense } from '@/storage/expenses';
 
 import type { Fakes } from '../fakes/createFakeServices';
 

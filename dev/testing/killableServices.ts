@@ -1,4 +1,4 @@
-import type { AppServices } from '@inkhop/mobile/src/services/appServices';
+import type { AppServices } from '@/services/appServices';
 
 const NEVER = new Promise<never>(() => undefined);
 const SYNCHRONOUS_METHODS = ['getUri'];

@@ -1,8 +1,8 @@
 /** Renders the whole app on the fakes, for tests that act as a user. */
-import type { CaptureKind } from '@inkhop/mobile/src/api/generated';
-import { createApp } from '@inkhop/mobile/src/App';
-import { hideToast } from '@inkhop/mobile/src/components/toast/toastStore';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import type { CaptureKind } from '@/api/generated';
+import { createApp } from '@/App';
+import { hideToast } from '@/components/toast/toastStore';
 
 import type { ApiStubState } from '../api-stub/apiStub';
 import { createFakeServices, type Fakes } from '../fakes/createFakeServices';

@@ -1,7 +1,7 @@
 /** Runs the app's workflows without React, on the fakes. */
-import { findCapture } from '@inkhop/mobile/src/storage/captures';
-import { createCapture } from '@inkhop/mobile/src/workflows/capture/createCapture';
-import { openRuntime, startBackgroundWork } from '@inkhop/mobile/src/workflows/runtime';
+import { findCapture } from '@/storage/captures';
+import { createCapture } from '@/workflows/capture/createCapture';
+import { openRuntime, startBackgroundWork } from '@/workflows/runtime';
 
 import { createFakeServices, type Fakes } from '../fakes/createFakeServices';
 import type { FakeDeviceState } from '../fakes/device';

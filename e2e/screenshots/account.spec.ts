@@ -1,4 +1,4 @@
-import { createUsedQuota } from '../../dev/testing/quota';
+import { createUsedQuota } from '@dev/testing/quota';
 import { expect, test } from '../support/fixtures';
 
 test('settings', async ({ app, page }) => {

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { ApiStubState } from '../../dev/api-stub/apiStub';
-import type { FakeDeviceState } from '../../dev/fakes/device';
-import type { SampleName } from '../../dev/preview/samples';
+import type { ApiStubState } from '@dev/api-stub/apiStub';
+import type { FakeDeviceState } from '@dev/fakes/device';
+import type { SampleName } from '@dev/preview/samples';
 
 const FIXED_TIME = '2027-01-09T13:14';
 

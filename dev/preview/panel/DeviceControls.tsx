@@ -1,9 +1,9 @@
-import type { PermissionName } from '@inkhop/mobile/src/services/system';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import type { PermissionName } from '@/services/system';
 
-import { API_STUB_MODES } from '../../api-stub/apiStub';
-import { setPermission } from '../../fakes/device';
+import { API_STUB_MODES } from '@dev/api-stub/apiStub';
+import { setPermission } from '@dev/fakes/device';
 import { apiStub, controls, device } from '../previewState';
 import { SAMPLE_KINDS, type SampleName } from '../samples';
 

@@ -1,8 +1,8 @@
-import { type CalendarEvent, getEventInstants } from '@inkhop/mobile/src/domain/calendarEvent';
-import { toLocalDateTime } from '@inkhop/mobile/src/domain/localTime';
-import { formatDate, formatDateTime } from '@inkhop/mobile/src/i18n/formatters';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { type CalendarEvent, getEventInstants } from '@/domain/calendarEvent';
+import { toLocalDateTime } from '@/domain/localTime';
+import { formatDate, formatDateTime } from '@/i18n/formatters';
 
 import { device } from '../previewState';
 

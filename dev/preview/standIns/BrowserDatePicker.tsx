@@ -1,6 +1,6 @@
-import { zLocalDateTime } from '@inkhop/mobile/src/api/generated/zod.gen';
-import type { DatePickerProps } from '@inkhop/mobile/src/services/system';
 import type { ReactNode } from 'react';
+import { zLocalDateTime } from '@/api/generated/zod.gen';
+import type { DatePickerProps } from '@/services/system';
 
 const INPUTS = {
   date: { type: 'date', length: 'YYYY-MM-DD'.length },

@@ -1,7 +1,7 @@
-import { imageEditor } from '@inkhop/mobile/src/adapters/imageEditor';
-import type { CameraViewProps, SubjectCutout } from '@inkhop/mobile/src/services/imaging';
 import { type ReactNode, useImperativeHandle } from 'react';
 import { useStore } from 'zustand';
+import { imageEditor } from '@/adapters/imageEditor';
+import type { CameraViewProps, SubjectCutout } from '@/services/imaging';
 
 import { controls } from '../previewState';
 import { getCutoutUrl, getSampleUrl } from '../samples';

@@ -1,5 +1,5 @@
-import type { FileStore } from '@inkhop/mobile/src/services/persistence';
 import * as indexedDb from 'idb-keyval';
+import type { FileStore } from '@/services/persistence';
 
 /** An image that fails to load without a network request. */
 const MISSING_FILE_URI = 'data:image/jpeg;base64,';

@@ -1,6 +1,6 @@
-import type { BarcodeReader, TextRecognizer } from '@inkhop/mobile/src/services/imaging';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import type { BarcodeReader, TextRecognizer } from '@/services/imaging';
 
 /** Without these local addresses, both libraries download their files from a CDN. */
 const FILES_URL = `${location.origin}/generated/recognizers`;

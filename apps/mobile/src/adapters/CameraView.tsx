@@ -2,7 +2,7 @@ import { type CameraPictureOptions, CameraView as ExpoCameraView } from 'expo-ca
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CameraViewProps } from '../services/imaging';
+import type { CameraViewProps } from '@/services/imaging';
 
 /** A session preset on iOS. Android picks the nearest size that the camera supports. */
 const FRAME_PICTURE_SIZE = '1920x1080';

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { AppLifecycle } from '../services/system';
+import type { AppLifecycle } from '@/services/system';
 
 export const appLifecycle: AppLifecycle = {
   // iOS reports `inactive` under a permission prompt, while the app is still on the screen.

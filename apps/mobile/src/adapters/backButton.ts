@@ -1,6 +1,6 @@
 import { BackHandler } from 'react-native';
 
-import type { BackButton } from '../services/system';
+import type { BackButton } from '@/services/system';
 
 export const backButton: BackButton = {
   subscribe(listener) {

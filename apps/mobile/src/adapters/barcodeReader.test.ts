@@ -1,4 +1,4 @@
-import { describePlatform, getNativeModuleMock } from '../../../../dev/testing/nativeModules';
+import { describePlatform, getNativeModuleMock } from '@dev/testing/nativeModules';
 import { barcodeReader } from './barcodeReader';
 
 const { scanFromURLAsync } = getNativeModuleMock('ExpoCamera');

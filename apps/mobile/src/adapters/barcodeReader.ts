@@ -1,6 +1,6 @@
 import { type BarcodeType, scanFromURLAsync } from 'expo-camera';
 
-import type { BarcodeReader } from '../services/imaging';
+import type { BarcodeReader } from '@/services/imaging';
 
 /** PDF417 is on the back of North American driving licences. iOS reads only QR from a file. */
 const BARCODE_TYPES: BarcodeType[] = ['qr', 'pdf417'];

@@ -1,4 +1,4 @@
-import type { Billing } from '../services/billing';
+import type { Billing } from '@/services/billing';
 
 function rejectAsUnavailable(): Promise<never> {
   return Promise.reject(new Error('no store billing implementation is configured'));

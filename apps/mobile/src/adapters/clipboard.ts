@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import type { Clipboard } from '../services/system';
+import type { Clipboard } from '@/services/system';
 
 export const clipboard: Clipboard = {
   async copyText(text) {

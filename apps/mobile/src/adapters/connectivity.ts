@@ -1,7 +1,7 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { createStore } from 'zustand/vanilla';
 
-import type { Connectivity } from '../services/system';
+import type { Connectivity } from '@/services/system';
 
 export function createConnectivity(): Connectivity {
   // On iOS the reachability check would poll a Google server.

@@ -1,8 +1,8 @@
 import { Contact } from 'expo-contacts';
 import { Linking } from 'react-native';
 
-import { createNativeError, describePlatform } from '../../../../dev/testing/nativeModules';
-import { createEmptyContact } from '../domain/contact';
+import { createEmptyContact } from '@/domain/contact';
+import { createNativeError, describePlatform } from '@dev/testing/nativeModules';
 import { contacts } from './contacts';
 
 // jest-expo has no mock of the native Contact class.

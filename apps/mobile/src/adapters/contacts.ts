@@ -1,9 +1,9 @@
 import { Contact, ContactField, type CreateContactRecord, type NewAddress } from 'expo-contacts';
 import { Linking, Platform } from 'react-native';
 
-import type { ContactDetails, ContactLists, ContactTexts } from '../domain/contact';
-import { i18n } from '../i18n/i18n';
-import type { Contacts } from '../services/nativeApps';
+import type { ContactDetails, ContactLists, ContactTexts } from '@/domain/contact';
+import { i18n } from '@/i18n/i18n';
+import type { Contacts } from '@/services/nativeApps';
 import { catchNotFound } from './nativeErrors';
 
 const ENTRY_LABEL = 'work';

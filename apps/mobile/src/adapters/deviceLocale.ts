@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import type { DeviceLocale } from '../domain/settings';
+import type { DeviceLocale } from '@/domain/settings';
 
 /** Android appends the user's regional preferences to the tag, as in `en-US-u-fw-mon`. */
 const UNICODE_EXTENSION_PATTERN = /-u-.*$/;

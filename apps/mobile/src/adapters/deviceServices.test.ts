@@ -1,4 +1,4 @@
-import { describePlatform } from '../../../../dev/testing/nativeModules';
+import { describePlatform } from '@dev/testing/nativeModules';
 import { unavailableBilling } from './billing';
 import { androidReminders } from './calendar/androidReminders';
 import { iosReminders } from './calendar/iosReminders';

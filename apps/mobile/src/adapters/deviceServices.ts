@@ -3,8 +3,8 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
-import type { AppServices } from '../services/appServices';
-import type { Billing } from '../services/billing';
+import type { AppServices } from '@/services/appServices';
+import type { Billing } from '@/services/billing';
 import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
 import { barcodeReader } from './barcodeReader';

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { BLOCKED_DIRECTORY, CAPTURES_DIRECTORY, type FileStore } from '../services/persistence';
+import { BLOCKED_DIRECTORY, CAPTURES_DIRECTORY, type FileStore } from '@/services/persistence';
 
 /** The cache subdirectory for the files that the app hands to the share sheet. */
 export const EXPORT_DIRECTORY = 'Export';

@@ -1,5 +1,5 @@
-import type { BoundingBox } from '../api/generated';
-import type { Rectangle } from '../domain/imageGeometry';
+import type { BoundingBox } from '@/api/generated';
+import type { Rectangle } from '@/domain/imageGeometry';
 
 export function clampFraction(value: number): number {
   return Math.min(1, Math.max(0, value));

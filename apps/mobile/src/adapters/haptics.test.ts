@@ -1,4 +1,4 @@
-import { getNativeModuleMock } from '../../../../dev/testing/nativeModules';
+import { getNativeModuleMock } from '@dev/testing/nativeModules';
 import { haptics } from './haptics';
 
 test.each([

@@ -5,7 +5,7 @@ import {
   NotificationFeedbackType,
 } from 'expo-haptics';
 
-import type { Haptics } from '../services/system';
+import type { Haptics } from '@/services/system';
 
 const FEEDBACK_PLAYERS = {
   light: () => impactAsync(ImpactFeedbackStyle.Light),

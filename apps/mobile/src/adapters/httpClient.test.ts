@@ -11,7 +11,7 @@ Object.assign(globalThis, {
   navigator: { product: 'ReactNative' },
 });
 const { createHttpClient } = jest.requireActual('./httpClient');
-const { createApiClient } = jest.requireActual('../api/apiClient');
+const { createApiClient } = jest.requireActual('@/api/apiClient');
 
 const INSTALL_ID = '5b1f7c1e-8d0a-4c55-9a53-0f4f6f1b2c3d';
 const apiClient = createApiClient(createHttpClient('https://api.example.com'), INSTALL_ID);

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import type { ImageEditor } from '../services/imaging';
+import type { ImageEditor } from '@/services/imaging';
 
 const JPEG_QUALITY = 0.8;
 

@@ -1,4 +1,4 @@
-import { getNativeModuleMock } from '../../../../dev/testing/nativeModules';
+import { getNativeModuleMock } from '@dev/testing/nativeModules';
 import { imagePicker } from './imagePicker';
 
 const { launchImageLibraryAsync } = getNativeModuleMock('ExponentImagePicker');

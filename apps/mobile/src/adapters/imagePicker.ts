@@ -1,8 +1,8 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { z } from 'zod';
 
-import type { LocalDateTime } from '../api/generated';
-import type { ImagePicker } from '../services/imaging';
+import type { LocalDateTime } from '@/api/generated';
+import type { ImagePicker } from '@/services/imaging';
 
 const MAX_PHOTO_COUNT = 30;
 const EXIF_DATE_TIME_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) (\d{2}:\d{2}:\d{2})/;

@@ -1,4 +1,4 @@
-import { getNativeModuleMock } from '../../../../dev/testing/nativeModules';
+import { getNativeModuleMock } from '@dev/testing/nativeModules';
 import { keepScreenAwake } from './keepScreenAwake';
 
 test('the screen stays awake until the returned function is called', () => {

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import type { KeepScreenAwake } from '../services/system';
+import type { KeepScreenAwake } from '@/services/system';
 
 export const keepScreenAwake: KeepScreenAwake = () => {
   void activateKeepAwakeAsync();

@@ -1,4 +1,4 @@
-import { getNativeModuleMock } from '../../../../dev/testing/nativeModules';
+import { getNativeModuleMock } from '@dev/testing/nativeModules';
 import { permissions } from './permissions';
 
 // These two throw on import without their native classes, and only forward the permission calls.

@@ -13,7 +13,7 @@ import {
 } from 'expo-contacts';
 import { Linking } from 'react-native';
 
-import type { PermissionName, Permissions } from '../services/system';
+import type { PermissionName, Permissions } from '@/services/system';
 
 type NativePermission = Record<'get' | 'request', () => Promise<PermissionResponse>>;
 

@@ -8,8 +8,8 @@ import {
 } from 'expo-audio';
 import { useMemo } from 'react';
 
-import type { Recorder } from '../services/audio';
-import type { FileReference } from '../services/persistence';
+import type { Recorder } from '@/services/audio';
+import type { FileReference } from '@/services/persistence';
 import { clampFraction } from './fractions';
 
 /** Mono AAC. The LOW_QUALITY preset would record narrowband AMR on Android. */

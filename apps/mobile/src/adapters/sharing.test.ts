@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { Share } from 'react-native';
 
-import { getNativeModuleMock } from '../../../../dev/testing/nativeModules';
+import { getNativeModuleMock } from '@dev/testing/nativeModules';
 import { sharing } from './sharing';
 
 const CSV_URI = 'file:///mock/cache/Export/expenses.csv';

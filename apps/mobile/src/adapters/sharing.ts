@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { Sharing } from '../services/system';
+import type { Sharing } from '@/services/system';
 import { EXPORT_DIRECTORY } from './fileStore';
 
 export const sharing: Sharing = {

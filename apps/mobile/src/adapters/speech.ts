@@ -1,6 +1,6 @@
 import { maxSpeechInputLength, speak, stop } from 'expo-speech';
 
-import type { Speech } from '../services/audio';
+import type { Speech } from '@/services/audio';
 
 export const speech: Speech = {
   async speakText(text, language) {

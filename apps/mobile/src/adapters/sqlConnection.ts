@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { SqlConnection } from '../services/persistence';
+import type { SqlConnection } from '@/services/persistence';
 
 export async function openSqlConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('inkhop.db');

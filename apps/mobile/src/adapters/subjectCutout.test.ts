@@ -3,7 +3,7 @@ import { removeBackground } from '@six33/react-native-bg-removal';
 import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { mockPlatformVersion } from '../../../../dev/testing/nativeModules';
+import { mockPlatformVersion } from '@dev/testing/nativeModules';
 import { createSubjectCutout } from './subjectCutout';
 
 jest.mock('@six33/react-native-bg-removal', () => ({ removeBackground: jest.fn() }));

@@ -2,8 +2,8 @@ import { removeBackground } from '@six33/react-native-bg-removal';
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 
-import type { SubjectCutout } from '../services/imaging';
-import type { KeyValueStore } from '../services/persistence';
+import type { SubjectCutout } from '@/services/imaging';
+import type { KeyValueStore } from '@/services/persistence';
 
 const MIN_IOS_VERSION = 17;
 /** ML Kit's segmenter is reported to crash the process on Android 16 (API level 36). */

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import type { UploadPart } from '../services/persistence';
+import type { UploadPart } from '@/services/persistence';
 import type {
   BodyExtractFields,
   ChatReply,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type TextVariant, typography } from '../theme/typography';
-import { type ForegroundColor, useForegroundColor } from '../theme/useColors';
+import { type TextVariant, typography } from '@/theme/typography';
+import { type ForegroundColor, useForegroundColor } from '@/theme/useColors';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;

@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { type TextVariant, typography } from '../theme/typography';
-import { useColors } from '../theme/useColors';
+import { type TextVariant, typography } from '@/theme/typography';
+import { useColors } from '@/theme/useColors';
 
 type AppTextInputProps = TextInputProps & {
   ref?: Ref<TextInput>;

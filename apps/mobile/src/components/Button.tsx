@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { ColorName } from '../theme/colors';
-import type { IconName } from '../theme/icons';
-import { DISABLED_OPACITY, getHitSlop, radii, spacing } from '../theme/metrics';
-import { createThemedStyles, type ForegroundColor } from '../theme/useColors';
+import type { ColorName } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+import { DISABLED_OPACITY, getHitSlop, radii, spacing } from '@/theme/metrics';
+import { createThemedStyles, type ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Spinner } from './ProgressRing';

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { canDisplayPhoto, type Capture } from '../domain/capture';
-import { kindAppearance } from '../theme/kindAppearance';
-import { useColors } from '../theme/useColors';
+import { canDisplayPhoto, type Capture } from '@/domain/capture';
+import { kindAppearance } from '@/theme/kindAppearance';
+import { useColors } from '@/theme/useColors';
 import { CutoutSticker } from './CutoutSticker';
 import { Icon } from './Icon';
 import { StoredImage } from './StoredImage';

@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { radii, shadows } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import { radii, shadows } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 /** Lines up with the text of a row that starts with an icon. */
 const DEFAULT_DIVIDER_INSET = 48;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { radii } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import { radii } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { Icon } from './Icon';
 
 export function CheckMark(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ToneName } from '../theme/colors';
+import type { ToneName } from '@/theme/colors';
 import type { ButtonProps } from './Button';
 import { Pill } from './Pill';
 

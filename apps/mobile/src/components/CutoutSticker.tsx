@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useColors } from '../theme/useColors';
+import { useColors } from '@/theme/useColors';
 import { StoredImage } from './StoredImage';
 
 /** A thicker outline needs more copies for its corners to look round. */

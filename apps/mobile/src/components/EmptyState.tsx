@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { ToneName } from '../theme/colors';
-import { radii, spacing } from '../theme/metrics';
-import { useColors } from '../theme/useColors';
+import type { ToneName } from '@/theme/colors';
+import { radii, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Illustration, type IllustrationName } from './Illustration';
 import { useIsShortScreen } from './useIsShortScreen';

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { motion } from '../theme/metrics';
+import { motion } from '@/theme/metrics';
 
 type EnterViewProps = ViewProps & { distance?: number };
 

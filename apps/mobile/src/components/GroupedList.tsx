@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 
 type GroupedListProps<Row> = {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { type IconName, icons } from '../theme/icons';
-import { type ForegroundColor, useForegroundColor } from '../theme/useColors';
+import { type IconName, icons } from '@/theme/icons';
+import { type ForegroundColor, useForegroundColor } from '@/theme/useColors';
 
 type IconProps = { name: IconName; size?: number; color?: ForegroundColor; strokeWidth?: number };
 

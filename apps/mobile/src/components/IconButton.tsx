@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { ColorName } from '../theme/colors';
-import type { IconName } from '../theme/icons';
-import { DISABLED_OPACITY, getHitSlop, radii, sizes } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import type { ColorName } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+import { DISABLED_OPACITY, getHitSlop, radii, sizes } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { Icon } from './Icon';
 import { ScalePressable, type ScalePressableProps } from './ScalePressable';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ToneName } from '../theme/colors';
-import type { IconName } from '../theme/icons';
-import { radii } from '../theme/metrics';
-import { useColors } from '../theme/useColors';
+import type { ToneName } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+import { radii } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 import { Icon } from './Icon';
 
 type IconTileProps = { icon: IconName; tone: ToneName; size?: number };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 import { Skeleton } from './Skeleton';
 
 const TITLE_WIDTHS = ['62%', '48%', '70%', '55%', '42%'] as const;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
-import { type MarkdownBlock, parseMarkdown, type TextSpan } from '../domain/markdown';
-import { radii, spacing } from '../theme/metrics';
-import { fontFamilies } from '../theme/typography';
-import { createThemedStyles, type ForegroundColor } from '../theme/useColors';
+import { type MarkdownBlock, parseMarkdown, type TextSpan } from '@/domain/markdown';
+import { radii, spacing } from '@/theme/metrics';
+import { fontFamilies } from '@/theme/typography';
+import { createThemedStyles, type ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 
 function Spans({ spans }: { spans: TextSpan[] }): ReactNode {

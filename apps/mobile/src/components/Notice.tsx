@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from '../theme/icons';
-import { radii, spacing } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import type { IconName } from '@/theme/icons';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

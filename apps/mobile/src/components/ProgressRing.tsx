@@ -8,8 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Circle, Svg } from 'react-native-svg';
 
-import { motion } from '../theme/metrics';
-import { type ForegroundColor, useForegroundColor } from '../theme/useColors';
+import { motion } from '@/theme/metrics';
+import { type ForegroundColor, useForegroundColor } from '@/theme/useColors';
 
 const CIRCLE = { cx: 12, cy: 12, r: 9.5, strokeWidth: 3.6, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;

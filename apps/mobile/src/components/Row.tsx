@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { sizes, spacing } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import { sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 export type RowProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 

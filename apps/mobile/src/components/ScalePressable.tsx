@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { motion } from '../theme/metrics';
+import { motion } from '@/theme/metrics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 

@@ -3,8 +3,8 @@ import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import { spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { ToastHost } from './toast/ToastHost';
 import { useBottomInset } from './useBottomInset';
 

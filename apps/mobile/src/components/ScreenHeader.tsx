@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
 
-import { radii } from '../theme/metrics';
-import { useColors } from '../theme/useColors';
+import { radii } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 
 type SkeletonProps = { width: DimensionValue; height: number; borderRadius?: number };
 

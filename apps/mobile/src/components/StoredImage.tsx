@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 
-import { useServices } from '../services/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 
 type StoredImageProps = Omit<ImageProps, 'source'> & { path: string };
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { motion, radii } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import { motion, radii } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Row } from './Row';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../theme/colors';
-import type { IconName } from '../theme/icons';
-import { radii, spacing } from '../theme/metrics';
-import { useColors } from '../theme/useColors';
+import type { ColorName } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+import { radii, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

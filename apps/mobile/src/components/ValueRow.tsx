@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../theme/icons';
-import type { ForegroundColor } from '../theme/useColors';
+import type { IconName } from '@/theme/icons';
+import type { ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';

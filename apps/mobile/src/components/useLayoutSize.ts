@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from '../domain/imageGeometry';
+import type { Size } from '@/domain/imageGeometry';
 
 /** Returns a view's size, null before its first layout, and the `onLayout` that measures it. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {

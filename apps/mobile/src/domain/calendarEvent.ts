@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
-import type { LocalDateTime } from '../api/generated';
+import type { LocalDateTime } from '@/api/generated';
 import { HOUR_MS } from './localTime';
 
 export const DEFAULT_EVENT_DURATION_MS = HOUR_MS;

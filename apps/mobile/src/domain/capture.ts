@@ -7,7 +7,7 @@ import type {
   SuggestedAction,
   TextLine,
   TranslatedBlock,
-} from '../api/generated';
+} from '@/api/generated';
 import type { FieldEdits } from './fields/descriptors';
 
 type CaptureStatus = 'pending' | 'blockedSensitive' | 'extracting' | 'ready' | 'failed';

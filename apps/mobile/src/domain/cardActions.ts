@@ -1,5 +1,5 @@
-import type { ActionType, CaptureKind } from '../api/generated';
-import { zActionType } from '../api/generated/zod.gen';
+import type { ActionType, CaptureKind } from '@/api/generated';
+import { zActionType } from '@/api/generated/zod.gen';
 import type { Capture } from './capture';
 
 /** For a card that the server has not ranked: a Wi-Fi code, or one that is filled in by hand. */

@@ -1,4 +1,4 @@
-import type { ChatRequest } from '../api/generated';
+import type { ChatRequest } from '@/api/generated';
 import type { Capture } from './capture';
 import type { ChatMessage } from './chatMessage';
 import { getCardFields } from './fields/cardValues';

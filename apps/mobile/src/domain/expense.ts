@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { zCurrencyCode, zExpenseCategory, zLocalDate } from '../api/generated/zod.gen';
+import { zCurrencyCode, zExpenseCategory, zLocalDate } from '@/api/generated/zod.gen';
 import { parseAmount } from './money';
 
 const typedAmountSchema = z.string().transform((text, context) => {

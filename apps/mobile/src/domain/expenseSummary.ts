@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { CurrencyCode, ExpenseCategory } from '../api/generated';
+import type { CurrencyCode, ExpenseCategory } from '@/api/generated';
 import type { Expense } from './expense';
 import { sumAmounts } from './money';
 

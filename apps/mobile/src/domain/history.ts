@@ -1,4 +1,4 @@
-import type { ActionType, CaptureKind } from '../api/generated';
+import type { ActionType, CaptureKind } from '@/api/generated';
 import type { Capture, PendingReason } from './capture';
 import type { Note } from './note';
 

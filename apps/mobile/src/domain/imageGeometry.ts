@@ -1,4 +1,4 @@
-import type { BoundingBox } from '../api/generated';
+import type { BoundingBox } from '@/api/generated';
 
 export type Size = { width: number; height: number };
 export type Rectangle = Size & { x: number; y: number };

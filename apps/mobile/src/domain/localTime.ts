@@ -1,7 +1,7 @@
 /** Dates and times without an offset: what a poster prints and a wall clock shows. */
 import { format } from 'date-fns/format';
 
-import type { LocalDate, LocalDateTime } from '../api/generated';
+import type { LocalDate, LocalDateTime } from '@/api/generated';
 
 export const HOUR_MS = 60 * 60 * 1000;
 

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { zAmount } from '../api/generated/zod.gen';
+import { zAmount } from '@/api/generated/zod.gen';
 import type { ParseResult } from './parseResult';
 
 const CURRENCY_MARK = String.raw`(?:[a-z]{0,2}[$€£¥₹₩₺₽₪฿₫₱円元]|[a-zčł]{2,3}\.?)`;

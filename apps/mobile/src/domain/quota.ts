@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { z } from 'zod';
 
-import type { LocalDate } from '../api/generated';
+import type { LocalDate } from '@/api/generated';
 import { getMonthKey } from './localTime';
 
 export const MONTHLY_CAPTURE_LIMIT = 15;

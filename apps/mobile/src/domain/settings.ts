@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { zCurrencyCode } from '../api/generated/zod.gen';
+import { zCurrencyCode } from '@/api/generated/zod.gen';
 
 export const settingsSchema = z.object({
   installId: z.uuid(),

@@ -1,5 +1,5 @@
 /** A very tall screenshot is unreadable once downscaled, so its text is recognized in tiles. */
-import type { TextLine } from '../api/generated';
+import type { TextLine } from '@/api/generated';
 import type { Rectangle, Size } from './imageGeometry';
 
 const MIN_TILED_ASPECT_RATIO = 3;

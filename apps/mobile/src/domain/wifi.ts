@@ -1,4 +1,4 @@
-import type { WifiFields, WifiSecurity } from '../api/generated';
+import type { WifiFields, WifiSecurity } from '@/api/generated';
 
 export type WifiNetwork = Omit<WifiFields, 'ssid' | 'password'> & {
   ssid: string;

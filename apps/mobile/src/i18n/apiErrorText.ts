@@ -1,4 +1,4 @@
-import { ApiError } from '../api/apiError';
+import { ApiError } from '@/api/apiError';
 import { i18n } from './i18n';
 
 /** Returns the message for a cause that any request can have, or `defaultMessage`. */

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { LocalDate } from '../api/generated';
+import type { LocalDate } from '@/api/generated';
 import { formatDate } from './formatters';
 import { i18n } from './i18n';
 

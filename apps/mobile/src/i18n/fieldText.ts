@@ -1,7 +1,7 @@
-import { getDisplayValue, parseValue } from '../domain/fields/cardValues';
-import { getFieldDescriptor } from '../domain/fields/descriptors';
-import { type CardSource, getDraftText, hasTimeOfDay, isSwitchOn } from '../domain/fields/drafts';
-import { type FieldPath, getTextFormat } from '../domain/fields/fieldPath';
+import { getDisplayValue, parseValue } from '@/domain/fields/cardValues';
+import { getFieldDescriptor } from '@/domain/fields/descriptors';
+import { type CardSource, getDraftText, hasTimeOfDay, isSwitchOn } from '@/domain/fields/drafts';
+import { type FieldPath, getTextFormat } from '@/domain/fields/fieldPath';
 import { formatAmount, formatDate, formatDateTime } from './formatters';
 import { i18n } from './i18n';
 

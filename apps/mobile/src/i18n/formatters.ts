@@ -2,8 +2,8 @@ import { code as findCurrency } from 'currency-codes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { LocalDate, LocalDateTime } from '../api/generated';
-import { getDatePart } from '../domain/localTime';
+import type { LocalDate, LocalDateTime } from '@/api/generated';
+import { getDatePart } from '@/domain/localTime';
 
 /** Formats the day of a local date or date-time, by default as "Sat 9 Jan 2027". */
 export function formatDate(date: LocalDate | LocalDateTime, pattern = 'EEE d MMM yyyy'): string {

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { ScalePressable } from '../components/ScalePressable';
-import { useBottomInset } from '../components/useBottomInset';
-import type { IconName } from '../theme/icons';
-import { radii, shadows, spacing } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ScalePressable } from '@/components/ScalePressable';
+import { useBottomInset } from '@/components/useBottomInset';
+import type { IconName } from '@/theme/icons';
+import { radii, shadows, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import type { DeviceLocale } from '../domain/settings';
+import type { DeviceLocale } from '@/domain/settings';
 import type { Speech, UseRecorder } from './audio';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';

@@ -1,5 +1,5 @@
-import type { Entitlement } from '../domain/entitlement';
-import type { Product } from '../domain/product';
+import type { Entitlement } from '@/domain/entitlement';
+import type { Product } from '@/domain/product';
 
 type StoreEntitlement = Omit<Entitlement, 'lastCheckedAt'>;
 

@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { LocalDateTime, TextLine } from '../api/generated';
-import type { Rectangle, Size } from '../domain/imageGeometry';
+import type { LocalDateTime, TextLine } from '@/api/generated';
+import type { Rectangle, Size } from '@/domain/imageGeometry';
 
 type ImageFile = Size & { uri: string };
 

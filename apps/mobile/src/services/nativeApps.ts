@@ -1,7 +1,7 @@
 /** The phone's own apps, which actions write to. The caller has obtained the permission. */
-import type { CalendarEvent, Reminder } from '../domain/calendarEvent';
-import type { ContactChanges, ContactDetails, ContactSummary } from '../domain/contact';
-import type { WifiNetwork } from '../domain/wifi';
+import type { CalendarEvent, Reminder } from '@/domain/calendarEvent';
+import type { ContactChanges, ContactDetails, ContactSummary } from '@/domain/contact';
+import type { WifiNetwork } from '@/domain/wifi';
 import type { PermissionName } from './system';
 
 export type Contacts = {

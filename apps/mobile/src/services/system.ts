@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { LocalDateTime } from '../api/generated';
+import type { LocalDateTime } from '@/api/generated';
 
 export type Unsubscribe = () => void;
 

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
-import { type AppRuntime, startBackgroundWork } from '../workflows/runtime';
+import { type AppRuntime, startBackgroundWork } from '@/workflows/runtime';
 import { invalidateDatabaseQueries } from './databaseQueries';
 import { RuntimeContext } from './RuntimeContext';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { Capture } from '../domain/capture';
-import { findCapture } from '../storage/captures';
+import type { Capture } from '@/domain/capture';
+import { findCapture } from '@/storage/captures';
 import { useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
 

@@ -1,14 +1,14 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { type ChatMessage, findUnansweredQuestion, type Question } from '../domain/chatMessage';
-import type { FileReference } from '../services/persistence';
-import { listChatMessages } from '../storage/chatMessages';
+import { type ChatMessage, findUnansweredQuestion, type Question } from '@/domain/chatMessage';
+import type { FileReference } from '@/services/persistence';
+import { listChatMessages } from '@/storage/chatMessages';
 import {
   type AnsweredQuestion,
   answerLastQuestion,
   saveQuestion,
-} from '../workflows/chat/askQuestion';
-import { transcribeRecording } from '../workflows/chat/voiceQuestion';
+} from '@/workflows/chat/askQuestion';
+import { transcribeRecording } from '@/workflows/chat/voiceQuestion';
 import { invalidateDatabaseQueries, useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
 import { useIsOnline } from './useIsOnline';

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { useServices } from '../services/ServicesContext';
-import type { Unsubscribe } from '../services/system';
+import { useServices } from '@/services/ServicesContext';
+import type { Unsubscribe } from '@/services/system';
 
 const TICK_INTERVAL_MS = 1000;
 

@@ -1,8 +1,8 @@
 /** Each hook returns undefined until its query has loaded. */
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import type { Expense } from '../domain/expense';
-import { type CurrencySummary, summarizeExpenses } from '../domain/expenseSummary';
+import type { Expense } from '@/domain/expense';
+import { type CurrencySummary, summarizeExpenses } from '@/domain/expenseSummary';
 import {
   type ExpenseListItem,
   findExpense,
@@ -11,7 +11,7 @@ import {
   listExpensePage,
   listMonthAmounts,
   type MonthRange,
-} from '../storage/expenses';
+} from '@/storage/expenses';
 import { useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
 import { type PagedRows, usePagedRows } from './usePagedRows';

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { HistoryEntry, HistoryFilter } from '../domain/history';
+import type { HistoryEntry, HistoryFilter } from '@/domain/history';
 import {
   FIRST_HISTORY_CURSOR,
   type HistoryOverview,
   listHistoryPage,
   readHistoryOverview,
-} from '../storage/history';
+} from '@/storage/history';
 import { useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
 import { type PagedRows, usePagedRows } from './usePagedRows';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { Note } from '../domain/note';
-import { findNote } from '../storage/notes';
+import type { Note } from '@/domain/note';
+import { findNote } from '@/storage/notes';
 import { useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
 

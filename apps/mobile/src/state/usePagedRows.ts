@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Page } from '../storage/paging';
+import type { Page } from '@/storage/paging';
 import { useDatabaseQueryOptions } from './databaseQueries';
 
 export type PagedRows<Row> = {

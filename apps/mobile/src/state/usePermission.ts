@@ -1,8 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useServices } from '../services/ServicesContext';
-import type { PermissionName, PermissionStatus } from '../services/system';
+import { useServices } from '@/services/ServicesContext';
+import type { PermissionName, PermissionStatus } from '@/services/system';
 
 type Permission = {
   /** Undefined until the system has answered. */

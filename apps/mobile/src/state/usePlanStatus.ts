@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import type { LocalDate } from '../api/generated';
-import { isEntitlementActive } from '../domain/entitlement';
-import { toLocalDate } from '../domain/localTime';
-import { getQuotaResetDate, getRemainingCaptureCount } from '../domain/quota';
+import type { LocalDate } from '@/api/generated';
+import { isEntitlementActive } from '@/domain/entitlement';
+import { toLocalDate } from '@/domain/localTime';
+import { getQuotaResetDate, getRemainingCaptureCount } from '@/domain/quota';
 import { useRuntime } from './RuntimeContext';
 import { useClock } from './useClock';
 

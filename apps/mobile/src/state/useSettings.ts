@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { Settings } from '../domain/settings';
+import type { Settings } from '@/domain/settings';
 import { useRuntime } from './RuntimeContext';
 
 export function useSettings(): Settings {

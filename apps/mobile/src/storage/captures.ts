@@ -1,8 +1,8 @@
 import { and, eq, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
 
-import type { Capture, PendingReason } from '../domain/capture';
-import { getCardTitle } from '../domain/fields/cardValues';
-import { buildCaptureSearchText } from '../domain/searchText';
+import type { Capture, PendingReason } from '@/domain/capture';
+import { getCardTitle } from '@/domain/fields/cardValues';
+import { buildCaptureSearchText } from '@/domain/searchText';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import type { Page } from './paging';
 import { captures } from './schema';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { ChatMessage } from '../domain/chatMessage';
+import type { ChatMessage } from '@/domain/chatMessage';
 import { type Database, ROW_ID } from './database';
 import { captures, chatMessages } from './schema';
 

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { SqlConnection } from '../services/persistence';
-import type { Unsubscribe } from '../services/system';
+import type { SqlConnection } from '@/services/persistence';
+import type { Unsubscribe } from '@/services/system';
 import migrationBundle from './migrations/migrations';
 
 export type QueryBuilder = Pick<

@@ -1,5 +1,5 @@
-import { storeExpenses } from '../../../../dev/testing/expenses';
-import { startRuntime } from '../../../../dev/testing/runtime';
+import { storeExpenses } from '@dev/testing/expenses';
+import { startRuntime } from '@dev/testing/runtime';
 import { listExpensePage } from './expenses';
 
 async function createDatabase(expenses) {

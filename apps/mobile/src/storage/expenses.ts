@@ -1,9 +1,9 @@
 import { and, between, desc, eq, max, min, type SQL, sql } from 'drizzle-orm';
 
-import type { Expense, ExpenseDetails } from '../domain/expense';
-import type { CategorizedAmount } from '../domain/expenseSummary';
-import { getMonthPart } from '../domain/localTime';
-import { normalizeSearchText } from '../domain/searchText';
+import type { Expense, ExpenseDetails } from '@/domain/expense';
+import type { CategorizedAmount } from '@/domain/expenseSummary';
+import { getMonthPart } from '@/domain/localTime';
+import { normalizeSearchText } from '@/domain/searchText';
 import { type Database, ROW_ID } from './database';
 import { createPage, type Page, PAGE_SIZE } from './paging';
 import { expenses } from './schema';

@@ -1,5 +1,5 @@
-import { PHOTOS } from '../../../../dev/fakes/photos';
-import { startRuntime } from '../../../../dev/testing/runtime';
+import { PHOTOS } from '@dev/fakes/photos';
+import { startRuntime } from '@dev/testing/runtime';
 import { insertCapture } from './captures';
 import { FIRST_HISTORY_CURSOR, listHistoryPage, readHistoryOverview } from './history';
 import { saveNote, updateNote } from './notes';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import type { Note } from '../domain/note';
-import { normalizeSearchText } from '../domain/searchText';
+import type { Note } from '@/domain/note';
+import { normalizeSearchText } from '@/domain/searchText';
 import type { Database } from './database';
 import { notes } from './schema';
 

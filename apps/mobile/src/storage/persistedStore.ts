@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '../services/persistence';
+import type { KeyValueStore } from '@/services/persistence';
 
 export type PersistedStore<State> = Omit<StoreApi<State>, 'setState'> & {
   /** Applies `changes` in memory at once, and resolves when they are stored. */

@@ -1,13 +1,13 @@
 /** Opens the data that release 1.0.0 stored. Every later release must pass these tests. */
 import { readFileSync } from 'node:fs';
 
-import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
-import { createInMemorySqlConnection } from '../../../../dev/fakes/storage';
-import storedItems from '../../../../dev/testing/releases/1.0.0/storedItems.json';
-import { launchRuntime } from '../../../../dev/testing/runtime';
-import { getCardFields, getCardTitle } from '../domain/fields/cardValues';
-import { getRemainingCaptureCount } from '../domain/quota';
-import { getActionState } from '../workflows/actions/runAction';
+import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
+import { getRemainingCaptureCount } from '@/domain/quota';
+import { getActionState } from '@/workflows/actions/runAction';
+import { createFakeServices } from '@dev/fakes/createFakeServices';
+import { createInMemorySqlConnection } from '@dev/fakes/storage';
+import storedItems from '@dev/testing/releases/1.0.0/storedItems.json';
+import { launchRuntime } from '@dev/testing/runtime';
 import { listChatMessages } from './chatMessages';
 import { ROW_ID } from './database';
 import { findExpense } from './expenses';

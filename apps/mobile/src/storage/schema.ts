@@ -1,8 +1,8 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Capture } from '../domain/capture';
-import type { ChatMessage } from '../domain/chatMessage';
-import type { Expense } from '../domain/expense';
+import type { Capture } from '@/domain/capture';
+import type { ChatMessage } from '@/domain/chatMessage';
+import type { Expense } from '@/domain/expense';
 
 // SQLite reads a row from its start, so the columns that lists use precede the large JSON ones.
 export const captures = sqliteTable(

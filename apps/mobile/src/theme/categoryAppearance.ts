@@ -1,4 +1,4 @@
-import type { ExpenseCategory } from '../api/generated';
+import type { ExpenseCategory } from '@/api/generated';
 import type { ColorName, ToneName } from './colors';
 import type { IconName } from './icons';
 

@@ -1,4 +1,4 @@
-import type { CaptureKind } from '../api/generated';
+import type { CaptureKind } from '@/api/generated';
 import type { ToneName } from './colors';
 import type { IconName } from './icons';
 

@@ -1,7 +1,7 @@
-import { PHOTOS } from '../../../../dev/fakes/photos';
-import { startCard } from '../../../../dev/testing/card';
-import { flushPromises } from '../../../../dev/testing/runtime';
-import * as schema from '../storage/schema';
+import * as schema from '@/storage/schema';
+import { PHOTOS } from '@dev/fakes/photos';
+import { startCard } from '@dev/testing/card';
+import { flushPromises } from '@dev/testing/runtime';
 import { clearAllData } from './clearAllData';
 
 async function countRows({ database }) {

@@ -1,5 +1,5 @@
-import { createDefaultSettings } from '../domain/settings';
-import { deleteAllRows } from '../storage/deleteAllRows';
+import { createDefaultSettings } from '@/domain/settings';
+import { deleteAllRows } from '@/storage/deleteAllRows';
 import { deleteOrphanFiles } from './capture/deleteCapture';
 import type { WorkflowContext } from './workflowContext';
 

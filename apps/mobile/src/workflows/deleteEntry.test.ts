@@ -1,5 +1,5 @@
-import { startCard } from '../../../../dev/testing/card';
-import { updateNote } from '../storage/notes';
+import { updateNote } from '@/storage/notes';
+import { startCard } from '@dev/testing/card';
 import { deleteExpense, deleteNote } from './deleteEntry';
 
 test('deleting an expense resets only the action that logged it', async () => {

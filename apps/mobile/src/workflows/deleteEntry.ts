@@ -1,8 +1,8 @@
-import type { ActionType } from '../api/generated';
-import { updateCapture } from '../storage/captures';
-import type { Database } from '../storage/database';
-import { deleteExpenseRow } from '../storage/expenses';
-import { deleteNoteRow } from '../storage/notes';
+import type { ActionType } from '@/api/generated';
+import { updateCapture } from '@/storage/captures';
+import type { Database } from '@/storage/database';
+import { deleteExpenseRow } from '@/storage/expenses';
+import { deleteNoteRow } from '@/storage/notes';
 import type { WorkflowContext } from './workflowContext';
 
 /** Makes the capture that produced `deletedEntry` offer the action again instead of "done". */

@@ -1,8 +1,8 @@
 import { unparse } from 'papaparse';
 
-import type { Expense } from '../domain/expense';
-import { i18n } from '../i18n/i18n';
-import { listMonthExpenses } from '../storage/expenses';
+import type { Expense } from '@/domain/expense';
+import { i18n } from '@/i18n/i18n';
+import { listMonthExpenses } from '@/storage/expenses';
 import type { WorkflowContext } from './workflowContext';
 
 const COLUMNS = ['date', 'merchant', 'amount', 'currency', 'category', 'note'] as const;

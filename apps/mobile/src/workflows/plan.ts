@@ -1,4 +1,4 @@
-import { isEntitlementActive } from '../domain/entitlement';
+import { isEntitlementActive } from '@/domain/entitlement';
 import { resumeCapturesWaitingForQuota } from './capture/resumeCapture';
 import type { AppRuntime } from './runtime';
 

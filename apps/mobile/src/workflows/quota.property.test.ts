@@ -1,11 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
 import * as fc from 'fast-check';
 
-import { flushPromises, startRuntime } from '../../../../dev/testing/runtime';
-import { toLocalDateTime } from '../domain/localTime';
-import { getUsedCaptureCount } from '../domain/quota';
-import { ROW_ID } from '../storage/database';
-import { captures } from '../storage/schema';
+import { toLocalDateTime } from '@/domain/localTime';
+import { getUsedCaptureCount } from '@/domain/quota';
+import { ROW_ID } from '@/storage/database';
+import { captures } from '@/storage/schema';
+import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { changeKind } from './capture/changeKind';
 import { deleteCapture } from './capture/deleteCapture';
 import { resumeCapture } from './capture/resumeCapture';

@@ -1,6 +1,6 @@
-import { PHOTOS } from '../../../../dev/fakes/photos';
-import { createUsedQuota } from '../../../../dev/testing/quota';
-import { flushPromises, startRuntime } from '../../../../dev/testing/runtime';
+import { PHOTOS } from '@dev/fakes/photos';
+import { createUsedQuota } from '@dev/testing/quota';
+import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { runAction } from './actions/runAction';
 import { changeKind } from './capture/changeKind';
 import { importPhotos } from './capture/createCapture';

@@ -1,7 +1,7 @@
-import { isEntitlementActive } from '../domain/entitlement';
-import { getMonthKey } from '../domain/localTime';
-import { addCountedCaptures, getRemainingCaptureCount, getUsedCaptureCount } from '../domain/quota';
-import { listCountedCaptureIds } from '../storage/captures';
+import { isEntitlementActive } from '@/domain/entitlement';
+import { getMonthKey } from '@/domain/localTime';
+import { addCountedCaptures, getRemainingCaptureCount, getUsedCaptureCount } from '@/domain/quota';
+import { listCountedCaptureIds } from '@/storage/captures';
 import type { WorkflowContext } from './workflowContext';
 
 export async function hasRemainingQuota(context: WorkflowContext): Promise<boolean> {

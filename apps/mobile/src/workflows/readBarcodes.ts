@@ -1,4 +1,4 @@
-import type { AppServices } from '../services/appServices';
+import type { AppServices } from '@/services/appServices';
 
 /** Returns none if the reader fails, as it does on an Android phone without Play services. */
 export function readBarcodes({ barcodeReader }: AppServices, uri: string): Promise<string[]> {

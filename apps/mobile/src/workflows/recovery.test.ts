@@ -1,7 +1,7 @@
 /** What survives a killed app, a full disk and damaged storage. */
-import { PHOTOS } from '../../../../dev/fakes/photos';
-import { flushPromises, startRuntime } from '../../../../dev/testing/runtime';
-import { captures } from '../storage/schema';
+import { captures } from '@/storage/schema';
+import { PHOTOS } from '@dev/fakes/photos';
+import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { deleteCapture } from './capture/deleteCapture';
 
 jest.useFakeTimers();

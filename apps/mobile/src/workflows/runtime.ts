@@ -1,4 +1,4 @@
-import type { AppServices } from '../services/appServices';
+import type { AppServices } from '@/services/appServices';
 import { type CaptureQueue, createCaptureQueue } from './capture/captureQueue';
 import { deleteExpiredBlockedCaptures, deleteOrphanFiles } from './capture/deleteCapture';
 import { refreshEntitlement } from './plan';

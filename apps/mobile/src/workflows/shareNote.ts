@@ -1,5 +1,5 @@
-import { toPlainText } from '../domain/markdown';
-import { findNote } from '../storage/notes';
+import { toPlainText } from '@/domain/markdown';
+import { findNote } from '@/storage/notes';
 import type { WorkflowContext } from './workflowContext';
 
 export async function shareNote(

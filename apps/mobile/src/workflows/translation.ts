@@ -1,6 +1,6 @@
-import type { ApiClient } from '../api/apiClient';
-import type { TranslateReply, TranslateRequest } from '../api/generated';
-import type { RequestOptions } from '../api/sendRequest';
+import type { ApiClient } from '@/api/apiClient';
+import type { TranslateReply, TranslateRequest } from '@/api/generated';
+import type { RequestOptions } from '@/api/sendRequest';
 
 const MAX_BLOCKS_PER_REQUEST = 200;
 /** Matches up to the API's 500 characters a block, ending at a word boundary where there is one. */

@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type ApiClient, createApiClient } from '../api/apiClient';
-import { type Entitlement, entitlementSchema, NO_ENTITLEMENT } from '../domain/entitlement';
-import { createEmptyQuota, type Quota, quotaSchema } from '../domain/quota';
-import { createDefaultSettings, type Settings, settingsSchema } from '../domain/settings';
-import type { AppServices } from '../services/appServices';
-import { type Database, openDatabase } from '../storage/database';
-import { openPersistedStore, type PersistedStore } from '../storage/persistedStore';
+import { type ApiClient, createApiClient } from '@/api/apiClient';
+import { type Entitlement, entitlementSchema, NO_ENTITLEMENT } from '@/domain/entitlement';
+import { createEmptyQuota, type Quota, quotaSchema } from '@/domain/quota';
+import { createDefaultSettings, type Settings, settingsSchema } from '@/domain/settings';
+import type { AppServices } from '@/services/appServices';
+import { type Database, openDatabase } from '@/storage/database';
+import { openPersistedStore, type PersistedStore } from '@/storage/persistedStore';
 
 type ActiveUpload = { captureId: string; controller: AbortController; isSent: boolean };
 

@@ -1,6 +1,6 @@
 import { AlarmMethod, Availability, deleteEventAsync } from 'expo-calendar/legacy';
 
-import type { Reminders } from '../../services/nativeApps';
+import type { Reminders } from '@/services/nativeApps';
 import { sharing } from '../sharing';
 import { calendar, saveNativeEvent } from './calendar';
 

@@ -4,7 +4,7 @@ import {
   createNativeError,
   describePlatform,
   getNativeModuleMock,
-} from '../../../../../dev/testing/nativeModules';
+} from '@dev/testing/nativeModules';
 import { calendar } from './calendar';
 
 const nativeCalendar = getNativeModuleMock('ExpoCalendar');

@@ -1,4 +1,4 @@
-import { describePlatform, getNativeModuleMock } from '../../../../../dev/testing/nativeModules';
+import { describePlatform, getNativeModuleMock } from '@dev/testing/nativeModules';
 import { calendar } from './calendar';
 
 const nativeCalendar = getNativeModuleMock('ExpoCalendar');

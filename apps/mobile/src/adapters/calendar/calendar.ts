@@ -12,8 +12,8 @@ import {
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import type { CalendarEvent } from '../../domain/calendarEvent';
-import type { Calendar } from '../../services/nativeApps';
+import type { CalendarEvent } from '@/domain/calendarEvent';
+import type { Calendar } from '@/services/nativeApps';
 import { catchNotFound } from '../nativeErrors';
 import { toEventTimes } from './eventTimes';
 import { getWritableCalendarId } from './writableCalendar';

@@ -2,8 +2,8 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Event } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import { type CalendarEvent, getEventInstants } from '../../domain/calendarEvent';
-import { getDatePart, HOUR_MS } from '../../domain/localTime';
+import { type CalendarEvent, getEventInstants } from '@/domain/calendarEvent';
+import { getDatePart, HOUR_MS } from '@/domain/localTime';
 
 const UTC_DAY_MS = 24 * HOUR_MS;
 

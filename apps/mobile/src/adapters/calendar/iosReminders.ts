@@ -7,8 +7,8 @@ import {
 } from 'expo-calendar/legacy';
 import { Linking } from 'react-native';
 
-import { type Reminder, toInstant } from '../../domain/calendarEvent';
-import type { Reminders } from '../../services/nativeApps';
+import { type Reminder, toInstant } from '@/domain/calendarEvent';
+import type { Reminders } from '@/services/nativeApps';
 import { catchNotFound } from '../nativeErrors';
 
 /** Apple documents no way to open Reminders. This is the scheme that the app registers. */

@@ -9,7 +9,7 @@ import {
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import { lightColors } from '../../theme/colors';
+import { lightColors } from '@/theme/colors';
 
 const LOCAL_CALENDAR_NAME = 'Inkhop';
 

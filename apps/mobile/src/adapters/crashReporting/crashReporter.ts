@@ -4,7 +4,7 @@ import * as Sentry from '@sentry/react-native';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 
-import type { CrashReporter } from '../../services/crashReporter';
+import type { CrashReporter } from '@/services/crashReporter';
 import { appLifecycle } from '../appLifecycle';
 import { startFreezeMonitor } from './freezeMonitor';
 import { parseStackFrames, scrubEvent } from './scrubEvent';

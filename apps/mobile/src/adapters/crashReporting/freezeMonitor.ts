@@ -1,4 +1,4 @@
-import type { AppLifecycle } from '../../services/system';
+import type { AppLifecycle } from '@/services/system';
 
 const TICK_INTERVAL_MS = 1000;
 const MIN_FREEZE_DURATION_MS = 5000;

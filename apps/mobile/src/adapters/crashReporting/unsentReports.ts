@@ -1,7 +1,7 @@
 import type { ErrorEvent } from '@sentry/react-native';
 import { Mutex } from 'async-mutex';
 
-import type { KeyValueStore } from '../../services/persistence';
+import type { KeyValueStore } from '@/services/persistence';
 
 const STORAGE_KEY = 'crashReporting.unsentReports';
 const MAX_REPORT_COUNT = 20;

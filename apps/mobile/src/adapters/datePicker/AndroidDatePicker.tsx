@@ -2,10 +2,10 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Pill } from '../../components/Pill';
-import { formatDate, formatTime } from '../../i18n/formatters';
-import type { DatePickerProps } from '../../services/system';
-import { spacing } from '../../theme/metrics';
+import { Pill } from '@/components/Pill';
+import { formatDate, formatTime } from '@/i18n/formatters';
+import type { DatePickerProps } from '@/services/system';
+import { spacing } from '@/theme/metrics';
 import { toNativePickerProps } from './pickerProps';
 
 /** Android has no inline picker, so the date and the time each open their system dialog. */

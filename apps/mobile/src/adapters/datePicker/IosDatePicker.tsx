@@ -2,8 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { DatePickerProps } from '../../services/system';
-import { useColors } from '../../theme/useColors';
+import type { DatePickerProps } from '@/services/system';
+import { useColors } from '@/theme/useColors';
 import { toNativePickerProps } from './pickerProps';
 
 export function IosDatePicker(props: DatePickerProps): ReactNode {

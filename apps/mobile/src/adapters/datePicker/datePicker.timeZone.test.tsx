@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen, userEvent } from '@testing-library/react-native';
 
-import { describePlatform } from '../../../../../dev/testing/nativeModules';
+import { describePlatform } from '@dev/testing/nativeModules';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
 

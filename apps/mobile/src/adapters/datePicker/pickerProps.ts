@@ -1,7 +1,7 @@
 import type { BaseProps } from '@react-native-community/datetimepicker';
 
-import { addWallClockDuration } from '../../domain/localTime';
-import type { DatePickerProps } from '../../services/system';
+import { addWallClockDuration } from '@/domain/localTime';
+import type { DatePickerProps } from '@/services/system';
 
 type NativePickerProps = Pick<BaseProps, 'value' | 'timeZoneName' | 'onValueChange'>;
 

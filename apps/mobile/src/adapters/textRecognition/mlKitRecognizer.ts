@@ -4,9 +4,9 @@ import TextRecognition, {
   TextRecognitionScript,
 } from '@react-native-ml-kit/text-recognition';
 
-import type { TextLine } from '../../api/generated';
-import type { Size } from '../../domain/imageGeometry';
-import type { TextRecognizer } from '../../services/imaging';
+import type { TextLine } from '@/api/generated';
+import type { Size } from '@/domain/imageGeometry';
+import type { TextRecognizer } from '@/services/imaging';
 import { clipBoundingBox } from '../fractions';
 
 /** Each of these models also reads Latin text. */

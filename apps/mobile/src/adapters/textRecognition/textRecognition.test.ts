@@ -1,6 +1,6 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 
-import { describePlatform } from '../../../../../dev/testing/nativeModules';
+import { describePlatform } from '@dev/testing/nativeModules';
 import { createMlKitRecognizer } from './mlKitRecognizer';
 import { createVisionRecognizer } from './visionRecognizer';
 

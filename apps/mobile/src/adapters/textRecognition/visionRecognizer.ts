@@ -1,7 +1,7 @@
 import { requireNativeModule } from 'expo';
 
-import type { Rectangle } from '../../domain/imageGeometry';
-import type { TextRecognizer } from '../../services/imaging';
+import type { Rectangle } from '@/domain/imageGeometry';
+import type { TextRecognizer } from '@/services/imaging';
 import { clipBoundingBox } from '../fractions';
 
 /** The rectangle is in fractions, with the origin at the bottom left of the image. */

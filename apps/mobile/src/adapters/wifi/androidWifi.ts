@@ -1,8 +1,8 @@
 import { requireNativeModule } from 'expo';
 import { Linking, Platform } from 'react-native';
 
-import type { WifiNetwork } from '../../domain/wifi';
-import type { Wifi } from '../../services/nativeApps';
+import type { WifiNetwork } from '@/domain/wifi';
+import type { Wifi } from '@/services/nativeApps';
 
 /** Android 11 added the system dialog that saves a network. */
 const MIN_API_LEVEL = 30;

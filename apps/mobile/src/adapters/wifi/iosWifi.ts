@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import WifiManager, { CONNECT_ERRORS } from 'react-native-wifi-reborn';
 
-import type { Wifi, WifiJoinResult } from '../../services/nativeApps';
+import type { Wifi, WifiJoinResult } from '@/services/nativeApps';
 import { getErrorCode } from '../nativeErrors';
 
 function classifyJoinError(error: unknown): WifiJoinResult {

@@ -5,7 +5,7 @@ import {
   createNativeError,
   describePlatform,
   mockPlatformVersion,
-} from '../../../../../dev/testing/nativeModules';
+} from '@dev/testing/nativeModules';
 import { androidWifi } from './androidWifi';
 import { iosWifi } from './iosWifi';
 

@@ -2,8 +2,8 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Pressable, type TextInput, type TextInputProps } from 'react-native';
 
-import type { IconName } from '../../theme/icons';
-import type { TextVariant } from '../../theme/typography';
+import type { IconName } from '@/theme/icons';
+import type { TextVariant } from '@/theme/typography';
 import { AppTextInput } from '../AppTextInput';
 import { Icon } from '../Icon';
 import { InputBox } from '../InputBox';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { spacing } from '../../theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Pill } from '../Pill';

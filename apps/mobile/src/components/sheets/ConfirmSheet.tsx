@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { IconName } from '../../theme/icons';
-import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import type { IconName } from '@/theme/icons';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { PromptSheet } from './PromptSheet';

@@ -2,7 +2,7 @@ import { codes as listCurrencyCodes, code as findCurrency } from 'currency-codes
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSettings } from '../../state/useSettings';
+import { useSettings } from '@/state/useSettings';
 import { OptionSheet, type OptionSheetProps } from './OptionSheet';
 
 const COMMON_CURRENCY_CODES = ['EUR', 'USD', 'GBP', 'JPY'];

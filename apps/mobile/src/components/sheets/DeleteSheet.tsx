@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../../state/RuntimeContext';
-import { deleteCapture } from '../../workflows/capture/deleteCapture';
-import { deleteNote } from '../../workflows/deleteEntry';
+import { useRuntime } from '@/state/RuntimeContext';
+import { deleteCapture } from '@/workflows/capture/deleteCapture';
+import { deleteNote } from '@/workflows/deleteEntry';
 import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
 import { ConfirmSheet } from './ConfirmSheet';
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../i18n/apiErrorText';
-import { getLanguageName, getNativeLanguageName } from '../../i18n/languageNames';
-import { useIsOnline } from '../../state/useIsOnline';
-import { useLanguages } from '../../state/useLanguages';
-import { spacing } from '../../theme/metrics';
+import { getErrorMessage } from '@/i18n/apiErrorText';
+import { getLanguageName, getNativeLanguageName } from '@/i18n/languageNames';
+import { useIsOnline } from '@/state/useIsOnline';
+import { useLanguages } from '@/state/useLanguages';
+import { spacing } from '@/theme/metrics';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Skeleton } from '../Skeleton';

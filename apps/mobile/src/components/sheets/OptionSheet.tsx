@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { normalizeSearchText } from '../../domain/searchText';
-import { radii, spacing } from '../../theme/metrics';
-import { useColors } from '../../theme/useColors';
+import { normalizeSearchText } from '@/domain/searchText';
+import { radii, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Sheet } from './Sheet';
 

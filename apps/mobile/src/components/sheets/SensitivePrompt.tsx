@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { useRuntime } from '../../state/RuntimeContext';
-import { blockCapture } from '../../workflows/capture/blockCapture';
-import { deleteCapture } from '../../workflows/capture/deleteCapture';
-import { allowUpload } from '../../workflows/capture/resumeCapture';
+import { useRuntime } from '@/state/RuntimeContext';
+import { blockCapture } from '@/workflows/capture/blockCapture';
+import { deleteCapture } from '@/workflows/capture/deleteCapture';
+import { allowUpload } from '@/workflows/capture/resumeCapture';
 import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
 import { BlockedSheet, ConsentSheet } from './SensitiveSheets';
 

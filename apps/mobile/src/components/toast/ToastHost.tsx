@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { radii, shadows, sizes, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from '../AppText';
 import { CheckMark } from '../CheckMark';
 import { EnterView } from '../EnterView';

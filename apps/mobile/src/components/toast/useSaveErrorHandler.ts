@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '@/services/ServicesContext';
 import { showToast } from './toastStore';
 
 /** Returns the handler for a failed local write: it reports the error and tells the user. */

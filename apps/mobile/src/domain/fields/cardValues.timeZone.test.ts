@@ -1,5 +1,5 @@
-import { getCannedExtraction } from '../../../../../dev/api-stub/cannedExtractions';
-import { zCaptureKind } from '../../api/generated/zod.gen';
+import { zCaptureKind } from '@/api/generated/zod.gen';
+import { getCannedExtraction } from '@dev/api-stub/cannedExtractions';
 import { getCardFields } from './cardValues';
 
 const EVENING_EVENT = {

@@ -8,7 +8,7 @@ import type {
   ReceiptFields,
   ReceiptItem,
   WifiFields,
-} from '../../api/generated';
+} from '@/api/generated';
 import { getDatePart } from '../localTime';
 import type { ParseResult } from '../parseResult';
 import {

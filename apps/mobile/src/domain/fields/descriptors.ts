@@ -1,6 +1,6 @@
 /** The one description of each kind's fields, from which cards, validation and notes are built. */
-import type { CaptureKind } from '../../api/generated';
-import { zExpenseCategory, zWifiSecurity } from '../../api/generated/zod.gen';
+import type { CaptureKind } from '@/api/generated';
+import { zExpenseCategory, zWifiSecurity } from '@/api/generated/zod.gen';
 
 export type TextFormat =
   | 'name'

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 
-import type { LocalDateTime } from '../../api/generated';
+import type { LocalDateTime } from '@/api/generated';
 import { DEFAULT_EVENT_DURATION_MS } from '../calendarEvent';
 import type { Capture } from '../capture';
 import { addWallClockDuration, toLocalDateTime } from '../localTime';

@@ -1,5 +1,5 @@
 /** Normalization and validation of typed text, for each text format. */
-import { zEmailAddress, zPhoneNumber } from '../../api/generated/zod.gen';
+import { zEmailAddress, zPhoneNumber } from '@/api/generated/zod.gen';
 import { parseAmount } from '../money';
 import type { ParseResult } from '../parseResult';
 import type { TextFormat } from './descriptors';

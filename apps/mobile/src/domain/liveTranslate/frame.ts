@@ -1,4 +1,4 @@
-import type { TextLine } from '../../api/generated';
+import type { TextLine } from '@/api/generated';
 import type { Size } from '../imageGeometry';
 import { normalizeSearchText } from '../searchText';
 import { detectSensitiveContent } from '../sensitive/detectSensitiveContent';

@@ -1,5 +1,5 @@
 /** What live translation shows for a frame, given the translations that have arrived so far. */
-import type { BoundingBox } from '../../api/generated';
+import type { BoundingBox } from '@/api/generated';
 import type { Translation } from '../capture';
 import type { Size } from '../imageGeometry';
 import { type Frame, listTranslatableTexts } from './frame';

@@ -1,4 +1,4 @@
-import type { TextLine } from '../../api/generated';
+import type { TextLine } from '@/api/generated';
 import { isIdentityBarcode } from './identityBarcode';
 import { scoreIdentityDocument } from './identityDocument';
 import { scorePaymentCard } from './paymentCard';

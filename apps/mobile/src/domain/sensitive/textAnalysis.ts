@@ -1,4 +1,4 @@
-import type { TextLine } from '../../api/generated';
+import type { TextLine } from '@/api/generated';
 import { normalizeSearchText } from '../searchText';
 import { createKeywordMatcher } from './keywordMatcher';
 import identityKeywords from './keywords/identityDocument.json';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { createThemedStyles } from '../../theme/useColors';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { createThemedStyles } from '@/theme/useColors';
 import type { CameraUnavailableReason } from './useCamera';
 
 type CameraNoticeProps = { reason: CameraUnavailableReason; onEnable: () => void };

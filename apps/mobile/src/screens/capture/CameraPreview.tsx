@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
-import type { CameraViewProps } from '../../services/imaging';
-import { useServices } from '../../services/ServicesContext';
-import { createThemedStyles } from '../../theme/useColors';
+import type { CameraViewProps } from '@/services/imaging';
+import { useServices } from '@/services/ServicesContext';
+import { createThemedStyles } from '@/theme/useColors';
 import type { Camera } from './useCamera';
 
 const ZOOM_PER_PINCH_SCALE = 0.35;

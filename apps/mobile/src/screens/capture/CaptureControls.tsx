@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { ScalePressable } from '../../components/ScalePressable';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import type { IconName } from '../../theme/icons';
-import { DISABLED_OPACITY, radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ScalePressable } from '@/components/ScalePressable';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
+import type { IconName } from '@/theme/icons';
+import { DISABLED_OPACITY, radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 type SideButtonProps = { icon: IconName; label: string; disabled: boolean; onPress: () => void };
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { Spinner } from '../../components/ProgressRing';
-import { useIsOnline } from '../../state/useIsOnline';
-import { spacing } from '../../theme/metrics';
+import { Icon } from '@/components/Icon';
+import { Spinner } from '@/components/ProgressRing';
+import { useIsOnline } from '@/state/useIsOnline';
+import { spacing } from '@/theme/metrics';
 import { CameraHint } from './CameraHint';
 
 type CaptureHintProps = { progressMessage: string | null; isCameraReady: boolean };

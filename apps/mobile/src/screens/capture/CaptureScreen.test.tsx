@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { INITIAL_DEVICE_STATE } from '../../../../../dev/fakes/device';
-import { PHOTOS } from '../../../../../dev/fakes/photos';
-import { renderApp, settleApp } from '../../../../../dev/testing/renderApp';
+import { INITIAL_DEVICE_STATE } from '@dev/fakes/device';
+import { PHOTOS } from '@dev/fakes/photos';
+import { renderApp, settleApp } from '@dev/testing/renderApp';
 
 const withCameraPermission = (camera) => ({
   device: { permissions: { ...INITIAL_DEVICE_STATE.permissions, camera } },

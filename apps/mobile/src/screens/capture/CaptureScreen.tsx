@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/ScreenHeader';
-import { SensitivePrompt } from '../../components/sheets/SensitivePrompt';
-import { radii, spacing } from '../../theme/metrics';
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/ScreenHeader';
+import { SensitivePrompt } from '@/components/sheets/SensitivePrompt';
+import { radii, spacing } from '@/theme/metrics';
 import { CameraNotice } from './CameraNotice';
 import { CameraPreview } from './CameraPreview';
 import { CaptureControls } from './CaptureControls';

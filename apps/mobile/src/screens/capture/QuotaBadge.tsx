@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { ProgressRing } from '../../components/ProgressRing';
-import { ScalePressable } from '../../components/ScalePressable';
-import { MONTHLY_CAPTURE_LIMIT } from '../../domain/quota';
-import { useStackNavigation } from '../../navigation/routes';
-import { usePlanStatus } from '../../state/usePlanStatus';
-import { getHitSlop, radii } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ProgressRing } from '@/components/ProgressRing';
+import { ScalePressable } from '@/components/ScalePressable';
+import { MONTHLY_CAPTURE_LIMIT } from '@/domain/quota';
+import { useStackNavigation } from '@/navigation/routes';
+import { usePlanStatus } from '@/state/usePlanStatus';
+import { getHitSlop, radii } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 const BADGE_HEIGHT = 36;
 const LOW_REMAINING_COUNT = 3;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '@/components/IconButton';
 import type { Camera } from './useCamera';
 
 type TorchButtonProps = { camera: Camera; style?: StyleProp<ViewStyle> };

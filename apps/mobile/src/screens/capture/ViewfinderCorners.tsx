@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { spacing } from '../../theme/metrics';
-import { useColors } from '../../theme/useColors';
+import { spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 
 const CORNERS = [
   { top: 0, left: 0 },

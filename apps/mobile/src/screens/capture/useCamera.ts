@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { type Ref, useCallback, useRef, useState } from 'react';
 
-import type { CameraHandle, SourcePhoto } from '../../services/imaging';
-import { usePermission } from '../../state/usePermission';
+import type { CameraHandle, SourcePhoto } from '@/services/imaging';
+import { usePermission } from '@/state/usePermission';
 
 export type CameraUnavailableReason = 'undetermined' | 'denied' | 'failed';
 

@@ -1,17 +1,17 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SensitiveDecision } from '../../components/sheets/SensitivePrompt';
-import { hideToast, showToast } from '../../components/toast/toastStore';
-import type { Translation } from '../../domain/capture';
-import { useStackNavigation } from '../../navigation/routes';
-import type { SourcePhoto } from '../../services/imaging';
-import { useRuntime } from '../../state/RuntimeContext';
+import type { SensitiveDecision } from '@/components/sheets/SensitivePrompt';
+import { hideToast, showToast } from '@/components/toast/toastStore';
+import type { Translation } from '@/domain/capture';
+import { useStackNavigation } from '@/navigation/routes';
+import type { SourcePhoto } from '@/services/imaging';
+import { useRuntime } from '@/state/RuntimeContext';
 import {
   type CaptureOutcome,
   createCapture,
   importPhotos,
-} from '../../workflows/capture/createCapture';
+} from '@/workflows/capture/createCapture';
 
 type Prompt = { captureId: string; isBlocked: boolean };
 

@@ -2,16 +2,16 @@ import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { EnterView } from '../../components/EnterView';
-import { Icon } from '../../components/Icon';
-import { Markdown } from '../../components/Markdown';
-import { Pill } from '../../components/Pill';
-import { Spinner } from '../../components/ProgressRing';
-import type { ChatMessage } from '../../domain/chatMessage';
-import { getErrorMessage } from '../../i18n/apiErrorText';
-import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { EnterView } from '@/components/EnterView';
+import { Icon } from '@/components/Icon';
+import { Markdown } from '@/components/Markdown';
+import { Pill } from '@/components/Pill';
+import { Spinner } from '@/components/ProgressRing';
+import type { ChatMessage } from '@/domain/chatMessage';
+import { getErrorMessage } from '@/i18n/apiErrorText';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 const SENDER_CORNER_RADIUS = 8;
 

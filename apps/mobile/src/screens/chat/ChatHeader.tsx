@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { CaptureThumbnail } from '../../components/CaptureThumbnail';
-import { IconButton } from '../../components/IconButton';
-import { BackButton } from '../../components/ScreenHeader';
-import { useSaveErrorHandler } from '../../components/toast/useSaveErrorHandler';
-import type { Capture } from '../../domain/capture';
-import { getLanguageName } from '../../i18n/languageNames';
-import { useRuntime } from '../../state/RuntimeContext';
-import { useSettings } from '../../state/useSettings';
-import { sizes, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
-import { getEntryTitle } from '../../workflows/actions/cardText';
+import { AppText } from '@/components/AppText';
+import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { IconButton } from '@/components/IconButton';
+import { BackButton } from '@/components/ScreenHeader';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import type { Capture } from '@/domain/capture';
+import { getLanguageName } from '@/i18n/languageNames';
+import { useRuntime } from '@/state/RuntimeContext';
+import { useSettings } from '@/state/useSettings';
+import { sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import { getEntryTitle } from '@/workflows/actions/cardText';
 
 function SpeakerToggle(): ReactNode {
   const { t } = useTranslation();

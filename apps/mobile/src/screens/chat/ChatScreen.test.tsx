@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { INITIAL_DEVICE_STATE } from '../../../../../dev/fakes/device';
-import { advanceTime, renderApp, settleApp } from '../../../../../dev/testing/renderApp';
+import { INITIAL_DEVICE_STATE } from '@dev/fakes/device';
+import { advanceTime, renderApp, settleApp } from '@dev/testing/renderApp';
 
 const SPOKEN_QUESTION = 'Which dishes are vegetarian?';
 const SPOKEN_ANSWER = 'Stub answer to: Which dishes are vegetarian?';

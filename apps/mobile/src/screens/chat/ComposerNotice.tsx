@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Notice } from '../../components/Notice';
-import { Pill } from '../../components/Pill';
-import { useIsOnline } from '../../state/useIsOnline';
+import { Notice } from '@/components/Notice';
+import { Pill } from '@/components/Pill';
+import { useIsOnline } from '@/state/useIsOnline';
 import type { VoiceInput } from './useVoiceInput';
 
 type ComposerNoticeProps = { voiceInput: VoiceInput; onTypeInstead: () => void };

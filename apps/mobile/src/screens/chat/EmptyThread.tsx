@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CaptureThumbnail } from '../../components/CaptureThumbnail';
-import { EmptyState } from '../../components/EmptyState';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import type { Capture } from '../../domain/capture';
+import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { EmptyState } from '@/components/EmptyState';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
+import type { Capture } from '@/domain/capture';
 
 const THUMBNAIL_SIZE = { regular: 132, short: 88 };
 

@@ -2,9 +2,9 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import type { ChatThread } from '../../state/useChatThread';
-import { spacing } from '../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import type { ChatThread } from '@/state/useChatThread';
+import { spacing } from '@/theme/metrics';
 import { ErrorBubble, MessageBubble, PendingBubble } from './Bubbles';
 
 export function MessageList({ thread }: { thread: ChatThread }): ReactNode {

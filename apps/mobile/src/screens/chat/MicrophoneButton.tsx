@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { Icon } from '../../components/Icon';
-import { DISABLED_OPACITY, motion, radii, sizes } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
-import type { RecordingDecision } from '../../workflows/chat/voiceQuestion';
+import { Icon } from '@/components/Icon';
+import { DISABLED_OPACITY, motion, radii, sizes } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import type { RecordingDecision } from '@/workflows/chat/voiceQuestion';
 import type { VoiceInput } from './useVoiceInput';
 
 const CANCEL_DISTANCE = 90;

@@ -2,15 +2,12 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
-import {
-  MAX_RECORDING_DURATION_MS,
-  type RecordingDecision,
-} from '../../workflows/chat/voiceQuestion';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import { MAX_RECORDING_DURATION_MS, type RecordingDecision } from '@/workflows/chat/voiceQuestion';
 import type { VoiceInput } from './useVoiceInput';
 
 const SAMPLE_INTERVAL_MS = 100;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CaptureKind } from '../../api/generated';
-import { Pill } from '../../components/Pill';
-import { useSaveErrorHandler } from '../../components/toast/useSaveErrorHandler';
-import { normalizeSearchText } from '../../domain/searchText';
-import type { ChatThread } from '../../state/useChatThread';
-import { kindAppearance } from '../../theme/kindAppearance';
-import { useColors } from '../../theme/useColors';
+import type { CaptureKind } from '@/api/generated';
+import { Pill } from '@/components/Pill';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import { normalizeSearchText } from '@/domain/searchText';
+import type { ChatThread } from '@/state/useChatThread';
+import { kindAppearance } from '@/theme/kindAppearance';
+import { useColors } from '@/theme/useColors';
 
 function normalizeQuestion(text: string): string {
   return normalizeSearchText(text).replace(/\W/g, '');

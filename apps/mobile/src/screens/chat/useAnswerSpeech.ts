@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { listPlainLines } from '../../domain/markdown';
-import { useRuntime } from '../../state/RuntimeContext';
-import { useIsForeground } from '../../state/useIsForeground';
-import { useSettings } from '../../state/useSettings';
-import type { AnsweredQuestion } from '../../workflows/chat/askQuestion';
+import { listPlainLines } from '@/domain/markdown';
+import { useRuntime } from '@/state/RuntimeContext';
+import { useIsForeground } from '@/state/useIsForeground';
+import { useSettings } from '@/state/useSettings';
+import type { AnsweredQuestion } from '@/workflows/chat/askQuestion';
 
 /** Returns a function that reads a new answer aloud, or else announces it to a screen reader. */
 export function useAnswerSpeech(): (answeredQuestion: AnsweredQuestion) => void {

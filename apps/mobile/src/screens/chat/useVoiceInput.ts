@@ -1,15 +1,15 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { ApiError } from '../../api/apiError';
-import type { FileReference } from '../../services/persistence';
-import { useServices } from '../../services/ServicesContext';
-import { usePermission } from '../../state/usePermission';
+import { ApiError } from '@/api/apiError';
+import type { FileReference } from '@/services/persistence';
+import { useServices } from '@/services/ServicesContext';
+import { usePermission } from '@/state/usePermission';
 import {
   type RecordingDecision,
   type RecordingSession,
   startRecordingSession,
-} from '../../workflows/chat/voiceQuestion';
+} from '@/workflows/chat/voiceQuestion';
 
 type VoiceProblem =
   'permissionRequested' | 'tooShort' | 'recorderFailed' | 'silence' | 'transcriptionFailed';

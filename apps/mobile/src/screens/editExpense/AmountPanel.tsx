@@ -3,18 +3,18 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { AppTextInput } from '../../components/AppTextInput';
-import { ErrorText } from '../../components/ErrorText';
-import { Icon } from '../../components/Icon';
-import { Pill } from '../../components/Pill';
-import { CurrencySheet } from '../../components/sheets/CurrencySheet';
-import type { ExpenseDetails } from '../../domain/expense';
-import { parseAmount } from '../../domain/money';
-import { categoryAppearance } from '../../theme/categoryAppearance';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import type { TextVariant } from '../../theme/typography';
-import { useColors } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { AppTextInput } from '@/components/AppTextInput';
+import { ErrorText } from '@/components/ErrorText';
+import { Icon } from '@/components/Icon';
+import { Pill } from '@/components/Pill';
+import { CurrencySheet } from '@/components/sheets/CurrencySheet';
+import type { ExpenseDetails } from '@/domain/expense';
+import { parseAmount } from '@/domain/money';
+import { categoryAppearance } from '@/theme/categoryAppearance';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import type { TextVariant } from '@/theme/typography';
+import { useColors } from '@/theme/useColors';
 
 const PLACEHOLDER = '0.00';
 

@@ -3,12 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { zExpenseCategory } from '../../api/generated/zod.gen';
-import { AppText } from '../../components/AppText';
-import { ChoicePill } from '../../components/ChoicePill';
-import type { ExpenseDetails } from '../../domain/expense';
-import { categoryAppearance } from '../../theme/categoryAppearance';
-import { spacing } from '../../theme/metrics';
+import { zExpenseCategory } from '@/api/generated/zod.gen';
+import { AppText } from '@/components/AppText';
+import { ChoicePill } from '@/components/ChoicePill';
+import type { ExpenseDetails } from '@/domain/expense';
+import { categoryAppearance } from '@/theme/categoryAppearance';
+import { spacing } from '@/theme/metrics';
 
 export function CategoryPicker(): ReactNode {
   const { t } = useTranslation();

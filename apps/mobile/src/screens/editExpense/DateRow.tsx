@@ -3,14 +3,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { ValueRow } from '../../components/ValueRow';
-import type { ExpenseDetails } from '../../domain/expense';
-import { getDatePart } from '../../domain/localTime';
-import { formatDate } from '../../i18n/formatters';
-import { useServices } from '../../services/ServicesContext';
-import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { Icon } from '@/components/Icon';
+import { ValueRow } from '@/components/ValueRow';
+import type { ExpenseDetails } from '@/domain/expense';
+import { getDatePart } from '@/domain/localTime';
+import { formatDate } from '@/i18n/formatters';
+import { useServices } from '@/services/ServicesContext';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 /** Shows the date, and expands to the platform's picker. */
 export function DateRow(): ReactNode {

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { showToast } from '../../components/toast/toastStore';
-import { useSaveErrorHandler } from '../../components/toast/useSaveErrorHandler';
-import { useRuntime } from '../../state/RuntimeContext';
-import { deleteExpense } from '../../workflows/deleteEntry';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { showToast } from '@/components/toast/toastStore';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import { useRuntime } from '@/state/RuntimeContext';
+import { deleteExpense } from '@/workflows/deleteEntry';
 
 export function DeleteExpenseButton({ expenseId }: { expenseId: string }): ReactNode {
   const { t } = useTranslation();

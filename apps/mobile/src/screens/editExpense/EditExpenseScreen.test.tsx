@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { storeExpenses } from '../../../../../dev/testing/expenses';
-import { renderApp, settleApp } from '../../../../../dev/testing/renderApp';
+import { storeExpenses } from '@dev/testing/expenses';
+import { renderApp, settleApp } from '@dev/testing/renderApp';
 
 async function renderNewExpenseForm() {
   const app = await renderApp();

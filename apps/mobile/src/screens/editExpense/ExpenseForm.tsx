@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DividedList } from '../../components/Card';
-import { FormInput } from '../../components/form/FormInput';
-import { FormScreen, type FormScreenProps } from '../../components/form/FormScreen';
-import { type ExpenseDetails, expenseFormSchema } from '../../domain/expense';
+import { Card, DividedList } from '@/components/Card';
+import { FormInput } from '@/components/form/FormInput';
+import { FormScreen, type FormScreenProps } from '@/components/form/FormScreen';
+import { type ExpenseDetails, expenseFormSchema } from '@/domain/expense';
 import { AmountPanel } from './AmountPanel';
 import { CategoryPicker } from './CategoryPicker';
 import { DateRow } from './DateRow';

@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { CaptureThumbnail } from '../../components/CaptureThumbnail';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { toLocalDate, toLocalDateTime } from '../../domain/localTime';
-import { formatRelativeDay } from '../../i18n/dayText';
-import { formatTime } from '../../i18n/formatters';
-import { useStackNavigation } from '../../navigation/routes';
-import { useCapture } from '../../state/useCapture';
-import { useClock } from '../../state/useClock';
-import { spacing } from '../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { toLocalDate, toLocalDateTime } from '@/domain/localTime';
+import { formatRelativeDay } from '@/i18n/dayText';
+import { formatTime } from '@/i18n/formatters';
+import { useStackNavigation } from '@/navigation/routes';
+import { useCapture } from '@/state/useCapture';
+import { useClock } from '@/state/useClock';
+import { spacing } from '@/theme/metrics';
 
 export function SourceCaptureRow({ captureId }: { captureId: string }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { storeExpenses } from '../../../../../dev/testing/expenses';
-import { renderApp } from '../../../../../dev/testing/renderApp';
+import { storeExpenses } from '@dev/testing/expenses';
+import { renderApp } from '@dev/testing/renderApp';
 
 test('an expense dated 2026-11-01 stays on that day and in November after two saves', async () => {
   const { openTab, pressButton } = await renderApp({

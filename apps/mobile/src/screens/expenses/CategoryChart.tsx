@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 
-import { AppText } from '../../components/AppText';
-import { useLayoutSize } from '../../components/useLayoutSize';
-import type { CategoryTotal, CurrencySummary } from '../../domain/expenseSummary';
-import type { Size } from '../../domain/imageGeometry';
-import { formatAmount, formatMoney } from '../../i18n/formatters';
-import { categoryAppearance } from '../../theme/categoryAppearance';
-import { spacing } from '../../theme/metrics';
-import { fontFamilies } from '../../theme/typography';
-import { useColors } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { useLayoutSize } from '@/components/useLayoutSize';
+import type { CategoryTotal, CurrencySummary } from '@/domain/expenseSummary';
+import type { Size } from '@/domain/imageGeometry';
+import { formatAmount, formatMoney } from '@/i18n/formatters';
+import { categoryAppearance } from '@/theme/categoryAppearance';
+import { spacing } from '@/theme/metrics';
+import { fontFamilies } from '@/theme/typography';
+import { useColors } from '@/theme/useColors';
 
 const BAR_HEIGHT = 12;
 

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Divider } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Row } from '../../components/Row';
-import { formatAmount, formatDate } from '../../i18n/formatters';
-import { useStackNavigation } from '../../navigation/routes';
-import type { ExpenseListItem } from '../../storage/expenses';
-import { categoryAppearance } from '../../theme/categoryAppearance';
-import { spacing } from '../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { Divider } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Row } from '@/components/Row';
+import { formatAmount, formatDate } from '@/i18n/formatters';
+import { useStackNavigation } from '@/navigation/routes';
+import type { ExpenseListItem } from '@/storage/expenses';
+import { categoryAppearance } from '@/theme/categoryAppearance';
+import { spacing } from '@/theme/metrics';
 
 const TILE_SIZE = 40;
 

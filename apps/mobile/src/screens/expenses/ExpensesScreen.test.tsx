@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { storeExpenses } from '../../../../../dev/testing/expenses';
-import { renderApp } from '../../../../../dev/testing/renderApp';
+import { storeExpenses } from '@dev/testing/expenses';
+import { renderApp } from '@dev/testing/renderApp';
 
 const NOVEMBER_TRIP = { merchant: 'Lario Rail', date: '2026-11-20', amount: '58.00' };
 

@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill } from '../../components/Pill';
-import { showToast } from '../../components/toast/toastStore';
-import { useRuntime } from '../../state/RuntimeContext';
-import type { MonthSummary } from '../../state/useExpenses';
-import { exportExpenses } from '../../workflows/exportExpenses';
+import { Pill } from '@/components/Pill';
+import { showToast } from '@/components/toast/toastStore';
+import { useRuntime } from '@/state/RuntimeContext';
+import type { MonthSummary } from '@/state/useExpenses';
+import { exportExpenses } from '@/workflows/exportExpenses';
 
 export function ExportButton({ summary }: { summary: MonthSummary }): ReactNode {
   const { t } = useTranslation();

@@ -4,16 +4,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { ScalePressable } from '../../components/ScalePressable';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
-import { getMonthKey } from '../../domain/localTime';
-import { formatMonth } from '../../i18n/formatters';
-import { useClock } from '../../state/useClock';
-import { useExpenseMonthKeys, useExpenseMonthRange } from '../../state/useExpenses';
-import { getHitSlop, radii, sizes } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { ScalePressable } from '@/components/ScalePressable';
+import { OptionSheet } from '@/components/sheets/OptionSheet';
+import { getMonthKey } from '@/domain/localTime';
+import { formatMonth } from '@/i18n/formatters';
+import { useClock } from '@/state/useClock';
+import { useExpenseMonthKeys, useExpenseMonthRange } from '@/state/useExpenses';
+import { getHitSlop, radii, sizes } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 type MonthSwitcherProps = { monthKey: string; onSelect: (monthKey: string) => void };
 

@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { ChoicePill } from '../../components/ChoicePill';
-import { getMonthKey } from '../../domain/localTime';
-import { formatAmount, formatMoney, formatMonth } from '../../i18n/formatters';
-import { useClock } from '../../state/useClock';
-import type { MonthSummary } from '../../state/useExpenses';
-import { useSettings } from '../../state/useSettings';
-import { spacing } from '../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ChoicePill } from '@/components/ChoicePill';
+import { getMonthKey } from '@/domain/localTime';
+import { formatAmount, formatMoney, formatMonth } from '@/i18n/formatters';
+import { useClock } from '@/state/useClock';
+import type { MonthSummary } from '@/state/useExpenses';
+import { useSettings } from '@/state/useSettings';
+import { spacing } from '@/theme/metrics';
 import { CategoryChart } from './CategoryChart';
 import { MonthSwitcher } from './MonthSwitcher';
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/IconTile';
-import { Pill } from '../../components/Pill';
-import { useStackNavigation } from '../../navigation/routes';
-import { sizes, spacing } from '../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/IconTile';
+import { Pill } from '@/components/Pill';
+import { useStackNavigation } from '@/navigation/routes';
+import { sizes, spacing } from '@/theme/metrics';
 
 export function EmptyHistory({ reason }: { reason: 'noCaptures' | 'noNotes' }): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { CaptureThumbnail } from '../../components/CaptureThumbnail';
-import { Icon } from '../../components/Icon';
-import { Tag, type TagProps } from '../../components/Tag';
+import { AppText } from '@/components/AppText';
+import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { Icon } from '@/components/Icon';
+import { Tag, type TagProps } from '@/components/Tag';
 import {
   type CaptureEntry,
   findMainCompletedAction,
@@ -13,12 +13,12 @@ import {
   type HistoryEntry,
   type NoteEntry,
   type PipelineState,
-} from '../../domain/history';
-import { toLocalDateTime } from '../../domain/localTime';
-import { listPlainLines } from '../../domain/markdown';
-import { formatTime } from '../../i18n/formatters';
-import { radii } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+} from '@/domain/history';
+import { toLocalDateTime } from '@/domain/localTime';
+import { listPlainLines } from '@/domain/markdown';
+import { formatTime } from '@/i18n/formatters';
+import { radii } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 const THUMBNAIL_SIZE = 62;
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { CaptureKind } from '../../api/generated';
-import { ChoicePill } from '../../components/ChoicePill';
-import type { HistoryFilter } from '../../domain/history';
-import { kindAppearance } from '../../theme/kindAppearance';
-import { spacing } from '../../theme/metrics';
+import type { CaptureKind } from '@/api/generated';
+import { ChoicePill } from '@/components/ChoicePill';
+import type { HistoryFilter } from '@/domain/history';
+import { kindAppearance } from '@/theme/kindAppearance';
+import { spacing } from '@/theme/metrics';
 
 type Scope = HistoryFilter['scope'];
 

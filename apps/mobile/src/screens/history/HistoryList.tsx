@@ -1,12 +1,12 @@
 import { type ReactNode, useRef, useState } from 'react';
 
-import { GroupedList } from '../../components/GroupedList';
-import { DeleteSheet } from '../../components/sheets/DeleteSheet';
-import type { HistoryEntry, HistoryFilter } from '../../domain/history';
-import { toLocalDate } from '../../domain/localTime';
-import { formatRelativeDay } from '../../i18n/dayText';
-import { useStackNavigation } from '../../navigation/routes';
-import { useClock } from '../../state/useClock';
+import { GroupedList } from '@/components/GroupedList';
+import { DeleteSheet } from '@/components/sheets/DeleteSheet';
+import type { HistoryEntry, HistoryFilter } from '@/domain/history';
+import { toLocalDate } from '@/domain/localTime';
+import { formatRelativeDay } from '@/i18n/dayText';
+import { useStackNavigation } from '@/navigation/routes';
+import { useClock } from '@/state/useClock';
 import { EntrySummary } from './EntrySummary';
 import { SwipeableRow, type SwipeableRowRef } from './SwipeableRow';
 

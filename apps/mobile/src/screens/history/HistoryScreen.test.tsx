@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { PHOTOS } from '../../../../../dev/fakes/photos';
-import { renderApp } from '../../../../../dev/testing/renderApp';
+import { PHOTOS } from '@dev/fakes/photos';
+import { renderApp } from '@dev/testing/renderApp';
 
 const SEARCH_LABEL = 'Search captures and notes';
 

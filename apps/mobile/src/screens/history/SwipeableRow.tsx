@@ -4,12 +4,12 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { ScalePressable } from '../../components/ScalePressable';
-import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { ScalePressable } from '@/components/ScalePressable';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 export type SwipeableRowRef = RefObject<SwipeableMethods | null>;
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../../../dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 
 function silenceReports({ services }) {
   jest.spyOn(services.crashReporter, 'reportError').mockImplementation(() => undefined);

@@ -4,9 +4,9 @@ import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { createThemedStyles } from '../../theme/useColors';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { createThemedStyles } from '@/theme/useColors';
 
 type FailureScreenProps = { title: string; message: string; action: string; onPress: () => void };
 

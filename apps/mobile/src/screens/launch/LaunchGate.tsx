@@ -3,10 +3,10 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
-import { RuntimeProvider } from '../../state/RuntimeProvider';
-import { fontAssets } from '../../theme/typography';
-import { openRuntime } from '../../workflows/runtime';
+import { useServices } from '@/services/ServicesContext';
+import { RuntimeProvider } from '@/state/RuntimeProvider';
+import { fontAssets } from '@/theme/typography';
+import { openRuntime } from '@/workflows/runtime';
 import { LaunchErrorScreen } from './FailureScreens';
 
 /** Keeps the splash screen up until the fonts and the stored state have loaded. */

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { FormInput } from '../../components/form/FormInput';
-import { FormScreen } from '../../components/form/FormScreen';
-import { MissingEntryScreen } from '../../components/MissingEntryScreen';
-import type { Note } from '../../domain/note';
-import type { StackScreenProps } from '../../navigation/routes';
-import { useRuntime } from '../../state/RuntimeContext';
-import { useNote } from '../../state/useNote';
-import { updateNote } from '../../storage/notes';
-import { spacing } from '../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { FormInput } from '@/components/form/FormInput';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MissingEntryScreen } from '@/components/MissingEntryScreen';
+import type { Note } from '@/domain/note';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useRuntime } from '@/state/RuntimeContext';
+import { useNote } from '@/state/useNote';
+import { updateNote } from '@/storage/notes';
+import { spacing } from '@/theme/metrics';
 
 export function EditNoteScreen({ route, navigation }: StackScreenProps<'EditNote'>): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../../../dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 
 async function renderNote() {
   const app = await renderApp();

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { CaptureThumbnail } from '../../components/CaptureThumbnail';
-import { Icon } from '../../components/Icon';
-import { ScalePressable } from '../../components/ScalePressable';
-import { useStackNavigation } from '../../navigation/routes';
-import { useCapture } from '../../state/useCapture';
-import { kindAppearance } from '../../theme/kindAppearance';
-import { radii, spacing } from '../../theme/metrics';
-import { useColors } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { Icon } from '@/components/Icon';
+import { ScalePressable } from '@/components/ScalePressable';
+import { useStackNavigation } from '@/navigation/routes';
+import { useCapture } from '@/state/useCapture';
+import { kindAppearance } from '@/theme/kindAppearance';
+import { radii, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 
 export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNode {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { StoredImage } from '../../components/StoredImage';
-import type { StackScreenProps } from '../../navigation/routes';
-import { useCapture } from '../../state/useCapture';
-import { spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { StoredImage } from '@/components/StoredImage';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useCapture } from '@/state/useCapture';
+import { spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { ZoomView } from './ZoomView';
 
 export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>): ReactNode {

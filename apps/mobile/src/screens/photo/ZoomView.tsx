@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useLayoutSize } from '../../components/useLayoutSize';
-import type { Size } from '../../domain/imageGeometry';
+import { useLayoutSize } from '@/components/useLayoutSize';
+import type { Size } from '@/domain/imageGeometry';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/ScreenHeader';
-import { spacing } from '../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/ScreenHeader';
+import { spacing } from '@/theme/metrics';
 
 const TOPICS = [
   { key: 'check', icon: 'shieldCheck', tone: 'green' },

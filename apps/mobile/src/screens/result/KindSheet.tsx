@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CaptureKind } from '../../api/generated';
-import { zCaptureKind } from '../../api/generated/zod.gen';
-import { AppText } from '../../components/AppText';
-import { IconTile } from '../../components/IconTile';
-import { ScalePressable } from '../../components/ScalePressable';
-import { PromptSheet } from '../../components/sheets/PromptSheet';
-import { kindAppearance } from '../../theme/kindAppearance';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import type { CaptureKind } from '@/api/generated';
+import { zCaptureKind } from '@/api/generated/zod.gen';
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import { ScalePressable } from '@/components/ScalePressable';
+import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { kindAppearance } from '@/theme/kindAppearance';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 type KindSheetProps = {
   message: string;

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { MissingEntryScreen } from '../../components/MissingEntryScreen';
-import { hideToast } from '../../components/toast/toastStore';
-import type { StackScreenProps } from '../../navigation/routes';
-import { useCapture } from '../../state/useCapture';
+import { MissingEntryScreen } from '@/components/MissingEntryScreen';
+import { hideToast } from '@/components/toast/toastStore';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useCapture } from '@/state/useCapture';
 import { CardProvider } from './card/CardContext';
 import { ResultCard } from './card/ResultCard';
 import { PendingResult } from './pending/PendingResult';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp, settleApp } from '../../../../../dev/testing/renderApp';
+import { renderApp, settleApp } from '@dev/testing/renderApp';
 import * as fieldDisplay from './fields/useFieldDisplay';
 
 const REGION = { x: 0.1, y: 0.5, width: 0.4, height: 0.03 };

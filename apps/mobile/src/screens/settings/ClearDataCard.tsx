@@ -2,16 +2,16 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Spinner } from '../../components/ProgressRing';
-import { Row } from '../../components/Row';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { showToast } from '../../components/toast/toastStore';
-import { resetDatabaseQueries } from '../../state/databaseQueries';
-import { useRuntime } from '../../state/RuntimeContext';
-import { clearAllData } from '../../workflows/clearAllData';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Spinner } from '@/components/ProgressRing';
+import { Row } from '@/components/Row';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { showToast } from '@/components/toast/toastStore';
+import { resetDatabaseQueries } from '@/state/databaseQueries';
+import { useRuntime } from '@/state/RuntimeContext';
+import { clearAllData } from '@/workflows/clearAllData';
 
 export function ClearDataCard(): ReactNode {
   const { t } = useTranslation();

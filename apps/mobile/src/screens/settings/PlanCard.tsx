@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Illustration } from '../../components/Illustration';
-import { Pill } from '../../components/Pill';
-import { Tag } from '../../components/Tag';
-import { MONTHLY_CAPTURE_LIMIT } from '../../domain/quota';
-import { formatDate } from '../../i18n/formatters';
-import { useStackNavigation } from '../../navigation/routes';
-import { usePlanStatus } from '../../state/usePlanStatus';
-import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Illustration } from '@/components/Illustration';
+import { Pill } from '@/components/Pill';
+import { Tag } from '@/components/Tag';
+import { MONTHLY_CAPTURE_LIMIT } from '@/domain/quota';
+import { formatDate } from '@/i18n/formatters';
+import { useStackNavigation } from '@/navigation/routes';
+import { usePlanStatus } from '@/state/usePlanStatus';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { useRestorePurchases } from '../upgrade/usePurchaseMutations';
 import { SettingRow } from './SettingRow';
 

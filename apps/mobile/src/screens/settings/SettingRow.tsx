@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card, DividedList } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { Spinner } from '../../components/ProgressRing';
-import { Row } from '../../components/Row';
-import type { ToneName } from '../../theme/colors';
-import type { IconName } from '../../theme/icons';
-import { spacing } from '../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { Card, DividedList } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Spinner } from '@/components/ProgressRing';
+import { Row } from '@/components/Row';
+import type { ToneName } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+import { spacing } from '@/theme/metrics';
 
 const DIVIDER_INSET = 62;
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../../../dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 
 test("the preferences start from the phone's locale", async () => {
   const locale = {

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { ScalePressable } from '../../components/ScalePressable';
-import { Skeleton } from '../../components/Skeleton';
-import { Tag } from '../../components/Tag';
-import { getMonthlyPrice, getSavingPercent, type Product } from '../../domain/product';
-import { formatPrice } from '../../i18n/formatters';
-import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ScalePressable } from '@/components/ScalePressable';
+import { Skeleton } from '@/components/Skeleton';
+import { Tag } from '@/components/Tag';
+import { getMonthlyPrice, getSavingPercent, type Product } from '@/domain/product';
+import { formatPrice } from '@/i18n/formatters';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 const OPTION_HEIGHT = 76;
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Pill } from '../../components/Pill';
-import type { Product } from '../../domain/product';
-import { formatPrice } from '../../i18n/formatters';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Pill } from '@/components/Pill';
+import type { Product } from '@/domain/product';
+import { formatPrice } from '@/i18n/formatters';
 import { usePurchaseProduct, useRestorePurchases } from './usePurchaseMutations';
 
 type PurchaseControlsProps = {

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
-import { CheckMark } from '../../components/CheckMark';
-import { Illustration } from '../../components/Illustration';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
-import { MONTHLY_CAPTURE_LIMIT } from '../../domain/quota';
-import { formatDate } from '../../i18n/formatters';
-import { useDatabaseQueryOptions } from '../../state/databaseQueries';
-import { useRuntime } from '../../state/RuntimeContext';
-import { usePlanStatus } from '../../state/usePlanStatus';
-import { listPendingCaptureIds } from '../../storage/captures';
-import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { CheckMark } from '@/components/CheckMark';
+import { Illustration } from '@/components/Illustration';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
+import { MONTHLY_CAPTURE_LIMIT } from '@/domain/quota';
+import { formatDate } from '@/i18n/formatters';
+import { useDatabaseQueryOptions } from '@/state/databaseQueries';
+import { useRuntime } from '@/state/RuntimeContext';
+import { usePlanStatus } from '@/state/usePlanStatus';
+import { listPendingCaptureIds } from '@/storage/captures';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 const ILLUSTRATION_HEIGHT = { regular: 180, short: 88 };
 

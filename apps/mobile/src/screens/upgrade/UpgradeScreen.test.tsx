@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createUsedQuota } from '../../../../../dev/testing/quota';
-import { advanceTime, renderApp } from '../../../../../dev/testing/renderApp';
+import { createUsedQuota } from '@dev/testing/quota';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 async function renderUpgrade(device) {
   const app = await renderApp({ device });

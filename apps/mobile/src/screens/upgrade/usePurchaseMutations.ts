@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/toast/toastStore';
-import { useRuntime } from '../../state/RuntimeContext';
-import { purchaseProduct, restorePurchases } from '../../workflows/plan';
+import { showToast } from '@/components/toast/toastStore';
+import { useRuntime } from '@/state/RuntimeContext';
+import { purchaseProduct, restorePurchases } from '@/workflows/plan';
 
 export function usePurchaseProduct(): UseMutationResult<unknown, Error, string> {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import type { Capture, CompletedAction } from '../../domain/capture';
-import type { FieldId } from '../../domain/fields/descriptors';
-import type { Settings } from '../../domain/settings';
-import type { PermissionName } from '../../services/system';
+import type { Capture, CompletedAction } from '@/domain/capture';
+import type { FieldId } from '@/domain/fields/descriptors';
+import type { Settings } from '@/domain/settings';
+import type { PermissionName } from '@/services/system';
 import type { WorkflowContext } from '../workflowContext';
 
 /** The user's answer when the entry that an action would write already exists. */

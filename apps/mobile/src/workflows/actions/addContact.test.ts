@@ -1,6 +1,6 @@
-import { setPermission } from '../../../../../dev/fakes/device';
-import { startCard } from '../../../../../dev/testing/card';
-import { createEmptyContact } from '../../domain/contact';
+import { createEmptyContact } from '@/domain/contact';
+import { setPermission } from '@dev/fakes/device';
+import { startCard } from '@dev/testing/card';
 
 const FIRST_ENTRY = { entryKey: '0', column: 'value' };
 const EXISTING_CONTACT = {

@@ -3,11 +3,11 @@ import {
   createEmptyContact,
   findDuplicateContact,
   planContactMerge,
-} from '../../domain/contact';
-import { getCardFields } from '../../domain/fields/cardValues';
-import { splitPersonName } from '../../domain/personName';
-import { i18n } from '../../i18n/i18n';
-import type { Contacts } from '../../services/nativeApps';
+} from '@/domain/contact';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { splitPersonName } from '@/domain/personName';
+import { i18n } from '@/i18n/i18n';
+import type { Contacts } from '@/services/nativeApps';
 import type { ActionDefinition, WriteResult } from './actionDefinition';
 
 async function mergeIntoContact(

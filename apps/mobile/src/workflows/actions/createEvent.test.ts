@@ -1,4 +1,4 @@
-import { startCard } from '../../../../../dev/testing/card';
+import { startCard } from '@dev/testing/card';
 
 test('the event holds the values of the card', async () => {
   const { pressAction, device } = await startCard('poster');

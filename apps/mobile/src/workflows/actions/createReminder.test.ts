@@ -1,4 +1,4 @@
-import { startCard } from '../../../../../dev/testing/card';
+import { startCard } from '@dev/testing/card';
 
 async function createReminder({ pressAction, device }) {
   await pressAction('createReminder');

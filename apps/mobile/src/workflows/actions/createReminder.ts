@@ -1,8 +1,8 @@
-import type { Reminder } from '../../domain/calendarEvent';
-import { getCardFields } from '../../domain/fields/cardValues';
-import { getDraftText } from '../../domain/fields/drafts';
-import { createPasswordRedactor } from '../../domain/passwordRedaction';
-import { i18n } from '../../i18n/i18n';
+import type { Reminder } from '@/domain/calendarEvent';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { getDraftText } from '@/domain/fields/drafts';
+import { createPasswordRedactor } from '@/domain/passwordRedaction';
+import { i18n } from '@/i18n/i18n';
 import type { ActionDefinition } from './actionDefinition';
 import { getEntryTitle, listDetailFieldIds, listLabelledLines } from './cardText';
 

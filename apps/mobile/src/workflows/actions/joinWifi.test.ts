@@ -1,4 +1,4 @@
-import { startCard } from '../../../../../dev/testing/card';
+import { startCard } from '@dev/testing/card';
 
 test('isHidden and isWpa3 reach the join call', async () => {
   const { pressAction, device } = await startCard('wifi', { isHidden: true, isWpa3: true });

@@ -1,6 +1,6 @@
-import { getCardFields } from '../../domain/fields/cardValues';
-import { hasValidPassword, type WifiNetwork } from '../../domain/wifi';
-import { i18n } from '../../i18n/i18n';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { hasValidPassword, type WifiNetwork } from '@/domain/wifi';
+import { i18n } from '@/i18n/i18n';
 import type { ActionDefinition } from './actionDefinition';
 
 export const joinWifiAction: ActionDefinition<WifiNetwork> = {

@@ -1,5 +1,5 @@
-import { startCard } from '../../../../../dev/testing/card';
-import { findExpense, saveExpense } from '../../storage/expenses';
+import { findExpense, saveExpense } from '@/storage/expenses';
+import { startCard } from '@dev/testing/card';
 import { runAction } from './runAction';
 
 test('the expense holds the typed total as a decimal string', async () => {

@@ -1,9 +1,9 @@
-import type { Expense } from '../../domain/expense';
-import { getCardFields } from '../../domain/fields/cardValues';
-import { getDatePart, getMonthKey, getMonthPart } from '../../domain/localTime';
-import { formatDate, formatMoney, formatMonth } from '../../i18n/formatters';
-import { i18n } from '../../i18n/i18n';
-import { findExpense, hasDuplicateExpense, saveExpense } from '../../storage/expenses';
+import type { Expense } from '@/domain/expense';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { getDatePart, getMonthKey, getMonthPart } from '@/domain/localTime';
+import { formatDate, formatMoney, formatMonth } from '@/i18n/formatters';
+import { i18n } from '@/i18n/i18n';
+import { findExpense, hasDuplicateExpense, saveExpense } from '@/storage/expenses';
 import type { ActionDefinition } from './actionDefinition';
 import { getEntryTitle } from './cardText';
 

@@ -1,5 +1,5 @@
-import { startCard } from '../../../../../dev/testing/card';
-import { findNote, saveNote } from '../../storage/notes';
+import { findNote, saveNote } from '@/storage/notes';
+import { startCard } from '@dev/testing/card';
 
 test.each([
   [

@@ -1,8 +1,8 @@
-import type { Capture } from '../../domain/capture';
-import { type FieldId, getFieldDescriptor } from '../../domain/fields/descriptors';
-import type { Note } from '../../domain/note';
-import { i18n } from '../../i18n/i18n';
-import { findNote, saveNote } from '../../storage/notes';
+import type { Capture } from '@/domain/capture';
+import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
+import type { Note } from '@/domain/note';
+import { i18n } from '@/i18n/i18n';
+import { findNote, saveNote } from '@/storage/notes';
 import type { ActionDefinition } from './actionDefinition';
 import { getEntryTitle, listDetailFieldIds, listFieldTexts } from './cardText';
 

@@ -1,4 +1,4 @@
-import { startCard } from '../../../../../dev/testing/card';
+import { startCard } from '@dev/testing/card';
 
 function listSentBlocks(apiStub) {
   return apiStub.requests

@@ -1,10 +1,10 @@
-import type { Capture } from '../../domain/capture';
-import { getCardFields } from '../../domain/fields/cardValues';
-import { getTitleFieldId, hasField } from '../../domain/fields/descriptors';
-import { listPlainLines } from '../../domain/markdown';
-import { i18n } from '../../i18n/i18n';
-import { getLanguageName } from '../../i18n/languageNames';
-import { updateCapture } from '../../storage/captures';
+import type { Capture } from '@/domain/capture';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { getTitleFieldId, hasField } from '@/domain/fields/descriptors';
+import { listPlainLines } from '@/domain/markdown';
+import { i18n } from '@/i18n/i18n';
+import { getLanguageName } from '@/i18n/languageNames';
+import { updateCapture } from '@/storage/captures';
 import { assertOnline } from '../assertOnline';
 import { translateAllBlocks } from '../translation';
 import type { ActionDefinition } from './actionDefinition';

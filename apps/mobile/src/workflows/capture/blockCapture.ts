@@ -1,6 +1,6 @@
-import type { Sensitivity } from '../../domain/capture';
-import { BLOCKED_DIRECTORY } from '../../services/persistence';
-import { findCapture, updateCapture } from '../../storage/captures';
+import type { Sensitivity } from '@/domain/capture';
+import { BLOCKED_DIRECTORY } from '@/services/persistence';
+import { findCapture, updateCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 import { deleteCaptureFiles } from './deleteCapture';
 

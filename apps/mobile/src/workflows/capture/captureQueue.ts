@@ -4,7 +4,7 @@ import {
   listUncheckedCaptureIds,
   listUploadableCaptureIds,
   replacePendingReason,
-} from '../../storage/captures';
+} from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 import { checkCapture } from './checkCapture';
 import { extractCapture } from './extractCapture';

@@ -1,7 +1,7 @@
-import { PHOTOS } from '../../../../../dev/fakes/photos';
-import { startCard } from '../../../../../dev/testing/card';
-import { startRuntime } from '../../../../../dev/testing/runtime';
-import { getCardFields } from '../../domain/fields/cardValues';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { PHOTOS } from '@dev/fakes/photos';
+import { startCard } from '@dev/testing/card';
+import { startRuntime } from '@dev/testing/runtime';
 import { changeKind, enterDetailsByHand } from './changeKind';
 
 test('changing the kind extracts again with a hint', async () => {

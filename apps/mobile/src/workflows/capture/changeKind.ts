@@ -1,9 +1,9 @@
-import { ApiError } from '../../api/apiError';
-import type { CaptureKind } from '../../api/generated';
-import { type Capture, READY_STATE } from '../../domain/capture';
-import { getDraftText } from '../../domain/fields/drafts';
-import { setFieldDraft } from '../../domain/fields/editing';
-import { updateCapture } from '../../storage/captures';
+import { ApiError } from '@/api/apiError';
+import type { CaptureKind } from '@/api/generated';
+import { type Capture, READY_STATE } from '@/domain/capture';
+import { getDraftText } from '@/domain/fields/drafts';
+import { setFieldDraft } from '@/domain/fields/editing';
+import { updateCapture } from '@/storage/captures';
 import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
 import { uploadCapture, type UploadRefusal } from './uploadCapture';

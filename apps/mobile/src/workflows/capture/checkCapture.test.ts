@@ -1,5 +1,5 @@
-import { PHOTOS } from '../../../../../dev/fakes/photos';
-import { startRuntime } from '../../../../../dev/testing/runtime';
+import { PHOTOS } from '@dev/fakes/photos';
+import { startRuntime } from '@dev/testing/runtime';
 import { blockCapture } from './blockCapture';
 import { allowUpload } from './resumeCapture';
 import { uploadCapture } from './uploadCapture';

@@ -1,5 +1,5 @@
 /** The on-device check that every capture passes before it may be uploaded. */
-import type { TextLine, WifiFields } from '../../api/generated';
+import type { TextLine, WifiFields } from '@/api/generated';
 import {
   type Capture,
   getNextPendingReason,
@@ -8,11 +8,11 @@ import {
   type Sensitivity,
   toFailedState,
   toPendingState,
-} from '../../domain/capture';
-import { detectSensitiveContent } from '../../domain/sensitive/detectSensitiveContent';
-import { parseWifiCode } from '../../domain/wifi';
-import type { AppServices } from '../../services/appServices';
-import { findCapture, updateCapture } from '../../storage/captures';
+} from '@/domain/capture';
+import { detectSensitiveContent } from '@/domain/sensitive/detectSensitiveContent';
+import { parseWifiCode } from '@/domain/wifi';
+import type { AppServices } from '@/services/appServices';
+import { findCapture, updateCapture } from '@/storage/captures';
 import { readBarcodes } from '../readBarcodes';
 import type { WorkflowContext } from '../workflowContext';
 import { blockCapture } from './blockCapture';

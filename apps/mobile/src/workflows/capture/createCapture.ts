@@ -1,6 +1,6 @@
-import { toPendingState, type Translation } from '../../domain/capture';
-import type { SourcePhoto } from '../../services/imaging';
-import { findCapture, updateCapture } from '../../storage/captures';
+import { toPendingState, type Translation } from '@/domain/capture';
+import type { SourcePhoto } from '@/services/imaging';
+import { findCapture, updateCapture } from '@/storage/captures';
 import { hasRemainingQuota } from '../quota';
 import type { AppRuntime } from '../runtime';
 import { checkCapture, hasWifiCode } from './checkCapture';

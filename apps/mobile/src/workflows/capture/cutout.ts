@@ -1,6 +1,6 @@
-import type { Capture } from '../../domain/capture';
-import { CAPTURES_DIRECTORY } from '../../services/persistence';
-import { updateCapture } from '../../storage/captures';
+import type { Capture } from '@/domain/capture';
+import { CAPTURES_DIRECTORY } from '@/services/persistence';
+import { updateCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 
 async function addCutout(context: WorkflowContext, capture: Capture): Promise<void> {

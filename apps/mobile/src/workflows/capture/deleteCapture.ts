@@ -1,13 +1,13 @@
 import { subHours } from 'date-fns/subHours';
 
-import type { FileStore } from '../../services/persistence';
+import type { FileStore } from '@/services/persistence';
 import {
   type CaptureFiles,
   deleteCaptureRow,
   listBlockedCaptureIds,
   listCaptureFilePage,
-} from '../../storage/captures';
-import type { Database } from '../../storage/database';
+} from '@/storage/captures';
+import type { Database } from '@/storage/database';
 import type { WorkflowContext } from '../workflowContext';
 
 const BLOCKED_RETENTION_HOURS = 24;

@@ -1,4 +1,4 @@
-import { startRuntime } from '../../../../../dev/testing/runtime';
+import { startRuntime } from '@dev/testing/runtime';
 import { deleteCapture } from './deleteCapture';
 import { resumeCapture } from './resumeCapture';
 

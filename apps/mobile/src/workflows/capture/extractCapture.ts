@@ -1,12 +1,7 @@
 /** One attempt at a queued capture's extraction, and the status that each outcome leads to. */
-import { ApiError } from '../../api/apiError';
-import {
-  type Capture,
-  MAX_ATTEMPT_COUNT,
-  toFailedState,
-  toPendingState,
-} from '../../domain/capture';
-import { findCapture, updateCapture } from '../../storage/captures';
+import { ApiError } from '@/api/apiError';
+import { type Capture, MAX_ATTEMPT_COUNT, toFailedState, toPendingState } from '@/domain/capture';
+import { findCapture, updateCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 import { uploadCapture, type UploadRefusal } from './uploadCapture';
 

@@ -1,4 +1,4 @@
-import { startRuntime } from '../../../../../dev/testing/runtime';
+import { startRuntime } from '@dev/testing/runtime';
 import { deleteOrphanFiles } from './deleteCapture';
 import { storePhoto } from './storePhoto';
 

@@ -1,9 +1,9 @@
 /** On-device text recognition of a stored capture. */
-import type { TextLine } from '../../api/generated';
-import type { Capture } from '../../domain/capture';
-import { mapTileLines, splitIntoTiles } from '../../domain/tiling';
-import type { AppServices } from '../../services/appServices';
-import type { RenderOptions } from '../../services/imaging';
+import type { TextLine } from '@/api/generated';
+import type { Capture } from '@/domain/capture';
+import { mapTileLines, splitIntoTiles } from '@/domain/tiling';
+import type { AppServices } from '@/services/appServices';
+import type { RenderOptions } from '@/services/imaging';
 
 const MIN_READABLE_CHARACTER_COUNT = 20;
 const MIN_READABLE_LINE_LENGTH = 4;

@@ -1,6 +1,6 @@
 /** The user's decisions that put a waiting or failed capture back into the queue. */
-import { type Capture, getNextPendingReason, toPendingState } from '../../domain/capture';
-import { listPendingCaptureIds, updateCapture } from '../../storage/captures';
+import { type Capture, getNextPendingReason, toPendingState } from '@/domain/capture';
+import { listPendingCaptureIds, updateCapture } from '@/storage/captures';
 import type { AppRuntime } from '../runtime';
 import { addCutoutInBackground } from './cutout';
 

@@ -1,9 +1,9 @@
-import { type Capture, toPendingState, type Translation } from '../../domain/capture';
-import { toLocalDateTime } from '../../domain/localTime';
-import { needsTiling } from '../../domain/tiling';
-import type { SourcePhoto } from '../../services/imaging';
-import { CAPTURES_DIRECTORY } from '../../services/persistence';
-import { insertCapture } from '../../storage/captures';
+import { type Capture, toPendingState, type Translation } from '@/domain/capture';
+import { toLocalDateTime } from '@/domain/localTime';
+import { needsTiling } from '@/domain/tiling';
+import type { SourcePhoto } from '@/services/imaging';
+import { CAPTURES_DIRECTORY } from '@/services/persistence';
+import { insertCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 
 const MAX_LONG_EDGE_PX = 1600;

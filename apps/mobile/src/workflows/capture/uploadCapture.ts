@@ -1,12 +1,12 @@
 /** The only place where an image leaves the phone. */
-import type { ExtractRequest } from '../../api/apiClient';
-import { ApiError } from '../../api/apiError';
-import type { CaptureKind, Extraction, TextLine } from '../../api/generated';
-import { zTextLine } from '../../api/generated/zod.gen';
-import { type Capture, READY_STATE } from '../../domain/capture';
-import { listEditedValueKeys } from '../../domain/fields/editing';
-import { getMonthKey } from '../../domain/localTime';
-import { findCapture, updateCapture } from '../../storage/captures';
+import type { ExtractRequest } from '@/api/apiClient';
+import { ApiError } from '@/api/apiError';
+import type { CaptureKind, Extraction, TextLine } from '@/api/generated';
+import { zTextLine } from '@/api/generated/zod.gen';
+import { type Capture, READY_STATE } from '@/domain/capture';
+import { listEditedValueKeys } from '@/domain/fields/editing';
+import { getMonthKey } from '@/domain/localTime';
+import { findCapture, updateCapture } from '@/storage/captures';
 import { hasRemainingQuota, syncQuota } from '../quota';
 import type { WorkflowContext } from '../workflowContext';
 

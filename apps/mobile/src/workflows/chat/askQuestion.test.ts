@@ -1,8 +1,8 @@
-import { startCard } from '../../../../../dev/testing/card';
-import { flushPromises } from '../../../../../dev/testing/runtime';
-import { zChatRequest } from '../../api/generated/zod.gen';
-import { getUsedCaptureCount } from '../../domain/quota';
-import { listChatMessages } from '../../storage/chatMessages';
+import { zChatRequest } from '@/api/generated/zod.gen';
+import { getUsedCaptureCount } from '@/domain/quota';
+import { listChatMessages } from '@/storage/chatMessages';
+import { startCard } from '@dev/testing/card';
+import { flushPromises } from '@dev/testing/runtime';
 import { changeKind } from '../capture/changeKind';
 import { deleteCapture } from '../capture/deleteCapture';
 import { answerLastQuestion, saveQuestion } from './askQuestion';

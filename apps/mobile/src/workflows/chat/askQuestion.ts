@@ -1,8 +1,8 @@
 /** A question is stored before it is sent, so a failed request can be retried at any later time. */
-import { type ChatMessage, findUnansweredQuestion, type Question } from '../../domain/chatMessage';
-import { buildChatRequest } from '../../domain/chatRequest';
-import { findCapture } from '../../storage/captures';
-import { insertChatMessage, listChatMessages } from '../../storage/chatMessages';
+import { type ChatMessage, findUnansweredQuestion, type Question } from '@/domain/chatMessage';
+import { buildChatRequest } from '@/domain/chatRequest';
+import { findCapture } from '@/storage/captures';
+import { insertChatMessage, listChatMessages } from '@/storage/chatMessages';
 import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
 

@@ -1,4 +1,4 @@
-import { startRuntime } from '../../../../../dev/testing/runtime';
+import { startRuntime } from '@dev/testing/runtime';
 import { startRecordingSession, transcribeRecording } from './voiceQuestion';
 
 beforeEach(() => jest.useFakeTimers());

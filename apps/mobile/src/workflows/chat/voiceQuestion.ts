@@ -1,7 +1,7 @@
-import { ApiError } from '../../api/apiError';
-import type { AppServices } from '../../services/appServices';
-import type { Recorder } from '../../services/audio';
-import type { FileReference } from '../../services/persistence';
+import { ApiError } from '@/api/apiError';
+import type { AppServices } from '@/services/appServices';
+import type { Recorder } from '@/services/audio';
+import type { FileReference } from '@/services/persistence';
 import type { WorkflowContext } from '../workflowContext';
 
 /** The API's limit. */

@@ -1,5 +1,5 @@
-import { PHOTOS } from '../../../../../dev/fakes/photos';
-import { startRuntime } from '../../../../../dev/testing/runtime';
+import { PHOTOS } from '@dev/fakes/photos';
+import { startRuntime } from '@dev/testing/runtime';
 import { createLiveTranslator, startTranslationLoop } from './liveTranslator';
 
 const MENU = { texts: ['Risotto ai funghi', '€ 15,00', 'Torta al limone'] };

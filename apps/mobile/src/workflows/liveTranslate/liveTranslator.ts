@@ -1,19 +1,16 @@
 /** The loop of live translation: read a frame, request its new texts, publish the overlay. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError } from '../../api/apiError';
-import { isTextStable, listTranslatableTexts } from '../../domain/liveTranslate/frame';
+import { ApiError } from '@/api/apiError';
+import { isTextStable, listTranslatableTexts } from '@/domain/liveTranslate/frame';
 import {
   buildOverlay,
   EMPTY_OVERLAY,
   type LoopState,
   type Overlay,
-} from '../../domain/liveTranslate/overlay';
-import {
-  cacheTranslation,
-  type TranslationCache,
-} from '../../domain/liveTranslate/translationCache';
-import type { CameraHandle } from '../../services/imaging';
+} from '@/domain/liveTranslate/overlay';
+import { cacheTranslation, type TranslationCache } from '@/domain/liveTranslate/translationCache';
+import type { CameraHandle } from '@/services/imaging';
 import { translateAllBlocks } from '../translation';
 import type { WorkflowContext } from '../workflowContext';
 import { readFrame } from './readFrame';

@@ -1,6 +1,6 @@
-import { classifyFrame, type Frame } from '../../domain/liveTranslate/frame';
-import type { AppServices } from '../../services/appServices';
-import type { CameraHandle, SourcePhoto } from '../../services/imaging';
+import { classifyFrame, type Frame } from '@/domain/liveTranslate/frame';
+import type { AppServices } from '@/services/appServices';
+import type { CameraHandle, SourcePhoto } from '@/services/imaging';
 import { readBarcodes } from '../readBarcodes';
 import type { WorkflowContext } from '../workflowContext';
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Spinner } from '../../../components/ProgressRing';
-import { ScalePressable } from '../../../components/ScalePressable';
-import { usePlanStatus } from '../../../state/usePlanStatus';
-import { radii, shadows, spacing } from '../../../theme/metrics';
-import { createThemedStyles } from '../../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Spinner } from '@/components/ProgressRing';
+import { ScalePressable } from '@/components/ScalePressable';
+import { usePlanStatus } from '@/state/usePlanStatus';
+import { radii, shadows, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 const ICON_SIZE = 26;
 

@@ -2,14 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { ScalePressable } from '../../../components/ScalePressable';
-import { LanguageSheet } from '../../../components/sheets/LanguageSheet';
-import { getLanguageName } from '../../../i18n/languageNames';
-import { getHitSlop, radii, sizes, spacing } from '../../../theme/metrics';
-import { createThemedStyles } from '../../../theme/useColors';
-import type { LanguagePair } from '../../../workflows/liveTranslate/liveTranslator';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ScalePressable } from '@/components/ScalePressable';
+import { LanguageSheet } from '@/components/sheets/LanguageSheet';
+import { getLanguageName } from '@/i18n/languageNames';
+import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import type { LanguagePair } from '@/workflows/liveTranslate/liveTranslator';
 
 const AUTOMATIC_DETECTION = 'auto';
 

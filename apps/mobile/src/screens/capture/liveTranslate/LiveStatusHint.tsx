@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { Spinner } from '../../../components/ProgressRing';
-import type { OverlayStatus } from '../../../domain/liveTranslate/overlay';
-import { getLanguageName } from '../../../i18n/languageNames';
-import { useSettings } from '../../../state/useSettings';
-import type { IconName } from '../../../theme/icons';
-import { radii } from '../../../theme/metrics';
-import { createThemedStyles } from '../../../theme/useColors';
+import { Icon } from '@/components/Icon';
+import { Spinner } from '@/components/ProgressRing';
+import type { OverlayStatus } from '@/domain/liveTranslate/overlay';
+import { getLanguageName } from '@/i18n/languageNames';
+import { useSettings } from '@/state/useSettings';
+import type { IconName } from '@/theme/icons';
+import { radii } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { CameraHint } from '../CameraHint';
 
 /** `labelsOmitted`: the print is too dense for every translation to have a label. */

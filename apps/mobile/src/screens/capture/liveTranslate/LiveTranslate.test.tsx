@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 
-import { advanceTime, renderApp, settleApp } from '../../../../../../dev/testing/renderApp';
+import { advanceTime, renderApp, settleApp } from '@dev/testing/renderApp';
 
 const SIGN = { texts: ['Uscita di sicurezza'] };
 const PHOTO_DURATION_MS = 200;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
-import { useColors } from '../../../theme/useColors';
+import { useColors } from '@/theme/useColors';
 
 const FADE_HEIGHT = 64;
 

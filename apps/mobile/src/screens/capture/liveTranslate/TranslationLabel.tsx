@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { type TextStyle, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import type { Label } from '../../../domain/liveTranslate/labelLayout';
-import { LABEL_PADDING, LINE_HEIGHT_RATIO } from '../../../domain/liveTranslate/labelShapes';
-import { radii, shadows } from '../../../theme/metrics';
-import { createThemedStyles } from '../../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import type { Label } from '@/domain/liveTranslate/labelLayout';
+import { LABEL_PADDING, LINE_HEIGHT_RATIO } from '@/domain/liveTranslate/labelShapes';
+import { radii, shadows } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 
 function getPositionStyle({ bounds: { x, y, width, height }, isVertical }: Label): ViewStyle {
   if (!isVertical) return { left: x, top: y, width, height };

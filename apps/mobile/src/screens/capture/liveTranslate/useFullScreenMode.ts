@@ -2,8 +2,8 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useLayoutEffect } from 'react';
 
-import type { TabRoutes } from '../../../navigation/routes';
-import { useServices } from '../../../services/ServicesContext';
+import type { TabRoutes } from '@/navigation/routes';
+import { useServices } from '@/services/ServicesContext';
 
 /** Hides the tab bar, keeps the screen awake, and calls `onClose` for Android's back button. */
 export function useFullScreenMode(onClose: () => void): void {

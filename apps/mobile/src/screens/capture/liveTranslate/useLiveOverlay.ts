@@ -1,13 +1,13 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Overlay } from '../../../domain/liveTranslate/overlay';
-import { useRuntime } from '../../../state/RuntimeContext';
+import type { Overlay } from '@/domain/liveTranslate/overlay';
+import { useRuntime } from '@/state/RuntimeContext';
 import {
   createLiveTranslator,
   type LanguagePair,
   startTranslationLoop,
-} from '../../../workflows/liveTranslate/liveTranslator';
+} from '@/workflows/liveTranslate/liveTranslator';
 import type { Camera } from '../useCamera';
 
 /** Translates the camera's frames while `isEnabled` is true and the camera is ready. */

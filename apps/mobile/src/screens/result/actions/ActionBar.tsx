@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ActionType } from '../../../api/generated';
-import { Pill } from '../../../components/Pill';
-import { listCardActions } from '../../../domain/cardActions';
-import { useStackNavigation } from '../../../navigation/routes';
-import { useSettings } from '../../../state/useSettings';
-import { spacing } from '../../../theme/metrics';
+import type { ActionType } from '@/api/generated';
+import { Pill } from '@/components/Pill';
+import { listCardActions } from '@/domain/cardActions';
+import { useStackNavigation } from '@/navigation/routes';
+import { useSettings } from '@/state/useSettings';
+import { spacing } from '@/theme/metrics';
 import { useCaptureId, useCard, useCardEditor } from '../card/CardContext';
 import { ActionButton } from './ActionButton';
 

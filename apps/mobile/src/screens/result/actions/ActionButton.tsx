@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { ActionType } from '../../../api/generated';
-import { Button } from '../../../components/Button';
-import { useSettings } from '../../../state/useSettings';
-import type { IconName } from '../../../theme/icons';
-import { getActionState } from '../../../workflows/actions/runAction';
+import type { ActionType } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { useSettings } from '@/state/useSettings';
+import type { IconName } from '@/theme/icons';
+import { getActionState } from '@/workflows/actions/runAction';
 import { useCard } from '../card/CardContext';
 import { ActionPrompt } from './ActionPrompt';
 import { useActionMutation } from './useActionMutation';

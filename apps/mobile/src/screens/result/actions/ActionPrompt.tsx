@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ActionType } from '../../../api/generated';
-import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { useServices } from '../../../services/ServicesContext';
-import type { DuplicateChoice } from '../../../workflows/actions/actionDefinition';
-import type { ActionOutcome } from '../../../workflows/actions/runAction';
+import type { ActionType } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { useServices } from '@/services/ServicesContext';
+import type { DuplicateChoice } from '@/workflows/actions/actionDefinition';
+import type { ActionOutcome } from '@/workflows/actions/runAction';
 import { useCopyPassword } from './useCopyPassword';
 
 type ActionPromptProps = {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { INITIAL_DEVICE_STATE } from '../../../../../../dev/fakes/device';
-import { renderApp } from '../../../../../../dev/testing/renderApp';
+import { INITIAL_DEVICE_STATE } from '@dev/fakes/device';
+import { renderApp } from '@dev/testing/renderApp';
 
 async function renderAddedContact() {
   const app = await renderApp();

@@ -1,13 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { ActionType } from '../../../api/generated';
-import { hideToast, showToast, type ToastAction } from '../../../components/toast/toastStore';
-import { getErrorMessage } from '../../../i18n/apiErrorText';
-import { useRuntime } from '../../../state/RuntimeContext';
-import type { DuplicateChoice } from '../../../workflows/actions/actionDefinition';
-import { type ActionOutcome, runAction } from '../../../workflows/actions/runAction';
-import { shareNote } from '../../../workflows/shareNote';
+import type { ActionType } from '@/api/generated';
+import { hideToast, showToast, type ToastAction } from '@/components/toast/toastStore';
+import { getErrorMessage } from '@/i18n/apiErrorText';
+import { useRuntime } from '@/state/RuntimeContext';
+import type { DuplicateChoice } from '@/workflows/actions/actionDefinition';
+import { type ActionOutcome, runAction } from '@/workflows/actions/runAction';
+import { shareNote } from '@/workflows/shareNote';
 import { useCaptureId, useCardEditor } from '../card/CardContext';
 import { useCopyPassword } from './useCopyPassword';
 import { useOpenEntry } from './useOpenEntry';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../../components/toast/toastStore';
-import { getCardFields } from '../../../domain/fields/cardValues';
-import { useRuntime } from '../../../state/RuntimeContext';
-import { findCapture } from '../../../storage/captures';
+import { showToast } from '@/components/toast/toastStore';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { useRuntime } from '@/state/RuntimeContext';
+import { findCapture } from '@/storage/captures';
 import { useCaptureId } from '../card/CardContext';
 
 export function useCopyPassword(): () => Promise<void> {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ActionType } from '../../../api/generated';
-import { showToast } from '../../../components/toast/toastStore';
-import { getMonthPart } from '../../../domain/localTime';
-import { useStackNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../state/RuntimeContext';
-import { findExpense } from '../../../storage/expenses';
+import type { ActionType } from '@/api/generated';
+import { showToast } from '@/components/toast/toastStore';
+import { getMonthPart } from '@/domain/localTime';
+import { useStackNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/state/RuntimeContext';
+import { findExpense } from '@/storage/expenses';
 
 /** Returns a function that opens the entry that an action wrote. */
 export function useOpenEntry(): (type: ActionType, targetId: string) => void {

@@ -2,14 +2,14 @@
 import { createContext, type ReactNode, use, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { useSaveErrorHandler } from '../../../components/toast/useSaveErrorHandler';
-import type { Capture } from '../../../domain/capture';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { useRuntime } from '../../../state/RuntimeContext';
-import { useCapture } from '../../../state/useCapture';
-import { updateCapture } from '../../../storage/captures';
-import type { ToneName } from '../../../theme/colors';
-import { kindAppearance } from '../../../theme/kindAppearance';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import type { Capture } from '@/domain/capture';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { useRuntime } from '@/state/RuntimeContext';
+import { useCapture } from '@/state/useCapture';
+import { updateCapture } from '@/storage/captures';
+import type { ToneName } from '@/theme/colors';
+import { kindAppearance } from '@/theme/kindAppearance';
 
 type CardContextValue = { captureId: string; activePathStore: StoreApi<FieldPath | null> };
 

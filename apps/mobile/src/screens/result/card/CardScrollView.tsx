@@ -5,8 +5,8 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { EnterView } from '../../../components/EnterView';
-import { spacing } from '../../../theme/metrics';
+import { EnterView } from '@/components/EnterView';
+import { spacing } from '@/theme/metrics';
 
 /** Room between the caret and the keyboard for the toolbar, an error and the editor's buttons. */
 const CARET_CLEARANCE = 150;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import type { Capture } from '../../../domain/capture';
-import { getCardFields } from '../../../domain/fields/cardValues';
-import { formatAmount, formatDate } from '../../../i18n/formatters';
-import { i18n } from '../../../i18n/i18n';
-import type { TextVariant } from '../../../theme/typography';
+import { AppText } from '@/components/AppText';
+import type { Capture } from '@/domain/capture';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { formatAmount, formatDate } from '@/i18n/formatters';
+import { i18n } from '@/i18n/i18n';
+import type { TextVariant } from '@/theme/typography';
 import { useCard, useCardTone } from './CardContext';
 
 const MAX_VALUE_LENGTHS = { total: 6, title: 9 };

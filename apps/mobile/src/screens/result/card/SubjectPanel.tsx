@@ -2,16 +2,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { CutoutSticker } from '../../../components/CutoutSticker';
-import { ScalePressable } from '../../../components/ScalePressable';
-import { StoredImage } from '../../../components/StoredImage';
-import { useIsShortScreen } from '../../../components/useIsShortScreen';
-import { useLayoutSize } from '../../../components/useLayoutSize';
-import { fitSize } from '../../../domain/imageGeometry';
-import { useStackNavigation } from '../../../navigation/routes';
-import { radii, shadows, spacing } from '../../../theme/metrics';
-import { createThemedStyles, useColors } from '../../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { CutoutSticker } from '@/components/CutoutSticker';
+import { ScalePressable } from '@/components/ScalePressable';
+import { StoredImage } from '@/components/StoredImage';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
+import { useLayoutSize } from '@/components/useLayoutSize';
+import { fitSize } from '@/domain/imageGeometry';
+import { useStackNavigation } from '@/navigation/routes';
+import { radii, shadows, spacing } from '@/theme/metrics';
+import { createThemedStyles, useColors } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone } from './CardContext';
 import { getHighlight, Highlight } from './Highlight';
 

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Card, DividedList } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Tag } from '../../../components/Tag';
-import type { Capture, Translation } from '../../../domain/capture';
-import { getCardFields } from '../../../domain/fields/cardValues';
-import { getLanguageName } from '../../../i18n/languageNames';
-import { spacing } from '../../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { Card, DividedList } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Tag } from '@/components/Tag';
+import type { Capture, Translation } from '@/domain/capture';
+import { getCardFields } from '@/domain/fields/cardValues';
+import { getLanguageName } from '@/i18n/languageNames';
+import { spacing } from '@/theme/metrics';
 import { useCard, useCardTone } from './CardContext';
 
 /** Leaves out the unchanged blocks, and those that a menu shows in the rows of its dishes. */

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LocalDateTime } from '../../../api/generated';
-import { InputBox } from '../../../components/InputBox';
-import { Pill } from '../../../components/Pill';
-import { getFieldDescriptor } from '../../../domain/fields/descriptors';
-import { hasTimeOfDay } from '../../../domain/fields/drafts';
-import { setFieldDraft } from '../../../domain/fields/editing';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { getPickerValue } from '../../../domain/fields/pickerValue';
-import { getDatePart } from '../../../domain/localTime';
-import { useServices } from '../../../services/ServicesContext';
+import type { LocalDateTime } from '@/api/generated';
+import { InputBox } from '@/components/InputBox';
+import { Pill } from '@/components/Pill';
+import { getFieldDescriptor } from '@/domain/fields/descriptors';
+import { hasTimeOfDay } from '@/domain/fields/drafts';
+import { setFieldDraft } from '@/domain/fields/editing';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { getPickerValue } from '@/domain/fields/pickerValue';
+import { getDatePart } from '@/domain/localTime';
+import { useServices } from '@/services/ServicesContext';
 import { useCard } from '../card/CardContext';
 import { useFieldDisplay } from '../fields/useFieldDisplay';
 import { EditorButtons } from './EditorPanel';

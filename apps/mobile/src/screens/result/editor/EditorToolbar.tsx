@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { acceptProposedTime } from '../../../domain/fields/pickerValue';
-import { useServices } from '../../../services/ServicesContext';
-import { spacing } from '../../../theme/metrics';
-import { createThemedStyles } from '../../../theme/useColors';
+import { Button } from '@/components/Button';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { acceptProposedTime } from '@/domain/fields/pickerValue';
+import { useServices } from '@/services/ServicesContext';
+import { spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { useActivePath, useCardEditor } from '../card/CardContext';
 import { useFieldNavigation } from './useFieldNavigation';
 

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { ScalePressable } from '../../../components/ScalePressable';
-import { StoredImage } from '../../../components/StoredImage';
-import { useLayoutSize } from '../../../components/useLayoutSize';
-import { type FieldPath, getValueKey } from '../../../domain/fields/fieldPath';
-import { frameRegion, type Rectangle } from '../../../domain/imageGeometry';
-import { useStackNavigation } from '../../../navigation/routes';
-import { radii, spacing } from '../../../theme/metrics';
-import { createThemedStyles } from '../../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ScalePressable } from '@/components/ScalePressable';
+import { StoredImage } from '@/components/StoredImage';
+import { useLayoutSize } from '@/components/useLayoutSize';
+import { type FieldPath, getValueKey } from '@/domain/fields/fieldPath';
+import { frameRegion, type Rectangle } from '@/domain/imageGeometry';
+import { useStackNavigation } from '@/navigation/routes';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone } from '../card/CardContext';
 
 const CROP_HEIGHT = 98;

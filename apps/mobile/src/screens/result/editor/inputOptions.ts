@@ -1,6 +1,6 @@
 import type { TextInputProps } from 'react-native';
 
-import type { TextFormat } from '../../../domain/fields/descriptors';
+import type { TextFormat } from '@/domain/fields/descriptors';
 
 const SINGLE_LINE: TextInputProps = {
   autoCorrect: false,

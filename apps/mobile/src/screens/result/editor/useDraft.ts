@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { getDraftText } from '../../../domain/fields/drafts';
-import { setDraftText } from '../../../domain/fields/editing';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
+import { getDraftText } from '@/domain/fields/drafts';
+import { setDraftText } from '@/domain/fields/editing';
+import type { FieldPath } from '@/domain/fields/fieldPath';
 import { useCard, useCardEditor } from '../card/CardContext';
 
 /** Returns the text at `path`, and a setter that shows a change at once and saves it. */

@@ -1,6 +1,6 @@
-import { confirmValue } from '../../../domain/fields/editing';
-import { type FieldPath, isSamePath } from '../../../domain/fields/fieldPath';
-import { listFocusablePaths } from '../../../domain/fields/focusOrder';
+import { confirmValue } from '@/domain/fields/editing';
+import { type FieldPath, isSamePath } from '@/domain/fields/fieldPath';
+import { listFocusablePaths } from '@/domain/fields/focusOrder';
 import { useCard, useCardEditor } from '../card/CardContext';
 
 type FieldNavigation = {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Markdown } from '../../../components/Markdown';
-import { Row } from '../../../components/Row';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { spacing } from '../../../theme/metrics';
+import { AppText } from '@/components/AppText';
+import { Markdown } from '@/components/Markdown';
+import { Row } from '@/components/Row';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { spacing } from '@/theme/metrics';
 import { useCardEditor } from '../card/CardContext';
 import { EditIndicator, FieldRow } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 
-import type { CaptureKind } from '../../../api/generated';
-import { Card, DividedList } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { SwitchRow } from '../../../components/SwitchRow';
+import type { CaptureKind } from '@/api/generated';
+import { Card, DividedList } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { SwitchRow } from '@/components/SwitchRow';
 import {
   type FieldDescriptor,
   type FieldId,
   getKindDescriptors,
   hasField,
-} from '../../../domain/fields/descriptors';
-import { isSwitchOn } from '../../../domain/fields/drafts';
-import { setFieldDraft } from '../../../domain/fields/editing';
-import { getFieldLabel } from '../../../i18n/fieldText';
+} from '@/domain/fields/descriptors';
+import { isSwitchOn } from '@/domain/fields/drafts';
+import { setFieldDraft } from '@/domain/fields/editing';
+import { getFieldLabel } from '@/i18n/fieldText';
 import { useCard, useCardEditor, useCardTone } from '../card/CardContext';
 import { FIELD_ICONS } from './fieldIcons';
 import { ListField, TableField } from './ListFields';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../../../components/Icon';
-import { Tag } from '../../../components/Tag';
-import { ValueRow, type ValueRowProps } from '../../../components/ValueRow';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
-import type { IconName } from '../../../theme/icons';
+import { Icon } from '@/components/Icon';
+import { Tag } from '@/components/Tag';
+import { ValueRow, type ValueRowProps } from '@/components/ValueRow';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import type { IconName } from '@/theme/icons';
 import { useCardEditor, useCardTone } from '../card/CardContext';
 import { FIELD_ICONS } from './fieldIcons';
 import { useFieldDisplay } from './useFieldDisplay';

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DividedList } from '../../../components/Card';
-import { ValueRow } from '../../../components/ValueRow';
-import type { Column, FieldId } from '../../../domain/fields/descriptors';
-import { getListEntries } from '../../../domain/fields/drafts';
-import { listEntryKeys } from '../../../domain/fields/focusOrder';
+import { DividedList } from '@/components/Card';
+import { ValueRow } from '@/components/ValueRow';
+import type { Column, FieldId } from '@/domain/fields/descriptors';
+import { getListEntries } from '@/domain/fields/drafts';
+import { listEntryKeys } from '@/domain/fields/focusOrder';
 import { useActivePath, useCard, useCardTone } from '../card/CardContext';
 import { FIELD_ICONS } from './fieldIcons';
 import { EditIndicator } from './FieldRow';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DividedList } from '../../../components/Card';
-import type { Capture } from '../../../domain/capture';
-import { parseValue } from '../../../domain/fields/cardValues';
-import type { FieldId } from '../../../domain/fields/descriptors';
-import { isUnconfirmedGuess } from '../../../domain/fields/editing';
-import { createThemedStyles } from '../../../theme/useColors';
+import { DividedList } from '@/components/Card';
+import type { Capture } from '@/domain/capture';
+import { parseValue } from '@/domain/fields/cardValues';
+import type { FieldId } from '@/domain/fields/descriptors';
+import { isUnconfirmedGuess } from '@/domain/fields/editing';
+import { createThemedStyles } from '@/theme/useColors';
 import { useActivePath, useCard } from '../card/CardContext';
 import { FieldRow } from './FieldRow';
 import { PickerField } from './PickerField';

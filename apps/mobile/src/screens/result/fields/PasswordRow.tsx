@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components/IconButton';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { spacing } from '../../../theme/metrics';
+import { IconButton } from '@/components/IconButton';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { spacing } from '@/theme/metrics';
 import { useCopyPassword } from '../actions/useCopyPassword';
 import { EditIndicator, FieldRow } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';

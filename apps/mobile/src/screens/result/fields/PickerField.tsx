@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { CurrencySheet } from '../../../components/sheets/CurrencySheet';
-import { OptionSheet } from '../../../components/sheets/OptionSheet';
-import type { ValueRowProps } from '../../../components/ValueRow';
-import { type FieldId, getFieldDescriptor } from '../../../domain/fields/descriptors';
-import { getDraftText } from '../../../domain/fields/drafts';
-import { setDraftText } from '../../../domain/fields/editing';
-import { isSamePath } from '../../../domain/fields/fieldPath';
-import { getFieldLabel, getOptionLabel } from '../../../i18n/fieldText';
+import { CurrencySheet } from '@/components/sheets/CurrencySheet';
+import { OptionSheet } from '@/components/sheets/OptionSheet';
+import type { ValueRowProps } from '@/components/ValueRow';
+import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
+import { getDraftText } from '@/domain/fields/drafts';
+import { setDraftText } from '@/domain/fields/editing';
+import { isSamePath } from '@/domain/fields/fieldPath';
+import { getFieldLabel, getOptionLabel } from '@/i18n/fieldText';
 import { useActivePath, useCard, useCardEditor } from '../card/CardContext';
 import { FieldRow } from './FieldRow';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { ErrorText } from '../../../components/ErrorText';
-import { Row } from '../../../components/Row';
-import type { Column, ColumnName, FieldId } from '../../../domain/fields/descriptors';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { radii, spacing } from '../../../theme/metrics';
-import { useForegroundColor } from '../../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { ErrorText } from '@/components/ErrorText';
+import { Row } from '@/components/Row';
+import type { Column, ColumnName, FieldId } from '@/domain/fields/descriptors';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { radii, spacing } from '@/theme/metrics';
+import { useForegroundColor } from '@/theme/useColors';
 import { useActivePath, useCard, useCardEditor, useCardTone } from '../card/CardContext';
 import { EditorPanel } from '../editor/EditorPanel';
 import { TextEditor } from '../editor/TextEditor';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CaptureKind } from '../../../api/generated';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { ErrorText } from '../../../components/ErrorText';
-import { Row } from '../../../components/Row';
-import { getTitleFieldId } from '../../../domain/fields/descriptors';
-import { isSamePath } from '../../../domain/fields/fieldPath';
-import { radii, sizes, spacing } from '../../../theme/metrics';
+import type { CaptureKind } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ErrorText } from '@/components/ErrorText';
+import { Row } from '@/components/Row';
+import { getTitleFieldId } from '@/domain/fields/descriptors';
+import { isSamePath } from '@/domain/fields/fieldPath';
+import { radii, sizes, spacing } from '@/theme/metrics';
 import { useActivePath, useCardEditor } from '../card/CardContext';
 import { EditIndicator } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';

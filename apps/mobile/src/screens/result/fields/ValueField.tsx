@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type FieldPath, getTextFormat, isSamePath } from '../../../domain/fields/fieldPath';
+import { type FieldPath, getTextFormat, isSamePath } from '@/domain/fields/fieldPath';
 import { useActivePath } from '../card/CardContext';
 import { DateEditor } from '../editor/DateEditor';
 import { EditorPanel } from '../editor/EditorPanel';

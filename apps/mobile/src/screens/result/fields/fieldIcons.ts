@@ -1,5 +1,5 @@
-import type { FieldId } from '../../../domain/fields/descriptors';
-import type { IconName } from '../../../theme/icons';
+import type { FieldId } from '@/domain/fields/descriptors';
+import type { IconName } from '@/theme/icons';
 
 export const FIELD_ICONS: Record<FieldId, IconName> = {
   address: 'mapPin',

@@ -1,11 +1,11 @@
-import type { Capture } from '../../../domain/capture';
-import { parseValue } from '../../../domain/fields/cardValues';
-import { isEndAssumed, isUnconfirmedGuess } from '../../../domain/fields/editing';
-import type { FieldPath } from '../../../domain/fields/fieldPath';
-import { getAssumedEnd } from '../../../domain/fields/pickerValue';
-import { formatFieldValue, getFieldLabel } from '../../../i18n/fieldText';
-import { formatDateTime } from '../../../i18n/formatters';
-import { i18n } from '../../../i18n/i18n';
+import type { Capture } from '@/domain/capture';
+import { parseValue } from '@/domain/fields/cardValues';
+import { isEndAssumed, isUnconfirmedGuess } from '@/domain/fields/editing';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { getAssumedEnd } from '@/domain/fields/pickerValue';
+import { formatFieldValue, getFieldLabel } from '@/i18n/fieldText';
+import { formatDateTime } from '@/i18n/formatters';
+import { i18n } from '@/i18n/i18n';
 import { useCard } from '../card/CardContext';
 
 type ValueDisplay = { value: string; isGuess: boolean; hint?: string; error?: string };

@@ -2,16 +2,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Pill } from '../../../components/Pill';
-import { useSaveErrorHandler } from '../../../components/toast/useSaveErrorHandler';
-import type { Capture } from '../../../domain/capture';
-import { useStackNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../state/RuntimeContext';
-import { spacing } from '../../../theme/metrics';
-import { enterDetailsByHand } from '../../../workflows/capture/changeKind';
-import { resumeCapture } from '../../../workflows/capture/resumeCapture';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Pill } from '@/components/Pill';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import type { Capture } from '@/domain/capture';
+import { useStackNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/state/RuntimeContext';
+import { spacing } from '@/theme/metrics';
+import { enterDetailsByHand } from '@/workflows/capture/changeKind';
+import { resumeCapture } from '@/workflows/capture/resumeCapture';
 import { KindSheet } from '../KindSheet';
 import { PendingLayout } from './PendingLayout';
 

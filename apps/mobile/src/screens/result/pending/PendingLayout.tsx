@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { DeleteButton } from '../../../components/DeleteButton';
-import { Icon } from '../../../components/Icon';
-import { Screen } from '../../../components/Screen';
-import { StackHeader } from '../../../components/ScreenHeader';
-import { StoredImage } from '../../../components/StoredImage';
-import { canDisplayPhoto, type Capture } from '../../../domain/capture';
-import { radii, spacing } from '../../../theme/metrics';
-import { createThemedStyles } from '../../../theme/useColors';
+import { AppText } from '@/components/AppText';
+import { DeleteButton } from '@/components/DeleteButton';
+import { Icon } from '@/components/Icon';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/ScreenHeader';
+import { StoredImage } from '@/components/StoredImage';
+import { canDisplayPhoto, type Capture } from '@/domain/capture';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { ScanLine } from './ScanLine';
 
 type PendingLayoutProps = {

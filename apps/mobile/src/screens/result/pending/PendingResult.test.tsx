@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { PHOTOS } from '../../../../../../dev/fakes/photos';
-import { renderApp } from '../../../../../../dev/testing/renderApp';
+import { PHOTOS } from '@dev/fakes/photos';
+import { renderApp } from '@dev/testing/renderApp';
 
 test('Cancel deletes a capture that is being read', async () => {
   const { pressButton, apiStub, services } = await renderApp();

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import {
-  type SensitiveDecision,
-  SensitivePrompt,
-} from '../../../components/sheets/SensitivePrompt';
-import { useStackNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../state/RuntimeContext';
-import { useCapture } from '../../../state/useCapture';
+import { type SensitiveDecision, SensitivePrompt } from '@/components/sheets/SensitivePrompt';
+import { useStackNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/state/RuntimeContext';
+import { useCapture } from '@/state/useCapture';
 import { ExtractingResult } from './ExtractingResult';
 import { FailedResult } from './FailedResult';
 import { PendingLayout } from './PendingLayout';

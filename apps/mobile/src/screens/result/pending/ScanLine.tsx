@@ -8,8 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
-import { motion } from '../../../theme/metrics';
-import { createThemedStyles, useColors } from '../../../theme/useColors';
+import { motion } from '@/theme/metrics';
+import { createThemedStyles, useColors } from '@/theme/useColors';
 
 const GLOW_HEIGHT = 64;
 const START_OFFSET_PERCENT = -88;

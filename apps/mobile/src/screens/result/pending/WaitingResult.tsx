@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { useSaveErrorHandler } from '../../../components/toast/useSaveErrorHandler';
-import type { Capture } from '../../../domain/capture';
-import { useStackNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../state/RuntimeContext';
-import { usePlanStatus } from '../../../state/usePlanStatus';
-import { resumeCapture } from '../../../workflows/capture/resumeCapture';
+import { Button } from '@/components/Button';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import type { Capture } from '@/domain/capture';
+import { useStackNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/state/RuntimeContext';
+import { usePlanStatus } from '@/state/usePlanStatus';
+import { resumeCapture } from '@/workflows/capture/resumeCapture';
 import { PendingLayout } from './PendingLayout';
 
 export function WaitingForConnection({ capture }: { capture: Capture }): ReactNode {
