@@ -17,6 +17,13 @@ from inkhop_api.language_detection import detect_language
         ("ここに駐車しないでください", "ja"),
         ("请勿吸烟", "zh"),
         ("주차 금지 NO PARKING", "ko"),
+        ("Посторонним вход воспрещён", "ru"),
+        ("Стороннім вхід заборонено", "uk"),
+        ("ΑΠΑΓΟΡΕΥΕΤΑΙ Η ΣΤΑΘΜΕΥΣΗ", "el"),
+        ("ห้ามจอดรถที่นี่", "th"),
+        ("Zakaz wstępu osobom nieupoważnionym", "pl"),
+        ("Nepovolaným vstup zakázán", "cs"),
+        ("Park etmek yasaktır", "tr"),
     ],
 )
 def test_a_few_words_identify_the_language(text, language):

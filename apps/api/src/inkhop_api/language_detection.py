@@ -18,36 +18,27 @@ MAX_COUNTED_KEYWORDS = 3
 MIN_KEYWORD_BYTE_COUNT = 3
 MIN_PROBABILITY = 0.5
 
-WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
+TOKEN_PATTERN = re.compile(r"[^\W\d_]{2,}")
 
 
 @cache
 def load_language_identifier() -> LanguageIdentifier:
-    model = LanguageIdentifier.from_model_file(MODEL_FILE)
-    model.set_languages(OTHER_LANGUAGES.union(VOCABULARIES))
-    # `model` would keep the weights of all its other languages in memory.
-    return LanguageIdentifier(
-        model.nb_ptc,
-        model.nb_pc,
-        model.nb_classes,
-        model.tk_nextmove,
-        model.tk_output,
-        norm_probs=True,
-        tk_row=model.tk_row,
-    )
+    identifier = LanguageIdentifier.from_model_file(MODEL_FILE, norm_probs=True)
+    identifier.set_languages(OTHER_LANGUAGES.union(VOCABULARIES))
+    return identifier
 
 
 def detect_language(text: str) -> str | None:
     """Return the ISO 639-1 code of the language of `text`, or None if it is inconclusive."""
-    words = WORD_PATTERN.findall(text[:MAX_SAMPLE_LENGTH].lower())
-    if not words:
+    tokens = TOKEN_PATTERN.findall(text[:MAX_SAMPLE_LENGTH].lower())
+    if not tokens:
         return None
-    folded_words = {
-        fold_text(word) for word in words if len(word.encode()) >= MIN_KEYWORD_BYTE_COUNT
+    folded_tokens = {
+        fold_text(token) for token in tokens if len(token.encode()) >= MIN_KEYWORD_BYTE_COUNT
     }
-    odds: dict[str, float] = dict(load_language_identifier().rank(f" {' '.join(words)} "))
+    odds: dict[str, float] = dict(load_language_identifier().rank(f" {' '.join(tokens)} "))
     for language, vocabulary in VOCABULARIES.items():
-        keyword_count = min(len(folded_words & vocabulary), MAX_COUNTED_KEYWORDS)
+        keyword_count = min(len(folded_tokens & vocabulary), MAX_COUNTED_KEYWORDS)
         odds[language] *= KEYWORD_ODDS_FACTOR**keyword_count
     best_language = max(odds, key=lambda language: odds[language])
     return best_language if odds[best_language] >= MIN_PROBABILITY * sum(odds.values()) else None
