@@ -1,6 +1,6 @@
 /** Files, image editing and recognition for tests, in which an image is a description of it. */
 import type { TextLine } from '@/api/generated';
-import { fitSize, type Rectangle } from '@/domain/imageGeometry';
+import { fitSize, type Rectangle, type Size } from '@/domain/imageGeometry';
 import type { AppServices } from '@/services/appServices';
 import type { FileStore } from '@/services/persistence';
 
@@ -13,15 +13,16 @@ export type PhotoDescription = {
   height?: number;
   /** Lines of text, spread evenly from top to bottom. */
   texts?: string[];
+  /** Further lines, which are readable only after a clockwise rotation by 90 degrees. */
+  sidewaysTexts?: string[];
   barcodes?: string[];
-  /** The text is readable only after a clockwise rotation by this angle. */
+  /** `texts` are readable only after a clockwise rotation by this angle. */
   readableAtDegrees?: number;
   isCorrupt?: boolean;
 };
 
-type FakeImage = Required<Omit<PhotoDescription, 'texts'>> & {
-  lines: { text: string; y: number }[];
-};
+type FakeLine = { text: string; y: number; readableAtDegrees: number };
+type FakeImage = Size & { lines: FakeLine[]; barcodes: string[]; isCorrupt: boolean };
 
 export type FakeImaging = {
   services: Pick<AppServices, 'fileStore' | 'imageEditor' | 'textRecognizer' | 'barcodeReader'>;
@@ -32,14 +33,22 @@ export type FakeImaging = {
 
 function cropImage(image: FakeImage, { y: top, width, height }: Rectangle): FakeImage {
   const lines = image.lines
-    .map(({ text, y }) => ({ text, y: y - top }))
+    .map((line) => ({ ...line, y: line.y - top }))
     .filter(({ y }) => y >= 0 && y + LINE_HEIGHT_PX <= height);
   return { ...image, width, height, lines };
 }
 
-function readTextLines({ lines, height, readableAtDegrees }: FakeImage): TextLine[] {
-  if (readableAtDegrees !== 0) return [];
-  return lines.map(({ text, y }) => ({
+function layOutLines(texts: string[], height: number, readableAtDegrees: number): FakeLine[] {
+  return texts.map((text, index) => ({
+    text,
+    y: (index * height) / texts.length,
+    readableAtDegrees,
+  }));
+}
+
+function readTextLines({ lines, height }: FakeImage): TextLine[] {
+  const uprightLines = lines.filter(({ readableAtDegrees }) => readableAtDegrees === 0);
+  return uprightLines.map(({ text, y }) => ({
     text,
     boundingBox: { x: 0.1, y: y / height, width: 0.8, height: LINE_HEIGHT_PX / height },
   }));
@@ -96,11 +105,11 @@ export function createFakeImaging(): FakeImaging {
           const renderedUri = writeTemporaryFile({
             ...source,
             ...size,
-            lines: source.lines.map(({ text, y }) => ({
+            lines: source.lines.map(({ text, y, readableAtDegrees }) => ({
               text,
               y: (y * size.height) / source.height,
+              readableAtDegrees: readableAtDegrees - rotationDegrees,
             })),
-            readableAtDegrees: source.readableAtDegrees - rotationDegrees,
           });
           return { ...size, uri: renderedUri, sourceSize: source };
         },
@@ -108,12 +117,24 @@ export function createFakeImaging(): FakeImaging {
       textRecognizer: {
         isAccurate: true,
         recognizeLines: async ({ uri }) => readTextLines(readImage(uri)),
+        async recognizeAllScripts(image) {
+          return [await this.recognizeLines(image)];
+        },
       },
       barcodeReader: { readBarcodes: async (uri) => readImage(uri).barcodes },
     },
-    createPhoto({ texts = [], height = 1600, ...description }) {
-      const lines = texts.map((text, index) => ({ text, y: (index * height) / texts.length }));
-      const defaults = { width: 1200, barcodes: [], readableAtDegrees: 0, isCorrupt: false };
+    createPhoto({
+      texts = [],
+      sidewaysTexts = [],
+      readableAtDegrees = 0,
+      height = 1600,
+      ...description
+    }) {
+      const lines = [
+        ...layOutLines(texts, height, readableAtDegrees),
+        ...layOutLines(sidewaysTexts, height, 90),
+      ];
+      const defaults = { width: 1200, barcodes: [], isCorrupt: false };
       return writeTemporaryFile({ ...defaults, ...description, height, lines });
     },
     listTemporaryFiles: () => listUris(TEMPORARY_PREFIX),

@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/App';
 
+import { exposePhotoCheck } from './exposePhotoCheck';
 import { renderControlPanel } from './panel/ControlPanel';
 import { createPreviewServices } from './previewServices';
 import './preview.css';
 
 renderControlPanel();
-void createPreviewServices().then((services) => registerRootComponent(createApp(services)));
+void createPreviewServices().then((services) => {
+  exposePhotoCheck(services);
+  registerRootComponent(createApp(services));
+});

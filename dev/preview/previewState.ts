@@ -4,11 +4,19 @@ import { createApiStub } from '../api-stub/apiStub';
 import { createFakeDevice } from '../fakes/device';
 import type { SampleName } from './samples';
 
+type Controls = {
+  sample: SampleName;
+  usesApiStub: boolean;
+  /** A phone always sends its lines. Tesseract reads worse than the server, so this starts off. */
+  sendsTextLines: boolean;
+};
+
 export const device = createFakeDevice();
 export const apiStub = createApiStub();
-export const controls = createStore<{ sample: SampleName; usesApiStub: boolean }>(() => ({
+export const controls = createStore<Controls>(() => ({
   sample: 'business-card',
   usesApiStub: false,
+  sendsTextLines: false,
 }));
 
 function persistStore<State>(key: string, store: StoreApi<State>): void {

@@ -36,7 +36,7 @@ function Select<Value extends string>({
 
 export function DeviceControls(): ReactNode {
   const deviceState = useStore(device);
-  const { sample, usesApiStub } = useStore(controls);
+  const { sample, usesApiStub, sendsTextLines } = useStore(controls);
   const { mode } = useStore(apiStub);
 
   function selectSample(newSample: SampleName): void {
@@ -63,6 +63,14 @@ export function DeviceControls(): ReactNode {
           type="checkbox"
           checked={!deviceState.isOnline}
           onChange={({ target }) => device.setState({ isOnline: !target.checked })}
+        />
+      </label>
+      <label>
+        Send recognized text
+        <input
+          type="checkbox"
+          checked={sendsTextLines}
+          onChange={({ target }) => controls.setState({ sendsTextLines: target.checked })}
         />
       </label>
       <label>

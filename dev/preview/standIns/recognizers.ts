@@ -1,14 +1,19 @@
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import type { BarcodeReader, TextRecognizer } from '@/services/imaging';
+import type { TextLine } from '@/api/generated';
+import type { BarcodeReader, ImageFile, TextRecognizer } from '@/services/imaging';
+
+import { controls } from '../previewState';
 
 /** Without these local addresses, both libraries download their files from a CDN. */
 const FILES_URL = `${location.origin}/generated/recognizers`;
 /** The English model drops accented letters. The other two add those of most Western languages. */
-const LANGUAGES = ['eng', 'spa', 'fra'];
+const FRAME_LANGUAGES = ['eng', 'spa', 'fra'];
+/** The check ignores accents and reads four rotations, so it uses the faster single model. */
+const PHOTO_LANGUAGES = ['eng'];
 
-async function startTesseractWorker(): Promise<Worker> {
-  const worker = await createWorker(LANGUAGES, OEM.LSTM_ONLY, {
+async function startTesseractWorker(languages: string[]): Promise<Worker> {
+  const worker = await createWorker(languages, OEM.LSTM_ONLY, {
     workerPath: `${FILES_URL}/worker.min.js`,
     corePath: `${FILES_URL}/tesseract-core-simd-lstm.wasm.js`,
     langPath: FILES_URL,
@@ -18,26 +23,36 @@ async function startTesseractWorker(): Promise<Worker> {
   return worker;
 }
 
+/** The worker starts at the first call. */
+function createLineRecognizer(languages: string[]): (image: ImageFile) => Promise<TextLine[]> {
+  let workerPromise: Promise<Worker> | undefined;
+  return async ({ uri, width, height }) => {
+    workerPromise ??= startTesseractWorker(languages);
+    const { data } = await (await workerPromise).recognize(uri, {}, { blocks: true });
+    const lines = (data.blocks ?? [])
+      .flatMap((block) => block.paragraphs)
+      .flatMap((paragraph) => paragraph.lines);
+    return lines.map(({ text, confidence, bbox }) => ({
+      text: text.trim(),
+      confidence: confidence / 100,
+      boundingBox: {
+        x: bbox.x0 / width,
+        y: bbox.y0 / height,
+        width: (bbox.x1 - bbox.x0) / width,
+        height: (bbox.y1 - bbox.y0) / height,
+      },
+    }));
+  };
+}
+
 export function createTextRecognizer(): TextRecognizer {
-  const workerPromise = startTesseractWorker();
+  const recognizePhotoLines = createLineRecognizer(PHOTO_LANGUAGES);
   return {
-    isAccurate: false,
-    async recognizeLines({ uri, width, height }) {
-      const { data } = await (await workerPromise).recognize(uri, {}, { blocks: true });
-      const lines = (data.blocks ?? [])
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines);
-      return lines.map(({ text, confidence, bbox }) => ({
-        text: text.trim(),
-        confidence: confidence / 100,
-        boundingBox: {
-          x: bbox.x0 / width,
-          y: bbox.y0 / height,
-          width: (bbox.x1 - bbox.x0) / width,
-          height: (bbox.y1 - bbox.y0) / height,
-        },
-      }));
+    get isAccurate() {
+      return controls.getState().sendsTextLines;
     },
+    recognizeLines: createLineRecognizer(FRAME_LANGUAGES),
+    recognizeAllScripts: async (image) => [await recognizePhotoLines(image)],
   };
 }
 

@@ -3,7 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import type { LocalDateTime, TextLine } from '@/api/generated';
 import type { Rectangle, Size } from '@/domain/imageGeometry';
 
-type ImageFile = Size & { uri: string };
+export type ImageFile = Size & { uri: string };
 
 /** A temporary file in any format, possibly with an EXIF orientation. */
 export type SourcePhoto = {
@@ -53,6 +53,8 @@ export type TextRecognizer = {
   isAccurate: boolean;
   /** `language` (ISO 639-1) selects the script on a platform that cannot detect it. */
   recognizeLines: (image: ImageFile, language?: string) => Promise<TextLine[]>;
+  /** Returns one reading of `image` for each script's model, the default script's first. */
+  recognizeAllScripts: (image: ImageFile) => Promise<TextLine[][]>;
 };
 
 export type BarcodeReader = {

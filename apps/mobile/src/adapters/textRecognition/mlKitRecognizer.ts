@@ -6,7 +6,7 @@ import TextRecognition, {
 
 import type { TextLine } from '@/api/generated';
 import type { Size } from '@/domain/imageGeometry';
-import type { TextRecognizer } from '@/services/imaging';
+import type { ImageFile, TextRecognizer } from '@/services/imaging';
 import { clipBoundingBox } from '../fractions';
 
 /** Each of these models also reads Latin text. */
@@ -16,6 +16,12 @@ const SCRIPTS_BY_LANGUAGE: Record<string, TextRecognitionScript> = {
   ko: TextRecognitionScript.KOREAN,
   zh: TextRecognitionScript.CHINESE,
 };
+
+const CJK_SCRIPTS = [
+  TextRecognitionScript.JAPANESE,
+  TextRecognitionScript.CHINESE,
+  TextRecognitionScript.KOREAN,
+];
 
 /** A line without a frame is kept, because the sensitive check needs its text. */
 const EMPTY_FRAME: Frame = { left: 0, top: 0, width: 0, height: 0 };
@@ -30,14 +36,26 @@ function toTextLine({ text, confidence, frame = EMPTY_FRAME }: MlKitLine, image:
   return { text, confidence, boundingBox };
 }
 
+function getScript(language: string): TextRecognitionScript {
+  return SCRIPTS_BY_LANGUAGE[language] ?? TextRecognitionScript.LATIN;
+}
+
+async function recognizeScript(
+  image: ImageFile,
+  script: TextRecognitionScript,
+): Promise<TextLine[]> {
+  const { blocks } = await TextRecognition.recognize(image.uri, script);
+  return blocks.flatMap(({ lines }) => lines).map((line) => toTextLine(line, image));
+}
+
 /** ML Kit does not detect the script, so a call without a language uses `defaultLanguage`. */
 export function createMlKitRecognizer(defaultLanguage: string): TextRecognizer {
+  const scripts = [...new Set([getScript(defaultLanguage), ...CJK_SCRIPTS])];
   return {
     isAccurate: true,
-    async recognizeLines(image, language = defaultLanguage) {
-      const script = SCRIPTS_BY_LANGUAGE[language] ?? TextRecognitionScript.LATIN;
-      const { blocks } = await TextRecognition.recognize(image.uri, script);
-      return blocks.flatMap(({ lines }) => lines).map((line) => toTextLine(line, image));
-    },
+    recognizeLines: (image, language = defaultLanguage) =>
+      recognizeScript(image, getScript(language)),
+    recognizeAllScripts: (image) =>
+      Promise.all(scripts.map((script) => recognizeScript(image, script))),
   };
 }

@@ -33,6 +33,14 @@ describePlatform('ios', () => {
     expect(line.boundingBox).toEqual({ x: 0, y: 0, width: 0.25, height: 0.25 });
   });
 
+  test('a photo is read once for all scripts', async () => {
+    recognizeLines.mockResolvedValue([{ text: '出口', x: 0, y: 0, width: 1, height: 1 }]);
+
+    const readings = await createVisionRecognizer().recognizeAllScripts(IMAGE);
+
+    expect(readings).toMatchObject([[{ text: '出口' }]]);
+  });
+
   test('a native failure rejects', async () => {
     recognizeLines.mockRejectedValue(new Error('request failed'));
 
@@ -87,6 +95,23 @@ describePlatform('android', () => {
       await createMlKitRecognizer(defaultLanguage).recognizeLines(IMAGE, language);
 
       expect(recognize).toHaveBeenLastCalledWith('file:///captures/a.jpg', expectedScript);
+    },
+  );
+
+  test.each([
+    ['en', ['Latin', 'Japanese', 'Chinese', 'Korean']],
+    ['hi', ['Devanagari', 'Japanese', 'Chinese', 'Korean']],
+    ['ko', ['Korean', 'Japanese', 'Chinese']],
+  ])(
+    'a photo on a phone in %s is read by the models %j',
+    async (defaultLanguage, expectedScripts) => {
+      recognize.mockImplementation(async (_, script) => ({
+        blocks: [{ lines: [{ text: script }] }],
+      }));
+
+      const readings = await createMlKitRecognizer(defaultLanguage).recognizeAllScripts(IMAGE);
+
+      expect(readings.map(([line]) => line.text)).toEqual(expectedScripts);
     },
   );
 

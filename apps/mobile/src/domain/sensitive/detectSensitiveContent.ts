@@ -24,3 +24,8 @@ export function detectSensitiveContent({
   if (score > MAX_UNSURE_SCORE) return 'certain';
   return score >= MIN_UNSURE_SCORE ? 'unsure' : 'clear';
 }
+
+export function getMaxSensitivity(sensitivities: Sensitivity[]): Sensitivity {
+  if (sensitivities.includes('certain')) return 'certain';
+  return sensitivities.includes('unsure') ? 'unsure' : 'clear';
+}

@@ -108,6 +108,7 @@ describe('an unsure result', () => {
   test('follows from a recognizer that throws', async () => {
     const { takePhoto, services } = await startRuntime();
     jest.spyOn(services.textRecognizer, 'recognizeLines').mockRejectedValue(new Error('no model'));
+    jest.spyOn(services.crashReporter, 'reportError').mockReturnValue();
 
     expect(await takePhoto()).toMatchObject({ status: 'needsConsent' });
   });

@@ -9,7 +9,6 @@ import {
   toFailedState,
   toPendingState,
 } from '@/domain/capture';
-import { detectSensitiveContent } from '@/domain/sensitive/detectSensitiveContent';
 import { parseWifiCode } from '@/domain/wifi';
 import type { AppServices } from '@/services/appServices';
 import { findCapture, updateCapture } from '@/storage/captures';
@@ -17,7 +16,7 @@ import { readBarcodes } from '../readBarcodes';
 import type { WorkflowContext } from '../workflowContext';
 import { blockCapture } from './blockCapture';
 import { addCutoutInBackground } from './cutout';
-import { isReadable, recognizeRotatedText, recognizeUprightText } from './recognizeText';
+import { inspectPhoto } from './inspectPhoto';
 
 type Inspection = { sensitivity: Sensitivity; textLines: TextLine[]; wifi: WifiFields | null };
 
@@ -27,32 +26,17 @@ function findWifiFields(barcodes: string[]): WifiFields | null {
   return barcodes.map(parseWifiCode).find((fields) => fields !== null) ?? null;
 }
 
-async function inspectText(
-  services: AppServices,
-  capture: Capture,
-  barcodes: string[],
-): Promise<Omit<Inspection, 'wifi'>> {
-  const textLines = await recognizeUprightText(services, capture);
-  let sensitivity = detectSensitiveContent({ lines: textLines, barcodes });
-  if (isReadable(textLines)) return { sensitivity, textLines };
-
-  for (const rotationDegrees of [90, 270, 180] as const) {
-    if (sensitivity === 'certain') break;
-    const lines = await recognizeRotatedText(services, capture, rotationDegrees);
-    const rotatedSensitivity = detectSensitiveContent({ lines, barcodes });
-    if (rotatedSensitivity !== 'clear') sensitivity = rotatedSensitivity;
-  }
-  return { sensitivity, textLines: [] };
-}
-
 async function inspectImage(services: AppServices, capture: Capture): Promise<Inspection> {
-  const barcodes = await readBarcodes(services, services.fileStore.getUri(capture.imagePath));
-  const wifi = findWifiFields(barcodes);
-  try {
-    return { ...(await inspectText(services, capture, barcodes)), wifi };
-  } catch {
-    return { ...FAILED_INSPECTION, wifi };
-  }
+  const { getUri } = services.fileStore;
+  const { barcodes, ...inspection } = await inspectPhoto(services, {
+    image: {
+      uri: getUri(capture.imagePath),
+      width: capture.imageWidth,
+      height: capture.imageHeight,
+    },
+    tileSourceUri: capture.tileSourcePath && getUri(capture.tileSourcePath),
+  });
+  return { ...inspection, wifi: findWifiFields(barcodes) };
 }
 
 function getStateAfterCheck(capture: Capture, { sensitivity, wifi }: Inspection): Partial<Capture> {

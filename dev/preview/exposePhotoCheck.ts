@@ -1,0 +1,21 @@
+import type { Sensitivity } from '@/domain/sensitive/detectSensitiveContent';
+import { needsTiling } from '@/domain/tiling';
+import type { AppServices } from '@/services/appServices';
+import { inspectPhoto } from '@/workflows/capture/inspectPhoto';
+
+declare global {
+  interface Window {
+    checkPhoto: (uri: string) => Promise<Sensitivity>;
+  }
+}
+
+/** Lets the benchmark run the card and ID check on a photo without storing or uploading it. */
+export function exposePhotoCheck(services: AppServices): void {
+  window.checkPhoto = async (uri) => {
+    const image = await services.imageEditor.renderJpeg(uri, { maxLongEdge: 1600 });
+    const tileSourceUri = needsTiling(image.sourceSize) ? uri : null;
+    const { sensitivity } = await inspectPhoto(services, { image, tileSourceUri });
+    await services.fileStore.deleteTemporaryFile(image.uri);
+    return sensitivity;
+  };
+}
