@@ -4,7 +4,7 @@ import { zExtraction } from '@/api/generated/zod.gen';
 type CannedCard = { fields: Extraction['fields']; actions: ActionType[]; sourceLang?: string };
 
 const EVENT_ACTIONS: ActionType[] = ['createEvent', 'createReminder', 'saveNote'];
-const EMPTY_EVENT = { end: null, allDay: false, location: null, notes: null };
+const EMPTY_EVENT = { end: null, allDay: false, timeZone: null, location: null, notes: null };
 
 const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
   businessCard: {
@@ -14,6 +14,7 @@ const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
       company: 'Fernhill Studio',
       title: 'Creative Director',
       phones: ['+1 415-555-0142'],
+      phoneDetails: [],
       emails: ['maya.lind@example.com'],
       website: 'fernhill.example.com',
       address: '18 Alder Lane, Oakland',
@@ -63,6 +64,8 @@ const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
       gate: 'B12',
       bookingReference: 'K7RM4P',
       timeZone: 'Europe/Lisbon',
+      boardingTime: '2027-02-14T09:10:00',
+      destinationTimeZone: 'Europe/Oslo',
     },
   },
   menu: {
@@ -88,6 +91,7 @@ const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
       name: 'Calmivera',
       strength: '200 mg',
       instructions: 'Take 1 tablet every 4 to 6 hours with water.',
+      warnings: [],
       expiryDate: '2028-08-31',
     },
   },
@@ -110,6 +114,7 @@ const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
       security: 'WPA',
       isHidden: false,
       isWpa3: false,
+      isEnterprise: false,
     },
   },
   other: {
@@ -130,5 +135,9 @@ export function getCannedExtraction(kind: CaptureKind): Extraction {
       .join('\n'),
     uncertainFields: [],
     fieldRegions: {},
+    alternatives: {},
+    alternativeKinds: [],
+    textLines: [],
+    readingProblem: null,
   });
 }

@@ -18,6 +18,7 @@ RECEIPT_FIELDS = {
 }
 EMPTY_CARD_FIELDS = dict.fromkeys(["name", "company", "title", "website", "address"]) | {
     "phones": [],
+    "phoneDetails": [],
     "emails": [],
 }
 

@@ -1,6 +1,6 @@
 import type { WifiFields, WifiSecurity } from '@/api/generated';
 
-export type WifiNetwork = Omit<WifiFields, 'ssid' | 'password'> & {
+export type WifiNetwork = Omit<WifiFields, 'ssid' | 'password' | 'isEnterprise'> & {
   ssid: string;
   /** Empty for an open network. */
   password: string;
@@ -44,6 +44,7 @@ export function parseWifiCode(payload: string): WifiFields | null {
     isHidden: /^(true|1)$/i.test(values.get('H') ?? ''),
     // R:1 is WPA3's "transition disable" flag.
     isWpa3: /^(SAE|WPA3)/.test(authenticationType) || values.get('R') === '1',
+    isEnterprise: authenticationType.includes('EAP'),
   };
 }
 

@@ -6,7 +6,8 @@ from datetime import datetime
 from typing import Generic, Protocol, TypeVar
 
 from inkhop_api.extraction.fields import CaptureKind
-from inkhop_api.extraction.schemas import BoundingBox, TextLine
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.schemas import BoundingBox, ReadingProblem, TextLine
 
 ValueT_co = TypeVar("ValueT_co", covariant=True)
 
@@ -34,6 +35,8 @@ class Candidate(Generic[ValueT_co]):
     value: ValueT_co
     region: BoundingBox | None = None
     is_uncertain: bool = False
+    # Other readings, most plausible first.
+    alternatives: Sequence[ValueT_co] = ()
 
 
 # Keyed by the snake_case field names of the kind's model. A list field has a candidate per entry.
@@ -46,6 +49,9 @@ class RawExtraction:
     candidates: FieldCandidates
     recognized_text: str
     source_lang: str | None
+    lines: Sequence[Line] = ()
+    alternative_kinds: Sequence[CaptureKind] = ()
+    reading_problem: ReadingProblem | None = None
 
 
 class ExtractionEngine(Protocol):

@@ -9,6 +9,10 @@ from typing_extensions import TypeAliasType
 from inkhop_api.schemas import ApiModel
 
 MAX_SSID_BYTES = 32
+MAX_TEXT_LENGTH = 1000
+MAX_PARAGRAPH_LENGTH = 20_000
+MAX_BODY_LENGTH = 100_000
+MAX_LIST_LENGTH = 1000
 AMOUNT_PATTERN = r"^([1-9][0-9]{0,11}(\.[0-9]{1,2})?|0\.(0[1-9]|[1-9][0-9]?))$"
 EMAIL_PATTERN = r"^[^\s@.,;:<>()]+(\.[^\s@.,;:<>()]+)*@([^\s@.,;:<>()]+\.)+[^\s@.,;:<>()]{2,}$"
 LOCAL_DATE_TIME_PATTERN = r"^[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}$"
@@ -41,6 +45,7 @@ CaptureKind = TypeAliasType(
 ExpenseCategory = TypeAliasType(
     "ExpenseCategory", Literal["food", "travel", "lodging", "office", "other"]
 )
+PhoneLabel = TypeAliasType("PhoneLabel", Literal["mobile", "work", "home"])
 WifiSecurity = TypeAliasType("WifiSecurity", Literal["WPA", "WEP", "nopass"])
 Amount = TypeAliasType("Amount", Annotated[str, Field(pattern=AMOUNT_PATTERN)])
 CurrencyCode = TypeAliasType("CurrencyCode", Annotated[str, Field(pattern=r"^[A-Z]{3}$")])
@@ -58,82 +63,100 @@ LocalDateTime = TypeAliasType(
     ],
 )
 Ssid = Annotated[str, Field(min_length=1), AfterValidator(validate_ssid_length)]
+Text = Annotated[str, Field(max_length=MAX_TEXT_LENGTH)]
+Paragraph = Annotated[str, Field(max_length=MAX_PARAGRAPH_LENGTH)]
+Body = Annotated[str, Field(max_length=MAX_BODY_LENGTH)]
+
+
+class PhoneDetails(ApiModel):
+    """What the card prints beside the entry of `phones` that equals `number`."""
+
+    number: PhoneNumber
+    label: PhoneLabel | None = None
+    extension: Annotated[str, Field(pattern=r"^[0-9]{1,8}$")] | None = None
 
 
 class BusinessCardFields(ApiModel):
-    name: str | None = None
-    company: str | None = None
-    title: str | None = None
-    phones: list[PhoneNumber] = Field(default_factory=list)
-    emails: list[EmailAddress] = Field(default_factory=list)
-    website: str | None = None
-    address: str | None = None
+    name: Text | None = None
+    company: Text | None = None
+    title: Text | None = None
+    phones: list[PhoneNumber] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
+    phone_details: list[PhoneDetails] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
+    emails: list[EmailAddress] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
+    website: Text | None = None
+    address: Text | None = None
 
 
 class ReceiptItem(ApiModel):
-    name: str
+    name: Text
     amount: Amount | None = None
 
 
 class ReceiptFields(ApiModel):
-    merchant: str | None = None
+    merchant: Text | None = None
     date: LocalDate | None = None
     total: Amount | None = None
     currency: CurrencyCode | None = None
     tax: Amount | None = None
     category: ExpenseCategory = "other"
-    items: list[ReceiptItem] = Field(default_factory=list)
+    items: list[ReceiptItem] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
 
 
 class EventFields(ApiModel):
-    title: str | None = None
+    title: Text | None = None
     start: LocalDateTime | None = None
     end: LocalDateTime | None = None
     all_day: bool = False
-    location: str | None = None
-    notes: str | None = None
+    time_zone: Text | None = None
+    location: Text | None = None
+    notes: Paragraph | None = None
 
 
 class BoardingPassFields(EventFields):
-    flight_number: str | None = None
-    origin: str | None = None
-    destination: str | None = None
-    seat: str | None = None
-    gate: str | None = None
-    booking_reference: str | None = None
-    time_zone: str | None = None
+    """`boardingTime` and `start` are in `timeZone`, and `end` is in `destinationTimeZone`."""
+
+    flight_number: Text | None = None
+    origin: Text | None = None
+    destination: Text | None = None
+    seat: Text | None = None
+    gate: Text | None = None
+    booking_reference: Text | None = None
+    boarding_time: LocalDateTime | None = None
+    destination_time_zone: Text | None = None
 
 
 class MenuItem(ApiModel):
-    name: str
-    description: str | None = None
+    name: Text
+    description: Text | None = None
     price: Amount | None = None
 
 
 class MenuFields(ApiModel):
-    title: str | None = None
-    items: list[MenuItem] = Field(default_factory=list)
+    title: Text | None = None
+    items: list[MenuItem] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
     currency: CurrencyCode | None = None
 
 
 class MedicineFields(ApiModel):
-    name: str | None = None
-    strength: str | None = None
-    instructions: str | None = None
+    name: Text | None = None
+    strength: Text | None = None
+    instructions: Paragraph | None = None
+    warnings: list[Text] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
     expiry_date: LocalDate | None = None
 
 
 class DocumentFields(ApiModel):
-    title: str | None = None
-    body: str | None = None
+    title: Text | None = None
+    body: Body | None = None
 
 
 class WifiFields(ApiModel):
     ssid: Ssid | None = None
-    password: str | None = None
+    password: Text | None = None
     security: WifiSecurity = "WPA"
     is_hidden: bool = False
     is_wpa3: bool = False
+    is_enterprise: bool = False
 
 
 class LabelFields(DocumentFields):

@@ -27,7 +27,7 @@ def parse_lines(
     kind = kind or classify_layout(leading_layout, context)
     parser = PARSERS[kind]
     candidates = parser.parse(layout if "body" in parser.main_fields else leading_layout, context)
-    return RawExtraction(kind, candidates, layout.text, layout.language)
+    return RawExtraction(kind, candidates, layout.text, layout.language, layout.lines)
 
 
 def truncate_layout(layout: Layout) -> Layout:

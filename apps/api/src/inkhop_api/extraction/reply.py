@@ -9,8 +9,9 @@ from pydantic.alias_generators import to_camel
 from inkhop_api.extraction.actions import rank_actions
 from inkhop_api.extraction.engine import Candidate, CaptureContext, RawExtraction
 from inkhop_api.extraction.fields import FIELD_MODELS
+from inkhop_api.extraction.layout.text_lines import create_text_line
 from inkhop_api.extraction.normalization import normalize_field
-from inkhop_api.extraction.schemas import Extraction
+from inkhop_api.extraction.schemas import MAX_TEXT_LINE_COUNT, Extraction
 from inkhop_api.extraction.values.locale_tags import get_language
 
 extraction_adapter: TypeAdapter[Extraction] = TypeAdapter(Extraction)
@@ -53,5 +54,9 @@ def build_reply(raw: RawExtraction, context: CaptureContext) -> Extraction:
                 for path, candidate in candidates_by_path.items()
                 if candidate.region
             },
+            "alternatives": {},
+            "alternative_kinds": raw.alternative_kinds,
+            "text_lines": list(map(create_text_line, raw.lines[:MAX_TEXT_LINE_COUNT])),
+            "reading_problem": raw.reading_problem,
         }
     )

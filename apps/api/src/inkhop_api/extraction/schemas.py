@@ -2,12 +2,13 @@
 
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 from typing_extensions import TypeAliasType
 
 from inkhop_api.extraction.fields import (
     BoardingPassFields,
     BusinessCardFields,
+    CaptureKind,
     DocumentFields,
     EventFields,
     LabelFields,
@@ -35,6 +36,9 @@ ActionType = TypeAliasType(
         "translate",
     ],
 )
+ReadingProblem = TypeAliasType(
+    "ReadingProblem", Literal["incomplete", "unsupportedScript", "illegible"]
+)
 
 
 class BoundingBox(ApiModel):
@@ -47,6 +51,9 @@ class BoundingBox(ApiModel):
 
 
 class TextLine(ApiModel):
+    # Gives the request and the reply one schema.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     text: Annotated[str, Field(max_length=MAX_TEXT_LINE_LENGTH)]
     bounding_box: BoundingBox
     confidence: Fraction | None = None
@@ -63,6 +70,10 @@ class ExtractionBase(ApiModel):
     recognized_text: str
     uncertain_fields: list[str]
     field_regions: dict[str, BoundingBox]
+    alternatives: dict[str, list[str]]
+    alternative_kinds: list[CaptureKind]
+    text_lines: list[TextLine]
+    reading_problem: ReadingProblem | None
 
 
 class BusinessCardExtraction(ExtractionBase):

@@ -59,6 +59,8 @@ def test_a_boarding_pass_is_decoded(extract_payload):
         "gate": None,
         "bookingReference": "ZX9Q2K",
         "timeZone": "Europe/Lisbon",
+        "boardingTime": None,
+        "destinationTimeZone": None,
     }
 
 
@@ -116,6 +118,7 @@ def test_a_vcard_is_decoded_without_its_fax_number(extract_payload):
         "emails": ["nia@quillon.example"],
         "website": "https://quillon.example",
         "address": "12 Mill Road, Albany, NY, 12207",
+        "phoneDetails": [],
     }
 
 
@@ -141,6 +144,7 @@ def test_an_event_is_decoded(extract_payload):
         "allDay": False,
         "location": "Town Hall, Albany",
         "notes": None,
+        "timeZone": None,
     }
 
 

@@ -32,6 +32,8 @@ def test_the_sample_photo_gives_every_field(client, read_sample):
         "gate": "B12",
         "bookingReference": "K7RM4P",
         "timeZone": "Europe/Lisbon",
+        "boardingTime": None,
+        "destinationTimeZone": None,
     }
 
 

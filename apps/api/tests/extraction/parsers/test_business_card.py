@@ -18,6 +18,7 @@ def test_the_sample_photo_gives_every_field(client, read_sample):
         "emails": ["maya.lind@example.com"],
         "website": "fernhill.example.com",
         "address": "18 Alder Lane, Oakland",
+        "phoneDetails": [],
     }
 
 

@@ -25,6 +25,7 @@ def test_the_sample_screenshot_gives_every_field(client, read_sample):
         "allDay": False,
         "location": "Nonna Ada",
         "notes": None,
+        "timeZone": None,
     }
 
 

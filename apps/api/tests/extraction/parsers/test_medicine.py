@@ -11,6 +11,7 @@ def test_the_sample_photo_gives_every_field(client, read_sample):
         "instructions": "Adults and children 12 years and over: take 1 tablet every 4 to 6 hours "
         "with water. Do not exceed 6 tablets in 24 hours.",
         "expiryDate": "2028-08-31",
+        "warnings": [],
     }
 
 
@@ -29,6 +30,7 @@ def test_a_pharmacy_label_names_the_drug(extract_text):
         "strength": "500 mg",
         "instructions": "TAKE 1 CAPSULE BY MOUTH THREE TIMES A DAY",
         "expiryDate": None,
+        "warnings": [],
     }
 
 

@@ -21,6 +21,7 @@ def test_the_sample_photo_gives_every_field(client, read_sample):
         "allDay": False,
         "location": "The Lantern Room, 8 Quay St",
         "notes": "Nora Vale Quartet · Free entry",
+        "timeZone": None,
     }
 
 
@@ -32,6 +33,7 @@ def test_a_date_without_a_time_is_an_all_day_event(read_poster):
         "allDay": True,
         "location": None,
         "notes": None,
+        "timeZone": None,
     }
 
 

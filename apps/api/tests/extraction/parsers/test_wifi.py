@@ -11,6 +11,7 @@ def test_the_sample_sticker_gives_the_wifi_key(client, read_sample):
         "security": "WPA",
         "isHidden": False,
         "isWpa3": False,
+        "isEnterprise": False,
     }
 
 

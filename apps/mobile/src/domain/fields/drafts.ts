@@ -2,7 +2,6 @@
 import type { Capture } from '../capture';
 import { addWallClockDuration, getDatePart, getWallClockDurationMs } from '../localTime';
 import {
-  type ColumnName,
   type FieldDraft,
   type FieldId,
   getFieldDescriptor,
@@ -14,7 +13,7 @@ import type { FieldPath } from './fieldPath';
 
 export type CardSource = Pick<Capture, 'kind' | 'fields' | 'edits'>;
 
-type ExtractedEntry = string | Partial<Record<ColumnName, string | null>>;
+type ExtractedEntry = string | Record<string, string | null>;
 type ExtractedFields = Partial<Record<string, string | boolean | null | ExtractedEntry[]>>;
 
 /** The fields that the API never leaves null, for a card that is filled in by hand. */

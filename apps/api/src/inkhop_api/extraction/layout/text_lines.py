@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from inkhop_api.extraction.layout.orientation import rotate_upright
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.schemas import TextLine
+from inkhop_api.extraction.schemas import MAX_TEXT_LINE_LENGTH, TextLine
 
 # Phones report lower confidences than the server's OCR does for equally good readings. Raising
 # them to this power maps 0.45, below which a phone's line is unreliable, to the server's 0.85.
@@ -29,4 +29,13 @@ def create_line(text_line: TextLine, image_width: int, image_height: int) -> Lin
         bottom=(box.y + box.height) * image_height,
         region=box,
         confidence=None if confidence is None else confidence**CONFIDENCE_EXPONENT,
+    )
+
+
+def create_text_line(line: Line) -> TextLine:
+    """Return `line` as a phone would report it, so that a later request can send it back."""
+    return TextLine(
+        text=line.text[:MAX_TEXT_LINE_LENGTH],
+        bounding_box=line.region,
+        confidence=line.confidence and round(line.confidence ** (1 / CONFIDENCE_EXPONENT), 3),
     )
