@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { canDisplayPhoto, type Capture } from '@/domain/capture';
-import { kindAppearance } from '@/theme/kindAppearance';
+import { getKindAppearance } from '@/theme/kindAppearance';
 import { useColors } from '@/theme/useColors';
 import { CutoutSticker } from './CutoutSticker';
 import { Icon } from './Icon';
@@ -26,7 +26,7 @@ function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): 
 
   if (!canDisplayPhoto(capture)) return <Icon name="shieldCheck" size={26} color="neutral" />;
   if (path === missingPath) {
-    const { icon, tone } = kindAppearance[capture.kind];
+    const { icon, tone } = getKindAppearance(capture.kind);
     return <Icon name={icon} size={26} color={tone} />;
   }
   return cutoutPath ? (
@@ -41,7 +41,7 @@ export function CaptureThumbnail({
   size,
   width = size,
 }: CaptureThumbnailProps): ReactNode {
-  const backgroundColor = useColors().tones[kindAppearance[capture.kind].tone].tint;
+  const backgroundColor = useColors().tones[getKindAppearance(capture.kind).tone].tint;
   const borderRadius = size * CORNER_RADIUS_RATIO;
   return (
     <View

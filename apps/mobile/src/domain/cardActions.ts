@@ -1,6 +1,7 @@
 import type { ActionType, CaptureKind } from '@/api/generated';
 import { zActionType } from '@/api/generated/zod.gen';
 import type { Capture } from './capture';
+import { hasField } from './kinds/kindDefinitions';
 
 /** For a card that the server has not ranked: a Wi-Fi code, or one that is filled in by hand. */
 const DEFAULT_ACTION_BY_KIND: Partial<Record<CaptureKind, ActionType>> = {
@@ -27,7 +28,8 @@ export function listCardActions(capture: Capture, targetLang: string): ActionTyp
   ]);
 
   // The server ranks by the phone's language, which can differ from the target language.
-  if (capture.kind === 'wifi' || capture.sourceLang === targetLang) actions.delete('translate');
+  if (hasField(capture.kind, 'password') || capture.sourceLang === targetLang)
+    actions.delete('translate');
   else if (capture.sourceLang !== null) actions.add('translate');
 
   const completedActions = zActionType.options.filter((type) => type in capture.completedActions);

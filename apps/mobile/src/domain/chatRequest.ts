@@ -2,6 +2,7 @@ import type { ChatRequest } from '@/api/generated';
 import type { Capture } from './capture';
 import type { ChatMessage } from './chatMessage';
 import { getCardFields } from './fields/cardValues';
+import { hasField } from './kinds/kindDefinitions';
 import { createPasswordRedactor } from './passwordRedaction';
 
 /** The API's limits, in code points. */
@@ -34,7 +35,9 @@ export function buildChatRequest(
     (_key, value: unknown) => (typeof value === 'string' ? redactPasswords(value) : value),
   );
   // A router's sticker also shows secrets that are in no field, such as its admin password.
-  const recognizedText = capture.kind === 'wifi' ? '' : redactPasswords(capture.recognizedText);
+  const recognizedText = hasField(capture.kind, 'password')
+    ? ''
+    : redactPasswords(capture.recognizedText);
 
   return {
     captureId: capture.id,

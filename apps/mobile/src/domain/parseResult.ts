@@ -4,6 +4,7 @@ type InputError =
   | 'tooManyDecimals'
   | 'ambiguousAmount'
   | 'invalidPhone'
+  | 'invalidExtension'
   | 'invalidEmail'
   | 'invalidUrl'
   | 'invalidTimeZone'

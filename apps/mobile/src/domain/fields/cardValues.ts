@@ -5,19 +5,16 @@ import type {
   LabelFields,
   MedicineFields,
   MenuItem,
+  PhoneDetails,
   ReceiptFields,
   ReceiptItem,
   WifiFields,
 } from '@/api/generated';
+import { zPhoneLabel } from '@/api/generated/zod.gen';
+import { getKindDefinition, getKindDescriptors, hasField } from '../kinds/kindDefinitions';
 import { getDatePart } from '../localTime';
 import type { ParseResult } from '../parseResult';
-import {
-  type ColumnName,
-  type FieldDescriptor,
-  type FieldId,
-  getKindDescriptors,
-  getTitleFieldId,
-} from './descriptors';
+import type { ColumnName, FieldDescriptor, FieldId } from './descriptors';
 import {
   type CardSource,
   getDraftText,
@@ -56,11 +53,11 @@ export function getDisplayValue(source: CardSource, path: FieldPath): string {
   return parseValue(source, path).value ?? getDraftText(source, path);
 }
 
-/** A business card without a person's name goes by its company. */
 export function getCardTitle(source: CardSource): string {
-  const title = getDisplayValue(source, { fieldId: getTitleFieldId(source.kind) });
-  if (title || source.kind !== 'businessCard') return title;
-  return getDisplayValue(source, { fieldId: 'company' });
+  const { fieldIds, fallbackTitleFieldId } = getKindDefinition(source.kind);
+  const title = getDisplayValue(source, { fieldId: fieldIds[0] });
+  if (title || !fallbackTitleFieldId) return title;
+  return getDisplayValue(source, { fieldId: fallbackTitleFieldId });
 }
 
 export function findInvalidPath(
@@ -81,6 +78,7 @@ function getFieldValue(source: CardSource, descriptor: FieldDescriptor): unknown
     case 'switch':
       return isSwitchOn(source, fieldId);
     case 'list':
+    case 'phoneList':
       return getListEntries(source, fieldId).flatMap(({ key }) => getCellValue(key, 'value') ?? []);
     case 'table':
       return getListEntries(source, fieldId)
@@ -93,12 +91,30 @@ function getFieldValue(source: CardSource, descriptor: FieldDescriptor): unknown
   }
 }
 
-/** An empty or invalid value is null, and is left out of a list. */
+/** Returns null if the number of the entry `entryKey` is empty or invalid. */
+export function getPhoneDetails(source: CardSource, entryKey: string): PhoneDetails | null {
+  const getCellValue = (column: ColumnName): string | null =>
+    parseValue(source, { fieldId: 'phones', cell: { entryKey, column } }).value || null;
+  const number = getCellValue('value');
+  if (!number) return null;
+  const label = zPhoneLabel.safeParse(getCellValue('label')).data ?? null;
+  return { number, label, extension: getCellValue('extension') };
+}
+
+/**
+ * An empty or invalid value is null, and is left out of a list.
+ * `phoneDetails` has one entry for each of `phones`, in the same order.
+ */
 export function getCardFields(source: CardSource): CardFields {
-  return Object.fromEntries(
+  const fields: CardFields = Object.fromEntries(
     getKindDescriptors(source.kind).map((descriptor) => [
       descriptor.apiName,
       getFieldValue(source, descriptor),
     ]),
   );
+  if (!hasField(source.kind, 'phones')) return fields;
+  const phoneDetails = getListEntries(source, 'phones').flatMap(
+    ({ key }) => getPhoneDetails(source, key) ?? [],
+  );
+  return { ...fields, phoneDetails };
 }

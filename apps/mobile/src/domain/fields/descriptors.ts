@@ -1,5 +1,4 @@
-/** The one description of each kind's fields, from which cards, validation and notes are built. */
-import type { CaptureKind } from '@/api/generated';
+/** The one description of each field, from which cards, validation and notes are built. */
 import { zExpenseCategory, zWifiSecurity } from '@/api/generated/zod.gen';
 
 export type TextFormat =
@@ -10,13 +9,15 @@ export type TextFormat =
   | 'code'
   | 'amount'
   | 'phone'
+  | 'extension'
   | 'email'
   | 'url'
   | 'ssid'
   | 'password'
   | 'timeZone';
 
-export type ColumnName = 'value' | 'name' | 'description' | 'amount' | 'price';
+export type ColumnName =
+  'value' | 'name' | 'description' | 'amount' | 'price' | 'extension' | 'label';
 export type Column = { name: ColumnName; format: TextFormat };
 
 type FieldDefinition = {
@@ -27,12 +28,14 @@ type FieldDefinition = {
   | { type: 'date' | 'dateTime' | 'switch' | 'currency' }
   | { type: 'choice'; options: readonly string[] }
   // A `list` has the single column `value`; the API sends its entries as strings.
-  | { type: 'list' | 'table'; columns: readonly [Column, ...Column[]] }
+  // A `phoneList` is a list whose entries also have an extension and a label, from `phoneDetails`.
+  | { type: 'list' | 'phoneList' | 'table'; columns: readonly [Column, ...Column[]] }
 );
 
 const FIELD_DEFINITIONS = {
   address: { type: 'text', format: 'name' },
   allDay: { type: 'switch' },
+  boardingTime: { type: 'dateTime' },
   body: { type: 'text', format: 'markdown' },
   bookingReference: { type: 'text', format: 'code' },
   category: { type: 'choice', options: zExpenseCategory.options },
@@ -40,6 +43,7 @@ const FIELD_DEFINITIONS = {
   currency: { type: 'currency' },
   date: { type: 'date' },
   destination: { type: 'text', format: 'code' },
+  destinationTimeZone: { type: 'text', format: 'timeZone' },
   dishes: {
     type: 'table',
     apiName: 'items',
@@ -72,7 +76,13 @@ const FIELD_DEFINITIONS = {
   notes: { type: 'text', format: 'paragraph' },
   origin: { type: 'text', format: 'code' },
   password: { type: 'text', format: 'password' },
-  phones: { type: 'list', columns: [{ name: 'value', format: 'phone' }] },
+  phones: {
+    type: 'phoneList',
+    columns: [
+      { name: 'value', format: 'phone' },
+      { name: 'extension', format: 'extension' },
+    ],
+  },
   price: { type: 'text', format: 'amount' },
   seat: { type: 'text', format: 'code' },
   security: { type: 'choice', options: zWifiSecurity.options },
@@ -83,10 +93,12 @@ const FIELD_DEFINITIONS = {
   timeZone: { type: 'text', format: 'timeZone' },
   title: { type: 'text', format: 'sentence' },
   total: { type: 'text', format: 'amount' },
+  warnings: { type: 'list', columns: [{ name: 'value', format: 'sentence' }] },
   website: { type: 'text', format: 'url' },
 } as const satisfies Record<string, FieldDefinition>;
 
-export type FieldId = keyof typeof FIELD_DEFINITIONS;
+export type FieldDefinitions = typeof FIELD_DEFINITIONS;
+export type FieldId = keyof FieldDefinitions;
 export type FieldDescriptor = FieldDefinition & { id: FieldId; apiName: string };
 
 /** An extracted entry's `key` is its index in the reply, so it keeps its region when others go. */
@@ -96,53 +108,7 @@ export type ListEntry = { key: string; values: Partial<Record<ColumnName, string
 export type FieldDraft = string | boolean | ListEntry[];
 export type FieldEdits = Partial<Record<FieldId, FieldDraft>>;
 
-const EVENT_FIELD_IDS = ['title', 'start', 'end', 'allDay', 'location', 'notes'] as const;
-const DOCUMENT_FIELD_IDS = ['title', 'body'] as const;
-
-/** In display order. The first field of a kind is its card's title. */
-const FIELD_IDS_BY_KIND: Record<CaptureKind, readonly [FieldId, ...FieldId[]]> = {
-  businessCard: ['name', 'company', 'jobTitle', 'phones', 'emails', 'website', 'address'],
-  receipt: ['merchant', 'total', 'currency', 'date', 'tax', 'category', 'items'],
-  poster: EVENT_FIELD_IDS,
-  chatScreenshot: EVENT_FIELD_IDS,
-  boardingPass: [
-    'title',
-    'flightNumber',
-    'origin',
-    'destination',
-    'start',
-    'end',
-    'seat',
-    'gate',
-    'bookingReference',
-    'timeZone',
-    'allDay',
-    'location',
-    'notes',
-  ],
-  menu: ['title', 'dishes', 'currency'],
-  sign: DOCUMENT_FIELD_IDS,
-  medicine: ['name', 'strength', 'instructions', 'expiryDate'],
-  document: DOCUMENT_FIELD_IDS,
-  whiteboard: DOCUMENT_FIELD_IDS,
-  wifi: ['ssid', 'password', 'security', 'isHidden', 'isWpa3'],
-  other: ['title', 'price', 'currency', 'body'],
-};
-
 export function getFieldDescriptor(id: FieldId): FieldDescriptor {
   const definition: FieldDefinition = FIELD_DEFINITIONS[id];
   return { ...definition, id, apiName: definition.apiName ?? id };
-}
-
-/** Returns the fields that the API has for `kind`. `dueAt` exists only on the phone. */
-export function getKindDescriptors(kind: CaptureKind): FieldDescriptor[] {
-  return FIELD_IDS_BY_KIND[kind].map(getFieldDescriptor);
-}
-
-export function getTitleFieldId(kind: CaptureKind): FieldId {
-  return FIELD_IDS_BY_KIND[kind][0];
-}
-
-export function hasField(kind: CaptureKind, fieldId: FieldId): boolean {
-  return FIELD_IDS_BY_KIND[kind].includes(fieldId);
 }

@@ -1,12 +1,11 @@
 /** Reads a card's values as the user sees them: the edits laid over the extracted fields. */
 import type { Capture } from '../capture';
+import { getKindDescriptors, hasField } from '../kinds/kindDefinitions';
 import { addWallClockDuration, getDatePart, getWallClockDurationMs } from '../localTime';
 import {
   type FieldDraft,
   type FieldId,
   getFieldDescriptor,
-  getKindDescriptors,
-  hasField,
   type ListEntry,
 } from './descriptors';
 import type { FieldPath } from './fieldPath';
@@ -28,10 +27,26 @@ function toListEntry(entry: ExtractedEntry, index: number): ListEntry {
   };
 }
 
-function getDraft({ fields, edits }: CardSource, fieldId: FieldId): FieldDraft | undefined {
-  const extractedFields: ExtractedFields = fields ?? {};
-  const extracted = extractedFields[getFieldDescriptor(fieldId).apiName] ?? DEFAULT_DRAFTS[fieldId];
-  return edits[fieldId] ?? (Array.isArray(extracted) ? extracted.map(toListEntry) : extracted);
+/** A capture that release 1.0.0 stored has no `phoneDetails`. */
+function listExtractedPhones({ fields }: CardSource): ExtractedEntry[] {
+  const { phones = [], phoneDetails = [] } = fields && 'phones' in fields ? fields : {};
+  return phones.map((value) => {
+    const details = phoneDetails.find(({ number }) => number === value);
+    return { value, label: details?.label, extension: details?.extension };
+  });
+}
+
+function getExtractedDraft(source: CardSource, fieldId: FieldId): FieldDraft | undefined {
+  const { type, apiName } = getFieldDescriptor(fieldId);
+  const extractedFields: ExtractedFields = source.fields ?? {};
+  const extracted = type === 'phoneList' ? listExtractedPhones(source) : extractedFields[apiName];
+  return Array.isArray(extracted)
+    ? extracted.map(toListEntry)
+    : (extracted ?? DEFAULT_DRAFTS[fieldId]);
+}
+
+function getDraft(source: CardSource, fieldId: FieldId): FieldDraft | undefined {
+  return source.edits[fieldId] ?? getExtractedDraft(source, fieldId);
 }
 
 function getStoredText(source: CardSource, fieldId: FieldId): string {

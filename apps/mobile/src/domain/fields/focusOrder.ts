@@ -1,5 +1,6 @@
 /** Which rows a card shows for its lists, and the order in which Previous and Next visit values. */
-import { type FieldId, getKindDescriptors } from './descriptors';
+import { getKindDescriptors } from '../kinds/kindDefinitions';
+import type { FieldId } from './descriptors';
 import { type CardSource, getListEntries } from './drafts';
 import type { FieldPath } from './fieldPath';
 
@@ -24,8 +25,10 @@ export function listFocusablePaths(source: CardSource, activePath: FieldPath | n
     if (!('columns' in descriptor)) {
       return ['text', 'date', 'dateTime'].includes(descriptor.type) ? [{ fieldId }] : [];
     }
+    // Next skips a phone's extension, which few numbers have.
+    const columns = descriptor.type === 'table' ? descriptor.columns : [descriptor.columns[0]];
     return listEntryKeys(source, fieldId, activePath).flatMap((entryKey) =>
-      descriptor.columns.map(({ name }) => ({ fieldId, cell: { entryKey, column: name } })),
+      columns.map(({ name }) => ({ fieldId, cell: { entryKey, column: name } })),
     );
   });
   // The reminder time is not read from the photo, so Next does not lead to it.

@@ -1,5 +1,5 @@
 /** Normalization and validation of typed text, for each text format. */
-import { zEmailAddress, zPhoneNumber } from '@/api/generated/zod.gen';
+import { zEmailAddress, zPhoneDetails, zPhoneNumber } from '@/api/generated/zod.gen';
 import { parseAmount } from '../money';
 import type { ParseResult } from '../parseResult';
 import type { TextFormat } from './descriptors';
@@ -20,6 +20,12 @@ function parsePhoneNumber(text: string): ParseResult {
     .replace(/[()/]/g, ' ');
   const value = collapseWhitespace(withoutPunctuation).replace(/^\+ /, '+');
   return zPhoneNumber.safeParse(value).success ? { value } : { error: 'invalidPhone' };
+}
+
+function parseExtension(text: string): ParseResult {
+  const value = text.normalize('NFKC').replace(/^\s*(?:ext\.?|x|#)|\s/gi, '');
+  const isValid = zPhoneDetails.shape.extension.safeParse(value).success;
+  return isValid ? { value } : { error: 'invalidExtension' };
 }
 
 function parseEmailAddress(text: string): ParseResult {
@@ -58,6 +64,7 @@ const PARSERS: Record<TextFormat, (text: string) => ParseResult> = {
   markdown: (text) => ({ value: text.trim() }),
   amount: parseAmount,
   phone: parsePhoneNumber,
+  extension: parseExtension,
   email: parseEmailAddress,
   url: parseWebAddress,
   timeZone: parseTimeZone,

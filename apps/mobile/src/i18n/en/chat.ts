@@ -1,6 +1,3 @@
-const EVENT_SUGGESTIONS = ['When does it start?', 'Where is it?'] as const;
-const TEXT_SUGGESTIONS = ['What does it say?', 'Which dates are mentioned?'] as const;
-
 export const chat = {
   subtitle: '{{kind}} · {{language}}',
   speakAnswers: 'Read answers aloud',
@@ -33,19 +30,5 @@ export const chat = {
     recorderFailed: { title: "Couldn't record", message: 'Another app may be recording.' },
     silence: { title: 'No speech heard', message: 'Try a little closer.' },
     transcriptionFailed: { title: "Couldn't transcribe", message: 'Try saying it again.' },
-  },
-  suggestions: {
-    businessCard: ["What's the phone number?", 'Where do they work?'],
-    receipt: ["What's a 15% tip?", 'Split it between 3', 'What did I buy?'],
-    poster: EVENT_SUGGESTIONS,
-    chatScreenshot: EVENT_SUGGESTIONS,
-    boardingPass: ["What's my seat?", 'Which gate?', 'When does it leave?'],
-    menu: ['Which dishes are vegetarian?', "What's cheapest?", 'Anything without dairy?'],
-    sign: TEXT_SUGGESTIONS,
-    medicine: ['How do I take it?', 'When does it expire?'],
-    document: TEXT_SUGGESTIONS,
-    whiteboard: TEXT_SUGGESTIONS,
-    wifi: ["What's the network name?", 'What security does it use?'],
-    other: ['How much is it?', 'What does it say?'],
   },
 } as const;

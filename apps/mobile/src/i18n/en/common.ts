@@ -39,18 +39,3 @@ export const common = {
     busy: 'Inkhop is busy. Try again in a moment.',
   },
 } as const;
-
-export const kinds = {
-  businessCard: 'Business card',
-  receipt: 'Receipt',
-  poster: 'Poster',
-  chatScreenshot: 'Chat screenshot',
-  boardingPass: 'Boarding pass',
-  menu: 'Menu',
-  sign: 'Sign',
-  medicine: 'Medicine',
-  document: 'Document',
-  whiteboard: 'Whiteboard',
-  wifi: 'Wi-Fi',
-  other: 'Price or label',
-} as const;

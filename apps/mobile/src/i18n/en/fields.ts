@@ -1,6 +1,7 @@
 export const fields = {
   address: { label: 'Address', add: 'Add address' },
   allDay: { label: 'All day', add: 'All day' },
+  boardingTime: { label: 'Boards', add: 'Add boarding time' },
   body: { label: 'Text', add: 'Add text' },
   bookingReference: { label: 'Booking reference', add: 'Add booking reference' },
   category: { label: 'Category', add: 'Add category' },
@@ -8,6 +9,7 @@ export const fields = {
   currency: { label: 'Currency', add: 'Add currency' },
   date: { label: 'Date', add: 'Add date' },
   destination: { label: 'To', add: 'Add destination' },
+  destinationTimeZone: { label: 'Arrival time zone', add: 'Add arrival time zone' },
   dishes: { label: 'Dishes', add: 'Add dish' },
   dueAt: { label: 'Reminder', add: 'Add reminder time' },
   emails: { label: 'Email', add: 'Add email' },
@@ -37,6 +39,7 @@ export const fields = {
   timeZone: { label: 'Time zone', add: 'Add time zone' },
   title: { label: 'Title', add: 'Add title' },
   total: { label: 'Total', add: 'Add total' },
+  warnings: { label: 'Warning', add: 'Add warning' },
   website: { label: 'Website', add: 'Add website' },
 } as const;
 
@@ -57,6 +60,7 @@ export const inputErrors = {
   tooManyDecimals: 'Use at most two decimal places.',
   ambiguousAmount: 'Use at most two decimal places, or leave out the thousands separator.',
   invalidPhone: 'Enter a number with only digits, +, spaces and dashes.',
+  invalidExtension: 'Enter an extension of up to 8 digits.',
   invalidEmail: 'Enter an email like name@example.com.',
   invalidUrl: 'Enter a website like example.com.',
   invalidTimeZone: 'Enter a time zone like Europe/Lisbon.',

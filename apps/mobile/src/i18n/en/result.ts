@@ -7,10 +7,7 @@ export const result = {
   openPhoto: 'Open photo',
   photo: 'Your photo',
   photoMissing: 'This photo is no longer on this phone.',
-  assumedEnd: {
-    poster: 'Not on the poster. Assumed 1 hour.',
-    other: 'Not in the photo. Assumed 1 hour.',
-  },
+  assumedEnd: 'Not in the photo. Assumed 1 hour.',
   editor: {
     source: 'From your photo',
     previous: 'Previous',
@@ -19,7 +16,14 @@ export const result = {
     remove: 'Remove',
     useDate: 'Use this date',
   },
-  columns: { name: 'Name', description: 'Description', amount: 'Amount', price: 'Price' },
+  columns: {
+    name: 'Name',
+    description: 'Description',
+    amount: 'Amount',
+    price: 'Price',
+    extension: 'Extension',
+    label: 'Label',
+  },
   itemCount_one: '1 item',
   itemCount_other: '{{count}} items',
   password: {
@@ -32,8 +36,6 @@ export const result = {
   notices: {
     readOnPhone: 'Read on this phone',
     noQuotaUsed: "This didn't use a capture.",
-    medicineTitle: 'Check against the label.',
-    medicineMessage: 'A photo can be misread.',
   },
   kind: {
     button: 'Kind: {{kind}}',

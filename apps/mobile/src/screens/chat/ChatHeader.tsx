@@ -36,7 +36,7 @@ function SpeakerToggle(): ReactNode {
 export function ChatHeader({ capture }: { capture: Capture }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const kind = t(`kinds.${capture.kind}`);
+  const kind = t(`kinds.${capture.kind}.name`);
   return (
     <View style={styles.header}>
       <BackButton />

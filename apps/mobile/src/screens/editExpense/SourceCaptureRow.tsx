@@ -33,7 +33,7 @@ export function SourceCaptureRow({ captureId }: { captureId: string }): ReactNod
             {t('common.fromCapture')}
           </AppText>
           <AppText variant="bodyStrong">
-            {t(`kinds.${capture.kind}`)} · {day}, {time}
+            {t(`kinds.${capture.kind}.name`)} · {day}, {time}
           </AppText>
         </View>
         <Icon name="navArrowRight" size={18} color="textSecondary" />

@@ -65,7 +65,7 @@ function CaptureSummary({ capture }: { capture: CaptureEntry }): ReactNode {
   const styles = useStyles();
   const state = getPipelineState(capture);
   const action = findMainCompletedAction(capture);
-  const kindName = t(`kinds.${capture.kind}`);
+  const kindName = t(`kinds.${capture.kind}.name`);
   return (
     <>
       <CaptureThumbnail capture={capture} size={THUMBNAIL_SIZE} />

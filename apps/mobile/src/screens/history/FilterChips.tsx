@@ -5,16 +5,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { CaptureKind } from '@/api/generated';
 import { ChoicePill } from '@/components/ChoicePill';
 import type { HistoryFilter } from '@/domain/history';
-import { kindAppearance } from '@/theme/kindAppearance';
+import { i18n } from '@/i18n/i18n';
+import type { ToneName } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
+import { getKindAppearance } from '@/theme/kindAppearance';
 import { spacing } from '@/theme/metrics';
 
 type Scope = HistoryFilter['scope'];
 
-const SCOPE_APPEARANCE = {
-  ...kindAppearance,
-  all: {},
-  notes: { icon: 'notes', tone: 'amber' },
-} as const;
+function getScopeProps(scope: Scope): { label: string; icon?: IconName; tone?: ToneName } {
+  if (scope === 'all') return { label: i18n.t('history.all') };
+  if (scope === 'notes') return { label: i18n.t('history.notes'), icon: 'notes', tone: 'amber' };
+  return { label: i18n.t(`kinds.${scope}.name`), ...getKindAppearance(scope) };
+}
 
 type FilterChipsProps = {
   kinds: CaptureKind[];
@@ -39,8 +42,7 @@ export function FilterChips({ kinds, selectedScope, onSelect }: FilterChipsProps
       {[...scopes].map((scope) => (
         <ChoicePill
           key={scope}
-          {...SCOPE_APPEARANCE[scope]}
-          label={scope === 'all' || scope === 'notes' ? t(`history.${scope}`) : t(`kinds.${scope}`)}
+          {...getScopeProps(scope)}
           size="chip"
           isSelected={scope === selectedScope}
           onPress={() => onSelect(scope)}

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { useStackNavigation } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
-import { kindAppearance } from '@/theme/kindAppearance';
+import { getKindAppearance } from '@/theme/kindAppearance';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
@@ -19,7 +19,7 @@ export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNo
   const capture = useCapture(captureId, (storedCapture) => storedCapture);
   if (!capture) return null;
 
-  const { tone } = kindAppearance[capture.kind];
+  const { tone } = getKindAppearance(capture.kind);
   return (
     <ScalePressable
       onPress={() => navigation.navigate('Result', { captureId }, { pop: true })}
@@ -30,7 +30,7 @@ export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNo
         <AppText variant="caption" color={tone}>
           {t('common.fromCapture')}
         </AppText>
-        <AppText variant="bodyStrong">{t(`kinds.${capture.kind}`)}</AppText>
+        <AppText variant="bodyStrong">{t(`kinds.${capture.kind}.name`)}</AppText>
       </View>
       <Icon name="navArrowRight" color={tone} />
     </ScalePressable>

@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { ScalePressable } from '@/components/ScalePressable';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
-import { kindAppearance } from '@/theme/kindAppearance';
+import { getKindAppearance } from '@/theme/kindAppearance';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
@@ -40,8 +40,8 @@ export function KindSheet({ message, selectedKind, onSelect, onClose }: KindShee
             onPress={() => selectKind(kind)}
             style={[styles.option, kind === selectedKind && styles.selectedOption]}
           >
-            <IconTile {...kindAppearance[kind]} />
-            <AppText variant="chip">{t(`kinds.${kind}`)}</AppText>
+            <IconTile {...getKindAppearance(kind)} />
+            <AppText variant="chip">{t(`kinds.${kind}.name`)}</AppText>
           </ScalePressable>
         ))}
       </View>

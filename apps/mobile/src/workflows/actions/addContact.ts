@@ -5,6 +5,7 @@ import {
   planContactMerge,
 } from '@/domain/contact';
 import { getCardFields } from '@/domain/fields/cardValues';
+import { hasField } from '@/domain/kinds/kindDefinitions';
 import { splitPersonName } from '@/domain/personName';
 import { i18n } from '@/i18n/i18n';
 import type { Contacts } from '@/services/nativeApps';
@@ -31,7 +32,7 @@ export const addContactAction: ActionDefinition<ContactDetails> = {
     const { name, company, title, website, address, ...fields } = getCardFields(capture);
     const { phones = [], emails = [] } = fields;
     const isIdentifiable = Boolean(name ?? company ?? phones[0] ?? emails[0]);
-    if (capture.kind !== 'businessCard' || !isIdentifiable) return { missingFieldId: 'name' };
+    if (!hasField(capture.kind, 'phones') || !isIdentifiable) return { missingFieldId: 'name' };
     return {
       input: {
         ...splitPersonName(name ?? ''),

@@ -1,13 +1,14 @@
 /** A card's values as text, for the entries that have no field of their own for them. */
 import type { Capture } from '@/domain/capture';
 import { getCardTitle, getDisplayValue } from '@/domain/fields/cardValues';
-import { type FieldId, getFieldDescriptor, getKindDescriptors } from '@/domain/fields/descriptors';
+import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
 import { getListEntries } from '@/domain/fields/drafts';
+import { getKindDescriptors } from '@/domain/kinds/kindDefinitions';
 import { formatFieldValue } from '@/i18n/fieldText';
 import { i18n } from '@/i18n/i18n';
 
 export function getEntryTitle(capture: Capture): string {
-  return getCardTitle(capture) || i18n.t(`kinds.${capture.kind}`);
+  return getCardTitle(capture) || i18n.t(`kinds.${capture.kind}.name`);
 }
 
 /** Returns the ids of the fields below the card's title. */

@@ -1,6 +1,6 @@
 import type { CalendarEvent } from '@/domain/calendarEvent';
 import { getCardFields } from '@/domain/fields/cardValues';
-import { hasField } from '@/domain/fields/descriptors';
+import { hasField } from '@/domain/kinds/kindDefinitions';
 import { i18n } from '@/i18n/i18n';
 import type { ActionDefinition } from './actionDefinition';
 import { getEntryTitle, listLabelledLines } from './cardText';

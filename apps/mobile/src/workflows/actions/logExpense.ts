@@ -1,5 +1,6 @@
 import type { Expense } from '@/domain/expense';
 import { getCardFields } from '@/domain/fields/cardValues';
+import { hasField } from '@/domain/kinds/kindDefinitions';
 import { getDatePart, getMonthKey, getMonthPart } from '@/domain/localTime';
 import { formatDate, formatMoney, formatMonth } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
@@ -31,7 +32,7 @@ export const logExpenseAction: ActionDefinition<ExpenseInput> = {
   readInput(capture) {
     const { total, price, currency, date, category } = getCardFields(capture);
     const amount = total ?? price;
-    if (!amount) return { missingFieldId: capture.kind === 'receipt' ? 'total' : 'price' };
+    if (!amount) return { missingFieldId: hasField(capture.kind, 'total') ? 'total' : 'price' };
     if (!currency) return { missingFieldId: 'currency' };
     return {
       input: {

@@ -1,6 +1,6 @@
 import type { Capture } from '@/domain/capture';
 import { getCardFields } from '@/domain/fields/cardValues';
-import { getTitleFieldId, hasField } from '@/domain/fields/descriptors';
+import { getTitleFieldId, hasField } from '@/domain/kinds/kindDefinitions';
 import { listPlainLines } from '@/domain/markdown';
 import { i18n } from '@/i18n/i18n';
 import { getLanguageName } from '@/i18n/languageNames';
@@ -15,8 +15,8 @@ type TranslationInput = { blocks: string[]; targetLang: string };
 function listSourceTexts(capture: Capture): (string | null | undefined)[] {
   const { title, body, items = [] } = getCardFields(capture);
   // The recognized text of a Wi-Fi capture holds the password.
-  if (capture.kind === 'wifi') return [];
-  if (capture.kind === 'menu' && items.length > 0) {
+  if (hasField(capture.kind, 'password')) return [];
+  if (hasField(capture.kind, 'dishes') && items.length > 0) {
     return items.flatMap(({ name, description }) => [name, description]);
   }
   if (hasField(capture.kind, 'body')) return [title, ...listPlainLines(body ?? '')];

@@ -9,7 +9,7 @@ import { useRuntime } from '@/state/RuntimeContext';
 import { useCapture } from '@/state/useCapture';
 import { updateCapture } from '@/storage/captures';
 import type { ToneName } from '@/theme/colors';
-import { kindAppearance } from '@/theme/kindAppearance';
+import { getKindAppearance } from '@/theme/kindAppearance';
 
 type CardContextValue = { captureId: string; activePathStore: StoreApi<FieldPath | null> };
 
@@ -41,7 +41,7 @@ export function useCard<Selection>(select: (capture: Capture) => Selection): Sel
 }
 
 export function useCardTone(): ToneName {
-  return useCard(({ kind }) => kindAppearance[kind].tone) ?? 'neutral';
+  return useCard(({ kind }) => getKindAppearance(kind).tone) ?? 'neutral';
 }
 
 /** Returns `select` of the path of the value that is being edited. */

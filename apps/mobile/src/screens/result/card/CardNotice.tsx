@@ -2,24 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
+import { getKindText } from '@/i18n/kindText';
 import { useCard } from './CardContext';
 
 export function CardNotice(): ReactNode {
   const { t } = useTranslation();
-  const isMedicine = useCard(({ kind }) => kind === 'medicine');
+  const caution = useCard(({ kind }) => getKindText(kind).caution ?? null);
   const wasReadOnPhone = useCard(
     ({ fields, countedMonthKey }) => fields !== null && countedMonthKey === null,
   );
 
-  if (isMedicine) {
-    return (
-      <Notice
-        icon="warningCircle"
-        title={t('result.notices.medicineTitle')}
-        message={t('result.notices.medicineMessage')}
-      />
-    );
-  }
+  if (caution) return <Notice icon="warningCircle" {...caution} />;
   if (!wasReadOnPhone) return null;
   return (
     <Notice

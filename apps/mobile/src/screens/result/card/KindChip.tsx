@@ -14,7 +14,7 @@ import { showToast } from '@/components/toast/toastStore';
 import { getErrorMessage } from '@/i18n/apiErrorText';
 import { useStackNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/state/RuntimeContext';
-import { kindAppearance } from '@/theme/kindAppearance';
+import { getKindAppearance } from '@/theme/kindAppearance';
 import { getHitSlop, radii } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { changeKind } from '@/workflows/capture/changeKind';
@@ -32,7 +32,7 @@ export function KindChip({ kind }: { kind: CaptureKind }): ReactNode {
   const { setActivePath } = useCardEditor();
   const isCounted = useCard(({ countedMonthKey }) => countedMonthKey !== null);
   const [isPickingKind, setIsPickingKind] = useState(false);
-  const { icon, tone } = kindAppearance[kind];
+  const { icon, tone } = getKindAppearance(kind);
   const backgroundColor = useColors().tones[tone].tint;
 
   const change = useMutation({
@@ -60,7 +60,7 @@ export function KindChip({ kind }: { kind: CaptureKind }): ReactNode {
   return (
     <>
       <ScalePressable
-        aria-label={t('result.kind.button', { kind: t(`kinds.${kind}`) })}
+        aria-label={t('result.kind.button', { kind: t(`kinds.${kind}.name`) })}
         aria-busy={change.isPending}
         disabled={change.isPending}
         hitSlop={getHitSlop(CHIP_HEIGHT)}
@@ -73,7 +73,7 @@ export function KindChip({ kind }: { kind: CaptureKind }): ReactNode {
           <Icon name={icon} size={18} color={tone} />
         )}
         <AppText variant="chip" color={tone}>
-          {t(`kinds.${change.isPending ? change.variables.newKind : kind}`)}
+          {t(`kinds.${change.isPending ? change.variables.newKind : kind}.name`)}
         </AppText>
         <Icon name="navArrowDown" size={16} color={tone} strokeWidth={2.2} />
       </ScalePressable>

@@ -14,11 +14,11 @@ import { EditorToolbar } from '../editor/EditorToolbar';
 import { FieldGroup } from '../fields/FieldGroup';
 import { TitleField } from '../fields/TitleField';
 import { ValueField } from '../fields/ValueField';
+import { KindPanel } from '../panels/KindPanel';
 import { useCaptureId, useCard } from './CardContext';
 import { CardNotice } from './CardNotice';
 import { CardScrollView } from './CardScrollView';
 import { KindChip } from './KindChip';
-import { SubjectPanel } from './SubjectPanel';
 import { TranslationCard } from './TranslationCard';
 
 export function ResultCard(): ReactNode {
@@ -43,7 +43,7 @@ export function ResultCard(): ReactNode {
       }
     >
       <CardScrollView key={kind}>
-        <SubjectPanel />
+        <KindPanel kind={kind} />
         <TitleField kind={kind} />
         <TranslationCard />
         <FieldGroup kind={kind} />

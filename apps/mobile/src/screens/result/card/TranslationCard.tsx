@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import type { Capture, Translation } from '@/domain/capture';
 import { getCardFields } from '@/domain/fields/cardValues';
+import { hasField } from '@/domain/kinds/kindDefinitions';
 import { getLanguageName } from '@/i18n/languageNames';
 import { spacing } from '@/theme/metrics';
 import { useCard, useCardTone } from './CardContext';
@@ -15,7 +16,7 @@ import { useCard, useCardTone } from './CardContext';
 /** Leaves out the unchanged blocks, and those that a menu shows in the rows of its dishes. */
 function getVisibleTranslation(capture: Capture): Translation | null {
   if (!capture.translation) return null;
-  const dishes = capture.kind === 'menu' ? (getCardFields(capture).items ?? []) : [];
+  const dishes = hasField(capture.kind, 'dishes') ? (getCardFields(capture).items ?? []) : [];
   const dishTexts = dishes.flatMap(({ name, description }) => [name, description]);
   const blocks = capture.translation.blocks.filter(
     ({ source, target }) => source !== target && !dishTexts.includes(source),

@@ -21,6 +21,7 @@ export const INPUT_OPTIONS: Record<TextFormat, TextInputProps> = {
   code: { ...SINGLE_LINE, autoCapitalize: 'characters' },
   amount: { inputMode: 'decimal' },
   phone: { inputMode: 'tel' },
+  extension: { inputMode: 'numeric' },
   email: { ...SINGLE_LINE, inputMode: 'email' },
   url: { ...SINGLE_LINE, inputMode: 'url' },
   ssid: SINGLE_LINE,

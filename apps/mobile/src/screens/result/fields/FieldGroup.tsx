@@ -4,14 +4,10 @@ import type { CaptureKind } from '@/api/generated';
 import { Card, DividedList } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { SwitchRow } from '@/components/SwitchRow';
-import {
-  type FieldDescriptor,
-  type FieldId,
-  getKindDescriptors,
-  hasField,
-} from '@/domain/fields/descriptors';
+import type { FieldDescriptor, FieldId } from '@/domain/fields/descriptors';
 import { isSwitchOn } from '@/domain/fields/drafts';
 import { setFieldDraft } from '@/domain/fields/editing';
+import { getKindDescriptors, hasField } from '@/domain/kinds/kindDefinitions';
 import { getFieldLabel } from '@/i18n/fieldText';
 import { useCard, useCardEditor, useCardTone } from '../card/CardContext';
 import { FIELD_ICONS } from './fieldIcons';
@@ -50,6 +46,7 @@ function Field({ descriptor }: { descriptor: FieldDescriptor }): ReactNode {
     case 'switch':
       return <SwitchField fieldId={fieldId} />;
     case 'list':
+    case 'phoneList':
       return <ListField fieldId={fieldId} />;
     case 'table':
       return <TableField fieldId={fieldId} columns={descriptor.columns} />;

@@ -4,6 +4,7 @@ import type { IconName } from '@/theme/icons';
 export const FIELD_ICONS: Record<FieldId, IconName> = {
   address: 'mapPin',
   allDay: 'hourglass',
+  boardingTime: 'clock',
   body: 'alignLeft',
   bookingReference: 'hashtag',
   category: 'label',
@@ -11,6 +12,7 @@ export const FIELD_ICONS: Record<FieldId, IconName> = {
   currency: 'coins',
   date: 'calendar',
   destination: 'mapPin',
+  destinationTimeZone: 'globe',
   dishes: 'cutlery',
   dueAt: 'bell',
   emails: 'mail',
@@ -40,5 +42,6 @@ export const FIELD_ICONS: Record<FieldId, IconName> = {
   timeZone: 'globe',
   title: 'text',
   total: 'coins',
+  warnings: 'warningCircle',
   website: 'link',
 };

@@ -6,6 +6,7 @@ import { getAssumedEnd } from '@/domain/fields/pickerValue';
 import { formatFieldValue, getFieldLabel } from '@/i18n/fieldText';
 import { formatDateTime } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
+import { getKindText } from '@/i18n/kindText';
 import { useCard } from '../card/CardContext';
 
 type ValueDisplay = { value: string; isGuess: boolean; hint?: string; error?: string };
@@ -13,7 +14,7 @@ type ValueDisplay = { value: string; isGuess: boolean; hint?: string; error?: st
 function getValueDisplay(capture: Capture, path: FieldPath): ValueDisplay {
   const isGuess = isUnconfirmedGuess(capture, path);
   if (path.fieldId === 'end' && isEndAssumed(capture)) {
-    const hint = i18n.t(`result.assumedEnd.${capture.kind === 'poster' ? 'poster' : 'other'}`);
+    const hint = getKindText(capture.kind).assumedEnd ?? i18n.t('result.assumedEnd');
     const value = formatDateTime(getAssumedEnd(capture));
     return { value, isGuess, hint: isGuess ? hint : undefined };
   }

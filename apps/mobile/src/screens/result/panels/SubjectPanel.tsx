@@ -12,8 +12,7 @@ import { fitSize } from '@/domain/imageGeometry';
 import { useStackNavigation } from '@/navigation/routes';
 import { radii, shadows, spacing } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
-import { useCaptureId, useCard, useCardTone } from './CardContext';
-import { getHighlight, Highlight } from './Highlight';
+import { useCaptureId, useCard, useCardTone } from '../card/CardContext';
 
 const OUTLINE_WIDTH = 4;
 const MIN_PANEL_HEIGHT = { regular: 175, withHighlight: 208, shortScreen: 148 };
@@ -71,15 +70,16 @@ function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
   );
 }
 
-export function SubjectPanel(): ReactNode {
+/** The photo on the kind's tint, with `children` to its left. */
+export function SubjectPanel({ children }: { children?: ReactNode }): ReactNode {
   const styles = useStyles();
   const backgroundColor = useColors().tones[useCardTone()].tint;
-  const hasHighlight = useCard((capture) => getHighlight(capture) !== null);
+  const hasHighlight = children !== undefined;
   const tallScreenLayout = hasHighlight ? 'withHighlight' : 'regular';
   const minHeight = MIN_PANEL_HEIGHT[useIsShortScreen() ? 'shortScreen' : tallScreenLayout];
   return (
     <View style={[styles.panel, { backgroundColor, minHeight }]}>
-      <Highlight />
+      {children}
       <Subject tilt={hasHighlight ? '5deg' : '-4deg'} />
     </View>
   );

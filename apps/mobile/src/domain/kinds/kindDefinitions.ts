@@ -1,0 +1,129 @@
+/** Everything that the app decides by a capture's kind. A kind's strings are in i18n/en/kinds.ts. */
+import type { CaptureKind } from '@/api/generated';
+import { type FieldDescriptor, type FieldId, getFieldDescriptor } from '../fields/descriptors';
+import type { KindFieldId, UnlistedApiFields } from './schemaCheck';
+
+/** The component at the top of the card, named for the fact that it shows beside the photo. */
+export type PanelName = 'photo' | 'amount' | 'day' | 'route';
+
+type KindDefinition<Id extends FieldId = FieldId> = {
+  /** In display order. The first field is the card's title. */
+  fieldIds: readonly [Id, ...Id[]];
+  /** Names the card while its first field is empty. */
+  fallbackTitleFieldId?: Id;
+  panel: PanelName;
+  /** The names of an icon and a tone of the theme, which `getKindAppearance` type-checks. */
+  appearance: { icon: string; tone: string };
+};
+
+const EVENT_FIELD_IDS = [
+  'title',
+  'start',
+  'end',
+  'allDay',
+  'location',
+  'notes',
+  'timeZone',
+] as const;
+const DOCUMENT_FIELD_IDS = ['title', 'body'] as const;
+
+const DEFINITIONS = {
+  businessCard: {
+    fieldIds: ['name', 'company', 'jobTitle', 'phones', 'emails', 'website', 'address'],
+    fallbackTitleFieldId: 'company',
+    panel: 'photo',
+    appearance: { icon: 'userSquare', tone: 'violet' },
+  },
+  receipt: {
+    fieldIds: ['merchant', 'total', 'currency', 'date', 'tax', 'category', 'items'],
+    panel: 'amount',
+    appearance: { icon: 'journalPage', tone: 'green' },
+  },
+  poster: {
+    fieldIds: EVENT_FIELD_IDS,
+    panel: 'day',
+    appearance: { icon: 'calendar', tone: 'pink' },
+  },
+  chatScreenshot: {
+    fieldIds: EVENT_FIELD_IDS,
+    panel: 'day',
+    appearance: { icon: 'chatLines', tone: 'pink' },
+  },
+  boardingPass: {
+    fieldIds: [
+      'title',
+      'flightNumber',
+      'origin',
+      'destination',
+      'boardingTime',
+      'start',
+      'timeZone',
+      'end',
+      'destinationTimeZone',
+      'seat',
+      'gate',
+      'bookingReference',
+      'allDay',
+      'location',
+      'notes',
+    ],
+    panel: 'route',
+    appearance: { icon: 'airplane', tone: 'pink' },
+  },
+  menu: {
+    fieldIds: ['title', 'dishes', 'currency'],
+    panel: 'photo',
+    appearance: { icon: 'cutlery', tone: 'blue' },
+  },
+  sign: {
+    fieldIds: DOCUMENT_FIELD_IDS,
+    panel: 'photo',
+    appearance: { icon: 'infoCircle', tone: 'blue' },
+  },
+  medicine: {
+    fieldIds: ['name', 'strength', 'instructions', 'warnings', 'expiryDate'],
+    panel: 'photo',
+    appearance: { icon: 'pharmacyCrossCircle', tone: 'terracotta' },
+  },
+  document: {
+    fieldIds: DOCUMENT_FIELD_IDS,
+    panel: 'photo',
+    appearance: { icon: 'page', tone: 'amber' },
+  },
+  whiteboard: {
+    fieldIds: DOCUMENT_FIELD_IDS,
+    panel: 'photo',
+    appearance: { icon: 'presentation', tone: 'amber' },
+  },
+  wifi: {
+    fieldIds: ['ssid', 'password', 'security', 'isHidden', 'isWpa3'],
+    panel: 'photo',
+    appearance: { icon: 'wifi', tone: 'blue' },
+  },
+  other: {
+    fieldIds: ['title', 'price', 'currency', 'body'],
+    panel: 'amount',
+    appearance: { icon: 'label', tone: 'neutral' },
+  },
+} as const satisfies { [Kind in CaptureKind]: KindDefinition<KindFieldId<Kind>> };
+
+export const KIND_DEFINITIONS = DEFINITIONS satisfies {
+  [Kind in CaptureKind]: UnlistedApiFields<Kind, (typeof DEFINITIONS)[Kind]['fieldIds'][number]>;
+};
+
+export function getKindDefinition(kind: CaptureKind): KindDefinition {
+  return KIND_DEFINITIONS[kind];
+}
+
+/** Returns the fields that the API has for `kind`. `dueAt` exists only on the phone. */
+export function getKindDescriptors(kind: CaptureKind): FieldDescriptor[] {
+  return getKindDefinition(kind).fieldIds.map(getFieldDescriptor);
+}
+
+export function getTitleFieldId(kind: CaptureKind): FieldId {
+  return getKindDefinition(kind).fieldIds[0];
+}
+
+export function hasField(kind: CaptureKind, fieldId: FieldId): boolean {
+  return getKindDefinition(kind).fieldIds.includes(fieldId);
+}

@@ -1,0 +1,55 @@
+import type { CaptureKind } from '@/api/generated';
+
+export type KindText = {
+  name: string;
+  chatSuggestions: string[];
+  /** Shown on every card of the kind. */
+  caution?: { title: string; message: string };
+  /** Replaces `result.assumedEnd`. */
+  assumedEnd?: string;
+};
+
+const EVENT_SUGGESTIONS = ['When does it start?', 'Where is it?'];
+const TEXT_SUGGESTIONS = ['What does it say?', 'Which dates are mentioned?'];
+
+export const kinds: Record<CaptureKind, KindText> = {
+  businessCard: {
+    name: 'Business card',
+    chatSuggestions: ["What's the phone number?", 'Where do they work?'],
+  },
+  receipt: {
+    name: 'Receipt',
+    chatSuggestions: ["What's a 15% tip?", 'Split it between 3', 'What did I buy?'],
+  },
+  poster: {
+    name: 'Poster',
+    chatSuggestions: EVENT_SUGGESTIONS,
+    assumedEnd: 'Not on the poster. Assumed 1 hour.',
+  },
+  chatScreenshot: { name: 'Chat screenshot', chatSuggestions: EVENT_SUGGESTIONS },
+  boardingPass: {
+    name: 'Boarding pass',
+    chatSuggestions: ["What's my seat?", 'Which gate?', 'When does it leave?'],
+  },
+  menu: {
+    name: 'Menu',
+    chatSuggestions: [
+      'Which dishes are vegetarian?',
+      "What's cheapest?",
+      'Anything without dairy?',
+    ],
+  },
+  sign: { name: 'Sign', chatSuggestions: TEXT_SUGGESTIONS },
+  medicine: {
+    name: 'Medicine',
+    chatSuggestions: ['How do I take it?', 'When does it expire?'],
+    caution: { title: 'Check against the label.', message: 'A photo can be misread.' },
+  },
+  document: { name: 'Document', chatSuggestions: TEXT_SUGGESTIONS },
+  whiteboard: { name: 'Whiteboard', chatSuggestions: TEXT_SUGGESTIONS },
+  wifi: {
+    name: 'Wi-Fi',
+    chatSuggestions: ["What's the network name?", 'What security does it use?'],
+  },
+  other: { name: 'Price or label', chatSuggestions: ['How much is it?', 'What does it say?'] },
+};
