@@ -2,6 +2,7 @@
 import { zEmailAddress, zPhoneDetails, zPhoneNumber } from '@/api/generated/zod.gen';
 import { parseAmount } from '../money';
 import type { ParseResult } from '../parseResult';
+import { toWebUrl } from '../webAddress';
 import type { TextFormat } from './descriptors';
 
 const MAX_SSID_BYTES = 32;
@@ -39,7 +40,7 @@ function parseEmailAddress(text: string): ParseResult {
 
 function parseWebAddress(text: string): ParseResult {
   const value = text.trim().replace(/\s*\.\s*/g, '.');
-  return /^\S+\.\S{2,}$/.test(value) ? { value } : { error: 'invalidUrl' };
+  return toWebUrl(value) ? { value } : { error: 'invalidUrl' };
 }
 
 function parseSsid(text: string): ParseResult {
