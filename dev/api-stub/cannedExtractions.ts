@@ -14,7 +14,7 @@ const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
       company: 'Fernhill Studio',
       title: 'Creative Director',
       phones: ['+1 415-555-0142'],
-      phoneDetails: [],
+      phoneDetails: [{ number: '+1 415-555-0142', label: null, extension: null }],
       emails: ['maya.lind@example.com'],
       website: 'fernhill.example.com',
       address: '18 Alder Lane, Oakland',

@@ -60,6 +60,7 @@ const FIELD_DEFINITIONS = {
   flightNumber: { type: 'text', format: 'code' },
   gate: { type: 'text', format: 'code' },
   instructions: { type: 'text', format: 'paragraph' },
+  isEnterprise: { type: 'switch' },
   isHidden: { type: 'switch' },
   isWpa3: { type: 'switch' },
   items: {

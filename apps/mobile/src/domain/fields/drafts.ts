@@ -2,12 +2,7 @@
 import type { Capture } from '../capture';
 import { getKindDescriptors, hasField } from '../kinds/kindDefinitions';
 import { addWallClockDuration, getDatePart, getWallClockDurationMs } from '../localTime';
-import {
-  type FieldDraft,
-  type FieldId,
-  getFieldDescriptor,
-  type ListEntry,
-} from './descriptors';
+import { type FieldDraft, type FieldId, getFieldDescriptor, type ListEntry } from './descriptors';
 import type { FieldPath } from './fieldPath';
 
 export type CardSource = Pick<Capture, 'kind' | 'fields' | 'edits'>;
@@ -32,7 +27,7 @@ function listExtractedPhones({ fields }: CardSource): ExtractedEntry[] {
   const { phones = [], phoneDetails = [] } = fields && 'phones' in fields ? fields : {};
   return phones.map((value) => {
     const details = phoneDetails.find(({ number }) => number === value);
-    return { value, label: details?.label, extension: details?.extension };
+    return { value, label: details?.label ?? null, extension: details?.extension ?? null };
   });
 }
 

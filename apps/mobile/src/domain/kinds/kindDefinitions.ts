@@ -96,7 +96,7 @@ const DEFINITIONS = {
     appearance: { icon: 'presentation', tone: 'amber' },
   },
   wifi: {
-    fieldIds: ['ssid', 'password', 'security', 'isHidden', 'isWpa3'],
+    fieldIds: ['ssid', 'password', 'security', 'isHidden', 'isWpa3', 'isEnterprise'],
     panel: 'photo',
     appearance: { icon: 'wifi', tone: 'blue' },
   },

@@ -18,6 +18,7 @@ export const fields = {
   flightNumber: { label: 'Flight', add: 'Add flight number' },
   gate: { label: 'Gate', add: 'Add gate' },
   instructions: { label: 'Directions', add: 'Add directions' },
+  isEnterprise: { label: 'Needs a user name', add: 'Needs a user name' },
   isHidden: { label: 'Hidden network', add: 'Hidden network' },
   isWpa3: { label: 'WPA3 only', add: 'WPA3 only' },
   items: { label: 'Items', add: 'Add item' },

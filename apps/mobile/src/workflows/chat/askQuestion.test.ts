@@ -140,6 +140,7 @@ describe('a Wi-Fi password', () => {
       security: 'WPA',
       isHidden: false,
       isWpa3: false,
+      isEnterprise: false,
     });
     expect(recognizedText).toBe('');
   });

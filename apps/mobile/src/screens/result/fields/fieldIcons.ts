@@ -21,6 +21,7 @@ export const FIELD_ICONS: Record<FieldId, IconName> = {
   flightNumber: 'airplane',
   gate: 'logIn',
   instructions: 'alignLeft',
+  isEnterprise: 'userSquare',
   isHidden: 'eyeClosed',
   isWpa3: 'shieldCheck',
   items: 'list',
