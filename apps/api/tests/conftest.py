@@ -2,6 +2,7 @@ from contextlib import ExitStack
 from pathlib import Path
 from uuid import uuid4
 
+import numpy as np
 import pytest
 from fastapi.testclient import TestClient
 
@@ -68,3 +69,8 @@ def read_sample():
 @pytest.fixture(scope="session")
 def question_samples(read_sample):
     return decode_audio(read_sample("question-vegetarian.wav"))
+
+
+@pytest.fixture(scope="session")
+def two_questions(question_samples):
+    return np.concatenate([question_samples, np.zeros(20 * 16_000, np.int16), question_samples])

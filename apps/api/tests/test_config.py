@@ -57,6 +57,7 @@ def test_a_weak_secret_is_refused_without_being_printed(get_refusal, secret):
         ("MODEL_BASE_URL", "http://models.test/v1", "MODEL_NAME"),
         ("MODEL_NAME", "vision-model", "MODEL_BASE_URL"),
         ("MODEL_API_KEY", "model-key", "MODEL_BASE_URL and MODEL_NAME"),
+        ("CHAT_API_KEY", "model-key", "CHAT_BASE_URL and CHAT_MODEL_NAME"),
         ("TRANSCRIPTION_BASE_URL", "http://models.test/v1", "TRANSCRIPTION_MODEL_NAME"),
         ("TRANSCRIPTION_MODEL_NAME", "speech-model", "TRANSCRIPTION_BASE_URL"),
     ],

@@ -4,6 +4,7 @@ import json
 import os
 import sys
 from contextlib import ExitStack
+from dataclasses import replace
 from io import BytesIO
 from unittest.mock import Mock
 from uuid import uuid4
@@ -61,10 +62,10 @@ REJECTED_REQUESTS = [
     ("/transcribe", build_upload("audio", PADDING, locale=SENTINEL), 422),
 ]
 ENGINE_METHODS = {
-    "/extract": ("extraction_engine", "extract_candidates"),
-    "/translate": ("translation_engine", "get_target_languages"),
-    "/chat": ("chat_engine", "answer_question"),
-    "/transcribe": ("transcription_engine", "transcribe_speech"),
+    "/extract": ("extraction", "extract_candidates"),
+    "/translate": ("translation", "get_target_languages"),
+    "/chat": ("chat", "answer_question"),
+    "/transcribe": ("transcription", "transcribe_speech"),
 }
 
 
@@ -174,9 +175,9 @@ def test_exceptions_that_quote_the_input_leave_no_trace(
 ):
     app, client = start_server()
 
-    for path, (engine_name, method_name) in ENGINE_METHODS.items():
+    for path, (job, method_name) in ENGINE_METHODS.items():
         failing_engine = Mock(**{f"{method_name}.side_effect": ValueError(SENTINEL)})
-        setattr(app.state, engine_name, failing_engine)
+        app.state.engines = replace(app.state.engines, **{job: failing_engine})
         assert_no_trace(client, path, valid_requests[path], 500)
 
 

@@ -1,8 +1,11 @@
+from threading import Event
+
 import pytest
 from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.config import Config
 from alembic.migration import MigrationContext
+from sqlalchemy import event
 
 from inkhop_api.database import Base
 from scripts.prepare_database import ALEMBIC_CONFIG_PATH, prepare_database
@@ -50,6 +53,20 @@ def test_a_blocked_statement_times_out(start_client, scratch_database_url, scrat
         response = client.get("/languages")
 
     assert response.status_code == 503
+
+
+@pytest.mark.parametrize("path", ["/languages", "/health/ready"])
+def test_a_database_that_never_answers_asks_for_a_retry(start_client, path):
+    client = start_client()
+    recovery_event = Event()
+    event.listen(
+        client.app.state.database, "before_cursor_execute", lambda *_: recovery_event.wait(60)
+    )
+
+    response = client.get(path)
+    recovery_event.set()
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
 
 
 def test_a_server_is_not_ready_before_the_migrations(

@@ -2,6 +2,8 @@ from unittest.mock import Mock
 
 import pytest
 
+from inkhop_api.engines import get_engines
+
 ORIGIN = "https://preview.test"
 OVERSIZED_CONTENT = bytes(5 * 1024 * 1024 + 1)
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -39,7 +41,7 @@ def test_a_browser_can_read_every_error(browser_client, path, arguments, expecte
 
 def test_a_browser_can_read_an_unexpected_failure(browser_client):
     engine = Mock(get_target_languages=Mock(side_effect=RuntimeError))
-    browser_client.app.state.translation_engine = engine
+    browser_client.app.dependency_overrides[get_engines] = lambda: Mock(translation=engine)
 
     response = browser_client.get("/languages")
 

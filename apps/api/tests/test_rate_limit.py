@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from inkhop_api.rate_limit.counters import delete_expired_counters
-from inkhop_api.rate_limit.dependency import normalize_client_address
+from inkhop_api.rate_limit.routing import normalize_client_address
 
 EXPIRE_COUNTERS = "UPDATE rate_limit_counters SET expires_at = now()"
 
@@ -89,7 +89,8 @@ def test_the_cleanup_deletes_expired_counters_only(limited_client, scratch_conne
     scratch_connection.execute(EXPIRE_COUNTERS)
     limited_client.post("/chat")
 
-    delete_expired_counters(limited_client.app.state.database)
+    with limited_client.app.state.database.connect() as connection:
+        delete_expired_counters(connection)
 
     rows = scratch_connection.execute("SELECT expires_at > now() FROM rate_limit_counters")
     assert rows.fetchall() == [(True,), (True,)]

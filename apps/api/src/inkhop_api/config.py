@@ -2,7 +2,7 @@
 
 import re
 import sys
-from typing import Annotated, Literal, NoReturn, Self, TypeVar
+from typing import Annotated, Literal, NamedTuple, NoReturn, Self, TypeVar, get_args
 
 from pydantic import (
     BeforeValidator,
@@ -25,14 +25,11 @@ PLACEHOLDER_PATTERN = re.compile("change|replace|placeholder|example|your.?secre
 # Uvicorn restarts a worker that exits with any other code.
 STARTUP_FAILURE_EXIT_CODE = 3
 
-# A setting on the left has no effect without those on the right.
-SETTING_DEPENDENCIES = {
-    "model_base_url": ["model_name"],
-    "model_name": ["model_base_url"],
-    "model_api_key": ["model_base_url", "model_name"],
-    "transcription_base_url": ["transcription_model_name"],
-    "transcription_model_name": ["transcription_base_url"],
-    "transcription_api_key": ["transcription_base_url", "transcription_model_name"],
+Job = Literal["extraction", "translation", "chat", "transcription"]
+# The settings that make up each ModelServer, in the order of its attributes.
+SERVER_SETTING_NAMES = {
+    "default": ("model_base_url", "model_name", "model_api_key"),
+    **{job: (f"{job}_base_url", f"{job}_model_name", f"{job}_api_key") for job in get_args(Job)},
 }
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -44,6 +41,12 @@ def split_comma_separated(value: object) -> object:
 
 
 CommaSeparated = Annotated[tuple[EntryT, ...], NoDecode, BeforeValidator(split_comma_separated)]
+
+
+class ModelServer(NamedTuple):
+    base_url: HttpUrl
+    model_name: str
+    api_key: SecretStr | None
 
 
 class DatabaseSettings(BaseSettings):
@@ -77,6 +80,15 @@ class Settings(DatabaseSettings):
     model_name: str | None = None
     model_api_key: SecretStr | None = None
     model_languages: CommaSeparated[LanguageCode] = DEFAULT_MODEL_LANGUAGES
+    extraction_base_url: HttpUrl | None = None
+    extraction_model_name: str | None = None
+    extraction_api_key: SecretStr | None = None
+    translation_base_url: HttpUrl | None = None
+    translation_model_name: str | None = None
+    translation_api_key: SecretStr | None = None
+    chat_base_url: HttpUrl | None = None
+    chat_model_name: str | None = None
+    chat_api_key: SecretStr | None = None
     transcription_base_url: HttpUrl | None = None
     transcription_model_name: str | None = None
     transcription_api_key: SecretStr | None = None
@@ -97,12 +109,22 @@ class Settings(DatabaseSettings):
         return secret
 
     @model_validator(mode="after")
-    def validate_dependencies(self) -> Self:
-        for name, required_names in SETTING_DEPENDENCIES.items():
-            missing_names = [other.upper() for other in required_names if not getattr(self, other)]
-            if getattr(self, name) and missing_names:
-                raise ValueError(f"{name.upper()} is set without {' and '.join(missing_names)}")
+    def validate_model_servers(self) -> Self:
+        for names in SERVER_SETTING_NAMES.values():
+            set_names = [name.upper() for name in names if getattr(self, name)]
+            # Only the API key is optional.
+            missing_names = [name.upper() for name in names[:-1] if not getattr(self, name)]
+            if set_names and missing_names:
+                raise ValueError(f"{set_names[0]} is set without {' and '.join(missing_names)}")
         return self
+
+    def get_model_server(self, job: Job) -> ModelServer | None:
+        """Return the server for `job`. The default server's model does not take audio."""
+        for prefix in [job] if job == "transcription" else [job, "default"]:
+            server = ModelServer(*(getattr(self, name) for name in SERVER_SETTING_NAMES[prefix]))
+            if server.base_url:
+                return server
+        return None
 
 
 def abort_startup(message: str) -> NoReturn:

@@ -1,9 +1,10 @@
 """The PostgreSQL engine. The database holds rate-limit counters only."""
 
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
+from typing import TypeVar
 
+import anyio
 from sqlalchemy import URL, Connection, Engine, create_engine, exc, make_url
 from sqlalchemy.orm import DeclarativeBase
 
@@ -11,6 +12,8 @@ from inkhop_api.errors import ServiceUnavailableError
 
 DATABASE_TIMEOUT_SECONDS = 2
 RETRY_AFTER_SECONDS = 5
+
+ResultT = TypeVar("ResultT")
 
 logger = logging.getLogger(__name__)
 
@@ -39,13 +42,18 @@ def create_database_engine(database_url: str) -> Engine:
     )
 
 
-@contextmanager
-def open_connection(database: Engine) -> Iterator[Connection]:
-    """Yield a connection, and raise ServiceUnavailableError when `database` fails."""
-    try:
+async def run_queries(database: Engine, queries: Callable[[Connection], ResultT]) -> ResultT:
+    """Run `queries` in a thread. Raise ServiceUnavailableError if `database` fails or stalls."""
+
+    def run_on_connection() -> ResultT:
         with database.connect() as connection:
-            yield connection
-    except (exc.DBAPIError, exc.TimeoutError) as error:
+            return queries(connection)
+
+    try:
+        # The driver's timeouts miss a peer that acknowledges packets and never answers.
+        with anyio.fail_after(DATABASE_TIMEOUT_SECONDS):
+            return await anyio.to_thread.run_sync(run_on_connection, abandon_on_cancel=True)
+    except (exc.DBAPIError, exc.TimeoutError, TimeoutError) as error:
         logger.warning("database failure: %s", type(error.__cause__ or error).__name__)
         raise ServiceUnavailableError(
             "database_unavailable",

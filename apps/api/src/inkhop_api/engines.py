@@ -2,41 +2,72 @@
 
 from collections.abc import AsyncIterator, Callable
 from contextlib import AsyncExitStack, asynccontextmanager
-from functools import cache
+from dataclasses import dataclass
+from functools import cache, partial
+from typing import Annotated, TypeVar
 
-from starlette.datastructures import State
+from fastapi import Depends, Request
 
 from inkhop_api.chat.builtin_engine import BuiltinChatEngine
 from inkhop_api.chat.engine import ChatEngine
-from inkhop_api.config import Settings
+from inkhop_api.config import Job, Settings
 from inkhop_api.extraction.builtin_engine import BuiltinExtractionEngine
 from inkhop_api.extraction.engine import ExtractionEngine
+from inkhop_api.model_server.chat import ModelChatEngine
+from inkhop_api.model_server.client import ModelClient, open_model_client
+from inkhop_api.model_server.extraction import ModelExtractionEngine
+from inkhop_api.model_server.transcription import ModelTranscriptionEngine
+from inkhop_api.model_server.translation import ModelTranslationEngine
 from inkhop_api.transcription.builtin_engine import BuiltinTranscriptionEngine
 from inkhop_api.transcription.engine import TranscriptionEngine
 from inkhop_api.translation.builtin_engine import BuiltinTranslationEngine
 from inkhop_api.translation.engine import TranslationEngine
 
+EngineT = TypeVar("EngineT")
+
 # A built-in engine holds large models and takes no settings, so a process loads each one once.
 load_builtin_extraction_engine: Callable[[], ExtractionEngine] = cache(BuiltinExtractionEngine)
 load_builtin_translation_engine: Callable[[], TranslationEngine] = cache(BuiltinTranslationEngine)
-load_builtin_chat_engine: Callable[[], ChatEngine] = cache(BuiltinChatEngine)
-load_builtin_speech_engine: Callable[[], TranscriptionEngine] = cache(BuiltinTranscriptionEngine)
+
+
+@dataclass(frozen=True)
+class Engines:
+    extraction: ExtractionEngine
+    translation: TranslationEngine
+    chat: ChatEngine
+    transcription: TranscriptionEngine
 
 
 @asynccontextmanager
-async def attach_engines(state: State, settings: Settings) -> AsyncIterator[None]:
-    """Store each job's engine in `state`, where the routes read it."""
-    if not settings.model_base_url:
-        state.extraction_engine = load_builtin_extraction_engine()
-        state.translation_engine = load_builtin_translation_engine()
-        state.chat_engine = load_builtin_chat_engine()
-    if not settings.transcription_base_url:
-        state.transcription_engine = load_builtin_speech_engine()
+async def open_engines(settings: Settings) -> AsyncIterator[Engines]:
+    async def open_engine(
+        job: Job,
+        create_builtin_engine: Callable[[], EngineT],
+        create_model_engine: Callable[[ModelClient], EngineT],
+    ) -> EngineT:
+        if server := settings.get_model_server(job):
+            client = await exit_stack.enter_async_context(open_model_client(server))
+            return create_model_engine(client)
+        return create_builtin_engine()
 
     async with AsyncExitStack() as exit_stack:
-        if settings.model_base_url or settings.transcription_base_url:
-            # Importing the openai package takes memory that most servers have no use for.
-            from inkhop_api.model_server.engines import attach_model_engines
+        yield Engines(
+            await open_engine("extraction", load_builtin_extraction_engine, ModelExtractionEngine),
+            await open_engine(
+                "translation",
+                load_builtin_translation_engine,
+                partial(ModelTranslationEngine, target_languages=settings.model_languages),
+            ),
+            await open_engine("chat", BuiltinChatEngine, ModelChatEngine),
+            await open_engine(
+                "transcription", BuiltinTranscriptionEngine, ModelTranscriptionEngine
+            ),
+        )
 
-            await exit_stack.enter_async_context(attach_model_engines(state, settings))
-        yield
+
+async def get_engines(request: Request) -> Engines:
+    engines: Engines = request.app.state.engines
+    return engines
+
+
+EnginesDependency = Annotated[Engines, Depends(get_engines)]

@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter, Request
 from sqlalchemy import select
 
-from inkhop_api.database import open_connection
+from inkhop_api.database import run_queries
 from inkhop_api.errors import describe_errors
 from inkhop_api.rate_limit.models import RateLimitCounter
 from inkhop_api.schemas import ApiModel
@@ -22,8 +22,8 @@ async def check_liveness() -> HealthReply:
 
 
 @router.get("/ready", responses=describe_errors(503))
-def check_readiness(request: Request) -> HealthReply:
+async def check_readiness(request: Request) -> HealthReply:
     """Report that the database is reachable and migrated."""
-    with open_connection(request.app.state.database) as connection:
-        connection.execute(select(RateLimitCounter.key).limit(1))
+    statement = select(RateLimitCounter.key).limit(1)
+    await run_queries(request.app.state.database, lambda connection: connection.scalar(statement))
     return HealthReply()

@@ -16,7 +16,7 @@ from inkhop_api.cancellation import CancelOnDisconnectMiddleware
 from inkhop_api.chat import router as chat
 from inkhop_api.config import Settings, load_settings
 from inkhop_api.database import create_database_engine
-from inkhop_api.engines import attach_engines
+from inkhop_api.engines import open_engines
 from inkhop_api.errors import register_error_handlers
 from inkhop_api.extraction import router as extraction
 from inkhop_api.extraction.ocr.language_data import check_language_data
@@ -30,7 +30,8 @@ from inkhop_api.translation import router as translation
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     app.state.database = create_database_engine(settings.database_url)
-    async with attach_engines(app.state, settings), anyio.create_task_group() as task_group:
+    async with open_engines(settings) as engines, anyio.create_task_group() as task_group:
+        app.state.engines = engines
         task_group.start_soon(delete_expired_counters_periodically, app.state.database)
         # A full collection over the engines' data would pause every request.
         gc.freeze()
@@ -42,7 +43,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or load_settings(Settings)
-    if settings.model_base_url is None:
+    if settings.get_model_server("extraction") is None:
         check_language_data()
     configure_logging(settings.log_level)
     # Starlette writes an upload above this size to a temporary file.

@@ -32,6 +32,22 @@ def test_half_an_emoji_in_a_field_does_not_fail_the_request(client):
     assert response.json() == {"answer": "It's from Caf?"}
 
 
+def test_a_very_long_dish_name_is_answered(client):
+    fields = {"items": [{"name": "pollo " * 17_000}]}
+
+    response = post_question(client, kind="menu", fields=fields, question="Is it vegetarian?")
+
+    assert response.json()["answer"].startswith("Not vegetarian:")
+
+
+def test_the_end_of_a_very_long_line_is_searched(client):
+    fields = {"body": "word " * 1000 + "budget approved"}
+
+    response = post_question(client, kind="document", fields=fields, question="Find budget")
+
+    assert response.json()["answer"].endswith("- budget approved")
+
+
 @pytest.mark.parametrize(
     "overrides",
     [

@@ -10,9 +10,10 @@ from price_parser import Price
 
 from inkhop_api.extraction.fields import CaptureKind
 
-# The schema does not limit `fields`, so these bound the work of one request.
-MAX_LIST_LENGTH = 1000
-MAX_FIELD_LENGTH = 100_000
+# These bound the text that one request translates. The cost of a line grows quadratically.
+MAX_LINE_COUNT = 1000
+MAX_TOTAL_LENGTH = 100_000
+LINE_PART_PATTERN = re.compile(r"\S.{0,999}(?=\s|$)|\S{1,1000}")
 TYPED_AMOUNT_PATTERN = re.compile(r"[0-9][0-9 .,]{0,15}")
 CURRENCY_PATTERN = re.compile("[A-Z]{3}")
 MARKDOWN_PREFIX_PATTERN = re.compile(r"^\s*(#+|[-*•]( \[[ x]\])?)\s+")
@@ -37,7 +38,7 @@ class Capture:
     def get_text(self, field_name: str) -> str:
         """Return the field on one line, a list joined by commas, or "" if it has no text."""
         value = self.fields.get(field_name)
-        entries = value[:MAX_LIST_LENGTH] if isinstance(value, list) else [value]
+        entries = value if isinstance(value, list) else [value]
         return ", ".join(filter(None, map(parse_text, entries)))
 
     def get_amount(self, field_name: str) -> Decimal | None:
@@ -53,12 +54,12 @@ class Capture:
         entries = self.fields.get("items")
         items = []
         text_length = 0
-        for entry in entries[:MAX_LIST_LENGTH] if isinstance(entries, list) else []:
+        for entry in entries if isinstance(entries, list) else []:
             if not isinstance(entry, dict) or not (name := parse_text(entry.get("name"))):
                 continue
             description = parse_text(entry.get("description"))
             text_length += len(name) + len(description)
-            if text_length > MAX_FIELD_LENGTH:
+            if text_length > MAX_TOTAL_LENGTH:
                 break
             amount = parse_amount(entry.get("price") or entry.get("amount"))
             items.append(Item(name, description, amount))
@@ -69,20 +70,19 @@ class Capture:
         """The lines of the body, which holds the user's edits, or else of the recognized text."""
         body = self.fields.get("body")
         if isinstance(body, str) and body.strip():
-            texts = [self.get_text("title"), body[:MAX_FIELD_LENGTH]]
+            texts = [self.get_text("title"), body]
         else:
             texts = [self.recognized_text, self.get_text("notes"), self.get_text("instructions")]
         lines = (
-            parse_text(MARKDOWN_PREFIX_PATTERN.sub("", line))
-            for text in texts
-            for line in text.splitlines()
+            part
+            for line in "\n".join(texts)[:MAX_TOTAL_LENGTH].splitlines()
+            for part in LINE_PART_PATTERN.findall(parse_text(MARKDOWN_PREFIX_PATTERN.sub("", line)))
         )
-        return list(dict.fromkeys(filter(None, lines)))[:MAX_LIST_LENGTH]
+        return list(dict.fromkeys(lines))[:MAX_LINE_COUNT]
 
 
 def parse_text(value: object) -> str:
-    is_text = isinstance(value, str | int | float) and not isinstance(value, bool)
-    return " ".join(str(value)[:MAX_FIELD_LENGTH].split()) if is_text else ""
+    return " ".join(value.split()) if isinstance(value, str) else ""
 
 
 def parse_amount(value: object) -> Decimal | None:

@@ -7,6 +7,8 @@ from decimal import Decimal
 from babel.dates import format_date, format_time
 from babel.numbers import format_currency, format_decimal
 
+from inkhop_api.extraction.values.locale_tags import parse_locale_tag
+
 MAX_BULLET_COUNT = 15
 MAX_NAME_COUNT = 12
 MAX_VALUE_LENGTH = 600
@@ -61,7 +63,7 @@ def format_local_time(text: str, locale: str | None, *, includes_time: bool) -> 
         value = datetime.fromisoformat(text)
     except ValueError:
         return text
-    english_locale = "en_US" if (locale or "").replace("-", "_").startswith("en_US") else "en_GB"
+    english_locale = "en_US" if parse_locale_tag(locale or "") == ("en", "US") else "en_GB"
     date_text = format_date(value, "full", locale=english_locale)
     if not includes_time or ":" not in text:
         return date_text

@@ -102,13 +102,15 @@ def has_label(dish: Dish, restriction: Restriction) -> bool:
         if any("optional" in term.tags or term.role in (Role.NEGATION, Role.OR) for term in terms):
             continue
         for index, term in enumerate(terms):
+            if not label_tags <= term.tags:
+                continue
             neighbors = terms[max(index - 1, 0) : index + 2]
             is_standalone = not any(
                 neighbor.role in FOOD_ROLES or neighbor.is_unknown_word for neighbor in neighbors
             )
             precedes_sides = all(earlier.role is not Role.WITH for earlier in terms[:index])
             is_on_main_part = terms is dish.name.terms and precedes_sides
-            if label_tags <= term.tags and (is_on_main_part or is_standalone):
+            if is_on_main_part or is_standalone:
                 return True
     return False
 

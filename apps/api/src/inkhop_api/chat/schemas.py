@@ -1,11 +1,11 @@
 """The request and reply of POST /chat."""
 
-import json
-from typing import Annotated, Any, Literal
+from typing import Annotated, Any, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field, model_validator
 
+from inkhop_api.chat.field_validation import constrain_fields
 from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.schemas import ApiModel, LocaleTag
 
@@ -13,11 +13,6 @@ MAX_QUESTION_LENGTH = 1000
 MAX_RECOGNIZED_TEXT_LENGTH = 100_000
 MAX_TURN_COUNT = 50
 MAX_TURN_LENGTH = 20_000
-
-
-def replace_lone_surrogates(fields: dict[str, Any]) -> dict[str, Any]:
-    """A string cut in the middle of an emoji is valid JSON, but has no UTF-8 encoding."""
-    return dict(json.loads(json.dumps(fields, ensure_ascii=False).encode(errors="replace")))
 
 
 class ChatTurn(ApiModel):
@@ -28,9 +23,9 @@ class ChatTurn(ApiModel):
 class ChatRequest(ApiModel):
     capture_id: UUID
     kind: CaptureKind
-    fields: Annotated[dict[str, Any], AfterValidator(replace_lone_surrogates)] = Field(
+    fields: dict[str, Any] = Field(
         description="The kind's fields as the user edited them, without the Wi-Fi password. "
-        "They are not validated, so an invalid value does not fail the request."
+        "An unknown key or a value of another type is ignored, and a long value is truncated."
     )
     question: Annotated[str, Field(min_length=1, max_length=MAX_QUESTION_LENGTH)]
     recognized_text: Annotated[str, Field(max_length=MAX_RECOGNIZED_TEXT_LENGTH)] | None = None
@@ -40,6 +35,11 @@ class ChatRequest(ApiModel):
         max_length=MAX_TURN_COUNT,
         description="The turns before `question`, oldest first.",
     )
+
+    @model_validator(mode="after")
+    def validate_fields(self) -> Self:
+        self.fields = constrain_fields(self.kind, self.fields)
+        return self
 
 
 class ChatReply(ApiModel):

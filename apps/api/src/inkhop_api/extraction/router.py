@@ -1,16 +1,17 @@
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import APIRouter, File, Form, Request, UploadFile
+from fastapi import File, Form, UploadFile
 from pydantic import Field, Json
 
 from inkhop_api.concurrency import enforce_deadline
+from inkhop_api.engines import EnginesDependency
 from inkhop_api.errors import describe_errors
-from inkhop_api.extraction.engine import CaptureContext, ExtractionEngine, ExtractionInput
+from inkhop_api.extraction.engine import CaptureContext, ExtractionInput
 from inkhop_api.extraction.fields import CaptureKind, CurrencyCode, LocalDateTime
 from inkhop_api.extraction.reply import build_reply
 from inkhop_api.extraction.schemas import MAX_TEXT_LINE_COUNT, Extraction, TextLine
-from inkhop_api.rate_limit.dependency import limit_requests
+from inkhop_api.rate_limit.routing import create_limited_router
 from inkhop_api.schemas import LocaleTag
 
 DEADLINE_SECONDS = 28
@@ -18,9 +19,7 @@ PLAUSIBLE_YEARS = range(1990, 2200)
 
 TextLines = Annotated[list[TextLine], Field(max_length=MAX_TEXT_LINE_COUNT)]
 
-router = APIRouter(
-    dependencies=[limit_requests("extract", lambda settings: settings.extract_requests_per_minute)]
-)
+router = create_limited_router("extract", lambda settings: settings.extract_requests_per_minute)
 
 
 def resolve_capture_time(captured_at: datetime | None) -> datetime:
@@ -32,7 +31,7 @@ def resolve_capture_time(captured_at: datetime | None) -> datetime:
     "/extract", responses=describe_errors(400, 401, 408, 413, 415, 422, 429, 502, 503, 504)
 )
 async def extract_fields(
-    request: Request,
+    engines: EnginesDependency,
     image: Annotated[UploadFile, File()],
     kind_hint: Annotated[CaptureKind | None, Form(alias="kindHint")] = None,
     locale: Annotated[LocaleTag, Form()] = "en-US",
@@ -41,8 +40,7 @@ async def extract_fields(
     text_lines: Annotated[TextLines | None, Json(), Form(alias="textLines")] = None,
 ) -> Extraction:
     """Classify a JPEG photo and extract the fields of its kind."""
-    engine: ExtractionEngine = request.app.state.extraction_engine
     context = CaptureContext(resolve_capture_time(captured_at), locale, home_currency)
     extraction_input = ExtractionInput(await image.read(), context, kind_hint, text_lines or ())
     async with enforce_deadline(DEADLINE_SECONDS):
-        return build_reply(await engine.extract_candidates(extraction_input), context)
+        return build_reply(await engines.extraction.extract_candidates(extraction_input), context)

@@ -10,8 +10,9 @@ from typing import Annotated, TypeVar
 
 import openai
 from openai.types.chat import ChatCompletionContentPartParam
-from pydantic import BaseModel, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import BaseModel, Field, ValidationError
 
+from inkhop_api.config import ModelServer
 from inkhop_api.errors import (
     ApiError,
     BadGatewayError,
@@ -154,18 +155,12 @@ class ModelClient:
 
 
 @asynccontextmanager
-async def open_model_client(
-    base_url: HttpUrl | None, model_name: str | None, api_key: SecretStr | None
-) -> AsyncIterator[ModelClient | None]:
-    """Yield a client of the server at `base_url`, or None if none is configured."""
-    if not base_url or not model_name:
-        yield None
-        return
+async def open_model_client(server: ModelServer) -> AsyncIterator[ModelClient]:
     async with openai.AsyncOpenAI(
-        base_url=str(base_url),
-        api_key=api_key.get_secret_value() if api_key else ANONYMOUS_API_KEY,
+        base_url=str(server.base_url),
+        api_key=server.api_key.get_secret_value() if server.api_key else ANONYMOUS_API_KEY,
         max_retries=0,
         # After the connection is made, the route's deadline cancels a slow call.
         timeout=openai.Timeout(None, connect=CONNECT_TIMEOUT_SECONDS),
     ) as client:
-        yield ModelClient(client, model_name)
+        yield ModelClient(client, server.model_name)

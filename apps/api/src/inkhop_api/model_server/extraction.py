@@ -13,9 +13,9 @@ from inkhop_api.extraction.barcodes.reader import BarcodeExtraction, read_barcod
 from inkhop_api.extraction.engine import Candidate, ExtractionInput, FieldCandidates, RawExtraction
 from inkhop_api.extraction.fields import FIELD_MODELS, CaptureKind
 from inkhop_api.extraction.image import decode_jpeg
+from inkhop_api.extraction.values.locale_tags import parse_language_code
 from inkhop_api.model_server.client import ModelClient
 from inkhop_api.model_server.field_replies import build_field_reply_model
-from inkhop_api.model_server.language_codes import parse_language_code
 from inkhop_api.schemas import ApiModel
 
 MAX_EDGE_PIXELS = 1600

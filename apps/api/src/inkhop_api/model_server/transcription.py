@@ -3,8 +3,9 @@
 import wave
 from io import BytesIO
 
+from inkhop_api.extraction.values.locale_tags import parse_language_code
 from inkhop_api.model_server.client import ModelClient
-from inkhop_api.model_server.language_codes import parse_language_code
+from inkhop_api.transcription.engine import Transcript
 from inkhop_api.transcription.samples import SAMPLE_RATE_HZ, Samples
 
 
@@ -22,5 +23,6 @@ class ModelTranscriptionEngine:
     def __init__(self, client: ModelClient) -> None:
         self._client = client
 
-    async def transcribe_speech(self, samples: Samples, locale: str | None) -> str:
-        return await self._client.transcribe_wav(encode_wav(samples), parse_language_code(locale))
+    async def transcribe_speech(self, samples: Samples, locale: str | None) -> Transcript:
+        language = parse_language_code(locale)
+        return Transcript(await self._client.transcribe_wav(encode_wav(samples), language))

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from pydantic import Field
 
 from inkhop_api.errors import BadGatewayError
+from inkhop_api.extraction.values.locale_tags import parse_language_code
 from inkhop_api.model_server.client import ModelClient
-from inkhop_api.model_server.language_codes import parse_language_code
 from inkhop_api.schemas import ApiModel
 from inkhop_api.translation.schemas import TranslatedBlock, TranslateReply, TranslateRequest
 

@@ -9,7 +9,7 @@ import anyio
 from sqlalchemy import Connection, Engine, Executable, bindparam, case, delete, func
 from sqlalchemy.dialects.postgresql import insert
 
-from inkhop_api.database import open_connection
+from inkhop_api.database import run_queries
 from inkhop_api.errors import ServiceUnavailableError
 from inkhop_api.rate_limit.models import RateLimitCounter
 
@@ -47,15 +47,13 @@ def increment_counter(connection: Connection, key: bytes) -> WindowUsage:
     return WindowUsage(request_count, expires_at - now)
 
 
-def delete_expired_counters(database: Engine) -> None:
-    statement = delete(RateLimitCounter).where(RateLimitCounter.expires_at <= func.now())
-    with open_connection(database) as connection:
-        connection.execute(statement)
+def delete_expired_counters(connection: Connection) -> None:
+    connection.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= func.now()))
 
 
 async def delete_expired_counters_periodically(database: Engine) -> None:
     while True:
         # During a database outage the next iteration retries.
         with suppress(ServiceUnavailableError):
-            await anyio.to_thread.run_sync(delete_expired_counters, database)
+            await run_queries(database, delete_expired_counters)
         await anyio.sleep(WINDOW_DURATION.total_seconds())

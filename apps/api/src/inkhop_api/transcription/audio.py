@@ -21,8 +21,6 @@ CODECS = ("aac", "opus", "vorbis", "pcm_u8", "pcm_s16le", "pcm_s24le", "pcm_s32l
 # No protocol is named "none", so a container cannot make FFmpeg open a file or a URL.
 FFMPEG_OPTIONS = {"protocol_whitelist": "none", "codec_whitelist": ",".join(CODECS)}
 
-# Mono PCM at SAMPLE_RATE_HZ.
-
 
 def select_demuxer(audio_bytes: bytes) -> str:
     """Select by file signature, because FFmpeg's probing also accepts playlists and scripts."""

@@ -16,22 +16,25 @@ MIN_RMS_TO_NOISE_FLOOR_RATIO = 1.6
 MARGIN_SAMPLE_COUNT = SAMPLE_RATE_HZ * 2 // 5
 
 
-def measure_frame_rms(samples: Samples) -> NDArray[np.float64]:
+def measure_frame_rms(samples: NDArray[np.integer]) -> NDArray[np.float64]:
     frame_count = len(samples) // FRAME_SAMPLE_COUNT
     frames = samples[: frame_count * FRAME_SAMPLE_COUNT].reshape(frame_count, FRAME_SAMPLE_COUNT)
     return np.asarray(frames.std(axis=1))
 
 
 def trim_to_speech(samples: Samples) -> Samples | None:
-    """Return `samples` without the silence at either end, or None for silence, a click or hum."""
+    """Return `samples` without the silence at either end, or None if it holds no speech."""
     frame_rms = measure_frame_rms(samples)
     if len(frame_rms) < MIN_ACTIVE_FRAME_COUNT:
         return None
     noise_floor = float(np.percentile(frame_rms, NOISE_FLOOR_PERCENTILE))
     threshold = max(MIN_ACTIVE_RMS, noise_floor * MIN_RMS_TO_NOISE_FLOOR_RATIO)
-    active_offsets = np.flatnonzero(frame_rms > threshold) * FRAME_SAMPLE_COUNT
-    if len(active_offsets) < MIN_ACTIVE_FRAME_COUNT:
+    is_active = frame_rms > threshold
+    # Differencing attenuates the low frequencies of a vowel, and amplifies hiss.
+    is_voiced = measure_frame_rms(np.diff(samples.astype(np.int32), prepend=0)) < frame_rms
+    if np.count_nonzero(is_active & is_voiced) < MIN_ACTIVE_FRAME_COUNT:
         return None
+    active_offsets = np.flatnonzero(is_active) * FRAME_SAMPLE_COUNT
     start_offset = max(0, active_offsets[0] - MARGIN_SAMPLE_COUNT)
     return samples[start_offset : active_offsets[-1] + MARGIN_SAMPLE_COUNT]
 

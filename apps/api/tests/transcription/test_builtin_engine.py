@@ -1,0 +1,26 @@
+import asyncio
+import os
+
+import pytest
+from anyio import to_process
+
+from inkhop_api.transcription import recognizer
+from inkhop_api.transcription.builtin_engine import BuiltinTranscriptionEngine
+
+
+@pytest.mark.anyio
+async def test_a_deadline_does_not_kill_the_recognizer_process(question_samples):
+    engine = BuiltinTranscriptionEngine()
+    process_id = await to_process.run_sync(os.getpid)
+    with pytest.raises(TimeoutError):
+        await asyncio.wait_for(engine.transcribe_speech(question_samples, None), timeout=0.05)
+
+    await engine.transcribe_speech(question_samples, None)
+
+    assert await to_process.run_sync(os.getpid) == process_id
+
+
+def test_a_transcript_cut_short_by_the_time_limit_is_uncertain(two_questions, monkeypatch):
+    monkeypatch.setattr(recognizer, "process_time", iter([0, 0, 60]).__next__)
+
+    assert recognizer.recognize_speech(two_questions) == ("Which dishes are vegetarian?", True)
