@@ -6,6 +6,8 @@ const UNTRANSPILED_PACKAGES = [
   '@sentry',
   '@shopify/flash-list',
   '@six33',
+  'bcp-47',
+  'is-(alphabetical|alphanumerical|decimal)',
   'standard-navigation',
 ];
 

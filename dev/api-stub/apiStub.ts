@@ -32,6 +32,7 @@ export type ApiStubState = {
   kind: CaptureKind;
   /** Laid over the canned extraction. */
   overrides: Partial<Omit<Extraction, 'kind' | 'fields'>> & { fields?: Record<string, unknown> };
+  isTranscriptUncertain: boolean;
   /** If set, every request gets this error reply. */
   error: { status: number; code: string } | null;
 };
@@ -50,9 +51,14 @@ function parseBody(data: unknown): Record<string, unknown> {
     : JSON.parse(String(data ?? '{}'));
 }
 
-function buildReply({ path, body }: StubRequest, { kind, overrides }: ApiStubState): unknown {
+function buildReply(
+  { path, body }: StubRequest,
+  { kind, overrides, isTranscriptUncertain }: ApiStubState,
+): unknown {
   if (path === '/languages') return { languages: ['de', 'en', 'es', 'fr', 'it', 'ja'] };
-  if (path === '/transcribe') return { text: 'Which dishes are vegetarian?' };
+  if (path === '/transcribe') {
+    return { text: 'Which dishes are vegetarian?', isUncertain: isTranscriptUncertain };
+  }
   if (path === '/chat') return { answer: `Stub answer to: ${body.question}` };
   if (path === '/translate') {
     const { blocks, targetLang } = body as TranslateRequest;
@@ -84,6 +90,7 @@ export function createApiStub(): ApiStub {
     mode: 'normal',
     kind: 'receipt',
     overrides: {},
+    isTranscriptUncertain: false,
     error: null,
   }));
   const requests: StubRequest[] = [];

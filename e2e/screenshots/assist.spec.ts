@@ -85,6 +85,12 @@ test('a voice chat', async ({ app, page }) => {
 
   await app.stubApi({ mode: 'normal', error: { status: 422, code: 'no_speech_found' } });
   await app.saveScreenshots('chat-silence');
+
+  await app.stubApi({ error: null, isTranscriptUncertain: true });
+  await holdMicrophone(app);
+  await page.mouse.up();
+  await expect(app.getText('Is this what you said?')).toBeVisible();
+  await app.saveScreenshots('chat-uncertain');
 });
 
 test('a typed chat with long values', async ({ app, page }) => {

@@ -1,31 +1,16 @@
-import type { ActionType, CaptureKind } from '@/api/generated';
+import type { ActionType } from '@/api/generated';
+import { DEFAULT_ACTIONS } from '@/api/generated/constants.gen';
 import { zActionType } from '@/api/generated/zod.gen';
 import type { Capture } from './capture';
 import { hasField } from './kinds/kindDefinitions';
-
-/** For a card that the server has not ranked: a Wi-Fi code, or one that is filled in by hand. */
-const DEFAULT_ACTION_BY_KIND: Partial<Record<CaptureKind, ActionType>> = {
-  businessCard: 'addContact',
-  receipt: 'logExpense',
-  poster: 'createEvent',
-  chatScreenshot: 'createEvent',
-  boardingPass: 'createEvent',
-  medicine: 'createReminder',
-  wifi: 'joinWifi',
-  other: 'logExpense',
-};
 
 /** Returns the actions that a card offers, the primary one first. */
 export function listCardActions(capture: Capture, targetLang: string): ActionType[] {
   const rankedActions = [...capture.suggestedActions]
     .sort((first, second) => second.confidence - first.confidence)
     .map(({ type }) => type);
-  const actions = new Set<ActionType>([
-    ...rankedActions,
-    DEFAULT_ACTION_BY_KIND[capture.kind] ?? 'saveNote',
-    'saveNote',
-    'createReminder',
-  ]);
+  // A Wi-Fi code and a card that is filled in by hand have no ranked actions.
+  const actions = new Set([...rankedActions, ...DEFAULT_ACTIONS[capture.kind]]);
 
   // The server ranks by the phone's language, which can differ from the target language.
   if (hasField(capture.kind, 'password') || capture.sourceLang === targetLang)

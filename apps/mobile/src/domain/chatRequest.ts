@@ -1,14 +1,11 @@
 import type { ChatRequest } from '@/api/generated';
+import { API_LIMITS } from '@/api/generated/constants.gen';
 import type { Capture } from './capture';
 import type { ChatMessage } from './chatMessage';
 import { getCardFields } from './fields/cardValues';
 import { hasField } from './kinds/kindDefinitions';
 import { createPasswordRedactor } from './passwordRedaction';
 
-/** The API's limits, in code points. */
-export const MAX_QUESTION_LENGTH = 1000;
-const MAX_TURN_LENGTH = 20_000;
-const MAX_RECOGNIZED_TEXT_LENGTH = 100_000;
 /** Even, so that the history starts with a question. */
 const MAX_TURN_COUNT = 12;
 
@@ -43,11 +40,11 @@ export function buildChatRequest(
     captureId: capture.id,
     kind: capture.kind,
     fields: JSON.parse(fieldsJson),
-    question: truncateText(redactPasswords(question), MAX_QUESTION_LENGTH),
-    recognizedText: truncateText(recognizedText, MAX_RECOGNIZED_TEXT_LENGTH),
+    question: truncateText(redactPasswords(question), API_LIMITS.maxQuestionLength),
+    recognizedText: truncateText(recognizedText, API_LIMITS.maxRecognizedTextLength),
     history: listRecentTurns(messages).map(({ role, text }) => ({
       role,
-      text: truncateText(redactPasswords(text), MAX_TURN_LENGTH),
+      text: truncateText(redactPasswords(text), API_LIMITS.maxTurnLength),
     })),
   };
 }

@@ -7,3 +7,9 @@ export function useChatDraft(captureId: string): [string, (draft: string) => voi
   const draft = useDraftStore((draftsByCaptureId) => draftsByCaptureId[captureId] ?? '');
   return [draft, (newDraft) => useDraftStore.setState({ [captureId]: newDraft })];
 }
+
+export function appendToChatDraft(captureId: string, text: string): void {
+  useDraftStore.setState((draftsByCaptureId) => ({
+    [captureId]: `${draftsByCaptureId[captureId] ?? ''} ${text}`.trim(),
+  }));
+}

@@ -11,6 +11,7 @@ import {
 import { transcribeRecording } from '@/workflows/chat/voiceQuestion';
 import { invalidateDatabaseQueries, useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
+import { appendToChatDraft } from './useChatDraft';
 import { useIsOnline } from './useIsOnline';
 
 type ChatStatus = 'idle' | 'transcribing' | 'answering' | 'failed';
@@ -25,8 +26,8 @@ export type ChatThread = {
   answerError: Error | null;
   /** Resolves once the question is stored. Its answer follows through `status`. */
   sendQuestion: (question: Question) => Promise<void>;
-  /** Resolves once the transcript is stored as a question. */
-  sendRecording: (recording: FileReference) => Promise<void>;
+  /** Resolves once the transcript is stored as a question or, if it is uncertain, as the draft. */
+  sendRecording: (recording: FileReference) => Promise<'sent' | 'uncertain'>;
   requestAnswer: () => void;
 };
 
@@ -68,10 +69,19 @@ export function useChatThread(
     requestAnswer();
   }
 
+  async function sendRecording(recording: FileReference): Promise<'sent' | 'uncertain'> {
+    const { text, isUncertain } = await transcribeRecording(runtime, recording);
+    if (isUncertain) {
+      appendToChatDraft(captureId, text);
+      return 'uncertain';
+    }
+    await sendQuestion({ text, isSpoken: true });
+    return 'sent';
+  }
+
   const transcriptionMutation = useMutation({
     mutationKey: transcriptionKey,
-    mutationFn: async (recording: FileReference) =>
-      sendQuestion({ text: await transcribeRecording(runtime, recording), isSpoken: true }),
+    mutationFn: sendRecording,
   });
   const lastAnswer = useMutationState({ filters: { mutationKey: answerKey } }).at(-1);
   const lastTranscription = useMutationState({ filters: { mutationKey: transcriptionKey } }).at(-1);

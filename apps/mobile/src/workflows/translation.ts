@@ -1,10 +1,14 @@
 import type { ApiClient } from '@/api/apiClient';
 import type { TranslateReply, TranslateRequest } from '@/api/generated';
+import { API_LIMITS } from '@/api/generated/constants.gen';
 import type { RequestOptions } from '@/api/sendRequest';
 
-const MAX_BLOCKS_PER_REQUEST = 200;
-/** Matches up to the API's 500 characters a block, ending at a word boundary where there is one. */
-const BLOCK_PATTERN = /\S.{0,499}(?=\s|$)|\S{1,500}/gu;
+const { maxBlockCount, maxBlockLength } = API_LIMITS;
+/** Matches up to `maxBlockLength` characters, ending at a word boundary where there is one. */
+const BLOCK_PATTERN = new RegExp(
+  `\\S.{0,${maxBlockLength - 1}}(?=\\s|$)|\\S{1,${maxBlockLength}}`,
+  'gu',
+);
 
 /** Translates any number of blocks of any length, within the API's limits for one request. */
 export async function translateAllBlocks(
@@ -14,8 +18,8 @@ export async function translateAllBlocks(
 ): Promise<TranslateReply> {
   const blocks = request.blocks.flatMap((block) => block.match(BLOCK_PATTERN) ?? []);
   const replies: TranslateReply[] = [];
-  for (let offset = 0; offset < blocks.length; offset += MAX_BLOCKS_PER_REQUEST) {
-    const batch = blocks.slice(offset, offset + MAX_BLOCKS_PER_REQUEST);
+  for (let offset = 0; offset < blocks.length; offset += maxBlockCount) {
+    const batch = blocks.slice(offset, offset + maxBlockCount);
     replies.push(await api.translateBlocks({ ...request, blocks: batch }, options));
   }
   return {

@@ -1,4 +1,5 @@
 import type { TextLine } from '@/api/generated';
+import { API_LIMITS } from '@/api/generated/constants.gen';
 import type { Size } from '../imageGeometry';
 import { normalizeSearchText } from '../searchText';
 import { detectSensitiveContent } from '../sensitive/detectSensitiveContent';
@@ -9,8 +10,6 @@ export type Frame = TextFrame | { type: 'empty' | 'landscape' | 'sensitive' | 'u
 
 /** Below the lowest confidence that Apple Vision gives a correct line, which is 0.3. */
 const MIN_LINE_CONFIDENCE = 0.25;
-/** The API's limit for the blocks of one request. */
-const MAX_LINE_COUNT = 200;
 const MIN_SHARED_WORD_FRACTION = 0.5;
 
 const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
@@ -27,7 +26,7 @@ function isLegibleLine({ text, confidence, boundingBox }: TextLine): boolean {
 
 export function classifyFrame(size: Size, lines: TextLine[], barcodes: string[]): Frame {
   if (detectSensitiveContent({ lines, barcodes }) !== 'clear') return { type: 'sensitive' };
-  const legibleLines = lines.filter(isLegibleLine).slice(0, MAX_LINE_COUNT);
+  const legibleLines = lines.filter(isLegibleLine).slice(0, API_LIMITS.maxBlockCount);
   if (legibleLines.length === 0) return { type: 'empty' };
   // The view stays portrait, and a landscape frame does not tell which way the phone was turned.
   if (size.width > size.height) return { type: 'landscape' };

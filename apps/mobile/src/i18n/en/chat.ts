@@ -23,9 +23,11 @@ export const chat = {
     releaseToCancel: 'Release to cancel',
     remainingTime: '{{secondCount}} s left',
   },
+  clearQuestion: 'Clear',
   typeInstead: 'Type instead',
   voiceProblems: {
     permissionRequested: { title: 'Microphone is ready', message: 'Hold it while you speak.' },
+    uncertain: { title: 'Is this what you said?', message: 'Fix any wrong words, then send.' },
     tooShort: { title: 'That was too short', message: 'Hold the microphone while you speak.' },
     recorderFailed: { title: "Couldn't record", message: 'Another app may be recording.' },
     silence: { title: 'No speech heard', message: 'Try a little closer.' },

@@ -129,6 +129,27 @@ describe('recording', () => {
     expect(screen.getByText('Transcribing')).toBeOnTheScreen();
   });
 
+  test('an uncertain transcript goes into the text box instead of being sent', async () => {
+    const { apiStub, listChatPaths } = await openChat();
+    apiStub.setState({ isTranscriptUncertain: true });
+
+    await speakQuestion();
+
+    expect(screen.getByLabelText('Question')).toHaveDisplayValue(SPOKEN_QUESTION);
+    expect(screen.getByText('Is this what you said?')).toBeOnTheScreen();
+    expect(listChatPaths()).toEqual(['/transcribe']);
+  });
+
+  test('clearing an uncertain transcript brings the microphone back', async () => {
+    const { apiStub, pressButton } = await openChat();
+    apiStub.setState({ isTranscriptUncertain: true });
+    await speakQuestion();
+
+    await pressButton('Clear');
+
+    expect(screen.getByRole('button', { name: 'Hold to talk' })).toBeEnabled();
+  });
+
   test('sliding left before the release sends nothing', async () => {
     const { listChatPaths } = await openChat();
     const releaseMicrophone = await holdMicrophone();

@@ -2,10 +2,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
+import { API_LIMITS } from '@/api/generated/constants.gen';
 import { AppTextInput } from '@/components/AppTextInput';
 import { IconButton } from '@/components/IconButton';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
-import { MAX_QUESTION_LENGTH } from '@/domain/chatRequest';
 import { useChatDraft } from '@/state/useChatDraft';
 import type { ChatThread } from '@/state/useChatThread';
 import { sizes, spacing } from '@/theme/metrics';
@@ -32,12 +32,16 @@ export function Composer({ captureId, thread }: ComposerProps): ReactNode {
 
   function sendDraft(): void {
     if (!canSendDraft) return;
-    setDraft('');
-    voiceInput.clearProblem();
+    clearDraft();
     thread.sendQuestion({ text: draft.trim(), isSpoken: false }).catch((error) => {
       setDraft(draft);
       handleSaveError(error);
     });
+  }
+
+  function clearDraft(): void {
+    setDraft('');
+    voiceInput.clearProblem();
   }
 
   function focusInput(): void {
@@ -47,7 +51,7 @@ export function Composer({ captureId, thread }: ComposerProps): ReactNode {
 
   return (
     <>
-      <ComposerNotice voiceInput={voiceInput} onTypeInstead={focusInput} />
+      <ComposerNotice voiceInput={voiceInput} onTypeInstead={focusInput} onClear={clearDraft} />
       <View style={styles.row}>
         <View style={styles.inputContainer}>
           <AppTextInput
@@ -59,7 +63,7 @@ export function Composer({ captureId, thread }: ComposerProps): ReactNode {
             onChangeText={setDraft}
             onFocus={voiceInput.clearProblem}
             onSubmitEditing={sendDraft}
-            maxLength={MAX_QUESTION_LENGTH}
+            maxLength={API_LIMITS.maxQuestionLength}
             multiline
             submitBehavior="submit"
             enterKeyHint="send"

@@ -8,10 +8,18 @@ import { Pill } from '@/components/Pill';
 import { useIsOnline } from '@/state/useIsOnline';
 import type { VoiceInput } from './useVoiceInput';
 
-type ComposerNoticeProps = { voiceInput: VoiceInput; onTypeInstead: () => void };
+type ComposerNoticeProps = {
+  voiceInput: VoiceInput;
+  onTypeInstead: () => void;
+  onClear: () => void;
+};
 
 /** Explains why a question cannot be sent or spoken. */
-export function ComposerNotice({ voiceInput, onTypeInstead }: ComposerNoticeProps): ReactNode {
+export function ComposerNotice({
+  voiceInput,
+  onTypeInstead,
+  onClear,
+}: ComposerNoticeProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -36,6 +44,16 @@ export function ComposerNotice({ voiceInput, onTypeInstead }: ComposerNoticeProp
     );
   }
   if (!problem) return null;
+  if (problem === 'uncertain') {
+    return (
+      <Notice
+        icon="microphone"
+        title={t('chat.voiceProblems.uncertain.title')}
+        message={t('chat.voiceProblems.uncertain.message')}
+        action={<Pill size="chip" label={t('chat.clearQuestion')} onPress={onClear} />}
+      />
+    );
+  }
 
   const isFailure = problem !== 'permissionRequested' && problem !== 'tooShort';
   return (

@@ -2,12 +2,13 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { API_LIMITS } from '@/api/generated/constants.gen';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { MAX_RECORDING_DURATION_MS, type RecordingDecision } from '@/workflows/chat/voiceQuestion';
+import type { RecordingDecision } from '@/workflows/chat/voiceQuestion';
 import type { VoiceInput } from './useVoiceInput';
 
 const SAMPLE_INTERVAL_MS = 100;
@@ -32,7 +33,7 @@ function RecordingMeter({ getLevel }: Pick<VoiceInput, 'getLevel'>): ReactNode {
     return () => clearInterval(timer);
   }, [getLevel]);
 
-  const remainingSeconds = Math.max(0, MAX_RECORDING_DURATION_MS / 1000 - elapsedSeconds);
+  const remainingSeconds = Math.max(0, API_LIMITS.maxAudioDurationSeconds - elapsedSeconds);
   const isEndingSoon = remainingSeconds <= COUNTDOWN_SECONDS;
   return (
     <>

@@ -2,8 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { ApiError } from '@/api/apiError';
-import type { FileReference } from '@/services/persistence';
 import { useServices } from '@/services/ServicesContext';
+import type { ChatThread } from '@/state/useChatThread';
 import { usePermission } from '@/state/usePermission';
 import {
   type RecordingDecision,
@@ -12,7 +12,12 @@ import {
 } from '@/workflows/chat/voiceQuestion';
 
 type VoiceProblem =
-  'permissionRequested' | 'tooShort' | 'recorderFailed' | 'silence' | 'transcriptionFailed';
+  | 'permissionRequested'
+  | 'tooShort'
+  | 'recorderFailed'
+  | 'silence'
+  | 'uncertain'
+  | 'transcriptionFailed';
 
 export type VoiceInput = {
   isDenied: boolean;
@@ -31,9 +36,7 @@ function getTranscriptionProblem(error: unknown): VoiceProblem {
   return isSilence ? 'silence' : 'transcriptionFailed';
 }
 
-export function useVoiceInput(
-  sendRecording: (recording: FileReference) => Promise<void>,
-): VoiceInput {
+export function useVoiceInput(sendRecording: ChatThread['sendRecording']): VoiceInput {
   const services = useServices();
   const { haptics, useRecorder } = services;
   const recorder = useRecorder();
@@ -57,7 +60,8 @@ export function useVoiceInput(
 
     if (outcome === 'cancelled') return;
     if (outcome === 'tooShort' || outcome === 'recorderFailed') return showProblem(outcome);
-    await sendRecording(outcome).catch((error) => showProblem(getTranscriptionProblem(error)));
+    const result = await sendRecording(outcome).catch(getTranscriptionProblem);
+    if (result !== 'sent') showProblem(result);
   }
 
   function startRecording(): void {

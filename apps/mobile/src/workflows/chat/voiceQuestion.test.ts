@@ -61,7 +61,10 @@ test('leaving the app cancels the recording', async () => {
 test('a transcribed recording is deleted', async () => {
   const { imaging, recording, runtime } = await recordQuestion();
 
-  expect(await transcribeRecording(runtime, recording)).toBe('Which dishes are vegetarian?');
+  expect(await transcribeRecording(runtime, recording)).toEqual({
+    text: 'Which dishes are vegetarian?',
+    isUncertain: false,
+  });
 
   expect(imaging.listTemporaryFiles()).toEqual([]);
 });

@@ -1,11 +1,12 @@
 import { ApiError } from '@/api/apiError';
+import type { TranscribeReply } from '@/api/generated';
+import { API_LIMITS } from '@/api/generated/constants.gen';
 import type { AppServices } from '@/services/appServices';
 import type { Recorder } from '@/services/audio';
 import type { FileReference } from '@/services/persistence';
 import type { WorkflowContext } from '../workflowContext';
 
-/** The API's limit. */
-export const MAX_RECORDING_DURATION_MS = 30_000;
+const MAX_RECORDING_DURATION_MS = API_LIMITS.maxAudioDurationSeconds * 1000;
 
 export type RecordingDecision = 'send' | 'cancel';
 
@@ -52,12 +53,13 @@ export function startRecordingSession(
 export async function transcribeRecording(
   { api, services }: WorkflowContext,
   recording: FileReference,
-): Promise<string> {
+): Promise<TranscribeReply> {
   try {
     const audio = await services.fileStore.createUploadPart(recording);
-    const { text } = await api.transcribeAudio({ audio, locale: services.locale.languageTag });
-    if (text.trim() === '') throw new ApiError('rejected', { code: 'no_speech_found' });
-    return text.trim();
+    const reply = await api.transcribeAudio({ audio, locale: services.locale.languageTag });
+    const text = reply.text.trim();
+    if (text === '') throw new ApiError('rejected', { code: 'no_speech_found' });
+    return { ...reply, text };
   } finally {
     await services.fileStore.deleteTemporaryFile(recording.uri);
   }
