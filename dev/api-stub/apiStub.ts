@@ -9,7 +9,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CaptureKind, Extraction, TranslateRequest } from '@/api/generated';
 import { zCaptureKind } from '@/api/generated/zod.gen';
 
-import { getCannedExtraction } from './cannedExtractions';
+import { CANNED_AIRPORTS, getCannedExtraction } from './cannedExtractions';
 
 const SLOW_REPLY_DELAY_MS = 8000;
 const RETRY_AFTER_SECONDS = 5;
@@ -59,6 +59,7 @@ function buildReply(
   if (path === '/transcribe') {
     return { text: 'Which dishes are vegetarian?', isUncertain: isTranscriptUncertain };
   }
+  if (path === '/airports') return { airports: CANNED_AIRPORTS };
   if (path === '/chat') return { answer: `Stub answer to: ${body.question}` };
   if (path === '/translate') {
     const { blocks, targetLang } = body as TranslateRequest;

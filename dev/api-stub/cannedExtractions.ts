@@ -1,4 +1,4 @@
-import type { ActionType, CaptureKind, Extraction } from '@/api/generated';
+import type { ActionType, Airport, CaptureKind, Extraction } from '@/api/generated';
 import { zExtraction } from '@/api/generated/zod.gen';
 
 type CannedCard = { fields: Extraction['fields']; actions: ActionType[]; sourceLang?: string };
@@ -121,6 +121,16 @@ const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
     actions: ['saveNote', 'logExpense'],
     fields: { title: 'Linen table runner', body: null, price: '18.50', currency: 'EUR' },
   },
+};
+
+export const CANNED_AIRPORTS: Record<string, Airport> = {
+  JFK: {
+    name: 'John F Kennedy International Airport',
+    city: 'New York',
+    timeZone: 'America/New_York',
+  },
+  LIS: { name: 'Lisbon Portela Airport', city: 'Lisbon', timeZone: 'Europe/Lisbon' },
+  OSL: { name: 'Oslo Gardermoen Airport', city: 'Oslo', timeZone: 'Europe/Oslo' },
 };
 
 export function getCannedExtraction(kind: CaptureKind): Extraction {

@@ -10,7 +10,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.formparsers import MultiPartParser
 
-from inkhop_api import health
+from inkhop_api import airports, health
 from inkhop_api.body_limits import MAX_BODY_BYTES, BodyLimitMiddleware
 from inkhop_api.cancellation import CancelOnDisconnectMiddleware
 from inkhop_api.chat import router as chat
@@ -72,6 +72,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_headers=["X-Install-Id"],
         expose_headers=["Retry-After"],
     )
-    for module in (health, extraction, translation, chat, transcription):
+    for module in (health, extraction, translation, chat, transcription, airports):
         app.include_router(module.router)
     return app

@@ -2,6 +2,8 @@ import type { AxiosInstance } from 'axios';
 
 import type { UploadPart } from '@/services/persistence';
 import type {
+  AirportsReply,
+  AirportsRequest,
   BodyExtractFields,
   ChatReply,
   ChatRequest,
@@ -13,6 +15,7 @@ import type {
   TranslateRequest,
 } from './generated';
 import {
+  zAirportsReply,
   zChatReply,
   zExtraction,
   zLanguagesReply,
@@ -22,6 +25,7 @@ import {
 import { type ApiRequest, type RequestOptions, sendRequest } from './sendRequest';
 
 const EXTRACT_ROUTE = { path: '/extract', replySchema: zExtraction, timeoutMs: 30_000 };
+const AIRPORTS_ROUTE = { path: '/airports', replySchema: zAirportsReply, timeoutMs: 10_000 };
 const CHAT_ROUTE = { path: '/chat', replySchema: zChatReply, timeoutMs: 20_000 };
 const TRANSCRIBE_ROUTE = { path: '/transcribe', replySchema: zTranscribeReply, timeoutMs: 15_000 };
 const TRANSLATE_ROUTE = { path: '/translate', replySchema: zTranslateReply, timeoutMs: 20_000 };
@@ -35,6 +39,7 @@ type TranscribeRequest = { audio: UploadPart; locale: string };
 
 export type ApiClient = {
   extractFields: (request: ExtractRequest, options?: RequestOptions) => Promise<Extraction>;
+  findAirports: (request: AirportsRequest, options?: RequestOptions) => Promise<AirportsReply>;
   askQuestion: (request: ChatRequest, options?: RequestOptions) => Promise<ChatReply>;
   transcribeAudio: (
     request: TranscribeRequest,
@@ -62,6 +67,7 @@ export function createApiClient(httpClient: AxiosInstance, installId: string): A
       const body = buildFormData({ ...parts, textLines: textLines && JSON.stringify(textLines) });
       return callRoute({ ...EXTRACT_ROUTE, ...options, body });
     },
+    findAirports: (body, options) => callRoute({ ...AIRPORTS_ROUTE, ...options, body }),
     askQuestion: (body, options) => callRoute({ ...CHAT_ROUTE, ...options, body }),
     transcribeAudio: (request, options) =>
       callRoute({ ...TRANSCRIBE_ROUTE, ...options, body: buildFormData(request) }),
