@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import type { Product } from '@/domain/product';
-import type { Billing } from '@/services/billing';
+import { type Billing, BillingError } from '@/services/billing';
 
 import { createFakeDevice, type FakeDevice, getDeviceTime } from './device';
 
@@ -13,7 +13,8 @@ const PRODUCTS: Product[] = [
 export function createFakeBilling(device: FakeDevice = createFakeDevice()): Billing {
   function assertStoreAvailable(): void {
     const { isOnline, billingOutcome } = device.getState();
-    if (!isOnline || billingOutcome === 'unavailable') throw new Error('the store is unavailable');
+    if (!isOnline || billingOutcome === 'unavailable')
+      throw new BillingError('the store is unavailable');
   }
 
   return {
@@ -26,7 +27,8 @@ export function createFakeBilling(device: FakeDevice = createFakeDevice()): Bill
       const { billingOutcome } = device.getState();
       const product = PRODUCTS.find(({ id }) => id === productId);
       if (billingOutcome === 'cancel') return 'cancelled';
-      if (billingOutcome === 'fail' || !product) throw new Error(`purchase of ${productId} failed`);
+      if (billingOutcome === 'fail' || !product)
+        throw new BillingError(`purchase of ${productId} failed`);
 
       const expiresAt = addMonths(getDeviceTime(device), product.period === 'year' ? 12 : 1);
       device.setState({ subscription: { productId, expiresAt: expiresAt.toISOString() } });

@@ -1,7 +1,9 @@
 /** Renders the whole app on the fakes, for tests that act as a user. */
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import type { CaptureKind } from '@/api/generated';
 import { createApp } from '@/App';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/DoubleTapGuard';
 import { hideToast } from '@/components/toast/toastStore';
 
 import type { ApiStubState } from '../api-stub/apiStub';
@@ -21,6 +23,14 @@ export async function advanceTime(durationMs: number) {
 /** Runs a few rounds of query and render, since each render can start further queries. */
 export async function settleApp() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) await advanceTime(SETTLE_STEP_MS);
+}
+
+function isIgnoringTouches(element): boolean {
+  if (!element) return false;
+  return (
+    StyleSheet.flatten(element.props.style)?.pointerEvents === 'none' ||
+    isIgnoringTouches(element.parent)
+  );
 }
 
 async function mountApp({ services }: Fakes) {
@@ -43,7 +53,9 @@ export async function renderApp({ device, prepareFakes }: RenderOptions = {}) {
   const user = userEvent.setup();
 
   async function pressElement(role: string, name: string | RegExp) {
-    await user.press(await screen.findByRole(role, { name }));
+    const element = await screen.findByRole(role, { name });
+    if (isIgnoringTouches(element)) await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+    await user.press(element);
     await settleApp();
   }
 

@@ -13,13 +13,15 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/launch/FailureScreens';
 import { LaunchGate } from './screens/launch/LaunchGate';
 import type { AppServices } from './services/appServices';
+import { reportUnexpectedError } from './services/errorPolicy';
 import { ServicesContext } from './services/ServicesContext';
 import { createQueryClient } from './state/queryClient';
 
 /** Returns the root component for an entry point to register. */
 export function createApp(services: AppServices): ComponentType {
   void preventAutoHideAsync();
-  const queryClient = createQueryClient();
+  const reportError = (error: unknown): void => reportUnexpectedError(services, error);
+  const queryClient = createQueryClient(reportError);
 
   return function App() {
     return (
@@ -33,7 +35,7 @@ export function createApp(services: AppServices): ComponentType {
                   <LaunchGate>
                     <ErrorBoundary
                       FallbackComponent={CrashScreen}
-                      onError={(error) => services.crashReporter.reportError(error)}
+                      onError={reportError}
                       onReset={() => queryClient.removeQueries({ type: 'inactive' })}
                     >
                       <RootNavigator />

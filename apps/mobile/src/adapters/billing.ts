@@ -1,7 +1,7 @@
-import type { Billing } from '@/services/billing';
+import { type Billing, BillingError } from '@/services/billing';
 
 function rejectAsUnavailable(): Promise<never> {
-  return Promise.reject(new Error('no store billing implementation is configured'));
+  return Promise.reject(new BillingError('no store billing implementation is configured'));
 }
 
 /** The Billing of a release until a store implementation replaces it; see docs/billing.md. */

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { canDisplayPhoto, type Capture } from '@/domain/capture';
+import type { Capture } from '@/domain/capture';
+import { canDisplayPhoto } from '@/domain/captureState';
 import { getKindAppearance } from '@/theme/kindAppearance';
+import { SENSITIVE_BLUR_RADIUS } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { CutoutSticker } from './CutoutSticker';
 import { Icon } from './Icon';
@@ -11,7 +13,7 @@ import { StoredImage } from './StoredImage';
 const CORNER_RADIUS_RATIO = 0.29;
 
 type CaptureThumbnailProps = {
-  capture: Pick<Capture, 'kind' | 'status' | 'sensitivity' | 'imagePath' | 'cutoutPath'>;
+  capture: Pick<Capture, 'kind' | 'state' | 'imagePath' | 'cutoutPath'>;
   size: number;
   /** Defaults to `size`, which gives a square. */
   width?: number;
@@ -20,11 +22,14 @@ type CaptureThumbnailProps = {
 function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): ReactNode {
   // A path instead of a flag, because a list recycles this component for other captures.
   const [missingPath, setMissingPath] = useState<string | null>(null);
-  const cutoutPath = capture.status === 'ready' ? capture.cutoutPath : null;
+  const isBlurred = capture.state.status === 'undecided';
+  const cutoutPath = capture.state.status === 'ready' ? capture.cutoutPath : null;
   const path = cutoutPath ?? capture.imagePath;
   const handleError = (): void => setMissingPath(path);
 
-  if (!canDisplayPhoto(capture)) return <Icon name="shieldCheck" size={26} color="neutral" />;
+  if (!canDisplayPhoto(capture.state) && !isBlurred) {
+    return <Icon name="shieldCheck" size={26} color="neutral" />;
+  }
   if (path === missingPath) {
     const { icon, tone } = getKindAppearance(capture.kind);
     return <Icon name={icon} size={26} color={tone} />;
@@ -32,7 +37,12 @@ function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): 
   return cutoutPath ? (
     <CutoutSticker path={path} outlineWidth={2} onError={handleError} style={styles.sticker} />
   ) : (
-    <StoredImage path={path} onError={handleError} style={StyleSheet.absoluteFill} />
+    <StoredImage
+      path={path}
+      blurRadius={isBlurred ? SENSITIVE_BLUR_RADIUS : 0}
+      onError={handleError}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

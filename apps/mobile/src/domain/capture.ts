@@ -4,24 +4,13 @@ import type {
   CaptureKind,
   Extraction,
   LocalDateTime,
+  ReadingProblem,
   SuggestedAction,
   TextLine,
   TranslatedBlock,
 } from '@/api/generated';
+import type { CaptureState } from './captureState';
 import type { FieldEdits } from './fields/descriptors';
-
-type CaptureStatus = 'pending' | 'blockedSensitive' | 'extracting' | 'ready' | 'failed';
-
-/**
- * What a `pending` capture waits for, or what an `extracting` one waited for.
- * The queue skips `consent` and `quota`.
- */
-export type PendingReason = 'unchecked' | 'consent' | 'queued' | 'connection' | 'quota';
-
-/** The result of the on-device check. The user's consent turns `unsure` into `clear`. */
-export type Sensitivity = 'unchecked' | 'clear' | 'unsure' | 'certain';
-
-export type FailureReason = 'unreadable' | 'noText' | 'timeout' | 'serverBusy' | 'imageMissing';
 
 export type Translation = { blocks: TranslatedBlock[]; targetLang: string; isApproximate: boolean };
 
@@ -47,20 +36,21 @@ export type Capture = {
   tileSourcePath: string | null;
   cutoutPath: string | null;
 
-  status: CaptureStatus;
-  pendingReason: PendingReason | null;
-  failureReason: FailureReason | null;
-  sensitivity: Sensitivity;
-  /** Attempts at the current pipeline step, including those that a killed app interrupted. */
-  attemptCount: number;
+  /** Only `transitionCapture` changes it. */
+  state: CaptureState;
   /** The month (YYYY-MM) whose quota this capture used, or null if it used none. */
   countedMonthKey: string | null;
+  /** The lines that `fields` were read from. Until extraction, those that the phone read. */
   textLines: TextLine[];
 
   kind: CaptureKind;
   /** The extracted values; null until extraction, and for a card that is filled in by hand. */
   fields: Extraction['fields'] | null;
   uncertainFields: string[];
+  /** Other readings of a field, by its name in the API, best first. */
+  alternatives: Record<string, string[]>;
+  alternativeKinds: CaptureKind[];
+  readingProblem: ReadingProblem | null;
   fieldRegions: Record<string, BoundingBox>;
   recognizedText: string;
   sourceLang: string | null;
@@ -74,31 +64,18 @@ export type Capture = {
   translation: Translation | null;
 };
 
-export const MAX_ATTEMPT_COUNT = 5;
+export type CaptureChanges = Partial<Omit<Capture, 'id' | 'state'>> & { state?: never };
 
-type CaptureState = Pick<Capture, 'status' | 'pendingReason' | 'failureReason'>;
-
-export const READY_STATE: CaptureState = {
-  status: 'ready',
-  pendingReason: null,
-  failureReason: null,
-};
-
-export function toPendingState(pendingReason: PendingReason): CaptureState {
-  return { status: 'pending', pendingReason, failureReason: null };
-}
-
-export function toFailedState(failureReason: FailureReason): CaptureState {
-  return { status: 'failed', pendingReason: null, failureReason };
-}
-
-/** Returns what a capture with this `sensitivity` waits for when it enters the queue. */
-export function getNextPendingReason(sensitivity: Sensitivity): PendingReason {
-  if (sensitivity === 'unchecked') return 'unchecked';
-  return sensitivity === 'clear' ? 'queued' : 'consent';
-}
-
-/** A photo that may show a payment card or an ID is never displayed. */
-export function canDisplayPhoto(capture: Pick<Capture, 'status' | 'sensitivity'>): boolean {
-  return capture.sensitivity === 'clear' || capture.status === 'ready';
-}
+/** The values of a capture from whose photo nothing has been read. */
+export const EMPTY_EXTRACTION = {
+  textLines: [],
+  fields: null,
+  uncertainFields: [],
+  alternatives: {},
+  alternativeKinds: [],
+  readingProblem: null,
+  fieldRegions: {},
+  recognizedText: '',
+  sourceLang: null,
+  suggestedActions: [],
+} satisfies CaptureChanges;

@@ -19,3 +19,8 @@ export const NO_ENTITLEMENT: Entitlement = {
 export function isEntitlementActive({ active, expiresAt }: Entitlement, now: Date): boolean {
   return active && (expiresAt === null || now < new Date(expiresAt));
 }
+
+/** Whether the paid period has ended since the store was last asked. The plan may have renewed. */
+export function hasEntitlementLapsed(entitlement: Entitlement, now: Date): boolean {
+  return entitlement.active && !isEntitlementActive(entitlement, now);
+}

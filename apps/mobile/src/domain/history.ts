@@ -1,5 +1,6 @@
 import type { ActionType, CaptureKind } from '@/api/generated';
-import type { Capture, PendingReason } from './capture';
+import type { Capture } from './capture';
+import type { CaptureState, PendingReason } from './captureState';
 import type { Note } from './note';
 
 export type HistoryFilter = { scope: 'all' | 'notes' | CaptureKind; query: string };
@@ -8,15 +9,7 @@ export const EMPTY_HISTORY_FILTER: HistoryFilter = { scope: 'all', query: '' };
 
 export type CaptureEntry = { type: 'capture'; title: string } & Pick<
   Capture,
-  | 'id'
-  | 'createdAt'
-  | 'kind'
-  | 'status'
-  | 'pendingReason'
-  | 'sensitivity'
-  | 'imagePath'
-  | 'cutoutPath'
-  | 'completedActions'
+  'id' | 'createdAt' | 'kind' | 'state' | 'imagePath' | 'cutoutPath' | 'completedActions'
 >;
 
 export type NoteEntry = Pick<Note, 'id' | 'createdAt' | 'title'> & {
@@ -28,7 +21,8 @@ export type NoteEntry = Pick<Note, 'id' | 'createdAt' | 'title'> & {
 export type HistoryEntry = CaptureEntry | NoteEntry;
 
 /** Why a capture has no card. */
-export type PipelineState = PendingReason | 'blockedSensitive' | 'extracting' | 'failed';
+export type PipelineState =
+  PendingReason | Exclude<CaptureState['status'], 'pending' | 'ready'> | 'blockedAfterUpload';
 
 /** The actions that are particular to a kind precede those that any capture offers. */
 const ACTIONS_BY_PRIORITY: ActionType[] = [
@@ -42,9 +36,10 @@ const ACTIONS_BY_PRIORITY: ActionType[] = [
 ];
 
 /** Returns null for a capture that is ready. */
-export function getPipelineState({ status, pendingReason }: CaptureEntry): PipelineState | null {
-  if (status === 'ready') return null;
-  return status === 'pending' ? pendingReason : status;
+export function getPipelineState(state: CaptureState): PipelineState | null {
+  if (state.status === 'ready') return null;
+  if (state.status === 'blockedSensitive' && state.wasUploaded) return 'blockedAfterUpload';
+  return state.status === 'pending' ? state.pendingReason : state.status;
 }
 
 export function findMainCompletedAction({ completedActions }: CaptureEntry): ActionType | null {

@@ -14,6 +14,7 @@ import { history } from './en/history';
 import { kinds } from './en/kinds';
 import { liveTranslate } from './en/liveTranslate';
 import { notes } from './en/notes';
+import { pending } from './en/pending';
 import { plan } from './en/plan';
 import { result } from './en/result';
 import { settings } from './en/settings';
@@ -32,6 +33,7 @@ const english = {
     liveTranslate,
     notes,
     options,
+    pending,
     plan,
     result,
     settings,

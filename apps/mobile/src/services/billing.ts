@@ -3,7 +3,11 @@ import type { Product } from '@/domain/product';
 
 type StoreEntitlement = Omit<Entitlement, 'lastCheckedAt'>;
 
-/** Each method rejects if the store cannot be reached or refuses the request. */
+export class BillingError extends Error {
+  override name = 'BillingError';
+}
+
+/** Each method rejects with a BillingError if the store is unreachable or refuses the request. */
 export type Billing = {
   getProducts: () => Promise<Product[]>;
   purchase: (productId: string) => Promise<'purchased' | 'cancelled'>;

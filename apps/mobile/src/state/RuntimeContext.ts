@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { AppRuntime } from '@/workflows/runtime';
+import type { AppRuntime } from '@/workflows/appRuntime';
 
 export const RuntimeContext = createContext<AppRuntime | null>(null);
 

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
-import { type AppRuntime, startBackgroundWork } from '@/workflows/runtime';
+import type { AppRuntime } from '@/workflows/appRuntime';
+import { startBackgroundWork } from '@/workflows/runtime';
 import { invalidateDatabaseQueries } from './databaseQueries';
 import { RuntimeContext } from './RuntimeContext';
 

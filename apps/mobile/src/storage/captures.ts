@@ -1,23 +1,42 @@
-import { and, eq, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
 
-import type { Capture, PendingReason } from '@/domain/capture';
+import type { Capture, CaptureChanges } from '@/domain/capture';
+import {
+  type CaptureEvent,
+  getNextState,
+  isQueued,
+  type PendingReason,
+} from '@/domain/captureState';
 import { getCardTitle } from '@/domain/fields/cardValues';
 import { buildCaptureSearchText } from '@/domain/searchText';
+import { parseCaptureRow, parseStateColumns, STATE_COLUMNS, toStateColumns } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import type { Page } from './paging';
 import { captures } from './schema';
 
 const FILE_PAGE_SIZE = 200;
 
-export type CaptureFiles = Pick<Capture, 'imagePath' | 'tileSourcePath' | 'cutoutPath'>;
+const FILE_COLUMNS = {
+  imagePath: captures.imagePath,
+  tileSourcePath: captures.tileSourcePath,
+  cutoutPath: captures.cutoutPath,
+};
+
+export type CaptureFiles = Pick<Capture, keyof typeof FILE_COLUMNS>;
+export type QueuedCapture = Pick<Capture, 'id' | 'state'>;
 
 function getDerivedColumns(capture: Capture): { title: string; searchText: string } {
   return { title: getCardTitle(capture), searchText: buildCaptureSearchText(capture) };
 }
 
+function toRow(capture: Capture): typeof captures.$inferInsert {
+  const { state, ...columns } = capture;
+  return { ...columns, ...toStateColumns(state), ...getDerivedColumns(capture) };
+}
+
 async function selectCapture(builder: QueryBuilder, id: string): Promise<Capture | null> {
-  const [capture] = await builder.select().from(captures).where(eq(captures.id, id));
-  return capture ?? null;
+  const [row] = await builder.select().from(captures).where(eq(captures.id, id));
+  return row ? parseCaptureRow(row) : null;
 }
 
 /** Returns the ids of the captures that satisfy `condition`, oldest first. */
@@ -32,25 +51,19 @@ async function listCaptureIds(database: Database, condition: SQL | undefined): P
   return rows.map(({ id }) => id);
 }
 
-function isPendingFor(reasons: PendingReason[]): SQL | undefined {
-  return and(eq(captures.status, 'pending'), inArray(captures.pendingReason, reasons));
-}
-
 export function findCapture(database: Database, id: string): Promise<Capture | null> {
   return database.runQuery((builder) => selectCapture(builder, id));
 }
 
 export async function insertCapture(database: Database, capture: Capture): Promise<void> {
-  await database.runTransaction((builder) =>
-    builder.insert(captures).values({ ...capture, ...getDerivedColumns(capture) }),
-  );
+  await database.runTransaction((builder) => builder.insert(captures).values(toRow(capture)));
 }
 
 /** Applies `getChanges` to the stored capture atomically. Returns null if it has been deleted. */
 export function updateCapture(
   database: Database,
   id: string,
-  getChanges: (capture: Capture) => Partial<Capture>,
+  getChanges: (capture: Capture) => CaptureChanges,
 ): Promise<Capture | null> {
   return database.runTransaction(async (builder) => {
     const capture = await selectCapture(builder, id);
@@ -65,57 +78,70 @@ export function updateCapture(
   });
 }
 
+/**
+ * Applies `event` and `getChanges` to the stored capture atomically. Changes nothing and returns
+ * null if the event does not apply in the capture's state, or if the capture has been deleted.
+ */
+export function transitionCapture(
+  database: Database,
+  id: string,
+  event: CaptureEvent,
+  getChanges?: (capture: Capture) => CaptureChanges,
+): Promise<Capture | null> {
+  return database.runTransaction(async (builder) => {
+    const capture = await selectCapture(builder, id);
+    const state = capture && getNextState(capture.state, event);
+    if (!state) return null;
+    const updatedCapture = { ...capture, ...getChanges?.(capture), state };
+    // Writing the whole row also replaces any corrupt cell.
+    await builder.update(captures).set(toRow(updatedCapture)).where(eq(captures.id, id));
+    return updatedCapture;
+  });
+}
+
 /** Foreign keys delete the capture's messages and unlink its expenses and notes. */
-export async function deleteCaptureRow(database: Database, id: string): Promise<Capture | null> {
-  const [capture] = await database.runTransaction((builder) =>
-    builder.delete(captures).where(eq(captures.id, id)).returning(),
+export async function deleteCaptureRow(
+  database: Database,
+  id: string,
+): Promise<CaptureFiles | null> {
+  const [files] = await database.runTransaction((builder) =>
+    builder.delete(captures).where(eq(captures.id, id)).returning(FILE_COLUMNS),
   );
-  return capture ?? null;
+  return files ?? null;
 }
 
 export function listPendingCaptureIds(
   database: Database,
   reason: PendingReason,
 ): Promise<string[]> {
-  return listCaptureIds(database, isPendingFor([reason]));
-}
-
-export function listUncheckedCaptureIds(database: Database): Promise<string[]> {
   return listCaptureIds(
     database,
-    and(eq(captures.status, 'pending'), eq(captures.sensitivity, 'unchecked')),
+    and(eq(captures.status, 'pending'), eq(captures.pendingReason, reason)),
   );
 }
 
-/** Includes the captures whose extraction was interrupted. */
-export function listUploadableCaptureIds(database: Database): Promise<string[]> {
-  return listCaptureIds(
-    database,
-    or(isPendingFor(['queued', 'connection']), eq(captures.status, 'extracting')),
+/** Oldest first. Includes the captures whose check or extraction was interrupted. */
+export async function listQueuedCaptures(database: Database): Promise<QueuedCapture[]> {
+  const rows = await database.runQuery((builder) =>
+    builder
+      .select({ id: captures.id, state: STATE_COLUMNS })
+      .from(captures)
+      .where(inArray(captures.status, ['checking', 'pending', 'extracting']))
+      .orderBy(captures.createdAt, ROW_ID),
   );
+  return rows
+    .map(({ id, state }) => ({ id, state: parseStateColumns(state) }))
+    .filter(({ state }) => isQueued(state));
 }
 
 export function listCountedCaptureIds(database: Database, monthKey: string): Promise<string[]> {
   return listCaptureIds(database, eq(captures.countedMonthKey, monthKey));
 }
 
-export function listBlockedCaptureIds(database: Database, maxCreatedAt: Date): Promise<string[]> {
+export function listExpiredCaptureIds(database: Database, now: Date): Promise<string[]> {
   return listCaptureIds(
     database,
-    and(eq(captures.status, 'blockedSensitive'), lte(captures.createdAt, maxCreatedAt)),
-  );
-}
-
-export async function replacePendingReason(
-  database: Database,
-  oldReason: PendingReason,
-  newReason: PendingReason,
-): Promise<void> {
-  await database.runTransaction((builder) =>
-    builder
-      .update(captures)
-      .set({ pendingReason: newReason })
-      .where(isPendingFor([oldReason])),
+    and(inArray(captures.status, ['undecided', 'blockedSensitive']), lte(captures.expiresAt, now)),
   );
 }
 
@@ -124,10 +150,9 @@ export async function listCaptureFilePage(
   database: Database,
   afterRowId: number,
 ): Promise<Page<CaptureFiles, number>> {
-  const { imagePath, tileSourcePath, cutoutPath } = captures;
   const rows = await database.runQuery((builder) =>
     builder
-      .select({ rowId: ROW_ID, imagePath, tileSourcePath, cutoutPath })
+      .select({ rowId: ROW_ID, ...FILE_COLUMNS })
       .from(captures)
       .where(gt(ROW_ID, afterRowId))
       .orderBy(ROW_ID)

@@ -23,11 +23,21 @@ export type Database = {
 /** Orders rows that have the same timestamp by their insertion. */
 export const ROW_ID = sql<number>`rowid`;
 
+/** The database was written by a later release, whose data this one could misread or delete. */
+export class NewerDatabaseError extends Error {
+  constructor(version: number, maxVersion: number) {
+    super(`the database has user_version ${version}; this release reads up to ${maxVersion}`);
+    this.name = 'NewerDatabaseError';
+  }
+}
+
 /** `PRAGMA user_version` holds the number of migrations that have been applied. */
 async function applyMigrations(orm: SqliteRemoteDatabase): Promise<void> {
   const [versionRow] = await orm.values<[number]>(sql`PRAGMA user_version`);
   const appliedCount = versionRow?.[0] ?? 0;
   const migrations: string[] = Object.values(migrationBundle.migrations);
+  if (appliedCount > migrations.length)
+    throw new NewerDatabaseError(appliedCount, migrations.length);
 
   for (const [index, migration] of migrations.entries()) {
     if (index < appliedCount) continue;

@@ -4,6 +4,7 @@ import type { CaptureKind } from '@/api/generated';
 import { zCaptureKind } from '@/api/generated/zod.gen';
 import type { CaptureEntry, HistoryEntry, HistoryFilter, NoteEntry } from '@/domain/history';
 import { normalizeSearchText } from '@/domain/searchText';
+import { completedActionsSchema, parseStateColumns, STATE_COLUMNS } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import { createPage, type Page, PAGE_SIZE } from './paging';
 import { captures, notes } from './schema';
@@ -45,9 +46,7 @@ async function selectCaptureEntries(
       createdAt: captures.createdAt,
       title: captures.title,
       kind: captures.kind,
-      status: captures.status,
-      pendingReason: captures.pendingReason,
-      sensitivity: captures.sensitivity,
+      state: STATE_COLUMNS,
       imagePath: captures.imagePath,
       cutoutPath: captures.cutoutPath,
       completedActions: captures.completedActions,
@@ -59,7 +58,12 @@ async function selectCaptureEntries(
     .orderBy(desc(captures.createdAt), desc(ROW_ID))
     .limit(PAGE_SIZE)
     .offset(offset);
-  return rows.map((row) => ({ ...row, type: 'capture' }));
+  return rows.map((row) => ({
+    ...row,
+    type: 'capture',
+    state: parseStateColumns(row.state),
+    completedActions: completedActionsSchema.safeParse(row.completedActions).data ?? {},
+  }));
 }
 
 async function selectNoteEntries(

@@ -8,6 +8,7 @@ import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { createInMemorySqlConnection } from '@dev/fakes/storage';
 import storedItems from '@dev/testing/releases/1.0.0/storedItems.json';
 import { launchRuntime } from '@dev/testing/runtime';
+import { findCapture } from './captures';
 import { listChatMessages } from './chatMessages';
 import { ROW_ID } from './database';
 import { findExpense } from './expenses';
@@ -15,23 +16,31 @@ import { findNote } from './notes';
 import { captures } from './schema';
 
 const DATABASE_PATH = `${__dirname}/../../../../dev/testing/releases/1.0.0/inkhop.db`;
+const UNDECIDED_ID = 'f7fe5739-6be0-42b9-8787-93f4986e6c2f';
 
 async function openRelease() {
   const fakes = await createFakeServices({ isOnline: false });
   const connection = await createInMemorySqlConnection(readFileSync(DATABASE_PATH));
   fakes.services.openSqlConnection = async () => connection;
   Object.entries(storedItems).forEach(([key, value]) => fakes.storedItems.set(key, value));
-  const { runtime } = await launchRuntime(fakes);
-  const rows = await runtime.database.runQuery((builder) =>
-    builder.select().from(captures).orderBy(ROW_ID),
+  await fakes.services.fileStore.storeTemporaryFile(
+    fakes.imaging.createPhoto({}),
+    `captures/${UNDECIDED_ID}.jpg`,
   );
+  const { runtime } = await launchRuntime(fakes);
+  const idRows = await runtime.database.runQuery((builder) =>
+    builder.select({ id: captures.id }).from(captures).orderBy(ROW_ID),
+  );
+  const rows = await Promise.all(idRows.map(({ id }) => findCapture(runtime.database, id)));
   return { ...runtime, rows, findCard: (kind) => rows.find((row) => row.kind === kind) };
 }
 
 test('every capture has its title, or its status', async () => {
   const { rows } = await openRelease();
 
-  expect(rows.map((row) => getCardTitle(row) || row.pendingReason || row.status)).toEqual([
+  expect(
+    rows.map((row) => getCardTitle(row) || row.state.pendingReason || row.state.status),
+  ).toEqual([
     'Caffè Lumina',
     'Maya Lindqvist',
     'Blue Hour Jazz',
@@ -45,10 +54,17 @@ test('every capture has its title, or its status', async () => {
     'CasaLimone_5G',
     'Linen table runner',
     'blockedSensitive',
-    'consent',
+    'undecided',
     'failed',
     'connection',
   ]);
+});
+
+test('the undecided photo leaves the backups, with its text', async () => {
+  const { database, services } = await openRelease();
+
+  expect(await services.fileStore.listFiles()).toEqual([`blocked/${UNDECIDED_ID}.jpg`]);
+  expect((await findCapture(database, UNDECIDED_ID)).textLines).toEqual([]);
 });
 
 test('the edits apply', async () => {

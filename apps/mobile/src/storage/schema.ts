@@ -1,8 +1,18 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { customType, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Capture } from '@/domain/capture';
+import type { CaptureState, PendingReason } from '@/domain/captureState';
 import type { ChatMessage } from '@/domain/chatMessage';
 import type { Expense } from '@/domain/expense';
+import { parseJson } from './parseJson';
+
+/** Unlike Drizzle's JSON mode, a malformed cell does not fail the query. See captureRow.ts. */
+const json = customType<{ data: unknown; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (value) => JSON.stringify(value),
+  fromDriver: parseJson,
+});
 
 // SQLite reads a row from its start, so the columns that lists use precede the large JSON ones.
 export const captures = sqliteTable(
@@ -16,10 +26,11 @@ export const captures = sqliteTable(
     imageHeight: integer().notNull(),
     tileSourcePath: text(),
     cutoutPath: text(),
-    status: text().$type<Capture['status']>().notNull(),
-    pendingReason: text().$type<Capture['pendingReason']>(),
-    failureReason: text().$type<Capture['failureReason']>(),
-    sensitivity: text().$type<Capture['sensitivity']>().notNull(),
+    // The properties of `Capture.state`, with `wasUploaded` and `expiresAt` below.
+    status: text().$type<CaptureState['status']>().notNull(),
+    pendingReason: text().$type<PendingReason>(),
+    failureReason: text(),
+    sensitivity: text().notNull(),
     attemptCount: integer().notNull(),
     countedMonthKey: text(),
     kind: text().$type<Capture['kind']>().notNull(),
@@ -27,16 +38,25 @@ export const captures = sqliteTable(
     // `title` and `searchText` are derived from the other columns on every write.
     title: text().notNull(),
     searchText: text().notNull(),
-    completedActions: text({ mode: 'json' }).$type<Capture['completedActions']>().notNull(),
-    suggestedActions: text({ mode: 'json' }).$type<Capture['suggestedActions']>().notNull(),
-    fields: text({ mode: 'json' }).$type<Capture['fields']>(),
-    edits: text({ mode: 'json' }).$type<Capture['edits']>().notNull(),
-    uncertainFields: text({ mode: 'json' }).$type<string[]>().notNull(),
-    confirmedFields: text({ mode: 'json' }).$type<string[]>().notNull(),
-    fieldRegions: text({ mode: 'json' }).$type<Capture['fieldRegions']>().notNull(),
-    translation: text({ mode: 'json' }).$type<Capture['translation']>(),
+    completedActions: json().notNull(),
+    suggestedActions: json().notNull(),
+    fields: json(),
+    edits: json().notNull(),
+    uncertainFields: json().notNull(),
+    confirmedFields: json().notNull(),
+    fieldRegions: json().notNull(),
+    translation: json(),
     recognizedText: text().notNull(),
-    textLines: text({ mode: 'json' }).$type<Capture['textLines']>().notNull(),
+    textLines: json().notNull(),
+    wasUploaded: integer({ mode: 'boolean' }),
+    expiresAt: integer({ mode: 'timestamp_ms' }),
+    alternatives: json()
+      .notNull()
+      .default(sql`'{}'`),
+    alternativeKinds: json()
+      .notNull()
+      .default(sql`'[]'`),
+    readingProblem: text().$type<Capture['readingProblem']>(),
   },
   (table) => [
     index('captures_created_at').on(table.createdAt),

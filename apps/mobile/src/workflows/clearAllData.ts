@@ -1,6 +1,6 @@
 import { createDefaultSettings } from '@/domain/settings';
 import { deleteAllRows } from '@/storage/deleteAllRows';
-import { deleteOrphanFiles } from './capture/deleteCapture';
+import { reconcileAllFiles } from './capture/captureFiles';
 import type { WorkflowContext } from './workflowContext';
 
 /** Keeps the month's quota, the plan, the install id and the choice about crash reports. */
@@ -12,7 +12,7 @@ export async function clearAllData(context: WorkflowContext): Promise<void> {
     await deleteAllRows(database);
   });
   activeUpload.getState()?.controller.abort();
-  await deleteOrphanFiles(context);
+  await reconcileAllFiles(context);
 
   const { installId, crashReports } = settings.getState();
   await settings.saveState({ ...createDefaultSettings(installId, services.locale), crashReports });

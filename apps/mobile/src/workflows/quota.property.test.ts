@@ -8,7 +8,7 @@ import { captures } from '@/storage/schema';
 import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { changeKind } from './capture/changeKind';
 import { deleteCapture } from './capture/deleteCapture';
-import { resumeCapture } from './capture/resumeCapture';
+import { resumeCapture } from './capture/userDecisions';
 import { purchaseProduct } from './plan';
 
 jest.useFakeTimers();

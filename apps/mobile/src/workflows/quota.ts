@@ -1,18 +1,40 @@
+import type { Capture } from '@/domain/capture';
 import { isEntitlementActive } from '@/domain/entitlement';
 import { getMonthKey } from '@/domain/localTime';
 import { addCountedCaptures, getRemainingCaptureCount, getUsedCaptureCount } from '@/domain/quota';
-import { listCountedCaptureIds } from '@/storage/captures';
+import {
+  listCountedCaptureIds,
+  listPendingCaptureIds,
+  listQueuedCaptures,
+} from '@/storage/captures';
 import type { WorkflowContext } from './workflowContext';
 
-export async function hasRemainingQuota(context: WorkflowContext): Promise<boolean> {
+/** Returns Infinity while a plan is active. */
+async function countRemainingCaptures(context: WorkflowContext): Promise<number> {
   const { services, quota, entitlement } = context;
-  // A flight west can return the phone to a month that the quota record has left.
+  // A change of time zone can return the phone to a month that the quota record has left.
   await syncQuota(context);
   const now = services.clock.getNow();
-  return (
-    isEntitlementActive(entitlement.getState(), now) ||
-    getRemainingCaptureCount(quota.getState(), now) > 0
-  );
+  if (isEntitlementActive(entitlement.getState(), now)) return Infinity;
+  return getRemainingCaptureCount(quota.getState(), now);
+}
+
+/** A capture that has been counted is extracted again for free. */
+export async function hasQuotaFor(context: WorkflowContext, capture: Capture): Promise<boolean> {
+  return capture.countedMonthKey !== null || (await countRemainingCaptures(context)) > 0;
+}
+
+/** Returns the captures that wait for the quota, and those in the queue that it will not cover. */
+export async function listOverQuotaCaptureIds(context: WorkflowContext): Promise<string[]> {
+  const queuedCaptures = await listQueuedCaptures(context.database);
+  const waitingIds = await listPendingCaptureIds(context.database, 'quota');
+  const remainingCount = await countRemainingCaptures(context);
+  // The queue keeps running, so a listed capture may have been counted since.
+  const { countedCaptureIds } = context.quota.getState();
+  const uncountedIds = queuedCaptures
+    .map(({ id }) => id)
+    .filter((id) => !countedCaptureIds.includes(id));
+  return [...waitingIds, ...uncountedIds.slice(remainingCount)];
 }
 
 /**
@@ -20,11 +42,12 @@ export async function hasRemainingQuota(context: WorkflowContext): Promise<boole
  * A capture is marked as counted in the write that makes it ready, so calling this at launch
  * completes a count that a killed app left unfinished.
  */
-export async function syncQuota({ services, database, quota }: WorkflowContext): Promise<void> {
+export async function syncQuota(context: WorkflowContext): Promise<void> {
+  const { services, database, quota } = context;
   const now = services.clock.getNow();
   const captureIds = await listCountedCaptureIds(database, getMonthKey(now));
   const syncedQuota = addCountedCaptures(quota.getState(), captureIds, now);
   if (getUsedCaptureCount(syncedQuota, now) === getUsedCaptureCount(quota.getState(), now)) return;
   // If the write fails, the count is still right in memory and the next launch stores it.
-  await quota.saveState(syncedQuota).catch(services.crashReporter.reportError);
+  await quota.saveState(syncedQuota).catch(context.reportError);
 }

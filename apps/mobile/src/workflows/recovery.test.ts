@@ -1,8 +1,11 @@
-/** What survives a killed app, a full disk and damaged storage. */
+/** What survives a killed app, a full disk and corrupt storage. */
+import { NewerDatabaseError } from '@/storage/database';
 import { captures } from '@/storage/schema';
 import { PHOTOS } from '@dev/fakes/photos';
+import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { deleteCapture } from './capture/deleteCapture';
+import { allowUpload } from './capture/userDecisions';
 
 jest.useFakeTimers();
 
@@ -52,6 +55,27 @@ describe('an app killed at any step', () => {
     }
   });
 
+  test('keeps an undecided photo, outside the backed-up directory', async () => {
+    const results = await killAtEveryStep(({ takePhoto }) => takePhoto(PHOTOS.membershipCard));
+
+    expect(results.length).toBeGreaterThan(10);
+    for (const { rows, files } of results) {
+      expect(files).toEqual(rows.map(({ id }) => `blocked/${id}.jpg`));
+    }
+  });
+
+  test('of a consent keeps the photo, undecided or ready', async () => {
+    const results = await killAtEveryStep(
+      ({ runtime }, { id }) => allowUpload(runtime, id),
+      ({ processPhoto }) => processPhoto(PHOTOS.membershipCard),
+    );
+
+    expect(new Set(results.map(({ rows }) => rows[0].status))).toEqual(
+      new Set(['undecided', 'ready']),
+    );
+    for (const { rows, files } of results) expect(files).toEqual([rows[0].imagePath]);
+  });
+
   test('of a deletion leaves the whole capture or nothing, and keeps it counted', async () => {
     const results = await killAtEveryStep(
       ({ runtime }, { id }) => deleteCapture(runtime, id),
@@ -75,13 +99,13 @@ test('an extraction that is interrupted five times fails', async () => {
     context = await context.restartRuntime();
   }
 
-  expect(await context.readCapture(id)).toMatchObject({ status: 'failed' });
+  expect(await context.readCapture(id)).toMatchObject({ state: { status: 'failed' } });
   expect(context.apiStub.requests).toHaveLength(5);
 });
 
 describe('a full disk', () => {
   async function fillDisk({ services }) {
-    jest.spyOn(services.crashReporter, 'reportError').mockImplementation(() => undefined);
+    spyOnErrorReports(services);
     const connection = await services.openSqlConnection();
     const { executeStatement } = connection;
     return jest
@@ -127,10 +151,37 @@ test('a waiting capture whose image is missing fails with that reason', async ()
 
   device.setState({ isOnline: true });
 
-  expect(await readCapture(id)).toMatchObject({ status: 'failed', failureReason: 'imageMissing' });
+  expect(await readCapture(id)).toMatchObject({
+    state: { status: 'failed', failureReason: 'imageMissing' },
+  });
 });
 
-describe('damaged stored values', () => {
+describe('the data of a later release', () => {
+  async function launchOnLaterData() {
+    const context = await startRuntime();
+    await context.processPhoto();
+    const connection = await context.services.openSqlConnection();
+    await connection.executeStatement("UPDATE captures SET imagePath = ''", []);
+    await connection.executeStatement('PRAGMA user_version = 999', []);
+    context.storedItems.set('settings', JSON.stringify({ laterSetting: true }));
+    return { ...context, launchError: await context.restartRuntime().catch((error) => error) };
+  }
+
+  test('is refused, and keeps the photos that this release would take for orphans', async () => {
+    const { launchError, services } = await launchOnLaterData();
+
+    expect(launchError).toBeInstanceOf(NewerDatabaseError);
+    expect(await services.fileStore.listFiles()).toHaveLength(1);
+  });
+
+  test('keeps the settings that this release does not know', async () => {
+    const { storedItems } = await launchOnLaterData();
+
+    expect(JSON.parse(storedItems.get('settings')).laterSetting).toBe(true);
+  });
+});
+
+describe('corrupt stored values', () => {
   test.each(['{"homeCurr', 'null', '[1, 2]'])('settings of %s give the defaults', async (json) => {
     const { storedItems, restartRuntime } = await startRuntime();
     storedItems.set('settings', json);

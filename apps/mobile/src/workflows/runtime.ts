@@ -1,13 +1,13 @@
 import type { AppServices } from '@/services/appServices';
-import { type CaptureQueue, createCaptureQueue } from './capture/captureQueue';
-import { deleteExpiredBlockedCaptures, deleteOrphanFiles } from './capture/deleteCapture';
-import { refreshEntitlement } from './plan';
+import type { AppRuntime } from './appRuntime';
+import { reconcileAllFiles } from './capture/captureFiles';
+import { createCaptureQueue } from './capture/captureQueue';
+import { deleteExpiredCaptures } from './capture/deleteCapture';
+import { refreshEntitlement, watchPlanExpiry } from './plan';
 import { syncQuota } from './quota';
-import { openWorkflowContext, type WorkflowContext } from './workflowContext';
+import { openWorkflowContext } from './workflowContext';
 
-const BLOCKED_SWEEP_INTERVAL_MS = 60_000;
-
-export type AppRuntime = WorkflowContext & { queue: CaptureQueue };
+const EXPIRY_SWEEP_INTERVAL_MS = 60_000;
 
 export async function openRuntime(services: AppServices): Promise<AppRuntime> {
   const context = await openWorkflowContext(services);
@@ -17,29 +17,34 @@ export async function openRuntime(services: AppServices): Promise<AppRuntime> {
 
 /** Starts the work that runs without the user. Returns a function that stops it. */
 export function startBackgroundWork(runtime: AppRuntime): () => void {
-  const { appLifecycle, connectivity, crashReporter, fileStore } = runtime.services;
+  const { appLifecycle, connectivity, fileStore } = runtime.services;
 
-  function sweepBlockedCaptures(): void {
-    deleteExpiredBlockedCaptures(runtime).catch(crashReporter.reportError);
+  function sweepExpiredCaptures(): void {
+    deleteExpiredCaptures(runtime).catch(runtime.reportError);
   }
 
   function resumeWork(): void {
     if (!appLifecycle.isForeground()) return;
-    sweepBlockedCaptures();
-    void runtime.queue.processCaptures();
+    sweepExpiredCaptures();
+    runtime.queue.skipBackoffs();
     // While the store is unreachable, the last known entitlement holds until it expires.
-    refreshEntitlement(runtime).catch(() => undefined);
+    refreshEntitlement(runtime).catch(runtime.reportError);
   }
 
+  // First, so that the queue waits for an image that a killed app left in the wrong directory.
+  reconcileAllFiles(runtime).catch(runtime.reportError);
+  fileStore.deleteAllTemporaryFiles().catch(runtime.reportError);
   resumeWork();
-  deleteOrphanFiles(runtime).catch(crashReporter.reportError);
-  fileStore.deleteAllTemporaryFiles().catch(crashReporter.reportError);
 
-  const subscriptions = [appLifecycle.subscribe(resumeWork), connectivity.subscribe(resumeWork)];
-  const sweepTimer = setInterval(sweepBlockedCaptures, BLOCKED_SWEEP_INTERVAL_MS);
+  const subscriptions = [
+    appLifecycle.subscribe(resumeWork),
+    connectivity.subscribe(resumeWork),
+    watchPlanExpiry(runtime),
+  ];
+  const sweepTimer = setInterval(sweepExpiredCaptures, EXPIRY_SWEEP_INTERVAL_MS);
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     clearInterval(sweepTimer);
-    runtime.queue.cancelRetry();
+    runtime.queue.stopTimers();
   };
 }

@@ -6,6 +6,7 @@ import { type Entitlement, entitlementSchema, NO_ENTITLEMENT } from '@/domain/en
 import { createEmptyQuota, type Quota, quotaSchema } from '@/domain/quota';
 import { createDefaultSettings, type Settings, settingsSchema } from '@/domain/settings';
 import type { AppServices } from '@/services/appServices';
+import { reportUnexpectedError } from '@/services/errorPolicy';
 import { type Database, openDatabase } from '@/storage/database';
 import { openPersistedStore, type PersistedStore } from '@/storage/persistedStore';
 
@@ -13,6 +14,8 @@ type ActiveUpload = { captureId: string; controller: AbortController; isSent: bo
 
 export type WorkflowContext = {
   services: AppServices;
+  /** `reportUnexpectedError`, bound to `services`. */
+  reportError: (error: unknown) => void;
   api: ApiClient;
   database: Database;
   settings: PersistedStore<Settings>;
@@ -22,7 +25,7 @@ export type WorkflowContext = {
   /** Entries are "<captureId>:<actionType>". */
   runningActionKeys: Set<string>;
   locks: {
-    /** Held from storing a file until a row refers to it, and by the orphan sweep. */
+    /** Held from storing or moving a file until a row refers to it, and by the orphan sweep. */
     files: Mutex;
     /** Held during the on-device check of a capture or a live frame. */
     check: Mutex;
@@ -48,8 +51,9 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
   applyCrashReportSetting(settings.getState());
   settings.subscribe(applyCrashReportSetting);
 
-  const [database, quota, entitlement] = await Promise.all([
-    services.openSqlConnection().then(openDatabase),
+  // Before the other stores, which must stay untouched if a later release wrote the data.
+  const database = await openDatabase(await services.openSqlConnection());
+  const [quota, entitlement] = await Promise.all([
     openPersistedStore(keyValueStore, {
       key: 'quota',
       schema: quotaSchema,
@@ -63,6 +67,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
   ]);
   return {
     services,
+    reportError: (error) => reportUnexpectedError(services, error),
     api: createApiClient(services.httpClient, settings.getState().installId),
     database,
     settings,

@@ -1,49 +1,66 @@
 import { type ReactNode, useEffect } from 'react';
 
+import { isFlagged } from '@/domain/captureState';
 import { useRuntime } from '@/state/RuntimeContext';
-import { blockCapture } from '@/workflows/capture/blockCapture';
+import { useCapture } from '@/state/useCapture';
 import { deleteCapture } from '@/workflows/capture/deleteCapture';
-import { allowUpload } from '@/workflows/capture/resumeCapture';
+import { allowUpload, refuseUpload } from '@/workflows/capture/userDecisions';
 import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
 import { BlockedSheet, ConsentSheet } from './SensitiveSheets';
 
-export type SensitiveDecision = 'retake' | 'discard' | 'upload';
+/** `dismiss` is a tap outside the sheet or the back button, and changes nothing. */
+export type SensitiveDecision = 'retake' | 'discard' | 'upload' | 'refuse' | 'dismiss';
 
 type SensitivePromptProps = {
   captureId: string;
-  isBlocked: boolean;
-  onDecided: (decision: SensitiveDecision) => void;
+  /** Names the photo among several that were imported together. */
+  photoLabel?: string;
+  onClose: (decision: SensitiveDecision) => void;
 };
 
-/** Asks about a capture that the on-device check stopped, and carries out the answer. */
+/** Asks about a capture that the card and ID check flagged, and carries out the answer. */
 export function SensitivePrompt({
   captureId,
-  isBlocked,
-  onDecided,
+  photoLabel,
+  onClose,
 }: SensitivePromptProps): ReactNode {
   const runtime = useRuntime();
   const handleSaveError = useSaveErrorHandler();
+  const capture = useCapture(captureId, ({ state, imagePath }) => ({ state, imagePath }));
 
   useEffect(() => runtime.services.haptics.playFeedback('warning'), [runtime]);
 
+  // The capture can expire while its prompt is open.
+  useEffect(() => {
+    if (capture === null) onClose('discard');
+  }, [capture, onClose]);
+
   function discardCapture(): void {
-    onDecided('discard');
+    onClose('discard');
     deleteCapture(runtime, captureId).catch(handleSaveError);
   }
 
   function confirmUpload(): void {
-    allowUpload(runtime, captureId).catch(handleSaveError);
-    onDecided('upload');
+    // The next screen would ask again if it opened before the consent is stored.
+    allowUpload(runtime, captureId).then(() => onClose('upload'), handleSaveError);
   }
 
   function cancelUpload(): void {
-    onDecided('retake');
-    blockCapture(runtime, captureId, 'unsure').catch(handleSaveError);
+    onClose('refuse');
+    refuseUpload(runtime, captureId).catch(handleSaveError);
   }
 
-  return isBlocked ? (
-    <BlockedSheet onRetake={() => onDecided('retake')} onDiscard={discardCapture} />
+  if (!capture || !isFlagged(capture.state)) return null;
+  const { status, wasUploaded } = capture.state;
+  const sheetProps = { wasUploaded, photoLabel, onDismiss: () => onClose('dismiss') };
+  return status === 'blockedSensitive' ? (
+    <BlockedSheet {...sheetProps} onRetake={() => onClose('retake')} onDiscard={discardCapture} />
   ) : (
-    <ConsentSheet onUpload={confirmUpload} onCancel={cancelUpload} />
+    <ConsentSheet
+      {...sheetProps}
+      imagePath={capture.imagePath}
+      onUpload={confirmUpload}
+      onCancel={cancelUpload}
+    />
   );
 }

@@ -2,56 +2,111 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsFileMissing } from '@/state/useIsFileMissing';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { Button } from '../Button';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Illustration } from '../Illustration';
+import { Tag } from '../Tag';
 import { PromptSheet } from './PromptSheet';
+import { SensitivePhoto } from './SensitivePhoto';
 
-function Artwork({ name }: { name: 'sensitiveBlocked' | 'sensitiveUnsure' }): ReactNode {
+type SheetProps = { wasUploaded: boolean; photoLabel?: string; onDismiss: () => void };
+
+function IllustrationPanel({ name }: { name: 'sensitiveBlocked' | 'sensitiveUnsure' }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.artwork, styles[name]]}>
+    <View style={[styles.panel, styles[name]]}>
       <Illustration name={name} height={140} />
     </View>
   );
 }
 
-type BlockedSheetProps = { onRetake: () => void; onDiscard: () => void };
+function Artwork({ label, children }: { label?: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.artwork}>
+      {children}
+      {label !== undefined && (
+        <View style={styles.label}>
+          <Tag variant="camera" label={label} />
+        </View>
+      )}
+    </View>
+  );
+}
 
-export function BlockedSheet({ onRetake, onDiscard }: BlockedSheetProps): ReactNode {
+type BlockedSheetProps = SheetProps & { onRetake: () => void; onDiscard: () => void };
+
+export function BlockedSheet({
+  wasUploaded,
+  photoLabel,
+  onDismiss,
+  onRetake,
+  onDiscard,
+}: BlockedSheetProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const textKey = wasUploaded ? 'blockedAfterUpload' : 'blocked';
   return (
     <PromptSheet
-      artwork={<Artwork name="sensitiveBlocked" />}
-      title={t('capture.sensitive.blockedTitle')}
-      message={t('capture.sensitive.blockedMessage')}
-      onClose={onRetake}
+      artwork={
+        <Artwork label={photoLabel}>
+          <IllustrationPanel name="sensitiveBlocked" />
+        </Artwork>
+      }
+      title={t(`capture.sensitive.${textKey}.title`)}
+      message={t(`capture.sensitive.${textKey}.message`)}
+      onClose={onDismiss}
     >
-      <Button icon="camera" label={t('common.retake')} onPress={onRetake} />
-      <Button
-        label={t('capture.sensitive.discard')}
-        variant="outline"
-        size="medium"
-        onPress={onDiscard}
-      />
+      <DoubleTapGuard style={styles.choiceColumn}>
+        <Button icon="camera" label={t('common.retake')} onPress={onRetake} />
+        <Button
+          label={t('capture.sensitive.discard')}
+          variant="outline"
+          size="medium"
+          onPress={onDiscard}
+        />
+      </DoubleTapGuard>
     </PromptSheet>
   );
 }
 
-type ConsentSheetProps = { onUpload: () => void; onCancel: () => void };
+type ConsentSheetProps = SheetProps & {
+  imagePath: string;
+  onUpload: () => void;
+  onCancel: () => void;
+};
 
-export function ConsentSheet({ onUpload, onCancel }: ConsentSheetProps): ReactNode {
+export function ConsentSheet({
+  wasUploaded,
+  photoLabel,
+  imagePath,
+  onDismiss,
+  onUpload,
+  onCancel,
+}: ConsentSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isImageMissing = useIsFileMissing(imagePath);
+  const textKey = wasUploaded ? 'unsureAfterUpload' : 'unsure';
   return (
     <PromptSheet
-      artwork={<Artwork name="sensitiveUnsure" />}
-      title={t('capture.sensitive.unsureTitle')}
-      message={t('capture.sensitive.unsureMessage')}
-      onClose={onCancel}
+      artwork={
+        <Artwork label={photoLabel}>
+          {isImageMissing ? (
+            <IllustrationPanel name="sensitiveUnsure" />
+          ) : (
+            <SensitivePhoto path={imagePath} />
+          )}
+        </Artwork>
+      }
+      title={t(`capture.sensitive.${textKey}.title`)}
+      message={t(`capture.sensitive.${textKey}.message`)}
+      onClose={onDismiss}
     >
-      <View style={styles.choices}>
+      <DoubleTapGuard style={styles.choiceRow}>
         <Button
           label={t('common.cancel')}
           variant="outline"
@@ -59,20 +114,23 @@ export function ConsentSheet({ onUpload, onCancel }: ConsentSheetProps): ReactNo
           style={styles.choice}
         />
         <Button
-          label={t('capture.sensitive.upload')}
+          label={t(`capture.sensitive.${textKey}.confirm`)}
           variant="outline"
           onPress={onUpload}
           style={styles.choice}
         />
-      </View>
+      </DoubleTapGuard>
     </PromptSheet>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  artwork: { alignSelf: 'stretch', paddingVertical: 10, borderRadius: radii.card },
+  artwork: { alignSelf: 'stretch' },
+  label: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
+  panel: { paddingVertical: spacing.md, borderRadius: radii.card },
   sensitiveBlocked: { backgroundColor: colors.successTint },
   sensitiveUnsure: { backgroundColor: colors.warningTint },
-  choices: { flexDirection: 'row', gap: spacing.sm },
+  choiceColumn: { gap: spacing.sm },
+  choiceRow: { flexDirection: 'row', gap: spacing.sm },
   choice: { flex: 1 },
 }));

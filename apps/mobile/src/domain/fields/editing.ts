@@ -1,5 +1,5 @@
 /** The changes that each editing gesture makes to a capture. */
-import type { Capture } from '../capture';
+import type { Capture, CaptureChanges } from '../capture';
 import type { FieldDraft, FieldId, ListEntry } from './descriptors';
 import { getDraftText, getListEntries, isSwitchOn, listFieldPaths } from './drafts';
 import { type Cell, type FieldPath, getValueKey } from './fieldPath';
@@ -8,11 +8,11 @@ export function setFieldDraft(
   capture: Capture,
   fieldId: FieldId,
   draft: FieldDraft,
-): Partial<Capture> {
+): CaptureChanges {
   return { edits: { ...capture.edits, [fieldId]: draft } };
 }
 
-export function confirmValue(capture: Capture, path: FieldPath): Partial<Capture> {
+export function confirmValue(capture: Capture, path: FieldPath): CaptureChanges {
   return { confirmedFields: [...new Set([...capture.confirmedFields, getValueKey(path)])] };
 }
 
@@ -26,13 +26,13 @@ function setCellText(entries: ListEntry[], { entryKey, column }: Cell, text: str
 }
 
 /** A cell of an entry that does not exist yet appends that entry. */
-export function setDraftText(capture: Capture, path: FieldPath, text: string): Partial<Capture> {
+export function setDraftText(capture: Capture, path: FieldPath, text: string): CaptureChanges {
   const { fieldId, cell } = path;
   const draft = cell ? setCellText(getListEntries(capture, fieldId), cell, text) : text;
   return { ...setFieldDraft(capture, fieldId, draft), ...confirmValue(capture, path) };
 }
 
-export function removeListEntry(capture: Capture, fieldId: FieldId, key: string): Partial<Capture> {
+export function removeListEntry(capture: Capture, fieldId: FieldId, key: string): CaptureChanges {
   const entries = getListEntries(capture, fieldId).filter((entry) => entry.key !== key);
   return setFieldDraft(capture, fieldId, entries);
 }

@@ -3,7 +3,7 @@ import { startOfHour } from 'date-fns/startOfHour';
 
 import type { LocalDateTime } from '@/api/generated';
 import { DEFAULT_EVENT_DURATION_MS } from '../calendarEvent';
-import type { Capture } from '../capture';
+import type { Capture, CaptureChanges } from '../capture';
 import { addWallClockDuration, toLocalDateTime } from '../localTime';
 import { getFieldDescriptor } from './descriptors';
 import { type CardSource, getDraftText, hasTimeOfDay } from './drafts';
@@ -29,7 +29,7 @@ export function getPickerValue(source: CardSource, path: FieldPath, now: Date): 
 }
 
 /** Stores the proposed start or reminder time, unless the user has picked or cleared one. */
-export function acceptProposedTime(capture: Capture, path: FieldPath, now: Date): Partial<Capture> {
+export function acceptProposedTime(capture: Capture, path: FieldPath, now: Date): CaptureChanges {
   const isUntouched = !(path.fieldId in capture.edits) && getDraftText(capture, path) === '';
   if (!isUntouched || (path.fieldId !== 'start' && path.fieldId !== 'dueAt')) return {};
   return setDraftText(capture, path, getPickerValue(capture, path, now));

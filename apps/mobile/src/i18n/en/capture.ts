@@ -2,16 +2,32 @@ export const capture = {
   hint: 'Point at a receipt, poster or menu',
   offlineHint: "Offline. We'll read it later.",
   checking: 'Checking on this phone',
-  importing: 'Importing {{position}} of {{total}}',
+  importSteps: {
+    storing: 'Importing {{position}} of {{total}}',
+    checking: 'Checking {{position}} of {{total}} on this phone',
+  },
+  photoPosition: 'Photo {{position}} of {{total}}',
   takePhoto: 'Take photo',
   import: 'Import',
   translateLive: 'Translate live',
   turnTorchOn: 'Turn torch on',
   turnTorchOff: 'Turn torch off',
   photoFailed: "Couldn't save that photo. Check your free storage and try again.",
-  importFailed_one: "Couldn't import 1 photo. Try a screenshot of it.",
-  importFailed_other: "Couldn't import {{count}} photos. Try screenshots of them.",
-  imported: 'Imported {{count}} photos.',
+  importSummary: {
+    accepted_one: 'Imported 1 photo.',
+    accepted_other: 'Imported {{count}} photos.',
+    overQuota_one: '1 is waiting for a free capture.',
+    overQuota_other: '{{count}} are waiting for a free capture.',
+    flagged_one: "1 photo may show a card or ID and wasn't read.",
+    flagged_other: "{{count}} photos may show a card or ID and weren't read.",
+    failed_one: "Couldn't import 1 photo. Try a screenshot of it.",
+    failed_other: "Couldn't import {{count}} photos. Try screenshots of them.",
+  },
+  outcomes: {
+    blocked: 'Your last photo looks like a payment card or ID. See History.',
+    needsConsent: 'Your last photo needs your OK in History.',
+    needsQuota: 'Your last photo is waiting for a free capture in History.',
+  },
   camera: {
     undetermined: {
       title: 'Snap it. Use it.',
@@ -30,11 +46,34 @@ export const capture = {
     },
   },
   sensitive: {
-    blockedTitle: 'Looks like a payment card or ID. Not uploaded.',
-    blockedMessage: 'It stays on this phone and is deleted after 24 hours.',
+    blocked: {
+      title: 'Looks like a payment card or ID. Not uploaded.',
+      message: 'It stays on this phone and is deleted after 24 hours.',
+    },
+    blockedAfterUpload: {
+      title: 'Looks like a payment card or ID. It was uploaded.',
+      message:
+        "The check on this phone missed it. Our server kept nothing, its text is erased, and it didn't use a capture. The photo is deleted from this phone after 24 hours.",
+    },
+    unsure: {
+      title: 'This may contain a card or ID. Upload anyway?',
+      message: "It hasn't left this phone.",
+      confirm: 'Upload',
+    },
+    unsureAfterUpload: {
+      title: 'This may contain a card or ID. It was uploaded.',
+      message:
+        "The check on this phone missed it. Our server kept nothing, its text is erased, and it didn't use a capture. Read it anyway?",
+      confirm: 'Upload again',
+    },
+    kindChange: {
+      sensitiveReply:
+        "Looks like a payment card or ID. It was uploaded, but our server kept nothing and its text is erased. This didn't use a capture.",
+      blocked: "Looks like a payment card or ID, so it wasn't uploaded again.",
+    },
     discard: 'Discard',
-    unsureTitle: 'This may contain a card or ID. Upload anyway?',
-    unsureMessage: "It hasn't left this phone.",
-    upload: 'Upload',
+    tapToShow: 'Tap to show',
+    showPhoto: 'Show photo',
+    hidePhoto: 'Hide photo',
   },
 } as const;

@@ -28,6 +28,10 @@ export const common = {
     title: "Couldn't open your captures",
     message: 'Nothing was deleted. Check that this phone has free storage, then try again.',
   },
+  updateRequired: {
+    title: 'Update Inkhop to continue',
+    message: 'A newer version of Inkhop saved your captures. Nothing was deleted.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your captures and edits are saved.',

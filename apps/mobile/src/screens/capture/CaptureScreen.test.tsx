@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { INITIAL_DEVICE_STATE } from '@dev/fakes/device';
 import { PHOTOS } from '@dev/fakes/photos';
+import { spyOnErrorReports } from '@dev/testing/errorReports';
+import { createUsedQuota } from '@dev/testing/quota';
 import { renderApp, settleApp } from '@dev/testing/renderApp';
 
 const withCameraPermission = (camera) => ({
@@ -54,7 +56,8 @@ test('import works without the camera permission', async () => {
 });
 
 test('an import that cannot be converted shows an error and uploads nothing', async () => {
-  const { pressButton, photoSources, apiStub } = await renderApp();
+  const { pressButton, photoSources, apiStub, services } = await renderApp();
+  spyOnErrorReports(services);
   photoSources.library = [{ isCorrupt: true }];
 
   await pressButton('Import');
@@ -85,13 +88,68 @@ test('an unsure photo is uploaded after the user agrees', async () => {
   expect(await screen.findByText('Caffè Lumina')).toBeOnTheScreen();
 });
 
-test.each(['Cancel', 'Close'])('%s on the unsure prompt uploads nothing', async (buttonName) => {
+test.each([
+  ['Cancel', 'Not uploaded'],
+  ['Close', 'Needs your OK'],
+])(
+  '%s on the unsure prompt leaves a row that says "%s" and its expiry',
+  async (buttonName, tag) => {
+    const { pressButton, openTab, photoSources } = await renderApp();
+    photoSources.camera = PHOTOS.membershipCard;
+    await pressButton('Take photo');
+
+    await pressButton(buttonName);
+    await openTab('History');
+
+    expect(screen.getByRole('button', { name: tag })).toHaveTextContent(/Deleted in 24 hours/);
+  },
+);
+
+test('an import of several photos prompts for each flagged one', async () => {
   const { pressButton, photoSources, apiStub } = await renderApp();
-  photoSources.camera = PHOTOS.membershipCard;
+  photoSources.library = [PHOTOS.paymentCard, PHOTOS.receipt, PHOTOS.membershipCard];
+  await pressButton('Import');
+  expect(screen.getByText('Photo 1 of 3')).toBeOnTheScreen();
+  await pressButton('Discard');
+  expect(screen.getByText('Photo 3 of 3')).toBeOnTheScreen();
+
+  await pressButton('Upload');
+
+  expect(apiStub.requests).toHaveLength(2);
+});
+
+test('an import that exceeds the quota opens Upgrade', async () => {
+  const { pressButton, photoSources } = await renderApp({
+    prepareFakes: ({ storedItems }) =>
+      void storedItems.set('quota', JSON.stringify(createUsedQuota(13))),
+  });
+  photoSources.library = Array(4).fill(PHOTOS.receipt);
+
+  await pressButton('Import');
+
+  expect(screen.getByText(/Your 2 waiting photos are saved in History/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['an ordinary photo', PHOTOS.receipt],
+  ['an unsure photo', PHOTOS.membershipCard],
+])('the late check of %s does not replace or cover an open card', async (_description, photo) => {
+  const { captureCard, pressButton, openTab, photoSources, services, apiStub } = await renderApp();
+  await captureCard('poster');
+  await pressButton('Back');
+  let finishCheck;
+  jest
+    .spyOn(services.barcodeReader, 'readBarcodes')
+    .mockReturnValue(new Promise((resolve) => (finishCheck = resolve)));
+  photoSources.camera = photo;
+  apiStub.setState({ kind: 'receipt' });
   await pressButton('Take photo');
+  await openTab('History');
+  await pressButton(/Blue Hour Jazz/);
 
-  await pressButton(buttonName);
+  finishCheck([]);
+  await settleApp();
 
-  expect(screen.queryByText('This may contain a card or ID. Upload anyway?')).toBeNull();
-  expect(apiStub.requests).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Kind: Poster' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Upload' })).toBeNull();
 });

@@ -73,7 +73,7 @@ export function CaptureScreen(): ReactNode {
           <CaptureHint progressMessage={flow.progressMessage} isCameraReady={camera.isReady} />
         )}
       </View>
-      {flow.prompt && <SensitivePrompt {...flow.prompt} onDecided={flow.closePrompt} />}
+      {flow.prompt && <SensitivePrompt key={flow.prompt.captureId} {...flow.prompt} />}
     </Screen>
   );
 }

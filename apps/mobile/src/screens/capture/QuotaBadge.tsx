@@ -10,6 +10,7 @@ import { useStackNavigation } from '@/navigation/routes';
 import { usePlanStatus } from '@/state/usePlanStatus';
 import { getHitSlop, radii } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { useOpenUpgrade } from '../upgrade/useOpenUpgrade';
 
 const BADGE_HEIGHT = 36;
 const LOW_REMAINING_COUNT = 3;
@@ -18,12 +19,13 @@ export function QuotaBadge(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
+  const openUpgrade = useOpenUpgrade();
   const { isUnlimited, remainingCount } = usePlanStatus();
   const isLow = !isUnlimited && remainingCount <= LOW_REMAINING_COUNT;
 
   function openPlan(): void {
     if (isUnlimited) navigation.navigate('Tabs', { screen: 'Settings' });
-    else navigation.navigate('Upgrade');
+    else openUpgrade();
   }
 
   return (

@@ -1,19 +1,12 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SensitiveDecision } from '@/components/sheets/SensitivePrompt';
 import { hideToast, showToast } from '@/components/toast/toastStore';
 import type { Translation } from '@/domain/capture';
-import { useStackNavigation } from '@/navigation/routes';
 import type { SourcePhoto } from '@/services/imaging';
 import { useRuntime } from '@/state/RuntimeContext';
-import {
-  type CaptureOutcome,
-  createCapture,
-  importPhotos,
-} from '@/workflows/capture/createCapture';
-
-type Prompt = { captureId: string; isBlocked: boolean };
+import { createCapture, importPhotos } from '@/workflows/capture/createCapture';
+import { type Prompt, useOutcomePresenter } from './useOutcomePresenter';
 
 export type CaptureFlow = {
   /** Describes the running step, or is null while none runs. */
@@ -21,17 +14,15 @@ export type CaptureFlow = {
   prompt: Prompt | null;
   capturePhoto: (takePhoto: () => Promise<SourcePhoto>, translation?: Translation) => void;
   importFromLibrary: () => void;
-  closePrompt: (decision: SensitiveDecision) => void;
 };
 
-/** Takes photos through the capture pipeline, and opens the screen or prompt that follows. */
+/** Takes photos through the capture pipeline, one shot or one import at a time. */
 export function useCaptureFlow(): CaptureFlow {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const navigation = useStackNavigation();
   const { haptics, imagePicker } = runtime.services;
+  const { prompt, presentOutcome, presentImport } = useOutcomePresenter();
   const [progressMessage, setProgressMessage] = useState<string | null>(null);
-  const [prompt, setPrompt] = useState<Prompt | null>(null);
   // A second press can arrive before the render that disables the controls.
   const isRunningRef = useRef(false);
 
@@ -41,7 +32,8 @@ export function useCaptureFlow(): CaptureFlow {
     hideToast();
     try {
       await task();
-    } catch {
+    } catch (error) {
+      runtime.reportError(error);
       haptics.playFeedback('warning');
       showToast({ type: 'error', message: failureMessage });
     } finally {
@@ -50,24 +42,11 @@ export function useCaptureFlow(): CaptureFlow {
     }
   }
 
-  function showOutcome({ captureId, status }: CaptureOutcome): void {
-    if (status === 'accepted') navigation.navigate('Result', { captureId });
-    else if (status === 'needsQuota') navigation.navigate('Upgrade');
-    else setPrompt({ captureId, isBlocked: status === 'blocked' });
-  }
-
   async function importSeveralPhotos(photos: SourcePhoto[]): Promise<void> {
-    const total = photos.length;
-    const { failedCount, needsQuota } = await importPhotos(runtime, photos, (processedCount) =>
-      setProgressMessage(t('capture.importing', { position: processedCount + 1, total })),
+    const outcomes = await importPhotos(runtime, photos, ({ step, index, total }) =>
+      setProgressMessage(t(`capture.importSteps.${step}`, { position: index + 1, total })),
     );
-    if (failedCount < total) navigation.navigate('Tabs', { screen: 'History' });
-    if (needsQuota) navigation.navigate('Upgrade');
-    showToast(
-      failedCount > 0
-        ? { type: 'error', message: t('capture.importFailed', { count: failedCount }) }
-        : { type: 'success', message: t('capture.imported', { count: total }) },
-    );
+    await presentImport(outcomes, photos.length - outcomes.length);
   }
 
   async function importPickedPhotos(): Promise<void> {
@@ -75,27 +54,21 @@ export function useCaptureFlow(): CaptureFlow {
     if (photos.length > 1) return importSeveralPhotos(photos);
     if (!photos[0]) return;
     setProgressMessage(t('capture.checking'));
-    showOutcome(await createCapture(runtime, photos[0]));
+    await presentOutcome(await createCapture(runtime, photos[0]));
   }
 
   return {
-    progressMessage,
+    progressMessage: prompt ? null : progressMessage,
     prompt,
     capturePhoto(takePhoto, translation) {
       void runExclusively(async () => {
         haptics.playFeedback('light');
         setProgressMessage(t('capture.checking'));
-        showOutcome(await createCapture(runtime, await takePhoto(), translation));
+        await presentOutcome(await createCapture(runtime, await takePhoto(), translation));
       }, t('capture.photoFailed'));
     },
     importFromLibrary() {
-      void runExclusively(importPickedPhotos, t('capture.importFailed', { count: 1 }));
-    },
-    closePrompt(decision) {
-      setPrompt(null);
-      if (prompt && decision === 'upload') {
-        navigation.navigate('Result', { captureId: prompt.captureId });
-      }
+      void runExclusively(importPickedPhotos, t('capture.importSummary.failed', { count: 1 }));
     },
   };
 }

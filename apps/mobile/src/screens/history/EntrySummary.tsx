@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { Icon } from '@/components/Icon';
 import { Tag, type TagProps } from '@/components/Tag';
+import { isFlagged } from '@/domain/captureState';
 import {
   type CaptureEntry,
   findMainCompletedAction,
@@ -17,20 +19,25 @@ import {
 import { toLocalDateTime } from '@/domain/localTime';
 import { listPlainLines } from '@/domain/markdown';
 import { formatTime } from '@/i18n/formatters';
+import { useClock } from '@/state/useClock';
 import { radii } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 const THUMBNAIL_SIZE = 62;
 
 const PIPELINE_TAGS: Record<PipelineState, Omit<TagProps, 'label'>> = {
-  unchecked: { variant: 'neutral', icon: 'smartphoneDevice' },
-  consent: { variant: 'warning', icon: 'shieldAlert' },
+  checking: { variant: 'neutral', icon: 'smartphoneDevice' },
+  undecided: { variant: 'warning', icon: 'shieldAlert' },
   queued: { variant: 'neutral', icon: 'clock' },
   connection: { variant: 'warning', icon: 'wifiOff' },
+  unreachable: { variant: 'warning', icon: 'warningCircle' },
+  busy: { variant: 'warning', icon: 'clock' },
+  cancelled: { variant: 'neutral', icon: 'xmark' },
   quota: { variant: 'warning', icon: 'hourglass' },
   extracting: { variant: 'neutral', icon: 'refreshDouble' },
   failed: { variant: 'error', icon: 'warningCircle' },
   blockedSensitive: { variant: 'neutral', icon: 'lock' },
+  blockedAfterUpload: { variant: 'warning', icon: 'shieldAlert' },
 };
 
 function EntryTexts({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -52,6 +59,14 @@ function DetailLine({ parts }: { parts: string[] }): ReactNode {
   );
 }
 
+function ExpiryLine({ expiresAt }: { expiresAt: Date }): ReactNode {
+  const { t } = useTranslation();
+  const hourCount = useClock((now) =>
+    differenceInHours(expiresAt, now, { roundingMethod: 'round' }),
+  );
+  return <DetailLine parts={[t('history.expiry', { count: Math.max(1, hourCount) })]} />;
+}
+
 function Chevron(): ReactNode {
   return <Icon name="navArrowRight" color="textSecondary" />;
 }
@@ -63,7 +78,7 @@ function formatEntryTime({ createdAt }: HistoryEntry): string {
 function CaptureSummary({ capture }: { capture: CaptureEntry }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const state = getPipelineState(capture);
+  const state = getPipelineState(capture.state);
   const action = findMainCompletedAction(capture);
   const kindName = t(`kinds.${capture.kind}.name`);
   return (
@@ -71,11 +86,12 @@ function CaptureSummary({ capture }: { capture: CaptureEntry }): ReactNode {
       <CaptureThumbnail capture={capture} size={THUMBNAIL_SIZE} />
       {state ? (
         <EntryTexts
-          title={t(`history.${state === 'blockedSensitive' ? 'blockedCapture' : 'newCapture'}`)}
+          title={t(`history.${isFlagged(capture.state) ? 'blockedCapture' : 'newCapture'}`)}
         >
           <View style={styles.tagLine}>
             <Tag {...PIPELINE_TAGS[state]} label={t(`history.pipelineStates.${state}`)} />
           </View>
+          {isFlagged(capture.state) && <ExpiryLine expiresAt={capture.state.expiresAt} />}
         </EntryTexts>
       ) : (
         <EntryTexts title={capture.title || kindName}>

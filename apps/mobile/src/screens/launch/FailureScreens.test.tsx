@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { renderApp } from '@dev/testing/renderApp';
 
 function silenceReports({ services }) {
-  jest.spyOn(services.crashReporter, 'reportError').mockImplementation(() => undefined);
+  spyOnErrorReports(services);
 }
 
 test('a database that fails to open can be retried', async () => {
@@ -17,6 +18,18 @@ test('a database that fails to open can be retried', async () => {
   await pressButton('Retry');
 
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+test('the database of a later release asks for an update', async () => {
+  await renderApp({
+    async prepareFakes(fakes) {
+      silenceReports(fakes);
+      const connection = await fakes.services.openSqlConnection();
+      await connection.executeStatement('PRAGMA user_version = 999', []);
+    },
+  });
+
+  expect(screen.getByText('Update Inkhop to continue')).toBeOnTheScreen();
 });
 
 test('a screen that throws is reported, and offers a way back', async () => {

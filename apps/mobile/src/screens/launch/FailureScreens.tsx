@@ -8,14 +8,18 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { createThemedStyles } from '@/theme/useColors';
 
-type FailureScreenProps = { title: string; message: string; action: string; onPress: () => void };
+type FailureScreenProps = {
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+};
 
-function FailureScreen({ title, message, action, onPress }: FailureScreenProps): ReactNode {
+function FailureScreen({ title, message, action }: FailureScreenProps): ReactNode {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
       <EmptyState illustration="historyEmpty" title={title} message={message}>
-        <Button label={action} onPress={onPress} style={styles.button} />
+        {action && <Button {...action} style={styles.button} />}
       </EmptyState>
     </SafeAreaView>
   );
@@ -27,8 +31,17 @@ export function LaunchErrorScreen({ onRetry }: { onRetry: () => void }): ReactNo
     <FailureScreen
       title={t('common.launchError.title')}
       message={t('common.launchError.message')}
-      action={t('common.retry')}
-      onPress={onRetry}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+export function UpdateRequiredScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FailureScreen
+      title={t('common.updateRequired.title')}
+      message={t('common.updateRequired.message')}
     />
   );
 }
@@ -39,8 +52,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
     <FailureScreen
       title={t('common.crash.title')}
       message={t('common.crash.message')}
-      action={t('common.crash.action')}
-      onPress={() => resetErrorBoundary()}
+      action={{ label: t('common.crash.action'), onPress: () => resetErrorBoundary() }}
     />
   );
 }

@@ -5,9 +5,10 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
 import { RuntimeProvider } from '@/state/RuntimeProvider';
+import { NewerDatabaseError } from '@/storage/database';
 import { fontAssets } from '@/theme/typography';
 import { openRuntime } from '@/workflows/runtime';
-import { LaunchErrorScreen } from './FailureScreens';
+import { LaunchErrorScreen, UpdateRequiredScreen } from './FailureScreens';
 
 /** Keeps the splash screen up until the fonts and the stored state have loaded. */
 export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
@@ -24,11 +25,8 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
     if (isSettled) hideSplashScreen();
   }, [isSettled]);
 
-  useEffect(() => {
-    if (launch.error) services.crashReporter.reportError(launch.error);
-  }, [launch.error, services]);
-
   if (!isSettled) return null;
+  if (launch.error instanceof NewerDatabaseError) return <UpdateRequiredScreen />;
   if (!launch.data) return <LaunchErrorScreen onRetry={() => void launch.refetch()} />;
   return <RuntimeProvider runtime={launch.data}>{children}</RuntimeProvider>;
 }

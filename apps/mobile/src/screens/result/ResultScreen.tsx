@@ -10,7 +10,7 @@ import { PendingResult } from './pending/PendingResult';
 
 export function ResultScreen({ route }: StackScreenProps<'Result'>): ReactNode {
   const { captureId } = route.params;
-  const status = useCapture(captureId, (capture) => capture.status);
+  const status = useCapture(captureId, (capture) => capture.state.status);
 
   // The toast of another card's action would seem to be about this card.
   useEffect(hideToast, [captureId]);

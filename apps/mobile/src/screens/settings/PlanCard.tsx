@@ -9,10 +9,10 @@ import { Pill } from '@/components/Pill';
 import { Tag } from '@/components/Tag';
 import { MONTHLY_CAPTURE_LIMIT } from '@/domain/quota';
 import { formatDate } from '@/i18n/formatters';
-import { useStackNavigation } from '@/navigation/routes';
 import { usePlanStatus } from '@/state/usePlanStatus';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { useOpenUpgrade } from '../upgrade/useOpenUpgrade';
 import { useRestorePurchases } from '../upgrade/usePurchaseMutations';
 import { SettingRow } from './SettingRow';
 
@@ -48,7 +48,7 @@ function QuotaMeter(): ReactNode {
 export function PlanCard(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useStackNavigation();
+  const openUpgrade = useOpenUpgrade();
   const { isUnlimited, planEndDate } = usePlanStatus();
   const restore = useRestorePurchases();
 
@@ -73,7 +73,7 @@ export function PlanCard(): ReactNode {
             <Pill
               variant="primary"
               label={t('plan.upgrade')}
-              onPress={() => navigation.navigate('Upgrade')}
+              onPress={openUpgrade}
               style={styles.upgradeButton}
             />
           )}

@@ -38,7 +38,7 @@ test('an edit made while the request runs survives the late reply', async () => 
   const { runtime, captureId, readCard, editText, apiStub } = await startCard('poster');
   apiStub.setState({ mode: 'noReply' });
   const change = changeKind(runtime, captureId, 'document');
-  expect(await readCard()).toMatchObject({ status: 'ready', kind: 'poster' });
+  expect(await readCard()).toMatchObject({ state: { status: 'ready' }, kind: 'poster' });
 
   await editText('title', 'Programme');
   apiStub.setState({ mode: 'normal' });
@@ -63,7 +63,7 @@ test('a failed change leaves the card as it was', async () => {
 
   await expect(changeKind(runtime, captureId, 'menu')).rejects.toMatchObject({ kind: 'rejected' });
 
-  expect(await readCard()).toMatchObject({ status: 'ready', kind: 'receipt' });
+  expect(await readCard()).toMatchObject({ state: { status: 'ready' }, kind: 'receipt' });
 });
 
 test('a never-uploaded capture is counted when its kind changes', async () => {
@@ -75,9 +75,11 @@ test('a never-uploaded capture is counted when its kind changes', async () => {
   expect(runtime.quota.getState().countedCaptureIds).toEqual([id]);
 });
 
-test('a never-uploaded capture that the check was unsure about needs consent', async () => {
-  const { runtime, processPhoto, apiStub } = await startRuntime();
-  const { id } = await processPhoto({ ...PHOTOS.wifiCode, ...PHOTOS.membershipCard });
+test('a Wi-Fi card that release 1.0.0 stored as unsure needs consent', async () => {
+  const { runtime, processPhoto, apiStub, services } = await startRuntime();
+  const { id } = await processPhoto(PHOTOS.wifiCode);
+  const connection = await services.openSqlConnection();
+  await connection.executeStatement("UPDATE captures SET sensitivity = 'unsure'", []);
 
   expect(await changeKind(runtime, id, 'sign')).toBe('needsConsent');
   expect(apiStub.requests).toEqual([]);
@@ -92,7 +94,7 @@ test('a card that is filled in by hand changes its kind although the photo stays
   await changeKind(runtime, id, 'businessCard');
 
   expect(await readCapture(id)).toMatchObject({
-    status: 'ready',
+    state: { status: 'ready' },
     kind: 'businessCard',
     countedMonthKey: null,
   });

@@ -1,26 +1,30 @@
 import { ApiError } from '@/api/apiError';
 import type { CaptureKind } from '@/api/generated';
-import { type Capture, READY_STATE } from '@/domain/capture';
+import { type Capture, type CaptureChanges, EMPTY_EXTRACTION } from '@/domain/capture';
 import { getDraftText } from '@/domain/fields/drafts';
 import { setFieldDraft } from '@/domain/fields/editing';
-import { updateCapture } from '@/storage/captures';
+import { transitionCapture, updateCapture } from '@/storage/captures';
 import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
-import { uploadCapture, type UploadRefusal } from './uploadCapture';
+import { abortUpload, uploadCapture, type UploadRefusal } from './uploadCapture';
 
-/** Turns a failed capture into an empty card of `kind`, without using the quota. */
+/** Turns a failed or waiting capture into an empty card of `kind`, without using the quota. */
 export async function enterDetailsByHand(
-  { database }: WorkflowContext,
+  context: WorkflowContext,
   captureId: string,
   kind: CaptureKind,
 ): Promise<void> {
-  await updateCapture(database, captureId, ({ status }) =>
-    status === 'failed' ? { ...READY_STATE, kind } : {},
+  const capture = await transitionCapture(
+    context.database,
+    captureId,
+    { type: 'enterDetails' },
+    ({ textLines }) => ({ ...EMPTY_EXTRACTION, textLines, kind }),
   );
+  if (capture) abortUpload(context, captureId);
 }
 
 /** Another kind's text can contain the Wi-Fi password, and chat needs its value to remove it. */
-function retainPassword(capture: Capture): Partial<Capture> {
+function retainPassword(capture: Capture): CaptureChanges {
   const password = getDraftText(capture, { fieldId: 'password' });
   return password === '' ? {} : setFieldDraft(capture, 'password', password);
 }

@@ -1,7 +1,6 @@
 import { PHOTOS } from '@dev/fakes/photos';
 import { startRuntime } from '@dev/testing/runtime';
-import { blockCapture } from './blockCapture';
-import { allowUpload } from './resumeCapture';
+import { allowUpload } from './userDecisions';
 import { uploadCapture } from './uploadCapture';
 
 jest.useFakeTimers();
@@ -15,7 +14,7 @@ test('a large photo is stored with a long edge of 1600 px', async () => {
 });
 
 test('each line of a 1080×12000 screenshot is read once', async () => {
-  const { processPhoto } = await startRuntime();
+  const { processPhoto } = await startRuntime({ isOnline: false });
   const texts = Array.from({ length: 200 }, (_, index) => `Message ${index}`);
 
   const capture = await processPhoto({ width: 1080, height: 12_000, texts });
@@ -39,7 +38,7 @@ describe('a payment card', () => {
 
       const capture = await processPhoto({ ...PHOTOS.paymentCard, readableAtDegrees });
 
-      expect(capture.status).toBe('blockedSensitive');
+      expect(capture.state.status).toBe('blockedSensitive');
       expect(apiStub.requests).toEqual([]);
     },
   );
@@ -54,7 +53,7 @@ describe('a payment card', () => {
 
     const capture = await processPhoto({ texts: ['4242 4242 4242 4242'] });
 
-    expect(capture.status).toBe('blockedSensitive');
+    expect(capture.state.status).toBe('blockedSensitive');
   });
 
   test('beside a Wi-Fi code is blocked', async () => {
@@ -62,7 +61,7 @@ describe('a payment card', () => {
 
     const capture = await processPhoto({ ...PHOTOS.wifiCode, ...PHOTOS.paymentCard });
 
-    expect(capture).toMatchObject({ status: 'blockedSensitive', fields: null });
+    expect(capture).toMatchObject({ state: { status: 'blockedSensitive' }, fields: null });
   });
 
   test('leaves none of its text in the database', async () => {
@@ -99,7 +98,7 @@ describe('a payment card', () => {
     const { id } = await processPhoto(PHOTOS.paymentCard);
     await allowUpload(runtime, id);
 
-    expect(await uploadCapture(runtime, id)).toBe('needsConsent');
+    expect(await uploadCapture(runtime, id)).toBe('blocked');
     expect(apiStub.requests).toEqual([]);
   });
 });
@@ -119,7 +118,7 @@ describe('an unsure result', () => {
 
     const { readCapture } = await restartRuntime();
 
-    expect(await readCapture(id)).toMatchObject({ status: 'pending', pendingReason: 'consent' });
+    expect(await readCapture(id)).toMatchObject({ state: { status: 'undecided' } });
     expect(apiStub.requests).toEqual([]);
   });
 
@@ -127,16 +126,7 @@ describe('an unsure result', () => {
     const { processPhoto } = await startRuntime();
     await processPhoto(PHOTOS.membershipCard);
 
-    expect(await processPhoto()).toMatchObject({ status: 'ready' });
-  });
-
-  test('is blocked when the user cancels', async () => {
-    const { runtime, processPhoto, readCapture } = await startRuntime();
-    const { id } = await processPhoto(PHOTOS.membershipCard);
-
-    await blockCapture(runtime, id, 'unsure');
-
-    expect(await readCapture(id)).toMatchObject({ status: 'blockedSensitive', textLines: [] });
+    expect(await processPhoto()).toMatchObject({ state: { status: 'ready' } });
   });
 });
 
@@ -145,19 +135,19 @@ describe('a Wi-Fi code', () => {
     const { processPhoto } = await startRuntime({ isOnline: false });
 
     expect(await processPhoto(PHOTOS.wifiCode)).toMatchObject({
-      status: 'ready',
+      state: { status: 'ready' },
       kind: 'wifi',
       fields: { ssid: 'Lumina Guest', password: 'espresso-2740' },
       countedMonthKey: null,
     });
   });
 
-  test('needs no consent when the check is unsure', async () => {
+  test('beside a possible ID needs consent', async () => {
     const { takePhoto } = await startRuntime();
 
     const outcome = await takePhoto({ ...PHOTOS.wifiCode, ...PHOTOS.membershipCard });
 
-    expect(outcome.status).toBe('accepted');
+    expect(outcome.status).toBe('needsConsent');
   });
 });
 
@@ -165,5 +155,5 @@ test('a cutout that never finishes does not delay the card', async () => {
   const { processPhoto, services } = await startRuntime();
   jest.spyOn(services.subjectCutout, 'cutOutSubject').mockReturnValue(new Promise(() => undefined));
 
-  expect(await processPhoto()).toMatchObject({ status: 'ready', cutoutPath: null });
+  expect(await processPhoto()).toMatchObject({ state: { status: 'ready' }, cutoutPath: null });
 });

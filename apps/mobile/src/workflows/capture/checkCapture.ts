@@ -1,86 +1,72 @@
 /** The on-device check that every capture passes before it may be uploaded. */
-import type { TextLine, WifiFields } from '@/api/generated';
-import {
-  type Capture,
-  getNextPendingReason,
-  MAX_ATTEMPT_COUNT,
-  READY_STATE,
-  type Sensitivity,
-  toFailedState,
-  toPendingState,
-} from '@/domain/capture';
+import type { Capture } from '@/domain/capture';
+import { MAX_ATTEMPT_COUNT } from '@/domain/captureState';
 import { parseWifiCode } from '@/domain/wifi';
 import type { AppServices } from '@/services/appServices';
-import { findCapture, updateCapture } from '@/storage/captures';
-import { readBarcodes } from '../readBarcodes';
+import { transitionCapture } from '@/storage/captures';
+import { hasQuotaFor } from '../quota';
 import type { WorkflowContext } from '../workflowContext';
-import { blockCapture } from './blockCapture';
+import { hasImage } from './captureFiles';
 import { addCutoutInBackground } from './cutout';
-import { inspectPhoto } from './inspectPhoto';
+import { inspectPhoto, type PhotoInspection } from './inspectPhoto';
+import { applyQuarantineEvent } from './quarantine';
 
-type Inspection = { sensitivity: Sensitivity; textLines: TextLine[]; wifi: WifiFields | null };
+const FAILED_INSPECTION: PhotoInspection = { sensitivity: 'unsure', textLines: [], barcodes: [] };
 
-const FAILED_INSPECTION: Inspection = { sensitivity: 'unsure', textLines: [], wifi: null };
-
-function findWifiFields(barcodes: string[]): WifiFields | null {
-  return barcodes.map(parseWifiCode).find((fields) => fields !== null) ?? null;
-}
-
-async function inspectImage(services: AppServices, capture: Capture): Promise<Inspection> {
+function inspectCapture(services: AppServices, capture: Capture): Promise<PhotoInspection> {
   const { getUri } = services.fileStore;
-  const { barcodes, ...inspection } = await inspectPhoto(services, {
-    image: {
-      uri: getUri(capture.imagePath),
-      width: capture.imageWidth,
-      height: capture.imageHeight,
-    },
-    tileSourceUri: capture.tileSourcePath && getUri(capture.tileSourcePath),
+  const { imagePath, imageWidth: width, imageHeight: height, tileSourcePath } = capture;
+  return inspectPhoto(services, {
+    image: { uri: getUri(imagePath), width, height },
+    tileSourceUri: tileSourcePath && getUri(tileSourcePath),
   });
-  return { ...inspection, wifi: findWifiFields(barcodes) };
 }
 
-function getStateAfterCheck(capture: Capture, { sensitivity, wifi }: Inspection): Partial<Capture> {
-  // A Wi-Fi code is never uploaded, so it needs neither consent nor quota.
-  if (wifi) return { ...READY_STATE, kind: 'wifi', fields: wifi };
-  return capture.pendingReason === 'quota' ? {} : toPendingState(getNextPendingReason(sensitivity));
-}
-
-export async function hasWifiCode(context: WorkflowContext, captureId: string): Promise<boolean> {
-  const capture = await findCapture(context.database, captureId);
-  if (!capture) return false;
-  const uri = context.services.fileStore.getUri(capture.imagePath);
-  return findWifiFields(await readBarcodes(context.services, uri)) !== null;
+async function acceptPhoto(
+  context: WorkflowContext,
+  capture: Capture,
+  { textLines, barcodes }: PhotoInspection,
+): Promise<void> {
+  const { database, services } = context;
+  const changes = { textLines, tileSourcePath: null };
+  const wifiFields = barcodes.map(parseWifiCode).find((fields) => fields !== null);
+  if (wifiFields) {
+    // A Wi-Fi code is never uploaded, so it needs no quota.
+    await transitionCapture(database, capture.id, { type: 'readWifiCode' }, () => ({
+      ...changes,
+      kind: 'wifi',
+      fields: wifiFields,
+    }));
+  } else {
+    const hasQuota = await hasQuotaFor(context, capture);
+    await transitionCapture(database, capture.id, { type: 'passCheck', hasQuota }, () => changes);
+  }
+  if (capture.tileSourcePath) await services.fileStore.deleteFile(capture.tileSourcePath);
+  addCutoutInBackground(context, capture);
 }
 
 /** Does nothing for a capture that has already been checked or deleted. */
 export function checkCapture(context: WorkflowContext, captureId: string): Promise<void> {
   const { services, database } = context;
   return context.locks.check.runExclusive(async () => {
-    const capture = await findCapture(database, captureId);
-    if (capture?.status !== 'pending' || capture.sensitivity !== 'unchecked') return;
-    if (!(await services.fileStore.hasFile(capture.imagePath))) {
-      await updateCapture(database, captureId, () => toFailedState('imageMissing'));
+    // The attempt is stored first, so an image that crashes a recognizer cannot do so forever.
+    const capture = await transitionCapture(database, captureId, { type: 'startCheck' });
+    if (capture?.state.status !== 'checking') return;
+    if (!(await hasImage(context, capture))) {
+      await transitionCapture(database, captureId, { type: 'fail', reason: 'imageMissing' });
       return;
     }
 
-    // The attempt is stored first, so an image that crashes a recognizer cannot do so forever.
-    await updateCapture(database, captureId, () => ({ attemptCount: capture.attemptCount + 1 }));
     const inspection =
-      capture.attemptCount < MAX_ATTEMPT_COUNT
-        ? await inspectImage(services, capture)
+      capture.state.attemptCount <= MAX_ATTEMPT_COUNT
+        ? await inspectCapture(services, capture)
         : FAILED_INSPECTION;
-    if (inspection.sensitivity === 'certain') return blockCapture(context, captureId, 'certain');
-
-    await updateCapture(database, captureId, (currentCapture) => ({
-      ...getStateAfterCheck(currentCapture, inspection),
-      sensitivity: inspection.sensitivity,
-      textLines: inspection.textLines,
-      tileSourcePath: null,
-      attemptCount: 0,
-    }));
-    if (capture.tileSourcePath) await services.fileStore.deleteFile(capture.tileSourcePath);
-    if (inspection.wifi || inspection.sensitivity === 'clear') {
-      addCutoutInBackground(context, capture);
+    const { sensitivity } = inspection;
+    const hasConsent = capture.state.sensitivity === 'consented';
+    if (sensitivity === 'clear' || (sensitivity === 'unsure' && hasConsent)) {
+      return acceptPhoto(context, capture, inspection);
     }
+    const now = services.clock.getNow();
+    return applyQuarantineEvent(context, captureId, { type: 'flag', sensitivity, now });
   });
 }

@@ -1,9 +1,10 @@
-import { toPendingState, type Translation } from '@/domain/capture';
+import type { Translation } from '@/domain/capture';
 import type { SourcePhoto } from '@/services/imaging';
-import { findCapture, updateCapture } from '@/storage/captures';
-import { hasRemainingQuota } from '../quota';
-import type { AppRuntime } from '../runtime';
-import { checkCapture, hasWifiCode } from './checkCapture';
+import { findCapture } from '@/storage/captures';
+import type { AppRuntime } from '../appRuntime';
+import { confirmActivePlan } from '../plan';
+import { listOverQuotaCaptureIds } from '../quota';
+import { checkCapture } from './checkCapture';
 import { storePhoto } from './storePhoto';
 
 export type CaptureOutcome = {
@@ -11,25 +12,15 @@ export type CaptureOutcome = {
   status: 'accepted' | 'blocked' | 'needsConsent' | 'needsQuota';
 };
 
-/** Makes a new capture wait if it needs quota and there is none. Returns whether it waits. */
-async function deferIfOverQuota(runtime: AppRuntime, captureId: string): Promise<boolean> {
-  if ((await hasRemainingQuota(runtime)) || (await hasWifiCode(runtime, captureId))) return false;
-  await updateCapture(runtime.database, captureId, ({ status }) =>
-    status === 'pending' ? toPendingState('quota') : {},
-  );
-  return true;
-}
+export type ImportProgress = { step: 'storing' | 'checking'; index: number; total: number };
 
-async function checkNewCapture(
-  runtime: AppRuntime,
-  captureId: string,
-): Promise<CaptureOutcome['status']> {
-  // Upgrade opens at once. The queue still checks the photo, so that a payment card is blocked.
-  if (await deferIfOverQuota(runtime, captureId)) return 'needsQuota';
+async function checkNewCapture(runtime: AppRuntime, captureId: string): Promise<CaptureOutcome> {
   await checkCapture(runtime, captureId);
-  const capture = await findCapture(runtime.database, captureId);
-  if (capture?.status === 'blockedSensitive') return 'blocked';
-  return capture?.pendingReason === 'consent' ? 'needsConsent' : 'accepted';
+  const state = (await findCapture(runtime.database, captureId))?.state;
+  if (state?.status === 'blockedSensitive') return { captureId, status: 'blocked' };
+  if (state?.status === 'undecided') return { captureId, status: 'needsConsent' };
+  const needsQuota = state?.status === 'pending' && state.pendingReason === 'quota';
+  return { captureId, status: needsQuota ? 'needsQuota' : 'accepted' };
 }
 
 /** Stores `photo`, checks it on the phone and queues it for extraction. */
@@ -40,26 +31,50 @@ export async function createCapture(
 ): Promise<CaptureOutcome> {
   const captureId = await storePhoto(runtime, photo, translation);
   try {
-    return { captureId, status: await checkNewCapture(runtime, captureId) };
+    const outcome = await checkNewCapture(runtime, captureId);
+    const isPlanRenewed = outcome.status === 'needsQuota' && (await confirmActivePlan(runtime));
+    return isPlanRenewed ? { captureId, status: 'accepted' } : outcome;
   } finally {
-    void runtime.queue.processCaptures();
+    runtime.queue.processNewCaptures();
   }
 }
 
-/** Stores all `photos`, then leaves their checks and extraction to the queue. */
+/**
+ * Stores all `photos` before it checks the first, so that a killed app loses as few as possible.
+ * A photo that cannot be stored has no outcome.
+ */
 export async function importPhotos(
   runtime: AppRuntime,
   photos: SourcePhoto[],
-  onProgress: (processedCount: number) => void,
-): Promise<{ failedCount: number; needsQuota: boolean }> {
-  let failedCount = 0;
-  let needsQuota = false;
+  onProgress: (progress: ImportProgress) => void,
+): Promise<CaptureOutcome[]> {
+  const captureIds: string[] = [];
   for (const [index, photo] of photos.entries()) {
-    onProgress(index);
-    const captureId = await storePhoto(runtime, photo).catch(() => null);
-    if (captureId === null) failedCount += 1;
-    else if (await deferIfOverQuota(runtime, captureId)) needsQuota = true;
+    onProgress({ step: 'storing', index, total: photos.length });
+    try {
+      captureIds.push(await storePhoto(runtime, photo));
+    } catch (error) {
+      runtime.reportError(error);
+    }
   }
-  void runtime.queue.processCaptures();
-  return { failedCount, needsQuota };
+
+  runtime.queue.processNewCaptures();
+  const outcomes: CaptureOutcome[] = [];
+  for (const [index, captureId] of captureIds.entries()) {
+    onProgress({ step: 'checking', index, total: captureIds.length });
+    outcomes.push(await checkNewCapture(runtime, captureId));
+  }
+  return outcomes;
+}
+
+/** Returns how many of `captureIds` wait for the quota, or will when the queue reaches them. */
+export async function countOverQuotaCaptures(
+  runtime: AppRuntime,
+  captureIds: string[],
+): Promise<number> {
+  // A capture that has just received consent is in its second check.
+  for (const captureId of captureIds) await checkCapture(runtime, captureId);
+  const overQuotaIds = await listOverQuotaCaptureIds(runtime);
+  const overQuotaCount = captureIds.filter((id) => overQuotaIds.includes(id)).length;
+  return overQuotaCount > 0 && (await confirmActivePlan(runtime)) ? 0 : overQuotaCount;
 }

@@ -1,4 +1,5 @@
 import type { Capture } from '@/domain/capture';
+import { isFlagged } from '@/domain/captureState';
 import { CAPTURES_DIRECTORY } from '@/services/persistence';
 import { updateCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
@@ -11,14 +12,15 @@ async function addCutout(context: WorkflowContext, capture: Capture): Promise<vo
   const cutoutPath = `${CAPTURES_DIRECTORY}/${capture.id}-cutout.png`;
   await context.locks.files.runExclusive(async () => {
     await fileStore.storeTemporaryFile(cutoutUri, cutoutPath);
-    const updatedCapture = await updateCapture(context.database, capture.id, () => ({
-      cutoutPath,
-    }));
-    if (!updatedCapture) await fileStore.deleteFile(cutoutPath);
+    // The capture may have been deleted, or flagged by its reply, in the meantime.
+    const updatedCapture = await updateCapture(context.database, capture.id, ({ state }) =>
+      isFlagged(state) ? {} : { cutoutPath },
+    );
+    if (!updatedCapture?.cutoutPath) await fileStore.deleteFile(cutoutPath);
   });
 }
 
 /** The cutout is decoration: it never delays a capture, and without it the photo is shown. */
 export function addCutoutInBackground(context: WorkflowContext, capture: Capture): void {
-  addCutout(context, capture).catch(context.services.crashReporter.reportError);
+  addCutout(context, capture).catch(context.reportError);
 }

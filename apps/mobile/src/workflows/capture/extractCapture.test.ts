@@ -1,6 +1,7 @@
-import { startRuntime } from '@dev/testing/runtime';
+import { flushPromises, startRuntime } from '@dev/testing/runtime';
+import { enterDetailsByHand } from './changeKind';
 import { deleteCapture } from './deleteCapture';
-import { resumeCapture } from './resumeCapture';
+import { cancelExtraction, resumeCapture } from './userDecisions';
 
 jest.useFakeTimers();
 
@@ -8,7 +9,7 @@ test('a photo becomes a ready capture with the extracted fields', async () => {
   const { processPhoto } = await startRuntime();
 
   expect(await processPhoto()).toMatchObject({
-    status: 'ready',
+    state: { status: 'ready' },
     kind: 'receipt',
     fields: { total: '23.40' },
   });
@@ -47,7 +48,9 @@ describe('without a connection', () => {
   test('a capture waits and nothing is sent', async () => {
     const { processPhoto, apiStub } = await startRuntime({ isOnline: false });
 
-    expect(await processPhoto()).toMatchObject({ status: 'pending', pendingReason: 'connection' });
+    expect(await processPhoto()).toMatchObject({
+      state: { status: 'pending', pendingReason: 'connection' },
+    });
     expect(apiStub.requests).toEqual([]);
   });
 
@@ -59,7 +62,7 @@ describe('without a connection', () => {
 
     device.setState({ isOnline: true, fixedTime: '2027-01-12T08:00:00' });
 
-    expect(await readCapture(id)).toMatchObject({ status: 'ready' });
+    expect(await readCapture(id)).toMatchObject({ state: { status: 'ready' } });
     expect(apiStub.requests.map(({ body }) => body.capturedAt)).toEqual([
       '2027-01-09T12:00:00',
       '2027-01-10T08:00:00',
@@ -71,22 +74,24 @@ describe('without a connection', () => {
     apiStub.setState({ mode: 'offline' });
     const { id } = await processPhoto();
     await jest.advanceTimersByTimeAsync(10 * 60_000);
-    expect(await readCapture(id)).toMatchObject({ pendingReason: 'connection' });
+    expect(await readCapture(id)).toMatchObject({ state: { pendingReason: 'unreachable' } });
 
     apiStub.setState({ mode: 'normal' });
     await jest.advanceTimersByTimeAsync(30_000);
 
-    expect(await readCapture(id)).toMatchObject({ status: 'ready' });
+    expect(await readCapture(id)).toMatchObject({ state: { status: 'ready' } });
   });
 
-  test('an upload that stalls for 30 s waits for a connection', async () => {
+  test('an upload that stalls for 30 s waits for the server', async () => {
     const { processPhoto, readCapture, apiStub } = await startRuntime();
     apiStub.setState({ mode: 'stalledUpload' });
     const { id } = await processPhoto();
 
     await jest.advanceTimersByTimeAsync(30_000);
 
-    expect(await readCapture(id)).toMatchObject({ status: 'pending', pendingReason: 'connection' });
+    expect(await readCapture(id)).toMatchObject({
+      state: { status: 'pending', pendingReason: 'unreachable' },
+    });
   });
 });
 
@@ -98,10 +103,10 @@ describe('a busy server', () => {
     apiStub.setState({ error: null });
 
     await jest.advanceTimersByTimeAsync(4_999);
-    expect(await readCapture(id)).toMatchObject({ status: 'pending' });
+    expect(await readCapture(id)).toMatchObject({ state: { status: 'pending' } });
     await jest.advanceTimersByTimeAsync(1);
 
-    expect(await readCapture(id)).toMatchObject({ status: 'ready' });
+    expect(await readCapture(id)).toMatchObject({ state: { status: 'ready' } });
   });
 
   test('gets no request for a new capture before its Retry-After has passed', async () => {
@@ -121,7 +126,9 @@ describe('a busy server', () => {
 
     await jest.advanceTimersByTimeAsync(60_000);
 
-    expect(await readCapture(id)).toMatchObject({ status: 'failed', failureReason: 'serverBusy' });
+    expect(await readCapture(id)).toMatchObject({
+      state: { status: 'failed', failureReason: 'serverBusy' },
+    });
     expect(apiStub.requests).toHaveLength(5);
   });
 });
@@ -135,7 +142,9 @@ describe('a failed request', () => {
     const { processPhoto, apiStub } = await startRuntime();
     apiStub.setState(stubState);
 
-    expect(await processPhoto()).toMatchObject({ status: 'failed', failureReason: 'unreadable' });
+    expect(await processPhoto()).toMatchObject({
+      state: { status: 'failed', failureReason: 'unreadable' },
+    });
     expect(apiStub.requests).toHaveLength(2);
   });
 
@@ -147,8 +156,7 @@ describe('a failed request', () => {
     apiStub.setState({ error: { status, code } });
 
     expect(await processPhoto()).toMatchObject({
-      status: 'failed',
-      failureReason,
+      state: { status: 'failed', failureReason },
       countedMonthKey: null,
     });
     expect(apiStub.requests).toHaveLength(1);
@@ -161,10 +169,12 @@ describe('a failed request', () => {
 
     await jest.advanceTimersByTimeAsync(30_000);
 
-    expect(await readCapture(id)).toMatchObject({ status: 'failed', failureReason: 'timeout' });
+    expect(await readCapture(id)).toMatchObject({
+      state: { status: 'failed', failureReason: 'timeout' },
+    });
   });
 
-  test('that timed out while the app was in the background waits for a connection', async () => {
+  test('that timed out while the app was in the background is queued again', async () => {
     const { processPhoto, readCapture, apiStub, device } = await startRuntime();
     apiStub.setState({ mode: 'noReply' });
     const { id } = await processPhoto();
@@ -172,7 +182,9 @@ describe('a failed request', () => {
     device.setState({ isForeground: false });
     await jest.advanceTimersByTimeAsync(30_000);
 
-    expect(await readCapture(id)).toMatchObject({ status: 'pending', pendingReason: 'connection' });
+    expect(await readCapture(id)).toMatchObject({
+      state: { status: 'pending', pendingReason: 'queued' },
+    });
   });
 
   test('succeeds on Retry', async () => {
@@ -183,32 +195,56 @@ describe('a failed request', () => {
 
     await resumeCapture(runtime, id);
 
-    expect(await readCapture(id)).toMatchObject({ status: 'ready' });
+    expect(await readCapture(id)).toMatchObject({ state: { status: 'ready' } });
   });
 });
 
-describe('cancelling an extraction', () => {
-  async function cancelExtraction() {
-    const context = await startRuntime();
-    context.apiStub.setState({ mode: 'noReply' });
-    const { id } = await context.processPhoto();
-    await deleteCapture(context.runtime, id);
-    return { ...context, captureId: id };
-  }
+async function interruptExtraction(interrupt) {
+  const context = await startRuntime();
+  context.apiStub.setState({ mode: 'noReply' });
+  const { id } = await context.processPhoto();
+  await interrupt(context.runtime, id);
+  await flushPromises();
+  return { ...context, id };
+}
 
+describe.each([
+  ['Cancel', cancelExtraction],
+  ['Delete', deleteCapture],
+  ['Enter details', (runtime, id) => enterDetailsByHand(runtime, id, 'menu')],
+])('%s during an extraction', (_name, interrupt) => {
   test('aborts the request', async () => {
-    const { runtime, readCapture, captureId } = await cancelExtraction();
+    const { runtime } = await interruptExtraction(interrupt);
 
-    expect(await readCapture(captureId)).toBeNull();
     expect(runtime.activeUpload.getState()).toBeNull();
   });
 
-  test('is not counted when the reply would have arrived', async () => {
-    const { runtime, apiStub } = await cancelExtraction();
+  test('counts nothing when the reply would have arrived', async () => {
+    const { runtime, apiStub } = await interruptExtraction(interrupt);
 
     apiStub.setState({ mode: 'normal' });
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(runtime.quota.getState().countedCaptureIds).toEqual([]);
+  });
+});
+
+describe('a cancelled capture', () => {
+  test('keeps its photo and stays cancelled after a restart', async () => {
+    const { restartRuntime, services, id } = await interruptExtraction(cancelExtraction);
+
+    const { readCapture } = await restartRuntime();
+
+    expect((await readCapture(id)).state.pendingReason).toBe('cancelled');
+    expect(await services.fileStore.listFiles()).toEqual([`captures/${id}.jpg`]);
+  });
+
+  test('is extracted when the user resumes it', async () => {
+    const { runtime, readCapture, apiStub, id } = await interruptExtraction(cancelExtraction);
+    apiStub.setState({ mode: 'normal' });
+
+    await resumeCapture(runtime, id);
+
+    expect((await readCapture(id)).state.status).toBe('ready');
   });
 });

@@ -1,31 +1,32 @@
-/** One attempt at a queued capture's extraction, and the status that each outcome leads to. */
+/** One attempt at a queued capture's extraction, and the event that each outcome leads to. */
 import { ApiError } from '@/api/apiError';
-import { type Capture, MAX_ATTEMPT_COUNT, toFailedState, toPendingState } from '@/domain/capture';
-import { findCapture, updateCapture } from '@/storage/captures';
+import { type CaptureEvent, MAX_ATTEMPT_COUNT } from '@/domain/captureState';
+import { transitionCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
-import { uploadCapture, type UploadRefusal } from './uploadCapture';
+import { uploadCapture } from './uploadCapture';
 
-const STATE_BY_REFUSAL: Record<UploadRefusal, Partial<Capture>> = {
-  needsConsent: toPendingState('consent'),
-  needsQuota: toPendingState('quota'),
-  imageMissing: toFailedState('imageMissing'),
-};
+type FailedAttempt = { attemptCount: number; isOnline: boolean; wasSuspended: boolean };
 
-function getStateAfterError({ attemptCount }: Capture, error: ApiError): Partial<Capture> {
+function getEventAfterError(
+  error: ApiError,
+  { attemptCount, isOnline, wasSuspended }: FailedAttempt,
+): CaptureEvent {
   switch (error.kind) {
-    case 'network':
     case 'cancelled':
-      // The wait for a connection has no limit, so it does not use up an attempt.
-      return { ...toPendingState('connection'), attemptCount: attemptCount - 1 };
+      // Applies only if the queue aborted the request. The user's decisions set the state first.
+      return { type: 'wait', reason: 'queued' };
+    case 'network':
+      if (!isOnline) return { type: 'wait', reason: 'connection' };
+      return { type: 'wait', reason: wasSuspended ? 'queued' : 'unreachable' };
     case 'busy':
       return attemptCount < MAX_ATTEMPT_COUNT
-        ? toPendingState('queued')
-        : toFailedState('serverBusy');
+        ? { type: 'wait', reason: 'busy' }
+        : { type: 'fail', reason: 'serverBusy' };
     case 'timeout':
-      return toFailedState('timeout');
+      return { type: 'fail', reason: 'timeout' };
     case 'invalidReply':
     case 'rejected':
-      return toFailedState(error.code === 'no_text_found' ? 'noText' : 'unreadable');
+      return { type: 'fail', reason: error.code === 'no_text_found' ? 'noText' : 'unreadable' };
   }
 }
 
@@ -34,31 +35,35 @@ export async function extractCapture(
   context: WorkflowContext,
   captureId: string,
 ): Promise<ApiError | null> {
-  const { database } = context;
-  const capture = await findCapture(database, captureId);
-  if (!capture) return null;
-  if (capture.attemptCount >= MAX_ATTEMPT_COUNT) {
-    await updateCapture(database, captureId, () => toFailedState('unreadable'));
+  const { database, services } = context;
+
+  async function applyEvent(event: CaptureEvent): Promise<void> {
+    await transitionCapture(database, captureId, event);
+  }
+
+  const capture = await transitionCapture(database, captureId, { type: 'startUpload' });
+  if (capture?.state.status !== 'extracting') return null;
+  const { attemptCount } = capture.state;
+  if (attemptCount > MAX_ATTEMPT_COUNT) {
+    await applyEvent({ type: 'fail', reason: 'unreadable' });
     return null;
   }
 
-  await updateCapture(database, captureId, () => ({
-    status: 'extracting',
-    attemptCount: capture.attemptCount + 1,
-  }));
   let wasSuspended = false;
-  const unsubscribe = context.services.appLifecycle.subscribe(() => {
+  const unsubscribe = services.appLifecycle.subscribe(() => {
     wasSuspended = true;
   });
   try {
     const refusal = await uploadCapture(context, captureId);
-    if (refusal) await updateCapture(database, captureId, () => STATE_BY_REFUSAL[refusal]);
+    if (refusal === 'needsQuota') await applyEvent({ type: 'wait', reason: 'quota' });
+    if (refusal === 'imageMissing') await applyEvent({ type: 'fail', reason: 'imageMissing' });
     return null;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     // The system closes a suspended app's connections, and its overdue timer fires on resume.
     const cause = error.kind === 'timeout' && wasSuspended ? new ApiError('network') : error;
-    await updateCapture(database, captureId, (current) => getStateAfterError(current, cause));
+    const isOnline = services.connectivity.isOnline();
+    await applyEvent(getEventAfterError(cause, { attemptCount, isOnline, wasSuspended }));
     return cause;
   } finally {
     unsubscribe();

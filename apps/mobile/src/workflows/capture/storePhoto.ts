@@ -1,4 +1,5 @@
-import { type Capture, toPendingState, type Translation } from '@/domain/capture';
+import { type Capture, EMPTY_EXTRACTION, type Translation } from '@/domain/capture';
+import { INITIAL_STATE } from '@/domain/captureState';
 import { toLocalDateTime } from '@/domain/localTime';
 import { needsTiling } from '@/domain/tiling';
 import type { SourcePhoto } from '@/services/imaging';
@@ -9,19 +10,11 @@ import type { WorkflowContext } from '../workflowContext';
 const MAX_LONG_EDGE_PX = 1600;
 
 const NEW_CAPTURE_DEFAULTS = {
-  ...toPendingState('unchecked'),
+  ...EMPTY_EXTRACTION,
+  state: INITIAL_STATE,
   cutoutPath: null,
-  sensitivity: 'unchecked',
-  attemptCount: 0,
   countedMonthKey: null,
-  textLines: [],
   kind: 'other',
-  fields: null,
-  uncertainFields: [],
-  fieldRegions: {},
-  recognizedText: '',
-  sourceLang: null,
-  suggestedActions: [],
   edits: {},
   confirmedFields: [],
   completedActions: {},

@@ -3,14 +3,16 @@ import type { ExtractRequest } from '@/api/apiClient';
 import { ApiError } from '@/api/apiError';
 import type { CaptureKind, Extraction, TextLine } from '@/api/generated';
 import { zTextLine } from '@/api/generated/zod.gen';
-import { type Capture, READY_STATE } from '@/domain/capture';
-import { listEditedValueKeys } from '@/domain/fields/editing';
-import { getMonthKey } from '@/domain/localTime';
-import { findCapture, updateCapture } from '@/storage/captures';
-import { hasRemainingQuota, syncQuota } from '../quota';
+import type { Capture } from '@/domain/capture';
+import { isUploadable } from '@/domain/captureState';
+import { findCapture } from '@/storage/captures';
+import { hasQuotaFor } from '../quota';
 import type { WorkflowContext } from '../workflowContext';
+import { hasImage } from './captureFiles';
+import { type ReplyRefusal, storeReply } from './storeReply';
 
-export type UploadRefusal = 'needsConsent' | 'needsQuota' | 'imageMissing';
+export type UploadRefusal =
+  'blocked' | 'needsConsent' | 'needsQuota' | 'imageMissing' | ReplyRefusal;
 
 const MAX_TEXT_LINE_COUNT = 1000;
 const textLinesSchema = zTextLine.array().min(1).max(MAX_TEXT_LINE_COUNT);
@@ -19,15 +21,18 @@ async function findUploadRefusal(
   context: WorkflowContext,
   capture: Capture,
 ): Promise<UploadRefusal | null> {
-  if (!(await context.services.fileStore.hasFile(capture.imagePath))) return 'imageMissing';
-  if (capture.sensitivity !== 'clear') return 'needsConsent';
-  if (capture.countedMonthKey === null && !(await hasRemainingQuota(context))) return 'needsQuota';
+  const { sensitivity } = capture.state;
+  if (!(await hasImage(context, capture))) return 'imageMissing';
+  if (sensitivity === 'certain') return 'blocked';
+  if (!isUploadable(sensitivity)) return 'needsConsent';
+  if (!(await hasQuotaFor(context, capture))) return 'needsQuota';
   return null;
 }
 
 /** Without lines that are accurate and within the API's limits, the server runs its own OCR. */
 function getSendableLines({ services }: WorkflowContext, capture: Capture): TextLine[] | undefined {
-  if (!services.textRecognizer.isAccurate) return undefined;
+  const hasServerLines = capture.countedMonthKey !== null;
+  if (!hasServerLines && !services.textRecognizer.isAccurate) return undefined;
   return textLinesSchema.safeParse(capture.textLines).data;
 }
 
@@ -62,18 +67,23 @@ async function requestExtraction(
   }
 }
 
+export function abortUpload({ activeUpload }: WorkflowContext, captureId: string): void {
+  const upload = activeUpload.getState();
+  if (upload?.captureId === captureId) upload.controller.abort();
+}
+
 /**
  * Extracts the capture's fields, makes it ready and counts it once. Returns the reason if the
- * capture may not be uploaded, and rejects with an ApiError if the request fails.
+ * upload or its reply is refused, and rejects with an ApiError if the request fails.
  */
 export function uploadCapture(
   context: WorkflowContext,
   captureId: string,
   kindHint?: CaptureKind,
 ): Promise<UploadRefusal | null> {
-  const { database, services, activeUpload } = context;
+  const { database, activeUpload } = context;
   return context.locks.upload.runExclusive(async () => {
-    // Registered before the row is read, so that a deletion either precedes the read or aborts.
+    // Registered before the row is read, so that a cancellation either precedes the read or aborts.
     const controller = new AbortController();
     activeUpload.setState({ captureId, controller, isSent: false });
     try {
@@ -81,17 +91,13 @@ export function uploadCapture(
       if (!capture) throw new ApiError('cancelled');
       const refusal = await findUploadRefusal(context, capture);
       if (refusal) return refusal;
+      // The user can cancel or enter the details while this call waits for the lock.
+      if (capture.state.status !== (kindHint ? 'ready' : 'extracting'))
+        throw new ApiError('cancelled');
 
       const { signal } = controller;
       const extraction = await requestExtraction(context, capture, { kindHint, signal });
-      await updateCapture(database, captureId, (currentCapture) => ({
-        ...extraction,
-        ...READY_STATE,
-        confirmedFields: listEditedValueKeys(currentCapture),
-        countedMonthKey: currentCapture.countedMonthKey ?? getMonthKey(services.clock.getNow()),
-      }));
-      await syncQuota(context);
-      return null;
+      return await storeReply(context, capture, extraction);
     } finally {
       activeUpload.setState(null);
     }

@@ -3,7 +3,7 @@ import { createContext, type ReactNode, use, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
-import type { Capture } from '@/domain/capture';
+import type { Capture, CaptureChanges } from '@/domain/capture';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { useRuntime } from '@/state/RuntimeContext';
 import { useCapture } from '@/state/useCapture';
@@ -52,7 +52,7 @@ export function useActivePath<Selection>(select: (path: FieldPath | null) => Sel
 type CardEditor = {
   /** Opens the editor of the value at `path`; null closes it. */
   setActivePath: (path: FieldPath | null) => void;
-  saveChanges: (getChanges: (capture: Capture) => Partial<Capture>) => void;
+  saveChanges: (getChanges: (capture: Capture) => CaptureChanges) => void;
 };
 
 export function useCardEditor(): CardEditor {

@@ -12,13 +12,13 @@ import { ScalePressable } from '@/components/ScalePressable';
 import { ConsentSheet } from '@/components/sheets/SensitiveSheets';
 import { showToast } from '@/components/toast/toastStore';
 import { getErrorMessage } from '@/i18n/apiErrorText';
-import { useStackNavigation } from '@/navigation/routes';
+import { useOpenUpgrade } from '@/screens/upgrade/useOpenUpgrade';
 import { useRuntime } from '@/state/RuntimeContext';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { getHitSlop, radii } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { changeKind } from '@/workflows/capture/changeKind';
-import { allowUpload } from '@/workflows/capture/resumeCapture';
+import { allowUpload } from '@/workflows/capture/userDecisions';
 import { KindSheet } from '../KindSheet';
 import { useCaptureId, useCard, useCardEditor } from './CardContext';
 
@@ -27,10 +27,11 @@ const CHIP_HEIGHT = 38;
 export function KindChip({ kind }: { kind: CaptureKind }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const navigation = useStackNavigation();
+  const openUpgrade = useOpenUpgrade();
   const captureId = useCaptureId();
   const { setActivePath } = useCardEditor();
   const isCounted = useCard(({ countedMonthKey }) => countedMonthKey !== null);
+  const imagePath = useCard((capture) => capture.imagePath);
   const [isPickingKind, setIsPickingKind] = useState(false);
   const { icon, tone } = getKindAppearance(kind);
   const backgroundColor = useColors().tones[tone].tint;
@@ -41,14 +42,17 @@ export function KindChip({ kind }: { kind: CaptureKind }): ReactNode {
       return changeKind(runtime, captureId, newKind);
     },
     onSuccess(refusal) {
-      if (refusal === 'needsQuota') navigation.navigate('Upgrade');
+      if (refusal === 'needsQuota') openUpgrade();
+      if (refusal === 'sensitiveReply' || refusal === 'blocked') {
+        showToast({ type: 'error', message: t(`capture.sensitive.kindChange.${refusal}`) });
+      }
       if (refusal === 'imageMissing') {
         showToast({ type: 'error', message: t('result.photoMissing') });
       }
     },
     onError(error) {
       if (error instanceof ApiError && error.kind === 'cancelled') return;
-      showToast({ type: 'error', message: getErrorMessage(error, t('result.failure.title')) });
+      showToast({ type: 'error', message: getErrorMessage(error, t('pending.failure.title')) });
     },
   });
 
@@ -85,8 +89,11 @@ export function KindChip({ kind }: { kind: CaptureKind }): ReactNode {
           onClose={() => setIsPickingKind(false)}
         />
       )}
-      {change.isSuccess && change.data === 'needsConsent' && (
+      {imagePath && (change.data === 'needsConsent' || change.data === 'unsureReply') && (
         <ConsentSheet
+          imagePath={imagePath}
+          wasUploaded={change.data === 'unsureReply'}
+          onDismiss={change.reset}
           onUpload={() => change.mutate({ ...change.variables, hasConsent: true })}
           onCancel={change.reset}
         />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,13 +7,12 @@ import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { CheckMark } from '@/components/CheckMark';
 import { ProgressRing, Spinner } from '@/components/ProgressRing';
-import { DeleteSheet } from '@/components/sheets/DeleteSheet';
 import { Skeleton } from '@/components/Skeleton';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import type { Capture } from '@/domain/capture';
 import { useRuntime } from '@/state/RuntimeContext';
 import { sizes, spacing } from '@/theme/metrics';
-import { deleteCapture } from '@/workflows/capture/deleteCapture';
+import { cancelExtraction } from '@/workflows/capture/userDecisions';
 import { PendingLayout } from './PendingLayout';
 
 type StageProps = { label: string; isStarted: boolean; isDone: boolean };
@@ -53,47 +52,45 @@ export function ExtractingResult({ capture, isSent }: ExtractingResultProps): Re
   const { t } = useTranslation();
   const runtime = useRuntime();
   const handleSaveError = useSaveErrorHandler();
-  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const isChecked = capture.sensitivity === 'clear';
-  const unsentStage = capture.pendingReason === 'queued' ? 'queued' : 'sending';
+  const { status } = capture.state;
+  const isChecked = status !== 'checking';
+  const unsentStage = status === 'pending' ? 'queued' : 'sending';
 
-  function cancelExtraction(): void {
-    // After a wait, this button appears by itself where another one was, so a tap may be unintended.
-    if (capture.pendingReason === 'connection') setIsConfirmingCancel(true);
-    else deleteCapture(runtime, capture.id).catch(handleSaveError);
-  }
-
+  // The check cannot be cancelled, because a payment card has to be blocked in any case.
   const cancelButton = (
-    <Button label={t('common.cancel')} variant="outline" size="medium" onPress={cancelExtraction} />
+    <Button
+      label={t('common.cancel')}
+      variant="outline"
+      size="medium"
+      disabled={!isChecked}
+      onPress={() => void cancelExtraction(runtime, capture.id).catch(handleSaveError)}
+    />
   );
   return (
     <PendingLayout
       capture={capture}
       isScanning
-      title={t('result.progress.title')}
+      title={t('pending.progress.title')}
       footer={cancelButton}
     >
       <View style={styles.stages}>
         <Stage
-          label={t(`result.progress.${isChecked ? 'checked' : 'checking'}`)}
+          label={t(`pending.progress.${isChecked ? 'checked' : 'checking'}`)}
           isStarted
           isDone={isChecked}
         />
         <Stage
-          label={t(`result.progress.${isSent ? 'sent' : unsentStage}`)}
+          label={t(`pending.progress.${isSent ? 'sent' : unsentStage}`)}
           isStarted={isChecked}
           isDone={isSent}
         />
-        <Stage label={t('result.progress.extracting')} isStarted={isSent} isDone={false} />
+        <Stage label={t('pending.progress.extracting')} isStarted={isSent} isDone={false} />
       </View>
       <Card>
         <SkeletonRow valueWidth={176} />
         <Divider />
         <SkeletonRow valueWidth={124} />
       </Card>
-      {isConfirmingCancel && (
-        <DeleteSheet type="capture" id={capture.id} onClose={() => setIsConfirmingCancel(false)} />
-      )}
     </PendingLayout>
   );
 }

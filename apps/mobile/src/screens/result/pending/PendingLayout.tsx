@@ -1,16 +1,27 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { DeleteButton } from '@/components/DeleteButton';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Icon } from '@/components/Icon';
+import { MissingPhoto } from '@/components/MissingPhoto';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
 import { StoredImage } from '@/components/StoredImage';
-import { canDisplayPhoto, type Capture } from '@/domain/capture';
+import type { Capture } from '@/domain/capture';
+import { canDisplayPhoto } from '@/domain/captureState';
+import { useIsFileMissing } from '@/state/useIsFileMissing';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { ScanLine } from './ScanLine';
+
+function PhotoContent({ capture: { state, imagePath } }: { capture: Capture }): ReactNode {
+  const isImageMissing = useIsFileMissing(imagePath);
+  if (isImageMissing) return <MissingPhoto color="neutral" />;
+  if (!canDisplayPhoto(state)) return <Icon name="shieldCheck" size={48} color="neutral" />;
+  return <StoredImage path={imagePath} style={StyleSheet.absoluteFill} />;
+}
 
 type PendingLayoutProps = {
   capture: Capture;
@@ -31,25 +42,14 @@ export function PendingLayout({
   children,
 }: PendingLayoutProps): ReactNode {
   const styles = useStyles();
-  const [isImageMissing, setIsImageMissing] = useState(false);
-  // While scanning, the footer's Cancel deletes the capture.
-  const header = (
-    <StackHeader right={!isScanning && <DeleteButton type="capture" id={capture.id} />} />
-  );
-
   return (
-    <Screen header={header} footer={footer}>
+    <Screen
+      header={<StackHeader right={<DeleteButton type="capture" id={capture.id} />} />}
+      footer={<DoubleTapGuard style={styles.footer}>{footer}</DoubleTapGuard>}
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.photo}>
-          {canDisplayPhoto(capture) && !isImageMissing ? (
-            <StoredImage
-              path={capture.imagePath}
-              onError={() => setIsImageMissing(true)}
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <Icon name={isImageMissing ? 'mediaImage' : 'shieldCheck'} size={48} color="neutral" />
-          )}
+          <PhotoContent capture={capture} />
           {isScanning && <ScanLine />}
         </View>
         {title !== undefined && (
@@ -82,5 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.panel,
     backgroundColor: colors.tones.neutral.tint,
   },
+  footer: { gap: spacing.sm },
   texts: { gap: spacing.xs, marginTop: 6, paddingHorizontal: spacing.xs },
 }));

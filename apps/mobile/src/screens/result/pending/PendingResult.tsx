@@ -1,41 +1,85 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { type SensitiveDecision, SensitivePrompt } from '@/components/sheets/SensitivePrompt';
-import { useStackNavigation } from '@/navigation/routes';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import type { Capture } from '@/domain/capture';
 import { useRuntime } from '@/state/RuntimeContext';
 import { useCapture } from '@/state/useCapture';
+import { enterDetailsByHand } from '@/workflows/capture/changeKind';
+import { KindSheet } from '../KindSheet';
 import { ExtractingResult } from './ExtractingResult';
 import { FailedResult } from './FailedResult';
-import { PendingLayout } from './PendingLayout';
-import { WaitingForConnection, WaitingForQuota } from './WaitingResult';
+import { FlaggedResult } from './FlaggedResult';
+import {
+  CancelledResult,
+  WaitingForConnection,
+  WaitingForQuota,
+  WaitingForServer,
+} from './WaitingResult';
+
+type StateViewProps = { capture: Capture; onEnterDetails: () => void };
+
+function StateView({ capture, onEnterDetails }: StateViewProps): ReactNode {
+  const { id, state } = capture;
+  const isSent = useStore(
+    useRuntime().activeUpload,
+    (upload) => upload?.captureId === id && upload.isSent,
+  );
+
+  if (state.status === 'undecided' || state.status === 'blockedSensitive') {
+    return <FlaggedResult capture={capture} />;
+  }
+  if (state.status === 'failed') {
+    return (
+      <FailedResult
+        capture={capture}
+        reason={state.failureReason}
+        onEnterDetails={onEnterDetails}
+      />
+    );
+  }
+
+  // An automatic retry keeps the waiting view until its photo is sent, so that it does not flicker.
+  const reason = 'pendingReason' in state && !isSent ? state.pendingReason : 'queued';
+  switch (reason) {
+    case 'queued':
+      return <ExtractingResult capture={capture} isSent={isSent} />;
+    case 'connection':
+      return <WaitingForConnection capture={capture} />;
+    case 'unreachable':
+    case 'busy':
+      return <WaitingForServer capture={capture} reason={reason} onEnterDetails={onEnterDetails} />;
+    case 'quota':
+      return <WaitingForQuota capture={capture} />;
+    case 'cancelled':
+      return <CancelledResult capture={capture} onEnterDetails={onEnterDetails} />;
+  }
+}
 
 /** The Result screen of a capture that has no card yet. */
 export function PendingResult({ captureId }: { captureId: string }): ReactNode {
-  const navigation = useStackNavigation();
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const handleSaveError = useSaveErrorHandler();
   const capture = useCapture(captureId, (storedCapture) => storedCapture);
-  const isSent = useStore(
-    useRuntime().activeUpload,
-    (upload) => upload?.captureId === captureId && upload.isSent,
-  );
+  // Held here, so that the sheet stays open while an automatic retry changes the view under it.
+  const [isPickingKind, setIsPickingKind] = useState(false);
   if (!capture) return null;
 
-  function handleDecision(decision: SensitiveDecision): void {
-    if (decision === 'retake') navigation.popTo('Tabs', { screen: 'Capture' });
-  }
-
-  const isBlocked = capture.status === 'blockedSensitive';
-  if (isBlocked || capture.pendingReason === 'consent') {
-    return (
-      <PendingLayout capture={capture}>
-        <SensitivePrompt captureId={captureId} isBlocked={isBlocked} onDecided={handleDecision} />
-      </PendingLayout>
-    );
-  }
-  if (capture.status === 'failed') return <FailedResult capture={capture} />;
-  if (capture.pendingReason === 'connection' && !isSent) {
-    return <WaitingForConnection capture={capture} />;
-  }
-  if (capture.pendingReason === 'quota') return <WaitingForQuota capture={capture} />;
-  return <ExtractingResult capture={capture} isSent={isSent} />;
+  return (
+    <>
+      <StateView capture={capture} onEnterDetails={() => setIsPickingKind(true)} />
+      {isPickingKind && (
+        <KindSheet
+          message={t('result.kind.byHand')}
+          selectedKind={null}
+          onSelect={(kind) =>
+            void enterDetailsByHand(runtime, captureId, kind).catch(handleSaveError)
+          }
+          onClose={() => setIsPickingKind(false)}
+        />
+      )}
+    </>
+  );
 }

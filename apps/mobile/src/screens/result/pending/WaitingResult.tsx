@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import { Notice } from '@/components/Notice';
 import type { Capture } from '@/domain/capture';
 import { useStackNavigation } from '@/navigation/routes';
-import { useRuntime } from '@/state/RuntimeContext';
+import { useOpenUpgrade } from '@/screens/upgrade/useOpenUpgrade';
 import { usePlanStatus } from '@/state/usePlanStatus';
-import { resumeCapture } from '@/workflows/capture/resumeCapture';
 import { PendingLayout } from './PendingLayout';
+import { FallbackPills, ResumeButton } from './RecoveryControls';
 
 export function WaitingForConnection({ capture }: { capture: Capture }): ReactNode {
   const { t } = useTranslation();
@@ -16,12 +16,12 @@ export function WaitingForConnection({ capture }: { capture: Capture }): ReactNo
   return (
     <PendingLayout
       capture={capture}
-      title={t('result.waiting.connectionTitle')}
-      message={t('result.waiting.connectionMessage')}
+      title={t('pending.connection.title')}
+      message={t('pending.connection.message')}
       footer={
         <Button
           icon="camera"
-          label={t('result.waiting.keepCapturing')}
+          label={t('pending.keepCapturing')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Capture' })}
         />
       }
@@ -29,28 +29,73 @@ export function WaitingForConnection({ capture }: { capture: Capture }): ReactNo
   );
 }
 
-export function WaitingForQuota({ capture }: { capture: Capture }): ReactNode {
-  const { t } = useTranslation();
-  const runtime = useRuntime();
-  const navigation = useStackNavigation();
-  const handleSaveError = useSaveErrorHandler();
-  const { isUnlimited, remainingCount } = usePlanStatus();
-  const hasQuota = isUnlimited || remainingCount > 0;
+type WaitingForServerProps = {
+  capture: Capture;
+  reason: 'unreachable' | 'busy';
+  onEnterDetails: () => void;
+};
 
-  const footer = hasQuota ? (
-    <Button
-      label={t('result.waiting.readNow')}
-      onPress={() => void resumeCapture(runtime, capture.id).catch(handleSaveError)}
-    />
-  ) : (
-    <Button label={t('result.waiting.upgrade')} onPress={() => navigation.navigate('Upgrade')} />
+export function WaitingForServer({
+  capture,
+  reason,
+  onEnterDetails,
+}: WaitingForServerProps): ReactNode {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <ResumeButton captureId={capture.id} icon="refreshDouble" label={t('common.retry')} />
+      <FallbackPills onEnterDetails={onEnterDetails} />
+    </>
   );
   return (
     <PendingLayout
       capture={capture}
-      title={t('result.waiting.quotaTitle')}
-      message={t(`result.waiting.${hasQuota ? 'quotaAvailableMessage' : 'quotaMessage'}`)}
+      title={t(`pending.${reason}.title`)}
+      message={t(`pending.${reason}.message`)}
       footer={footer}
     />
+  );
+}
+
+export function WaitingForQuota({ capture }: { capture: Capture }): ReactNode {
+  const { t } = useTranslation();
+  const openUpgrade = useOpenUpgrade();
+  const { isUnlimited, remainingCount } = usePlanStatus();
+  const hasQuota = isUnlimited || remainingCount > 0;
+
+  const footer = hasQuota ? (
+    <ResumeButton captureId={capture.id} label={t('pending.readNow')} />
+  ) : (
+    <Button label={t('plan.upgrade')} onPress={openUpgrade} />
+  );
+  return (
+    <PendingLayout
+      capture={capture}
+      title={t('pending.quota.title')}
+      message={t(`pending.quota.${hasQuota ? 'availableMessage' : 'message'}`)}
+      footer={footer}
+    />
+  );
+}
+
+type CancelledResultProps = { capture: Capture; onEnterDetails: () => void };
+
+export function CancelledResult({ capture, onEnterDetails }: CancelledResultProps): ReactNode {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <ResumeButton captureId={capture.id} label={t('pending.readNow')} />
+      <FallbackPills onEnterDetails={onEnterDetails} />
+    </>
+  );
+  return (
+    <PendingLayout
+      capture={capture}
+      title={t('pending.cancelled.title')}
+      message={t('pending.cancelled.message')}
+      footer={footer}
+    >
+      <Notice icon="infoCircle" title={t('result.notices.noQuotaUsed')} />
+    </PendingLayout>
   );
 }

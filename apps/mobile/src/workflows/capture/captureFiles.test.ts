@@ -1,5 +1,5 @@
 import { startRuntime } from '@dev/testing/runtime';
-import { deleteOrphanFiles } from './deleteCapture';
+import { reconcileAllFiles } from './captureFiles';
 import { storePhoto } from './storePhoto';
 
 test('the orphan sweep keeps the files of the captures beyond its first page', async () => {
@@ -8,7 +8,7 @@ test('the orphan sweep keeps the files of the captures beyond its first page', a
     await storePhoto(runtime, { uri: imaging.createPhoto({}) });
   }
 
-  await deleteOrphanFiles(runtime);
+  await reconcileAllFiles(runtime);
 
   expect(await services.fileStore.listFiles()).toHaveLength(401);
 });

@@ -1,0 +1,66 @@
+/** The server can read text that the phone could not, so its reply passes the check too. */
+import type { Extraction } from '@/api/generated';
+import type { Capture } from '@/domain/capture';
+import { listEditedValueKeys } from '@/domain/fields/editing';
+import { getMonthKey } from '@/domain/localTime';
+import {
+  detectSensitiveContent,
+  type Sensitivity,
+} from '@/domain/sensitive/detectSensitiveContent';
+import { transitionCapture } from '@/storage/captures';
+import { syncQuota } from '../quota';
+import type { WorkflowContext } from '../workflowContext';
+import { applyQuarantineEvent } from './quarantine';
+
+/** The reply was discarded because it shows, or may show, a payment card or an ID. */
+export type ReplyRefusal = 'sensitiveReply' | 'unsureReply';
+
+/** Consent, or an earlier reply that became the card, overrides `unsure` but never `certain`. */
+function getReplySensitivity(capture: Capture, { textLines }: Extraction): Sensitivity {
+  const sensitivity = detectSensitiveContent({ lines: textLines, barcodes: [] });
+  const isAccepted = capture.state.sensitivity === 'consented' || capture.countedMonthKey !== null;
+  return sensitivity === 'unsure' && isAccepted ? 'clear' : sensitivity;
+}
+
+async function discardReply(
+  context: WorkflowContext,
+  capture: Capture,
+  sensitivity: 'unsure' | 'certain',
+): Promise<void> {
+  const event = { type: 'flag', sensitivity, now: context.services.clock.getNow() } as const;
+  if (capture.state.status !== 'ready') return applyQuarantineEvent(context, capture.id, event);
+  // After a change of kind the card keeps its values, which the user may have typed.
+  if (sensitivity === 'certain') {
+    await transitionCapture(context.database, capture.id, event, () => ({
+      textLines: [],
+      recognizedText: '',
+    }));
+  }
+}
+
+/** Makes the capture ready and counts it once, unless the check flags the reply. */
+export async function storeReply(
+  context: WorkflowContext,
+  capture: Capture,
+  extraction: Extraction,
+): Promise<ReplyRefusal | null> {
+  const sensitivity = getReplySensitivity(capture, extraction);
+  if (sensitivity !== 'clear') {
+    await discardReply(context, capture, sensitivity);
+    return sensitivity === 'certain' ? 'sensitiveReply' : 'unsureReply';
+  }
+
+  const monthKey = getMonthKey(context.services.clock.getNow());
+  await transitionCapture(
+    context.database,
+    capture.id,
+    { type: 'acceptReply' },
+    (storedCapture) => ({
+      ...extraction,
+      confirmedFields: listEditedValueKeys(storedCapture),
+      countedMonthKey: storedCapture.countedMonthKey ?? monthKey,
+    }),
+  );
+  await syncQuota(context);
+  return null;
+}
