@@ -18,6 +18,11 @@ test.each([
   ['８４００円', '8400.00'],
   ['1,23,456.00', '123456.00'],
   ['23.40 EUR', '23.40'],
+  ['12,-', '12.00'],
+  ['1.200,- €', '1200.00'],
+  ['Fr. 12.–', '12.00'],
+  ['12€50', '12.50'],
+  ['$.50', '0.50'],
 ])('the typed amount %j is %s', (text, expected) => {
   expect(parseAmount(text)).toEqual({ value: expected });
 });
@@ -35,9 +40,26 @@ test.each([
   ['1.2.3', 'invalidAmount'],
   ['12 50', 'invalidAmount'],
   ['1e5', 'invalidAmount'],
+  ['12abc', 'invalidAmount'],
+  ['5 mil', 'invalidAmount'],
+  ['5k', 'invalidAmount'],
+  ['12€5', 'invalidAmount'],
   ['1234567890123', 'invalidAmount'],
 ])('the typed amount %j is refused as %s', (text, expected) => {
   expect(parseAmount(text)).toEqual({ error: expected });
+});
+
+test.each([
+  ['1,500', 'JPY', { value: '1500.00' }],
+  ['15.000', 'CLP', { value: '15000.00' }],
+  ['1,500', 'EUR', { error: 'ambiguousAmount' }],
+  ['$12.5', 'CAD', { value: '12.50' }],
+  ['49 kr.', 'DKK', { value: '49.00' }],
+  ['$12.5', 'EUR', { error: 'currencyMismatch' }],
+  ['12 usd', 'CAD', { error: 'currencyMismatch' }],
+  ['12€50', 'GBP', { error: 'currencyMismatch' }],
+])('the typed amount %j in %s gives %j', (text, currency, expected) => {
+  expect(parseAmount(text, currency)).toEqual(expected);
 });
 
 test('amounts are summed without floating-point error', () => {

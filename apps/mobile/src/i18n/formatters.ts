@@ -1,9 +1,9 @@
-import { code as findCurrency } from 'currency-codes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate, LocalDateTime } from '@/api/generated';
 import { getDatePart } from '@/domain/localTime';
+import { hasMinorUnits } from '@/domain/money';
 
 /** Formats the day of a local date or date-time, by default as "Sat 9 Jan 2027". */
 export function formatDate(date: LocalDate | LocalDateTime, pattern = 'EEE d MMM yyyy'): string {
@@ -26,8 +26,7 @@ export function formatMonth(monthKey: string): string {
 /** Formats a decimal string as "1,204.50", or as "8,400" in a currency without minor units. */
 export function formatAmount(amount: string, currency?: string | null): string {
   const value = Number(amount);
-  const hasMinorUnits = !currency || findCurrency(currency)?.digits !== 0;
-  const fractionDigits = hasMinorUnits || !Number.isInteger(value) ? 2 : 0;
+  const fractionDigits = hasMinorUnits(currency) || !Number.isInteger(value) ? 2 : 0;
   return value.toLocaleString('en', {
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,

@@ -1,26 +1,19 @@
 /** Normalization and validation of typed text, for each text format. */
-import { zEmailAddress, zPhoneDetails, zPhoneNumber } from '@/api/generated/zod.gen';
+import { zEmailAddress, zPhoneDetails } from '@/api/generated/zod.gen';
 import { parseAmount } from '../money';
 import type { ParseResult } from '../parseResult';
+import { parsePhoneNumber } from '../phoneNumber';
 import { toWebUrl } from '../webAddress';
 import type { TextFormat } from './descriptors';
 
 const MAX_SSID_BYTES = 32;
+/** The brackets, quotes and sentence punctuation that are copied along with an address. */
+const ENCLOSING_PUNCTUATION_PATTERN = /^[\s<(["'“‘]+|[\s>)\]"'”’.,;:!?。]+$/g;
+/** Stricter than the API's pattern, which admits symbols that no mailbox or domain has. */
+const EMAIL_CHARACTERS_PATTERN = /^[\p{L}\p{M}\p{N}._%+'&=-]+@[\p{L}\p{M}\p{N}.-]+[\p{L}\p{M}]$/u;
 
 function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
-}
-
-function parsePhoneNumber(text: string): ParseResult {
-  const withoutPunctuation = text
-    .normalize('NFKC')
-    // Numbers copied from a contacts app are wrapped in invisible direction marks.
-    .replace(/^\s*tel:|[\u200e\u200f\u202a-\u202e]/gi, '')
-    .replace(/(\+\d+\s*)\(0\)/, '$1 ')
-    .replace(/[.\u2010-\u2015\u2212]/g, '-')
-    .replace(/[()/]/g, ' ');
-  const value = collapseWhitespace(withoutPunctuation).replace(/^\+ /, '+');
-  return zPhoneNumber.safeParse(value).success ? { value } : { error: 'invalidPhone' };
 }
 
 function parseExtension(text: string): ParseResult {
@@ -32,10 +25,11 @@ function parseExtension(text: string): ParseResult {
 function parseEmailAddress(text: string): ParseResult {
   const value = text
     .normalize('NFKC')
-    .trim()
+    .replace(ENCLOSING_PUNCTUATION_PATTERN, '')
     .replace(/^mailto:/i, '')
     .replace(/\s*([@.])\s*/g, '$1');
-  return zEmailAddress.safeParse(value).success ? { value } : { error: 'invalidEmail' };
+  const isValid = EMAIL_CHARACTERS_PATTERN.test(value) && zEmailAddress.safeParse(value).success;
+  return isValid ? { value } : { error: 'invalidEmail' };
 }
 
 function parseWebAddress(text: string): ParseResult {
@@ -57,7 +51,7 @@ function parseTimeZone(text: string): ParseResult {
   }
 }
 
-const PARSERS: Record<TextFormat, (text: string) => ParseResult> = {
+const PARSERS: Record<TextFormat, (text: string, currency?: string) => ParseResult> = {
   name: (text) => ({ value: collapseWhitespace(text) }),
   sentence: (text) => ({ value: collapseWhitespace(text) }),
   code: (text) => ({ value: collapseWhitespace(text).toUpperCase() }),
@@ -74,7 +68,7 @@ const PARSERS: Record<TextFormat, (text: string) => ParseResult> = {
   password: (text) => ({ value: text }),
 };
 
-/** Blank text is valid in every format and gives the empty string. */
-export function parseText(format: TextFormat, text: string): ParseResult {
-  return text.trim() === '' ? { value: '' } : PARSERS[format](text);
+/** Blank text is valid in every format and gives the empty string. `currency` is the card's. */
+export function parseText(format: TextFormat, text: string, currency?: string): ParseResult {
+  return text.trim() === '' ? { value: '' } : PARSERS[format](text, currency);
 }

@@ -64,7 +64,8 @@ export function AmountPanel({ autoFocus }: { autoFocus: boolean }): ReactNode {
   } = useController<ExpenseDetails, 'amount'>({ name: 'amount' });
   const { tone } = categoryAppearance[useWatch<ExpenseDetails, 'category'>({ name: 'category' })];
   const backgroundColor = useColors().tones[tone].tint;
-  const error = fieldState.invalid ? parseAmount(value).error : undefined;
+  const currency = useWatch<ExpenseDetails, 'currency'>({ name: 'currency' });
+  const error = fieldState.invalid ? parseAmount(value, currency).error : undefined;
   const variant = getAmountVariant(value);
 
   return (
