@@ -11,8 +11,8 @@ test('acceptance 2: a business card becomes a contact', async ({ app }) => {
     {
       givenName: 'Maya',
       familyName: 'Lindqvist',
-      phones: ['+1 415-555-0142'],
-      emails: ['maya.lind@example.com'],
+      phones: [{ value: '+1 415-555-0142' }],
+      emails: [{ value: 'maya.lind@example.com' }],
     },
   ]);
 });
@@ -32,4 +32,17 @@ test('acceptance 3: an event uses the edited start and ends an hour later', asyn
   await expect(page.getByRole('region', { name: 'Calendar' })).toContainText(
     'Blue Hour Jazz Sat 23 Jan 2027, 20:15 to Sat 23 Jan 2027, 21:15',
   );
+});
+
+test('a business card is shared as a vCard', async ({ app }) => {
+  await app.launchApp();
+  await app.captureCard('business-card');
+
+  await app.pressButton('Share');
+  await app.pressButton(/^Contact card/);
+
+  await expect(app.getText('Share as')).toBeHidden();
+  expect((await app.getDeviceState()).sharedItems).toEqual([
+    { name: 'Maya Lindqvist.vcf', content: expect.stringContaining('FN:Maya Lindqvist') },
+  ]);
 });

@@ -25,7 +25,7 @@ test('acceptance 8: a Wi-Fi QR code joins its network and uses no quota', async 
   page.once('dialog', (confirmation) => confirmation.accept());
   await app.pressButton('Join Wi-Fi');
 
-  await expect(app.getButton('Wi-Fi joined')).toBeVisible();
+  await expect(app.getText('Wi-Fi joined')).toBeVisible();
   expect((await app.getDeviceState()).joinedNetwork).toMatchObject({
     ssid: 'Lumina Guest',
     password: 'espresso-2740',

@@ -1,4 +1,5 @@
-import { CONTACT_LIST_KEYS } from '@/domain/contact';
+import { getEventInstants } from '@/domain/calendarEvent';
+import { formatPersonName } from '@/domain/personName';
 import type { AppServices } from '@/services/appServices';
 
 import type { FakeDevice, FakeDeviceState } from './device';
@@ -28,25 +29,25 @@ export function createFakeNativeApps(device: FakeDevice): NativeApps {
       listContacts: async () =>
         Object.entries(device.getState().contacts).map(([id, contact]) => ({
           id,
-          fullName: `${contact.givenName} ${contact.familyName}`.trim(),
+          fullName: formatPersonName(contact),
+          company: contact.company,
           phones: contact.phones,
           emails: contact.emails,
         })),
       getContact: async (id) => device.getState().contacts[id] ?? null,
       createContact: async (details) => saveEntry('contacts', details, null),
-      async updateContact(id, { texts, added, removed }) {
-        const contact = device.getState().contacts[id];
-        if (!contact) throw new Error(`contact ${id} does not exist`);
-        const updatedContact = { ...contact, ...texts };
-        for (const key of CONTACT_LIST_KEYS) {
-          const keptValues = contact[key].filter((value) => !removed[key].includes(value));
-          updatedContact[key] = [...keptValues, ...added[key]];
-        }
-        saveEntry('contacts', updatedContact, id);
+      async updateContact(id, _before, after) {
+        saveEntry('contacts', after, id);
       },
       openContact: openTarget,
     },
     calendar: {
+      async listEventsWithSameStart(event) {
+        const startTime = getEventInstants(event).startDate.getTime();
+        return Object.entries(device.getState().events)
+          .filter(([, stored]) => getEventInstants(stored).startDate.getTime() === startTime)
+          .map(([id, { title }]) => ({ id, title }));
+      },
       saveEvent: async (event, existingId) => saveEntry('events', event, existingId),
       hasEvent: async (id) => id in device.getState().events,
       openEvent: openTarget,

@@ -49,7 +49,8 @@ export function createFakeSystem(device: FakeDevice): SystemServices {
     clipboard: { copyText: async (clipboardText) => device.setState({ clipboardText }) },
     sharing: {
       shareText: ({ title, text }) => shareItem({ name: title, content: text }),
-      shareCsvFile: shareItem,
+      shareFile: ({ name, content }) => shareItem({ name, content }),
+      sharePhoto: (uri) => shareItem({ name: 'Photo', content: uri }),
     },
   };
 }

@@ -2,15 +2,25 @@ import type { ActionType, CaptureKind } from '@/api/generated';
 import type { FieldId } from '@/domain/fields/descriptors';
 import { setDraftText } from '@/domain/fields/editing';
 import type { Cell } from '@/domain/fields/fieldPath';
+import type { AppServices } from '@/services/appServices';
 import { updateCapture } from '@/storage/captures';
 import type { DuplicateChoice } from '@/workflows/actions/actionDefinition';
 import { runAction } from '@/workflows/actions/runAction';
 
-import { startRuntime } from './runtime';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { launchRuntime } from './runtime';
 
-/** Starts a runtime with one ready capture: the canned card of `kind`, with `fields` laid over it. */
-export async function startCard(kind: CaptureKind, fields: Record<string, unknown> = {}) {
-  const context = await startRuntime();
+/**
+ * Starts a runtime with one ready capture: the canned card of `kind`, with `fields` laid over it.
+ * `adapters` replace the fakes of the same names.
+ */
+export async function startCard(
+  kind: CaptureKind,
+  fields: Record<string, unknown> = {},
+  adapters: Partial<AppServices> = {},
+) {
+  const fakes = await createFakeServices();
+  const context = await launchRuntime({ ...fakes, services: { ...fakes.services, ...adapters } });
   const { runtime } = context;
   context.apiStub.setState({ kind, overrides: { fields } });
   const { id: captureId } = await context.processPhoto();

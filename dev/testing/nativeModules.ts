@@ -17,3 +17,16 @@ export function mockPlatformVersion(version) {
 export function describePlatform(platform, defineTests) {
   if (Platform.OS === platform) describe(platform, defineTests);
 }
+
+/** Resets expo-calendar's native module to one empty calendar, in which each new entry is "42". */
+export function mockNativeCalendar() {
+  const nativeCalendar = getNativeModuleMock('ExpoCalendar');
+  const calendar = { id: '1', allowsModifications: true, source: {} };
+  jest.clearAllMocks();
+  nativeCalendar.getDefaultCalendarAsync.mockResolvedValue(calendar);
+  nativeCalendar.getCalendarsAsync.mockResolvedValue([calendar]);
+  nativeCalendar.getEventsAsync.mockResolvedValue([]);
+  nativeCalendar.saveEventAsync.mockResolvedValue('42');
+  nativeCalendar.saveReminderAsync.mockResolvedValue('42');
+  return nativeCalendar;
+}

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { type CalendarEvent, getEventInstants } from '@/domain/calendarEvent';
+import { type CalendarEvent, getEventInstants, toInstant } from '@/domain/calendarEvent';
+import type { ContactDetails } from '@/domain/contact';
 import { toLocalDateTime } from '@/domain/localTime';
+import { formatPersonName } from '@/domain/personName';
 import { formatDate, formatDateTime } from '@/i18n/formatters';
 
 import { device } from '../previewState';
@@ -33,31 +35,44 @@ function EntryList({ title, entries }: { title: string; entries: Entry[] }): Rea
 }
 
 /** As a calendar app shows it: in the phone's time zone. */
+function formatInstant(instant: Date): string {
+  return formatDateTime(toLocalDateTime(instant));
+}
+
 function formatEventTime(event: CalendarEvent): string {
   if (event.allDay) {
     return `All day, ${formatDate(event.start)} to ${formatDate(event.end ?? event.start)}`;
   }
   const { startDate, endDate } = getEventInstants(event);
-  return [startDate, endDate]
-    .map((instant) => formatDateTime(toLocalDateTime(instant)))
-    .join(' to ');
+  return `${formatInstant(startDate)} to ${formatInstant(endDate)}`;
+}
+
+function listContactLines(contact: ContactDetails): string[] {
+  const { company, jobTitle, phones, emails, websites, addresses } = contact;
+  return [
+    formatPersonName(contact),
+    company,
+    jobTitle,
+    ...phones.map(({ value, label }) => `${value} (${label})`),
+    ...[...emails, ...websites, ...addresses].map(({ value }) => value),
+  ];
 }
 
 export function NativeAppEntries(): ReactNode {
   const { contacts, events, reminders, joinedNetwork, sharedItems, clipboardText } =
     useStore(device);
   const entriesByApp: Record<string, Entry[]> = {
-    Contacts: Object.entries(contacts).map(([id, { givenName, familyName, ...details }]) => ({
+    Contacts: Object.entries(contacts).map(([id, contact]) => ({
       id,
-      lines: [`${givenName} ${familyName}`.trim(), ...Object.values(details).flat()],
+      lines: listContactLines(contact),
     })),
     Calendar: Object.entries(events).map(([id, event]) => ({
       id,
       lines: [event.title, formatEventTime(event), event.location, event.notes],
     })),
-    Reminders: Object.entries(reminders).map(([id, { title, dueAt, notes }]) => ({
+    Reminders: Object.entries(reminders).map(([id, { title, dueAt, timeZone, notes }]) => ({
       id,
-      lines: [title, dueAt ? formatDateTime(dueAt) : 'No date', notes],
+      lines: [title, dueAt ? formatInstant(toInstant(dueAt, timeZone)) : 'No date', notes],
     })),
     'Joined network': joinedNetwork
       ? [

@@ -1,19 +1,42 @@
-import { Contact, ContactField, type CreateContactRecord, type NewAddress } from 'expo-contacts';
+import {
+  Contact,
+  ContactField,
+  type CreateContactRecord,
+  type NewAddress,
+  type NewEmail,
+  type NewPhone,
+  type NewUrlAddress,
+} from 'expo-contacts';
 import { Linking, Platform } from 'react-native';
 
-import type { ContactDetails, ContactLists, ContactTexts } from '@/domain/contact';
+import {
+  CONTACT_TEXT_KEYS,
+  type ContactDetails,
+  type ContactEntry,
+  type ContactLists,
+  type ContactTextKey,
+  includesEntry,
+  subtractLists,
+} from '@/domain/contact';
 import { i18n } from '@/i18n/i18n';
 import type { Contacts } from '@/services/nativeApps';
 import { catchNotFound } from './nativeErrors';
 
-const ENTRY_LABEL = 'work';
 const ANDROID_CONTACTS_URI = 'content://com.android.contacts/contacts';
 
-const SUMMARY_FIELDS = [ContactField.FULL_NAME, ContactField.PHONES, ContactField.EMAILS] as const;
+const SUMMARY_FIELDS = [
+  ContactField.FULL_NAME,
+  ContactField.COMPANY,
+  ContactField.PHONES,
+  ContactField.EMAILS,
+] as const;
 // Without a field list the library also reads the note, which needs an entitlement on iOS.
 const DETAIL_FIELDS = [
+  ContactField.PREFIX,
   ContactField.GIVEN_NAME,
+  ContactField.MIDDLE_NAME,
   ContactField.FAMILY_NAME,
+  ContactField.SUFFIX,
   ContactField.COMPANY,
   ContactField.JOB_TITLE,
   ContactField.PHONES,
@@ -26,30 +49,54 @@ type NativeEntries = Required<
   Pick<CreateContactRecord, 'phones' | 'emails' | 'urlAddresses' | 'addresses'>
 >;
 
+const TEXT_SETTERS = {
+  prefix: 'setPrefix',
+  givenName: 'setGivenName',
+  familyName: 'setFamilyName',
+  suffix: 'setSuffix',
+  company: 'setCompany',
+  jobTitle: 'setJobTitle',
+} as const satisfies Record<ContactTextKey, keyof Contact>;
+
 function toNativeEntries({ phones, emails, websites, addresses }: ContactLists): NativeEntries {
   return {
-    phones: phones.map((number) => ({ label: ENTRY_LABEL, number })),
-    emails: emails.map((address) => ({ label: ENTRY_LABEL, address })),
-    urlAddresses: websites.map((url) => ({ label: ENTRY_LABEL, url })),
-    addresses: addresses.map((street) => ({ label: ENTRY_LABEL, street })),
+    phones: phones.map(({ label, value }) => ({ label, number: value })),
+    emails: emails.map(({ label, value }) => ({ label, address: value })),
+    urlAddresses: websites.map(({ label, value }) => ({ label, url: value })),
+    addresses: addresses.map(({ label, value }) => ({ label, street: value })),
   };
 }
 
-function formatAddress({ street, city, region, postcode, country }: NewAddress): string {
-  return [street, city, region, postcode, country].filter(Boolean).join(', ');
+function readPhone({ number, label }: NewPhone): ContactEntry {
+  return { value: number ?? '', label: label ?? '' };
+}
+
+function readEmail({ address, label }: NewEmail): ContactEntry {
+  return { value: address ?? '', label: label ?? '' };
+}
+
+function readWebsite({ url, label }: NewUrlAddress): ContactEntry {
+  return { value: url ?? '', label: label ?? '' };
+}
+
+function readAddress({ street, city, region, postcode, country, label }: NewAddress): ContactEntry {
+  const value = [street, city, region, postcode, country].filter(Boolean).join(', ');
+  return { value, label: label ?? '' };
 }
 
 async function readContact(contact: Contact): Promise<ContactDetails> {
   const details = await contact.getDetails(DETAIL_FIELDS);
   return {
-    givenName: details.givenName ?? '',
+    prefix: details.prefix ?? '',
+    givenName: [details.givenName, details.middleName].filter(Boolean).join(' '),
     familyName: details.familyName ?? '',
+    suffix: details.suffix ?? '',
     company: details.company ?? '',
     jobTitle: details.jobTitle ?? '',
-    phones: details.phones.flatMap(({ number }) => number ?? []),
-    emails: details.emails.flatMap(({ address }) => address ?? []),
-    websites: details.urlAddresses.flatMap(({ url }) => url ?? []),
-    addresses: details.addresses.map(formatAddress),
+    phones: details.phones.map(readPhone),
+    emails: details.emails.map(readEmail),
+    websites: details.urlAddresses.map(readWebsite),
+    addresses: details.addresses.map(readAddress),
   };
 }
 
@@ -57,11 +104,19 @@ async function readContact(contact: Contact): Promise<ContactDetails> {
 // is not given, and `Contact.patch` the entries. On iOS each call saves the whole contact, so the
 // calls must not overlap.
 
-async function setTexts(contact: Contact, texts: Partial<ContactTexts>): Promise<void> {
-  if (texts.givenName !== undefined) await contact.setGivenName(texts.givenName || null);
-  if (texts.familyName !== undefined) await contact.setFamilyName(texts.familyName || null);
-  if (texts.company !== undefined) await contact.setCompany(texts.company || null);
-  if (texts.jobTitle !== undefined) await contact.setJobTitle(texts.jobTitle || null);
+async function setTexts(
+  contact: Contact,
+  before: ContactDetails,
+  after: ContactDetails,
+): Promise<void> {
+  for (const key of CONTACT_TEXT_KEYS) {
+    if (after[key] === before[key]) continue;
+    // Android resolves to false if it updated no row. iOS resolves to nothing, or rejects.
+    const isWritten = await contact[TEXT_SETTERS[key]](after[key] || null);
+    if (isWritten === false) throw new Error(`${TEXT_SETTERS[key]} updated no row`);
+  }
+  // `givenName` includes the middle name.
+  if (after.givenName !== before.givenName) await contact.setMiddleName(null);
 }
 
 async function addEntries(contact: Contact, added: ContactLists): Promise<void> {
@@ -75,48 +130,47 @@ async function addEntries(contact: Contact, added: ContactLists): Promise<void> 
 async function deleteEntries(contact: Contact, removed: ContactLists): Promise<void> {
   const { phones, emails, urlAddresses, addresses } = await contact.getDetails(DETAIL_FIELDS);
   for (const phone of phones) {
-    if (removed.phones.includes(phone.number ?? '')) await contact.deletePhone(phone);
+    if (includesEntry(removed.phones, readPhone(phone))) await contact.deletePhone(phone);
   }
   for (const email of emails) {
-    if (removed.emails.includes(email.address ?? '')) await contact.deleteEmail(email);
+    if (includesEntry(removed.emails, readEmail(email))) await contact.deleteEmail(email);
   }
-  for (const urlAddress of urlAddresses) {
-    if (removed.websites.includes(urlAddress.url ?? '')) await contact.deleteUrlAddress(urlAddress);
+  for (const url of urlAddresses) {
+    if (includesEntry(removed.websites, readWebsite(url))) await contact.deleteUrlAddress(url);
   }
   for (const address of addresses) {
-    if (removed.addresses.includes(formatAddress(address))) await contact.deleteAddress(address);
+    if (includesEntry(removed.addresses, readAddress(address))) {
+      await contact.deleteAddress(address);
+    }
   }
 }
 
 export const contacts: Contacts = {
   async listContacts() {
     const allDetails = await Contact.getAllDetails(SUMMARY_FIELDS);
-    return allDetails.map(({ id, fullName, phones, emails }) => ({
+    return allDetails.map(({ id, fullName, company, phones, emails }) => ({
       id,
       fullName: fullName ?? '',
-      phones: phones.flatMap(({ number }) => number ?? []),
-      emails: emails.flatMap(({ address }) => address ?? []),
+      company: company ?? '',
+      phones: phones.map(readPhone),
+      emails: emails.map(readEmail),
     }));
   },
 
   getContact: (id) => catchNotFound(readContact(new Contact(id)), 'ERR_CONTACT_NOT_FOUND'),
 
   async createContact(details) {
-    const contact = await Contact.create({
-      givenName: details.givenName || undefined,
-      familyName: details.familyName || undefined,
-      company: details.company || undefined,
-      jobTitle: details.jobTitle || undefined,
-      ...toNativeEntries(details),
-    });
+    const filledKeys = CONTACT_TEXT_KEYS.filter((key) => details[key] !== '');
+    const texts = Object.fromEntries(filledKeys.map((key) => [key, details[key]]));
+    const contact = await Contact.create({ ...texts, ...toNativeEntries(details) });
     return contact.id;
   },
 
-  async updateContact(id, { texts, added, removed }) {
+  async updateContact(id, before, after) {
     const contact = new Contact(id);
-    await setTexts(contact, texts);
-    await addEntries(contact, added);
-    await deleteEntries(contact, removed);
+    await setTexts(contact, before, after);
+    await addEntries(contact, subtractLists(after, before));
+    await deleteEntries(contact, subtractLists(before, after));
   },
 
   async openContact(id) {

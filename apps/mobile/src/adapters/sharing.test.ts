@@ -18,7 +18,7 @@ test('text is shared with its title as the subject', async () => {
 });
 
 test('a CSV file is shared under its name and type', async () => {
-  await sharing.shareCsvFile({ name: 'expenses.csv', content: 'Caffè,23.40' });
+  await sharing.shareFile({ name: 'expenses.csv', type: 'text/csv', content: 'Caffè,23.40' });
 
   expect(getNativeModuleMock('ExpoSharing').shareAsync).toHaveBeenLastCalledWith(CSV_URI, {
     mimeType: 'text/csv',
@@ -27,8 +27,8 @@ test('a CSV file is shared under its name and type', async () => {
 });
 
 test('a second export with the same name replaces the content', async () => {
-  await sharing.shareCsvFile({ name: 'expenses.csv', content: 'Caffè,23.40' });
-  await sharing.shareCsvFile({ name: 'expenses.csv', content: 'Thé,2.10' });
+  await sharing.shareFile({ name: 'expenses.csv', type: 'text/csv', content: 'Caffè,23.40' });
+  await sharing.shareFile({ name: 'expenses.csv', type: 'text/csv', content: 'Thé,2.10' });
 
   expect(await new File(CSV_URI).text()).toBe('Thé,2.10');
 });

@@ -8,6 +8,8 @@ import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+export const TAG_HEIGHT = 24;
+
 const VARIANTS = {
   success: { fill: 'successTint', text: 'successText' },
   warning: { fill: 'warningTint', text: 'warningText' },
@@ -36,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: 24,
+    minHeight: TAG_HEIGHT,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
   },

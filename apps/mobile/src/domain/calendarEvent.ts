@@ -15,6 +15,8 @@ export type CalendarEvent = {
   allDay: boolean;
   /** The IANA zone of `start` and `end`, or null for the phone's zone. */
   timeZone: string | null;
+  /** The zone of `end` where it is another one, as for a flight's arrival. */
+  endTimeZone: string | null;
   location: string;
   notes: string;
 };
@@ -36,7 +38,25 @@ export function toInstant(dateTime: LocalDateTime, timeZone: string | null): Dat
 export function getEventInstants(event: CalendarEvent): { startDate: Date; endDate: Date } {
   const startDate = toInstant(event.start, event.timeZone);
   const endDate = event.end
-    ? toInstant(event.end, event.timeZone)
+    ? toInstant(event.end, event.endTimeZone ?? event.timeZone)
     : new Date(startDate.getTime() + DEFAULT_EVENT_DURATION_MS);
   return { startDate, endDate };
+}
+
+function listTitleTokens(title: string): string[] {
+  return (
+    title
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+  );
+}
+
+/** Two photos of one poster can give titles that differ in case, punctuation or a subtitle. */
+export function isSameEventTitle(firstTitle: string, secondTitle: string): boolean {
+  const isSubset = (tokens: string[], otherTokens: string[]): boolean =>
+    tokens.length > 0 && tokens.every((token) => otherTokens.includes(token));
+  const first = listTitleTokens(firstTitle);
+  const second = listTitleTokens(secondTitle);
+  return isSubset(first, second) || isSubset(second, first);
 }

@@ -1,5 +1,4 @@
 import type {
-  ActionType,
   BoundingBox,
   CaptureKind,
   Extraction,
@@ -10,18 +9,10 @@ import type {
   TranslatedBlock,
 } from '@/api/generated';
 import type { CaptureState } from './captureState';
+import type { CompletedActions } from './completedAction';
 import type { FieldEdits } from './fields/descriptors';
 
 export type Translation = { blocks: TranslatedBlock[]; targetLang: string; isApproximate: boolean };
-
-export type CompletedAction<Input = unknown> = {
-  /** The id of the entry that the action wrote, or null if it left none to open. */
-  targetId: string | null;
-  /** What the card showed when the action ran. A difference means the entry is outdated. */
-  input: Input;
-  /** The part of `input` that was new to the entry, if the action merged into an existing one. */
-  addedInput?: Input;
-};
 
 export type Capture = {
   id: string;
@@ -60,7 +51,7 @@ export type Capture = {
   edits: FieldEdits;
   /** The keys of the values that the user has edited or confirmed, as in `uncertainFields`. */
   confirmedFields: string[];
-  completedActions: Partial<Record<ActionType, CompletedAction>>;
+  completedActions: CompletedActions;
   translation: Translation | null;
 };
 

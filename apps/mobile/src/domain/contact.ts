@@ -1,102 +1,91 @@
-/** Finding a duplicate among the phone's contacts, and merging a card into a contact. */
+import type { PhoneDetails } from '@/api/generated';
+import { isSamePhoneNumber, splitPhoneExtension } from './phoneNumber';
 
-const CONTACT_TEXT_KEYS = ['givenName', 'familyName', 'company', 'jobTitle'] as const;
+export const CONTACT_NAME_KEYS = ['prefix', 'givenName', 'familyName', 'suffix'] as const;
+export const CONTACT_TEXT_KEYS = [...CONTACT_NAME_KEYS, 'company', 'jobTitle'] as const;
 export const CONTACT_LIST_KEYS = ['phones', 'emails', 'websites', 'addresses'] as const;
 
-export type ContactTexts = Record<(typeof CONTACT_TEXT_KEYS)[number], string>;
-export type ContactLists = Record<(typeof CONTACT_LIST_KEYS)[number], string[]>;
-/** A missing text is the empty string. An address is a single line. */
-export type ContactDetails = ContactTexts & ContactLists;
+export type ContactTextKey = (typeof CONTACT_TEXT_KEYS)[number];
+export type ContactListKey = (typeof CONTACT_LIST_KEYS)[number];
 
-export type ContactSummary = { id: string; fullName: string; phones: string[]; emails: string[] };
+/** The `value` of an address is a single line. That of a phone includes its extension. */
+export type ContactEntry = { value: string; label: string };
+export type ContactLists = Record<ContactListKey, ContactEntry[]>;
+/** A missing text is the empty string. */
+export type ContactDetails = Record<ContactTextKey, string> & ContactLists;
 
-export type ContactChanges = {
-  /** The texts to set. The empty string clears one. */
-  texts: Partial<ContactTexts>;
-  added: ContactLists;
-  /** Spelled exactly as the contact holds them. */
-  removed: ContactLists;
+/** Both platforms dial the digits after this character once the call has connected. */
+const DIAL_PAUSE = ',';
+
+export function createContactLists(
+  listEntries: (key: ContactListKey) => ContactEntry[],
+): ContactLists {
+  return {
+    phones: listEntries('phones'),
+    emails: listEntries('emails'),
+    websites: listEntries('websites'),
+    addresses: listEntries('addresses'),
+  };
+}
+
+export const EMPTY_CONTACT: ContactDetails = {
+  prefix: '',
+  givenName: '',
+  familyName: '',
+  suffix: '',
+  company: '',
+  jobTitle: '',
+  ...createContactLists(() => []),
 };
 
-/** Fewer digits than this are an extension or a short code, and must match in full. */
-const MIN_NATIONAL_NUMBER_LENGTH = 7;
-const MAX_COUNTRY_CODE_LENGTH = 3;
-
-function createEmptyLists(): ContactLists {
-  return { phones: [], emails: [], websites: [], addresses: [] };
+/** What a business card prints without a label is for work. */
+export function toContactEntry(value: string, label?: string | null): ContactEntry {
+  return { value, label: label ?? 'work' };
 }
 
-export function createEmptyContact(): ContactDetails {
-  return { givenName: '', familyName: '', company: '', jobTitle: '', ...createEmptyLists() };
+export function toPhoneEntry({ number, label, extension }: PhoneDetails): ContactEntry {
+  return toContactEntry(extension ? number + DIAL_PAUSE + extension : number, label);
 }
 
-/** Drops the punctuation, and the zeros of a trunk or international call prefix. */
-function getSignificantDigits(phoneNumber: string): string {
-  return phoneNumber.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
-}
+/** The parts of a value that two spellings of it may differ in, besides letter case. */
+const INSIGNIFICANT_PATTERNS = {
+  emails: /\s/g,
+  websites: /^\s*(https?:\/\/)?(www\.)?|[\s/]+$/g,
+  addresses: /[\s,.]/g,
+};
 
-function addsCountryCode(internationalDigits: string, nationalDigits: string): boolean {
-  return (
-    nationalDigits.length >= MIN_NATIONAL_NUMBER_LENGTH &&
-    internationalDigits.length - nationalDigits.length <= MAX_COUNTRY_CODE_LENGTH &&
-    internationalDigits.endsWith(nationalDigits)
-  );
-}
-
-function isSamePhoneNumber(firstNumber: string, secondNumber: string): boolean {
-  const first = getSignificantDigits(firstNumber);
-  const second = getSignificantDigits(secondNumber);
-  return first === second || addsCountryCode(first, second) || addsCountryCode(second, first);
-}
-
-function includesValue(key: keyof ContactLists, values: string[], value: string): boolean {
-  return values.some((candidate) =>
-    key === 'phones'
-      ? isSamePhoneNumber(candidate, value)
-      : candidate.trim().toLowerCase() === value.trim().toLowerCase(),
-  );
-}
-
-export function findDuplicateContact(
-  contacts: ContactSummary[],
-  card: ContactDetails,
-): ContactSummary | undefined {
-  return contacts.find(
-    ({ phones, emails }) =>
-      card.phones.some((phone) => includesValue('phones', phones, phone)) ||
-      card.emails.some((email) => includesValue('emails', emails, email)),
-  );
-}
-
-/**
- * Plans the merge of `card` into `contact`. `previouslyAdded` is what an earlier write of this
- * card put there, and only those values may be replaced or removed. Returns the changes and the
- * `previouslyAdded` of the next merge.
- */
-export function planContactMerge(
-  contact: ContactDetails,
-  card: ContactDetails,
-  previouslyAdded: ContactDetails,
-): { changes: ContactChanges; addedDetails: ContactDetails } {
-  const changes: ContactChanges = {
-    texts: {},
-    added: createEmptyLists(),
-    removed: createEmptyLists(),
-  };
-  const addedDetails = createEmptyContact();
-
-  for (const key of CONTACT_TEXT_KEYS) {
-    if (contact[key] !== '' && contact[key] !== previouslyAdded[key]) continue;
-    addedDetails[key] = card[key];
-    if (contact[key] !== card[key]) changes.texts[key] = card[key];
+/** Whether `value` adds nothing to `entries`. A new extension adds to a known number. */
+export function includesValue(
+  key: ContactListKey,
+  entries: ContactEntry[],
+  value: string,
+): boolean {
+  if (key === 'phones') {
+    const { extension } = splitPhoneExtension(value);
+    return entries.some(
+      (entry) =>
+        isSamePhoneNumber(entry.value, value) &&
+        (extension === null || extension === splitPhoneExtension(entry.value).extension),
+    );
   }
+  const normalizeValue = (text: string): string =>
+    text.toLowerCase().replace(INSIGNIFICANT_PATTERNS[key], '');
+  return entries.some((entry) => normalizeValue(entry.value) === normalizeValue(value));
+}
 
-  for (const key of CONTACT_LIST_KEYS) {
-    const ownValues = contact[key].filter((value) => previouslyAdded[key].includes(value));
-    const otherValues = contact[key].filter((value) => !ownValues.includes(value));
-    addedDetails[key] = card[key].filter((value) => !includesValue(key, otherValues, value));
-    changes.added[key] = addedDetails[key].filter((value) => !ownValues.includes(value));
-    changes.removed[key] = ownValues.filter((value) => !addedDetails[key].includes(value));
-  }
-  return { changes, addedDetails };
+export function removeRepeatedEntries(lists: ContactLists): ContactLists {
+  return createContactLists((key) =>
+    lists[key].filter(({ value }, index) => !includesValue(key, lists[key].slice(0, index), value)),
+  );
+}
+
+export function includesEntry(entries: ContactEntry[], { value, label }: ContactEntry): boolean {
+  return entries.some((entry) => entry.value === value && entry.label === label);
+}
+
+/** Returns the entries of `lists` that `otherLists` lacks, or holds under another label. */
+export function subtractLists(lists: ContactLists, otherLists: ContactLists): ContactLists {
+  return createContactLists((key) =>
+    lists[key].filter((entry) => !includesEntry(otherLists[key], entry)),
+  );
 }

@@ -12,6 +12,7 @@ type InputError =
   | 'invalidUrl'
   | 'invalidTimeZone'
   | 'ssidTooLong'
+  | 'passwordOnOpenNetwork'
   | 'endBeforeStart';
 
 export type ParseResult = { value: string; error?: never } | { value?: never; error: InputError };

@@ -13,6 +13,9 @@ test.each([
   ['WIFI:T:nopass;S:Lobby;P:;;', { security: 'nopass', password: null }],
   ['wifi:s:Porch;p:a:b:c:d:e;;', { security: 'WPA', password: 'a:b:c:d:e' }],
   ['WIFI:T:WEP;S:Barn;P:abcde;;', { security: 'WEP' }],
+  ['WIFI:T:WPA2-EAP;S:Campus;I:nia;P:maple-4471;;', { isEnterprise: true }],
+  ['WIFI:T:WPA;S:Campus;E:PEAP;;', { isEnterprise: true }],
+  ['WIFI:T:WPA;S:Attic;E:;P:maple-4471;;', { isEnterprise: false }],
 ])('the code %s gives %j', (payload, expected) => {
   expect(parseWifiCode(payload)).toMatchObject(expected);
 });

@@ -1,14 +1,15 @@
 import type { WifiFields, WifiSecurity } from '@/api/generated';
 
-export type WifiNetwork = Omit<WifiFields, 'ssid' | 'password' | 'isEnterprise'> & {
+export type WifiNetwork = Omit<WifiFields, 'ssid' | 'password'> & {
   ssid: string;
   /** Empty for an open network. */
   password: string;
 };
 
-const WIFI_CODE_PREFIX = /^\s*WIFI:/i;
+const WIFI_CODE_PREFIX_PATTERN = /^\s*WIFI:/i;
 /** A key, then a value that runs to the next unescaped semicolon. */
-const WIFI_CODE_FIELD = /([A-Z0-9]+):((?:\\.|[^\\;])*)/gis;
+const WIFI_CODE_FIELD_PATTERN = /([A-Z0-9]+):((?:\\.|[^\\;])*)/gis;
+const NON_ASCII_PATTERN = /[^ -~]/;
 const WPA_KEY_PATTERN = /^([ -~]{8,63}|[0-9a-f]{64})$/i;
 const WPA3_KEY_PATTERN = /^[ -~]{1,63}$/;
 const WEP_KEY_PATTERN = /^([ -~]{5}|[ -~]{13}|[0-9a-f]{10}|[0-9a-f]{26})$/i;
@@ -20,14 +21,14 @@ function decodeValue(encodedValue: string): string {
 
 function getSecurity(authenticationType: string, password: string | null): WifiSecurity {
   if (authenticationType === 'WEP') return 'WEP';
-  if (/WPA|SAE/.test(authenticationType)) return 'WPA';
+  if (/WPA|SAE|EAP/.test(authenticationType)) return 'WPA';
   return password && authenticationType !== 'NOPASS' ? 'WPA' : 'nopass';
 }
 
 /** Parses the payload of a Wi-Fi QR code. Returns null for any other barcode. */
 export function parseWifiCode(payload: string): WifiFields | null {
-  if (!WIFI_CODE_PREFIX.test(payload)) return null;
-  const matches = payload.replace(WIFI_CODE_PREFIX, '').matchAll(WIFI_CODE_FIELD);
+  if (!WIFI_CODE_PREFIX_PATTERN.test(payload)) return null;
+  const matches = payload.replace(WIFI_CODE_PREFIX_PATTERN, '').matchAll(WIFI_CODE_FIELD_PATTERN);
   const values = new Map(
     [...matches].map(([, key = '', value = '']) => [key.toUpperCase(), decodeValue(value)]),
   );
@@ -44,13 +45,26 @@ export function parseWifiCode(payload: string): WifiFields | null {
     isHidden: /^(true|1)$/i.test(values.get('H') ?? ''),
     // R:1 is WPA3's "transition disable" flag.
     isWpa3: /^(SAE|WPA3)/.test(authenticationType) || values.get('R') === '1',
-    isEnterprise: authenticationType.includes('EAP'),
+    // E names the EAP method.
+    isEnterprise: authenticationType.includes('EAP') || Boolean(values.get('E')),
   };
 }
 
 /** Android throws an uncatchable exception for a key of the wrong length or character set. */
-export function hasValidPassword({ security, password, isWpa3 }: WifiNetwork): boolean {
+function hasValidPassword({ security, password, isWpa3 }: WifiNetwork): boolean {
   if (security === 'nopass') return true;
   if (security === 'WEP') return WEP_KEY_PATTERN.test(password);
   return (isWpa3 ? WPA3_KEY_PATTERN : WPA_KEY_PATTERN).test(password);
+}
+
+/**
+ * Returns why `network` must not be handed to the system, if there is a reason. The calls that
+ * apps may use take one ASCII key. The system's Wi-Fi settings take any key, and a user name.
+ */
+export function findJoinRestriction(
+  network: WifiNetwork,
+): 'enterprise' | 'nonAsciiPassword' | 'invalidPassword' | null {
+  if (network.isEnterprise) return 'enterprise';
+  if (NON_ASCII_PATTERN.test(network.password)) return 'nonAsciiPassword';
+  return hasValidPassword(network) ? null : 'invalidPassword';
 }

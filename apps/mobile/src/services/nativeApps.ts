@@ -1,6 +1,7 @@
 /** The phone's own apps, which actions write to. The caller has obtained the permission. */
 import type { CalendarEvent, Reminder } from '@/domain/calendarEvent';
-import type { ContactChanges, ContactDetails, ContactSummary } from '@/domain/contact';
+import type { ContactDetails } from '@/domain/contact';
+import type { ContactSummary } from '@/domain/contactMatch';
 import type { WifiNetwork } from '@/domain/wifi';
 import type { PermissionName } from './system';
 
@@ -10,11 +11,16 @@ export type Contacts = {
   getContact: (id: string) => Promise<ContactDetails | null>;
   /** Returns the new contact's id. */
   createContact: (details: ContactDetails) => Promise<string>;
-  updateContact: (id: string, changes: ContactChanges) => Promise<void>;
+  /** Writes only what differs between `before` and `after`. */
+  updateContact: (id: string, before: ContactDetails, after: ContactDetails) => Promise<void>;
   openContact: (id: string) => Promise<void>;
 };
 
+export type EventSummary = { id: string; title: string };
+
 export type Calendar = {
+  /** Searches all of the phone's calendars. */
+  listEventsWithSameStart: (event: CalendarEvent) => Promise<EventSummary[]>;
   /** Updates the event `existingId`, or creates one if that is null. Returns the event's id. */
   saveEvent: (event: CalendarEvent, existingId: string | null) => Promise<string>;
   hasEvent: (id: string) => Promise<boolean>;
@@ -27,7 +33,10 @@ type SavedReminder =
 
 export type Reminders = {
   /** Returns the permission that saving `reminder` and accessing `existingId` need, if any. */
-  getRequiredPermission: (reminder: Reminder, existingId: string | null) => PermissionName | null;
+  getRequiredPermission: (
+    reminder: Pick<Reminder, 'dueAt'>,
+    existingId: string | null,
+  ) => PermissionName | null;
   /** Updates the reminder `existingId`, or creates one if that is null. A dated one has an alert. */
   saveReminder: (reminder: Reminder, existingId: string | null) => Promise<SavedReminder>;
   hasReminder: (id: string) => Promise<boolean>;

@@ -33,9 +33,17 @@ export type Haptics = { playFeedback: (type: 'light' | 'success' | 'warning') =>
 
 export type Clipboard = { copyText: (text: string) => Promise<void> };
 
+export type SharedFile = {
+  name: string;
+  type: 'text/csv' | 'text/x-vcard' | 'text/calendar';
+  content: string;
+};
+
 export type Sharing = {
   shareText: (content: { title: string; text: string }) => Promise<void>;
-  shareCsvFile: (file: { name: string; content: string }) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+  /** `uri` is that of a stored JPEG. */
+  sharePhoto: (uri: string) => Promise<void>;
 };
 
 /** Keeps the screen on until the returned function is called. */

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { zCaptureKind, zSuggestedAction, zTranslatedBlock } from '@/api/generated/zod.gen';
 import type { Capture } from '@/domain/capture';
 import { type CaptureState, captureStateSchema } from '@/domain/captureState';
+import { completedActionsSchema } from '@/domain/completedAction';
 import { captures } from './schema';
 
 export const STATE_COLUMNS = {
@@ -52,11 +53,6 @@ const alternativesSchema = z.record(z.string(), stringsSchema);
 const alternativeKindsSchema = z.array(zCaptureKind);
 const fieldRegionsSchema = z.record(z.string(), boxSchema);
 const suggestedActionsSchema = z.array(zSuggestedAction);
-
-export const completedActionsSchema: z.ZodType<Capture['completedActions']> = z.record(
-  z.string(),
-  z.looseObject({ targetId: z.string().nullable(), input: z.unknown() }),
-);
 
 export function toStateColumns(state: CaptureState): StateColumns {
   return {

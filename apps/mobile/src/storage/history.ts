@@ -2,9 +2,10 @@ import { and, type Column, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { CaptureKind } from '@/api/generated';
 import { zCaptureKind } from '@/api/generated/zod.gen';
+import { completedActionsSchema } from '@/domain/completedAction';
 import type { CaptureEntry, HistoryEntry, HistoryFilter, NoteEntry } from '@/domain/history';
 import { normalizeSearchText } from '@/domain/searchText';
-import { completedActionsSchema, parseStateColumns, STATE_COLUMNS } from './captureRow';
+import { parseStateColumns, STATE_COLUMNS } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import { createPage, type Page, PAGE_SIZE } from './paging';
 import { captures, notes } from './schema';

@@ -27,5 +27,6 @@ export async function exportExpenses(
   monthKey: string,
 ): Promise<void> {
   const content = formatCsv(await listMonthExpenses(database, monthKey));
-  await services.sharing.shareCsvFile({ name: `inkhop-expenses-${monthKey}.csv`, content });
+  const name = `inkhop-expenses-${monthKey}.csv`;
+  await services.sharing.shareFile({ name, type: 'text/csv', content });
 }

@@ -20,7 +20,8 @@ export const androidReminders: Reminders = {
       if (existingId !== null) await deleteEventAsync(existingId);
       return { destination: 'shareSheet', id: null };
     }
-    const event = { title, notes, timeZone, start: dueAt, end: null, allDay: false, location: '' };
+    const times = { start: dueAt, timeZone, end: null, endTimeZone: null, allDay: false };
+    const event = { ...times, title, notes, location: '' };
     const id = await saveNativeEvent(event, existingId, REMINDER_EVENT_SETTINGS);
     return { destination: 'calendar', id };
   },

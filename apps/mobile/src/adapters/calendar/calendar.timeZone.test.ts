@@ -1,11 +1,7 @@
-import { describePlatform, getNativeModuleMock } from '@dev/testing/nativeModules';
+import { describePlatform, mockNativeCalendar } from '@dev/testing/nativeModules';
 import { calendar } from './calendar';
 
-const nativeCalendar = getNativeModuleMock('ExpoCalendar');
-nativeCalendar.getDefaultCalendarAsync.mockResolvedValue({ id: '1' });
-nativeCalendar.getCalendarsAsync.mockResolvedValue([
-  { id: '1', allowsModifications: true, source: {} },
-]);
+const nativeCalendar = mockNativeCalendar();
 
 /** Saves an event and returns the time properties that reach the native module. */
 async function saveEventTimes(times) {

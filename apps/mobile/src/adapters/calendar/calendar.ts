@@ -2,18 +2,22 @@
  * These adapters use expo-calendar's id-based API. On iOS its object API cannot look up an event
  * by the id that it returns, and has no access to the default reminders list.
  */
+import { addDays } from 'date-fns/addDays';
 import {
   Availability,
   createEventAsync,
+  EntityTypes,
   type Event,
+  getCalendarsAsync,
   getEventAsync,
+  getEventsAsync,
   openEventInCalendarAsync,
   updateEventAsync,
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import type { CalendarEvent } from '@/domain/calendarEvent';
-import type { Calendar } from '@/services/nativeApps';
+import type { Calendar, EventSummary } from '@/services/nativeApps';
 import { catchNotFound } from '../nativeErrors';
 import { toEventTimes } from './eventTimes';
 import { getWritableCalendarId } from './writableCalendar';
@@ -45,7 +49,25 @@ export async function saveNativeEvent(
   return createEventAsync(await getWritableCalendarId(), { ...details, ...initialSettings });
 }
 
+/** On Android a reminder is an event with its card's title, and often with its start. */
+function isReminderEvent({ allDay, availability }: Event): boolean {
+  return Platform.OS === 'android' && !allDay && availability === Availability.FREE;
+}
+
+async function listEventsWithSameStart(event: CalendarEvent): Promise<EventSummary[]> {
+  const calendarIds = (await getCalendarsAsync(EntityTypes.EVENT)).map(({ id }) => id);
+  if (calendarIds.length === 0) return [];
+  const { startDate, endDate } = toEventTimes(event);
+  // Android omits an event that ends after the range, and a copy may have a later end.
+  const storedEvents = await getEventsAsync(calendarIds, startDate, addDays(endDate, 1));
+  return storedEvents
+    .filter((stored) => new Date(stored.startDate).getTime() === startDate.getTime())
+    .filter((stored) => stored.title && !isReminderEvent(stored))
+    .map(({ id, title }) => ({ id, title }));
+}
+
 export const calendar: Calendar = {
+  listEventsWithSameStart,
   saveEvent: (event, existingId) =>
     saveNativeEvent(event, existingId, {
       availability: event.allDay ? Availability.FREE : Availability.BUSY,

@@ -7,12 +7,14 @@ import { getDatePart, HOUR_MS } from '@/domain/localTime';
 
 const UTC_DAY_MS = 24 * HOUR_MS;
 
-type EventTimes = Pick<Event, 'startDate' | 'endDate' | 'allDay'> &
-  Partial<Pick<Event, 'timeZone' | 'endTimeZone'>>;
+type EventTimes = { startDate: Date; endDate: Date; allDay: boolean } & Partial<
+  Pick<Event, 'timeZone' | 'endTimeZone'>
+>;
 
 /** Android defaults each of the two zones to the phone's. iOS ignores `endTimeZone`. */
-function toNativeTimeZones(timeZone: string | null): Partial<EventTimes> {
-  return timeZone ? { timeZone, endTimeZone: timeZone } : {};
+function toNativeTimeZones({ timeZone, endTimeZone }: CalendarEvent): Partial<EventTimes> {
+  if (timeZone) return { timeZone, endTimeZone: endTimeZone ?? timeZone };
+  return endTimeZone ? { endTimeZone } : {};
 }
 
 function toAllDayTimes({ start, end }: CalendarEvent): EventTimes {
@@ -32,11 +34,12 @@ function toAllDayTimes({ start, end }: CalendarEvent): EventTimes {
     allDay: true,
     startDate: new Date(`${firstDay}T00:00:00Z`),
     endDate: new Date(Date.parse(`${lastDay}T00:00:00Z`) + UTC_DAY_MS),
-    ...toNativeTimeZones('UTC'),
+    timeZone: 'UTC',
+    endTimeZone: 'UTC',
   };
 }
 
 export function toEventTimes(event: CalendarEvent): EventTimes {
   if (event.allDay) return toAllDayTimes(event);
-  return { allDay: false, ...getEventInstants(event), ...toNativeTimeZones(event.timeZone) };
+  return { allDay: false, ...getEventInstants(event), ...toNativeTimeZones(event) };
 }

@@ -43,8 +43,8 @@ export async function getWritableCalendarId(): Promise<string> {
 
   // Android has no default calendar, and a phone without an account has no calendar at all.
   const calendars = await getCalendarsAsync(EntityTypes.EVENT);
-  const [bestCalendar] = calendars
+  const [preferredCalendar] = calendars
     .filter(({ allowsModifications }) => allowsModifications)
     .sort((first, second) => scoreCalendar(second) - scoreCalendar(first));
-  return bestCalendar?.id ?? createLocalCalendar();
+  return preferredCalendar?.id ?? createLocalCalendar();
 }

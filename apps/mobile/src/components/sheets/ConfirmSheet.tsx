@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
-import { radii, spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useColors';
 import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { PromptSheet } from './PromptSheet';
+import { PromptIcon, PromptSheet, SheetButton } from './PromptSheet';
 
 type ConfirmSheetProps = {
   icon: IconName;
@@ -34,12 +30,7 @@ export function ConfirmSheet({
   ...texts
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const artwork = (
-    <View style={[styles.iconCircle, isDestructive && styles.destructiveIconCircle]}>
-      <Icon name={icon} size={28} color={isDestructive ? 'errorText' : 'accentText'} />
-    </View>
-  );
+  const artwork = <PromptIcon name={icon} isDestructive={isDestructive} />;
 
   function handleConfirm(): void {
     onClose();
@@ -54,22 +45,7 @@ export function ConfirmSheet({
         onPress={handleConfirm}
       />
       {children}
-      <Button
-        label={cancelLabel ?? t('common.cancel')}
-        variant="outline"
-        size="medium"
-        onPress={onClose}
-      />
+      <SheetButton label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
     </PromptSheet>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  iconCircle: {
-    marginTop: spacing.sm,
-    padding: 18,
-    borderRadius: radii.full,
-    backgroundColor: colors.accentTint,
-  },
-  destructiveIconCircle: { backgroundColor: colors.errorTint },
-}));

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { spacing } from '@/theme/metrics';
+import type { IconName } from '@/theme/icons';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from '../AppText';
+import { Button, type ButtonProps } from '../Button';
+import { Icon } from '../Icon';
 import { Sheet } from './Sheet';
 
 type PromptSheetProps = {
@@ -22,6 +26,7 @@ export function PromptSheet({
   onClose,
   children,
 }: PromptSheetProps): ReactNode {
+  const styles = useStyles();
   return (
     <Sheet onClose={onClose}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -40,9 +45,32 @@ export function PromptSheet({
   );
 }
 
-const styles = StyleSheet.create({
+type PromptIconProps = { name: IconName; isDestructive?: boolean };
+
+export function PromptIcon({ name, isDestructive = false }: PromptIconProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.iconCircle, isDestructive && styles.destructiveIconCircle]}>
+      <Icon name={name} size={28} color={isDestructive ? 'errorText' : 'accentText'} />
+    </View>
+  );
+}
+
+/** A choice below the main one. */
+export function SheetButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactNode {
+  return <Button variant="outline" size="medium" {...props} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   texts: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.lg },
   title: { maxWidth: 330, marginTop: spacing.sm },
   message: { maxWidth: 270 },
-});
+  iconCircle: {
+    marginTop: spacing.sm,
+    padding: 18,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentTint,
+  },
+  destructiveIconCircle: { backgroundColor: colors.errorTint },
+}));

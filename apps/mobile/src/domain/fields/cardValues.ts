@@ -11,9 +11,11 @@ import type {
   WifiFields,
 } from '@/api/generated';
 import { zPhoneLabel } from '@/api/generated/zod.gen';
+import { toInstant } from '../calendarEvent';
 import { getKindDefinition, getKindDescriptors, hasField } from '../kinds/kindDefinitions';
 import { getDatePart } from '../localTime';
 import type { ParseResult } from '../parseResult';
+import { splitPhoneExtension } from '../phoneNumber';
 import type { ColumnName, FieldDescriptor, FieldId } from './descriptors';
 import {
   type CardSource,
@@ -22,7 +24,7 @@ import {
   isSwitchOn,
   listFieldPaths,
 } from './drafts';
-import { type FieldPath, getTextFormat } from './fieldPath';
+import { type Cell, type FieldPath, getTextFormat } from './fieldPath';
 import { parseText } from './textFormats';
 
 /** The API's `fields` object of any kind. Only the keys of the card's own kind are present. */
@@ -35,17 +37,43 @@ export type CardFields = Partial<
     LabelFields & { items: Partial<ReceiptItem & MenuItem>[] }
 >;
 
+/** Ignores an edit that is left from a kind that had the field. */
+function getKindText(source: CardSource, fieldId: FieldId): string {
+  return hasField(source.kind, fieldId) ? getDraftText(source, { fieldId }) : '';
+}
+
 function isEndBeforeStart(source: CardSource, end: string): boolean {
   const start = getDraftText(source, { fieldId: 'start' });
   if (!start || !end) return false;
-  return isSwitchOn(source, 'allDay') ? getDatePart(end) < getDatePart(start) : end < start;
+  if (isSwitchOn(source, 'allDay')) return getDatePart(end) < getDatePart(start);
+
+  const timeZone = getDraftText(source, { fieldId: 'timeZone' });
+  const endTimeZone = getKindText(source, 'destinationTimeZone');
+  return endTimeZone ? toInstant(end, endTimeZone) < toInstant(start, timeZone) : end < start;
+}
+
+function isPasswordOnOpenNetwork(source: CardSource, password: string): boolean {
+  return password.trim() !== '' && getDraftText(source, { fieldId: 'security' }) === 'nopass';
+}
+
+/** An extension that is typed after a number fills the entry's empty extension. */
+function getPhoneCellText(source: CardSource, { entryKey, column }: Cell): string {
+  const values = getListEntries(source, 'phones').find(({ key }) => key === entryKey)?.values ?? {};
+  if (values.extension) return values[column] ?? '';
+  const { number, extension } = splitPhoneExtension(values.value ?? '');
+  return { ...values, value: number, extension }[column] ?? '';
 }
 
 export function parseValue(source: CardSource, path: FieldPath): ParseResult {
-  const text = getDraftText(source, path);
-  if (path.fieldId === 'end' && isEndBeforeStart(source, text)) return { error: 'endBeforeStart' };
+  const { fieldId, cell } = path;
+  const text =
+    fieldId === 'phones' && cell ? getPhoneCellText(source, cell) : getDraftText(source, path);
+  if (fieldId === 'end' && isEndBeforeStart(source, text)) return { error: 'endBeforeStart' };
+  if (fieldId === 'password' && isPasswordOnOpenNetwork(source, text)) {
+    return { error: 'passwordOnOpenNetwork' };
+  }
   const format = getTextFormat(path);
-  return format ? parseText(format, text) : { value: text };
+  return format ? parseText(format, text, getKindText(source, 'currency')) : { value: text };
 }
 
 /** Returns the normalized value at `path`, or the text as it was typed if it is invalid. */
@@ -60,13 +88,8 @@ export function getCardTitle(source: CardSource): string {
   return getDisplayValue(source, { fieldId: fallbackTitleFieldId });
 }
 
-export function findInvalidPath(
-  source: CardSource,
-  fieldIds: readonly FieldId[],
-): FieldPath | undefined {
-  return listFieldPaths(source).find(
-    (path) => fieldIds.includes(path.fieldId) && parseValue(source, path).error,
-  );
+export function findInvalidPath(source: CardSource): FieldPath | undefined {
+  return listFieldPaths(source).find((path) => parseValue(source, path).error);
 }
 
 function getFieldValue(source: CardSource, descriptor: FieldDescriptor): unknown {

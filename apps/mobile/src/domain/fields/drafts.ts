@@ -79,6 +79,12 @@ function getDefaultDueAt(source: CardSource): string {
   return isAllDay ? `${getDatePart(start)}T${ALL_DAY_REMINDER_TIME}` : start;
 }
 
+/** A typed password shows that a network which was read as open is not. */
+function getDefaultSecurity(source: CardSource): string {
+  const security = getStoredText(source, 'security');
+  return security === 'nopass' && getStoredText(source, 'password').trim() ? 'WPA' : security;
+}
+
 export function getDraftText(source: CardSource, { fieldId, cell }: FieldPath): string {
   if (cell) {
     const entry = getListEntries(source, fieldId).find(({ key }) => key === cell.entryKey);
@@ -86,6 +92,7 @@ export function getDraftText(source: CardSource, { fieldId, cell }: FieldPath): 
   }
   if (fieldId === 'end' && source.edits.end === undefined) return getDefaultEnd(source);
   if (fieldId === 'dueAt' && source.edits.dueAt === undefined) return getDefaultDueAt(source);
+  if (fieldId === 'security' && !source.edits.security) return getDefaultSecurity(source);
   return getStoredText(source, fieldId);
 }
 

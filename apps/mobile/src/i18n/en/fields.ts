@@ -53,6 +53,9 @@ export const options = {
   WPA: 'WPA',
   WEP: 'WEP',
   nopass: 'No password',
+  mobile: 'Mobile',
+  work: 'Work',
+  home: 'Home',
 } as const;
 
 export const inputErrors = {
@@ -69,5 +72,6 @@ export const inputErrors = {
   invalidUrl: 'Enter a website like example.com.',
   invalidTimeZone: 'Enter a time zone like Europe/Lisbon.',
   ssidTooLong: 'Too long for a network name. The limit is 32 bytes.',
+  passwordOnOpenNetwork: 'Security is set to No password. Change that, or clear the password.',
   endBeforeStart: "The end can't be before the start.",
 } as const;

@@ -31,7 +31,7 @@ export const history = {
     createReminder: 'Reminder',
     logExpense: 'Logged',
     saveNote: 'Saved',
-    joinWifi: 'Joined',
+    joinWifi: 'Saved',
     translate: 'Translated',
   },
   noCaptures: {

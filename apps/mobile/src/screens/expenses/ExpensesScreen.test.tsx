@@ -98,7 +98,7 @@ test('Export shares the selected month', async () => {
 
 test('a failed export is reported', async () => {
   const { pressButton, services } = await renderExpenses({});
-  jest.spyOn(services.sharing, 'shareCsvFile').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(services.sharing, 'shareFile').mockRejectedValue(new Error('disk full'));
 
   await pressButton('Export');
 

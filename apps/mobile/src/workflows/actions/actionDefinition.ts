@@ -1,35 +1,52 @@
-import type { Capture, CompletedAction } from '@/domain/capture';
+import type { Capture } from '@/domain/capture';
+import type { ActionInput, CompletedAction } from '@/domain/completedAction';
+import type { ContactChange, ContactField } from '@/domain/contactMerge';
 import type { FieldId } from '@/domain/fields/descriptors';
 import type { Settings } from '@/domain/settings';
 import type { PermissionName } from '@/services/system';
 import type { WorkflowContext } from '../workflowContext';
 
 /** The user's answer when the entry that an action would write already exists. */
-export type DuplicateChoice = 'merge' | 'addNew';
+export type DuplicateChoice =
+  { type: 'addNew' } | { type: 'merge'; contactId: string; skippedFields: ContactField[] };
 
-type WriteRequest<Input> = {
+/** What merging the card into an existing contact would do. */
+export type MergePreview = {
+  contactId: string;
+  changes: ContactChange[];
+  hasDifferentName: boolean;
+};
+
+export type WriteRequest<Input, Output> = {
   capture: Capture;
   input: Input;
   /** The earlier run of this action, if its entry still exists. */
-  previous: (CompletedAction<Input> & { targetId: string }) | null;
+  previous: (CompletedAction<Input, Output> & { targetId: string }) | null;
   duplicateChoice: DuplicateChoice | undefined;
 };
 
 /** Each `message` is shown to the user. */
-export type WriteResult<Input = unknown> =
-  | ({ status: 'written'; message: string } & Omit<CompletedAction<Input>, 'input'>)
-  // The share sheet does not report whether anything was saved, so the action stays not done.
+export type WriteResult<Output = unknown> = (
+  | ({ status: 'written'; message: string } & Omit<
+      CompletedAction<never, Output>,
+      'version' | 'input'
+    >)
+  // The share sheet does not report whether anything was saved, so the action is not done.
   | { status: 'shared'; message: string }
-  | { status: 'duplicate'; message: string }
+  // `targetId` is the existing entry, if the user can open it.
+  | { status: 'duplicate'; message: string; targetId?: string }
+  | { status: 'needsMergeReview'; message: string; preview: MergePreview }
+  | { status: 'needsSystemSettings'; message: string }
   | { status: 'failed'; message: string }
-  | { status: 'needsSystemSettings' }
-  | { status: 'cancelled' };
+  | { status: 'cancelled' }
+) & {
+  /** The result of the action's earlier run no longer holds. */
+  revokesCompletion?: true;
+};
 
-// Method syntax lets a definition for any `Input` be stored as an ActionDefinition<unknown>.
-export type ActionDefinition<Input = unknown> = {
-  /** An invalid value in one of these fields stops the action. */
-  validatedFieldIds: readonly FieldId[];
-  /** Reads what the action writes from the card. `Input` must be JSON. */
+// Method syntax lets a definition for any `Input` be stored as an ActionDefinition<ActionInput>.
+export type ActionDefinition<Input extends ActionInput = ActionInput, Output = unknown> = {
+  /** Reads every raw value of the card that the entry depends on. */
   readInput(capture: Capture, settings: Settings): { input: Input } | { missingFieldId: FieldId };
   getPermission?(
     context: WorkflowContext,
@@ -37,5 +54,8 @@ export type ActionDefinition<Input = unknown> = {
     targetId: string | null,
   ): PermissionName | null;
   hasEntry?(context: WorkflowContext, targetId: string): Promise<boolean>;
-  writeEntry(context: WorkflowContext, request: WriteRequest<Input>): Promise<WriteResult<Input>>;
+  writeEntry(
+    context: WorkflowContext,
+    request: WriteRequest<Input, Output>,
+  ): Promise<WriteResult<Output>>;
 };

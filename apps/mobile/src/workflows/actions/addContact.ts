@@ -1,71 +1,132 @@
+import type { Capture } from '@/domain/capture';
 import {
   type ContactDetails,
-  createEmptyContact,
-  findDuplicateContact,
-  planContactMerge,
+  EMPTY_CONTACT,
+  removeRepeatedEntries,
+  toContactEntry,
+  toPhoneEntry,
 } from '@/domain/contact';
+import { type ContactMatch, findContactMatch } from '@/domain/contactMatch';
+import {
+  type ContactField,
+  EMPTY_MERGE_BASE,
+  getOwnDetails,
+  hasMergeConflict,
+  listContactChanges,
+  type MergeBase,
+  mergeContact,
+} from '@/domain/contactMerge';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { hasField } from '@/domain/kinds/kindDefinitions';
-import { splitPersonName } from '@/domain/personName';
+import { formatPersonName, splitPersonName } from '@/domain/personName';
 import { i18n } from '@/i18n/i18n';
 import type { Contacts } from '@/services/nativeApps';
-import type { ActionDefinition, WriteResult } from './actionDefinition';
+import type { ActionDefinition, WriteRequest, WriteResult } from './actionDefinition';
 
-async function mergeIntoContact(
-  contacts: Contacts,
-  contactId: string,
-  card: ContactDetails,
-  previouslyAdded: ContactDetails = createEmptyContact(),
-): Promise<WriteResult<ContactDetails>> {
-  const contact = await contacts.getContact(contactId);
-  if (!contact) throw new Error('the contact was deleted before it could be updated');
-  const { changes, addedDetails } = planContactMerge(contact, card, previouslyAdded);
-  await contacts.updateContact(contactId, changes);
-  const message = i18n.t('actions.addContact.updated');
-  return { status: 'written', message, targetId: contactId, addedInput: addedDetails };
+// The output of this action is the `ownDetails` of its next merge.
+type ContactRequest = WriteRequest<ContactDetails, ContactDetails>;
+type ContactResult = WriteResult<ContactDetails>;
+
+type MergePlan = {
+  contactId: string;
+  base: MergeBase;
+  before: ContactDetails;
+  after: ContactDetails;
+};
+
+/** Returns null for a card that has nothing to identify a contact by. */
+export function readContact(capture: Capture): ContactDetails | null {
+  const { name, company, title, website, address, ...fields } = getCardFields(capture);
+  const { phoneDetails, emails = [] } = fields;
+  if (!phoneDetails || !(name ?? company ?? phoneDetails[0] ?? emails[0])) return null;
+  return {
+    ...splitPersonName(name ?? ''),
+    company: company ?? '',
+    jobTitle: title ?? '',
+    ...removeRepeatedEntries({
+      phones: phoneDetails.map(toPhoneEntry),
+      emails: emails.map((email) => toContactEntry(email)),
+      websites: website ? [toContactEntry(website)] : [],
+      addresses: address ? [toContactEntry(address)] : [],
+    }),
+  };
 }
 
-export const addContactAction: ActionDefinition<ContactDetails> = {
-  validatedFieldIds: ['phones', 'emails', 'website'],
+async function planMerge(
+  contacts: Contacts,
+  contactId: string,
+  { input, previous }: ContactRequest,
+  skippedFields?: ContactField[],
+): Promise<MergePlan> {
+  const before = await contacts.getContact(contactId);
+  if (!before) throw new Error('the contact was deleted before it could be updated');
+  const base = previous
+    ? { card: previous.input, ownDetails: previous.output ?? EMPTY_CONTACT }
+    : EMPTY_MERGE_BASE;
+  return { contactId, base, before, after: mergeContact(before, input, base, skippedFields) };
+}
 
+async function applyMerge(contacts: Contacts, plan: MergePlan): Promise<ContactResult> {
+  const { contactId, base, before, after } = plan;
+  const hasChanges = listContactChanges(before, after).length > 0;
+  if (hasChanges) await contacts.updateContact(contactId, before, after);
+  return {
+    status: 'written',
+    message: i18n.t(`actions.addContact.${hasChanges ? 'updated' : 'unchanged'}`),
+    effect: hasChanges ? 'contactUpdated' : 'contactUnchanged',
+    targetId: contactId,
+    output: getOwnDetails(before, after, base),
+  };
+}
+
+/** Without `match`, the contact is the one that this card was written to before. */
+function requestReview(
+  { contactId, before, after }: MergePlan,
+  match?: ContactMatch,
+): ContactResult {
+  const name =
+    formatPersonName(before) || before.company || i18n.t('actions.addContact.unnamedContact');
+  const changes = listContactChanges(before, after);
+  return {
+    status: 'needsMergeReview',
+    message: i18n.t(`actions.addContact.reasons.${match?.sharedValue ?? 'conflict'}`, { name }),
+    preview: { contactId, changes, hasDifferentName: match?.hasDifferentName ?? false },
+  };
+}
+
+async function createContact(contacts: Contacts, card: ContactDetails): Promise<ContactResult> {
+  const targetId = await contacts.createContact(card);
+  const message = i18n.t('actions.addContact.created');
+  return { status: 'written', message, targetId, output: card };
+}
+
+export const addContactAction: ActionDefinition<ContactDetails, ContactDetails> = {
   readInput(capture) {
-    const { name, company, title, website, address, ...fields } = getCardFields(capture);
-    const { phones = [], emails = [] } = fields;
-    const isIdentifiable = Boolean(name ?? company ?? phones[0] ?? emails[0]);
-    if (!hasField(capture.kind, 'phones') || !isIdentifiable) return { missingFieldId: 'name' };
-    return {
-      input: {
-        ...splitPersonName(name ?? ''),
-        company: company ?? '',
-        jobTitle: title ?? '',
-        phones: [...new Set(phones)],
-        emails: [...new Set(emails)],
-        websites: website ? [website] : [],
-        addresses: address ? [address] : [],
-      },
-    };
+    const input = readContact(capture);
+    if (input) return { input };
+    return { missingFieldId: hasField(capture.kind, 'phones') ? 'name' : 'phones' };
   },
 
   getPermission: () => 'contacts',
 
   hasEntry: async ({ services }, id) => (await services.contacts.getContact(id)) !== null,
 
-  async writeEntry({ services: { contacts } }, { input, previous, duplicateChoice }) {
-    if (previous) return mergeIntoContact(contacts, previous.targetId, input, previous.addedInput);
-
-    if (duplicateChoice !== 'addNew') {
-      const duplicate = findDuplicateContact(await contacts.listContacts(), input);
-      if (duplicate && duplicateChoice === 'merge') {
-        return mergeIntoContact(contacts, duplicate.id, input);
-      }
-      if (duplicate) {
-        const name = duplicate.fullName || i18n.t('actions.addContact.unnamedContact');
-        return { status: 'duplicate', message: i18n.t('actions.addContact.duplicate', { name }) };
-      }
+  async writeEntry({ services: { contacts } }, request) {
+    const { input, previous, duplicateChoice } = request;
+    if (duplicateChoice?.type === 'addNew') return createContact(contacts, input);
+    if (duplicateChoice) {
+      const { contactId, skippedFields } = duplicateChoice;
+      return applyMerge(contacts, await planMerge(contacts, contactId, request, skippedFields));
     }
 
-    const targetId = await contacts.createContact(input);
-    const message = i18n.t('actions.addContact.created');
-    return { status: 'written', message, targetId, addedInput: input };
+    if (previous) {
+      const plan = await planMerge(contacts, previous.targetId, request);
+      const needsReview = hasMergeConflict(plan.before, plan.after, plan.base);
+      return needsReview ? requestReview(plan) : applyMerge(contacts, plan);
+    }
+
+    const match = findContactMatch(await contacts.listContacts(), input);
+    if (!match) return createContact(contacts, input);
+    return requestReview(await planMerge(contacts, match.contactId, request), match);
   },
 };

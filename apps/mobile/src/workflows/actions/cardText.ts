@@ -1,11 +1,12 @@
 /** A card's values as text, for the entries that have no field of their own for them. */
 import type { Capture } from '@/domain/capture';
-import { getCardTitle, getDisplayValue } from '@/domain/fields/cardValues';
+import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
-import { getListEntries } from '@/domain/fields/drafts';
-import { getKindDescriptors } from '@/domain/kinds/kindDefinitions';
+import { listRawValues } from '@/domain/fields/rawValues';
+import { getKindDefinition } from '@/domain/kinds/kindDefinitions';
 import { formatFieldValue } from '@/i18n/fieldText';
 import { i18n } from '@/i18n/i18n';
+import { formatPhone } from '@/i18n/phoneText';
 
 export function getEntryTitle(capture: Capture): string {
   return getCardTitle(capture) || i18n.t(`kinds.${capture.kind}.name`);
@@ -13,29 +14,53 @@ export function getEntryTitle(capture: Capture): string {
 
 /** Returns the ids of the fields below the card's title. */
 export function listDetailFieldIds({ kind }: Capture): FieldId[] {
-  return getKindDescriptors(kind)
-    .slice(1)
-    .map(({ id }) => id);
+  return getKindDefinition(kind).fieldIds.slice(1);
 }
 
 /** Returns one text for a filled field, and one for each entry of a list or table. */
-export function listFieldTexts(capture: Capture, fieldId: FieldId): string[] {
-  const descriptor = getFieldDescriptor(fieldId);
-  if (!('columns' in descriptor)) return [formatFieldValue(capture, { fieldId })].filter(Boolean);
+function listFieldTexts(capture: Capture, fieldId: FieldId): string[] {
+  if (fieldId === 'phones') return getCardFields(capture).phoneDetails?.map(formatPhone) ?? [];
+  if ('columns' in getFieldDescriptor(fieldId)) return listRawValues(capture, fieldId);
+  return [formatFieldValue(capture, { fieldId })].filter(Boolean);
+}
 
-  const formatEntry = (entryKey: string): string =>
-    descriptor.columns
-      .map(({ name }) => getDisplayValue(capture, { fieldId, cell: { entryKey, column: name } }))
-      .filter(Boolean)
-      .join(' · ');
-  return getListEntries(capture, fieldId)
-    .map(({ key }) => formatEntry(key))
-    .filter(Boolean);
+function getLabel(fieldId: FieldId): string {
+  return i18n.t(`fields.${fieldId}.label`);
 }
 
 /** Returns lines such as "Seat: 17C". */
 export function listLabelledLines(capture: Capture, fieldIds: readonly FieldId[]): string[] {
   return fieldIds.flatMap((fieldId) =>
-    listFieldTexts(capture, fieldId).map((text) => `${i18n.t(`fields.${fieldId}.label`)}: ${text}`),
+    listFieldTexts(capture, fieldId).map((text) => `${getLabel(fieldId)}: ${text}`),
   );
+}
+
+/** Returns each translated block, with its source on a second line. */
+export function listTranslatedTexts({ translation }: Capture): string[] {
+  return (translation?.blocks ?? [])
+    .filter(({ source, target }) => source !== target)
+    .map(({ source, target }) => `${target}\n${source}`);
+}
+
+function formatList(items: string[]): string {
+  return items.map((item) => `- ${item.replaceAll('\n', '\n  ')}`).join('\n');
+}
+
+function formatSection(heading: string, items: string[]): string {
+  return items.length > 0 ? `## ${heading}\n\n${formatList(items)}` : '';
+}
+
+/** The short fields as one list, then the body, each table and the translation as sections. */
+export function formatCardMarkdown(capture: Capture): string {
+  const details: string[] = [];
+  const sections: string[] = [];
+  for (const id of listDetailFieldIds(capture)) {
+    const texts = listFieldTexts(capture, id);
+    if (id === 'body') sections.push(...texts);
+    else if (getFieldDescriptor(id).type === 'table') {
+      sections.push(formatSection(getLabel(id), texts));
+    } else details.push(...texts.map((text) => `**${getLabel(id)}:** ${text}`));
+  }
+  const translation = formatSection(i18n.t('result.translation'), listTranslatedTexts(capture));
+  return [formatList(details), ...sections, translation].filter(Boolean).join('\n\n');
 }

@@ -11,6 +11,7 @@ test('the event holds the values of the card', async () => {
     end: null,
     allDay: false,
     timeZone: null,
+    endTimeZone: null,
     location: 'The Lantern Room, 8 Quay St',
     notes: 'Nora Vale Quartet. Free entry.',
   });
@@ -23,7 +24,8 @@ test('a flight has its time zone, and its details in the notes', async () => {
 
   expect(device.getState().events['entry-1']).toMatchObject({
     timeZone: 'Europe/Lisbon',
-    notes: 'Flight: ZT482\nFrom: LIS\nTo: OSL\nSeat: 17C\nGate: B12\nBooking reference: K7RM4P',
+    notes:
+      'Flight: ZT482\nFrom: LIS\nTo: OSL\nBoards: Sun 14 Feb 2027, 09:10\nSeat: 17C\nGate: B12\nBooking reference: K7RM4P',
   });
 });
 
@@ -64,3 +66,18 @@ test('an edit whose write has not finished is included', async () => {
 
   expect(device.getState().events['entry-1'].location).toBe('Pier 4');
 });
+
+test.each([
+  ['Blue Hour Jazz', undefined, 'duplicate'],
+  ['Blue hour jazz – live', undefined, 'duplicate'],
+  ['Happy Hour', undefined, 'written'],
+  ['Blue Hour Jazz', { type: 'addNew' }, 'written'],
+])(
+  'with %j at the same time and the choice %j, the result is %s',
+  async (title, choice, expected) => {
+    const { pressAction, device } = await startCard('poster');
+    device.setState({ events: { existing: { title, start: '2027-01-23T19:30:00' } } });
+
+    expect((await pressAction('createEvent', choice)).status).toBe(expected);
+  },
+);

@@ -1,46 +1,68 @@
-import type { CalendarEvent } from '@/domain/calendarEvent';
-import { getCardFields } from '@/domain/fields/cardValues';
-import { hasField } from '@/domain/kinds/kindDefinitions';
+import { type CalendarEvent, isSameEventTitle } from '@/domain/calendarEvent';
+import type { Capture } from '@/domain/capture';
+import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
+import { type RawValues, readRawValues } from '@/domain/fields/rawValues';
 import { i18n } from '@/i18n/i18n';
 import type { ActionDefinition } from './actionDefinition';
 import { getEntryTitle, listLabelledLines } from './cardText';
 
+type EventInput = Omit<CalendarEvent, 'notes'> & { details: RawValues };
+
 /** A calendar has no fields for these, so they are appended to the event's notes. */
-const FLIGHT_FIELD_IDS = [
+const APPENDED_FIELD_IDS = [
   'flightNumber',
   'origin',
   'destination',
+  'boardingTime',
   'seat',
   'gate',
   'bookingReference',
 ] as const;
 
-export const createEventAction: ActionDefinition<CalendarEvent> = {
-  validatedFieldIds: ['end', 'timeZone'],
+/** Returns null for a card without a start. */
+export function readEventInput(capture: Capture): EventInput | null {
+  const { start, end, allDay, timeZone, destinationTimeZone, location } = getCardFields(capture);
+  if (!start) return null;
+  return {
+    title: getCardTitle(capture),
+    start,
+    end: end ?? null,
+    allDay: allDay ?? false,
+    timeZone: timeZone ?? null,
+    endTimeZone: (end && destinationTimeZone) ?? null,
+    location: location ?? '',
+    details: readRawValues(capture, ['notes', ...APPENDED_FIELD_IDS]),
+  };
+}
 
+export function buildEvent(capture: Capture, { details, ...values }: EventInput): CalendarEvent {
+  const fieldIds = APPENDED_FIELD_IDS.filter((id) => id in details);
+  const notes = [...(details.notes ?? []), ...listLabelledLines(capture, fieldIds)].join('\n');
+  return { ...values, title: getEntryTitle(capture), notes };
+}
+
+export const createEventAction: ActionDefinition<EventInput> = {
   readInput(capture) {
-    const { start, end, allDay, timeZone, location, notes } = getCardFields(capture);
-    if (!start) return { missingFieldId: 'start' };
-    const flightFieldIds = FLIGHT_FIELD_IDS.filter((id) => hasField(capture.kind, id));
-    return {
-      input: {
-        title: getEntryTitle(capture),
-        start,
-        end: end ?? null,
-        allDay: allDay ?? false,
-        timeZone: timeZone ?? null,
-        location: location ?? '',
-        notes: [notes, ...listLabelledLines(capture, flightFieldIds)].filter(Boolean).join('\n'),
-      },
-    };
+    const input = readEventInput(capture);
+    return input ? { input } : { missingFieldId: 'start' };
   },
 
   getPermission: () => 'calendar',
 
   hasEntry: ({ services }, id) => services.calendar.hasEvent(id),
 
-  async writeEntry({ services }, { input, previous }) {
-    const targetId = await services.calendar.saveEvent(input, previous?.targetId ?? null);
+  async writeEntry({ services: { calendar } }, { capture, input, previous, duplicateChoice }) {
+    const event = buildEvent(capture, input);
+    if (!previous && !duplicateChoice) {
+      const candidates = await calendar.listEventsWithSameStart(event);
+      const duplicate = candidates.find(({ title }) => isSameEventTitle(title, event.title));
+      if (duplicate) {
+        const message = i18n.t('actions.createEvent.duplicate', { title: duplicate.title });
+        return { status: 'duplicate', message, targetId: duplicate.id };
+      }
+    }
+
+    const targetId = await calendar.saveEvent(event, previous?.targetId ?? null);
     const message = i18n.t(`actions.createEvent.${previous ? 'updated' : 'created'}`);
     return { status: 'written', message, targetId };
   },

@@ -43,8 +43,8 @@ test('the message names the month of a receipt from another month', async () => 
 
 test.each([
   [undefined, 'duplicate'],
-  ['addNew', 'written'],
-])('the same receipt again, with the choice %s, gives %s', async (duplicateChoice, expected) => {
+  [{ type: 'addNew' }, 'written'],
+])('the same receipt again, with the choice %j, gives %s', async (duplicateChoice, expected) => {
   const { runtime, pressAction, processPhoto } = await startCard('receipt');
   await pressAction('logExpense');
   const { id: captureId } = await processPhoto();

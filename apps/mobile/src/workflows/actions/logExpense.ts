@@ -1,5 +1,5 @@
 import type { Expense } from '@/domain/expense';
-import { getCardFields } from '@/domain/fields/cardValues';
+import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { hasField } from '@/domain/kinds/kindDefinitions';
 import { getDatePart, getMonthKey, getMonthPart } from '@/domain/localTime';
 import { formatDate, formatMoney, formatMonth } from '@/i18n/formatters';
@@ -27,8 +27,6 @@ export function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: 
 }
 
 export const logExpenseAction: ActionDefinition<ExpenseInput> = {
-  validatedFieldIds: ['total', 'price'],
-
   readInput(capture) {
     const { total, price, currency, date, category } = getCardFields(capture);
     const amount = total ?? price;
@@ -36,7 +34,7 @@ export const logExpenseAction: ActionDefinition<ExpenseInput> = {
     if (!currency) return { missingFieldId: 'currency' };
     return {
       input: {
-        merchant: getEntryTitle(capture),
+        merchant: getCardTitle(capture),
         date: date ?? getDatePart(capture.capturedAt),
         amount,
         currency,
@@ -48,17 +46,20 @@ export const logExpenseAction: ActionDefinition<ExpenseInput> = {
   hasEntry: async ({ database }, id) => (await findExpense(database, id)) !== null,
 
   async writeEntry({ database, services }, { capture, input, previous, duplicateChoice }) {
+    const values = { ...input, merchant: getEntryTitle(capture) };
     const expense = previous && (await findExpense(database, previous.targetId));
     if (previous && expense) {
-      await saveExpense(database, { ...expense, ...getChangedValues(previous.input, input) });
+      const changes = getChangedValues(previous.input, input);
+      if (changes.merchant === '') changes.merchant = values.merchant;
+      await saveExpense(database, { ...expense, ...changes });
       const message = i18n.t('actions.logExpense.updated');
       return { status: 'written', message, targetId: expense.id };
     }
 
-    if (duplicateChoice !== 'addNew' && (await hasDuplicateExpense(database, input))) {
+    if (!duplicateChoice && (await hasDuplicateExpense(database, values))) {
       const message = i18n.t('actions.logExpense.duplicate', {
         money: formatMoney(input.amount, input.currency),
-        merchant: input.merchant,
+        merchant: values.merchant,
         date: formatDate(input.date),
       });
       return { status: 'duplicate', message };
@@ -66,7 +67,7 @@ export const logExpenseAction: ActionDefinition<ExpenseInput> = {
 
     const id = services.createUuid();
     const createdAt = services.clock.getNow();
-    await saveExpense(database, { ...input, id, captureId: capture.id, createdAt, note: '' });
+    await saveExpense(database, { ...values, id, captureId: capture.id, createdAt, note: '' });
     return { status: 'written', message: getLoggedMessage(input, createdAt), targetId: id };
   },
 };

@@ -24,8 +24,6 @@ function listSourceTexts(capture: Capture): (string | null | undefined)[] {
 }
 
 export const translateAction: ActionDefinition<TranslationInput> = {
-  validatedFieldIds: [],
-
   readInput(capture, { targetLang }) {
     const blocks = [...new Set(listSourceTexts(capture).flatMap((text) => text?.trim() || []))];
     if (blocks.length === 0) return { missingFieldId: getTitleFieldId(capture.kind) };

@@ -2,22 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ActionType } from '@/api/generated';
 import { Pill } from '@/components/Pill';
-import { listCardActions } from '@/domain/cardActions';
 import { useStackNavigation } from '@/navigation/routes';
-import { useSettings } from '@/state/useSettings';
 import { spacing } from '@/theme/metrics';
-import { useCaptureId, useCard, useCardEditor } from '../card/CardContext';
+import { useCaptureId, useCardEditor } from '../card/CardContext';
 import { ActionButton } from './ActionButton';
+import { MainButton } from './MainButton';
+import { useCardActions } from './useCardActions';
 
 /** The primary action and the two pills that fit beside Ask. */
 const ACTION_BAR_CAPACITY = 3;
-
-function useCardActions(): ActionType[] {
-  const { targetLang } = useSettings();
-  return useCard((capture) => listCardActions(capture, targetLang)) ?? [];
-}
 
 export function ActionBar(): ReactNode {
   const { t } = useTranslation();
@@ -33,10 +27,10 @@ export function ActionBar(): ReactNode {
 
   return (
     <View style={styles.bar}>
-      {primaryAction && <ActionButton key={primaryAction} type={primaryAction} isPrimary />}
+      {primaryAction && <MainButton key={primaryAction} type={primaryAction} />}
       <View style={styles.pills}>
         {secondaryActions.map((type) => (
-          <ActionButton key={type} type={type} style={styles.pill} />
+          <ActionButton key={type} type={type} variant="surface" size="pill" style={styles.pill} />
         ))}
         <Pill icon="chatBubble" label={t('result.ask')} onPress={openChat} style={styles.pill} />
       </View>
@@ -51,7 +45,7 @@ export function FurtherActions(): ReactNode {
   return (
     <View style={styles.pills}>
       {actions.map((type) => (
-        <ActionButton key={type} type={type} style={styles.pill} />
+        <ActionButton key={type} type={type} variant="surface" size="pill" style={styles.pill} />
       ))}
     </View>
   );

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ActionType } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { useSettings } from '@/state/useSettings';
+import { Button, type ButtonProps } from '@/components/Button';
 import type { IconName } from '@/theme/icons';
-import { getActionState } from '@/workflows/actions/runAction';
-import { useCard } from '../card/CardContext';
 import { ActionPrompt } from './ActionPrompt';
 import { useActionMutation } from './useActionMutation';
+import { useCardActionState } from './useCardActions';
 
 const ACTION_ICONS: Record<ActionType, IconName> = {
   addContact: 'userPlus',
@@ -21,34 +18,23 @@ const ACTION_ICONS: Record<ActionType, IconName> = {
   translate: 'translate',
 };
 
-type ActionButtonProps = { type: ActionType; isPrimary?: boolean; style?: StyleProp<ViewStyle> };
+type ActionButtonProps = { type: ActionType } & Pick<ButtonProps, 'variant' | 'size' | 'style'>;
 
-export function ActionButton({ type, isPrimary = false, style }: ActionButtonProps): ReactNode {
+export function ActionButton({ type, ...buttonProps }: ActionButtonProps): ReactNode {
   const { t } = useTranslation();
-  const settings = useSettings();
-  const state = useCard((capture) => getActionState(capture, type, settings)) ?? 'available';
+  const state = useCardActionState(type);
   const mutation = useActionMutation(type);
-  const availableVariant = isPrimary ? 'primary' : 'surface';
 
   return (
     <>
       <Button
         label={t(`actions.${type}.${state}`)}
-        icon={state === 'done' ? 'checkCircle' : ACTION_ICONS[type]}
-        variant={state === 'done' ? 'success' : availableVariant}
-        size={isPrimary ? 'large' : 'pill'}
+        icon={ACTION_ICONS[type]}
         isBusy={mutation.isPending}
         onPress={() => mutation.mutate(undefined)}
-        style={style}
+        {...buttonProps}
       />
-      {mutation.data && (
-        <ActionPrompt
-          type={type}
-          outcome={mutation.data}
-          onChoose={mutation.mutate}
-          onClose={mutation.reset}
-        />
-      )}
+      <ActionPrompt type={type} mutation={mutation} />
     </>
   );
 }

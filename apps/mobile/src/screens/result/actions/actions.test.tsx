@@ -18,6 +18,54 @@ test.each(['Open in app', 'Contact added'])('%s opens the new entry', async (but
   expect(device.getState().openedTarget).toEqual({ id: 'entry-1' });
 });
 
+test('after the main action, the main button returns to the camera', async () => {
+  const { pressButton } = await renderAddedContact();
+
+  await pressButton('Next card');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+test("a colleague's card is offered as a new contact, not as an update", async () => {
+  const { pressButton, captureCard } = await renderAddedContact();
+  await pressButton('Next card');
+  await captureCard('businessCard', { fields: { name: 'Ben Ortiz', emails: [] } });
+
+  await pressButton('Add contact');
+
+  expect(screen.getByRole('button', { name: 'Add a new contact' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Update that contact' })).toBeNull();
+});
+
+test('a merge writes the changes that are ticked', async () => {
+  const { pressButton, pressElement, captureCard, device } = await renderAddedContact();
+  await pressButton('Next card');
+  await captureCard('businessCard', { fields: { company: 'Moss', title: 'Partner' } });
+  await pressButton('Add contact');
+  await pressElement('checkbox', /Moss/);
+
+  await pressButton('Update that contact');
+
+  expect(Object.values(device.getState().contacts)).toMatchObject([
+    { company: 'Fernhill Studio', jobTitle: 'Partner' },
+  ]);
+});
+
+test('a rejoin that needs the system settings offers to open them', async () => {
+  const { captureCard, pressButton, setDeviceState, device } = await renderApp();
+  await captureCard('wifi');
+  await pressButton('Join Wi-Fi');
+  await setDeviceState({ wifiJoinResult: 'unsupported' });
+  await pressButton('Join again');
+
+  await pressButton('Open Wi-Fi settings');
+
+  expect(device.getState()).toMatchObject({
+    clipboardText: 'lago-sole-48',
+    openedTarget: { id: 'wifiSettings' },
+  });
+});
+
 test('an action is still done after a restart', async () => {
   const { pressButton, restartApp, openTab } = await renderAddedContact();
 

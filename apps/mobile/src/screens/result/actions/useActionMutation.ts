@@ -12,10 +12,10 @@ import { useCaptureId, useCardEditor } from '../card/CardContext';
 import { useCopyPassword } from './useCopyPassword';
 import { useOpenEntry } from './useOpenEntry';
 
+export type ActionMutation = UseMutationResult<ActionOutcome, Error, DuplicateChoice | undefined>;
+
 /** Runs the action and gives its feedback. The outcomes that need a sheet are left in `data`. */
-export function useActionMutation(
-  type: ActionType,
-): UseMutationResult<ActionOutcome, Error, DuplicateChoice | undefined> {
+export function useActionMutation(type: ActionType): ActionMutation {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const captureId = useCaptureId();
@@ -29,7 +29,7 @@ export function useActionMutation(
     const open = {
       label: t('actions.openInApp'),
       opensEntry: true,
-      onPress: () => openEntry(type, targetId),
+      onPress: () => void openEntry(type, targetId),
     };
     const share = { label: t('common.share'), onPress: () => void shareNote(runtime, targetId) };
     return type === 'saveNote' ? [share, open] : [open];
@@ -55,7 +55,10 @@ export function useActionMutation(
         showToast({ type: 'success', message: outcome.message });
         break;
       case 'alreadyDone':
-        openEntry(type, outcome.targetId);
+        void openEntry(type, outcome.targetId);
+        break;
+      case 'entryDeleted':
+        showFailure(t('actions.entryDeleted'));
         break;
       case 'failed':
         showFailure(outcome.message);

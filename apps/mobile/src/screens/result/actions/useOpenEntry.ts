@@ -8,7 +8,7 @@ import { useRuntime } from '@/state/RuntimeContext';
 import { findExpense } from '@/storage/expenses';
 
 /** Returns a function that opens the entry that an action wrote. */
-export function useOpenEntry(): (type: ActionType, targetId: string) => void {
+export function useOpenEntry(): (type: ActionType, targetId: string) => Promise<void> {
   const { t } = useTranslation();
   const { services, database } = useRuntime();
   const navigation = useStackNavigation();
@@ -27,8 +27,8 @@ export function useOpenEntry(): (type: ActionType, targetId: string) => void {
     saveNote: async (noteId) => navigation.navigate('Note', { noteId }),
   };
 
-  return (type, targetId) => {
-    openers[type]?.(targetId).catch(() =>
+  return async (type, targetId) => {
+    await openers[type]?.(targetId).catch(() =>
       showToast({ type: 'error', message: t('actions.openFailed') }),
     );
   };

@@ -10,6 +10,8 @@ import { useBottomInset } from '@/components/useBottomInset';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { spacing } from '@/theme/metrics';
 import { ActionBar, FurtherActions } from '../actions/ActionBar';
+import { DoneTags } from '../actions/DoneTags';
+import { ShareButton } from '../actions/ShareButton';
 import { EditorToolbar } from '../editor/EditorToolbar';
 import { FieldGroup } from '../fields/FieldGroup';
 import { TitleField } from '../fields/TitleField';
@@ -33,7 +35,12 @@ export function ResultCard(): ReactNode {
       header={
         <StackHeader
           center={<KindChip kind={kind} />}
-          right={<DeleteButton type="capture" id={captureId} />}
+          right={
+            <View style={{ flexDirection: 'row', gap: spacing.sm }}>
+              <ShareButton />
+              <DeleteButton type="capture" id={captureId} />
+            </View>
+          }
         />
       }
       footer={
@@ -45,6 +52,7 @@ export function ResultCard(): ReactNode {
       <CardScrollView key={kind}>
         <KindPanel kind={kind} />
         <TitleField kind={kind} />
+        <DoneTags />
         <TranslationCard />
         <FieldGroup kind={kind} />
         <CardNotice />
