@@ -1,4 +1,5 @@
 /** Normalization and validation of typed text, for each text format. */
+import { API_LIMITS } from '@/api/generated/constants.gen';
 import { zEmailAddress, zPhoneDetails } from '@/api/generated/zod.gen';
 import { parseAmount } from '../money';
 import type { ParseResult } from '../parseResult';
@@ -6,7 +7,6 @@ import { parsePhoneNumber } from '../phoneNumber';
 import { toWebUrl } from '../webAddress';
 import type { TextFormat } from './descriptors';
 
-const MAX_SSID_BYTES = 32;
 /** The brackets, quotes and sentence punctuation that are copied along with an address. */
 const ENCLOSING_PUNCTUATION_PATTERN = /^[\s<(["'“‘]+|[\s>)\]"'”’.,;:!?。]+$/g;
 /** Stricter than the API's pattern, which admits symbols that no mailbox or domain has. */
@@ -39,7 +39,7 @@ function parseWebAddress(text: string): ParseResult {
 
 function parseSsid(text: string): ParseResult {
   const byteCount = new TextEncoder().encode(text).length;
-  return byteCount <= MAX_SSID_BYTES ? { value: text } : { error: 'ssidTooLong' };
+  return byteCount <= API_LIMITS.maxSsidBytes ? { value: text } : { error: 'ssidTooLong' };
 }
 
 function parseTimeZone(text: string): ParseResult {
