@@ -8,7 +8,8 @@ from pydantic import SecretStr
 from inkhop_api.chat.schemas import MAX_QUESTION_LENGTH, MAX_RECOGNIZED_TEXT_LENGTH, MAX_TURN_LENGTH
 from inkhop_api.config import Settings
 from inkhop_api.extraction.actions import rank_actions
-from inkhop_api.extraction.fields import FIELD_MODELS, MAX_SSID_BYTES, CaptureKind
+from inkhop_api.extraction.fields import MAX_SSID_BYTES, CaptureKind
+from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.schemas import MAX_TEXT_LINE_COUNT
 from inkhop_api.main import create_app
 from inkhop_api.transcription.audio import MAX_DURATION_SECONDS
@@ -28,12 +29,12 @@ LIMITS = {
 
 def list_default_actions(kind: CaptureKind) -> list[str]:
     """Return the ranking for a card in the user's language that has a value in every field."""
-    values = dict.fromkeys(FIELD_MODELS[kind].model_fields, True)
+    values = dict.fromkeys(KINDS[kind].field_model.model_fields, True)
     return [action.type for action in rank_actions(kind, values, is_foreign_language=False)]
 
 
 if __name__ == "__main__":
     app = create_app(Settings(rate_limit_secret=SecretStr(secrets.token_hex())))
-    default_actions = {kind: list_default_actions(kind) for kind in FIELD_MODELS}
+    default_actions = {kind: list_default_actions(kind) for kind in KINDS}
     extensions = {"x-limits": LIMITS, "x-default-actions": default_actions}
     print(json.dumps(app.openapi() | extensions, indent=2))

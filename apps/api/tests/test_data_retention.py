@@ -62,7 +62,7 @@ REJECTED_REQUESTS = [
     ("/transcribe", build_upload("audio", PADDING, locale=SENTINEL), 422),
 ]
 ENGINE_METHODS = {
-    "/extract": ("extraction", "extract_candidates"),
+    "/extract": ("extraction", "extract_field_values"),
     "/translate": ("translation", "get_target_languages"),
     "/chat": ("chat", "answer_question"),
     "/transcribe": ("transcription", "transcribe_speech"),

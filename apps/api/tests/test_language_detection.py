@@ -1,6 +1,6 @@
 import pytest
 
-from inkhop_api.language_detection import detect_language
+from inkhop_api.language_detection import detect_languages
 
 
 @pytest.mark.parametrize(
@@ -27,9 +27,21 @@ from inkhop_api.language_detection import detect_language
     ],
 )
 def test_a_few_words_identify_the_language(text, language):
-    assert detect_language(text) == language
+    assert detect_languages(text).main == language
 
 
 @pytest.mark.parametrize("text", ["", "12.50 / 3", "xkq zzv", "TOTAL"])
 def test_inconclusive_text_has_no_language(text):
-    assert detect_language(text) is None
+    assert detect_languages(text).main is None
+
+
+def test_one_foreign_keyword_does_not_add_its_language():
+    text = "Corner Diner\nMoms Meatloaf 4.00\nCoffee 2.00\nTotal 6.00\nThank you for your visit"
+
+    assert "sv" not in detect_languages(text).possible
+
+
+def test_a_bilingual_text_has_both_languages():
+    text = "Merci de votre visite, à bientôt\nMontant à payer\nZwischensumme\nRückgeld"
+
+    assert {"de", "fr"} <= detect_languages(text).possible

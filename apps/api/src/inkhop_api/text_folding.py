@@ -3,12 +3,12 @@
 import unicodedata
 from functools import lru_cache
 
-# Unicode has no decomposition for these characters.
-EQUIVALENTS = dict(zip("’‘´`–—−ßøıłæœđ", "''''---soilaod", strict=True))
+# Unicode decomposition does not fold these characters.
+EQUIVALENTS = dict(zip("’‘´`–—−ßøıłæœđςё", "''''---soilaodσе", strict=True))
 
 
 def fold_text(text: str) -> str:
-    """Return `text` in lower case, without Latin accents and with full-width forms as ASCII.
+    """Return `text` in lower case, without Latin or Greek accents, and in half-width forms.
 
     The length is preserved, so an index into the result is also an index into `text`.
     """
@@ -21,4 +21,5 @@ def fold_character(character: str) -> str:
         return equivalent
     decomposed = unicodedata.normalize("NFKD", character)
     base = "".join(part for part in decomposed if not unicodedata.combining(part))
-    return (base if len(base) == 1 and base.isascii() else character).lower()[0]
+    is_latin_or_greek = len(base) == 1 and (base.isascii() or "Α" <= base <= "ω")
+    return (base if is_latin_or_greek else character).lower()[0]

@@ -2,8 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from inkhop_api.chat.field_topics import FIELD_TOPICS
-from inkhop_api.extraction.fields import FIELD_MODELS
+from inkhop_api.extraction.kinds.registry import KINDS
 
 
 @pytest.mark.parametrize(
@@ -28,11 +27,11 @@ def test_a_field_is_read_out(ask_questions, kind, question, expected):
     assert ask_questions(kind, question) == expected
 
 
-@pytest.mark.parametrize("kind", FIELD_MODELS)
+@pytest.mark.parametrize("kind", KINDS)
 def test_every_topic_names_a_field_of_its_kind(kind):
-    field_names = {field.alias for field in FIELD_MODELS[kind].model_fields.values()}
+    field_names = {field.alias for field in KINDS[kind].field_model.model_fields.values()}
 
-    assert {topic.field_name for topic in FIELD_TOPICS[kind]} <= field_names
+    assert {topic.field_name for topic in KINDS[kind].chat_topics} <= field_names
 
 
 def test_an_all_day_event_has_no_time(ask_questions):
@@ -86,9 +85,11 @@ QUESTIONS = st.text(min_size=1) | st.sampled_from(
 
 
 @settings(deadline=None)
-@given(data=st.data(), kind=st.sampled_from(list(FIELD_MODELS)), question=QUESTIONS)
+@given(data=st.data(), kind=st.sampled_from(list(KINDS)), question=QUESTIONS)
 def test_any_field_values_get_an_answer(ask_questions, data, kind, question):
-    names = st.sampled_from([field.alias for field in FIELD_MODELS[kind].model_fields.values()])
+    names = st.sampled_from(
+        [field.alias for field in KINDS[kind].field_model.model_fields.values()]
+    )
     fields = data.draw(st.dictionaries(names, SCALARS | st.lists(SCALARS | ITEMS, max_size=3)))
 
     assert ask_questions(kind, question, **fields) != ""

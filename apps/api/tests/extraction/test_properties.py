@@ -10,23 +10,23 @@ from hypothesis import strategies as st
 
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.fields import CaptureKind
-from inkhop_api.extraction.keywords import load_vocabularies
 from inkhop_api.extraction.layout.text_lines import convert_text_lines
 from inkhop_api.extraction.parsing import parse_lines
-from inkhop_api.extraction.reply import build_reply, extraction_adapter
+from inkhop_api.extraction.reply import build_reply
 from inkhop_api.extraction.schemas import (
     MAX_TEXT_LINE_COUNT,
     MAX_TEXT_LINE_LENGTH,
     BoundingBox,
     TextLine,
 )
+from inkhop_api.language_detection import load_keyword_tokens
 
 KIND_HINTS = (None, *get_args(CaptureKind.__value__))
 # Far above any real timing: it catches only quadratic or exponential work.
 MAX_CPU_SECONDS = 10
 
 tokens = st.one_of(
-    st.sampled_from(sorted(load_vocabularies()["en"])),
+    st.sampled_from(sorted(load_keyword_tokens("en"))),
     st.sampled_from(["TOTAL", "Cash", "VAT", "合計", "•", "1.", "(", ")", "&", "€", "KWD", "Dec"]),
     st.from_regex(r"[-$¥]?[0-9]{1,4}([-.,:/][0-9]{1,4}){0,3}[%k-]?", fullmatch=True),
     st.text(max_size=6),
@@ -52,7 +52,7 @@ contexts = st.builds(
 def extract_reply(lines, context, kind_hint):
     raw_extraction = parse_lines(convert_text_lines(lines, (1200, 1600)), context, kind_hint)
     reply = build_reply(raw_extraction, context)
-    return extraction_adapter.validate_json(reply.model_dump_json(by_alias=True))
+    return reply.model_validate_json(reply.model_dump_json(by_alias=True))
 
 
 @pytest.mark.parametrize("kind_hint", KIND_HINTS)

@@ -3,7 +3,8 @@ from decimal import Decimal
 
 import pytest
 
-from inkhop_api.extraction.engine import Candidate, CaptureContext, RawExtraction
+from inkhop_api.extraction.engine import CaptureContext, RawExtraction
+from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.reply import build_reply
 
 
@@ -13,23 +14,26 @@ def build_reply_for(kind, candidates, source_lang=None):
 
 
 def test_an_amount_has_two_decimals():
-    assert build_reply_for("receipt", {"total": Candidate(Decimal("7.5"))}).fields.total == "7.50"
+    assert build_reply_for("receipt", {"total": FieldValue(Decimal("7.5"))}).fields.total == "7.50"
 
 
 def test_an_invalid_value_is_dropped_with_its_uncertainty():
-    reply = build_reply_for("receipt", {"currency": Candidate("euros", is_uncertain=True)})
+    reply = build_reply_for("receipt", {"currency": FieldValue("euros", is_uncertain=True)})
 
     assert (reply.fields.currency, reply.uncertain_fields) == (None, [])
 
 
 def test_a_list_entry_is_named_by_its_index_among_the_valid_entries():
-    emails = [Candidate("not an address"), Candidate("ada@example.com", is_uncertain=True)]
+    emails = [FieldValue("not an address"), FieldValue("ada@example.com", is_uncertain=True)]
 
     assert build_reply_for("businessCard", {"emails": emails}).uncertain_fields == ["emails.0"]
 
 
 def test_an_end_before_the_start_is_dropped():
-    candidates = {"start": Candidate(datetime(2027, 5, 2)), "end": Candidate(datetime(2027, 5, 1))}
+    candidates = {
+        "start": FieldValue(datetime(2027, 5, 2)),
+        "end": FieldValue(datetime(2027, 5, 1)),
+    }
 
     assert build_reply_for("poster", candidates).fields.end is None
 
@@ -41,3 +45,22 @@ def test_a_menu_is_translated_first_only_if_its_language_is_foreign(source_lang,
 
 def test_an_action_without_its_field_ranks_lower():
     assert build_reply_for("chatScreenshot", {}).suggested_actions[0].type == "createReminder"
+
+
+def test_at_most_three_valid_and_distinct_alternatives_are_offered():
+    total = FieldValue(
+        Decimal(7),
+        alternatives=[Decimal(text) for text in ["7.0", "-1", "2", "2.0", "3", "4", "5"]],
+    )
+
+    assert build_reply_for("receipt", {"total": total}).alternatives == {
+        "total": ["2.00", "3.00", "4.00"]
+    }
+
+
+def test_an_empty_field_may_have_alternatives():
+    start = FieldValue(None, alternatives=[datetime(2027, 5, 2, 19)])
+
+    assert build_reply_for("poster", {"start": start}).alternatives == {
+        "start": ["2027-05-02T19:00:00"]
+    }

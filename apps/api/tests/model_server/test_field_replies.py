@@ -1,6 +1,6 @@
 import pytest
 
-from inkhop_api.extraction.fields import FIELD_MODELS
+from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.model_server.field_replies import build_field_reply_model
 from inkhop_api.model_server.flat_schema import build_flat_schema
 
@@ -16,7 +16,7 @@ PORTABLE_KEYWORDS = {
 
 
 def build_kind_schema(kind):
-    return build_flat_schema(build_field_reply_model(FIELD_MODELS[kind]))
+    return build_flat_schema(build_field_reply_model(KINDS[kind].field_model))
 
 
 def walk_schema(schema):
@@ -26,7 +26,7 @@ def walk_schema(schema):
         yield from walk_schema(child)
 
 
-@pytest.mark.parametrize("kind", FIELD_MODELS)
+@pytest.mark.parametrize("kind", KINDS)
 def test_every_node_has_a_type_and_only_portable_keywords(kind):
     for node in walk_schema(build_kind_schema(kind)):
         assert {"type"} <= node.keys() <= PORTABLE_KEYWORDS

@@ -9,6 +9,8 @@ from functools import cached_property
 from price_parser import Price
 
 from inkhop_api.extraction.fields import CaptureKind
+from inkhop_api.extraction.kinds.definition import ChatIntent, FieldTopic
+from inkhop_api.extraction.kinds.registry import KINDS
 
 # These bound the text that one request translates. The cost of a line grows quadratically.
 MAX_LINE_COUNT = 1000
@@ -43,6 +45,13 @@ class Capture:
 
     def get_amount(self, field_name: str) -> Decimal | None:
         return parse_amount(self.fields.get(field_name))
+
+    def has_intent(self, intent: ChatIntent) -> bool:
+        return intent in KINDS[self.kind].chat_intents
+
+    @property
+    def topics(self) -> tuple[FieldTopic, ...]:
+        return KINDS[self.kind].chat_topics
 
     @property
     def currency(self) -> str | None:

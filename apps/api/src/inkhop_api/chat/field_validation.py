@@ -3,7 +3,8 @@
 from functools import cache
 from typing import Any
 
-from inkhop_api.extraction.fields import FIELD_MODELS, CaptureKind
+from inkhop_api.extraction.fields import CaptureKind
+from inkhop_api.extraction.kinds.registry import KINDS
 
 # For a string whose schema has a pattern, a format or an enum in place of a length limit.
 DEFAULT_MAX_LENGTH = 320
@@ -13,7 +14,7 @@ JsonSchema = dict[str, Any]
 
 @cache
 def build_fields_schema(kind: CaptureKind) -> JsonSchema:
-    return FIELD_MODELS[kind].model_json_schema(ref_template="{model}")
+    return KINDS[kind].field_model.model_json_schema(ref_template="{model}")
 
 
 def constrain_fields(kind: CaptureKind, fields: dict[str, Any]) -> dict[str, Any]:

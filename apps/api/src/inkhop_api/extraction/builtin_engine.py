@@ -23,7 +23,7 @@ class BuiltinExtractionEngine:
         self._barcode_executor = ThreadPoolExecutor(1)
         load_language_identifier()
 
-    async def extract_candidates(self, extraction_input: ExtractionInput) -> RawExtraction:
+    async def extract_field_values(self, extraction_input: ExtractionInput) -> RawExtraction:
         phone_result = None
         if extraction_input.text_lines:
             phone_result = await self._parsing_pool.run_job(
@@ -33,8 +33,8 @@ class BuiltinExtractionEngine:
             return phone_result.extraction
 
         extraction = await self._ocr_pool.run_job(lambda: self._read_image(extraction_input))
-        if phone_result and (extraction is None or phone_result.is_better_than(extraction)):
-            return phone_result.extraction
+        if phone_result:
+            return phone_result.reconcile_with(extraction)
         if extraction is None:
             raise InvalidInputError("no_text_found", "image contains no readable text")
         return extraction

@@ -1,15 +1,14 @@
 """The interface that the built-in and the model-server extraction engines implement."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Generic, Protocol, TypeVar
+from typing import Protocol
 
+from inkhop_api.extraction.field_values import FieldValues
 from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.schemas import BoundingBox, ReadingProblem, TextLine
-
-ValueT_co = TypeVar("ValueT_co", covariant=True)
+from inkhop_api.extraction.schemas import ReadingProblem, TextLine
 
 
 @dataclass(frozen=True)
@@ -29,24 +28,9 @@ class ExtractionInput:
 
 
 @dataclass(frozen=True)
-class Candidate(Generic[ValueT_co]):
-    """A field value before normalization, with the image region that it was read from."""
-
-    value: ValueT_co
-    region: BoundingBox | None = None
-    is_uncertain: bool = False
-    # Other readings, most plausible first.
-    alternatives: Sequence[ValueT_co] = ()
-
-
-# Keyed by the snake_case field names of the kind's model. A list field has a candidate per entry.
-FieldCandidates = Mapping[str, Candidate[object] | Sequence[Candidate[object]] | None]
-
-
-@dataclass(frozen=True)
 class RawExtraction:
     kind: CaptureKind
-    candidates: FieldCandidates
+    field_values: FieldValues
     recognized_text: str
     source_lang: str | None
     lines: Sequence[Line] = ()
@@ -55,4 +39,4 @@ class RawExtraction:
 
 
 class ExtractionEngine(Protocol):
-    async def extract_candidates(self, extraction_input: ExtractionInput) -> RawExtraction: ...
+    async def extract_field_values(self, extraction_input: ExtractionInput) -> RawExtraction: ...

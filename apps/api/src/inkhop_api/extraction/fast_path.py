@@ -1,19 +1,16 @@
 """Extraction from the text lines that the phone recognized, and the checks that let it skip OCR."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from inkhop_api.extraction.barcodes.reader import read_barcode_extraction
-from inkhop_api.extraction.candidates import is_poorly_read
-from inkhop_api.extraction.engine import Candidate, ExtractionInput, RawExtraction
+from inkhop_api.extraction.engine import ExtractionInput, RawExtraction
+from inkhop_api.extraction.field_values import FieldValue, FieldValues, get_value, is_poorly_read
 from inkhop_api.extraction.image import decode_jpeg, measure_jpeg
+from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.layout.orientation import has_certain_orientation
 from inkhop_api.extraction.layout.text_lines import convert_text_lines
-from inkhop_api.extraction.parsers.registry import PARSERS
 from inkhop_api.extraction.parsing import parse_lines, parse_with_barcode
 
-# Decoding the image takes longer than parsing, so other kinds are not searched for a barcode.
-# A QR code with little text beside it is classified as a sign or as other.
-BARCODE_KINDS = ("businessCard", "poster", "boardingPass", "sign", "other")
 # Below this share of the phone's text, the server's OCR probably lacks the script.
 MIN_SERVER_TEXT_SHARE = 0.6
 
@@ -27,11 +24,17 @@ class PhoneExtraction:
     def is_sufficient(self) -> bool:
         return self.is_well_read and has_verified_fields(self.extraction)
 
-    def is_better_than(self, server_extraction: RawExtraction) -> bool:
-        server_text_share = len(server_extraction.recognized_text) / len(
-            self.extraction.recognized_text
-        )
-        if self.is_well_read and server_text_share < MIN_SERVER_TEXT_SHARE:
+    def reconcile_with(self, server_extraction: RawExtraction | None) -> RawExtraction:
+        """Return the better of the two extractions, checked against the other."""
+        if server_extraction is None:
+            return compare_verbatim_fields(self.extraction, {})
+        if self._is_better_than(server_extraction):
+            return compare_verbatim_fields(self.extraction, server_extraction.field_values)
+        return compare_verbatim_fields(server_extraction, self.extraction.field_values)
+
+    def _is_better_than(self, server_extraction: RawExtraction) -> bool:
+        min_text_length = MIN_SERVER_TEXT_SHARE * len(self.extraction.recognized_text)
+        if self.is_well_read and len(server_extraction.recognized_text) < min_text_length:
             return True
         return (
             self.extraction.kind == server_extraction.kind
@@ -47,7 +50,9 @@ def parse_text_lines(extraction_input: ExtractionInput) -> PhoneExtraction | Non
     if not (lines := convert_text_lines(extraction_input.text_lines, image_size)):
         return None
     extraction = parse_lines(lines, context, kind_hint)
-    if extraction.kind in BARCODE_KINDS and (
+    kind = KINDS[extraction.kind]
+    # Decoding the image takes longer than parsing, so other kinds are not searched for a barcode.
+    if (kind.barcode_parsers or kind.may_caption_barcode) and (
         barcode := read_barcode_extraction(decode_jpeg(extraction_input.jpeg_bytes), context)
     ):
         extraction = parse_with_barcode(lines, barcode, context, kind_hint)
@@ -56,15 +61,26 @@ def parse_text_lines(extraction_input: ExtractionInput) -> PhoneExtraction | Non
 
 
 def has_main_field(extraction: RawExtraction) -> bool:
-    candidates = (extraction.candidates.get(name) for name in PARSERS[extraction.kind].main_fields)
-    return any(
-        candidate.value if isinstance(candidate, Candidate) else candidate
-        for candidate in candidates
-    )
+    main_fields = KINDS[extraction.kind].main_fields
+    return any(get_value(extraction.field_values, name) for name in main_fields)
 
 
 def has_verified_fields(extraction: RawExtraction) -> bool:
-    candidates = map(extraction.candidates.get, PARSERS[extraction.kind].cross_checked_fields)
-    return has_main_field(extraction) and not any(
-        isinstance(candidate, Candidate) and candidate.is_uncertain for candidate in candidates
+    kind, field_values = KINDS[extraction.kind], extraction.field_values
+    has_failed_cross_check = any(
+        isinstance(field_value, FieldValue) and field_value.is_uncertain
+        for field_value in map(field_values.get, kind.cross_checked_fields)
     )
+    has_verbatim_field = any(get_value(field_values, name) for name in kind.verbatim_fields)
+    return has_main_field(extraction) and not has_failed_cross_check and not has_verbatim_field
+
+
+def compare_verbatim_fields(extraction: RawExtraction, other_values: FieldValues) -> RawExtraction:
+    """Flag each verbatim field that `other_values` does not confirm, and offer that reading."""
+    field_values = dict(extraction.field_values)
+    for name in KINDS[extraction.kind].verbatim_fields:
+        field_value, other_value = field_values.get(name), get_value(other_values, name)
+        if isinstance(field_value, FieldValue) and field_value.value != other_value:
+            alternatives = [other_value, *field_value.alternatives]
+            field_values[name] = replace(field_value, is_uncertain=True, alternatives=alternatives)
+    return replace(extraction, field_values=field_values)

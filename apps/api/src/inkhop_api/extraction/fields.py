@@ -1,4 +1,4 @@
-"""The fields of each capture kind. The app's form and storage schemas are generated from these."""
+"""The value types and the field models that several capture kinds share."""
 
 import datetime
 from typing import Annotated, Literal
@@ -45,8 +45,6 @@ CaptureKind = TypeAliasType(
 ExpenseCategory = TypeAliasType(
     "ExpenseCategory", Literal["food", "travel", "lodging", "office", "other"]
 )
-PhoneLabel = TypeAliasType("PhoneLabel", Literal["mobile", "work", "home"])
-WifiSecurity = TypeAliasType("WifiSecurity", Literal["WPA", "WEP", "nopass"])
 Amount = TypeAliasType("Amount", Annotated[str, Field(pattern=AMOUNT_PATTERN)])
 CurrencyCode = TypeAliasType("CurrencyCode", Annotated[str, Field(pattern=r"^[A-Z]{3}$")])
 EmailAddress = TypeAliasType("EmailAddress", Annotated[str, Field(pattern=EMAIL_PATTERN)])
@@ -68,40 +66,6 @@ Paragraph = Annotated[str, Field(max_length=MAX_PARAGRAPH_LENGTH)]
 Body = Annotated[str, Field(max_length=MAX_BODY_LENGTH)]
 
 
-class PhoneDetails(ApiModel):
-    """What the card prints beside the entry of `phones` that equals `number`."""
-
-    number: PhoneNumber
-    label: PhoneLabel | None = None
-    extension: Annotated[str, Field(pattern=r"^[0-9]{1,8}$")] | None = None
-
-
-class BusinessCardFields(ApiModel):
-    name: Text | None = None
-    company: Text | None = None
-    title: Text | None = None
-    phones: list[PhoneNumber] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
-    phone_details: list[PhoneDetails] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
-    emails: list[EmailAddress] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
-    website: Text | None = None
-    address: Text | None = None
-
-
-class ReceiptItem(ApiModel):
-    name: Text
-    amount: Amount | None = None
-
-
-class ReceiptFields(ApiModel):
-    merchant: Text | None = None
-    date: LocalDate | None = None
-    total: Amount | None = None
-    currency: CurrencyCode | None = None
-    tax: Amount | None = None
-    category: ExpenseCategory = "other"
-    items: list[ReceiptItem] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
-
-
 class EventFields(ApiModel):
     title: Text | None = None
     start: LocalDateTime | None = None
@@ -112,69 +76,6 @@ class EventFields(ApiModel):
     notes: Paragraph | None = None
 
 
-class BoardingPassFields(EventFields):
-    """`boardingTime` and `start` are in `timeZone`, and `end` is in `destinationTimeZone`."""
-
-    flight_number: Text | None = None
-    origin: Text | None = None
-    destination: Text | None = None
-    seat: Text | None = None
-    gate: Text | None = None
-    booking_reference: Text | None = None
-    boarding_time: LocalDateTime | None = None
-    destination_time_zone: Text | None = None
-
-
-class MenuItem(ApiModel):
-    name: Text
-    description: Text | None = None
-    price: Amount | None = None
-
-
-class MenuFields(ApiModel):
-    title: Text | None = None
-    items: list[MenuItem] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
-    currency: CurrencyCode | None = None
-
-
-class MedicineFields(ApiModel):
-    name: Text | None = None
-    strength: Text | None = None
-    instructions: Paragraph | None = None
-    warnings: list[Text] = Field(default_factory=list, max_length=MAX_LIST_LENGTH)
-    expiry_date: LocalDate | None = None
-
-
 class DocumentFields(ApiModel):
     title: Text | None = None
     body: Body | None = None
-
-
-class WifiFields(ApiModel):
-    ssid: Ssid | None = None
-    password: Text | None = None
-    security: WifiSecurity = "WPA"
-    is_hidden: bool = False
-    is_wpa3: bool = False
-    is_enterprise: bool = False
-
-
-class LabelFields(DocumentFields):
-    price: Amount | None = None
-    currency: CurrencyCode | None = None
-
-
-FIELD_MODELS: dict[CaptureKind, type[ApiModel]] = {
-    "businessCard": BusinessCardFields,
-    "receipt": ReceiptFields,
-    "poster": EventFields,
-    "chatScreenshot": EventFields,
-    "boardingPass": BoardingPassFields,
-    "menu": MenuFields,
-    "sign": DocumentFields,
-    "medicine": MedicineFields,
-    "document": DocumentFields,
-    "whiteboard": DocumentFields,
-    "wifi": WifiFields,
-    "other": LabelFields,
-}

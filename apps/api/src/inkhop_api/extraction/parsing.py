@@ -5,35 +5,41 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import accumulate
 
-from inkhop_api.extraction.barcodes.merging import merge_candidates
 from inkhop_api.extraction.barcodes.reader import BarcodeExtraction
-from inkhop_api.extraction.classifier import classify_layout
+from inkhop_api.extraction.classifier import list_plausible_kinds
 from inkhop_api.extraction.engine import CaptureContext, RawExtraction
 from inkhop_api.extraction.fields import CaptureKind
+from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.layout.page import Layout, build_layout
+from inkhop_api.extraction.layout.rows import group_rows
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.parsers.registry import PARSERS
 
 # Bounds the time spent searching for fields. A dense page has about a quarter of this.
 MAX_SEARCHED_CHARACTER_COUNT = 20_000
 
 
 def parse_lines(
-    lines: Sequence[Line], context: CaptureContext, kind: CaptureKind | None = None
+    lines: Sequence[Line], context: CaptureContext, kind_hint: CaptureKind | None = None
 ) -> RawExtraction:
-    """Parse `lines`, which must not be empty, as `kind`, or else as the best-scoring kind."""
+    """Parse `lines`, which must not be empty, as `kind_hint`, or else as the top-ranked kind."""
     layout = build_layout(lines)
     leading_layout = truncate_layout(layout)
-    kind = kind or classify_layout(leading_layout, context)
-    parser = PARSERS[kind]
-    candidates = parser.parse(layout if "body" in parser.main_fields else leading_layout, context)
-    return RawExtraction(kind, candidates, layout.text, layout.language, layout.lines)
+    kinds = [kind_hint] if kind_hint else list_plausible_kinds(leading_layout, context)
+    kind = KINDS[kinds[0]]
+    field_values = kind.parse_layout(
+        layout if "body" in kind.main_fields else leading_layout, context
+    )
+    return RawExtraction(
+        kind.name, field_values, layout.text, layout.language, layout.lines, kinds[1:]
+    )
 
 
 def truncate_layout(layout: Layout) -> Layout:
     character_counts = list(accumulate(len(line.text) for line in layout.lines))
     line_count = bisect(character_counts, MAX_SEARCHED_CHARACTER_COUNT) + 1
-    return build_layout(layout.lines[:line_count]) if line_count < len(layout.lines) else layout
+    if line_count >= len(layout.lines):
+        return layout
+    return replace(layout, rows=group_rows(layout.lines[:line_count]))
 
 
 def parse_with_barcode(
@@ -47,4 +53,4 @@ def parse_with_barcode(
     printed = parse_lines(lines, context, kind) if lines else RawExtraction(kind, {}, "", None)
     if kind != barcode.kind:
         return printed
-    return replace(printed, candidates=merge_candidates(barcode, printed.candidates))
+    return replace(printed, field_values=barcode.merge_printed_values(printed.field_values))

@@ -9,8 +9,8 @@ from inkhop_api.engines import EnginesDependency
 from inkhop_api.errors import describe_errors
 from inkhop_api.extraction.engine import CaptureContext, ExtractionInput
 from inkhop_api.extraction.fields import CaptureKind, CurrencyCode, LocalDateTime
-from inkhop_api.extraction.reply import build_reply
-from inkhop_api.extraction.schemas import MAX_TEXT_LINE_COUNT, Extraction, TextLine
+from inkhop_api.extraction.reply import Extraction, build_reply
+from inkhop_api.extraction.schemas import MAX_TEXT_LINE_COUNT, ExtractionBase, TextLine
 from inkhop_api.rate_limit.routing import create_limited_router
 from inkhop_api.schemas import LocaleTag
 
@@ -28,7 +28,9 @@ def resolve_capture_time(captured_at: datetime | None) -> datetime:
 
 
 @router.post(
-    "/extract", responses=describe_errors(400, 401, 408, 413, 415, 422, 429, 502, 503, 504)
+    "/extract",
+    response_model=Extraction,
+    responses=describe_errors(400, 401, 408, 413, 415, 422, 429, 502, 503, 504),
 )
 async def extract_fields(
     engines: EnginesDependency,
@@ -38,9 +40,9 @@ async def extract_fields(
     captured_at: Annotated[LocalDateTime | None, Form(alias="capturedAt")] = None,
     home_currency: Annotated[CurrencyCode | None, Form(alias="homeCurrency")] = None,
     text_lines: Annotated[TextLines | None, Json(), Form(alias="textLines")] = None,
-) -> Extraction:
+) -> ExtractionBase:
     """Classify a JPEG photo and extract the fields of its kind."""
     context = CaptureContext(resolve_capture_time(captured_at), locale, home_currency)
     extraction_input = ExtractionInput(await image.read(), context, kind_hint, text_lines or ())
     async with enforce_deadline(DEADLINE_SECONDS):
-        return build_reply(await engines.extraction.extract_candidates(extraction_input), context)
+        return build_reply(await engines.extraction.extract_field_values(extraction_input), context)

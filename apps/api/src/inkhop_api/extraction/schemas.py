@@ -6,16 +6,7 @@ from pydantic import ConfigDict, Field
 from typing_extensions import TypeAliasType
 
 from inkhop_api.extraction.fields import (
-    BoardingPassFields,
-    BusinessCardFields,
     CaptureKind,
-    DocumentFields,
-    EventFields,
-    LabelFields,
-    MedicineFields,
-    MenuFields,
-    ReceiptFields,
-    WifiFields,
 )
 from inkhop_api.schemas import ApiModel
 
@@ -74,62 +65,3 @@ class ExtractionBase(ApiModel):
     alternative_kinds: list[CaptureKind]
     text_lines: list[TextLine]
     reading_problem: ReadingProblem | None
-
-
-class BusinessCardExtraction(ExtractionBase):
-    kind: Literal["businessCard"]
-    fields: BusinessCardFields
-
-
-class ReceiptExtraction(ExtractionBase):
-    kind: Literal["receipt"]
-    fields: ReceiptFields
-
-
-class EventExtraction(ExtractionBase):
-    kind: Literal["poster", "chatScreenshot"]
-    fields: EventFields
-
-
-class BoardingPassExtraction(ExtractionBase):
-    kind: Literal["boardingPass"]
-    fields: BoardingPassFields
-
-
-class MenuExtraction(ExtractionBase):
-    kind: Literal["menu"]
-    fields: MenuFields
-
-
-class MedicineExtraction(ExtractionBase):
-    kind: Literal["medicine"]
-    fields: MedicineFields
-
-
-class DocumentExtraction(ExtractionBase):
-    kind: Literal["document", "whiteboard", "sign"]
-    fields: DocumentFields
-
-
-class WifiExtraction(ExtractionBase):
-    kind: Literal["wifi"]
-    fields: WifiFields
-
-
-class LabelExtraction(ExtractionBase):
-    kind: Literal["other"]
-    fields: LabelFields
-
-
-Extraction = TypeAliasType(
-    "Extraction",
-    BusinessCardExtraction
-    | ReceiptExtraction
-    | EventExtraction
-    | BoardingPassExtraction
-    | MenuExtraction
-    | MedicineExtraction
-    | DocumentExtraction
-    | WifiExtraction
-    | LabelExtraction,
-)

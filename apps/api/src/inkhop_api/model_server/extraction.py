@@ -8,11 +8,12 @@ from pydantic.alias_generators import to_camel
 
 from inkhop_api.concurrency import WorkerPool
 from inkhop_api.errors import InvalidInputError
-from inkhop_api.extraction.barcodes.merging import merge_candidates
 from inkhop_api.extraction.barcodes.reader import BarcodeExtraction, read_barcode_extraction
-from inkhop_api.extraction.engine import Candidate, ExtractionInput, FieldCandidates, RawExtraction
-from inkhop_api.extraction.fields import FIELD_MODELS, CaptureKind
+from inkhop_api.extraction.engine import ExtractionInput, RawExtraction
+from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.extraction.image import decode_jpeg
+from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.values.locale_tags import parse_language_code
 from inkhop_api.model_server.client import ModelClient
 from inkhop_api.model_server.field_replies import build_field_reply_model
@@ -21,9 +22,10 @@ from inkhop_api.schemas import ApiModel
 MAX_EDGE_PIXELS = 1600
 JPEG_QUALITY = 90
 MAX_TOKENS = 4096
-CLASSIFICATION_INSTRUCTIONS = """\
-Classify the photo and transcribe its text. Tickets, invitations and bookings are `poster`. Router \
-stickers and notices with a network password are `wifi`. Price tags and labels are `other`."""
+CLASSIFICATION_INSTRUCTIONS = (
+    "Classify the photo and transcribe its text. The kinds are:"
+    + "".join(f"\n- `{kind.name}`: {kind.description}" for kind in KINDS.values())
+)
 FIELD_INSTRUCTIONS = """\
 Extract the details of the photo, which shows a `kind` and whose text is `recognizedText`.
 - A value that the photo does not show is null. Never invent or translate a value.
@@ -53,17 +55,17 @@ def prepare_image(extraction_input: ExtractionInput) -> tuple[bytes, BarcodeExtr
     return buffer.getvalue(), barcode
 
 
-def convert_to_candidates(reply: ApiModel) -> FieldCandidates:
+def convert_to_field_values(reply: ApiModel) -> FieldValues:
     values = reply.model_dump()
     uncertain_keys = values.pop("uncertain_fields")
-    candidates: dict[str, Candidate[object] | list[Candidate[object]]] = {}
+    field_values: dict[str, FieldValue[object] | list[FieldValue[object]]] = {}
     for name, value in values.items():
         is_uncertain = to_camel(name) in uncertain_keys
         if isinstance(value, list):
-            candidates[name] = [Candidate(entry, is_uncertain=is_uncertain) for entry in value]
+            field_values[name] = [FieldValue(entry, is_uncertain=is_uncertain) for entry in value]
         elif value is not None:
-            candidates[name] = Candidate(value, is_uncertain=is_uncertain)
-    return candidates
+            field_values[name] = FieldValue(value, is_uncertain=is_uncertain)
+    return field_values
 
 
 class ModelExtractionEngine:
@@ -71,7 +73,7 @@ class ModelExtractionEngine:
         self._client = client
         self._worker_pool = WorkerPool(thread_count=2, max_job_count=64)
 
-    async def extract_candidates(self, extraction_input: ExtractionInput) -> RawExtraction:
+    async def extract_field_values(self, extraction_input: ExtractionInput) -> RawExtraction:
         jpeg_bytes, barcode = await self._worker_pool.run_job(
             lambda: prepare_image(extraction_input)
         )
@@ -89,11 +91,11 @@ class ModelExtractionEngine:
             "locale": context.locale,
             "homeCurrency": context.home_currency,
         }
-        candidates = await self._read_fields(jpeg_bytes, kind, data)
+        field_values = await self._read_fields(jpeg_bytes, kind, data)
         if barcode and barcode.kind == kind:
-            candidates = merge_candidates(barcode, candidates)
+            field_values = barcode.merge_printed_values(field_values)
         source_lang = parse_language_code(classification.source_lang)
-        return RawExtraction(kind, candidates, recognized_text, source_lang)
+        return RawExtraction(kind, field_values, recognized_text, source_lang)
 
     async def _classify_photo(self, jpeg_bytes: bytes) -> Classification:
         return await self._client.generate_reply(
@@ -106,12 +108,12 @@ class ModelExtractionEngine:
 
     async def _read_fields(
         self, jpeg_bytes: bytes, kind: CaptureKind, data: Mapping[str, object]
-    ) -> FieldCandidates:
+    ) -> FieldValues:
         reply = await self._client.generate_reply(
-            build_field_reply_model(FIELD_MODELS[kind]),
+            build_field_reply_model(KINDS[kind].field_model),
             instructions=FIELD_INSTRUCTIONS,
             data=data,
             max_tokens=MAX_TOKENS,
             jpeg_bytes=jpeg_bytes,
         )
-        return convert_to_candidates(reply)
+        return convert_to_field_values(reply)

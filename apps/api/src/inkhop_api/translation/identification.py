@@ -9,7 +9,7 @@ from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
-from inkhop_api.language_detection import detect_language
+from inkhop_api.language_detection import detect_languages
 from inkhop_api.translation.languages import (
     CHINESE,
     ENGLISH,
@@ -60,7 +60,7 @@ def segment_blocks(texts: Sequence[str], hint: Language | None = None) -> list[S
         segment_in_best_language(text, tokens, priors)
         for text, tokens in zip(normalized_texts, token_lists, strict=True)
     ]
-    if hint or not any(map(is_doubtful, blocks)) or detect_language(" ".join(texts)) != "en":
+    if hint or not any(map(is_doubtful, blocks)) or detect_languages(" ".join(texts)).main != "en":
         return blocks
     return [
         segment_in_language(block.text, tokens, ENGLISH) if is_doubtful(block) else block
@@ -154,5 +154,5 @@ def is_unsupported_language(blocks: Sequence[SegmentedBlock]) -> bool:
     sample = " ".join(token.spelling for token in tokens if token.folded.isalpha())
     if len(SUPPORTED_LETTER_PATTERN.findall(sample)) < len(sample) / 2:
         return True
-    code = detect_language(sample) if len(sample) >= MIN_SAMPLE_LENGTH else None
+    code = detect_languages(sample).main if len(sample) >= MIN_SAMPLE_LENGTH else None
     return code is not None and code not in LANGUAGES_BY_CODE

@@ -5,7 +5,6 @@ import pytest
 import zxingcpp
 from PIL import Image
 
-from inkhop_api.extraction.barcodes.merging import merge_candidates
 from inkhop_api.extraction.barcodes.reader import parse_payload
 from inkhop_api.extraction.engine import CaptureContext, RawExtraction
 from inkhop_api.extraction.parsing import parse_lines
@@ -25,8 +24,10 @@ def extract_payload(build_lines):
     def _extract_payload(payload, text="", captured_at="2026-12-31T12:00:00"):
         context = CaptureContext(datetime.fromisoformat(captured_at))
         barcode = parse_payload(payload, context)
-        printed = parse_lines(build_lines(text), context, barcode.kind).candidates if text else {}
-        raw_extraction = RawExtraction(barcode.kind, merge_candidates(barcode, printed), text, None)
+        printed = parse_lines(build_lines(text), context, barcode.kind).field_values if text else {}
+        raw_extraction = RawExtraction(
+            barcode.kind, barcode.merge_printed_values(printed), text, None
+        )
         return build_reply(raw_extraction, context).model_dump(mode="json", by_alias=True)
 
     return _extract_payload

@@ -37,7 +37,7 @@ class BillRequest:
 
 
 def answer_bill_question(question: Question, capture: Capture) -> str | None:
-    if capture.kind not in ("receipt", "other") or not (request := parse_bill_request(question)):
+    if not capture.has_intent("arithmetic") or not (request := parse_bill_request(question)):
         return None
     total = capture.get_amount("total") or capture.get_amount("price")
     if total is None:

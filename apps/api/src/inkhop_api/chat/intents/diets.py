@@ -35,7 +35,7 @@ ALLERGY_ADVICE = (
 
 
 def answer_diet_question(question: Question, capture: Capture) -> str | None:
-    if capture.kind != "menu" or not capture.items:
+    if not capture.has_intent("diets") or not capture.items:
         return None
     restrictions = find_restrictions(question)
     follows_diet_question = question.is_elliptical and bool(find_previous_restrictions(question))

@@ -1,7 +1,6 @@
 """The answer to a question that no other handler recognizes."""
 
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.field_topics import FIELD_TOPICS
 from inkhop_api.chat.formatting import join_names, join_paragraphs
 from inkhop_api.chat.question import Question
 
@@ -19,12 +18,12 @@ def describe_capabilities(question: Question, capture: Capture) -> str:
 
 
 def list_capabilities(capture: Capture) -> list[str]:
-    if capture.kind == "menu":
+    if capture.has_intent("diets"):
         return ["what a dish is", "what's cheapest", "about diets and allergens"]
-    if capture.kind == "receipt":
+    if capture.has_intent("items"):
         return ["what you bought", "to work out a tip", "to split the bill"]
-    labels = [
-        topic.label for topic in FIELD_TOPICS[capture.kind] if capture.get_text(topic.field_name)
-    ][:MAX_SUGGESTED_FIELD_COUNT]
+    labels = [topic.label for topic in capture.topics if capture.get_text(topic.field_name)][
+        :MAX_SUGGESTED_FIELD_COUNT
+    ]
     last_capability = f"for the {join_names(labels, 'or')}" if labels else "which dates it mentions"
     return ["what it says", "where a word appears", last_capability]

@@ -1,13 +1,16 @@
 """Questions about the value of a field."""
 
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.field_topics import DATE_FIELDS, FIELD_TOPICS, SUBJECT_KEYWORDS, FieldTopic
+from inkhop_api.chat.field_topics import DATE_FIELDS, SUBJECT_KEYWORDS
 from inkhop_api.chat.formatting import end_sentence, format_amount, format_local_time, truncate_text
 from inkhop_api.chat.question import Question, split_words
+from inkhop_api.extraction.kinds.definition import FieldTopic
 
 
 def answer_password_question(question: Question, capture: Capture) -> str | None:
-    if capture.kind != "wifi" or not question.has_keyword("password|pass|passphrase|passcode|key"):
+    if not capture.has_intent("password") or not question.has_keyword(
+        "password|pass|passphrase|passcode|key"
+    ):
         return None
     if capture.get_text("security") == "nopass":
         return "This network is open, so it needs no password."
@@ -20,9 +23,7 @@ def answer_field_question(question: Question, capture: Capture) -> str | None:
 
 
 def find_named_topics(question: Question, capture: Capture) -> list[FieldTopic]:
-    matches = {
-        topic: question.find_keyword_words(topic.keywords) for topic in FIELD_TOPICS[capture.kind]
-    }
+    matches = {topic: question.find_keyword_words(topic.keywords) for topic in capture.topics}
     if question.text.startswith(("when", "what time")):
         # "When does the gate close" does not ask for the gate.
         matches = {topic: matches[topic] for topic in matches if topic.field_name in DATE_FIELDS}
@@ -40,7 +41,7 @@ def find_implied_topics(question: Question, capture: Capture) -> list[FieldTopic
     subject_words = question.find_keyword_words("|".join([SUBJECT_KEYWORDS, *split_words(title)]))
     matches = {
         topic: words
-        for topic in FIELD_TOPICS[capture.kind]
+        for topic in capture.topics
         if (words := question.find_keyword_words(topic.weak_keywords))
     }
     if set(question.content_words).difference(subject_words, *matches.values()):

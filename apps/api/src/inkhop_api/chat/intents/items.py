@@ -17,7 +17,7 @@ DETAIL_KEYWORDS = "mean|explain|describe|translate|english|made|come|contain|ing
 
 
 def answer_item_list(question: Question, capture: Capture) -> str | None:
-    if capture.kind not in ("menu", "receipt") or not question.has_only_keywords(LIST_KEYWORDS):
+    if not capture.has_intent("items") or not question.has_only_keywords(LIST_KEYWORDS):
         return None
     if question.has_keyword("how much|when|where"):
         return None

@@ -14,7 +14,7 @@ PHARMACIST_ADVICE = "I can only repeat what's printed. If in doubt, ask a pharma
 
 
 def answer_medicine_question(question: Question, capture: Capture) -> str | None:
-    if capture.kind != "medicine":
+    if not capture.has_intent("directions"):
         return None
     if not question.has_keyword(f"{DIRECTION_KEYWORDS}|{SAFETY_KEYWORDS}"):
         return None

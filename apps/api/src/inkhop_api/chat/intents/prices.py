@@ -25,7 +25,7 @@ PRICE_LIMIT_PATTERN = re.compile(r"\b(?:under|below|less than|cheaper than) (\d[
 def answer_price_comparison(question: Question, capture: Capture) -> str | None:
     limit_match = PRICE_LIMIT_PATTERN.search(question.text)
     comparison_keywords = f"{LOWEST_PRICE_KEYWORDS}|{HIGHEST_PRICE_KEYWORDS}"
-    if capture.kind not in ("menu", "receipt"):
+    if not capture.has_intent("items"):
         return None
     if not limit_match and not question.has_keyword(comparison_keywords):
         return None
@@ -59,7 +59,7 @@ def select_compared_dishes(question: Question, capture: Capture, keywords: str) 
         ]
         return alternatives if question.has_keyword("or|than") else find_dishes(words, dishes)
     foods = [dish for dish in dishes if not dish.is_drink]
-    return foods if foods and capture.kind == "menu" else dishes
+    return foods if foods and capture.has_intent("diets") else dishes
 
 
 def describe_extreme(dishes: Sequence[Dish], *, is_lowest: bool) -> str:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from inkhop_api.chat.capture import Capture
 from inkhop_api.chat.dishes import analyze_dishes, format_dishes
-from inkhop_api.chat.field_topics import DATE_FIELDS, FIELD_TOPICS, SUBJECT_KEYWORDS
+from inkhop_api.chat.field_topics import DATE_FIELDS, SUBJECT_KEYWORDS
 from inkhop_api.chat.formatting import format_bullet, format_list
 from inkhop_api.chat.intents.fields import format_field
 from inkhop_api.chat.question import Question, count_matching_words
@@ -24,10 +24,10 @@ def answer_summary_question(question: Question, capture: Capture) -> str | None:
         return None
     field_bullets = [
         format_bullet(f"{topic.label.capitalize()}: {value}")
-        for topic in FIELD_TOPICS[capture.kind]
+        for topic in capture.topics
         if (value := format_field(topic.field_name, capture))
     ]
-    is_free_text = capture.kind in ("document", "whiteboard", "sign", "other")
+    is_free_text = capture.has_intent("full_text")
     if capture.lines and (is_free_text or not field_bullets):
         return format_list("It says:", format_lines(analyze_lines(capture)))
     if bullets := [*field_bullets, *format_dishes(analyze_dishes(capture))]:
@@ -37,8 +37,8 @@ def answer_summary_question(question: Question, capture: Capture) -> str | None:
 
 def answer_dates_question(question: Question, capture: Capture) -> str | None:
     asks_for_list = "dates" in question.words
-    has_date_field = any(topic.field_name in DATE_FIELDS for topic in FIELD_TOPICS[capture.kind])
-    if capture.kind == "menu" or (has_date_field and not asks_for_list):
+    has_date_field = any(topic.field_name in DATE_FIELDS for topic in capture.topics)
+    if capture.has_intent("diets") or (has_date_field and not asks_for_list):
         return None
     if not (asks_for_list or question.has_only_keywords(DATE_KEYWORDS)):
         return None
@@ -62,10 +62,10 @@ def answer_definition_question(question: Question, capture: Capture) -> str | No
     if not question.has_keyword("what|mean|translate"):
         return None
     phrase = " ".join(question.get_other_words(SUMMARY_KEYWORDS))
-    [analyzed_phrase] = analyze_texts([phrase], is_menu=capture.kind == "menu")
+    [analyzed_phrase] = analyze_texts([phrase], is_menu=capture.has_intent("diets"))
     is_fully_known = not any(term.is_unknown_word for term in analyzed_phrase.terms)
     if (
-        capture.kind not in ("menu", "sign")
+        not capture.has_intent("definitions")
         or not is_fully_known
         or not analyzed_phrase.translation
     ):
@@ -75,7 +75,7 @@ def answer_definition_question(question: Question, capture: Capture) -> str | No
 
 
 def analyze_lines(capture: Capture) -> list[AnalyzedText]:
-    return analyze_texts(capture.lines, is_menu=capture.kind == "menu")
+    return analyze_texts(capture.lines, is_menu=capture.has_intent("diets"))
 
 
 def find_lines(words: Sequence[str], capture: Capture) -> list[AnalyzedText]:

@@ -1,39 +1,32 @@
 """Decoding of the barcodes that carry a whole capture's fields."""
 
-from collections.abc import Callable
 from dataclasses import dataclass
 
 import zxingcpp
 from PIL.Image import Image
 
-from inkhop_api.extraction.barcodes.boarding_pass import parse_bcbp
-from inkhop_api.extraction.barcodes.calendar_event import parse_vevent
-from inkhop_api.extraction.barcodes.contact import parse_mecard, parse_vcard
-from inkhop_api.extraction.engine import CaptureContext, FieldCandidates
+from inkhop_api.extraction.engine import CaptureContext
+from inkhop_api.extraction.field_values import FieldValues
 from inkhop_api.extraction.fields import CaptureKind
-
-# A payload parser returns None if the payload is not in its format.
-PayloadParser = Callable[[str, CaptureContext], FieldCandidates | None]
+from inkhop_api.extraction.kinds.registry import KINDS
 
 BARCODE_FORMATS = zxingcpp.barcode_formats_from_str("QRCode,PDF417,Aztec,DataMatrix")
-PAYLOAD_PARSERS: tuple[tuple[CaptureKind, PayloadParser], ...] = (
-    ("boardingPass", parse_bcbp),
-    ("businessCard", parse_vcard),
-    ("businessCard", parse_mecard),
-    ("poster", parse_vevent),
-)
 
 
 @dataclass(frozen=True)
 class BarcodeExtraction:
     kind: CaptureKind
-    candidates: FieldCandidates
+    field_values: FieldValues
+
+    def merge_printed_values(self, printed: FieldValues) -> FieldValues:
+        return KINDS[self.kind].merge_barcode(self.field_values, printed)
 
 
 def parse_payload(payload: str, context: CaptureContext) -> BarcodeExtraction | None:
-    for kind, parse in PAYLOAD_PARSERS:
-        if candidates := parse(payload, context):
-            return BarcodeExtraction(kind, candidates)
+    for kind in KINDS.values():
+        for parse_barcode in kind.barcode_parsers:
+            if field_values := parse_barcode(payload, context):
+                return BarcodeExtraction(kind.name, field_values)
     return None
 
 

@@ -5,8 +5,7 @@ from datetime import date, datetime, time
 
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.dates.vocabulary import KEYWORDS
-from inkhop_api.extraction.engine import Candidate, FieldCandidates
-from inkhop_api.extraction.line import merge_regions
+from inkhop_api.extraction.field_values import FieldValue, FieldValues
 
 # Without other evidence, "at 8" is in the evening and "at 9" is in the morning.
 EARLIEST_MORNING_HOUR = 9
@@ -19,7 +18,7 @@ def add_days(day: date, day_count: int) -> date:
     return date.fromordinal(min(max(day.toordinal() + day_count, 1), date.max.toordinal()))
 
 
-def infer_period(times: Candidate[TimeSpan], folded_text: str) -> Candidate[TimeSpan]:
+def infer_period(times: FieldValue[TimeSpan], folded_text: str) -> FieldValue[TimeSpan]:
     """Decide between 7:30 and 19:30 by words such as "breakfast" and "tonight" in `folded_text`."""
     span, hour = times.value, times.value.start_time.hour
     if not span.is_period_ambiguous or hour == 12:
@@ -45,20 +44,19 @@ def add_twelve_hours(value: time) -> time:
 
 
 def build_schedule(
-    day: Candidate[date] | None, times: Candidate[TimeSpan] | None, last_day: date | None = None
-) -> FieldCandidates:
+    day: FieldValue[date] | None, times: FieldValue[TimeSpan] | None, last_day: date | None = None
+) -> FieldValues:
     """Without `times`, the event lasts all day and its end is the start of `last_day`."""
     if not day:
         return {}
     if not times:
-        start = Candidate(datetime.combine(day.value, time.min), day.region, day.is_uncertain)
+        start = FieldValue(datetime.combine(day.value, time.min), day.lines, day.is_uncertain)
         end = replace(start, value=datetime.combine(last_day, time.min)) if last_day else None
-        return {"start": start, "end": end, "all_day": Candidate(True)}
-    regions = [region for region in (day.region, times.region) if region]
-    region = merge_regions(regions) if regions else None
+        return {"start": start, "end": end, "all_day": FieldValue(True)}
+    lines = [*day.lines, *times.lines]
     is_uncertain = day.is_uncertain or times.is_uncertain
     start_time, end_time = times.value.start_time, times.value.end_time
-    start = Candidate(datetime.combine(day.value, start_time), region, is_uncertain)
+    start = FieldValue(datetime.combine(day.value, start_time), lines, is_uncertain)
     if end_time is None:
         return {"start": start}
     end_day = last_day or add_days(day.value, 1 if end_time <= start_time else 0)

@@ -7,12 +7,9 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable
 from functools import cache
-from itertools import chain
 
 from inkhop_api.extraction.keywords.files import (
-    KEYWORDS_DIRECTORY,
     load_phrases_by_language,
-    read_lists,
 )
 from inkhop_api.text_folding import fold_text
 
@@ -55,13 +52,3 @@ def load_keywords(topic: str) -> dict[str, KeywordList]:
         for name, phrases in lists.items():
             phrases_by_name[name] += phrases
     return {name: KeywordList(phrases) for name, phrases in phrases_by_name.items()}
-
-
-def load_vocabularies() -> dict[str, set[str]]:
-    """Return the folded words of each language's phrases, and the phrases without spaces."""
-    vocabularies: dict[str, set[str]] = defaultdict(set)
-    for path in KEYWORDS_DIRECTORY.glob("*/*.toml"):
-        for phrase in chain.from_iterable(read_lists(path).values()):
-            words = fold_text(phrase).split()
-            vocabularies[path.parent.name].update(words, ["".join(words)])
-    return dict(vocabularies)

@@ -17,3 +17,13 @@ def load_phrases_by_language(topic: str) -> dict[str, dict[str, list[str]]]:
     """Return the lists of `<language>/<topic>.toml` by language and list name."""
     paths = sorted(KEYWORDS_DIRECTORY.glob(f"*/{topic}.toml"))
     return {path.parent.name: read_lists(path) for path in paths}
+
+
+@cache
+def load_keyword_lists() -> dict[str, dict[str, list[str]]]:
+    """Return the phrases by "<topic>.<list name>" and language."""
+    keyword_lists: dict[str, dict[str, list[str]]] = {}
+    for path in sorted(KEYWORDS_DIRECTORY.glob("*/*.toml")):
+        for list_name, phrases in read_lists(path).items():
+            keyword_lists.setdefault(f"{path.stem}.{list_name}", {})[path.parent.name] = phrases
+    return keyword_lists

@@ -1,14 +1,15 @@
 """Recognized lines, arranged into rows in reading order, with geometric look-ups."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from statistics import median, median_low
 
-from inkhop_api.extraction.candidates import has_low_confidence
+from inkhop_api.extraction.field_values import has_low_confidence
 from inkhop_api.extraction.layout.rows import Row, group_rows
 from inkhop_api.extraction.line import Line
-from inkhop_api.language_detection import detect_language
+from inkhop_api.extraction.vocabulary import Vocabulary, load_vocabulary
+from inkhop_api.language_detection import detect_languages
 
 MAX_NEIGHBOR_ROW_COUNT = 4
 MAX_NEIGHBOR_GAP_IN_LINE_HEIGHTS = 2.5
@@ -19,6 +20,9 @@ class Layout:
     """Has at least one row."""
 
     rows: list[Row]
+    # The main language and the keywords of the whole photo, also if `rows` are only a part of it.
+    language: str | None
+    vocabulary: Vocabulary
 
     @cached_property
     def lines(self) -> list[Line]:
@@ -31,11 +35,6 @@ class Layout:
     @cached_property
     def folded_text(self) -> str:
         return "\n".join(row.folded_text for row in self.rows)
-
-    @cached_property
-    def language(self) -> str | None:
-        """None if every line is poorly read, as in a script that the recognizer lacks."""
-        return None if all(map(has_low_confidence, self.lines)) else detect_language(self.text)
 
     @cached_property
     def median_line_height(self) -> float:
@@ -93,6 +92,10 @@ def find_vertical_neighbor(line: Line, rows: Iterable[Row]) -> Line | None:
     return None
 
 
-def build_layout(lines: Iterable[Line]) -> Layout:
+def build_layout(lines: Sequence[Line]) -> Layout:
     """Return the layout of `lines`, which may be in any order and must not be empty."""
-    return Layout(group_rows(lines))
+    rows = group_rows(lines)
+    languages = detect_languages("\n".join(row.text for row in rows))
+    # Every line is poorly read in a script that the recognizer lacks.
+    main_language = None if all(map(has_low_confidence, lines)) else languages.main
+    return Layout(rows, main_language, load_vocabulary(languages.possible))

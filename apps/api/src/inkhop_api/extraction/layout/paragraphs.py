@@ -1,6 +1,7 @@
 """Reassembly of the headings and paragraphs that OCR splits into words and lines."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from functools import cached_property
 from statistics import fmean
 
@@ -60,7 +61,7 @@ def merge_adjacent_lines(layout: Layout) -> Layout:
             else:
                 phrases.append([line])
         rows.append(Row([join_lines(words) if words[1:] else words[0] for words in phrases]))
-    return Layout(rows)
+    return replace(layout, rows=rows)
 
 
 def group_paragraphs(layout: Layout, lines: Sequence[Line]) -> list[Paragraph]:

@@ -1,6 +1,7 @@
 """The status bar of a phone screenshot, whose clock is not the time of an event."""
 
 import re
+from dataclasses import replace
 
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
@@ -23,4 +24,4 @@ def is_status_bar(row: Row) -> bool:
 
 def remove_status_bar(layout: Layout) -> Layout:
     first_row, *other_rows = layout.rows
-    return Layout(other_rows) if other_rows and is_status_bar(first_row) else layout
+    return replace(layout, rows=other_rows) if other_rows and is_status_bar(first_row) else layout

@@ -2,8 +2,7 @@
 
 from collections.abc import Sequence
 
-from inkhop_api.extraction.candidates import create_candidate, has_low_confidence
-from inkhop_api.extraction.engine import Candidate
+from inkhop_api.extraction.field_values import FieldValue, create_field_value, has_low_confidence
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import Paragraph, are_stacked
 from inkhop_api.extraction.line import Line
@@ -66,5 +65,5 @@ def score_prominence(line: Line, layout: Layout) -> float:
     return line.text_size * length_factor * legibility_factor * case_factor / position_divisor
 
 
-def create_title(paragraph: Paragraph) -> Candidate[str]:
-    return create_candidate(restore_case(paragraph.text), paragraph.lines)
+def create_title(paragraph: Paragraph) -> FieldValue[str]:
+    return create_field_value(restore_case(paragraph.text), paragraph.lines)

@@ -4,7 +4,8 @@ from collections import Counter
 
 from babel.numbers import get_territory_currencies
 
-from inkhop_api.extraction.engine import Candidate, CaptureContext
+from inkhop_api.extraction.engine import CaptureContext
+from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.values.country import detect_country, get_likely_country
 from inkhop_api.extraction.values.currency_marks import CURRENCIES_BY_MARK, CURRENCY_MARK_PATTERN
@@ -15,7 +16,7 @@ from inkhop_api.extraction.values.money import find_amounts
 INTERNATIONAL_LANGUAGE = "en"
 
 
-def extract_currency(layout: Layout, context: CaptureContext) -> Candidate[str] | None:
+def extract_currency(layout: Layout, context: CaptureContext) -> FieldValue[str] | None:
     """Return the printed currency, or else an uncertain one inferred from the text or the phone."""
     local_currencies = list_currencies(detect_country(layout.folded_text))
     likely_currencies = local_currencies + list_likely_currencies(layout.language, context)
@@ -24,8 +25,8 @@ def extract_currency(layout: Layout, context: CaptureContext) -> Candidate[str] 
         currency = (supported or marked_currencies)[0]
         is_contradicted = bool(local_currencies) and currency not in local_currencies
         is_ambiguous = len(marked_currencies) > 1 and not supported
-        return Candidate(currency, is_uncertain=is_contradicted or is_ambiguous)
-    return Candidate(likely_currencies[0], is_uncertain=True) if likely_currencies else None
+        return FieldValue(currency, is_uncertain=is_contradicted or is_ambiguous)
+    return FieldValue(likely_currencies[0], is_uncertain=True) if likely_currencies else None
 
 
 def find_marked_currencies(layout: Layout, likely_currencies: list[str]) -> list[str]:

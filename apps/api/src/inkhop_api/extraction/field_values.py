@@ -1,0 +1,54 @@
+"""Field values before normalization, with the lines that they were read from."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+
+from inkhop_api.extraction.line import Line
+
+MIN_RELIABLE_CONFIDENCE = 0.85
+MAX_POORLY_READ_SHARE = 0.25
+
+ValueT = TypeVar("ValueT")
+ValueT_co = TypeVar("ValueT_co", covariant=True)
+
+
+@dataclass(frozen=True)
+class FieldValue(Generic[ValueT_co]):
+    value: ValueT_co
+    lines: Sequence[Line] = ()
+    is_uncertain: bool = False
+    # Other readings, most plausible first. A field whose value is None may have some too.
+    alternatives: Sequence[ValueT_co] = ()
+
+
+# Keyed by the snake_case field names of the kind's model. A list field has a value per entry.
+FieldValues = Mapping[str, FieldValue[object] | Sequence[FieldValue[object]] | None]
+
+
+def create_field_value(
+    value: ValueT, lines: Sequence[Line], *, is_uncertain: bool = False
+) -> FieldValue[ValueT]:
+    """Return `value`, which is also uncertain if one of `lines` is poorly read."""
+    return FieldValue(value, lines, is_uncertain or any(map(has_low_confidence, lines)))
+
+
+def create_text_value(text: str, lines: Sequence[Line]) -> FieldValue[str]:
+    """Return a text of many lines, which one poorly read line does not make uncertain."""
+    return FieldValue(text, lines, is_poorly_read(lines))
+
+
+def get_value(field_values: FieldValues, name: str) -> object:
+    """Return the value of the field `name`, the entries of a list field, or None."""
+    field_value = field_values.get(name)
+    return field_value.value if isinstance(field_value, FieldValue) else field_value
+
+
+def has_low_confidence(line: Line) -> bool:
+    return line.confidence is not None and line.confidence < MIN_RELIABLE_CONFIDENCE
+
+
+def is_poorly_read(lines: Sequence[Line]) -> bool:
+    """Return whether a large share of the characters of `lines` have a low confidence."""
+    poorly_read_length = sum(len(line.text) for line in lines if has_low_confidence(line))
+    return poorly_read_length > MAX_POORLY_READ_SHARE * sum(len(line.text) for line in lines)

@@ -1,0 +1,63 @@
+"""What the server knows about one capture kind."""
+
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass
+from typing import Literal
+
+from inkhop_api.extraction.barcodes.merging import prefer_encoded_values
+from inkhop_api.extraction.engine import CaptureContext
+from inkhop_api.extraction.field_values import FieldValues
+from inkhop_api.extraction.fields import CaptureKind
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.ranking import Evidence, Weights
+from inkhop_api.extraction.schemas import ActionType
+from inkhop_api.schemas import ApiModel
+
+# The questions that chat answers for only some kinds.
+ChatIntent = Literal[
+    "arithmetic", "definitions", "diets", "directions", "full_text", "items", "password"
+]
+# Returns None if the payload is not in its format.
+BarcodeParser = Callable[[str, CaptureContext], FieldValues | None]
+
+
+@dataclass(frozen=True)
+class FieldTopic:
+    """A field that a chat question can ask about, and the keywords that ask for it."""
+
+    field_name: str
+    label: str
+    keywords: str
+    # These select the field only in a question without other content words: "where is it", but
+    # not "where is the cloakroom".
+    weak_keywords: str = ""
+    template: str = "The {label} is {value}"
+
+
+@dataclass(frozen=True, kw_only=True)
+class KindDefinition:
+    name: CaptureKind
+    # The subjects that belong to the kind, as a model server is told.
+    description: str
+    field_model: type[ApiModel]
+
+    # The table may also weigh the evidence of the page and of other kinds, and any keyword list.
+    evidence_weights: Weights
+    collect_evidence: Callable[[Layout], Evidence] = lambda _: {}
+
+    parse_layout: Callable[[Layout, CaptureContext], FieldValues]
+    barcode_parsers: tuple[BarcodeParser, ...] = ()
+    merge_barcode: Callable[[FieldValues, FieldValues], FieldValues] = prefer_encoded_values
+    # A barcode with little text beside it is first classified as such a kind.
+    may_caption_barcode: bool = False
+
+    # The phone's text lines replace the server's OCR only if they fill one of `main_fields`, leave
+    # none of `cross_checked_fields` uncertain, and fill none of `verbatim_fields`, which a phone's
+    # language correction may have altered.
+    main_fields: tuple[str, ...]
+    cross_checked_fields: tuple[str, ...] = ()
+    verbatim_fields: tuple[str, ...] = ()
+
+    action_confidences: Mapping[ActionType, float]
+    chat_topics: tuple[FieldTopic, ...]
+    chat_intents: tuple[ChatIntent, ...] = ()

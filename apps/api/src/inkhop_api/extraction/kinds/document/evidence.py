@@ -1,0 +1,37 @@
+"""The evidence that a photo shows a document or a whiteboard."""
+
+from statistics import median
+
+from inkhop_api.extraction.kinds.document.parser import is_prose
+from inkhop_api.extraction.layout.markdown import find_indented_lines, split_marker
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.ranking import Evidence
+
+DOCUMENT_WEIGHTS = {
+    "prior": 0.5,
+    "prose_share": 5.0,
+    "list_item_share": 2.5,
+    "is_long": 1.0,
+    "document.printed_matter": 1.5,
+    "document.board_notes": 3.0,
+    "is_poorly_read": 1.0,
+}
+WHITEBOARD_WEIGHTS = DOCUMENT_WEIGHTS | {
+    "prior": -2.0,
+    "has_large_writing": 2.6,
+    "document.printed_matter": 0.0,
+}
+
+MIN_LARGE_WRITING_HEIGHT_FRACTION = 0.03
+
+
+def collect_evidence(layout: Layout) -> Evidence:
+    lines = [line for line in layout.lines if line.is_mostly_letters and " " in line.text]
+    list_items = find_indented_lines(lines) | {line for line in lines if split_marker(line.text)[0]}
+    height_fraction = median(min(line.region.height, line.region.width) for line in layout.lines)
+    prose_length = sum(len(line.text) for line in layout.lines if is_prose(line))
+    return {
+        "prose_share": prose_length / len(layout.text),
+        "list_item_share": len(list_items) / len(layout.lines),
+        "has_large_writing": height_fraction >= MIN_LARGE_WRITING_HEIGHT_FRACTION,
+    }

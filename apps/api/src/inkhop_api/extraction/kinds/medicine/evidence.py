@@ -1,0 +1,20 @@
+"""The evidence that a photo shows a medicine."""
+
+from inkhop_api.extraction.kinds.medicine.parser import STRENGTH_PATTERN, SUBSTANCE_PATTERN
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.ranking import Evidence
+
+EVIDENCE_WEIGHTS = {
+    "prior": -1.0,
+    "has_strength": 3.5,
+    "has_substance": 2.5,
+    "medicine.forms": 2.5,
+    "medicine.medical_words": 1.5,
+}
+
+
+def collect_evidence(layout: Layout) -> Evidence:
+    return {
+        "has_strength": bool(STRENGTH_PATTERN.search(layout.folded_text)),
+        "has_substance": bool(SUBSTANCE_PATTERN.search(layout.folded_text)),
+    }

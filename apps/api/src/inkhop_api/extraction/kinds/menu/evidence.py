@@ -1,0 +1,18 @@
+"""The evidence that a photo shows a menu."""
+
+from inkhop_api.extraction.kinds.menu.food_terms import count_food_words
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.ranking import Evidence, scale_count
+
+EVIDENCE_WEIGHTS = {
+    "prior": -3.0,
+    "food_terms": 2.0,
+    "priced_rows": 1.5,
+    "menu.sections": 1.5,
+    "menu.titles": 1.5,
+    "menu.recipe_words": -1.5,
+}
+
+
+def collect_evidence(layout: Layout) -> Evidence:
+    return {"food_terms": scale_count(count_food_words(layout.folded_text))}

@@ -1,0 +1,9 @@
+"""The evidence that a photo shows a sign."""
+
+EVIDENCE_WEIGHTS = {
+    "prior": -3.0,
+    "is_short": 3.0,
+    "has_few_letters": 2.0,
+    "is_upper_case": 1.5,
+    "sign.notices": 2.0,
+}

@@ -1,0 +1,64 @@
+"""Signs, whose few words are spread over several lines."""
+
+from inkhop_api.extraction.engine import CaptureContext
+from inkhop_api.extraction.field_values import FieldValues, create_text_value
+from inkhop_api.extraction.layout.markdown import SENTENCE_ENDINGS
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import (
+    Paragraph,
+    have_similar_size,
+    merge_adjacent_lines,
+)
+from inkhop_api.extraction.layout.titles import (
+    MAX_TITLE_LENGTH,
+    can_be_title,
+    create_title,
+    score_prominence,
+)
+from inkhop_api.extraction.line import Line
+
+
+def parse_sign(sign_layout: Layout, context: CaptureContext) -> FieldValues:
+    """A phrase stays whole, since "NO" and "PARKING" apart would translate to the opposite."""
+    layout = merge_adjacent_lines(sign_layout)
+    phrases = group_phrases(layout)
+    title = max(
+        (
+            phrase
+            for phrase in phrases
+            if can_be_title(phrase.lines[0]) and len(phrase.text) <= MAX_TITLE_LENGTH
+        ),
+        key=lambda phrase: max(score_prominence(line, layout) for line in phrase.lines),
+        default=None,
+    )
+    body_phrases = [phrase for phrase in phrases if phrase is not title]
+    body_lines = [line for phrase in body_phrases for line in phrase.lines]
+    return {
+        "title": create_title(title) if title else None,
+        "body": create_text_value("\n".join(phrase.text for phrase in body_phrases), body_lines),
+    }
+
+
+def group_phrases(layout: Layout) -> list[Paragraph]:
+    phrases: list[list[Line]] = []
+    phrases_by_last_line: dict[Line, list[Line]] = {}
+    for line in layout.lines:
+        upper = layout.find_line_above(line)
+        if upper and upper in phrases_by_last_line and continues_phrase(upper, line):
+            phrase = phrases_by_last_line.pop(upper)
+        else:
+            phrases.append(phrase := [])
+        phrase.append(line)
+        phrases_by_last_line[line] = phrase
+    return [Paragraph(tuple(phrase)) for phrase in phrases]
+
+
+def continues_phrase(upper: Line, lower: Line) -> bool:
+    if upper.text.endswith(SENTENCE_ENDINGS):
+        return False
+    if lower.text[0].islower():
+        return True
+    is_single_word = " " not in upper.text
+    if upper.text.isupper() and lower.text.isupper():
+        return is_single_word or have_similar_size(upper, lower)
+    return is_single_word and upper.text.istitle() and lower.text.istitle()

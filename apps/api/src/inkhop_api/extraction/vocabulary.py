@@ -1,0 +1,83 @@
+"""The keywords of a photo's languages.
+
+The file `keywords/<language>/<topic>.toml` maps list names to phrases, such as
+`total = ["total", "amount due"]`. Code refers to that list as "<topic>.<list name>".
+"""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable
+from functools import cache, lru_cache
+
+from inkhop_api.extraction.keywords.files import load_keyword_lists
+from inkhop_api.text_folding import fold_text
+
+MAX_CACHED_VOCABULARY_COUNT = 64
+
+# OCR loses spaces, and abbreviations are printed with or without a period.
+TOKEN_SEPARATOR = r"\.? ?"
+# Only these scripts have word boundaries. Korean attaches its particles, and others have no spaces.
+LETTER = "[a-zα-ωа-џґ]"
+TOKEN_BOUNDARY = f"(?:(?<!{LETTER})|(?!{LETTER}))"
+NO_MATCH = "(?!)"
+PLACEHOLDER_PATTERN = re.compile(r"<(\w+\.\w+)>")
+
+
+def build_phrase_pattern(folded_phrases: Iterable[str]) -> str:
+    """Return a group that matches the longest of `folded_phrases`, as whole words in folded text.
+
+    A digit may touch a phrase, the spaces inside it are optional, and "*" stands for any letters.
+    """
+    # Branching on the first character spares the regex engine a try at every phrase.
+    endings_by_initial = defaultdict(list)
+    for phrase in sorted(folded_phrases, key=lambda phrase: (-len(phrase), phrase)):
+        ending = TOKEN_SEPARATOR.join(map(re.escape, phrase[1:].split(" ")))
+        endings_by_initial[re.escape(phrase[0])].append(ending)
+    alternatives = "|".join(
+        f"{initial}(?:{'|'.join(endings)})" for initial, endings in endings_by_initial.items()
+    ).replace(r"\*", f"{LETTER}*")
+    return f"(?:{TOKEN_BOUNDARY}(?:{alternatives or NO_MATCH}){TOKEN_BOUNDARY})"
+
+
+class Vocabulary:
+    """Its patterns match text that `fold_text` returned. An unknown list name raises KeyError."""
+
+    def __init__(self, languages: frozenset[str]) -> None:
+        self.languages = languages
+        # Cached per instance, so that the patterns are freed with it.
+        self.get_phrases = cache(self._merge_phrases)
+        self.get_pattern = cache(self._compile_lists)
+        self.compile_template = cache(self._compile_template)
+
+    def has_keyword(self, folded_text: str, *list_names: str) -> bool:
+        return bool(self.get_pattern(*list_names).search(folded_text))
+
+    def count_keywords(self, folded_text: str, *list_names: str) -> int:
+        """Return the number of distinct phrases of the lists in `folded_text`."""
+        return len(set(self.get_pattern(*list_names).findall(folded_text)))
+
+    def _merge_phrases(self, *list_names: str) -> frozenset[str]:
+        return frozenset(
+            fold_text(phrase)
+            for list_name in list_names
+            for language, phrases in load_keyword_lists()[list_name].items()
+            if language in self.languages
+            for phrase in phrases
+        )
+
+    def _compile_lists(self, *list_names: str) -> re.Pattern[str]:
+        return re.compile(build_phrase_pattern(self.get_phrases(*list_names)))
+
+    def _compile_template(self, template: str) -> re.Pattern[str]:
+        """Compile a regex in which "<receipt.total>" stands for a phrase of that list."""
+        return re.compile(
+            PLACEHOLDER_PATTERN.sub(
+                lambda match: build_phrase_pattern(self.get_phrases(match[1])), template
+            )
+        )
+
+
+@lru_cache(MAX_CACHED_VOCABULARY_COUNT)
+def load_vocabulary(languages: frozenset[str]) -> Vocabulary:
+    """Return the keywords of `languages`, of English, and those that are common to all."""
+    return Vocabulary(languages | {"common", "en"})
