@@ -13,7 +13,7 @@ const MATCH_RANKING = ['validGrouped', 'validUngrouped', 'unverified', 'partial'
 export type CardNumberMatch = (typeof MATCH_RANKING)[number] | 'none';
 
 /** What recognizers return for digits, above all for embossed ones, whose 6 resembles b or L. */
-const DIGITS_BY_LOOKALIKE: Record<string, string> = {
+const DIGITS_BY_HOMOGLYPH: Record<string, string> = {
   o: '0',
   d: '0',
   u: '0',
@@ -30,7 +30,7 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   g: '9',
   q: '9',
 };
-const DIGIT = `[\\d${Object.keys(DIGITS_BY_LOOKALIKE).join('')}]`;
+const DIGIT = `[\\d${Object.keys(DIGITS_BY_HOMOGLYPH).join('')}]`;
 const GROUPS_4_4_4_4 = `${DIGIT}{4}(?:[ -]?${DIGIT}{4}){3}(?: ?\\d{3})?`;
 const GROUPS_4_6_5 = `3${DIGIT}{3} ?${DIGIT}{6} ?${DIGIT}{4,5}`;
 /** The lookarounds reject a part of a longer code. */
@@ -42,9 +42,6 @@ const NUMBER_FRAGMENT = new RegExp(`^${DIGIT}{4,}(?: ${DIGIT}{2,})*$`);
 /** The first digit that ISO 7812 assigns to payment networks. */
 const ISSUER_PREFIX = /^[2-6]/;
 const EAN_13 = /^\d{13}$/;
-const IBAN = /\b[a-z]{2}\d\d [a-z\d]{4}(?: \d{4}){2,}/;
-const LABELLED_OTHER_NUMBER =
-  /\b(?:imei|iccid|s\/?n|serial|ref|reference|tracking|order|key|tel|phone|fax) ?(?:no|number|id)?[ .:#]*\d[\d -]*/g;
 const YEAR_OR_ROUND_PRICE = /^(?:(?:19|20)\d\d|[1-9]\d{2,4}0)$/;
 
 const STANDARD_DIGIT_COUNT = 16;
@@ -59,10 +56,7 @@ const MAX_CANDIDATE_COUNT = 100;
 type Fragment = { text: string; lineIndex: number };
 
 export function matchCardNumber(normalizedLines: string[]): CardNumberMatch {
-  const lines = normalizedLines
-    .filter((line) => !IBAN.test(line))
-    .map((line) => line.replace(LABELLED_OTHER_NUMBER, ''));
-  const matches = [...matchWithinLines(lines), ...matchAcrossLines(lines)];
+  const matches = [...matchWithinLines(normalizedLines), ...matchAcrossLines(normalizedLines)];
   return MATCH_RANKING.find((match) => matches.includes(match)) ?? 'none';
 }
 
@@ -124,7 +118,7 @@ function isMostlyDigits(text: string): boolean {
 }
 
 function restoreDigits(text: string): string {
-  return text.replace(/\D/g, (character) => DIGITS_BY_LOOKALIKE[character] ?? '');
+  return text.replace(/\D/g, (character) => DIGITS_BY_HOMOGLYPH[character] ?? '');
 }
 
 function isValidCardNumber(digits: string): boolean {

@@ -76,6 +76,25 @@ describe('machine-readable zones', () => {
   });
 
   test.each([
+    ['read as K', 'PKUTOSAMPLE<<ADA<MARIA<<<<<<<<<<<<<<<<<<<<<<'],
+    ['read as a bracket', 'P(UTOSAMPLE<<ADA<MARIA<<<<<<<<<<<<<<<<<<<<<<'],
+    ['read as a space', 'P UTOSAMPLE<<ADA<MARIA<<<<<<<<<<<<<<<<<<<<<<'],
+    ['and its padding read as letters', 'PCUTOSAMPLE<KADAKLCCLLLCLLLLLLLLLLLLLLLLL'],
+  ])("a passport's name line with its first filler %s is certain", (_, text) => {
+    expect(detectText(text)).toBe('certain');
+  });
+
+  test.each(['D1UTO21BB123456360630SAMPLE<<7', 'DTUTO21BB123456360630SAMPLE<<7'])(
+    'the licence zone %s is certain',
+    (text) => {
+      expect(detectText(text)).toBe('certain');
+    },
+  );
+
+  test.each([
+    ['a licence zone with a misread digit', 'D1UTO21BB128456360630SAMPLE<<7'],
+    ['a cropped name line with a misread first filler', 'PKUTOSAMPLE<<ADA<MARIA'],
+    ['a name line with only its padding intact', 'PKUTOSAMPLEKKADA<<<<<<<<<<<<<<<<<<<<<<<<<<<<'],
     ['a name line', 'SAMPLE<<ADA<MARIA<<<<<<<<<<<<<'],
     ['a truncated data line', 'X1234567<3UTO9002155F310'],
     ['a line with wrong check digits', '9002151F3106301UTO<<<<<<<<<<<6'],
@@ -188,6 +207,7 @@ describe('other subjects', () => {
     ['a sign with card logos', 'VISA\nMastercard\nAmerican Express\nCredit and debit\nDrive thru'],
     ['a sign at passport control', 'PASSPORT CONTROL\nAll passports\nGates 101-120'],
     ['a sign with arrows', 'Gates A <<< Baggage claim\nTerminal 2 <<< Car rental'],
+    ['a sign with a double arrow', 'Platforms << Ticket office'],
     ['a menu that mentions cards', 'Soup 6.50\nSalad 8.00\nPasta 12.50\nVisa debit welcome'],
     ['a menu with a column of prices', 'Sushi\nTempura\nUnagi\nSoba\n4200\n1800\n3500\n1900'],
     ['a whiteboard with years', 'Roadmap\n2027 2028 2029 2030'],

@@ -1,13 +1,11 @@
 import type { TextLine } from '@/api/generated';
 import { isIdentityBarcode } from './identityBarcode';
-import { scoreIdentityDocument } from './identityDocument';
-import { scorePaymentCard } from './paymentCard';
-import { analyzeText } from './textAnalysis';
+import { detectIdentityDocument } from './identityDocument';
+import { detectPaymentCard } from './paymentCard';
+import { getMaxSensitivity, type Sensitivity } from './sensitivity';
+import { analyzeText, normalizeLine } from './textAnalysis';
 
-export type Sensitivity = 'clear' | 'unsure' | 'certain';
-
-const MIN_UNSURE_SCORE = 0.5;
-const MAX_UNSURE_SCORE = 0.85;
+export type { Sensitivity };
 
 /** Classifies a photo by whether it shows a payment card or an identity document. */
 export function detectSensitiveContent({
@@ -19,13 +17,6 @@ export function detectSensitiveContent({
 }): Sensitivity {
   if (barcodes.some(isIdentityBarcode)) return 'certain';
 
-  const analysis = analyzeText(lines);
-  const score = Math.max(scorePaymentCard(analysis), scoreIdentityDocument(analysis));
-  if (score > MAX_UNSURE_SCORE) return 'certain';
-  return score >= MIN_UNSURE_SCORE ? 'unsure' : 'clear';
-}
-
-export function getMaxSensitivity(sensitivities: Sensitivity[]): Sensitivity {
-  if (sensitivities.includes('certain')) return 'certain';
-  return sensitivities.includes('unsure') ? 'unsure' : 'clear';
+  const analysis = analyzeText(lines.map(normalizeLine));
+  return getMaxSensitivity([detectPaymentCard(analysis), detectIdentityDocument(analysis)]);
 }

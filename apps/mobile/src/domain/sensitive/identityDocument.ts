@@ -1,6 +1,14 @@
-import { sumEvidence } from './evidence';
+import { listCardRegions } from './cardRegions';
 import { matchMachineReadableZone } from './machineReadableZone';
-import { countGroups, type KeywordGroup, type TextAnalysis } from './textAnalysis';
+import { classifyEvidence, type Sensitivity } from './sensitivity';
+import {
+  analyzeText,
+  countGroups,
+  findKeywordGroups,
+  hasLabelLength,
+  type KeywordGroup,
+  type TextAnalysis,
+} from './textAnalysis';
 
 const WEIGHTS = {
   partialZone: 0.6,
@@ -18,8 +26,6 @@ const WEIGHTS = {
   contactDetails: -0.2,
   noValues: -0.3,
 };
-/** Personal details without a document's title may be a form or a membership card: ask at most. */
-const MAX_UNTITLED_SCORE = 0.8;
 
 /** Labels that few subjects other than identity documents have. */
 const IDENTITY_LABELS: KeywordGroup[] = [
@@ -71,16 +77,36 @@ const YEAR_IN_DATE =
 /** The least time between an adult's birth date and the issue or expiry date. */
 const MIN_LIFETIME_SPAN_YEARS = 16;
 const LONG_NUMBER = /\d{7}|\d{3} \d{3,5} \d/;
+const FIELD_CHARACTER = /[\d:]/;
 const NUMERIC_VALUE = /\d{3}|\d\d[./-]\d\d/;
 
-export function scoreIdentityDocument(analysis: TextAnalysis): number {
-  const { text, lines, labelGroups, hasContactDetails, hasOtherSubject } = analysis;
-  const zoneMatch = matchMachineReadableZone(lines);
-  if (zoneMatch === 'complete') return 1;
+export function detectIdentityDocument(analysis: TextAnalysis): Sensitivity {
+  const { text, lines, isBillOrBooking } = analysis;
+  if (matchMachineReadableZone(text) === 'complete') return 'certain';
+  const sensitivity = isBillOrBooking ? 'clear' : classifyDocumentText(analysis);
+  if (sensitivity !== 'clear') return sensitivity;
 
+  // A document beside another subject is judged by the text around its heading alone.
+  const hasDocumentRegion = listCardRegions(lines, isDocumentAnchor)
+    .map((region) => ({ ...analyzeText(region), hasOtherSubject: false, hasContactDetails: false }))
+    .some((region) => classifyDocumentText(region) === 'certain');
+  return hasDocumentRegion ? 'unsure' : 'clear';
+}
+
+/** A line of a machine-readable zone, or a heading, as opposed to a field such as "Passport no". */
+function isDocumentAnchor(text: string): boolean {
+  if (matchMachineReadableZone(text) !== 'none') return true;
+  if (FIELD_CHARACTER.test(text) || !text.split('/').every(hasLabelLength)) return false;
+  const groups = findKeywordGroups(text);
+  return countGroups(groups, ['documentTitle', 'titleWord']) > 0 && !groups.has('documentNumber');
+}
+
+function classifyDocumentText(analysis: TextAnalysis): Sensitivity {
+  const { text, labelGroups, hasContactDetails, hasOtherSubject } = analysis;
+  const zoneMatch = matchMachineReadableZone(text);
   const years = listYearsInDates(text);
   const hasTitle = labelGroups.has('documentTitle');
-  const score = sumEvidence(WEIGHTS, {
+  const sensitivity = classifyEvidence(WEIGHTS, {
     partialZone: zoneMatch === 'partial',
     documentTitle: hasTitle,
     partialTitle: !hasTitle && labelGroups.has('titleWord'),
@@ -96,7 +122,9 @@ export function scoreIdentityDocument(analysis: TextAnalysis): number {
     contactDetails: hasContactDetails,
     noValues: zoneMatch === 'none' && !NUMERIC_VALUE.test(text),
   });
-  return hasTitle || zoneMatch === 'partial' ? score : Math.min(score, MAX_UNTITLED_SCORE);
+  // Personal details without a document's title may be a form or a membership card.
+  const isUntitled = !hasTitle && zoneMatch === 'none';
+  return isUntitled && sensitivity === 'certain' ? 'unsure' : sensitivity;
 }
 
 function listYearsInDates(text: string): number[] {

@@ -23,14 +23,14 @@ const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]/;
 export function createKeywordMatcher<Group extends string>(
   keywordsByGroup: Record<Group, string[]>,
 ): (normalizedText: string) => Set<Group> {
-  const groupsByWord = new Map<string, Group[]>();
+  const groupsByToken = new Map<string, Group[]>();
   const entriesByNgram = new Map<string, IndexEntry<Group>[]>();
 
   for (const group of Object.keys(keywordsByGroup) as Group[]) {
     for (const keyword of keywordsByGroup[group]) {
-      const letters = splitWords(normalizeSearchText(keyword)).join('');
+      const letters = tokenizeText(normalizeSearchText(keyword)).join('');
       if (letters.length < MIN_SUBSTRING_LENGTH && !UNSPACED_SCRIPT.test(letters)) {
-        appendValue(groupsByWord, letters, group);
+        appendValue(groupsByToken, letters, group);
         continue;
       }
       // One edit leaves at least one of two disjoint n-grams intact.
@@ -41,32 +41,35 @@ export function createKeywordMatcher<Group extends string>(
   }
 
   return (normalizedText) => {
-    const words = splitWords(normalizedText);
+    const tokens = tokenizeText(normalizedText);
     return new Set([
-      ...matchWholeWords(words, groupsByWord),
-      ...matchSubstrings(words.join(''), entriesByNgram),
+      ...matchWholeTokens(tokens, groupsByToken),
+      ...matchSubstrings(tokens.join(''), entriesByNgram),
     ]);
   };
 }
 
 /** Also merges the characters that recognizers confuse within a word: o and 0; i, l and 1. */
-function splitWords(normalizedText: string): string[] {
+function tokenizeText(normalizedText: string): string[] {
   return normalizedText
     .replace(/([a-z])0(?=[a-z])/g, '$1o')
     .replace(/([a-z])1(?=[a-z])/g, '$1i')
     .replaceAll('l', 'i')
     .split(NON_LETTERS)
-    .filter((word) => word !== '');
+    .filter((token) => token !== '');
 }
 
 /** Also joins adjacent words, for "ID no" and "D.O.B." */
-function matchWholeWords<Group>(words: string[], groupsByWord: Map<string, Group[]>): Set<Group> {
+function matchWholeTokens<Group>(
+  tokens: string[],
+  groupsByToken: Map<string, Group[]>,
+): Set<Group> {
   const groups = new Set<Group>();
-  for (let start = 0; start < words.length; start += 1) {
+  for (let start = 0; start < tokens.length; start += 1) {
     let letters = '';
-    for (let end = start; end < words.length && letters.length < MIN_SUBSTRING_LENGTH; end += 1) {
-      letters += words[end];
-      groupsByWord.get(letters)?.forEach((group) => groups.add(group));
+    for (let end = start; end < tokens.length && letters.length < MIN_SUBSTRING_LENGTH; end += 1) {
+      letters += tokens[end];
+      groupsByToken.get(letters)?.forEach((group) => groups.add(group));
     }
   }
   return groups;

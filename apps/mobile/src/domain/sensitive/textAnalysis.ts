@@ -13,7 +13,7 @@ export type TextAnalysis = {
   /** In lower case, without accents, with single spaces. */
   text: string;
   /** The lines of `text`. */
-  lines: string[];
+  lines: TextLine[];
   /** The groups with a keyword anywhere in the text. */
   keywordGroups: Set<KeywordGroup>;
   /** The groups with a keyword in a heading or a field label, as opposed to a sentence. */
@@ -22,6 +22,8 @@ export type TextAnalysis = {
   hasContactDetails: boolean;
   /** True if the length or vocabulary suggests a page, a business card, a ticket or the like. */
   hasOtherSubject: boolean;
+  /** These print a customer's personal details, long numbers and ways to pay. */
+  isBillOrBooking: boolean;
 };
 
 const MAX_CARD_TEXT_LENGTH = 1500;
@@ -40,13 +42,22 @@ const CONTACT_PATTERNS = Object.values({
 });
 const OTHER_SUBJECT_GROUPS = Object.keys(otherSubjectKeywords) as KeywordGroup[];
 
-const findKeywordGroups = createKeywordMatcher(KEYWORDS);
+export const findKeywordGroups = createKeywordMatcher(KEYWORDS);
 
-export function analyzeText(textLines: TextLine[]): TextAnalysis {
-  const rawText = textLines.map((line) => line.text.trim()).join('\n');
-  const text = normalizeSearchText(rawText).replace(/[ \t]{2,}/g, ' ');
-  const lines = text.split('\n');
-  const shortLines = lines.filter((line) => line.length <= MAX_CARD_LINE_LENGTH);
+export function normalizeLine(line: TextLine): TextLine {
+  return {
+    ...line,
+    text: normalizeSearchText(line.text)
+      .trim()
+      .replace(/\s{2,}/g, ' '),
+  };
+}
+
+/** Each of `lines` must have passed through `normalizeLine`. */
+export function analyzeText(lines: TextLine[]): TextAnalysis {
+  const lineTexts = lines.map((line) => line.text);
+  const text = lineTexts.join('\n');
+  const shortLines = lineTexts.filter((line) => line.length <= MAX_CARD_LINE_LENGTH);
   const labels = shortLines.flatMap((line) => line.split(LABEL_SEPARATOR)).filter(hasLabelLength);
   const keywordGroups = findKeywordGroups(shortLines.join('\n'));
 
@@ -60,6 +71,7 @@ export function analyzeText(textLines: TextLine[]): TextAnalysis {
       text.length > MAX_CARD_TEXT_LENGTH ||
       EMAIL_ADDRESS.test(text) ||
       countGroups(keywordGroups, OTHER_SUBJECT_GROUPS) > 0,
+    isBillOrBooking: countGroups(keywordGroups, ['bill', 'booking']) > 0,
   };
 }
 
@@ -68,6 +80,6 @@ export function countGroups(foundGroups: Set<KeywordGroup>, groups: KeywordGroup
   return groups.filter((group) => foundGroups.has(group)).length;
 }
 
-function hasLabelLength(text: string): boolean {
+export function hasLabelLength(text: string): boolean {
   return text.length <= MAX_LABEL_LENGTH && text.trim().split(' ').length <= MAX_LABEL_WORD_COUNT;
 }

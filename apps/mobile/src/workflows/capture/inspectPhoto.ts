@@ -1,10 +1,7 @@
 /** Reads a photo on the phone, and decides whether it shows a payment card or an ID. */
 import type { TextLine } from '@/api/generated';
-import {
-  detectSensitiveContent,
-  getMaxSensitivity,
-  type Sensitivity,
-} from '@/domain/sensitive/detectSensitiveContent';
+import { detectSensitiveContent } from '@/domain/sensitive/detectSensitiveContent';
+import { getMaxSensitivity, type Sensitivity } from '@/domain/sensitive/sensitivity';
 import { selectReading } from '@/domain/textReading';
 import type { AppServices } from '@/services/appServices';
 import { type NormalizedPhoto, recognizeEditedCopy, recognizeUprightText } from './recognizeText';
