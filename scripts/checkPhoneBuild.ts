@@ -14,7 +14,7 @@ async function checkPhoneBuild(): Promise<void> {
     const appDirectory = generateNativeProjects(temporaryDirectory);
     checkIosProject(path.join(appDirectory, 'ios'));
     await checkAndroidProject(path.join(appDirectory, 'android'));
-    console.log('The iOS and Android projects declare the expected permissions.');
+    console.log('The iOS and Android projects have the expected permissions and settings.');
     checkBundles(path.join(temporaryDirectory, 'bundles'));
   } finally {
     rmSync(temporaryDirectory, { recursive: true });

@@ -63,6 +63,8 @@ export function createAppConfig({ name, applicationId, appDirectory }: AppVarian
     },
     plugins: [
       ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+      // iOS 27 stops an app at launch unless it has adopted the UIScene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-calendar', { calendarPermission, remindersPermission }],
       ['expo-camera', { cameraPermission, microphonePermission }],
       ['expo-contacts', { contactsPermission }],
@@ -81,6 +83,7 @@ export function createAppConfig({ name, applicationId, appDirectory }: AppVarian
       ],
       ['react-native-wifi-reborn', { fineLocationPermission: false }],
       [`${appDirectory}/plugins/withAndroidAccentColor.ts`, ACCENT_COLORS],
+      `${appDirectory}/plugins/withAndroidBackupRules.ts`,
       `${appDirectory}/plugins/withMlKitModels.ts`,
     ],
   };
@@ -102,8 +105,8 @@ export default function createReleaseConfig(): ExpoConfig {
     );
     process.exit(1);
   }
-  return withoutDevClient({
-    ...createAppConfig({ name: 'Inkhop', applicationId: 'app.inkhop.mobile', appDirectory: '.' }),
-    extra: { apiUrl },
-  });
+  const config = createAppConfig({ name: 'Inkhop', applicationId: 'app.inkhop.mobile', appDirectory: '.' });
+  // Uploads the build's source map, without which a report's frames are bytecode offsets.
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) config.plugins?.push('@sentry/react-native/expo');
+  return withoutDevClient({ ...config, extra: { apiUrl } });
 }

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 
+import { checkBackupRules } from './androidBackup';
 import { listAndroidLibraryDirectories } from './expoCli';
 
 const { readAndroidManifestAsync } = AndroidConfig.Manifest;
@@ -74,4 +75,9 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     'android:value',
     `${ML_KIT_MODELS_KEY} does not replace the libraries' conflicting values`,
   );
+  assert(
+    readFileSync(path.join(projectDirectory, 'app/build.gradle')).includes('sentry.gradle'),
+    'the Gradle project does not upload its source map',
+  );
+  await checkBackupRules(appManifest, path.join(projectDirectory, 'app/src/main/res'));
 }

@@ -10,7 +10,7 @@ const MAX_BUNDLE_MEGABYTES = 7.5;
 
 type ExportMetadata = { fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }> };
 /** Each source path starts at the repository root, with a slash. */
-type SourceMap = { sources: string[] };
+type SourceMap = { sources: string[]; debugId: string };
 
 function checkBundle(platform: string, bundlePath: string): void {
   assert.equal(path.extname(bundlePath), '.hbc', `the ${platform} bundle is not Hermes bytecode`);
@@ -22,7 +22,11 @@ function checkBundle(platform: string, bundlePath: string): void {
     `the ${platform} bundle exceeds the limit of ${MAX_BUNDLE_MEGABYTES} MB`,
   );
 
-  const { sources }: SourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const { sources, debugId }: SourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  assert(
+    readFileSync(bundlePath).includes(`sentry-dbid-${debugId}`),
+    `the ${platform} bundle lacks its source map's debug id, ${debugId}`,
+  );
   // If the format of the paths changed, the search for dev/ would pass without testing anything.
   assert(sources.includes('/apps/mobile/index.ts'), 'the source map lacks /apps/mobile/index.ts');
   const developmentSources = sources.filter((source) => source.startsWith('/dev/'));

@@ -12,6 +12,7 @@ const BUILD_ENVIRONMENT = {
   EXPO_NO_DOTENV: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  EXPO_PUBLIC_SENTRY_DSN: 'https://publickey@sentry.example.com/1',
 };
 
 type ExpoModules = { modules: { projects: { sourceDir: string }[] }[] };

@@ -36,6 +36,11 @@ export function checkIosProject(projectDirectory: string): void {
   }
   assert.equal(infoPlist.UIBackgroundModes, undefined, 'Info.plist declares UIBackgroundModes');
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false, 'AsyncStorage is not backed up');
+  assert(infoPlist.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');
+  assert(
+    readFileSync(path.join(projectDirectory, 'Inkhop.xcodeproj/project.pbxproj')).includes('sentry-xcode.sh'),
+    'the Xcode project does not upload its source map',
+  );
 
   const entitlements = readPlist(path.join(projectDirectory, 'Inkhop/Inkhop.entitlements'));
   assert.deepEqual(entitlements, EXPECTED_ENTITLEMENTS);

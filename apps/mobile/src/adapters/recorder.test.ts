@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
-import { setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { setAudioModeAsync, setIsAudioActiveAsync, useAudioRecorder } from 'expo-audio';
 
 import { useRecorder } from './recorder';
 
@@ -7,6 +7,7 @@ import { useRecorder } from './recorder';
 jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: { extension: '.m4a', numberOfChannels: 2, bitRate: 128_000 } },
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(async () => undefined),
   useAudioRecorder: jest.fn(),
 }));
 
@@ -43,6 +44,7 @@ test('starting enables the microphone and prepares a mono file', async () => {
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({
     allowsRecording: true,
     playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
   });
   expect(audioRecorder.prepareToRecordAsync).toHaveBeenCalledWith({
     extension: '.m4a',
@@ -70,7 +72,26 @@ test('stopping returns the audio session to playback', async () => {
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({
     allowsRecording: false,
     playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
   });
+});
+
+test("stopping lets another app's audio resume", async () => {
+  const { recorder } = renderRecorder();
+  await recorder.startRecording();
+  setIsAudioActiveAsync.mockClear();
+
+  await recorder.stopRecording();
+
+  expect(setIsAudioActiveAsync).toHaveBeenCalledWith(false);
+});
+
+test('a recording is returned although the audio session is busy', async () => {
+  const { recorder } = renderRecorder();
+  await recorder.startRecording();
+  setIsAudioActiveAsync.mockRejectedValueOnce(new Error('session is busy'));
+
+  expect(await recorder.stopRecording()).toEqual(AUDIO_FILE);
 });
 
 test('a short tap returns no file', async () => {

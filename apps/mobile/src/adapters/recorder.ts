@@ -4,6 +4,7 @@ import {
   type RecordingOptions,
   RecordingPresets,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   useAudioRecorder,
 } from 'expo-audio';
 import { useMemo } from 'react';
@@ -24,8 +25,13 @@ const MIN_DURATION_MS = 300;
 const SILENCE_DBFS = -60;
 
 function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
-  // iOS rejects `allowsRecording` without `playsInSilentMode`.
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  return setAudioModeAsync({
+    allowsRecording,
+    // iOS rejects `allowsRecording` without `playsInSilentMode`.
+    playsInSilentMode: true,
+    // Another app's audio would otherwise play into the microphone.
+    interruptionMode: allowsRecording ? 'doNotMix' : 'mixWithOthers',
+  });
 }
 
 async function startRecording(audioRecorder: AudioRecorder): Promise<void> {
@@ -42,6 +48,8 @@ async function stopRecording(audioRecorder: AudioRecorder): Promise<FileReferenc
   // Stopping resets the duration.
   const { canRecord, durationMillis } = audioRecorder.getStatus();
   if (canRecord) await audioRecorder.stop();
+  // Lets the interrupted app resume. iOS rejects this while speech plays; the recording is intact.
+  await setIsAudioActiveAsync(false).catch(() => undefined);
   await setRecordingAllowed(false);
 
   const { uri } = audioRecorder;

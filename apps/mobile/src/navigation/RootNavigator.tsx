@@ -22,6 +22,9 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** From iOS 26 a swipe anywhere goes back by default, so panning the photo would close it. */
+const PHOTO_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false } as const;
+
 function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -41,7 +44,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Result" component={ResultScreen} />
-        <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Photo" component={PhotoScreen} options={PHOTO_OPTIONS} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Note" component={NoteScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

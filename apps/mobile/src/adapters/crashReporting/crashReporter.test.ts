@@ -70,6 +70,20 @@ test.each([
   expect(bodies[0]).not.toMatch(/maya|example\.com/);
 });
 
+test("a report names its bundle's source map by the debug id", async () => {
+  const debugId = '7d1c2f0e-3b4a-4c5d-8e6f-9a0b1c2d3e4f';
+  // Metro puts this assignment at the start of a release bundle.
+  global._sentryDebugIds = { 'Error\n    at global (address at main.jsbundle:1:20)': debugId };
+  const reporter = await startReporter();
+  const stack = 'Error\n    at saveNote (address at main.jsbundle:1:4711)';
+
+  reporter.reportError(Object.assign(new Error(), { stack }));
+
+  const [{ debug_meta, exception }] = await getSentEvents();
+  const [{ filename }] = exception.values[0].stacktrace.frames;
+  expect(debug_meta.images).toEqual([{ type: 'sourcemap', code_file: filename, debug_id: debugId }]);
+});
+
 test('a report holds the stack trace, the app version, the OS version and the install id', async () => {
   const reporter = await startReporter();
 

@@ -22,10 +22,10 @@ function getFontStyle(fontSize: number): TextStyle {
 export function TranslationLabel({ label }: { label: Label }): ReactNode {
   const styles = useStyles();
   // A label's size follows the print, so it grows with the zoom instead of the system's text size.
+  // No `adjustsFontSizeToFit`: with a fixed `lineHeight`, iOS can shrink the text to 4 pt.
   const textProps = {
     align: label.isCentered ? 'center' : 'left',
     allowFontScaling: false,
-    adjustsFontSizeToFit: true,
   } as const;
   return (
     <View accessible style={[styles.label, getPositionStyle(label)]}>
