@@ -15,7 +15,10 @@ import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
 import { ResultScreen } from '@/screens/result/ResultScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
+import { useRuntime } from '@/state/RuntimeContext';
 import { useColors } from '@/theme/useColors';
+import { listFormDrafts } from '@/workflows/formDrafts';
+import { getInitialState } from './initialState';
 import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -39,8 +42,9 @@ function TabNavigator(): ReactNode {
 export function RootNavigator(): ReactNode {
   const { background } = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+  const initialState = getInitialState(listFormDrafts(useRuntime()));
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Result" component={ResultScreen} />

@@ -13,6 +13,7 @@ export async function clearAllData(context: WorkflowContext): Promise<void> {
   });
   activeUpload.getState()?.controller.abort();
   await reconcileAllFiles(context);
+  await context.formDrafts.saveState({ drafts: [] });
 
   const { installId, crashReports } = settings.getState();
   await settings.saveState({ ...createDefaultSettings(installId, services.locale), crashReports });

@@ -3,6 +3,7 @@ import { updateCapture } from '@/storage/captures';
 import type { Database } from '@/storage/database';
 import { deleteExpenseRow } from '@/storage/expenses';
 import { deleteNoteRow } from '@/storage/notes';
+import { deleteFormDraft } from './formDrafts';
 import type { WorkflowContext } from './workflowContext';
 
 /** Makes the capture that produced `deletedEntry` offer the action again instead of "done". */
@@ -18,10 +19,14 @@ async function resetCompletedAction(
   });
 }
 
-export async function deleteExpense({ database }: WorkflowContext, id: string): Promise<void> {
+export async function deleteExpense(context: WorkflowContext, id: string): Promise<void> {
+  const { database } = context;
+  await deleteFormDraft(context, id);
   await resetCompletedAction(database, 'logExpense', await deleteExpenseRow(database, id));
 }
 
-export async function deleteNote({ database }: WorkflowContext, id: string): Promise<void> {
+export async function deleteNote(context: WorkflowContext, id: string): Promise<void> {
+  const { database } = context;
+  await deleteFormDraft(context, id);
   await resetCompletedAction(database, 'saveNote', await deleteNoteRow(database, id));
 }

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, createApiClient } from '@/api/apiClient';
 import { type Entitlement, entitlementSchema, NO_ENTITLEMENT } from '@/domain/entitlement';
+import { type FormDrafts, formDraftsSchema } from '@/domain/formDraft';
 import { createEmptyQuota, type Quota, quotaSchema } from '@/domain/quota';
 import { createDefaultSettings, type Settings, settingsSchema } from '@/domain/settings';
 import type { AppServices } from '@/services/appServices';
@@ -19,6 +20,7 @@ export type WorkflowContext = {
   api: ApiClient;
   database: Database;
   settings: PersistedStore<Settings>;
+  formDrafts: PersistedStore<FormDrafts>;
   quota: PersistedStore<Quota>;
   entitlement: PersistedStore<Entitlement>;
   activeUpload: StoreApi<ActiveUpload | null>;
@@ -53,7 +55,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
 
   // Before the other stores, which must stay untouched if a later release wrote the data.
   const database = await openDatabase(await services.openSqlConnection());
-  const [quota, entitlement] = await Promise.all([
+  const [quota, entitlement, formDrafts] = await Promise.all([
     openPersistedStore(keyValueStore, {
       key: 'quota',
       schema: quotaSchema,
@@ -64,6 +66,11 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
       schema: entitlementSchema,
       defaults: NO_ENTITLEMENT,
     }),
+    openPersistedStore(keyValueStore, {
+      key: 'formDrafts',
+      schema: formDraftsSchema,
+      defaults: { drafts: [] },
+    }),
   ]);
   return {
     services,
@@ -71,6 +78,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
     api: createApiClient(services.httpClient, settings.getState().installId),
     database,
     settings,
+    formDrafts,
     quota,
     entitlement,
     activeUpload: createStore<ActiveUpload | null>(() => null),

@@ -11,8 +11,10 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
+type DiscardChangesGuardProps = { isEnabled: boolean; onDiscard: () => void };
+
 /** Asks before the screen closes: by a button, Android's back button or the iOS swipe. */
-export function DiscardChangesGuard({ isEnabled }: { isEnabled: boolean }): ReactNode {
+export function DiscardChangesGuard({ isEnabled, onDiscard }: DiscardChangesGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
@@ -34,7 +36,7 @@ export function DiscardChangesGuard({ isEnabled }: { isEnabled: boolean }): Reac
       confirmLabel={t('common.discardChanges.confirm')}
       cancelLabel={t('common.discardChanges.cancel')}
       isDestructive
-      onConfirm={() => navigation.dispatch({ ...blockedAction, source: route.key })}
+      onConfirm={() => {onDiscard(); navigation.dispatch({ ...blockedAction, source: route.key });}}
       onClose={() => setBlockedAction(null)}
     />
   );

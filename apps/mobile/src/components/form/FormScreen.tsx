@@ -9,18 +9,22 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { spacing } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Notice } from '../Notice';
 import { Pill } from '../Pill';
 import { Screen } from '../Screen';
 import { StackHeader } from '../ScreenHeader';
 import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
 import { useBottomInset } from '../useBottomInset';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
+import { type DraftTarget, useFormDraft } from './useFormDraft';
 
 /** Room between the caret and the keyboard for the Save button. */
 const CARET_CLEARANCE = 100;
 
 export type FormScreenProps<Values extends FieldValues> = {
   title: string;
+  /** Identifies the draft that holds the input until it is saved or discarded. */
+  draftTarget: DraftTarget;
   /** Each field follows its value here until the user changes that field. */
   values: Values;
   resolver?: Resolver<Values>;
@@ -34,6 +38,7 @@ export type FormScreenProps<Values extends FieldValues> = {
 /** A scrolling form with Cancel at the top, and Save at the bottom or above the keyboard. */
 export function FormScreen<Values extends FieldValues>({
   title,
+  draftTarget,
   values,
   resolver,
   saveValues,
@@ -45,10 +50,12 @@ export function FormScreen<Values extends FieldValues>({
   const bottomInset = useBottomInset();
   const form = useForm<Values>({ values, resolver, resetOptions: { keepDirtyValues: true } });
   const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
+  const { isRestored, deleteDraft } = useFormDraft(form, draftTarget, values);
   const saveMutation = useMutation({
     // The keyboard would cover the toast of a failed save.
     onMutate: () => Keyboard.dismiss(),
     mutationFn: saveValues,
+    onSuccess: deleteDraft,
     onError: useSaveErrorHandler(),
   });
   const submitForm = form.handleSubmit((validValues) => saveMutation.mutate(validValues));
@@ -86,9 +93,10 @@ export function FormScreen<Values extends FieldValues>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        {isRestored && <Notice icon="editPencil" title={t('common.restoredDraft.title')} message={t('common.restoredDraft.message')} />}
         <FormProvider {...form}>{children}</FormProvider>
       </KeyboardAwareScrollView>
-      <DiscardChangesGuard isEnabled={hasChanges && !saveMutation.isSuccess} />
+      <DiscardChangesGuard isEnabled={hasChanges && !saveMutation.isSuccess} onDiscard={deleteDraft} />
     </Screen>
   );
 }

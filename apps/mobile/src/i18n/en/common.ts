@@ -24,6 +24,7 @@ export const common = {
     confirm: 'Discard changes',
     cancel: 'Keep editing',
   },
+  restoredDraft: { title: 'Picked up where you left off', message: 'Save to keep these changes.' },
   launchError: {
     title: "Couldn't open your captures",
     message: 'Nothing was deleted. Check that this phone has free storage, then try again.',

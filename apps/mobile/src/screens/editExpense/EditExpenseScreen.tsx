@@ -13,18 +13,20 @@ import { useExpense } from '@/state/useExpenses';
 import { useSettings } from '@/state/useSettings';
 import { saveExpense, updateExpense } from '@/storage/expenses';
 import { getLoggedMessage } from '@/workflows/actions/logExpense';
+import { listFormDrafts } from '@/workflows/formDrafts';
 import { DeleteExpenseButton } from './DeleteExpenseButton';
 import { ExpenseForm } from './ExpenseForm';
 import { SourceCaptureRow } from './SourceCaptureRow';
 
 function NewExpenseForm(): ReactNode {
   const { t } = useTranslation();
-  const { database, services } = useRuntime();
+  const runtime = useRuntime();
+  const { database, services } = runtime;
   const navigation = useStackNavigation();
   const date = useClock(toLocalDate);
   const currency = useSettings().homeCurrency;
-  // One id for the life of the form, so that a double tap on Save writes one expense.
-  const [id] = useState(services.createUuid);
+  // One id for the life of the draft, so that a repeated Save writes one expense.
+  const [id] = useState(() => listFormDrafts(runtime).find(({ form }) => form === 'newExpense')?.entryId ?? services.createUuid());
 
   function showSavedExpense(details: ExpenseDetails): void {
     navigation.popTo('Tabs', {
@@ -38,6 +40,7 @@ function NewExpenseForm(): ReactNode {
   return (
     <ExpenseForm
       title={t('expenses.add')}
+      draftTarget={{ form: 'newExpense', entryId: id }}
       values={{ merchant: '', date, amount: '', currency, category: 'other', note: '' }}
       saveValues={(details) =>
         saveExpense(database, {
@@ -75,6 +78,7 @@ function StoredExpenseForm({ expenseId }: { expenseId: string }): ReactNode {
   return (
     <ExpenseForm
       title={t('expenses.editor.heading')}
+      draftTarget={{ form: 'expense', entryId: expenseId }}
       values={toFormValues(expense)}
       saveValues={(details) => updateExpense(database, expenseId, details)}
       onSaved={() => navigation.goBack()}

@@ -32,6 +32,7 @@ export function EditNoteScreen({ route, navigation }: StackScreenProps<'EditNote
   return (
     <FormScreen
       title={t('notes.editor.heading')}
+      draftTarget={{ form: 'note', entryId: noteId }}
       values={{ title: note.title, body: note.body }}
       saveValues={saveText}
       onSaved={() => navigation.goBack()}
