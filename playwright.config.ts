@@ -38,6 +38,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 0 },
   ],
   webServer: runningPreviewUrl
     ? undefined
