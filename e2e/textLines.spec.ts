@@ -9,7 +9,10 @@ function renamePersonInTextLines() {
   };
 }
 
-test('the server builds the card from the lines that the phone recognized', async ({ app, page }) => {
+test('the server builds the card from the lines that the phone recognized', async ({
+  app,
+  page,
+}) => {
   await page.addInitScript(renamePersonInTextLines);
   await app.launchApp({ storage: { 'preview.controls': { sendsTextLines: true } } });
 

@@ -105,7 +105,11 @@ export default function createReleaseConfig(): ExpoConfig {
     );
     process.exit(1);
   }
-  const config = createAppConfig({ name: 'Inkhop', applicationId: 'app.inkhop.mobile', appDirectory: '.' });
+  const config = createAppConfig({
+    name: 'Inkhop',
+    applicationId: 'app.inkhop.mobile',
+    appDirectory: '.',
+  });
   // Uploads the build's source map, without which a report's frames are bytecode offsets.
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) config.plugins?.push('@sentry/react-native/expo');
   return withoutDevClient({ ...config, extra: { apiUrl } });

@@ -27,12 +27,17 @@ const EXPECTED_RULES_BY_ATTRIBUTE = {
 };
 
 /** Checks that both rule formats leave the images out of cloud backup, and only out of that. */
-export async function checkBackupRules(manifest: AndroidManifest, resourceDirectory: string): Promise<void> {
+export async function checkBackupRules(
+  manifest: AndroidManifest,
+  resourceDirectory: string,
+): Promise<void> {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
   for (const [attribute, expectedRules] of Object.entries(EXPECTED_RULES_BY_ATTRIBUTE)) {
     const resourceName = application.$[attribute]?.replace('@', '');
     assert(resourceName, `the manifest lacks ${attribute}`);
-    const rules = await XML.readXMLAsync({ path: path.join(resourceDirectory, `${resourceName}.xml`) });
+    const rules = await XML.readXMLAsync({
+      path: path.join(resourceDirectory, `${resourceName}.xml`),
+    });
     // The clone gives the parser's objects the prototype that a strict comparison expects.
     assert.deepEqual(structuredClone(rules), expectedRules);
   }

@@ -38,7 +38,9 @@ export function checkIosProject(projectDirectory: string): void {
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false, 'AsyncStorage is not backed up');
   assert(infoPlist.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');
   assert(
-    readFileSync(path.join(projectDirectory, 'Inkhop.xcodeproj/project.pbxproj')).includes('sentry-xcode.sh'),
+    readFileSync(path.join(projectDirectory, 'Inkhop.xcodeproj/project.pbxproj')).includes(
+      'sentry-xcode.sh',
+    ),
     'the Xcode project does not upload its source map',
   );
 

@@ -44,7 +44,11 @@ export function RootNavigator(): ReactNode {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
   const initialState = getInitialState(listFormDrafts(useRuntime()));
   return (
-    <NavigationContainer theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Result" component={ResultScreen} />

@@ -3,7 +3,9 @@ import type { InitialState } from '@react-navigation/native';
 import type { FormDraft } from '@/domain/formDraft';
 import type { StackRoutes, TabRoutes } from './routes';
 
-type StackRoute = { [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] } }[keyof StackRoutes];
+type StackRoute = {
+  [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] };
+}[keyof StackRoutes];
 
 function listFormRoutes({ form, entryId }: FormDraft): StackRoute[] {
   switch (form) {
@@ -24,5 +26,7 @@ export function getInitialState(drafts: FormDraft[]): InitialState | undefined {
   const [firstDraft] = drafts;
   if (!firstDraft) return undefined;
   const tabName: keyof TabRoutes = firstDraft.form === 'note' ? 'History' : 'Expenses';
-  return { routes: [{ name: 'Tabs', params: { screen: tabName } }, ...drafts.flatMap(listFormRoutes)] };
+  return {
+    routes: [{ name: 'Tabs', params: { screen: tabName } }, ...drafts.flatMap(listFormRoutes)],
+  };
 }

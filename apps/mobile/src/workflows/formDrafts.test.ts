@@ -9,7 +9,11 @@ const EXPENSE_DRAFT = { form: 'expense', entryId: 'expense-1', changes: { amount
 test.each([
   ['deleting a note', (runtime) => deleteNote(runtime, 'note-1'), [EXPENSE_DRAFT]],
   ['deleting an expense', (runtime) => deleteExpense(runtime, 'expense-1'), [NOTE_DRAFT]],
-  ['reverting every change', (runtime) => saveFormDraft(runtime, { ...NOTE_DRAFT, changes: {} }), [EXPENSE_DRAFT]],
+  [
+    'reverting every change',
+    (runtime) => saveFormDraft(runtime, { ...NOTE_DRAFT, changes: {} }),
+    [EXPENSE_DRAFT],
+  ],
   ['clearing all data', clearAllData, []],
 ])('%s deletes the affected drafts', async (_, runWorkflow, expectedDrafts) => {
   const { runtime, restartRuntime } = await startRuntime();

@@ -16,5 +16,7 @@ export function deleteFormDraft(context: WorkflowContext, entryId: string): Prom
 /** Replaces the entry's draft, or deletes it if `draft` has no changes. */
 export function saveFormDraft(context: WorkflowContext, draft: FormDraft): Promise<void> {
   if (Object.keys(draft.changes).length === 0) return deleteFormDraft(context, draft.entryId);
-  return context.formDrafts.saveState({ drafts: [...listOtherDrafts(context, draft.entryId), draft] });
+  return context.formDrafts.saveState({
+    drafts: [...listOtherDrafts(context, draft.entryId), draft],
+  });
 }

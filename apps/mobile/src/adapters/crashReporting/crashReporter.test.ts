@@ -81,7 +81,9 @@ test("a report names its bundle's source map by the debug id", async () => {
 
   const [{ debug_meta, exception }] = await getSentEvents();
   const [{ filename }] = exception.values[0].stacktrace.frames;
-  expect(debug_meta.images).toEqual([{ type: 'sourcemap', code_file: filename, debug_id: debugId }]);
+  expect(debug_meta.images).toEqual([
+    { type: 'sourcemap', code_file: filename, debug_id: debugId },
+  ]);
 });
 
 test('a report holds the stack trace, the app version, the OS version and the install id', async () => {

@@ -36,7 +36,10 @@ export function DiscardChangesGuard({ isEnabled, onDiscard }: DiscardChangesGuar
       confirmLabel={t('common.discardChanges.confirm')}
       cancelLabel={t('common.discardChanges.cancel')}
       isDestructive
-      onConfirm={() => {onDiscard(); navigation.dispatch({ ...blockedAction, source: route.key });}}
+      onConfirm={() => {
+        onDiscard();
+        navigation.dispatch({ ...blockedAction, source: route.key });
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

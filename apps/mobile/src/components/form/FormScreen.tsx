@@ -93,10 +93,19 @@ export function FormScreen<Values extends FieldValues>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {isRestored && <Notice icon="editPencil" title={t('common.restoredDraft.title')} message={t('common.restoredDraft.message')} />}
+        {isRestored && (
+          <Notice
+            icon="editPencil"
+            title={t('common.restoredDraft.title')}
+            message={t('common.restoredDraft.message')}
+          />
+        )}
         <FormProvider {...form}>{children}</FormProvider>
       </KeyboardAwareScrollView>
-      <DiscardChangesGuard isEnabled={hasChanges && !saveMutation.isSuccess} onDiscard={deleteDraft} />
+      <DiscardChangesGuard
+        isEnabled={hasChanges && !saveMutation.isSuccess}
+        onDiscard={deleteDraft}
+      />
     </Screen>
   );
 }

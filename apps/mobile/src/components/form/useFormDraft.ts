@@ -21,7 +21,9 @@ export function useFormDraft<Values extends FieldValues>(
 
   useEffect(() => {
     for (const [name, value] of Object.entries(restoredDraft?.changes ?? {})) {
-      setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
+      setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, {
+        shouldDirty: true,
+      });
     }
   }, [restoredDraft, setValue]);
 

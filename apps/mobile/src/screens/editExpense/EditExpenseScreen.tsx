@@ -26,7 +26,11 @@ function NewExpenseForm(): ReactNode {
   const date = useClock(toLocalDate);
   const currency = useSettings().homeCurrency;
   // One id for the life of the draft, so that a repeated Save writes one expense.
-  const [id] = useState(() => listFormDrafts(runtime).find(({ form }) => form === 'newExpense')?.entryId ?? services.createUuid());
+  const [id] = useState(
+    () =>
+      listFormDrafts(runtime).find(({ form }) => form === 'newExpense')?.entryId ??
+      services.createUuid(),
+  );
 
   function showSavedExpense(details: ExpenseDetails): void {
     navigation.popTo('Tabs', {
