@@ -14,7 +14,7 @@ export function useFormDraft<Values extends FieldValues>(
   savedValues: Values,
 ): { isRestored: boolean; deleteDraft: () => void } {
   const runtime = useRuntime();
-  const { reportError } = runtime.services.crashReporter;
+  const { reportError } = runtime;
   const [restoredDraft] = useState(() =>
     listFormDrafts(runtime).find(({ entryId }) => entryId === target.entryId),
   );

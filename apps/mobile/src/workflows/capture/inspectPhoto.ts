@@ -4,6 +4,7 @@ import { detectSensitiveContent } from '@/domain/sensitive/detectSensitiveConten
 import { getMaxSensitivity, type Sensitivity } from '@/domain/sensitive/sensitivity';
 import { selectReading } from '@/domain/textReading';
 import type { AppServices } from '@/services/appServices';
+import { reportUnexpectedError } from '@/services/errorPolicy';
 import { type NormalizedPhoto, recognizeEditedCopy, recognizeUprightText } from './recognizeText';
 
 export type PhotoInspection = {
@@ -25,7 +26,7 @@ export async function inspectPhoto(
   const sensitivities: Sensitivity[] = [];
 
   function recordFailure(error: unknown): [] {
-    services.crashReporter.reportError(error);
+    reportUnexpectedError(services, error);
     sensitivities.push('unsure');
     return [];
   }

@@ -7,7 +7,7 @@ import { CAPTURES_DIRECTORY } from '@/services/persistence';
 import { insertCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 
-const MAX_LONG_EDGE_PX = 1600;
+export const MAX_LONG_EDGE_PX = 1600;
 
 const NEW_CAPTURE_DEFAULTS = {
   ...EMPTY_EXTRACTION,

@@ -1,7 +1,6 @@
 import { classifyFrame, type Frame } from '@/domain/liveTranslate/frame';
 import type { AppServices } from '@/services/appServices';
 import type { CameraHandle, SourcePhoto } from '@/services/imaging';
-import { readBarcodes } from '../readBarcodes';
 import type { WorkflowContext } from '../workflowContext';
 
 const MAX_FRAME_LONG_EDGE_PX = 1600;
@@ -11,7 +10,7 @@ async function recognizeFrame(
   photo: SourcePhoto,
   sourceLang: string | null,
 ): Promise<Frame> {
-  const { fileStore, imageEditor, textRecognizer } = services;
+  const { barcodeReader, fileStore, imageEditor, textRecognizer } = services;
   // Rendering applies the EXIF orientation, which Apple Vision would ignore.
   const image = await imageEditor
     .renderJpeg(photo.uri, { maxLongEdge: MAX_FRAME_LONG_EDGE_PX })
@@ -19,7 +18,8 @@ async function recognizeFrame(
   try {
     const [lines, barcodes] = await Promise.all([
       textRecognizer.recognizeLines(image, sourceLang ?? undefined),
-      readBarcodes(services, image.uri),
+      // The reader always fails without Play services. Only a frame's text is sent, so that suffices.
+      barcodeReader.readBarcodes(image.uri).catch(() => []),
     ]);
     return classifyFrame({ width: image.width, height: image.height }, lines, barcodes);
   } finally {
