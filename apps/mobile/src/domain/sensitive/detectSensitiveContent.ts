@@ -5,8 +5,6 @@ import { detectPaymentCard } from './paymentCard';
 import { getMaxSensitivity, type Sensitivity } from './sensitivity';
 import { analyzeText, normalizeLine } from './textAnalysis';
 
-export type { Sensitivity };
-
 /** Classifies a photo by whether it shows a payment card or an identity document. */
 export function detectSensitiveContent({
   lines,

@@ -3,10 +3,8 @@ import type { Extraction } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
 import { listEditedValueKeys } from '@/domain/fields/editing';
 import { getMonthKey } from '@/domain/localTime';
-import {
-  detectSensitiveContent,
-  type Sensitivity,
-} from '@/domain/sensitive/detectSensitiveContent';
+import { detectSensitiveContent } from '@/domain/sensitive/detectSensitiveContent';
+import type { Sensitivity } from '@/domain/sensitive/sensitivity';
 import { transitionCapture } from '@/storage/captures';
 import { syncQuota } from '../quota';
 import type { WorkflowContext } from '../workflowContext';
