@@ -1,6 +1,7 @@
 """Extraction without a model server: from the phone's text lines if they suffice, else by OCR."""
 
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 
 from inkhop_api.concurrency import WorkerPool
 from inkhop_api.errors import InvalidInputError
@@ -43,7 +44,13 @@ class BuiltinExtractionEngine:
         context, kind_hint = extraction_input.context, extraction_input.kind_hint
         image = decode_jpeg(extraction_input.jpeg_bytes)
         barcode_search = self._barcode_executor.submit(read_barcode_extraction, image, context)
-        lines = self._recognizer.recognize_lines(image)
+        text = self._recognizer.recognize_text(image)
         if barcode := barcode_search.result():
-            return parse_with_barcode(lines, barcode, context, kind_hint)
-        return parse_lines(lines, context, kind_hint) if lines else None
+            extraction = parse_with_barcode(text.lines, barcode, context, kind_hint)
+        elif text.lines:
+            extraction = parse_lines(text.lines, context, kind_hint)
+        elif text.problem:
+            extraction = RawExtraction(kind_hint or "document", {}, "", None)
+        else:
+            return None
+        return replace(extraction, reading_problem=text.problem)

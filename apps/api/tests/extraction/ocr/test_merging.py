@@ -2,16 +2,12 @@ import re
 
 import pytest
 
-from inkhop_api.extraction.ocr.merging import (
-    JAPANESE_SUPPLEMENT_PATTERN,
-    LATIN_SUPPLEMENT_PATTERN,
-    merge_readings,
-)
+from inkhop_api.extraction.ocr.merging import merge_by_character
 from inkhop_api.extraction.ocr.reading import Character, Reading
 
 
 def build_reading(text, *, non_space_probability=0.0):
-    """A character followed by a question mark is doubtful; the others are sure."""
+    """A character followed by a question mark is doubtful; the others are confident."""
     return Reading(
         [
             Character(value, 0.4 if doubt else 0.95, 1 if space else non_space_probability)
@@ -20,8 +16,8 @@ def build_reading(text, *, non_space_probability=0.0):
     )
 
 
-def merge_texts(paddle_text, tesseract_text, pattern=LATIN_SUPPLEMENT_PATTERN):
-    return merge_readings(build_reading(paddle_text), build_reading(tesseract_text), pattern).text
+def merge_texts(paddle_text, tesseract_text):
+    return merge_by_character(build_reading(paddle_text), build_reading(tesseract_text)).text
 
 
 @pytest.mark.parametrize(
@@ -33,9 +29,7 @@ def test_tesseract_supplies_accents_and_signs(paddle_text, expected):
 
 
 def test_tesseract_supplies_kana_and_japanese_character_forms():
-    assert (
-        merge_texts("东京本店", "東京さくら本店", JAPANESE_SUPPLEMENT_PATTERN) == "東京さくら本店"
-    )
+    assert merge_texts("东京本店", "東京さくら本店") == "東京さくら本店"
 
 
 def test_a_doubtful_accent_is_ignored():
@@ -46,7 +40,7 @@ def test_a_doubtful_character_is_corrected():
     assert merge_texts("I?ago-48", "lago-48") == "lago-48"
 
 
-def test_a_sure_digit_is_kept():
+def test_a_confident_digit_is_kept():
     assert merge_texts("t6nw 33,64", "tónw 33,54") == "t6nw 33,64"
 
 
@@ -61,13 +55,13 @@ def test_an_icon_read_as_a_letter_is_ignored():
 def test_an_improbable_space_counts_when_tesseract_confirms_it():
     paddle_reading = build_reading("NOENTRY", non_space_probability=0.01)
 
-    merged = merge_readings(paddle_reading, build_reading("NO ENTRY"), LATIN_SUPPLEMENT_PATTERN)
+    merged = merge_by_character(paddle_reading, build_reading("NO ENTRY"))
 
     assert merged.text == "NO ENTRY"
 
 
 def test_agreement_raises_the_confidence():
-    merged = merge_readings(build_reading("4?"), build_reading("4"), LATIN_SUPPLEMENT_PATTERN)
+    merged = merge_by_character(build_reading("4?"), build_reading("4"))
 
     assert merged.min_confidence == pytest.approx(0.97)
 

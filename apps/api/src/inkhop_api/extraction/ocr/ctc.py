@@ -23,11 +23,12 @@ def decode_ctc(probabilities: MatLike, labels: list[str]) -> list[Character]:
         # A space seldom wins a time step, so its probability is summed over the gap.
         space_probability = float(probabilities[previous_step:step, SPACE_INDEX].sum())
         confidence = float(probabilities[step, index])
-        characters.append(Character(labels[index], confidence, space_probability))
+        position = (step + 0.5) / len(probabilities)
+        characters.append(Character(labels[index], confidence, space_probability, position))
 
-    for position in range(1, len(characters) - 1):
-        trigram = characters[position - 1 : position + 2]
-        characters[position] = _resolve_lookalike(trigram, probabilities[steps[position]], labels)
+    for index in range(1, len(characters) - 1):
+        trigram = characters[index - 1 : index + 2]
+        characters[index] = _resolve_lookalike(trigram, probabilities[steps[index]], labels)
     return characters
 
 

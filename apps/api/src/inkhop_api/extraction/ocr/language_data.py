@@ -6,7 +6,7 @@ from typing import Literal, get_args
 
 from inkhop_api.config import abort_startup
 
-TesseractModel = Literal["Latin", "jpn", "jpn_vert"]
+TesseractModel = Literal["Latin", "jpn", "jpn_vert", "kor", "rus", "ukr", "ell", "tha"]
 
 # Debian's directory, then Homebrew's on Apple silicon and on Intel.
 DEFAULT_DIRECTORIES = [
@@ -14,7 +14,7 @@ DEFAULT_DIRECTORIES = [
     "/opt/homebrew/share/tessdata",
     "/usr/local/share/tessdata",
 ]
-DEBIAN_PACKAGES = "tesseract-ocr-script-latn tesseract-ocr-jpn tesseract-ocr-jpn-vert"
+DEBIAN_PACKAGES = "tesseract-ocr-{script-latn,jpn,jpn-vert,kor,rus,ukr,ell,tha}"
 
 
 def check_language_data() -> None:

@@ -1,129 +1,111 @@
-"""Merges Tesseract's reading of a line into PP-OCRv4's, character by character.
+"""Merges the readings that PP-OCRv4 and Tesseract made of one line.
 
-PP-OCRv4 is far more robust on photos, so its characters stand unless Tesseract is the surer of
-the two, or has read something that PP-OCRv4 cannot write.
+PP-OCRv4 is far more robust on photos, but drops or replaces the characters that it cannot write.
 """
 
 import re
+from bisect import bisect
 from dataclasses import replace
 from difflib import SequenceMatcher
 
 from inkhop_api.extraction.ocr.reading import Character, Reading
 from inkhop_api.text_folding import fold_text
 
-# Characters that PP-OCRv4 drops or replaces while staying confident.
-ACCENTED_LETTER_PATTERN = re.compile("[À-ÖØ-öø-ž]")
-LATIN_SUPPLEMENT_PATTERN = re.compile("[ß$€£¿¡]")
-JAPANESE_SUPPLEMENT_PATTERN = re.compile("[、-ヿ一-鿿]")
-# Level 1 of JIS X 0208, which excludes the simplified Chinese forms that PP-OCRv4 substitutes.
-COMMON_KANJI_SHIFT_JIS_CODES = range(0x889F, 0x9873)
+# What only Tesseract reads reliably: a letter outside ASCII, or one of a few signs.
+SUPPLEMENT_PATTERN = re.compile(r"[^\W\x00-¾]|[$€£¥¿¡〒、。]")
+# Tesseract rates a well-read word at 0.93, or at 0.97 if it is in the dictionary. With this factor
+# on their scores, the first ties with a perfect reading by PP-OCRv4, and the second beats it.
+SUPPLEMENT_SCORE_FACTOR = 1.3
+PLAIN_SCORE_FACTOR = 0.7
+# Latin letters that Cyrillic or Greek ones look exactly like.
+HOMOGLYPH_WORD_PATTERN = re.compile(r"[ABCEHIKMNOPTXYZaceiopxy]+\W?")
+CYRILLIC_OR_GREEK_PATTERN = re.compile("[Ά-ӿ]")
 
 # Thresholds on Tesseract's confidence.
 MIN_LINE_CONFIDENCE = 0.5
 MIN_ACCENT_CONFIDENCE = 0.65
-MIN_SURE_CONFIDENCE = 0.8
-MIN_CORRECTION_CONFIDENCE = 0.88
-# A character that PP-OCRv4 read with a higher confidence is never corrected.
-MAX_CORRECTABLE_CONFIDENCE = 0.8
+MIN_SPAN_CONFIDENCE = 0.75
 
 # Applied to PP-OCRv4's space probability where Tesseract does or does not start a word.
 CONFIRMED_SPACE_FACTOR = 50
 REFUTED_SPACE_FACTOR = 0.12
 
 
-def merge_readings(
-    paddle_reading: Reading, tesseract_reading: Reading, supplement_pattern: re.Pattern[str]
-) -> Reading:
-    if tesseract_reading.mean_confidence < MIN_LINE_CONFIDENCE:
-        return paddle_reading
+def merge_by_character(paddle: Reading, tesseract: Reading) -> Reading:
+    """Align the readings by the characters that they share, as Latin and Japanese ones do."""
+    if tesseract.mean_confidence < MIN_LINE_CONFIDENCE:
+        return paddle
     matcher = SequenceMatcher(
-        a=[fold_text(character.value) for character in paddle_reading.characters],
-        b=[fold_text(character.value) for character in tesseract_reading.characters],
+        a=[fold_text(character.value) for character in paddle.characters],
+        b=[fold_text(character.value) for character in tesseract.characters],
         autojunk=False,
     )
     characters: list[Character] = []
-    for _, paddle_start, paddle_end, tesseract_start, tesseract_end in matcher.get_opcodes():
-        paddle_span = paddle_reading.characters[paddle_start:paddle_end]
-        tesseract_span = tesseract_reading.characters[tesseract_start:tesseract_end]
-        if len(paddle_span) == len(tesseract_span):
-            pairs = zip(paddle_span, tesseract_span, strict=True)
-            characters += [_merge_characters(*pair, supplement_pattern) for pair in pairs]
-        else:
-            is_at_edge = paddle_end == 0 or paddle_start == len(paddle_reading.characters)
-            characters += _merge_spans(paddle_span, tesseract_span, supplement_pattern, is_at_edge)
+    for tag, paddle_start, paddle_end, tesseract_start, tesseract_end in matcher.get_opcodes():
+        paddle_span = Reading(paddle.characters[paddle_start:paddle_end])
+        tesseract_span = Reading(tesseract.characters[tesseract_start:tesseract_end])
+        # Beyond the ends of a line, Tesseract reads icons and borders as letters.
+        is_beyond_line = paddle_end == 0 or paddle_start == len(paddle.characters)
+        if tag == "equal":
+            characters += map(_merge_match, paddle_span.characters, tesseract_span.characters)
+        elif not is_beyond_line or SUPPLEMENT_PATTERN.search(tesseract_span.text):
+            characters += _select_span(paddle_span, _drop_doubtful(tesseract_span)).characters
     return Reading(characters)
 
 
-def _merge_characters(
-    paddle: Character, tesseract: Character, supplement_pattern: re.Pattern[str]
-) -> Character:
-    space_probability = _merge_space_probabilities(paddle, tesseract)
-    if paddle.value == tesseract.value:
-        confidence = 1 - (1 - paddle.confidence) * (1 - tesseract.confidence)
-        return Character(paddle.value, confidence, space_probability)
-    is_replaced = (
-        _adds_accent(tesseract, paddle)
-        or (_is_supplement(tesseract, supplement_pattern) and _may_be_substitute(paddle))
-        or _is_correction([tesseract], [paddle])
-    )
-    return replace(tesseract if is_replaced else paddle, space_probability=space_probability)
+def merge_by_word(paddle: Reading, tesseract: Reading) -> Reading:
+    """Align the readings by position. The model of another script misreads Latin words."""
+    tesseract_words: list[list[Character]] = [[]]
+    for character in tesseract.characters:
+        if character.starts_word and tesseract_words[-1]:
+            tesseract_words.append([])
+        tesseract_words[-1].append(character)
+
+    boundaries = [word[0].position for word in tesseract_words[1:]]
+    paddle_words: list[list[Character]] = [[] for _ in tesseract_words]
+    for character in paddle.characters:
+        if character.value.isascii():
+            paddle_words[bisect(boundaries, character.position)].append(character)
+
+    characters: list[Character] = []
+    follows_paddle_word = False
+    for paddle_word, tesseract_word in zip(paddle_words, tesseract_words, strict=True):
+        word = _select_span(Reading(paddle_word), Reading(tesseract_word)).characters
+        if word is paddle_word and follows_paddle_word:
+            characters += word
+        elif word:
+            characters += [replace(word[0], space_probability=1), *word[1:]]
+        follows_paddle_word = word is paddle_word
+    return Reading(characters)
 
 
-def _merge_space_probabilities(paddle: Character, tesseract: Character) -> float:
+def _merge_match(paddle: Character, tesseract: Character) -> Character:
+    """Merge two characters that differ at most in their case and accent."""
     # Tesseract splits domain names before their dots.
-    if tesseract.confidence < MIN_SURE_CONFIDENCE or tesseract.value == ".":
-        return paddle.space_probability
-    factor = CONFIRMED_SPACE_FACTOR if tesseract.space_probability else REFUTED_SPACE_FACTOR
-    return paddle.space_probability * factor
+    if tesseract.confidence >= MIN_SPAN_CONFIDENCE and tesseract.value != ".":
+        factor = CONFIRMED_SPACE_FACTOR if tesseract.starts_word else REFUTED_SPACE_FACTOR
+        paddle = replace(paddle, space_probability=factor * paddle.space_probability)
+    if paddle.value == tesseract.value:
+        return replace(paddle, confidence=1 - (1 - paddle.confidence) * (1 - tesseract.confidence))
+    if SUPPLEMENT_PATTERN.match(tesseract.value) and tesseract.confidence >= MIN_ACCENT_CONFIDENCE:
+        return replace(paddle, value=tesseract.value)
+    return paddle
 
 
-def _merge_spans(
-    paddle_span: list[Character],
-    tesseract_span: list[Character],
-    supplement_pattern: re.Pattern[str],
-    is_at_edge: bool,
-) -> list[Character]:
-    """Choose between two differing spans of unequal length, either of which may be empty."""
-    # Beyond the ends of a line, Tesseract reads icons and borders as letters.
-    if not is_at_edge and _is_correction(tesseract_span, paddle_span):
-        return tesseract_span
-    supplements = [item for item in tesseract_span if supplement_pattern.match(item.value)]
-    sure_count = sum(_is_supplement(item, supplement_pattern) for item in supplements)
-    sure_paddle_count = sum(item.confidence > MAX_CORRECTABLE_CONFIDENCE for item in paddle_span)
-    is_replaced = sure_count > sure_paddle_count and len(supplements) >= len(paddle_span)
-    return supplements if is_replaced else paddle_span
+def _drop_doubtful(reading: Reading) -> Reading:
+    return Reading([item for item in reading.characters if item.confidence >= MIN_SPAN_CONFIDENCE])
 
 
-def _is_correction(tesseract_span: list[Character], paddle_span: list[Character]) -> bool:
-    tesseract_confidence = min((item.confidence for item in tesseract_span), default=0)
-    if not paddle_span:
-        # Tesseract invents accented letters between the characters of a random string.
-        has_accent = any(ACCENTED_LETTER_PATTERN.match(item.value) for item in tesseract_span)
-        return tesseract_confidence >= MIN_SURE_CONFIDENCE and not has_accent
-    return (
-        tesseract_confidence >= MIN_CORRECTION_CONFIDENCE
-        and min(item.confidence for item in paddle_span) <= MAX_CORRECTABLE_CONFIDENCE
-    )
-
-
-def _adds_accent(tesseract: Character, paddle: Character) -> bool:
-    return (
-        tesseract.confidence >= MIN_ACCENT_CONFIDENCE
-        and ACCENTED_LETTER_PATTERN.match(tesseract.value) is not None
-        and fold_text(tesseract.value) == fold_text(paddle.value)
-    )
-
-
-def _may_be_substitute(paddle: Character) -> bool:
-    """Return whether PP-OCRv4 may have written `paddle` for a character outside its alphabet."""
-    if paddle.confidence <= MAX_CORRECTABLE_CONFIDENCE:
-        return True
-    code = int.from_bytes(paddle.value.encode("shift_jis", errors="ignore"))
-    return paddle.value.isalpha() and code not in COMMON_KANJI_SHIFT_JIS_CODES
-
-
-def _is_supplement(character: Character, supplement_pattern: re.Pattern[str]) -> bool:
-    return (
-        character.confidence >= MIN_SURE_CONFIDENCE
-        and supplement_pattern.match(character.value) is not None
-    )
+def _select_span(paddle: Reading, tesseract: Reading) -> Reading:
+    if tesseract.mean_confidence < MIN_SPAN_CONFIDENCE:
+        return paddle
+    if HOMOGLYPH_WORD_PATTERN.fullmatch(paddle.text) and CYRILLIC_OR_GREEK_PATTERN.match(
+        tesseract.text
+    ):
+        return tesseract
+    changes_number = paddle.text not in tesseract.text and not any(map(str.isalpha, paddle.text))
+    is_supplement = SUPPLEMENT_PATTERN.search(tesseract.text) and not changes_number
+    factor = SUPPLEMENT_SCORE_FACTOR if is_supplement else PLAIN_SCORE_FACTOR
+    # PP-OCRv4 confidently writes simplified Chinese forms for kanji. Shift JIS has none of them.
+    plausible = [item for item in paddle.characters if item.value.encode("shift_jis", "ignore")]
+    return tesseract if factor * tesseract.score > Reading(plausible).score else paddle

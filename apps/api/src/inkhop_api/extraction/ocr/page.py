@@ -7,7 +7,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.ocr.reading import Reading
+from inkhop_api.extraction.ocr.page_reader import Readings
 from inkhop_api.extraction.ocr.text_box import (
     Points,
     TextBox,
@@ -19,8 +19,6 @@ from inkhop_api.extraction.schemas import BoundingBox
 
 # A less confident reading is usually of a pattern or a logo.
 MIN_MEAN_CONFIDENCE = 0.5
-
-Readings = dict[TextBox, Reading]
 
 
 @dataclass(frozen=True)

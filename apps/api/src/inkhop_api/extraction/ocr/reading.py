@@ -8,17 +8,22 @@ from statistics import fmean
 MIN_SPACE_PROBABILITY = 0.1
 # The gaps beside the at sign of an address, and above an underscore, are as wide as spaces.
 FALSE_SPACE_PATTERN = re.compile(r"(?<=\w) ?(@(?= ?[\w-]+\.[a-zA-Z]{2})|_(?= ?\w)) ?")
-# Raising confidences to this power keeps many doubtful characters from outscoring a few sure ones.
+# Raising confidences to this power keeps many doubtful characters from outscoring a few good ones.
 SCORE_EXPONENT = 4
+HAN_PATTERN = re.compile("[一-鿿].?[一-鿿]")
 
 
 @dataclass(frozen=True)
 class Character:
-    """One character other than a space. `space_probability` is that of a space before it."""
+    """One character other than a space. `space_probability` is that of a space before it.
+
+    `position` runs from 0 at the start of the line's box to 1 at its end.
+    """
 
     value: str
     confidence: float
     space_probability: float = 0
+    position: float = 0
 
     @property
     def starts_word(self) -> bool:
@@ -40,6 +45,11 @@ class Reading:
         return FALSE_SPACE_PATTERN.sub(r"\1", text.lstrip())
 
     @property
+    def has_han(self) -> bool:
+        """Whether it holds Chinese characters. A single one is often a misread icon."""
+        return HAN_PATTERN.search(self.text) is not None
+
+    @property
     def mean_confidence(self) -> float:
         return fmean([character.confidence for character in self.characters] or [0])
 
@@ -51,5 +61,11 @@ class Reading:
 
     @property
     def score(self) -> float:
-        """About the number of sure characters, for comparing two readings of the same pixels."""
+        """About the number of right characters, for comparing two readings of the same pixels."""
         return sum(character.confidence**SCORE_EXPONENT for character in self.characters)
+
+    def mask_text(self, min_confidence: float) -> str:
+        """Return the characters without spaces, and a space for each below `min_confidence`."""
+        return "".join(
+            item.value if item.confidence >= min_confidence else " " for item in self.characters
+        )

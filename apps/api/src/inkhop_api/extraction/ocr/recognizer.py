@@ -1,21 +1,25 @@
-"""The OCR pipeline: PP-OCRv4 finds and reads the lines, then Tesseract refines the readings."""
+"""The OCR pipeline: PP-OCRv4 finds the lines, and it and Tesseract read them."""
 
 import math
+import time
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import replace
-from functools import partial
+from dataclasses import dataclass
 from statistics import median
 
 import numpy as np
-from cv2.typing import MatLike
 from PIL.Image import Image
 
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ocr.detection import TextDetector
+from inkhop_api.extraction.ocr.language_data import TesseractModel
+from inkhop_api.extraction.ocr.merging import merge_by_character, merge_by_word
 from inkhop_api.extraction.ocr.paddle_reader import PaddleReader
-from inkhop_api.extraction.ocr.page import Page, Readings, build_lines
-from inkhop_api.extraction.ocr.reading import Reading
-from inkhop_api.extraction.ocr.refinement import ReadingRefiner
+from inkhop_api.extraction.ocr.page import Page, build_lines
+from inkhop_api.extraction.ocr.page_reader import PageReader, Readings
+from inkhop_api.extraction.ocr.problems import ReadingProblem, find_reading_problem
+from inkhop_api.extraction.ocr.refinement import refine_latin_readings
+from inkhop_api.extraction.ocr.scripts import identify_script
+from inkhop_api.extraction.ocr.tesseract_reader import load_tesseract_readers
 from inkhop_api.extraction.ocr.text_box import (
     TextBox,
     estimate_text_angle,
@@ -24,10 +28,17 @@ from inkhop_api.extraction.ocr.text_box import (
 )
 
 THREAD_COUNT = 2
+# For detection and reading. With the barcode search and the parsers, a request stays under 5 s.
+CPU_BUDGET_SECONDS = 3.5
 # OpenCV remaps with 16-bit coordinates, while a JPEG may be twice as long.
 MAX_IMAGE_SIDE = 32_000
-# Bounds the reading time of a page. A sum of aspect ratios, about 6,000 characters.
-MAX_TEXT_LENGTH = 2400
+
+# Lengths are in line heights. The largest lines, up to this length, decide script and orientation.
+SAMPLE_LENGTH = 120
+# PP-OCRv4 drops letters from a longer line, and takes more time for it than Tesseract does.
+MIN_PROSE_LINE_LENGTH = 25
+# PP-OCRv4 reads such a line only if Tesseract is less confident than this.
+MIN_FINAL_CONFIDENCE = 0.9
 
 ORIENTATION_SAMPLE_SIZE = 5
 MIN_UPRIGHT_CONFIDENCE = 0.93
@@ -40,58 +51,85 @@ MIN_READ_WIDTH_SHARE = 0.85
 MIN_READ_CONFIDENCE = 0.9
 
 
+@dataclass(frozen=True)
+class RecognizedText:
+    lines: list[Line]
+    problem: ReadingProblem | None
+
+
 class TextRecognizer:
     def __init__(self) -> None:
         self._executor = ThreadPoolExecutor(THREAD_COUNT)
         self._detector = TextDetector(thread_count=THREAD_COUNT)
-        self._reader = PaddleReader()
-        self._refiner = ReadingRefiner(self._executor, thread_count=THREAD_COUNT)
+        self._paddle_reader = PaddleReader()
+        self._tesseract_readers = load_tesseract_readers(engine_count=THREAD_COUNT)
 
-    def recognize_lines(self, image: Image) -> list[Line]:
-        """Return the lines of the RGB `image`, whose text may be skewed, sideways or inverted."""
-        page = self._read_upright_page(np.asarray(_limit_size(image)))
-        if len(page.readings) <= MAX_DISPLAY_PAGE_LINE_COUNT:
-            page = replace(page, readings=self._add_display_text(page))
-        page = replace(page, readings=self._refiner.refine_readings(page))
-        return build_lines(page)
-
-    def _read_upright_page(self, photo: MatLike) -> Page:
-        boxes = self._detector.detect_boxes(photo)
-        if is_vertical(estimate_text_angle(boxes)):
-            page = self._read_turned_page(photo, quarter_turn_count=1)
-        else:
-            page = Page(photo, 0, self._read_boxes(photo, boxes))
-        if self._is_upside_down(page):
-            return self._read_turned_page(photo, page.quarter_turn_count + 2)
-        return page
-
-    def _read_turned_page(self, photo: MatLike, quarter_turn_count: int) -> Page:
-        # The detector outlines upright text best, so it runs again on the turned pixels.
-        pixels = np.ascontiguousarray(np.rot90(photo, quarter_turn_count))
+    def recognize_text(self, image: Image) -> RecognizedText:
+        """Read the RGB `image`, whose text may be skewed, sideways or inverted."""
+        pixels = np.asarray(_limit_size(image))
+        start_time = time.thread_time()
         boxes = self._detector.detect_boxes(pixels)
-        return Page(pixels, quarter_turn_count, self._read_boxes(pixels, boxes))
+        quarter_turn_count = int(is_vertical(estimate_text_angle(boxes)))
+        if quarter_turn_count:
+            # The detector outlines level text best, so it runs again on the turned pixels.
+            pixels = np.ascontiguousarray(np.rot90(pixels))
+            boxes = self._detector.detect_boxes(pixels)
+        detection_seconds = THREAD_COUNT * (time.thread_time() - start_time)
+        page = PageReader(
+            pixels, self._executor, cpu_budget_seconds=CPU_BUDGET_SECONDS - detection_seconds
+        )
+        readings = self._read_page(page, sorted(boxes, key=lambda box: box.height, reverse=True))
+        problem = "incomplete" if page.has_skipped_text else None
+        return RecognizedText(
+            build_lines(Page(pixels, quarter_turn_count, readings)),
+            find_reading_problem(readings) or problem,
+        )
 
-    def _is_upside_down(self, page: Page) -> bool:
-        level_boxes = [box for box in page.readings if not is_vertical(box.angle)]
-        sample = sorted(level_boxes, key=lambda box: box.width)[-ORIENTATION_SAMPLE_SIZE:]
-        readings = [page.readings[box] for box in sample]
-        confidences = [reading.mean_confidence for reading in readings]
-        if not sample or median(confidences) >= MIN_UPRIGHT_CONFIDENCE:
+    def _read_page(self, page: PageReader, boxes: list[TextBox]) -> Readings:
+        sample = self._read_with_paddle(page, limit_total_length(boxes, SAMPLE_LENGTH))
+        # The script comes first: in one that PP-OCRv4 lacks, both orientations read as noise.
+        script_model = identify_script(page, sample, self._tesseract_readers)
+        if script_model is None and self._is_upside_down(page, sample):
+            boxes = [box.reverse_direction() for box in boxes]
+            sample = self._read_with_paddle(page, boxes[: len(sample)])
+            script_model = identify_script(page, sample, self._tesseract_readers)
+        boxes = [*sample, *boxes[len(sample) :]]
+        if script_model:
+            return self._read_with_tesseract(page, script_model, boxes, sample)
+
+        has_han = any(reading.has_han for reading in sample.values())
+        prose_boxes = [
+            box for box in boxes if box.aspect_ratio >= MIN_PROSE_LINE_LENGTH and not has_han
+        ]
+        readings = {box: sample[box] for box in sample if box not in prose_boxes}
+        readings |= self._read_with_paddle(
+            page, [box for box in boxes[len(sample) :] if box not in prose_boxes]
+        )
+        if len(boxes) <= MAX_DISPLAY_PAGE_LINE_COUNT:
+            readings = self._add_display_text(page, readings)
+        readings = refine_latin_readings(page, readings, self._tesseract_readers["Latin"])
+        return readings | self._read_with_tesseract(page, "Latin", prose_boxes, sample)
+
+    def _is_upside_down(self, page: PageReader, sample: Readings) -> bool:
+        level_boxes = [box for box in sample if not is_vertical(box.angle)]
+        boxes = sorted(level_boxes, key=lambda box: box.width)[-ORIENTATION_SAMPLE_SIZE:]
+        confidences = [sample[box].mean_confidence for box in boxes]
+        if not boxes or median(confidences) >= MIN_UPRIGHT_CONFIDENCE:
             return False
-        reversed_boxes = [box.reverse_direction() for box in sample]
-        reversed_readings = self._read_boxes(page.pixels, reversed_boxes).values()
-        reversed_score = sum(reading.score for reading in reversed_readings)
-        return reversed_score > sum(reading.score for reading in readings)
+        reversed_sample = self._read_with_paddle(page, [box.reverse_direction() for box in boxes])
+        if identify_script(page, reversed_sample, self._tesseract_readers):
+            return True
+        reversed_score = sum(reading.score for reading in reversed_sample.values())
+        return reversed_score > sum(sample[box].score for box in boxes)
 
-    def _add_display_text(self, page: Page) -> Readings:
-        """Return the readings of `page` with the very large text that they miss or split."""
-        readings = dict(page.readings)
+    def _add_display_text(self, page: PageReader, readings: Readings) -> Readings:
+        """Return `readings` with the very large text that they miss or split."""
         display_boxes = [
             box
             for box in self._detector.detect_display_boxes(page.pixels)
-            if not _is_already_read(box, readings)
+            if box.aspect_ratio < 20 and not _is_already_read(box, readings)
         ]
-        for display_box, reading in self._read_boxes(page.pixels, display_boxes).items():
+        for display_box, reading in self._read_with_paddle(page, display_boxes).items():
             fragments = _find_fragments(display_box, readings)
             fragment_score = sum(readings[box].score for box in fragments)
             if reading.score >= fragment_score + MIN_DISPLAY_SCORE_GAIN:
@@ -99,16 +137,36 @@ class TextRecognizer:
                 readings[display_box] = reading
         return readings
 
-    def _read_boxes(self, pixels: MatLike, boxes: list[TextBox]) -> Readings:
-        largest_first = sorted(boxes, key=lambda box: box.height, reverse=True)
-        selected_boxes = limit_total_length(largest_first, MAX_TEXT_LENGTH)
-        return dict(self._executor.map(partial(self._read_box, pixels), selected_boxes))
+    def _read_with_paddle(self, page: PageReader, boxes: list[TextBox]) -> Readings:
+        """A vertical line may run either way, so its box is reversed if that reads better."""
+        readings = page.read_boxes(self._paddle_reader.read_line, boxes)
+        originals = {box.reverse_direction(): box for box in readings if is_vertical(box.angle)}
+        for box, reading in page.read_boxes(self._paddle_reader.read_line, list(originals)).items():
+            if reading.score > readings[originals[box]].score:
+                del readings[originals[box]]
+                readings[box] = reading
+        return readings
 
-    def _read_box(self, pixels: MatLike, box: TextBox) -> tuple[TextBox, Reading]:
-        """Return `box` in its reading direction, with its text. A vertical line runs either way."""
-        candidates = [box, box.reverse_direction()] if is_vertical(box.angle) else [box]
-        results = [(item, self._reader.read_line(pixels, item)) for item in candidates]
-        return max(results, key=lambda result: result[1].score)
+    def _read_with_tesseract(
+        self, page: PageReader, model: TesseractModel, boxes: list[TextBox], sample: Readings
+    ) -> Readings:
+        readings = page.read_boxes(self._tesseract_readers[model], boxes)
+        doubtful_boxes = [
+            box
+            for box, reading in readings.items()
+            if box.aspect_ratio < MIN_PROSE_LINE_LENGTH
+            or reading.mean_confidence < MIN_FINAL_CONFIDENCE
+        ]
+        unread_boxes = [box for box in doubtful_boxes if box not in sample]
+        paddle_readings = sample | page.read_boxes(
+            self._paddle_reader.read_line, unread_boxes, is_optional=True
+        )
+        merge = merge_by_character if model in ("Latin", "jpn") else merge_by_word
+        return readings | {
+            box: merge(paddle_readings[box], readings[box])
+            for box in readings
+            if box in paddle_readings
+        }
 
 
 def _limit_size(image: Image) -> Image:

@@ -1,31 +1,43 @@
-"""Reads one line with Tesseract, which has the accents, signs and kana that PP-OCRv4 lacks."""
+"""Reads one line with Tesseract, which has the accents, signs and scripts that PP-OCRv4 lacks."""
 
+import unicodedata
 from dataclasses import replace
 from queue import SimpleQueue
+from typing import get_args
 
 import cv2
 import numpy as np
 from cv2.typing import MatLike
-from tesserocr import PSM, RIL, PyTessBaseAPI, iterate_level
+from tesserocr import PSM, RIL, PyResultIterator, PyTessBaseAPI, iterate_level
 
 from inkhop_api.extraction.ocr.language_data import TesseractModel, find_model_directory
+from inkhop_api.extraction.ocr.page_reader import ReadLine
 from inkhop_api.extraction.ocr.reading import Character, Reading
 from inkhop_api.extraction.ocr.text_box import TextBox, crop_box
 
 # Tesseract rates even misread symbols above 85%. This is the factor that it applies for words.
-DOUBT_SCALE = 7
+UNCERTAINTY_FACTOR = 7
 # The detector's box around capitals cuts off their accents and underscores.
 BOX_HEIGHT_FACTOR = 1.15
+WHITE_LEVEL_SHARE = 0.85
 INPUT_HEIGHT = 48
 MAX_INPUT_WIDTH = 3200
-# Top, bottom, left and right, in pixels.
-INPUT_MARGINS = (4, 4, 12, 12)
+VERTICAL_MARGIN = 4
+HORIZONTAL_MARGIN = 12
+WORD_GAP = 10
+# These models write a backslash for the yen sign, and the micro sign for mu.
+SYMBOL_CORRECTIONS: dict[TesseractModel, dict[str, str]] = {"jpn": {"\\": "¥"}, "ell": {"µ": "μ"}}
+# Japanese that is read in the wrong writing direction stays below this confidence.
+MIN_DIRECTION_CONFIDENCE = 0.8
+
+TesseractReaders = dict[TesseractModel, ReadLine]
 
 
 class TesseractReader:
     """An engine serves one thread at a time, so `engine_count` threads can read at once."""
 
     def __init__(self, model: TesseractModel, *, engine_count: int) -> None:
+        self._corrections = SYMBOL_CORRECTIONS.get(model, {})
         directory = str(find_model_directory(model))
         variables = {
             # The crop's polarity is known, which saves a second pass over its negative.
@@ -44,10 +56,33 @@ class TesseractReader:
         try:
             # Line finding reads best, but discards some lines as noise; the raw mode skips it.
             characters = _read_characters(engine, crop, PSM.SINGLE_LINE)
-            return Reading(characters or _read_characters(engine, crop, PSM.RAW_LINE))
+            characters = characters or _read_characters(engine, crop, PSM.RAW_LINE)
         finally:
             engine.Clear()
             self._idle_engines.put(engine)
+        return Reading(
+            [
+                replace(item, value=self._corrections.get(item.value, item.value))
+                for item in characters
+            ]
+        )
+
+
+def load_tesseract_readers(*, engine_count: int) -> TesseractReaders:
+    readers: TesseractReaders = {
+        model: TesseractReader(model, engine_count=engine_count).read_line
+        for model in get_args(TesseractModel)
+    }
+
+    def read_japanese_line(pixels: MatLike, box: TextBox) -> Reading:
+        reading = readers["jpn"](pixels, box)
+        if reading.mean_confidence >= MIN_DIRECTION_CONFIDENCE:
+            return reading
+        vertical_reading = readers["jpn_vert"](pixels, box)
+        is_vertical = vertical_reading.mean_confidence >= MIN_DIRECTION_CONFIDENCE
+        return vertical_reading if is_vertical else reading
+
+    return {**readers, "jpn": read_japanese_line}
 
 
 def _read_characters(engine: PyTessBaseAPI, crop: MatLike, mode: PSM) -> list[Character]:
@@ -57,23 +92,31 @@ def _read_characters(engine: PyTessBaseAPI, crop: MatLike, mode: PSM) -> list[Ch
     if not engine.GetUTF8Text().strip():
         return []
     return [
-        Character(
-            value=symbol.GetUTF8Text(RIL.SYMBOL),
-            confidence=max(1 - DOUBT_SCALE * (1 - symbol.Confidence(RIL.SYMBOL) / 100), 0),
-            space_probability=float(
-                symbol.IsAtBeginningOf(RIL.WORD) and symbol.BlanksBeforeWord() > 0
-            ),
-        )
+        _convert_symbol(symbol, width)
         for symbol in iterate_level(engine.GetIterator(), RIL.SYMBOL)
         if not symbol.Empty(RIL.SYMBOL) and symbol.GetUTF8Text(RIL.SYMBOL).strip()
     ]
+
+
+def _convert_symbol(symbol: PyResultIterator, crop_width: int) -> Character:
+    # The boxes of single symbols are unreliable, so each is placed in the gap before its word.
+    word_left = symbol.BoundingBox(RIL.WORD)[0] - WORD_GAP / 2
+    return Character(
+        value=unicodedata.normalize("NFC", symbol.GetUTF8Text(RIL.SYMBOL)),
+        confidence=max(1 - UNCERTAINTY_FACTOR * (1 - symbol.Confidence(RIL.SYMBOL) / 100), 0),
+        space_probability=float(symbol.IsAtBeginningOf(RIL.WORD) and symbol.BlanksBeforeWord() > 0),
+        position=(word_left - HORIZONTAL_MARGIN) / (crop_width - 2 * HORIZONTAL_MARGIN),
+    )
 
 
 def _crop_dark_on_light(pixels: MatLike, box: TextBox) -> MatLike:
     box = replace(box, height=box.height * BOX_HEIGHT_FACTOR)
     width = min(max(round(box.aspect_ratio * INPUT_HEIGHT), 1), MAX_INPUT_WIDTH)
     crop = cv2.cvtColor(crop_box(pixels, box, (width, INPUT_HEIGHT)), cv2.COLOR_RGB2GRAY)
-    cv2.normalize(crop, crop, 0, 255, cv2.NORM_MINMAX)
-    background = float(np.median(crop[[0, -1]]))
-    padded_crop = cv2.copyMakeBorder(crop, *INPUT_MARGINS, cv2.BORDER_CONSTANT, value=background)
-    return cv2.bitwise_not(padded_crop) if background < crop.mean() else padded_crop
+    if np.median(crop[[0, -1]]) < crop.mean():
+        crop = cv2.bitwise_not(crop)
+    # Tesseract takes its black level from local minima, so a grainy background must become flat.
+    ink_level, background_level = int(crop.min()), int(np.median(crop[[0, -1]]))
+    white_level = round(ink_level + WHITE_LEVEL_SHARE * (background_level - ink_level))
+    cv2.normalize(np.minimum(crop, white_level), crop, 0, 255, cv2.NORM_MINMAX)
+    return np.pad(crop, [[VERTICAL_MARGIN], [HORIZONTAL_MARGIN]], constant_values=255)

@@ -1,0 +1,101 @@
+"""Identifies a script that PP-OCRv4 cannot write, by trying Tesseract's models on a few lines."""
+
+import re
+from dataclasses import replace
+
+from inkhop_api.extraction.ocr.language_data import TesseractModel
+from inkhop_api.extraction.ocr.page_reader import PageReader, Readings
+from inkhop_api.extraction.ocr.reading import Reading
+from inkhop_api.extraction.ocr.tesseract_reader import TesseractReaders
+from inkhop_api.extraction.ocr.text_box import TextBox, limit_total_length
+
+# A word of each script. A model that is given another script seldom writes one with confidence.
+WORD_PATTERNS: dict[TesseractModel, re.Pattern[str]] = {
+    "jpn": re.compile("[ぁ-ゖァ-ヺー]{3,}"),
+    "kor": re.compile("[가-힣]{2,}"),
+    "rus": re.compile("[Ѐ-ӿ]{4,}"),
+    "ell": re.compile("[Ά-ώ]{4,}"),
+    "tha": re.compile("[ก-๎]{4,}"),
+}
+# PP-OCRv4 reads these scripts as doubtful Latin, and drops the letters of the others.
+LATIN_LOOKALIKE_MODELS = ("rus", "ell")
+MIN_LETTER_CONFIDENCE = 0.9
+MIN_WORD_SHARE = 0.3
+# What tells Ukrainian from Russian. These make up 7% of its letters.
+UKRAINIAN_PATTERN = re.compile("[іїєґ]", re.IGNORECASE)
+MIN_UKRAINIAN_SHARE = 0.02
+# What tells Japanese from Chinese: kana, a postal code or "company".
+JAPANESE_PATTERN = re.compile(r"[一-鿿][ぁ-ゖ]|〒\d|会社|([ぁ-ゖァ-ヺ]).?(?!\1)[ぁ-ゖァ-ヺー]{2}")
+MIN_JAPANESE_CONFIDENCE = 0.85
+
+# Latin text has about two characters for each line height of its length.
+MIN_CHARACTERS_PER_LENGTH = 1
+# A page of which PP-OCRv4 leaves less unread is not probed, so a Latin photo seldom pays for it.
+MIN_UNREAD_SHARE = 0.15
+MAX_PROBE_LINE_LENGTH = 12
+PROBE_LENGTH = 16
+# For languages that resemble each other.
+LONG_PROBE_LENGTH = 60
+
+
+def identify_script(
+    page: PageReader, sample: Readings, readers: TesseractReaders
+) -> TesseractModel | None:
+    """Return the model for the page, or None if PP-OCRv4's `sample` is Latin, Chinese or noise."""
+
+    def read_probe(model: TesseractModel, boxes: list[TextBox], length: float) -> list[Reading]:
+        return list(page.read_boxes(readers[model], limit_total_length(boxes, length)).values())
+
+    if any(reading.has_han for reading in sample.values()):
+        boxes = [box for box in sample if sample[box].has_han or _is_doubtful({box: sample[box]})]
+        boxes.sort(key=lambda box: box.width, reverse=True)
+        if any(map(_is_japanese, read_probe("jpn", boxes, LONG_PROBE_LENGTH))):
+            return "jpn"
+    if not _is_doubtful(sample):
+        return None
+
+    shares = {
+        model: _measure_match_share(
+            read_probe(model, _select_probe_boxes(model, sample), PROBE_LENGTH), pattern
+        )
+        for model, pattern in WORD_PATTERNS.items()
+    }
+    best_model = max(shares, key=lambda model: shares[model])
+    if shares[best_model] < MIN_WORD_SHARE:
+        return None
+    if best_model == "rus":
+        probe = read_probe("ukr", _select_probe_boxes("rus", sample), LONG_PROBE_LENGTH)
+        if _measure_match_share(probe, UKRAINIAN_PATTERN) >= MIN_UKRAINIAN_SHARE:
+            return "ukr"
+    return best_model
+
+
+def _measure_unread_length(box: TextBox, reading: Reading) -> float:
+    expected_count = max(len(reading.characters), MIN_CHARACTERS_PER_LENGTH * box.aspect_ratio)
+    return box.aspect_ratio * (1 - reading.score / expected_count)
+
+
+def _is_doubtful(readings: Readings) -> bool:
+    unread_length = sum(_measure_unread_length(box, readings[box]) for box in readings)
+    return unread_length > MIN_UNREAD_SHARE * sum(box.aspect_ratio for box in readings)
+
+
+def _select_probe_boxes(model: TesseractModel, sample: Readings) -> list[TextBox]:
+    """Return the middle parts of the doubtful lines, the likeliest for `model` first."""
+    boxes = [box for box in sample if _is_doubtful({box: sample[box]})]
+    if model in LATIN_LOOKALIKE_MODELS:
+        boxes.sort(key=lambda box: sum(map(str.isalpha, sample[box].text)), reverse=True)
+    else:
+        boxes.sort(key=lambda box: _measure_unread_length(box, sample[box]), reverse=True)
+    return [replace(box, width=min(box.width, MAX_PROBE_LINE_LENGTH * box.height)) for box in boxes]
+
+
+def _is_japanese(reading: Reading) -> bool:
+    return JAPANESE_PATTERN.search(reading.mask_text(MIN_JAPANESE_CONFIDENCE)) is not None
+
+
+def _measure_match_share(readings: list[Reading], pattern: re.Pattern[str]) -> float:
+    """Return the share of the characters, other than confident digits, that match confidently."""
+    text = " ".join(reading.mask_text(MIN_LETTER_CONFIDENCE) for reading in readings)
+    character_count = len(re.sub(r"[\d.,:/-]", "", text))
+    return sum(map(len, pattern.findall(text))) / max(character_count, 1)
