@@ -8,13 +8,14 @@ from functools import cached_property
 
 from price_parser import Price
 
+from inkhop_api.chat.text_analysis import AnalyzedText, analyze_texts
 from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.extraction.kinds.definition import ChatIntent, FieldTopic
 from inkhop_api.extraction.kinds.registry import KINDS
 
 # These bound the text that one request translates. The cost of a line grows quadratically.
 MAX_LINE_COUNT = 1000
-MAX_TOTAL_LENGTH = 100_000
+MAX_TOTAL_LENGTH = 40_000
 LINE_PART_PATTERN = re.compile(r"\S.{0,999}(?=\s|$)|\S{1,1000}")
 TYPED_AMOUNT_PATTERN = re.compile(r"[0-9][0-9 .,]{0,15}")
 CURRENCY_PATTERN = re.compile("[A-Z]{3}")
@@ -88,6 +89,14 @@ class Capture:
             for part in LINE_PART_PATTERN.findall(parse_text(MARKDOWN_PREFIX_PATTERN.sub("", line)))
         )
         return list(dict.fromkeys(lines))[:MAX_LINE_COUNT]
+
+    @cached_property
+    def analyzed_names(self) -> list[AnalyzedText]:
+        return analyze_texts([item.name for item in self.items], is_menu=True)
+
+    @cached_property
+    def analyzed_descriptions(self) -> list[AnalyzedText]:
+        return analyze_texts([item.description for item in self.items], is_menu=True)
 
 
 def parse_text(value: object) -> str:

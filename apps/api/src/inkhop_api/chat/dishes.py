@@ -7,7 +7,7 @@ from decimal import Decimal
 from inkhop_api.chat.capture import Capture
 from inkhop_api.chat.formatting import format_amount, format_bullet
 from inkhop_api.chat.question import Question, count_matching_words
-from inkhop_api.chat.text_analysis import AnalyzedText, analyze_texts
+from inkhop_api.chat.text_analysis import AnalyzedText
 from inkhop_api.translation.lexicon import FOOD_ROLES, Role
 
 ANIMAL_TAGS = frozenset({"meat", "fish", "shellfish"})
@@ -43,8 +43,7 @@ class Dish:
 
 
 def analyze_dishes(capture: Capture) -> list[Dish]:
-    names = analyze_texts([item.name for item in capture.items], is_menu=True)
-    descriptions = analyze_texts([item.description for item in capture.items], is_menu=True)
+    names, descriptions = capture.analyzed_names, capture.analyzed_descriptions
     return [
         Dish(name, description, item.amount, capture.currency)
         for item, name, description in zip(capture.items, names, descriptions, strict=True)

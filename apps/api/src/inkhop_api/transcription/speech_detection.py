@@ -31,7 +31,7 @@ def trim_to_speech(samples: Samples) -> Samples | None:
     threshold = max(MIN_ACTIVE_RMS, noise_floor * MIN_RMS_TO_NOISE_FLOOR_RATIO)
     is_active = frame_rms > threshold
     # Differencing attenuates the low frequencies of a vowel, and amplifies hiss.
-    is_voiced = measure_frame_rms(np.diff(samples.astype(np.int32), prepend=0)) < frame_rms
+    is_voiced = measure_frame_rms(samples.astype(np.int32) - np.roll(samples, 1)) < frame_rms
     if np.count_nonzero(is_active & is_voiced) < MIN_ACTIVE_FRAME_COUNT:
         return None
     active_offsets = np.flatnonzero(is_active) * FRAME_SAMPLE_COUNT

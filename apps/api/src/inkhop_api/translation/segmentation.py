@@ -1,6 +1,7 @@
 """Division of a block's tokens into the longest phrases that the lexicon knows."""
 
 from collections.abc import Iterator, Sequence, Set
+from functools import cache
 from typing import NamedTuple
 
 from inkhop_api.translation.lexicon import CONTENT_ROLES, FOOD_ROLES, Role
@@ -9,9 +10,12 @@ from inkhop_api.translation.tokens import Token
 
 MAX_COMPOUND_LENGTH = 40
 MAX_COMPOUND_PART_COUNT = 4
+# The most letters that stemming removes from a part of a compound.
+MAX_INFLECTION_LENGTH = 5
 MIN_SPACED_PART_LENGTH = 3
 MIN_KATAKANA_PART_LENGTH = 2
 MIN_FOOD_SUFFIX_LENGTH = 5
+MAX_FOOD_SUFFIX_LENGTH = 18
 PHRASE_COST = 1.0
 INFLECTED_PHRASE_COST = 1.1
 UNKNOWN_TOKEN_COST = 3.0
@@ -25,7 +29,8 @@ class Segment(NamedTuple):
 
 def split_segments(tokens: Sequence[Token], index: PhraseIndex) -> list[Segment]:
     """Return the segmentation with the fewest unknown tokens and the fewest phrases."""
-    stems = [index.get_stem(token.folded) for token in tokens]
+    get_stem = cache(index.get_stem)
+    stems = [get_stem(token.folded) for token in tokens]
     # Entry i describes the cheapest segmentation of tokens[i:].
     costs = [0.0] * (len(tokens) + 1)
     first_phrases: dict[int, Segment] = {}
@@ -70,11 +75,13 @@ def split_compound(
 ) -> list[Segment] | None:
     """Return the parts of a compound such as "Kürbiscremesuppe", or None if one is unknown."""
     length = len(token.folded)
-    if max_part_count == 0 or length > MAX_COMPOUND_LENGTH or not token.folded.isalpha():
+    if length > MAX_COMPOUND_LENGTH or not token.folded.isalpha():
         return None
     is_spaced = bool(index.language.word_separator)
     min_length = MIN_SPACED_PART_LENGTH if is_spaced else MIN_KATAKANA_PART_LENGTH
-    for part_length in range(length, min_length - 1, -1):
+    for part_length in range(find_max_part_length(token.folded, index), min_length - 1, -1):
+        if max_part_count == 1 and part_length < length:
+            break
         if not (part := match_compound_part(slice_token(token, 0, part_length), index)):
             continue
         if part_length == length:
@@ -85,13 +92,23 @@ def split_compound(
     return None
 
 
+def find_max_part_length(word: str, index: PhraseIndex) -> int:
+    """Return an upper bound on the length of the known part that `word` starts with."""
+    stem = index.get_stem(word)
+    for key_length in range(len(stem), 1, -1):
+        if stem[:key_length] in index.keys:
+            return min(len(word), key_length + MAX_INFLECTION_LENGTH)
+    return 0
+
+
 def split_food_suffix(token: Token, index: PhraseIndex) -> list[Segment] | None:
     """Split off the last part of a compound if it is a food: "Spreewaldgurken" are cucumbers."""
     length = len(token.folded)
     # The unknown prefix is copied from the source, where a "ß" would shift its offsets.
     if length > MAX_COMPOUND_LENGTH or length != token.end - token.start:
         return None
-    for start in range(MIN_SPACED_PART_LENGTH, length - MIN_FOOD_SUFFIX_LENGTH + 1):
+    first_start = max(MIN_SPACED_PART_LENGTH, length - MAX_FOOD_SUFFIX_LENGTH)
+    for start in range(first_start, length - MIN_FOOD_SUFFIX_LENGTH + 1):
         suffix = match_compound_part(slice_token(token, start, length), index, FOOD_ROLES)
         if suffix:
             return [Segment([slice_token(token, 0, start)], None), suffix]
