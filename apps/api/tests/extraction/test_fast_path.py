@@ -76,3 +76,38 @@ def test_blank_text_lines_on_a_blank_image_are_refused(client, blank_jpeg):
     )
 
     assert (response.status_code, response.json()["code"]) == (422, "no_text_found")
+
+
+@pytest.fixture
+def post_router_password(post_text_lines, read_sample):
+    """The sticker's password is "lago-sole-48"."""
+    return lambda password: post_text_lines(
+        f"Wi-Fi name: CasaLimone_5G\nPassword: {password}", image=read_sample("router-sticker.jpg")
+    )
+
+
+def test_a_password_that_the_ocr_confirms_is_certain(post_router_password):
+    assert "password" not in post_router_password("lago-sole-48")["uncertainFields"]
+
+
+def test_a_password_that_the_phone_read_differently_is_flagged_with_both_readings(
+    post_router_password,
+):
+    reply = post_router_password("logo-sole-48")
+
+    assert reply["fields"]["password"] == "lago-sole-48"
+    assert reply["alternatives"]["password"][0] == "logo-sole-48"
+    assert "password" in reply["uncertainFields"]
+
+
+def test_the_reply_holds_the_lines_that_the_fields_were_read_from(post_text_lines):
+    text_lines = post_text_lines(CONSISTENT_RECEIPT)["textLines"]
+
+    assert [line["text"] for line in text_lines] == [
+        "Tea",
+        "3.00",
+        "Scone",
+        "4.50",
+        "TOTAL",
+        "7.50",
+    ]

@@ -8,8 +8,8 @@ from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.reply import build_reply
 
 
-def build_reply_for(kind, candidates, source_lang=None):
-    raw_extraction = RawExtraction(kind, candidates, "", source_lang)
+def build_reply_for(kind, field_values, source_lang=None):
+    raw_extraction = RawExtraction(kind, field_values, "", source_lang)
     return build_reply(raw_extraction, CaptureContext(datetime(2027, 1, 9), "en-US"))
 
 
@@ -30,12 +30,12 @@ def test_a_list_entry_is_named_by_its_index_among_the_valid_entries():
 
 
 def test_an_end_before_the_start_is_dropped():
-    candidates = {
+    field_values = {
         "start": FieldValue(datetime(2027, 5, 2)),
         "end": FieldValue(datetime(2027, 5, 1)),
     }
 
-    assert build_reply_for("poster", candidates).fields.end is None
+    assert build_reply_for("poster", field_values).fields.end is None
 
 
 @pytest.mark.parametrize(("source_lang", "action_type"), [("it", "translate"), ("en", "saveNote")])
@@ -64,3 +64,18 @@ def test_an_empty_field_may_have_alternatives():
     assert build_reply_for("poster", {"start": start}).alternatives == {
         "start": ["2027-05-02T19:00:00"]
     }
+
+
+def test_an_arrival_at_an_earlier_local_time_is_kept():
+    field_values = {
+        "start": FieldValue(datetime(2027, 5, 2, 17)),
+        "time_zone": FieldValue("Asia/Tokyo"),
+        "end": FieldValue(datetime(2027, 5, 2, 11)),
+        "destination_time_zone": FieldValue("America/Los_Angeles"),
+    }
+
+    assert build_reply_for("boardingPass", field_values).fields.end == datetime(2027, 5, 2, 11)
+
+
+def test_a_time_zone_that_is_no_iana_name_is_dropped():
+    assert build_reply_for("poster", {"time_zone": FieldValue("BST")}).fields.time_zone is None

@@ -2,6 +2,7 @@
 
 import datetime
 from typing import Annotated, Literal
+from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, NaiveDatetime, PlainSerializer, WithJsonSchema
 from typing_extensions import TypeAliasType
@@ -13,6 +14,7 @@ MAX_TEXT_LENGTH = 1000
 MAX_PARAGRAPH_LENGTH = 20_000
 MAX_BODY_LENGTH = 100_000
 MAX_LIST_LENGTH = 1000
+TIME_ZONES = available_timezones()
 AMOUNT_PATTERN = r"^([1-9][0-9]{0,11}(\.[0-9]{1,2})?|0\.(0[1-9]|[1-9][0-9]?))$"
 EMAIL_PATTERN = r"^[^\s@.,;:<>()]+(\.[^\s@.,;:<>()]+)*@([^\s@.,;:<>()]+\.)+[^\s@.,;:<>()]{2,}$"
 LOCAL_DATE_TIME_PATTERN = r"^[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}$"
@@ -22,6 +24,12 @@ def validate_ssid_length(ssid: str) -> str:
     if (byte_count := len(ssid.encode())) > MAX_SSID_BYTES:
         raise ValueError(f"ssid has {byte_count} bytes; the limit is {MAX_SSID_BYTES}")
     return ssid
+
+
+def validate_time_zone(time_zone: str) -> str:
+    if time_zone not in TIME_ZONES:
+        raise ValueError("time zone is not an IANA name")
+    return time_zone
 
 
 # TypeAliasType gives each of these a named schema in openapi.json.
@@ -62,6 +70,7 @@ LocalDateTime = TypeAliasType(
 )
 Ssid = Annotated[str, Field(min_length=1), AfterValidator(validate_ssid_length)]
 Text = Annotated[str, Field(max_length=MAX_TEXT_LENGTH)]
+TimeZone = Annotated[Text, AfterValidator(validate_time_zone)]
 Paragraph = Annotated[str, Field(max_length=MAX_PARAGRAPH_LENGTH)]
 Body = Annotated[str, Field(max_length=MAX_BODY_LENGTH)]
 
@@ -71,7 +80,7 @@ class EventFields(ApiModel):
     start: LocalDateTime | None = None
     end: LocalDateTime | None = None
     all_day: bool = False
-    time_zone: Text | None = None
+    time_zone: TimeZone | None = None
     location: Text | None = None
     notes: Paragraph | None = None
 

@@ -4,6 +4,7 @@ import operator
 from collections.abc import Sequence
 from functools import reduce
 from typing import Any, Literal
+from zoneinfo import ZoneInfo
 
 from pydantic import create_model
 from pydantic.alias_generators import to_camel, to_pascal, to_snake
@@ -81,9 +82,19 @@ def normalize_field_values(
             values[name] = value
             sources_by_path[to_camel(name)] = source
 
-    if "end" in values and ("start" not in values or values["end"] < values["start"]):
+    if "end" in values and not ends_after_start(values):
         del values["end"], sources_by_path["end"]
     return values, sources_by_path
+
+
+def ends_after_start(values: dict[str, Any]) -> bool:
+    """A flight to the west may land at an earlier local time than it leaves."""
+    start_zone = ZoneInfo(values.get("time_zone", "UTC"))
+    has_both_zones = {"time_zone", "destination_time_zone"} <= values.keys()
+    end_zone = ZoneInfo(values["destination_time_zone"]) if has_both_zones else start_zone
+    return "start" in values and (
+        values["end"].replace(tzinfo=end_zone) >= values["start"].replace(tzinfo=start_zone)
+    )
 
 
 def normalize_alternatives(raw: RawExtraction, values: dict[str, Any]) -> dict[str, list[str]]:

@@ -1,6 +1,6 @@
 """Boarding passes."""
 
-from inkhop_api.extraction.fields import EventFields, LocalDateTime, Text
+from inkhop_api.extraction.fields import EventFields, LocalDateTime, Text, TimeZone
 from inkhop_api.extraction.kinds.boarding_pass.barcode import merge_bcbp, parse_bcbp
 from inkhop_api.extraction.kinds.boarding_pass.evidence import EVIDENCE_WEIGHTS
 from inkhop_api.extraction.kinds.boarding_pass.parser import parse_boarding_pass
@@ -55,7 +55,7 @@ class BoardingPassFields(EventFields):
     gate: Text | None = None
     booking_reference: Text | None = None
     boarding_time: LocalDateTime | None = None
-    destination_time_zone: Text | None = None
+    destination_time_zone: TimeZone | None = None
 
 
 BOARDING_PASS = KindDefinition(
