@@ -5,7 +5,7 @@ import pytest
 from inkhop_api.extraction.vocabulary import build_phrase_pattern, load_vocabulary
 from inkhop_api.text_folding import fold_text
 
-PHRASES = ["tax", "sub total", "à payer", "合計", "σύνολο", "итог*", "чек"]
+PHRASES = ["tax", "sub total", "à payer", "合計", "σύνολο", "итог*", "чек", "합계", "รวมทั้งสิ้น"]
 PATTERN = re.compile(build_phrase_pattern(map(fold_text, PHRASES)))
 
 
@@ -14,7 +14,8 @@ def test_folding_preserves_the_length():
 
 
 @pytest.mark.parametrize(
-    "text", ["TAX1", "SUBTOTAL", "Sub. Total", "A PAYER", "税込合計額", "ΣΥΝΟΛΟ"]
+    "text",
+    ["TAX1", "SUBTOTAL", "Sub. Total", "A PAYER", "税込合計額", "ΣΥΝΟΛΟ", "합 계", "รวมทังสิน"],
 )
 def test_a_keyword_matches_despite_case_accents_and_spacing(text):
     assert PATTERN.search(fold_text(text))

@@ -14,13 +14,25 @@ from inkhop_api.text_folding import fold_text
 
 MAX_CACHED_VOCABULARY_COUNT = 64
 
-# OCR loses spaces, and abbreviations are printed with or without a period.
-TOKEN_SEPARATOR = r"\.? ?"
 # Only these scripts have word boundaries. Korean attaches its particles, and others have no spaces.
 LETTER = "[a-zα-ωа-џґ]"
 TOKEN_BOUNDARY = f"(?:(?<!{LETTER})|(?!{LETTER}))"
+CHARACTER_PATTERNS = {
+    # OCR loses spaces, and abbreviations are printed with or without a period.
+    " ": r"\.? ?",
+    "*": f"{LETTER}*",
+    # OCR loses Thai tone marks, and decomposes the vowel "am".
+    **{mark: f"{mark}?" for mark in "\u0e48\u0e49\u0e4a\u0e4b\u0e4c"},
+    "\u0e33": "\u0e4d?[\u0e32\u0e33]",
+}
 NO_MATCH = "(?!)"
 PLACEHOLDER_PATTERN = re.compile(r"<(\w+\.\w+)>")
+
+
+def build_character_pattern(character: str) -> str:
+    # Korean labels are often letter-spaced.
+    spacing = " ?" if "가" <= character <= "힣" else ""
+    return spacing + CHARACTER_PATTERNS.get(character, re.escape(character))
 
 
 def build_phrase_pattern(folded_phrases: Iterable[str]) -> str:
@@ -31,11 +43,11 @@ def build_phrase_pattern(folded_phrases: Iterable[str]) -> str:
     # Branching on the first character spares the regex engine a try at every phrase.
     endings_by_initial = defaultdict(list)
     for phrase in sorted(folded_phrases, key=lambda phrase: (-len(phrase), phrase)):
-        ending = TOKEN_SEPARATOR.join(map(re.escape, phrase[1:].split(" ")))
+        ending = "".join(map(build_character_pattern, phrase[1:]))
         endings_by_initial[re.escape(phrase[0])].append(ending)
     alternatives = "|".join(
         f"{initial}(?:{'|'.join(endings)})" for initial, endings in endings_by_initial.items()
-    ).replace(r"\*", f"{LETTER}*")
+    )
     return f"(?:{TOKEN_BOUNDARY}(?:{alternatives or NO_MATCH}){TOKEN_BOUNDARY})"
 
 
