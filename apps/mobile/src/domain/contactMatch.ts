@@ -1,6 +1,7 @@
 /** Finds the contact on the phone that a card may duplicate. */
 import { type ContactDetails, includesValue } from './contact';
 import { formatPersonName, splitPersonName } from './personName';
+import { splitPhoneExtension } from './phoneNumber';
 import { normalizeSearchText } from './searchText';
 
 export type ContactSummary = { id: string; fullName: string } & Pick<
@@ -18,6 +19,8 @@ export type ContactMatch = {
 
 /** Each weight exceeds the sum of those after it. */
 const EVIDENCE_WEIGHTS = { name: 4, email: 2, phone: 1 };
+/** The national and international forms of a number share at least this many final digits. */
+const PHONE_SUFFIX_LENGTH = 6;
 
 /** Drops titles, initials, case and accents. */
 function listNameTokens(fullName: string): string[] {
@@ -37,6 +40,27 @@ function isSameCompany(first: string, second: string): boolean {
   return first !== '' && normalizeSearchText(first) === normalizeSearchText(second);
 }
 
+function toFilterText(text: string): string {
+  return normalizeSearchText(text).replace(/[\s()./\u2010-\u2015-]/g, '');
+}
+
+/** Every match passes this substring test, which spares most contacts the full comparison. */
+function listCandidates(contacts: ContactSummary[], card: ContactDetails): ContactSummary[] {
+  const phoneSuffixes = card.phones.map(({ value }) =>
+    toFilterText(splitPhoneExtension(value).number).slice(-PHONE_SUFFIX_LENGTH),
+  );
+  const emails = card.emails.map(({ value }) => value);
+  const terms = [...listNameTokens(formatPersonName(card)), card.company, ...emails, ...phoneSuffixes]
+    .map(toFilterText)
+    .filter(Boolean);
+
+  return contacts.filter((contact) => {
+    const values = [...contact.emails, ...contact.phones].map(({ value }) => value);
+    const text = toFilterText([contact.fullName, contact.company, ...values].join());
+    return terms.some((term) => text.includes(term));
+  });
+}
+
 export function findContactMatch(
   contacts: ContactSummary[],
   card: ContactDetails,
@@ -45,7 +69,7 @@ export function findContactMatch(
   let match: ContactMatch | null = null;
   let highestScore = 0;
 
-  for (const contact of contacts) {
+  for (const contact of listCandidates(contacts, card)) {
     const contactTokens = listNameTokens(contact.fullName);
     const sharesName =
       cardTokens.length > 0

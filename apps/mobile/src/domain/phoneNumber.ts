@@ -12,11 +12,8 @@ const MAX_COUNTRY_CODE_LENGTH = 3;
 const MAX_NUMBER_LENGTH = 15;
 
 export function splitPhoneExtension(text: string): { number: string; extension: string | null } {
-  const normalizedText = text.normalize('NFKC');
-  return {
-    number: normalizedText.replace(EXTENSION_PATTERN, ''),
-    extension: EXTENSION_PATTERN.exec(normalizedText)?.[1] ?? null,
-  };
+  const [number = '', extension = null] = text.normalize('NFKC').split(EXTENSION_PATTERN);
+  return { number, extension };
 }
 
 /** Drops the punctuation, and the zeros of a trunk or international call prefix. */

@@ -11,8 +11,10 @@ function classifyJoinError(error: unknown): WifiJoinResult {
     // The caller validated the key, so it has a form that only Settings accepts.
     case CONNECT_ERRORS.invalidPassphrase:
       return 'unsupported';
-    default:
+    case CONNECT_ERRORS.unableToConnect:
       return 'failed';
+    default:
+      throw error;
   }
 }
 

@@ -52,6 +52,12 @@ describePlatform('ios', () => {
 
     expect(await iosWifi.joinNetwork(NETWORK)).toBe(expectedResult);
   });
+
+  test('any other error is not taken for a wrong password', async () => {
+    connect.mockRejectedValueOnce(createNativeError('invalidSSID'));
+
+    await expect(iosWifi.joinNetwork(NETWORK)).rejects.toThrow('invalidSSID');
+  });
 });
 
 describePlatform('android', () => {

@@ -12,6 +12,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { showToast } from '@/components/toast/toastStore';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { useRuntime } from '@/state/RuntimeContext';
+import { useIsFileMissing } from '@/state/useIsFileMissing';
 import type { IconName } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
 import { listShareFormats, shareCard, type ShareFormat } from '@/workflows/actions/shareCard';
@@ -25,13 +26,19 @@ const FORMAT_ICONS: Record<ShareFormat, IconName> = {
 };
 const TILE_SIZE = 40;
 
+function useShareFormats(): ShareFormat[] {
+  const formats = useCard(listShareFormats) ?? [];
+  const isPhotoMissing = useIsFileMissing(useCard(({ imagePath }) => imagePath) ?? '');
+  return isPhotoMissing ? formats.filter((format) => format !== 'photo') : formats;
+}
+
 export function ShareSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const captureId = useCaptureId();
   const tone = useCardTone();
   const { setActivePath } = useCardEditor();
-  const formats = useCard(listShareFormats) ?? [];
+  const formats = useShareFormats();
   const hasPassword = useCard((capture) => Boolean(getCardFields(capture).password));
   const { mutate, isPending } = useMutation({
     mutationFn: (format: ShareFormat) => shareCard(runtime, captureId, format),

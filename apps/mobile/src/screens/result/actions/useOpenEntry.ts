@@ -10,7 +10,7 @@ import { findExpense } from '@/storage/expenses';
 /** Returns a function that opens the entry that an action wrote. */
 export function useOpenEntry(): (type: ActionType, targetId: string) => Promise<void> {
   const { t } = useTranslation();
-  const { services, database } = useRuntime();
+  const { services, database, reportError } = useRuntime();
   const navigation = useStackNavigation();
 
   async function openExpenseMonth(expenseId: string): Promise<void> {
@@ -28,8 +28,9 @@ export function useOpenEntry(): (type: ActionType, targetId: string) => Promise<
   };
 
   return async (type, targetId) => {
-    await openers[type]?.(targetId).catch(() =>
-      showToast({ type: 'error', message: t('actions.openFailed') }),
-    );
+    await openers[type]?.(targetId).catch((error: unknown) => {
+      reportError(error);
+      showToast({ type: 'error', message: t('actions.openFailed') });
+    });
   };
 }
