@@ -1,8 +1,12 @@
 import { expect, test } from '../support/fixtures';
 import type { PreviewApp } from '../support/previewApp';
 
-async function captureStubbedCard(app: PreviewApp, kind: 'businessCard' | 'wifi', fields: object) {
-  await app.stubApi({ kind, overrides: { fields: { ...fields } } });
+async function captureStubbedCard(
+  app: PreviewApp,
+  kind: 'businessCard' | 'wifi',
+  fields: Record<string, unknown>,
+) {
+  await app.stubApi({ kind, overrides: { fields } });
   await app.captureCard(kind === 'wifi' ? 'router-sticker' : 'business-card');
 }
 
@@ -19,6 +23,7 @@ test('a contact, and the cards that may duplicate it', async ({ app, page }) => 
 
   await app.pressButton('Remind me');
   await app.pressButton('Save note');
+  await expect(app.getButton('Note saved')).toBeVisible();
   await app.saveScreenshots('action-several-done');
 
   await app.pressButton('Next card');
@@ -58,6 +63,7 @@ test('each result of joining a network', async ({ app, page }) => {
   await app.launchApp({ device: { wifiJoinResult: 'saved' } });
   await captureStubbedCard(app, 'wifi', {});
   await app.pressButton('Join Wi-Fi');
+  await expect(app.getText('Wi-Fi saved')).toBeVisible();
   await app.saveScreenshots('action-wifi-saved');
 
   await app.setDeviceState({ wifiJoinResult: 'failed' });

@@ -50,7 +50,12 @@ function listCandidates(contacts: ContactSummary[], card: ContactDetails): Conta
     toFilterText(splitPhoneExtension(value).number).slice(-PHONE_SUFFIX_LENGTH),
   );
   const emails = card.emails.map(({ value }) => value);
-  const terms = [...listNameTokens(formatPersonName(card)), card.company, ...emails, ...phoneSuffixes]
+  const terms = [
+    ...listNameTokens(formatPersonName(card)),
+    card.company,
+    ...emails,
+    ...phoneSuffixes,
+  ]
     .map(toFilterText)
     .filter(Boolean);
 

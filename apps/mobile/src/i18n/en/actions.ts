@@ -14,7 +14,7 @@ export const actions = {
   },
   addContact: {
     available: 'Add contact',
-    done: 'Open contact',
+    done: 'See contact',
     outdated: 'Update contact',
     tag: 'Contact added',
     created: 'Added to Contacts.',
@@ -32,7 +32,7 @@ export const actions = {
       name: '{{name}} is already in your contacts.',
       conflict: '{{name}} has other details in Contacts, which this card would replace.',
     },
-    nothingNew: 'This card adds nothing new.',
+    nothingNew: 'Nothing is new.',
     removedValue: 'Removes “{{value}}”',
     keptValue: 'Keeps “{{value}}”',
     unnamedContact: 'Someone',
@@ -43,7 +43,7 @@ export const actions = {
   },
   createEvent: {
     available: 'Create event',
-    done: 'Open event',
+    done: 'See event',
     outdated: 'Update event',
     tag: 'Event created',
     created: 'Added to your calendar.',
@@ -56,7 +56,7 @@ export const actions = {
   },
   createReminder: {
     available: 'Remind me',
-    done: 'Open reminder',
+    done: 'See reminder',
     outdated: 'Update reminder',
     tag: 'Reminder set',
     created: {
@@ -69,7 +69,7 @@ export const actions = {
   },
   logExpense: {
     available: 'Log expense',
-    done: 'Open expense',
+    done: 'See expense',
     outdated: 'Update expense',
     tag: 'Expense logged',
     created: 'Logged {{money}}.',
@@ -82,7 +82,7 @@ export const actions = {
   },
   saveNote: {
     available: 'Save note',
-    done: 'Open note',
+    done: 'See note',
     outdated: 'Update note',
     tag: 'Note saved',
     created: 'Saved to notes.',
