@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { openSqlConnection } from '@/adapters/sqlConnection';
 
 import { createApiStub } from '../api-stub/apiStub';
 import { createFakeDevice } from '../fakes/device';
@@ -29,4 +30,4 @@ persistStore('preview.apiStub', apiStub);
 persistStore('preview.controls', controls);
 
 // End-to-end tests and the browser console reach the simulated phone through this global.
-Object.assign(window, { preview: { device, apiStub, controls } });
+Object.assign(window, { preview: { device, apiStub, controls, openSqlConnection } });

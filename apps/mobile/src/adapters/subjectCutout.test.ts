@@ -57,6 +57,12 @@ test('photos without a subject give null and do not disable the cutout', async (
   expect(await cutOutAfterLaunch()).toBe(CUTOUT_URI);
 });
 
+test('any other error of the segmenter reaches the caller', async () => {
+  removeBackground.mockRejectedValueOnce(new Error('Unable to load image'));
+
+  await expect(cutOutAfterLaunch()).rejects.toThrow('Unable to load image');
+});
+
 test('a second photo waits for the first', async () => {
   removeBackground.mockReturnValue(new Promise(() => {}));
   const subjectCutout = createSubjectCutout(AsyncStorage);

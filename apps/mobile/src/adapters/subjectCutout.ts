@@ -10,6 +10,8 @@ const MIN_IOS_VERSION = 17;
 const MAX_ANDROID_API_LEVEL = 35;
 /** One unfinished attempt may be the user closing the app. Two in a row are taken as crashes. */
 const MAX_UNFINISHED_ATTEMPT_COUNT = 2;
+/** The library's errors for a photo without a subject, on iOS and on Android.  */
+const NO_SUBJECT_MESSAGES = ['Failed to create mask', 'No foreground detected'];
 
 function isCutoutSupported(): boolean {
   const majorVersion = parseInt(String(Platform.Version), 10);
@@ -19,10 +21,14 @@ function isCutoutSupported(): boolean {
 }
 
 async function runSegmenter(uri: string): Promise<string | null> {
-  // It rejects if it finds no subject, and on Android until its model has been downloaded.
-  const cutoutUri = await removeBackground(uri, { trim: true }).catch(() => null);
-  // The iOS simulator returns the input, which the caller would then move.
-  return cutoutUri === uri ? null : cutoutUri;
+  try {
+    const cutoutUri = await removeBackground(uri, { trim: true });
+    // The iOS simulator returns the input, which the caller would then move.
+    return cutoutUri === uri ? null : cutoutUri;
+  } catch (error) {
+    if (error instanceof Error && NO_SUBJECT_MESSAGES.includes(error.message)) return null;
+    throw error;
+  }
 }
 
 /** JavaScript cannot catch a native crash, so each attempt is recorded before it starts. */
@@ -36,9 +42,7 @@ async function runSegmenterWithCrashGuard(
   if (unfinishedAttemptCount >= MAX_UNFINISHED_ATTEMPT_COUNT) return null;
 
   await keyValueStore.setItem(storageKey, String(unfinishedAttemptCount + 1));
-  const cutoutUri = await runSegmenter(uri);
-  await keyValueStore.removeItem(storageKey);
-  return cutoutUri;
+  return runSegmenter(uri).finally(() => keyValueStore.removeItem(storageKey));
 }
 
 export function createSubjectCutout(keyValueStore: KeyValueStore): SubjectCutout {

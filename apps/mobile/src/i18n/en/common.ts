@@ -39,7 +39,8 @@ export const common = {
     action: 'Back to Inkhop',
   },
   apiErrors: {
-    network: "You're offline. Try again when you're connected.",
+    offline: "You're offline. Try again when you're connected.",
+    network: "Can't reach Inkhop. Try again in a moment.",
     timeout: 'That took too long. Try again.',
     busy: 'Inkhop is busy. Try again in a moment.',
   },

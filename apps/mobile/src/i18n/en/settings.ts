@@ -19,7 +19,7 @@ export const settings = {
     title: 'How your photos are handled',
     check: {
       title: 'Checked on this phone first',
-      body: 'Inkhop looks for payment cards and IDs before anything is sent, and asks when it is unsure. The check is automatic and can miss some, so keep them out of the frame. Blocked photos are deleted after 24 hours.',
+      body: 'Inkhop looks for payment cards and IDs before anything is sent, and asks when it is unsure. The check is automatic and can miss some, so keep them out of the frame. If one turns up in the text that comes back, Inkhop tells you and erases that text. Blocked and undecided photos are deleted after 24 hours.',
     },
     upload: {
       title: 'What leaves this phone',

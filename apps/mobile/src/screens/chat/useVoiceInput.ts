@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { ApiError } from '@/api/apiError';
+import { reportUnexpectedError } from '@/services/errorPolicy';
 import { useServices } from '@/services/ServicesContext';
 import type { ChatThread } from '@/state/useChatThread';
 import { usePermission } from '@/state/usePermission';
@@ -54,7 +55,10 @@ export function useVoiceInput(sendRecording: ChatThread['sendRecording']): Voice
   async function recordQuestion(): Promise<void> {
     sessionRef.current = startRecordingSession(services, recorder);
     setIsRecording(true);
-    const outcome = await sessionRef.current.outcome.catch(() => 'recorderFailed' as const);
+    const outcome = await sessionRef.current.outcome.catch((error) => {
+      reportUnexpectedError(services, error);
+      return 'recorderFailed' as const;
+    });
     sessionRef.current = null;
     setIsRecording(false);
 

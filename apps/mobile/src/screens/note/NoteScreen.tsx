@@ -46,9 +46,10 @@ function NoteActions({ noteId }: { noteId: string }): ReactNode {
   const navigation = useStackNavigation();
 
   function handleShare(): void {
-    shareNote(runtime, noteId).catch(() =>
-      showToast({ type: 'error', message: t('notes.shareFailed') }),
-    );
+    shareNote(runtime, noteId).catch((error) => {
+      runtime.reportError(error);
+      showToast({ type: 'error', message: t('notes.shareFailed') });
+    });
   }
 
   return (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { MissingPhoto } from '@/components/MissingPhoto';
 import { StoredImage } from '@/components/StoredImage';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
@@ -23,11 +23,7 @@ export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>): R
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
-      {isMissing && (
-        <AppText color="onCamera" align="center">
-          {t('result.photoMissing')}
-        </AppText>
-      )}
+      {isMissing && <MissingPhoto color="onCamera" />}
       {imagePath && !isMissing && (
         <ZoomView>
           <StoredImage

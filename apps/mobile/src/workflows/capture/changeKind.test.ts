@@ -99,3 +99,29 @@ test('a card that is filled in by hand changes its kind although the photo stays
     countedMonthKey: null,
   });
 });
+
+describe('a restored card without its image', () => {
+  async function startRestoredCard(kind) {
+    const context = await startCard(kind);
+    await context.services.fileStore.deleteFile((await context.readCard()).imagePath);
+    return context;
+  }
+
+  test('changes its kind and keeps the values that both kinds have', async () => {
+    const { runtime, captureId, readCard } = await startRestoredCard('poster');
+
+    await changeKind(runtime, captureId, 'document');
+
+    expect(await readCard()).toMatchObject({ kind: 'document', title: 'Blue Hour Jazz' });
+  });
+
+  test('has all its values again when the kind is changed back', async () => {
+    const { runtime, captureId, readCard } = await startRestoredCard('businessCard');
+    const originalFields = getCardFields(await readCard());
+
+    await changeKind(runtime, captureId, 'poster');
+    await changeKind(runtime, captureId, 'businessCard');
+
+    expect(getCardFields(await readCard())).toEqual(originalFields);
+  });
+});

@@ -1,11 +1,13 @@
 import { ApiError } from '@/api/apiError';
 import type { CaptureKind } from '@/api/generated';
 import { type Capture, type CaptureChanges, EMPTY_EXTRACTION } from '@/domain/capture';
+import { carryValuesToKind } from '@/domain/fields/carryValues';
 import { getDraftText } from '@/domain/fields/drafts';
 import { setFieldDraft } from '@/domain/fields/editing';
-import { transitionCapture, updateCapture } from '@/storage/captures';
+import { findCapture, transitionCapture, updateCapture } from '@/storage/captures';
 import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
+import { hasImage } from './captureFiles';
 import { abortUpload, uploadCapture, type UploadRefusal } from './uploadCapture';
 
 /** Turns a failed or waiting capture into an empty card of `kind`, without using the quota. */
@@ -29,12 +31,21 @@ function retainPassword(capture: Capture): CaptureChanges {
   return password === '' ? {} : setFieldDraft(capture, 'password', password);
 }
 
-/** Extracts a ready capture again as `kind`. Its fields stay until the new ones replace them. */
+/**
+ * Extracts a ready capture again as `kind`. Its fields stay until the new ones replace them.
+ * Without its image, as after a restore, the card takes the kind with the values that it has.
+ */
 export async function changeKind(
   context: WorkflowContext,
   captureId: string,
   kind: CaptureKind,
 ): Promise<UploadRefusal | null> {
+  const storedCapture = await findCapture(context.database, captureId);
+  if (storedCapture && !(await hasImage(context, storedCapture))) {
+    await updateCapture(context.database, captureId, (current) => carryValuesToKind(current, kind));
+    return 'imageMissing';
+  }
+
   // A card that is filled in by hand has no extracted fields to replace, so it changes at once
   // and keeps the new kind if its photo is still unreadable.
   const capture = await updateCapture(context.database, captureId, (current) =>

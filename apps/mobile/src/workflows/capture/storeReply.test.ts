@@ -42,6 +42,15 @@ describe('a reply that shows a payment card', () => {
     expect(JSON.stringify(await processPhoto())).not.toMatch(/4242 4242|lumina/i);
   });
 
+  test('is blocked when a 1.0.0 server sends its text without lines', async () => {
+    const { processPhoto, apiStub } = await startRuntime();
+    apiStub.setState({
+      overrides: { ...createReplyText(PHOTOS.paymentCard.texts), textLines: [] },
+    });
+
+    expect((await processPhoto()).state.status).toBe('blockedSensitive');
+  });
+
   test('is not counted', async () => {
     const { runtime, processPhoto } = await startWithServerReading(PHOTOS.paymentCard);
 

@@ -1,5 +1,5 @@
 /** The server can read text that the phone could not, so its reply passes the check too. */
-import type { Extraction } from '@/api/generated';
+import type { Extraction, TextLine } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
 import { listEditedValueKeys } from '@/domain/fields/editing';
 import { getMonthKey } from '@/domain/localTime';
@@ -13,9 +13,17 @@ import { applyQuarantineEvent } from './quarantine';
 /** The reply was discarded because it shows, or may show, a payment card or an ID. */
 export type ReplyRefusal = 'sensitiveReply' | 'unsureReply';
 
+const WHOLE_IMAGE = { x: 0, y: 0, width: 1, height: 1 };
+
+/** A 1.0.0 server sends its text without lines. */
+function listReplyLines({ textLines, recognizedText }: Extraction): TextLine[] {
+  if (textLines.length > 0) return textLines;
+  return recognizedText.split('\n').map((text) => ({ text, boundingBox: WHOLE_IMAGE }));
+}
+
 /** Consent, or an earlier reply that became the card, overrides `unsure` but never `certain`. */
-function getReplySensitivity(capture: Capture, { textLines }: Extraction): Sensitivity {
-  const sensitivity = detectSensitiveContent({ lines: textLines, barcodes: [] });
+function getReplySensitivity(capture: Capture, extraction: Extraction): Sensitivity {
+  const sensitivity = detectSensitiveContent({ lines: listReplyLines(extraction), barcodes: [] });
   const isAccepted = capture.state.sensitivity === 'consented' || capture.countedMonthKey !== null;
   return sensitivity === 'unsure' && isAccepted ? 'clear' : sensitivity;
 }
@@ -55,6 +63,7 @@ export async function storeReply(
     { type: 'acceptReply' },
     (storedCapture) => ({
       ...extraction,
+      textLines: extraction.textLines.length > 0 ? extraction.textLines : storedCapture.textLines,
       confirmedFields: listEditedValueKeys(storedCapture),
       countedMonthKey: storedCapture.countedMonthKey ?? monthKey,
     }),

@@ -2,6 +2,7 @@
 import type { ExtractRequest } from '@/api/apiClient';
 import { ApiError } from '@/api/apiError';
 import type { CaptureKind, Extraction, TextLine } from '@/api/generated';
+import { API_LIMITS } from '@/api/generated/constants.gen';
 import { zTextLine } from '@/api/generated/zod.gen';
 import type { Capture } from '@/domain/capture';
 import { isUploadable } from '@/domain/captureState';
@@ -14,8 +15,7 @@ import { type ReplyRefusal, storeReply } from './storeReply';
 export type UploadRefusal =
   'blocked' | 'needsConsent' | 'needsQuota' | 'imageMissing' | ReplyRefusal;
 
-const MAX_TEXT_LINE_COUNT = 1000;
-const textLinesSchema = zTextLine.array().min(1).max(MAX_TEXT_LINE_COUNT);
+const textLinesSchema = zTextLine.array().min(1).max(API_LIMITS.maxTextLineCount);
 
 async function findUploadRefusal(
   context: WorkflowContext,

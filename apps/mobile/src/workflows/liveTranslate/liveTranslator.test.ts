@@ -1,4 +1,5 @@
 import { PHOTOS } from '@dev/fakes/photos';
+import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { startRuntime } from '@dev/testing/runtime';
 import { createLiveTranslator, startTranslationLoop } from './liveTranslator';
 
@@ -112,12 +113,27 @@ describe('frames', () => {
 
   test('a frame whose recognition fails is not sent', async () => {
     const { getOverlay, listSentBlocks, services } = await startLoop(MENU);
+    spyOnErrorReports(services);
     jest.spyOn(services.textRecognizer, 'recognizeLines').mockRejectedValue(new Error('no model'));
 
     await advanceFrames(3);
 
     expect(getOverlay().status).toBe('unreadable');
     expect(listSentBlocks()).toEqual([]);
+  });
+
+  test.each([
+    ['textRecognizer', 'recognizeLines'],
+    ['barcodeReader', 'readBarcodes'],
+  ])('a failure of the %s is reported', async (serviceName, methodName) => {
+    const { services } = await startLoop(MENU);
+    const errorReports = spyOnErrorReports(services);
+    const error = new Error('no model');
+    jest.spyOn(services[serviceName], methodName).mockRejectedValue(error);
+
+    await advanceFrames(1);
+
+    expect(errorReports).toHaveBeenCalledWith(error);
   });
 
   test('one frame in which a card goes undetected is not sent', async () => {
@@ -134,15 +150,18 @@ describe('frames', () => {
     { subject: 'a sensitive frame', photo: PHOTOS.paymentCard },
     { subject: 'a corrupt frame', photo: { isCorrupt: true } },
   ])('$subject leaves no file', async ({ photo }) => {
-    const { imaging } = await startLoop(photo);
+    const { imaging, camera, services } = await startLoop({});
+    spyOnErrorReports(services);
 
+    camera.photo = photo;
     await advanceFrames(3);
 
     expect(imaging.listTemporaryFiles()).toEqual([]);
   });
 
   test('the loop continues after the camera rejects a frame', async () => {
-    const { listTargets, takePhoto } = await startLoop(SIGN);
+    const { listTargets, takePhoto, services } = await startLoop(SIGN);
+    spyOnErrorReports(services);
     takePhoto.mockRejectedValueOnce(new Error('camera is not ready'));
 
     await advanceFrames(3);
@@ -163,19 +182,25 @@ describe('failures', () => {
   });
 
   test.each([
-    { mode: 'offline', status: 'offline' },
-    { mode: 'serverError', status: 'failed' },
-  ])('$mode shows as $status until a retry succeeds', async ({ mode, status }) => {
-    const { apiStub, getOverlay } = await startLoop(SIGN);
-    apiStub.setState({ mode });
-    await advanceFrames(2);
-    expect(getOverlay().status).toBe(status);
+    { mode: 'offline', isOnline: false, status: 'offline' },
+    { mode: 'offline', isOnline: true, status: 'failed' },
+    { mode: 'serverError', isOnline: true, status: 'failed' },
+  ])(
+    '$mode with isOnline $isOnline shows as $status until a retry succeeds',
+    async ({ mode, isOnline, status }) => {
+      const { apiStub, device, getOverlay } = await startLoop(SIGN);
+      device.setState({ isOnline });
+      apiStub.setState({ mode });
+      await advanceFrames(2);
+      expect(getOverlay().status).toBe(status);
 
-    apiStub.setState({ mode: 'normal' });
-    await advanceFrames(3);
+      device.setState({ isOnline: true });
+      apiStub.setState({ mode: 'normal' });
+      await advanceFrames(3);
 
-    expect(getOverlay().status).toBe('translated');
-  });
+      expect(getOverlay().status).toBe('translated');
+    },
+  );
 
   test('a busy server is not asked again before its Retry-After', async () => {
     const { apiStub } = await startLoop(SIGN);

@@ -84,7 +84,7 @@ export function startTranslationLoop(
       updateState({ failure: null });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      updateState({ failure: error.kind === 'network' ? 'offline' : 'failed' });
+      updateState({ failure: context.services.connectivity.isOnline() ? 'failed' : 'offline' });
       await waitForDelay(error.retryAfterMs ?? RETRY_DELAY_MS);
     } finally {
       canSendRequest = true;
@@ -99,7 +99,7 @@ export function startTranslationLoop(
     const newTexts = listTranslatableTexts(frame).filter((text) => !cache.has(text));
     if (state.isStable && canSendRequest && newTexts.length > 0) {
       // Not awaited, so that the labels keep following the camera during a slow request.
-      translateTexts(newTexts).catch(context.services.crashReporter.reportError);
+      translateTexts(newTexts).catch(context.reportError);
     }
   }
 
@@ -107,7 +107,7 @@ export function startTranslationLoop(
     while (!signal.aborted) await Promise.all([processFrame(), waitForDelay(FRAME_INTERVAL_MS)]);
   }
 
-  processFrames().catch(context.services.crashReporter.reportError);
+  processFrames().catch(context.reportError);
   return () => {
     controller.abort();
     overlay.setState(EMPTY_OVERLAY);

@@ -1,12 +1,11 @@
 import { classifyFrame, type Frame } from '@/domain/liveTranslate/frame';
-import type { AppServices } from '@/services/appServices';
 import type { CameraHandle, SourcePhoto } from '@/services/imaging';
 import type { WorkflowContext } from '../workflowContext';
 
 const MAX_FRAME_LONG_EDGE_PX = 1600;
 
 async function recognizeFrame(
-  services: AppServices,
+  { services, reportError }: WorkflowContext,
   photo: SourcePhoto,
   sourceLang: string | null,
 ): Promise<Frame> {
@@ -18,8 +17,11 @@ async function recognizeFrame(
   try {
     const [lines, barcodes] = await Promise.all([
       textRecognizer.recognizeLines(image, sourceLang ?? undefined),
-      // The reader always fails without Play services. Only a frame's text is sent, so that suffices.
-      barcodeReader.readBarcodes(image.uri).catch(() => []),
+      // The reader fails on an Android phone without Play services. No frame's image is uploaded.
+      barcodeReader.readBarcodes(image.uri).catch((error) => {
+        reportError(error);
+        return [];
+      }),
     ]);
     return classifyFrame({ width: image.width, height: image.height }, lines, barcodes);
   } finally {
@@ -29,16 +31,17 @@ async function recognizeFrame(
 
 /** Takes a photo, reads it on the phone and deletes its files. Never rejects. */
 export async function readFrame(
-  { services, locks }: WorkflowContext,
+  context: WorkflowContext,
   takePhoto: CameraHandle['takePhoto'],
   sourceLang: string | null,
 ): Promise<Frame> {
-  // The camera rejects while it reconfigures itself after a change of mode.
-  const photo = await takePhoto().catch(() => null);
+  // The loop goes on, since the camera also rejects while it reconfigures after a change of mode.
+  const photo = await takePhoto().catch(context.reportError);
   if (!photo) return { type: 'empty' };
   try {
-    return await locks.check.runExclusive(() => recognizeFrame(services, photo, sourceLang));
-  } catch {
+    return await context.locks.check.runExclusive(() => recognizeFrame(context, photo, sourceLang));
+  } catch (error) {
+    context.reportError(error);
     return { type: 'unreadable' };
   }
 }
