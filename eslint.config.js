@@ -14,6 +14,11 @@ const BUILTINS_MISSING_IN_HERMES = [
   { object: 'Object', property: 'groupBy' },
 ].map((builtin) => ({ ...builtin, message: 'Hermes does not implement it.' }));
 
+const HANDLERS_WITHOUT_ERROR = [
+  'CatchClause[param=null]',
+  'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+].map((selector) => ({ selector, message: 'Rethrow the error, or pass it to reportError.' }));
+
 /** From top to bottom. A directory may import from its own layer and from those below it. */
 const LAYERS = [
   ['screens', 'navigation'],
@@ -84,6 +89,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-misused-promises': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
     },
+  },
+  {
+    files: [`${SOURCE_DIRECTORY}/**/*.{ts,tsx}`],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...HANDLERS_WITHOUT_ERROR] },
   },
   {
     files: ['**/*.js'],

@@ -52,6 +52,7 @@ test('results without a card', async ({ app }) => {
 
   await app.stubApi({ mode: 'offline' });
   await app.setDeviceState({ isOnline: true });
+  await expect(app.getText("Can't reach Inkhop")).toBeVisible();
   await app.saveScreenshots('result-unreachable');
 
   await app.stubApi({ mode: 'noReply' });
@@ -63,10 +64,12 @@ test('results without a card', async ({ app }) => {
 
   await app.stubApi({ mode: 'busy' });
   await app.pressButton('Read it now');
+  await expect(app.getText('Inkhop is busy')).toBeVisible();
   await app.saveScreenshots('result-busy');
 
   await app.stubApi({ mode: 'serverError' });
   await app.pressButton('Retry');
+  await expect(app.getText("Couldn't read this photo.")).toBeVisible();
   await app.saveScreenshots('result-failed');
 
   await app.pressButton('Enter details');

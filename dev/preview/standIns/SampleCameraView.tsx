@@ -35,9 +35,10 @@ async function getByteCount(uri: string): Promise<number> {
 /** A browser cannot cut out a subject, so only the camera's sample gets one: its prepared PNG. */
 export const sampleCutout: SubjectCutout = {
   async cutOutSubject(uri) {
+    const byteCount = await getByteCount(uri);
     const { sample } = controls.getState();
     const sampleImage = await imageEditor.renderJpeg(getSampleUrl(sample), {});
-    const isSample = (await getByteCount(sampleImage.uri)) === (await getByteCount(uri));
+    const isSample = (await getByteCount(sampleImage.uri)) === byteCount;
     return isSample ? getCutoutUrl(sample) : null;
   },
 };

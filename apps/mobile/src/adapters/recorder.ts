@@ -49,6 +49,7 @@ async function stopRecording(audioRecorder: AudioRecorder): Promise<FileReferenc
   const { canRecord, durationMillis } = audioRecorder.getStatus();
   if (canRecord) await audioRecorder.stop();
   // Lets the interrupted app resume. iOS rejects this while speech plays; the recording is intact.
+  // eslint-disable-next-line no-restricted-syntax
   await setIsAudioActiveAsync(false).catch(() => undefined);
   await setRecordingAllowed(false);
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Capture } from '@/domain/capture';
 import { canDisplayPhoto } from '@/domain/captureState';
 import { getKindAppearance } from '@/theme/kindAppearance';
-import { SENSITIVE_BLUR_RADIUS } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { CutoutSticker } from './CutoutSticker';
 import { Icon } from './Icon';
@@ -39,7 +38,7 @@ function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): 
   ) : (
     <StoredImage
       path={path}
-      blurRadius={isBlurred ? SENSITIVE_BLUR_RADIUS : 0}
+      isBlurred={isBlurred}
       onError={handleError}
       style={StyleSheet.absoluteFill}
     />

@@ -1,11 +1,19 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 
-type StoredImageProps = Omit<ImageProps, 'source'> & { path: string };
+/** Makes text illegible. iOS blurs the full-size image, and Android a copy that it has reduced. */
+const BLUR_RADIUS = Platform.OS === 'ios' ? 100 : 18;
 
-export function StoredImage({ path, ...imageProps }: StoredImageProps): ReactNode {
+type StoredImageProps = Omit<ImageProps, 'source'> & { path: string; isBlurred?: boolean };
+
+export function StoredImage({
+  path,
+  isBlurred = false,
+  ...imageProps
+}: StoredImageProps): ReactNode {
   const { fileStore } = useServices();
   // The disk cache would keep a copy of a deleted capture.
   return (
@@ -13,6 +21,7 @@ export function StoredImage({ path, ...imageProps }: StoredImageProps): ReactNod
       source={{ uri: fileStore.getUri(path) }}
       cachePolicy="memory"
       recyclingKey={path}
+      blurRadius={isBlurred ? BLUR_RADIUS : 0}
       alt=""
       {...imageProps}
     />

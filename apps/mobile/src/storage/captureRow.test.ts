@@ -1,3 +1,5 @@
+import { getCardFields } from '@/domain/fields/cardValues';
+import { enterDetailsByHand } from '@/workflows/capture/changeKind';
 import { deleteCapture } from '@/workflows/capture/deleteCapture';
 import { resumeCapture } from '@/workflows/capture/userDecisions';
 import { startCard } from '@dev/testing/card';
@@ -71,6 +73,17 @@ test('Retry restores a corrupt card with its edits, without counting it again', 
     fields: { total: '23.40' },
     edits: { merchant: 'Corner Bakery' },
     countedMonthKey: '2027-01',
+  });
+});
+
+test('"Enter details" on a corrupt card starts from its intact values', async () => {
+  const { runtime, captureId, readCard } = await startCorruptCard('textLines');
+
+  await enterDetailsByHand(runtime, captureId, 'receipt');
+
+  expect(getCardFields(await readCard())).toMatchObject({
+    merchant: 'Corner Bakery',
+    total: '23.40',
   });
 });
 

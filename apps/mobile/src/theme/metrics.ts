@@ -23,7 +23,6 @@ export const shadows = {
 } as const;
 
 export const DISABLED_OPACITY = 0.4;
-export const SENSITIVE_BLUR_RADIUS = 18;
 
 export const motion = {
   pressedScale: 0.97,

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { radii, SENSITIVE_BLUR_RADIUS } from '@/theme/metrics';
+import { radii } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { ScalePressable } from '../ScalePressable';
 import { StoredImage } from '../StoredImage';
@@ -22,7 +22,7 @@ export function SensitivePhoto({ path }: { path: string }): ReactNode {
       <StoredImage
         path={path}
         contentFit={isRevealed ? 'contain' : 'cover'}
-        blurRadius={isRevealed ? 0 : SENSITIVE_BLUR_RADIUS}
+        isBlurred={!isRevealed}
         style={StyleSheet.absoluteFill}
       />
       {!isRevealed && <Tag variant="camera" icon="eye" label={t('capture.sensitive.tapToShow')} />}
@@ -38,6 +38,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.card,
-    backgroundColor: colors.warningTint,
+    backgroundColor: colors.tones.neutral.tint,
   },
 }));

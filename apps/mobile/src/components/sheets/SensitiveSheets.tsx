@@ -53,7 +53,7 @@ export function BlockedSheet({
     <PromptSheet
       artwork={
         <Artwork label={photoLabel}>
-          <IllustrationPanel name="sensitiveBlocked" />
+          <IllustrationPanel name={wasUploaded ? 'sensitiveUnsure' : 'sensitiveBlocked'} />
         </Artwork>
       }
       title={t(`capture.sensitive.${textKey}.title`)}

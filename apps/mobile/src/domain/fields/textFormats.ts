@@ -46,6 +46,7 @@ function parseTimeZone(text: string): ParseResult {
   const timeZone = collapseWhitespace(text).replaceAll(' ', '_');
   try {
     return { value: new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone };
+    // eslint-disable-next-line no-restricted-syntax -- Throwing is how Intl rejects an unknown zone.
   } catch {
     return { error: 'invalidTimeZone' };
   }

@@ -63,7 +63,7 @@ export const capture = {
     unsureAfterUpload: {
       title: 'This may contain a card or ID. It was uploaded.',
       message:
-        "The check on this phone missed it. Our server kept nothing, its text is erased, and it didn't use a capture. Read it anyway?",
+        "The check on this phone missed it. Our server kept nothing, its text is erased, and it didn't use a capture.",
       confirm: 'Upload again',
     },
     kindChange: {

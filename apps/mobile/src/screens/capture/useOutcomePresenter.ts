@@ -80,6 +80,8 @@ export function useOutcomePresenter(): OutcomePresenter {
     if (navigation.isFocused() && acceptedIds.length > 0) {
       navigation.navigate('Tabs', { screen: 'History' });
       if (overQuotaCount > 0) navigation.navigate('Upgrade');
+      // Upgrade names the waiting photos itself, and a toast would cover a plan.
+      if (overQuotaCount > 0 && failedCount === 0) return;
     }
 
     const counts = [

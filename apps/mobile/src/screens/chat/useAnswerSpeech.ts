@@ -11,8 +11,8 @@ import type { AnsweredQuestion } from '@/workflows/chat/askQuestion';
 /** Returns a function that reads a new answer aloud, or else announces it to a screen reader. */
 export function useAnswerSpeech(): (answeredQuestion: AnsweredQuestion) => void {
   const { i18n } = useTranslation();
-  const { services, settings } = useRuntime();
-  const { appLifecycle, crashReporter, speech } = services;
+  const { services, settings, reportError } = useRuntime();
+  const { appLifecycle, speech } = services;
   const { speakAnswers } = useSettings();
   const isForeground = useIsForeground();
 
@@ -25,7 +25,7 @@ export function useAnswerSpeech(): (answeredQuestion: AnsweredQuestion) => void 
     // Read from their sources, because both can change while the request is running.
     const canSpeak = settings.getState().speakAnswers && appLifecycle.isForeground();
     if (question.isSpoken && canSpeak) {
-      speech.speakText(text, i18n.language).catch(crashReporter.reportError);
+      speech.speakText(text, i18n.language).catch(reportError);
     } else {
       AccessibilityInfo.announceForAccessibility(text);
     }

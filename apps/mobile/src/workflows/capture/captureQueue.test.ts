@@ -1,4 +1,4 @@
-/** One capture's trouble does not hold up the others. */
+/** One capture's failures do not delay the others. */
 import { ApiError } from '@/api/apiError';
 import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { startRuntime } from '@dev/testing/runtime';

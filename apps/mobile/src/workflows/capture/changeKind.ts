@@ -1,6 +1,6 @@
 import { ApiError } from '@/api/apiError';
 import type { CaptureKind } from '@/api/generated';
-import { type Capture, type CaptureChanges, EMPTY_EXTRACTION } from '@/domain/capture';
+import type { Capture, CaptureChanges } from '@/domain/capture';
 import { carryValuesToKind } from '@/domain/fields/carryValues';
 import { getDraftText } from '@/domain/fields/drafts';
 import { setFieldDraft } from '@/domain/fields/editing';
@@ -10,7 +10,7 @@ import type { WorkflowContext } from '../workflowContext';
 import { hasImage } from './captureFiles';
 import { abortUpload, uploadCapture, type UploadRefusal } from './uploadCapture';
 
-/** Turns a failed or waiting capture into an empty card of `kind`, without using the quota. */
+/** Turns a failed or waiting capture into a card of `kind`, without using the quota. */
 export async function enterDetailsByHand(
   context: WorkflowContext,
   captureId: string,
@@ -20,7 +20,7 @@ export async function enterDetailsByHand(
     context.database,
     captureId,
     { type: 'enterDetails' },
-    ({ textLines }) => ({ ...EMPTY_EXTRACTION, textLines, kind }),
+    (current) => carryValuesToKind(current, kind),
   );
   if (capture) abortUpload(context, captureId);
 }

@@ -23,7 +23,7 @@ export function ResumeButton({ captureId, ...buttonProps }: ResumeButtonProps): 
   );
 }
 
-/** The two ways on that do not need this photo to be read. */
+/** The alternatives to an extraction of this photo. */
 export function FallbackPills({ onEnterDetails }: { onEnterDetails: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
