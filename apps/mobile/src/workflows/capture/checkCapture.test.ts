@@ -1,7 +1,7 @@
 import { PHOTOS } from '@dev/fakes/photos';
 import { startRuntime } from '@dev/testing/runtime';
-import { allowUpload } from './userDecisions';
 import { uploadCapture } from './uploadCapture';
+import { allowUpload } from './userDecisions';
 
 jest.useFakeTimers();
 
