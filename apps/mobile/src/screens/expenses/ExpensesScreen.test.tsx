@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { storeExpenses } from '@dev/testing/expenses';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -98,9 +99,11 @@ test('Export shares the selected month', async () => {
 
 test('a failed export is reported', async () => {
   const { pressButton, services } = await renderExpenses({});
+  const errorReports = spyOnErrorReports(services);
   jest.spyOn(services.sharing, 'shareFile').mockRejectedValue(new Error('disk full'));
 
   await pressButton('Export');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't export this month/);
+  expect(errorReports).toHaveBeenCalledTimes(1);
 });

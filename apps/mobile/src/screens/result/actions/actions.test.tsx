@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { INITIAL_DEVICE_STATE } from '@dev/fakes/device';
+import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { renderApp } from '@dev/testing/renderApp';
 
 async function renderAddedContact() {
@@ -99,12 +100,14 @@ test('a denied permission shows a prompt that opens the system settings', async 
 
 test('a write that throws shows an error', async () => {
   const { captureCard, pressButton, services } = await renderApp();
+  const errorReports = spyOnErrorReports(services);
   jest.spyOn(services.calendar, 'saveEvent').mockRejectedValue(new Error('no writable calendar'));
   await captureCard('poster');
 
   await pressButton('Create event');
 
   expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save the event. Try again.");
+  expect(errorReports).toHaveBeenCalledTimes(1);
 });
 
 test('a failed Wi-Fi join offers to copy the password', async () => {
