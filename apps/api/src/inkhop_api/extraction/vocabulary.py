@@ -93,3 +93,7 @@ class Vocabulary:
 def load_vocabulary(languages: frozenset[str]) -> Vocabulary:
     """Return the keywords of `languages`, of English, and those that are common to all."""
     return Vocabulary(languages | {"common", "en"})
+
+
+# For names and addresses, which keep their own language on any page.
+COMMON_VOCABULARY = load_vocabulary(frozenset())

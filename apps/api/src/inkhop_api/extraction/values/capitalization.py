@@ -2,10 +2,11 @@
 
 import re
 
-from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.vocabulary import COMMON_VOCABULARY
 from inkhop_api.text_folding import fold_text
 
-KEYWORDS = load_keywords("capitalization")
+MINOR_WORDS = COMMON_VOCABULARY.get_phrases("capitalization.minor_words")
+ACRONYMS = COMMON_VOCABULARY.get_phrases("capitalization.acronyms")
 MAX_ACRONYM_LENGTH = 3
 
 WORD_PATTERN = re.compile(r"\w+(?:['’]\w{1,2}\b)?")
@@ -26,11 +27,11 @@ def restore_word_case(match: re.Match[str]) -> str:
     is_inside_phrase = re.search(
         r"\w $", match.string[: match.start()]
     ) and match.string.startswith(" ", match.end())
-    if is_inside_phrase and folded_word in KEYWORDS["minor_words"].phrases:
+    if is_inside_phrase and folded_word in MINOR_WORDS:
         return word.lower()
     if ORDINAL_PATTERN.fullmatch(folded_word):
         return word.lower()
-    if folded_word in KEYWORDS["acronyms"].phrases or CODE_PATTERN.fullmatch(folded_word):
+    if folded_word in ACRONYMS or CODE_PATTERN.fullmatch(folded_word):
         return word
     # Python lowers the Turkish "İ" to two code points.
     word = word[0] + word[1:].replace("İ", "i").lower()

@@ -2,15 +2,16 @@
 
 import re
 
-from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.extraction.vocabulary import COMMON_VOCABULARY
 from inkhop_api.text_folding import fold_text
 
-KEYWORDS = load_keywords("names")
+PARTICLES = COMMON_VOCABULARY.get_phrases("names.particles")
+GIVEN_NAMES = COMMON_VOCABULARY.get_phrases("names.given_names")
 MAX_NAME_WORD_COUNT = 4
 
-HONORIFICS_PATTERN = re.compile(rf"(?:(?:{KEYWORDS['honorifics'].pattern.pattern})(?:\. ?| ))+")
-DEGREES_PATTERN = re.compile(rf"[ ,(]+(?:{KEYWORDS['degrees'].pattern.pattern}).*")
+HONORIFICS_PATTERN = COMMON_VOCABULARY.compile_template(r"(?:<names.honorifics>(?:\. ?| ))+")
+DEGREES_PATTERN = COMMON_VOCABULARY.compile_template(r"[ ,(]+<names.degrees>.*")
 # Credentials that no list holds: "Ada Sample, CRS, GRI", or without vowels "Ada Sample RDH".
 ACRONYMS_PATTERN = re.compile(
     r"(?:(?:,|(?<=[a-z]{3})\.) ?[A-Za-z][A-Z.][A-Za-z.®-]{1,4}| [B-DF-HJ-NP-TV-XZ]{3,5})+,?$"
@@ -19,8 +20,8 @@ NAME_WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’.-][^\W\d_]+)*\.?")
 # A family name in Han characters, then a given name in Han characters or kana; or a Korean name.
 CJK_NAME_PATTERN = re.compile(r"[一-鿿][一-鿿々ヶケノ]{0,3}[一-鿿々ぁ-ゖァ-ー]{1,4}|[가-힣]{3}")
 # A frequent family name, or what precedes a given name in kana or one of two characters.
-JAPANESE_FAMILY_NAME_PATTERN = re.compile(
-    rf"(?:{KEYWORDS['family_names'].pattern.pattern})(?<=..)|.+?(?=[ぁ-ー]+$)|.{{2,}}(?=..$)"
+JAPANESE_FAMILY_NAME_PATTERN = COMMON_VOCABULARY.compile_template(
+    r"<names.family_names>(?<=..)|.+?(?=[ぁ-ー]+$)|.{2,}(?=..$)"
 )
 
 
@@ -40,8 +41,8 @@ def is_cjk_name(text: str) -> bool:
 def has_name_form(text: str) -> bool:
     """Return whether `text` could be a full name, whatever its words mean."""
     # As the first or the last word, "Al" or "Le" is a name and not a particle.
-    words, particles = text.split(), KEYWORDS["particles"].phrases
-    words[1:-1] = [word for word in words[1:-1] if fold_text(word) not in particles]
+    words = text.split()
+    words[1:-1] = [word for word in words[1:-1] if fold_text(word) not in PARTICLES]
     return is_cjk_name(text) or (
         2 <= len(words) <= MAX_NAME_WORD_COUNT
         and all(NAME_WORD_PATTERN.fullmatch(word) for word in words)
@@ -51,8 +52,8 @@ def has_name_form(text: str) -> bool:
 
 def starts_with_frequent_name(text: str) -> bool:
     first_word = re.split(r"[ -]", fold_text(text))[0]
-    return first_word in KEYWORDS["given_names"].phrases or bool(
-        KEYWORDS["family_names"].pattern.match(text.replace(" ", ""))
+    return first_word in GIVEN_NAMES or bool(
+        COMMON_VOCABULARY.get_pattern("names.family_names").match(text.replace(" ", ""))
     )
 
 

@@ -83,4 +83,6 @@ def extract_address(layout: Layout) -> FieldValue[str] | None:
     for line in address.lines:
         phone = TRAILING_PHONE_PATTERN.search(line.folded_text)
         parts.append(line.text[: phone.start() if phone else None].strip(" ,·•|"))
-    return create_field_value(remove_address_label(", ".join(parts)), address.lines)
+    return create_field_value(
+        remove_address_label(", ".join(parts), layout.vocabulary), address.lines
+    )
