@@ -25,6 +25,7 @@ test('acceptance 3: an event uses the edited start and ends an hour later', asyn
   await app.captureCard('poster');
   await app.pressButton(/^Starts/);
   await page.getByLabel('Starts').fill('2027-01-23T20:15');
+  await app.pressButton('Done');
 
   await app.pressButton('Create event');
   await app.pressButton('Open in app');

@@ -28,7 +28,7 @@ export type FakeDeviceState = {
   joinedNetwork: WifiNetwork | null;
   clipboardText: string;
   sharedItems: { name: string; content: string }[];
-  /** The id of the entry, or the name of the system settings page, that the app last opened. */
+  /** The entry's id, the settings page's name or the link that the app last opened. */
   openedTarget: { id: string } | null;
 };
 

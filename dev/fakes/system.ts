@@ -4,7 +4,14 @@ import { type FakeDevice, getDeviceTime, setPermission } from './device';
 
 type SystemServices = Pick<
   AppServices,
-  'clock' | 'connectivity' | 'appLifecycle' | 'backButton' | 'permissions' | 'clipboard' | 'sharing'
+  | 'clock'
+  | 'connectivity'
+  | 'appLifecycle'
+  | 'backButton'
+  | 'permissions'
+  | 'clipboard'
+  | 'links'
+  | 'sharing'
 >;
 
 export function createFakeSystem(device: FakeDevice): SystemServices {
@@ -47,6 +54,11 @@ export function createFakeSystem(device: FakeDevice): SystemServices {
       openSettings: async () => device.setState({ openedTarget: { id: 'appSettings' } }),
     },
     clipboard: { copyText: async (clipboardText) => device.setState({ clipboardText }) },
+    links: {
+      openUrl: async (url) => device.setState({ openedTarget: { id: url } }),
+      openDirections: async (address) =>
+        device.setState({ openedTarget: { id: `map: ${address}` } }),
+    },
     sharing: {
       shareText: ({ title, text }) => shareItem({ name: title, content: text }),
       shareFile: ({ name, content }) => shareItem({ name, content }),

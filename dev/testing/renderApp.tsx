@@ -87,3 +87,10 @@ export async function renderApp({ device, prepareFakes }: RenderOptions = {}) {
     },
   };
 }
+
+/** Renders the app on the canned card of `kind`, with `overrides` laid over it. */
+export async function renderCard(kind: CaptureKind, overrides?: ApiStubState['overrides']) {
+  const app = await renderApp();
+  await app.captureCard(kind, overrides);
+  return app;
+}

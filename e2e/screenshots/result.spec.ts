@@ -58,6 +58,7 @@ test('editing an event', async ({ app }) => {
   await app.pressButton(/^Starts/);
   await app.saveScreenshots('edit-start');
 
+  await app.pressButton('Done');
   await app.setPermissions({ calendar: 'denied' });
   await app.pressButton('Create event');
   await app.saveScreenshots('action-permission-denied');

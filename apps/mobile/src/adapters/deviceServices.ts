@@ -25,6 +25,7 @@ import { createHttpClient } from './httpClient';
 import { imageEditor } from './imageEditor';
 import { imagePicker } from './imagePicker';
 import { keepScreenAwake } from './keepScreenAwake';
+import { links } from './links';
 import { permissions } from './permissions';
 import { useRecorder } from './recorder';
 import { sharing } from './sharing';
@@ -74,6 +75,7 @@ export function createDeviceServices({ apiUrl, billing }: DeviceServicesOptions)
     speech,
     sharing,
     clipboard,
+    links,
     haptics,
     keepScreenAwake,
     DatePicker: isIos ? IosDatePicker : AndroidDatePicker,

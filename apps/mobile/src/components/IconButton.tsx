@@ -19,6 +19,7 @@ type IconButtonProps = Omit<ScalePressableProps, 'children'> & {
   label: string;
   variant?: keyof typeof ICON_COLORS;
   size?: number;
+  strokeWidth?: number;
 };
 
 export function IconButton({
@@ -26,6 +27,7 @@ export function IconButton({
   label,
   variant = 'surface',
   size = sizes.headerButton,
+  strokeWidth,
   style,
   ...pressableProps
 }: IconButtonProps): ReactNode {
@@ -43,7 +45,12 @@ export function IconButton({
       ]}
       {...pressableProps}
     >
-      <Icon name={icon} size={variant === 'plain' ? 20 : 22} color={ICON_COLORS[variant]} />
+      <Icon
+        name={icon}
+        size={variant === 'plain' ? 20 : 22}
+        color={ICON_COLORS[variant]}
+        strokeWidth={strokeWidth}
+      />
     </ScalePressable>
   );
 }

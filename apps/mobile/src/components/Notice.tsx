@@ -7,13 +7,25 @@ import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-type NoticeProps = { icon: IconName; title: string; message?: string; action?: ReactNode };
+type NoticeProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ReactNode;
+  isWarning?: boolean;
+};
 
-export function Notice({ icon, title, message, action }: NoticeProps): ReactNode {
+export function Notice({
+  icon,
+  title,
+  message,
+  action,
+  isWarning = false,
+}: NoticeProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.notice}>
-      <Icon name={icon} color="textSecondary" />
+    <View style={[styles.notice, isWarning && styles.warning]}>
+      <Icon name={icon} color={isWarning ? 'warningText' : 'textSecondary'} />
       <View style={styles.texts}>
         <AppText variant="chip">{title}</AppText>
         {message !== undefined && (
@@ -37,5 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
   },
+  warning: { backgroundColor: colors.warningTint },
   texts: { flex: 1 },
 }));

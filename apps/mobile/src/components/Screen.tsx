@@ -12,13 +12,21 @@ type ScreenProps = {
   header?: ReactNode;
   /** The controls that stay at the bottom. Toasts appear just above them. */
   footer?: ReactNode;
+  /** A full-width bar below the footer. */
+  toolbar?: ReactNode;
   /** Extends the body under the status bar, and in a tab also under the home bar. */
   isFullScreen?: boolean;
   children: ReactNode;
 };
 
 /** Keeps a screen clear of the status bar and the home bar. */
-export function Screen({ header, footer, isFullScreen = false, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  toolbar,
+  isFullScreen = false,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const topInset = Math.max(useSafeAreaInsets().top, spacing.xs);
   const paddingTop = isFullScreen ? 0 : topInset;
@@ -33,6 +41,7 @@ export function Screen({ header, footer, isFullScreen = false, children }: Scree
         <ToastHost bottomInset={isFullScreen && isTab ? bottomInset : 0} />
       </View>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      {toolbar}
     </View>
   );
 }

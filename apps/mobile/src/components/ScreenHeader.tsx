@@ -27,15 +27,19 @@ export function BackButton(): ReactNode {
   );
 }
 
+export function HeaderBar({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.header}>{children}</View>;
+}
+
 type StackHeaderProps = { left?: ReactNode; center?: ReactNode; right?: ReactNode };
 
 export function StackHeader({ left = <BackButton />, center, right }: StackHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       <View style={styles.side}>{left}</View>
       {center}
       <View style={[styles.side, styles.rightSide]}>{right}</View>
-    </View>
+    </HeaderBar>
   );
 }
 

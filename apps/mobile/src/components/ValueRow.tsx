@@ -19,7 +19,7 @@ export type ValueRowProps = Omit<RowProps, 'children'> & {
   hint?: string;
   error?: string;
   /** The right end of the row. */
-  accessory: ReactNode;
+  accessory?: ReactNode;
 };
 
 /** A labelled value that is pressed to change it. */

@@ -70,3 +70,13 @@ export const EMPTY_EXTRACTION = {
   sourceLang: null,
   suggestedActions: [],
 } satisfies CaptureChanges;
+
+/** Whether the fields come from a barcode that the phone decoded, without the server. */
+export function wasReadFromCode({ fields, countedMonthKey }: Capture): boolean {
+  return fields !== null && countedMonthKey === null;
+}
+
+/** Whether the photo is a better record than the text that was read from it. */
+export function isTextUnreadable({ readingProblem }: Capture): boolean {
+  return readingProblem === 'illegible' || readingProblem === 'unsupportedScript';
+}

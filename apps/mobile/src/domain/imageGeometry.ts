@@ -17,19 +17,55 @@ export function getAspectFillBounds(content: Size, viewport: Size): Rectangle {
   return { x: (viewport.width - width) / 2, y: (viewport.height - height) / 2, width, height };
 }
 
-/** The share of the viewport that a framed region may take up. The rest shows its surroundings. */
-const MAX_REGION_SHARE = { width: 0.82, height: 0.6 };
+/** Returns the smallest box that contains all of `boxes`, which must not be empty. */
+export function getEnclosingBox(boxes: BoundingBox[]): BoundingBox {
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const right = Math.max(...boxes.map((box) => box.x + box.width));
+  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+function isAbove(upper: Rectangle, lower: Rectangle): boolean {
+  const sharesColumn = upper.x < lower.x + lower.width && lower.x < upper.x + upper.width;
+  return (
+    sharesColumn &&
+    upper.y + upper.height / 2 < lower.y &&
+    upper.y + upper.height < lower.y + lower.height
+  );
+}
+
+/** Cuts stacked lines at the middle of their overlap. The boxes of tilted text often overlap. */
+export function separateLines(lines: Rectangle[]): Rectangle[] {
+  const getBoundary = (upper: Rectangle, lower: Rectangle): number =>
+    (upper.y + upper.height + lower.y) / 2;
+  return lines.map((line) => {
+    const linesAbove = lines.filter((other) => isAbove(other, line));
+    const linesBelow = lines.filter((other) => isAbove(line, other));
+    const top = Math.max(line.y, ...linesAbove.map((upper) => getBoundary(upper, line)));
+    const bottom = Math.min(
+      line.y + line.height,
+      ...linesBelow.map((lower) => getBoundary(line, lower)),
+    );
+    return { ...line, y: top, height: bottom - top };
+  });
+}
+
 const MAX_MAGNIFICATION = 2;
 
-/** Returns where to draw the image and `region` so that `region` is centered in `viewport`. */
+/**
+ * Returns where to draw the image and `region` so that `region` is centered in `viewport` and takes
+ * up at most `maxShare` of its width and height.
+ */
 export function frameRegion(
   imageSize: Size,
   region: BoundingBox,
   viewport: Size,
+  maxShare: Size,
 ): { image: Rectangle; region: Rectangle } {
   const scale = Math.min(
-    (viewport.width * MAX_REGION_SHARE.width) / (region.width * imageSize.width),
-    (viewport.height * MAX_REGION_SHARE.height) / (region.height * imageSize.height),
+    (viewport.width * maxShare.width) / (region.width * imageSize.width),
+    (viewport.height * maxShare.height) / (region.height * imageSize.height),
     MAX_MAGNIFICATION,
   );
   const width = imageSize.width * scale;

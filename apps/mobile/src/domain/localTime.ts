@@ -4,9 +4,10 @@ import { format } from 'date-fns/format';
 import type { LocalDate, LocalDateTime } from '@/api/generated';
 
 export const HOUR_MS = 60 * 60 * 1000;
+export const LOCAL_DATE_TIME_PATTERN = "yyyy-MM-dd'T'HH:mm:ss";
 
 export function toLocalDateTime(instant: Date): LocalDateTime {
-  return format(instant, "yyyy-MM-dd'T'HH:mm:ss");
+  return format(instant, LOCAL_DATE_TIME_PATTERN);
 }
 
 export function toLocalDate(instant: Date): LocalDate {

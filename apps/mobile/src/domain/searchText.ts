@@ -24,6 +24,25 @@ export function normalizeSearchText(text: string): string {
     .replace(/[“”]/g, '"');
 }
 
+function toSearchTokens(text: string): string {
+  return normalizeSearchText(text)
+    .replace(/[\s/_,·()-]+/g, ' ')
+    .trim();
+}
+
+/** Returns the items that contain `query`. Whole words come first, so "EST" finds New York before Budapest. */
+export function searchItems<Item>(
+  items: Item[],
+  query: string,
+  getText: (item: Item) => string,
+): Item[] {
+  const term = toSearchTokens(query);
+  const getTokens = (item: Item): string => ` ${toSearchTokens(getText(item))} `;
+  const matches = items.filter((item) => getTokens(item).includes(term));
+  const wholeWordMatches = matches.filter((item) => getTokens(item).includes(` ${term} `));
+  return [...new Set([...wholeWordMatches, ...matches])];
+}
+
 export function buildCaptureSearchText(capture: Capture): string {
   const values = listFieldPaths(capture).map((path) => getDisplayValue(capture, path));
   const translations = capture.translation?.blocks.map(({ target }) => target) ?? [];

@@ -1,9 +1,11 @@
-import { getDisplayValue, parseValue } from '@/domain/fields/cardValues';
+import { getDisplayValue, getPhoneDetails, parseValue } from '@/domain/fields/cardValues';
 import { getFieldDescriptor } from '@/domain/fields/descriptors';
 import { type CardSource, getDraftText, hasTimeOfDay, isSwitchOn } from '@/domain/fields/drafts';
-import { type FieldPath, getTextFormat } from '@/domain/fields/fieldPath';
+import { type FieldPath, getTextFormat, isMainColumn } from '@/domain/fields/fieldPath';
+import { getTimeZoneCity, getTimeZoneEntry } from '@/domain/timeZones';
 import { formatAmount, formatDate, formatDateTime } from './formatters';
 import { i18n } from './i18n';
+import { formatPhone } from './phoneText';
 
 export function getOptionLabel(option: string): string {
   return i18n.t(`options.${option}`, option);
@@ -15,6 +17,16 @@ export function getFieldLabel({ fieldId, cell }: FieldPath): string {
     : i18n.t(`fields.${fieldId}.label`);
 }
 
+function formatTimeZone(name: string): string {
+  return [getTimeZoneCity(name), getTimeZoneEntry(name).country].filter(Boolean).join(', ');
+}
+
+/** Leaves out the phone's label, which a row shows beside the field's own. */
+function formatPhoneEntry(source: CardSource, path: FieldPath): string {
+  const details = path.cell && getPhoneDetails(source, path.cell.entryKey);
+  return details ? formatPhone({ ...details, label: null }) : getDisplayValue(source, path);
+}
+
 /** Returns the value at `path` as it is shown, or "" if it is empty or a switch that is off. */
 export function formatFieldValue(source: CardSource, path: FieldPath): string {
   const { type } = getFieldDescriptor(path.fieldId);
@@ -23,6 +35,8 @@ export function formatFieldValue(source: CardSource, path: FieldPath): string {
   const value = getDisplayValue(source, path);
   if (value === '') return '';
   if (type === 'choice') return getOptionLabel(value);
+  if (type === 'timeZone') return formatTimeZone(value);
+  if (type === 'phoneList' && isMainColumn(path)) return formatPhoneEntry(source, path);
   if (type === 'date' || type === 'dateTime') {
     return hasTimeOfDay(source, path.fieldId) ? formatDateTime(value) : formatDate(value);
   }

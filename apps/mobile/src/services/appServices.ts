@@ -23,6 +23,7 @@ import type {
   DatePicker,
   Haptics,
   KeepScreenAwake,
+  Links,
   Permissions,
   Sharing,
 } from './system';
@@ -60,6 +61,7 @@ export type AppServices = {
   speech: Speech;
   sharing: Sharing;
   clipboard: Clipboard;
+  links: Links;
   haptics: Haptics;
   keepScreenAwake: KeepScreenAwake;
   DatePicker: DatePicker;

@@ -31,6 +31,13 @@ export type Permissions = {
 
 export type Haptics = { playFeedback: (type: 'light' | 'success' | 'warning') => void };
 
+/** Each function rejects if the phone has no app for the link. */
+export type Links = {
+  /** `url` has the scheme http, https, tel or mailto. */
+  openUrl: (url: string) => Promise<void>;
+  openDirections: (address: string) => Promise<void>;
+};
+
 export type Clipboard = { copyText: (text: string) => Promise<void> };
 
 export type SharedFile = {

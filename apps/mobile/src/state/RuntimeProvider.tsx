@@ -12,7 +12,10 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
   const queryClient = useQueryClient();
 
   useEffect(
-    () => runtime.database.subscribeToWrites(() => void invalidateDatabaseQueries(queryClient)),
+    () =>
+      runtime.database.subscribeToWrites(
+        (scope) => void invalidateDatabaseQueries(queryClient, scope),
+      ),
     [runtime, queryClient],
   );
   useEffect(() => startBackgroundWork(runtime), [runtime]);

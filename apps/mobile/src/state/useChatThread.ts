@@ -57,7 +57,7 @@ export function useChatThread(
     scope: { id: captureId },
     mutationFn: () => answerLastQuestion(runtime, captureId),
     // Keeps the mutation pending until `messages` has the answer.
-    onSuccess: () => invalidateDatabaseQueries(queryClient),
+    onSuccess: () => invalidateDatabaseQueries(queryClient, 'chatMessages'),
   });
 
   function requestAnswer(): void {

@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Page } from '@/storage/paging';
-import { useDatabaseQueryOptions } from './databaseQueries';
+import { type ResourceKey, useDatabaseQueryOptions } from './databaseQueries';
 
 export type PagedRows<Row> = {
   /** Undefined until the first page has loaded. */
@@ -10,14 +10,14 @@ export type PagedRows<Row> = {
   loadNextPage: () => void;
 };
 
-/** After a change of `keyParts`, returns the previous rows until the new ones have loaded. */
+/** After a change of `resourceKey`, returns the previous rows until the new ones have loaded. */
 export function usePagedRows<Row, Cursor>(
-  keyParts: unknown[],
+  resourceKey: ResourceKey,
   firstCursor: Cursor,
   loadPage: (cursor: Cursor) => Promise<Page<Row, Cursor>>,
 ): PagedRows<Row> {
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...useDatabaseQueryOptions(...keyParts),
+    ...useDatabaseQueryOptions(...resourceKey),
     queryFn: ({ pageParam }) => loadPage(pageParam as Cursor),
     initialPageParam: firstCursor,
     getNextPageParam: (lastPage) => lastPage.nextCursor,

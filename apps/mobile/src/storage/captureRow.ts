@@ -1,7 +1,12 @@
 /** Validates a row of `captures`, so that a corrupt cell affects only its own capture. */
 import { z } from 'zod';
 
-import { zCaptureKind, zSuggestedAction, zTranslatedBlock } from '@/api/generated/zod.gen';
+import {
+  zAirport,
+  zCaptureKind,
+  zSuggestedAction,
+  zTranslatedBlock,
+} from '@/api/generated/zod.gen';
 import type { Capture } from '@/domain/capture';
 import { type CaptureState, captureStateSchema } from '@/domain/captureState';
 import { completedActionsSchema } from '@/domain/completedAction';
@@ -38,10 +43,9 @@ const fieldsSchema = z
   .nullable() as z.ZodType<Capture['fields']>;
 
 const listEntrySchema = z.object({ key: z.string(), values: z.record(z.string(), z.string()) });
-const editsSchema = z.record(
-  z.string(),
-  z.union([z.string(), z.boolean(), z.array(listEntrySchema)]),
-);
+const editsSchema = z
+  .object({ airports: z.record(z.string(), zAirport).optional() })
+  .catchall(z.union([z.string(), z.boolean(), z.array(listEntrySchema)]));
 
 const textLinesSchema = z.array(
   z.object({ text: z.string(), boundingBox: boxSchema, confidence: z.number().nullish() }),

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Capture, CaptureChanges } from '@/domain/capture';
 import {
@@ -8,6 +8,7 @@ import {
   type PendingReason,
 } from '@/domain/captureState';
 import { getCardTitle } from '@/domain/fields/cardValues';
+import type { FieldEdits } from '@/domain/fields/descriptors';
 import { buildCaptureSearchText } from '@/domain/searchText';
 import { parseCaptureRow, parseStateColumns, STATE_COLUMNS, toStateColumns } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
@@ -56,7 +57,9 @@ export function findCapture(database: Database, id: string): Promise<Capture | n
 }
 
 export async function insertCapture(database: Database, capture: Capture): Promise<void> {
-  await database.runTransaction((builder) => builder.insert(captures).values(toRow(capture)));
+  await database.runTransaction('captures', (builder) =>
+    builder.insert(captures).values(toRow(capture)),
+  );
 }
 
 /** Applies `getChanges` to the stored capture atomically. Returns null if it has been deleted. */
@@ -65,7 +68,7 @@ export function updateCapture(
   id: string,
   getChanges: (capture: Capture) => CaptureChanges,
 ): Promise<Capture | null> {
-  return database.runTransaction(async (builder) => {
+  return database.runTransaction('captures', async (builder) => {
     const capture = await selectCapture(builder, id);
     if (!capture) return null;
     const changes = getChanges(capture);
@@ -79,6 +82,37 @@ export function updateCapture(
 }
 
 /**
+ * Stores the edits in which `capture` differs from `previousEdits`, without reading the row.
+ * The search text stays as it is until `rebuildSearchText` runs.
+ */
+export async function saveCardEdits(
+  database: Database,
+  capture: Capture,
+  previousEdits: FieldEdits,
+): Promise<void> {
+  const { id, edits, confirmedFields } = capture;
+  const keys = Object.keys({ ...previousEdits, ...edits }) as (keyof FieldEdits)[];
+  // In a JSON merge patch, null removes the key.
+  const patch = Object.fromEntries(
+    keys.filter((key) => edits[key] !== previousEdits[key]).map((key) => [key, edits[key] ?? null]),
+  );
+  await database.runTransaction('cardEdits', (builder) =>
+    builder
+      .update(captures)
+      .set({
+        edits: sql`json_patch(${captures.edits}, ${JSON.stringify(patch)})`,
+        confirmedFields,
+        title: getCardTitle(capture),
+      })
+      .where(eq(captures.id, id)),
+  );
+}
+
+export async function rebuildSearchText(database: Database, id: string): Promise<void> {
+  await updateCapture(database, id, () => ({}));
+}
+
+/**
  * Applies `event` and `getChanges` to the stored capture atomically. Changes nothing and returns
  * null if the event does not apply in the capture's state, or if the capture has been deleted.
  */
@@ -88,7 +122,7 @@ export function transitionCapture(
   event: CaptureEvent,
   getChanges?: (capture: Capture) => CaptureChanges,
 ): Promise<Capture | null> {
-  return database.runTransaction(async (builder) => {
+  return database.runTransaction('captures', async (builder) => {
     const capture = await selectCapture(builder, id);
     const state = capture && getNextState(capture.state, event);
     if (!state) return null;
@@ -104,7 +138,7 @@ export async function deleteCaptureRow(
   database: Database,
   id: string,
 ): Promise<CaptureFiles | null> {
-  const [files] = await database.runTransaction((builder) =>
+  const [files] = await database.runTransaction('all', (builder) =>
     builder.delete(captures).where(eq(captures.id, id)).returning(FILE_COLUMNS),
   );
   return files ?? null;

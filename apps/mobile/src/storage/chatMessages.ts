@@ -17,7 +17,7 @@ export function listChatMessages(database: Database, captureId: string): Promise
 
 /** Does nothing if the message's capture has been deleted. */
 export function insertChatMessage(database: Database, message: ChatMessage): Promise<void> {
-  return database.runTransaction(async (builder) => {
+  return database.runTransaction('chatMessages', async (builder) => {
     const [capture] = await builder
       .select({ id: captures.id })
       .from(captures)

@@ -11,13 +11,17 @@ export type QueryBuilder = Pick<
   'select' | 'selectDistinct' | 'insert' | 'update' | 'delete'
 >;
 
+/** What a transaction changes: one table, a card's edits and title only, or any table. */
+export type WriteScope = 'captures' | 'expenses' | 'notes' | 'chatMessages' | 'cardEdits' | 'all';
+
 /** Reads and writes run one at a time in call order, so a read sees every earlier write. */
 export type Database = {
   runQuery: <Result>(query: (builder: QueryBuilder) => PromiseLike<Result>) => Promise<Result>;
   runTransaction: <Result>(
+    scope: WriteScope,
     write: (builder: QueryBuilder) => PromiseLike<Result>,
   ) => Promise<Result>;
-  subscribeToWrites: (listener: () => void) => Unsubscribe;
+  subscribeToWrites: (listener: (scope: WriteScope) => void) => Unsubscribe;
 };
 
 /** Orders rows that have the same timestamp by their insertion. */
@@ -61,14 +65,14 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await orm.run(sql`PRAGMA secure_delete = ON`);
 
   const mutex = new Mutex();
-  const writeListeners = new Set<() => void>();
+  const writeListeners = new Set<(scope: WriteScope) => void>();
   return {
     runQuery: (query) => mutex.runExclusive(async () => query(orm)),
-    async runTransaction(write) {
+    async runTransaction(scope, write) {
       const result = await mutex.runExclusive(() =>
         orm.transaction(async (transaction) => write(transaction)),
       );
-      writeListeners.forEach((listener) => listener());
+      writeListeners.forEach((listener) => listener(scope));
       return result;
     },
     subscribeToWrites(listener) {

@@ -41,7 +41,7 @@ export async function hasDuplicateExpense(
 }
 
 export async function saveExpense(database: Database, expense: Expense): Promise<void> {
-  await database.runTransaction((builder) =>
+  await database.runTransaction('expenses', (builder) =>
     builder
       .insert(expenses)
       .values(expense)
@@ -55,13 +55,13 @@ export async function updateExpense(
   id: string,
   details: ExpenseDetails,
 ): Promise<void> {
-  await database.runTransaction((builder) =>
+  await database.runTransaction('expenses', (builder) =>
     builder.update(expenses).set(details).where(eq(expenses.id, id)),
   );
 }
 
 export async function deleteExpenseRow(database: Database, id: string): Promise<Expense | null> {
-  const [expense] = await database.runTransaction((builder) =>
+  const [expense] = await database.runTransaction('expenses', (builder) =>
     builder.delete(expenses).where(eq(expenses.id, id)).returning(),
   );
   return expense ?? null;

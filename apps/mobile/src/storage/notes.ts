@@ -18,7 +18,7 @@ export async function findNote(database: Database, id: string): Promise<Note | n
 
 export async function saveNote(database: Database, note: Note): Promise<void> {
   const row = { ...note, searchText: buildSearchText(note) };
-  await database.runTransaction((builder) =>
+  await database.runTransaction('notes', (builder) =>
     builder.insert(notes).values(row).onConflictDoUpdate({ target: notes.id, set: row }),
   );
 }
@@ -30,13 +30,13 @@ export async function updateNote(
   changes: Pick<Note, 'title' | 'body' | 'updatedAt'>,
 ): Promise<void> {
   const row = { ...changes, searchText: buildSearchText(changes) };
-  await database.runTransaction((builder) =>
+  await database.runTransaction('notes', (builder) =>
     builder.update(notes).set(row).where(eq(notes.id, id)),
   );
 }
 
 export async function deleteNoteRow(database: Database, id: string): Promise<Note | null> {
-  const [note] = await database.runTransaction((builder) =>
+  const [note] = await database.runTransaction('notes', (builder) =>
     builder.delete(notes).where(eq(notes.id, id)).returning(),
   );
   return note ?? null;

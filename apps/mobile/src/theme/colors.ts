@@ -38,6 +38,8 @@ export const lightColors = {
   chartOffice: '#7461DC',
   chartOther: '#8A8491',
   cameraBackground: '#342F3A',
+  cameraControl: '#47414E',
+  lineSelected: '#FF8BA44D',
   onCamera: '#FFFFFF',
   photoViewerBackground: '#000000',
   tones: {
@@ -50,6 +52,9 @@ export const lightColors = {
     neutral: { text: '#57515E', tint: '#EEE8E1' },
   },
 };
+
+/** An SVG mask takes its opacity from luminance. */
+export const maskColors = { opaque: '#FFFFFF', transparent: '#000000' };
 
 export type Colors = typeof lightColors;
 export type ColorName = Exclude<keyof Colors, 'tones'>;
@@ -94,6 +99,8 @@ export const darkColors: Colors = {
   chartOffice: '#A999FA',
   chartOther: '#9D96A5',
   cameraBackground: '#342F3A',
+  cameraControl: '#47414E',
+  lineSelected: '#FF8BA44D',
   onCamera: '#FFFFFF',
   photoViewerBackground: '#000000',
   tones: {

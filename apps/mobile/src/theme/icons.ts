@@ -44,11 +44,13 @@ import mapPin from 'iconoir/icons/regular/map-pin.svg';
 import mediaImage from 'iconoir/icons/regular/media-image.svg';
 import microphoneMute from 'iconoir/icons/regular/microphone-mute.svg';
 import microphone from 'iconoir/icons/regular/microphone.svg';
+import moreHoriz from 'iconoir/icons/regular/more-horiz.svg';
 import navArrowDown from 'iconoir/icons/regular/nav-arrow-down.svg';
 import navArrowLeft from 'iconoir/icons/regular/nav-arrow-left.svg';
 import navArrowRight from 'iconoir/icons/regular/nav-arrow-right.svg';
 import navArrowUp from 'iconoir/icons/regular/nav-arrow-up.svg';
 import notes from 'iconoir/icons/regular/notes.svg';
+import oneFingerSelectHandGesture from 'iconoir/icons/regular/one-finger-select-hand-gesture.svg';
 import page from 'iconoir/icons/regular/page.svg';
 import pause from 'iconoir/icons/regular/pause.svg';
 import percentage from 'iconoir/icons/regular/percentage.svg';
@@ -84,6 +86,9 @@ import wifi from 'iconoir/icons/regular/wifi.svg';
 import xmarkCircle from 'iconoir/icons/regular/xmark-circle.svg';
 import xmark from 'iconoir/icons/regular/xmark.svg';
 import zoomIn from 'iconoir/icons/regular/zoom-in.svg';
+import mailSolid from 'iconoir/icons/solid/mail.svg';
+import phoneSolid from 'iconoir/icons/solid/phone.svg';
+import sendDiagonalSolid from 'iconoir/icons/solid/send-diagonal.svg';
 
 export const icons = {
   airplane,
@@ -127,25 +132,30 @@ export const icons = {
   lock,
   logIn,
   mail,
+  mailSolid,
   mapPin,
   mediaImage,
   microphone,
   microphoneMute,
+  moreHoriz,
   navArrowDown,
   navArrowLeft,
   navArrowRight,
   navArrowUp,
   notes,
+  oneFingerSelectHandGesture,
   page,
   pause,
   percentage,
   pharmacyCrossCircle,
   phone,
+  phoneSolid,
   play,
   plus,
   presentation,
   refreshDouble,
   search,
+  sendDiagonalSolid,
   settings,
   shareIos,
   shieldAlert,

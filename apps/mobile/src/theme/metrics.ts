@@ -14,7 +14,13 @@ export const radii = {
   full: 999,
 } as const;
 
-export const sizes = { touchTarget: 48, headerButton: 44, row: 56 } as const;
+export const sizes = {
+  touchTarget: 48,
+  headerButton: 44,
+  row: 56,
+  chip: 38,
+  rowButton: 36,
+} as const;
 
 export const shadows = {
   card: '0 6px 14px rgba(42, 37, 48, 0.04)',

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { normalizeSearchText } from '@/domain/searchText';
+import { searchItems } from '@/domain/searchText';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { AppText } from '../AppText';
@@ -11,7 +11,13 @@ import { Row } from '../Row';
 import { SearchInput } from '../SearchInput';
 import { Sheet } from './Sheet';
 
-export type Option = { value: string; label: string; description?: string };
+export type Option = {
+  value: string;
+  label: string;
+  description?: string;
+  /** Searched, but not shown. */
+  keywords?: string;
+};
 
 export type OptionSheetProps = {
   title: string;
@@ -19,6 +25,8 @@ export type OptionSheetProps = {
   selectedValue: string | null;
   /** Adds a search box with this placeholder. */
   searchLabel?: string;
+  /** Shown between the title and the search box. */
+  shortcuts?: ReactNode;
   /** Replaces the list while the options are unavailable. */
   placeholder?: ReactNode;
   /** Called after `onClose`. */
@@ -26,11 +34,16 @@ export type OptionSheetProps = {
   onClose: () => void;
 };
 
+function getSearchText({ label, description = '', keywords = '' }: Option): string {
+  return `${label} ${description} ${keywords}`;
+}
+
 export function OptionSheet({
   title,
   options,
   selectedValue,
   searchLabel,
+  shortcuts,
   placeholder,
   onSelect,
   onClose,
@@ -38,10 +51,6 @@ export function OptionSheet({
   const { t } = useTranslation();
   const colors = useColors();
   const [query, setQuery] = useState('');
-  const searchTerm = normalizeSearchText(query.trim());
-  const matchingOptions = options.filter(({ label, description = '' }) =>
-    normalizeSearchText(`${label} ${description}`).includes(searchTerm),
-  );
 
   function selectOption(value: string): void {
     onClose();
@@ -54,6 +63,7 @@ export function OptionSheet({
         <AppText role="heading" variant="title">
           {title}
         </AppText>
+        {shortcuts}
         {searchLabel !== undefined && (
           <SearchInput label={searchLabel} value={query} onChangeText={setQuery} />
         )}
@@ -62,7 +72,7 @@ export function OptionSheet({
         <View style={styles.header}>{placeholder}</View>
       ) : (
         <FlatList
-          data={matchingOptions}
+          data={searchItems(options, query, getSearchText)}
           keyExtractor={({ value }) => value}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}

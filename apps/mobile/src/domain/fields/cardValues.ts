@@ -11,12 +11,16 @@ import type {
   WifiFields,
 } from '@/api/generated';
 import { zPhoneLabel } from '@/api/generated/zod.gen';
-import { toInstant } from '../calendarEvent';
 import { getKindDefinition, getKindDescriptors, hasField } from '../kinds/kindDefinitions';
-import { getDatePart } from '../localTime';
 import type { ParseResult } from '../parseResult';
 import { splitPhoneExtension } from '../phoneNumber';
-import type { ColumnName, FieldDescriptor, FieldId } from './descriptors';
+import { parseTimeZone } from '../timeZones';
+import {
+  type ColumnName,
+  type FieldDescriptor,
+  type FieldId,
+  getFieldDescriptor,
+} from './descriptors';
 import {
   type CardSource,
   getDraftText,
@@ -24,6 +28,7 @@ import {
   isSwitchOn,
   listFieldPaths,
 } from './drafts';
+import { isEndBeforeStart } from './eventTimes';
 import { type Cell, type FieldPath, getTextFormat } from './fieldPath';
 import { parseText } from './textFormats';
 
@@ -40,16 +45,6 @@ export type CardFields = Partial<
 /** Ignores an edit that is left from a kind that had the field. */
 function getKindText(source: CardSource, fieldId: FieldId): string {
   return hasField(source.kind, fieldId) ? getDraftText(source, { fieldId }) : '';
-}
-
-function isEndBeforeStart(source: CardSource, end: string): boolean {
-  const start = getDraftText(source, { fieldId: 'start' });
-  if (!start || !end) return false;
-  if (isSwitchOn(source, 'allDay')) return getDatePart(end) < getDatePart(start);
-
-  const timeZone = getDraftText(source, { fieldId: 'timeZone' });
-  const endTimeZone = getKindText(source, 'destinationTimeZone');
-  return endTimeZone ? toInstant(end, endTimeZone) < toInstant(start, timeZone) : end < start;
 }
 
 function isPasswordOnOpenNetwork(source: CardSource, password: string): boolean {
@@ -72,6 +67,7 @@ export function parseValue(source: CardSource, path: FieldPath): ParseResult {
   if (fieldId === 'password' && isPasswordOnOpenNetwork(source, text)) {
     return { error: 'passwordOnOpenNetwork' };
   }
+  if (getFieldDescriptor(path.fieldId).type === 'timeZone') return parseTimeZone(text);
   const format = getTextFormat(path);
   return format ? parseText(format, text, getKindText(source, 'currency')) : { value: text };
 }

@@ -1,4 +1,5 @@
 /** The one description of each field, from which cards, validation and notes are built. */
+import type { Airport } from '@/api/generated';
 import { zExpenseCategory, zWifiSecurity } from '@/api/generated/zod.gen';
 
 export type TextFormat =
@@ -13,19 +14,22 @@ export type TextFormat =
   | 'email'
   | 'url'
   | 'ssid'
-  | 'password'
-  | 'timeZone';
+  | 'password';
 
 export type ColumnName =
   'value' | 'name' | 'description' | 'amount' | 'price' | 'extension' | 'label';
 export type Column = { name: ColumnName; format: TextFormat };
 
+export type RowAction = 'call' | 'email' | 'website' | 'directions' | 'copy';
+
 type FieldDefinition = {
   /** The key in the API's `fields` object, where it differs from the field id. */
   apiName?: string;
+  /** What the button in the field's row does with its value. */
+  rowAction?: RowAction;
 } & (
   | { type: 'text'; format: TextFormat }
-  | { type: 'date' | 'dateTime' | 'switch' | 'currency' }
+  | { type: 'date' | 'dateTime' | 'switch' | 'currency' | 'timeZone' }
   | { type: 'choice'; options: readonly string[] }
   // A `list` has the single column `value`; the API sends its entries as strings.
   // A `phoneList` is a list whose entries also have an extension and a label, from `phoneDetails`.
@@ -33,17 +37,17 @@ type FieldDefinition = {
 );
 
 const FIELD_DEFINITIONS = {
-  address: { type: 'text', format: 'name' },
+  address: { type: 'text', rowAction: 'directions', format: 'name' },
   allDay: { type: 'switch' },
   boardingTime: { type: 'dateTime' },
   body: { type: 'text', format: 'markdown' },
-  bookingReference: { type: 'text', format: 'code' },
+  bookingReference: { type: 'text', rowAction: 'copy', format: 'code' },
   category: { type: 'choice', options: zExpenseCategory.options },
   company: { type: 'text', format: 'name' },
   currency: { type: 'currency' },
   date: { type: 'date' },
   destination: { type: 'text', format: 'code' },
-  destinationTimeZone: { type: 'text', format: 'timeZone' },
+  destinationTimeZone: { type: 'timeZone' },
   dishes: {
     type: 'table',
     apiName: 'items',
@@ -54,7 +58,7 @@ const FIELD_DEFINITIONS = {
     ],
   },
   dueAt: { type: 'dateTime' },
-  emails: { type: 'list', columns: [{ name: 'value', format: 'email' }] },
+  emails: { type: 'list', rowAction: 'email', columns: [{ name: 'value', format: 'email' }] },
   end: { type: 'dateTime' },
   expiryDate: { type: 'date' },
   flightNumber: { type: 'text', format: 'code' },
@@ -71,14 +75,15 @@ const FIELD_DEFINITIONS = {
     ],
   },
   jobTitle: { type: 'text', format: 'name', apiName: 'title' },
-  location: { type: 'text', format: 'name' },
+  location: { type: 'text', rowAction: 'directions', format: 'name' },
   merchant: { type: 'text', format: 'name' },
   name: { type: 'text', format: 'name' },
   notes: { type: 'text', format: 'paragraph' },
   origin: { type: 'text', format: 'code' },
-  password: { type: 'text', format: 'password' },
+  password: { type: 'text', rowAction: 'copy', format: 'password' },
   phones: {
     type: 'phoneList',
+    rowAction: 'call',
     columns: [
       { name: 'value', format: 'phone' },
       { name: 'extension', format: 'extension' },
@@ -91,11 +96,11 @@ const FIELD_DEFINITIONS = {
   start: { type: 'dateTime' },
   strength: { type: 'text', format: 'sentence' },
   tax: { type: 'text', format: 'amount' },
-  timeZone: { type: 'text', format: 'timeZone' },
+  timeZone: { type: 'timeZone' },
   title: { type: 'text', format: 'sentence' },
   total: { type: 'text', format: 'amount' },
   warnings: { type: 'list', columns: [{ name: 'value', format: 'sentence' }] },
-  website: { type: 'text', format: 'url' },
+  website: { type: 'text', rowAction: 'website', format: 'url' },
 } as const satisfies Record<string, FieldDefinition>;
 
 export type FieldDefinitions = typeof FIELD_DEFINITIONS;
@@ -107,7 +112,10 @@ export type ListEntry = { key: string; values: Partial<Record<ColumnName, string
 
 /** A field's value as the user sees and types it, before normalization. */
 export type FieldDraft = string | boolean | ListEntry[];
-export type FieldEdits = Partial<Record<FieldId, FieldDraft>>;
+export type FieldEdits = Partial<Record<FieldId, FieldDraft>> & {
+  /** The airports that have been looked up for an edited route, by IATA code. */
+  airports?: Record<string, Airport>;
+};
 
 export function getFieldDescriptor(id: FieldId): FieldDescriptor {
   const definition: FieldDefinition = FIELD_DEFINITIONS[id];

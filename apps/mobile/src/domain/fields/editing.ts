@@ -1,18 +1,19 @@
 /** The changes that each editing gesture makes to a capture. */
-import type { Capture, CaptureChanges } from '../capture';
+import type { Airport } from '@/api/generated';
+import type { Capture } from '../capture';
 import type { FieldDraft, FieldId, ListEntry } from './descriptors';
-import { getDraftText, getListEntries, isSwitchOn, listFieldPaths } from './drafts';
+import { getListEntries } from './drafts';
+import { isEndAssumed, isTimeZoneMissing } from './eventTimes';
 import { type Cell, type FieldPath, getValueKey } from './fieldPath';
+import { isAirportField, TIME_ZONE_FIELD_IDS } from './flight';
 
-export function setFieldDraft(
-  capture: Capture,
-  fieldId: FieldId,
-  draft: FieldDraft,
-): CaptureChanges {
+export type EditChanges = Partial<Pick<Capture, 'edits' | 'confirmedFields'>>;
+
+export function setFieldDraft(capture: Capture, fieldId: FieldId, draft: FieldDraft): EditChanges {
   return { edits: { ...capture.edits, [fieldId]: draft } };
 }
 
-export function confirmValue(capture: Capture, path: FieldPath): CaptureChanges {
+export function confirmValue(capture: Capture, path: FieldPath): EditChanges {
   return { confirmedFields: [...new Set([...capture.confirmedFields, getValueKey(path)])] };
 }
 
@@ -26,36 +27,27 @@ function setCellText(entries: ListEntry[], { entryKey, column }: Cell, text: str
 }
 
 /** A cell of an entry that does not exist yet appends that entry. */
-export function setDraftText(capture: Capture, path: FieldPath, text: string): CaptureChanges {
+export function setDraftText(capture: Capture, path: FieldPath, text: string): EditChanges {
   const { fieldId, cell } = path;
   const draft = cell ? setCellText(getListEntries(capture, fieldId), cell, text) : text;
-  return { ...setFieldDraft(capture, fieldId, draft), ...confirmValue(capture, path) };
+  const edits = { ...capture.edits, [fieldId]: draft };
+  // A zone that was picked for the previous airport does not apply to the new one.
+  if (isAirportField(fieldId)) delete edits[TIME_ZONE_FIELD_IDS[fieldId]];
+  return { edits, ...confirmValue(capture, path) };
 }
 
-export function removeListEntry(capture: Capture, fieldId: FieldId, key: string): CaptureChanges {
+export function removeListEntry(capture: Capture, fieldId: FieldId, key: string): EditChanges {
   const entries = getListEntries(capture, fieldId).filter((entry) => entry.key !== key);
   return setFieldDraft(capture, fieldId, entries);
 }
 
-/** Returns the confirmations that outlive a new extraction: those of the user's own input. */
-export function listEditedValueKeys(capture: Capture): string[] {
-  return listFieldPaths(capture)
-    .filter(({ fieldId }) => fieldId in capture.edits)
-    .map(getValueKey)
-    .filter((valueKey) => capture.confirmedFields.includes(valueKey));
-}
-
-/** Whether the card shows start + 1 h because it has no end. */
-export function isEndAssumed(capture: Capture): boolean {
-  return (
-    getDraftText(capture, { fieldId: 'start' }) !== '' &&
-    getDraftText(capture, { fieldId: 'end' }) === '' &&
-    !isSwitchOn(capture, 'allDay')
-  );
+export function addAirports({ edits }: Capture, airports: Record<string, Airport>): EditChanges {
+  return { edits: { ...edits, airports: { ...edits.airports, ...airports } } };
 }
 
 /** Whether the value at `path` is a guess that the user has neither edited nor confirmed. */
 export function isUnconfirmedGuess(capture: Capture, path: FieldPath): boolean {
+  if (isTimeZoneMissing(capture, path.fieldId)) return true;
   const valueKey = getValueKey(path);
   const isGuess =
     capture.uncertainFields.includes(valueKey) || (path.fieldId === 'end' && isEndAssumed(capture));

@@ -1,6 +1,6 @@
 /** Which rows a card shows for its lists, and the order in which Previous and Next visit values. */
 import { getKindDescriptors } from '../kinds/kindDefinitions';
-import type { FieldId } from './descriptors';
+import { type FieldId, getFieldDescriptor } from './descriptors';
 import { type CardSource, getListEntries } from './drafts';
 import type { FieldPath } from './fieldPath';
 
@@ -18,12 +18,16 @@ export function listEntryKeys(
   return keys.size > 0 ? [...keys] : [FIRST_ENTRY_KEY];
 }
 
-/** Returns the values that are edited inside the card, as opposed to in a sheet or by a switch. */
+/** False for a field that is changed in a sheet or by a switch. */
+export function isEditedInCard(fieldId: FieldId): boolean {
+  return !['choice', 'currency', 'timeZone', 'switch'].includes(getFieldDescriptor(fieldId).type);
+}
+
 export function listFocusablePaths(source: CardSource, activePath: FieldPath | null): FieldPath[] {
   const paths = getKindDescriptors(source.kind).flatMap((descriptor): FieldPath[] => {
     const fieldId = descriptor.id;
     if (!('columns' in descriptor)) {
-      return ['text', 'date', 'dateTime'].includes(descriptor.type) ? [{ fieldId }] : [];
+      return isEditedInCard(fieldId) ? [{ fieldId }] : [];
     }
     // Next skips a phone's extension, which few numbers have.
     const columns = descriptor.type === 'table' ? descriptor.columns : [descriptor.columns[0]];

@@ -42,16 +42,6 @@ function parseSsid(text: string): ParseResult {
   return byteCount <= API_LIMITS.maxSsidBytes ? { value: text } : { error: 'ssidTooLong' };
 }
 
-function parseTimeZone(text: string): ParseResult {
-  const timeZone = collapseWhitespace(text).replaceAll(' ', '_');
-  try {
-    return { value: new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone };
-    // eslint-disable-next-line no-restricted-syntax -- Throwing is how Intl rejects an unknown zone.
-  } catch {
-    return { error: 'invalidTimeZone' };
-  }
-}
-
 const PARSERS: Record<TextFormat, (text: string, currency?: string) => ParseResult> = {
   name: (text) => ({ value: collapseWhitespace(text) }),
   sentence: (text) => ({ value: collapseWhitespace(text) }),
@@ -63,7 +53,6 @@ const PARSERS: Record<TextFormat, (text: string, currency?: string) => ParseResu
   extension: parseExtension,
   email: parseEmailAddress,
   url: parseWebAddress,
-  timeZone: parseTimeZone,
   // Spaces are significant in a network's name and password.
   ssid: parseSsid,
   password: (text) => ({ value: text }),

@@ -1,7 +1,7 @@
 export const fields = {
   address: { label: 'Address', add: 'Add address' },
   allDay: { label: 'All day', add: 'All day' },
-  boardingTime: { label: 'Boards', add: 'Add boarding time' },
+  boardingTime: { label: 'Boarding', add: 'Add boarding time' },
   body: { label: 'Text', add: 'Add text' },
   bookingReference: { label: 'Booking reference', add: 'Add booking reference' },
   category: { label: 'Category', add: 'Add category' },
@@ -70,7 +70,7 @@ export const inputErrors = {
   phoneTooLong: 'That is too many digits for one number.',
   invalidEmail: 'Enter an email like name@example.com.',
   invalidUrl: 'Enter a website like example.com.',
-  invalidTimeZone: 'Enter a time zone like Europe/Lisbon.',
+  invalidTimeZone: 'Pick a time zone from the list.',
   ssidTooLong: 'Too long for a network name. The limit is 32 bytes.',
   passwordOnOpenNetwork: 'Security is set to No password. Change that, or clear the password.',
   endBeforeStart: "The end can't be before the start.",

@@ -1,8 +1,11 @@
 import type { CaptureKind } from '@/api/generated';
+import type { FieldId } from '@/domain/fields/descriptors';
 
 export type KindText = {
   name: string;
   chatSuggestions: string[];
+  /** Replaces the labels of the fields that this kind calls something else. */
+  fieldLabels?: Partial<Record<FieldId, string>>;
   /** Shown on every card of the kind. */
   caution?: { title: string; message: string };
   /** Replaces `result.assumedEnd`. */
@@ -29,6 +32,13 @@ export const kinds: Record<CaptureKind, KindText> = {
   chatScreenshot: { name: 'Chat screenshot', chatSuggestions: EVENT_SUGGESTIONS },
   boardingPass: {
     name: 'Boarding pass',
+    fieldLabels: {
+      origin: 'Origin',
+      destination: 'Destination',
+      start: 'Departure',
+      timeZone: 'Departure time zone',
+      end: 'Arrival',
+    },
     chatSuggestions: ["What's my seat?", 'Which gate?', 'When does it leave?'],
   },
   menu: {

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { FullPhoto } from '@/components/FullPhoto';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
+import { isTextUnreadable } from '@/domain/capture';
 import { useStackNavigation } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
 import { getKindAppearance } from '@/theme/kindAppearance';
@@ -18,6 +20,12 @@ export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNo
   const { tones } = useColors();
   const capture = useCapture(captureId, (storedCapture) => storedCapture);
   if (!capture) return null;
+
+  if (isTextUnreadable(capture)) {
+    return (
+      <FullPhoto capture={capture} onPress={() => navigation.navigate('Photo', { captureId })} />
+    );
+  }
 
   const { tone } = getKindAppearance(capture.kind);
   return (

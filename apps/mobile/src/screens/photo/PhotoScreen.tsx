@@ -7,11 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { MissingPhoto } from '@/components/MissingPhoto';
 import { StoredImage } from '@/components/StoredImage';
+import { ZoomView } from '@/components/ZoomView';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { ZoomView } from './ZoomView';
 
 export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>): ReactNode {
   const { t } = useTranslation();

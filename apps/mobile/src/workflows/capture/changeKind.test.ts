@@ -1,4 +1,6 @@
 import { getCardFields } from '@/domain/fields/cardValues';
+import { confirmValue, isUnconfirmedGuess } from '@/domain/fields/editing';
+import { updateCapture } from '@/storage/captures';
 import { PHOTOS } from '@dev/fakes/photos';
 import { startCard } from '@dev/testing/card';
 import { startRuntime } from '@dev/testing/runtime';
@@ -124,4 +126,52 @@ describe('a restored card without its image', () => {
 
     expect(getCardFields(await readCard())).toEqual(originalFields);
   });
+});
+
+test.each([
+  ['poster', 'title', 'receipt', 'merchant', 'Harbour Café'],
+  ['receipt', 'merchant', 'businessCard', 'name', 'Inés Carvalho'],
+  ['receipt', 'total', 'other', 'price', '19.90'],
+])('the edited %s %s becomes the %s %s', async (kind, fieldId, newKind, newFieldId, text) => {
+  const { runtime, captureId, readCard, editText } = await startCard(kind);
+  await editText(fieldId, text);
+
+  await changeKind(runtime, captureId, newKind);
+
+  expect(getCardFields(await readCard())[newFieldId]).toBe(text);
+});
+
+test('a confirmed value is kept, and is not flagged again', async () => {
+  const { runtime, captureId, readCard, apiStub } = await startCard('poster');
+  const path = { fieldId: 'start' };
+  await updateCapture(runtime.database, captureId, (capture) => confirmValue(capture, path));
+  apiStub.setState({ overrides: { uncertainFields: ['start'] } });
+
+  await changeKind(runtime, captureId, 'chatScreenshot');
+
+  const card = await readCard();
+  expect(getCardFields(card).start).toBe('2027-01-23T19:30:00');
+  expect(isUnconfirmedGuess(card, path)).toBe(false);
+});
+
+test("an edited job title does not confirm an event's guessed title", async () => {
+  const { runtime, captureId, readCard, editText, apiStub } = await startCard('businessCard');
+  await editText('jobTitle', 'Founder');
+  apiStub.setState({ overrides: { uncertainFields: ['title'] } });
+
+  await changeKind(runtime, captureId, 'poster');
+
+  expect(isUnconfirmedGuess(await readCard(), { fieldId: 'title' })).toBe(true);
+});
+
+test("a Wi-Fi code's network survives a change to another kind and back", async () => {
+  const { runtime, processPhoto, readCapture, apiStub } = await startRuntime();
+  const { id } = await processPhoto(PHOTOS.wifiCode);
+  const expectedFields = getCardFields(await readCapture(id));
+  apiStub.setState({ overrides: { fields: { ssid: null, password: null, security: 'nopass' } } });
+
+  await changeKind(runtime, id, 'sign');
+  await changeKind(runtime, id, 'wifi');
+
+  expect(getCardFields(await readCapture(id))).toEqual(expectedFields);
 });

@@ -1,9 +1,6 @@
 import { ApiError } from '@/api/apiError';
 import type { CaptureKind } from '@/api/generated';
-import type { Capture, CaptureChanges } from '@/domain/capture';
-import { carryValuesToKind } from '@/domain/fields/carryValues';
-import { getDraftText } from '@/domain/fields/drafts';
-import { setFieldDraft } from '@/domain/fields/editing';
+import { carryOverValues, changeKindLocally } from '@/domain/kinds/carryOver';
 import { findCapture, transitionCapture, updateCapture } from '@/storage/captures';
 import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
@@ -20,15 +17,9 @@ export async function enterDetailsByHand(
     context.database,
     captureId,
     { type: 'enterDetails' },
-    (current) => carryValuesToKind(current, kind),
+    (current) => changeKindLocally(current, kind),
   );
   if (capture) abortUpload(context, captureId);
-}
-
-/** Another kind's text can contain the Wi-Fi password, and chat needs its value to remove it. */
-function retainPassword(capture: Capture): CaptureChanges {
-  const password = getDraftText(capture, { fieldId: 'password' });
-  return password === '' ? {} : setFieldDraft(capture, 'password', password);
 }
 
 /**
@@ -42,14 +33,14 @@ export async function changeKind(
 ): Promise<UploadRefusal | null> {
   const storedCapture = await findCapture(context.database, captureId);
   if (storedCapture && !(await hasImage(context, storedCapture))) {
-    await updateCapture(context.database, captureId, (current) => carryValuesToKind(current, kind));
+    await updateCapture(context.database, captureId, (current) => changeKindLocally(current, kind));
     return 'imageMissing';
   }
 
   // A card that is filled in by hand has no extracted fields to replace, so it changes at once
   // and keeps the new kind if its photo is still unreadable.
   const capture = await updateCapture(context.database, captureId, (current) =>
-    current.fields === null ? { kind } : retainPassword(current),
+    current.fields === null ? { kind, ...carryOverValues(current, kind) } : {},
   );
   try {
     assertOnline(context.services);

@@ -1,7 +1,7 @@
 /** The server can read text that the phone could not, so its reply passes the check too. */
 import type { Extraction, TextLine } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
-import { listEditedValueKeys } from '@/domain/fields/editing';
+import { carryOverValues } from '@/domain/kinds/carryOver';
 import { getMonthKey } from '@/domain/localTime';
 import { detectSensitiveContent } from '@/domain/sensitive/detectSensitiveContent';
 import type { Sensitivity } from '@/domain/sensitive/sensitivity';
@@ -64,7 +64,7 @@ export async function storeReply(
     (storedCapture) => ({
       ...extraction,
       textLines: extraction.textLines.length > 0 ? extraction.textLines : storedCapture.textLines,
-      confirmedFields: listEditedValueKeys(storedCapture),
+      ...carryOverValues(storedCapture, extraction.kind),
       countedMonthKey: storedCapture.countedMonthKey ?? monthKey,
     }),
   );

@@ -82,6 +82,7 @@ test('after an edit, the button offers to update the entry', async () => {
 
   await pressButton(/^Company/);
   await typeText('Company', 'Moss');
+  await pressButton('Done');
 
   expect(screen.getByRole('button', { name: 'Update contact' })).toBeOnTheScreen();
 });

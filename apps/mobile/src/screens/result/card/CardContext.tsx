@@ -1,17 +1,21 @@
 /** Gives each part of a card its own narrow subscription, so an edit re-renders only that part. */
+import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useState } from 'react';
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
-import type { Capture, CaptureChanges } from '@/domain/capture';
+import type { Capture } from '@/domain/capture';
 import type { FieldPath } from '@/domain/fields/fieldPath';
+import { isEditedInCard } from '@/domain/fields/focusOrder';
+import { createEditWriter } from '@/state/cardEdits';
 import { useRuntime } from '@/state/RuntimeContext';
 import { useCapture } from '@/state/useCapture';
-import { updateCapture } from '@/storage/captures';
+import { useIsFileMissing } from '@/state/useIsFileMissing';
 import type { ToneName } from '@/theme/colors';
 import { getKindAppearance } from '@/theme/kindAppearance';
+import { type CardEditor, createCardEditor } from './cardEditor';
 
-type CardContextValue = { captureId: string; activePathStore: StoreApi<FieldPath | null> };
+type CardContextValue = { captureId: string; editor: CardEditor };
 
 const CardContext = createContext<CardContextValue | null>(null);
 
@@ -24,10 +28,13 @@ function useCardContext(): CardContextValue {
 type CardProviderProps = { captureId: string; children: ReactNode };
 
 export function CardProvider({ captureId, children }: CardProviderProps): ReactNode {
-  const [value] = useState(() => ({
-    captureId,
-    activePathStore: createStore<FieldPath | null>(() => null),
-  }));
+  const { database, services } = useRuntime();
+  const queryClient = useQueryClient();
+  const onError = useSaveErrorHandler();
+  const [value] = useState(() => {
+    const writer = createEditWriter({ database, queryClient, captureId, onError });
+    return { captureId, editor: createCardEditor(writer, services.clock) };
+  });
   return <CardContext value={value}>{children}</CardContext>;
 }
 
@@ -44,25 +51,20 @@ export function useCardTone(): ToneName {
   return useCard(({ kind }) => getKindAppearance(kind).tone) ?? 'neutral';
 }
 
-/** Returns `select` of the path of the value that is being edited. */
-export function useActivePath<Selection>(select: (path: FieldPath | null) => Selection): Selection {
-  return useStore(useCardContext().activePathStore, select);
+export function useIsPhotoMissing(): boolean {
+  return useIsFileMissing(useCard(({ imagePath }) => imagePath) ?? '');
 }
 
-type CardEditor = {
-  /** Opens the editor of the value at `path`; null closes it. */
-  setActivePath: (path: FieldPath | null) => void;
-  saveChanges: (getChanges: (capture: Capture) => CaptureChanges) => void;
-};
-
 export function useCardEditor(): CardEditor {
-  const { captureId, activePathStore } = useCardContext();
-  const { database } = useRuntime();
-  const handleSaveError = useSaveErrorHandler();
-  return {
-    setActivePath: (path) => activePathStore.setState(path, true),
-    saveChanges(getChanges) {
-      updateCapture(database, captureId, getChanges).catch(handleSaveError);
-    },
-  };
+  return useCardContext().editor;
+}
+
+/** Returns `select` of the path of the value that is being edited. */
+export function useActivePath<Selection>(select: (path: FieldPath | null) => Selection): Selection {
+  return useStore(useCardEditor().activePathStore, select);
+}
+
+/** Returns the active path if its editor is open inside the card, as opposed to in a sheet. */
+export function useEditorPath(): FieldPath | null {
+  return useActivePath((path) => (path && isEditedInCard(path.fieldId) ? path : null));
 }

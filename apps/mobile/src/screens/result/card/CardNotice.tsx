@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
+import { wasReadFromCode } from '@/domain/capture';
 import { getKindText } from '@/i18n/kindText';
 import { useCard } from './CardContext';
 
 export function CardNotice(): ReactNode {
   const { t } = useTranslation();
   const caution = useCard(({ kind }) => getKindText(kind).caution ?? null);
-  const wasReadOnPhone = useCard(
-    ({ fields, countedMonthKey }) => fields !== null && countedMonthKey === null,
-  );
+  const wasReadOnPhone = useCard(wasReadFromCode);
 
   if (caution) return <Notice icon="warningCircle" {...caution} />;
   if (!wasReadOnPhone) return null;
@@ -19,6 +18,20 @@ export function CardNotice(): ReactNode {
       icon="smartphoneDevice"
       title={t('result.notices.readOnPhone')}
       message={t('result.notices.noQuotaUsed')}
+    />
+  );
+}
+
+export function ReadingProblemNotice(): ReactNode {
+  const { t } = useTranslation();
+  const problem = useCard(({ readingProblem }) => readingProblem);
+  if (!problem) return null;
+  return (
+    <Notice
+      isWarning
+      icon="warningCircle"
+      title={t(`result.readingProblems.${problem}.title`)}
+      message={t(`result.readingProblems.${problem}.message`)}
     />
   );
 }

@@ -1,4 +1,12 @@
-import { createContext, type ReactNode, use, useCallback, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -6,51 +14,61 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { EnterView } from '@/components/EnterView';
+import { useLayoutSize } from '@/components/useLayoutSize';
 import { spacing } from '@/theme/metrics';
+import { useEditorPath } from './CardContext';
 
-/** Room between the caret and the keyboard for the toolbar, an error and the editor's buttons. */
-const CARET_CLEARANCE = 150;
+/** Room between the caret and the keyboard for the toolbar and an error. */
+const CARET_CLEARANCE = 100;
 
-type RevealView = (view: View | null) => void;
+type ScrollToEditor = (editor: View | null) => void;
 
-const RevealViewContext = createContext<RevealView>(() => undefined);
+const ScrollToEditorContext = createContext<ScrollToEditor>(() => undefined);
 
-/** Returns a function that scrolls the card until the bottom of a view is visible. */
-export function useRevealView(): RevealView {
-  return use(RevealViewContext);
+/** Returns a function that scrolls the card until the open editor is at the top. */
+export function useScrollToEditor(): ScrollToEditor {
+  return use(ScrollToEditorContext);
 }
 
 export function CardScrollView({ children }: { children: ReactNode }): ReactNode {
-  const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const scrollOffsetRef = useRef(0);
+  const contentRef = useRef<View>(null);
+  const [viewport, handleLayout] = useLayoutSize();
+  const isEditing = useEditorPath() !== null;
+  const [editorTop, setEditorTop] = useState<number | null>(null);
+  if (!isEditing && editorTop !== null) setEditorTop(null);
 
-  const revealView = useCallback<RevealView>((view) => {
-    viewportRef.current?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
-      view?.measureInWindow((_viewX, top, _viewWidth, height) => {
-        const overflow = top + height + spacing.md - (viewportTop + viewportHeight);
-        if (overflow <= 0) return;
-        scrollViewRef.current?.scrollTo({ y: scrollOffsetRef.current + overflow, animated: false });
-      });
-    });
+  const scrollToEditor = useCallback<ScrollToEditor>((editor) => {
+    if (contentRef.current) editor?.measureLayout(contentRef.current, (_x, y) => setEditorTop(y));
   }, []);
 
+  useEffect(() => {
+    if (editorTop === null) return;
+    // The native view has the content's new height one frame later.
+    const frame = requestAnimationFrame(() =>
+      scrollViewRef.current?.scrollTo({ y: editorTop, animated: false }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [editorTop]);
+
+  // The editor of the last row can reach the top only if the content extends below it.
+  const heightStyle = isEditing
+    ? { minHeight: (editorTop ?? 0) + (viewport?.height ?? 0) }
+    : styles.growing;
   return (
-    <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+    <View onLayout={handleLayout} style={styles.viewport}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={CARET_CLEARANCE}
         disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="always"
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => {
-          scrollOffsetRef.current = nativeEvent.contentOffset.y;
-        }}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={styles.growing}
       >
-        <EnterView style={styles.content}>
-          <RevealViewContext value={revealView}>{children}</RevealViewContext>
-        </EnterView>
+        <View ref={contentRef} collapsable={false} style={heightStyle}>
+          <EnterView style={[styles.content, !isEditing && styles.growing]}>
+            <ScrollToEditorContext value={scrollToEditor}>{children}</ScrollToEditorContext>
+          </EnterView>
+        </View>
       </KeyboardAwareScrollView>
     </View>
   );
@@ -58,6 +76,6 @@ export function CardScrollView({ children }: { children: ReactNode }): ReactNode
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  container: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  growing: { flexGrow: 1 },
+  content: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

@@ -1,69 +1,89 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { DeleteButton } from '@/components/DeleteButton';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/ScreenHeader';
-import { useBottomInset } from '@/components/useBottomInset';
-import { useLayoutSize } from '@/components/useLayoutSize';
 import { spacing } from '@/theme/metrics';
 import { ActionBar, FurtherActions } from '../actions/ActionBar';
-import { DoneTags } from '../actions/DoneTags';
-import { ShareButton } from '../actions/ShareButton';
 import { EditorToolbar } from '../editor/EditorToolbar';
+import { FieldCard } from '../fields/FieldCard';
 import { FieldGroup } from '../fields/FieldGroup';
 import { TitleField } from '../fields/TitleField';
 import { ValueField } from '../fields/ValueField';
 import { KindPanel } from '../panels/KindPanel';
-import { useCaptureId, useCard } from './CardContext';
-import { CardNotice } from './CardNotice';
+import { useCard, useCardEditor, useEditorPath } from './CardContext';
+import { CardHeader } from './CardHeader';
+import { CardNotice, ReadingProblemNotice } from './CardNotice';
 import { CardScrollView } from './CardScrollView';
 import { KindChip } from './KindChip';
+import { KindSuggestions } from './KindSuggestions';
 import { TranslationCard } from './TranslationCard';
+import { useAirportLookup } from './useAirportLookup';
+import { useKindChange } from './useKindChange';
+
+/** The children stay mounted, so that an action that is running keeps its state. */
+function HiddenWhileEditing({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useEditorPath() && styles.hidden}>{children}</View>;
+}
+
+function EditHint(): ReactNode {
+  const { t } = useTranslation();
+  const isUntouched = useCard(({ confirmedFields }) => confirmedFields.length === 0);
+  const isEditing = useEditorPath() !== null;
+  if (!isUntouched || isEditing) return null;
+  return (
+    <View style={styles.hint}>
+      <Icon name="editPencil" size={15} color="textTertiary" />
+      <AppText variant="meta" color="textTertiary">
+        {t('result.editHint')}
+      </AppText>
+    </View>
+  );
+}
 
 export function ResultCard(): ReactNode {
-  const captureId = useCaptureId();
   const kind = useCard((capture) => capture.kind);
-  const [actionBarSize, handleActionBarLayout] = useLayoutSize();
-  const heightBelowToolbar = spacing.sm + (actionBarSize?.height ?? 0) + useBottomInset();
+  const kindChange = useKindChange();
+  const { setActivePath } = useCardEditor();
+  useAirportLookup();
+  // The new kind may lack the field that is being edited.
+  useEffect(() => setActivePath(null), [kind, setActivePath]);
   if (!kind) return null;
 
   return (
     <Screen
-      header={
-        <StackHeader
-          center={<KindChip kind={kind} />}
-          right={
-            <View style={{ flexDirection: 'row', gap: spacing.sm }}>
-              <ShareButton />
-              <DeleteButton type="capture" id={captureId} />
-            </View>
-          }
-        />
-      }
+      header={<CardHeader kindChip={<KindChip kind={kind} kindChange={kindChange} />} />}
       footer={
-        <View onLayout={handleActionBarLayout}>
+        <HiddenWhileEditing>
           <ActionBar />
-        </View>
+        </HiddenWhileEditing>
       }
+      toolbar={<EditorToolbar />}
     >
       <CardScrollView key={kind}>
         <KindPanel kind={kind} />
+        <KindSuggestions kindChange={kindChange} />
+        <ReadingProblemNotice />
         <TitleField kind={kind} />
-        <DoneTags />
         <TranslationCard />
         <FieldGroup kind={kind} />
+        <EditHint />
         <CardNotice />
-        <Card>
+        <FieldCard>
           <ValueField path={{ fieldId: 'dueAt' }} />
-        </Card>
-        <FurtherActions />
+        </FieldCard>
+        <HiddenWhileEditing>
+          <FurtherActions />
+        </HiddenWhileEditing>
       </CardScrollView>
-      <KeyboardStickyView offset={{ opened: heightBelowToolbar }}>
-        <EditorToolbar />
-      </KeyboardStickyView>
+      {kindChange.prompt}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+});

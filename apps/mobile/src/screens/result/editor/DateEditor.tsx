@@ -1,69 +1,62 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LocalDateTime } from '@/api/generated';
 import { InputBox } from '@/components/InputBox';
 import { Pill } from '@/components/Pill';
-import { getFieldDescriptor } from '@/domain/fields/descriptors';
-import { hasTimeOfDay } from '@/domain/fields/drafts';
-import { setFieldDraft } from '@/domain/fields/editing';
+import { getDraftText, hasTimeOfDay } from '@/domain/fields/drafts';
+import { setDraftText } from '@/domain/fields/editing';
 import type { FieldPath } from '@/domain/fields/fieldPath';
-import { getPickerValue } from '@/domain/fields/pickerValue';
-import { getDatePart } from '@/domain/localTime';
+import { getPickerValue, setPickerValue } from '@/domain/fields/pickerValue';
 import { useServices } from '@/services/ServicesContext';
-import { useCard } from '../card/CardContext';
+import { useCard, useCardEditor } from '../card/CardContext';
 import { useFieldDisplay } from '../fields/useFieldDisplay';
+import { AlternativeChips } from './AlternativeChips';
 import { EditorButtons } from './EditorPanel';
-import { useDraft } from './useDraft';
 
+/** Shows a picker only for a value that the card has, so what the picker shows is that value. */
 export function DateEditor({ path }: { path: FieldPath }): ReactNode {
   const { t } = useTranslation();
-  const { DatePicker, clock } = useServices();
-  const { label, error } = useFieldDisplay(path);
-  const [draft, changeDraft] = useDraft(path);
-  const pickerValue = useCard((capture) =>
-    getPickerValue(
-      { ...capture, ...setFieldDraft(capture, path.fieldId, draft) },
-      path,
-      clock.getNow(),
-    ),
-  );
+  const { DatePicker } = useServices();
+  const { saveChanges, setActivePath } = useCardEditor();
+  const { label, placeholder, error } = useFieldDisplay(path);
+  const value = useCard((capture) => getPickerValue(capture, path));
+  const isAssumed = useCard((capture) => getDraftText(capture, path) === '');
   const showsTime = useCard((capture) => hasTimeOfDay(capture, path.fieldId));
-  const isDateField = getFieldDescriptor(path.fieldId).type === 'date';
-  if (!pickerValue) return null;
+  const saveText = (text: string): void =>
+    saveChanges((capture) => setDraftText(capture, path, text));
+  const chips = <AlternativeChips path={path} onSelect={saveText} />;
 
-  function changeValue(value: LocalDateTime): void {
-    changeDraft(isDateField ? getDatePart(value) : value);
+  if (!value) {
+    return (
+      <>
+        <Pill icon="plus" label={placeholder} onPress={() => setActivePath(path)} />
+        {chips}
+      </>
+    );
   }
-
   return (
     <>
       <InputBox label={label} isFocused error={error}>
         <DatePicker
           label={label}
           mode={showsTime ? 'dateTime' : 'date'}
-          value={pickerValue}
-          onChange={changeValue}
+          value={value}
+          onChange={(pickedValue) =>
+            saveChanges((capture) => setPickerValue(capture, path, pickedValue))
+          }
         />
       </InputBox>
-      <EditorButtons>
-        {draft ? (
+      {chips}
+      {!isAssumed && (
+        <EditorButtons>
           <Pill
             size="chip"
             icon="xmark"
             label={t('result.editor.clear')}
-            onPress={() => changeDraft('')}
+            onPress={() => saveText('')}
           />
-        ) : (
-          <Pill
-            size="chip"
-            variant="primary"
-            icon="check"
-            label={t('result.editor.useDate')}
-            onPress={() => changeValue(pickerValue)}
-          />
-        )}
-      </EditorButtons>
+        </EditorButtons>
+      )}
     </>
   );
 }

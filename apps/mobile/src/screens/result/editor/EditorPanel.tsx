@@ -7,10 +7,10 @@ import type { FieldId } from '@/domain/fields/descriptors';
 import { removeListEntry } from '@/domain/fields/editing';
 import type { Cell, FieldPath } from '@/domain/fields/fieldPath';
 import { useServices } from '@/services/ServicesContext';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { useCardEditor, useCardTone } from '../card/CardContext';
-import { useRevealView } from '../card/CardScrollView';
+import { useScrollToEditor } from '../card/CardScrollView';
 import { SourceCrop } from './SourceCrop';
 
 export function EditorButtons({ children }: { children: ReactNode }): ReactNode {
@@ -44,12 +44,12 @@ type EditorPanelProps = { path: FieldPath; children: ReactNode };
 /** Surrounds the input of the value at `path` with its source crop and its list's buttons. */
 export function EditorPanel({ path, children }: EditorPanelProps): ReactNode {
   const backgroundColor = useColors().tones[useCardTone()].tint;
-  const revealView = useRevealView();
+  const scrollToEditor = useScrollToEditor();
   const panelRef = useRef<View>(null);
   return (
     <View
       ref={panelRef}
-      onLayout={() => revealView(panelRef.current)}
+      onLayout={() => scrollToEditor(panelRef.current)}
       style={[styles.panel, { backgroundColor }]}
     >
       <SourceCrop path={path} />
@@ -61,6 +61,6 @@ export function EditorPanel({ path, children }: EditorPanelProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The negative margin covers the dividers above and below.
-  panel: { zIndex: 1, gap: 10, marginVertical: -1, padding: spacing.md },
+  panel: { zIndex: 1, gap: 10, marginVertical: -1, padding: spacing.md, borderRadius: radii.card },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -2,27 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Button } from '@/components/Button';
+import { useBottomInset } from '@/components/useBottomInset';
 import type { FieldPath } from '@/domain/fields/fieldPath';
-import { acceptProposedTime } from '@/domain/fields/pickerValue';
-import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { useActivePath, useCardEditor } from '../card/CardContext';
+import { useCardEditor, useEditorPath } from '../card/CardContext';
 import { useFieldNavigation } from './useFieldNavigation';
 
 function Toolbar({ path }: { path: FieldPath }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { clock } = useServices();
-  const { setActivePath, saveChanges } = useCardEditor();
-  const { isFocusable, previousPath, nextPath, confirmAndMoveTo } = useFieldNavigation(path);
-  if (!isFocusable) return null;
-
-  function finishEditing(): void {
-    saveChanges((capture) => acceptProposedTime(capture, path, clock.getNow()));
-    confirmAndMoveTo(null);
-  }
+  const { stepToPath } = useCardEditor();
+  const { previousPath, nextPath, confirmAndMoveTo } = useFieldNavigation(path);
 
   return (
     <View role="toolbar" style={styles.toolbar}>
@@ -32,7 +25,7 @@ function Toolbar({ path }: { path: FieldPath }): ReactNode {
         variant="plain"
         size="chip"
         disabled={!previousPath}
-        onPress={() => setActivePath(previousPath)}
+        onPress={() => stepToPath(previousPath)}
       />
       <Button
         label={t('result.editor.next')}
@@ -45,7 +38,7 @@ function Toolbar({ path }: { path: FieldPath }): ReactNode {
       <Button
         label={t('common.done')}
         size="chip"
-        onPress={finishEditing}
+        onPress={() => confirmAndMoveTo(null)}
         style={styles.doneButton}
       />
     </View>
@@ -54,8 +47,13 @@ function Toolbar({ path }: { path: FieldPath }): ReactNode {
 
 /** Previous, Next and Done, shown while a value is edited in the card. */
 export function EditorToolbar(): ReactNode {
-  const activePath = useActivePath((path) => path);
-  return activePath && <Toolbar path={activePath} />;
+  const path = useEditorPath();
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardStickyView offset={{ opened: bottomInset }}>
+      {path && <Toolbar path={path} />}
+    </KeyboardStickyView>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,31 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { toPositionStyle } from '@/components/positionStyle';
 import { ScalePressable } from '@/components/ScalePressable';
 import { StoredImage } from '@/components/StoredImage';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { type FieldPath, getValueKey } from '@/domain/fields/fieldPath';
-import { frameRegion, type Rectangle } from '@/domain/imageGeometry';
+import { frameRegion } from '@/domain/imageGeometry';
 import { useStackNavigation } from '@/navigation/routes';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { useCaptureId, useCard, useCardTone } from '../card/CardContext';
+import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
 
 const CROP_HEIGHT = 98;
+/** The share of the crop that the region may take up. The rest shows its surroundings. */
+const REGION_SHARE = { width: 0.82, height: 0.6 };
 const HIGHLIGHT_SIDE_PADDING = 8;
-
-function toPositionStyle({ x, y, width, height }: Rectangle, sidePadding = 0): ViewStyle {
-  return {
-    position: 'absolute',
-    left: x - sidePadding,
-    top: y,
-    width: width + 2 * sidePadding,
-    height,
-  };
-}
 
 /** The part of the photo that the value at `path` was read from. Pressing it opens the photo. */
 export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
@@ -40,9 +33,10 @@ export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
     imageSize: { width: imageWidth, height: imageHeight },
     region: fieldRegions[getValueKey(path)],
   }));
-  if (!source?.region) return null;
+  const isPhotoMissing = useIsPhotoMissing();
+  if (!source?.region || isPhotoMissing) return null;
 
-  const frame = viewport && frameRegion(source.imageSize, source.region, viewport);
+  const frame = viewport && frameRegion(source.imageSize, source.region, viewport, REGION_SHARE);
   return (
     <ScalePressable onPress={() => navigation.navigate('Photo', { captureId })}>
       <View style={styles.header}>

@@ -12,7 +12,9 @@ import { spacing } from '@/theme/metrics';
 import { useActivePath, useCardEditor, useCardTone } from '../card/CardContext';
 import { FIELD_ICONS } from '../fields/fieldIcons';
 import { useFieldDisplay } from '../fields/useFieldDisplay';
+import { AlternativeChips } from './AlternativeChips';
 import { INPUT_OPTIONS } from './inputOptions';
+import { PickFromPhotoButton } from './PickFromPhotoButton';
 import { useDraft } from './useDraft';
 import { useFieldNavigation } from './useFieldNavigation';
 
@@ -40,6 +42,7 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
   const isTyping = useIsTyping(text);
   // A body uses the full width, and has too much text to clear with one tap.
   const isBody = format === 'markdown';
+  const icon = path.cell?.column === 'extension' ? 'hashtag' : FIELD_ICONS[path.fieldId];
 
   useEffect(() => {
     if (isActive) inputRef.current?.focus();
@@ -55,26 +58,30 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
     />
   );
   return (
-    <InputBox
-      label={label}
-      isFocused={isActive}
-      // A half-typed value is not a mistake yet.
-      error={isTyping ? undefined : error}
-      leading={!isBody && <Icon name={FIELD_ICONS[path.fieldId]} color={tone} />}
-      trailing={!isBody && isActive && text !== '' && clearButton}
-    >
-      <AppTextInput
-        {...INPUT_OPTIONS[format]}
-        ref={inputRef}
+    <>
+      <InputBox
         label={label}
-        value={text}
-        autoFocus={isActive}
-        scrollEnabled={false}
-        onChangeText={changeText}
-        onFocus={() => setActivePath(path)}
-        onSubmitEditing={() => confirmAndMoveTo(nextPath)}
-      />
-    </InputBox>
+        isFocused={isActive}
+        // A half-typed value is not a mistake yet.
+        error={isTyping ? undefined : error}
+        leading={!isBody && <Icon name={icon} color={tone} />}
+        trailing={!isBody && isActive && text !== '' && clearButton}
+      >
+        <AppTextInput
+          {...INPUT_OPTIONS[format]}
+          ref={inputRef}
+          label={label}
+          value={text}
+          autoFocus={isActive}
+          scrollEnabled={false}
+          onChangeText={changeText}
+          onFocus={() => setActivePath(path)}
+          onSubmitEditing={() => confirmAndMoveTo(nextPath)}
+        />
+      </InputBox>
+      {isActive && <AlternativeChips path={path} onSelect={changeText} />}
+      {isActive && <PickFromPhotoButton path={path} onPick={changeText} />}
+    </>
   );
 }
 

@@ -26,5 +26,4 @@ export const INPUT_OPTIONS: Record<TextFormat, TextInputProps> = {
   url: { ...SINGLE_LINE, inputMode: 'url' },
   ssid: SINGLE_LINE,
   password: { ...SINGLE_LINE, spellCheck: false },
-  timeZone: SINGLE_LINE,
 };

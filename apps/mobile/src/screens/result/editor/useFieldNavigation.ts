@@ -1,11 +1,9 @@
 import { confirmValue } from '@/domain/fields/editing';
-import { type FieldPath, isSamePath } from '@/domain/fields/fieldPath';
+import { type FieldPath, isSamePath, withColumn } from '@/domain/fields/fieldPath';
 import { listFocusablePaths } from '@/domain/fields/focusOrder';
 import { useCard, useCardEditor } from '../card/CardContext';
 
 type FieldNavigation = {
-  /** False for a value that is edited in a sheet, or that the card's kind does not have. */
-  isFocusable: boolean;
   previousPath: FieldPath | null;
   nextPath: FieldPath | null;
   /** Confirms the current value, then edits `targetPath`, or closes the editor if that is null. */
@@ -13,16 +11,17 @@ type FieldNavigation = {
 };
 
 export function useFieldNavigation(path: FieldPath): FieldNavigation {
-  const { setActivePath, saveChanges } = useCardEditor();
+  const { stepToPath, saveChanges } = useCardEditor();
   const paths = useCard((capture) => listFocusablePaths(capture, path)) ?? [];
-  const index = paths.findIndex((candidate) => isSamePath(candidate, path));
+  // An extension has the position of its number.
+  const listedPath = path.cell?.column === 'extension' ? withColumn(path, 'value') : path;
+  const index = paths.findIndex((candidate) => isSamePath(candidate, listedPath));
   return {
-    isFocusable: index >= 0,
     previousPath: paths[index - 1] ?? null,
     nextPath: paths[index + 1] ?? null,
     confirmAndMoveTo(targetPath) {
       saveChanges((capture) => confirmValue(capture, path));
-      setActivePath(targetPath);
+      stepToPath(targetPath);
     },
   };
 }

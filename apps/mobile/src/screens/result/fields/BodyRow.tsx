@@ -6,21 +6,21 @@ import { Markdown } from '@/components/Markdown';
 import { Row } from '@/components/Row';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { spacing } from '@/theme/metrics';
-import { useCardEditor } from '../card/CardContext';
-import { EditIndicator, FieldRow } from './FieldRow';
+import { CheckTag, FieldRow } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';
+import { useRowGestures } from './useRowGestures';
 
 export function BodyRow({ path }: { path: FieldPath }): ReactNode {
-  const { setActivePath } = useCardEditor();
   const { label, value, isGuess } = useFieldDisplay(path);
+  const gestures = useRowGestures(path, value);
   if (value === '') return <FieldRow path={path} />;
   return (
-    <Row onPress={() => setActivePath(path)} style={styles.row}>
+    <Row {...gestures} style={styles.row}>
       <View style={styles.header}>
         <AppText variant="caption" color="textTertiary">
           {label}
         </AppText>
-        <EditIndicator isGuess={isGuess} />
+        {isGuess && <CheckTag />}
       </View>
       <Markdown text={value} color="textSecondary" />
     </Row>

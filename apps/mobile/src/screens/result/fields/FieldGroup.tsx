@@ -1,23 +1,30 @@
 import type { ReactNode } from 'react';
 
 import type { CaptureKind } from '@/api/generated';
-import { Card, DividedList } from '@/components/Card';
+import { DividedList } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { SwitchRow } from '@/components/SwitchRow';
-import type { FieldDescriptor, FieldId } from '@/domain/fields/descriptors';
+import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
 import { isSwitchOn } from '@/domain/fields/drafts';
 import { setFieldDraft } from '@/domain/fields/editing';
-import { getKindDescriptors, hasField } from '@/domain/kinds/kindDefinitions';
+import { getKindDefinition } from '@/domain/kinds/kindDefinitions';
 import { getFieldLabel } from '@/i18n/fieldText';
 import { useCard, useCardEditor, useCardTone } from '../card/CardContext';
+import { FieldCard } from './FieldCard';
 import { FIELD_ICONS } from './fieldIcons';
 import { ListField, TableField } from './ListFields';
-import { MoneyField } from './MoneyField';
 import { PickerField } from './PickerField';
+import { SplitRow } from './SplitRow';
 import { ValueField } from './ValueField';
 
-/** These share a row with the currency. */
-const MONEY_FIELD_IDS: FieldId[] = ['total', 'price'];
+/** The field that shares a row with each key, in a kind that lists it next. */
+const ROW_PARTNERS: Partial<Record<FieldId, FieldId>> = {
+  company: 'jobTitle',
+  origin: 'destination',
+  price: 'currency',
+  seat: 'gate',
+  total: 'currency',
+};
 
 function SwitchField({ fieldId }: { fieldId: FieldId }): ReactNode {
   const tone = useCardTone();
@@ -32,9 +39,8 @@ function SwitchField({ fieldId }: { fieldId: FieldId }): ReactNode {
   );
 }
 
-function Field({ descriptor }: { descriptor: FieldDescriptor }): ReactNode {
-  const fieldId = descriptor.id;
-  if (MONEY_FIELD_IDS.includes(fieldId)) return <MoneyField fieldId={fieldId} />;
+function Field({ fieldId }: { fieldId: FieldId }): ReactNode {
+  const descriptor = getFieldDescriptor(fieldId);
   switch (descriptor.type) {
     case 'text':
     case 'date':
@@ -42,7 +48,8 @@ function Field({ descriptor }: { descriptor: FieldDescriptor }): ReactNode {
       return <ValueField path={{ fieldId }} />;
     case 'choice':
     case 'currency':
-      return <PickerField fieldId={fieldId} />;
+    case 'timeZone':
+      return <PickerField path={{ fieldId }} />;
     case 'switch':
       return <SwitchField fieldId={fieldId} />;
     case 'list':
@@ -55,17 +62,20 @@ function Field({ descriptor }: { descriptor: FieldDescriptor }): ReactNode {
 
 /** The fields below the card's title. */
 export function FieldGroup({ kind }: { kind: CaptureKind }): ReactNode {
-  const hasMoneyField = MONEY_FIELD_IDS.some((fieldId) => hasField(kind, fieldId));
-  const descriptors = getKindDescriptors(kind)
-    .slice(1)
-    .filter(({ id }) => !(hasMoneyField && id === 'currency'));
+  const fieldIds = getKindDefinition(kind).fieldIds.slice(1);
+
+  function renderRow(fieldId: FieldId, index: number): ReactNode {
+    const previousId = fieldIds[index - 1];
+    const nextId = fieldIds[index + 1];
+    if (previousId && ROW_PARTNERS[previousId] === fieldId) return null;
+    if (nextId && ROW_PARTNERS[fieldId] === nextId)
+      return <SplitRow key={fieldId} fieldIds={[fieldId, nextId]} />;
+    return <Field key={fieldId} fieldId={fieldId} />;
+  }
+
   return (
-    <Card>
-      <DividedList>
-        {descriptors.map((descriptor) => (
-          <Field key={descriptor.id} descriptor={descriptor} />
-        ))}
-      </DividedList>
-    </Card>
+    <FieldCard>
+      <DividedList>{fieldIds.map(renderRow)}</DividedList>
+    </FieldCard>
   );
 }

@@ -1,42 +1,71 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { ValueRow, type ValueRowProps } from '@/components/ValueRow';
 import type { FieldPath } from '@/domain/fields/fieldPath';
-import type { IconName } from '@/theme/icons';
-import { useCardEditor, useCardTone } from '../card/CardContext';
+import { getRowCommand } from '@/domain/fields/rowCommand';
+import { sizes, spacing } from '@/theme/metrics';
+import { useCard, useCardTone } from '../card/CardContext';
 import { FIELD_ICONS } from './fieldIcons';
+import { RowButton } from './RowButton';
 import { useFieldDisplay } from './useFieldDisplay';
+import { useRowGestures } from './useRowGestures';
 
-type EditIndicatorProps = { isGuess: boolean; icon?: IconName };
-
-/** The right end of a row: the Check tag on a guess, and otherwise a pencil. */
-export function EditIndicator({ isGuess, icon = 'editPencil' }: EditIndicatorProps): ReactNode {
+/** Marks a guess that the user has not confirmed. */
+export function CheckTag(): ReactNode {
   const { t } = useTranslation();
-  return isGuess ? (
-    <Tag icon="warningCircle" label={t('result.check')} variant="warning" />
-  ) : (
-    <Icon name={icon} size={18} color="textSecondary" />
-  );
+  return <Tag icon="warningCircle" label={t('result.check')} variant="warning" />;
 }
 
-type FieldRowProps = Partial<ValueRowProps> & { path: FieldPath; indicatorIcon?: IconName };
+export type FieldRowProps = Partial<ValueRowProps> & {
+  path: FieldPath;
+  /** Goes before the button that the field's definition gives the row. */
+  extraButton?: ReactNode;
+};
 
-/** Shows the value at `path`. Pressing it makes that value the active one. */
-export function FieldRow({ path, indicatorIcon, ...overrides }: FieldRowProps): ReactNode {
+/** Shows the value at `path`, with the button that acts on it. */
+export function FieldRow({ path, accessory, extraButton, ...overrides }: FieldRowProps): ReactNode {
   const tone = useCardTone();
-  const { setActivePath } = useCardEditor();
   const { isGuess, ...display } = useFieldDisplay(path);
+  const gestures = useRowGestures(path, display.value);
+  // A guess has the Check tag in place of its button.
+  const command = useCard((capture) => (isGuess ? null : getRowCommand(capture, path)));
+  const buttonCount = [command, extraButton].filter(Boolean).length;
+
+  // The buttons lie over the row, because a screen reader cannot reach a button inside another.
   return (
-    <ValueRow
-      {...display}
-      icon={FIELD_ICONS[path.fieldId]}
-      iconColor={tone}
-      accessory={<EditIndicator isGuess={isGuess} icon={indicatorIcon} />}
-      onPress={() => setActivePath(path)}
-      {...overrides}
-    />
+    <View style={styles.container}>
+      <ValueRow
+        {...display}
+        {...gestures}
+        icon={FIELD_ICONS[path.fieldId]}
+        iconColor={tone}
+        accessory={isGuess ? <CheckTag /> : accessory}
+        style={[
+          styles.container,
+          { paddingRight: spacing.md + buttonCount * (sizes.rowButton + spacing.sm) },
+        ]}
+        {...overrides}
+      />
+      <View style={styles.buttons}>
+        {extraButton}
+        {command && <RowButton path={path} command={command} value={display.value} />}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  buttons: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+});

@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DividedList } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { ValueRow } from '@/components/ValueRow';
 import type { Column, FieldId } from '@/domain/fields/descriptors';
 import { getListEntries } from '@/domain/fields/drafts';
 import { listEntryKeys } from '@/domain/fields/focusOrder';
 import { useActivePath, useCard, useCardTone } from '../card/CardContext';
 import { FIELD_ICONS } from './fieldIcons';
-import { EditIndicator } from './FieldRow';
 import { TableEntry } from './TableEntry';
 import { ValueField } from './ValueField';
 
@@ -17,7 +17,7 @@ function useEntryKeys(fieldId: FieldId): string[] {
   return useCard((capture) => listEntryKeys(capture, fieldId, activePath)) ?? [];
 }
 
-/** Phones or emails: one row for each entry. */
+/** Phones, emails or warnings: one row for each entry. */
 export function ListField({ fieldId }: { fieldId: FieldId }): ReactNode {
   return (
     <DividedList>
@@ -46,7 +46,7 @@ function TableSummary({ fieldId, isExpanded, onPress }: TableSummaryProps): Reac
       value={names.filter(Boolean).join(', ')}
       maxLineCount={1}
       accessory={
-        <EditIndicator isGuess={false} icon={isExpanded ? 'navArrowUp' : 'navArrowDown'} />
+        <Icon name={isExpanded ? 'navArrowUp' : 'navArrowDown'} size={18} color="textSecondary" />
       }
       onPress={onPress}
     />

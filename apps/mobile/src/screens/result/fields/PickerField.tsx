@@ -1,41 +1,49 @@
 import type { ReactNode } from 'react';
 
+import { Icon } from '@/components/Icon';
 import { CurrencySheet } from '@/components/sheets/CurrencySheet';
 import { OptionSheet } from '@/components/sheets/OptionSheet';
-import type { ValueRowProps } from '@/components/ValueRow';
-import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
+import { getFieldDescriptor } from '@/domain/fields/descriptors';
 import { getDraftText } from '@/domain/fields/drafts';
 import { setDraftText } from '@/domain/fields/editing';
-import { isSamePath } from '@/domain/fields/fieldPath';
-import { getFieldLabel, getOptionLabel } from '@/i18n/fieldText';
+import { type FieldPath, isSamePath } from '@/domain/fields/fieldPath';
+import { getOptionLabel } from '@/i18n/fieldText';
 import { useActivePath, useCard, useCardEditor } from '../card/CardContext';
-import { FieldRow } from './FieldRow';
+import { AlternativeChips } from '../editor/AlternativeChips';
+import { TimeZoneSheet } from '../editor/TimeZoneSheet';
+import { FieldRow, type FieldRowProps } from './FieldRow';
+import { useFieldName } from './useFieldDisplay';
 
-type PickerFieldProps = Partial<ValueRowProps> & { fieldId: FieldId };
-
-/** A choice or a currency: a row that opens a sheet. */
-export function PickerField({ fieldId, ...rowProps }: PickerFieldProps): ReactNode {
-  const path = { fieldId };
-  const descriptor = getFieldDescriptor(fieldId);
+function PickerSheet({ path }: { path: FieldPath }): ReactNode {
+  const descriptor = getFieldDescriptor(path.fieldId);
   const { setActivePath, saveChanges } = useCardEditor();
-  const isActive = useActivePath((activePath) => isSamePath(activePath, path));
-  const sheetProps = {
-    title: getFieldLabel(path),
-    selectedValue: useCard((capture) => getDraftText(capture, path)),
-    onSelect: (value: string) => saveChanges((capture) => setDraftText(capture, path, value)),
-    onClose: () => setActivePath(null),
-  };
 
-  function renderSheet(): ReactNode {
-    if (descriptor.type !== 'choice') return <CurrencySheet {...sheetProps} />;
-    const options = descriptor.options.map((value) => ({ value, label: getOptionLabel(value) }));
-    return <OptionSheet {...sheetProps} options={options} />;
+  function selectValue(value: string): void {
+    setActivePath(null);
+    saveChanges((capture) => setDraftText(capture, path, value));
   }
 
+  const sheetProps = {
+    title: useFieldName(path.fieldId),
+    shortcuts: <AlternativeChips path={path} onSelect={selectValue} />,
+    selectedValue: useCard((capture) => getDraftText(capture, path)),
+    onSelect: selectValue,
+    onClose: () => setActivePath(null),
+  };
+  if (descriptor.type === 'timeZone') return <TimeZoneSheet {...sheetProps} />;
+  if (descriptor.type !== 'choice') return <CurrencySheet {...sheetProps} />;
+  const options = descriptor.options.map((value) => ({ value, label: getOptionLabel(value) }));
+  return <OptionSheet {...sheetProps} options={options} />;
+}
+
+/** A choice, a currency or a time zone: a row that opens a sheet. */
+export function PickerField({ path, ...rowProps }: FieldRowProps): ReactNode {
+  const isActive = useActivePath((activePath) => isSamePath(activePath, path));
+  const chevron = <Icon name="navArrowDown" size={18} color="textSecondary" />;
   return (
     <>
-      <FieldRow path={path} indicatorIcon="navArrowDown" {...rowProps} />
-      {isActive && renderSheet()}
+      <FieldRow path={path} accessory={chevron} {...rowProps} />
+      {isActive && <PickerSheet path={path} />}
     </>
   );
 }

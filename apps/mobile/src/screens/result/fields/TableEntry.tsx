@@ -8,11 +8,12 @@ import type { Column, ColumnName, FieldId } from '@/domain/fields/descriptors';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { radii, spacing } from '@/theme/metrics';
 import { useForegroundColor } from '@/theme/useColors';
-import { useActivePath, useCard, useCardEditor, useCardTone } from '../card/CardContext';
+import { useActivePath, useCard, useCardTone } from '../card/CardContext';
 import { EditorPanel } from '../editor/EditorPanel';
 import { TextEditor } from '../editor/TextEditor';
-import { EditIndicator, FieldRow } from './FieldRow';
+import { CheckTag, FieldRow } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';
+import { useRowGestures } from './useRowGestures';
 
 type GetCellPath = (column: ColumnName) => FieldPath;
 
@@ -25,16 +26,16 @@ function useTranslatedText(text: string): string {
 
 function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }): ReactNode {
   const bulletColor = useForegroundColor(useCardTone());
-  const { setActivePath } = useCardEditor();
   const name = useFieldDisplay(getPath('name'));
   const amount = useFieldDisplay(getPath(isDish ? 'price' : 'amount'));
   const translatedName = useTranslatedText(name.value);
   const description = useTranslatedText(useFieldDisplay(getPath('description')).value);
   const details = [translatedName !== name.value && name.value, description].filter(Boolean);
+  const gestures = useRowGestures(getPath('name'), `${name.value} ${amount.value}`.trim());
   if (!name.value && !amount.value && !description) return <FieldRow path={getPath('name')} />;
 
   return (
-    <Row onPress={() => setActivePath(getPath('name'))}>
+    <Row {...gestures}>
       <View style={[styles.bullet, { backgroundColor: bulletColor }]} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{translatedName}</AppText>
@@ -49,9 +50,8 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
         <AppText variant="bodyStrong" isTabular>
           {amount.value}
         </AppText>
-        {name.isGuess && <EditIndicator isGuess />}
+        {name.isGuess && <CheckTag />}
       </View>
-      {!name.isGuess && <EditIndicator isGuess={false} />}
     </Row>
   );
 }

@@ -3,54 +3,63 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CaptureKind } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { ErrorText } from '@/components/ErrorText';
 import { Row } from '@/components/Row';
 import { isSamePath } from '@/domain/fields/fieldPath';
 import { getTitleFieldId } from '@/domain/kinds/kindDefinitions';
 import { radii, sizes, spacing } from '@/theme/metrics';
-import { useActivePath, useCardEditor } from '../card/CardContext';
-import { EditIndicator } from './FieldRow';
+import { DoneTags } from '../actions/DoneTags';
+import { useActivePath } from '../card/CardContext';
+import { FieldCard } from './FieldCard';
+import { CheckTag } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';
+import { useRowGestures } from './useRowGestures';
 import { ValueField } from './ValueField';
 
 const MAX_LARGE_TITLE_LENGTH = 40;
 
 export function TitleField({ kind }: { kind: CaptureKind }): ReactNode {
   const path = { fieldId: getTitleFieldId(kind) };
-  const { setActivePath } = useCardEditor();
   const isActive = useActivePath((activePath) => isSamePath(activePath, path));
   const { label, placeholder, value, isGuess, error } = useFieldDisplay(path);
+  const gestures = useRowGestures(path, value);
 
   if (isActive) {
     return (
-      <Card>
+      <FieldCard>
         <ValueField path={path} />
-      </Card>
+      </FieldCard>
     );
   }
   return (
-    <Row accessibilityHint={label} onPress={() => setActivePath(path)} style={styles.row}>
-      <View style={styles.texts}>
-        <AppText
-          variant={value.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
-          color={value ? 'textPrimary' : 'textTertiary'}
-        >
-          {value || placeholder}
-        </AppText>
-        <ErrorText message={error} />
-      </View>
-      <EditIndicator isGuess={isGuess} />
-    </Row>
+    <View style={styles.container}>
+      <Row accessibilityHint={label} {...gestures} style={styles.row}>
+        <View style={styles.texts}>
+          <AppText
+            variant={value.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+            color={value ? 'textPrimary' : 'textTertiary'}
+          >
+            {value || placeholder}
+          </AppText>
+          <ErrorText message={error} />
+        </View>
+        {isGuess && <CheckTag />}
+      </Row>
+      <DoneTags />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The tags move below a title that leaves no room for them.
+  container: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   row: {
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     marginVertical: -5,
-    paddingLeft: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,36 +1,76 @@
+import type { CaptureKind } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
 import { parseValue } from '@/domain/fields/cardValues';
-import { isEndAssumed, isUnconfirmedGuess } from '@/domain/fields/editing';
-import type { FieldPath } from '@/domain/fields/fieldPath';
-import { getAssumedEnd } from '@/domain/fields/pickerValue';
-import { formatFieldValue, getFieldLabel } from '@/i18n/fieldText';
+import type { FieldId } from '@/domain/fields/descriptors';
+import { getDraftText, hasTimeOfDay } from '@/domain/fields/drafts';
+import { isUnconfirmedGuess } from '@/domain/fields/editing';
+import {
+  getAssumedEnd,
+  getFieldTimeZone,
+  isEndAssumed,
+  isTimeZoneMissing,
+} from '@/domain/fields/eventTimes';
+import { type FieldPath, getTextFormat, withColumn } from '@/domain/fields/fieldPath';
+import { getTimeZoneCity } from '@/domain/timeZones';
+import { formatFieldValue, getFieldLabel, getOptionLabel } from '@/i18n/fieldText';
 import { formatDateTime } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 import { getKindText } from '@/i18n/kindText';
 import { useCard } from '../card/CardContext';
 
-type ValueDisplay = { value: string; isGuess: boolean; hint?: string; error?: string };
+type FieldDisplay = {
+  label: string;
+  placeholder: string;
+  value: string;
+  isGuess: boolean;
+  hint?: string;
+  error?: string;
+};
 
-function getValueDisplay(capture: Capture, path: FieldPath): ValueDisplay {
-  const isGuess = isUnconfirmedGuess(capture, path);
+const DELETED_DISPLAY: FieldDisplay = { label: '', placeholder: '', value: '', isGuess: false };
+
+function getKindLabel(kind: CaptureKind, path: FieldPath): string {
+  return getKindText(kind).fieldLabels?.[path.fieldId] ?? getFieldLabel(path);
+}
+
+/** Returns what follows a label: a phone's "Mobile", or a time's "Oslo time". */
+function getLabelQualifier(capture: Capture, path: FieldPath): string {
+  if (getTextFormat(path) === 'phone') {
+    const phoneLabel = getDraftText(capture, withColumn(path, 'label'));
+    return phoneLabel && getOptionLabel(phoneLabel);
+  }
+  const timeZone = hasTimeOfDay(capture, path.fieldId) && getFieldTimeZone(capture, path.fieldId);
+  return timeZone ? i18n.t('result.timeZone.localTime', { city: getTimeZoneCity(timeZone) }) : '';
+}
+
+function getFieldDisplay(capture: Capture, path: FieldPath): FieldDisplay {
+  const { error } = parseValue(capture, path);
+  const display: FieldDisplay = {
+    label: [getKindLabel(capture.kind, path), getLabelQualifier(capture, path)]
+      .filter(Boolean)
+      .join(' · '),
+    placeholder: i18n.t(`fields.${path.fieldId}.add`),
+    value: formatFieldValue(capture, path),
+    isGuess: isUnconfirmedGuess(capture, path),
+    error: error && i18n.t(`inputErrors.${error}`),
+  };
+  if (isTimeZoneMissing(capture, path.fieldId)) {
+    return { ...display, hint: i18n.t('result.timeZone.missing') };
+  }
   if (path.fieldId === 'end' && isEndAssumed(capture)) {
     const hint = getKindText(capture.kind).assumedEnd ?? i18n.t('result.assumedEnd');
     const value = formatDateTime(getAssumedEnd(capture));
-    return { value, isGuess, hint: isGuess ? hint : undefined };
+    return { ...display, value, hint: display.isGuess ? hint : undefined };
   }
-  const { error } = parseValue(capture, path);
-  const value = formatFieldValue(capture, path);
-  return { value, isGuess, error: error && i18n.t(`inputErrors.${error}`) };
+  return display;
 }
 
 /** Returns what a row shows for the value at `path`. */
-export function useFieldDisplay(
-  path: FieldPath,
-): ValueDisplay & { label: string; placeholder: string } {
-  const display = useCard((capture) => getValueDisplay(capture, path));
-  return {
-    label: getFieldLabel(path),
-    placeholder: i18n.t(`fields.${path.fieldId}.add`),
-    ...(display ?? { value: '', isGuess: false }),
-  };
+export function useFieldDisplay(path: FieldPath): FieldDisplay {
+  return useCard((capture) => getFieldDisplay(capture, path)) ?? DELETED_DISPLAY;
+}
+
+/** Returns what the card's kind calls the field. */
+export function useFieldName(fieldId: FieldId): string {
+  return useCard(({ kind }) => getKindLabel(kind, { fieldId })) ?? '';
 }

@@ -1,7 +1,11 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import type { CaptureKind } from '@/api/generated';
+import { FullPhoto } from '@/components/FullPhoto';
+import { isTextUnreadable } from '@/domain/capture';
 import { getKindDefinition, type PanelName } from '@/domain/kinds/kindDefinitions';
+import { useStackNavigation } from '@/navigation/routes';
+import { useCaptureId, useCard, useIsPhotoMissing } from '../card/CardContext';
 import { AmountPanel, DayPanel, RoutePanel } from './HighlightPanels';
 import { SubjectPanel } from './SubjectPanel';
 
@@ -12,7 +16,21 @@ const PANELS: Record<PanelName, ComponentType> = {
   route: RoutePanel,
 };
 
+function FullPhotoPanel(): ReactNode {
+  const navigation = useStackNavigation();
+  const captureId = useCaptureId();
+  const photo = useCard(({ kind, imagePath, imageWidth, imageHeight }) => ({
+    kind,
+    imagePath,
+    imageWidth,
+    imageHeight,
+  }));
+  if (!photo) return null;
+  return <FullPhoto capture={photo} onPress={() => navigation.navigate('Photo', { captureId })} />;
+}
+
 export function KindPanel({ kind }: { kind: CaptureKind }): ReactNode {
   const Panel = PANELS[getKindDefinition(kind).panel];
-  return <Panel />;
+  const isPhotoMissing = useIsPhotoMissing();
+  return useCard(isTextUnreadable) && !isPhotoMissing ? <FullPhotoPanel /> : <Panel />;
 }

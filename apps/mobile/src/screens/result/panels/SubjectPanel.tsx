@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { CutoutSticker } from '@/components/CutoutSticker';
+import { MissingPhoto } from '@/components/MissingPhoto';
 import { ScalePressable } from '@/components/ScalePressable';
 import { StoredImage } from '@/components/StoredImage';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
@@ -12,7 +12,7 @@ import { fitSize } from '@/domain/imageGeometry';
 import { useStackNavigation } from '@/navigation/routes';
 import { radii, shadows, spacing } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
-import { useCaptureId, useCard, useCardTone } from '../card/CardContext';
+import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
 
 const OUTLINE_WIDTH = 4;
 const MIN_PANEL_HEIGHT = { regular: 175, withHighlight: 208, shortScreen: 148 };
@@ -30,16 +30,11 @@ function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
   }));
   const [bounds, handleLayout] = useLayoutSize();
   const [isCutoutMissing, setIsCutoutMissing] = useState(false);
-  const [isPhotoMissing, setIsPhotoMissing] = useState(false);
+  const isPhotoMissing = useIsPhotoMissing();
+  const tone = useCardTone();
   if (!image) return null;
 
-  if (isPhotoMissing) {
-    return (
-      <AppText variant="small" color="textSecondary" align="center" style={styles.missingMessage}>
-        {t('result.photoMissing')}
-      </AppText>
-    );
-  }
+  if (isPhotoMissing) return <MissingPhoto color={tone} />;
   return (
     <ScalePressable
       aria-label={t('result.openPhoto')}
@@ -57,11 +52,7 @@ function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
         ) : (
           bounds && (
             <View style={[styles.photoFrame, fitSize(image.size, bounds)]}>
-              <StoredImage
-                path={image.imagePath}
-                onError={() => setIsPhotoMissing(true)}
-                style={styles.photo}
-              />
+              <StoredImage path={image.imagePath} style={styles.photo} />
             </View>
           )
         )}
@@ -104,5 +95,4 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: shadows.floating,
   },
   photo: { flex: 1, borderRadius: radii.textBlock },
-  missingMessage: { flex: 1, alignSelf: 'center' },
 }));

@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useLayoutSize } from '@/components/useLayoutSize';
 import type { Size } from '@/domain/imageGeometry';
+import { useLayoutSize } from './useLayoutSize';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -40,8 +40,14 @@ function scaleAround(
   return clampTransform({ scale, x, y }, view);
 }
 
+type ZoomViewProps = {
+  /** Lets taps reach the content. A double tap is then two taps, and does not zoom. */
+  hasButtons?: boolean;
+  children: ReactNode;
+};
+
 /** Zooms its content with a pinch or a double tap, and pans it with a drag. */
-export function ZoomView({ children }: { children: ReactNode }): ReactNode {
+export function ZoomView({ hasButtons = false, children }: ZoomViewProps): ReactNode {
   const [layoutSize, handleLayout] = useLayoutSize();
   const view = layoutSize ?? { width: 0, height: 0 };
   const transform = useSharedValue(IDENTITY);
@@ -54,6 +60,7 @@ export function ZoomView({ children }: { children: ReactNode }): ReactNode {
     transform.set(clampTransform({ scale, x: x + changeX, y: y + changeY }, view));
   });
   const doubleTap = Gesture.Tap()
+    .enabled(!hasButtons)
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
       const zoomed = scaleAround(
@@ -72,7 +79,9 @@ export function ZoomView({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
-        <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, !hasButtons && styles.inert, contentStyle]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -80,5 +89,6 @@ export function ZoomView({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1, pointerEvents: 'none' },
+  content: { flex: 1 },
+  inert: { pointerEvents: 'none' },
 });

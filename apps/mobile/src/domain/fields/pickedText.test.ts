@@ -1,0 +1,64 @@
+import { createCard } from '@dev/testing/createCard';
+import { getPickedText } from './pickedText';
+
+const FIRST_ENTRY = { entryKey: '0', column: 'value' };
+
+function pickLines(fieldId, lines, cell) {
+  return getPickedText(createCard('receipt'), { fieldId, cell }, lines);
+}
+
+test.each([
+  [['TOTALE EUR 23,40'], '23.40'],
+  [['Total', '$1,204.50'], '1204.50'],
+  [['IVA 10% 2,13'], '2.13'],
+  [['VAT 3.90 (20.00 %)'], '3.90'],
+  [['2 Cappuccino 7,00 1'], '7.00'],
+  [['Summe: 1 204,50 €'], '1204.50'],
+  [['Thank you'], ''],
+])('the amount in %j is "%s"', (lines, expectedText) => {
+  expect(pickLines('total', lines)).toBe(expectedText);
+});
+
+test.each([
+  ['Tel: +1 (202) 555-0142', '+1 (202) 555-0142'],
+  ['M. 07700 900123', '07700 900123'],
+  ['Telefon 030/23125 456', '030 23125 456'],
+  ['202 555 0101 / 202 555 0102', '202 555 0101'],
+  ['電話：０３－５５５５－０１４２', '03-5555-0142'],
+])('the phone number in "%s" is "%s"', (line, expectedText) => {
+  expect(pickLines('phones', [line], FIRST_ENTRY)).toBe(expectedText);
+});
+
+test.each([[['E-mail: ines@example.com.']], [['E ines@example.com']], [['ines@', 'example.com']]])(
+  'the email address is found in %j',
+  (lines) => {
+    expect(pickLines('emails', lines, FIRST_ENTRY)).toBe('ines@example.com');
+  },
+);
+
+test.each([
+  ['website', ['Web:www.example.com | ines@example.com'], 'www.example.com'],
+  ['website', ['https://example.com/shop'], 'https://example.com/shop'],
+  ['name', ['Name: Inés Carvalho'], 'Inés Carvalho'],
+  ['seat', ['SEAT 17C'], '17C'],
+  ['seat', ['SEAT', '17C'], '17C'],
+  ['ssid', ['Wi-Fi: Harbour Guest'], 'Harbour Guest'],
+  ['password', ['Wi-Fi password tide:pool 7'], 'tide:pool 7'],
+])('the %s in %j has no label', (fieldId, lines, expectedText) => {
+  expect(pickLines(fieldId, lines)).toBe(expectedText);
+});
+
+test.each([
+  ['title', 'Night Tide: The Return'],
+  ['instructions', 'Adults: take 1 tablet'],
+  ['company', 'Company of Potters'],
+  ['password', 'tide:pool7'],
+])('the %s "%s" is kept whole', (fieldId, line) => {
+  expect(pickLines(fieldId, [line])).toBe(line);
+});
+
+test('the lines of an address are joined with commas in the order picked', () => {
+  const lines = ['Address: 42 Kiln Yard,', 'Oakland, CA 94607'];
+
+  expect(pickLines('address', lines)).toBe('42 Kiln Yard, Oakland, CA 94607');
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Pill } from '@/components/Pill';
+import { BackButton, HeaderBar, StackHeader } from '@/components/ScreenHeader';
+import type { FieldId } from '@/domain/fields/descriptors';
+import { spacing } from '@/theme/metrics';
+import { ShareButton } from '../actions/ShareButton';
+import { useFieldName } from '../fields/useFieldDisplay';
+import { useCardEditor, useEditorPath } from './CardContext';
+import { MoreButton } from './MoreButton';
+
+function EditorHeader({ fieldId }: { fieldId: FieldId }): ReactNode {
+  const { t } = useTranslation();
+  const { cancelEditing } = useCardEditor();
+  const field = useFieldName(fieldId).toLowerCase();
+  return (
+    <StackHeader
+      left={<Pill label={t('common.cancel')} onPress={cancelEditing} style={styles.cancelButton} />}
+      center={
+        <AppText role="heading" variant="section" align="center" style={styles.title}>
+          {t('result.editor.title', { field, context: fieldId })}
+        </AppText>
+      }
+      right={<MoreButton />}
+    />
+  );
+}
+
+export function CardHeader({ kindChip }: { kindChip: ReactNode }): ReactNode {
+  const editorPath = useEditorPath();
+  if (editorPath) return <EditorHeader fieldId={editorPath.fieldId} />;
+  return (
+    <HeaderBar>
+      <BackButton />
+      <View style={styles.chipSlot}>{kindChip}</View>
+      <ShareButton />
+      <MoreButton />
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  chipSlot: { flex: 1, flexDirection: 'row' },
+  cancelButton: { paddingHorizontal: spacing.lg },
+  title: { maxWidth: '46%' },
+});

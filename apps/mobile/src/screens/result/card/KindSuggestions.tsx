@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Pill } from '@/components/Pill';
+import { getKindAppearance } from '@/theme/kindAppearance';
+import { spacing } from '@/theme/metrics';
+import { useCard } from './CardContext';
+import type { KindChange } from './useKindChange';
+
+/** The other kinds that the photo may show, if the server was in doubt. */
+export function KindSuggestions({ kindChange }: { kindChange: KindChange }): ReactNode {
+  const { t } = useTranslation();
+  const kinds = useCard(({ alternativeKinds }) => alternativeKinds) ?? [];
+  if (kinds.length === 0) return null;
+
+  return (
+    <View style={styles.row}>
+      <AppText variant="metaStrong" color="textSecondary" style={styles.question}>
+        {t('result.kind.alternatives')}
+      </AppText>
+      {kinds.map((kind) => (
+        <Pill
+          key={kind}
+          size="chip"
+          icon={getKindAppearance(kind).icon}
+          iconColor={getKindAppearance(kind).tone}
+          label={t(`kinds.${kind}.name`)}
+          isBusy={kindChange.pendingKind === kind}
+          onPress={() => kindChange.requestKind(kind)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  question: { paddingLeft: spacing.xs },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { RowProps } from '@/components/Row';
+import { showToast } from '@/components/toast/toastStore';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { getFieldLabel } from '@/i18n/fieldText';
+import { useServices } from '@/services/ServicesContext';
+import { useCardEditor } from '../card/CardContext';
+
+/** Returns a function that copies the text of the value at `path` and says so in a toast. */
+export function useCopyValue(path: FieldPath): (text: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { clipboard, haptics } = useServices();
+  return async (text) => {
+    await clipboard.copyText(text);
+    haptics.playFeedback('light');
+    showToast({ type: 'success', message: t('result.copied', { field: getFieldLabel(path) }) });
+  };
+}
+
+/** Returns the props of a row on which a press edits the value at `path` and a long press copies `text`. */
+export function useRowGestures(path: FieldPath, text: string): Omit<RowProps, 'children'> {
+  const { t } = useTranslation();
+  const { setActivePath } = useCardEditor();
+  const copyValue = useCopyValue(path);
+  const onPress = (): void => setActivePath(path);
+  const copyText = (): void => void copyValue(text);
+  if (text === '') return { onPress };
+  return {
+    onPress,
+    onLongPress: copyText,
+    accessibilityActions: [{ name: 'copyValue', label: t('result.copy') }],
+    onAccessibilityAction: copyText,
+  };
+}

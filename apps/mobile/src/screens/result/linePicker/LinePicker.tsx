@@ -1,0 +1,173 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Pill } from '@/components/Pill';
+import { StackHeader } from '@/components/ScreenHeader';
+import { useBottomInset } from '@/components/useBottomInset';
+import type { FieldPath } from '@/domain/fields/fieldPath';
+import { getPickedText } from '@/domain/fields/pickedText';
+import { getFieldLabel } from '@/i18n/fieldText';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import { useCard } from '../card/CardContext';
+import { FIELD_ICONS } from '../fields/fieldIcons';
+import { SelectableLines } from './SelectableLines';
+
+type SelectionBarProps = { path: FieldPath; lineCount: number; text: string; onUse: () => void };
+
+/** Shows the value that the selected lines give. Its height is constant, so the photo stays put. */
+function SelectionBar({ path, lineCount, text, onUse }: SelectionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const field = getFieldLabel(path);
+  const emptyMessage = t(`result.picker.${lineCount > 0 ? 'noValue' : 'noSelection'}`, {
+    field: field.toLowerCase(),
+  });
+  return (
+    <View style={[styles.bar, { paddingBottom: useBottomInset() + spacing.sm }]}>
+      <View aria-live="polite" style={styles.texts}>
+        <View style={styles.heading}>
+          <Icon name={FIELD_ICONS[path.fieldId]} size={16} color="accentFill" />
+          <AppText variant="metaStrong" color="accentFill">
+            {t('result.picker.selection', { field, count: lineCount })}
+          </AppText>
+        </View>
+        <AppText
+          variant={text ? 'bodyStrong' : 'small'}
+          color="onCamera"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {text || emptyMessage}
+        </AppText>
+      </View>
+      <Button
+        icon="check"
+        label={t('result.picker.use')}
+        labelColor="onTranslation"
+        disabled={text === ''}
+        onPress={onUse}
+        style={styles.useButton}
+      />
+    </View>
+  );
+}
+
+type LinePickerProps = {
+  path: FieldPath;
+  /** Called after `onClose`. */
+  onPick: (text: string) => void;
+  onClose: () => void;
+};
+
+/** The full-screen photo on which the user taps the lines that make up the value at `path`. */
+export function LinePicker({ path, onPick, onClose }: LinePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingTop = Math.max(useSafeAreaInsets().top, spacing.xs);
+  const [selectedIndices, setSelectedIndices] = useState<number[]>([]);
+  const capture = useCard((shownCapture) => shownCapture);
+  if (!capture) return null;
+
+  const selectedLines = selectedIndices.flatMap((index) => capture.textLines[index]?.text ?? []);
+  const text = getPickedText(capture, path, selectedLines);
+
+  function toggleLine(lineIndex: number): void {
+    setSelectedIndices((indices) =>
+      indices.includes(lineIndex)
+        ? indices.filter((index) => index !== lineIndex)
+        : [...indices, lineIndex],
+    );
+  }
+
+  function submitText(): void {
+    onClose();
+    onPick(text);
+  }
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      {/* On Android, a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView style={[styles.screen, { paddingTop }]}>
+        <StatusBar style="light" />
+        <StackHeader
+          left={
+            <IconButton
+              icon="xmark"
+              label={t('common.close')}
+              variant="camera"
+              onPress={onClose}
+              style={styles.control}
+            />
+          }
+          center={
+            <AppText role="heading" variant="section" color="onCamera">
+              {t('result.picker.title')}
+            </AppText>
+          }
+          right={
+            <Pill
+              label={t('result.editor.clear')}
+              aria-label={t('result.picker.clear')}
+              labelColor="onCamera"
+              disabled={selectedIndices.length === 0}
+              onPress={() => setSelectedIndices([])}
+              style={styles.control}
+            />
+          }
+        />
+        <AppText variant="small" color="onCamera" align="center" style={styles.instruction}>
+          {t('result.picker.instruction', { field: getFieldLabel(path).toLowerCase() })}
+        </AppText>
+        <SelectableLines
+          capture={capture}
+          selectedIndices={selectedIndices}
+          onToggle={toggleLine}
+        />
+        <SelectionBar
+          path={path}
+          lineCount={selectedIndices.length}
+          text={text}
+          onUse={submitText}
+        />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.cameraBackground },
+  control: {
+    borderWidth: 1,
+    borderColor: colors.cameraControl,
+    backgroundColor: colors.cameraOverlay,
+  },
+  instruction: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xl,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.cameraOverlay,
+  },
+  texts: { flex: 1, gap: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { minHeight: sizes.headerButton },
+  useButton: { paddingHorizontal: spacing.xl, backgroundColor: colors.translationBackground },
+}));
