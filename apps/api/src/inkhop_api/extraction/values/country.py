@@ -12,16 +12,26 @@ from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, read_lists
 from inkhop_api.extraction.values.locale_tags import get_territory
 from inkhop_api.text_folding import fold_text
 
-MARKER_PATTERNS = [
-    (country, re.compile(rf"(?<![a-z0-9])(?:{marker})(?![a-z0-9])", re.MULTILINE))
+# Each marker ends in an empty group that is named after its country.
+MARKERS = "|".join(
+    f"(?:{marker})(?P<{country}{index}>)"
     for country, markers in read_lists(KEYWORDS_DIRECTORY / "countries.toml").items()
-    for marker in markers
-]
-# Time zones are named after major cities.
+    for index, marker in enumerate(markers)
+)
+MARKER_PATTERN = re.compile(rf"(?<![a-zα-ωа-џ0-9])(?:{MARKERS})(?![a-zα-ωа-џ0-9])", re.MULTILINE)
 COUNTRIES_BY_PLACE = {
-    zone.rpartition("/")[2].replace("_", " ").lower(): country
-    for zone, country in get_global("zone_territories").items()
-} | {fold_text(name): country for country, name in Locale("en").territories.items()}
+    # Time zones are named after major cities.
+    **{
+        zone.rpartition("/")[2].replace("_", " ").lower(): country
+        for zone, country in get_global("zone_territories").items()
+    },
+    **{fold_text(name): country for country, name in Locale("en").territories.items()},
+    **{
+        fold_text(name): country
+        for country, names in read_lists(KEYWORDS_DIRECTORY / "places.toml").items()
+        for name in names
+    },
+}
 AMBIGUOUS_PLACES = {"center", "georgia", "jersey", "jordan", "turkey"}
 # Country domains that are mostly used as generic ones.
 GENERIC_DOMAINS = {"ai", "cc", "co", "fm", "gl", "io", "ly", "me", "to", "tv"}
@@ -32,21 +42,26 @@ NORTH_AMERICAN_PHONE_PATTERN = re.compile(
     r"(?<![0-9-])(?:\([2-9][0-9]{2}\)[ -]?|[2-9][0-9]{2}[.-])[0-9]{3}[.-][0-9]{4}(?![0-9-])"
 )
 ADDRESS_ENDING_PATTERN = re.compile(
-    r"(?:, ?|[0-9]{4} )([a-z][a-z ]{2,24}[a-z])[ .,0-9]*$", re.MULTILINE
+    r"(?:, ?|[0-9]{4} |[0-9]{2}-[0-9]{3} |[0-9]{4} ?[a-z]{2} )([a-z][a-z ]{2,24}[a-z])[ .,0-9]*$",
+    re.MULTILINE,
 )
 
 
 def detect_country(folded_text: str) -> str | None:
     """Return the ISO 3166 code that the addresses and identifiers in `folded_text` point to."""
-    votes = Counter(
-        code for code in find_country_codes(folded_text) if code in phonenumbers.SUPPORTED_REGIONS
-    )
+    votes = count_country_votes(folded_text)
     return votes.most_common(1)[0][0] if votes else None
+
+
+def count_country_votes(folded_text: str) -> Counter[str]:
+    codes = find_country_codes(folded_text)
+    return Counter(code for code in codes if code and code in phonenumbers.SUPPORTED_REGIONS)
 
 
 def find_country_codes(folded_text: str) -> Iterator[str | None]:
     """Yield a code for each piece of evidence, the most reliable first."""
-    yield from (country for country, pattern in MARKER_PATTERNS if pattern.search(folded_text))
+    group_names = dict.fromkeys(match.lastgroup for match in MARKER_PATTERN.finditer(folded_text))
+    yield from (name[:2] for name in group_names if name)
     if calling_code := CALLING_CODE_PATTERN.search(folded_text):
         yield phonenumbers.region_code_for_country_code(int(calling_code[1]))
     if phone := NORTH_AMERICAN_PHONE_PATTERN.search(folded_text):

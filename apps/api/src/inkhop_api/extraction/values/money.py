@@ -1,6 +1,7 @@
 """Amounts of money in a line of text."""
 
 import re
+from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
 
@@ -12,18 +13,21 @@ from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK
 UNIT = r"(?:%|(?:[lg]|(?i:[cdm]l|[km]g|oz|lbs?|[ckm]m|[ap]m))(?![A-Za-z]))"
 AMOUNT_PATTERN = re.compile(
     rf"""
-    (?P<leading_sign>(?<![\w-])-)?
+    (?P<leading_sign>(?<![\w-])[-▲△])?
     (?:
         (?P<prefix>{CURRENCY_MARK})(?:(?<=[A-Za-z])\.)?[ :]{{0,2}}(?P<inner_sign>-)?
       | (?<![0-9]) (?<![0-9][.,:/'-])
     )
     (?P<integer>
+        # ¥1, 04 4: OCR splits the wide digits of a Japanese total
+        (?<=¥) [1-9] (?=[0-9,.]{{0,7}}\ ) (?:[,.]?\ ?[0-9]){{1,6}} (?<![.\ ][0-9]{{2}}) (?=[\ )-]*$)
         # 1,234,567
-        [1-9][0-9]{{0,2}} (?:[.,'][0-9]{{3}}){{1,3}}
+      | [1-9][0-9]{{0,2}} (?:[.,'][0-9]{{3}}){{1,3}}
         # 12,34,567
       | [1-9][0-9]? (?:,[0-9]{{2}}){{1,2}} ,[0-9]{{3}}
-        # 1 234,50 and 1 234 kr, but not a quantity and a price as in 2 150.00
-      | [1-9][0-9]{{0,2}} (?:\ [0-9]{{3}}){{1,2}} (?=,[0-9]{{2}}(?![0-9])|\ ?(?:{CURRENCY_MARK}))
+        # 1 234,50, CHF 1 234.50 and 1 234 kr, but not a quantity and a price as in 2 150.00
+      | [1-9][0-9]{{0,2}} (?:\ [0-9]{{3}}){{1,2}}
+        (?(prefix)|(?=,[0-9]{{2}}(?![0-9])|(?:\.[0-9]{{2}})?\ ?(?:{CURRENCY_MARK})))
       | [0-9]{{1,9}}
         # .75
       | (?<![\w.]) (?=\.[0-9]{{2}})
@@ -34,13 +38,14 @@ AMOUNT_PATTERN = re.compile(
     )?
     # The number ends here, and is not the start of a date, a time or a measure.
     (?<=[0-9-]) (?![0-9]) (?![.,:/-][0-9]) (?!\ ?{UNIT})
-    (?P<trailing_sign>(?<=[.,][0-9]{{2}})-(?!-))?
+    (?P<trailing_sign>(?<=[.,][0-9]{{2}})(?:-(?!-)|\ ?CR\b))?
     (?:\ ?(?P<suffix>{CURRENCY_MARK})(?!\ ?[-.]?[0-9]))?
     """,
     re.VERBOSE,
 )
 HALF_WIDTH_FORMS = str.maketrans("０１２３４５６７８９，．：％－−–’￥＄￡", "0123456789,.:%---'¥$£")
 THREE_DECIMAL_PRECISION = 3
+MIN_DECIMAL_SHARE = 0.4
 
 
 @dataclass(frozen=True)
@@ -77,11 +82,21 @@ def parse_amount(match: re.Match[str], currency: str | None) -> PrintedAmount:
     if has_three_decimals and not fraction and not integer.isdigit():
         integer, fraction = integer[:-4], integer[-3:]
     price = Price.fromstring(f"{integer.replace('.', ',')}.{fraction or ''}", decimal_separator=".")
+    # Accountants put a negative amount in parentheses, with its currency mark inside or before.
+    text_before, text_after = match.string[: match.start()], match.string[match.end() :]
+    is_parenthesized = text_before.rstrip().endswith("(") and text_after.lstrip().startswith(")")
+    has_sign = any(match.group("leading_sign", "inner_sign", "trailing_sign"))
     return PrintedAmount(
         price.amount or Decimal(0),
         *match.span(),
         currency_mark=match["prefix"] or match["suffix"],
         has_decimals=fraction is not None,
         has_digit_groups=not integer.isdigit(),
-        is_negative=any(match.group("leading_sign", "inner_sign", "trailing_sign")),
+        is_negative=has_sign or is_parenthesized,
     )
+
+
+def prints_decimals(amounts: Iterable[PrintedAmount]) -> bool:
+    """Return whether the page that holds `amounts` usually prints money with decimals."""
+    flags = [amount.has_decimals for amount in amounts if amount.is_formatted_as_money]
+    return sum(flags) > MIN_DECIMAL_SHARE * len(flags)

@@ -2,7 +2,7 @@
 
 import re
 
-from inkhop_api.extraction.kinds.label.prices import MIN_PROMINENT_RELATIVE_HEIGHT, find_prices
+from inkhop_api.extraction.kinds.label.prices import find_prices, is_prominent
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 
@@ -23,7 +23,7 @@ ARTICLE_NUMBER_PATTERN = re.compile(r"[0-9]{5,6} ?[0-9]{5,7}")
 def collect_evidence(layout: Layout) -> Evidence:
     return {
         "has_prominent_price": any(
-            price.prominence >= MIN_PROMINENT_RELATIVE_HEIGHT for price in find_prices(layout)
+            is_prominent(price.lines[0], layout) for price in find_prices(layout)
         ),
         "has_package_size": bool(PACKAGE_SIZE_PATTERN.search(layout.folded_text)),
         "has_article_number": bool(ARTICLE_NUMBER_PATTERN.search(layout.text)),

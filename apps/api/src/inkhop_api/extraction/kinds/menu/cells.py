@@ -1,107 +1,59 @@
-"""The lines of a menu, each with the price that is printed in it or to its right."""
+"""The texts of a menu, each with the price that is printed in its line or beside it."""
 
-import re
+from collections.abc import Iterator
 from dataclasses import dataclass, replace
-from itertools import chain, pairwise
-from statistics import median
+from itertools import zip_longest
 
-from inkhop_api.extraction.layout.columns import split_blocks
+from inkhop_api.extraction.kinds.menu.prices import (
+    MenuPrice,
+    find_prices,
+    has_text,
+    select_plausible_prices,
+)
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.paragraphs import are_words_of_one_phrase
-from inkhop_api.extraction.layout.rows import Row
+from inkhop_api.extraction.layout.paragraphs import are_stacked, are_words_of_one_phrase
 from inkhop_api.extraction.line import Line, join_lines
-from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK_PATTERN
-from inkhop_api.extraction.values.money import PrintedAmount, find_amounts
+from inkhop_api.extraction.vocabulary import Vocabulary
 
-MAX_BARE_PRICE = 999_000
-MIN_BARE_PRICE_SHARE = 0.2
-MAX_PRICE_RATIO = 12
-MAX_COLUMN_COUNT = 4
-LEADER_CHARACTERS = " .…·_-–—:|/=*"
-
-# Between the prices of several sizes, or after the last one.
-PRICE_SEPARATOR_PATTERN = re.compile(r"[ /|.,*-]{0,4}[^\W\d]?[ /|]{0,3}")
-MISREAD_MARK_PATTERN = re.compile(r"\b[A-Za-z]{1,2}$")
-WORD_PATTERN = re.compile(r"[^\W\d_]{2}")
+LEADER_CHARACTERS = " .…·•_-–—:|/=*~"
+MAX_CELLS_PER_ROW = 20
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Cell:
+    """`label` is empty for a price that stands alone."""
+
     line: Line
-    price: PrintedAmount | None
-
-    @property
-    def label(self) -> str:
-        """The text before the price or, if the price comes first, after it."""
-        if not self.price:
-            return self.line.text
-        parts = (
-            MISREAD_MARK_PATTERN.sub("", self.line.text[: self.price.start]),
-            self.line.text[self.price.end :],
-        )
-        return next((part.strip(LEADER_CHARACTERS) for part in parts if has_words(part)), "")
-
-    @property
-    def has_misread_price(self) -> bool:
-        """True if letters touch the price, as when "$12" is read as "S12" or "SI2"."""
-        return bool(self.price and MISREAD_MARK_PATTERN.search(self.line.text, 0, self.price.start))
+    label: str
+    price: MenuPrice | None = None
 
 
-def read_cells(layout: Layout, currency: str | None = None) -> list[Cell]:
-    lines = [line for row in layout.rows for line in attach_prices(row)]
-    prices = [find_price(line.text, currency) for line in lines]
-    plausible_prices = select_plausible_prices([price for price in prices if price])
-    return [
-        Cell(line, price if price in plausible_prices else None)
-        for line, price in zip(lines, prices, strict=True)
-    ]
+def read_cell_rows(layout: Layout, currency: str | None) -> list[list[Cell]]:
+    vocabulary = layout.vocabulary
+    prices = {line: find_prices(line, currency, vocabulary) for line in layout.lines}
+    plausible_prices = select_plausible_prices([price for line in prices for price in prices[line]])
+    rows = []
+    for row in layout.rows:
+        cells: list[Cell] = []
+        for line in row.lines:
+            line_prices = [price for price in prices[line] if price in plausible_prices]
+            for cell in split_line(line, line_prices, vocabulary):
+                append_cell(cells, cell)
+        rows.append(cells[:MAX_CELLS_PER_ROW])
+    return attach_prices([row for row in rows if row])
 
 
-def select_plausible_prices(prices: list[PrintedAmount]) -> set[PrintedAmount]:
-    """A bare whole number counts only if such numbers are common and it has a typical size."""
-    formatted_prices = [price for price in prices if price.is_formatted_as_money]
-    if len(prices) - len(formatted_prices) <= MIN_BARE_PRICE_SHARE * len(prices):
-        return set(formatted_prices)
-    typical_value = median(price.value for price in prices)
-    min_value, max_value = typical_value / MAX_PRICE_RATIO, typical_value * MAX_PRICE_RATIO
-    return {price for price in prices if min_value <= price.value <= max_value}.union(
-        formatted_prices
-    )
-
-
-def split_cell_blocks(cells: list[Cell]) -> list[list[Cell]]:
-    cells_by_line = {cell.line: cell for cell in cells}
-    return [[cells_by_line[line] for line in block] for block in split_blocks(list(cells_by_line))]
-
-
-def attach_prices(row: Row) -> list[Line]:
-    """Return the lines of `row`, with each price joined to the name on its left."""
-    groups: list[list[Line]] = []
-    for line in chain.from_iterable(map(split_after_prices, row.lines)):
-        if groups and continues_cell(groups[-1], line):
-            groups[-1].append(line)
-        else:
-            groups.append([line])
-    return [join_lines(group) if group[1:] else group[0] for group in groups]
-
-
-def continues_cell(cell_lines: list[Line], line: Line) -> bool:
-    last_line = cell_lines[-1]
-    is_after_item_number = len(cell_lines) == 1 and not has_words(last_line.text)
-    is_next_word = has_words(last_line.text[-2:]) and are_words_of_one_phrase(last_line, line)
-    return not has_words(line.text) or is_after_item_number or is_next_word
-
-
-def split_after_prices(line: Line) -> list[Line]:
-    """Split a line that runs across several columns, as in "Soup 4.00 Salad 5.50"."""
-    prices = [amount for amount in find_amounts(line.text) if amount.is_formatted_as_money]
-    offsets = [
-        price.end
-        for price, following in pairwise(prices[:MAX_COLUMN_COUNT])
-        if has_words(line.text[: price.start]) and has_words(line.text[price.end : following.start])
-    ]
-    spans = pairwise([0, *offsets, len(line.text)])
-    return [slice_line(line, start, end) for start, end in spans] if offsets else [line]
+def split_line(line: Line, prices: list[MenuPrice], vocabulary: Vocabulary) -> Iterator[Cell]:
+    """Split "Soup 4.00 Salad 5.50" after each price. Of several sizes, the first is kept."""
+    start = 0
+    for price in [*prices, None]:
+        label_end, end = (price.start, price.end) if price else (len(line.text), len(line.text))
+        label = line.text[start:label_end].strip(LEADER_CHARACTERS).removesuffix("(")
+        if has_text(label, vocabulary) and not (start and line.text[start] == "/" and not price):
+            yield Cell(slice_line(line, start, end), label, price)
+        elif price and not start:
+            yield Cell(slice_line(line, start, end), "", price)
+        start = end
 
 
 def slice_line(line: Line, start: int, end: int) -> Line:
@@ -109,23 +61,81 @@ def slice_line(line: Line, start: int, end: int) -> Line:
     return replace(line, text=line.text[start:end].strip(), left=left, right=right)
 
 
-def has_words(text: str) -> bool:
-    return bool(WORD_PATTERN.search(CURRENCY_MARK_PATTERN.sub("", text)))
+def append_cell(cells: list[Cell], cell: Cell) -> None:
+    """Append `cell`, or join it to the last of `cells` if OCR has split one name."""
+    last = cells[-1] if cells and cell.label and not cells[-1].price else None
+    # A short Chinese or Korean name is spread over the width of its column.
+    if last and (
+        (len(last.label.split()[-1]) == 1 and last.label[-1] >= "一")
+        or are_words_of_one_phrase(last.line, cell.line)
+    ):
+        cells[-1] = Cell(
+            join_lines([last.line, cell.line]), f"{last.label} {cell.label}", cell.price
+        )
+    else:
+        cells.append(cell)
 
 
-def find_price(text: str, currency: str | None) -> PrintedAmount | None:
-    """Return the first of the prices that end `text`, or else an amount with a currency mark."""
-    amounts = [
-        amount
-        for amount in find_amounts(text, currency)
-        if amount.value and (amount.is_formatted_as_money or amount.value <= MAX_BARE_PRICE)
+def attach_prices(rows: list[list[Cell]]) -> list[list[Cell]]:
+    """Move each price that stands in a column of prices to the text beside it."""
+    leading_count = sum(not row[0].label and not row[-1].price for row in rows)
+    is_price_first = leading_count > sum(
+        bool(row[0].label or row[1:]) and bool(row[-1].price) for row in rows
+    )
+    prices = {cell: cell.price for row in rows for cell in row if cell.price}
+    are_most_prices_bare = 2 * sum(price.is_bare for price in prices.values()) > len(prices)
+    for index, row in enumerate(rows):
+        nearby_cells = [cell for cells in rows[max(index - 2, 0) : index + 3] for cell in cells]
+        for cell, next_cell in zip_longest(row, row[1:]):
+            if cell.label or not cell.price:
+                continue
+            owner = next_cell if is_price_first else find_cell_on_left(cell, row, nearby_cells)
+            # Among formatted prices, a bare number without a text beside it is a footnote.
+            if owner or (cell.price.is_bare and not are_most_prices_bare):
+                del prices[cell]
+            if (
+                owner
+                and owner.label
+                and (owner not in prices or prices[owner].is_bare > cell.price.is_bare)
+            ):
+                prices[owner] = cell.price
+    priced_rows = (
+        [replace(cell, price=prices.get(cell)) for cell in row if cell.label or cell in prices]
+        for row in rows
+    )
+    return [row for row in priced_rows if row]
+
+
+def find_cell_on_left(price_cell: Cell, row: list[Cell], nearby_cells: list[Cell]) -> Cell | None:
+    """Return the cell that `price_cell` is level with, unless it ends or starts a paragraph."""
+    line = price_cell.line
+    column = [cell for cell in nearby_cells if cell.line.measure_horizontal_overlap(line) > 0]
+    is_in_price_column = any(
+        not cell.label and cell is not price_cell and are_adjacent(line, cell.line)
+        for cell in column
+    )
+    if not is_in_price_column and any(is_in_paragraph(line, cell.line) for cell in column):
+        return None
+    level_cells = [
+        cell
+        for cell in nearby_cells
+        if cell.line.center_x < line.left
+        and (cell in row or (cell.line.top < line.bottom and line.top < cell.line.bottom))
     ]
-    price, end = None, len(text)
-    for amount in reversed(amounts):
-        has_same_form = not price or amount.is_formatted_as_money == price.is_formatted_as_money
-        if not (has_same_form and PRICE_SEPARATOR_PATTERN.fullmatch(text, amount.end, end)):
-            break
-        is_in_thousands = text[amount.end : end].strip(" /|") in ("k", "K")
-        price = replace(amount, value=amount.value * 1000) if is_in_thousands else amount
-        end = amount.start
-    return price or next((amount for amount in amounts if amount.currency_mark), None)
+    column_left = max((cell.line.left for cell in level_cells), default=0)
+    return min(
+        (cell for cell in level_cells if cell.line.right >= column_left),
+        key=lambda cell: (cell not in row, cell.line.top),
+        default=None,
+    )
+
+
+def are_adjacent(first: Line, second: Line) -> bool:
+    return are_stacked(first, second) and are_stacked(second, first)
+
+
+def is_in_paragraph(price_line: Line, text_line: Line) -> bool:
+    """Return whether the lines are stacked, and share their left edge or their axis."""
+    offsets = (price_line.left - text_line.left, price_line.center_x - text_line.center_x)
+    is_aligned = min(map(abs, offsets)) < price_line.height / 2
+    return is_aligned and price_line is not text_line and are_adjacent(price_line, text_line)

@@ -1,115 +1,220 @@
 """Grouping of a menu's cells into dishes with a name, a description and a price."""
 
-import re
-from collections.abc import Iterator
+import math
+from collections import Counter
+from collections.abc import Callable, Iterator
+from dataclasses import replace
+from itertools import takewhile
+from statistics import median
 
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.kinds.menu.cells import Cell, has_words, split_cell_blocks
-from inkhop_api.extraction.kinds.menu.food_terms import count_food_words
+from inkhop_api.extraction.field_values import FieldValue, create_field_value, has_low_confidence
+from inkhop_api.extraction.kinds.menu.cells import Cell
+from inkhop_api.extraction.kinds.menu.food_terms import count_food_terms
+from inkhop_api.extraction.kinds.menu.prices import has_text
+from inkhop_api.extraction.kinds.menu.wording import (
+    continues_name,
+    count_description_signs,
+    is_heading,
+    remove_references,
+    split_name,
+)
+from inkhop_api.extraction.layout.columns import split_blocks
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import are_stacked, have_similar_size
+from inkhop_api.extraction.layout.rows import Row
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.text_folding import fold_text
 
-KEYWORDS = load_keywords("menu")
-# Distances in line heights.
-MAX_GAP_WITHIN_DISH = 0.8
-MIN_GAP_DIFFERENCE = 0.25
-MIN_HEADING_HEIGHT_RATIO = 1.5
-MAX_ADJOINING_CELLS = 4
-# With fewer prices per line of food, every such line is a dish, as on a set menu.
+# The evidence that a cell is the name to which a price belongs.
+NAME_WEIGHTS = {
+    "prior": 6.0,
+    "is_beside_price": 2.0,
+    "is_in_price_list": 2.0,
+    "is_top_of_stack": 1.0,
+    "space_above": 1.5,
+    "distance": -1.0,
+    "text_size": 4.0,
+    "is_upper_case": 1.0,
+    "description_signs": -1.5,
+    "is_heading": -7.0,
+    # These compare the cell with the names that the evidence above selects on the whole menu.
+    "position_share": 4.0,
+    "size_deviation": -4.0,
+}
+MAX_STACK_LINE_COUNT = 5
+MAX_GAP_IN_LINE_HEIGHTS = 1.5
+MIN_HEADING_SIZE_RATIO = 1.4
+# With fewer prices per line of food, the dishes have none of their own, as on a set menu.
 MIN_PRICED_SHARE = 0.2
-MAX_SECTION_HEADING_WORDS = 3
-
-NUMBERING_PATTERN = re.compile(r"^(?:[\W_]+|[A-Z]?[0-9]{1,3}[a-z]?[.)] ?(?![0-9]))")
-# Allergen and footnote references such as "(2, 4)".
-REFERENCE_PATTERN = re.compile(r" ?\((?:[0-9]{1,2}|[A-Za-z](?=[,.)]))[0-9A-Z,. ]{0,30}\)|\*+")
 
 
-def extract_dishes(cells: list[Cell]) -> list[FieldValue[object]]:
-    blocks = split_cell_blocks(cells)
-    is_price_last = are_prices_below_names(blocks)
-    groups = [group for block in blocks for group in group_dishes(block, is_price_last)]
-    food_groups = [[cell] for block in blocks for cell in block if names_food(cell)]
-    if len(groups) < MIN_PRICED_SHARE * len(food_groups):
-        groups = food_groups
-    return [create_dish(group) for group in groups if is_dish_name(group[0])]
+def measure_gap(first: Line, second: Line | None) -> float:
+    """Return the vertical gap in line heights, from 0 to `MAX_GAP_IN_LINE_HEIGHTS`."""
+    gap = max(first.top - second.bottom, second.top - first.bottom, 0) if second else math.inf
+    return min(gap / first.height, MAX_GAP_IN_LINE_HEIGHTS)
 
 
-def measure_gap(first: Cell, second: Cell) -> float:
-    """Return the vertical gap between two cells, in line heights."""
-    gap = max(first.line.top - second.line.bottom, second.line.top - first.line.bottom)
-    return gap / min(first.line.height, second.line.height)
+def get_position(name: Cell, priced_cell: Cell) -> str:
+    if name is priced_cell:
+        return "beside"
+    return "above" if name.line.top < priced_cell.line.top else "below"
 
 
-def are_prices_below_names(blocks: list[list[Cell]]) -> bool:
-    """Return whether most priced cells end their dish: nearer to the cell above than below."""
-    votes = [
-        not upper.price and measure_gap(upper, cell) + MIN_GAP_DIFFERENCE < measure_gap(cell, lower)
-        for block in blocks
-        for upper, cell, lower in zip(block, block[1:], block[2:], strict=False)
-        if cell.price
-    ]
-    return sum(votes) > len(votes) / 2
+class DishReader:
+    def __init__(self, layout: Layout, cell_rows: list[list[Cell]]) -> None:
+        """`cell_rows` must not be empty."""
+        self._vocabulary = layout.vocabulary
+        self._layout = replace(layout, rows=[Row([cell.line for cell in row]) for row in cell_rows])
+        self._cells = {cell.line: cell for row in cell_rows for cell in row}
+        self._headings = {
+            cell for cell in self._cells.values() if is_heading(cell.label, layout.vocabulary)
+        }
 
-
-def group_dishes(block: list[Cell], is_price_last: bool) -> Iterator[list[Cell]]:
-    """Yield each priced cell of `block` with the unpriced cells that adjoin it, top to bottom."""
-    for index, cell in enumerate(block):
-        if not cell.price:
-            continue
-        if is_price_last or not cell.label:
-            cells_above = block[max(index - MAX_ADJOINING_CELLS, 0) : index]
-            yield collect_adjoining_cells(cell, cells_above[::-1])[::-1]
+    def read_dishes(self) -> Iterator[FieldValue[object]]:
+        """Yield the dishes column by column."""
+        cells = [self._cells[line] for block in split_blocks(list(self._cells)) for line in block]
+        priced_cells = [cell for cell in cells if cell.price]
+        food_cells = [
+            cell for cell in cells if count_food_terms(cell.line.folded_text, self._vocabulary)
+        ]
+        if len(priced_cells) < MIN_PRICED_SHARE * len(food_cells):
+            names = self._find_unpriced_names(cells, food_cells)
         else:
-            yield collect_adjoining_cells(cell, block[index + 1 : index + 1 + MAX_ADJOINING_CELLS])
+            names = self._rank_names(priced_cells)
+        name_cells, listed_cells = {name.value for name in names.values()}, set()
+        for priced_cell, name in names.items():
+            if name.value and name.value not in listed_cells:
+                listed_cells.add(name.value)
+                lower_cells = self._list_lower_cells(name.value, priced_cell)
+                details = list(takewhile(lambda cell: cell not in name_cells, lower_cells))
+                yield from self._create_dish(name.value, details, priced_cell, name.is_uncertain)
 
+    def _find_unpriced_names(
+        self, cells: list[Cell], food_cells: list[Cell]
+    ) -> dict[Cell, FieldValue[Cell | None]]:
+        """Return the cells from the first heading or food down that read as names."""
+        top = min(cell.line.top for cell in (*food_cells, *self._headings))
+        return {
+            cell: FieldValue(cell)
+            for cell in cells
+            if cell.label
+            and cell.line.top >= top
+            and cell not in self._headings
+            and not (
+                count_description_signs(cell.label, self._vocabulary)
+                and any(
+                    upper not in self._headings and are_stacked(upper.line, cell.line)
+                    for upper in self._list_stack(cell, self._layout.find_line_above)[:1]
+                )
+            )
+        }
 
-def collect_adjoining_cells(priced_cell: Cell, neighbors: list[Cell]) -> list[Cell]:
-    """Return `priced_cell` and those of `neighbors`, nearest first, that belong to its dish."""
-    group = [priced_cell]
-    for cell in neighbors:
-        if group[-1].label and cell.line.measure_horizontal_overlap(group[-1].line) <= 0:
-            continue
-        is_heading = (
-            is_section(cell) or cell.line.height > MIN_HEADING_HEIGHT_RATIO * group[-1].line.height
+    def _rank_names(self, priced_cells: list[Cell]) -> dict[Cell, FieldValue[Cell | None]]:
+        """Rank twice, since a menu sets most of its names in one position and size."""
+        candidates = {cell: list(self._list_name_candidates(cell)) for cell in priced_cells}
+        first_choices = {
+            cell: name
+            for cell in priced_cells
+            if (name := rank_candidates(candidates[cell], NAME_WEIGHTS).value)
+        }
+        if not first_choices:
+            return {}
+        positions = Counter(get_position(name, cell) for cell, name in first_choices.items())
+        usual_size = median(name.line.text_size for name in first_choices.values())
+
+        def add_page_evidence(candidate: Candidate[Cell], cell: Cell) -> Candidate[Cell]:
+            name = candidate.value
+            page_evidence = {
+                "position_share": positions[get_position(name, cell)] / positions.total(),
+                "size_deviation": min(abs(math.log2(name.line.text_size / usual_size)), 1),
+            }
+            return replace(candidate, evidence={**candidate.evidence, **page_evidence})
+
+        for cell in priced_cells:
+            candidates[cell] = [add_page_evidence(name, cell) for name in candidates[cell]]
+        return {cell: rank_candidates(candidates[cell], NAME_WEIGHTS) for cell in priced_cells}
+
+    def _list_name_candidates(self, priced_cell: Cell) -> Iterator[Candidate[Cell]]:
+        layout = self._layout
+        upper_cells = self._list_stack(priced_cell, layout.find_line_above)
+        paragraph_cells = [cell for cell in upper_cells if cell not in self._headings]
+        lacks_name = not priced_cell.label or priced_cell in self._headings
+        lower_cells = self._list_stack(priced_cell, layout.find_line_below) if lacks_name else []
+        for cell in (priced_cell, *upper_cells, *lower_cells[:1]):
+            if not cell.label:
+                continue
+            line = cell.line
+            upper, lower = layout.find_line_above(line), layout.find_line_below(line)
+            nearest_cell = upper_cells[0] if cell in upper_cells else cell
+            size_ratio = min(layout.get_relative_text_size(line), MIN_HEADING_SIZE_RATIO)
+            evidence = {
+                "is_beside_price": cell is priced_cell,
+                "is_in_price_list": bool(cell.price and lower and self._cells[lower].price),
+                "is_top_of_stack": cell in paragraph_cells[-1:],
+                "space_above": measure_gap(line, upper) - measure_gap(line, lower),
+                "distance": measure_gap(priced_cell.line, nearest_cell.line),
+                "text_size": math.log2(size_ratio),
+                "is_upper_case": split_name(cell.label, self._vocabulary)[0].isupper(),
+                "description_signs": count_description_signs(cell.label, self._vocabulary),
+                "is_heading": cell in self._headings,
+            }
+            yield Candidate(cell, [line], evidence)
+
+    def _list_stack(self, cell: Cell, find_neighbor: Callable[[Line], Line | None]) -> list[Cell]:
+        """Return the unpriced cells that adjoin `cell` in one direction, up to a heading."""
+        stack = [cell]
+        while len(stack) <= MAX_STACK_LINE_COUNT and (line := find_neighbor(stack[-1].line)):
+            is_detached = measure_gap(stack[-1].line, line) == MAX_GAP_IN_LINE_HEIGHTS
+            if self._cells[line].price or (is_detached and stack[-1].label):
+                break
+            stack.append(self._cells[line])
+            if stack[-1] in self._headings:
+                break
+        return stack[1:]
+
+    def _list_lower_cells(self, name: Cell, priced_cell: Cell) -> Iterator[Cell]:
+        """Yield the cells between `name` and its price, and the smaller text that follows."""
+        upper = name
+        if get_position(name, priced_cell) == "above":
+            stack = self._list_stack(priced_cell, self._layout.find_line_above)
+            yield from (*reversed(stack[: stack.index(name)]), priced_cell)
+            upper = priced_cell
+        for cell in self._list_stack(upper, self._layout.find_line_below):
+            is_larger = cell.line.text_size > MIN_HEADING_SIZE_RATIO * name.line.text_size
+            if is_larger or cell in self._headings or not are_stacked(upper.line, cell.line):
+                return
+            yield cell
+            upper = cell
+
+    def _create_dish(
+        self, name_cell: Cell, details: list[Cell], priced_cell: Cell, is_uncertain: bool
+    ) -> Iterator[FieldValue[object]]:
+        """Yield one dish, or none if its name is a weekday or a note."""
+        text, texts = name_cell.label, [cell.label for cell in details]
+        if (
+            texts
+            and have_similar_size(name_cell.line, details[0].line)
+            and continues_name(text, texts[0], self._vocabulary)
+        ):
+            text = f"{text} {texts.pop(0)}"
+        name, remark = split_name(text, self._vocabulary)
+        price, lines = priced_cell.price, [name_cell.line]
+        is_street = (not price or price.is_bare) and is_address(fold_text(name))
+        if not name or is_street or self._vocabulary.has_keyword(fold_text(name), "menu.notes"):
+            return
+        texts = [text for text in (remark, *texts) if has_text(text, self._vocabulary)]
+        description = remove_references(" ".join(texts)).removeprefix("(")
+        dish = {
+            "name": restore_case(name),
+            "description": description if "(" in description else description.replace(")", ""),
+            "price": price and price.value,
+        }
+        # A currency symbol lowers the confidence of a line whose digits are read well.
+        may_be_misread = price and (
+            price.is_misread or (price.is_bare and has_low_confidence(price.line))
         )
-        if cell.price or is_heading or measure_gap(cell, group[-1]) > MAX_GAP_WITHIN_DISH:
-            break
-        group.append(cell)
-    return group
-
-
-def is_section(cell: Cell) -> bool:
-    text = cell.line.folded_text
-    return len(text.split()) <= MAX_SECTION_HEADING_WORDS and bool(
-        KEYWORDS["sections"].search(text)
-    )
-
-
-def names_food(cell: Cell) -> bool:
-    return count_food_words(cell.line.folded_text) > 0 and not is_section(cell)
-
-
-def is_dish_name(cell: Cell) -> bool:
-    label = fold_text(cell.label)
-    is_supplement = label.endswith("+")
-    return has_words(label) and not (
-        is_supplement or KEYWORDS["notes"].search(label) or is_address(label)
-    )
-
-
-def create_dish(group: list[Cell]) -> FieldValue[object]:
-    first_text, *other_texts = (REFERENCE_PATTERN.sub("", cell.label) for cell in group)
-    name, _, remark = NUMBERING_PATTERN.sub("", first_text).partition(" (")
-    description = " ".join(filter(has_words, (remark, *other_texts))).removeprefix("(")
-    price = next((cell.price.value for cell in group if cell.price), None)
-    dish = {
-        "name": restore_case(name),
-        "description": description if "(" in description else description.replace(")", ""),
-        "price": price,
-    }
-    lines = [cell.line for cell in group if cell is group[0] or cell.price]
-    return create_field_value(
-        dish, lines, is_uncertain=any(cell.has_misread_price for cell in group)
-    )
+        value = create_field_value(dish, lines, is_uncertain=is_uncertain or bool(may_be_misread))
+        yield replace(value, lines=[*lines, price.line]) if price else value

@@ -1,6 +1,6 @@
 """The evidence that a photo shows a menu."""
 
-from inkhop_api.extraction.kinds.menu.food_terms import count_food_words
+from inkhop_api.extraction.kinds.menu.food_terms import count_food_terms
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence, scale_count
 
@@ -15,4 +15,4 @@ EVIDENCE_WEIGHTS = {
 
 
 def collect_evidence(layout: Layout) -> Evidence:
-    return {"food_terms": scale_count(count_food_words(layout.folded_text))}
+    return {"food_terms": scale_count(count_food_terms(layout.folded_text, layout.vocabulary))}

@@ -1,28 +1,34 @@
-"""The expense category that the words on a receipt suggest."""
+"""The expense category that the merchant's name and the purchases suggest."""
 
 from inkhop_api.extraction.field_values import FieldValue
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.kinds.menu.food_terms import count_food_words
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.kinds.menu.food_terms import count_food_terms
+from inkhop_api.extraction.ranking import Candidate, rank_candidates, scale_count
+from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
-KEYWORDS_BY_CATEGORY = load_keywords("expense_category")
-MERCHANT_WORD_WEIGHT = 2.0
-# Hotels and filling stations sell food too.
-DISH_WEIGHT = 0.6
-MIN_CERTAIN_SCORE = 1.0
+CATEGORY_WEIGHTS = {
+    "keywords": 2.0,
+    "describes_merchant": 2.5,
+    # Hotels and filling stations sell food too.
+    "food_terms": 1.0,
+}
+CATEGORIES = ("food", "travel", "lodging", "office")
 
 
-def infer_category(layout: Layout, merchant: FieldValue[str] | None) -> FieldValue[str] | None:
-    merchant_name = fold_text(merchant.value) if merchant else ""
-    scores = {
-        category: keywords.count_distinct(layout.folded_text)
-        + MERCHANT_WORD_WEIGHT * keywords.count_distinct(merchant_name)
-        for category, keywords in KEYWORDS_BY_CATEGORY.items()
-    }
-    scores["food"] += DISH_WEIGHT * count_food_words(layout.folded_text)
-    best_category, runner_up, *_ = sorted(scores, key=lambda category: -scores[category])
-    if not scores[best_category]:
-        return None
-    min_certain_score = max(MIN_CERTAIN_SCORE, 2 * scores[runner_up])
-    return FieldValue(best_category, is_uncertain=scores[best_category] < min_certain_score)
+def infer_category(
+    merchant: str | None, folded_text: str, vocabulary: Vocabulary
+) -> FieldValue[str | None]:
+    candidates = []
+    for category in CATEGORIES:
+        keywords = vocabulary.get_pattern(f"expense_category.{category}")
+        chains = vocabulary.get_pattern(f"chains.{category}")
+        name = fold_text(merchant or "")
+        food_term_count = count_food_terms(folded_text, vocabulary) if category == "food" else 0
+        evidence = {
+            "keywords": scale_count(len(set(keywords.findall(folded_text)))),
+            "describes_merchant": bool(keywords.search(name) or chains.search(name)),
+            "food_terms": scale_count(food_term_count),
+        }
+        if any(evidence.values()):
+            candidates.append(Candidate(category, (), evidence))
+    return rank_candidates(candidates, CATEGORY_WEIGHTS)

@@ -1,33 +1,34 @@
-"""The rows of a receipt that hold an amount, each with the role that its label gives it."""
+"""The amounts of a receipt, each with the role that its label gives it."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from decimal import Decimal
-from itertools import takewhile
+from itertools import pairwise, takewhile
 
-from inkhop_api.extraction.kinds.receipt.roles import (
-    KEYWORDS,
-    SUM_ROLES,
-    TOTAL_ROLES,
-    Role,
-    classify_label,
-)
+from inkhop_api.extraction.kinds.receipt.roles import SUM_ROLES, Role, classify_label
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.values.money import PrintedAmount, find_amounts
+from inkhop_api.extraction.values.money import PrintedAmount, find_amounts, prints_decimals
+from inkhop_api.extraction.vocabulary import Vocabulary
 
 MAX_AMOUNTS_PER_ROW = 6
-MIN_DECIMAL_SHARE = 0.4
-MIN_COLUMN_COUNT = 2
-MAX_BARE_LABEL_WORD_COUNT = 2
 MAX_TAX_CODE_LENGTH = 6
 MAX_UNGROUPED_VALUE = 1_000_000
+# The roles of a payment and its change if one of their labels is illegible.
+PARTLY_LABELLED_PAYMENTS = (
+    (Role.PAYMENT, Role.UNKNOWN),
+    (Role.PAYMENT, Role.ITEM),
+    (Role.UNKNOWN, Role.CHANGE),
+)
 
 # The end of "2 x" or "0.5 kg @", which precede a unit price.
-MULTIPLIER_PATTERN = re.compile(r"[0-9] ?[a-z]{0,4}\.? ?[x×@] ?$")
+MULTIPLIER_PATTERN = re.compile(r"[0-9] ?[^\W\d]{0,4}\.? ?[x×х@] ?$")
 # "$3.459" has three decimals, and no thousands.
 FUEL_PRICE_PATTERN = re.compile(r"(?<![0-9])[0-9]\.[0-9]{3}$")
+# Alone in a box, "1 518.00" is one amount, and not a quantity and a price.
+SPACED_AMOUNT_PATTERN = re.compile(r"[=*]?[0-9]{1,3}(?: [0-9]{3})+(?:\.[0-9]{2})?")
 
 
 @dataclass(frozen=True, eq=False)
@@ -61,67 +62,66 @@ class Entry:
 
 
 def read_entries(layout: Layout, currency: str | None = None) -> list[Entry]:
+    vocabulary = layout.vocabulary
     entries: list[Entry] = []
     # The role of the previous row if it has no amount, because the amount is below it or illegible.
     pending_role = Role.UNKNOWN
     is_above_sums = True
     for row, amounts in find_row_amounts(layout, currency).items():
-        if is_above_sums and not amounts and count_column_headings(row) >= MIN_COLUMN_COUNT:
+        if is_above_sums and not amounts and is_table_heading(row, vocabulary):
             # The numbers above the table of items are addresses and opening hours.
             entries.clear()
             continue
-        role = classify_label(row.folded_text)
+        role = classify_label(row.folded_text, vocabulary)
         if role is Role.UNKNOWN and len(amounts) == 1 and amounts[0].start == 0:
             role = pending_role
         if role is Role.UNKNOWN and is_above_sums and is_item_row(row, amounts):
             role = Role.ITEM
         if amounts and role is not Role.NON_MONETARY:
-            entries.append(Entry(row, role, amounts))
-        is_label = bool(amounts) or len(row.lines[0].text.split()) <= MAX_BARE_LABEL_WORD_COUNT
+            entries += split_entry(Entry(row, role, amounts), vocabulary)
+        is_label = bool(amounts) or row.lines[0].text.count(" ") <= 1
         if entries and role in SUM_ROLES and is_label:
             is_above_sums = False
-        pending_role = Role.UNKNOWN if amounts else role
-    return reclassify_early_payments(entries)
+        pending_role = Role.UNKNOWN if amounts or row.text[-1].isdigit() else role
+    inferred_roles = dict(infer_roles(entries))
+    return [replace(entry, role=inferred_roles.get(entry, entry.role)) for entry in entries]
 
 
 def find_row_amounts(layout: Layout, currency: str | None) -> dict[Row, list[PrintedAmount]]:
-    numbers_by_row = {
-        row: find_amounts(row.text, currency)[-MAX_AMOUNTS_PER_ROW:] for row in layout.rows
-    }
-    decimal_flags = [
-        number.has_decimals
-        for numbers in numbers_by_row.values()
-        for number in numbers
-        if number.is_formatted_as_money
-    ]
-    prints_decimals = sum(decimal_flags) > MIN_DECIMAL_SHARE * len(decimal_flags)
-    is_amount = is_decimal_amount if prints_decimals else is_whole_amount
+    numbers_by_row = {row: find_numbers(row, currency) for row in layout.rows}
+    all_numbers = (number for numbers in numbers_by_row.values() for number in numbers)
+    is_amount = is_decimal_amount if prints_decimals(all_numbers) else is_whole_amount
     return {
-        row: [number for number in numbers if is_amount(number, row)]
+        row: [number for number in numbers if is_amount(number, row, layout.vocabulary)]
         for row, numbers in numbers_by_row.items()
     }
 
 
-def is_decimal_amount(number: PrintedAmount, row: Row) -> bool:
-    """On a receipt that prints decimals, only a rounded total or a marked amount may lack them."""
-    if number.has_decimals or number.currency_mark:
+def find_numbers(row: Row, currency: str | None) -> list[PrintedAmount]:
+    text = " ".join(
+        line.text.replace(" ", "'") if SPACED_AMOUNT_PATTERN.fullmatch(line.text) else line.text
+        for line in row.lines
+    )
+    return find_amounts(text, currency)[-MAX_AMOUNTS_PER_ROW:]
+
+
+def is_decimal_amount(number: PrintedAmount, row: Row, vocabulary: Vocabulary) -> bool:
+    """Where decimals are usual, only a rounded total or an amount with a symbol may lack them."""
+    if number.has_decimals or (number.currency_mark and not number.currency_mark.isupper()):
         return number.has_decimals or not FUEL_PRICE_PATTERN.search(row.text, 0, number.end)
     label = row.folded_text[: number.start].strip(" :")
-    return number.end == len(row.text) and any(
-        KEYWORDS[role].pattern.fullmatch(label) for role in TOTAL_ROLES
-    )
+    total_pattern = vocabulary.get_pattern("receipt.total", "receipt.final_total")
+    return number.end == len(row.text) and bool(total_pattern.fullmatch(label))
 
 
-def is_whole_amount(number: PrintedAmount, row: Row) -> bool:
+def is_whole_amount(number: PrintedAmount, row: Row, vocabulary: Vocabulary) -> bool:
     """On a receipt without decimals, a bare number needs a label or a column of its own."""
-    if number.is_formatted_as_money:
-        return True
-    is_in_amount_column = len(row.lines) > 1 and row.lines[-1].text[0] in "123456789"
-    return (
+    is_in_amount_column = len(row.lines) > 1 and row.lines[-1].text == str(number.value)
+    return number.is_formatted_as_money or (
         number.end == len(row.text)
         and number.value < MAX_UNGROUPED_VALUE
-        and not KEYWORDS["boilerplate"].search(row.folded_text)
-        and (is_in_amount_column or classify_label(row.folded_text) is not Role.UNKNOWN)
+        and not vocabulary.has_keyword(row.folded_text, "receipt.boilerplate")
+        and (is_in_amount_column or classify_label(row.folded_text, vocabulary) is not Role.UNKNOWN)
     )
 
 
@@ -131,19 +131,37 @@ def is_item_row(row: Row, amounts: list[PrintedAmount]) -> bool:
     return not MULTIPLIER_PATTERN.search(row.folded_text, 0, amounts[-1].start)
 
 
-def count_column_headings(row: Row) -> int:
-    return KEYWORDS["column_headings"].count_distinct(row.folded_text)
+def is_table_heading(row: Row, vocabulary: Vocabulary) -> bool:
+    return vocabulary.count_keywords(row.folded_text, "receipt.column_headings") > 1
 
 
-def reclassify_early_payments(entries: list[Entry]) -> list[Entry]:
-    """A payment word above a larger first sum belongs to an item, such as a birthday card."""
+def split_entry(entry: Entry, vocabulary: Vocabulary) -> list[Entry]:
+    """Split "Cash 50.00 Change 30.56", but neither a table row nor a suggested tip."""
+    if entry.role in (Role.ITEM, Role.UNKNOWN, Role.SURCHARGE) or not entry.is_table_row:
+        return [entry]
+    parts, start = [], 0
+    for amount in entry.amounts:
+        role = classify_label(entry.row.folded_text[start : amount.start], vocabulary)
+        parts.append(Entry(entry.row, role, [amount]))
+        start = amount.end
+    return [entry] if any(part.role is Role.UNKNOWN for part in parts) else parts
+
+
+def infer_roles(entries: list[Entry]) -> Iterator[tuple[Entry, Role]]:
+    """Yield the roles that the amounts imply where a label is misleading or illegible."""
+    # A payment word above a larger first sum belongs to an item, such as a birthday card.
     sum_index = next((index for index, entry in enumerate(entries) if entry.role in SUM_ROLES), 0)
-    return [
-        replace(entry, role=Role.ITEM)
-        if entry.role is Role.PAYMENT and entry.value < entries[sum_index].value
-        else entry
-        for entry in entries[:sum_index]
-    ] + entries[sum_index:]
+    for entry in entries[:sum_index]:
+        if entry.role is Role.PAYMENT and entry.value < entries[sum_index].value:
+            yield entry, Role.ITEM
+    upper_values: set[Decimal] = set()
+    for payment, change in pairwise(entries):
+        roles = (payment.role, change.role)
+        has_one_label = roles in PARTLY_LABELLED_PAYMENTS
+        is_difference_printed = payment.value - change.value in upper_values
+        if has_one_label and is_difference_printed and payment.value not in upper_values:
+            yield from ((payment, Role.PAYMENT), (change, Role.CHANGE))
+        upper_values.add(payment.value)
 
 
 def list_purchase_entries(entries: list[Entry]) -> list[Entry]:

@@ -6,20 +6,20 @@ from inkhop_api.extraction.field_values import FieldValue, create_field_value
 from inkhop_api.extraction.kinds.receipt.arithmetic import compute_item_totals
 from inkhop_api.extraction.kinds.receipt.entries import (
     Entry,
-    count_column_headings,
+    is_table_heading,
     list_purchase_entries,
 )
-from inkhop_api.extraction.kinds.receipt.roles import KEYWORDS, MAX_LABEL_LENGTH, Role
+from inkhop_api.extraction.kinds.receipt.roles import MAX_LABEL_LENGTH, Role
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.values.capitalization import restore_case
 
-QUANTITY = rf"[0-9]{{1,3}} ?(?i:[x×@]|{KEYWORDS['units'].pattern.pattern})"
+QUANTITY = r"[0-9]{1,3} ?(?i:[x×@]|<receipt.units>)"
 # Quantities and article numbers before and after a name.
-PREFIX_PATTERN = re.compile(
+AFFIX_TEMPLATE = (
     rf"^[\W_]*(?:(?:{QUANTITY}|[0-9]{{1,2}}|0[0-9]+|[0-9/.-]{{4,}})[.*]?(?: |$)){{0,3}}"
+    rf"|(?: [0-9]{{5,}}(?: [A-Z]{{1,2}})?| {QUANTITY}| [xX×]| ?[@*:.=#-])+$"
 )
-SUFFIX_PATTERN = re.compile(rf"(?: [0-9]{{5,}}(?: [A-Z]{{1,2}})?| {QUANTITY}| [xX×]| ?[@*:.=#-])+$")
 NAME_PATTERN = re.compile(r"[^\W\d_]{3,}+(?!\d)|[\u3040-\ud7a3]{2}")
 
 
@@ -33,10 +33,10 @@ def extract_items(layout: Layout, entries: list[Entry]) -> list[FieldValue[objec
     for entry in purchases:
         if entry.role is not Role.ITEM or entry.signed_value <= 0:
             continue
-        name, lines = read_name(entry.row, entry.amounts[0].start), entry.row.lines
+        name, lines = read_name(layout, entry.row, entry.amounts[0].start), entry.row.lines
         if not name and (name_row := find_name_row(layout, entry.row, used_rows)):
             used_rows.add(name_row)
-            name, lines = read_name(name_row, len(name_row.text)), [*lines, *name_row.lines]
+            name, lines = read_name(layout, name_row, len(name_row.text)), [*lines, *name_row.lines]
         if name:
             item = {"name": restore_case(name), "amount": entry.value}
             items.append(
@@ -49,14 +49,14 @@ def extract_items(layout: Layout, entries: list[Entry]) -> list[FieldValue[objec
     return items
 
 
-def read_name(row: Row, end: int) -> str | None:
+def read_name(layout: Layout, row: Row, end: int) -> str | None:
     """Return the item name in `row.text[:end]`, without the columns of quantities and tax codes."""
     text = row.text[:end].strip()
     for line in reversed(row.get_lines_in_span(0, len(text))):
         if NAME_PATTERN.search(line.text):
             break
         text = text.removesuffix(line.text).strip()
-    name = SUFFIX_PATTERN.sub("", PREFIX_PATTERN.sub("", text[:MAX_LABEL_LENGTH]))
+    name = layout.vocabulary.compile_template(AFFIX_TEMPLATE).sub("", text[:MAX_LABEL_LENGTH])
     return name if NAME_PATTERN.search(name) else None
 
 
@@ -69,7 +69,7 @@ def find_name_row(layout: Layout, amount_row: Row, used_rows: set[Row]) -> Row |
             for row in layout.rows[max(index - 1, 0) : index + 2]
             if row not in used_rows
             and NAME_PATTERN.search(row.text)
-            and not count_column_headings(row)
+            and not is_table_heading(row, layout.vocabulary)
         ),
         None,
     )

@@ -1,206 +1,203 @@
-"""The merchant's name in the header of a receipt."""
+"""The merchant of a receipt, or the payee of a bill."""
 
 import re
+from collections.abc import Iterator
+from functools import cached_property
+from itertools import islice, pairwise
 
 from rapidfuzz import fuzz
 
-from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.field_values import FieldValue, create_field_value, has_low_confidence
-from inkhop_api.extraction.keywords import KeywordList, load_keywords
-from inkhop_api.extraction.kinds.receipt.roles import KEYWORDS
-from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.paragraphs import (
-    are_stacked,
-    have_similar_size,
-    merge_adjacent_lines,
+from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
+from inkhop_api.extraction.kinds.receipt.category import CATEGORIES
+from inkhop_api.extraction.kinds.receipt.merchant_names import (
+    BOILERPLATE_LISTS,
+    CHAIN_LISTS,
+    HEADER_ROW_COUNT,
+    LEGAL_FORMS,
+    QUOTED_NAME_PATTERN,
+    PrintedName,
+    find_names,
+    is_introduced,
+    read_name,
 )
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import have_similar_size, merge_adjacent_lines
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.capitalization import restore_case
-from inkhop_api.extraction.values.money import find_amounts
 from inkhop_api.text_folding import fold_text
 
-LEGAL_FORMS = load_keywords("business_card")["legal_forms"]
-BUSINESS_WORDS = (
-    KEYWORDS["business_types"],
-    load_keywords("business_card")["organizations"],
-    *load_keywords("expense_category").values(),
+MERCHANT_WEIGHTS = {
+    "prior": 0.0,
+    "has_legal_form": 2.5,
+    "has_company_number": 3.0,
+    "has_business_type": 1.5,
+    "has_chain_name": 2.0,
+    "is_chain_name": 0.5,
+    "is_introduced": 2.0,
+    "is_repeated": 0.5,
+    "spells_out_logo": 2.0,
+    "is_generic": -3.0,
+    "has_boilerplate": -1.5,
+    "is_branch": -2.5,
+    "is_sentence": -3.5,
+    "is_short": -2.5,
+    "is_poorly_read": -1.5,
+    "is_first": 1.5,
+    "text_size": 1.5,
+    "row_position": -2.0,
+    "is_above_details": 1.0,
+    "is_below_address": -1.0,
+    "is_customer": -4.0,
+    "joins_unrelated_lines": -5.0,
+    "is_fragment": -2.5,
+}
+BUSINESS_TYPE_LISTS = (
+    "receipt.business_types",
+    "business_card.organizations",
+    *(f"expense_category.{category}" for category in CATEGORIES),
 )
-TILL_WORDS = KeywordList(
-    phrase
-    for list_name in ("headings", "boilerplate", "column_headings", "tax", "date_labels")
-    for phrase in KEYWORDS[list_name].phrases
-)
-
-HEADER_ROW_COUNT = 12
-MAX_NAME_LENGTH = 80
+MAX_CANDIDATE_COUNT = 80
 MIN_LOGO_RELATIVE_SIZE = 1.3
-MAX_TILL_WORD_SHARE = 0.4
-MIN_LOGO_LENGTH = 4
-MIN_NAME_SIMILARITY = 85
+MIN_DISTINCTIVE_BYTE_COUNT = 4
+MIN_NAME_SIMILARITY = 80
 
-LEGAL_FORM_WEIGHT = 3.5
-GREETING_WEIGHT = 2.0
-FIRST_NAME_LINE_WEIGHT = 1.5
-SIZE_WEIGHT = 1.2
-ABOVE_ADDRESS_WEIGHT = 0.8
-REPETITION_WEIGHT = 1.0
-SPELLED_OUT_LOGO_WEIGHT = 1.5
-BUSINESS_WORD_WEIGHT = 0.8
-ROW_INDEX_PENALTY = 0.15
-BELOW_ADDRESS_PENALTY = 1.5
-LOW_CONFIDENCE_PENALTY = 1.0
-TILL_WORD_PENALTY = 1.5
-UNLIKE_NAME_PENALTY = 2.0
-MIN_CERTAIN_SCORE = 1.5
-MIN_CERTAIN_MARGIN = 0.7
-
-# A leading tax identifier, or a branch or a registration number and whatever follows it.
-IDENTIFIER_PATTERN = re.compile(
-    r"^\w+:? ?[0-9][0-9./-]{9,} |(?:[(<{\[][^()]*[0-9]{3}|# ?[0-9]| [0-9]{5}| - |,.*[0-9]).*"
-)
 # Several words in lower case, an exclamation, or seven words.
-UNLIKE_NAME_PATTERN = re.compile(r"^[a-z]+ [a-z ]+$|!|(?: \S+){6}")
-DECORATION_CHARACTERS = " *=~_-–·•:,<>|\"'"
-WEB_ADDRESS_PATTERN = re.compile(r"www\.|https?:|@[a-z0-9-]+\.")
+SENTENCE_PATTERN = re.compile(r"^[a-z]+ [a-z ]+$|[!。]|(?: \S+){6}")
+# "(204810-X)", after the name or at the start of the next line.
+COMPANY_NUMBER_PATTERN = re.compile(
+    r"^.*[(<{]\D{0,12}[0-9]{4}|\n\W*(?:co\D{1,16})?\w?\w?[0-9]{5,}-[a-z]\b"
+)
+# A registration, tax or phone number.
+DETAILS_PATTERN = re.compile(r"[0-9][0-9 ./-]{4}[0-9]")
 
 
-def extract_merchant(receipt_layout: Layout) -> FieldValue[str] | None:
-    layout = merge_adjacent_lines(receipt_layout)
-    header_lines = list_header_lines(layout)
-    name_lines = [line for line in header_lines if can_be_name(line)]
-    if not name_lines:
-        return None
-    address_line = next((line for line in header_lines if is_address(line.folded_text)), None)
-    scores = {
-        line: score_text(line, layout)
-        + score_position(line, layout, address_line)
-        + FIRST_NAME_LINE_WEIGHT * (index == 0)
-        + SPELLED_OUT_LOGO_WEIGHT * count_contained_lines(line, name_lines[:index])
-        for index, line in enumerate(name_lines)
-    }
-    best_line = max(scores, key=lambda line: scores[line])
-    lines = collect_name_lines(best_line, layout, name_lines)
-    name = " ".join(map(read_name, lines))
-    rival_scores = [
-        score for line, score in scores.items() if not is_similar(read_name(line), name)
-    ]
-    min_score = max(MIN_CERTAIN_SCORE, max(rival_scores, default=0) + MIN_CERTAIN_MARGIN)
-    # The company that runs a shop is often printed under the name by which people know it.
-    is_uncertain = scores[best_line] < min_score or not is_similar(read_name(name_lines[0]), name)
-    return create_field_value(restore_case(name), lines, is_uncertain=is_uncertain)
+def extract_merchant(layout: Layout) -> FieldValue[str | None]:
+    candidates = MerchantReader(merge_adjacent_lines(layout)).list_candidates()
+    return rank_candidates(candidates, MERCHANT_WEIGHTS, is_equivalent=is_same_name)
 
 
-def list_header_lines(layout: Layout) -> list[Line]:
-    """Return the lines of the top rows, without the rows of amounts and of labelled values."""
-    return [
-        line
-        for row in layout.rows[:HEADER_ROW_COUNT]
-        if not any(amount.has_decimals for amount in find_amounts(row.text))
-        and not (row.lines[1:] and KEYWORDS["boilerplate"].pattern.match(row.folded_text))
-        for line in row.lines
-    ]
-
-
-def read_name(line: Line) -> str:
-    """Return the text of `line` without a greeting, a branch or a registration number."""
-    greeting = KEYWORDS["greetings"].search(line.folded_text)
-    text = line.text[greeting.end() :].rstrip("!.") if greeting else line.text
-    name = IDENTIFIER_PATTERN.sub("", text).strip(DECORATION_CHARACTERS)
-    legal_form_ends = [match.end() for match in LEGAL_FORMS.pattern.finditer(fold_text(name), 1)]
-    return name[: legal_form_ends[-1] + 1].strip() if legal_form_ends else name
-
-
-def can_be_name(line: Line) -> bool:
-    if len(line.text) > MAX_NAME_LENGTH:
-        return False
-    name = fold_text(read_name(line))
-    if sum(map(str.isalpha, name)) <= max(len(name) / 2, 1):
-        return False
-    till_word_length = len("".join(TILL_WORDS.pattern.findall(name)))
-    has_number = any(map(str.isdigit, line.text))
-    is_till_text = till_word_length > (0 if has_number else MAX_TILL_WORD_SHARE * len(name))
-    return not (
-        is_till_text
-        or (is_address(line.folded_text) and not LEGAL_FORMS.search(name))
-        or WEB_ADDRESS_PATTERN.search(name)
-        or find_dates(name)
-        or ":" in name
-    )
-
-
-def score_text(line: Line, layout: Layout) -> float:
-    name = fold_text(read_name(line))
-    legal_form = LEGAL_FORMS.search(name)
-    occurrence_count = remove_separators(layout.folded_text).count(remove_separators(name))
-    return (
-        LEGAL_FORM_WEIGHT * bool(legal_form)
-        + GREETING_WEIGHT * bool(KEYWORDS["greetings"].search(line.folded_text))
-        + BUSINESS_WORD_WEIGHT * any(words.search(name) for words in BUSINESS_WORDS)
-        + REPETITION_WEIGHT * (occurrence_count > 1)
-        - TILL_WORD_PENALTY * bool(TILL_WORDS.search(name))
-        - LOW_CONFIDENCE_PENALTY * has_low_confidence(line)
-        - UNLIKE_NAME_PENALTY * bool(UNLIKE_NAME_PATTERN.search(read_name(line)) and not legal_form)
-    )
-
-
-def score_position(line: Line, layout: Layout, address_line: Line | None) -> float:
-    row_index = layout.get_row_index(line)
-    address_distance = layout.get_row_index(address_line) - row_index if address_line else 0
-    return (
-        SIZE_WEIGHT * min(layout.get_relative_text_size(line) - 1, 1)
-        + ABOVE_ADDRESS_WEIGHT * (address_distance == 1)
-        - BELOW_ADDRESS_PENALTY * (address_distance < 0)
-        - ROW_INDEX_PENALTY * row_index
-    )
-
-
-def count_contained_lines(line: Line, upper_lines: list[Line]) -> int:
-    """A till often prints the name again below the logo, in full and more legibly."""
-    name = read_name(line)
-    return sum(
-        MIN_LOGO_LENGTH <= len(upper.text) <= len(name) and is_similar(upper.text, name)
-        for upper in upper_lines
-    )
-
-
-def collect_name_lines(line: Line, layout: Layout, name_lines: list[Line]) -> list[Line]:
-    """Return `line` with the lines above or below it over which the name wraps."""
-    lines = [line]
-    while upper := layout.find_line_above(lines[0]):
-        if upper not in name_lines or not is_wrapped_name(upper, lines, layout):
-            break
-        lines.insert(0, upper)
-    lower = layout.find_line_below(line)
-    if lower and lower in name_lines and is_wrapped_name(line, [lower], layout):
-        lines.append(lower)
-    return lines
-
-
-def is_wrapped_name(upper: Line, lower_lines: list[Line], layout: Layout) -> bool:
-    lower = lower_lines[0]
-    if not (are_stacked(upper, lower) and have_similar_size(upper, lower)):
-        return False
-    is_logo = not is_similar(upper.text, lower.text) and all(
-        layout.get_relative_text_size(line) >= MIN_LOGO_RELATIVE_SIZE
-        and not LEGAL_FORMS.search(line.folded_text)
-        for line in (upper, lower)
-    )
-    ending = " ".join(map(read_name, lower_lines))
-    return is_logo or upper.text.endswith("&") or is_name_ending(ending)
-
-
-def is_name_ending(text: str) -> bool:
-    """Return whether `text` has only words that cannot be a name alone, as in "Trading Ltd"."""
-    remainder = re.sub(r"^&.*|(?:^|\()[^()]*\)", "", fold_text(text))
-    for words in (LEGAL_FORMS, *BUSINESS_WORDS):
-        remainder = words.pattern.sub("", remainder)
-    return not remove_separators(remainder)
-
-
-def is_similar(first_name: str, second_name: str) -> bool:
-    return fuzz.partial_ratio(first_name, second_name, processor=fold_text) >= MIN_NAME_SIMILARITY
+def is_same_name(first: str, second: str) -> bool:
+    """Return whether one name contains the other, apart from misread characters."""
+    return fuzz.partial_ratio(first, second, processor=fold_text) >= MIN_NAME_SIMILARITY
 
 
 def remove_separators(text: str) -> str:
     return re.sub(r"\W+", "", text)
+
+
+def is_distinctive(name: PrintedName) -> bool:
+    return len(remove_separators(name.folded_text).encode()) >= MIN_DISTINCTIVE_BYTE_COUNT
+
+
+class MerchantReader:
+    def __init__(self, layout: Layout) -> None:
+        self._layout = layout
+        self._vocabulary = layout.vocabulary
+        self._names = list(islice(find_names(layout), MAX_CANDIDATE_COUNT))
+        self._compact_text = remove_separators(layout.folded_text)
+        line_pairs = {pair for name in self._names for pair in pairwise(name.lines)}
+        self._wrapped_pairs = {pair for pair in line_pairs if self._is_wrapped(*pair)}
+
+    def list_candidates(self) -> Iterator[Candidate[str]]:
+        for name in self._names:
+            evidence = {**self._collect_wording(name), **self._collect_position(name)}
+            # The company that runs a shop is often printed under the name by which people know it.
+            is_certain = (
+                is_same_name(self._names[0].text, name.text)
+                or evidence["has_company_number"]
+                or evidence["has_chain_name"]
+                or evidence["is_introduced"]
+            )
+            is_verified = bool(evidence["is_repeated"] or evidence["is_chain_name"])
+            value = restore_case(name.text)
+            yield Candidate(
+                value, name.lines, evidence, is_guess=not is_certain, is_verified=is_verified
+            )
+
+    def _collect_wording(self, name: PrintedName) -> Evidence:
+        text, vocabulary = name.folded_text, self._vocabulary
+        chain = vocabulary.get_pattern(*CHAIN_LISTS).search(text)
+        is_quoted = name.text in QUOTED_NAME_PATTERN.findall(name.lines[0].text)
+        has_legal_form = is_quoted or vocabulary.has_keyword(text, LEGAL_FORMS)
+        occurrence_count = self._compact_text.count(remove_separators(text))
+        return {
+            "has_legal_form": has_legal_form,
+            "has_business_type": vocabulary.has_keyword(text, *BUSINESS_TYPE_LISTS),
+            "has_chain_name": bool(chain),
+            "is_chain_name": bool(chain and chain[0] == text),
+            "is_introduced": is_introduced(name.lines[0], self._layout),
+            "is_repeated": is_distinctive(name) and occurrence_count > 1,
+            # The name is often printed again below the logo, in full and more legibly.
+            "spells_out_logo": any(
+                logo.lines[-1].center_y < name.lines[0].top
+                and len(logo.text) <= len(text)
+                and is_distinctive(logo)
+                and is_same_name(logo.folded_text, text)
+                for logo in self._names[:3]
+            ),
+            "is_generic": self._is_generic(text),
+            "has_boilerplate": vocabulary.has_keyword(text, *BOILERPLATE_LISTS),
+            "is_branch": vocabulary.has_keyword(text, "receipt.branches"),
+            "is_sentence": text.startswith("(")
+            or (bool(SENTENCE_PATTERN.search(name.text)) and not has_legal_form),
+            "is_short": not is_distinctive(name),
+            "is_poorly_read": any(map(has_low_confidence, name.lines)),
+        }
+
+    def _collect_position(self, name: PrintedName) -> Evidence:
+        layout, first_line = self._layout, name.lines[0]
+        row_index = layout.get_row_index(first_line)
+        lower = layout.find_line_below(name.lines[-1])
+        lower_text = lower.folded_text if lower else ""
+        return {
+            "is_first": first_line is self._names[0].lines[0],
+            "text_size": min(max(map(layout.get_relative_text_size, name.lines)), 2) - 1,
+            "row_position": min(row_index / HEADER_ROW_COUNT, 1),
+            "is_above_details": bool(DETAILS_PATTERN.search(lower_text)) or is_address(lower_text),
+            "has_company_number": bool(
+                COMPANY_NUMBER_PATTERN.search(f"{name.lines[-1].folded_text}\n{lower_text}")
+            ),
+            "is_below_address": row_index > self._address_row_index,
+            "is_customer": self._is_customer(first_line),
+            "joins_unrelated_lines": len(set(pairwise(name.lines)) - self._wrapped_pairs),
+            "is_fragment": any(
+                (upper in name.lines) != (lower in name.lines)
+                for upper, lower in self._wrapped_pairs
+            ),
+        }
+
+    @cached_property
+    def _address_row_index(self) -> int:
+        rows = self._layout.rows[:HEADER_ROW_COUNT]
+        indexes = (index for index, row in enumerate(rows) if is_address(row.folded_text))
+        return next(indexes, HEADER_ROW_COUNT)
+
+    def _is_customer(self, line: Line) -> bool:
+        """Return whether a label such as "Bill to" is in `line`, to its left or above it."""
+        row_lines = self._layout.rows[self._layout.get_row_index(line)].lines
+        neighbors = [*row_lines[: row_lines.index(line)][-1:], self._layout.find_line_above(line)]
+        pattern = self._vocabulary.compile_template(
+            r"^<receipt.customer_labels>|<receipt.customer_labels>\W*$"
+        )
+        texts = [neighbor.folded_text.strip(" :") for neighbor in neighbors if neighbor]
+        return bool(pattern.search(line.folded_text)) or any(map(pattern.fullmatch, texts))
+
+    def _is_wrapped(self, upper: Line, lower: Line) -> bool:
+        """Return whether one name runs over both lines, as in a logo."""
+        is_logo = not is_same_name(upper.text, lower.text) and all(
+            self._layout.get_relative_text_size(line) >= MIN_LOGO_RELATIVE_SIZE
+            and not self._vocabulary.has_keyword(line.folded_text, LEGAL_FORMS)
+            for line in (upper, lower)
+        )
+        upper_text, lower_text = (read_name(line, self._vocabulary) for line in (upper, lower))
+        is_incomplete = upper_text.endswith("&") or self._is_generic(fold_text(lower_text))
+        return is_logo or (is_incomplete and have_similar_size(upper, lower))
+
+    def _is_generic(self, folded_text: str) -> bool:
+        """Return whether the words cannot be a name alone, as in "Trading Ltd" or "& Sons"."""
+        remainder = re.sub(r"^&.*|(?:^|\()[^()]*\)(?!$)", "", folded_text)
+        for list_names in ((LEGAL_FORMS,), BUSINESS_TYPE_LISTS):
+            remainder = self._vocabulary.get_pattern(*list_names).sub("", remainder)
+        return len(remove_separators(remainder)) <= 1

@@ -1,101 +1,123 @@
-"""The date of purchase on a receipt."""
+"""The dates on a receipt or a bill, and the one on which it was issued."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
+from itertools import islice
 
 from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
 from inkhop_api.extraction.dates.event_days import detect_printed_locale
 from inkhop_api.extraction.dates.resolution import (
     is_day_first_locale,
     list_possible_dates,
-    resolve_date,
 )
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.kinds.receipt.roles import KEYWORDS
+from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.kinds.receipt.value_labels import read_label
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.rows import Row
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
+from inkhop_api.extraction.vocabulary import Vocabulary
 
-YEAR_WEIGHT = 3.0
-MONTH_NAME_WEIGHT = 1.5
-TIME_WEIGHT = 1.5
-DATE_LABEL_WEIGHT = 1.5
-RECENCY_WEIGHT = 2.5
-LOCAL_ORDER_WEIGHT = 0.5
-JUST_BOUGHT_WEIGHT = 0.7
-OTHER_DATE_LABEL_PENALTY = 4.0
-# Rejects a bare "1/2", which is more often a fraction.
-MIN_FORM_SCORE = 1.0
+DATE_WEIGHTS = {
+    "prior": -1.0,
+    "has_year": 3.0,
+    "has_time": 1.5,
+    "has_date_label": 1.5,
+    "has_other_label": -4.0,
+    "order_support": 1.5,
+    "is_recent": 3.0,
+    "is_just_issued": 2.5,
+    "is_future": -1.5,
+}
 # A time zone can put the purchase one day after the capture.
 RECENT_AGES_IN_DAYS = range(-1, 400)
-JUST_BOUGHT_AGES_IN_DAYS = range(3)
+JUST_ISSUED_AGES_IN_DAYS = range(-1, 10)
+PHONE_ORDER_SUPPORT = 0.5
+MAX_DATE_COUNT = 200
 
 
 @dataclass(frozen=True)
-class PrintedDate:
-    row: Row
-    span: DateSpan
+class DateReading:
+    """One of the calendar dates that a printed date can mean."""
+
     value: date
-    form_score: float
-    is_ambiguous: bool
-    # False if day, month and year are read in another order than the locale's.
-    has_local_order: bool
+    lines: Sequence[Line]
+    label: str
+    has_year: bool
+    has_time: bool
+    # 1 if the photo settles this order of day and month, less if only the phone suggests it.
+    order_support: float
+
+
+def list_date_readings(
+    layout: Layout, context: CaptureContext, currency: FieldValue[str | None]
+) -> list[DateReading]:
+    # An ISO 4217 code starts with the code of its territory.
+    has_currency = currency.value and not currency.is_uncertain
+    currency_locale = f"und-{currency.value:.2}" if has_currency else None
+    printed_locale = detect_printed_locale(layout) or currency_locale
+    return list(islice(read_dates(layout, context, printed_locale), MAX_DATE_COUNT))
+
+
+def read_dates(
+    layout: Layout, context: CaptureContext, printed_locale: str | None
+) -> Iterator[DateReading]:
+    is_day_first = is_day_first_locale(printed_locale or context.locale)
+    for row in layout.rows:
+        spans = find_dates(row.text)
+        has_time = bool(spans and find_times(row.text))
+        for span in spans:
+            label = read_label(layout, row, span.start, span.end)
+            is_labelled = layout.vocabulary.has_keyword(label, "receipt.date_labels")
+            if span.may_be_fraction and not (has_time or is_labelled):
+                continue
+            lines = row.get_lines_in_span(span.start, span.end)
+            options = list_date_options(span, context.captured_at.date(), is_day_first)
+            is_settled = printed_locale or not span.is_numeric or len(options) == 1
+            for values in options:
+                support = (values is options[0]) * (1 if is_settled else PHONE_ORDER_SUPPORT)
+                for value in values:
+                    yield DateReading(value, lines, label, span.has_year, has_time, support)
+
+
+def list_date_options(span: DateSpan, today: date, is_day_first: bool) -> list[list[date]]:
+    """Return the dates of each valid reading of `span`, that in the local order first."""
+    readings = list(span.readings)
+    if span.is_numeric and not is_day_first:
+        readings[:2] = readings[1], readings[0]
+    options = (list_possible_dates(reading, today) for reading in readings)
+    return [sorted(days, key=lambda day: abs(day - today))[:2] for days in options if days]
 
 
 def extract_purchase_date(
-    layout: Layout, context: CaptureContext, currency: FieldValue[str] | None
-) -> FieldValue[date] | None:
-    capture_date = context.captured_at.date()
-    printed_locale = detect_printed_locale(layout) or get_currency_locale(currency)
-    is_day_first = is_day_first_locale(printed_locale or context.locale)
-    printed_dates = [
-        printed for row in layout.rows for printed in read_dates(row, capture_date, is_day_first)
-    ]
-    if not printed_dates:
-        return None
-    best_date = max(printed_dates, key=lambda printed: score_date(printed, capture_date))
-    is_order_guessed = not best_date.has_local_order or (
-        best_date.is_ambiguous and not printed_locale
-    )
-    is_recent = (capture_date - best_date.value).days in RECENT_AGES_IN_DAYS
-    lines = best_date.row.get_lines_in_span(best_date.span.start, best_date.span.end)
-    return create_field_value(
-        best_date.value, lines, is_uncertain=is_order_guessed or not is_recent
-    )
-
-
-def score_date(printed: PrintedDate, capture_date: date) -> float:
-    age_in_days = (capture_date - printed.value).days
-    return (
-        printed.form_score
-        + LOCAL_ORDER_WEIGHT * printed.has_local_order
-        + RECENCY_WEIGHT * (age_in_days in RECENT_AGES_IN_DAYS)
-        + JUST_BOUGHT_WEIGHT * (age_in_days in JUST_BOUGHT_AGES_IN_DAYS)
-    )
-
-
-def get_currency_locale(currency: FieldValue[str] | None) -> str | None:
-    """An ISO 4217 code starts with the code of its territory."""
-    return f"und-{currency.value[:2]}" if currency and not currency.is_uncertain else None
-
-
-def read_dates(row: Row, capture_date: date, is_day_first: bool) -> Iterator[PrintedDate]:
-    if not (spans := find_dates(row.text)):
-        return
-    row_score = (
-        TIME_WEIGHT * bool(find_times(row.text))
-        + DATE_LABEL_WEIGHT * bool(KEYWORDS["date_labels"].search(row.folded_text))
-        - OTHER_DATE_LABEL_PENALTY * bool(KEYWORDS["other_date_labels"].search(row.folded_text))
-    )
-    for span in spans:
-        score = row_score + YEAR_WEIGHT * span.has_year + MONTH_NAME_WEIGHT * (not span.is_numeric)
-        resolved = resolve_date(span, capture_date, is_day_first=is_day_first, direction="past")
-        if not resolved or score < MIN_FORM_SCORE:
-            continue
-        for reading in span.readings:
-            for value in list_possible_dates(reading, capture_date):
-                yield PrintedDate(
-                    row, span, value, score, resolved.is_ambiguous, value == resolved.value
-                )
+    readings: list[DateReading], today: date, vocabulary: Vocabulary
+) -> FieldValue[date | None]:
+    values = [reading.value for reading in readings]
+    candidates = []
+    for reading in readings:
+        age_in_days = (today - reading.value).days
+        is_recent = age_in_days in RECENT_AGES_IN_DAYS
+        is_just_issued = age_in_days in JUST_ISSUED_AGES_IN_DAYS
+        evidence = {
+            "has_year": reading.has_year,
+            "has_time": reading.has_time,
+            "has_date_label": vocabulary.has_keyword(reading.label, "receipt.date_labels"),
+            "has_other_label": vocabulary.has_keyword(reading.label, "receipt.other_date_labels"),
+            "order_support": reading.order_support,
+            "is_recent": is_recent,
+            "is_just_issued": is_just_issued,
+            "is_future": age_in_days < RECENT_AGES_IN_DAYS.start,
+        }
+        is_verified = age_in_days == 0 or values.count(reading.value) > 1
+        candidates.append(
+            Candidate(
+                reading.value,
+                reading.lines,
+                evidence,
+                is_guess=not is_recent,
+                is_verified=is_verified,
+            )
+        )
+    return rank_candidates(candidates, DATE_WEIGHTS)

@@ -2,17 +2,18 @@
 
 import re
 from enum import StrEnum, auto
+from functools import lru_cache
 
 from rapidfuzz import process
 from rapidfuzz.distance import Hamming
 
-from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.vocabulary import Vocabulary
 
-KEYWORDS = load_keywords("receipt")
-TOTAL_WORDS = sorted(KEYWORDS["total"].phrases | KEYWORDS["subtotal"].phrases)
 MAX_LABEL_LENGTH = 80
 
-CORRECTABLE_WORD_PATTERN = re.compile(r"\b[a-z0-9]{5,}\b")
+CORRECTABLE_TOKEN_PATTERN = re.compile(r"\b\w{5,}\b")
+# "t o t a l"
+SPACED_LETTERS_PATTERN = re.compile(r"\b(?:[^\W\d] ){2,}[^\W\d]\b")
 
 
 class Role(StrEnum):
@@ -29,34 +30,51 @@ class Role(StrEnum):
     PAYMENT = auto()
     SURCHARGE = auto()
     TOTAL = auto()
-    # These two have no keyword list. An item is above the first sum, and the unknown below it.
+    # An amount without a keyword is an item above the first sum, and unknown below it.
     ITEM = auto()
     UNKNOWN = auto()
 
 
+LABELLED_ROLES: list[Role] = [role for role in Role if role not in (Role.ITEM, Role.UNKNOWN)]
 TOTAL_ROLES = (Role.TOTAL, Role.FINAL_TOTAL)
 SUM_ROLES = (Role.SUBTOTAL, *TOTAL_ROLES)
 ADJUSTMENT_ROLES = (Role.TAX, Role.DISCOUNT, Role.ROUNDING, Role.SURCHARGE)
 
 
-def classify_label(folded_label: str) -> Role:
-    label = CORRECTABLE_WORD_PATTERN.sub(correct_total_word, folded_label[:MAX_LABEL_LENGTH])
-    matches = {role: KEYWORDS[role].search(label) for role in Role if role in KEYWORDS}
-    role, match = next((item for item in matches.items() if item[1]), (Role.UNKNOWN, None))
+def classify_label(folded_label: str, vocabulary: Vocabulary) -> Role:
+    label = repair_label(folded_label[:MAX_LABEL_LENGTH], vocabulary)
+    offsets = {
+        role: match.start()
+        for role in LABELLED_ROLES
+        if (match := vocabulary.get_pattern(f"receipt.{role}").search(label))
+    }
+    role = next(iter(offsets), Role.UNKNOWN)
     # A count may share its row with the subtotal, as in "Total qty 5  Subtotal 9.00".
-    if role is Role.NON_MONETARY and matches[Role.SUBTOTAL]:
+    if role is Role.NON_MONETARY and Role.SUBTOTAL in offsets:
         return Role.SUBTOTAL
-    total_match = matches[Role.FINAL_TOTAL] or matches[Role.TOTAL]
+    total_offset = offsets.get(Role.FINAL_TOTAL, offsets.get(Role.TOTAL, len(label)))
     # "Total incl. tax" is a sum, whereas "Total tax" and "Tax included in total" are the tax.
-    if role in ADJUSTMENT_ROLES and match and total_match and total_match.start() < match.start():
-        if KEYWORDS["inclusive"].search(label):
+    if role in ADJUSTMENT_ROLES and total_offset < offsets[role]:
+        if vocabulary.has_keyword(label, "receipt.inclusive"):
             return Role.TOTAL
-        if KEYWORDS["exclusive"].search(label):
+        if vocabulary.has_keyword(label, "receipt.exclusive"):
             return Role.SUBTOTAL
     return role
 
 
-def correct_total_word(match: re.Match[str]) -> str:
-    """Return the word for "total" that differs from the matched one in one misread character."""
-    nearest = process.extractOne(match[0], TOTAL_WORDS, scorer=Hamming.distance, score_cutoff=1)
-    return nearest[0] if nearest and len(nearest[0]) == len(match[0]) else match[0]
+@lru_cache
+def list_sum_tokens(vocabulary: Vocabulary) -> list[str]:
+    phrases = vocabulary.get_phrases(*(f"receipt.{role}" for role in SUM_ROLES))
+    return sorted({token for phrase in phrases for token in phrase.split()})
+
+
+def repair_label(label: str, vocabulary: Vocabulary) -> str:
+    """Join spaced letters, and restore a word for "total" in which one character is misread."""
+    keywords = list_sum_tokens(vocabulary)
+
+    def correct_token(match: re.Match[str]) -> str:
+        nearest = process.extractOne(match[0], keywords, scorer=Hamming.distance, score_cutoff=1)
+        return nearest[0] if nearest and len(nearest[0]) == len(match[0]) else match[0]
+
+    joined_label = SPACED_LETTERS_PATTERN.sub(lambda match: match[0].replace(" ", ""), label)
+    return CORRECTABLE_TOKEN_PATTERN.sub(correct_token, joined_label)

@@ -1,10 +1,10 @@
-"""The total of a receipt: the amount that its label and the arithmetic support best."""
+"""The total of a receipt: the amount that its label and the arithmetic support most."""
 
-from collections import Counter
-from dataclasses import replace
+from collections import defaultdict
+from collections.abc import Iterator
 from decimal import Decimal
 
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
+from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.kinds.receipt.arithmetic import (
     compute_item_totals,
     compute_paid_totals,
@@ -12,88 +12,92 @@ from inkhop_api.extraction.kinds.receipt.arithmetic import (
     get_change,
 )
 from inkhop_api.extraction.kinds.receipt.entries import Entry
-from inkhop_api.extraction.kinds.receipt.roles import KEYWORDS, TOTAL_ROLES, Role
+from inkhop_api.extraction.kinds.receipt.roles import ADJUSTMENT_ROLES, TOTAL_ROLES, Role
 from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.ranking import Candidate, rank_candidates, scale_count
 
-LABEL_WEIGHTS = {
-    Role.FINAL_TOTAL: 4.0,
-    Role.TOTAL: 3.0,
-    Role.PAYMENT: 1.5,
-    Role.SUBTOTAL: 1.0,
-    Role.UNKNOWN: 0.2,
-    Role.ITEM: 0.0,
+TOTAL_WEIGHTS = {
+    "has_total_label": 3.5,
+    "has_final_label": 2.0,
+    "is_paid": 2.5,
+    "is_adjusted_sum": 2.5,
+    "is_intermediate_sum": -3.0,
+    "is_item_sum": 1.5,
+    "is_item": -1.0,
+    "repetitions": 0.5,
+    "is_largest": 1.5,
+    "text_size": 1.0,
+    "is_unprinted": -0.5,
 }
-TABLE_ROW_LABEL_FACTOR = 0.3
-PAYMENT_MATCH_WEIGHT = 2.5
-ADJUSTED_SUM_WEIGHT = 2.5
-ITEM_SUM_WEIGHT = 1.0
-REPETITION_WEIGHT = 0.4
-MAX_COUNTED_REPETITIONS = 3
-LARGEST_AMOUNT_WEIGHT = 0.8
-INTERMEDIATE_SUM_PENALTY = 2.5
-MIN_CERTAIN_MARGIN = 1.0
 
 
-def extract_total(layout: Layout, entries: list[Entry]) -> FieldValue[Decimal] | None:
+def extract_total(layout: Layout, entries: list[Entry]) -> FieldValue[Decimal | None]:
     """The total is uncertain if the receipt has other amounts and none of them confirms it."""
-    label_weights = weigh_labels(entries)
-    if not label_weights or is_refund(layout, entries):
-        return None
-    confirmations = weigh_confirmations(entries)
-    largest_value = max(entry.value for entry in label_weights)
-    intermediate_values = {base.value for base, _ in find_adjusted_sums(entries)}
-    scores = {
-        entry: label_weight
-        + confirmations[entry]
-        + LARGEST_AMOUNT_WEIGHT * (entry.value == largest_value)
-        - INTERMEDIATE_SUM_PENALTY * (entry.value in intermediate_values)
-        for entry, label_weight in label_weights.items()
-    }
-    best_entry = max(scores, key=lambda entry: scores[entry])
-    rival_scores = [score for entry, score in scores.items() if entry.value != best_entry.value]
-    candidate = create_field_value(best_entry.value, best_entry.amount_lines)
-    if best_entry.value != round(best_entry.value, 2):
-        # The reply has two decimals, and some dinars have three.
-        return replace(candidate, is_uncertain=True)
-    if confirmations[best_entry]:
-        margin = scores[best_entry] - max(rival_scores, default=0)
-        return replace(candidate, is_uncertain=margin < MIN_CERTAIN_MARGIN)
-    if rival_scores or best_entry.role not in TOTAL_ROLES:
-        return replace(candidate, is_uncertain=True)
-    return candidate
+    if is_refund(layout, entries):
+        return FieldValue(None)
+    return rank_candidates(list_total_candidates(layout, entries), TOTAL_WEIGHTS)
 
 
-def weigh_labels(entries: list[Entry]) -> dict[Entry, float]:
-    """Return the entries that can be the total. A payment that needed change cannot."""
-    has_change = get_change(entries) > 0
-    return {
-        entry: LABEL_WEIGHTS[entry.role] * (TABLE_ROW_LABEL_FACTOR if entry.is_table_row else 1)
-        for entry in entries
-        if entry.role in LABEL_WEIGHTS
-        and entry.value
-        and not (has_change if entry.role is Role.PAYMENT else entry.is_negative)
-    }
-
-
-def weigh_confirmations(entries: list[Entry]) -> dict[Entry, float]:
-    """Return how strongly the other entries confirm each entry as the total."""
+def list_total_candidates(layout: Layout, entries: list[Entry]) -> Iterator[Candidate[Decimal]]:
+    entries_by_value = group_possible_totals(entries)
+    charged_values = {entry.value for entry in entries if entry.role is not Role.PAYMENT}
+    largest_value = max(charged_values & entries_by_value.keys(), default=0)
     paid_totals, item_totals = compute_paid_totals(entries), compute_item_totals(entries)
-    adjusted_sums = {result.value for _, result in find_adjusted_sums(entries)}
-    value_counts = Counter(entry.value for entry in entries)
-    return {
-        entry: PAYMENT_MATCH_WEIGHT
-        * (entry.role is not Role.PAYMENT and entry.value in paid_totals)
-        + ITEM_SUM_WEIGHT * (entry.role is not Role.ITEM and entry.value in item_totals)
-        + ADJUSTED_SUM_WEIGHT * (entry.value in adjusted_sums)
-        + REPETITION_WEIGHT * min(value_counts[entry.value] - 1, MAX_COUNTED_REPETITIONS)
-        for entry in entries
-    }
+    sum_pairs = find_adjusted_sums(entries)
+    intermediate_sums = {base.value for base, _ in sum_pairs}
+    adjusted_sums = {result.value for _, result in sum_pairs}
+    for value, group in entries_by_value.items():
+        roles = {entry.role for entry in group if not entry.is_table_row}
+        main_entry = next((entry for entry in group if entry.role in TOTAL_ROLES), group[-1])
+        has_total_label = not roles.isdisjoint(TOTAL_ROLES)
+        is_item_sum = value in item_totals and roles != {Role.ITEM}
+        evidence = {
+            "has_total_label": has_total_label,
+            "has_final_label": Role.FINAL_TOTAL in roles,
+            "is_paid": value in paid_totals,
+            "is_adjusted_sum": value in adjusted_sums,
+            "is_intermediate_sum": value in intermediate_sums,
+            "is_item_sum": is_item_sum,
+            "is_item": main_entry.role is Role.ITEM,
+            "repetitions": scale_count(len({entry.role for entry in group}) - 1),
+            "is_largest": value == largest_value,
+            "text_size": min(layout.get_relative_text_size(main_entry.amount_lines[0]), 2) - 1,
+        }
+        is_confirmed = (
+            len(group) > 1
+            or is_item_sum
+            or value in adjusted_sums
+            or (value in paid_totals and Role.PAYMENT not in roles)
+        )
+        # Below a confirmed subtotal, a handwritten or illegible total may follow.
+        is_last_sum = (is_item_sum or value in adjusted_sums) and Role.SUBTOTAL not in roles
+        is_certain = (has_total_label and len(entries_by_value) == 1) or (
+            is_confirmed and (has_total_label or value in paid_totals or is_last_sum)
+        )
+        # The reply has two decimals, and some dinars have three.
+        is_guess = not is_certain or value != round(value, 2)
+        lines = main_entry.amount_lines
+        yield Candidate(value, lines, evidence, is_guess=is_guess, is_verified=is_confirmed)
+    # These score below 0, so they are only offered, for a total that is misread or cut off.
+    for value in sorted((paid_totals | item_totals) - entries_by_value.keys(), reverse=True):
+        yield Candidate(value, (), {"is_unprinted": True})
+
+
+def group_possible_totals(entries: list[Entry]) -> dict[Decimal, list[Entry]]:
+    """Return the entries that can be the total, by value. A payment that needed change cannot."""
+    has_change = get_change(entries) > 0
+    entries_by_value = defaultdict(list)
+    for entry in entries:
+        is_excluded = has_change if entry.role is Role.PAYMENT else entry.is_negative
+        if entry.value and entry.role not in (*ADJUSTMENT_ROLES, Role.CHANGE) and not is_excluded:
+            entries_by_value[entry.value].append(entry)
+    return entries_by_value
 
 
 def is_refund(layout: Layout, entries: list[Entry]) -> bool:
-    header_rows = layout.rows[: layout.rows.index(entries[0].row)]
-    headings = (row.folded_text.strip("*-=#<> ") for row in header_rows)
-    if any(map(KEYWORDS["refund"].pattern.fullmatch, headings)):
+    header_rows = layout.rows[: layout.rows.index(entries[0].row)] if entries else []
+    headings = (row.folded_text.strip("*-=#<>[] ") for row in header_rows)
+    if any(map(layout.vocabulary.get_pattern("receipt.refund").fullmatch, headings)):
         return True
     totals = [entry for entry in entries if entry.role in TOTAL_ROLES and entry.value]
     refunds = {entry.value for entry in entries if entry.role is Role.REFUND and entry.value}

@@ -1,0 +1,77 @@
+"""What the words of a menu's line say about it: a heading, a name or a description."""
+
+import re
+from functools import lru_cache
+
+from babel.dates import get_day_names
+
+from inkhop_api.extraction.kinds.menu.prices import has_text
+from inkhop_api.extraction.vocabulary import Vocabulary, build_phrase_pattern
+from inkhop_api.text_folding import fold_text
+
+MAX_NAME_TOKEN_COUNT = 6
+
+NUMBERING_PATTERN = re.compile(r"^(?:[\W_]+|[A-Z]?[0-9]{1,3}[a-z]?(?:[.)]| -) ?(?![0-9]))")
+# Allergen and footnote references such as "(2, 4)", "(GF)" and "A,C,G", and dotted leaders.
+REFERENCE_PATTERN = re.compile(
+    r" ?\((?:[0-9]{1,2}|[A-Za-z]{1,2}(?=[,./)]))[0-9A-Z,./ ]{0,30}\)|\*+|[.·…]{3,}.*"
+    r"| (?=\S*,)[A-Z0-9](?:[,.] ?[A-Za-z0-9]\b)+$"
+)
+# A description in the name's line follows a separator, or a name in capitals.
+DESCRIPTION_START_PATTERN = re.compile(
+    r"(?<=\w{2}) ?[(（]| [-–—|] |: |(?<=[A-ZÀ-Þ]{3}),? (?=[A-Z]?[a-zà-ÿ]+,?(?: [^A-Z ]+){2})"
+)
+
+
+@lru_cache
+def compile_weekday_pattern(languages: frozenset[str]) -> re.Pattern[str]:
+    """Match a weekday that is a whole line or its label, but not that of "Sunday roast"."""
+    weekday = build_phrase_pattern(
+        fold_text(name)
+        for language in languages - {"common"}
+        for name in get_day_names(locale=language).values()
+    )
+    return re.compile(rf"\W*{weekday}(?:.{{1,6}}{weekday})?(?:[\W\d]*$|[ ,./\d]*[:|-] ?)")
+
+
+def remove_weekday(text: str, vocabulary: Vocabulary) -> str:
+    match = compile_weekday_pattern(vocabulary.languages).match(fold_text(text))
+    return text[match.end() :] if match else text
+
+
+def is_heading(text: str, vocabulary: Vocabulary) -> bool:
+    """Return whether `text` is only a weekday or the name of a section."""
+    pattern = vocabulary.get_pattern("menu.sections", "menu.titles")
+    remainder, section_count = pattern.subn("", fold_text(text))
+    remainder = vocabulary.get_pattern("menu.heading_modifiers").sub("", remainder)
+    is_section = section_count > 0 and not has_text(remainder, vocabulary)
+    return is_section or bool(text and not remove_weekday(text, vocabulary))
+
+
+def count_description_signs(text: str, vocabulary: Vocabulary) -> int:
+    name, _ = split_name(text, vocabulary)
+    return sum(
+        (
+            text[0].islower() or text[0] in "(（",
+            bool(vocabulary.get_pattern("menu.connectors").match(fold_text(text))),
+            any(separator in name for separator in (",", "、", "•")) or " | " in text,
+            len(name.split()) > MAX_NAME_TOKEN_COUNT,
+        )
+    )
+
+
+def continues_name(name: str, text: str, vocabulary: Vocabulary) -> bool:
+    """Return whether `text`, in the line below `name`, is the rest of that name."""
+    is_cut_off = vocabulary.compile_template(r" (?:<menu.connectors>|&)$").search(fold_text(name))
+    return bool(is_cut_off) or (name.isupper() and text.isupper() and text.count(" ") <= 1)
+
+
+def split_name(text: str, vocabulary: Vocabulary) -> tuple[str, str]:
+    """Return the name in `text` without its number and footnotes, and the description after it."""
+    plain_text = NUMBERING_PATTERN.sub("", remove_references(remove_weekday(text, vocabulary)))
+    name, *description = DESCRIPTION_START_PATTERN.split(plain_text, maxsplit=1)
+    return name.strip(), "".join(description)
+
+
+def remove_references(text: str) -> str:
+    return REFERENCE_PATTERN.sub("", text)

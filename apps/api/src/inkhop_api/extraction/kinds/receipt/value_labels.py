@@ -1,0 +1,27 @@
+"""The label of a date or an amount, which is printed before it or at the head of its column."""
+
+import re
+
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
+
+MAX_LABEL_DISTANCE = 45
+
+# Whatever precedes the end of another amount, date or identifier. A percentage is part of a label.
+PREVIOUS_VALUE_PATTERN = re.compile(r"^.*(?:[0-9][.,/-][0-9]{2}|[0-9]{4})(?![0-9]* ?%)")
+# Japanese, Chinese and Korean put "until" after a date.
+POSTPOSITION_PATTERN = re.compile(r"[ ()぀-힣]{2,8}")
+
+
+def read_label(layout: Layout, row: Row, start: int, end: int) -> str:
+    """Return the folded text that labels the value in `row.text[start:end]`."""
+    preceding_text = row.folded_text[max(start - MAX_LABEL_DISTANCE, 0) : start]
+    parts = [PREVIOUS_VALUE_PATTERN.sub("", preceding_text)]
+    if postposition := POSTPOSITION_PATTERN.match(row.folded_text, end):
+        parts.append(postposition[0])
+    line = row.get_lines_in_span(start, end)[-1]
+    fills_line = len(line.text) <= end - start + 2
+    heading = layout.find_line_above(line) if fills_line else None
+    if heading and not any(map(str.isdigit, heading.text)):
+        parts.append(heading.folded_text)
+    return "\n".join(parts)
