@@ -4,12 +4,18 @@ import pytest
 
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.resolution import is_day_first_locale, resolve_date
+from inkhop_api.extraction.vocabulary import load_vocabulary
+
+VOCABULARY = load_vocabulary(frozenset({"de", "es", "fr", "it", "ja", "nl", "pt", "zh"}))
 
 
-def resolve_dates(text, reference="2027-01-09", *, is_day_first=True, direction="future"):
+def resolve_dates(
+    text, reference="2027-01-09", *, is_day_first=True, direction="future", vocabulary=VOCABULARY
+):
     options = {"is_day_first": is_day_first, "direction": direction}
     return [
-        resolve_date(span, date.fromisoformat(reference), **options) for span in find_dates(text)
+        resolve_date(span, date.fromisoformat(reference), **options)
+        for span in find_dates(text, vocabulary)
     ]
 
 
@@ -67,10 +73,54 @@ def test_other_numbers_are_not_dates(text):
 
 
 @pytest.mark.parametrize(
-    "text", ["14-16 May", "May 14-16, 2027", "du 14 au 16 mai", "5/14-5/16", "May 14 - May 16"]
+    "text",
+    [
+        "14-16 May",
+        "May 14-16, 2027",
+        "du 14 au 16 mai",
+        "5/14-5/16",
+        "May 14 - May 16",
+        "du vendredi 14 au dimanche 16 mai",
+        "5月14日(金)~16日(日)",
+        "5/14(金)~16(日)",
+    ],
 )
 def test_a_range_gives_its_first_and_last_day(text):
     assert read_dates(text) == ["2027-05-14", "2027-05-16"]
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("ko", "2027년 5월 14일"),
+        ("ru", "14 мая 2027 г."),
+        ("ru", "14 МАЙ"),
+        ("uk", "14 травня"),
+        ("el", "14 ΜΑΪΟΥ 2027"),
+        ("th", "14 พฤษภาคม พ.ศ. 2570"),
+        ("th", "14 พ.ค. 70"),
+        ("th", "14/05/70"),
+        ("en", "14/05/2570"),
+        ("zh", "民國116年5月14日"),
+        ("zh", "116/05/14"),
+        ("pl", "14 maja"),
+        ("cs", "14. května 2027"),
+        ("cs", "14. 5."),
+        ("tr", "14 MAYIS 2027"),
+        ("vi", "ngày 14 tháng 5 năm 2027"),
+    ],
+)
+def test_a_date_is_read_in_the_language_and_the_calendar_of_the_photo(language, text):
+    assert read_dates(text, vocabulary=load_vocabulary(frozenset({language}))) == ["2027-05-14"]
+
+
+def test_a_month_of_another_language_is_not_read():
+    assert read_dates("2 set", vocabulary=load_vocabulary(frozenset())) == []
+
+
+@pytest.mark.parametrize("text", ["14 0ct 2027", "14 October 2O27", "14 de OUTUBR0"])
+def test_a_zero_that_is_confused_with_a_letter_is_repaired(text):
+    assert read_dates(text) == ["2027-10-14"]
 
 
 def test_the_first_year_of_an_era_has_its_own_character():

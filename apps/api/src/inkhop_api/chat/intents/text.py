@@ -10,6 +10,8 @@ from inkhop_api.chat.intents.fields import format_field
 from inkhop_api.chat.question import Question, count_matching_words
 from inkhop_api.chat.text_analysis import AnalyzedText, analyze_texts
 from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.vocabulary import load_vocabulary
+from inkhop_api.language_detection import detect_languages
 
 SUMMARY_KEYWORDS = (
     "say|summary|summarize|sum up|read|read out|overview|about|mean|translate|english|into|written"
@@ -42,10 +44,12 @@ def answer_dates_question(question: Question, capture: Capture) -> str | None:
         return None
     if not (asks_for_list or question.has_only_keywords(DATE_KEYWORDS)):
         return None
+    vocabulary = load_vocabulary(detect_languages("\n".join(capture.lines)).possible)
     lines = [
         line
         for line in analyze_lines(capture)
-        if find_dates(line.text) or count_matching_words(WEEKDAY_NAMES, line.searchable_text)
+        if find_dates(line.text, vocabulary)
+        or count_matching_words(WEEKDAY_NAMES, line.searchable_text)
     ]
     if not lines:
         return "I can't find any dates in this capture."

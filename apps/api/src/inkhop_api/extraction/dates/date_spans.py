@@ -5,20 +5,22 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from inkhop_api.extraction.dates.date_patterns import (
-    DATE_PATTERNS,
-    ERA_OFFSETS,
-    LEADING_WEEKDAY_PATTERN,
-    TRAILING_WEEKDAY_PATTERN,
-)
-from inkhop_api.extraction.dates.vocabulary import (
-    MONTH_NUMBERS,
-    WEEKDAY_NUMBERS,
-)
+from inkhop_api.extraction.dates.date_patterns import DATE_TEMPLATES, ERA_OFFSETS
+from inkhop_api.extraction.dates.names import CalendarNames, load_calendar_names
+from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 MAX_WEEKDAY_DISTANCE = 20
 MASK = "\0"
+# By printed year: two Gregorian digits, Taiwan's calendar and the Buddhist calendar.
+YEAR_OFFSETS = {range(100): 2000, range(100, 200): 1911, range(2500, 2600): -543}
+THAI_YEAR_OFFSETS = {range(50, 100): 1957, **YEAR_OFFSETS}
+
+# OCR confuses the letter O with the digit 0: "0ct", "AG0STO", "2O27", "7:3Opm".
+ZERO_IN_NAME_PATTERN = re.compile("(?<![0-9:.])0(?=[a-z]{2})|(?<=[a-z]{2})0(?![0-9:.])")
+LETTER_IN_NUMBER_PATTERN = re.compile(
+    "(?<=[0-9])o(?=:?[0-9])|(?<=[0-9]:[0-5o])o|(?<=[0-9]:)o(?=[0o])"
+)
 
 
 class PartialDate(NamedTuple):
@@ -47,17 +49,22 @@ class DateSpan:
         return self.is_numeric and not self.has_year and self.weekday is None
 
 
-def find_dates(text: str) -> list[DateSpan]:
+def find_dates(text: str, vocabulary: Vocabulary) -> list[DateSpan]:
     """Return the dates in `text` from left to right. "14-16 May" gives two."""
-    folded_text = remaining_text = fold_text(text)
-    if not re.search("[0-9]", folded_text):
+    if not re.search(r"\d", text):
         return []
+    names = load_calendar_names(vocabulary)
+    remaining_text = repair_zeros(fold_text(text))
     spans: list[DateSpan] = []
-    for pattern in DATE_PATTERNS:
-        for match in pattern.finditer(remaining_text):
-            spans += create_spans(match, folded_text)
+    for template in DATE_TEMPLATES:
+        for match in names.compile_template(template).finditer(remaining_text):
+            spans += create_spans(match, names)
             remaining_text = mask_span(remaining_text, *match.span())
     return sorted(spans, key=lambda span: span.start)
+
+
+def repair_zeros(folded_text: str) -> str:
+    return ZERO_IN_NAME_PATTERN.sub("o", LETTER_IN_NUMBER_PATTERN.sub("0", folded_text))
 
 
 def mask_span(text: str, start: int, end: int) -> str:
@@ -65,49 +72,55 @@ def mask_span(text: str, start: int, end: int) -> str:
     return text[:start] + MASK * (end - start) + text[end:]
 
 
-def create_spans(match: re.Match[str], folded_text: str) -> Iterator[DateSpan]:
+def create_spans(match: re.Match[str], names: CalendarNames) -> Iterator[DateSpan]:
     groups = match.groupdict()
     start, end = match.span()
-    weekday = WEEKDAY_NUMBERS.get(groups.get("weekday") or find_weekday(folded_text, start, end))
-    if "first" in groups:
-        yield DateSpan(start, end, read_numeric_date(groups), True, weekday)
+    weekday = names.weekday_numbers.get(groups.get("weekday") or find_weekday(match, names))
+    year = read_year(groups, names.vocabulary)
+    if "first" in groups and not groups.get("last_day"):
+        yield DateSpan(start, end, read_numeric_date(groups, year), True, weekday)
         return
-    day_groups = [name for name in ("first_day", "day", "last_day") if groups.get(name)]
-    first_end = match.end(day_groups[0]) if day_groups[1:] else end
-    yield DateSpan(start, first_end, read_ordered_date(groups, day_groups[0]), False, weekday)
-    for name in day_groups[1:]:
-        yield DateSpan(match.start(name), end, read_ordered_date(groups, name), False, None)
+    month_text = groups.get("month") or groups["first"]
+    month = names.month_numbers.get(month_text) or int(month_text)
+    # Two digits after a month's name may be a house number or a price instead of the year.
+    is_year_optional = not month_text.isdigit() and len(groups["year"] or "") == 2
+    years = (year, None) if is_year_optional else (year,)
+    day_groups = [name for name in ("first_day", "day", "second", "last_day") if groups.get(name)]
+    readings = [
+        tuple(PartialDate(year, month, int(groups[name])) for year in years) for name in day_groups
+    ]
+    if len(day_groups) == 1:
+        yield DateSpan(start, end, readings[0], False, weekday)
+    else:
+        yield DateSpan(start, match.end(day_groups[0]), readings[0], False, weekday)
+        yield DateSpan(match.start(day_groups[1]), end, readings[1], False, None)
 
 
-def find_weekday(folded_text: str, start: int, end: int) -> str:
-    """Return the weekday name that adjoins `folded_text[start:end]`, or an empty string."""
-    match = LEADING_WEEKDAY_PATTERN.search(
-        folded_text, max(start - MAX_WEEKDAY_DISTANCE, 0), start
-    ) or TRAILING_WEEKDAY_PATTERN.match(folded_text, end)
-    return match["weekday"] if match else ""
+def find_weekday(date_match: re.Match[str], names: CalendarNames) -> str:
+    """Return the weekday name that adjoins `date_match`, or an empty string."""
+    text, (start, end) = date_match.string, date_match.span()
+    match = names.compile_template("(<weekday>)[ .,|·•-]{0,3}(?:<dates.date_prefixes> ?)?$").search(
+        text, max(start - MAX_WEEKDAY_DISTANCE, 0), start
+    )
+    # The weekday after "5/14~16" is that of the last day.
+    if not match and not date_match.groupdict().get("last_day"):
+        match = names.compile_template(r"[ .,(\[]{0,3}(<weekday>)").match(text, end)
+    return match[1] if match else ""
 
 
-def read_year(groups: dict[str, str]) -> int | None:
+def read_year(groups: dict[str, str], vocabulary: Vocabulary) -> int | None:
     if not (digits := groups.get("year")):
         return None
     year = 1 if digits == "元" else int(digits)
     if era := groups.get("era"):
         return ERA_OFFSETS[era] + year
-    return year + 2000 if year < 100 else year
+    offsets = THAI_YEAR_OFFSETS if "th" in vocabulary.languages else YEAR_OFFSETS
+    return year + next((offset for years, offset in offsets.items() if year in years), 0)
 
 
-def read_numeric_date(groups: dict[str, str]) -> tuple[PartialDate, ...]:
-    year, first, second = read_year(groups), int(groups["first"]), int(groups["second"])
+def read_numeric_date(groups: dict[str, str], year: int | None) -> tuple[PartialDate, ...]:
+    first, second = int(groups["first"]), int(groups["second"])
     readings = (PartialDate(year, second, first), PartialDate(year, first, second))
     if len(groups.get("year", "")) == len(groups["first"]) == 2:
         return (*readings, PartialDate(2000 + first, second, int(groups["year"])))
     return readings
-
-
-def read_ordered_date(groups: dict[str, str], day_group: str) -> tuple[PartialDate, ...]:
-    month = MONTH_NUMBERS.get(groups["month"]) or int(groups["month"])
-    reading = PartialDate(read_year(groups), month, int(groups[day_group]))
-    # Two digits after a month's name may be a house number or a price instead of the year.
-    if groups["month"] in MONTH_NUMBERS and len(groups["year"] or "") == 2:
-        return (reading, reading._replace(year=None))
-    return (reading,)

@@ -1,24 +1,33 @@
 """The upcoming dates and date ranges that a photo prints."""
 
-import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
 
-from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
-from inkhop_api.extraction.dates.resolution import is_day_first_locale, resolve_date
-from inkhop_api.extraction.dates.vocabulary import (
+from inkhop_api.extraction.dates.date_patterns import (
+    BRACKETED_WEEKDAY,
+    LIST_CONNECTOR,
+    ORDINAL,
     RANGE_CONNECTOR,
-    WEEKDAY_NUMBERS,
-    build_name_pattern,
+)
+from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
+from inkhop_api.extraction.dates.names import load_calendar_names
+from inkhop_api.extraction.dates.resolution import (
+    Direction,
+    ResolvedDate,
+    is_day_first_locale,
+    resolve_date,
 )
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.values.country import detect_country
 
-WEEKDAY = build_name_pattern(WEEKDAY_NUMBERS)
-RANGE_GAP_PATTERN = re.compile(rf"\.?(?: ?\({WEEKDAY}\))?{RANGE_CONNECTOR}(?:{WEEKDAY}\W*)?")
+RANGE_GAP_TEMPLATE = (
+    rf"{ORDINAL}(?: ?<weekday>\.?)?{BRACKETED_WEEKDAY}"
+    rf"(?:{RANGE_CONNECTOR}|(?P<list_connector>{LIST_CONNECTOR}))(?:<weekday>\W*)?"
+    "(?:<dates.date_prefixes> ?)?"
+)
 
 
 @dataclass(frozen=True)
@@ -44,29 +53,44 @@ class EventDayReader:
 
     layout: Layout
     context: CaptureContext
+    direction: Direction = "future"
 
     @cached_property
     def _is_day_first(self) -> bool:
         return is_day_first_locale(detect_printed_locale(self.layout) or self.context.locale)
 
     def find_days(self, folded_text: str) -> Iterator[EventDays]:
-        spans = find_dates(folded_text)
+        spans = find_dates(folded_text, self.layout.vocabulary)
         while spans:
-            first_span = last_span = spans.pop(0)
-            if spans and RANGE_GAP_PATTERN.fullmatch(folded_text, first_span.end, spans[0].start):
-                last_span = spans.pop(0)
-            if days := self._resolve_range(first_span, last_span):
+            span = spans.pop(0)
+            if spans and (days := self._resolve_range(span, spans[0], folded_text)):
+                spans.pop(0)
                 yield days
+            elif day := self._resolve_day(span):
+                yield EventDays(day.value, None, day.is_ambiguous, span, span.end)
 
-    def _resolve_range(self, first_span: DateSpan, last_span: DateSpan) -> EventDays | None:
-        is_day_first = last_span.is_numeric and self._is_day_first
+    def _resolve_day(self, span: DateSpan) -> ResolvedDate | None:
+        is_day_first = span.is_numeric and self._is_day_first
         today = self.context.captured_at.date()
-        last = resolve_date(last_span, today, is_day_first=is_day_first, direction="future")
-        if not last:
+        return resolve_date(span, today, is_day_first=is_day_first, direction=self.direction)
+
+    def _resolve_range(
+        self, first_span: DateSpan, last_span: DateSpan, folded_text: str
+    ) -> EventDays | None:
+        gap = folded_text[first_span.end : last_span.start]
+        names = load_calendar_names(self.layout.vocabulary)
+        connector = names.compile_template(RANGE_GAP_TEMPLATE).fullmatch(gap)
+        # OCR drops the thin dash of "16 Jun – 18 Oct 2027".
+        has_lost_dash = gap == " " and last_span.has_year and not first_span.has_year
+        if not (connector or has_lost_dash) or not (last := self._resolve_day(last_span)):
             return None
         # The first day of "30/4 - 2/5/2028" takes its order and its year from the last.
         is_day_first = last.value.day == last_span.readings[0].day
         first = resolve_date(first_span, last.value, is_day_first=is_day_first, direction="past")
-        if first_span is not last_span and first and first.value < last.value:
-            return EventDays(first.value, last.value, last.is_ambiguous, first_span, last_span.end)
-        return EventDays(last.value, None, last.is_ambiguous, first_span, last_span.end)
+        if not first or first.value >= last.value:
+            return None
+        # "14 & 15 May" is a range, and "14 & 21 May" is not.
+        if connector and connector["list_connector"] and (last.value - first.value).days > 1:
+            return None
+        is_ambiguous = last.is_ambiguous or has_lost_dash
+        return EventDays(first.value, last.value, is_ambiguous, first_span, last_span.end)

@@ -5,34 +5,23 @@ from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date
 
-from inkhop_api.extraction.dates.vocabulary import (
-    FULL_WEEKDAY_NUMBERS,
-    KEYWORDS,
-    WEEKDAY_NUMBERS,
-    build_name_pattern,
-    get_pattern,
-)
+from inkhop_api.extraction.dates.names import CalendarNames, load_calendar_names
+from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 DAY_OFFSETS = {"day_after_tomorrow": 2, "today": 0, "tomorrow": 1}
 MAX_MODIFIER_DISTANCE = 24
 
-# Latin abbreviations are also words ("sat", "mon"), so they count only before a time or a "?".
-LATIN_ABBREVIATIONS = [name for name in WEEKDAY_NUMBERS if name.isascii() and len(name) > 2]
-UNAMBIGUOUS_NAMES = [
-    *FULL_WEEKDAY_NUMBERS,
-    *(name for name in WEEKDAY_NUMBERS if not name.isascii() and len(name) > 1),
-]
-RELATIVE_DAY_PATTERN = re.compile(
-    "|".join(rf"(?P<{name}>{get_pattern(name)})" for name in DAY_OFFSETS)
-    + rf"|(?P<weekday>{build_name_pattern(UNAMBIGUOUS_NAMES)}"
-    + rf"|{build_name_pattern(LATIN_ABBREVIATIONS)}"
-    + rf"(?=[.,]? (?:{get_pattern('time_prefixes')} )?[0-9]|\?))"
+RELATIVE_DAY_TEMPLATE = (
+    "|".join(f"(?P<{name}><dates.{name}>)" for name in DAY_OFFSETS)
+    # Abbreviations are also words ("sat", "mon"), so they count only before a time or a "?".
+    + "|(?P<weekday><full_weekday>"
+    + r"|(?=[a-z]{3})<weekday>(?=[.,]? (?:<dates.time_prefixes> )?[0-9]|\?))"
     # "the 23rd", but not "the 3rd floor".
-    + rf"|{get_pattern('day_prefixes')} (?P<day>3[01]|[12][0-9]|[1-9])(?![0-9]|[.:,][0-9])"
-    + rf"{get_pattern('ordinal_suffixes')}?(?=[.,!?]|$| {get_pattern('time_prefixes')})"
+    + "|<dates.day_prefixes> (?P<day>3[01]|[12][0-9]|[1-9])(?![0-9]|[.:,][0-9])"
+    + "<dates.ordinal_suffixes>?(?=[.,!?]|$| <dates.time_prefixes>)"
     # Consumes "guten Morgen" and "por la mañana", which end in a word for tomorrow.
-    + rf"|{get_pattern('morning')}"
+    + "|<dates.morning>"
 )
 
 
@@ -44,12 +33,13 @@ class RelativeDay:
     is_ambiguous: bool
 
 
-def find_relative_days(text: str, reference: date) -> list[RelativeDay]:
+def find_relative_days(text: str, vocabulary: Vocabulary, reference: date) -> list[RelativeDay]:
     """Return the relative days in `text` from left to right, with offsets from `reference`."""
+    names = load_calendar_names(vocabulary)
     days = []
-    for match in RELATIVE_DAY_PATTERN.finditer(fold_text(text)):
+    for match in names.compile_template(RELATIVE_DAY_TEMPLATE).finditer(fold_text(text)):
         if match.lastgroup == "weekday":
-            days.append(read_weekday(match, reference))
+            days.append(read_weekday(match, names, reference))
         elif match.lastgroup == "day":
             days.append(read_day_of_month(match, reference))
         elif match.lastgroup:
@@ -63,13 +53,13 @@ def read_day_of_month(match: re.Match[str], reference: date) -> RelativeDay:
     return RelativeDay(*match.span(), day_offset, is_ambiguous=True)
 
 
-def read_weekday(match: re.Match[str], reference: date) -> RelativeDay:
+def read_weekday(match: re.Match[str], names: CalendarNames, reference: date) -> RelativeDay:
     start, end = match.span()
     nearby_text = match.string[max(start - MAX_MODIFIER_DISTANCE, 0) : end + MAX_MODIFIER_DISTANCE]
-    offset_in_week = WEEKDAY_NUMBERS[match["weekday"]] - reference.weekday()
-    if KEYWORDS["next_week"].search(nearby_text):
+    offset_in_week = names.weekday_numbers[match["weekday"]] - reference.weekday()
+    if names.vocabulary.has_keyword(nearby_text, "dates.next_week"):
         return RelativeDay(start, end, offset_in_week + 7, is_ambiguous=False)
     # Said on a Monday, "next Friday" and "Monday" can both be in this week or in the next.
-    has_next = bool(KEYWORDS["next"].search(nearby_text))
+    has_next = names.vocabulary.has_keyword(nearby_text, "dates.next")
     is_ambiguous = offset_in_week > 0 if has_next else offset_in_week == 0
     return RelativeDay(start, end, offset_in_week % 7 or 7, is_ambiguous)

@@ -12,13 +12,17 @@ from babel import Locale, UnknownLocaleError
 from inkhop_api.extraction.dates.date_spans import DateSpan, PartialDate
 
 # The side of the reference date on which a date is expected.
-Direction = Literal["past", "future"]
+Direction = Literal["past", "future", "upcoming"]
 
-# Days from the reference date. A poster stays up after its event; a time zone adds at most a day.
+# Days from the reference date. A time zone adds at most a day to a past date. A ticket is kept for
+# months after its future date, whereas the poster for an upcoming one is soon removed.
 PLAUSIBLE_DAY_OFFSETS: dict[Direction, range] = {
     "past": range(-30 * 365, 2),
     "future": range(-60, 2 * 365),
+    "upcoming": range(-14, 2 * 365),
 }
+# A date without a year that is further ahead may instead have just passed.
+MAX_CERTAIN_DAY_OFFSET = 300
 
 
 @dataclass(frozen=True)
@@ -89,5 +93,9 @@ def resolve_date(
         (day.month, day.day) == (value.day, value.month) != (value.month, value.day)
         for day in plausible_dates or dates
     )
-    has_guessed_year = not plausible_dates if not span.has_year else value.year != readings[0].year
+    if span.has_year:
+        has_guessed_year = value.year != readings[0].year
+    else:
+        is_far_ahead = (value - reference).days > MAX_CERTAIN_DAY_OFFSET
+        has_guessed_year = not plausible_dates or (is_far_ahead and not has_matching_weekday)
     return ResolvedDate(value, has_wrong_weekday or has_swapped_reading or has_guessed_year)

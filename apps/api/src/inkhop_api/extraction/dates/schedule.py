@@ -4,8 +4,8 @@ from dataclasses import replace
 from datetime import date, datetime, time
 
 from inkhop_api.extraction.dates.time_spans import TimeSpan
-from inkhop_api.extraction.dates.vocabulary import KEYWORDS
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.vocabulary import Vocabulary
 
 # Without other evidence, "at 8" is in the evening and "at 9" is in the morning.
 EARLIEST_MORNING_HOUR = 9
@@ -18,14 +18,15 @@ def add_days(day: date, day_count: int) -> date:
     return date.fromordinal(min(max(day.toordinal() + day_count, 1), date.max.toordinal()))
 
 
-def infer_period(times: FieldValue[TimeSpan], folded_text: str) -> FieldValue[TimeSpan]:
+def infer_period(
+    times: FieldValue[TimeSpan], folded_text: str, vocabulary: Vocabulary
+) -> FieldValue[TimeSpan]:
     """Decide between 7:30 and 19:30 by words such as "breakfast" and "tonight" in `folded_text`."""
     span, hour = times.value, times.value.start_time.hour
     if not span.is_period_ambiguous or hour == 12:
         return times
-    is_morning, is_afternoon = (
-        bool(KEYWORDS[name].search(folded_text)) for name in ("morning", "afternoon")
-    )
+    is_morning = vocabulary.has_keyword(folded_text, "dates.morning")
+    is_afternoon = vocabulary.has_keyword(folded_text, "dates.afternoon")
     if hour <= LATEST_CERTAIN_AFTERNOON_HOUR and not is_morning:
         is_afternoon = True
     elif is_morning == is_afternoon:

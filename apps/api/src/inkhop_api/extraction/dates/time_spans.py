@@ -3,63 +3,21 @@
 import re
 from dataclasses import dataclass
 from datetime import time
-from typing import Literal
 
-from inkhop_api.extraction.dates.date_spans import MASK, find_dates, mask_span
-from inkhop_api.extraction.dates.vocabulary import (
-    HOUR_NUMBERS,
-    RANGE_CONNECTOR,
-    build_name_pattern,
-    get_pattern,
-)
+from inkhop_api.extraction.dates.clocks import LEADING_PERIOD, PREFIX, Clock, Period, find_clocks
+from inkhop_api.extraction.dates.date_patterns import LIST_CONNECTOR, RANGE_CONNECTOR
+from inkhop_api.extraction.dates.date_spans import find_dates, mask_span, repair_zeros
+from inkhop_api.extraction.dates.names import load_calendar_names
+from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
-Period = Literal["am", "pm"]
-
-NAMED_TIME = (
-    rf"(?:12 ?)?(?:(?P<noon>{get_pattern('noon')})|(?P<midnight>{get_pattern('midnight')}))"
+ZONE_ABBREVIATION = "(?: [a-z]{1,3}t| utc)??"
+RANGE_GAP_TEMPLATE = (
+    rf"\.?{ZONE_ABBREVIATION}(?:{RANGE_CONNECTOR}|(?P<list_connector>{LIST_CONNECTOR}))"
+    f"(?:{PREFIX})?(?:{LEADING_PERIOD})?"
 )
-# "halb", "half past", "午後", "at"
-PREFIX = (
-    rf"(?P<half_to>{get_pattern('half_to')}) |(?P<half_past>{get_pattern('half_past')}) "
-    rf"|(?P<morning>{get_pattern('morning')})|(?P<afternoon>{get_pattern('afternoon')})"
-    rf"|(?P<prefix>{get_pattern('time_prefixes')}):? ?"
-)
-HOUR = rf"(?P<hour>2[0-4]|[01]?[0-9]|{build_name_pattern(HOUR_NUMBERS)})"
-# "時30分", ":30", ".30", "h30"
-MINUTES = (
-    r" ?(?P<cjk_unit>[時时点點])(?!間)(?: ?(?P<cjk_minute>[0-5]?[0-9])分?)?"
-    r"|(?P<separator>: ?|[.u]| ?h| h )(?P<minute>[0-5][0-9])(?::[0-5][0-9])?"
-)
-# "pm", the "p" of "7:30p" and "7p-9p", "o'clock", "Uhr"
-UNIT = (
-    r"(?P<meridiem>[ap])(?:\.? ?m\b\.?|(?<=[:-][0-9][0-9][ap]|.-[0-9][ap])\b|(?=-[0-9:]+[ap]))"
-    rf"|(?P<suffix_12_hour>{get_pattern('suffixes_12_hour')})"
-    rf"|(?P<suffix_24_hour>{get_pattern('suffixes_24_hour')})"
-)
-# "y media", but not "half price"
-TRAILING_HALF = rf" ?(?P<trailing_half>{get_pattern('half_past')})(?! ?[a-z]{{4}})"
-NOT_INSIDE_A_WORD = "(?<![a-z](?=[a-z]))"
-NOT_AFTER_A_NUMBER = "(?<![0-9$€£¥#])(?<![0-9][.:,/])"
-NOT_BEFORE_A_NUMBER = "(?![0-9]|[.,/:][0-9]| ?[%€$£])"
-CLOCK_PATTERN = re.compile(
-    rf"{NOT_INSIDE_A_WORD}(?:{NAMED_TIME}|(?:{PREFIX})?{NOT_AFTER_A_NUMBER}{HOUR}(?:{MINUTES})?"
-    rf"{NOT_BEFORE_A_NUMBER}(?: ?(?:{UNIT})|(?![a-z]))(?:{TRAILING_HALF})?)"
-)
-RANGE_GAP_PATTERN = re.compile(rf"(?: {get_pattern('time_zones')})?{RANGE_CONNECTOR}(?:{PREFIX})?")
-
-
-@dataclass(frozen=True)
-class Clock:
-    """A number that may be a time. `start` is the offset of the hour, after any prefix."""
-
-    start: int
-    end: int
-    hour: int
-    minute: int
-    period: Period | None
-    has_time_syntax: bool
-    has_time_prefix: bool = False
+# The numbers of "7pm - 18 Alder Lane" and "9pm-21+" are not hours.
+OTHER_NUMBER_PATTERN = re.compile(r" \W [0-9]+ \w\w|\D+[0-9]+\+")
 
 
 @dataclass(frozen=True)
@@ -74,16 +32,16 @@ class TimeSpan:
     is_bare_number: bool
 
 
-def find_times(text: str) -> list[TimeSpan]:
+def find_times(text: str, vocabulary: Vocabulary) -> list[TimeSpan]:
     """Return the times and time ranges in `text` from left to right."""
-    folded_text = fold_text(text)
-    for date_span in find_dates(text):
+    folded_text = repair_zeros(fold_text(text))
+    for date_span in find_dates(text, vocabulary):
         folded_text = mask_span(folded_text, date_span.start, date_span.end)
-    clocks = [read_clock(match) for match in CLOCK_PATTERN.finditer(folded_text)]
+    clocks = find_clocks(folded_text, load_calendar_names(vocabulary))
     spans = []
     while clocks:
         first = clocks.pop(0)
-        if clocks and is_time_range(first, clocks[0], folded_text):
+        if clocks and is_time_range(first, clocks[0], folded_text, vocabulary):
             spans.append(create_range(first, clocks.pop(0)))
         elif first.has_time_syntax or first.has_time_prefix:
             start_time = convert_to_time(first, first.period)
@@ -92,51 +50,24 @@ def find_times(text: str) -> list[TimeSpan]:
     return spans
 
 
-def read_clock(match: re.Match[str]) -> Clock:
-    if not match["hour"]:
-        return Clock(*match.span(), 12, 0, "pm" if match["noon"] else "am", has_time_syntax=True)
-    printed_hour = HOUR_NUMBERS.get(match["hour"]) or int(match["hour"])
-    hour, minute = printed_hour, int(match["minute"] or match["cjk_minute"] or 0)
-    if has_half := any(match.group("half_to", "half_past", "trailing_half")):
-        hour, minute = (hour - bool(match["half_to"])) % 24, 30
-    has_unit = any(match.group("meridiem", "suffix_12_hour", "suffix_24_hour", "cjk_unit"))
-    # "19.30" is more often a price, unless it follows a prefix or a masked date.
-    is_introduced = match["prefix"] or match.string[: match.start()].rstrip(" ,·•|/-").endswith(
-        MASK
-    )
-    has_minutes = bool(match["minute"] and (match["separator"] != "." or is_introduced))
-    return Clock(
-        match.start("hour"),
-        match.end(),
-        hour,
-        minute,
-        read_period(match, printed_hour),
-        has_time_syntax=has_unit or has_minutes,
-        has_time_prefix=bool(match["prefix"]) or has_half,
-    )
-
-
-def read_period(match: re.Match[str], hour: int) -> Period | None:
-    if hour > 12:
-        return "am" if hour == 24 else "pm"
-    if match["meridiem"] == "p" or match["afternoon"]:
-        return "pm"
-    if match["meridiem"] == "a" or match["morning"] or match["hour"].startswith("0"):
-        return "am"
-    if match["hour"].isdigit() and ("h" in (match["separator"] or "") or match["suffix_24_hour"]):
-        return "pm" if hour == 12 else "am"
-    return None
-
-
 def convert_to_time(clock: Clock, period: Period | None) -> time:
     hour = clock.hour if period is None else clock.hour % 12 + (12 if period == "pm" else 0)
-    return time(hour, clock.minute)
+    return time((hour + clock.minute // 60) % 24, clock.minute % 60)
 
 
-def is_time_range(first: Clock, last: Clock, folded_text: str) -> bool:
-    is_connected = RANGE_GAP_PATTERN.fullmatch(folded_text, first.end, last.start)
+def is_time_range(first: Clock, last: Clock, folded_text: str, vocabulary: Vocabulary) -> bool:
+    gap = vocabulary.compile_template(RANGE_GAP_TEMPLATE).match(folded_text, first.end)
+    if not gap or gap.end() != last.start:
+        return False
+    if gap["list_connector"]:
+        between_pattern = vocabulary.compile_template("<dates.between> ?$")
+        has_between = between_pattern.search(folded_text, 0, first.start)
+        return last.has_time_syntax and bool(has_between)
     have_minutes = all("." in folded_text[clock.start : clock.end] for clock in (first, last))
-    return bool(is_connected) and (last.has_time_syntax or first.has_time_prefix or have_minutes)
+    if last.has_time_syntax or have_minutes:
+        return True
+    is_first_a_time = first.has_time_syntax or first.has_time_prefix
+    return is_first_a_time and not OTHER_NUMBER_PATTERN.match(folded_text, first.end)
 
 
 def create_range(first: Clock, last: Clock) -> TimeSpan:

@@ -49,7 +49,7 @@ def collect_page_evidence(layout: Layout, context: CaptureContext) -> Evidence:
 def collect_date_evidence(layout: Layout, context: CaptureContext) -> Evidence:
     text = remove_status_bar(layout).folded_text
     today = context.captured_at.date()
-    time_count = sum(not span.is_bare_number for span in find_times(text))
+    time_count = sum(not span.is_bare_number for span in find_times(text, layout.vocabulary))
     days = {
         event_days.first_day
         for event_days in EventDayReader(layout, context).find_days(text.replace("\n", " "))
@@ -63,5 +63,5 @@ def collect_date_evidence(layout: Layout, context: CaptureContext) -> Evidence:
         "has_time": time_count > 0,
         "further_times": scale_count(max(time_count - 1, 0)),
         # Opening hours name several weekdays.
-        "has_one_weekday": len(find_relative_days(text, today)) == 1,
+        "has_one_weekday": len(find_relative_days(text, layout.vocabulary, today)) == 1,
     }

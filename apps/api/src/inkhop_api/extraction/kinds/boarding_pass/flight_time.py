@@ -31,8 +31,10 @@ class LabelledTime(NamedTuple):
 
 def find_labelled_time(layout: Layout, list_name: str) -> LabelledTime | None:
     for value in find_labelled_values(layout, KEYWORDS[list_name]):
-        spans = find_times(COMPACT_TIME_PATTERN.sub(r"\1:\2", value.text))
-        if spans and (spans[0].start <= MAX_TIME_OFFSET or find_dates(value.text)):
+        spans = find_times(COMPACT_TIME_PATTERN.sub(r"\1:\2", value.text), layout.vocabulary)
+        if spans and (
+            spans[0].start <= MAX_TIME_OFFSET or find_dates(value.text, layout.vocabulary)
+        ):
             return LabelledTime(spans[0], value)
     return None
 
@@ -55,7 +57,7 @@ def extract_departure_time(layout: Layout) -> FieldValue[TimeSpan] | None:
     )
     labelled_times = {item.span.start_time for item in (boarding, gate_closing, arrival) if item}
     for line in layout.lines:
-        for span in find_times(line.text):
+        for span in find_times(line.text, layout.vocabulary):
             is_scheduled = span.start_time.minute % 5 == 0 and not span.is_bare_number
             if is_scheduled and span.start_time not in labelled_times:
                 return create_field_value(span, [line], is_uncertain=True)

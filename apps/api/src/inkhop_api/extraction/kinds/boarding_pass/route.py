@@ -54,7 +54,8 @@ def find_airport_mentions(layout: Layout) -> Iterator[AirportMention]:
                 re.fullmatch(r"\W*[A-Z]{3}(?:\W*(?:\w|to)?\W*[A-Z]{3})?\W*", line.text, re.ASCII)
             )
             is_word = code.lower() in PRINTED_WORDS or any(
-                code in line.text[span.start : span.end] for span in find_dates(line.text)
+                code in line.text[span.start : span.end]
+                for span in find_dates(line.text, layout.vocabulary)
             )
             score = (
                 SIZE_WEIGHT * get_font_size(line) / layout.median_line_height

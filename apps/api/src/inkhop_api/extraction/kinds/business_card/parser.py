@@ -31,6 +31,7 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import group_paragraphs, merge_adjacent_lines
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.values.addresses import is_address, remove_address_label
+from inkhop_api.extraction.vocabulary import Vocabulary
 
 TRAILING_PHONE_PATTERN = re.compile(rf"\W+(?:{PHONE_LABEL})[^0-9]{{1,8}}{NUMBER_PATTERN.pattern}")
 
@@ -61,16 +62,18 @@ def parse_business_card(layout: Layout, context: CaptureContext) -> FieldValues:
     }
 
 
-def is_address_part(line: Line) -> bool:
+def is_address_part(line: Line, vocabulary: Vocabulary) -> bool:
     """Any line with a number may continue an address, as in "New Delhi 110075"."""
     text = line.folded_text
-    has_other_number = NUMBER_PATTERN.search(text) or find_times(text)
+    has_other_number = NUMBER_PATTERN.search(text) or find_times(text, vocabulary)
     is_continuation = line.letter_count and re.search("[0-9]", text) and not has_other_number
     return bool(is_address(text) or is_continuation) and not has_web_address(line)
 
 
 def extract_address(layout: Layout) -> FieldValue[str] | None:
-    paragraphs = group_paragraphs(layout, list(filter(is_address_part, layout.lines)))
+    paragraphs = group_paragraphs(
+        layout, [line for line in layout.lines if is_address_part(line, layout.vocabulary)]
+    )
     addresses = [
         paragraph
         for paragraph in paragraphs

@@ -7,7 +7,7 @@ from datetime import date
 from math import inf
 
 from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.event_days import WEEKDAY
+from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.resolution import (
     is_day_first_locale,
     is_plausible_date,
@@ -15,17 +15,13 @@ from inkhop_api.extraction.dates.resolution import (
 )
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.dates.time_spans import find_times
-from inkhop_api.extraction.dates.vocabulary import KEYWORDS as DATE_KEYWORDS
-from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS, get_pattern
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import group_paragraphs
 from inkhop_api.extraction.layout.rows import group_rows
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
-
-KEYWORDS = load_keywords("chat_screenshot")
+from inkhop_api.extraction.vocabulary import Vocabulary
 
 # Fractions of the image's height and width.
 MAX_HEADER_TOP = 0.12
@@ -40,11 +36,10 @@ MAX_CONTACT_WORD_COUNT = 5
 TIMESTAMP_PATTERN = re.compile(
     r"(?:[上下]午|午[前後])? ?([0-9]{1,2}):([0-9]{2})(?: ?[ap]\.?m\.?)? ?[^?!.]{0,2}$"
 )
-STATUS_DAY = "|".join([get_pattern("today"), get_pattern("yesterday"), WEEKDAY])
 # "Delivered", "Read 9:12 PM", "last seen yesterday at 23:05"
-STATUS_PATTERN = re.compile(
-    rf"[^a-z]*(?:{KEYWORDS['statuses'].pattern.pattern})"
-    rf"(?:\W*(?:{STATUS_DAY})(?: [a-z() ]{{1,7}}(?= [0-9]+:))?)?(?:[^a-z]|[ap]\.? ?m)*"
+STATUS_TEMPLATE = (
+    r"[\W\d]*<chat_screenshot.statuses>(?:\W*(?:<dates.today>|<dates.yesterday>|<weekday>)"
+    r"(?: \D{1,7}(?= [0-9]+:))?)?(?:[\W\d]|[ap]\.? ?m)*"
 )
 
 
@@ -61,15 +56,16 @@ class Conversation:
     messages: list[Message]
 
 
-def is_composer(line: Line) -> bool:
+def is_composer(line: Line, vocabulary: Vocabulary) -> bool:
     hint = line.folded_text.strip(" .…+")
     return line.region.y > MIN_COMPOSER_TOP and bool(
-        KEYWORDS["composer_hints"].pattern.fullmatch(hint)
+        vocabulary.get_pattern("chat_screenshot.composer_hints").fullmatch(hint)
     )
 
 
-def is_status(line: Line) -> bool:
-    return bool(STATUS_PATTERN.fullmatch(line.folded_text))
+def is_status(line: Line, vocabulary: Vocabulary) -> bool:
+    pattern = load_calendar_names(vocabulary).compile_template(STATUS_TEMPLATE)
+    return bool(pattern.fullmatch(line.folded_text))
 
 
 def find_timestamp_offsets(layout: Layout) -> dict[Line, int]:
@@ -102,29 +98,30 @@ def find_timestamp_offsets(layout: Layout) -> dict[Line, int]:
     }
 
 
-def read_day_separator(line: Line, context: CaptureContext) -> date | None:
+def read_day_separator(line: Line, vocabulary: Vocabulary, context: CaptureContext) -> date | None:
     """Return the day that a centred line such as "Yesterday 18:28" gives the messages below it."""
     if abs(line.region.x + line.region.width / 2 - 0.5) > MAX_SEPARATOR_CENTER_OFFSET:
         return None
     today = context.captured_at.date()
+    weekday_numbers = load_calendar_names(vocabulary).weekday_numbers
     text = TIMESTAMP_PATTERN.sub("", line.folded_text).strip(" ,·•")
-    if DATE_KEYWORDS["today"].pattern.fullmatch(text):
+    if text in vocabulary.get_phrases("dates.today"):
         return today
-    if DATE_KEYWORDS["yesterday"].pattern.fullmatch(text):
+    if text in vocabulary.get_phrases("dates.yesterday"):
         return add_days(today, -1)
-    if text in WEEKDAY_NUMBERS:
-        return add_days(today, -((today.weekday() - WEEKDAY_NUMBERS[text]) % 7))
-    for span in find_dates(text):
+    if (weekday := weekday_numbers.get(text)) is not None:
+        return add_days(today, -((today.weekday() - weekday) % 7))
+    for span in find_dates(text, vocabulary):
         is_day_first = is_day_first_locale(context.locale)
         day = resolve_date(span, today, is_day_first=is_day_first, direction="past")
         other_words = (text[: span.start] + text[span.end :]).replace(",", " ").split()
-        is_only_date = all(word in WEEKDAY_NUMBERS or len(word) <= 2 for word in other_words)
+        is_only_date = all(word in weekday_numbers or len(word) <= 2 for word in other_words)
         if day and is_only_date and is_plausible_date(day.value, today, "future"):
             return day.value
     return None
 
 
-def find_contact_line(lines: Sequence[Line]) -> Line | None:
+def find_contact_line(lines: Sequence[Line], vocabulary: Vocabulary) -> Line | None:
     header_lines = [
         line
         for line in lines
@@ -133,7 +130,7 @@ def find_contact_line(lines: Sequence[Line]) -> Line | None:
         and line.is_mostly_letters
         and len(line.text.split()) <= MAX_CONTACT_WORD_COUNT
         and not re.search("[?!]", line.text)
-        and not find_times(line.text)
+        and not find_times(line.text, vocabulary)
     ]
     return max(header_lines[:2], key=lambda line: line.height, default=None)
 
@@ -141,21 +138,23 @@ def find_contact_line(lines: Sequence[Line]) -> Line | None:
 def read_conversation(layout: Layout, context: CaptureContext) -> Conversation:
     timestamp_offsets = find_timestamp_offsets(layout)
     layout = remove_status_bar(layout)
-    keyboard_top = min((line.top for line in layout.lines if is_composer(line)), default=inf)
+    keyboard_top = min(
+        (line.top for line in layout.lines if is_composer(line, layout.vocabulary)), default=inf
+    )
 
     sent_on = context.captured_at.date()
     days_by_line: dict[Line, date] = {}
     for line in layout.lines:
-        if separator_day := read_day_separator(line, context):
+        if separator_day := read_day_separator(line, layout.vocabulary, context):
             sent_on = separator_day
         elif (
             line.center_y < keyboard_top
             and timestamp_offsets.get(line) != 0
-            and not is_status(line)
+            and not is_status(line, layout.vocabulary)
         ):
             days_by_line[line] = sent_on
 
-    contact_line = find_contact_line(list(days_by_line))
+    contact_line = find_contact_line(list(days_by_line), layout.vocabulary)
     lines = [line for line in days_by_line if line is not contact_line]
     paragraphs = group_paragraphs(replace(layout, rows=group_rows(lines)), lines) if lines else []
     messages = [

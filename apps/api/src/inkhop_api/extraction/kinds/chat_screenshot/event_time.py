@@ -16,6 +16,7 @@ from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_field_value
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.kinds.chat_screenshot.conversation import Message
+from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("chat_screenshot")
@@ -41,10 +42,12 @@ def remove_refusals(folded_text: str) -> str:
     return "".join(clause for clause in clauses if not KEYWORDS["refusals"].search(clause))
 
 
-def read_day(text: str, message: Message, days: EventDays | None) -> FieldValue[date] | None:
+def read_day(
+    text: str, message: Message, days: EventDays | None, vocabulary: Vocabulary
+) -> FieldValue[date] | None:
     if days:
         return create_field_value(days.first_day, message.lines, is_uncertain=days.is_ambiguous)
-    if relative_days := find_relative_days(text, message.sent_on):
+    if relative_days := find_relative_days(text, vocabulary, message.sent_on):
         value = add_days(message.sent_on, relative_days[-1].day_offset)
         has_alternatives = len({day.day_offset for day in relative_days}) > 1
         is_uncertain = has_alternatives or relative_days[-1].is_ambiguous
@@ -53,15 +56,19 @@ def read_day(text: str, message: Message, days: EventDays | None) -> FieldValue[
 
 
 def read_proposal(message: Message, day_reader: EventDayReader) -> Plan:
+    vocabulary = day_reader.layout.vocabulary
     text = remove_refusals(fold_text(message.text))
     days = next(day_reader.find_days(text), None)
     time_text = text if days else PROPOSED_HOUR_PATTERN.sub("at ", text)
-    spans = sorted(find_times(text) or find_times(time_text), key=lambda span: span.is_bare_number)
+    spans = sorted(
+        find_times(text, vocabulary) or find_times(time_text, vocabulary),
+        key=lambda span: span.is_bare_number,
+    )
     # Of "Wednesday at 4pm or Thursday at 9am", `read_day` takes the last day.
-    if not days and len(spans) == len(find_relative_days(text, message.sent_on)):
+    if not days and len(spans) == len(find_relative_days(text, vocabulary, message.sent_on)):
         spans.reverse()
     return Plan(
-        read_day(text, message, days),
+        read_day(text, message, days, vocabulary),
         days.last_day if days else None,
         create_field_value(spans[0], message.lines, is_uncertain=len(spans) > 1) if spans else None,
         has_printed_date=days is not None,
@@ -109,4 +116,6 @@ def extract_schedule(messages: Sequence[Message], day_reader: EventDayReader) ->
         return build_schedule(uncertain_day, None, plan.last_day)
     folded_text = fold_text("\n".join(message.text for message in messages))
     day = plan.day or FieldValue(messages[-1].sent_on, is_uncertain=True)
-    return build_schedule(day, infer_period(plan.times, folded_text), plan.last_day)
+    return build_schedule(
+        day, infer_period(plan.times, folded_text, day_reader.layout.vocabulary), plan.last_day
+    )

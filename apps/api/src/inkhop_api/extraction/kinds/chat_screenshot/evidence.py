@@ -21,8 +21,8 @@ EVIDENCE_WEIGHTS = {
 def collect_evidence(layout: Layout) -> Evidence:
     return {
         "has_status_bar": is_status_bar(layout.rows[0]),
-        "has_composer": any(map(is_composer, layout.lines)),
-        "has_delivery_status": any(map(is_status, layout.lines)),
+        "has_composer": any(is_composer(line, layout.vocabulary) for line in layout.lines),
+        "has_delivery_status": any(is_status(line, layout.vocabulary) for line in layout.lines),
         "message_timestamps": scale_count(len(find_timestamp_offsets(layout))),
         "question_marks": scale_count(layout.folded_text.count("?")),
     }

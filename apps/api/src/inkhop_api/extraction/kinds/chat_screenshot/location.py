@@ -11,6 +11,7 @@ from inkhop_api.extraction.field_values import FieldValue, create_field_value
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.kinds.chat_screenshot.conversation import Message
 from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("chat_screenshot")
@@ -45,19 +46,23 @@ class Place:
     score: int
 
 
-def mask_schedule(message: Message) -> str:
+def mask_schedule(message: Message, vocabulary: Vocabulary) -> str:
     """Return the text without days and times, whose capitals would extend a name."""
     text = message.text
-    offsets = [(span.start, span.end) for span in find_dates(text)]
-    offsets += [(span.start, span.end) for span in find_times(text) if not span.is_bare_number]
-    offsets += [(day.start, day.end) for day in find_relative_days(text, message.sent_on)]
+    offsets = [(span.start, span.end) for span in find_dates(text, vocabulary)]
+    offsets += [
+        (span.start, span.end) for span in find_times(text, vocabulary) if not span.is_bare_number
+    ]
+    offsets += [
+        (day.start, day.end) for day in find_relative_days(text, vocabulary, message.sent_on)
+    ]
     for start, end in offsets:
         text = mask_span(text, start, end)
     return text
 
 
-def find_places(message: Message) -> Iterator[Place]:
-    folded_text, masked_text = fold_text(message.text), mask_schedule(message)
+def find_places(message: Message, vocabulary: Vocabulary) -> Iterator[Place]:
+    folded_text, masked_text = fold_text(message.text), mask_schedule(message, vocabulary)
     for match in PROPER_NAME_PATTERN.finditer(masked_text):
         name, has_several_words = fold_text(match[0]), " " in match[0]
         score = (
@@ -73,9 +78,9 @@ def find_places(message: Message) -> Iterator[Place]:
             yield Place(match[0], message, MIN_SCORE)
 
 
-def extract_location(messages: Sequence[Message]) -> FieldValue[str] | None:
+def extract_location(messages: Sequence[Message], vocabulary: Vocabulary) -> FieldValue[str] | None:
     """Return the last place that is certainly one, or else the last that may be one."""
-    places = [place for message in reversed(messages) for place in find_places(message)]
+    places = [place for message in reversed(messages) for place in find_places(message, vocabulary)]
     best = max(places, key=lambda place: min(place.score, MIN_CERTAIN_SCORE), default=None)
     if not best or best.score < MIN_SCORE:
         return None

@@ -28,7 +28,7 @@ def parse_chat_screenshot(layout: Layout, context: CaptureContext) -> FieldValue
     return {
         "title": extract_title(conversation),
         **extract_schedule(conversation.messages, EventDayReader(layout, context)),
-        "location": extract_location(conversation.messages),
+        "location": extract_location(conversation.messages, layout.vocabulary),
     }
 
 

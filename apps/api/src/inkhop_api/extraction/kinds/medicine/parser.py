@@ -5,7 +5,7 @@ from calendar import monthrange
 from datetime import date
 
 from inkhop_api.extraction.dates.event_days import EventDayReader
-from inkhop_api.extraction.dates.vocabulary import MONTH_NUMBERS, build_name_pattern
+from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_field_value
 from inkhop_api.extraction.keywords import load_keywords
@@ -42,12 +42,10 @@ SUBSTANCE_PATTERN = re.compile(
     rf"[a-z]{{2}}(?:{'|'.join(KEYWORDS['substance_endings'].phrases)})\b"
 )
 VARIANT_PATTERN = re.compile(rf"(?:(?:{KEYWORDS['variants'].pattern.pattern})[ &+]*)+")
-EXPIRY_MONTH = rf"(?P<month>1[0-2]|0?[1-9]|{build_name_pattern(MONTH_NUMBERS)})"
-EXPIRY_MONTH_PATTERNS = (
-    re.compile(
-        rf"{EXPIRY_MONTH}[ ./-]{{1,2}}(?:20)?(?P<year>[0-9]{{2}})(?![0-9]|[./-][0-9]|,? 20)"
-    ),
-    re.compile(rf"20(?P<year>[0-9]{{2}})[ ./年-]{EXPIRY_MONTH}(?![./月-]?[0-9])"),
+EXPIRY_MONTH = "(?P<month>1[0-2]|0?[1-9]|<month>)"
+EXPIRY_MONTH_TEMPLATES = (
+    (rf"{EXPIRY_MONTH}[ ./-]{{1,2}}(?:20)?(?P<year>[0-9]{{2}})(?![0-9]|[./-][0-9]|,? 20)"),
+    (rf"20(?P<year>[0-9]{{2}})[ ./年-]{EXPIRY_MONTH}(?![./月-]?[0-9])"),
 )
 
 
@@ -158,12 +156,13 @@ def extract_instructions(layout: Layout) -> FieldValue[str] | None:
 
 def extract_expiry_date(layout: Layout, context: CaptureContext) -> FieldValue[date] | None:
     """A pack that prints only a month expires on that month's last day."""
+    names = load_calendar_names(layout.vocabulary)
     for value in find_labelled_values(layout, KEYWORDS["expiry_labels"]):
         text = fold_text(value.text).lstrip(" .:")
-        for pattern in EXPIRY_MONTH_PATTERNS:
-            if match := pattern.match(text):
+        for template in EXPIRY_MONTH_TEMPLATES:
+            if match := names.compile_template(template).match(text):
                 year = 2000 + int(match["year"])
-                month = MONTH_NUMBERS.get(match["month"]) or int(match["month"])
+                month = names.month_numbers.get(match["month"]) or int(match["month"])
                 return create_field_value(
                     date(year, month, monthrange(year, month)[1]), [value.line]
                 )

@@ -44,7 +44,7 @@ def list_stacked_rows(layout: Layout) -> list[Row]:
     short_lines = dict.fromkeys(
         line
         for row in layout.rows
-        if not find_dates(row.text)
+        if not find_dates(row.text, layout.vocabulary)
         for line in row.lines
         if len(line.text) <= MAX_STACKED_LINE_LENGTH
     )
@@ -85,7 +85,7 @@ def find_relative_mentions(layout: Layout, context: CaptureContext) -> Iterator[
     """These are always ambiguous, since "this Friday" may have been printed weeks ago."""
     today = context.captured_at.date()
     for row in layout.rows:
-        for day in find_relative_days(row.text, today):
+        for day in find_relative_days(row.text, layout.vocabulary, today):
             lines = row.get_lines_in_span(day.start, day.end)
             yield DayMention(add_days(today, day.day_offset), None, lines, 0, is_ambiguous=True)
 

@@ -1,14 +1,13 @@
 """The choice of the event's start and end among the times that a poster prints."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
+from inkhop_api.extraction.dates.date_patterns import RANGE_CONNECTOR
 from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.schedule import build_schedule, infer_period
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times, measure_duration_minutes
-from inkhop_api.extraction.dates.vocabulary import RANGE_CONNECTOR
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValues, create_field_value
 from inkhop_api.extraction.keywords import load_keywords
@@ -29,9 +28,7 @@ MIN_SCORE = -1.0
 MAX_DOORS_TO_START_MINUTES = 150
 MAX_END_INTRODUCTION_LENGTH = 36
 
-END_INTRODUCTION_PATTERN = re.compile(
-    rf"\s*(?:{RANGE_CONNECTOR}|\W*(?:{KEYWORDS['end_labels'].pattern.pattern}))"
-)
+END_INTRODUCTION = rf"\s*(?:{RANGE_CONNECTOR}|\W*<poster.end_labels>)"
 
 
 @dataclass(frozen=True)
@@ -79,7 +76,9 @@ def is_continuation(layout: Layout, first: TimeMention, second: TimeMention) -> 
     if first.span.end_time:
         return first.span.end_time == second.span.start_time
     text = get_text_between(layout, first, second)
-    return len(text) <= MAX_END_INTRODUCTION_LENGTH and bool(END_INTRODUCTION_PATTERN.match(text))
+    return len(text) <= MAX_END_INTRODUCTION_LENGTH and bool(
+        layout.vocabulary.compile_template(END_INTRODUCTION).match(text)
+    )
 
 
 def extract_schedule(layout: Layout, context: CaptureContext) -> tuple[FieldValues, list[Line]]:
@@ -90,7 +89,7 @@ def extract_schedule(layout: Layout, context: CaptureContext) -> tuple[FieldValu
     time_mentions = [
         TimeMention(span, row, row_index)
         for row_index, row in enumerate(layout.rows)
-        for span in find_times(row.text)
+        for span in find_times(row.text, layout.vocabulary)
     ]
     successors = dict(pair for pair in pairwise(time_mentions) if is_continuation(layout, *pair))
     continuations = set(successors.values())
@@ -114,5 +113,7 @@ def extract_schedule(layout: Layout, context: CaptureContext) -> tuple[FieldValu
     # The times beside a range of days may be opening hours.
     is_uncertain = span.is_bare_number or has_rival or mention.last_day is not None
     times = create_field_value(span, time_lines, is_uncertain=is_uncertain)
-    schedule = build_schedule(day, infer_period(times, layout.folded_text), last_day)
+    schedule = build_schedule(
+        day, infer_period(times, layout.folded_text, layout.vocabulary), last_day
+    )
     return schedule, mention.lines + time_lines

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from inkhop_api.extraction.dates.date_spans import find_dates
+from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.time_spans import find_times
-from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS
 from inkhop_api.extraction.field_values import FieldValue, create_field_value
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.kinds.poster.labelled_lines import find_form_value
@@ -14,6 +14,7 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 KEYWORDS = load_keywords("poster")
@@ -53,10 +54,10 @@ class Place:
     is_explicit: bool
 
 
-def remove_schedule(text: str) -> str:
+def remove_schedule(text: str, vocabulary: Vocabulary) -> str:
     """Return what follows the last date or time in `text`, or else what precedes the first."""
-    offsets = [(span.start, span.end) for span in find_dates(text)]
-    offsets += [(span.start, span.end) for span in find_times(text)]
+    offsets = [(span.start, span.end) for span in find_dates(text, vocabulary)]
+    offsets += [(span.start, span.end) for span in find_times(text, vocabulary)]
     if not offsets:
         return text
     before, after = text[: min(offsets)[0]], text[max(offsets)[1] :].strip(SEPARATORS)
@@ -93,12 +94,14 @@ def list_places(
     for line in lines:
         is_labelled = labelled is not None and line is labelled.line
         text = labelled.text if labelled and is_labelled else line.text
-        if line in schedule_lines or any(not span.is_bare_number for span in find_times(text)):
-            text = remove_schedule(text)
+        if line in schedule_lines or any(
+            not span.is_bare_number for span in find_times(text, layout.vocabulary)
+        ):
+            text = remove_schedule(text, layout.vocabulary)
         word = fold_text(text).strip("().:")
         if (
             sum(map(str.isalpha, text)) >= MIN_LETTER_COUNT
-            and word not in WEEKDAY_NUMBERS
+            and word not in load_calendar_names(layout.vocabulary).weekday_numbers
             and word not in KEYWORDS["location_labels"].phrases
             and not WEB_ADDRESS_PATTERN.search(word)
         ):

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 
 from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.vocabulary import WEEKDAY_NUMBERS
+from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.field_values import FieldValue, create_field_value
 from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.kinds.poster.labelled_lines import find_form_value
@@ -32,12 +32,16 @@ MAX_TITLE_PART_GAP_RATIO = 0.7
 MAX_CERTAIN_RIVAL_RATIO = 0.6
 
 
-def get_title_text(paragraph: Paragraph) -> str:
+def get_title_text(layout: Layout, paragraph: Paragraph) -> str:
     """Return the text before any date and its weekday, as in "Craft fair, Friday 14 May"."""
-    if not (dates := find_dates(paragraph.text)):
+    if not (dates := find_dates(paragraph.text, layout.vocabulary)):
         return paragraph.text.strip(SEPARATORS).removesuffix(".")
     words = re.split("[ ,]+", paragraph.text[: dates[0].start])
-    text = " ".join(word for word in words if fold_text(word).rstrip(".") not in WEEKDAY_NUMBERS)
+    text = " ".join(
+        word
+        for word in words
+        if fold_text(word).rstrip(".") not in load_calendar_names(layout.vocabulary).weekday_numbers
+    )
     return text.strip(SEPARATORS) if len(text.strip()) >= MIN_TITLE_LENGTH else ""
 
 
@@ -91,7 +95,8 @@ def extract_title(
     lines = [
         line
         for line in layout.lines
-        if line.letter_count > 1 and line.folded_text not in WEEKDAY_NUMBERS
+        if line.letter_count > 1
+        and line.folded_text not in load_calendar_names(layout.vocabulary).weekday_numbers
     ]
     separate_lines = [
         line
@@ -104,7 +109,7 @@ def extract_title(
     scores = {
         paragraph: score_title(layout, paragraph, schedule_lines)
         for paragraph in paragraphs
-        if get_title_text(paragraph)
+        if get_title_text(layout, paragraph)
     }
     if not scores:
         return None, []
@@ -115,5 +120,5 @@ def extract_title(
         for rival in rivals
         if rival.lines[0] not in title.lines
     )
-    text = restore_case(get_title_text(title))
+    text = restore_case(get_title_text(layout, title))
     return create_field_value(text, title.lines, is_uncertain=is_uncertain), title.lines

@@ -117,5 +117,5 @@ def can_be_name(text: str, line: Line, vocabulary: Vocabulary) -> bool:
         len(boilerplate) > (0 if has_number else MAX_BOILERPLATE_SHARE * len(name))
         or vocabulary.get_pattern(*PARTY_LABEL_LISTS).fullmatch(name)
         or (is_address(line.folded_text) and not vocabulary.has_keyword(name, LEGAL_FORMS))
-        or find_dates(name)
+        or find_dates(name, vocabulary)
     )

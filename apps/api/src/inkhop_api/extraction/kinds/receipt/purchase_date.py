@@ -66,8 +66,8 @@ def read_dates(
 ) -> Iterator[DateReading]:
     is_day_first = is_day_first_locale(printed_locale or context.locale)
     for row in layout.rows:
-        spans = find_dates(row.text)
-        has_time = bool(spans and find_times(row.text))
+        spans = find_dates(row.text, layout.vocabulary)
+        has_time = bool(spans and find_times(row.text, layout.vocabulary))
         for span in spans:
             label = read_label(layout, row, span.start, span.end)
             is_labelled = layout.vocabulary.has_keyword(label, "receipt.date_labels")
