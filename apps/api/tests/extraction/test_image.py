@@ -7,11 +7,15 @@ from inkhop_api.errors import InvalidInputError
 from inkhop_api.extraction.image import decode_jpeg, measure_jpeg
 
 HEIC_HEADER = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
+START_OF_SCAN = b"\xff\xda"
+BASELINE_FRAME = b"\xff\xc0"
+ARITHMETIC_FRAME = b"\xff\xc9"
 CARD_FIELDS = {
     "name": "Maya Lindqvist",
     "company": "Fernhill Studio",
     "title": "Creative Director",
     "phones": ["+1 415-555-0142"],
+    "phoneDetails": [],
     "emails": ["maya.lind@example.com"],
     "website": "fernhill.example.com",
     "address": "18 Alder Lane, Oakland",
@@ -91,6 +95,28 @@ def test_too_many_pixels_are_rejected_from_the_header_alone(client):
     header = encode_jpeg(Image.new("L", (4001, 4000)))[:1000]
 
     assert get_error(post_image(client, header)) == (413, "image_too_large")
+
+
+def test_a_progressive_file_is_decoded():
+    output = BytesIO()
+    Image.new("CMYK", (64, 48)).save(output, "JPEG", progressive=True)
+
+    assert decode_jpeg(output.getvalue()).size == (64, 48)
+
+
+def test_too_many_scans_are_rejected(client):
+    jpeg_bytes = encode_jpeg(Image.new("L", (64, 48)))
+    scan = jpeg_bytes[jpeg_bytes.index(START_OF_SCAN) : -2]
+
+    response = post_image(client, jpeg_bytes.replace(scan, scan * 41))
+
+    assert get_error(response) == (413, "image_too_large")
+
+
+def test_arithmetic_coding_is_rejected(client):
+    jpeg_bytes = encode_jpeg(Image.new("L", (64, 48))).replace(BASELINE_FRAME, ARITHMETIC_FRAME)
+
+    assert get_error(post_image(client, jpeg_bytes)) == (415, "unsupported_image_type")
 
 
 @pytest.mark.parametrize("size", [(800, 600), (1, 1), (1, 10_000), (65_000, 1)])

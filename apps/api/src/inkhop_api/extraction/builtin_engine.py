@@ -1,17 +1,22 @@
 """Extraction without a model server: from the phone's text lines if they suffice, else by OCR."""
 
+import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 
 from inkhop_api.concurrency import WorkerPool
 from inkhop_api.errors import InvalidInputError
 from inkhop_api.extraction.barcodes.reader import read_barcode_extraction
+from inkhop_api.extraction.barcodes.search import SEARCH_CPU_BUDGET_SECONDS
 from inkhop_api.extraction.engine import ExtractionInput, RawExtraction
-from inkhop_api.extraction.fast_path import parse_text_lines
+from inkhop_api.extraction.fast_path import PhoneExtraction, parse_text_lines
 from inkhop_api.extraction.image import decode_jpeg
 from inkhop_api.extraction.ocr.recognizer import TextRecognizer
 from inkhop_api.extraction.parsing import parse_lines, parse_with_barcode
 from inkhop_api.language_detection import load_language_identifier
+
+# For all that precedes the parsing of the OCR's lines. A whole request may take 5 s.
+CPU_BUDGET_SECONDS = 4
 
 
 class BuiltinExtractionEngine:
@@ -25,26 +30,33 @@ class BuiltinExtractionEngine:
         load_language_identifier()
 
     async def extract_field_values(self, extraction_input: ExtractionInput) -> RawExtraction:
-        phone_result = None
+        phone_result, spent_seconds = None, 0.0
         if extraction_input.text_lines:
-            phone_result = await self._parsing_pool.run_job(
-                lambda: parse_text_lines(extraction_input)
+            phone_result, spent_seconds = await self._parsing_pool.run_job(
+                lambda: _parse_and_time_text_lines(extraction_input)
             )
         if phone_result and phone_result.is_sufficient:
             return phone_result.extraction
 
-        extraction = await self._ocr_pool.run_job(lambda: self._read_image(extraction_input))
+        extraction = await self._ocr_pool.run_job(
+            lambda: self._read_image(extraction_input, spent_seconds)
+        )
         if phone_result:
             return phone_result.reconcile_with(extraction)
         if extraction is None:
             raise InvalidInputError("no_text_found", "image contains no readable text")
         return extraction
 
-    def _read_image(self, extraction_input: ExtractionInput) -> RawExtraction | None:
+    def _read_image(
+        self, extraction_input: ExtractionInput, spent_seconds: float
+    ) -> RawExtraction | None:
         context, kind_hint = extraction_input.context, extraction_input.kind_hint
+        start_time = time.thread_time()
         image = decode_jpeg(extraction_input.jpeg_bytes)
+        spent_seconds += time.thread_time() - start_time
+        ocr_budget_seconds = CPU_BUDGET_SECONDS - SEARCH_CPU_BUDGET_SECONDS - spent_seconds
         barcode_search = self._barcode_executor.submit(read_barcode_extraction, image, context)
-        text = self._recognizer.recognize_text(image)
+        text = self._recognizer.recognize_text(image, cpu_budget_seconds=ocr_budget_seconds)
         if barcode := barcode_search.result():
             extraction = parse_with_barcode(text.lines, barcode, context, kind_hint)
         elif text.lines:
@@ -54,3 +66,10 @@ class BuiltinExtractionEngine:
         else:
             return None
         return replace(extraction, reading_problem=text.problem)
+
+
+def _parse_and_time_text_lines(
+    extraction_input: ExtractionInput,
+) -> tuple[PhoneExtraction | None, float]:
+    start_time = time.thread_time()
+    return parse_text_lines(extraction_input), time.thread_time() - start_time

@@ -34,7 +34,8 @@ class PhoneExtraction:
 
     def _is_better_than(self, server_extraction: RawExtraction) -> bool:
         min_text_length = MIN_SERVER_TEXT_SHARE * len(self.extraction.recognized_text)
-        if self.is_well_read and len(server_extraction.recognized_text) < min_text_length:
+        lacks_text = len(server_extraction.recognized_text) < min_text_length
+        if self.is_well_read and (lacks_text or server_extraction.reading_problem):
             return True
         return (
             self.extraction.kind == server_extraction.kind

@@ -1,8 +1,9 @@
 import re
+from dataclasses import replace
 
 import pytest
 
-from inkhop_api.extraction.ocr.merging import merge_by_character
+from inkhop_api.extraction.ocr.merging import merge_by_character, merge_by_word
 from inkhop_api.extraction.ocr.reading import Character, Reading
 
 
@@ -58,6 +59,36 @@ def test_an_improbable_space_counts_when_tesseract_confirms_it():
     merged = merge_by_character(paddle_reading, build_reading("NO ENTRY"))
 
     assert merged.text == "NO ENTRY"
+
+
+def build_positioned_reading(text, confidence):
+    """The position of each character is the index of its word."""
+    return Reading(
+        [
+            replace(character, confidence=confidence, position=index)
+            for index, word in enumerate(text.split())
+            for character in build_reading(f" {word}").characters
+        ]
+    )
+
+
+@pytest.mark.parametrize(
+    ("paddle_text", "tesseract_text", "tesseract_confidence", "expected"),
+    [
+        pytest.param("Ten. 555", "Тел. 555", 0.97, "Тел. 555", id="dictionary word"),
+        pytest.param("Open", "Ореп", 0.9, "Open", id="Latin word"),
+        pytest.param("CYMMA", "СУММА", 0.8, "СУММА", id="homoglyphs"),
+        pytest.param("19,50", "Ίθ,50ε", 0.93, "19,50", id="misread number"),
+        pytest.param("9,500", "9,500원", 0.92, "9,500원", id="dropped unit"),
+    ],
+)
+def test_each_word_comes_from_the_better_reading(
+    paddle_text, tesseract_text, tesseract_confidence, expected
+):
+    paddle_reading = build_positioned_reading(paddle_text, 0.99)
+    tesseract_reading = build_positioned_reading(tesseract_text, tesseract_confidence)
+
+    assert merge_by_word(paddle_reading, tesseract_reading).text == expected
 
 
 def test_agreement_raises_the_confidence():

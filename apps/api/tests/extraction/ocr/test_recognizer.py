@@ -132,6 +132,23 @@ def test_another_script_is_turned_upright(recognize, language, expected):
     assert next(iter(recognize(photo))) == expected
 
 
+def test_letter_spaced_capitals_are_not_taken_for_cyrillic(recognize):
+    letters = {(40 + 44 * index, 60): letter for index, letter in enumerate("PHOTOGRAPHER")}
+
+    assert (
+        "".join(recognize(draw_texts((640, 160), letters, 36))).replace(" ", "") == "PHOTOGRAPHER"
+    )
+
+
+def test_long_lines_of_small_print_lose_no_letters(recognize):
+    text = "The holder of this ticket accepts the conditions that are posted at the entrance"
+    image = draw_texts(
+        (800, 200), {(20, 20 + 26 * index): f"{text} {index + 2}" for index in range(6)}, 17
+    )
+
+    assert list(recognize(image)) == [f"{text} {number}" for number in range(2, 8)]
+
+
 def test_kana_without_kanji_are_read_on_a_grainy_background(recognize):
     lines = recognize(Image.open(PHOTOS_DIRECTORY / "kana-lines.jpg"))
 

@@ -2,15 +2,13 @@
 
 from dataclasses import dataclass
 
-import zxingcpp
 from PIL.Image import Image
 
+from inkhop_api.extraction.barcodes.search import find_barcode_payloads
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValues
 from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.extraction.kinds.registry import KINDS
-
-BARCODE_FORMATS = zxingcpp.barcode_formats_from_str("QRCode,PDF417,Aztec,DataMatrix")
 
 
 @dataclass(frozen=True)
@@ -32,5 +30,5 @@ def parse_payload(payload: str, context: CaptureContext) -> BarcodeExtraction | 
 
 def read_barcode_extraction(image: Image, context: CaptureContext) -> BarcodeExtraction | None:
     """Return the fields of the first barcode in `image` that holds a pass, contact or event."""
-    barcodes = zxingcpp.read_barcodes(image, BARCODE_FORMATS, text_mode=zxingcpp.TextMode.Plain)
-    return next(filter(None, (parse_payload(barcode.text, context) for barcode in barcodes)), None)
+    payloads = find_barcode_payloads(image)
+    return next(filter(None, (parse_payload(payload, context) for payload in payloads)), None)

@@ -40,11 +40,13 @@ class TextDetector:
 
     def detect_boxes(self, pixels: MatLike) -> list[TextBox]:
         """Return a box for each line. Its angle may be a half turn off the reading direction."""
-        boxes = self._detect_at_size(pixels, STANDARD_PIXEL_COUNT)
+        return self._detect_at_size(pixels, STANDARD_PIXEL_COUNT)
+
+    def detect_small_text(self, pixels: MatLike, boxes: list[TextBox]) -> list[TextBox]:
+        """Return `boxes`, or if they are small, those of their area at a higher resolution."""
         scale = _compute_scale(pixels, STANDARD_PIXEL_COUNT)
         if not boxes or median(box.height for box in boxes) * scale >= MIN_LINE_HEIGHT:
             return boxes
-        # The text is small, so the area that holds it is searched again at a higher resolution.
         corners = np.vstack([box.corners for box in boxes])
         margin = TEXT_AREA_MARGIN / scale
         left, top = np.maximum(corners.min(axis=0) - margin, 0).astype(int)

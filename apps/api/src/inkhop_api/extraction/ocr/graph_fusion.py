@@ -4,7 +4,6 @@ The exported graphs spell out each activation and each learnable affine block as
 operators, which cost as much time as the convolutions themselves.
 """
 
-import numpy as np
 from onnx import ModelProto, NodeProto, TensorProto, helper, numpy_helper
 
 # x * clip(x + 3, 0, 6) / 6
@@ -57,17 +56,9 @@ def _build_batch_normalization(
         f"{add.output[0]}.mean": 0,
         f"{add.output[0]}.variance": 1,
     }
-    parameter_nodes = [
-        helper.make_node(
-            "Constant",
-            [],
-            [name],
-            value=numpy_helper.from_array(np.full(channel_count, value, "f4")),
-        )
+    nodes = [
+        helper.make_node("Constant", [], [name], value_floats=[float(value)] * channel_count)
         for name, value in parameters.items()
     ]
     inputs = [input_name, *parameters]
-    return [
-        *parameter_nodes,
-        helper.make_node("BatchNormalization", inputs, add.output, epsilon=0.0),
-    ]
+    return [*nodes, helper.make_node("BatchNormalization", inputs, add.output, epsilon=0.0)]

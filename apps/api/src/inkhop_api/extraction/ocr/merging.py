@@ -17,9 +17,8 @@ SUPPLEMENT_PATTERN = re.compile(r"[^\W\x00-¾]|[$€£¥¿¡〒、。]")
 # on their scores, the first ties with a perfect reading by PP-OCRv4, and the second beats it.
 SUPPLEMENT_SCORE_FACTOR = 1.3
 PLAIN_SCORE_FACTOR = 0.7
-# Latin letters that Cyrillic or Greek ones look exactly like.
-HOMOGLYPH_WORD_PATTERN = re.compile(r"[ABCEHIKMNOPTXYZaceiopxy]+\W?")
-CYRILLIC_OR_GREEK_PATTERN = re.compile("[Ά-ӿ]")
+# What PP-OCRv4 confidently writes, and the reading by Tesseract that it looks exactly like.
+HOMOGLYPH_PATTERNS = {r"[ABCEHIKMNOPTXYZaceiopxy]+\W?": "[Ά-ӿ]", "[BCESY]": "[ß$€£¥]$"}
 
 # Thresholds on Tesseract's confidence.
 MIN_LINE_CONFIDENCE = 0.5
@@ -89,7 +88,7 @@ def _merge_match(paddle: Character, tesseract: Character) -> Character:
         return replace(paddle, confidence=1 - (1 - paddle.confidence) * (1 - tesseract.confidence))
     if SUPPLEMENT_PATTERN.match(tesseract.value) and tesseract.confidence >= MIN_ACCENT_CONFIDENCE:
         return replace(paddle, value=tesseract.value)
-    return paddle
+    return replace(paddle, value=_select_span(Reading([paddle]), Reading([tesseract])).text)
 
 
 def _drop_doubtful(reading: Reading) -> Reading:
@@ -99,10 +98,9 @@ def _drop_doubtful(reading: Reading) -> Reading:
 def _select_span(paddle: Reading, tesseract: Reading) -> Reading:
     if tesseract.mean_confidence < MIN_SPAN_CONFIDENCE:
         return paddle
-    if HOMOGLYPH_WORD_PATTERN.fullmatch(paddle.text) and CYRILLIC_OR_GREEK_PATTERN.match(
-        tesseract.text
-    ):
-        return tesseract
+    for paddle_pattern, pattern in HOMOGLYPH_PATTERNS.items():
+        if re.fullmatch(paddle_pattern, paddle.text) and re.match(pattern, tesseract.text):
+            return tesseract
     changes_number = paddle.text not in tesseract.text and not any(map(str.isalpha, paddle.text))
     is_supplement = SUPPLEMENT_PATTERN.search(tesseract.text) and not changes_number
     factor = SUPPLEMENT_SCORE_FACTOR if is_supplement else PLAIN_SCORE_FACTOR

@@ -15,13 +15,10 @@ MAX_STEP_COUNT = 400
 # Condensed type has too few time steps for its characters, so a doubtful line of it is read again
 # at a greater width. The density is in characters for each line height of width.
 MIN_CONDENSED_DENSITY = 2
-# In a short line, such as a double-height total, the dropped characters hide the density.
-MAX_SHORT_ASPECT_RATIO = 1.8
 MIN_FINAL_CONFIDENCE = 0.8
 # Width factors of the first and the second reading. Time is proportional to width, and ordinary
 # type reads as well when it is narrowed by a fifth.
-LINE_STRETCHES = (0.8, 1.35)
-SHORT_LINE_STRETCHES = (1, 1.5)
+FIRST_STRETCH, SECOND_STRETCH = 0.8, 1.35
 
 # The labels that gain probability, though seldom enough to win, at an accent, ß, € or £.
 ACCENT_LABELS = "ÉËÓÜàáäèéìíòóúüāēīōūǐǒβ£"
@@ -39,14 +36,11 @@ class PaddleReader:
         self._accent_indexes = [self._labels.index(label) for label in ACCENT_LABELS]
 
     def read_line(self, pixels: MatLike, box: TextBox) -> Reading:
-        is_short = box.aspect_ratio <= MAX_SHORT_ASPECT_RATIO
-        first_stretch, second_stretch = SHORT_LINE_STRETCHES if is_short else LINE_STRETCHES
-        reading = self._read_stretched_line(pixels, box, first_stretch)
+        reading = self._read_stretched_line(pixels, box, FIRST_STRETCH)
         is_condensed = len(reading.characters) / box.aspect_ratio >= MIN_CONDENSED_DENSITY
-        is_doubtful = reading.min_confidence < MIN_FINAL_CONFIDENCE
-        if not (is_short or (is_condensed and is_doubtful)):
+        if not is_condensed or reading.min_confidence >= MIN_FINAL_CONFIDENCE:
             return reading
-        stretched_reading = self._read_stretched_line(pixels, box, second_stretch)
+        stretched_reading = self._read_stretched_line(pixels, box, SECOND_STRETCH)
         return max(reading, stretched_reading, key=lambda item: item.score)
 
     def _read_stretched_line(self, pixels: MatLike, box: TextBox, stretch: float) -> Reading:

@@ -7,7 +7,7 @@ from inkhop_api.extraction.schemas import ReadingProblem
 MIN_LINE_LENGTH = 2.5
 # PP-OCRv4 writes almost nothing for a script that it lacks, and guesses at handwriting.
 MIN_SCORE_PER_LENGTH = 0.2
-MIN_LEGIBLE_CONFIDENCE = 0.85
+MIN_LEGIBLE_CONFIDENCE = 0.88
 MAX_UNREAD_SHARE = 0.5
 
 

@@ -8,6 +8,7 @@ from statistics import fmean
 MIN_SPACE_PROBABILITY = 0.1
 # The gaps beside the at sign of an address, and above an underscore, are as wide as spaces.
 FALSE_SPACE_PATTERN = re.compile(r"(?<=\w) ?(@(?= ?[\w-]+\.[a-zA-Z]{2})|_(?= ?\w)) ?")
+CLIPPED_LONG_VOWEL_PATTERN = re.compile("(?<=[ァ-ヺ])-$")
 # Raising confidences to this power keeps many doubtful characters from outscoring a few good ones.
 SCORE_EXPONENT = 4
 HAN_PATTERN = re.compile("[一-鿿].?[一-鿿]")
@@ -42,7 +43,7 @@ class Reading:
             f" {character.value}" if character.starts_word else character.value
             for character in self.characters
         )
-        return FALSE_SPACE_PATTERN.sub(r"\1", text.lstrip())
+        return FALSE_SPACE_PATTERN.sub(r"\1", CLIPPED_LONG_VOWEL_PATTERN.sub("ー", text.lstrip()))
 
     @property
     def has_han(self) -> bool:

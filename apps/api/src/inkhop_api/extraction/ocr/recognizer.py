@@ -11,12 +11,13 @@ from PIL.Image import Image
 
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ocr.detection import TextDetector
+from inkhop_api.extraction.ocr.display_text import replace_fragments, select_unread_boxes
 from inkhop_api.extraction.ocr.language_data import TesseractModel
+from inkhop_api.extraction.ocr.lines import build_lines
 from inkhop_api.extraction.ocr.merging import merge_by_character, merge_by_word
 from inkhop_api.extraction.ocr.paddle_reader import PaddleReader
-from inkhop_api.extraction.ocr.page import Page, build_lines
 from inkhop_api.extraction.ocr.page_reader import PageReader, Readings
-from inkhop_api.extraction.ocr.problems import ReadingProblem, find_reading_problem
+from inkhop_api.extraction.ocr.problems import find_reading_problem
 from inkhop_api.extraction.ocr.refinement import refine_latin_readings
 from inkhop_api.extraction.ocr.scripts import identify_script
 from inkhop_api.extraction.ocr.tesseract_reader import load_tesseract_readers
@@ -26,10 +27,9 @@ from inkhop_api.extraction.ocr.text_box import (
     is_vertical,
     limit_total_length,
 )
+from inkhop_api.extraction.schemas import ReadingProblem
 
 THREAD_COUNT = 2
-# For detection and reading. With the barcode search and the parsers, a request stays under 5 s.
-CPU_BUDGET_SECONDS = 3.5
 # OpenCV remaps with 16-bit coordinates, while a JPEG may be twice as long.
 MAX_IMAGE_SIDE = 32_000
 
@@ -44,11 +44,6 @@ ORIENTATION_SAMPLE_SIZE = 5
 MIN_UPRIGHT_CONFIDENCE = 0.93
 # A page with more lines is a receipt or a document, and is not searched for display text.
 MAX_DISPLAY_PAGE_LINE_COUNT = 35
-# The score by which a line of display text must exceed that of the fragments that it replaces.
-MIN_DISPLAY_SCORE_GAIN = 0.7
-# A line is not read again if confident fragments cover this share of it.
-MIN_READ_WIDTH_SHARE = 0.85
-MIN_READ_CONFIDENCE = 0.9
 
 
 @dataclass(frozen=True)
@@ -64,7 +59,9 @@ class TextRecognizer:
         self._paddle_reader = PaddleReader()
         self._tesseract_readers = load_tesseract_readers(engine_count=THREAD_COUNT)
 
-    def recognize_text(self, image: Image) -> RecognizedText:
+    def recognize_text(
+        self, image: Image, *, cpu_budget_seconds: float = math.inf
+    ) -> RecognizedText:
         """Read the RGB `image`, whose text may be skewed, sideways or inverted."""
         pixels = np.asarray(_limit_size(image))
         start_time = time.thread_time()
@@ -74,16 +71,16 @@ class TextRecognizer:
             # The detector outlines level text best, so it runs again on the turned pixels.
             pixels = np.ascontiguousarray(np.rot90(pixels))
             boxes = self._detector.detect_boxes(pixels)
+        boxes = self._detector.detect_small_text(pixels, boxes)
+        # The network's other threads work at most as long as this one.
         detection_seconds = THREAD_COUNT * (time.thread_time() - start_time)
         page = PageReader(
-            pixels, self._executor, cpu_budget_seconds=CPU_BUDGET_SECONDS - detection_seconds
+            pixels, self._executor, cpu_budget_seconds=cpu_budget_seconds - detection_seconds
         )
         readings = self._read_page(page, sorted(boxes, key=lambda box: box.height, reverse=True))
-        problem = "incomplete" if page.has_skipped_text else None
-        return RecognizedText(
-            build_lines(Page(pixels, quarter_turn_count, readings)),
-            find_reading_problem(readings) or problem,
-        )
+        lines = build_lines(readings, np.array(pixels.shape[1::-1]), quarter_turn_count)
+        problem = "incomplete" if page.has_skipped_text else find_reading_problem(readings)
+        return RecognizedText(lines, problem)
 
     def _read_page(self, page: PageReader, boxes: list[TextBox]) -> Readings:
         sample = self._read_with_paddle(page, limit_total_length(boxes, SAMPLE_LENGTH))
@@ -97,16 +94,16 @@ class TextRecognizer:
         if script_model:
             return self._read_with_tesseract(page, script_model, boxes, sample)
 
-        has_han = any(reading.has_han for reading in sample.values())
-        prose_boxes = [
-            box for box in boxes if box.aspect_ratio >= MIN_PROSE_LINE_LENGTH and not has_han
-        ]
+        prose_boxes = [box for box in boxes if box.aspect_ratio >= MIN_PROSE_LINE_LENGTH]
+        if any(reading.has_han for reading in sample.values()):
+            prose_boxes = []
+        unread_boxes = [box for box in boxes if box not in sample and box not in prose_boxes]
         readings = {box: sample[box] for box in sample if box not in prose_boxes}
-        readings |= self._read_with_paddle(
-            page, [box for box in boxes[len(sample) :] if box not in prose_boxes]
-        )
+        readings |= self._read_with_paddle(page, unread_boxes)
         if len(boxes) <= MAX_DISPLAY_PAGE_LINE_COUNT:
-            readings = self._add_display_text(page, readings)
+            display_boxes = self._detector.detect_display_boxes(page.pixels)
+            display_boxes = select_unread_boxes(display_boxes, readings, prose_boxes)
+            readings = replace_fragments(readings, self._read_with_paddle(page, display_boxes))
         readings = refine_latin_readings(page, readings, self._tesseract_readers["Latin"])
         return readings | self._read_with_tesseract(page, "Latin", prose_boxes, sample)
 
@@ -122,21 +119,6 @@ class TextRecognizer:
         reversed_score = sum(reading.score for reading in reversed_sample.values())
         return reversed_score > sum(sample[box].score for box in boxes)
 
-    def _add_display_text(self, page: PageReader, readings: Readings) -> Readings:
-        """Return `readings` with the very large text that they miss or split."""
-        display_boxes = [
-            box
-            for box in self._detector.detect_display_boxes(page.pixels)
-            if box.aspect_ratio < 20 and not _is_already_read(box, readings)
-        ]
-        for display_box, reading in self._read_with_paddle(page, display_boxes).items():
-            fragments = _find_fragments(display_box, readings)
-            fragment_score = sum(readings[box].score for box in fragments)
-            if reading.score >= fragment_score + MIN_DISPLAY_SCORE_GAIN:
-                readings = {box: readings[box] for box in readings if box not in fragments}
-                readings[display_box] = reading
-        return readings
-
     def _read_with_paddle(self, page: PageReader, boxes: list[TextBox]) -> Readings:
         """A vertical line may run either way, so its box is reversed if that reads better."""
         readings = page.read_boxes(self._paddle_reader.read_line, boxes)
@@ -151,41 +133,21 @@ class TextRecognizer:
         self, page: PageReader, model: TesseractModel, boxes: list[TextBox], sample: Readings
     ) -> Readings:
         readings = page.read_boxes(self._tesseract_readers[model], boxes)
-        doubtful_boxes = [
+        short_or_doubtful_boxes = [
             box
             for box, reading in readings.items()
             if box.aspect_ratio < MIN_PROSE_LINE_LENGTH
             or reading.mean_confidence < MIN_FINAL_CONFIDENCE
         ]
-        unread_boxes = [box for box in doubtful_boxes if box not in sample]
-        paddle_readings = sample | page.read_boxes(
-            self._paddle_reader.read_line, unread_boxes, is_optional=True
-        )
+        unread_boxes = [box for box in short_or_doubtful_boxes if box not in sample]
+        read_line = self._paddle_reader.read_line
+        paddle_readings = sample | page.read_boxes(read_line, unread_boxes, is_optional=True)
         merge = merge_by_character if model in ("Latin", "jpn") else merge_by_word
-        return readings | {
-            box: merge(paddle_readings[box], readings[box])
-            for box in readings
-            if box in paddle_readings
-        }
+        for box in readings.keys() & paddle_readings.keys():
+            readings[box] = merge(paddle_readings[box], readings[box])
+        return readings
 
 
 def _limit_size(image: Image) -> Image:
     factor = math.ceil(max(image.size) / MAX_IMAGE_SIDE)
     return image.reduce(factor) if factor > 1 else image
-
-
-def _find_fragments(display_box: TextBox, readings: Readings) -> list[TextBox]:
-    return [
-        box
-        for box in readings
-        if display_box.contains_point(box.center) or box.contains_point(display_box.center)
-    ]
-
-
-def _is_already_read(display_box: TextBox, readings: Readings) -> bool:
-    read_width = sum(
-        box.width
-        for box in _find_fragments(display_box, readings)
-        if readings[box].mean_confidence >= MIN_READ_CONFIDENCE
-    )
-    return read_width >= MIN_READ_WIDTH_SHARE * display_box.width

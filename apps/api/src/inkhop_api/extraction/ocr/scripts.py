@@ -19,6 +19,7 @@ WORD_PATTERNS: dict[TesseractModel, re.Pattern[str]] = {
 }
 # PP-OCRv4 reads these scripts as doubtful Latin, and drops the letters of the others.
 LATIN_LOOKALIKE_MODELS = ("rus", "ell")
+MAX_LOOKALIKE_CONFIDENCE = 0.8
 MIN_LETTER_CONFIDENCE = 0.9
 MIN_WORD_SHARE = 0.3
 # What tells Ukrainian from Russian. These make up 7% of its letters.
@@ -34,7 +35,6 @@ MIN_CHARACTERS_PER_LENGTH = 1
 MIN_UNREAD_SHARE = 0.15
 MAX_PROBE_LINE_LENGTH = 12
 PROBE_LENGTH = 16
-# For languages that resemble each other.
 LONG_PROBE_LENGTH = 60
 
 
@@ -54,17 +54,24 @@ def identify_script(
     if not _is_doubtful(sample):
         return None
 
-    shares = {
-        model: _measure_match_share(
-            read_probe(model, _select_probe_boxes(model, sample), PROBE_LENGTH), pattern
-        )
-        for model, pattern in WORD_PATTERNS.items()
-    }
-    best_model = max(shares, key=lambda model: shares[model])
-    if shares[best_model] < MIN_WORD_SHARE:
+    probe_boxes = {model: _select_probe_boxes(model, sample) for model in WORD_PATTERNS}
+    probes = {model: read_probe(model, probe_boxes[model], PROBE_LENGTH) for model in probe_boxes}
+    shares = {model: _measure_match_share(probes[model], WORD_PATTERNS[model]) for model in probes}
+    best_model, share = max(shares.items(), key=lambda item: item[1])
+    if 0 < share < MIN_WORD_SHARE:
+        # On a blurred photo few lines read well, so the better half of a longer probe decides.
+        probe = read_probe(best_model, probe_boxes[best_model], LONG_PROBE_LENGTH)
+        probe.sort(key=lambda reading: reading.mean_confidence)
+        share = _measure_match_share(probe[len(probe) // 2 :], WORD_PATTERNS[best_model])
+    if share < MIN_WORD_SHARE:
         return None
+    if best_model in LATIN_LOOKALIKE_MODELS:
+        # These models also turn Latin capitals into words, though less well than the Latin one.
+        latin_probe = read_probe("Latin", probe_boxes[best_model], PROBE_LENGTH)
+        if _get_max_confidence(latin_probe) > _get_max_confidence(probes[best_model]):
+            return None
     if best_model == "rus":
-        probe = read_probe("ukr", _select_probe_boxes("rus", sample), LONG_PROBE_LENGTH)
+        probe = read_probe("ukr", probe_boxes["rus"], LONG_PROBE_LENGTH)
         if _measure_match_share(probe, UKRAINIAN_PATTERN) >= MIN_UKRAINIAN_SHARE:
             return "ukr"
     return best_model
@@ -84,10 +91,15 @@ def _select_probe_boxes(model: TesseractModel, sample: Readings) -> list[TextBox
     """Return the middle parts of the doubtful lines, the likeliest for `model` first."""
     boxes = [box for box in sample if _is_doubtful({box: sample[box]})]
     if model in LATIN_LOOKALIKE_MODELS:
+        boxes = [box for box in boxes if sample[box].min_confidence < MAX_LOOKALIKE_CONFIDENCE]
         boxes.sort(key=lambda box: sum(map(str.isalpha, sample[box].text)), reverse=True)
     else:
         boxes.sort(key=lambda box: _measure_unread_length(box, sample[box]), reverse=True)
     return [replace(box, width=min(box.width, MAX_PROBE_LINE_LENGTH * box.height)) for box in boxes]
+
+
+def _get_max_confidence(readings: list[Reading]) -> float:
+    return max((reading.mean_confidence for reading in readings), default=0)
 
 
 def _is_japanese(reading: Reading) -> bool:

@@ -55,17 +55,24 @@ class TesseractReader:
         engine = self._idle_engines.get()
         try:
             # Line finding reads best, but discards some lines as noise; the raw mode skips it.
-            characters = _read_characters(engine, crop, PSM.SINGLE_LINE)
-            characters = characters or _read_characters(engine, crop, PSM.RAW_LINE)
+            reading = self._read_crop(engine, crop, PSM.SINGLE_LINE)
+            return reading if reading.characters else self._read_crop(engine, crop, PSM.RAW_LINE)
         finally:
             engine.Clear()
             self._idle_engines.put(engine)
-        return Reading(
-            [
-                replace(item, value=self._corrections.get(item.value, item.value))
-                for item in characters
-            ]
-        )
+
+    def _read_crop(self, engine: PyTessBaseAPI, crop: MatLike, mode: PSM) -> Reading:
+        height, width = crop.shape
+        engine.SetPageSegMode(mode)
+        engine.SetImageBytes(crop.tobytes(), width, height, 1, width)
+        if not engine.GetUTF8Text().strip():
+            return Reading([])
+        characters = [
+            _convert_symbol(symbol, width, self._corrections)
+            for symbol in iterate_level(engine.GetIterator(), RIL.SYMBOL)
+            if not symbol.Empty(RIL.SYMBOL) and symbol.GetUTF8Text(RIL.SYMBOL).strip()
+        ]
+        return Reading(characters)
 
 
 def load_tesseract_readers(*, engine_count: int) -> TesseractReaders:
@@ -85,27 +92,15 @@ def load_tesseract_readers(*, engine_count: int) -> TesseractReaders:
     return {**readers, "jpn": read_japanese_line}
 
 
-def _read_characters(engine: PyTessBaseAPI, crop: MatLike, mode: PSM) -> list[Character]:
-    height, width = crop.shape
-    engine.SetPageSegMode(mode)
-    engine.SetImageBytes(crop.tobytes(), width, height, 1, width)
-    if not engine.GetUTF8Text().strip():
-        return []
-    return [
-        _convert_symbol(symbol, width)
-        for symbol in iterate_level(engine.GetIterator(), RIL.SYMBOL)
-        if not symbol.Empty(RIL.SYMBOL) and symbol.GetUTF8Text(RIL.SYMBOL).strip()
-    ]
-
-
-def _convert_symbol(symbol: PyResultIterator, crop_width: int) -> Character:
+def _convert_symbol(symbol: PyResultIterator, width: int, corrections: dict[str, str]) -> Character:
+    value = unicodedata.normalize("NFC", symbol.GetUTF8Text(RIL.SYMBOL))
     # The boxes of single symbols are unreliable, so each is placed in the gap before its word.
     word_left = symbol.BoundingBox(RIL.WORD)[0] - WORD_GAP / 2
     return Character(
-        value=unicodedata.normalize("NFC", symbol.GetUTF8Text(RIL.SYMBOL)),
+        value=corrections.get(value, value),
         confidence=max(1 - UNCERTAINTY_FACTOR * (1 - symbol.Confidence(RIL.SYMBOL) / 100), 0),
         space_probability=float(symbol.IsAtBeginningOf(RIL.WORD) and symbol.BlanksBeforeWord() > 0),
-        position=(word_left - HORIZONTAL_MARGIN) / (crop_width - 2 * HORIZONTAL_MARGIN),
+        position=(word_left - HORIZONTAL_MARGIN) / (width - 2 * HORIZONTAL_MARGIN),
     )
 
 
