@@ -6,16 +6,8 @@ from dataclasses import replace
 import cv2
 import numpy as np
 
-from inkhop_api.extraction.ocr.text_box import (
-    Points,
-    TextBox,
-    estimate_text_angle,
-    fit_curved_box,
-    rotate_points,
-)
+from inkhop_api.extraction.ocr.text_box import Points, TextBox, estimate_text_angle, rotate_points
 
-# A curved box is used where it is at most this high, relative to the straight one.
-MAX_CURVED_HEIGHT_RATIO = 0.85
 UNCLIP_RATIO = 1.6
 
 # The outline of a shorter box follows the shapes of its glyphs rather than its baseline.
@@ -52,9 +44,6 @@ def _fit_kernel_box(outline: Points, text_angle: float) -> TextBox:
     if tightest_box.aspect_ratio < MIN_ORIENTED_ASPECT_RATIO:
         return TextBox.from_points(outline, text_angle)
     angle = text_angle + math.remainder(tightest_box.angle - text_angle, math.pi)
-    curved_box = fit_curved_box(outline, angle)
-    if curved_box.height <= MAX_CURVED_HEIGHT_RATIO * tightest_box.height:
-        return curved_box
     return replace(tightest_box, angle=angle)
 
 

@@ -24,16 +24,12 @@ def rotate_points(points: Points, angle: float) -> Points:
 
 @dataclass(frozen=True, eq=False)
 class TextBox:
-    """`width` runs along the reading direction, which is `angle` radians clockwise from +x.
-
-    On a bottle or a curled page the line is a parabola, whose middle lies `sag` below its ends.
-    """
+    """`width` runs along the reading direction, which is `angle` radians clockwise from +x."""
 
     center: Points
     width: float
     height: float
     angle: float
-    sag: float = 0
 
     @classmethod
     def from_points(cls, points: Points, angle: float) -> Self:
@@ -57,24 +53,7 @@ class TextBox:
         return bool(along <= self.width / 2 and across <= self.height / 2)
 
     def reverse_direction(self) -> Self:
-        return replace(self, angle=self.angle + math.pi, sag=-self.sag)
-
-
-def fit_curved_box(points: Points, angle: float) -> TextBox:
-    """Return the box around the parabola that best fits `points`, which run along `angle`."""
-    straight_box = TextBox.from_points(points, angle)
-    half_width = straight_box.width / 2
-    x, y = rotate_points(points - straight_box.center, -angle).T
-    coefficients = np.polyfit(x / half_width, y, 2)
-    residuals = y - np.polyval(coefficients, x / half_width)
-    quadratic, linear, constant = coefficients.tolist()
-    return TextBox(
-        center=straight_box.center + rotate_points(np.array([0, constant + quadratic / 2]), angle),
-        width=straight_box.width,
-        height=float(np.ptp(residuals)),
-        angle=angle + math.atan(linear / half_width),
-        sag=-quadratic,
-    )
+        return replace(self, angle=self.angle + math.pi)
 
 
 def crop_box(pixels: MatLike, box: TextBox, size: tuple[int, int]) -> MatLike:
@@ -86,7 +65,7 @@ def crop_box(pixels: MatLike, box: TextBox, size: tuple[int, int]) -> MatLike:
         for side in size
     )
     x = along * box.width
-    y = across[:, np.newaxis] * box.height + box.sag * (0.5 - 4 * along**2)
+    y = across[:, np.newaxis] * box.height
     cosine, sine = math.cos(box.angle), math.sin(box.angle)
     center_x, center_y = box.center.tolist()
     crop = cv2.remap(
