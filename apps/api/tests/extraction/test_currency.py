@@ -51,3 +51,22 @@ def test_a_dollar_without_a_country_is_uncertain(read_currency):
 
 def test_a_room_number_is_not_an_amount_in_ringgit(read_currency):
     assert read_currency("RM 204\nTOTAL 98.00") == ("USD", True)
+
+
+@pytest.mark.parametrize("item", ["PEN 2.00", "SPICE RUB 4.50"])
+def test_an_item_is_not_a_currency_code(read_currency, item):
+    assert read_currency(f"{item}\nTOTAL 9.80") == ("USD", True)
+
+
+def test_kana_make_the_yen_sign_japanese(read_currency):
+    assert read_currency("クレジット\n支付金额 ¥980\n合计 ¥980")[0] == "JPY"
+
+
+def test_two_signs_of_a_country_settle_a_missing_currency(read_currency):
+    text = "Salem, OR 97301\n(503) 555-0142\nTOTAL 9.80"
+
+    assert read_currency(text, locale="de-DE") == ("USD", False)
+
+
+def test_one_sign_of_a_foreign_country_leaves_a_missing_currency_uncertain(read_currency):
+    assert read_currency("Salem, OR 97301\nTOTAL 9.80", locale="de-DE") == ("USD", True)

@@ -1,3 +1,6 @@
+import pytest
+
+
 def test_a_price_tag_gives_the_product_and_its_largest_price(extract_text):
     reply = extract_text("ROLLED OATS 500G\n# £1.85\n£3.70 per kg")
 
@@ -39,3 +42,17 @@ def test_a_label_without_a_price_has_no_currency(extract_text):
 
     assert reply["kind"] == "other"
     assert (reply["fields"]["price"], reply["fields"]["currency"]) == (None, None)
+
+
+@pytest.mark.parametrize(
+    ("text", "price"),
+    [
+        ("Wool scarf\nWas $30.00 Now $19.00", "19.00"),
+        ("Wool scarf\nWas  $30.00\nNow  $19.00", "19.00"),
+        ("Rolled oats\n£3.70 per kg\n£1.85", "1.85"),
+        ("Rolled oats\n# 85p\neach", "0.85"),
+        ("Rolled oats\n# $4 99\neach", "4.99"),
+    ],
+)
+def test_the_price_is_what_one_item_costs_now(extract_text, text, price):
+    assert extract_text(text, "other")["fields"]["price"] == price

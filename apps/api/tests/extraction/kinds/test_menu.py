@@ -101,3 +101,42 @@ def test_a_menu_without_prices_lists_its_dishes(read_dishes):
 
 def test_a_section_heading_is_not_the_title(extract_text):
     assert extract_text("# Starters\nSoup  6.00", "menu")["fields"]["title"] is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("Leek Soup\n6.50\nwith rye\n\nFish Pie\n14.00\nwith peas", id="between"),
+        pytest.param("6.50\nLeek Soup\nwith rye\n\n14.00\nFish Pie\nwith peas", id="above"),
+        pytest.param("6.50   Leek Soup\n14.00  Fish Pie", id="left"),
+        pytest.param(
+            "Leek Soup      Fish Pie\nwith rye       with peas\n6.50           14.00",
+            id="below in two columns",
+        ),
+        pytest.param(
+            "LEEK SOUP\nRye, butter      6.50\nFISH PIE\nCod, peas       14.00",
+            id="beside the description",
+        ),
+        pytest.param("Leek Soup  6.50/9.00\nFish Pie  14/18", id="sizes with a slash"),
+        pytest.param(
+            "Leek Soup\nSmall 6.50\nLarge 9.00\n\nFish Pie\nSmall 14.00\nLarge 18.00",
+            id="sizes in rows",
+        ),
+        pytest.param("Leek Soup - rye, butter  6.50\nFISH PIE cod and peas  14", id="one line"),
+        pytest.param("Monday: Leek Soup  6.50\nTuesday: Fish Pie  14.00", id="after a weekday"),
+        pytest.param(
+            "Monday       6.50\nLeek Soup\n\nTuesday     14.00\nFish Pie", id="beside a weekday"
+        ),
+        pytest.param("## To Warm You\nLeek Soup   6.50\nFish Pie   14.00", id="under a heading"),
+        pytest.param("Leek Soup  6.50\nwith bacon +2.00\nFish Pie  14.00", id="supplement"),
+        pytest.param("1  Leek Soup  6.50\n2  Fish Pie  14.00", id="numbered"),
+    ],
+)
+def test_each_price_goes_to_the_name_of_its_dish(read_dishes, text):
+    dishes = [(name, price) for name, _, price in read_dishes(text)]
+
+    assert dishes == [("Leek Soup", "6.50"), ("Fish Pie", "14.00")]
+
+
+def test_a_dish_may_be_named_after_a_weekday(read_dishes):
+    assert read_dishes("Sunday roast  18.00") == [("Sunday roast", None, "18.00")]

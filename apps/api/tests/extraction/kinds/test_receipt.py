@@ -111,3 +111,28 @@ def test_a_company_under_another_name_is_an_uncertain_merchant(extract_text):
     reply = extract_text("Blue Door\nQuillon Holdings Ltd\nTOTAL  9.80", "receipt")
 
     assert "merchant" in reply["uncertainFields"]
+
+
+@pytest.mark.parametrize(
+    ("rows", "merchant"),
+    [
+        (["КАССОВЫЙ ЧЕК", 'ООО "Северный ветер"', "ИТОГ  90.00"], "Северный ветер"),
+        (["영수증", "상호: 달빛식당", "합계  9,000"], "달빛식당"),
+        (["TOTAL  3.00", "Thank you for shopping at Alder Tools"], "Alder Tools"),
+        (["Spend less and smile more", "Lidl Northgate Retail Park", "TOTAL  3.00"], "Lidl"),
+        (["Bill to:", "Quillon Ltd", "", "Sold by:", "Alder Tools", "Total  3.00"], "Alder Tools"),
+        (["MARIG0LD", "3 Mill Road", "TOTAL  3.00"], "Marigold"),
+    ],
+)
+def test_the_merchant_is_separated_from_the_text_around_it(read_fields, rows, merchant):
+    assert read_fields(*rows)["merchant"] == merchant
+
+
+def test_the_other_order_of_day_and_month_is_offered(extract_text):
+    reply = extract_text("03/04/2026\nTOTAL 9.80", "receipt", locale="en-GB")
+
+    assert reply["alternatives"]["date"] == ["2026-03-04"]
+
+
+def test_a_chain_gives_the_category(read_fields):
+    assert read_fields("Esso", "TOTAL  60.00")["category"] == "travel"

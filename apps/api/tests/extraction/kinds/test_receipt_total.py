@@ -20,6 +20,12 @@ def read_receipt(extract_text):
         ("Net à payer  1 204,50 €", "1204.50", "EUR"),
         ("Grand Total  Rs. 1,23,456.00", "123456.00", "INR"),
         ("합계  12,500원", "12500.00", "KRW"),
+        ("Total à payer  8,400 DT", "8.40", "TND"),
+        ("TOTAL  KD 3.250", "3.25", "KWD"),
+        ("Total  JD 12.500", "12.50", "JOD"),
+        ("Total TTC  145,00 DH", "145.00", "MAD"),
+        ("Total CHF 1 204.50", "1204.50", "CHF"),
+        ("レシート 合計  ¥1, 04 4", "1044.00", "JPY"),
     ],
 )
 def test_the_total_is_read_in_its_local_number_format(read_receipt, row, total, currency):
@@ -64,6 +70,10 @@ def test_the_total_is_the_amount_spent(read_receipt, rows, total):
         ["Kettle -12.90", "TOTAL -12.90", "VISA 12.90"],
         ["*** REFUND ***", "Kettle 12.90", "TOTAL 12.90"],
         ["Wasserkocher 12,90-", "SUMME 12,90-"],
+        ["Kettle  (12.90)", "TOTAL  ($12.90)"],
+        ["Kettle  $(12.90)", "Amount due  $ (12.90)"],
+        ["Kettle  12.90 CR", "TOTAL  12.90 CR"],
+        ["ВОЗВРАТ ПРИХОДА", "Чайник  900.00", "ИТОГ  900.00"],
     ],
 )
 def test_a_refund_has_no_total(read_receipt, rows):
@@ -101,3 +111,62 @@ def test_a_total_that_is_rounded_to_two_decimals_is_uncertain(read_receipt):
 )
 def test_the_tax_is_the_sum_of_the_distinct_taxes(read_receipt, rows, tax):
     assert read_receipt(*rows)["fields"]["tax"] == tax
+
+
+def test_a_tax_keyword_of_another_language_is_an_item(read_receipt):
+    fields = read_receipt("Moms Apple Pie  3.00", "Ribs  24.00", "TOTAL  27.00")["fields"]
+
+    assert (fields["tax"], len(fields["items"])) == (None, 2)
+
+
+@pytest.mark.parametrize(
+    ("rows", "expected"),
+    [
+        (["비빔밥  11,000", "부 가 세  1,000", "합 계  11,000"], ("11000.00", "1000.00", "KRW")),
+        (["Хлеб  60.00", "ИТОГ  =1 200.00", "Сумма НДС  =200.00"], ("1200.00", "200.00", "RUB")),
+        (["Хліб  30,00", "До сплати  60,00 грн", "ПДВ 20%  10,00"], ("60.00", "10.00", "UAH")),
+        (["ΚΑΦΕΣ  3,10", "ΣΥΝΟΛΟ  6,20", "ΦΠΑ 24%  1,20"], ("6.20", "1.20", "EUR")),
+        (["กาแฟ  50.00", "ภาษี  7.00", "รวมทั้งสิ้น  107.00"], ("107.00", "7.00", "THB")),
+        (["PARAGON FISKALNY", "SUMA PTU  2,30", "SUMA PLN  12,30"], ("12.30", "2.30", "PLN")),
+        (["Polévka  60,00", "Celkem  121,00 Kč", "DPH 21%  21,00"], ("121.00", "21.00", "CZK")),
+        (["EKMEK  *20,00", "TOPKDV  *5,00", "TOPLAM  *55,00"], ("55.00", "5.00", "TRY")),
+        (["Kvitto", "Att betala  125,00 kr", "Moms 25%  25,00"], ("125.00", "25.00", "SEK")),
+    ],
+)
+def test_total_tax_and_currency_are_read_in_the_language_of_the_receipt(
+    read_receipt, rows, expected
+):
+    fields = read_receipt(*rows)["fields"]
+
+    assert (fields["total"], fields["tax"], fields["currency"]) == expected
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        pytest.param(["Total  30.00", "To pay  24.00"], id="final label"),
+        pytest.param(["Lamp  30.00", "Sum  24.00", "Cash  50.00", "Change  26.00"], id="payment"),
+        pytest.param(["Lamp  30.00", "Subtotal  20.00", "Tax  4.00", "Sum  24.00"], id="tax added"),
+        pytest.param(["Amount due  20.00", "Tip  4.00", "Total  24.00"], id="sum before a tip"),
+        pytest.param(["Tea  4.00", "Jam  20.00", "Total  29.00", "Total  24.00"], id="item sum"),
+        pytest.param(["Tea  4.00", "Hamper  24.00"], id="largest amount"),
+        pytest.param(["Total  29.00", "# Total  24.00"], id="large print"),
+        pytest.param(["Lamp  30.00", "T O T A L  24.00"], id="spaced label"),
+        pytest.param(["Lamp  30.00", "TAX  .00  BAL  24.00"], id="two labels in a row"),
+        pytest.param(["Subtotal  24.00", "Cash  50.00", "Cuange  26.00"], id="misread change"),
+    ],
+)
+def test_one_piece_of_evidence_selects_the_total(read_receipt, rows):
+    assert read_receipt(*rows)["fields"]["total"] == "24.00"
+
+
+def test_the_sum_of_the_items_is_offered_for_a_misread_total(read_receipt):
+    reply = read_receipt("Tea 3.00", "Scone 4.50", "TOTAL 1.50")
+
+    assert "7.50" in reply["alternatives"]["total"]
+
+
+def test_a_subtotal_above_a_blank_total_is_uncertain(read_receipt):
+    reply = read_receipt("Amount  20.00", "Tax  2.00", "Subtotal  22.00", "Tip", "Total")
+
+    assert "total" in reply["uncertainFields"]

@@ -32,7 +32,7 @@ from inkhop_api.text_folding import fold_text
 NAME_WEIGHTS = {
     "prior": 6.0,
     "is_beside_price": 2.0,
-    "is_in_price_list": 2.0,
+    "is_in_price_list": 3.5,
     "is_top_of_stack": 1.0,
     "space_above": 1.5,
     "distance": -1.0,
@@ -141,7 +141,12 @@ class DishReader:
         layout = self._layout
         upper_cells = self._list_stack(priced_cell, layout.find_line_above)
         paragraph_cells = [cell for cell in upper_cells if cell not in self._headings]
-        lacks_name = not priced_cell.label or priced_cell in self._headings
+        # A price directly under another one is that of a larger size.
+        upper = layout.find_line_above(priced_cell.line)
+        is_further_size = (
+            upper and self._cells[upper].price and are_stacked(upper, priced_cell.line)
+        )
+        lacks_name = not (priced_cell.label or is_further_size) or priced_cell in self._headings
         lower_cells = self._list_stack(priced_cell, layout.find_line_below) if lacks_name else []
         for cell in (priced_cell, *upper_cells, *lower_cells[:1]):
             if not cell.label:

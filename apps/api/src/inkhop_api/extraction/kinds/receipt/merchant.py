@@ -101,11 +101,15 @@ class MerchantReader:
         self._wrapped_pairs = {pair for pair in line_pairs if self._is_wrapped(*pair)}
 
     def list_candidates(self) -> Iterator[Candidate[str]]:
+        legible_names = (
+            name for name in self._names if not any(map(has_low_confidence, name.lines))
+        )
+        first_name = next(filter(is_distinctive, legible_names), None)
         for name in self._names:
             evidence = {**self._collect_wording(name), **self._collect_position(name)}
             # The company that runs a shop is often printed under the name by which people know it.
             is_certain = (
-                is_same_name(self._names[0].text, name.text)
+                is_same_name((first_name or name).text, name.text)
                 or evidence["has_company_number"]
                 or evidence["has_chain_name"]
                 or evidence["is_introduced"]

@@ -23,10 +23,10 @@ TOTAL_WEIGHTS = {
     "is_adjusted_sum": 2.5,
     "is_intermediate_sum": -3.0,
     "is_item_sum": 1.5,
-    "is_item": -1.0,
+    "is_item": -0.5,
     "repetitions": 0.5,
-    "is_largest": 1.5,
-    "text_size": 1.0,
+    "is_largest": 1.0,
+    "text_size": 1.5,
     "is_unprinted": -0.5,
 }
 

@@ -4,6 +4,7 @@ import re
 
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
+from inkhop_api.extraction.line import Line
 
 MAX_LABEL_DISTANCE = 45
 
@@ -14,7 +15,7 @@ POSTPOSITION_PATTERN = re.compile(r"[ ()぀-힣]{2,8}")
 
 
 def read_label(layout: Layout, row: Row, start: int, end: int) -> str:
-    """Return the folded text that labels the value in `row.text[start:end]`."""
+    """Return the folded text before `row.text[start:end]`, and its heading on a further line."""
     preceding_text = row.folded_text[max(start - MAX_LABEL_DISTANCE, 0) : start]
     parts = [PREVIOUS_VALUE_PATTERN.sub("", preceding_text)]
     if postposition := POSTPOSITION_PATTERN.match(row.folded_text, end):
@@ -22,6 +23,12 @@ def read_label(layout: Layout, row: Row, start: int, end: int) -> str:
     line = row.get_lines_in_span(start, end)[-1]
     fills_line = len(line.text) <= end - start + 2
     heading = layout.find_line_above(line) if fills_line else None
-    if heading and not any(map(str.isdigit, heading.text)):
+    if heading and is_column_heading(heading, layout):
         parts.append(heading.folded_text)
     return "\n".join(parts)
+
+
+def is_column_heading(line: Line, layout: Layout) -> bool:
+    """A line with a number in it or to its right labels that number instead."""
+    lines = filter(None, (line, layout.find_line_right_of(line)))
+    return not any(character.isdigit() for other in lines for character in other.text)

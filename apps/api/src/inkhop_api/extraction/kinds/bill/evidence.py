@@ -1,0 +1,42 @@
+"""The evidence that a photo shows a bill that is still to be paid."""
+
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.ranking import Evidence
+
+EVIDENCE_WEIGHTS = {
+    "prior": -5.5,
+    "has_total": 3.5,
+    "has_tax_or_subtotal": 2.0,
+    "has_payment": 1.0,
+    "has_item_sum": 2.5,
+    "priced_rows": 2.0,
+    "receipt.headings": 1.5,
+    "receipt.tax": 1.0,
+    "bill.payment_requests": 4.0,
+    "bill.titles": 1.5,
+    "bill.amount_due": 1.0,
+    "bill.bank_details": 1.5,
+    "bill.paid": -5.0,
+    "has_payment_deadline": 3.0,
+    "is_settled": -15.0,
+}
+
+# "Due by 14 May", "Terms: 14 days", "Net 30"
+DEADLINE_TEMPLATE = (
+    r"\bdue (?:by|on|date)|<bill.due_immediately>|\bnet ?[1-9][05](?![0-9.,])"
+    r"|<bill.terms>.{0,20}[0-9] ?<bill.day_units>"
+)
+# "Balance due 0.00", or a stamp.
+SETTLED_TEMPLATE = (
+    r"(?m)<bill.amount_due>[^0-9\n]{0,8}0[.,]00(?![0-9])|^(?:status)?\W*<bill.paid_stamps>\W*$"
+)
+
+
+def collect_evidence(layout: Layout) -> Evidence:
+    compile_template = layout.vocabulary.compile_template
+    return {
+        "has_payment_deadline": bool(
+            compile_template(DEADLINE_TEMPLATE).search(layout.folded_text)
+        ),
+        "is_settled": bool(compile_template(SETTLED_TEMPLATE).search(layout.folded_text)),
+    }
