@@ -7,7 +7,7 @@ from dataclasses import replace
 from inkhop_api.concurrency import WorkerPool
 from inkhop_api.errors import InvalidInputError
 from inkhop_api.extraction.barcodes.reader import read_barcode_extraction
-from inkhop_api.extraction.barcodes.search import SEARCH_CPU_BUDGET_SECONDS
+from inkhop_api.extraction.barcodes.search import estimate_search_seconds
 from inkhop_api.extraction.engine import ExtractionInput, RawExtraction
 from inkhop_api.extraction.fast_path import PhoneExtraction, parse_text_lines
 from inkhop_api.extraction.image import decode_jpeg
@@ -54,7 +54,7 @@ class BuiltinExtractionEngine:
         start_time = time.thread_time()
         image = decode_jpeg(extraction_input.jpeg_bytes)
         spent_seconds += time.thread_time() - start_time
-        ocr_budget_seconds = CPU_BUDGET_SECONDS - SEARCH_CPU_BUDGET_SECONDS - spent_seconds
+        ocr_budget_seconds = CPU_BUDGET_SECONDS - estimate_search_seconds(image) - spent_seconds
         barcode_search = self._barcode_executor.submit(read_barcode_extraction, image, context)
         text = self._recognizer.recognize_text(image, cpu_budget_seconds=ocr_budget_seconds)
         if barcode := barcode_search.result():

@@ -25,7 +25,8 @@ def decode_jpeg(jpeg_bytes: bytes) -> Image.Image:
     """Return `jpeg_bytes` as an RGB image with its EXIF orientation applied."""
     with _open_jpeg(jpeg_bytes) as image:
         ImageOps.exif_transpose(image, in_place=True)
-        return image.convert("RGB")
+        image.load()
+        return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def measure_jpeg(jpeg_bytes: bytes) -> tuple[int, int]:

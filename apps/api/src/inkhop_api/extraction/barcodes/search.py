@@ -10,10 +10,16 @@ from PIL.Image import Image
 
 BARCODE_FORMATS = zxingcpp.barcode_formats_from_str("QRCode,PDF417,Aztec,DataMatrix")
 SEARCH_CPU_BUDGET_SECONDS = 0.5
+MAX_CPU_SECONDS_PER_PIXEL = 1e-7
 # One search cannot be interrupted, and on noise its time grows faster than the area. A tile holds
 # a whole photo from the app. A code that is wider than the overlap is found in the reduced image.
 TILE_SIDE = 1600
 TILE_OVERLAP = 400
+
+
+def estimate_search_seconds(image: Image) -> float:
+    """Return about the most CPU time that `find_barcode_payloads` takes."""
+    return min(MAX_CPU_SECONDS_PER_PIXEL * image.width * image.height, SEARCH_CPU_BUDGET_SECONDS)
 
 
 def find_barcode_payloads(image: Image) -> Iterator[str]:

@@ -32,15 +32,17 @@ from inkhop_api.extraction.schemas import ReadingProblem
 THREAD_COUNT = 2
 # OpenCV remaps with 16-bit coordinates, while a JPEG may be twice as long.
 MAX_IMAGE_SIDE = 32_000
+# More pixels only take memory: the detector sees far fewer.
+MAX_PIXEL_COUNT = 6_000_000
 
-# Lengths are in line heights. The largest lines, up to this length, decide script and orientation.
-SAMPLE_LENGTH = 120
+# Lengths are in line heights. A sample of the largest lines decides script and orientation.
+MIN_SAMPLE_LENGTH = 40
+MAX_SAMPLE_LENGTH = 120
 # PP-OCRv4 drops letters from a longer line, and takes more time for it than Tesseract does.
 MIN_PROSE_LINE_LENGTH = 25
 # PP-OCRv4 reads such a line only if Tesseract is less confident than this.
 MIN_FINAL_CONFIDENCE = 0.9
 
-ORIENTATION_SAMPLE_SIZE = 5
 MIN_UPRIGHT_CONFIDENCE = 0.93
 # A page with more lines is a receipt or a document, and is not searched for display text.
 MAX_DISPLAY_PAGE_LINE_COUNT = 35
@@ -57,7 +59,7 @@ class TextRecognizer:
         self._executor = ThreadPoolExecutor(THREAD_COUNT)
         self._detector = TextDetector(thread_count=THREAD_COUNT)
         self._paddle_reader = PaddleReader()
-        self._tesseract_readers = load_tesseract_readers(engine_count=THREAD_COUNT)
+        self._tesseract_readers = load_tesseract_readers(thread_count=THREAD_COUNT)
 
     def recognize_text(
         self, image: Image, *, cpu_budget_seconds: float = math.inf
@@ -77,13 +79,14 @@ class TextRecognizer:
         page = PageReader(
             pixels, self._executor, cpu_budget_seconds=cpu_budget_seconds - detection_seconds
         )
-        readings = self._read_page(page, sorted(boxes, key=lambda box: box.height, reverse=True))
+        readings = self._read_page(page, boxes)
         lines = build_lines(readings, np.array(pixels.shape[1::-1]), quarter_turn_count)
         problem = "incomplete" if page.has_skipped_text else find_reading_problem(readings)
         return RecognizedText(lines, problem)
 
     def _read_page(self, page: PageReader, boxes: list[TextBox]) -> Readings:
-        sample = self._read_with_paddle(page, limit_total_length(boxes, SAMPLE_LENGTH))
+        boxes = sorted(boxes, key=lambda box: (_is_prose(box), -box.height))
+        sample = self._read_with_paddle(page, _select_sample(boxes))
         # The script comes first: in one that PP-OCRv4 lacks, both orientations read as noise.
         script_model = identify_script(page, sample, self._tesseract_readers)
         if script_model is None and self._is_upside_down(page, sample):
@@ -94,7 +97,7 @@ class TextRecognizer:
         if script_model:
             return self._read_with_tesseract(page, script_model, boxes, sample)
 
-        prose_boxes = [box for box in boxes if box.aspect_ratio >= MIN_PROSE_LINE_LENGTH]
+        prose_boxes = [box for box in boxes if _is_prose(box)]
         if any(reading.has_han for reading in sample.values()):
             prose_boxes = []
         unread_boxes = [box for box in boxes if box not in sample and box not in prose_boxes]
@@ -109,7 +112,8 @@ class TextRecognizer:
 
     def _is_upside_down(self, page: PageReader, sample: Readings) -> bool:
         level_boxes = [box for box in sample if not is_vertical(box.angle)]
-        boxes = sorted(level_boxes, key=lambda box: box.width)[-ORIENTATION_SAMPLE_SIZE:]
+        level_boxes.sort(key=lambda box: box.width, reverse=True)
+        boxes = limit_total_length(level_boxes, MIN_SAMPLE_LENGTH)
         confidences = [sample[box].mean_confidence for box in boxes]
         if not boxes or median(confidences) >= MIN_UPRIGHT_CONFIDENCE:
             return False
@@ -136,18 +140,28 @@ class TextRecognizer:
         short_or_doubtful_boxes = [
             box
             for box, reading in readings.items()
-            if box.aspect_ratio < MIN_PROSE_LINE_LENGTH
-            or reading.mean_confidence < MIN_FINAL_CONFIDENCE
+            if not _is_prose(box) or reading.mean_confidence < MIN_FINAL_CONFIDENCE
         ]
         unread_boxes = [box for box in short_or_doubtful_boxes if box not in sample]
-        read_line = self._paddle_reader.read_line
-        paddle_readings = sample | page.read_boxes(read_line, unread_boxes, is_optional=True)
+        paddle_readings = sample | page.read_boxes(self._paddle_reader.read_line, unread_boxes)
         merge = merge_by_character if model in ("Latin", "jpn") else merge_by_word
         for box in readings.keys() & paddle_readings.keys():
             readings[box] = merge(paddle_readings[box], readings[box])
         return readings
 
 
+def _is_prose(box: TextBox) -> bool:
+    return box.aspect_ratio >= MIN_PROSE_LINE_LENGTH
+
+
+def _select_sample(boxes: list[TextBox]) -> list[TextBox]:
+    """Return a prefix of `boxes`, which end with the prose. That is sampled only if needed."""
+    short_length = sum(box.aspect_ratio for box in boxes if not _is_prose(box))
+    length = min(max(math.floor(short_length), MIN_SAMPLE_LENGTH), MAX_SAMPLE_LENGTH)
+    return limit_total_length(boxes, length)
+
+
 def _limit_size(image: Image) -> Image:
-    factor = math.ceil(max(image.size) / MAX_IMAGE_SIDE)
+    area_factor = math.sqrt(image.width * image.height / MAX_PIXEL_COUNT)
+    factor = math.ceil(max(max(image.size) / MAX_IMAGE_SIDE, area_factor))
     return image.reduce(factor) if factor > 1 else image

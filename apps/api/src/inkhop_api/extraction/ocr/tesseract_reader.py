@@ -75,9 +75,12 @@ class TesseractReader:
         return Reading(characters)
 
 
-def load_tesseract_readers(*, engine_count: int) -> TesseractReaders:
+def load_tesseract_readers(*, thread_count: int) -> TesseractReaders:
+    """To save memory, only Latin text is read by `thread_count` threads at once."""
     readers: TesseractReaders = {
-        model: TesseractReader(model, engine_count=engine_count).read_line
+        model: TesseractReader(
+            model, engine_count=thread_count if model == "Latin" else 1
+        ).read_line
         for model in get_args(TesseractModel)
     }
 
