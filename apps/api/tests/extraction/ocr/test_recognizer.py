@@ -149,6 +149,10 @@ def test_long_lines_of_small_print_lose_no_letters(recognize):
     assert list(recognize(image)) == [f"{text} {number}" for number in range(2, 8)]
 
 
+def test_a_japanese_sign_of_single_words_is_read(recognize):
+    assert list(recognize(Image.open(PHOTOS_DIRECTORY / "japanese-sign.jpg"))) == ["危険", "入るな"]
+
+
 def test_kana_without_kanji_are_read_on_a_grainy_background(recognize):
     lines = recognize(Image.open(PHOTOS_DIRECTORY / "kana-lines.jpg"))
 

@@ -155,9 +155,9 @@ def _is_prose(box: TextBox) -> bool:
 
 
 def _select_sample(boxes: list[TextBox]) -> list[TextBox]:
-    """Return a prefix of `boxes`, which end with the prose. That is sampled only if needed."""
+    """Return a prefix of `boxes`, which end with the prose. One line of that is enough."""
     short_length = sum(box.aspect_ratio for box in boxes if not _is_prose(box))
-    length = min(max(math.floor(short_length), MIN_SAMPLE_LENGTH), MAX_SAMPLE_LENGTH)
+    length = min(max(short_length + 1, MIN_SAMPLE_LENGTH), MAX_SAMPLE_LENGTH)
     return limit_total_length(boxes, length)
 
 

@@ -25,6 +25,7 @@ MIN_WORD_SHARE = 0.3
 # What tells Ukrainian from Russian. These make up 7% of its letters.
 UKRAINIAN_PATTERN = re.compile("[іїєґ]", re.IGNORECASE)
 MIN_UKRAINIAN_SHARE = 0.02
+KANJI_PATTERN = re.compile("[一-鿿]")
 # What tells Japanese from Chinese: kana, a postal code or "company".
 JAPANESE_PATTERN = re.compile(r"[一-鿿][ぁ-ゖ]|〒\d|会社|([ぁ-ゖァ-ヺ]).?(?!\1)[ぁ-ゖァ-ヺー]{2}")
 MIN_JAPANESE_CONFIDENCE = 0.85
@@ -46,8 +47,8 @@ def identify_script(
     def read_probe(model: TesseractModel, boxes: list[TextBox], length: float) -> list[Reading]:
         return list(page.read_boxes(readers[model], limit_total_length(boxes, length)).values())
 
-    if any(reading.has_han for reading in sample.values()):
-        boxes = [box for box in sample if sample[box].has_han or _is_doubtful({box: sample[box]})]
+    if han_boxes := [box for box in sample if KANJI_PATTERN.search(sample[box].text)]:
+        boxes = [box for box in sample if box in han_boxes or _is_doubtful({box: sample[box]})]
         boxes.sort(key=lambda box: box.width, reverse=True)
         if any(map(_is_japanese, read_probe("jpn", boxes, LONG_PROBE_LENGTH))):
             return "jpn"
