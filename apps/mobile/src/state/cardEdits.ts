@@ -7,12 +7,19 @@ import { rebuildSearchText, saveCardEdits } from '@/storage/captures';
 import type { Database } from '@/storage/database';
 import { getDatabaseQueryKey } from './databaseQueries';
 
-const SEARCH_TEXT_DELAY_MS = 600;
+const TYPING_PAUSE_MS = 600;
+
+type GetChanges = (capture: Capture) => EditChanges;
 
 export type EditWriter = {
-  /** Returns the capture that the card shows, with every edit made so far. */
-  getShownCapture: () => Capture | null;
-  saveChanges: (getChanges: (capture: Capture) => EditChanges) => void;
+  /** Returns the capture with every edit made so far. */
+  getEditedCapture: () => Capture | null;
+  /** Stores a change and shows it on the whole card. */
+  saveChanges: (getChanges: GetChanges) => void;
+  /** Stores a change that its input already shows. The rest of the card follows after a pause. */
+  saveKeystroke: (getChanges: GetChanges) => void;
+  /** Shows the keystrokes so far on the whole card. */
+  publishChanges: () => void;
 };
 
 type EditWriterOptions = {
@@ -23,7 +30,7 @@ type EditWriterOptions = {
 };
 
 /**
- * An edit goes into the query cache at once, and into the database's queue as one short statement.
+ * An edit goes into the database's queue at once, as one short statement, and nothing waits for it.
  * An action reads through the same queue, so it sees the last keystroke.
  */
 export function createEditWriter({
@@ -33,30 +40,48 @@ export function createEditWriter({
   onError,
 }: EditWriterOptions): EditWriter {
   const queryKey = getDatabaseQueryKey('capture', captureId);
-  const getShownCapture = (): Capture | null => queryClient.getQueryData(queryKey) ?? null;
-  let searchTextTimer: ReturnType<typeof setTimeout> | undefined;
+  let unpublishedChanges: EditChanges | null = null;
+  let pauseTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function getEditedCapture(): Capture | null {
+    const cachedCapture = queryClient.getQueryData<Capture | null>(queryKey);
+    return cachedCapture ? { ...cachedCapture, ...unpublishedChanges } : null;
+  }
+
+  function publishChanges(): void {
+    if (!unpublishedChanges) return;
+    // A read that is under way may predate the changes. Rebuilding the search text starts another.
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, getEditedCapture() ?? undefined);
+    unpublishedChanges = null;
+  }
 
   function handleWriteError(error: unknown): void {
     // The card must not go on showing a value that an action would not find.
+    unpublishedChanges = null;
     void queryClient.invalidateQueries({ queryKey });
     onError(error);
   }
 
-  function saveChanges(getChanges: (capture: Capture) => EditChanges): void {
-    const capture = getShownCapture();
+  function saveKeystroke(getChanges: GetChanges): void {
+    const capture = getEditedCapture();
     if (!capture) return;
-    const editedCapture = { ...capture, ...getChanges(capture) };
+    unpublishedChanges = { ...unpublishedChanges, ...getChanges(capture) };
+    saveCardEdits(database, { ...capture, ...unpublishedChanges }, capture.edits).catch(
+      handleWriteError,
+    );
 
-    // A read that is under way predates this edit. Rebuilding the search text starts another.
-    void queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, editedCapture);
-    saveCardEdits(database, editedCapture, capture.edits).catch(handleWriteError);
-
-    clearTimeout(searchTextTimer);
-    searchTextTimer = setTimeout(() => {
+    clearTimeout(pauseTimer);
+    pauseTimer = setTimeout(() => {
+      publishChanges();
       rebuildSearchText(database, captureId).catch(handleWriteError);
-    }, SEARCH_TEXT_DELAY_MS);
+    }, TYPING_PAUSE_MS);
   }
 
-  return { getShownCapture, saveChanges };
+  function saveChanges(getChanges: GetChanges): void {
+    saveKeystroke(getChanges);
+    publishChanges();
+  }
+
+  return { getEditedCapture, saveChanges, saveKeystroke, publishChanges };
 }

@@ -102,6 +102,7 @@ test('a typed airport is looked up when the connection returns', async () => {
   await setDeviceState({ isOnline: false });
   await pressButton(/^Origin/);
   await typeText('Origin', 'JFK');
+  await pressButton('Done');
 
   await setDeviceState({ isOnline: true });
 

@@ -7,7 +7,7 @@ import { fillEmptyDate, isDateField } from '@/domain/fields/pickerValue';
 import type { Clock } from '@/services/system';
 import type { EditWriter } from '@/state/cardEdits';
 
-export type CardEditor = Pick<EditWriter, 'saveChanges'> & {
+export type CardEditor = Pick<EditWriter, 'saveChanges' | 'saveKeystroke'> & {
   activePathStore: StoreApi<FieldPath | null>;
   /** Opens the editor of the value at `path`; null closes it. An empty date gets a first value. */
   setActivePath: (path: FieldPath | null) => void;
@@ -18,24 +18,26 @@ export type CardEditor = Pick<EditWriter, 'saveChanges'> & {
 };
 
 export function createCardEditor(
-  { getShownCapture, saveChanges }: EditWriter,
+  { getEditedCapture, saveChanges, saveKeystroke, publishChanges }: EditWriter,
   clock: Clock,
 ): CardEditor {
   const activePathStore = createStore<FieldPath | null>(() => null);
   let undoChanges: EditChanges = {};
 
   function stepToPath(path: FieldPath | null): void {
-    const capture = getShownCapture();
+    const capture = getEditedCapture();
     if (capture && path && !isSameRow(activePathStore.getState(), path)) {
       undoChanges = { edits: capture.edits, confirmedFields: capture.confirmedFields };
       hideToast();
     }
+    publishChanges();
     activePathStore.setState(path, true);
   }
 
   return {
     activePathStore,
     saveChanges,
+    saveKeystroke,
     stepToPath,
     setActivePath(path) {
       stepToPath(path);

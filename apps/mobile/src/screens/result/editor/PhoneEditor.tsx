@@ -13,7 +13,7 @@ import { useDraft } from './useDraft';
 /** Pressing the selected label removes it. */
 function PhoneLabelPicker({ path }: { path: FieldPath }): ReactNode {
   const { t } = useTranslation();
-  const [selectedLabel, changeLabel] = useDraft(path);
+  const { text: selectedLabel, replaceText } = useDraft(path);
   return (
     <View role="radiogroup" aria-label={t('result.columns.label')} style={styles.labels}>
       {zPhoneLabel.options.map((label) => (
@@ -22,7 +22,7 @@ function PhoneLabelPicker({ path }: { path: FieldPath }): ReactNode {
           label={getOptionLabel(label)}
           size="chip"
           isSelected={label === selectedLabel}
-          onPress={() => changeLabel(label === selectedLabel ? '' : label)}
+          onPress={() => replaceText(label === selectedLabel ? '' : label)}
           style={styles.label}
         />
       ))}

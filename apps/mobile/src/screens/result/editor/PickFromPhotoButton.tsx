@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -11,11 +11,7 @@ import { LinePicker } from '../linePicker/LinePicker';
 
 type PickFromPhotoButtonProps = { path: FieldPath; onPick: (text: string) => void };
 
-/** Memoized, because its parent renders at each keystroke. */
-export const PickFromPhotoButton = memo(function PickFromPhotoButton({
-  path,
-  onPick,
-}: PickFromPhotoButtonProps): ReactNode {
+export function PickFromPhotoButton({ path, onPick }: PickFromPhotoButtonProps): ReactNode {
   const { t } = useTranslation();
   const tone = useCardTone();
   const borderColor = useForegroundColor(tone);
@@ -42,4 +38,4 @@ export const PickFromPhotoButton = memo(function PickFromPhotoButton({
       {isPicking && <LinePicker path={path} onPick={onPick} onClose={() => setIsPicking(false)} />}
     </>
   );
-});
+}

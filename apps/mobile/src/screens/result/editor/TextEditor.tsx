@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
@@ -18,18 +18,6 @@ import { PickFromPhotoButton } from './PickFromPhotoButton';
 import { useDraft } from './useDraft';
 import { useFieldNavigation } from './useFieldNavigation';
 
-const TYPING_PAUSE_MS = 700;
-
-/** Whether `text` changed within the last TYPING_PAUSE_MS. */
-function useIsTyping(text: string): boolean {
-  const [settledText, setSettledText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text !== settledText;
-}
-
 export function TextEditor({ path, format }: { path: FieldPath; format: TextFormat }): ReactNode {
   const { t } = useTranslation();
   const tone = useCardTone();
@@ -38,8 +26,7 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
   const isActive = useActivePath((activePath) => isSamePath(activePath, path));
   const { nextPath, confirmAndMoveTo } = useFieldNavigation(path);
   const { label, error } = useFieldDisplay(path);
-  const [text, changeText] = useDraft(path);
-  const isTyping = useIsTyping(text);
+  const { text, isTyping, typeText, replaceText } = useDraft(path);
   // A body uses the full width, and has too much text to clear with one tap.
   const isBody = format === 'markdown';
   const icon = path.cell?.column === 'extension' ? 'hashtag' : FIELD_ICONS[path.fieldId];
@@ -48,15 +35,30 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
     if (isActive) inputRef.current?.focus();
   }, [isActive]);
 
-  const clearButton = (
-    <IconButton
-      icon="xmarkCircle"
-      label={t('result.editor.clear')}
-      variant="plain"
-      onPress={() => changeText('')}
-      style={styles.clearButton}
-    />
+  // These keep their identity, so that a keystroke renders the input alone.
+  const leadingIcon = useMemo(() => <Icon name={icon} color={tone} />, [icon, tone]);
+  const clearButton = useMemo(
+    () => (
+      <IconButton
+        icon="xmarkCircle"
+        label={t('result.editor.clear')}
+        variant="plain"
+        onPress={() => replaceText('')}
+        style={styles.clearButton}
+      />
+    ),
+    [t, replaceText],
   );
+  const suggestions = useMemo(
+    () => (
+      <>
+        <AlternativeChips path={path} onSelect={replaceText} />
+        <PickFromPhotoButton path={path} onPick={replaceText} />
+      </>
+    ),
+    [path, replaceText],
+  );
+
   return (
     <>
       <InputBox
@@ -64,7 +66,7 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
         isFocused={isActive}
         // A half-typed value is not a mistake yet.
         error={isTyping ? undefined : error}
-        leading={!isBody && <Icon name={icon} color={tone} />}
+        leading={!isBody && leadingIcon}
         trailing={!isBody && isActive && text !== '' && clearButton}
       >
         <AppTextInput
@@ -74,13 +76,12 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
           value={text}
           autoFocus={isActive}
           scrollEnabled={false}
-          onChangeText={changeText}
+          onChangeText={typeText}
           onFocus={() => setActivePath(path)}
           onSubmitEditing={() => confirmAndMoveTo(nextPath)}
         />
       </InputBox>
-      {isActive && <AlternativeChips path={path} onSelect={changeText} />}
-      {isActive && <PickFromPhotoButton path={path} onPick={changeText} />}
+      {isActive && suggestions}
     </>
   );
 }

@@ -5,22 +5,34 @@ import { setDraftText } from '@/domain/fields/editing';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { useCard, useCardEditor } from '../card/CardContext';
 
-/**
- * Returns the text at `path` and a setter that saves it. The typed text is also kept in state,
- * because an input needs it in the same render, and must not lose it if the save fails.
- */
-export function useDraft(path: FieldPath): [string, (text: string) => void] {
-  const { saveChanges } = useCardEditor();
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const storedText = useCard((capture) => getDraftText(capture, path));
+type Draft = {
+  text: string;
+  /** True between a keystroke and the pause after which the rest of the card shows it. */
+  isTyping: boolean;
+  typeText: (text: string) => void;
+  /** For a value that is chosen instead of typed. */
+  replaceText: (text: string) => void;
+};
 
-  const changeText = useCallback(
-    (text: string) => {
-      setTypedText(text);
-      saveChanges((capture) => setDraftText(capture, path, text));
+/** Keeps the text in state too: an input needs it at once, and must not lose it if a save fails. */
+export function useDraft(path: FieldPath): Draft {
+  const { saveChanges, saveKeystroke } = useCardEditor();
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const storedText = useCard((capture) => getDraftText(capture, path)) ?? '';
+  const text = typedText ?? storedText;
+
+  function typeText(newText: string): void {
+    setTypedText(newText);
+    saveKeystroke((capture) => setDraftText(capture, path, newText));
+  }
+
+  const replaceText = useCallback(
+    (newText: string) => {
+      setTypedText(newText);
+      saveChanges((capture) => setDraftText(capture, path, newText));
     },
     [path, saveChanges],
   );
 
-  return [typedText ?? storedText ?? '', changeText];
+  return { text, isTyping: text !== storedText, typeText, replaceText };
 }

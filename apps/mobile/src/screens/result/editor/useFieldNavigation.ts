@@ -1,3 +1,6 @@
+import { useCallback } from 'react';
+
+import type { Capture } from '@/domain/capture';
 import { confirmValue } from '@/domain/fields/editing';
 import { type FieldPath, isSamePath, withColumn } from '@/domain/fields/fieldPath';
 import { listFocusablePaths } from '@/domain/fields/focusOrder';
@@ -12,7 +15,8 @@ type FieldNavigation = {
 
 export function useFieldNavigation(path: FieldPath): FieldNavigation {
   const { stepToPath, saveChanges } = useCardEditor();
-  const paths = useCard((capture) => listFocusablePaths(capture, path)) ?? [];
+  const select = useCallback((capture: Capture) => listFocusablePaths(capture, path), [path]);
+  const paths = useCard(select) ?? [];
   // An extension has the position of its number.
   const listedPath = path.cell?.column === 'extension' ? withColumn(path, 'value') : path;
   const index = paths.findIndex((candidate) => isSamePath(candidate, listedPath));

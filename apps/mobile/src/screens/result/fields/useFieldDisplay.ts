@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import type { CaptureKind } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
 import { parseValue } from '@/domain/fields/cardValues';
@@ -67,7 +69,8 @@ function getFieldDisplay(capture: Capture, path: FieldPath): FieldDisplay {
 
 /** Returns what a row shows for the value at `path`. */
 export function useFieldDisplay(path: FieldPath): FieldDisplay {
-  return useCard((capture) => getFieldDisplay(capture, path)) ?? DELETED_DISPLAY;
+  const select = useCallback((capture: Capture) => getFieldDisplay(capture, path), [path]);
+  return useCard(select) ?? DELETED_DISPLAY;
 }
 
 /** Returns what the card's kind calls the field. */
