@@ -43,24 +43,28 @@ type EditorPanelProps = { path: FieldPath; children: ReactNode };
 
 /** Surrounds the input of the value at `path` with its source crop and its list's buttons. */
 export function EditorPanel({ path, children }: EditorPanelProps): ReactNode {
-  const backgroundColor = useColors().tones[useCardTone()].tint;
+  const { background, tones } = useColors();
+  const { tint } = tones[useCardTone()];
   const scrollToEditor = useScrollToEditor();
   const panelRef = useRef<View>(null);
   return (
     <View
       ref={panelRef}
       onLayout={() => scrollToEditor(panelRef.current)}
-      style={[styles.panel, { backgroundColor }]}
+      style={[styles.backdrop, { backgroundColor: background }]}
     >
-      <SourceCrop path={path} />
-      {children}
-      {path.cell && <EntryButtons fieldId={path.fieldId} cell={path.cell} />}
+      <View style={[styles.panel, { backgroundColor: tint }]}>
+        <SourceCrop path={path} />
+        {children}
+        {path.cell && <EntryButtons fieldId={path.fieldId} cell={path.cell} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The negative margin covers the dividers above and below.
-  panel: { zIndex: 1, gap: 10, marginVertical: -1, padding: spacing.md, borderRadius: radii.card },
+  backdrop: { zIndex: 1, marginVertical: -1 },
+  panel: { gap: 10, padding: spacing.md, borderRadius: radii.card },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
