@@ -43,6 +43,7 @@ test.each([
   ['seat', ['SEAT 17C'], '17C'],
   ['seat', ['SEAT', '17C'], '17C'],
   ['ssid', ['Wi-Fi: Harbour Guest'], 'Harbour Guest'],
+  ['password', ['Key (WPA2): tide-pool'], 'tide-pool'],
   ['password', ['Wi-Fi password tide:pool 7'], 'tide:pool 7'],
 ])('the %s in %j has no label', (fieldId, lines, expectedText) => {
   expect(pickLines(fieldId, lines)).toBe(expectedText);

@@ -19,7 +19,10 @@ const ANY_LABEL_PATTERN = /^\p{L}[\p{L}.()/-]*(?: [\p{L}.()/-]+){0,2} ?[:：](?!
 function removeLabel(line: string, fieldId: FieldId, separator = '[:：]'): string {
   const labels = PRINTED_LABELS[fieldId];
   if (!labels) return line;
-  return line.replace(new RegExp(`^(?:${labels})\\.?\\s*(?:${separator}|$)\\s*`, 'i'), '');
+  return line.replace(
+    new RegExp(`^(?:${labels})\\.?(?: ?\\([^)]*\\))?\\s*(?:${separator}|$)\\s*`, 'i'),
+    '',
+  );
 }
 
 /** Prefers the last number with decimals, since a quantity or a code may follow the amount. */

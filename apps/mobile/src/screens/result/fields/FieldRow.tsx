@@ -45,7 +45,7 @@ export function FieldRow({ path, accessory, extraButton, ...overrides }: FieldRo
         accessory={isGuess ? <CheckTag /> : accessory}
         style={[
           styles.container,
-          { paddingRight: spacing.md + buttonCount * (sizes.rowButton + spacing.sm) },
+          { paddingRight: spacing.lg + buttonCount * (sizes.rowButton + spacing.xs) },
         ]}
         {...overrides}
       />
