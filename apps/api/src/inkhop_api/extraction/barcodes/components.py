@@ -16,16 +16,17 @@ Properties = dict[str, list[Any]]
 
 def read_component(payload: str, component_name: str) -> Properties | None:
     """Return the properties of the first `component_name`, or None if it is absent or malformed."""
-    pattern = rf"BEGIN:{component_name}\b.*?END:{component_name}"
+    # Some generators omit the END line.
+    pattern = rf"BEGIN:{component_name}\b.*?(?=END:(?:{component_name}|VCALENDAR)|\Z)"
     if not (match := re.search(pattern, payload, re.DOTALL | re.IGNORECASE)):
         return None
-    # vobject decodes the dates of an event only inside a calendar, which QR codes usually omit.
-    is_event = component_name == "VEVENT"
-    text = f"BEGIN:VCALENDAR\n{match[0]}\nEND:VCALENDAR" if is_event else match[0]
-    # Replies hold wall-clock times, and vobject would look up and log the zone of a TZID.
-    text = re.sub(r"\bTZID(?=[=:])", "X-ZONE", text, flags=re.IGNORECASE)
+    text = f"{match[0].rstrip()}\nEND:{component_name}"
+    # vobject unescapes the text of an event only inside a calendar, which QR codes usually omit.
+    if is_event := component_name == "VEVENT":
+        text = f"BEGIN:VCALENDAR\n{text}\nEND:VCALENDAR"
     try:
-        root = vobject.readOne(text, allowQP=True, ignoreUnreadable=True)
+        # An event's dates stay text, because vobject rejects the whole event for one invalid date.
+        root = vobject.readOne(text, transform=not is_event, allowQP=True, ignoreUnreadable=True)
     except (VObjectError, LookupError, TypeError, ValueError):
         return None
     return {

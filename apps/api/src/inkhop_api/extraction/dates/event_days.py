@@ -38,6 +38,7 @@ class EventDays:
     first_span: DateSpan
     # The offset at which the whole range ends.
     end: int
+    other_readings: tuple[date, ...] = ()
 
 
 def detect_printed_locale(layout: Layout) -> str | None:
@@ -67,7 +68,9 @@ class EventDayReader:
                 spans.pop(0)
                 yield days
             elif day := self._resolve_day(span):
-                yield EventDays(day.value, None, day.is_ambiguous, span, span.end)
+                yield EventDays(
+                    day.value, None, day.is_ambiguous, span, span.end, day.other_readings
+                )
 
     def _resolve_day(self, span: DateSpan) -> ResolvedDate | None:
         is_day_first = span.is_numeric and self._is_day_first

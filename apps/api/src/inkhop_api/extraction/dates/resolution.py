@@ -30,6 +30,7 @@ class ResolvedDate:
     value: date
     # True if another reading is also plausible or the printed weekday contradicts `value`.
     is_ambiguous: bool
+    other_readings: tuple[date, ...] = ()
 
 
 @lru_cache(maxsize=256)
@@ -98,4 +99,7 @@ def resolve_date(
     else:
         is_far_ahead = (value - reference).days > MAX_CERTAIN_DAY_OFFSET
         has_guessed_year = not plausible_dates or (is_far_ahead and not has_matching_weekday)
-    return ResolvedDate(value, has_wrong_weekday or has_swapped_reading or has_guessed_year)
+    if not (has_wrong_weekday or has_swapped_reading or has_guessed_year):
+        return ResolvedDate(value, is_ambiguous=False)
+    nearest_dates = (min(days, key=lambda day: abs(day - reference)) for days in options if days)
+    return ResolvedDate(value, True, tuple(day for day in nearest_dates if day != value)[:1])

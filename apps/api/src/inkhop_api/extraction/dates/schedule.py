@@ -32,12 +32,11 @@ def infer_period(
     elif is_morning == is_afternoon:
         is_afternoon = hour < EARLIEST_MORNING_HOUR
         times = replace(times, is_uncertain=times.is_uncertain or hour <= EARLIEST_MORNING_HOUR)
-    if not is_afternoon:
-        return times
     end_time = span.end_time and add_twelve_hours(span.end_time)
-    return replace(
-        times, value=replace(span, start_time=add_twelve_hours(span.start_time), end_time=end_time)
-    )
+    later_span = replace(span, start_time=add_twelve_hours(span.start_time), end_time=end_time)
+    value, other_span = (later_span, span) if is_afternoon else (span, later_span)
+    other_spans = [other_span] if times.is_uncertain else []
+    return replace(times, value=value, alternatives=[*other_spans, *times.alternatives])
 
 
 def add_twelve_hours(value: time) -> time:
@@ -53,12 +52,23 @@ def build_schedule(
     if not times:
         start = FieldValue(datetime.combine(day.value, time.min), day.lines, day.is_uncertain)
         end = replace(start, value=datetime.combine(last_day, time.min)) if last_day else None
-        return {"start": start, "end": end, "all_day": FieldValue(True)}
+        other_starts = [datetime.combine(other, time.min) for other in day.alternatives]
+        return {
+            "start": replace(start, alternatives=other_starts),
+            "end": end,
+            "all_day": FieldValue(True),
+        }
     lines = [*day.lines, *times.lines]
     is_uncertain = day.is_uncertain or times.is_uncertain
     start_time, end_time = times.value.start_time, times.value.end_time
-    start = FieldValue(datetime.combine(day.value, start_time), lines, is_uncertain)
+    at_other_times = [datetime.combine(day.value, span.start_time) for span in times.alternatives]
+    on_other_days = [datetime.combine(other, start_time) for other in day.alternatives]
+    other_starts = at_other_times[:1] + on_other_days + at_other_times[1:]
+    start = FieldValue(datetime.combine(day.value, start_time), lines, is_uncertain, other_starts)
     if end_time is None:
         return {"start": start}
     end_day = last_day or add_days(day.value, 1 if end_time <= start_time else 0)
-    return {"start": start, "end": replace(start, value=datetime.combine(end_day, end_time))}
+    return {
+        "start": start,
+        "end": FieldValue(datetime.combine(end_day, end_time), lines, is_uncertain),
+    }

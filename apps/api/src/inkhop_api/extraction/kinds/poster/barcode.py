@@ -1,46 +1,75 @@
 """Events encoded as an iCalendar VEVENT."""
 
-from datetime import date, datetime, time
+from contextlib import suppress
+from datetime import datetime, time
+from zoneinfo import ZoneInfo
 
-from inkhop_api.extraction.barcodes.components import get_property_text, read_component
+from babel.core import get_global
+from vobject.base import VObjectError
+from vobject.icalendar import stringToDurations
+
+from inkhop_api.extraction.barcodes.components import Properties, get_property_text, read_component
 from inkhop_api.extraction.barcodes.merging import prefer_encoded_values, replace_event_times
 from inkhop_api.extraction.dates.schedule import add_days
+from inkhop_api.extraction.dates.time_zones import find_named_zones
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, get_value
-
-
-def convert_to_local_time(value: date) -> FieldValue[datetime]:
-    """A time in UTC is uncertain, because the request does not name the event's time zone."""
-    if isinstance(value, datetime):
-        return FieldValue(value.replace(tzinfo=None), is_uncertain=value.tzname() == "UTC")
-    return FieldValue(datetime.combine(value, time.min))
+from inkhop_api.extraction.fields import TIME_ZONES
 
 
 def parse_vevent(payload: str, context: CaptureContext) -> FieldValues | None:
     properties = read_component(payload, "VEVENT")
-    if not properties or "dtstart" not in properties:
+    if not properties or not (start := read_date_time(properties, "dtstart")):
         return None
-    start = properties["dtstart"][0].value
-    end = properties["dtend"][0].value if "dtend" in properties else start
-    if not (isinstance(start, date) and isinstance(end, date)):
-        return None
-    is_all_day = not isinstance(start, datetime)
+    end = read_end(properties, start) or start
+    is_all_day = "T" not in get_property_text(properties, "dtstart")
     if is_all_day:
-        # iCalendar's DTEND is exclusive; the reply's `end` is the event's last day.
-        end = max(add_days(end, -1), start)
+        # iCalendar's end is exclusive; the reply's `end` is the event's last day.
+        end = datetime.combine(add_days(end, -1), time.min, start.tzinfo)
+    is_zone_unknown = "TZID" in properties["dtstart"][0].params and not start.tzinfo
     return {
         "title": FieldValue(get_property_text(properties, "summary")),
-        "start": convert_to_local_time(start),
-        "end": convert_to_local_time(end) if end != start else None,
+        "start": FieldValue(start.replace(tzinfo=None), is_uncertain=is_zone_unknown),
+        "end": FieldValue(end.replace(tzinfo=None)) if end > start else None,
         "all_day": FieldValue(is_all_day),
+        "time_zone": FieldValue(str(start.tzinfo)) if start.tzinfo else None,
         "location": FieldValue(get_property_text(properties, "location")),
         "notes": FieldValue(get_property_text(properties, "description")),
     }
 
 
+def read_date_time(properties: Properties, name: str) -> datetime | None:
+    try:
+        value = datetime.fromisoformat(get_property_text(properties, name).strip())
+        if value.tzinfo:
+            return value.astimezone(ZoneInfo("UTC"))
+    except (ValueError, OverflowError):
+        return None
+    zone = find_zone("".join(properties[name][0].params.get("TZID", [])))
+    return value.replace(tzinfo=ZoneInfo(zone)) if zone else value
+
+
+def find_zone(tzid: str) -> str | None:
+    """Besides an IANA name, `tzid` may be a Windows name, an abbreviation or a path to a city."""
+    zones = [tzid, get_global("windows_zone_mapping").get(tzid)]
+    zones += find_named_zones(tzid.rpartition("/")[2])
+    return next((zone for zone in zones if zone in TIME_ZONES), None)
+
+
+def read_end(properties: Properties, start: datetime) -> datetime | None:
+    """Return DTEND or the end of DURATION, in the time zone of `start`."""
+    with suppress(VObjectError, IndexError, OverflowError, ValueError):
+        if not (end := read_date_time(properties, "dtend")):
+            end = start + stringToDurations(get_property_text(properties, "duration"))[0]
+        if start.tzinfo and end.tzinfo:
+            return end.astimezone(start.tzinfo)
+        return end.replace(tzinfo=start.tzinfo)
+    return None
+
+
 def merge_vevent(encoded: FieldValues, printed: FieldValues) -> FieldValues:
-    start = encoded.get("start")
+    """A printed local time outranks one that is encoded in UTC."""
     has_printed_time = get_value(printed, "start") and not get_value(printed, "all_day")
-    is_reliable = isinstance(start, FieldValue) and not (start.is_uncertain and has_printed_time)
-    merged = prefer_encoded_values(encoded, printed)
-    return replace_event_times(merged, encoded if is_reliable else printed)
+    source = printed if has_printed_time and get_value(encoded, "time_zone") == "UTC" else encoded
+    merged = replace_event_times(prefer_encoded_values(encoded, printed), source)
+    return {**merged, "time_zone": source.get("time_zone") or printed.get("time_zone")}

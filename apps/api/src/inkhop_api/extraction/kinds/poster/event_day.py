@@ -1,101 +1,68 @@
 """The choice of the event's day among the dates that a poster prints."""
 
+import math
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
 from datetime import date
-from itertools import islice
+from typing import NamedTuple
 
-from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
+from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.mentions import find_day_mentions
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.resolution import is_plausible_date
 from inkhop_api.extraction.dates.schedule import add_days
-from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.rows import Row
-from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
 
-KEYWORDS = load_keywords("poster")
-
-SIZE_WEIGHT = 0.5
-MAX_RELATIVE_HEIGHT = 3.0
-UPCOMING_WEIGHT = 1.5
-WEEKDAY_WEIGHT = 1.0
-DATE_LABEL_WEIGHT = 1.0
-FRACTION_WEIGHT = -1.0
-OTHER_DATE_WEIGHT = -3.0
-MIN_CERTAIN_SCORE_MARGIN = 0.4
-MAX_STACKED_LINE_LENGTH = 12
-MAX_MENTION_COUNT = 40
+DAY_WEIGHTS = {
+    "prior": 3.0,
+    "text_size": 1.0,
+    "is_upcoming": 2.0,
+    "has_weekday": 1.0,
+    "has_date_label": 1.5,
+    "has_other_label": -4.5,
+    "is_range": 1.0,
+    "may_be_fraction": -3.5,
+    "is_other_reading": -1.0,
+}
 
 
-@dataclass(frozen=True)
-class DayMention:
+class DayRange(NamedTuple):
     first_day: date
-    last_day: date | None
-    lines: list[Line]
-    score: float
-    is_ambiguous: bool
+    last_day: date | None = None
 
 
-def list_stacked_rows(layout: Layout) -> list[Row]:
-    """Return each pair of stacked short lines as a row, for "23" above "JAN"."""
-    short_lines = dict.fromkeys(
-        line
-        for row in layout.rows
-        if not find_dates(row.text, layout.vocabulary)
-        for line in row.lines
-        if len(line.text) <= MAX_STACKED_LINE_LENGTH
-    )
-    return [
-        Row([line, lower])
-        for line in short_lines
-        if (lower := layout.find_line_below(line)) and lower in short_lines
-    ]
+def rank_days(reader: EventDayReader) -> FieldValue[DayRange | None]:
+    candidates = list(list_printed_days(reader)) or list_relative_days(reader)
+    return rank_candidates(candidates, DAY_WEIGHTS)
 
 
-def score_days(days: EventDays, row: Row, today: date) -> float:
-    span = days.first_span
-    label = row.folded_text[: span.start]
-    return (
-        UPCOMING_WEIGHT * is_plausible_date(days.last_day or days.first_day, today, "future")
-        + WEEKDAY_WEIGHT * (span.weekday == days.first_day.weekday())
-        + DATE_LABEL_WEIGHT * bool(KEYWORDS["date_labels"].search(label))
-        + FRACTION_WEIGHT * span.may_be_fraction
-        + OTHER_DATE_WEIGHT * is_other_date_label(label)
-    )
+def list_printed_days(reader: EventDayReader) -> Iterator[Candidate[DayRange]]:
+    layout, today = reader.layout, reader.context.captured_at.date()
+    has_keyword = layout.vocabulary.has_keyword
+    for mention in find_day_mentions(reader):
+        days, lines = mention.value, mention.lines
+        has_weekday = days.first_span.weekday == days.first_day.weekday()
+        evidence = {
+            "text_size": math.log2(layout.get_relative_height(lines[0])),
+            "is_upcoming": is_plausible_date(days.last_day or days.first_day, today, "upcoming"),
+            "has_weekday": has_weekday,
+            "has_date_label": has_keyword(mention.leading_text, "poster.date_labels"),
+            "has_other_label": has_keyword(
+                mention.leading_text, "poster.other_dates", "poster.end_labels"
+            ),
+            "is_range": days.last_day is not None,
+            "may_be_fraction": days.first_span.may_be_fraction,
+        }
+        value = DayRange(days.first_day, days.last_day)
+        yield Candidate(value, lines, evidence, is_guess=days.is_ambiguous, is_verified=has_weekday)
+        for day in days.other_readings:
+            yield Candidate(DayRange(day), lines, {**evidence, "is_other_reading": True})
 
 
-def is_other_date_label(folded_label: str) -> bool:
-    return any(KEYWORDS[name].search(folded_label) for name in ("other_dates", "end_labels"))
-
-
-def find_printed_mentions(layout: Layout, context: CaptureContext) -> Iterator[DayMention]:
-    day_reader = EventDayReader(layout, context)
-    for row in layout.rows + list_stacked_rows(layout):
-        for days in day_reader.find_days(row.folded_text):
-            lines = row.get_lines_in_span(days.first_span.start, days.end)
-            size = min(layout.get_relative_height(lines[0]), MAX_RELATIVE_HEIGHT)
-            score = SIZE_WEIGHT * size + score_days(days, row, context.captured_at.date())
-            yield DayMention(days.first_day, days.last_day, lines, score, days.is_ambiguous)
-
-
-def find_relative_mentions(layout: Layout, context: CaptureContext) -> Iterator[DayMention]:
-    """These are always ambiguous, since "this Friday" may have been printed weeks ago."""
-    today = context.captured_at.date()
-    for row in layout.rows:
-        for day in find_relative_days(row.text, layout.vocabulary, today):
+def list_relative_days(reader: EventDayReader) -> Iterator[Candidate[DayRange]]:
+    """These are guesses, since "this Friday" may have been printed weeks ago."""
+    today = reader.context.captured_at.date()
+    for row in reader.layout.rows:
+        for day in find_relative_days(row.text, reader.layout.vocabulary, today):
             lines = row.get_lines_in_span(day.start, day.end)
-            yield DayMention(add_days(today, day.day_offset), None, lines, 0, is_ambiguous=True)
-
-
-def select_day(layout: Layout, context: CaptureContext) -> DayMention | None:
-    """Of equally prominent dates, such as those of a tour, return the first as ambiguous."""
-    mentions = list(islice(find_printed_mentions(layout, context), MAX_MENTION_COUNT))
-    if not mentions:
-        return next(find_relative_mentions(layout, context), None)
-    min_score = max(mention.score for mention in mentions) - MIN_CERTAIN_SCORE_MARGIN
-    best, *rivals = (mention for mention in mentions if mention.score >= min_score)
-    has_rival = any(rival.first_day != best.first_day for rival in rivals)
-    return replace(best, is_ambiguous=best.is_ambiguous or has_rival)
+            yield Candidate(DayRange(add_days(today, day.day_offset)), lines, {}, is_guess=True)

@@ -1,143 +1,153 @@
 """The venue and the address on a poster."""
 
+import math
 import re
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Callable, Mapping, Sequence
 
-from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.names import load_calendar_names
-from inkhop_api.extraction.dates.time_spans import find_times
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.kinds.poster.labelled_lines import find_form_value
+from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
+from inkhop_api.extraction.kinds.poster.segments import SEPARATORS, Segment
 from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import are_stacked, have_similar_size
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
 from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
-KEYWORDS = load_keywords("poster")
+MAX_PART_COUNT = 3
+MAX_LOCATION_MARGIN = 5
+MIN_NAME_BYTE_COUNT = 5
 
-LABEL_WEIGHT = 5.0
-VENUE_WEIGHT = 2.0
-ADDRESS_WEIGHT = 2.5
-PREPOSITION_WEIGHT = 1.0
-ROOM_NUMBER_WEIGHT = 1.4
-# Divided by the number of rows between the text and the date or time.
-PROXIMITY_WEIGHT = 1.0
-BELOW_DATE_WEIGHT = 0.3
-CREDIT_WEIGHT = -2.5
-EVENT_WORD_WEIGHT = -0.7
-SENTENCE_WEIGHT = -1.5
-MIN_SCORE = 1.0
-MIN_CERTAIN_SCORE = 2.75
-MIN_LETTER_COUNT = 3
-MAX_PART_DISTANCE_IN_LINE_HEIGHTS = 4.5
-MAX_PART_LENGTH = 45
+LOCATION_WEIGHTS = {
+    "prior": 1.5,
+    "has_label": 5.0,
+    "has_venue_word": 4.0,
+    "is_address": 4.0,
+    "has_room_number": 1.5,
+    "follows_preposition": 2.0,
+    "distance_from_date": -1.0,
+    "is_above_date": -0.5,
+    "is_credit": -4.0,
+    "has_event_word": -2.0,
+    "is_sentence": -3.0,
+    "is_short": -2.0,
+    "is_poorly_read": -1.0,
+}
 
-SEPARATORS = " ,·•|/-–—】"
-PREPOSITION_PATTERN = re.compile(rf"(?:{KEYWORDS['location_prepositions'].pattern.pattern}) ")
-WEB_ADDRESS_PATTERN = re.compile(r"www\.|https?:|@\w|[a-z]{3}\.[a-z]{2,3}\b")
-# A building and a room: "Science B204".
-ROOM_NUMBER_PATTERN = re.compile(r"(?:[a-z]{2,} ){1,2}[a-z]?[0-9]{3}[a-z]?")
-# Three words in lower case, two at the end, or a full stop after a long word.
-SENTENCE_PATTERN = re.compile(r"(?:\b[a-z]+,? ){2}[a-z]|(?: [a-z]+){2}$|[a-z]{5}[.!]$")
+# A building and a room, "Science B204", or a street without a keyword, "Mexico 524".
+ROOM_NUMBER_PATTERN = re.compile(r"[^\W\d]{2} [a-z]?[0-9]{3}[a-z]?$")
+# Three words in lower case, two at the end, a full stop after a long word, or a price.
+SENTENCE_PATTERN = re.compile(r"(?:\b[a-z]+,? ){2}[a-z]|(?: [a-z]+){2}$|[a-z]{5}\.$|[!?$€£。]")
 
 
-@dataclass(frozen=True)
-class Place:
-    line: Line
-    text: str
-    score: float
-    # True if the text itself, apart from its position, is evidence of a place.
-    is_explicit: bool
-
-
-def remove_schedule(text: str, vocabulary: Vocabulary) -> str:
-    """Return what follows the last date or time in `text`, or else what precedes the first."""
-    offsets = [(span.start, span.end) for span in find_dates(text, vocabulary)]
-    offsets += [(span.start, span.end) for span in find_times(text, vocabulary)]
-    if not offsets:
-        return text
-    before, after = text[: min(offsets)[0]], text[max(offsets)[1] :].strip(SEPARATORS)
-    return after or (before if KEYWORDS["venues"].search(fold_text(before)) else "")
-
-
-def score_place(line: Line, text: str, row_offset: int, *, is_labelled: bool) -> Place:
-    """`row_offset` counts the rows from the date or time down to `line`."""
-    folded_text = fold_text(text)
-    preposition = PREPOSITION_PATTERN.match(folded_text)
-    text_score = (
-        LABEL_WEIGHT * is_labelled
-        + VENUE_WEIGHT * bool(KEYWORDS["venues"].search(folded_text))
-        + ADDRESS_WEIGHT * is_address(folded_text)
-        + ROOM_NUMBER_WEIGHT * bool(ROOM_NUMBER_PATTERN.fullmatch(folded_text))
-        + PREPOSITION_WEIGHT * bool(preposition)
-        + CREDIT_WEIGHT * bool(KEYWORDS["credits"].search(folded_text))
-        + EVENT_WORD_WEIGHT * bool(KEYWORDS["event_words"].search(folded_text))
-        + SENTENCE_WEIGHT * bool(SENTENCE_PATTERN.search(text))
+def rank_locations(
+    layout: Layout, segments: Sequence[Segment], date_lines: Sequence[Line]
+) -> FieldValue[str | None]:
+    vocabulary = layout.vocabulary
+    names_by_line = {
+        segment.line: segment
+        for segment in segments
+        if not SENTENCE_PATTERN.search(read_place_name(segment.text, vocabulary))
+        and not vocabulary.has_keyword(segment.folded_text, "poster.credits")
+    }
+    candidates = []
+    for segment in segments:
+        parts = list_location_parts(layout, segment, names_by_line, date_lines)
+        names = (restore_case(read_place_name(part.text, vocabulary)) for part in parts)
+        evidence = collect_location_evidence(layout, segment, date_lines)
+        lines = [part.line for part in parts]
+        candidates.append(Candidate(", ".join(dict.fromkeys(names)), lines, evidence))
+    return rank_candidates(
+        candidates, LOCATION_WEIGHTS, is_equivalent=lambda top, other: other in top, max_alternative_margin=MAX_LOCATION_MARGIN
     )
-    position_score = PROXIMITY_WEIGHT / max(abs(row_offset), 1) + BELOW_DATE_WEIGHT * (
-        row_offset >= 0
+
+
+def is_place(folded_text: str, vocabulary: Vocabulary) -> bool:
+    return has_venue_word(folded_text, vocabulary) or is_address(folded_text)
+
+
+def has_venue_word(folded_text: str, vocabulary: Vocabulary) -> bool:
+    return vocabulary.has_keyword(folded_text, "poster.venues") or any(
+        stem in folded_text for stem in vocabulary.get_phrases("poster.venue_stems")
     )
-    name = text[preposition.end() if preposition else 0 :].strip(SEPARATORS)
-    return Place(line, name, text_score + position_score, is_explicit=text_score >= MIN_SCORE)
 
 
-def list_places(
-    layout: Layout, lines: Sequence[Line], schedule_lines: Sequence[Line]
-) -> list[Place]:
-    labelled = find_form_value(layout, KEYWORDS["location_labels"])
-    schedule_rows = [layout.get_row_index(line) for line in schedule_lines]
-    places = []
-    for line in lines:
-        is_labelled = labelled is not None and line is labelled.line
-        text = labelled.text if labelled and is_labelled else line.text
-        if line in schedule_lines or any(
-            not span.is_bare_number for span in find_times(text, layout.vocabulary)
-        ):
-            text = remove_schedule(text, layout.vocabulary)
-        word = fold_text(text).strip("().:")
-        if (
-            sum(map(str.isalpha, text)) >= MIN_LETTER_COUNT
-            and word not in load_calendar_names(layout.vocabulary).weekday_numbers
-            and word not in KEYWORDS["location_labels"].phrases
-            and not WEB_ADDRESS_PATTERN.search(word)
-        ):
-            row_offsets = [layout.get_row_index(line) - index for index in schedule_rows]
-            row_offset = min(row_offsets, key=abs, default=-len(layout.rows) - 1)
-            places.append(score_place(line, text, row_offset, is_labelled=is_labelled))
-    return places
+def read_place_name(text: str, vocabulary: Vocabulary) -> str:
+    """Return the capitalized name after a preposition such as "at", or else all of `text`."""
+    pattern = vocabulary.compile_template("(?:^| )<poster.location_prepositions> ?")
+    for match in pattern.finditer(fold_text(text)):
+        name = text[match.end() :]
+        if not name.islower() and not is_place(match.string[: match.start()], vocabulary):
+            return name.strip(SEPARATORS) or text
+    return text
 
 
-def is_part_of_location(layout: Layout, place: Place, best: Place) -> bool:
-    """Return whether `place` is a room or an address near `best`, or the name above an address."""
-    is_near = (
-        abs(place.line.center_y - best.line.center_y)
-        < MAX_PART_DISTANCE_IN_LINE_HEIGHTS * best.line.height
-        and place.line.measure_horizontal_overlap(best.line) > 0
-    )
-    if not is_near or len(place.text) > MAX_PART_LENGTH:
+def collect_location_evidence(
+    layout: Layout, segment: Segment, date_lines: Sequence[Line]
+) -> Evidence:
+    vocabulary, line = layout.vocabulary, segment.line
+    name = read_place_name(segment.text, vocabulary)
+    folded_name = fold_text(name)
+    gaps = [measure_gap(line, date_line) / layout.median_line_height for date_line in date_lines]
+    return {
+        "has_label": segment.field_name == "location",
+        "has_venue_word": has_venue_word(folded_name, vocabulary),
+        "is_address": is_address(folded_name),
+        "has_room_number": bool(ROOM_NUMBER_PATTERN.search(folded_name)),
+        "follows_preposition": name != segment.text,
+        "distance_from_date": scale_count(min(gaps, default=1)),
+        "is_above_date": all(line.bottom < date_line.center_y for date_line in date_lines),
+        "is_credit": vocabulary.has_keyword(segment.folded_text, "poster.credits"),
+        "has_event_word": vocabulary.has_keyword(folded_name, "poster.event_words"),
+        "is_sentence": bool(SENTENCE_PATTERN.search(name)),
+        "is_short": len(name.encode()) < MIN_NAME_BYTE_COUNT,
+        "is_poorly_read": has_low_confidence(line),
+    }
+
+
+def measure_gap(first: Line, second: Line) -> float:
+    """Return the distance between the boxes of two lines, in pixels."""
+    vertical_gap = max(first.top - second.bottom, second.top - first.bottom, 0)
+    return math.hypot(vertical_gap, min(first.measure_horizontal_overlap(second), 0))
+
+
+def list_location_parts(
+    layout: Layout, segment: Segment, names_by_line: Mapping[Line, Segment], date_lines: Sequence[Line]
+) -> list[Segment]:
+    """Return `segment` with the lines above and below it that belong to the same location."""
+
+    def find_name(find_neighbor: Callable[[Line], Line | None], line: Line) -> Segment | None:
+        """A date may stand between a venue and its room."""
+        neighbor = find_neighbor(line)
+        if neighbor and neighbor in date_lines and neighbor not in names_by_line:
+            neighbor = find_neighbor(neighbor)
+            if neighbor and not is_place(neighbor.folded_text, layout.vocabulary):
+                return None
+        return names_by_line.get(neighbor) if neighbor else None
+
+    parts = [segment]
+    upper = find_name(layout.find_line_above, segment.line)
+    if upper and are_one_location(upper, segment, layout.vocabulary):
+        parts.insert(0, upper)
+    while (
+        len(parts) < MAX_PART_COUNT
+        and (lower := find_name(layout.find_line_below, parts[-1].line))
+        and are_one_location(parts[-1], lower, layout.vocabulary)
+    ):
+        parts.append(lower)
+    return parts
+
+
+def are_one_location(upper: Segment, lower: Segment, vocabulary: Vocabulary) -> bool:
+    """True for a venue above its room, a name above its address, and a wrapped name."""
+    texts = (upper.folded_text, lower.folded_text)
+    if all(is_place(text, vocabulary) for text in texts):
+        return True
+    if lower.field_name or lower.is_beside_date or ":" in lower.line.folded_text:
         return False
-    return place.is_explicit or (
-        place.line is layout.find_line_above(best.line)
-        and place.score > 0
-        and is_address(fold_text(best.text.partition(",")[0]))
+    is_incomplete = upper.field_name == "location" or any(
+        map(vocabulary.get_pattern("poster.venues").fullmatch, texts)
     )
-
-
-def extract_location(
-    layout: Layout, lines: Sequence[Line], schedule_lines: Sequence[Line]
-) -> tuple[FieldValue[str] | None, list[Line]]:
-    """Return the location among `lines`, and the lines that it was read from."""
-    places = list_places(layout, lines, schedule_lines)
-    best = max(places, key=lambda place: place.score, default=None)
-    if not best or best.score < MIN_SCORE:
-        return None, []
-    parts = [place for place in places if place is best or is_part_of_location(layout, place, best)]
-    text = ", ".join(dict.fromkeys(restore_case(part.text) for part in parts))
-    part_lines = [part.line for part in parts]
-    return create_field_value(
-        text, part_lines, is_uncertain=best.score < MIN_CERTAIN_SCORE
-    ), part_lines
+    is_wrapped = are_stacked(upper.line, lower.line) and have_similar_size(upper.line, lower.line)
+    return is_address(lower.folded_text.partition(",")[0]) or (is_incomplete and is_wrapped)

@@ -1,51 +1,76 @@
-"""Posters, invitations, tickets and bookings."""
+"""Posters and invitations."""
 
 from collections.abc import Sequence
-from itertools import accumulate
+from dataclasses import dataclass
 
+from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.schedule import add_days, build_schedule, infer_period
+from inkhop_api.extraction.dates.time_spans import TimeSpan
+from inkhop_api.extraction.dates.time_zones import read_time_zone
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import (
-    FieldValue,
-    FieldValues,
-    create_field_value,
-    has_low_confidence,
-)
-from inkhop_api.extraction.kinds.poster.event_time import extract_schedule
-from inkhop_api.extraction.kinds.poster.location import extract_location
-from inkhop_api.extraction.kinds.poster.title import extract_title
+from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.kinds.poster.event_day import DayRange, rank_days
+from inkhop_api.extraction.kinds.poster.event_time import rank_times
+from inkhop_api.extraction.kinds.poster.location import rank_locations
+from inkhop_api.extraction.kinds.poster.notes import extract_notes
+from inkhop_api.extraction.kinds.poster.segments import list_segments
+from inkhop_api.extraction.kinds.poster.title import rank_titles
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.paragraphs import group_paragraphs, merge_adjacent_lines
+from inkhop_api.extraction.layout.paragraphs import merge_adjacent_lines
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
 
-MAX_NOTES_LENGTH = 300
-MIN_NOTE_LENGTH = 5
+
+@dataclass(frozen=True)
+class EventSchedule:
+    field_values: FieldValues
+    lines: Sequence[Line] = ()
+    # The opening time of an event that lasts for several days.
+    daily_hours: Sequence[Line] = ()
 
 
 def parse_poster(layout: Layout, context: CaptureContext) -> FieldValues:
     layout = merge_adjacent_lines(remove_status_bar(layout))
-    schedule, schedule_lines = extract_schedule(layout, context)
-    title, title_lines = extract_title(layout, schedule_lines)
-    lines = [line for line in layout.lines if line not in title_lines or line in schedule_lines]
-    location, location_lines = extract_location(layout, lines, schedule_lines)
-    notes = extract_notes(layout, [*title_lines, *schedule_lines, *location_lines])
-    return {"title": title, **schedule, "location": location, "notes": notes}
+    schedule = extract_schedule(EventDayReader(layout, context, "upcoming"))
+    segments = list_segments(layout)
+    title = rank_titles(layout, segments)
+    unassigned_segments = [
+        segment
+        for segment in segments
+        if segment.line not in title.lines
+        or (segment.is_beside_date and segment.text.lower() not in str(title.value).lower())
+    ]
+    location = rank_locations(layout, unassigned_segments, schedule.lines)
+    assigned_lines = {*title.lines, *schedule.lines, *location.lines}
+    return {
+        "title": title,
+        **schedule.field_values,
+        "time_zone": read_time_zone(layout),
+        "location": location,
+        "notes": extract_notes(layout, assigned_lines, schedule.daily_hours),
+    }
 
 
-def extract_notes(layout: Layout, used_lines: Sequence[Line]) -> FieldValue[str]:
-    """Return the well-read paragraphs that no other field uses, as many as fit MAX_NOTES_LENGTH."""
-    lines = [
-        line
-        for line in layout.lines
-        if line not in used_lines
-        # The line to the left of a used one is its label.
-        and layout.find_line_right_of(line) not in used_lines
-        and not has_low_confidence(line)
-    ]
-    paragraphs = [
-        item for item in group_paragraphs(layout, lines) if len(item.text) >= MIN_NOTE_LENGTH
-    ]
-    lengths = accumulate(len(paragraph.text) for paragraph in paragraphs)
-    notes = paragraphs[: sum(length <= MAX_NOTES_LENGTH for length in lengths)]
-    note_lines = [line for note in notes for line in note.lines]
-    return create_field_value("\n".join(note.text for note in notes), note_lines)
+def extract_schedule(reader: EventDayReader) -> EventSchedule:
+    days = rank_days(reader)
+    if not days.value:
+        return EventSchedule({})
+    other_days = [other.first_day for other in days.alternatives if other]
+    day = FieldValue(days.value.first_day, days.lines, days.is_uncertain, other_days)
+    times = rank_times(reader, days.lines[-1])
+    if not times.value or (not times.value.last_day and is_daily(days.value, times.value.span)):
+        return EventSchedule(
+            build_schedule(day, None, days.value.last_day), days.lines, times.lines
+        )
+    other_spans = [other.span for other in times.alternatives if other]
+    span = FieldValue(times.value.span, times.lines, times.is_uncertain, other_spans)
+    span = infer_period(span, reader.layout.folded_text, reader.layout.vocabulary)
+    field_values = build_schedule(day, span, times.value.last_day)
+    return EventSchedule(field_values, [*days.lines, *times.lines])
+
+
+def is_daily(days: DayRange, span: TimeSpan) -> bool:
+    """False for one day, and for one night as in "31 Dec - 1 Jan, 9pm-2am"."""
+    ends_next_day = span.end_time is not None and span.end_time < span.start_time
+    is_one_night = ends_next_day and days.last_day == add_days(days.first_day, 1)
+    return days.last_day is not None and not is_one_night

@@ -1,124 +1,116 @@
-"""The title of a poster: its most prominent text that is not a date, an address or a credit."""
+"""The title of a poster: a prominent run of stacked lines that is not a place or a credit."""
 
-import re
-from collections.abc import Sequence
+import math
+from collections.abc import Callable, Iterator, Sequence
+from itertools import product
 
-from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.names import load_calendar_names
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.kinds.poster.labelled_lines import find_form_value
-from inkhop_api.extraction.kinds.poster.location import SEPARATORS, WEB_ADDRESS_PATTERN
+from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
+from inkhop_api.extraction.kinds.poster.location import is_place
+from inkhop_api.extraction.kinds.poster.segments import Segment
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.paragraphs import Paragraph, group_paragraphs
+from inkhop_api.extraction.layout.paragraphs import get_font_size
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.values.capitalization import restore_case
-from inkhop_api.text_folding import fold_text
 
-KEYWORDS = load_keywords("poster")
+MAX_MAIN_LINE_COUNT = 8
+MAX_ADJOINING_LINE_COUNT = 3
+TYPICAL_COLUMN_COUNTS = range(5, 60)
 
-# Each factor multiplies the font size.
-EVENT_WORD_FACTOR = 1.25
-BOTTOM_FACTOR = 0.65
-OTHER_FIELD_FACTOR = 0.5
-SHORT_TEXT_FACTOR = 0.5
-LONG_TEXT_FACTOR = 0.6
-MIN_TITLE_LENGTH = 4
-MAX_TITLE_LENGTH = 90
-MAX_TITLE_PART_LETTER_COUNT = 16
-MIN_TITLE_PART_SIZE_RATIO = 0.4
-MAX_TITLE_PART_GAP_RATIO = 0.7
-MAX_CERTAIN_RIVAL_RATIO = 0.6
-
-
-def get_title_text(layout: Layout, paragraph: Paragraph) -> str:
-    """Return the text before any date and its weekday, as in "Craft fair, Friday 14 May"."""
-    if not (dates := find_dates(paragraph.text, layout.vocabulary)):
-        return paragraph.text.strip(SEPARATORS).removesuffix(".")
-    words = re.split("[ ,]+", paragraph.text[: dates[0].start])
-    text = " ".join(
-        word
-        for word in words
-        if fold_text(word).rstrip(".") not in load_calendar_names(layout.vocabulary).weekday_numbers
-    )
-    return text.strip(SEPARATORS) if len(text.strip()) >= MIN_TITLE_LENGTH else ""
+TITLE_WEIGHTS = {
+    "prior": 4.0,
+    "has_label": 6.0,
+    "size_below_largest": -4.5,
+    "size_spread": -3.0,
+    "mixes_case": -1.0,
+    "omitted_line_similarity": -3.5,
+    "relative_top": -2.0,
+    "has_event_word": 0.5,
+    "is_only_event_word": -1.5,
+    "follows_introduction": 1.5,
+    "is_credit": -2.5,
+    "is_place": -1.5,
+    "is_beside_date": -1.5,
+    "is_fragment": -2.0,
+    "has_untypical_length": -2.0,
+    "is_poorly_read": -1.5,
+}
 
 
-def score_title(layout: Layout, paragraph: Paragraph, schedule_lines: Sequence[Line]) -> float:
-    text = paragraph.folded_text
-    is_other_field = (
-        paragraph.lines[0] in schedule_lines
-        or is_address(text)
-        or KEYWORDS["credits"].search(text)
-        or WEB_ADDRESS_PATTERN.search(text)
-    )
-    return (
-        paragraph.font_size
-        * (1 - (1 - BOTTOM_FACTOR) * layout.get_relative_top(paragraph.lines[0]))
-        * (EVENT_WORD_FACTOR if KEYWORDS["event_words"].search(text) else 1)
-        * (OTHER_FIELD_FACTOR if is_other_field else 1)
-        * (SHORT_TEXT_FACTOR if len(text.encode()) < MIN_TITLE_LENGTH else 1)
-        * (LONG_TEXT_FACTOR if len(text) > MAX_TITLE_LENGTH else 1)
+def rank_titles(layout: Layout, segments: Sequence[Segment]) -> FieldValue[str | None]:
+    candidates = list_title_candidates(layout, segments)
+    return rank_candidates(
+        candidates, TITLE_WEIGHTS, is_equivalent=lambda top, other: other.lower() in top.lower()
     )
 
 
-def extend_title(layout: Layout, title: Paragraph, lines: Sequence[Line]) -> Paragraph:
-    """Add the short, large `lines` that adjoin `title`, since a title often mixes font sizes."""
+def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterator[Candidate[str]]:
+    segments_by_line = {segment.line: segment for segment in reversed(segments)}
+    undated_lines = {segment.line for segment in segments if not segment.is_beside_date}
+    lines = sorted(segments_by_line, key=lambda line: (-get_font_size(line), line.top))
+    labelled_lines = [segment.line for segment in segments if segment.field_name == "title"]
+    for main_line in lines[:MAX_MAIN_LINE_COUNT] + labelled_lines[:1]:
+        upper_lines = list_adjoining_lines(main_line, layout.find_line_above, undated_lines)
+        lower_lines = list_adjoining_lines(main_line, layout.find_line_below, undated_lines)
+        stack = [*reversed(upper_lines), main_line, *lower_lines]
+        main_index = len(upper_lines)
+        for start, end in product(range(main_index + 1), range(main_index + 1, len(stack) + 1)):
+            run = [segments_by_line[line] for line in stack[start:end]]
+            sizes = [math.log2(get_font_size(segment.line)) for segment in run]
+            omitted_lines = stack[:start][-1:] + stack[end : end + 1]
+            evidence = {
+                "size_below_largest": math.log2(get_font_size(lines[0])) - max(sizes),
+                "size_spread": max(sizes) - min(sizes),
+                "omitted_line_similarity": sum(
+                    measure_title_likeness(layout, line, max(sizes)) for line in omitted_lines
+                ),
+                **collect_text_evidence(layout, run),
+            }
+            text = restore_case(" ".join(segment.text for segment in run)).removesuffix(".")
+            yield Candidate(text, stack[start:end], evidence)
 
-    def is_title_part(line: Line, gap: float) -> bool:
-        return (
-            line in lines
-            and gap <= MAX_TITLE_PART_GAP_RATIO * (line.height + title.font_size) / 2
-            and line.letter_count <= MAX_TITLE_PART_LETTER_COUNT
-            and line.height >= MIN_TITLE_PART_SIZE_RATIO * title.font_size
-            and line.height > layout.median_line_height
-        )
 
-    parts = list(title.lines)
-    upper, lower = layout.find_line_above(parts[0]), layout.find_line_below(parts[-1])
-    if upper and is_title_part(upper, parts[0].top - upper.bottom):
-        parts.insert(0, upper)
-    if lower and is_title_part(lower, lower.top - parts[-1].bottom):
-        parts.append(lower)
-    return Paragraph(tuple(parts))
+def list_adjoining_lines(
+    line: Line, find_neighbor: Callable[[Line], Line | None], eligible_lines: set[Line]
+) -> list[Line]:
+    """Return the lines that follow `line` in one direction with gaps of at most a line's height."""
+    lines: list[Line] = []
+    while len(lines) < MAX_ADJOINING_LINE_COUNT and (neighbor := find_neighbor(line)):
+        gap = max(neighbor.top - line.bottom, line.top - neighbor.bottom)
+        if neighbor not in eligible_lines or gap > (line.height + neighbor.height) / 2:
+            break
+        lines.append(neighbor)
+        line = neighbor
+    return lines
 
 
-def extract_title(
-    layout: Layout, schedule_lines: Sequence[Line]
-) -> tuple[FieldValue[str] | None, Sequence[Line]]:
-    """Return the title, and the lines that it was read from."""
-    labelled = find_form_value(layout, KEYWORDS["title_labels"])
-    if labelled and labelled.position != "below":
-        return create_field_value(restore_case(labelled.text), [labelled.line]), [labelled.line]
+def measure_title_likeness(layout: Layout, line: Line, title_log_size: float) -> float:
+    """Return 1 for a line of the title's size, and 0 for a credit or at half or twice that size."""
+    if layout.vocabulary.has_keyword(line.folded_text, "poster.credits"):
+        return 0
+    return max(1 - abs(math.log2(get_font_size(line)) - title_log_size), 0)
 
-    lines = [
-        line
-        for line in layout.lines
-        if line.letter_count > 1
-        and line.folded_text not in load_calendar_names(layout.vocabulary).weekday_numbers
-    ]
-    separate_lines = [
-        line
-        for line in lines
-        if line in schedule_lines or KEYWORDS["credits"].search(line.folded_text)
-    ]
-    heading_lines = [line for line in lines if line not in separate_lines]
-    paragraphs = group_paragraphs(layout, heading_lines)
-    paragraphs += [Paragraph((line,)) for line in separate_lines]
-    scores = {
-        paragraph: score_title(layout, paragraph, schedule_lines)
-        for paragraph in paragraphs
-        if get_title_text(layout, paragraph)
+
+def collect_text_evidence(layout: Layout, run: Sequence[Segment]) -> Evidence:
+    vocabulary = layout.vocabulary
+    text = " ".join(segment.folded_text for segment in run)
+    upper_line = layout.find_line_above(run[0].line)
+    upper_text = upper_line.folded_text if upper_line else ""
+    fragment_pattern = vocabulary.compile_template(
+        "^(?:&|<poster.connectors>) | (?:&|<poster.connectors>)$"
+    )
+    return {
+        "has_label": all(segment.field_name == "title" for segment in run),
+        "relative_top": layout.get_relative_top(run[0].line),
+        "has_event_word": vocabulary.has_keyword(text, "poster.event_words"),
+        "is_only_event_word": bool(vocabulary.get_pattern("poster.event_words").fullmatch(text)),
+        "follows_introduction": vocabulary.has_keyword(upper_text, "poster.introductions"),
+        "mixes_case": len({segment.text.isupper() for segment in run}) > 1,
+        "is_credit": vocabulary.has_keyword(text, "poster.credits", "poster.introductions"),
+        "is_place": is_place(text, vocabulary),
+        "is_beside_date": any(segment.is_beside_date for segment in run),
+        "is_fragment": bool(fragment_pattern.search(text)),
+        "has_untypical_length": sum(segment.line.column_count for segment in run)
+        not in TYPICAL_COLUMN_COUNTS,
+        "is_poorly_read": all(has_low_confidence(segment.line) for segment in run),
     }
-    if not scores:
-        return None, []
-    best, *rivals = sorted(scores, key=lambda paragraph: -scores[paragraph])
-    title = extend_title(layout, best, heading_lines)
-    is_uncertain = any(
-        scores[rival] > MAX_CERTAIN_RIVAL_RATIO * scores[best]
-        for rival in rivals
-        if rival.lines[0] not in title.lines
-    )
-    text = restore_case(get_title_text(layout, title))
-    return create_field_value(text, title.lines, is_uncertain=is_uncertain), title.lines

@@ -1,0 +1,104 @@
+"""The days and the times that a page prints, also where one is split over two lines."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from functools import cached_property
+from itertools import islice
+from typing import Generic, TypeVar
+
+from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
+from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import Row
+from inkhop_api.extraction.line import Line
+
+MAX_MENTION_COUNT = 100
+
+# "22.02" alone in a line, perhaps after an icon.
+BARE_DATE_PATTERN = re.compile(r"[^0-9$€£]? ?(?:3[01]|[0-2]?[0-9])\.(?:1[0-2]|0?[1-9])")
+YEAR_PATTERN = re.compile("20[0-9]{2}")
+
+ValueT = TypeVar("ValueT")
+
+
+@dataclass(frozen=True, eq=False)
+class Mention(Generic[ValueT]):
+    """`value` is printed from `start` to `end` in `row`, which may also be two stacked lines."""
+
+    value: ValueT
+    row: Row
+    start: int
+    end: int
+
+    @cached_property
+    def lines(self) -> list[Line]:
+        return self.row.get_lines_in_span(self.start, self.end)
+
+    @property
+    def leading_text(self) -> str:
+        return self.row.folded_text[: self.start]
+
+
+def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
+    def read_rows(rows: Sequence[Row], suffix: str = "") -> Iterator[Mention[EventDays]]:
+        mentions = (
+            Mention(days, row, days.first_span.start, days.end)
+            for row in rows
+            for days in reader.find_days(row.folded_text + suffix)
+        )
+        return islice(mentions, MAX_MENTION_COUNT)
+
+    layout = reader.layout
+    mentions = list(read_rows(layout.rows))
+    dated_lines = {line for mention in mentions for line in mention.lines}
+    bare_dates = [
+        Row([line])
+        for line in layout.lines
+        if line not in dated_lines and BARE_DATE_PATTERN.fullmatch(line.folded_text)
+    ]
+    mentions += read_rows(bare_dates, suffix=".")
+    # A line with a date of its own is continued only by a year or by the end of a range.
+    stacked_mentions = [
+        mention
+        for mention in read_rows(list_stacked_rows(layout))
+        if dated_lines.isdisjoint(mention.lines)
+        or YEAR_PATTERN.fullmatch(mention.lines[-1].text)
+        or (mention.value.last_day and not mention.value.is_ambiguous)
+    ]
+    return merge_mentions(layout, mentions, stacked_mentions)
+
+
+def find_time_mentions(layout: Layout) -> list[Mention[TimeSpan]]:
+    def read_rows(rows: Sequence[Row]) -> Iterator[Mention[TimeSpan]]:
+        mentions = (
+            Mention(span, row, span.start, span.end)
+            for row in rows
+            for span in find_times(row.text, layout.vocabulary)
+        )
+        return islice(mentions, MAX_MENTION_COUNT)
+
+    # A dash at the start of a line is a bullet.
+    wrapped_rows = [row for row in list_stacked_rows(layout) if row.folded_text[0] != "-"]
+    stacked_mentions = [
+        mention
+        for mention in read_rows(wrapped_rows)
+        if mention.value.end_time or mention.lines[-1].text.isalpha()
+    ]
+    return merge_mentions(layout, list(read_rows(layout.rows)), stacked_mentions)
+
+
+def list_stacked_rows(layout: Layout) -> list[Row]:
+    """Return each line with the one below it, if they hold a digit."""
+    rows = (Row([line, lower]) for line in layout.lines if (lower := layout.find_line_below(line)))
+    return list(islice((row for row in rows if re.search(r"\d", row.text)), MAX_MENTION_COUNT))
+
+
+def merge_mentions(
+    layout: Layout, row_mentions: list[Mention[ValueT]], stacked_mentions: list[Mention[ValueT]]
+) -> list[Mention[ValueT]]:
+    """Return the mentions in reading order. One that spans stacked lines replaces its parts."""
+    mentions = [mention for mention in stacked_mentions if mention.lines[1:]]
+    stacked_lines = {line for mention in mentions for line in mention.lines}
+    mentions += [mention for mention in row_mentions if stacked_lines.isdisjoint(mention.lines)]
+    return sorted(mentions, key=lambda mention: layout.get_row_index(mention.lines[0]))

@@ -1,0 +1,66 @@
+"""A poster's remaining text, without logos, fragments and the app that shows it."""
+
+import re
+from collections.abc import Collection, Sequence
+from itertools import accumulate
+
+from inkhop_api.extraction.field_values import FieldValue, create_text_value, has_low_confidence
+from inkhop_api.extraction.kinds.poster.segments import WEB_ADDRESS_PATTERN, is_content
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import Paragraph, group_paragraphs
+from inkhop_api.extraction.line import Line
+
+MAX_NOTES_LENGTH = 300
+MIN_RELATIVE_TEXT_SIZE = 0.6
+
+# A price or a phone number.
+DETAIL_PATTERN = re.compile(r"[$€£¥] ?[0-9]|[0-9] ?[$€£円원]|[0-9][0-9 ./-]{7}[0-9]")
+# Three words, or ten characters of a script without spaces.
+PHRASE_PATTERN = re.compile(r"(?:[^\W\d]{2}\W*? .*?){2}[^\W\d]{2}|[ก-๛ぁ-鿿]{10}")
+
+
+def extract_notes(
+    layout: Layout, assigned_lines: Collection[Line], daily_hours: Sequence[Line]
+) -> FieldValue[str]:
+    """Return `daily_hours` and as many paragraphs as fit, preferring practical details."""
+    lines = [
+        line
+        for line in layout.lines
+        if line not in assigned_lines
+        and line not in daily_hours
+        and not has_low_confidence(line)
+        and not layout.vocabulary.has_keyword(line.folded_text, "poster.sponsors")
+    ]
+    paragraphs = [
+        paragraph
+        for paragraph in group_paragraphs(layout, lines)
+        if len(paragraph.text) <= MAX_NOTES_LENGTH
+    ]
+    notes = [paragraph for paragraph in paragraphs if has_detail(layout, paragraph)]
+    notes += [item for item in paragraphs if item not in notes and is_description(layout, item)]
+    lengths = accumulate(len(note.text) for note in notes)
+    notes = sorted(
+        notes[: sum(length <= MAX_NOTES_LENGTH for length in lengths)], key=paragraphs.index
+    )
+    if daily_hours:
+        notes.insert(0, Paragraph(list(dict.fromkeys(daily_hours))))
+    note_lines = [line for note in notes for line in note.lines]
+    return create_text_value("\n".join(note.text for note in notes), note_lines)
+
+
+def has_detail(layout: Layout, paragraph: Paragraph) -> bool:
+    text = paragraph.folded_text
+    # A keyword such as "Tickets:" says nothing without its value.
+    has_value = " " in text and not text.endswith(":")
+    return bool(DETAIL_PATTERN.search(text) or WEB_ADDRESS_PATTERN.search(text)) or (
+        has_value and layout.vocabulary.has_keyword(text, "poster.credits")
+    )
+
+
+def is_description(layout: Layout, paragraph: Paragraph) -> bool:
+    return any(
+        PHRASE_PATTERN.search(line.text)
+        and is_content(line.text, layout.vocabulary)
+        and layout.get_relative_text_size(line) >= MIN_RELATIVE_TEXT_SIZE
+        for line in paragraph.lines
+    )

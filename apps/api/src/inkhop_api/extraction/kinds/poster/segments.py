@@ -1,0 +1,92 @@
+"""The text of a poster's lines without their labels, dates and times."""
+
+import re
+from dataclasses import dataclass
+from functools import cached_property
+
+from inkhop_api.extraction.dates.date_spans import MASK, find_dates, mask_span, repair_zeros
+from inkhop_api.extraction.dates.names import load_calendar_names
+from inkhop_api.extraction.dates.time_spans import find_times
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import have_similar_size
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.vocabulary import Vocabulary
+from inkhop_api.text_folding import fold_text
+
+MAX_LINE_COUNT = 300
+SEPARATORS = " ,:：·•|/-–—>~*"
+
+WEB_ADDRESS_PATTERN = re.compile(r"www\.|https?:|\w@\w|[a-z]{3}\.[a-z]{2,3}\b")
+# A label ends with its line, with punctuation or, in Chinese, Japanese and Korean, with a space.
+LABEL_TEMPLATE = (
+    r"\W*(?:(?P<title><poster.title_labels>)|(?P<location><poster.location_labels>))"
+    r"(?:$| ?[:?】\]|] ?|(?<=[一-힣]) )"
+)
+# Masked dates and times with the words that belong to them: "on Friday, ... from ... ET".
+DATE_PHRASE_TEMPLATE = (
+    "(?:(?:<weekday>|<dates.time_prefixes>|<dates.date_prefixes>|<dates.range_connectors>"
+    r"|<poster.date_prepositions>|<poster.date_labels>|<poster.doors>)[ .,:?]{0,3}){0,4}"
+    rf"{MASK}+(?:[ .,]{{0,2}}\(?<weekday>\)?| [ecmp][sd]?t\b)?\.?"
+)
+NON_CONTENT_TEMPLATE = r"[\W\d]*(?:<weekday>|<month>|<poster.app_controls>)[\W\d]*"
+
+
+@dataclass(frozen=True, eq=False)
+class Segment:
+    text: str
+    line: Line
+    # The field that a label before or above the text names: "title" or "location".
+    field_name: str | None
+    is_beside_date: bool
+
+    @cached_property
+    def folded_text(self) -> str:
+        return fold_text(self.text)
+
+
+def list_segments(layout: Layout) -> list[Segment]:
+    label_pattern = layout.vocabulary.compile_template(LABEL_TEMPLATE)
+    field_names: dict[Line | None, str | None] = {}
+    segments = []
+    for line in layout.lines[:MAX_LINE_COUNT]:
+        text = line.text
+        if label := label_pattern.match(line.folded_text):
+            text = text[label.end() :]
+            neighbor = layout.find_line_right_of(line) or layout.find_line_below(line)
+            # Without a colon, a word such as "Event" in large print is a heading.
+            is_large = not neighbor or not have_similar_size(line, neighbor)
+            if text or ":" in label[0] or label["location"] or not is_large:
+                field_names[line if text else neighbor] = label.lastgroup
+            else:
+                text = line.text
+        parts = split_at_dates(text, layout.vocabulary)
+        segments += [
+            Segment(part, line, field_names.get(line), is_beside_date=len(parts) > 1)
+            for part in parts
+            if is_content(part, layout.vocabulary)
+        ]
+    return segments
+
+
+def split_at_dates(text: str, vocabulary: Vocabulary) -> list[str]:
+    """Return the parts of `text` around its dates and times. Some may be empty."""
+    offsets = [(span.start, span.end) for span in find_dates(text, vocabulary)]
+    times = [span for span in find_times(text, vocabulary) if offsets or not span.is_bare_number]
+    offsets += [(span.start, span.end) for span in times]
+    if offsets:
+        folded_text = repair_zeros(fold_text(text))
+        for start, end in offsets:
+            folded_text = mask_span(folded_text, start, end)
+        pattern = load_calendar_names(vocabulary).compile_template(DATE_PHRASE_TEMPLATE)
+        for match in pattern.finditer(folded_text):
+            text = mask_span(text, *match.span())
+    return [part.strip(SEPARATORS) for part in re.split(f"{MASK}+", text)]
+
+
+def is_content(text: str, vocabulary: Vocabulary) -> bool:
+    """False for a web address, a lone weekday, and a button of the app that shows the poster."""
+    folded_text = fold_text(text)
+    pattern = load_calendar_names(vocabulary).compile_template(NON_CONTENT_TEMPLATE)
+    return sum(map(str.isalpha, text)) > 1 and not (
+        WEB_ADDRESS_PATTERN.search(folded_text) or pattern.fullmatch(folded_text)
+    )
