@@ -189,7 +189,9 @@ def test_a_start_in_an_unknown_zone_is_uncertain(extract_payload):
         ("DURATION:long", None),
     ],
 )
-def test_the_end_is_read_in_the_zone_of_the_start_or_omitted(extract_payload, end_line, expected_end):
+def test_the_end_is_read_in_the_zone_of_the_start_or_omitted(
+    extract_payload, end_line, expected_end
+):
     payload = build_component("VEVENT", "DTSTART;TZID=Europe/Madrid:20270514T190000", end_line)
 
     assert extract_payload(payload)["fields"]["end"] == expected_end

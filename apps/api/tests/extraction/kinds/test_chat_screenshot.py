@@ -51,6 +51,12 @@ def test_tomorrow_is_relative_to_the_capture_time(extract_text):
         (["Can you do the 3rd at 2pm?"], "2027-02-03T14:00:00"),
         (["¿Cenamos mañana a las nueve?"], "2027-01-13T21:00:00"),
         (["明日の19時はどう？"], "2027-01-13T19:00:00"),
+        (["Friday at 2pm?", "Make it 4pm"], "2027-01-15T16:00:00"),
+        (["Wednesday at 4pm or Thursday at 9am?", "Wednesday works"], "2027-01-13T16:00:00"),
+        (["Drinks on Friday at a quarter past six?"], "2027-01-15T18:15:00"),
+        (["Dinner tomorrow, ten to 8?"], "2027-01-13T19:50:00"),
+        (["Давай в пятницу в 19:00?"], "2027-01-15T19:00:00"),
+        (["내일 저녁 7시 반 어때?"], "2027-01-13T19:30:00"),
         (["Thanks for the photos!"], None),
     ],
 )

@@ -51,7 +51,7 @@ DATE_TEMPLATES = (
     rf"(?P<day>{DAY}){ORDINAL}(?! ?- ?<month>\.? {DAY}{NOT_A_TIME}){SEPARATOR}(?P<month><month>)"
     rf"(?! {DAY}(?:<dates.ordinal_suffixes>|,? {FULL_YEAR}))"
     rf"(?:(?:{SEPARATOR}(?={FULL_YEAR})|\.?[ /-]?'?)(?P<year>{FULL_YEAR}{NUMBER_END}"
-    rf"|[0-9]{{2}}(?! ?<month>){NOT_A_TIME}{NOT_A_TIME_RANGE}))?",
+    rf"|[0-9]{{2}}(?!\.? ?<month>){NOT_A_TIME}{NOT_A_TIME_RANGE}))?",
     # May 14, 2027; May 14-16; 2027. május 14.
     rf"(?P<month><leading_month>)[ ./|·•-]{{0,3}}(?:the )?(?P<day>{DAY}){NOT_A_TIME}{ORDINAL}"
     rf"(?:{CONNECTOR}(?P<last_day>{DAY}){NOT_A_TIME}{NOT_A_TIME_RANGE}{ORDINAL})?"
@@ -62,5 +62,6 @@ DATE_TEMPLATES = (
     # Sat 14.05, unless it is a time as in "Sat 7.10pm"
     rf"(?P<weekday><weekday>)[ .,]{{1,3}}(?P<first>{DAY})\.(?P<second>{MONTH}){NOT_A_TIME}",
     # 5.14 (金), 12. 27.(금), 5.14 Fri
-    rf"{NUMBER_START}(?P<first>{DAY})\. ?(?P<second>{DAY})(?=\.? ?[(\[]?(?P<weekday><weekday>))",
+    rf"{NUMBER_START}(?P<first>{DAY})\. ?(?P<second>{DAY})"
+    r"(?=\.? ?(?:[(\[]|(?=[a-z]{3}))(?P<weekday><weekday>))",
 )

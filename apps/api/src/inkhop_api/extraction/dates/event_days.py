@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
+from typing import NamedTuple
 
 from inkhop_api.extraction.dates.date_patterns import (
     BRACKETED_WEEKDAY,
@@ -28,6 +29,11 @@ RANGE_GAP_TEMPLATE = (
     rf"(?:{RANGE_CONNECTOR}|(?P<list_connector>{LIST_CONNECTOR}))(?:<weekday>\W*)?"
     "(?:<dates.date_prefixes> ?)?"
 )
+
+
+class DayRange(NamedTuple):
+    first_day: date
+    last_day: date | None = None
 
 
 @dataclass(frozen=True)

@@ -4,29 +4,33 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import cached_property
-from itertools import islice
+from itertools import islice, pairwise
 from typing import Generic, TypeVar
 
+from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.vocabulary import Vocabulary
 
 MAX_MENTION_COUNT = 100
+MIN_COLUMN_GAP_IN_LINE_HEIGHTS = 2
 
 # "22.02" alone in a line, perhaps after an icon.
 BARE_DATE_PATTERN = re.compile(r"[^0-9$€£]? ?(?:3[01]|[0-2]?[0-9])\.(?:1[0-2]|0?[1-9])")
 YEAR_PATTERN = re.compile("20[0-9]{2}")
 
 ValueT = TypeVar("ValueT")
+ValueT_co = TypeVar("ValueT_co", covariant=True)
 
 
 @dataclass(frozen=True, eq=False)
-class Mention(Generic[ValueT]):
+class Mention(Generic[ValueT_co]):
     """`value` is printed from `start` to `end` in `row`, which may also be two stacked lines."""
 
-    value: ValueT
+    value: ValueT_co
     row: Row
     start: int
     end: int
@@ -45,7 +49,7 @@ def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
         mentions = (
             Mention(days, row, days.first_span.start, days.end)
             for row in rows
-            for days in reader.find_days(row.folded_text + suffix)
+            for days in reader.find_days(separate_dated_cells(row, layout.vocabulary) + suffix)
         )
         return islice(mentions, MAX_MENTION_COUNT)
 
@@ -67,6 +71,18 @@ def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
         or (mention.value.last_day and not mention.value.is_ambiguous)
     ]
     return merge_mentions(layout, mentions, stacked_mentions)
+
+
+def separate_dated_cells(row: Row, vocabulary: Vocabulary) -> str:
+    """Return the folded text with tabs, so that the columns "Sep 4", "Oct 23" hold no "4 Oct"."""
+    text = row.lines[0].folded_text
+    for left, right in pairwise(row.lines):
+        is_separate = (
+            right.left - left.right > MIN_COLUMN_GAP_IN_LINE_HEIGHTS * left.height
+            and any(find_dates(line.text, vocabulary) for line in (left, right))
+        )
+        text += ("\t" if is_separate else " ") + right.folded_text
+    return text
 
 
 def find_time_mentions(layout: Layout) -> list[Mention[TimeSpan]]:

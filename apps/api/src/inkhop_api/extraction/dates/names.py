@@ -52,7 +52,8 @@ class CalendarNames:
         self.month_numbers = NameNumbers(number_names(get_month_names, locales))
         weekdays = number_names(get_day_names, locales)
         for name in vocabulary.get_phrases("dates.weekday_abbreviations"):
-            weekdays[name] = weekdays[name[:3]]
+            stem = name.removesuffix("s")
+            weekdays[name] = next(weekdays[other] for other in weekdays if other.startswith(stem))
         inflected_weekdays = self._number_phrases("dates.inflected_weekdays", start=0)
         self.weekday_numbers = NameNumbers(weekdays | inflected_weekdays)
         self.hour_numbers = NameNumbers(self._number_phrases("dates.hour_names", start=1))

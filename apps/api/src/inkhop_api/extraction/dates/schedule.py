@@ -32,11 +32,15 @@ def infer_period(
     elif is_morning == is_afternoon:
         is_afternoon = hour < EARLIEST_MORNING_HOUR
         times = replace(times, is_uncertain=times.is_uncertain or hour <= EARLIEST_MORNING_HOUR)
-    end_time = span.end_time and add_twelve_hours(span.end_time)
-    later_span = replace(span, start_time=add_twelve_hours(span.start_time), end_time=end_time)
+    later_span = move_to_afternoon(span)
     value, other_span = (later_span, span) if is_afternoon else (span, later_span)
     other_spans = [other_span] if times.is_uncertain else []
     return replace(times, value=value, alternatives=[*other_spans, *times.alternatives])
+
+
+def move_to_afternoon(span: TimeSpan) -> TimeSpan:
+    end_time = span.end_time and add_twelve_hours(span.end_time)
+    return replace(span, start_time=add_twelve_hours(span.start_time), end_time=end_time)
 
 
 def add_twelve_hours(value: time) -> time:

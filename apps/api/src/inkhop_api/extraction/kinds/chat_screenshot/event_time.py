@@ -1,121 +1,144 @@
 """The day and the time that a conversation settles on. A later proposal replaces an earlier one."""
 
 import re
-from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from collections import ChainMap, Counter
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 from datetime import date
 
-from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
+from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader
 from inkhop_api.extraction.dates.relative_days import find_relative_days
-from inkhop_api.extraction.dates.schedule import (
-    add_days,
-    build_schedule,
-    infer_period,
-)
+from inkhop_api.extraction.dates.schedule import add_days, build_schedule, infer_period
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
-from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.kinds.chat_screenshot.conversation import Message
-from inkhop_api.extraction.vocabulary import Vocabulary
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.text_folding import fold_text
 
-KEYWORDS = load_keywords("chat_screenshot")
+PLAN_WEIGHTS = {
+    "prior": 4.0,
+    "is_proposal": 0.5,
+    "is_superseded": -3.0,
+    "is_repeated": 1.0,
+    "is_for_other_day": -1.0,
+}
 
 CLAUSE_END_PATTERN = re.compile(r"(?<=[.,!?] )|(?<=[。、，！？])")
-AGREEMENT = KEYWORDS["agreements"].pattern.pattern
 # The position before a time that no prefix marks as one: "6.30", "Friday 2-4?", "10 works".
-PROPOSED_HOUR_PATTERN = re.compile(
-    rf"(?<!\S)(?=[0-9]{{1,2}}(?:\.(?:15|30|45)|(?:\.00|-[0-9]{{1,2}})? ?(?:\?|{AGREEMENT})))"
+PROPOSED_HOUR_TEMPLATE = (
+    r"(?<!\S)(?=[0-9]{1,2}"
+    r"(?:\.(?:15|30|45)|(?:\.00|-[0-9]{1,2})? ?(?:\?|<chat_screenshot.agreements>)))"
+)
+PROPOSAL_LISTS = (
+    "chat_screenshot.agreements",
+    "chat_screenshot.changes",
+    "chat_screenshot.refusals",
 )
 
 
 @dataclass(frozen=True)
-class Plan:
-    day: FieldValue[date] | None = None
-    last_day: date | None = None
-    times: FieldValue[TimeSpan] | None = None
-    has_printed_date: bool = False
+class Statement:
+    """The days and the times that a message names without refusing them."""
+
+    message: Message
+    is_ambiguous_by_day: dict[DayRange, bool]
+    times: list[TimeSpan]
+    # False for a remark such as "I'll book it today".
+    is_proposal: bool
 
 
-def remove_refusals(folded_text: str) -> str:
-    clauses = CLAUSE_END_PATTERN.split(folded_text)
-    return "".join(clause for clause in clauses if not KEYWORDS["refusals"].search(clause))
-
-
-def read_day(
-    text: str, message: Message, days: EventDays | None, vocabulary: Vocabulary
-) -> FieldValue[date] | None:
-    if days:
-        return create_field_value(days.first_day, message.lines, is_uncertain=days.is_ambiguous)
-    if relative_days := find_relative_days(text, vocabulary, message.sent_on):
-        value = add_days(message.sent_on, relative_days[-1].day_offset)
-        has_alternatives = len({day.day_offset for day in relative_days}) > 1
-        is_uncertain = has_alternatives or relative_days[-1].is_ambiguous
-        return create_field_value(value, message.lines, is_uncertain=is_uncertain)
-    return None
-
-
-def read_proposal(message: Message, day_reader: EventDayReader) -> Plan:
-    vocabulary = day_reader.layout.vocabulary
-    text = remove_refusals(fold_text(message.text))
-    days = next(day_reader.find_days(text), None)
-    time_text = text if days else PROPOSED_HOUR_PATTERN.sub("at ", text)
-    spans = sorted(
-        find_times(text, vocabulary) or find_times(time_text, vocabulary),
-        key=lambda span: span.is_bare_number,
-    )
-    # Of "Wednesday at 4pm or Thursday at 9am", `read_day` takes the last day.
-    if not days and len(spans) == len(find_relative_days(text, vocabulary, message.sent_on)):
-        spans.reverse()
-    return Plan(
-        read_day(text, message, days, vocabulary),
-        days.last_day if days else None,
-        create_field_value(spans[0], message.lines, is_uncertain=len(spans) > 1) if spans else None,
-        has_printed_date=days is not None,
-    )
-
-
-def confirms_day(proposal: Plan, plan: Plan) -> bool:
-    """After "Friday 12 March", a plain "Friday" means that day and not the coming Friday."""
-    if not (proposal.day and plan.day) or proposal.has_printed_date:
-        return False
-    day_count = (plan.day.value - proposal.day.value).days
-    return day_count >= 0 and day_count % 7 == 0
-
-
-def update_times(
-    times: FieldValue[TimeSpan] | None, proposed: FieldValue[TimeSpan] | None
-) -> FieldValue[TimeSpan] | None:
-    """After "7-9pm", "see you at 7" adds nothing. Another time may be a remark, not a change."""
-    if not (times and proposed):
-        return proposed or times
-    if f"{times.value.start_time:%I:%M}" != f"{proposed.value.start_time:%I:%M}":
-        return replace(proposed, is_uncertain=True)
-    return times if proposed.value.is_period_ambiguous or times.value.end_time else proposed
-
-
-def update_plan(plan: Plan, proposal: Plan, *, is_question: bool) -> Plan:
-    times = update_times(plan.times, proposal.times)
-    if not proposal.day or confirms_day(proposal, plan):
-        return replace(plan, times=times)
-    # Once there is a plan, a remark such as "I'll book it today" only casts doubt on it.
-    if plan.day and plan.times and not (proposal.times or is_question):
-        is_uncertain = plan.day.is_uncertain or proposal.day.value != plan.day.value
-        return replace(plan, day=replace(plan.day, is_uncertain=is_uncertain))
-    return replace(proposal, times=times)
-
-
-def extract_schedule(messages: Sequence[Message], day_reader: EventDayReader) -> FieldValues:
-    plan = Plan()
+def extract_schedule(messages: Sequence[Message], reader: EventDayReader) -> FieldValues:
+    statements: list[Statement] = []
+    named_days: set[date] = set()
     for message in messages:
-        is_question = "?" in fold_text(message.text)
-        plan = update_plan(plan, read_proposal(message, day_reader), is_question=is_question)
-    if not plan.times:
-        # A plan nearly always has a time, which may be in a wording that was not understood.
-        uncertain_day = plan.day and replace(plan.day, is_uncertain=True)
-        return build_schedule(uncertain_day, None, plan.last_day)
-    folded_text = fold_text("\n".join(message.text for message in messages))
-    day = plan.day or FieldValue(messages[-1].sent_on, is_uncertain=True)
-    return build_schedule(
-        day, infer_period(plan.times, folded_text, day_reader.layout.vocabulary), plan.last_day
+        statements.append(read_statement(message, reader, named_days))
+        named_days |= {days.first_day for days in statements[-1].is_ambiguous_by_day}
+    days = rank_candidates(list_day_candidates(statements), PLAN_WEIGHTS)
+    times = rank_candidates(list_time_candidates(statements, days.value), PLAN_WEIGHTS)
+    if not (days.value or times.value):
+        return {}
+    first_day, last_day = days.value or DayRange(messages[-1].sent_on)
+    # A plan nearly always has both, so the missing one is in a wording that was not understood.
+    is_uncertain = days.is_uncertain or not (days.value and times.value)
+    other_days = [other.first_day for other in days.alternatives if other]
+    day = FieldValue(first_day, days.lines, is_uncertain, other_days)
+    if not times.value:
+        return build_schedule(day, None, last_day)
+    span = FieldValue(
+        times.value, times.lines, times.is_uncertain, [*filter(None, times.alternatives)]
     )
+    folded_text = fold_text("\n".join(message.text for message in messages))
+    return build_schedule(day, infer_period(span, folded_text, reader.layout.vocabulary), last_day)
+
+
+def read_statement(message: Message, reader: EventDayReader, named_days: set[date]) -> Statement:
+    vocabulary, folded_text = reader.layout.vocabulary, fold_text(message.text)
+    text = "".join(
+        clause
+        for clause in CLAUSE_END_PATTERN.split(folded_text)
+        if not vocabulary.has_keyword(clause, "chat_screenshot.refusals")
+    )
+    days = {
+        DayRange(item.first_day, item.last_day): item.is_ambiguous
+        for item in reader.find_days(text)
+    }
+    times = find_times(text, vocabulary)
+    if not days:
+        prefixed_text = vocabulary.compile_template(PROPOSED_HOUR_TEMPLATE).sub("at ", text)
+        times = times or find_times(prefixed_text, vocabulary)
+        for relative_day in find_relative_days(text, vocabulary, message.sent_on):
+            day = add_days(message.sent_on, relative_day.day_offset)
+            # After "Friday 12 March", a plain "Friday" means that day and not the coming Friday.
+            same_days = [
+                other for other in named_days if other >= day and other.weekday() == day.weekday()
+            ]
+            days[DayRange(max([day, *same_days]))] = relative_day.is_ambiguous and not same_days
+    times = [span for span in times if not span.is_bare_number] or times
+    is_proposal = "?" in folded_text or vocabulary.has_keyword(folded_text, *PROPOSAL_LISTS)
+    return Statement(message, days, times, is_proposal or bool(days and times))
+
+
+def list_day_candidates(statements: Sequence[Statement]) -> Iterator[Candidate[DayRange]]:
+    """Yield the last day first, so that it wins a tie."""
+    counts = Counter(days for item in statements for days in item.is_ambiguous_by_day)
+    # The first mention decides: "Friday works" does not settle which one "next Friday" is.
+    is_ambiguous_by_day = dict(ChainMap(*(item.is_ambiguous_by_day for item in statements)))
+    is_superseded = False
+    for item in reversed(statements):
+        for days in reversed(item.is_ambiguous_by_day):
+            evidence = {
+                "is_proposal": item.is_proposal,
+                "is_superseded": is_superseded,
+                "is_repeated": counts[days] > 1,
+            }
+            yield Candidate(days, item.message.lines, evidence, is_guess=is_ambiguous_by_day[days])
+        is_superseded |= item.is_proposal and bool(item.is_ambiguous_by_day)
+
+
+def list_time_candidates(
+    statements: Sequence[Statement], agreed_days: DayRange | None
+) -> Iterator[Candidate[TimeSpan]]:
+    """Yield the last time first. After "7-9pm", "see you at 7" stands for the same span."""
+    spans = [span for item in statements for span in item.times]
+    spans.sort(key=lambda span: (span.end_time is not None, not span.is_period_ambiguous))
+    fullest_spans = {format_clock(span): span for span in spans}
+    counts = Counter(map(format_clock, spans))
+    is_superseded = False
+    for item in reversed(statements):
+        days_by_span = dict(zip(item.times, item.is_ambiguous_by_day, strict=False))
+        for span in reversed(item.times):
+            evidence = {
+                "is_proposal": item.is_proposal,
+                "is_superseded": is_superseded,
+                "is_repeated": counts[format_clock(span)] > 1,
+                "is_for_other_day": bool(list(days_by_span)[1:])
+                and days_by_span.get(span) != agreed_days,
+            }
+            fullest_span = fullest_spans[format_clock(span)]
+            is_same_time = span.is_period_ambiguous or span.start_time == fullest_span.start_time
+            yield Candidate(fullest_span if is_same_time else span, item.message.lines, evidence)
+        is_superseded |= item.is_proposal and bool(item.times)
+
+
+def format_clock(span: TimeSpan) -> str:
+    return f"{span.start_time:%I:%M}"

@@ -2,48 +2,42 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
 
 from inkhop_api.extraction.dates.date_spans import find_dates, mask_span
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.time_spans import find_times
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
+from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.kinds.chat_screenshot.conversation import Message
-from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.kinds.poster.location import is_place
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
-KEYWORDS = load_keywords("chat_screenshot")
-VENUES = load_keywords("poster")["venues"]
+MAX_PLACE_MARGIN = 3
+MAX_PREPOSITION_LENGTH = 20
 
-PREPOSITION_WEIGHT = 2
-VENUE_WEIGHT = 2
-SEVERAL_WORDS_WEIGHT = 1
-MIN_SCORE = 2
-MIN_CERTAIN_SCORE = 3
+PLACE_WEIGHTS = {
+    "prior": -1.5,
+    "follows_preposition": 2.0,
+    "has_venue_word": 2.0,
+    "has_several_tokens": 1.0,
+    "answers_where": 2.0,
+    "is_superseded": -2.5,
+}
 
-CAPITALIZED_WORD = r"(?!I\b)[A-ZÀ-Þ][\w'’&-]*"
+CAPITALIZED_WORD = r"(?!I\b)[A-ZÀ-ÞČĐİŁŘŚŞŠŻŽΆ-ΩЀ-Я][\w'’&-]*"
 PROPER_NAME_PATTERN = re.compile(
     rf"\b(?:[0-9]+ )?{CAPITALIZED_WORD}"
     rf"(?: (?:(?:&|of|da|de|del|des|di|do|du|la) )?{CAPITALIZED_WORD}| [0-9]+\w?\b)*"
 )
-PREPOSITION_PATTERN = re.compile(rf"(?:{KEYWORDS['location_prepositions'].pattern.pattern}) $")
-LOWERCASE_NAME_PATTERN = re.compile(
-    rf"(?=(?:{KEYWORDS['definite_prepositions'].pattern.pattern}))\w+ "
-    r"(?P<name>[a-z']+(?: [a-z']+){1,3})(?! ?[a-z'])"
+LOWER_CASE_NAME_TEMPLATE = (
+    r"(?=<chat_screenshot.definite_prepositions>)\w+ (?P<name>[a-z']+(?: [a-z']+){1,3})(?! ?[a-z'])"
 )
-# Han characters and katakana before a particle of place, or after the Chinese "at".
+# Han characters, katakana or Hangul before a particle of place, or after the Chinese "at".
 CJK_NAME_PATTERN = re.compile(
     r"(?<=在)[一-鿿]{2,12}?(?=[见見等吃]|碰面|集合)|[一-鿿ァ-ー]{2,12}(?=で(?![すしきも])|に?集合)"
+    r"|[가-힣]{2,12}(?=에서)"
 )
-
-
-@dataclass(frozen=True)
-class Place:
-    name: str
-    message: Message
-    score: int
 
 
 def mask_schedule(message: Message, vocabulary: Vocabulary) -> str:
@@ -61,29 +55,40 @@ def mask_schedule(message: Message, vocabulary: Vocabulary) -> str:
     return text
 
 
-def find_places(message: Message, vocabulary: Vocabulary) -> Iterator[Place]:
+def find_places(message: Message, vocabulary: Vocabulary) -> Iterator[tuple[str, Evidence]]:
     folded_text, masked_text = fold_text(message.text), mask_schedule(message, vocabulary)
+    preposition_pattern = vocabulary.compile_template("<chat_screenshot.location_prepositions> $")
     for match in PROPER_NAME_PATTERN.finditer(masked_text):
-        name, has_several_words = fold_text(match[0]), " " in match[0]
-        score = (
-            PREPOSITION_WEIGHT * bool(PREPOSITION_PATTERN.search(folded_text, 0, match.start()))
-            + VENUE_WEIGHT * bool(has_several_words and (VENUES.search(name) or is_address(name)))
-            + SEVERAL_WORDS_WEIGHT * has_several_words
-        )
-        yield Place(match[0], message, score)
-    for match in LOWERCASE_NAME_PATTERN.finditer(fold_text(masked_text)):
-        yield Place(message.text[match.start("name") : match.end("name")], message, MIN_SCORE)
-    for match in CJK_NAME_PATTERN.finditer(masked_text):
-        if not KEYWORDS["conversation_words"].search(match[0]):
-            yield Place(match[0], message, MIN_SCORE)
+        name, leading_text = match[0], folded_text[: match.start()][-MAX_PREPOSITION_LENGTH:]
+        evidence = {
+            "follows_preposition": bool(preposition_pattern.search(leading_text)),
+            "has_venue_word": " " in name and is_place(fold_text(name), vocabulary),
+            "has_several_tokens": sum(token[0].isupper() for token in name.split()) > 1,
+        }
+        if any(evidence.values()):
+            yield name, evidence
+    lower_case_pattern = vocabulary.compile_template(LOWER_CASE_NAME_TEMPLATE)
+    for match in lower_case_pattern.finditer(fold_text(masked_text)):
+        yield message.text[match.start("name") : match.end("name")], {"follows_preposition": True}
+    for name in CJK_NAME_PATTERN.findall(masked_text):
+        if not vocabulary.has_keyword(name, "chat_screenshot.conversation_words"):
+            yield name, {"follows_preposition": True}
 
 
-def extract_location(messages: Sequence[Message], vocabulary: Vocabulary) -> FieldValue[str] | None:
-    """Return the last place that is certainly one, or else the last that may be one."""
-    places = [place for message in reversed(messages) for place in find_places(message, vocabulary)]
-    best = max(places, key=lambda place: min(place.score, MIN_CERTAIN_SCORE), default=None)
-    if not best or best.score < MIN_SCORE:
-        return None
-    return create_field_value(
-        best.name, best.message.lines, is_uncertain=best.score < MIN_CERTAIN_SCORE
-    )
+def rank_places(messages: Sequence[Message], vocabulary: Vocabulary) -> FieldValue[str | None]:
+    candidates = []
+    is_superseded = False
+    for previous, message in reversed(list(zip([None, *messages], messages, strict=False))):
+        question = fold_text(previous.text) if previous else ""
+        answers_where = vocabulary.has_keyword(question, "poster.location_labels")
+        places = dict(find_places(message, vocabulary))
+        candidates += [
+            Candidate(
+                name,
+                message.lines,
+                {**evidence, "answers_where": answers_where, "is_superseded": is_superseded},
+            )
+            for name, evidence in places.items()
+        ]
+        is_superseded |= any(sum(evidence.values()) > 1 for evidence in places.values())
+    return rank_candidates(candidates, PLACE_WEIGHTS, max_alternative_margin=MAX_PLACE_MARGIN)

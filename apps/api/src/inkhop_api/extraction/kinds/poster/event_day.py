@@ -2,10 +2,8 @@
 
 import math
 from collections.abc import Iterator
-from datetime import date
-from typing import NamedTuple
 
-from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader
 from inkhop_api.extraction.dates.mentions import find_day_mentions
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.resolution import is_plausible_date
@@ -24,11 +22,6 @@ DAY_WEIGHTS = {
     "may_be_fraction": -3.5,
     "is_other_reading": -1.0,
 }
-
-
-class DayRange(NamedTuple):
-    first_day: date
-    last_day: date | None = None
 
 
 def rank_days(reader: EventDayReader) -> FieldValue[DayRange | None]:

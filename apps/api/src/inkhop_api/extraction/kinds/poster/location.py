@@ -3,6 +3,7 @@
 import math
 import re
 from collections.abc import Callable, Mapping, Sequence
+from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.poster.segments import SEPARATORS, Segment
@@ -17,7 +18,14 @@ from inkhop_api.text_folding import fold_text
 
 MAX_PART_COUNT = 3
 MAX_LOCATION_MARGIN = 5
-MIN_NAME_BYTE_COUNT = 5
+TYPICAL_COLUMN_COUNTS = range(4, 80)
+PLACE_EVIDENCE_NAMES = (
+    "has_label",
+    "has_venue_word",
+    "is_address",
+    "has_room_number",
+    "follows_preposition",
+)
 
 LOCATION_WEIGHTS = {
     "prior": 1.5,
@@ -31,7 +39,7 @@ LOCATION_WEIGHTS = {
     "is_credit": -4.0,
     "has_event_word": -2.0,
     "is_sentence": -3.0,
-    "is_short": -2.0,
+    "has_untypical_length": -3.0,
     "is_poorly_read": -1.0,
 }
 
@@ -57,9 +65,14 @@ def rank_locations(
         names = (restore_case(read_place_name(part.text, vocabulary)) for part in parts)
         evidence = collect_location_evidence(layout, segment, date_lines)
         lines = [part.line for part in parts]
-        candidates.append(Candidate(", ".join(dict.fromkeys(names)), lines, evidence))
+        is_guess = not any(evidence[name] for name in PLACE_EVIDENCE_NAMES)
+        text = ", ".join(dict.fromkeys(names))
+        candidates.append(Candidate(text, lines, evidence, is_guess=is_guess))
     return rank_candidates(
-        candidates, LOCATION_WEIGHTS, is_equivalent=lambda top, other: other in top, max_alternative_margin=MAX_LOCATION_MARGIN
+        candidates,
+        LOCATION_WEIGHTS,
+        is_equivalent=lambda top, other: other in top,
+        max_alternative_margin=MAX_LOCATION_MARGIN,
     )
 
 
@@ -89,7 +102,10 @@ def collect_location_evidence(
     vocabulary, line = layout.vocabulary, segment.line
     name = read_place_name(segment.text, vocabulary)
     folded_name = fold_text(name)
-    gaps = [measure_gap(line, date_line) / layout.median_line_height for date_line in date_lines]
+    gaps = [
+        measure_gap(line, date_line) / max(line.height, layout.median_line_height)
+        for date_line in date_lines
+    ]
     return {
         "has_label": segment.field_name == "location",
         "has_venue_word": has_venue_word(folded_name, vocabulary),
@@ -101,7 +117,7 @@ def collect_location_evidence(
         "is_credit": vocabulary.has_keyword(segment.folded_text, "poster.credits"),
         "has_event_word": vocabulary.has_keyword(folded_name, "poster.event_words"),
         "is_sentence": bool(SENTENCE_PATTERN.search(name)),
-        "is_short": len(name.encode()) < MIN_NAME_BYTE_COUNT,
+        "has_untypical_length": replace(line, text=name).column_count not in TYPICAL_COLUMN_COUNTS,
         "is_poorly_read": has_low_confidence(line),
     }
 
@@ -113,7 +129,10 @@ def measure_gap(first: Line, second: Line) -> float:
 
 
 def list_location_parts(
-    layout: Layout, segment: Segment, names_by_line: Mapping[Line, Segment], date_lines: Sequence[Line]
+    layout: Layout,
+    segment: Segment,
+    names_by_line: Mapping[Line, Segment],
+    date_lines: Sequence[Line],
 ) -> list[Segment]:
     """Return `segment` with the lines above and below it that belong to the same location."""
 

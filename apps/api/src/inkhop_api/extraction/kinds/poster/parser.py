@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader
 from inkhop_api.extraction.dates.schedule import add_days, build_schedule, infer_period
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.dates.time_zones import read_time_zone
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
-from inkhop_api.extraction.kinds.poster.event_day import DayRange, rank_days
+from inkhop_api.extraction.kinds.poster.event_day import rank_days
 from inkhop_api.extraction.kinds.poster.event_time import rank_times
 from inkhop_api.extraction.kinds.poster.location import rank_locations
 from inkhop_api.extraction.kinds.poster.notes import extract_notes

@@ -8,12 +8,12 @@ from inkhop_api.extraction.dates.date_spans import MASK, find_dates, mask_span, 
 from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.paragraphs import have_similar_size
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 MAX_LINE_COUNT = 300
+MAX_LABEL_HEIGHT_RATIO = 1.4
 SEPARATORS = " ,:：·•|/-–—>~*"
 
 WEB_ADDRESS_PATTERN = re.compile(r"www\.|https?:|\w@\w|[a-z]{3}\.[a-z]{2,3}\b")
@@ -25,7 +25,8 @@ LABEL_TEMPLATE = (
 # Masked dates and times with the words that belong to them: "on Friday, ... from ... ET".
 DATE_PHRASE_TEMPLATE = (
     "(?:(?:<weekday>|<dates.time_prefixes>|<dates.date_prefixes>|<dates.range_connectors>"
-    r"|<poster.date_prepositions>|<poster.date_labels>|<poster.doors>)[ .,:?]{0,3}){0,4}"
+    "|<poster.date_prepositions>|<poster.date_labels>|<poster.doors>)[ .,:?]{0,3}){0,4}"
+    "(?:[0-9]{1,2}(?:,| &| <dates.list_connectors>) (?:<weekday> )?){0,9}"
     rf"{MASK}+(?:[ .,]{{0,2}}\(?<weekday>\)?| [ecmp][sd]?t\b)?\.?"
 )
 NON_CONTENT_TEMPLATE = r"[\W\d]*(?:<weekday>|<month>|<poster.app_controls>)[\W\d]*"
@@ -46,19 +47,14 @@ class Segment:
 
 def list_segments(layout: Layout) -> list[Segment]:
     label_pattern = layout.vocabulary.compile_template(LABEL_TEMPLATE)
-    field_names: dict[Line | None, str | None] = {}
+    field_names: dict[Line, str | None] = {}
     segments = []
     for line in layout.lines[:MAX_LINE_COUNT]:
         text = line.text
         if label := label_pattern.match(line.folded_text):
-            text = text[label.end() :]
-            neighbor = layout.find_line_right_of(line) or layout.find_line_below(line)
-            # Without a colon, a word such as "Event" in large print is a heading.
-            is_large = not neighbor or not have_similar_size(line, neighbor)
-            if text or ":" in label[0] or label["location"] or not is_large:
-                field_names[line if text else neighbor] = label.lastgroup
-            else:
-                text = line.text
+            value_line = line if text[label.end() :] else find_value_line(layout, line)
+            if value_line:
+                text, field_names[value_line] = text[label.end() :], label.lastgroup
         parts = split_at_dates(text, layout.vocabulary)
         segments += [
             Segment(part, line, field_names.get(line), is_beside_date=len(parts) > 1)
@@ -66,6 +62,16 @@ def list_segments(layout: Layout) -> list[Segment]:
             if is_content(part, layout.vocabulary)
         ]
     return segments
+
+
+def find_value_line(layout: Layout, label_line: Line) -> Line | None:
+    """Without a colon, a word such as "Event" may instead be a heading or a table's header."""
+    neighbors = (layout.find_line_right_of(label_line), layout.find_line_below(label_line))
+    line = next((line for line in neighbors if line and not line.folded_text.endswith(":")), None)
+    if not line or ":" in label_line.folded_text:
+        return line
+    is_header = len(layout.rows[layout.get_row_index(label_line)].lines) > 2
+    return None if is_header or label_line.height > MAX_LABEL_HEIGHT_RATIO * line.height else line
 
 
 def split_at_dates(text: str, vocabulary: Vocabulary) -> list[str]:

@@ -32,6 +32,7 @@ TITLE_WEIGHTS = {
     "is_place": -1.5,
     "is_beside_date": -1.5,
     "is_fragment": -2.0,
+    "follows_connector": -4.5,
     "has_untypical_length": -2.0,
     "is_poorly_read": -1.5,
 }
@@ -96,20 +97,21 @@ def collect_text_evidence(layout: Layout, run: Sequence[Segment]) -> Evidence:
     text = " ".join(segment.folded_text for segment in run)
     upper_line = layout.find_line_above(run[0].line)
     upper_text = upper_line.folded_text if upper_line else ""
-    fragment_pattern = vocabulary.compile_template(
-        "^(?:&|<poster.connectors>) | (?:&|<poster.connectors>)$"
-    )
+    leading_connector = vocabulary.compile_template("^(?:&|<poster.connectors>) ")
+    trailing_connector = vocabulary.compile_template(" (?:&|<poster.connectors>)$")
+    is_introduced = vocabulary.has_keyword(upper_text, "poster.introductions")
     return {
         "has_label": all(segment.field_name == "title" for segment in run),
         "relative_top": layout.get_relative_top(run[0].line),
         "has_event_word": vocabulary.has_keyword(text, "poster.event_words"),
         "is_only_event_word": bool(vocabulary.get_pattern("poster.event_words").fullmatch(text)),
-        "follows_introduction": vocabulary.has_keyword(upper_text, "poster.introductions"),
+        "follows_introduction": is_introduced,
+        "follows_connector": not is_introduced and bool(trailing_connector.search(upper_text)),
         "mixes_case": len({segment.text.isupper() for segment in run}) > 1,
         "is_credit": vocabulary.has_keyword(text, "poster.credits", "poster.introductions"),
         "is_place": is_place(text, vocabulary),
         "is_beside_date": any(segment.is_beside_date for segment in run),
-        "is_fragment": bool(fragment_pattern.search(text)),
+        "is_fragment": bool(leading_connector.search(text) or trailing_connector.search(text)),
         "has_untypical_length": sum(segment.line.column_count for segment in run)
         not in TYPICAL_COLUMN_COUNTS,
         "is_poorly_read": all(has_low_confidence(segment.line) for segment in run),
