@@ -10,7 +10,7 @@ from inkhop_api.extraction.schemas import ActionType, SuggestedAction
 DEFAULT_CONFIDENCES: dict[ActionType, float] = {"saveNote": 0.4, "createReminder": 0.2}
 REQUIRED_FIELDS: dict[ActionType, tuple[str, ...]] = {
     "addContact": ("name", "phones", "emails"),
-    "createEvent": ("start",),
+    "createEvent": ("start", "events"),
     "logExpense": ("total", "price"),
     "joinWifi": ("ssid",),
 }

@@ -1,6 +1,7 @@
 """Questions about the value of a field."""
 
 from inkhop_api.chat.capture import Capture
+from inkhop_api.chat.events import format_events
 from inkhop_api.chat.field_topics import DATE_FIELDS, SUBJECT_KEYWORDS
 from inkhop_api.chat.formatting import end_sentence, format_amount, format_local_time, truncate_text
 from inkhop_api.chat.question import Question, split_words
@@ -65,6 +66,8 @@ def format_field(field_name: str, capture: Capture) -> str:
         case _ if field_name in DATE_FIELDS:
             is_all_day = capture.fields.get("allDay") is True
             return format_local_time(text, capture.locale, includes_time=not is_all_day)
+        case "events":
+            return format_events(capture)
         case "security" if text == "nopass":
             return "no password"
         case "security" if text == "WPA":

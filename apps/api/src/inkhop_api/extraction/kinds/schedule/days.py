@@ -1,0 +1,115 @@
+"""The days that a list or a table names: dates, lists of days, and weekday headings."""
+
+import re
+from collections.abc import Iterator, Sequence
+from contextlib import suppress
+from dataclasses import dataclass
+from datetime import date
+
+from inkhop_api.extraction.dates.date_patterns import (
+    DAY,
+    LIST_CONNECTOR,
+    NOT_A_TIME,
+    NUMBER_START,
+    ORDINAL,
+)
+from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader, EventDays
+from inkhop_api.extraction.dates.mentions import MAX_MENTION_COUNT, Mention, find_day_mentions
+from inkhop_api.extraction.dates.names import load_calendar_names
+from inkhop_api.extraction.dates.schedule import add_days
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.vocabulary import Vocabulary
+
+LIST_SEPARATOR = f"(?:, ?|{LIST_CONNECTOR})(?:<weekday>[ .]{{0,2}})?"
+# The other days of "5, 12 and 19 March" and of "March 5, 12 & 19".
+LEADING_DAYS_TEMPLATE = f"{NUMBER_START}(?:{DAY}{ORDINAL}{LIST_SEPARATOR}){{1,9}}$"
+TRAILING_DAYS_TEMPLATE = f"(?:{LIST_SEPARATOR}{DAY}{NOT_A_TIME}{ORDINAL}(?! ?[-/]| <month>)){{1,9}}"
+
+
+@dataclass(frozen=True)
+class ListedDays:
+    ranges: tuple[DayRange, ...]
+    is_ambiguous: bool
+
+
+def find_listed_days(reader: EventDayReader) -> list[Mention[ListedDays]]:
+    layout = reader.layout
+    mentions = [
+        mention
+        for mention in find_day_mentions(reader)
+        if not (is_issue_date(mention, layout) or is_fraction(mention))
+    ]
+    first_day = min(
+        (item.value.first_day for item in mentions), default=reader.context.captured_at.date()
+    )
+    listed_days = [
+        Mention(expand_day_list(item, layout.vocabulary), item.row, item.start, item.end)
+        for item in mentions
+    ]
+    if not mentions[1:]:
+        dated_rows = [layout.rows[layout.get_row_index(item.lines[0])] for item in mentions]
+        headings = list(find_weekday_headings(layout, first_day, is_ambiguous=not mentions))
+        if headings[1:]:
+            listed_days += [heading for heading in headings if heading.row not in dated_rows]
+    if listed_days and is_overall_range(listed_days[0].value, listed_days[1:]):
+        del listed_days[0]
+    return listed_days[:MAX_MENTION_COUNT]
+
+
+def is_fraction(mention: Mention[EventDays]) -> bool:
+    """Without a weekday, "1/2" is a date only at the start of a cell."""
+    starts_cell = mention.row.folded_text.startswith(mention.lines[0].folded_text, mention.start)
+    return mention.value.first_span.may_be_fraction and not starts_cell
+
+
+def is_issue_date(mention: Mention[EventDays], layout: Layout) -> bool:
+    """True for the date of the page itself, which is labelled or precedes a letter's greeting."""
+    vocabulary = layout.vocabulary
+    greeting = vocabulary.compile_template("(?m)^<schedule.greetings>").search(layout.folded_text)
+    greeting_row_index = layout.folded_text.count("\n", 0, greeting.start()) if greeting else 0
+    is_above_greeting = layout.get_row_index(mention.lines[0]) < greeting_row_index
+    return is_above_greeting or vocabulary.has_keyword(
+        mention.leading_text, "schedule.issue_labels"
+    )
+
+
+def is_overall_range(days: ListedDays, other_mentions: Sequence[Mention[ListedDays]]) -> bool:
+    """True for the dates of a whole conference, which its day headings repeat."""
+    first_day, last_day = (
+        days.ranges[0].first_day,
+        days.ranges[-1].last_day or days.ranges[-1].first_day,
+    )
+    other_days = {mention.value.ranges[0].first_day for mention in other_mentions}
+    contained_day_count = sum(first_day <= day <= last_day for day in other_days)
+    return first_day < last_day and contained_day_count > len(other_days) / 2
+
+
+def expand_day_list(mention: Mention[EventDays], vocabulary: Vocabulary) -> ListedDays:
+    days, text = mention.value, mention.row.folded_text
+    compile_template = load_calendar_names(vocabulary).compile_template
+    if days.last_day and not compile_template(LIST_CONNECTOR).search(
+        text, mention.start, mention.end
+    ):
+        return ListedDays((DayRange(days.first_day, days.last_day),), days.is_ambiguous)
+    if text[mention.start].isdigit():
+        day_list = compile_template(LEADING_DAYS_TEMPLATE).search(mention.leading_text)
+    else:
+        day_list = compile_template(TRAILING_DAYS_TEMPLATE).match(text, mention.end)
+    dates = {days.first_day, days.last_day or days.first_day}
+    for number in re.findall("[0-9]+", day_list[0] if day_list else ""):
+        with suppress(ValueError):
+            dates.add(days.first_day.replace(day=int(number)))
+    return ListedDays(tuple(map(DayRange, sorted(dates))), days.is_ambiguous)
+
+
+def find_weekday_headings(
+    layout: Layout, first_day: date, *, is_ambiguous: bool
+) -> Iterator[Mention[ListedDays]]:
+    """Yield the weekdays that start a row, as days of the week that begins on `first_day`."""
+    names = load_calendar_names(layout.vocabulary)
+    for row in layout.rows:
+        if match := names.compile_template("<full_weekday>|<weekday>(?=\\W*(?:[0-9]|$))").match(
+            row.folded_text
+        ):
+            day = add_days(first_day, (names.weekday_numbers[match[0]] - first_day.weekday()) % 7)
+            yield Mention(ListedDays((DayRange(day),), is_ambiguous), row, *match.span())

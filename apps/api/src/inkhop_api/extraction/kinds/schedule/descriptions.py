@@ -1,0 +1,113 @@
+"""The title and the location that are printed beside or under an entry's day and time."""
+
+import math
+import re
+from collections import defaultdict
+from collections.abc import Callable, Sequence
+from typing import NamedTuple
+
+from inkhop_api.extraction.dates.mentions import Mention
+from inkhop_api.extraction.kinds.poster.location import is_place
+from inkhop_api.extraction.kinds.poster.segments import list_segments
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.text_folding import fold_text
+
+# "Quiz night - Town Hall", "Quiz night (Room 2)"
+TRAILING_PART_PATTERN = re.compile(r"(.+?)(?: [-–—|@·•] |, | \()(.+?)\)?")
+
+
+class Description(NamedTuple):
+    title: str | None
+    location: str | None
+    lines: Sequence[Line]
+
+
+class DescriptionReader:
+    def __init__(
+        self, layout: Layout, days: Sequence[Mention[object]], times: Sequence[Mention[object]]
+    ) -> None:
+        self._layout = layout
+        self._day_lines = [line for day in days for line in day.lines]
+        self._dated_lines = {*self._day_lines, *(line for time in times for line in time.lines)}
+        self._texts_by_line: dict[Line, list[str]] = defaultdict(list)
+        for segment in list_segments(layout):
+            if not layout.vocabulary.has_keyword(segment.folded_text, "schedule.ticket_details"):
+                self._texts_by_line[segment.line].append(restore_case(segment.text))
+        label_pattern = layout.vocabulary.get_pattern("poster.location_labels", "schedule.columns")
+        self._location_header = next(
+            (line for line in layout.lines if label_pattern.fullmatch(line.folded_text)), None
+        )
+        # Days without text in their rows all have it on the same side.
+        self._find_neighbor = max(
+            layout.find_line_below, layout.find_line_above, key=self._count_adjoining_places
+        )
+        self._are_neighbors_places = (
+            self._count_adjoining_places(self._find_neighbor) >= len(days) / 2
+        )
+
+    def read_description(self, mentions: Sequence[Mention[object]]) -> Description:
+        lines = [line for mention in mentions for line in mention.lines]
+        cells = list(dict.fromkeys(cell for line in lines for cell in self._list_cells(line)))
+        if not cells:
+            if not (neighbor := self._find_text_line(lines[-1], self._find_neighbor)):
+                return Description(None, None, lines)
+            if self._are_neighbors_places:
+                return Description(None, self._texts_by_line[neighbor][0], [*lines, neighbor])
+            cells = [neighbor]
+        lower_line = self._find_text_line(cells[-1], self._layout.find_line_below)
+        if lower_line and self._is_place(lower_line) and not any(map(self._is_place, cells[1:])):
+            cells.append(lower_line)
+        return Description(*self._split_cells(cells), [*lines, *cells])
+
+    def _list_cells(self, dated_line: Line) -> list[Line]:
+        """Return the lines with text in the row of `dated_line`, within its column of days."""
+        own_lefts = [line.left for line in self._day_lines if line.left <= dated_line.right]
+        other_lefts = [line.left for line in self._day_lines if line.left > dated_line.right]
+        right_limit = min(other_lefts) if own_lefts and other_lefts[1:] else math.inf
+        left_limit = max(own_lefts, default=-math.inf)
+        if sum(line.right < left_limit for line in self._day_lines) < 2:
+            left_limit = -math.inf
+        row = self._layout.rows[self._layout.get_row_index(dated_line)]
+        return [
+            line
+            for line in row.lines
+            if self._texts_by_line[line]
+            and (line is dated_line or left_limit < line.center_x < right_limit)
+        ]
+
+    def _find_text_line(
+        self, line: Line, find_neighbor: Callable[[Line], Line | None]
+    ) -> Line | None:
+        """Return the nearest text beyond any weekday or time, unless it is another entry's."""
+        neighbor = find_neighbor(line)
+        while neighbor and not self._texts_by_line[neighbor]:
+            if neighbor in self._day_lines and line in self._day_lines:
+                return None
+            neighbor = find_neighbor(neighbor)
+        if not neighbor:
+            return None
+        row = self._layout.rows[self._layout.get_row_index(neighbor)]
+        return neighbor if self._dated_lines.isdisjoint(row.lines) else None
+
+    def _split_cells(self, cells: Sequence[Line]) -> tuple[str, str | None]:
+        """Return the title and the location. A row's only text is its title, even if a place."""
+        texts = {line: " ".join(self._texts_by_line[line]) for line in cells}
+        if cells[1:] and (place_lines := list(filter(self._is_place, cells))):
+            location = texts.pop(place_lines[-1])
+            return " ".join(texts.values()), location
+        title = " ".join(texts.values())
+        match = TRAILING_PART_PATTERN.fullmatch(title)
+        if match and is_place(fold_text(match[2]), self._layout.vocabulary):
+            return match[1], match[2]
+        return title, None
+
+    def _is_place(self, line: Line) -> bool:
+        header = self._location_header
+        is_under_header = header is not None and abs(header.left - line.left) < header.height
+        return is_under_header or is_place(line.folded_text, self._layout.vocabulary)
+
+    def _count_adjoining_places(self, find_neighbor: Callable[[Line], Line | None]) -> int:
+        neighbors = {self._find_text_line(line, find_neighbor) for line in self._day_lines}
+        return sum(self._is_place(line) for line in neighbors if line)

@@ -1,0 +1,71 @@
+"""Agendas, fixture lists and letters with several dates."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import islice
+
+from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.mentions import MAX_MENTION_COUNT
+from inkhop_api.extraction.dates.schedule import build_schedule, infer_period
+from inkhop_api.extraction.dates.time_zones import read_time_zone
+from inkhop_api.extraction.engine import CaptureContext
+from inkhop_api.extraction.field_values import FieldValue, FieldValues, get_value, is_poorly_read
+from inkhop_api.extraction.kinds.poster.segments import list_segments
+from inkhop_api.extraction.kinds.poster.title import rank_titles
+from inkhop_api.extraction.kinds.schedule.entry import Entry
+from inkhop_api.extraction.kinds.schedule.listed_entries import read_listed_entries
+from inkhop_api.extraction.kinds.schedule.prose_entries import (
+    list_prose_paragraphs,
+    read_prose_entries,
+)
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.screenshots import remove_status_bar
+
+
+def parse_schedule(layout: Layout, context: CaptureContext) -> FieldValues:
+    layout = remove_status_bar(layout)
+    entries = read_entries(EventDayReader(layout, context))
+    entry_lines = {line for entry in entries for line in entry.lines}
+    segments = [segment for segment in list_segments(layout) if segment.line not in entry_lines]
+    title = rank_titles(layout, segments)
+    location = next((item.text for item in segments if item.field_name == "location"), None)
+    events = [
+        build_event(
+            replace(entry, title=entry.title or title.value, location=entry.location or location),
+            layout,
+        )
+        for entry in entries
+    ]
+    unique_events = {tuple(event.value.values()): event for event in events}
+    return {
+        "title": title,
+        "time_zone": read_time_zone(layout),
+        "events": sorted(unique_events.values(), key=lambda event: str(event.value["start"])),
+    }
+
+
+def read_entries(reader: EventDayReader) -> Sequence[Entry]:
+    layout = reader.layout
+    paragraphs = islice(list_prose_paragraphs(layout), MAX_MENTION_COUNT)
+    entries = [entry for paragraph in paragraphs for entry in read_prose_entries(paragraph, reader)]
+    prose_lines = {line for entry in entries for line in entry.lines}
+    if rows := [row for row in layout.rows if prose_lines.isdisjoint(row.lines)]:
+        entries += read_listed_entries(replace(reader, layout=replace(layout, rows=rows)))
+    return entries[:MAX_MENTION_COUNT]
+
+
+def build_event(entry: Entry, layout: Layout) -> FieldValue[dict[str, object]]:
+    day, times = FieldValue(entry.days.first_day), None
+    if entry.times:
+        folded_text = " ".join(line.folded_text for line in entry.lines)
+        times = infer_period(FieldValue(entry.times), folded_text, layout.vocabulary)
+    schedule = build_schedule(day, times, entry.days.last_day)
+    event = {
+        "title": entry.title,
+        **{name: get_value(schedule, name) for name in schedule},
+        "location": entry.location,
+    }
+    is_period_guessed = times is not None and times.is_uncertain
+    return FieldValue(
+        event, entry.lines, entry.is_uncertain or is_period_guessed or is_poorly_read(entry.lines)
+    )
