@@ -70,3 +70,7 @@ def test_two_signs_of_a_country_settle_a_missing_currency(read_currency):
 
 def test_one_sign_of_a_foreign_country_leaves_a_missing_currency_uncertain(read_currency):
     assert read_currency("Salem, OR 97301\nTOTAL 9.80", locale="de-DE") == ("USD", True)
+
+
+def test_decimals_make_the_yen_sign_chinese(read_currency):
+    assert read_currency("TOTAL ¥84.50")[0] == "CNY"

@@ -68,6 +68,10 @@ def test_one_line_across_two_columns_holds_two_dishes(read_dishes):
         ("$9 FISH TACOS", ("Fish Tacos", None, "9.00")),
         ("天ぷらうどん 850円", ("天ぷらうどん", None, "850.00")),
         ("Nasi uduk  25K", ("Nasi uduk", None, "25000.00")),
+        ("Cola  0,33  2,90", ("Cola", None, "2.90")),
+        ("Борщ  250 г  320", ("Борщ", None, "320.00")),
+        ("Club Sandwich 13 turkey, bacon", ("Club Sandwich", "turkey, bacon", "13.00")),
+        ("Wings 6 pcs  9", ("Wings", None, "9.00")),
         ("Open sandwich  8.00", ("Open sandwich", None, "8.00")),
     ],
 )
@@ -140,3 +144,9 @@ def test_each_price_goes_to_the_name_of_its_dish(read_dishes, text):
 
 def test_a_dish_may_be_named_after_a_weekday(read_dishes):
     assert read_dishes("Sunday roast  18.00") == [("Sunday roast", None, "18.00")]
+
+
+def test_a_column_of_weights_is_not_the_prices(read_dishes):
+    text = "Блюдо      Выход   Цена\n\n\nПельмени   200     450"
+
+    assert read_dishes(text) == [("Пельмени", None, "450.00")]

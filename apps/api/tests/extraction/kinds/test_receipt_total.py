@@ -149,6 +149,7 @@ def test_total_tax_and_currency_are_read_in_the_language_of_the_receipt(
         pytest.param(["Lamp  30.00", "Subtotal  20.00", "Tax  4.00", "Sum  24.00"], id="tax added"),
         pytest.param(["Amount due  20.00", "Tip  4.00", "Total  24.00"], id="sum before a tip"),
         pytest.param(["Tea  4.00", "Jam  20.00", "Total  29.00", "Total  24.00"], id="item sum"),
+        pytest.param(["Lamp  30.00", "Subtotal  24.00", "Sum  24.00"], id="repeated"),
         pytest.param(["Tea  4.00", "Hamper  24.00"], id="largest amount"),
         pytest.param(["Total  29.00", "# Total  24.00"], id="large print"),
         pytest.param(["Lamp  30.00", "T O T A L  24.00"], id="spaced label"),
@@ -170,3 +171,9 @@ def test_a_subtotal_above_a_blank_total_is_uncertain(read_receipt):
     reply = read_receipt("Amount  20.00", "Tax  2.00", "Subtotal  22.00", "Tip", "Total")
 
     assert "total" in reply["uncertainFields"]
+
+
+def test_a_labelled_tax_outranks_an_incomplete_tax_table(read_receipt):
+    reply = read_receipt("Total 22.60", "VAT 2.60", "A  10.00  1.90  11.90")
+
+    assert (reply["fields"]["tax"], "tax" in reply["uncertainFields"]) == ("2.60", False)

@@ -20,7 +20,7 @@ CURRENCY_WEIGHTS = {
     "marks_an_amount": 7.0,
     "marked_amounts": 2.0,
     "is_default_of_mark": 0.5,
-    "has_detached_mark": 2.5,
+    "has_detached_mark": 3.5,
     "country_votes": 4.0,
     "matches_language": 3.0,
     "is_home_currency": 1.5,

@@ -6,11 +6,10 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from babel.numbers import get_currency_precision
-from price_parser import Price
 
 from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK
 
-UNIT = r"(?:%|(?:[lg]|(?i:[cdm]l|[km]g|oz|lbs?|[ckm]m|[ap]m))(?![A-Za-z]))"
+UNIT = r"(?:%|(?:[lg]|(?i:[cdm]l|[km]g|oz|lbs?|[ckm]m|[ap]m|k?cal|kwh|м?л|к?г|гр))(?![A-Za-zа-я]))"
 AMOUNT_PATTERN = re.compile(
     rf"""
     (?P<leading_sign>(?<![\w-])[-▲△])?
@@ -81,13 +80,13 @@ def parse_amount(match: re.Match[str], currency: str | None) -> PrintedAmount:
     has_three_decimals = currency and get_currency_precision(currency) == THREE_DECIMAL_PRECISION
     if has_three_decimals and not fraction and not integer.isdigit():
         integer, fraction = integer[:-4], integer[-3:]
-    price = Price.fromstring(f"{integer.replace('.', ',')}.{fraction or ''}", decimal_separator=".")
+    digits = "".join(filter(str.isdigit, integer))
     # Accountants put a negative amount in parentheses, with its currency mark inside or before.
     text_before, text_after = match.string[: match.start()], match.string[match.end() :]
     is_parenthesized = text_before.rstrip().endswith("(") and text_after.lstrip().startswith(")")
     has_sign = any(match.group("leading_sign", "inner_sign", "trailing_sign"))
     return PrintedAmount(
-        price.amount or Decimal(0),
+        Decimal(f"{digits}.{fraction or ''}".rstrip("-")),
         *match.span(),
         currency_mark=match["prefix"] or match["suffix"],
         has_decimals=fraction is not None,

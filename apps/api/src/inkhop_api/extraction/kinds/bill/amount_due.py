@@ -17,13 +17,11 @@ from inkhop_api.extraction.ranking import Candidate, rank_candidates, scale_coun
 from inkhop_api.extraction.values.money import find_amounts
 
 AMOUNT_DUE_WEIGHTS = {
-    "prior": -0.5,
     "has_due_label": 5.5,
     "has_total_label": 2.0,
     "is_receipt_total": 1.5,
     "is_other_amount": -6.0,
     "is_component": -2.5,
-    "is_bare_number": -4.0,
     "repetitions": 0.5,
     "text_size": 2.0,
 }
@@ -46,8 +44,8 @@ def extract_amount_due(
         role = classify_label(label.partition("\n")[0], layout.vocabulary)
         has_due_label = layout.vocabulary.has_keyword(label, "bill.amount_due")
         is_total = amount.value == total.value
-        is_charge = amount.value and amount.is_formatted_as_money and not amount.is_negative
-        if not (has_due_label or is_total or is_charge):
+        is_charge = amount.value and not amount.is_negative
+        if not (is_total or (amount.is_formatted_as_money and (is_charge or has_due_label))):
             continue
         line = row.get_lines_in_span(amount.start, amount.end)[-1]
         evidence = {
@@ -56,7 +54,6 @@ def extract_amount_due(
             "is_receipt_total": is_total,
             "is_other_amount": layout.vocabulary.has_keyword(label, "bill.other_amounts"),
             "is_component": role in (*ADJUSTMENT_ROLES, Role.SUBTOTAL),
-            "is_bare_number": not (amount.is_formatted_as_money or is_total),
             "repetitions": scale_count(value_counts[amount.value] - 1),
             "text_size": min(layout.get_relative_text_size(line), 2) - 1,
         }

@@ -17,7 +17,6 @@ PRICE_WEIGHTS = {
     "text_size": 3.0,
     "is_other_price": -3.5,
     "is_unit_price": -1.0,
-    "lacks_money_format": -1.0,
     "has_inferred_point": 0.5,
 }
 MAX_PRICES_PER_LINE = 3
@@ -72,8 +71,7 @@ def read_price(
         cents = Decimal(CENTS_PATTERN.sub(r"\1", cents_line.text))
         yield Candidate(amount.value + cents / 100, [line, cents_line], evidence)
     elif may_lack_cents and is_prominent(line, layout):
-        is_bare = evidence["lacks_money_format"] = not amount.is_formatted_as_money
-        yield Candidate(amount.value, [line], evidence, is_guess=is_bare)
+        yield Candidate(amount.value, [line], evidence, is_guess=not amount.is_formatted_as_money)
         has_cents = not currency or get_currency_precision(currency) > 0
         if has_cents and MERGED_CENTS_PATTERN.fullmatch(line.text):
             yield Candidate(amount.value / 100, [line], {**evidence, "has_inferred_point": True})

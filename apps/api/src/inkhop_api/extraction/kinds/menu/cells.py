@@ -1,8 +1,9 @@
 """The texts of a menu, each with the price that is printed in its line or beside it."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
-from itertools import zip_longest
+from itertools import pairwise, zip_longest
 
 from inkhop_api.extraction.kinds.menu.prices import (
     MenuPrice,
@@ -18,6 +19,8 @@ from inkhop_api.extraction.vocabulary import Vocabulary
 LEADER_CHARACTERS = " .…·•_-–—:|/=*~"
 MAX_CELLS_PER_ROW = 20
 
+SPREAD_CHARACTER_PATTERN = re.compile(r"(?:^| )[一-힣]$")
+
 
 @dataclass(frozen=True, eq=False)
 class Cell:
@@ -32,6 +35,7 @@ def read_cell_rows(layout: Layout, currency: str | None) -> list[list[Cell]]:
     vocabulary = layout.vocabulary
     prices = {line: find_prices(line, currency, vocabulary) for line in layout.lines}
     plausible_prices = select_plausible_prices([price for line in prices for price in prices[line]])
+    has_weight_column = vocabulary.has_keyword(layout.folded_text, "menu.weight_columns")
     rows = []
     for row in layout.rows:
         cells: list[Cell] = []
@@ -39,21 +43,28 @@ def read_cell_rows(layout: Layout, currency: str | None) -> list[list[Cell]]:
             line_prices = [price for price in prices[line] if price in plausible_prices]
             for cell in split_line(line, line_prices, vocabulary):
                 append_cell(cells, cell)
-        rows.append(cells[:MAX_CELLS_PER_ROW])
+        rows.append(remove_measures(cells[:MAX_CELLS_PER_ROW], has_weight_column))
     return attach_prices([row for row in rows if row])
 
 
 def split_line(line: Line, prices: list[MenuPrice], vocabulary: Vocabulary) -> Iterator[Cell]:
     """Split "Soup 4.00 Salad 5.50" after each price. Of several sizes, the first is kept."""
+    last_end = prices[-1].end if prices else 0
+    tail = line.text[last_end:].strip(LEADER_CHARACTERS)
+    is_unit = bool(prices) and line.text.startswith("/", last_end)
+    has_tail = has_text(tail, vocabulary) and not is_unit
     start = 0
-    for price in [*prices, None]:
-        label_end, end = (price.start, price.end) if price else (len(line.text), len(line.text))
-        label = line.text[start:label_end].strip(LEADER_CHARACTERS).removesuffix("(")
-        if has_text(label, vocabulary) and not (start and line.text[start] == "/" and not price):
-            yield Cell(slice_line(line, start, end), label, price)
-        elif price and not start:
-            yield Cell(slice_line(line, start, end), "", price)
-        start = end
+    for price in prices:
+        label = line.text[start : price.start].strip(LEADER_CHARACTERS).removesuffix("(")
+        label = label if has_text(label, vocabulary) else ""
+        # Text in lower case after the last price describes that dish.
+        if label and price is prices[-1] and has_tail and tail[0].islower():
+            label, has_tail = f"{label} - {tail}", False
+        if label or not start:
+            yield Cell(slice_line(line, start, price.end), label, price)
+        start = price.end
+    if has_tail:
+        yield Cell(slice_line(line, last_end, len(line.text)), tail)
 
 
 def slice_line(line: Line, start: int, end: int) -> Line:
@@ -65,15 +76,25 @@ def append_cell(cells: list[Cell], cell: Cell) -> None:
     """Append `cell`, or join it to the last of `cells` if OCR has split one name."""
     last = cells[-1] if cells and cell.label and not cells[-1].price else None
     # A short Chinese or Korean name is spread over the width of its column.
-    if last and (
-        (len(last.label.split()[-1]) == 1 and last.label[-1] >= "一")
-        or are_words_of_one_phrase(last.line, cell.line)
-    ):
+    is_spread = last and SPREAD_CHARACTER_PATTERN.search(last.label)
+    if last and (is_spread or are_words_of_one_phrase(last.line, cell.line)):
         cells[-1] = Cell(
             join_lines([last.line, cell.line]), f"{last.label} {cell.label}", cell.price
         )
     else:
         cells.append(cell)
+
+
+def remove_measures(row: list[Cell], has_weight_column: bool) -> list[Cell]:
+    """Remove a weight, or a volume such as "0,33", that has a column before that of the prices."""
+    measures = [
+        cell
+        for cell, next_cell in pairwise(row)
+        if cell.price
+        and not (cell.label or next_cell.label)
+        and (has_weight_column or cell.price.value < 1)
+    ]
+    return [cell for cell in row if cell not in measures]
 
 
 def attach_prices(rows: list[list[Cell]]) -> list[list[Cell]]:
@@ -96,7 +117,7 @@ def attach_prices(rows: list[list[Cell]]) -> list[list[Cell]]:
             if (
                 owner
                 and owner.label
-                and (owner not in prices or prices[owner].is_bare > cell.price.is_bare)
+                and (owner not in prices or (owner.price and owner.price.is_bare))
             ):
                 prices[owner] = cell.price
     priced_rows = (

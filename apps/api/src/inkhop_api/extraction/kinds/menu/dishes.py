@@ -12,8 +12,8 @@ from inkhop_api.extraction.kinds.menu.cells import Cell
 from inkhop_api.extraction.kinds.menu.food_terms import count_food_terms
 from inkhop_api.extraction.kinds.menu.prices import has_text
 from inkhop_api.extraction.kinds.menu.wording import (
+    collect_wording_evidence,
     continues_name,
-    count_description_signs,
     is_heading,
     remove_references,
     split_name,
@@ -31,17 +31,20 @@ from inkhop_api.text_folding import fold_text
 # The evidence that a cell is the name to which a price belongs.
 NAME_WEIGHTS = {
     "prior": 6.0,
-    "is_beside_price": 2.0,
-    "is_in_price_list": 3.5,
+    "is_beside_price": 3.0,
+    "is_in_price_list": 2.5,
     "is_top_of_stack": 1.0,
     "space_above": 1.5,
     "distance": -1.0,
     "text_size": 4.0,
     "is_upper_case": 1.0,
+    "capitalized_share": 2.0,
     "description_signs": -1.5,
+    "starts_with_connector": -4.0,
     "is_heading": -7.0,
     # These compare the cell with the names that the evidence above selects on the whole menu.
     "position_share": 4.0,
+    "case_share": 4.0,
     "size_deviation": -4.0,
 }
 MAX_STACK_LINE_COUNT = 5
@@ -104,7 +107,7 @@ class DishReader:
             and cell.line.top >= top
             and cell not in self._headings
             and not (
-                count_description_signs(cell.label, self._vocabulary)
+                collect_wording_evidence(cell, self._vocabulary)["description_signs"]
                 and any(
                     upper not in self._headings and are_stacked(upper.line, cell.line)
                     for upper in self._list_stack(cell, self._layout.find_line_above)[:1]
@@ -123,12 +126,14 @@ class DishReader:
         if not first_choices:
             return {}
         positions = Counter(get_position(name, cell) for cell, name in first_choices.items())
+        cases = Counter(name.label[0].islower() for name in first_choices.values())
         usual_size = median(name.line.text_size for name in first_choices.values())
 
         def add_page_evidence(candidate: Candidate[Cell], cell: Cell) -> Candidate[Cell]:
             name = candidate.value
             page_evidence = {
                 "position_share": positions[get_position(name, cell)] / positions.total(),
+                "case_share": cases[name.label[0].islower()] / cases.total(),
                 "size_deviation": min(abs(math.log2(name.line.text_size / usual_size)), 1),
             }
             return replace(candidate, evidence={**candidate.evidence, **page_evidence})
@@ -153,17 +158,17 @@ class DishReader:
                 continue
             line = cell.line
             upper, lower = layout.find_line_above(line), layout.find_line_below(line)
+            gap_difference = measure_gap(line, upper) - measure_gap(line, lower)
             nearest_cell = upper_cells[0] if cell in upper_cells else cell
             size_ratio = min(layout.get_relative_text_size(line), MIN_HEADING_SIZE_RATIO)
             evidence = {
                 "is_beside_price": cell is priced_cell,
                 "is_in_price_list": bool(cell.price and lower and self._cells[lower].price),
                 "is_top_of_stack": cell in paragraph_cells[-1:],
-                "space_above": measure_gap(line, upper) - measure_gap(line, lower),
+                "space_above": gap_difference if upper and lower else 0,
                 "distance": measure_gap(priced_cell.line, nearest_cell.line),
                 "text_size": math.log2(size_ratio),
-                "is_upper_case": split_name(cell.label, self._vocabulary)[0].isupper(),
-                "description_signs": count_description_signs(cell.label, self._vocabulary),
+                **collect_wording_evidence(cell, self._vocabulary),
                 "is_heading": cell in self._headings,
             }
             yield Candidate(cell, [line], evidence)

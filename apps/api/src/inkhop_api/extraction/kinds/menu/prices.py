@@ -25,6 +25,8 @@ NON_PRICE_PATTERN = re.compile(
 )
 # The slash of "4.50/6.50", which unlike that of "1/2" separates two prices.
 SIZE_SLASH_PATTERN = re.compile(r"(?<=[0-9])(?<!\b[13])/(?=[0-9])")
+# The number in "Club Sandwich 13 turkey, bacon", but not a count as in "Breakfast 2 eggs, toast".
+INLINE_PRICE_PATTERN = re.compile(r"(?:[A-Z&]\S* ){1,5}(?:[5-9]|[1-9][0-9])(?= [a-z][a-z ]*,)")
 CENTS_PATTERN = re.compile(r"[.,] ?(?:[0-9]{2}|-)")
 THOUSANDS_SUFFIX_PATTERN = re.compile(r" ?(?:[kK]|rb)\b")
 TEXT_PATTERN = re.compile(r"[^\W\d_]{2}|[一-힣]")
@@ -56,12 +58,16 @@ def find_prices(line: Line, currency: str | None, vocabulary: Vocabulary) -> lis
     text = NON_PRICE_PATTERN.sub(
         lambda match: " " * len(match[0]), SIZE_SLASH_PATTERN.sub("|", text)
     )
+    inline_price = INLINE_PRICE_PATTERN.match(text)
     prices = []
     for amount in find_amounts(text, currency)[-MAX_PRICES_PER_LINE:]:
         suffix = THOUSANDS_SUFFIX_PATTERN.match(text, amount.end)
         has_cents = CENTS_PATTERN.search(text, amount.start, amount.end)
         is_bare = not (amount.currency_mark or amount.has_digit_groups or has_cents or suffix)
-        if amount.value and not (is_bare and has_text(text[amount.end :], vocabulary)):
+        follows_name = inline_price and inline_price.end() == amount.end
+        if amount.value and (
+            follows_name or not (is_bare and has_text(text[amount.end :], vocabulary))
+        ):
             value = amount.value * 1000 if suffix else amount.value
             prices.append(MenuPrice(value, line, amount.start, amount.end, is_bare, is_misread))
     formatted_prices = [price for price in prices if not price.is_bare]

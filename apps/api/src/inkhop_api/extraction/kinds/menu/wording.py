@@ -5,12 +5,15 @@ from functools import lru_cache
 
 from babel.dates import get_day_names
 
+from inkhop_api.extraction.kinds.menu.cells import Cell
 from inkhop_api.extraction.kinds.menu.prices import has_text
+from inkhop_api.extraction.ranking import Evidence
 from inkhop_api.extraction.vocabulary import Vocabulary, build_phrase_pattern
 from inkhop_api.text_folding import fold_text
 
 MAX_NAME_TOKEN_COUNT = 6
 
+SENTENCE_END_PATTERN = re.compile(r"[a-z]{3}\.(?: |$)")
 NUMBERING_PATTERN = re.compile(r"^(?:[\W_]+|[A-Z]?[0-9]{1,3}[a-z]?(?:[.)]| -) ?(?![0-9]))")
 # Allergen and footnote references such as "(2, 4)", "(GF)" and "A,C,G", and dotted leaders.
 REFERENCE_PATTERN = re.compile(
@@ -48,16 +51,23 @@ def is_heading(text: str, vocabulary: Vocabulary) -> bool:
     return is_section or bool(text and not remove_weekday(text, vocabulary))
 
 
-def count_description_signs(text: str, vocabulary: Vocabulary) -> int:
-    name, _ = split_name(text, vocabulary)
-    return sum(
-        (
-            text[0].islower() or text[0] in "(（",
-            bool(vocabulary.get_pattern("menu.connectors").match(fold_text(text))),
-            any(separator in name for separator in (",", "、", "•")) or " | " in text,
-            len(name.split()) > MAX_NAME_TOKEN_COUNT,
-        )
+def collect_wording_evidence(cell: Cell, vocabulary: Vocabulary) -> Evidence:
+    """Return what tells a name from a description. `cell` must have a label."""
+    name, _ = split_name(cell.label, vocabulary)
+    tokens = name.split()
+    description_signs = (
+        cell.label[0].islower() or cell.label[0] in "(（",
+        any(separator in name for separator in ",、•") or " | " in cell.label,
+        len(tokens) > MAX_NAME_TOKEN_COUNT,
+        bool(SENTENCE_END_PATTERN.search(cell.line.text)),
     )
+    connector = vocabulary.get_pattern("menu.connectors").match(fold_text(cell.label))
+    return {
+        "is_upper_case": name.isupper(),
+        "capitalized_share": sum(not token.islower() for token in tokens) / max(len(tokens), 1),
+        "description_signs": sum(description_signs),
+        "starts_with_connector": bool(connector),
+    }
 
 
 def continues_name(name: str, text: str, vocabulary: Vocabulary) -> bool:

@@ -139,6 +139,9 @@ def split_entry(entry: Entry, vocabulary: Vocabulary) -> list[Entry]:
     """Split "Cash 50.00 Change 30.56", but neither a table row nor a suggested tip."""
     if entry.role in (Role.ITEM, Role.UNKNOWN, Role.SURCHARGE) or not entry.is_table_row:
         return [entry]
+    # In "Total €4.50 ($4.90)", the parentheses hold a remark and not a negative total.
+    if entry.role in SUM_ROLES and entry.is_negative and not entry.amounts[0].is_negative:
+        return [replace(entry, amounts=entry.amounts[:1])]
     parts, start = [], 0
     for amount in entry.amounts:
         role = classify_label(entry.row.folded_text[start : amount.start], vocabulary)

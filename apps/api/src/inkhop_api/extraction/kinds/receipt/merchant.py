@@ -29,7 +29,6 @@ from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.text_folding import fold_text
 
 MERCHANT_WEIGHTS = {
-    "prior": 0.0,
     "has_legal_form": 2.5,
     "has_company_number": 3.0,
     "has_business_type": 1.5,
@@ -67,7 +66,7 @@ MIN_NAME_SIMILARITY = 80
 SENTENCE_PATTERN = re.compile(r"^[a-z]+ [a-z ]+$|[!。]|(?: \S+){6}")
 # "(204810-X)", after the name or at the start of the next line.
 COMPANY_NUMBER_PATTERN = re.compile(
-    r"^.*[(<{]\D{0,12}[0-9]{4}|\n\W*(?:co\D{1,16})?\w?\w?[0-9]{5,}-[a-z]\b"
+    r"^.*[(<{]\D{0,12}[0-9]{4,}(?:[0-9]{2}|\W?[a-z])|\n\W*(?:co\D{1,16})?\w?\w?[0-9]{5,}-[a-z]\b"
 )
 # A registration, tax or phone number.
 DETAILS_PATTERN = re.compile(r"[0-9][0-9 ./-]{4}[0-9]")
@@ -101,15 +100,19 @@ class MerchantReader:
         self._wrapped_pairs = {pair for pair in line_pairs if self._is_wrapped(*pair)}
 
     def list_candidates(self) -> Iterator[Candidate[str]]:
-        legible_names = (
-            name for name in self._names if not any(map(has_low_confidence, name.lines))
-        )
-        first_name = next(filter(is_distinctive, legible_names), None)
-        for name in self._names:
-            evidence = {**self._collect_wording(name), **self._collect_position(name)}
+        evidence_by_name = {
+            name: {**self._collect_wording(name), **self._collect_position(name)}
+            for name in self._names
+        }
+        plausible_names = [
+            name
+            for name, evidence in evidence_by_name.items()
+            if not any(evidence[key] for key in ("is_sentence", "is_short", "is_poorly_read"))
+        ]
+        for name, evidence in evidence_by_name.items():
             # The company that runs a shop is often printed under the name by which people know it.
             is_certain = (
-                is_same_name((first_name or name).text, name.text)
+                all(is_same_name(first.text, name.text) for first in plausible_names[:1])
                 or evidence["has_company_number"]
                 or evidence["has_chain_name"]
                 or evidence["is_introduced"]

@@ -23,6 +23,7 @@ PARTY_LABEL_LISTS = ("receipt.merchant_labels", "receipt.customer_labels")
 HEADER_ROW_COUNT = 12
 MAX_NAME_LINE_COUNT = 3
 MAX_LINE_LENGTH = 100
+MIN_PART_LENGTH = 4
 MAX_BOILERPLATE_SHARE = 0.4
 
 INTRODUCTION_TEMPLATE = r"<receipt.greetings>|^\W?<receipt.merchant_labels> ?[:\]]"
@@ -34,7 +35,7 @@ IDENTIFIER_PATTERN = re.compile(
 # Eastern European companies quote their name after the legal form.
 QUOTED_NAME_PATTERN = re.compile(r"\w ?[\"“”«„]([^\"“”»]{3,})[\"“”»]?$")
 MISREAD_LETTER_PATTERN = re.compile(r"(?<=[A-Z]{2})0(?![0-9])|(?<![0-9])0(?=[A-Z]{2})")
-PRICE_PATTERN = re.compile(r"(?<![0-9.,])[0-9]+[.,][0-9]{2}\b.{0,3}$")
+PRICE_PATTERN = re.compile(r"(?:(?<![0-9.,])[0-9]+[.,][0-9]{2,3}|¥[0-9]+)\b.{0,3}$")
 NON_NAME_PATTERN = re.compile(r"ww\.|@[a-z0-9-]+\.|:|[0-9]{5}")
 DECORATION_CHARACTERS = " *=~_-–·•:,<>[]|!\"'"
 
@@ -100,9 +101,11 @@ def read_name(line: Line, vocabulary: Vocabulary) -> str:
     if quoted_name := QUOTED_NAME_PATTERN.search(text):
         return quoted_name[1].strip()
     name = IDENTIFIER_PATTERN.sub("", text.strip(DECORATION_CHARACTERS))
-    legal_forms = list(vocabulary.get_pattern(LEGAL_FORMS).finditer(fold_text(name), 1))
+    legal_forms = list(
+        vocabulary.get_pattern(LEGAL_FORMS).finditer(fold_text(name), MIN_PART_LENGTH)
+    )
     # A short remainder is the misread end of the legal form.
-    if legal_forms and legal_forms[-1].start() > 3 and len(name[legal_forms[-1].end() :]) > 5:
+    if legal_forms and len(name[legal_forms[-1].end() :].strip(" .")) >= MIN_PART_LENGTH:
         name = name[: legal_forms[-1].end()]
     return MISREAD_LETTER_PATTERN.sub("O", name).strip(DECORATION_CHARACTERS)
 

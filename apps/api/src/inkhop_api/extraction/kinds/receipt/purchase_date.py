@@ -21,7 +21,6 @@ from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.vocabulary import Vocabulary
 
 DATE_WEIGHTS = {
-    "prior": -1.0,
     "has_year": 3.0,
     "has_time": 1.5,
     "has_date_label": 1.5,
@@ -116,7 +115,7 @@ def extract_purchase_date(
                 reading.value,
                 reading.lines,
                 evidence,
-                is_guess=not is_recent,
+                is_guess=not is_recent or bool(evidence["has_other_label"]),
                 is_verified=is_verified,
             )
         )

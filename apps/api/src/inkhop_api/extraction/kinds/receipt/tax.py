@@ -13,7 +13,6 @@ from inkhop_api.extraction.ranking import Candidate, rank_candidates
 TAX_WEIGHTS = {
     "prior": 1.0,
     "is_labelled": 1.0,
-    "is_sum": 0.5,
     "restates_other_rows": 2.0,
     "completes_total": 3.0,
 }
@@ -47,7 +46,6 @@ def list_tax_candidates(
         for tax in (tax_sum, max(taxes.values())):
             evidence = {
                 "is_labelled": taxes is labelled_taxes,
-                "is_sum": tax == tax_sum,
                 "restates_other_rows": tax == tax_sum - tax,
                 "completes_total": total - tax in printed_values,
             }

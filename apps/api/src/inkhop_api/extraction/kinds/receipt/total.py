@@ -6,6 +6,7 @@ from decimal import Decimal
 
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.kinds.receipt.arithmetic import (
+    compute_adjusted_subtotals,
     compute_item_totals,
     compute_paid_totals,
     find_adjusted_sums,
@@ -24,7 +25,7 @@ TOTAL_WEIGHTS = {
     "is_intermediate_sum": -3.0,
     "is_item_sum": 1.5,
     "is_item": -0.5,
-    "repetitions": 0.5,
+    "repetitions": 1.0,
     "is_largest": 1.0,
     "text_size": 1.5,
     "is_unprinted": -0.5,
@@ -63,23 +64,20 @@ def list_total_candidates(layout: Layout, entries: list[Entry]) -> Iterator[Cand
             "is_largest": value == largest_value,
             "text_size": min(layout.get_relative_text_size(main_entry.amount_lines[0]), 2) - 1,
         }
-        is_confirmed = (
-            len(group) > 1
-            or is_item_sum
-            or value in adjusted_sums
-            or (value in paid_totals and Role.PAYMENT not in roles)
-        )
+        is_sum, is_paid = is_item_sum or value in adjusted_sums, value in paid_totals
+        is_confirmed = len(group) > 1 or is_sum or (is_paid and Role.PAYMENT not in roles)
         # Below a confirmed subtotal, a handwritten or illegible total may follow.
-        is_last_sum = (is_item_sum or value in adjusted_sums) and Role.SUBTOTAL not in roles
+        is_last_sum = is_sum and Role.SUBTOTAL not in roles
         is_certain = (has_total_label and len(entries_by_value) == 1) or (
-            is_confirmed and (has_total_label or value in paid_totals or is_last_sum)
+            is_confirmed and (has_total_label or is_paid or is_last_sum)
         )
         # The reply has two decimals, and some dinars have three.
         is_guess = not is_certain or value != round(value, 2)
         lines = main_entry.amount_lines
         yield Candidate(value, lines, evidence, is_guess=is_guess, is_verified=is_confirmed)
     # These score below 0, so they are only offered, for a total that is misread or cut off.
-    for value in sorted((paid_totals | item_totals) - entries_by_value.keys(), reverse=True):
+    computed_totals = paid_totals | item_totals | compute_adjusted_subtotals(entries)
+    for value in sorted(computed_totals - entries_by_value.keys(), reverse=True):
         yield Candidate(value, (), {"is_unprinted": True})
 
 
