@@ -177,3 +177,9 @@ def test_a_labelled_tax_outranks_an_incomplete_tax_table(read_receipt):
     reply = read_receipt("Total 22.60", "VAT 2.60", "A  10.00  1.90  11.90")
 
     assert (reply["fields"]["tax"], "tax" in reply["uncertainFields"]) == ("2.60", False)
+
+
+def test_a_payment_that_contradicts_the_labelled_total_is_uncertain(read_receipt):
+    reply = read_receipt("Tea  4.00", "Jam  9.00", "Subtotal  13.00", "Total  18.00", "Visa  13.00")
+
+    assert "total" in reply["uncertainFields"]

@@ -47,6 +47,9 @@ def list_total_candidates(layout: Layout, entries: list[Entry]) -> Iterator[Cand
     sum_pairs = find_adjusted_sums(entries)
     intermediate_sums = {base.value for base, _ in sum_pairs}
     adjusted_sums = {result.value for _, result in sum_pairs}
+    is_any_total_labelled = any(
+        entry.role in TOTAL_ROLES and not entry.is_table_row for entry in entries
+    )
     for value, group in entries_by_value.items():
         roles = {entry.role for entry in group if not entry.is_table_row}
         main_entry = next((entry for entry in group if entry.role in TOTAL_ROLES), group[-1])
@@ -66,11 +69,12 @@ def list_total_candidates(layout: Layout, entries: list[Entry]) -> Iterator[Cand
         }
         is_sum, is_paid = is_item_sum or value in adjusted_sums, value in paid_totals
         is_confirmed = len(group) > 1 or is_sum or (is_paid and Role.PAYMENT not in roles)
-        # Below a confirmed subtotal, a handwritten or illegible total may follow.
-        is_last_sum = is_sum and Role.SUBTOTAL not in roles
-        is_certain = (has_total_label and len(entries_by_value) == 1) or (
-            is_confirmed and (has_total_label or is_paid or is_last_sum)
-        )
+        if has_total_label:
+            is_certain = is_confirmed or len(entries_by_value) == 1
+        else:
+            # Below a confirmed subtotal, a handwritten or illegible total may follow.
+            is_last_sum = is_paid or (is_sum and Role.SUBTOTAL not in roles)
+            is_certain = is_confirmed and is_last_sum and not is_any_total_labelled
         # The reply has two decimals, and some dinars have three.
         is_guess = not is_certain or value != round(value, 2)
         lines = main_entry.amount_lines
