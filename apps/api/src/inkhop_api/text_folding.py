@@ -15,6 +15,12 @@ def fold_text(text: str) -> str:
     return text.lower() if text.isascii() else "".join(map(fold_character, text))
 
 
+def contains_text(text: str, part: str) -> bool:
+    """Return whether `text` contains `part`, ignoring case, accents, spaces and punctuation."""
+    letters, part_letters = ("".join(filter(str.isalnum, fold_text(item))) for item in (text, part))
+    return part_letters in letters
+
+
 @lru_cache(maxsize=8192)
 def fold_character(character: str) -> str:
     if equivalent := EQUIVALENTS.get(character.lower()):

@@ -15,7 +15,8 @@ VERBATIM_FIELDS = ("ssid", "password")
 def normalize_phone_number(printed_number: str) -> str:
     """Return `printed_number` in digits, "+", spaces and dashes, without a "(0)" trunk prefix."""
     dashed_number = re.sub(r"[.‐-―−]", "-", printed_number.replace("(0)", " "))
-    return re.sub(r"^\+ ", "+", " ".join(re.sub(r"[^0-9+-]", " ", dashed_number).split()))
+    spaced_number = " ".join(re.sub(r"[^0-9+-]", " ", dashed_number).split())
+    return re.sub(r" ?([+-]) ?", r"\1", spaced_number)
 
 
 def normalize_value(field_name: str, value: object) -> object:

@@ -119,7 +119,7 @@ def test_a_vcard_is_decoded_without_its_fax_number(extract_payload):
         "emails": ["nia@quillon.example"],
         "website": "https://quillon.example",
         "address": "12 Mill Road, Albany, NY, 12207",
-        "phoneDetails": [],
+        "phoneDetails": [{"number": "+12025550142", "label": "work", "extension": None}],
     }
 
 

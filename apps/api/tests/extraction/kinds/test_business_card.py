@@ -104,6 +104,7 @@ def test_the_company_that_matches_the_domain_outranks_a_larger_slogan(read_card)
         ("〒100-0005\n東京都千代田区1-2-3", []),
         ("T100-0005\n東京都千代田区1-2-3", []),
         ("VAT 123 4567 89", []),
+        ("Open 9.00 - 17.30", []),
     ],
 )
 def test_only_phone_numbers_are_listed(read_card, text, expected_phones):
@@ -179,3 +180,107 @@ def test_a_company_and_an_address_in_han_numerals_make_a_card(extract_text):
     reply = extract_text("株式会社見本\n# 山田 花子\n東京都港区芝一丁目二番")
 
     assert reply["kind"] == "businessCard"
+
+
+@pytest.mark.parametrize(
+    "degrees", ["MEng", "BSc (Hons)", "CEng MIStructE", "FCIOB", "MA", "DipArch RIBA", ", MPharm"]
+)
+def test_a_degree_is_not_part_of_the_name(read_card, degrees):
+    assert read_card(f"Ivor Penhale {degrees}\nSurveyor")["name"] == "Ivor Penhale"
+
+
+@pytest.mark.parametrize("name", ["Tan Wei Meng", "Yo Lin Ma", "Wei Ming TAN"])
+def test_a_family_name_is_not_taken_for_a_degree(read_card, name):
+    assert read_card(f"{name}\nSurveyor")["name"] == name
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("(주)한빛물산\n## 김 민 준\n영업팀 과장", ("김민준", "영업팀 과장", "(주)한빛물산")),
+        ("(주)한빛물산\n## 대표이사 박 서 연", ("박서연", "대표이사", "(주)한빛물산")),
+        ("한빛대학교\n## 이도윤 선임연구원", ("이도윤", "선임연구원", "한빛대학교")),
+        (
+            "ООО «Северный ветер»\n\n# ЛАПИН\n## Игорь Петрович\nГенеральный\nдиректор",
+            ("Лапин Игорь Петрович", "Генеральный директор", "ООО «Северный ветер»"),
+        ),
+        (
+            "## Олена Гончар\nМенеджер з продажу\n\nТОВ «Світанок»",
+            ("Олена Гончар", "Менеджер з продажу", "ТОВ «Світанок»"),
+        ),
+        (
+            "株式会社  見本電工\n\n営業部 課長\n## 佐々木 健",
+            ("佐々木 健", "営業部 課長", "株式会社 見本電工"),
+        ),
+        ("見本株式会社\n\n## 部長 森 川 健 太", ("森川 健太", "部長", "見本株式会社")),
+        (
+            "## Marek Sowa\nKierownik sprzedaży\n\nDrewex Sp. z o.o.",
+            ("Marek Sowa", "Kierownik sprzedaży", "Drewex Sp. z o.o."),
+        ),
+    ],
+)
+def test_a_card_is_read_in_its_own_language(read_card, text, expected):
+    fields = read_card(f"{text}\n\nTel 02-5550-0142\nFax 02-5550-0143")
+
+    assert (fields["name"], fields["title"], fields["company"]) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Osaka 530-0001 Japan",
+        "Kanagawa, 220-0012",
+        "T460-0008 3-1-2 Sakae, Naka-ku",
+        "Salem, Oregon 97301-1234",
+        "01310-100 São Paulo",
+        "登録番号 T1234567890123",
+        "東京都知事許可 第1234567号",
+        "사업자등록번호 123-45-67890",
+        "ИНН 7701234567",
+        "Company ref: 01234567",
+    ],
+)
+def test_postal_codes_and_registration_numbers_are_not_phones(read_card, text):
+    assert read_card(f"{text}\nTel 06-5550-0142")["phones"] == ["06-5550-0142"]
+
+
+@pytest.mark.parametrize(
+    ("text", "label", "extension"),
+    [
+        ("Mobile: 202 555 0142", "mobile", None),
+        ("M    202 555 0142", "mobile", None),
+        ("202 555 0142 (home)", "home", None),
+        ("携帯電話 202 555 0142", "mobile", None),
+        ("Office (202) 555 0142 x31", "work", "31"),
+        ("Tel 202 555 0142, ext. 208", None, "208"),
+        ("TEL 202 555 0142 (内線 77)", None, "77"),
+        ("Тел. 202 555 0142 доб. 105", None, "105"),
+    ],
+)
+def test_a_phone_keeps_its_label_and_extension(read_card, text, label, extension):
+    fields = read_card(text)
+
+    assert fields["phones"] == ["202 555 0142"]
+    assert fields["phoneDetails"] == [
+        {"number": "202 555 0142", "label": label, "extension": extension}
+    ]
+
+
+def test_a_doubled_letter_that_an_email_address_lost_is_restored_and_uncertain(extract_text):
+    reply = extract_text("## Aaron Sample\nOwner\naron@quillon.example", "businessCard")
+
+    assert reply["fields"]["emails"] == ["aaron@quillon.example"]
+    assert "emails.0" in reply["uncertainFields"]
+
+
+def test_the_email_domain_is_offered_as_the_missing_website(extract_text):
+    reply = extract_text("ada@quillon.example", "businessCard")
+
+    assert (reply["fields"]["website"], reply["alternatives"]["website"]) == (
+        None,
+        ["quillon.example"],
+    )
+
+
+def test_a_website_outranks_a_social_profile(read_card):
+    assert read_card("facebook.com/quillon\nquillon.example")["website"] == "quillon.example"

@@ -12,6 +12,8 @@ def extract_card(extract_text):
         ("SERRALHERIA\n# VALE VERDE", "Serralheria Vale Verde"),
         ("# Quillon\n## Bedachungen", "Quillon Bedachungen"),
         ("## ALDER\n## CREEK\n## ROASTERS", "Alder Creek Roasters"),
+        ("# Quillon Ink\n# Print & Frame Studio", "Quillon Ink Print & Frame Studio"),
+        ("University of\nNorth Alder", "University of North Alder"),
         ("有限会社\n## 見本工務店", "有限会社 見本工務店"),
     ],
 )

@@ -79,3 +79,23 @@ def test_a_poorly_read_body_is_uncertain(extract_text):
     reply = extract_text("# Plan\nsow beans", "whiteboard", confidence=0.6)
 
     assert "body" in reply["uncertainFields"]
+
+
+@pytest.mark.parametrize("heading", ["To do", "TODO:", "Weekend to-do list", "Groceries"])
+def test_each_line_under_a_list_heading_is_an_item(extract_text, heading):
+    text = f"{heading}\nSlides for the board meeting on Friday\nDentist\nPassport"
+
+    assert extract_text(text, "document")["fields"]["body"] == (
+        "- Slides for the board meeting on Friday\n- Dentist\n- Passport"
+    )
+
+
+def test_tasks_without_a_heading_are_a_list(extract_text):
+    reply = extract_text("Call the bank about\nthe new card\nBuy stamps\nPay rent", "document")
+
+    assert reply["fields"]["body"] == "- Call the bank about the new card\n- Buy stamps\n- Pay rent"
+
+
+@pytest.mark.parametrize(("empty_box", "checked_box"), [("☐", "☑"), ("[ ]", "[X]"), ("口", "✓")])
+def test_check_boxes_keep_their_state(read_body, empty_box, checked_box):
+    assert read_body(f"{empty_box} Seeds\n{checked_box} Twine") == "- [ ] Seeds\n- [x] Twine"

@@ -9,9 +9,9 @@ def test_the_sample_photo_gives_every_field(client, read_sample):
         "name": "Calmivera",
         "strength": "200 mg",
         "instructions": "Adults and children 12 years and over: take 1 tablet every 4 to 6 hours "
-        "with water. Do not exceed 6 tablets in 24 hours.",
+        "with water.",
         "expiryDate": "2028-08-31",
-        "warnings": [],
+        "warnings": ["Do not exceed 6 tablets in 24 hours."],
     }
 
 
@@ -62,3 +62,51 @@ def test_the_drug_outranks_a_large_pharmacy_logo(extract_text):
     reply = extract_text("# Hillside\n## ADA SAMPLE\nLISINOPRIL 10 MG TABLET\nQty 90", "medicine")
 
     assert reply["fields"]["name"] == "Lisinopril"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Calmivera .25 mg tablets", "0.25 mg"),
+        ("Calmivera ,5 mg", "0,5 mg"),
+        ("CALMIVERA .125MG", "0.125mg"),
+        ("Calmivera cream .05%", "0.05%"),
+        ("Calmivera 5 mg/.5 ml", "5 mg/0.5 ml"),
+        ("Calmivera 0. 5 mg", "0.5 mg"),
+        ("Calmivera 1 000 mg", "1 000 mg"),
+        ("Calmivera 1 200 mg", "1 200 mg"),
+        ("Vitamin D3 25 000 IU", "25 000 IU"),
+        ("Calmivera 1 500 000 UI", "1 500 000 UI"),
+        ("Calmivera 20.000 I.E.", "20.000 I.E"),
+        ("Vitamin B1 250 mg", "250 mg"),
+        ("Calmivera 4o0 mg", "400 mg"),
+        ("Calmivera l0O mg", "100 mg"),
+        ("Calmivera 75 micrograms", "75 micrograms"),
+        ("Кальмивера 25 мг", "25 мг"),
+        ("# Calmivera\n# 750\nmg", "750 mg"),
+    ],
+)
+def test_the_strength_is_a_whole_number_with_its_leading_zero(extract_text, text, expected):
+    assert extract_text(text, "medicine")["fields"]["strength"] == expected
+
+
+@pytest.mark.parametrize("text", ["Calmivera 4o0 mg", "Calmivera.5 mg", "Calmivera 28 500 mg"])
+def test_a_repaired_or_ambiguous_strength_is_uncertain(extract_text, text):
+    assert "strength" in extract_text(text, "medicine")["uncertainFields"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "28 CALMIVERA 250mg CAPSULES\nTake one daily.",
+        "14 x Calmivera 20 mg\nTake one daily.",
+        "Tab. Calmivera 20 mg",
+        "Drug: Calmivera .5 mg",
+        "Calmivera 2o0 mg Filmtabletten",
+        "Calmivera Capsules\n20 mg\nSwallow two capsules at night\nKeep away from children",
+        "Calmivera Syrup\nGive 5 ml twice a day\nStore below 25 C\nEXP 03/2029",
+        "# Sandoz\n## Calmivera\n20 mg",
+    ],
+)
+def test_the_name_excludes_quantities_directions_and_the_maker(extract_text, text):
+    assert extract_text(text, "medicine")["fields"]["name"] == "Calmivera"

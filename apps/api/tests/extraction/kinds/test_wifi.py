@@ -102,3 +102,96 @@ def test_credentials_exclude_the_wording_around_them(extract_text, text):
     fields = extract_text(text)["fields"]
 
     assert (fields["ssid"], fields["password"]) == ("Attic", "maple4471")
+
+
+@pytest.mark.parametrize(
+    ("ssid_label", "password_label"),
+    [
+        ("Nombre de la red", "Contraseña"),
+        ("Réseau", "Mot de passe"),
+        ("Rede", "Senha"),
+        ("Nätverk", "Lösenord"),
+        ("Netværk", "Adgangskode"),
+        ("Nettverk", "Passord"),
+        ("Verkko", "Salasana"),
+        ("Nazwa sieci", "Hasło"),
+        ("Síť", "Heslo"),
+        ("Ağ adı", "Şifre"),
+        ("Hálózat", "Jelszó"),
+        ("Tên wifi", "Mật khẩu"),
+        ("Nama", "Kata sandi"),
+        ("Имя сети", "Пароль"),
+        ("Мережа", "Пароль"),
+        ("Δίκτυο", "Κωδικός"),
+        ("ชื่อ", "รหัสผ่าน"),
+        ("ネットワーク名", "暗号化キー"),
+        ("Network / Rhwydwaith", "Password / Cyfrinair"),
+        ("Netvvork", "Passw0rd"),
+        ("WiFi", "Code"),
+    ],
+)
+def test_labels_are_read_in_any_language(extract_text, ssid_label, password_label):
+    reply = extract_text(f"Wi-Fi\n{ssid_label}: Attic\n{password_label}: maple4471", "wifi")
+
+    assert (reply["fields"]["ssid"], reply["fields"]["password"]) == ("Attic", "maple4471")
+    assert reply["uncertainFields"] == []
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "# WiFi\nAttic\nNETWORK\nmaple4471\nPASSWORD",
+        "# Welcome\nConnect to our WiFi\nNETWORK\nAttic\nPASSWORD\nmaple4471\nEnjoy your stay",
+        "WiFi\nNetwork    :    Attic\nPassword   :    maple4471",
+        "WiFi\nRed\nNetwork\nAttic\nContraseña\nPassword\nmaple4471",
+        "Free WiFi for our customers\nAttic\nmaple4471\nThank you!\nwww.attic.example",
+        "WiFi details\nIC:Attic\nPW:maple4471",
+        "Free WiFi\nUsername: Attic\nPassword: maple4471",
+        "WiFi :- Attic\nPassword :- maple4471",
+        "WiFi Attic\nPassword maple4471\nDoor code: 20481024",
+        "와이파이 Attic\n비밀번호는 maple4471 입니다\n화장실 비밀번호 2048",
+        "SSIDはAttic\nパスワードはmaple4471です",
+        "WiFi: Attic, password: maple4471",
+    ],
+)
+def test_a_sign_is_read_in_any_layout(extract_text, text):
+    fields = extract_text(text, "wifi")["fields"]
+
+    assert (fields["ssid"], fields["password"]) == ("Attic", "maple4471")
+
+
+@pytest.mark.parametrize(
+    "password", ["warm milk 2031", "DARK BEAN 1984", "tea for two", "open sesame"]
+)
+def test_a_passphrase_keeps_its_spaces(extract_text, password):
+    reply = extract_text(f"Network: Attic\nPassword: {password}", "wifi")
+
+    assert reply["fields"]["password"] == password
+    assert password.replace(" ", "") in reply["alternatives"]["password"]
+
+
+def test_a_look_alike_character_is_offered_in_its_other_reading(extract_text):
+    reply = extract_text("SSID: Attic\nPassword: maple2O31", "wifi")
+
+    assert reply["alternatives"]["password"] == ["maple2031"]
+
+
+def test_a_sign_without_credentials_gives_none(extract_text):
+    text = "Welcome to our guest network\nScan the code with your phone\nAsk us for the password"
+
+    fields = extract_text(text, "wifi")["fields"]
+
+    assert (fields["ssid"], fields["password"]) == (None, None)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Network: Campus\nUsername: visitor7\nPassword: maple4471", True),
+        ("Network: Campus\nSecurity: WPA2-Enterprise", True),
+        ("Free WiFi\nUsername: Attic\nPassword: maple4471", False),
+        ("SSID: Attic\nUsername: admin\nPassword: maple4471", False),
+    ],
+)
+def test_a_network_that_needs_a_username_is_an_enterprise_one(extract_text, text, expected):
+    assert extract_text(text, "wifi")["fields"]["isEnterprise"] is expected

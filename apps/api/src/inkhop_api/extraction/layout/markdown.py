@@ -20,9 +20,17 @@ MAX_WRAPPED_SIZE_RATIO = 1.25
 MAX_HEADING_WORD_COUNT = 6
 # A shorter line is not taken to have wrapped merely because it reaches the margin.
 MIN_WRAPPED_LINE_LENGTH = 30
+MIN_PROSE_COLUMN_COUNT = 34
+MAX_PROSE_CAPITAL_SHARE = 0.1
 
 HEADING_MARKER = "## "
-BULLET_PATTERN = re.compile(r"(?:[•·●○◦▪■□☐‣・➢➤►→✓✔] ?|[-–—*>.](?: |(?=[^\W\d])))")
+BULLET_PATTERN = re.compile(r"(?:[•·●○◦▪■‣・➢➤►→] ?|[-–—*>.](?: |(?=[^\W\d])))")
+# OCR reads an empty check box as "口" or "ロ", and a crossed one as "区".
+MARKERS_BY_PATTERN = {
+    re.compile(r"(?:- )?(?:[□☐▢◻❏❑⬜]|\[[ _]?\]|\( ?\)|[口ロ](?![ぁ-鿿])) ?"): "- [ ] ",
+    re.compile(r"(?:- )?(?:[☑☒⊠✅✓✔√]|\[ ?[xX×✓✔√] ?\]|区(?![ぁ-鿿]))\ufe0f? ?"): "- [x] ",
+    BULLET_PATTERN: "- ",
+}
 MISREAD_BULLET_PATTERN = re.compile(r"^[eo°] (?=[A-Z])")
 NUMBER_PATTERN = re.compile(r"\(?([0-9]{1,2})[.)] ?(?![0-9])")
 SENTENCE_ENDINGS = (".", "!", "?", ":", "。")
@@ -38,9 +46,10 @@ class Element:
     has_gap_above: bool
 
 
-def render_markdown(layout: Layout, lines: Sequence[Line]) -> str:
+def render_markdown(layout: Layout, lines: Sequence[Line], *, is_list: bool = False) -> str:
     """Return `lines`, a subset of those of `layout`, column by column."""
-    blocks = [join_rows(layout, block) for block in split_blocks(lines)]
+    group_lines = group_list_items if is_list else group_elements
+    blocks = [group_lines(join_rows(layout, block)) for block in split_blocks(lines)]
     return "\n\n".join(render_block(block, layout.body_text_size) for block in blocks)
 
 
@@ -49,8 +58,7 @@ def join_rows(layout: Layout, block: list[Line]) -> list[Line]:
     return [join_lines(list(row)) for _, row in groupby(lines, layout.get_row_index)]
 
 
-def render_block(lines: list[Line], body_text_size: float) -> str:
-    elements = group_elements(lines)
+def render_block(elements: list[Element], body_text_size: float) -> str:
     for element, following in pairwise(elements):
         if is_heading(element, following, body_text_size):
             element.marker = HEADING_MARKER
@@ -91,10 +99,32 @@ def group_elements(lines: list[Line]) -> list[Element]:
     return elements
 
 
+def group_list_items(lines: list[Line]) -> list[Element]:
+    """Make each line an item, unless it is a heading or continues the item above it."""
+    elements: list[Element] = []
+    for line in lines:
+        marker, text = split_marker(line.text)
+        if elements and not marker and continues_item(elements[-1], line):
+            elements[-1].text = join_wrapped_text(elements[-1].text, text)
+        else:
+            implied_marker = HEADING_MARKER if text.endswith(":") else "- "
+            elements.append(Element(marker or implied_marker, text, [line], has_gap_above=False))
+    return elements
+
+
+def continues_item(item: Element, line: Line) -> bool:
+    """A wrapped line starts in lower case, and is indented or follows a long, capitalized one."""
+    upper = item.lines[0]
+    is_indented = line.left - upper.left > MAX_LEFT_EDGE_OFFSET * line.height
+    is_full = upper.width > line.width and item.text[0].isupper() and " " in item.text
+    return item.marker != HEADING_MARKER and line.text[0].islower() and (is_indented or is_full)
+
+
 def split_marker(text: str) -> tuple[str, str]:
     """Return the Markdown list marker that `text` starts with, if any, and the rest of `text`."""
-    if (bullet := BULLET_PATTERN.match(text)) and text[bullet.end() :]:
-        return "- ", text[bullet.end() :]
+    for pattern, marker in MARKERS_BY_PATTERN.items():
+        if (bullet := pattern.match(text)) and text[bullet.end() :]:
+            return marker, text[bullet.end() :]
     if (number := NUMBER_PATTERN.match(text)) and text[number.end() :]:
         return f"{number[1]}. ", text[number.end() :]
     return "", text
@@ -118,6 +148,14 @@ def find_indented_lines(lines: list[Line]) -> set[Line]:
     }
 
 
+def is_prose(line: Line) -> bool:
+    """A long line with fewer capitals and digits than an address or a list of names has."""
+    if line.column_count < MIN_PROSE_COLUMN_COUNT or not line.is_mostly_letters:
+        return False
+    count = sum(character.isupper() or character.isdigit() for character in line.text)
+    return count <= MAX_PROSE_CAPITAL_SHARE * len(line.text)
+
+
 def is_wrapped(upper: Line, lower: Line, right_margin: float) -> bool:
     if upper.text_size > MAX_WRAPPED_SIZE_RATIO * lower.text_size:
         return False
@@ -133,7 +171,8 @@ def is_wrapped(upper: Line, lower: Line, right_margin: float) -> bool:
 def join_wrapped_text(text: str, continuation: str) -> str:
     if text.endswith("-") and text[-2:-1].isalpha():
         return (text[:-1] if continuation[0].islower() else text) + continuation
-    separator = "" if WIDE_CHARACTER_PATTERN.match(continuation) else " "
+    # Korean has spaces between words, although its characters are wide.
+    separator = "" if re.match("[\u3000-鿿！-｠]", continuation) else " "
     return text + separator + continuation
 
 

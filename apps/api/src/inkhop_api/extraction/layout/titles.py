@@ -1,45 +1,83 @@
 """The most prominent text of a page, as its title."""
 
-from collections.abc import Sequence
+import math
+import re
+from collections.abc import Collection, Sequence
 
-from inkhop_api.extraction.field_values import FieldValue, create_field_value, has_low_confidence
+from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import Paragraph, are_stacked
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.text_folding import contains_text
 
+PAGE_TITLE_WEIGHTS = {
+    "prior": 4.0,
+    "log_size": 4.0,
+    "relative_top": -3.5,
+    "is_first_body_line": 0.5,
+    # These three mark the fragments that OCR finds in pictures.
+    "is_poorly_read": -2.0,
+    "starts_in_lower_case": -1.5,
+    "missing_columns": -2.0,
+}
 MIN_TITLE_LETTER_COUNT = 2
 MAX_TITLE_LENGTH = 90
+MIN_TITLE_COLUMN_COUNT = 4
 MAX_CONTINUATION_LINE_COUNT = 2
 MIN_CONTINUATION_SIZE_RATIO = 0.82
 # Text sizes as multiples of the body's.
 MIN_HEADING_SIZE = 1.2
 MIN_DISPLAY_SIZE = 2.2
-# The factor by which a line at the bottom must be larger than one at the top to outrank it.
-BOTTOM_SIZE_FACTOR = 1.8
-POORLY_READ_FACTOR = 0.7
-LOWER_CASE_FACTOR = 0.75
-MIN_FULL_WORD_COLUMN_COUNT = 4
 
 
-def find_title(layout: Layout, lines: Sequence[Line]) -> Paragraph | None:
-    """Return the most prominent of `lines`, with those that continue it, or else the first."""
-    if not (eligible_lines := [line for line in lines if can_be_title(line)]):
-        return None
-    main_line = max(eligible_lines, key=lambda line: score_prominence(line, layout))
-    if not is_large(main_line, layout):
-        return Paragraph((eligible_lines[0],))
-    min_size = MIN_CONTINUATION_SIZE_RATIO * layout.get_relative_text_size(main_line)
-    min_size = min(max(min_size, MIN_HEADING_SIZE), MIN_DISPLAY_SIZE)
-    large_lines = {
-        line for line in eligible_lines if layout.get_relative_text_size(line) >= min_size
-    }
-    run = [main_line]
+def rank_titles(layout: Layout, lines: Sequence[Line]) -> FieldValue[str | None]:
+    """Rank the first of `lines` and the large ones, with and without their continuations."""
+    eligible_lines = list(filter(can_be_title, lines))
+    large_lines = dict.fromkeys(line for line in eligible_lines if is_large(line, layout))
+    headings = [extend_heading(layout, line, large_lines) for line in large_lines]
+    headings.sort(key=lambda heading: -len(heading.lines))
+    single_lines = [Paragraph((line,)) for line in (*large_lines, *eligible_lines[:1])]
+    return rank_paragraphs(layout, [*headings, *single_lines])
+
+
+def rank_paragraphs(layout: Layout, paragraphs: Sequence[Paragraph]) -> FieldValue[str | None]:
+    first_row_index = min((layout.get_row_index(item.lines[0]) for item in paragraphs), default=0)
+    candidates = []
+    for paragraph in paragraphs:
+        first_line = paragraph.lines[0]
+        main_line = max(paragraph.lines, key=layout.get_relative_text_size)
+        size = layout.get_relative_text_size(main_line) if is_large(main_line, layout) else 1
+        column_count = sum(line.column_count for line in paragraph.lines)
+        evidence = {
+            "log_size": math.log2(size),
+            "relative_top": layout.get_relative_top(first_line),
+            "is_first_body_line": size == 1 and layout.get_row_index(first_line) == first_row_index,
+            "is_poorly_read": has_low_confidence(main_line),
+            "starts_in_lower_case": paragraph.text[0].islower(),
+            "missing_columns": max(MIN_TITLE_COLUMN_COUNT - column_count, 0),
+        }
+        title = restore_case(re.sub(r"(?<=\w-) (?=[A-Z])", "", paragraph.text))
+        candidates.append(Candidate(title, paragraph.lines, evidence))
+    return rank_candidates(candidates, PAGE_TITLE_WEIGHTS, is_equivalent=contains_text)
+
+
+def extend_heading(layout: Layout, line: Line, large_lines: Collection[Line]) -> Paragraph:
+    """Return `line` with those of `large_lines` that continue it above and below."""
+    min_size = min(
+        MIN_CONTINUATION_SIZE_RATIO * layout.get_relative_text_size(line), MIN_DISPLAY_SIZE
+    )
+
+    def is_continuation(neighbor: Line) -> bool:
+        return neighbor in large_lines and layout.get_relative_text_size(neighbor) >= min_size
+
+    run = [line]
     for _ in range(MAX_CONTINUATION_LINE_COUNT):
         upper, lower = layout.find_line_above(run[0]), layout.find_line_below(run[-1])
-        if upper and upper in large_lines and are_stacked(upper, run[0]):
+        if upper and is_continuation(upper) and are_stacked(upper, run[0]):
             run.insert(0, upper)
-        if lower and lower in large_lines and are_stacked(run[-1], lower):
+        if lower and is_continuation(lower) and are_stacked(run[-1], lower):
             run.append(lower)
     return Paragraph(tuple(run))
 
@@ -54,16 +92,3 @@ def can_be_title(line: Line) -> bool:
 
 def is_large(line: Line, layout: Layout) -> bool:
     return layout.get_relative_text_size(line) >= MIN_HEADING_SIZE
-
-
-def score_prominence(line: Line, layout: Layout) -> float:
-    """Large, high on the page, and unlike the fragments that OCR finds in pictures."""
-    length_factor = min(line.column_count / MIN_FULL_WORD_COLUMN_COUNT, 1)
-    position_divisor = 1 + (BOTTOM_SIZE_FACTOR - 1) * layout.get_relative_top(line)
-    legibility_factor = POORLY_READ_FACTOR if has_low_confidence(line) else 1
-    case_factor = LOWER_CASE_FACTOR if line.text[0].islower() else 1
-    return line.text_size * length_factor * legibility_factor * case_factor / position_divisor
-
-
-def create_title(paragraph: Paragraph) -> FieldValue[str]:
-    return create_field_value(restore_case(paragraph.text), paragraph.lines)

@@ -27,6 +27,8 @@ def restore_word_case(match: re.Match[str]) -> str:
     is_inside_phrase = re.search(
         r"\w $", match.string[: match.start()]
     ) and match.string.startswith(" ", match.end())
+    if folded_word == "am" and re.search("[0-9] $", match.string[: match.start()]):
+        return word
     if is_inside_phrase and folded_word in MINOR_WORDS:
         return word.lower()
     if ORDINAL_PATTERN.fullmatch(folded_word):

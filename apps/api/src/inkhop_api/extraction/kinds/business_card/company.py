@@ -2,176 +2,183 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import replace
-from itertools import product
+from itertools import pairwise, product
 
 from rapidfuzz import fuzz
 
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.kinds.business_card.job_title import find_subtitle
-from inkhop_api.extraction.kinds.business_card.person import Person
-from inkhop_api.extraction.kinds.business_card.text_evidence import (
-    KEYWORDS,
-    MAX_FREE_LINE_COUNT,
+from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.kinds.business_card.card import (
+    MAX_NEIGHBOR_GAP,
     Card,
-    has_keyword,
-    has_trade_word,
-    is_free_line,
-    is_job_title,
-    is_organization,
+    Segment,
+    join_segment,
     measure_coverage,
-    split_words,
+    measure_gap,
 )
-from inkhop_api.extraction.layout.paragraphs import Paragraph, get_font_size, have_similar_size
-from inkhop_api.extraction.line import WIDE_CHARACTER_PATTERN
+from inkhop_api.extraction.layout.paragraphs import get_font_size, have_similar_size
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.values.capitalization import restore_case
-from inkhop_api.text_folding import fold_text
+from inkhop_api.text_folding import contains_text, fold_text
 
-SIZE_WEIGHT = 2.0
-LARGE_TEXT_WEIGHT = 0.8
-DOMAIN_WEIGHT = 3.0
-LEGAL_FORM_WEIGHT = 3.0
-ORGANIZATION_WEIGHT = 1.2
-# A Japanese or Chinese name outranks its translation and its logo, which the domain matches.
-CJK_ORGANIZATION_WEIGHT = 2.5
-SEVERAL_WORDS_WEIGHT = 0.4
-EXTRA_LINE_WEIGHT = 0.1
-JOB_TITLE_WEIGHT = -3.0
-ABBREVIATION_WEIGHT = -1.5
-DEPARTMENT_WEIGHT = -1.5
-SENTENCE_WEIGHT = -1.4
-MAX_WORD_COUNT = 6
-MAX_NAME_PART_WORD_COUNT = 2
+COMPANY_WEIGHTS = {
+    "prior": -2.0,
+    "size_ratio": 2.0,
+    "is_large": 1.0,
+    "domain_coverage": 3.0,
+    "has_legal_form": 3.5,
+    "has_trade_keyword": 1.5,
+    # A Japanese or Chinese name outranks its translation and its logo, which the domain matches.
+    "is_cjk_organization": 2.5,
+    "has_several_tokens": 0.5,
+    "extra_lines": 0.5,
+    "is_part_of_line": -0.5,
+    "is_generic": -3.0,
+    "is_job_title": -3.0,
+    "is_abbreviation": -1.5,
+    "is_department": -2.0,
+    "is_sentence": -1.5,
+    # The line under a name is the job title, unless it clearly names a company.
+    "is_subtitle": -1.5,
+    "is_domain_name": 2.5,
+}
+MAX_TOKEN_COUNT = 6
+MAX_NAME_PART_TOKEN_COUNT = 2
 MIN_DOMAIN_COVERAGE = 0.6
 MIN_MISREAD_SIMILARITY = 70
-MIN_COMPANY_SCORE = 1.8
-MIN_SUBTITLE_SCORE = 3.2
-MIN_CERTAIN_MARGIN = 0.5
 
 LOGO_CHARACTERS = " >*•·|®™©"
-SEGMENT_SEPARATOR_PATTERN = re.compile(
-    rf" ?[|•·] ?|, (?!{KEYWORDS['legal_forms'].pattern.pattern})| (?:at|[@–—-]) ", re.IGNORECASE
-)
+# "Restaurant" or "Co., Ltd." alone is only a part of a name.
+GENERIC_TEMPLATE = r"\W*(?:(?:<business_card.legal_forms>|<business_card.organizations>)\W*){1,2}"
 
 
-def is_two_line_name(card: Card, pair: Paragraph) -> bool:
-    """Return whether `pair` is a wrapped name, or a name with its trade or its legal form."""
-    upper, lower = pair.lines
-    if legal_form := KEYWORDS["legal_forms"].search(upper.folded_text):
-        return legal_form[0] == upper.folded_text
-    if upper.folded_text in lower.folded_text or is_cjk(pair):
+def extract_company(card: Card, name: FieldValue[str | None]) -> FieldValue[str | None]:
+    candidates = [
+        Candidate(
+            format_company(segment),
+            segment.lines,
+            collect_evidence(card, segment, name),
+            is_guess=is_misread(card, segment) or not is_confirmed(card, segment.folded_text),
+        )
+        for segment in list_segments(card)
+        if not segment.overlaps(name)
+    ]
+    for domain_name in card.domain_names:
+        is_printed = any(contains_text(candidate.value, domain_name) for candidate in candidates)
+        if not (is_printed or measure_coverage(fold_text(name.value or ""), [domain_name])):
+            company = restore_case(domain_name.replace("-", " ").upper())
+            candidates.append(Candidate(company, (), {"is_domain_name": True}, is_guess=True))
+    return rank_candidates(candidates, COMPANY_WEIGHTS, is_equivalent=contains_text)
+
+
+def list_segments(card: Card) -> Iterator[Segment]:
+    """Yield names of up to three lines, and those that share a line with a title or an address."""
+    for segment in card.segments:
+        # One token of an address that matches the domain is a town.
+        may_be_town = segment.text.isalpha() and segment.lines[0] not in card.plain_lines
+        if not segment.remainder or (is_confirmed(card, segment.folded_text) and not may_be_town):
+            yield segment
+    pairs = [pair for pair in card.stacked_pairs if is_two_line_name(card, *pair)]
+    pairs += [
+        (left, right)
+        for row in card.layout.rows
+        for left, right in pairwise(line for line in row.lines if line in card.plain_lines)
+        if measure_gap(left, right) < MAX_NEIGHBOR_GAP
+        and any(is_generic(card, line.folded_text) for line in (left, right))
+    ]
+    yield from (join_segment(*pair) for pair in pairs)
+    for (first, second), (other_second, third) in product(pairs, pairs):
+        if second is other_second:
+            yield join_segment(first, second, third)
+
+
+def is_two_line_name(card: Card, upper: Line, lower: Line) -> bool:
+    """Return whether the lines are a wrapped name, or a name with its trade or its legal form."""
+    if card.has_keyword(upper.folded_text, "legal_forms"):
+        return is_generic(card, upper.folded_text)
+    if upper.folded_text in lower.folded_text:
         return False
-    if have_similar_size(upper, lower):
-        part, is_same_style = lower, upper.text.isupper() == lower.text.isupper()
+    if join_segment(upper, lower).is_cjk:
+        return is_generic(card, lower.folded_text)
+    smaller_line = min(upper, lower, key=get_font_size)
+    are_large = get_font_size(smaller_line) >= card.min_large_font_size
+    if not have_similar_size(upper, lower):
+        part, is_same_style = smaller_line, are_large
+    elif are_large or re.search(r"(?:&|\bof|\band|\bde)$", upper.folded_text):
+        return True
     else:
-        part = min(pair.lines, key=get_font_size)
-        is_same_style = get_font_size(part) >= card.min_large_font_size
-    return len(part.text.split()) <= MAX_NAME_PART_WORD_COUNT and (
-        is_same_style or is_organization(part.folded_text)
+        part, is_same_style = lower, upper.text.isupper() == lower.text.isupper()
+        # Small lines are a list of separate facts if the lower one is a name in itself.
+        has_generic_line = any(is_generic(card, line.folded_text) for line in (upper, lower))
+        if is_confirmed(card, lower.folded_text) and not has_generic_line:
+            return measure_coverage(upper.folded_text, card.domain_names) > 0
+    return len(part.text.split()) <= MAX_NAME_PART_TOKEN_COUNT and (
+        is_same_style or card.is_organization(part.folded_text)
     )
 
 
-def is_cjk(paragraph: Paragraph) -> bool:
-    return bool(WIDE_CHARACTER_PATTERN.search(paragraph.text))
+def format_company(segment: Segment) -> str:
+    parts = [segment.text] if segment.remainder else [line.text for line in segment.lines]
+    return " ".join(restore_case(part.strip(LOGO_CHARACTERS)) for part in parts)
 
 
-def is_confirmed_company(card: Card, folded_text: str) -> bool:
-    return has_keyword("legal_forms", folded_text) or (
-        measure_coverage(folded_text, card.company_identifiers) >= MIN_DOMAIN_COVERAGE
+def measure_domain_coverage(card: Card, folded_text: str) -> float:
+    """A small business without a domain puts its name before the "@"."""
+    return measure_coverage(folded_text, card.domain_names or card.mailbox_names)
+
+
+def is_confirmed(card: Card, folded_text: str) -> bool:
+    return (
+        card.has_keyword(folded_text, "legal_forms", "institutions")
+        or measure_domain_coverage(card, folded_text) >= MIN_DOMAIN_COVERAGE
+    )
+
+
+def is_generic(card: Card, folded_text: str) -> bool:
+    return bool(card.vocabulary.compile_template(GENERIC_TEMPLATE).fullmatch(folded_text))
+
+
+def is_misread(card: Card, segment: Segment) -> bool:
+    """A logo's lettering is misread more often than the plain print of the domain."""
+    letters = re.sub("[^a-z0-9]", "", segment.folded_text)
+    domain_names = [name.replace("-", "") for name in card.domain_names]
+    return letters not in domain_names and any(
+        fuzz.ratio(letters, name) >= MIN_MISREAD_SIMILARITY and abs(len(letters) - len(name)) <= 1
+        for name in domain_names
     )
 
 
 def is_abbreviation(card: Card, folded_text: str) -> bool:
-    """Return whether `folded_text` is a logo word that another line spells out in full."""
+    """Return whether `folded_text` is a logo that another line spells out in full."""
     return folded_text.isalpha() and any(
         len(line.text) > len(folded_text)
         and measure_coverage(line.folded_text, [folded_text]) == 1
-        and is_organization(line.folded_text)
-        for line in card.free_lines
+        and card.is_organization(line.folded_text)
+        for line in card.plain_lines
     )
 
 
-def find_possible_companies(card: Card, person: Person | None) -> Iterator[Paragraph]:
-    """Yield names of up to three lines, and those that share a line with a title or an address."""
-    lines = card.list_lines_except(person.paragraph if person else None)
-    yield from (Paragraph((line,)) for line in lines)
-    pairs = [pair for pair in card.find_stacked_pairs(lines) if is_two_line_name(card, pair)]
-    yield from pairs
-    for upper_pair, lower_pair in product(pairs, pairs):
-        if upper_pair.lines[1] is lower_pair.lines[0]:
-            yield Paragraph((*upper_pair.lines, lower_pair.lines[1]))
-    for line in card.layout.lines[:MAX_FREE_LINE_COUNT]:
-        for text in SEGMENT_SEPARATOR_PATTERN.split(line.text, maxsplit=2):
-            segment = replace(line, text=text)
-            if (
-                text != line.text
-                and not (person and person.name in text)
-                # One word of an address that matches the domain is a town.
-                and (" " in text or is_job_title(line.folded_text))
-                and is_free_line(segment)
-                and is_confirmed_company(card, segment.folded_text)
-            ):
-                yield Paragraph((segment,))
-
-
-def score_company(card: Card, paragraph: Paragraph) -> float:
-    text, word_count = paragraph.folded_text, len(paragraph.text.split())
-    font_size = max(map(get_font_size, paragraph.lines))
-    is_sentence = word_count > MAX_WORD_COUNT or (
-        has_keyword("sentence_words", text) and not is_organization(text)
+def collect_evidence(card: Card, segment: Segment, name: FieldValue[str | None]) -> Evidence:
+    text, token_count = segment.folded_text, len(segment.text.split())
+    is_organization = card.is_organization(text)
+    has_title_line = not segment.remainder and any(
+        line in card.title_lines for line in segment.lines
     )
-    return (
-        SIZE_WEIGHT * min(font_size / card.max_font_size, 1)
-        + LARGE_TEXT_WEIGHT * (font_size >= card.min_large_font_size)
-        + DOMAIN_WEIGHT * measure_coverage(text, card.company_identifiers)
-        + LEGAL_FORM_WEIGHT * has_keyword("legal_forms", text)
-        + ORGANIZATION_WEIGHT * has_trade_word(text)
-        + CJK_ORGANIZATION_WEIGHT * (is_cjk(paragraph) and is_organization(text))
-        + SEVERAL_WORDS_WEIGHT * (word_count > 1)
-        + EXTRA_LINE_WEIGHT * (len(paragraph.lines) - 1)
-        + JOB_TITLE_WEIGHT * any(is_job_title(line.folded_text) for line in paragraph.lines)
-        + ABBREVIATION_WEIGHT * is_abbreviation(card, text)
-        + DEPARTMENT_WEIGHT * has_keyword("departments", text)
-        + SENTENCE_WEIGHT * is_sentence
-    )
-
-
-def rank_companies(card: Card, person: Person | None) -> list[Paragraph]:
-    """Return the plausible names of the company, the best first."""
-    # The line under a name is the job title, unless it clearly names a company.
-    subtitle = person and find_subtitle(card, person)
-    scores = {name: score_company(card, name) for name in find_possible_companies(card, person)}
-    return [
-        name
-        for name in sorted(scores, key=lambda name: -scores[name])
-        if scores[name] >= (MIN_SUBTITLE_SCORE if subtitle in name.lines else MIN_COMPANY_SCORE)
-    ]
-
-
-def extract_company(card: Card, company: Paragraph, *rivals: Paragraph) -> FieldValue[str]:
-    """A name is certain only if a legal form or the domain confirms it, and no rival is close."""
-    name = " ".join(restore_case(line.text.strip(LOGO_CHARACTERS)) for line in company.lines)
-    letters = "".join(split_words(company.folded_text))
-    # A logo's lettering is misread more often than the plain print of the domain.
-    is_misread = letters not in card.domain_names and any(
-        fuzz.ratio(letters, domain_name) >= MIN_MISREAD_SIMILARITY
-        and abs(len(letters) - len(domain_name)) <= 1
-        for domain_name in card.domain_names
-    )
-    min_rival_score = score_company(card, company) - MIN_CERTAIN_MARGIN
-    has_rival = any(
-        rival.folded_text not in company.folded_text
-        and score_company(card, rival) > min_rival_score
-        for rival in rivals
-    )
-    is_uncertain = is_misread or has_rival or not is_confirmed_company(card, company.folded_text)
-    return create_field_value(name, company.lines, is_uncertain=is_uncertain)
-
-
-def infer_company(card: Card, person: Person | None) -> FieldValue[str] | None:
-    """Return the name in the card's domain, unless it is the person's own."""
-    for domain_name in card.domain_names:
-        if not (person and measure_coverage(fold_text(person.name), [domain_name])):
-            name = restore_case(domain_name.replace("-", " ").upper())
-            return FieldValue(name, is_uncertain=True)
-    return None
+    return {
+        "size_ratio": min(segment.font_size / card.max_font_size, 1),
+        "is_large": segment.font_size >= min(card.min_large_font_size, card.max_font_size),
+        "domain_coverage": measure_domain_coverage(card, text),
+        "has_legal_form": card.has_keyword(text, "legal_forms"),
+        "has_trade_keyword": card.has_trade_keyword(text),
+        "is_cjk_organization": segment.is_cjk and is_organization,
+        "has_several_tokens": token_count > 1 and not segment.is_cjk,
+        "extra_lines": len(segment.lines) - 1,
+        "is_part_of_line": bool(segment.remainder),
+        "is_generic": is_generic(card, text),
+        "is_job_title": has_title_line or card.is_job_title(text),
+        "is_abbreviation": is_abbreviation(card, text),
+        "is_department": card.has_keyword(text, "departments"),
+        "is_sentence": token_count > MAX_TOKEN_COUNT
+        or (card.has_keyword(text, "sentence_words") and not is_organization),
+        "is_subtitle": not segment.remainder and card.find_subtitle(name) in segment.lines,
+    }

@@ -1,106 +1,97 @@
-"""The person on a business card."""
+"""The name of the person on a business card."""
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
 
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.kinds.business_card.phones import NUMBER_PATTERN, PHONE_LABEL
-from inkhop_api.extraction.kinds.business_card.text_evidence import (
-    KEYWORDS,
+from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.kinds.business_card.card import (
+    MAX_NEIGHBOR_GAP,
     Card,
-    has_keyword,
-    is_job_title,
-    is_organization,
+    Segment,
+    join_segment,
     measure_coverage,
+    measure_gap,
+    split_line,
 )
-from inkhop_api.extraction.layout.paragraphs import Paragraph, have_similar_size
+from inkhop_api.extraction.layout.paragraphs import have_similar_size
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.person_names import (
     format_name,
+    has_frequent_name,
     has_name_form,
-    is_cjk_name,
     remove_honorifics,
-    starts_with_frequent_name,
 )
-from inkhop_api.text_folding import fold_text
+from inkhop_api.text_folding import contains_text, fold_text
 
-SIZE_WEIGHT = 2.0
-MAILBOX_WEIGHT = 3.0
-HONORIFIC_WEIGHT = 2.5
-FREQUENT_NAME_WEIGHT = 2.0
-INITIAL_WEIGHT = 1.0
-TITLE_BELOW_WEIGHT = 2.0
-TITLE_ABOVE_WEIGHT = 1.0
-# A card in Japanese or Chinese repeats the name in smaller Latin letters, which the email matches.
-LARGE_CJK_WEIGHT = 4.5
-DOMAIN_WEIGHT = -1.5
-ORGANIZATION_WEIGHT = -4.5
-SENTENCE_WEIGHT = -2.5
-LOWERCASE_WORD_WEIGHT = -1.0
+NAME_WEIGHTS = {
+    "prior": -1.0,
+    "size_ratio": 2.0,
+    "matches_mailbox": 3.0,
+    "has_honorific": 2.5,
+    "has_frequent_name": 2.0,
+    "has_initial": 1.0,
+    "tokens_beside_patronymic": 3.0,
+    "is_near_title": 1.0,
+    "precedes_title": 1.0,
+    "shares_line_with_title": 2.0,
+    # A card in Japanese or Chinese repeats the name in Latin letters, which the email matches.
+    "is_large_cjk": 4.0,
+    "has_two_characters": -2.5,
+    "is_part_of_line": -1.0,
+    "is_part_of_name": -4.0,
+    # The card has no job title and no legal form, so its heading may name a shop.
+    "may_name_shop": -1.5,
+    "domain_coverage": -1.5,
+    "is_organization": -4.5,
+    "has_sentence_keyword": -2.5,
+    "has_lowercase_token": -1.0,
+}
 MIN_MAILBOX_COVERAGE = 0.4
-MIN_CJK_NAME_LENGTH = 3
-MIN_NAME_SCORE = 0.8
-MIN_CERTAIN_NAME_SCORE = 3.0
 
-ROMANIZATION_PATTERN = re.compile("(?<=[ぁ-힣])[A-Za-z ]{5,}$")
-# A capital inside a word is often a misread letter, such as "B" for "ß".
-MISREAD_CASE_PATTERN = re.compile(r"[a-z](?<!Mc)(?<!Mac)[A-Z]")
-LABELLED_PHONE = rf"\W{{0,3}}(?:{PHONE_LABEL})?\W{{0,3}}{NUMBER_PATTERN.pattern}"
-# A name before a comma or a phone number: "Ada Sample, Dr. Eng.", "Ada Sample 555 0142".
-LEADING_NAME_PATTERN = re.compile(
-    rf"(?P<name>[^,0-9]{{4,40}}?)(?:,| {LABELLED_PHONE})", re.IGNORECASE
-)
-INITIAL_PATTERN = re.compile(r"\b[A-Z]\. ")
-# Punctuation, or the last space of a Chinese, Japanese or Korean text.
-SEGMENT_SEPARATOR_PATTERN = re.compile(r" ?[,|/•·~] ?| [-–—] |(?<=[一-힣]) (?=[^ ]+$|[ -~]+$)")
+# A capital inside a token is often a misread letter, such as "B" for "ß".
+MISREAD_CASE_PATTERN = re.compile(r"[a-z](?<!\b[A-Z].)(?<!Mac)[A-Z]")
+INITIAL_PATTERN = re.compile(r"\b[A-ZА-Я]\.")
+PATRONYMIC_PATTERN = re.compile(r"(?:[оеії]в(?:ич|на)|ьич|ична|[oe]v(?:ich|na))\b")
 
 
-@dataclass(frozen=True)
-class Person:
-    paragraph: Paragraph
-    printed_name: str
-    # A job title on the same line as the name.
-    inline_title: str | None = None
-
-    @property
-    def name(self) -> str:
-        name = ROMANIZATION_PATTERN.sub("", remove_honorifics(self.printed_name))
-        return re.sub(r"\b- | -\b", "-", name)
+def extract_name(card: Card) -> FieldValue[str | None]:
+    candidates = []
+    for segment in list_segments(card):
+        name = format_name(re.sub(r"\b- | -\b", "-", remove_honorifics(segment.text)))
+        if is_possible_name(card, name):
+            evidence = collect_evidence(card, segment, name)
+            is_misread = bool(MISREAD_CASE_PATTERN.search(name) or evidence["has_two_characters"])
+            candidates.append(Candidate(name, segment.lines, evidence, is_guess=is_misread))
+    return rank_candidates(candidates, NAME_WEIGHTS, is_equivalent=contains_text)
 
 
-def find_possible_people(card: Card) -> Iterator[Person]:
-    for line in card.free_lines:
-        paragraph = Paragraph((line,))
-        yield Person(paragraph, line.text)
-        for name, title in split_name_and_title(card, line):
-            if is_job_title(fold_text(title)):
-                yield Person(paragraph, name.strip(), title)
-    for line in card.layout.lines:
-        match = LEADING_NAME_PATTERN.match(line.text)
-        is_other_field = is_address(line.folded_text) or is_organization(line.folded_text)
-        if match and has_name_evidence(card, match["name"]) and not is_other_field:
-            yield Person(Paragraph((line,)), match["name"])
-    for pair in card.find_stacked_pairs(card.free_lines):
-        if is_wrapped_name(card, pair):
-            yield Person(pair, pair.text)
+def list_segments(card: Card) -> Iterator[Segment]:
+    yield from (item for item in card.segments if not is_address(item.lines[0].folded_text))
+    for segment in split_at_job_titles(card):
+        if segment.is_cjk or has_name_evidence(card, segment.text):
+            yield segment
+    yield from (join_segment(*pair) for pair in card.stacked_pairs if is_wrapped_name(card, *pair))
+    # Wide spacing or a second type style splits a name into the lines of one row.
+    for row in card.layout.rows:
+        lines = [line for line in row.lines if line in card.plain_lines or len(line.text) == 1]
+        lines = [line for line in lines if line not in card.title_lines]
+        if (
+            lines[1:]
+            and have_similar_size(lines[0], lines[-1])
+            and measure_gap(*lines[:2]) < MAX_NEIGHBOR_GAP
+        ):
+            yield join_segment(*lines)
 
 
-def split_name_and_title(card: Card, line: Line) -> Iterator[tuple[str, str]]:
-    """Yield each way to read `line` as a name and a title."""
-    text = line.text
-    for separator in SEGMENT_SEPARATOR_PATTERN.finditer(text):
-        before, after = text[: separator.start()], text[separator.end() :]
-        yield before, after
-        # In "Director, Key Accounts", the second part belongs to the title.
-        if has_name_evidence(card, after):
-            yield after, before
-    for keyword in KEYWORDS["job_titles"].pattern.finditer(line.folded_text):
-        if is_cjk_name(text[keyword.end() :]) and len(text) - keyword.end() >= MIN_CJK_NAME_LENGTH:
-            yield text[keyword.end() :], text[: keyword.end()]
-        elif has_name_evidence(card, text[: keyword.start()]):
-            yield text[: keyword.start()], text[keyword.start() :]
+def split_at_job_titles(card: Card) -> Iterator[Segment]:
+    """Yield the parts of lines such as "Ada Sample Sales Manager", which have no separator."""
+    pattern = card.vocabulary.get_pattern("business_card.job_titles")
+    for line in card.title_lines:
+        if keywords := list(pattern.finditer(line.folded_text)):
+            for index in (keywords[0].start(), keywords[-1].end()):
+                yield from split_line(line, index, index)
 
 
 def matches_mailbox(card: Card, text: str) -> bool:
@@ -108,69 +99,80 @@ def matches_mailbox(card: Card, text: str) -> bool:
 
 
 def has_name_evidence(card: Card, text: str) -> bool:
-    return starts_with_frequent_name(text) or matches_mailbox(card, text)
+    return has_frequent_name(text) or matches_mailbox(card, text)
 
 
-def is_wrapped_name(card: Card, pair: Paragraph) -> bool:
-    """Return whether the lower line continues a name that starts in the upper line."""
-    upper, lower = pair.lines
-    if upper.text.isupper() != lower.text.isupper() or is_cjk_name(pair.text):
-        return False
-    return " " not in upper.text + lower.text or (
+def is_wrapped_name(card: Card, upper: Line, lower: Line) -> bool:
+    segment = join_segment(upper, lower)
+    if PATRONYMIC_PATTERN.search(segment.folded_text):
+        return segment.text.count(" ") == 2
+    if upper.text.isupper() != lower.text.isupper() or segment.is_cjk:
+        return segment.text.count(" ") == 1 and not segment.is_cjk and has_frequent_name(upper.text)
+    return segment.text.count(" ") == 1 or (
         have_similar_size(upper, lower)
         and has_name_evidence(card, upper.text)
         and matches_mailbox(card, lower.text)
     )
 
 
-def is_possible_name(name: str) -> bool:
+def is_possible_name(card: Card, name: str) -> bool:
     folded_name = fold_text(name)
     return has_name_form(name) and not (
-        is_job_title(folded_name)
-        or has_keyword("legal_forms", folded_name)
-        or has_keyword("departments", folded_name)
+        card.is_job_title(folded_name)
+        or card.is_job_title(folded_name.replace(" ", ""))
+        or card.has_keyword(folded_name, "legal_forms", "departments", "title_modifiers")
     )
 
 
-def score_person(card: Card, person: Person) -> float:
-    lines, folded_name = person.paragraph.lines, fold_text(person.name)
-    lower, upper = card.layout.find_line_below(lines[-1]), card.layout.find_line_above(lines[0])
-    size_ratio = person.paragraph.font_size / card.max_font_size
-    is_large = person.paragraph.font_size >= min(card.min_large_font_size, card.max_font_size)
-    is_business = is_organization(fold_text(person.printed_name))
-    return (
-        SIZE_WEIGHT * size_ratio
-        + MAILBOX_WEIGHT * matches_mailbox(card, person.name)
-        + HONORIFIC_WEIGHT * (remove_honorifics(person.printed_name) != person.printed_name)
-        + FREQUENT_NAME_WEIGHT * starts_with_frequent_name(person.name)
-        + INITIAL_WEIGHT * bool(INITIAL_PATTERN.search(person.name))
-        + TITLE_BELOW_WEIGHT
-        * bool(person.inline_title or (lower and is_job_title(lower.folded_text)))
-        + TITLE_ABOVE_WEIGHT * bool(upper and is_job_title(upper.folded_text))
-        + LARGE_CJK_WEIGHT * (is_cjk_name(person.name) and is_large and not is_business)
-        + DOMAIN_WEIGHT * measure_coverage(folded_name, card.domain_names)
-        + ORGANIZATION_WEIGHT * is_business
-        + LOWERCASE_WORD_WEIGHT * any(map(str.islower, person.name.split()))
-        + SENTENCE_WEIGHT * has_keyword("sentence_words", folded_name)
+def collect_evidence(card: Card, segment: Segment, name: str) -> Evidence:
+    folded_name, lines = fold_text(name), segment.lines
+    is_organization = card.is_organization(segment.folded_text) or card.has_keyword(
+        segment.folded_text, "departments"
     )
-
-
-def find_person(card: Card) -> Person | None:
-    people = [person for person in find_possible_people(card) if is_possible_name(person.name)]
-    person = max(people, key=lambda person: score_person(card, person), default=None)
-    return person if person and score_person(card, person) >= MIN_NAME_SCORE else None
-
-
-def is_certain_person(card: Card, person: Person) -> bool:
-    """A mailbox at a mail provider is no evidence, since it is as often named after a shop."""
-    card = card if card.domain_names else replace(card, mailbox_names=[])
-    return score_person(card, person) >= MIN_CERTAIN_NAME_SCORE
-
-
-def extract_name(card: Card, person: Person) -> FieldValue[str]:
-    return create_field_value(
-        format_name(person.name),
-        person.paragraph.lines,
-        is_uncertain=not is_certain_person(card, person)
-        or bool(MISREAD_CASE_PATTERN.search(person.name)),
+    is_large = segment.font_size >= min(card.min_large_font_size, card.max_font_size)
+    title_lines = [line for line in card.title_lines if line not in lines]
+    has_inline_title = card.is_job_title(segment.remainder)
+    is_romanized_inline = segment.is_cjk and segment.remainder.isascii()
+    may_name_shop = is_large and not (
+        card.title_lines or card.has_keyword(card.layout.folded_text, "legal_forms")
     )
+    has_patronymic = bool(PATRONYMIC_PATTERN.search(folded_name))
+    return {
+        "size_ratio": min(segment.font_size / card.max_font_size, 1),
+        # A mailbox at a mail provider is as often named after a shop.
+        "matches_mailbox": matches_mailbox(card, name)
+        and bool(card.domain_names or not may_name_shop),
+        "has_honorific": remove_honorifics(segment.text) != segment.text.strip(" ,"),
+        "has_frequent_name": has_frequent_name(name),
+        "has_initial": bool(INITIAL_PATTERN.search(name)),
+        "tokens_beside_patronymic": has_patronymic * name.count(" "),
+        "is_near_title": has_inline_title
+        or any(
+            measure_gap(title, line) < MAX_NEIGHBOR_GAP for line in lines for title in title_lines
+        ),
+        "precedes_title": card.layout.find_line_below(lines[-1]) in title_lines,
+        "shares_line_with_title": has_inline_title
+        and (
+            segment.is_cjk
+            or lines[0].text.startswith(segment.text)
+            or has_name_evidence(card, name)
+        ),
+        "is_large_cjk": segment.is_cjk and is_large and not is_organization,
+        "has_two_characters": len(name.replace(" ", "")) == 2,
+        "is_part_of_line": bool(segment.remainder) and not is_romanized_inline,
+        "is_part_of_name": segment.is_cjk and is_part_of_name(card, segment),
+        "may_name_shop": may_name_shop,
+        "domain_coverage": measure_coverage(folded_name, card.domain_names),
+        "is_organization": is_organization,
+        "has_sentence_keyword": card.has_keyword(folded_name, "sentence_words"),
+        "has_lowercase_token": any(map(str.islower, segment.text.split())),
+    }
+
+
+def is_part_of_name(card: Card, segment: Segment) -> bool:
+    """Return whether the CJK token next to `segment` is too short for anything but its name."""
+    tokens = (
+        card.vocabulary.get_pattern("business_card.job_titles").sub("|", segment.remainder).split()
+    )
+    is_first_part = segment.lines[0].text.startswith(segment.text)
+    return bool(tokens and re.fullmatch("[ぁ-힣]{1,2}", tokens[0 if is_first_part else -1]))

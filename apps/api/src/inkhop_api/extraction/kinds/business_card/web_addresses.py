@@ -1,58 +1,96 @@
 """The email addresses and the website of a business card."""
 
 import re
+from collections.abc import Callable, Collection
 
-from babel import Locale
 from email_validator import EmailNotValidError, validate_email
 from rapidfuzz.distance import Levenshtein
 
 from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
 from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
+from inkhop_api.extraction.values.web_addresses import (
+    find_emails,
+    find_websites,
+    get_domain_name,
+    get_top_level_domain,
+    is_shared_domain,
+)
 
-KEYWORDS = load_keywords("business_card")
+WEBSITE_WEIGHTS = {
+    "prior": 2.5,
+    "has_email_domain": 1.0,
+    "is_social_profile": -1.5,
+    "is_unprinted": -4.0,
+}
 MAX_MISREAD_CHARACTER_COUNT = 2
+MAX_ADDRESS_COUNT = 20
 
-COUNTRY_DOMAINS = {str(code).lower() for code in Locale("en").territories} | {"uk"}
-TOP_LEVEL_DOMAINS = KEYWORDS["top_level_domains"].phrases | COUNTRY_DOMAINS
-PUBLIC_SUFFIXES = KEYWORDS["second_level_domains"].phrases | TOP_LEVEL_DOMAINS
-
-# OCR puts spaces around "@" and before a dot, and reads a dot as a comma.
-LOOSE_PUNCTUATION_PATTERN = re.compile(
-    rf"(?: ?[.,] ?)(?=(?:{KEYWORDS['top_level_domains'].pattern.pattern})(?:$|[./]))"
-    r"|(?<=www)[., ]{1,3}| \.(?=[a-z])"
-)
-DOMAIN = r"(?:[a-z0-9-]+\.)+[a-z]{2,}"
-EMAIL_PATTERN = re.compile(
-    rf"(?<![a-z0-9_.+-])(?:e-?mail[.-])?([a-z0-9_.+-]+)(?: @ |@ ?| @)({DOMAIN})"
-)
-# A network's name or a phone number in front of a social handle: "Instagram @ada.studio".
-HANDLE_CONTEXT_PATTERN = re.compile(
-    rf"{KEYWORDS['shared_domains'].pattern.pattern}|(?:[0-9]+[.-])*[0-9]{{1,4}}"
-)
-WEBSITE_PATTERN = re.compile(
-    rf"(?:(?P<prefix>https?://(?:www\.)?|www\.)|(?<![a-z0-9@._-]))(?P<domain>{DOMAIN})"
-    r"(?![a-z0-9._-]*@)(?:/[!-~]*)?"
-)
+TOKEN_PATTERN = re.compile("[a-z]{3,}")
 
 
-def repair_punctuation(folded_text: str) -> str:
-    return LOOSE_PUNCTUATION_PATTERN.sub(".", folded_text)
+def extract_web_addresses(layout: Layout) -> tuple[list[FieldValue[str]], FieldValue[str | None]]:
+    """Return the email addresses and the website."""
+    emails, websites = index_addresses(layout, find_emails), index_addresses(layout, find_websites)
+    email_domain_names = set(map(get_domain_name, emails))
+    domain_names = email_domain_names.union(map(get_domain_name, websites))
+    email_values = [
+        create_field_value(
+            email,
+            [line],
+            is_uncertain=may_be_misread(email, line, domain_names) or not is_valid_email(email),
+        )
+        for email, line in emails.items()
+    ]
+    candidates = [
+        Candidate(
+            website,
+            [line],
+            {
+                "has_email_domain": get_domain_name(website) in email_domain_names,
+                "is_social_profile": is_shared_domain(website),
+            },
+            is_guess=may_be_misread(website, line, domain_names),
+        )
+        for website, line in websites.items()
+    ]
+    candidates += [
+        Candidate(email.partition("@")[2], [line], {"is_unprinted": True})
+        for email, line in emails.items()
+        if not is_shared_domain(email) and email.partition("@")[2] not in " ".join(websites)
+    ]
+    return email_values, rank_candidates(candidates, WEBSITE_WEIGHTS)
 
 
-def has_known_ending(domain: str) -> bool:
-    return domain.rpartition(".")[2] in TOP_LEVEL_DOMAINS
+def index_addresses(layout: Layout, find_addresses: Callable[[str], list[str]]) -> dict[str, Line]:
+    pairs = [(item, line) for line in layout.lines for item in find_addresses(line.folded_text)]
+    tokens = TOKEN_PATTERN.findall(layout.folded_text)
+    return {restore_doubled_letters(item, tokens): line for item, line in pairs[:MAX_ADDRESS_COUNT]}
 
 
-def get_domain_name(address: str) -> str:
-    """Return the registered name of an email or web address: "acme" for "a@mail.acme.co.uk"."""
-    host = re.sub(r"^(?:[^/]*@|https?://)?(?:www\.(?=[^/]*\.))?", "", address).partition("/")[0]
-    labels = host.split(".")[:-1]
-    return next((label for label in reversed(labels) if label not in PUBLIC_SUFFIXES), labels[0])
+def restore_doubled_letters(address: str, card_tokens: list[str]) -> str:
+    """OCR merges doubled letters in small print, so spell each name as the card does."""
+    names = [*TOKEN_PATTERN.findall(address.rpartition("@")[0]), get_domain_name(address)]
+    for token in card_tokens:
+        merged_token = re.sub(r"(.)\1", r"\1", token)
+        if merged_token in names and card_tokens.count(merged_token) <= 1:
+            address = re.sub(rf"\b{merged_token}\b", token, address, count=1)
+    return address
 
 
-def is_shared_domain(address: str) -> bool:
-    return get_domain_name(address) in KEYWORDS["shared_domains"].phrases
+def may_be_misread(address: str, line: Line, domain_names: Collection[str]) -> bool:
+    """True if `address` was repaired, or its domain is unknown or nearly one of `domain_names`."""
+    name = get_domain_name(address)
+    mailbox = address.rpartition("@")[0]
+    return (
+        any(part not in line.folded_text for part in (mailbox, name))
+        or not get_top_level_domain(address)
+        or any(
+            0 < Levenshtein.distance(name, other_name) <= MAX_MISREAD_CHARACTER_COUNT
+            for other_name in domain_names
+        )
+    )
 
 
 def is_valid_email(address: str) -> bool:
@@ -60,51 +98,4 @@ def is_valid_email(address: str) -> bool:
         validate_email(address, check_deliverability=False)
     except EmailNotValidError:
         return False
-    return has_known_ending(address)
-
-
-def find_emails(folded_text: str) -> list[str]:
-    matches = EMAIL_PATTERN.findall(repair_punctuation(folded_text)) if "@" in folded_text else []
-    return [
-        f"{local_part.lstrip('.-')}@{domain}"
-        for local_part, domain in matches
-        if not HANDLE_CONTEXT_PATTERN.fullmatch(local_part)
-    ]
-
-
-def find_websites(folded_text: str) -> list[str]:
-    return [
-        match[0]
-        for match in WEBSITE_PATTERN.finditer(
-            EMAIL_PATTERN.sub("", repair_punctuation(folded_text))
-        )
-        # The length excludes abbreviations such as "M.Sc" and "Lic.No".
-        if match["prefix"] or (has_known_ending(match["domain"]) and len(match["domain"]) > 5)
-    ]
-
-
-def have_conflicting_domains(addresses: list[str]) -> bool:
-    """Return whether two domains differ so little that one of them is probably misread."""
-    names = {get_domain_name(address) for address in addresses}
-    return any(
-        0 < Levenshtein.distance(name, other_name) <= MAX_MISREAD_CHARACTER_COUNT
-        for name in names
-        for other_name in names
-    )
-
-
-def extract_web_addresses(layout: Layout) -> tuple[list[FieldValue[str]], FieldValue[str] | None]:
-    """Return the email addresses and the website. A social profile ranks last as a website."""
-    emails = {email: line for line in layout.lines for email in find_emails(line.folded_text)}
-    websites = {url: line for line in layout.lines for url in find_websites(line.folded_text)}
-    has_conflict = have_conflicting_domains([*emails, *websites])
-    email_candidates = [
-        create_field_value(email, [line], is_uncertain=has_conflict or not is_valid_email(email))
-        for email, line in emails.items()
-    ]
-    if not websites:
-        return email_candidates, None
-    url = min(
-        websites, key=lambda url: (is_shared_domain(url), not url.startswith(("www", "http")))
-    )
-    return email_candidates, create_field_value(url, [websites[url]], is_uncertain=has_conflict)
+    return True

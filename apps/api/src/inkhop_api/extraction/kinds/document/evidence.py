@@ -2,8 +2,7 @@
 
 from statistics import median
 
-from inkhop_api.extraction.kinds.document.parser import is_prose
-from inkhop_api.extraction.layout.markdown import find_indented_lines, split_marker
+from inkhop_api.extraction.layout.markdown import find_indented_lines, is_prose, split_marker
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 

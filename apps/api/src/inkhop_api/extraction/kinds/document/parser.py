@@ -5,36 +5,59 @@ from dataclasses import replace
 
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_text_value
-from inkhop_api.extraction.layout.markdown import render_markdown
+from inkhop_api.extraction.layout.markdown import is_prose, render_markdown, split_marker
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import merge_adjacent_lines
-from inkhop_api.extraction.layout.titles import create_title, find_title, is_large
+from inkhop_api.extraction.layout.titles import can_be_title, is_large, rank_titles
 from inkhop_api.extraction.line import Line
 
-MIN_PROSE_COLUMN_COUNT = 34
-MAX_PROSE_CAPITAL_SHARE = 0.1
-
-
-def is_prose(line: Line) -> bool:
-    """A long line with fewer capitals and digits than an address or a list of names has."""
-    if line.column_count < MIN_PROSE_COLUMN_COUNT or not line.is_mostly_letters:
-        return False
-    count = sum(character.isupper() or character.isdigit() for character in line.text)
-    return count <= MAX_PROSE_CAPITAL_SHARE * len(line.text)
+# "To do", "Weekend to-do list" or "Tasks for Monday", but not "What to do in a fire".
+LIST_HEADING_TEMPLATE = r"(?!what|how)(?:\S+ ){0,2}<document.list_headings>(?: \S+){0,2}\W{0,3}"
 
 
 def parse_document(page_layout: Layout, context: CaptureContext) -> FieldValues:
     layout = merge_adjacent_lines(page_layout)
-    if not (paragraph := find_title(layout, layout.lines)):
-        return {"body": create_body(layout, layout.lines)}
-    title, first_line = create_title(paragraph), paragraph.lines[0]
-    if not is_large(first_line, layout):
-        title = replace(title, is_uncertain=True)
-        if is_prose(first_line):
-            return {"title": title, "body": create_body(layout, layout.lines)}
-    body_lines = [line for line in layout.lines if line not in paragraph.lines]
+    if has_list_heading(layout):
+        heading, *items = layout.lines
+        return {"title": rank_titles(layout, [heading]), "body": create_body(layout, items)}
+
+    title = rank_titles(
+        layout,
+        [line for line in layout.lines if is_large(line, layout) or not split_marker(line.text)[0]],
+    )
+    body_lines = [line for line in layout.lines if line not in title.lines]
+    if title.lines and not any(is_large(line, layout) for line in title.lines):
+        first_line = title.lines[0]
+        title = replace(title, is_uncertain=title.is_uncertain or not first_line.text.isupper())
+        if is_prose(first_line) or is_task(first_line, layout):
+            body_lines = layout.lines
     return {"title": title, "body": create_body(layout, body_lines)}
 
 
+def has_list_heading(layout: Layout) -> bool:
+    pattern = layout.vocabulary.compile_template(LIST_HEADING_TEMPLATE)
+    line = layout.lines[0]
+    return (
+        bool(pattern.fullmatch(line.folded_text))
+        and can_be_title(line)
+        and not is_task(line, layout)
+    )
+
+
+def is_task(line: Line, layout: Layout) -> bool:
+    pattern = layout.vocabulary.compile_template(
+        r"^\W{0,4}<document.task_verbs>|<document.final_task_verbs>$"
+    )
+    return bool(pattern.search(line.folded_text)) and not line.text.endswith(".")
+
+
+def is_task_list(layout: Layout) -> bool:
+    """True for a page without sentences that has a list's heading, or mostly lines of tasks."""
+    task_count = sum(is_task(line, layout) for line in layout.lines)
+    has_sentences = any(is_prose(line) and ". " in line.text for line in layout.lines)
+    has_mostly_tasks = task_count > max(len(layout.lines) / 2, 1)
+    return not has_sentences and (has_list_heading(layout) or has_mostly_tasks)
+
+
 def create_body(layout: Layout, lines: Sequence[Line]) -> FieldValue[str]:
-    return create_text_value(render_markdown(layout, lines), lines)
+    return create_text_value(render_markdown(layout, lines, is_list=is_task_list(layout)), lines)

@@ -1,6 +1,7 @@
 """The evidence that a photo shows a medicine."""
 
-from inkhop_api.extraction.kinds.medicine.parser import STRENGTH_PATTERN, SUBSTANCE_PATTERN
+from inkhop_api.extraction.kinds.medicine.name import SUBSTANCE_PATTERN
+from inkhop_api.extraction.kinds.medicine.strength import STRENGTH_PATTERN
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 

@@ -7,7 +7,7 @@ from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.kinds.menu.cells import read_cell_rows
 from inkhop_api.extraction.kinds.menu.dishes import DishReader
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.titles import create_title, find_title, is_large
+from inkhop_api.extraction.layout.titles import is_large, rank_titles
 from inkhop_api.extraction.values.currency import extract_currency
 
 
@@ -22,12 +22,11 @@ def parse_menu(layout: Layout, context: CaptureContext) -> FieldValues:
     }
 
 
-def extract_title(layout: Layout, dishes: list[FieldValue[object]]) -> FieldValue[str] | None:
+def extract_title(layout: Layout, dishes: list[FieldValue[object]]) -> FieldValue[str | None]:
     """Return the largest text above the first section heading or dish."""
     section_pattern = layout.vocabulary.get_pattern("menu.sections")
     sections = [line for line in layout.lines if section_pattern.fullmatch(line.folded_text)]
     body_lines = [*sections, *(dish.lines[0] for dish in dishes)]
     body_top = min((line.top for line in body_lines), default=math.inf)
     lines = [line for line in layout.lines if line.center_y < body_top and is_large(line, layout)]
-    paragraph = find_title(layout, lines)
-    return create_title(paragraph) if paragraph else None
+    return rank_titles(layout, lines)

@@ -55,6 +55,7 @@ MERCHANT_WEIGHTS = {
 BUSINESS_TYPE_LISTS = (
     "receipt.business_types",
     "business_card.organizations",
+    "business_card.institutions",
     *(f"expense_category.{category}" for category in CATEGORIES),
 )
 MAX_CANDIDATE_COUNT = 80

@@ -1,7 +1,9 @@
 """Signs, whose few words are spread over several lines."""
 
+from dataclasses import replace
+
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValues, create_text_value
+from inkhop_api.extraction.field_values import FieldValues, create_text_value, has_low_confidence
 from inkhop_api.extraction.layout.markdown import SENTENCE_ENDINGS
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import (
@@ -12,8 +14,7 @@ from inkhop_api.extraction.layout.paragraphs import (
 from inkhop_api.extraction.layout.titles import (
     MAX_TITLE_LENGTH,
     can_be_title,
-    create_title,
-    score_prominence,
+    rank_paragraphs,
 )
 from inkhop_api.extraction.line import Line
 
@@ -22,19 +23,19 @@ def parse_sign(sign_layout: Layout, context: CaptureContext) -> FieldValues:
     """A phrase stays whole, since "NO" and "PARKING" apart would translate to the opposite."""
     layout = merge_adjacent_lines(sign_layout)
     phrases = group_phrases(layout)
-    title = max(
-        (
-            phrase
-            for phrase in phrases
-            if can_be_title(phrase.lines[0]) and len(phrase.text) <= MAX_TITLE_LENGTH
-        ),
-        key=lambda phrase: max(score_prominence(line, layout) for line in phrase.lines),
-        default=None,
+    title = rank_paragraphs(
+        layout,
+        [
+            item
+            for item in phrases
+            if can_be_title(item.lines[0]) and len(item.text) <= MAX_TITLE_LENGTH
+        ],
     )
-    body_phrases = [phrase for phrase in phrases if phrase is not title]
+    body_phrases = [phrase for phrase in phrases if phrase.lines != title.lines]
     body_lines = [line for phrase in body_phrases for line in phrase.lines]
     return {
-        "title": create_title(title) if title else None,
+        # The other phrases stay in the body, so a narrow margin is no reason for a flag.
+        "title": replace(title, is_uncertain=any(map(has_low_confidence, title.lines))),
         "body": create_text_value("\n".join(phrase.text for phrase in body_phrases), body_lines),
     }
 

@@ -1,136 +1,226 @@
 """Router stickers and Wi-Fi signs."""
 
 import re
-from collections.abc import Sequence
-from typing import NamedTuple
+from collections.abc import Iterator, Sequence
 
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.kinds.wifi.labelled_entries import Entry, find_entries, is_value_line
+from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.fields import MAX_SSID_BYTES
+from inkhop_api.extraction.kinds.wifi.labelled_entries import Entry, EntryReader
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.layout.paragraphs import merge_adjacent_lines
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
+from inkhop_api.extraction.values.web_addresses import has_web_address
+from inkhop_api.text_folding import fold_text
 
-KEYWORDS = load_keywords("wifi")
-
-
-WIFI_LABEL_WEIGHT = 1.0
-HEADING_WEIGHT = -2.0
-COLON_WEIGHT = 0.5
-PROSE_WEIGHT = -2.0
-SHORT_PASSWORD_WEIGHT = -1.5
-MIN_ENTRY_SCORE = -2.0
-MIN_CERTAIN_ENTRY_SCORE = -0.5
-MAX_RIVAL_SCORE_GAP = 0.5
+SSID_WEIGHTS = {
+    "prior": -1.5,
+    "has_label": 4.0,
+    "follows_heading": 1.0,
+    "has_colon": 1.0,
+    "has_ssid_form": 2.0,
+    "precedes_password": 2.0,
+    "is_prose": -2.0,
+    "is_message": -4.0,
+    "is_respelled": -1.5,
+}
+PASSWORD_WEIGHTS = {
+    "prior": -2.0,
+    "has_label": 4.0,
+    "label_mentions_wifi": 1.0,
+    "has_colon": 0.5,
+    "has_password_form": 2.0,
+    "has_digit": 0.5,
+    "is_last_value": 0.5,
+    "has_ssid_form": -1.5,
+    "is_too_short": -2.0,
+    "follows_username": -1.5,
+    "is_prose": -2.0,
+    "is_message": -4.0,
+    "is_respelled": -1.5,
+}
 MIN_PASSWORD_LENGTH = 8
+MAX_ENTRY_COUNT = 100
 
-# Routers print long keys in groups of four, which are typed without the spaces.
-GROUPED_KEY_PATTERN = re.compile(r"(?=.*[0-9])(?:\w{4} ){2,}\w{1,4}|[0-9 ]+")
-# "Attic_7B3A Attic_7B3A_5G" names two networks.
-DUAL_BAND_PATTERN = re.compile(r"^((\S{4})\S*?)[ ,/]+\2\S*$")
-# An icon or a label in an unknown script, read as arbitrary characters.
-UNREAD_LABEL_PATTERN = re.compile(r"^(?:[^:：]*[:：] ?|.*[^ -ɏ] ?(?=[!-~]{4,}$))")
-UNLABELLED_PASSWORD_PATTERN = re.compile(r"(?!www\.|http|@)[!-~]{8,}")
-# Glyphs that many typefaces draw alike, where the neighbouring characters do not decide them,
-# and a space that may be an underscore.
-CONFUSABLE_PATTERN = re.compile(
-    r"[0-9][OIl]|[OI][0-9]|[A-Z][01l][A-Z]|[a-z]I|[a-z][01][a-z]|[A-Z0-9] "
+# Routers print long keys in groups of four, and signs are letter-spaced. No space is typed.
+GROUPED_KEY_PATTERN = re.compile(
+    r"(?=.*(?:[0-9][A-Za-z]|[A-Za-z][0-9]))(?:\w{4} ){2,}\w{1,4}|[0-9 ]+|(?:\S ){4,}\S"
 )
+# "Attic_7B3A Attic_7B3A_5G" and "Attic_2G / 5G" name two networks.
+DUAL_BAND_PATTERN = re.compile(r"^((\S{4})\S*?)(?:(?:[ ,/]+| or )\2\S*| ?[,/] ?_?5 ?G(?:Hz)?)$")
+SSID_FORM_TEMPLATE = (
+    r"_|(?:2\.4|[25]) ?g(?:hz)?$|<wifi.ssid_parts>(?![0-9!])|^<wifi.router_brands>\S"
+)
+PASSWORD_FORM_PATTERN = re.compile(r"[!-?A-~][!-~]{7,62}")
+# In a sentence, a value ends where its script or the clause does: "maple4471 to get online".
+SENTENCE_TAIL_TEMPLATE = r"(?<=[!-~]{4})(?: ?[ぁ-힣]|[.,]? <wifi.sentence_tails>|[.,] )"
+# Glyphs that many typefaces draw alike, where the neighbouring characters do not decide them.
+LOOK_ALIKE_PATTERN = re.compile(
+    r"(?<=[0-9])[OIl]|[OI](?=[0-9])|(?<=[A-Z])[01l](?=[A-Z])|(?<=[a-z])(?:I|[01](?=[a-z]))"
+)
+# What each such glyph is if it belongs with its neighbours: digits, capitals or lower case.
+AS_DIGIT = str.maketrans("OIl", "011")
+AS_CAPITAL = str.maketrans("01l", "OII")
+AS_LOWER_CASE = str.maketrans("01I", "oll")
 
 
-class Credential(NamedTuple):
-    text: str
-    line: Line
-    is_guess: bool
-
-
-def parse_wifi(layout: Layout, context: CaptureContext) -> FieldValues:
+def parse_wifi(sign_layout: Layout, context: CaptureContext) -> FieldValues:
+    layout = merge_adjacent_lines(sign_layout)
     text = layout.folded_text
-    is_open = bool(KEYWORDS["open_network"].search(text))
-    entries = [entry for entry in find_entries(layout) if score_entry(entry) >= MIN_ENTRY_SCORE]
-    password = None if is_open else find_password(layout, entries)
-    ssid = find_ssid(layout, entries, password)
+    entries = EntryReader(layout).list_entries()[:MAX_ENTRY_COUNT]
+    is_open = layout.vocabulary.has_keyword(text, "wifi.open_network") or any(
+        entry.label.role == "password"
+        and fold_text(entry.value) in layout.vocabulary.get_phrases("wifi.no_password")
+        for entry in entries
+    )
+    password = FieldValue(None) if is_open else extract_password(layout, entries)
+    ssid = extract_ssid(layout, entries, password)
     is_wep = re.search(r"\bwep\b", text) and "wpa" not in text
     return {
-        "ssid": ssid and create_credential_candidate(ssid),
-        "password": password and create_credential_candidate(password),
+        "ssid": ssid,
+        "password": password,
         "security": FieldValue("nopass" if is_open else "WEP" if is_wep else "WPA"),
         "is_wpa3": FieldValue("wpa3" in text and "wpa2" not in text),
+        "is_enterprise": FieldValue(needs_username(layout, entries, ssid.value)),
     }
 
 
-def score_entry(entry: Entry) -> float:
-    label = entry.label
-    has_spaces = " " in entry.value and not GROUPED_KEY_PATTERN.fullmatch(entry.value)
-    is_prose = has_spaces and not label.has_colon and (entry.is_inline or label.role == "password")
-    return (
-        WIFI_LABEL_WEIGHT * label.mentions_wifi
-        + HEADING_WEIGHT * (label.role == "heading")
-        + COLON_WEIGHT * label.has_colon
-        + PROSE_WEIGHT * is_prose
-        + SHORT_PASSWORD_WEIGHT
-        * (label.role == "password" and len(entry.value) < MIN_PASSWORD_LENGTH)
-    )
+def extract_password(layout: Layout, entries: Sequence[Entry]) -> FieldValue[str | None]:
+    username_lines = {entry.line for entry in entries if entry.label.role == "username"}
+    candidates: list[Candidate[str]] = []
+    for entry in entries:
+        if entry.label.role not in ("password", None):
+            continue
+        printed_value = remove_sentence_tail(layout, entry)
+        joined_value = printed_value.replace(" ", "")
+        value = joined_value if GROUPED_KEY_PATTERN.fullmatch(printed_value) else printed_value
+        evidence = {
+            **collect_evidence(layout, entry, value),
+            "has_label": entry.label.role == "password",
+            "label_mentions_wifi": entry.label.mentions_wifi,
+            "has_password_form": bool(PASSWORD_FORM_PATTERN.fullmatch(value)),
+            "has_digit": any(map(str.isdigit, value)),
+            "is_last_value": entry is entries[-1] and not entry.label.role,
+            "is_too_short": len(value) < MIN_PASSWORD_LENGTH,
+            # On a router, the password after a username is that of the settings page.
+            "follows_username": not username_lines.isdisjoint(
+                (entry.line, layout.find_line_above(entry.line))
+            ),
+        }
+        spellings = [printed_value, joined_value, value.lower() if value.isupper() else value]
+        candidates += create_candidates(entry, value, spellings, evidence)
+    return rank_candidates(candidates, PASSWORD_WEIGHTS)
 
 
-def select_entry(entries: Sequence[Entry]) -> Credential | None:
-    if not (entry := max(entries, key=score_entry, default=None)):
-        return None
-    value = DUAL_BAND_PATTERN.sub(r"\1", entry.value)
-    has_rival = entry.label.role == "password" and any(
-        rival.value != entry.value
-        and score_entry(rival) >= score_entry(entry) - MAX_RIVAL_SCORE_GAP
-        for rival in entries
-    )
-    return Credential(value, entry.line, has_rival or score_entry(entry) < MIN_CERTAIN_ENTRY_SCORE)
-
-
-def list_unlabelled_values(layout: Layout, entries: Sequence[Entry]) -> list[Credential]:
-    labelled_lines = {entry.line for entry in entries if entry.label.role != "heading"}
-    return [
-        Credential(value, line, is_guess=True)
-        for line in layout.lines
-        if line not in labelled_lines and is_value_line(line)
-        for part in line.text.split(" / ")
-        if len(value := UNREAD_LABEL_PATTERN.sub("", part)) > 1
+def extract_ssid(
+    layout: Layout, entries: Sequence[Entry], password: FieldValue[str | None]
+) -> FieldValue[str | None]:
+    # A café's sign may call its network's name a username.
+    has_ssid_label = any(map(is_labelled_ssid, entries))
+    roles = ("ssid", "heading", None) if has_ssid_label else ("username", "heading", None)
+    entries = [
+        entry for entry in entries if entry.label.role in roles and not is_source(entry, password)
     ]
-
-
-def find_password(layout: Layout, entries: Sequence[Entry]) -> Credential | None:
-    if password := select_entry([entry for entry in entries if entry.label.role == "password"]):
-        is_grouped = GROUPED_KEY_PATTERN.fullmatch(password.text)
-        return password._replace(text=password.text.replace(" ", "")) if is_grouped else password
-    values = [
-        value
-        for value in reversed(list_unlabelled_values(layout, entries))
-        if UNLABELLED_PASSWORD_PATTERN.fullmatch(value.text)
-    ]
-    return max(values, key=lambda value: any(map(str.isdigit, value.text)), default=None)
-
-
-def find_ssid(
-    layout: Layout, entries: Sequence[Entry], password: Credential | None
-) -> Credential | None:
-    ssid_entries = [
-        entry
+    preceding_lines = [
+        entry.line
         for entry in entries
-        if entry.label.role == "ssid"
-        or (entry.label.role == "heading" and (entry.is_inline or not password))
+        for line in password.lines
+        if layout.lines.index(entry.line) <= layout.lines.index(line)
     ]
-    if ssid_entries or not password:
-        return select_entry(ssid_entries)
-    earlier_values = [
-        value
-        for value in list_unlabelled_values(layout, entries)
-        if value.text != password.text
-        and (value.line is password.line or value.line.center_y < password.line.top)
-    ]
-    return earlier_values[-1] if earlier_values else None
+    preceding_line = max(preceding_lines, key=layout.lines.index, default=None)
+    candidates: list[Candidate[str]] = []
+    for entry in entries:
+        value = DUAL_BAND_PATTERN.sub(r"\1", remove_sentence_tail(layout, entry))
+        evidence = {
+            **collect_evidence(layout, entry, value),
+            "has_label": is_labelled_ssid(entry),
+            "follows_heading": bool(entry.label.role) and not is_labelled_ssid(entry),
+            "precedes_password": entry.line is preceding_line,
+        }
+        if len(value.encode()) <= MAX_SSID_BYTES:
+            spellings = [value.replace(" ", "_"), value.replace(" ", "")]
+            candidates += create_candidates(entry, value, spellings, evidence)
+    return rank_candidates(candidates, SSID_WEIGHTS, is_equivalent=are_bands_of_one_router)
 
 
-def create_credential_candidate(credential: Credential) -> FieldValue[str]:
-    text = re.sub(" ?_ ?", "_", credential.text)
-    is_uncertain = (
-        credential.is_guess or not text.isascii() or bool(CONFUSABLE_PATTERN.search(text))
+def is_labelled_ssid(entry: Entry) -> bool:
+    label = entry.label
+    return label.role == "ssid" or (label.role == "heading" and label.has_colon)
+
+
+def is_source(entry: Entry, password: FieldValue[str | None]) -> bool:
+    """Return whether `password` was read from the text of `entry`, with or without its spaces."""
+    spellings = (entry.value, entry.value.replace(" ", ""))
+    return entry.line in password.lines and not entry.is_inline and password.value in spellings
+
+
+def are_bands_of_one_router(ssid: str, other_ssid: str) -> bool:
+    names = (
+        re.sub(r"2[.,]?4|[25]|g(?:hz)?|[\W_]", "", name.lower()) for name in (ssid, other_ssid)
     )
-    return create_field_value(text, [credential.line], is_uncertain=is_uncertain)
+    return len(set(names)) == 1
+
+
+def remove_sentence_tail(layout: Layout, entry: Entry) -> str:
+    tail = layout.vocabulary.compile_template(SENTENCE_TAIL_TEMPLATE).search(fold_text(entry.value))
+    is_sentence = entry.is_inline and not entry.label.has_colon
+    return entry.value[: tail.start()] if tail and is_sentence else entry.value
+
+
+def collect_evidence(layout: Layout, entry: Entry, value: str) -> Evidence:
+    label, text, vocabulary = entry.label, fold_text(value), layout.vocabulary
+    is_explicit = entry.is_inline and label.has_colon
+    is_labelled_token = label.role in ("ssid", "password") and " " not in value
+    is_phrase = re.fullmatch(r"[^\d_]+", text) and vocabulary.has_keyword(text, "wifi.messages")
+    is_contact_detail = has_web_address(entry.line.folded_text) or re.search(
+        "[0-9]:[0-9]{2}", entry.line.text
+    )
+    return {
+        "has_colon": label.has_colon,
+        "has_ssid_form": label.role != "password"
+        and bool(vocabulary.compile_template(SSID_FORM_TEMPLATE).search(text)),
+        "is_prose": " " in value and entry.is_inline and not label.has_colon,
+        "is_message": not is_explicit
+        and bool(
+            (is_phrase and (entry.is_inline or not is_labelled_token))
+            or (is_contact_detail and not is_labelled_token)
+        ),
+    }
+
+
+def create_candidates(
+    entry: Entry, value: str, spellings: Sequence[str], evidence: Evidence
+) -> Iterator[Candidate[str]]:
+    """Yield `value`, and for a labelled one the `spellings` that OCR may have misread."""
+    respelled_value = LOOK_ALIKE_PATTERN.sub(swap_look_alike, value)
+    # A space after a capital or a digit may be an underscore, or only wide kerning.
+    has_unclear_space = bool(re.search("[A-Z0-9] ", value))
+    may_be_misread = respelled_value != value or has_unclear_space or not value.isascii()
+    is_guess = may_be_misread or not evidence["has_label"]
+    yield Candidate(value, [entry.line], evidence, is_guess=is_guess)
+    if evidence["has_label"] and not evidence["is_message"]:
+        for spelling in (respelled_value, *spellings):
+            yield Candidate(spelling, [entry.line], {**evidence, "is_respelled": True})
+
+
+def swap_look_alike(match: re.Match[str]) -> str:
+    before, after = match.string[: match.start()][-1:], match.string[match.end() :][:1]
+    if before.islower():
+        return match[0].translate(AS_LOWER_CASE if match[0] != "O" else AS_DIGIT)
+    return match[0].translate(AS_DIGIT if before.isdigit() or after.isdigit() else AS_CAPITAL)
+
+
+def needs_username(layout: Layout, entries: Sequence[Entry], ssid: str | None) -> bool:
+    """A router's sticker also prints a username, with a second password, for its settings page."""
+    default_usernames = layout.vocabulary.get_phrases("wifi.default_usernames")
+    has_username = any(
+        entry.label.role == "username"
+        and entry.value != ssid
+        and (entry.label.has_colon or " " not in entry.value)
+        and fold_text(entry.value) not in default_usernames
+        for entry in entries
+    )
+    password_count = sum(entry.label.role == "password" for entry in entries)
+    is_router = any(entry.label.role == "other" for entry in entries) or password_count > 1
+    is_declared = layout.vocabulary.has_keyword(layout.folded_text, "wifi.enterprise_security")
+    return is_declared or (has_username and password_count > 0 and not is_router)

@@ -1,0 +1,179 @@
+"""Reassembly of a medicine's wrapped lines into headings, list items and paragraphs."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+from typing import Literal
+
+from inkhop_api.extraction.kinds.medicine.strength import STRENGTH_PATTERN, WEAK_STRENGTH_PATTERN
+from inkhop_api.extraction.layout.columns import split_blocks
+from inkhop_api.extraction.layout.markdown import is_prose, join_wrapped_text, split_marker
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import have_similar_size
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.vocabulary import Vocabulary
+from inkhop_api.text_folding import fold_text
+
+Section = Literal["directions", "warnings", "other"]
+
+SECTIONS_BY_LIST_NAME: dict[str, Section] = {
+    "medicine.warning_headings": "warnings",
+    "medicine.instruction_headings": "directions",
+    "medicine.other_headings": "other",
+}
+# Distances in line heights.
+MAX_WRAP_GAP = 1.2
+MAX_UNFINISHED_WRAP_GAP = 3
+MAX_LINE_COUNT = 300
+
+FORM = "(?:<medicine.forms>|<medicine.ambiguous_forms>)"
+STATEMENT_LISTS = ("medicine.instruction_verbs", "medicine.schedules", "medicine.warning_phrases")
+SENTENCE_END_PATTERN = re.compile(r"[.!?。]\W?$")
+INLINE_BULLET_PATTERN = re.compile(r"(?<=.)(?=[•■▪●])")
+UNFINISHED_TEMPLATE = r"(?:<medicine.connectors>|<medicine.negations>|[,、，(&-])$"
+# The rest of a heading such as "How to take Calmivera" or "Warnings and precautions".
+HEADING_TAIL_PATTERN = re.compile(r"(?: [^\s\d.:]+){0,5} ?[?:]?")
+
+
+@dataclass
+class Passage:
+    """Text that ends at the end of a line. `lines` holds the source of each of `parts`."""
+
+    parts: list[str]
+    lines: list[Line]
+    section: Section | None
+    is_list_item: bool
+    follows_heading: bool
+
+    @property
+    def text(self) -> str:
+        text = self.parts[0]
+        for part in self.parts[1:]:
+            text = join_wrapped_text(text, part)
+        return text
+
+
+def is_unfinished(text: str, vocabulary: Vocabulary) -> bool:
+    """Return whether `text` ends as no sentence can, as in "do not" or "deje de"."""
+    return bool(vocabulary.compile_template(UNFINISHED_TEMPLATE).search(fold_text(text)))
+
+
+def group_passages(layout: Layout) -> list[Passage]:
+    vocabulary = layout.vocabulary
+    passages: list[Passage] = []
+    section: Section | None = None
+    follows_heading = False
+    for line, printed_text in list_line_parts(layout):
+        marker, text = split_marker(printed_text)
+        heading_section, body = split_heading(text, vocabulary)
+        previous = passages[-1] if passages and not follows_heading else None
+        is_list_item = bool(marker) or is_unmarked_item(previous, text, vocabulary)
+        starts_section = heading_section and (":" in text or not text[0].islower())
+        if (
+            previous
+            and not (is_list_item or starts_section)
+            and continues(previous, replace(line, text=text), vocabulary)
+        ):
+            previous.parts.append(text)
+            previous.lines.append(line)
+            continue
+        if heading_section:
+            section, follows_heading = heading_section, True
+        elif is_detail(fold_text(text), vocabulary):
+            section = None
+        if body:
+            passages.append(Passage([body], [line], section, is_list_item, follows_heading))
+            follows_heading = False
+    return passages
+
+
+def list_line_parts(layout: Layout) -> Iterator[tuple[Line, str]]:
+    """Yield the lines column by column, each split before the bullets inside it."""
+    for block in split_blocks(layout.lines[:MAX_LINE_COUNT]):
+        bullet = ""
+        for line in sorted(block, key=lambda line: (layout.get_row_index(line), line.left)):
+            for text in INLINE_BULLET_PATTERN.split(line.text):
+                if any(map(str.isalnum, text)):
+                    yield line, bullet + text.strip()
+                # OCR may return a bullet as a line of its own.
+                bullet = "• " if text.strip() in ("•", "■", "▪", "●", "·") else ""
+
+
+def split_heading(text: str, vocabulary: Vocabulary) -> tuple[Section | None, str]:
+    """Return the section whose heading starts `text`, if any, and the text after the heading."""
+    folded_text = fold_text(text)
+    for list_name, section in SECTIONS_BY_LIST_NAME.items():
+        if not (heading := vocabulary.compile_template(rf"\W?<{list_name}>").match(folded_text)):
+            continue
+        rest, folded_rest = text[heading.end() :], folded_text[heading.end() :]
+        if separator := re.match(r" ?[:\]】>》!]+ ?| - |\.$", folded_rest):
+            return section, rest[separator.end() :]
+        is_statement = vocabulary.has_keyword(folded_rest, *STATEMENT_LISTS)
+        if rest.endswith("?") or (HEADING_TAIL_PATTERN.fullmatch(rest) and not is_statement):
+            return section, ""
+        if re.match(r" (?:[A-Z][a-z]|[0-9])", rest):
+            return section, rest.lstrip()
+    return None, text
+
+
+def is_detail(folded_text: str, vocabulary: Vocabulary) -> bool:
+    """Return whether `folded_text` is an entry such as the quantity, the batch or the expiry."""
+    pattern = vocabulary.get_pattern("medicine.details", "medicine.expiry_labels")
+    return bool(pattern.match(folded_text))
+
+
+def is_unmarked_item(previous: Passage | None, text: str, vocabulary: Vocabulary) -> bool:
+    """Return whether `text` is a list item, such as "if you are pregnant", that lost its bullet."""
+    if not previous:
+        return False
+    last_part = fold_text(previous.parts[-1])
+    if last_part.endswith(":"):
+        return True
+    is_list_heading = vocabulary.get_pattern("medicine.list_headings").fullmatch(last_part)
+    follows_item = previous.is_list_item and not (
+        is_unfinished(last_part, vocabulary) or SENTENCE_END_PATTERN.search(last_part)
+    )
+    # In a list that kept its bullets, a line without one is wrapped.
+    has_bullet = bool(split_marker(previous.lines[0].text)[0])
+    has_opener = vocabulary.get_pattern("medicine.item_openers").match(fold_text(text))
+    has_verb = vocabulary.get_pattern("medicine.instruction_verbs").match(fold_text(text))
+    is_same_case = text[0].islower() == previous.parts[0][0].islower()
+    return bool(is_list_heading and has_opener) or bool(
+        follows_item and not has_bullet and is_same_case and (has_opener or has_verb)
+    )
+
+
+def continues(passage: Passage, line: Line, vocabulary: Vocabulary) -> bool:
+    """Return whether `line` continues the last sentence of `passage`."""
+    upper, upper_text, text = passage.lines[-1], fold_text(passage.parts[-1]), line.folded_text
+    gap = (line.top - upper.bottom) / upper.height
+    if is_detail(text, vocabulary) and not line.text[0].islower():
+        return False
+    if is_unfinished(upper_text, vocabulary):
+        return gap <= MAX_UNFINISHED_WRAP_GAP
+    is_statement = passage.section in ("directions", "warnings") or any(
+        vocabulary.has_keyword(fold_text(part), *STATEMENT_LISTS) for part in passage.parts[-3:]
+    )
+    if not is_statement and names_product(upper_text, vocabulary):
+        return False
+    is_finished = SENTENCE_END_PATTERN.search(upper_text)
+    if line.text[0].islower():
+        return gap <= (MAX_WRAP_GAP if is_finished else MAX_UNFINISHED_WRAP_GAP) and (
+            is_statement or have_similar_size(upper, line)
+        )
+    if gap > MAX_WRAP_GAP or is_finished or not have_similar_size(upper, line):
+        return False
+    if vocabulary.get_pattern("medicine.instruction_verbs", "medicine.warning_openers").match(text):
+        return False
+    is_sentence_part = (
+        vocabulary.has_keyword(text, *STATEMENT_LISTS)
+        or vocabulary.get_pattern("medicine.connectors").match(text)
+        or re.search(r"\w\w[.。](?: |$)", text)
+    )
+    return bool(is_sentence_part or is_prose(line)) and (is_statement or is_prose(upper))
+
+
+def names_product(folded_text: str, vocabulary: Vocabulary) -> bool:
+    """Return whether `folded_text` ends in a strength or a dosage form."""
+    template = rf"(?:{STRENGTH_PATTERN.pattern}|{WEAK_STRENGTH_PATTERN.pattern}|{FORM})$"
+    return bool(vocabulary.compile_template(template).search(folded_text))
