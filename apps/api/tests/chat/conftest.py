@@ -39,6 +39,15 @@ FIELDS_BY_KIND = {
             {"name": "Torta al limone", "amount": "20.00"},
         ],
     },
+    "bill": {
+        "merchant": "Alder Valley Water",
+        "date": "2027-01-05",
+        "dueDate": "2027-01-26",
+        "total": "92.40",
+        "currency": "GBP",
+        "paymentReference": "AV31204477",
+        "account": "10203040",
+    },
     "businessCard": {
         "name": "Mara Lindqvist",
         "company": "Fjord Studio",

@@ -38,6 +38,7 @@ CaptureKind = TypeAliasType(
     Literal[
         "businessCard",
         "receipt",
+        "bill",
         "poster",
         "chatScreenshot",
         "boardingPass",

@@ -1,5 +1,6 @@
 """Every capture kind. The order has no effect on classification."""
 
+from inkhop_api.extraction.kinds.bill.definition import BILL
 from inkhop_api.extraction.kinds.boarding_pass.definition import BOARDING_PASS
 from inkhop_api.extraction.kinds.business_card.definition import BUSINESS_CARD
 from inkhop_api.extraction.kinds.chat_screenshot.definition import CHAT_SCREENSHOT
@@ -15,6 +16,7 @@ from inkhop_api.extraction.kinds.wifi.definition import WIFI
 KINDS = {
     kind.name: kind
     for kind in (
+        BILL,
         BOARDING_PASS,
         BUSINESS_CARD,
         CHAT_SCREENSHOT,
