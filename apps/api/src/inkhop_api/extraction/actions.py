@@ -34,6 +34,8 @@ def rank_actions(
     for action_type, field_names in REQUIRED_FIELDS.items():
         if action_type in confidences and not any(values.get(name) for name in field_names):
             confidences[action_type] *= MISSING_FIELD_FACTOR
+            if action_type in KINDS[kind].optional_actions:
+                del confidences[action_type]
     return [
         SuggestedAction(type=action_type, confidence=round(confidence, 2))
         for action_type, confidence in sorted(confidences.items(), key=lambda item: -item[1])

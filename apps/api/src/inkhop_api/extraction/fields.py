@@ -42,6 +42,7 @@ CaptureKind = TypeAliasType(
         "poster",
         "chatScreenshot",
         "boardingPass",
+        "booking",
         "menu",
         "sign",
         "medicine",

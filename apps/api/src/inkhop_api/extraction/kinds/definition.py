@@ -59,5 +59,7 @@ class KindDefinition:
     verbatim_fields: tuple[str, ...] = ()
 
     action_confidences: Mapping[ActionType, float]
+    # These are left out, instead of ranked lower, if the field that they require is empty.
+    optional_actions: tuple[ActionType, ...] = ()
     chat_topics: tuple[FieldTopic, ...]
     chat_intents: tuple[ChatIntent, ...] = ()

@@ -2,6 +2,7 @@
 
 from inkhop_api.extraction.kinds.bill.definition import BILL
 from inkhop_api.extraction.kinds.boarding_pass.definition import BOARDING_PASS
+from inkhop_api.extraction.kinds.booking.definition import BOOKING
 from inkhop_api.extraction.kinds.business_card.definition import BUSINESS_CARD
 from inkhop_api.extraction.kinds.chat_screenshot.definition import CHAT_SCREENSHOT
 from inkhop_api.extraction.kinds.document.definition import DOCUMENT, WHITEBOARD
@@ -18,6 +19,7 @@ KINDS = {
     for kind in (
         BILL,
         BOARDING_PASS,
+        BOOKING,
         BUSINESS_CARD,
         CHAT_SCREENSHOT,
         DOCUMENT,

@@ -51,6 +51,9 @@ class BoardingPassFields(EventFields):
     flight_number: Text | None = None
     origin: Text | None = None
     destination: Text | None = None
+    origin_city: Text | None = None
+    destination_city: Text | None = None
+    passenger: Text | None = None
     seat: Text | None = None
     gate: Text | None = None
     booking_reference: Text | None = None
