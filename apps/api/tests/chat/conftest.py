@@ -48,6 +48,12 @@ FIELDS_BY_KIND = {
         "paymentReference": "AV31204477",
         "account": "10203040",
     },
+    "booking": {
+        "title": "Hotel Alder",
+        "start": "2027-02-14T15:00:00",
+        "location": "Quay Street 8",
+        "bookingReference": "AL-2041",
+    },
     "businessCard": {
         "name": "Mara Lindqvist",
         "company": "Fjord Studio",

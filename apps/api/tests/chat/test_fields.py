@@ -21,6 +21,7 @@ from inkhop_api.extraction.kinds.registry import KINDS
         ("bill", "Who do I pay?", "The payee is Alder Valley Water."),
         ("bill", "What reference should I use?", "The reference is AV31204477."),
         ("bill", "Which account do I pay into?", "The account is 10203040."),
+        ("booking", "What's my booking reference?", "The booking reference is AL-2041."),
         ("poster", "When does it start?", "It starts on Saturday, 13 March 2027 at 19:30."),
         ("chatScreenshot", "Where is it?", "The location is Pier Hall."),
         ("boardingPass", "What's my seat?", "Your seat is 14C."),

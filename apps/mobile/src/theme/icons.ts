@@ -5,6 +5,7 @@ import arrowRight from 'iconoir/icons/regular/arrow-right.svg';
 import arrowUpRight from 'iconoir/icons/regular/arrow-up-right.svg';
 import arrowUp from 'iconoir/icons/regular/arrow-up.svg';
 import attachment from 'iconoir/icons/regular/attachment.svg';
+import bank from 'iconoir/icons/regular/bank.svg';
 import bell from 'iconoir/icons/regular/bell.svg';
 import bug from 'iconoir/icons/regular/bug.svg';
 import building from 'iconoir/icons/regular/building.svg';
@@ -78,6 +79,7 @@ import translate from 'iconoir/icons/regular/translate.svg';
 import trash from 'iconoir/icons/regular/trash.svg';
 import userPlus from 'iconoir/icons/regular/user-plus.svg';
 import userSquare from 'iconoir/icons/regular/user-square.svg';
+import user from 'iconoir/icons/regular/user.svg';
 import voice from 'iconoir/icons/regular/voice.svg';
 import wallet from 'iconoir/icons/regular/wallet.svg';
 import warningCircle from 'iconoir/icons/regular/warning-circle.svg';
@@ -97,6 +99,7 @@ export const icons = {
   arrowUp,
   arrowUpRight,
   attachment,
+  bank,
   bell,
   bug,
   building,
@@ -171,6 +174,7 @@ export const icons = {
   train,
   translate,
   trash,
+  user,
   userPlus,
   userSquare,
   voice,

@@ -1,6 +1,8 @@
 /** A card's normalized, validated values: what actions, chat and search work with. */
 import type {
+  BillFields,
   BoardingPassFields,
+  BookingFields,
   BusinessCardFields,
   LabelFields,
   MedicineFields,
@@ -36,7 +38,9 @@ import { parseText } from './textFormats';
 export type CardFields = Partial<
   BusinessCardFields &
     Omit<ReceiptFields, 'items'> &
+    BillFields &
     BoardingPassFields &
+    BookingFields &
     MedicineFields &
     WifiFields &
     LabelFields & { items: Partial<ReceiptItem & MenuItem>[] }

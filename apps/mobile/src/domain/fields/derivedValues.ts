@@ -3,7 +3,7 @@ import { hasField } from '../kinds/kindDefinitions';
 import { addWallClockDuration, getDatePart, getWallClockDurationMs, HOUR_MS } from '../localTime';
 import type { FieldId } from './descriptors';
 import type { CardSource } from './drafts';
-import { deriveFlightLocation, deriveFlightTitle, deriveTimeZone } from './flight';
+import { deriveCity, deriveFlightLocation, deriveFlightTitle, deriveTimeZone } from './flight';
 import { getExtractedText, getStoredDraft, getStoredText } from './storedDrafts';
 
 const DAY_MS = 24 * HOUR_MS;
@@ -43,10 +43,12 @@ function deriveSecurity(source: CardSource): string {
 
 export const VALUE_DERIVATIONS: Partial<Record<FieldId, (source: CardSource) => string>> = {
   boardingTime: deriveBoardingTime,
+  destinationCity: (source) => deriveCity(source, 'destination'),
   destinationTimeZone: (source) => deriveTimeZone(source, 'destination'),
   dueAt: deriveDueAt,
   end: deriveEnd,
   location: deriveFlightLocation,
+  originCity: (source) => deriveCity(source, 'origin'),
   security: deriveSecurity,
   timeZone: (source) => deriveTimeZone(source, 'origin'),
   title: deriveFlightTitle,

@@ -1,6 +1,6 @@
 /** The one description of each field, from which cards, validation and notes are built. */
 import type { Airport } from '@/api/generated';
-import { zExpenseCategory, zWifiSecurity } from '@/api/generated/zod.gen';
+import { zBookingType, zExpenseCategory, zWifiSecurity } from '@/api/generated/zod.gen';
 
 export type TextFormat =
   | 'name'
@@ -8,6 +8,7 @@ export type TextFormat =
   | 'paragraph'
   | 'markdown'
   | 'code'
+  | 'reference'
   | 'amount'
   | 'phone'
   | 'extension'
@@ -37,16 +38,20 @@ type FieldDefinition = {
 );
 
 const FIELD_DEFINITIONS = {
+  account: { type: 'text', rowAction: 'copy', format: 'reference' },
   address: { type: 'text', rowAction: 'directions', format: 'name' },
   allDay: { type: 'switch' },
   boardingTime: { type: 'dateTime' },
   body: { type: 'text', format: 'markdown' },
   bookingReference: { type: 'text', rowAction: 'copy', format: 'code' },
+  bookingType: { type: 'choice', options: zBookingType.options },
   category: { type: 'choice', options: zExpenseCategory.options },
   company: { type: 'text', format: 'name' },
   currency: { type: 'currency' },
   date: { type: 'date' },
   destination: { type: 'text', format: 'code' },
+  destinationCity: { type: 'text', format: 'name' },
+  destinationName: { type: 'text', format: 'name', apiName: 'destination' },
   destinationTimeZone: { type: 'timeZone' },
   dishes: {
     type: 'table',
@@ -58,6 +63,7 @@ const FIELD_DEFINITIONS = {
     ],
   },
   dueAt: { type: 'dateTime' },
+  dueDate: { type: 'date' },
   emails: { type: 'list', rowAction: 'email', columns: [{ name: 'value', format: 'email' }] },
   end: { type: 'dateTime' },
   expiryDate: { type: 'date' },
@@ -80,7 +86,10 @@ const FIELD_DEFINITIONS = {
   name: { type: 'text', format: 'name' },
   notes: { type: 'text', format: 'paragraph' },
   origin: { type: 'text', format: 'code' },
+  originCity: { type: 'text', format: 'name' },
+  passenger: { type: 'text', format: 'name' },
   password: { type: 'text', rowAction: 'copy', format: 'password' },
+  paymentReference: { type: 'text', rowAction: 'copy', format: 'reference' },
   phones: {
     type: 'phoneList',
     rowAction: 'call',
@@ -91,6 +100,7 @@ const FIELD_DEFINITIONS = {
   },
   price: { type: 'text', format: 'amount' },
   seat: { type: 'text', format: 'code' },
+  seatOrRoom: { type: 'text', format: 'sentence', apiName: 'seat' },
   security: { type: 'choice', options: zWifiSecurity.options },
   ssid: { type: 'text', format: 'ssid' },
   start: { type: 'dateTime' },

@@ -67,3 +67,8 @@ export function deriveTimeZone(source: CardSource, fieldId: AirportFieldId): str
   if (!isCodeEdited(source, fieldId)) return getExtractedText(source, TIME_ZONE_FIELD_IDS[fieldId]);
   return findAirport(source, fieldId)?.timeZone ?? '';
 }
+
+export function deriveCity(source: CardSource, fieldId: AirportFieldId): string {
+  if (!isCodeEdited(source, fieldId)) return getExtractedText(source, `${fieldId}City`);
+  return findAirport(source, fieldId)?.city ?? '';
+}

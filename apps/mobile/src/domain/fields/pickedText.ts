@@ -80,6 +80,7 @@ export function getPickedText(source: CardSource, path: FieldPath, lines: string
       // A password can contain a colon, so only a known label is removed.
       return joinLines((line) => removeLabel(line, fieldId, '[:：\\s]'), '');
     case 'code':
+    case 'reference':
     case 'ssid':
       return joinLines(
         (line) =>

@@ -5,6 +5,7 @@ const ADDRESS_LABELS =
 
 /** The words that a photo prints before a field's value, as alternatives of a regular expression. */
 export const PRINTED_LABELS: Partial<Record<FieldId, string>> = {
+  account: 'iban|account number|account no|account|kontonummer|konto|compte|cuenta|conto',
   address: ADDRESS_LABELS,
   bookingReference:
     'booking reference|booking ref|booking code|booking|confirmation|reference|ref|record locator|pnr',
@@ -19,8 +20,11 @@ export const PRINTED_LABELS: Partial<Record<FieldId, string>> = {
   name: 'name|contact|nom|nombre|nome|naam|имя|氏名|姓名|이름',
   notes: 'notes|note',
   origin: 'from|origin|von|origen',
+  passenger: 'passenger name|passenger|name|passagier|passager|pasajero|passeggero',
   password:
     '(?:wi-?fi |wireless |wlan-|network |wpa2? )?(?:password|passphrase|key|passwort|schlüssel)|pass|pwd|pw|kennwort|mot de passe|clé|contraseña|clave|senha|пароль|パスワード|密码|비밀번호',
+  paymentReference:
+    'payment reference|reference|ref|invoice number|invoice no|verwendungszweck|referenz|référence|referencia|causale',
   seat: 'seat no|seat|sitzplatz|sitz|siège|asiento|posto|lugar',
   ssid: '(?:wi-?fi |wireless )?(?:ssid|network name|network|name)|netzwerkname|nom du réseau|nombre de red|nome rete',
   strength: 'strength',

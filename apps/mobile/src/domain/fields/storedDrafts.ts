@@ -7,7 +7,11 @@ type ExtractedEntry = string | Record<string, string | null>;
 type ExtractedFields = Partial<Record<string, string | boolean | null | ExtractedEntry[]>>;
 
 /** The fields that the API never leaves null, for a card that is filled in by hand. */
-const DEFAULT_DRAFTS: Partial<Record<FieldId, string>> = { category: 'other', security: 'WPA' };
+const DEFAULT_DRAFTS: Partial<Record<FieldId, string>> = {
+  bookingType: 'event',
+  category: 'other',
+  security: 'WPA',
+};
 
 function toListEntry(entry: ExtractedEntry, index: number): ListEntry {
   const cells = Object.entries(typeof entry === 'string' ? { value: entry } : entry);

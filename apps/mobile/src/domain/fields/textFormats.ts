@@ -46,6 +46,7 @@ const PARSERS: Record<TextFormat, (text: string, currency?: string) => ParseResu
   name: (text) => ({ value: collapseWhitespace(text) }),
   sentence: (text) => ({ value: collapseWhitespace(text) }),
   code: (text) => ({ value: collapseWhitespace(text).toUpperCase() }),
+  reference: (text) => ({ value: collapseWhitespace(text) }),
   paragraph: (text) => ({ value: text.trim() }),
   markdown: (text) => ({ value: text.trim() }),
   amount: parseAmount,

@@ -11,6 +11,7 @@ import { getKindDefinition, getKindDescriptors, hasField } from './kindDefinitio
 const EQUIVALENT_FIELD_GROUPS: FieldId[][] = [
   ['title', 'name', 'merchant'],
   ['total', 'price'],
+  ['seat', 'seatOrRoom'],
 ];
 
 /** A code's values are exact, and the server cannot read them again: it reads only print. */

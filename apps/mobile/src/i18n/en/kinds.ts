@@ -24,6 +24,11 @@ export const kinds: Record<CaptureKind, KindText> = {
     name: 'Receipt',
     chatSuggestions: ["What's a 15% tip?", 'Split it between 3', 'What did I buy?'],
   },
+  bill: {
+    name: 'Bill',
+    fieldLabels: { merchant: 'Payee', total: 'Amount due', date: 'Bill date' },
+    chatSuggestions: ['When is it due?', 'How much do I owe?', 'What reference should I use?'],
+  },
   poster: {
     name: 'Poster',
     chatSuggestions: EVENT_SUGGESTIONS,
@@ -40,6 +45,10 @@ export const kinds: Record<CaptureKind, KindText> = {
       end: 'Arrival',
     },
     chatSuggestions: ["What's my seat?", 'Which gate?', 'When does it leave?'],
+  },
+  booking: {
+    name: 'Booking',
+    chatSuggestions: ["What's my booking reference?", ...EVENT_SUGGESTIONS],
   },
   menu: {
     name: 'Menu',

@@ -13,8 +13,10 @@ const APPENDED_FIELD_IDS = [
   'flightNumber',
   'origin',
   'destination',
+  'destinationName',
   'boardingTime',
   'seat',
+  'seatOrRoom',
   'gate',
   'bookingReference',
 ] as const;

@@ -19,6 +19,7 @@ export const INPUT_OPTIONS: Record<TextFormat, TextInputProps> = {
   paragraph: PARAGRAPHS,
   markdown: PARAGRAPHS,
   code: { ...SINGLE_LINE, autoCapitalize: 'characters' },
+  reference: { ...WRAPPING_LINE, autoCapitalize: 'characters' },
   amount: { inputMode: 'decimal' },
   phone: { inputMode: 'tel' },
   extension: { inputMode: 'numeric' },
