@@ -21,6 +21,7 @@ export const API_STUB_MODES = [
   'noReply',
   'stalledUpload',
   'serverError',
+  'badGateway',
   'malformedJson',
   'busy',
   'offline',
@@ -79,6 +80,7 @@ function buildResponse(
     return { headers, status: state.error.status, data: { code: state.error.code, message: '' } };
   }
   if (state.mode === 'serverError') return { headers, status: 500, data: 'Internal Server Error' };
+  if (state.mode === 'badGateway') return { headers, status: 502, data: 'Bad Gateway' };
   if (state.mode === 'busy') {
     return { headers, status: 503, data: { code: 'server_busy', message: '' } };
   }

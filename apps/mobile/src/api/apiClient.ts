@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { UploadPart } from '@/services/persistence';
+import { extractionReplySchema } from './extractionReply';
 import type {
   AirportsReply,
   AirportsRequest,
@@ -17,14 +18,13 @@ import type {
 import {
   zAirportsReply,
   zChatReply,
-  zExtraction,
   zLanguagesReply,
   zTranscribeReply,
   zTranslateReply,
 } from './generated/zod.gen';
 import { type ApiRequest, type RequestOptions, sendRequest } from './sendRequest';
 
-const EXTRACT_ROUTE = { path: '/extract', replySchema: zExtraction, timeoutMs: 30_000 };
+const EXTRACT_ROUTE = { path: '/extract', replySchema: extractionReplySchema, timeoutMs: 30_000 };
 const AIRPORTS_ROUTE = { path: '/airports', replySchema: zAirportsReply, timeoutMs: 10_000 };
 const CHAT_ROUTE = { path: '/chat', replySchema: zChatReply, timeoutMs: 20_000 };
 const TRANSCRIBE_ROUTE = { path: '/transcribe', replySchema: zTranscribeReply, timeoutMs: 15_000 };

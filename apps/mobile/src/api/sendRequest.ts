@@ -18,6 +18,8 @@ function classifyErrorResponse({ status, data, headers }: AxiosResponse): ApiErr
   const code = zErrorReply.safeParse(data).data?.code;
   // The server gave up on a stalled upload.
   if (status === 408) return new ApiError('network', { code });
+  // A reverse proxy could not reach the server. The server's own 502 has a code.
+  if (status === 502 && code === undefined) return new ApiError('network');
   if (status === 429 || status === 503) {
     const retryAfterMs = Number(headers['retry-after']) * 1000 || undefined;
     return new ApiError('busy', { code, retryAfterMs });

@@ -2,7 +2,7 @@
 import type { Capture } from '../capture';
 import { type FieldDraft, type FieldId, getFieldDescriptor, type ListEntry } from './descriptors';
 
-type DraftSource = Pick<Capture, 'fields' | 'edits'>;
+export type DraftSource = Pick<Capture, 'fields' | 'edits'>;
 type ExtractedEntry = string | Record<string, string | null>;
 type ExtractedFields = Partial<Record<string, string | boolean | null | ExtractedEntry[]>>;
 

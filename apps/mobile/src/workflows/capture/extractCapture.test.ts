@@ -82,6 +82,15 @@ describe('without a connection', () => {
     expect(await readCapture(id)).toMatchObject({ state: { status: 'ready' } });
   });
 
+  test("a reverse proxy's 502 waits for the server", async () => {
+    const { processPhoto, apiStub } = await startRuntime();
+    apiStub.setState({ mode: 'badGateway' });
+
+    expect(await processPhoto()).toMatchObject({
+      state: { status: 'pending', pendingReason: 'unreachable' },
+    });
+  });
+
   test('an upload that stalls for 30 s waits for the server', async () => {
     const { processPhoto, readCapture, apiStub } = await startRuntime();
     apiStub.setState({ mode: 'stalledUpload' });
@@ -91,6 +100,34 @@ describe('without a connection', () => {
 
     expect(await readCapture(id)).toMatchObject({
       state: { status: 'pending', pendingReason: 'unreachable' },
+    });
+  });
+});
+
+describe('a newer server', () => {
+  async function processPhotoWithReply(overrides) {
+    const { processPhoto, apiStub } = await startRuntime();
+    apiStub.setState({ overrides });
+    return processPhoto();
+  }
+
+  test('an unknown action is ignored', async () => {
+    const knownAction = { type: 'logExpense', confidence: 0.5 };
+
+    const capture = await processPhotoWithReply({
+      suggestedActions: [{ type: 'orderAgain', confidence: 0.9 }, knownAction],
+    });
+
+    expect(capture).toMatchObject({ state: { status: 'ready' }, suggestedActions: [knownAction] });
+  });
+
+  test('an unknown kind becomes a document', async () => {
+    const capture = await processPhotoWithReply({ kind: 'sheetMusic', recognizedText: 'Adagio' });
+
+    expect(capture).toMatchObject({
+      state: { status: 'ready' },
+      kind: 'document',
+      fields: { body: 'Adagio' },
     });
   });
 });
