@@ -6,7 +6,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CaptureKind, Extraction, TranslateRequest } from '@/api/generated';
+import type { CaptureKind, Extraction, TranscribeReply, TranslateRequest } from '@/api/generated';
 import { zCaptureKind } from '@/api/generated/zod.gen';
 
 import { CANNED_AIRPORTS, getCannedExtraction } from './cannedExtractions';
@@ -33,7 +33,7 @@ export type ApiStubState = {
   kind: CaptureKind;
   /** Laid over the canned extraction. */
   overrides: Partial<Omit<Extraction, 'kind' | 'fields'>> & { fields?: Record<string, unknown> };
-  isTranscriptUncertain: boolean;
+  transcriptFlags: Partial<Omit<TranscribeReply, 'text'>>;
   /** If set, every request gets this error reply. */
   error: { status: number; code: string } | null;
 };
@@ -54,11 +54,11 @@ function parseBody(data: unknown): Record<string, unknown> {
 
 function buildReply(
   { path, body }: StubRequest,
-  { kind, overrides, isTranscriptUncertain }: ApiStubState,
+  { kind, overrides, transcriptFlags }: ApiStubState,
 ): unknown {
   if (path === '/languages') return { languages: ['de', 'en', 'es', 'fr', 'it', 'ja'] };
   if (path === '/transcribe') {
-    return { text: 'Which dishes are vegetarian?', isUncertain: isTranscriptUncertain };
+    return { text: 'Which dishes are vegetarian?', ...transcriptFlags };
   }
   if (path === '/airports') return { airports: CANNED_AIRPORTS };
   if (path === '/chat') return { answer: `Stub answer to: ${body.question}` };
@@ -93,7 +93,7 @@ export function createApiStub(): ApiStub {
     mode: 'normal',
     kind: 'receipt',
     overrides: {},
-    isTranscriptUncertain: false,
+    transcriptFlags: {},
     error: null,
   }));
   const requests: StubRequest[] = [];

@@ -86,7 +86,7 @@ test('a voice chat', async ({ app, page }) => {
   await app.stubApi({ mode: 'normal', error: { status: 422, code: 'no_speech_found' } });
   await app.saveScreenshots('chat-silence');
 
-  await app.stubApi({ error: null, isTranscriptUncertain: true });
+  await app.stubApi({ error: null, transcriptFlags: { isUncertain: true } });
   await holdMicrophone(app);
   await page.mouse.up();
   await expect(app.getText('Is this what you said?')).toBeVisible();

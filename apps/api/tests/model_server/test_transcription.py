@@ -26,7 +26,11 @@ def test_the_text_comes_from_the_model(model_client, model_stub, question_files)
 
     response = model_client.post("/transcribe", files=question_files)
 
-    assert response.json() == {"text": "Was ist vegetarisch?", "isUncertain": False}
+    assert response.json() == {
+        "text": "Was ist vegetarisch?",
+        "isUncertain": False,
+        "isTruncated": False,
+    }
     assert model_stub.requests[0].path == "/v1/audio/transcriptions"
 
 

@@ -3,7 +3,11 @@ import pytest
 
 from benchmarks.audio_encoding import encode_audio
 
-EXPECTED_REPLY = {"text": "Which dishes are vegetarian?", "isUncertain": False}
+EXPECTED_REPLY = {
+    "text": "Which dishes are vegetarian?",
+    "isUncertain": False,
+    "isTruncated": False,
+}
 
 random_generator = np.random.default_rng(0)
 

@@ -15,6 +15,7 @@ import { appendToChatDraft } from './useChatDraft';
 import { useIsOnline } from './useIsOnline';
 
 type ChatStatus = 'idle' | 'transcribing' | 'answering' | 'failed';
+type RecordingOutcome = 'sent' | 'uncertain' | 'truncated';
 
 export type ChatThread = {
   /** Undefined while loading. */
@@ -27,7 +28,7 @@ export type ChatThread = {
   /** Resolves once the question is stored. Its answer follows through `status`. */
   sendQuestion: (question: Question) => Promise<void>;
   /** Resolves once the transcript is stored as a question or, if it is uncertain, as the draft. */
-  sendRecording: (recording: FileReference) => Promise<'sent' | 'uncertain'>;
+  sendRecording: (recording: FileReference) => Promise<RecordingOutcome>;
   requestAnswer: () => void;
 };
 
@@ -69,11 +70,11 @@ export function useChatThread(
     requestAnswer();
   }
 
-  async function sendRecording(recording: FileReference): Promise<'sent' | 'uncertain'> {
-    const { text, isUncertain } = await transcribeRecording(runtime, recording);
+  async function sendRecording(recording: FileReference): Promise<RecordingOutcome> {
+    const { text, isUncertain, isTruncated } = await transcribeRecording(runtime, recording);
     if (isUncertain) {
       appendToChatDraft(captureId, text);
-      return 'uncertain';
+      return isTruncated ? 'truncated' : 'uncertain';
     }
     await sendQuestion({ text, isSpoken: true });
     return 'sent';

@@ -8,6 +8,7 @@ from inkhop_api.transcription.samples import Samples
 class Transcript(NamedTuple):
     text: str
     is_uncertain: bool = False
+    is_truncated: bool = False
 
 
 class TranscriptionEngine(Protocol):

@@ -48,11 +48,13 @@ def format_question(text: str) -> str:
 
 
 def recognize_speech(samples: Samples) -> Transcript:
-    """Return the transcript of `samples`. One that the time limit cut short is uncertain."""
+    """Return the transcript of `samples`. One that the time limit truncates is also uncertain."""
     deadline = process_time() + CPU_TIME_LIMIT_SECONDS
     segments = split_at_pauses(samples, MAX_SEGMENT_SECONDS)
     parts = [recognize_segment(segment) for segment in segments if process_time() < deadline]
+    is_truncated = len(parts) < len(segments)
     return Transcript(
         format_question(" ".join(part.text for part in parts)),
-        is_uncertain=len(parts) < len(segments) or any(part.is_uncertain for part in parts),
+        is_uncertain=is_truncated or any(part.is_uncertain for part in parts),
+        is_truncated=is_truncated,
     )

@@ -23,6 +23,9 @@ router = create_limited_router(
 class TranscribeReply(ApiModel):
     text: str
     is_uncertain: bool = Field(False, description="The user should check `text` before it is used.")
+    is_truncated: bool = Field(
+        False, description="`text` lacks the end of the recording. Implies `isUncertain`."
+    )
 
 
 @router.post(
@@ -37,11 +40,13 @@ async def transcribe_audio(
     audio_bytes = await audio.read()
     async with enforce_deadline(DEADLINE_SECONDS):
         speech = await decoding_pool.run_job(lambda: trim_to_speech(decode_audio(audio_bytes)))
-        text, is_uncertain = (
+        text, is_uncertain, is_truncated = (
             Transcript("")
             if speech is None
             else await engines.transcription.transcribe_speech(speech, locale)
         )
     if not any(character.isalnum() for character in text):
         raise InvalidInputError("no_speech_found", "audio contains no speech")
-    return TranscribeReply(text=" ".join(text.split()), is_uncertain=is_uncertain)
+    return TranscribeReply(
+        text=" ".join(text.split()), is_uncertain=is_uncertain, is_truncated=is_truncated
+    )

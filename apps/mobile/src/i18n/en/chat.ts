@@ -28,6 +28,7 @@ export const chat = {
   voiceProblems: {
     permissionRequested: { title: 'Microphone is ready', message: 'Hold it while you speak.' },
     uncertain: { title: 'Is this what you said?', message: 'Check it, then send.' },
+    truncated: { title: 'We only got the start', message: 'Type the rest, then send.' },
     tooShort: { title: 'That was too short', message: 'Hold the microphone while you speak.' },
     recorderFailed: { title: "Couldn't record", message: 'Another app may be recording.' },
     silence: { title: 'No speech heard', message: 'Try a little closer.' },

@@ -131,7 +131,7 @@ describe('recording', () => {
 
   test('an uncertain transcript goes into the text box instead of being sent', async () => {
     const { apiStub, listChatPaths } = await openChat();
-    apiStub.setState({ isTranscriptUncertain: true });
+    apiStub.setState({ transcriptFlags: { isUncertain: true } });
 
     await speakQuestion();
 
@@ -140,9 +140,18 @@ describe('recording', () => {
     expect(listChatPaths()).toEqual(['/transcribe']);
   });
 
+  test('a truncated transcript is announced as incomplete', async () => {
+    const { apiStub } = await openChat();
+    apiStub.setState({ transcriptFlags: { isUncertain: true, isTruncated: true } });
+
+    await speakQuestion();
+
+    expect(screen.getByText('We only got the start')).toBeOnTheScreen();
+  });
+
   test('clearing an uncertain transcript brings the microphone back', async () => {
     const { apiStub, pressButton } = await openChat();
-    apiStub.setState({ isTranscriptUncertain: true });
+    apiStub.setState({ transcriptFlags: { isUncertain: true } });
     await speakQuestion();
 
     await pressButton('Clear');

@@ -44,12 +44,12 @@ export function ComposerNotice({
     );
   }
   if (!problem) return null;
-  if (problem === 'uncertain') {
+  if (problem === 'uncertain' || problem === 'truncated') {
     return (
       <Notice
         icon="microphone"
-        title={t('chat.voiceProblems.uncertain.title')}
-        message={t('chat.voiceProblems.uncertain.message')}
+        title={t(`chat.voiceProblems.${problem}.title`)}
+        message={t(`chat.voiceProblems.${problem}.message`)}
         action={<Pill size="chip" label={t('chat.clearQuestion')} onPress={onClear} />}
       />
     );

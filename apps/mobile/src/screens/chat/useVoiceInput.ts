@@ -18,6 +18,7 @@ type VoiceProblem =
   | 'recorderFailed'
   | 'silence'
   | 'uncertain'
+  | 'truncated'
   | 'transcriptionFailed';
 
 export type VoiceInput = {

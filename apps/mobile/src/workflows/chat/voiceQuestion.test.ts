@@ -64,6 +64,7 @@ test('a transcribed recording is deleted', async () => {
   expect(await transcribeRecording(runtime, recording)).toEqual({
     text: 'Which dishes are vegetarian?',
     isUncertain: false,
+    isTruncated: false,
   });
 
   expect(imaging.listTemporaryFiles()).toEqual([]);
