@@ -1,4 +1,5 @@
-import { type CardSource, getDraftText } from './fields/drafts';
+import { getDraftText } from './fields/drafts';
+import type { CardSource } from './fields/storedDrafts';
 
 const REDACTED_TEXT = '[hidden]';
 /** A shorter value is an unfinished edit, which would match inside ordinary words. */

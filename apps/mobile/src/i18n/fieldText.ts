@@ -1,7 +1,8 @@
 import { getDisplayValue, getPhoneDetails, parseValue } from '@/domain/fields/cardValues';
 import { getFieldDescriptor } from '@/domain/fields/descriptors';
-import { type CardSource, getDraftText, hasTimeOfDay, isSwitchOn } from '@/domain/fields/drafts';
+import { getDraftText, hasTimeOfDay, isSwitchOn } from '@/domain/fields/drafts';
 import { type FieldPath, getTextFormat, isMainColumn } from '@/domain/fields/fieldPath';
+import type { CardSource } from '@/domain/fields/storedDrafts';
 import { getTimeZoneCity, getTimeZoneEntry } from '@/domain/timeZones';
 import { formatAmount, formatDate, formatDateTime } from './formatters';
 import { i18n } from './i18n';

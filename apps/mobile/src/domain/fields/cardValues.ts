@@ -23,15 +23,10 @@ import {
   type FieldId,
   getFieldDescriptor,
 } from './descriptors';
-import {
-  type CardSource,
-  getDraftText,
-  getListEntries,
-  isSwitchOn,
-  listFieldPaths,
-} from './drafts';
+import { getDraftText, getListEntries, isSwitchOn, listFieldPaths } from './drafts';
 import { isEndBeforeStart } from './eventTimes';
 import { type Cell, type FieldPath, getTextFormat } from './fieldPath';
+import type { CardSource } from './storedDrafts';
 import { parseText } from './textFormats';
 
 /** The API's `fields` object of any kind. Only the keys of the card's own kind are present. */

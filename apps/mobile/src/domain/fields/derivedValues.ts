@@ -2,9 +2,8 @@
 import { hasField } from '../kinds/kindDefinitions';
 import { addWallClockDuration, getDatePart, getWallClockDurationMs, HOUR_MS } from '../localTime';
 import type { FieldId } from './descriptors';
-import type { CardSource } from './drafts';
 import { deriveCity, deriveFlightLocation, deriveFlightTitle, deriveTimeZone } from './flight';
-import { getExtractedText, getStoredDraft, getStoredText } from './storedDrafts';
+import { type CardSource, getExtractedText, getStoredDraft, getStoredText } from './storedDrafts';
 
 const DAY_MS = 24 * HOUR_MS;
 const ALL_DAY_REMINDER_TIME = '09:00:00';

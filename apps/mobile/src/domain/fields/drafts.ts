@@ -1,12 +1,9 @@
 /** Reads a card's values as the user sees them: the edits laid over the extracted fields. */
-import type { Capture } from '../capture';
 import { getKindDescriptors } from '../kinds/kindDefinitions';
 import { VALUE_DERIVATIONS } from './derivedValues';
 import { type FieldId, getFieldDescriptor, type ListEntry } from './descriptors';
 import type { FieldPath } from './fieldPath';
-import { getStoredDraft, getStoredText } from './storedDrafts';
-
-export type CardSource = Pick<Capture, 'kind' | 'fields' | 'edits'>;
+import { type CardSource, getStoredDraft, getStoredText } from './storedDrafts';
 
 export function isSwitchOn(source: CardSource, fieldId: FieldId): boolean {
   return getStoredDraft(source, fieldId) === true;

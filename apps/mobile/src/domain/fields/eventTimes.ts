@@ -8,7 +8,8 @@ import { hasField } from '../kinds/kindDefinitions';
 import { addWallClockDuration, getDatePart, LOCAL_DATE_TIME_PATTERN } from '../localTime';
 import { parseTimeZone } from '../timeZones';
 import type { FieldId } from './descriptors';
-import { type CardSource, getDraftText, isSwitchOn } from './drafts';
+import { getDraftText, isSwitchOn } from './drafts';
+import type { CardSource } from './storedDrafts';
 
 function getPickedTimeZone(source: CardSource, fieldId: FieldId): string | null {
   if (!hasField(source.kind, fieldId)) return null;

@@ -3,8 +3,7 @@ import type { Airport } from '@/api/generated';
 import { zAirportCode } from '@/api/generated/zod.gen';
 import { hasField } from '../kinds/kindDefinitions';
 import type { FieldId } from './descriptors';
-import type { CardSource } from './drafts';
-import { getExtractedText, getStoredText } from './storedDrafts';
+import { type CardSource, getExtractedText, getStoredText } from './storedDrafts';
 
 export const TIME_ZONE_FIELD_IDS = {
   origin: 'timeZone',

@@ -1,8 +1,9 @@
 /** Which rows a card shows for its lists, and the order in which Previous and Next visit values. */
 import { getKindDescriptors } from '../kinds/kindDefinitions';
 import { type FieldId, getFieldDescriptor } from './descriptors';
-import { type CardSource, getListEntries } from './drafts';
+import { getListEntries } from './drafts';
 import type { FieldPath } from './fieldPath';
+import type { CardSource } from './storedDrafts';
 
 /** The key of the row that an empty list shows. Typing in it creates the entry. */
 const FIRST_ENTRY_KEY = 'first';

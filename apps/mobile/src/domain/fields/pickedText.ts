@@ -2,9 +2,10 @@
 import { parseAmount } from '../money';
 import { toWebUrl } from '../webAddress';
 import { type FieldId, getFieldDescriptor } from './descriptors';
-import { type CardSource, getDraftText } from './drafts';
+import { getDraftText } from './drafts';
 import { type FieldPath, getTextFormat } from './fieldPath';
 import { PRINTED_LABELS } from './printedLabels';
+import type { CardSource } from './storedDrafts';
 
 /** A space groups digits only in a number with decimals; elsewhere it follows a quantity. */
 const AMOUNT_PATTERN = /\b\d{1,3}(?: \d{3})+,\d\d\b|\d(?:[.,'’]?\d)*(?: ?%)?/g;

@@ -6,10 +6,11 @@ import type { Capture } from '../capture';
 import { hasField } from '../kinds/kindDefinitions';
 import { getDatePart, toLocalDateTime } from '../localTime';
 import { getFieldDescriptor } from './descriptors';
-import { type CardSource, getDraftText, hasTimeOfDay } from './drafts';
+import { getDraftText, hasTimeOfDay } from './drafts';
 import { type EditChanges, setDraftText } from './editing';
 import { getAssumedEnd, isEndAssumed } from './eventTimes';
 import type { FieldPath } from './fieldPath';
+import type { CardSource } from './storedDrafts';
 
 export function isDateField({ fieldId }: FieldPath): boolean {
   return ['date', 'dateTime'].includes(getFieldDescriptor(fieldId).type);

@@ -2,7 +2,8 @@ import { hasField } from '../kinds/kindDefinitions';
 import { getDatePart } from '../localTime';
 import { getDisplayValue } from './cardValues';
 import { type FieldId, getFieldDescriptor } from './descriptors';
-import { type CardSource, getListEntries, hasTimeOfDay, isSwitchOn } from './drafts';
+import { getListEntries, hasTimeOfDay, isSwitchOn } from './drafts';
+import type { CardSource } from './storedDrafts';
 
 /** Values without labels or display formats, so they are equal in every language and release. */
 export type RawValues = Partial<Record<FieldId, string[]>>;

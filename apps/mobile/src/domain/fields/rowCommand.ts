@@ -2,8 +2,8 @@
 import { toWebUrl } from '../webAddress';
 import { getPhoneDetails, parseValue } from './cardValues';
 import { getFieldDescriptor, type RowAction } from './descriptors';
-import type { CardSource } from './drafts';
 import type { FieldPath } from './fieldPath';
+import type { CardSource } from './storedDrafts';
 
 /** `target` is an address for `directions`, the text for `copy`, and otherwise a URL. */
 export type RowCommand = { action: RowAction; target: string };

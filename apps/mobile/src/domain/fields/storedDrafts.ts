@@ -2,7 +2,8 @@
 import type { Capture } from '../capture';
 import { type FieldDraft, type FieldId, getFieldDescriptor, type ListEntry } from './descriptors';
 
-export type DraftSource = Pick<Capture, 'fields' | 'edits'>;
+export type CardSource = Pick<Capture, 'kind' | 'fields' | 'edits'>;
+type DraftSource = Pick<Capture, 'fields' | 'edits'>;
 type ExtractedEntry = string | Record<string, string | null>;
 type ExtractedFields = Partial<Record<string, string | boolean | null | ExtractedEntry[]>>;
 
