@@ -8,7 +8,10 @@ import type { Fakes } from '../fakes/createFakeServices';
 
 /** Stores one expense for each entry of `overrides`, laid over a lunch of 23.40 EUR. */
 export async function storeExpenses({ services }: Fakes, overrides: Partial<Expense>[]) {
-  const database = await openDatabase(await services.openSqlConnection());
+  const database = await openDatabase(
+    await services.openSqlConnection(),
+    services.crashReporter.reportError,
+  );
   for (const values of overrides) {
     await saveExpense(database, {
       id: randomUUID(),

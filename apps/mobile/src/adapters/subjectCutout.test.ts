@@ -57,6 +57,14 @@ test('photos without a subject give null and do not disable the cutout', async (
   expect(await cutOutAfterLaunch()).toBe(CUTOUT_URI);
 });
 
+test('a model that is not downloaded yet gives null', async () => {
+  removeBackground.mockRejectedValueOnce(
+    new Error('Waiting for the subject segmentation optional module to be downloaded.'),
+  );
+
+  expect(await cutOutAfterLaunch()).toBeNull();
+});
+
 test('any other error of the segmenter reaches the caller', async () => {
   removeBackground.mockRejectedValueOnce(new Error('Unable to load image'));
 

@@ -10,8 +10,10 @@ const MIN_IOS_VERSION = 17;
 const MAX_ANDROID_API_LEVEL = 35;
 /** One unfinished attempt may be the user closing the app. Two in a row are taken as crashes. */
 const MAX_UNFINISHED_ATTEMPT_COUNT = 2;
-/** The library's errors for a photo without a subject, on iOS and on Android.  */
+/** The library's errors for a photo without a subject, on iOS and on Android. */
 const NO_SUBJECT_MESSAGES = ['Failed to create mask', 'No foreground detected'];
+/** Part of ML Kit's error until Google Play services has downloaded the model. */
+const MODEL_PENDING_MESSAGE = 'optional module to be downloaded';
 
 function isCutoutSupported(): boolean {
   const majorVersion = parseInt(String(Platform.Version), 10);
@@ -20,13 +22,17 @@ function isCutoutSupported(): boolean {
     : majorVersion <= MAX_ANDROID_API_LEVEL;
 }
 
+function isExpectedError({ message }: Error): boolean {
+  return NO_SUBJECT_MESSAGES.includes(message) || message.includes(MODEL_PENDING_MESSAGE);
+}
+
 async function runSegmenter(uri: string): Promise<string | null> {
   try {
     const cutoutUri = await removeBackground(uri, { trim: true });
     // The iOS simulator returns the input, which the caller would then move.
     return cutoutUri === uri ? null : cutoutUri;
   } catch (error) {
-    if (error instanceof Error && NO_SUBJECT_MESSAGES.includes(error.message)) return null;
+    if (error instanceof Error && isExpectedError(error)) return null;
     throw error;
   }
 }

@@ -91,6 +91,8 @@ export const INITIAL_STATE: CaptureState = {
   attemptCount: 0,
 };
 
+const CONSENTED_CHECK_STATE: CaptureState = { ...INITIAL_STATE, sensitivity: 'consented' };
+
 export function isFlagged(state: CaptureState): state is FlaggedState {
   return state.status === 'undecided' || state.status === 'blockedSensitive';
 }
@@ -145,9 +147,7 @@ export function getNextState(state: CaptureState, event: CaptureEvent): CaptureS
 
     case 'giveConsent':
       // The text of an undecided photo is not stored, so the check has to read it again.
-      if (status === 'undecided') {
-        return { status: 'checking', sensitivity: 'consented', attemptCount: 0 };
-      }
+      if (status === 'undecided') return CONSENTED_CHECK_STATE;
       return status === 'ready' && (sensitivity === 'unsure' || sensitivity === 'clear')
         ? { status, sensitivity: 'consented' }
         : null;
@@ -180,7 +180,9 @@ export function getNextState(state: CaptureState, event: CaptureEvent): CaptureS
     case 'resume':
       if (status !== 'pending' && status !== 'failed') return null;
       // The lines and the Wi-Fi code of a corrupt capture have to be read again.
-      if (status === 'failed' && state.failureReason === 'corrupt') return INITIAL_STATE;
+      if (status === 'failed' && state.failureReason === 'corrupt') {
+        return sensitivity === 'consented' ? CONSENTED_CHECK_STATE : INITIAL_STATE;
+      }
       if (!isUploadable(sensitivity)) return INITIAL_STATE;
       return { status: 'pending', sensitivity, pendingReason: 'queued', attemptCount: 0 };
 

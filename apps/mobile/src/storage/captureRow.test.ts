@@ -1,24 +1,28 @@
 import { getCardFields } from '@/domain/fields/cardValues';
 import { enterDetailsByHand } from '@/workflows/capture/changeKind';
 import { deleteCapture } from '@/workflows/capture/deleteCapture';
-import { resumeCapture } from '@/workflows/capture/userDecisions';
+import { allowUpload, resumeCapture } from '@/workflows/capture/userDecisions';
+import { PHOTOS } from '@dev/fakes/photos';
 import { startCard } from '@dev/testing/card';
-import { startRuntime } from '@dev/testing/runtime';
+import { spyOnErrorReports } from '@dev/testing/errorReports';
+import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { FIRST_HISTORY_CURSOR, listHistoryPage } from './history';
 
-async function writeCell({ services }, captureId, column, text) {
+/** Returns a spy on the crash reports. */
+async function corruptCell({ services }, captureId, column, text) {
   const connection = await services.openSqlConnection();
   await connection.executeStatement(`UPDATE captures SET ${column} = ? WHERE id = ?`, [
     text,
     captureId,
   ]);
+  return spyOnErrorReports(services);
 }
 
 async function startCorruptCard(column, text = '{"tru') {
   const context = await startCard('receipt');
   await context.editText('merchant', 'Corner Bakery');
-  await writeCell(context, context.captureId, column, text);
-  return context;
+  const errorReports = await corruptCell(context, context.captureId, column, text);
+  return { ...context, errorReports };
 }
 
 test.each([
@@ -39,6 +43,14 @@ test.each([
   const { readCard } = await startCorruptCard(column, text);
 
   expect((await readCard()).state).toMatchObject({ status: 'failed', failureReason: 'corrupt' });
+});
+
+test.each(['fields', 'status'])('a corrupt %s cell is reported when read', async (column) => {
+  const { readCard, errorReports } = await startCorruptCard(column);
+
+  await readCard();
+
+  expect(errorReports).toHaveBeenCalledTimes(1);
 });
 
 test.each(['', 'bakery'])('History lists a corrupt capture for the query %j', async (query) => {
@@ -76,6 +88,18 @@ test('Retry restores a corrupt card with its edits, without counting it again', 
   });
 });
 
+test('Retry on a corrupt card keeps the consent to upload its photo', async () => {
+  const context = await startRuntime();
+  const { id } = await context.processPhoto(PHOTOS.membershipCard);
+  await allowUpload(context.runtime, id);
+  await flushPromises();
+  await corruptCell(context, id, 'fields', '{"tru');
+
+  await resumeCapture(context.runtime, id);
+
+  expect((await context.readCapture(id)).state.status).toBe('ready');
+});
+
 test('"Enter details" on a corrupt card starts from its intact values', async () => {
   const { runtime, captureId, readCard } = await startCorruptCard('textLines');
 
@@ -90,7 +114,7 @@ test('"Enter details" on a corrupt card starts from its intact values', async ()
 test('a corrupt cell in a waiting capture does not stop the queue', async () => {
   const context = await startRuntime({ isOnline: false });
   const captureIds = [(await context.processPhoto()).id, (await context.processPhoto()).id];
-  await writeCell(context, captureIds[0], 'textLines', '[{"te');
+  await corruptCell(context, captureIds[0], 'textLines', '[{"te');
 
   context.device.setState({ isOnline: true });
 

@@ -74,22 +74,24 @@ export function parseStateColumns(columns: StateColumns): CaptureState {
 }
 
 /**
- * An invalid JSON cell reads as empty. A card with such a cell reads as failed, because it would
- * show wrong values. The row stays as it is until the user retries or deletes the capture.
+ * An invalid JSON cell is reported and reads as empty. A card with such a cell reads as failed,
+ * because it would show wrong values. The row stays until the user retries or deletes the capture.
  */
-export function parseCaptureRow(row: CaptureRow): Capture {
+export function parseCaptureRow(row: CaptureRow, reportError: (error: unknown) => void): Capture {
   let hasInvalidCell = false;
 
   function parseCell<Value>(cell: unknown, schema: z.ZodType<Value>, emptyValue: Value): Value {
     const result = schema.safeParse(cell);
     if (result.success) return result.data;
+    // The stack identifies the column. The validation error could quote the cell's content.
+    reportError(new Error('a cell of the captures table does not match its schema'));
     hasInvalidCell = true;
     return emptyValue;
   }
 
   const capture: Capture = {
     ...row,
-    state: parseStateColumns(row),
+    state: parseCell(row, captureStateSchema, CORRUPT_STATE),
     textLines: parseCell(row.textLines, textLinesSchema, []),
     fields: parseCell(row.fields, fieldsSchema, null),
     uncertainFields: parseCell(row.uncertainFields, stringsSchema, []),

@@ -35,9 +35,13 @@ function toRow(capture: Capture): typeof captures.$inferInsert {
   return { ...columns, ...toStateColumns(state), ...getDerivedColumns(capture) };
 }
 
-async function selectCapture(builder: QueryBuilder, id: string): Promise<Capture | null> {
+async function selectCapture(
+  database: Database,
+  builder: QueryBuilder,
+  id: string,
+): Promise<Capture | null> {
   const [row] = await builder.select().from(captures).where(eq(captures.id, id));
-  return row ? parseCaptureRow(row) : null;
+  return row ? parseCaptureRow(row, database.reportError) : null;
 }
 
 /** Returns the ids of the captures that satisfy `condition`, oldest first. */
@@ -53,7 +57,7 @@ async function listCaptureIds(database: Database, condition: SQL | undefined): P
 }
 
 export function findCapture(database: Database, id: string): Promise<Capture | null> {
-  return database.runQuery((builder) => selectCapture(builder, id));
+  return database.runQuery((builder) => selectCapture(database, builder, id));
 }
 
 export async function insertCapture(database: Database, capture: Capture): Promise<void> {
@@ -69,7 +73,7 @@ export function updateCapture(
   getChanges: (capture: Capture) => CaptureChanges,
 ): Promise<Capture | null> {
   return database.runTransaction('captures', async (builder) => {
-    const capture = await selectCapture(builder, id);
+    const capture = await selectCapture(database, builder, id);
     if (!capture) return null;
     const changes = getChanges(capture);
     const updatedCapture = { ...capture, ...changes };
@@ -123,7 +127,7 @@ export function transitionCapture(
   getChanges?: (capture: Capture) => CaptureChanges,
 ): Promise<Capture | null> {
   return database.runTransaction('captures', async (builder) => {
-    const capture = await selectCapture(builder, id);
+    const capture = await selectCapture(database, builder, id);
     const state = capture && getNextState(capture.state, event);
     if (!state) return null;
     const updatedCapture = { ...capture, ...getChanges?.(capture), state };

@@ -22,6 +22,8 @@ export type Database = {
     write: (builder: QueryBuilder) => PromiseLike<Result>,
   ) => Promise<Result>;
   subscribeToWrites: (listener: (scope: WriteScope) => void) => Unsubscribe;
+  /** Receives the errors that a read recovers from, such as a corrupt cell. */
+  reportError: (error: unknown) => void;
 };
 
 /** Orders rows that have the same timestamp by their insertion. */
@@ -54,7 +56,10 @@ async function applyMigrations(orm: SqliteRemoteDatabase): Promise<void> {
   }
 }
 
-export async function openDatabase(connection: SqlConnection): Promise<Database> {
+export async function openDatabase(
+  connection: SqlConnection,
+  reportError: Database['reportError'],
+): Promise<Database> {
   const orm = drizzle(async (statement, parameters) => ({
     rows: await connection.executeStatement(statement, parameters),
   }));
@@ -79,5 +84,6 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       writeListeners.add(listener);
       return () => writeListeners.delete(listener);
     },
+    reportError,
   };
 }

@@ -40,6 +40,7 @@ export type WorkflowContext = {
 
 export async function openWorkflowContext(services: AppServices): Promise<WorkflowContext> {
   const { keyValueStore, crashReporter } = services;
+  const reportError = (error: unknown): void => reportUnexpectedError(services, error);
   const settings = await openPersistedStore(keyValueStore, {
     key: 'settings',
     schema: settingsSchema,
@@ -54,7 +55,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
   settings.subscribe(applyCrashReportSetting);
 
   // Before the other stores, which must stay untouched if a later release wrote the data.
-  const database = await openDatabase(await services.openSqlConnection());
+  const database = await openDatabase(await services.openSqlConnection(), reportError);
   const [quota, entitlement, formDrafts] = await Promise.all([
     openPersistedStore(keyValueStore, {
       key: 'quota',
@@ -74,7 +75,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
   ]);
   return {
     services,
-    reportError: (error) => reportUnexpectedError(services, error),
+    reportError,
     api: createApiClient(services.httpClient, settings.getState().installId),
     database,
     settings,

@@ -159,9 +159,21 @@ describe('frames', () => {
     expect(imaging.listTemporaryFiles()).toEqual([]);
   });
 
+  test.each([
+    [4, 0],
+    [12, 1],
+  ])('%d camera failures in a row send %d reports', async (failureCount, reportCount) => {
+    const { takePhoto, services } = await startLoop(SIGN);
+    const errorReports = spyOnErrorReports(services);
+    takePhoto.mockRejectedValue(new Error('camera is not ready'));
+
+    await advanceFrames(failureCount);
+
+    expect(errorReports).toHaveBeenCalledTimes(reportCount);
+  });
+
   test('the loop continues after the camera rejects a frame', async () => {
-    const { listTargets, takePhoto, services } = await startLoop(SIGN);
-    spyOnErrorReports(services);
+    const { listTargets, takePhoto } = await startLoop(SIGN);
     takePhoto.mockRejectedValueOnce(new Error('camera is not ready'));
 
     await advanceFrames(3);

@@ -13,7 +13,7 @@ import { cacheTranslation, type TranslationCache } from '@/domain/liveTranslate/
 import type { CameraHandle } from '@/services/imaging';
 import { translateAllBlocks } from '../translation';
 import type { WorkflowContext } from '../workflowContext';
-import { readFrame } from './readFrame';
+import { createFrameReader } from './readFrame';
 
 const FRAME_INTERVAL_MS = 1000;
 const RETRY_DELAY_MS = 3000;
@@ -66,6 +66,7 @@ export function startTranslationLoop(
   takePhoto: CameraHandle['takePhoto'],
 ): () => void {
   const { context, languages, cache, overlay } = translator;
+  const readFrame = createFrameReader(context, takePhoto, languages.sourceLang);
   const controller = new AbortController();
   const { signal } = controller;
   let state: LoopState = { frame: { type: 'empty' }, isStable: false, failure: null };
@@ -92,7 +93,7 @@ export function startTranslationLoop(
   }
 
   async function processFrame(): Promise<void> {
-    const frame = await readFrame(context, takePhoto, languages.sourceLang);
+    const frame = await readFrame();
     if (signal.aborted) return;
     updateState({ frame, isStable: isTextStable(state.frame, frame) });
 

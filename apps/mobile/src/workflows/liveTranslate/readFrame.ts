@@ -3,6 +3,8 @@ import type { CameraHandle, SourcePhoto } from '@/services/imaging';
 import type { WorkflowContext } from '../workflowContext';
 
 const MAX_FRAME_LONG_EDGE_PX = 1600;
+/** The camera rejects while it reconfigures after a change of mode, so only a series is a defect. */
+const REPORTED_FAILURE_COUNT = 5;
 
 async function recognizeFrame(
   { services, reportError }: WorkflowContext,
@@ -29,19 +31,30 @@ async function recognizeFrame(
   }
 }
 
-/** Takes a photo, reads it on the phone and deletes its files. Never rejects. */
-export async function readFrame(
+/** Returns a function that takes a photo, reads it and deletes its files, and never rejects. */
+export function createFrameReader(
   context: WorkflowContext,
   takePhoto: CameraHandle['takePhoto'],
   sourceLang: string | null,
-): Promise<Frame> {
-  // The loop goes on, since the camera also rejects while it reconfigures after a change of mode.
-  const photo = await takePhoto().catch(context.reportError);
-  if (!photo) return { type: 'empty' };
-  try {
-    return await context.locks.check.runExclusive(() => recognizeFrame(context, photo, sourceLang));
-  } catch (error) {
-    context.reportError(error);
-    return { type: 'unreadable' };
+): () => Promise<Frame> {
+  let consecutiveFailureCount = 0;
+
+  function recordCameraFailure(error: unknown): void {
+    consecutiveFailureCount += 1;
+    if (consecutiveFailureCount === REPORTED_FAILURE_COUNT) context.reportError(error);
   }
+
+  return async function readFrame() {
+    const photo = await takePhoto().catch(recordCameraFailure);
+    if (!photo) return { type: 'empty' };
+    consecutiveFailureCount = 0;
+    try {
+      return await context.locks.check.runExclusive(() =>
+        recognizeFrame(context, photo, sourceLang),
+      );
+    } catch (error) {
+      context.reportError(error);
+      return { type: 'unreadable' };
+    }
+  };
 }
