@@ -66,11 +66,8 @@ export const capture = {
         "The check on this phone missed it. Our server kept nothing, its text is erased, and it didn't use a capture.",
       confirm: 'Upload again',
     },
-    kindChange: {
-      sensitiveReply:
-        "Looks like a payment card or ID. It was uploaded, but our server kept nothing and its text is erased. This didn't use a capture.",
-      blocked: "Looks like a payment card or ID, so it wasn't uploaded again.",
-    },
+    blockedKindChange:
+      "Looks like a payment card or ID. It was uploaded, but our server kept nothing and its text is erased. This didn't use a capture.",
     discard: 'Discard',
     tapToShow: 'Tap to show',
     showPhoto: 'Show photo',

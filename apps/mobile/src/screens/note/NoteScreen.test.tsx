@@ -25,6 +25,18 @@ test('"From capture" opens the result card', async () => {
   expect(screen.getByRole('button', { name: 'Note saved' })).toBeOnTheScreen();
 });
 
+test('the note of an illegible photo links to its card if the image is missing', async () => {
+  const { captureCard, pressButton, services } = await renderApp();
+  await captureCard('whiteboard', { readingProblem: 'illegible' });
+  await pressButton(/^Save/);
+  for (const path of await services.fileStore.listFiles())
+    await services.fileStore.deleteFile(path);
+
+  await pressButton('Open in app');
+
+  expect(screen.getByRole('button', { name: /From capture/ })).toBeOnTheScreen();
+});
+
 test('Share sends the note as plain text', async () => {
   const { pressButton, device } = await renderNote();
 

@@ -10,6 +10,7 @@ import { ScalePressable } from '@/components/ScalePressable';
 import { isTextUnreadable } from '@/domain/capture';
 import { useStackNavigation } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
+import { useIsFileMissing } from '@/state/useIsFileMissing';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
@@ -19,9 +20,10 @@ export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNo
   const navigation = useStackNavigation();
   const { tones } = useColors();
   const capture = useCapture(captureId, (storedCapture) => storedCapture);
+  const isImageMissing = useIsFileMissing(capture?.imagePath ?? '');
   if (!capture) return null;
 
-  if (isTextUnreadable(capture)) {
+  if (isTextUnreadable(capture) && !isImageMissing) {
     return (
       <FullPhoto capture={capture} onPress={() => navigation.navigate('Photo', { captureId })} />
     );

@@ -1,5 +1,6 @@
 import { ApiError } from '@/api/apiError';
 import type { CaptureKind } from '@/api/generated';
+import type { Capture } from '@/domain/capture';
 import { carryOverValues, changeKindLocally } from '@/domain/kinds/carryOver';
 import { findCapture, transitionCapture, updateCapture } from '@/storage/captures';
 import { assertOnline } from '../assertOnline';
@@ -22,9 +23,13 @@ export async function enterDetailsByHand(
   if (capture) abortUpload(context, captureId);
 }
 
+async function canUploadAgain(context: WorkflowContext, capture: Capture): Promise<boolean> {
+  return capture.state.sensitivity !== 'certain' && hasImage(context, capture);
+}
+
 /**
  * Extracts a ready capture again as `kind`. Its fields stay until the new ones replace them.
- * Without its image, as after a restore, the card takes the kind with the values that it has.
+ * If its image is missing or blocked, the card takes the kind with the values that it has.
  */
 export async function changeKind(
   context: WorkflowContext,
@@ -32,9 +37,9 @@ export async function changeKind(
   kind: CaptureKind,
 ): Promise<UploadRefusal | null> {
   const storedCapture = await findCapture(context.database, captureId);
-  if (storedCapture && !(await hasImage(context, storedCapture))) {
+  if (storedCapture && !(await canUploadAgain(context, storedCapture))) {
     await updateCapture(context.database, captureId, (current) => changeKindLocally(current, kind));
-    return 'imageMissing';
+    return null;
   }
 
   // A card that is filled in by hand has no extracted fields to replace, so it changes at once

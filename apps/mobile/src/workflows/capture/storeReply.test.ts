@@ -142,8 +142,17 @@ describe('a change of kind', () => {
     const { runtime, apiStub, id } = await changeWifiCardKind(PHOTOS.paymentCard);
     await allowUpload(runtime, id);
 
-    expect(await changeKind(runtime, id, 'menu')).toBe('blocked');
+    await changeKind(runtime, id, 'menu');
+
     expect(apiStub.requests).toHaveLength(1);
+  });
+
+  test('is made on the phone after a reply showed a payment card', async () => {
+    const { runtime, readCapture, id } = await changeWifiCardKind(PHOTOS.paymentCard);
+
+    await changeKind(runtime, id, 'menu');
+
+    expect((await readCapture(id)).kind).toBe('menu');
   });
 
   test('whose reply may show an ID succeeds after consent', async () => {

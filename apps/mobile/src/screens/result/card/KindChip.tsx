@@ -11,8 +11,19 @@ import { getKindAppearance } from '@/theme/kindAppearance';
 import { getHitSlop, radii, sizes } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { KindSheet } from '../KindSheet';
-import { useCard } from './CardContext';
+import { useCard, useIsPhotoMissing } from './CardContext';
 import type { KindChange } from './useKindChange';
+
+/** Describes what a change of kind will do with this card's photo. */
+function useChangeMessage(): string {
+  const { t } = useTranslation();
+  const isPhotoMissing = useIsPhotoMissing();
+  const isBlocked = useCard(({ state }) => state.sensitivity === 'certain');
+  const isCounted = useCard(({ countedMonthKey }) => countedMonthKey !== null);
+  if (isPhotoMissing) return t('result.kind.photoMissing');
+  if (isBlocked) return t('result.kind.photoBlocked');
+  return t(`result.kind.${isCounted ? 'freeChange' : 'countedChange'}`);
+}
 
 type KindChipProps = { kind: CaptureKind; kindChange: KindChange };
 
@@ -21,7 +32,7 @@ export function KindChip({
   kindChange: { pendingKind, requestKind },
 }: KindChipProps): ReactNode {
   const { t } = useTranslation();
-  const isCounted = useCard(({ countedMonthKey }) => countedMonthKey !== null);
+  const changeMessage = useChangeMessage();
   const [isPickingKind, setIsPickingKind] = useState(false);
   const { icon, tone } = getKindAppearance(kind);
   const backgroundColor = useColors().tones[tone].tint;
@@ -48,7 +59,7 @@ export function KindChip({
       </ScalePressable>
       {isPickingKind && (
         <KindSheet
-          message={t(`result.kind.${isCounted ? 'freeChange' : 'countedChange'}`)}
+          message={changeMessage}
           selectedKind={kind}
           onSelect={requestKind}
           onClose={() => setIsPickingKind(false)}

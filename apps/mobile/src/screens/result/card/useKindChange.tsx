@@ -35,11 +35,8 @@ export function useKindChange(): KindChange {
     },
     onSuccess(refusal) {
       if (refusal === 'needsQuota') openUpgrade();
-      if (refusal === 'sensitiveReply' || refusal === 'blocked') {
-        showToast({ type: 'error', message: t(`capture.sensitive.kindChange.${refusal}`) });
-      }
-      if (refusal === 'imageMissing') {
-        showToast({ type: 'error', message: t('result.photoMissing') });
+      if (refusal === 'sensitiveReply') {
+        showToast({ type: 'error', message: t('capture.sensitive.blockedKindChange') });
       }
     },
     onError(error) {
