@@ -55,6 +55,12 @@ async function pressFreeze({ pressButton }) {
   await settleApp();
 }
 
+test('a label keeps its font size, which iOS could shrink to 4 pt', async () => {
+  await openLiveTranslate();
+
+  expect(screen.getByText('[en] Uscita di sicurezza')).not.toHaveProp('adjustsFontSizeToFit');
+});
+
 describe('the full-screen mode', () => {
   test('hides the tab bar until it is closed', async () => {
     const { pressButton } = await openLiveTranslate();
