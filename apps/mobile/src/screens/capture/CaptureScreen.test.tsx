@@ -118,6 +118,17 @@ test('an import of several photos prompts for each flagged one', async () => {
   expect(apiStub.requests).toHaveLength(2);
 });
 
+test('the second tap of a double tap on a prompt does not change the tab', async () => {
+  const { pressButton, photoSources, user } = await renderApp();
+  photoSources.camera = PHOTOS.paymentCard;
+  await pressButton('Take photo');
+  await pressButton('Discard');
+
+  await user.press(screen.getByRole('tab', { name: 'Expenses' }));
+
+  expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected();
+});
+
 test('an import that exceeds the quota opens Upgrade', async () => {
   const { pressButton, photoSources } = await renderApp({
     prepareFakes: ({ storedItems }) =>

@@ -16,6 +16,7 @@ import { QuotaBadge } from './QuotaBadge';
 import { TorchButton } from './TorchButton';
 import { useCamera } from './useCamera';
 import { useCaptureFlow } from './useCaptureFlow';
+import { useTabBarState } from './useTabBarState';
 import { ViewfinderCorners } from './ViewfinderCorners';
 
 export function CaptureScreen(): ReactNode {
@@ -26,6 +27,7 @@ export function CaptureScreen(): ReactNode {
   const [isLiveRequested, setIsLiveRequested] = useState(false);
   const isLive = isLiveRequested && !camera.unavailableReason;
   const isBusy = flow.progressMessage !== null;
+  useTabBarState({ isHidden: isLive, isPromptOpen: flow.prompt !== null });
 
   const header = (
     <TabHeader title={t('common.tabs.Capture')}>
