@@ -93,6 +93,17 @@ test('a voice chat', async ({ app, page }) => {
   await app.saveScreenshots('chat-uncertain');
 });
 
+test('a truncated transcript', async ({ app, page }) => {
+  await app.launchApp();
+  await app.stubApi({ kind: 'menu', transcriptFlags: { isUncertain: true, isTruncated: true } });
+  await app.captureCard('menu');
+  await app.pressButton('Ask');
+  await holdMicrophone(app);
+  await page.mouse.up();
+  await expect(app.getText('We only got the start')).toBeVisible();
+  await app.saveScreenshots('chat-truncated');
+});
+
 test('a typed chat with long values', async ({ app, page }) => {
   const questionInput = page.getByRole('textbox', { name: 'Question' });
   await app.launchApp();
