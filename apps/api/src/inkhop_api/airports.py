@@ -6,7 +6,7 @@ from pydantic import Field
 from typing_extensions import TypeAliasType
 
 from inkhop_api.errors import describe_errors
-from inkhop_api.extraction.kinds.boarding_pass.airports import load_airports
+from inkhop_api.extraction.tickets.airports import load_airports
 from inkhop_api.rate_limit.routing import create_limited_router
 from inkhop_api.schemas import ApiModel
 

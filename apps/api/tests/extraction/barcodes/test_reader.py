@@ -56,15 +56,15 @@ def test_a_boarding_pass_is_decoded(extract_payload):
         "flightNumber": "ZZ412",
         "origin": "LIS",
         "destination": "OSL",
-        "originCity": None,
-        "destinationCity": None,
-        "passenger": None,
+        "originCity": "Lisbon",
+        "destinationCity": "Oslo",
+        "passenger": "Ada Sample",
         "seat": "14C",
         "gate": None,
         "bookingReference": "ZX9Q2K",
         "timeZone": "Europe/Lisbon",
         "boardingTime": None,
-        "destinationTimeZone": None,
+        "destinationTimeZone": "Europe/Oslo",
     }
 
 
@@ -90,6 +90,66 @@ def test_the_printed_time_joins_the_encoded_day(extract_payload):
     fields = extract_payload(BOARDING_PASS, "Date 7 JAN\nDeparts 09:40")["fields"]
 
     assert (fields["start"], fields["allDay"]) == ("2027-01-02T09:40:00", False)
+
+
+@pytest.mark.parametrize(
+    ("text", "captured_at", "expected_flight"),
+    [
+        ("Flight ZZ 77", "2026-12-31", "ZZ77"),
+        ("OSL - TOS", "2026-12-31", "ZZ77"),
+        ("From: Oslo", "2026-12-31", "ZZ77"),
+        ("Flight ZZ 412", "2027-01-03", "ZZ412"),
+        ("", "2026-12-31", "ZZ412"),
+        ("", "2027-01-03", "ZZ77"),
+    ],
+)
+def test_the_leg_is_the_printed_one_or_else_the_next(
+    extract_payload, text, captured_at, expected_flight
+):
+    payload = (
+        "M2SAMPLE/ADA          EZX9Q2K LISOSLZZ 0412 002Y014C0031 104>500"
+        "ZX9Q2K OSLTOSZZ 0077 003Y021A0012 100"
+    )
+
+    assert extract_payload(payload, text, captured_at)["fields"]["flightNumber"] == expected_flight
+
+
+@pytest.mark.parametrize(
+    ("flight_fields", "expected_values"),
+    [
+        ("ZZ 412  5   9D  31   100", ["ZZ412", "2027-01-05T00:00:00", "9D"]),
+        ("ZZ  412  45Y  9D  31 100", ["ZZ412", "2027-02-14T00:00:00", "9D"]),
+        ("ZZ 0412 045Y", ["ZZ412", "2027-02-14T00:00:00", None]),
+        ("ZZ 0412 045Y9D", ["ZZ412", "2027-02-14T00:00:00", "9D"]),
+        ("ZZ 0412", ["ZZ412", None, None]),
+    ],
+)
+def test_a_padded_or_short_boarding_pass_is_decoded(
+    extract_payload, flight_fields, expected_values
+):
+    fields = extract_payload(f"M1SAMPLE/ADA          EZX9Q2K LISOSL{flight_fields}")["fields"]
+
+    assert [fields[name] for name in ("flightNumber", "start", "seat")] == expected_values
+
+
+@pytest.mark.parametrize(
+    ("flight_day", "issue_date", "expected_day"),
+    [
+        ("200", "6199", "2026-07-19"),
+        ("001", "5365", "2026-01-01"),
+        ("060", "4059", "2024-02-29"),
+        ("002", "    ", "2027-01-02"),
+        ("002", "0000", "2027-01-02"),
+    ],
+)
+def test_the_date_of_issue_gives_the_year_of_the_flight(
+    extract_payload, flight_day, issue_date, expected_day
+):
+    leg = f"M1SAMPLE/ADA          EZX9Q2K LISOSLZZ 0412 {flight_day}Y014C0031 1"
+
+    reply = extract_payload(f"{leg}11>50B0WW{issue_date}BZZ 00")
+
+    assert reply["fields"]["start"] == f"{expected_day}T00:00:00"
 
 
 def test_a_quoted_printable_vcard_name_is_decoded(extract_payload):

@@ -24,19 +24,19 @@ def test_the_sample_photo_gives_every_field(client, read_sample):
         "end": None,
         "allDay": False,
         "location": "Lisbon Portela Airport (LIS)",
-        "notes": "Boarding 09:10",
+        "notes": None,
         "flightNumber": "ZT482",
         "origin": "LIS",
         "destination": "OSL",
-        "originCity": None,
-        "destinationCity": None,
-        "passenger": None,
+        "originCity": "Lisbon",
+        "destinationCity": "Oslo",
+        "passenger": "Maya Lindqvist",
         "seat": "17C",
         "gate": "B12",
         "bookingReference": "K7RM4P",
         "timeZone": "Europe/Lisbon",
-        "boardingTime": None,
-        "destinationTimeZone": None,
+        "boardingTime": "2027-02-14T09:10:00",
+        "destinationTimeZone": "Europe/Oslo",
     }
 
 
@@ -51,8 +51,66 @@ def test_values_are_read_under_their_labels(extract_text):
     ]
 
 
-def test_the_arrival_is_converted_to_the_time_zone_of_the_origin(extract_text):
-    assert extract_text(TABLE_PASS)["fields"]["end"] == "2027-02-14T18:05:00"
+@pytest.mark.parametrize(
+    ("route", "departure", "arrival", "expected_end"),
+    [
+        ("LHR - JFK", "10:10", "13:05", "2027-02-14T13:05:00"),
+        ("JFK - LHR", "21:30", "09:25", "2027-02-15T09:25:00"),
+        ("HEL - ARN", "08:00", "07:55", "2027-02-14T07:55:00"),
+        ("HND - LAX", "00:30", "17:45", "2027-02-13T17:45:00"),
+        ("LAX - SYD", "22:30", "08:35", "2027-02-16T08:35:00"),
+    ],
+)
+def test_the_arrival_is_in_the_local_time_of_the_destination(
+    extract_text, route, departure, arrival, expected_end
+):
+    text = f"{route}\n14 FEB\nDeparts {departure}\nArrives {arrival}"
+
+    assert extract_text(text, "boardingPass")["fields"]["end"] == expected_end
+
+
+def test_boarding_for_a_flight_after_midnight_is_on_the_day_before(extract_text):
+    reply = extract_text("14 FEB\nBoarding 23:40\nDeparts 00:20", "boardingPass")
+
+    assert reply["fields"]["boardingTime"] == "2027-02-13T23:40:00"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_zones"),
+    [
+        ("From: New York\nTo: London", ("America/New_York", "Europe/London")),
+        ("JANE DOE\nDepart    CHICAGO\nArrive    PARIS", ("America/Chicago", "Europe/Paris")),
+        ("Bordkarte\nVon: München\nNach: Lissabon", ("Europe/Berlin", "Europe/Lisbon")),
+        ("# Naples → Sydney", ("Europe/Rome", "Australia/Sydney")),
+        ("From Tokyo Haneda to San Francisco", ("Asia/Tokyo", "America/Los_Angeles")),
+    ],
+)
+def test_a_city_without_an_airport_code_gives_the_time_zone(extract_text, text, expected_zones):
+    reply = extract_text(text, "boardingPass")
+
+    assert (reply["fields"]["timeZone"], reply["fields"]["destinationTimeZone"]) == expected_zones
+    assert "timeZone" not in reply["uncertainFields"]
+
+
+def test_the_time_zone_of_a_name_that_large_cities_share_is_uncertain(extract_text):
+    reply = extract_text("From: Portland\nTo: Denver", "boardingPass")
+
+    assert reply["uncertainFields"] == ["timeZone"]
+    assert "America/New_York" in reply["alternatives"]["timeZone"]
+
+
+@pytest.mark.parametrize(
+    "text", ["Passenger: Ada Sample", "NAME\nSAMPLE/ADA MRS", "SAMPLE / ADA", "Name    Sample, Ada"]
+)
+def test_the_passenger_has_the_given_name_first(extract_text, text):
+    assert extract_text(text, "boardingPass")["fields"]["passenger"] == "Ada Sample"
+
+
+@pytest.mark.parametrize(
+    "text", ["Gate closes 20 min before departure", "Please come to the gate 30 minutes early"]
+)
+def test_a_number_of_minutes_is_not_a_gate(extract_text, text):
+    assert extract_text(text, "boardingPass")["fields"]["gate"] is None
 
 
 def test_the_boarding_time_is_an_uncertain_start(extract_text):

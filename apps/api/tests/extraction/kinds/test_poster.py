@@ -118,8 +118,8 @@ def test_a_large_date_is_not_the_title(read_poster):
     assert read_poster("# SATURDAY\n# 15 MAY\n## Plant Swap\nAll welcome")["title"] == "Plant Swap"
 
 
-def test_a_ticket_is_read_by_its_labels(extract_text):
-    reply = extract_text("""
+def test_a_ticket_hinted_as_a_poster_is_read_by_its_labels(read_poster):
+    fields = read_poster("""
         ## Your tickets
         Ordered    3 Jan 2027 10:42
         Event      Winter Strings
@@ -127,8 +127,7 @@ def test_a_ticket_is_read_by_its_labels(extract_text):
         Venue      The Old Mill
     """)
 
-    assert reply["kind"] == "poster"
-    assert [reply["fields"][name] for name in ("title", "start", "location")] == [
+    assert [fields[name] for name in ("title", "start", "location")] == [
         "Winter Strings",
         "2027-02-06T20:00:00",
         "The Old Mill",

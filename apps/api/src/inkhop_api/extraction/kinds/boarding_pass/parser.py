@@ -1,63 +1,84 @@
+"""The printed text of a boarding pass."""
+
 import re
 
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.kinds.boarding_pass.airports import describe_flight, load_airports
-from inkhop_api.extraction.kinds.boarding_pass.flight_time import (
-    extract_boarding_note,
-    extract_schedule,
-)
-from inkhop_api.extraction.kinds.boarding_pass.route import extract_route
-from inkhop_api.extraction.layout.labels import find_labelled_values
+from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.kinds.boarding_pass.flight_times import extract_flight_times
+from inkhop_api.extraction.kinds.boarding_pass.passenger import extract_passenger
+from inkhop_api.extraction.kinds.boarding_pass.route import describe_flight, extract_route
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.screenshots import remove_status_bar
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
+from inkhop_api.extraction.tickets.reference import extract_reference
+from inkhop_api.extraction.tickets.ticket import Ticket
 
-KEYWORDS = load_keywords("boarding_pass")
-
-
-FLIGHT_NUMBER_PATTERN = re.compile(
-    r"\b(?:[A-Z]{2,3}|[A-Z][0-9]|[0-9][A-Z]|[A-Z](?= [0-9]{3}))[ -]?[0-9]{1,4}\b(?![:/])"
+CODE_WEIGHTS = {
+    "prior": 0.5,
+    "has_own_label": 4.0,
+    "has_other_label": -2.0,
+    "is_small_print": -4.0,
+    "is_quantity": -3.0,
+}
+LABELS = (
+    "boarding_pass.carrier",
+    "boarding_pass.flight",
+    "boarding_pass.seat",
+    "boarding_pass.gate",
+    "boarding_pass.other_labels",
 )
-UNLABELLED_FLIGHT_NUMBER_PATTERN = re.compile(r"\b(?![AP]M)[A-Z]{2} ?[0-9]{2,4}\b(?![:/])")
-SEAT_PATTERN = re.compile(r"\b[0-9]{1,3} ?[A-L]\b")
-GATE_PATTERN = re.compile(r"\b(?:[A-Z][ -]?)?[0-9]{1,3}[A-Z]?\b(?![:.])")
-BOOKING_REFERENCE_PATTERN = re.compile(r"\b(?:[A-Z0-9]{6}|(?=.*[0-9])[A-Z0-9]{5,8})$")
+
+CARRIER = "(?:[A-Z]{2,3}|[A-Z][0-9]|[0-9][A-Z])"
+CARRIER_PATTERN = re.compile(rf"\b{CARRIER}$", re.ASCII)
+FLIGHT_NUMBER_PATTERN = re.compile(
+    rf"\b(?:(?:{CARRIER}|[A-Z](?= [0-9]{{3}}))[ -]?)?[0-9]{{1,4}}\b", re.ASCII
+)
+UNLABELLED_FLIGHT_NUMBER_PATTERN = re.compile("[A-Z]{2} ?[0-9]{2,4}")
+SEAT_PATTERN = re.compile(r"\b[0-9]{1,3} ?[A-L]\b", re.ASCII)
+GATE_PATTERN = re.compile(r"\b(?:[A-Z][ -]?)?[0-9]{1,3}(?: ?[A-Z])?\b", re.ASCII)
 
 
 def parse_boarding_pass(layout: Layout, context: CaptureContext) -> FieldValues:
-    layout = remove_status_bar(layout)
-    flight_number = extract_labelled_code(layout, "flight", FLIGHT_NUMBER_PATTERN)
-    flight_number = flight_number or extract_unlabelled_code(
-        layout, UNLABELLED_FLIGHT_NUMBER_PATTERN
-    )
-    seat = extract_labelled_code(layout, "seat", SEAT_PATTERN)
-    route = extract_route(layout)
-    origin, destination = (load_airports().get(stop.value) if stop else None for stop in route)
+    ticket = Ticket(layout, context, LABELS)
+    route = extract_route(ticket)
     return {
-        **describe_flight(flight_number, *route),
-        **extract_schedule(layout, context, origin, destination),
-        "seat": seat or extract_unlabelled_code(layout, SEAT_PATTERN),
-        "gate": extract_labelled_code(layout, "gate", GATE_PATTERN),
-        "booking_reference": extract_labelled_code(
-            layout, "booking_reference", BOOKING_REFERENCE_PATTERN
-        ),
-        "notes": extract_boarding_note(layout),
+        **describe_flight(extract_flight_number(ticket), route),
+        **extract_flight_times(ticket, route),
+        "passenger": extract_passenger(ticket),
+        "seat": extract_code(ticket, "boarding_pass.seat", SEAT_PATTERN, SEAT_PATTERN),
+        "gate": extract_code(ticket, "boarding_pass.gate", GATE_PATTERN),
+        "booking_reference": extract_reference(ticket),
     }
 
 
-def extract_labelled_code(
-    layout: Layout, list_name: str, pattern: re.Pattern[str]
-) -> FieldValue[str] | None:
-    for value in find_labelled_values(layout, KEYWORDS[list_name]):
-        if match := pattern.match(value.text.lstrip(" .:#")):
-            return create_field_value(re.sub("[ -]", "", match[0]), [value.line])
-    return None
+def extract_flight_number(ticket: Ticket) -> FieldValue[str | None]:
+    """Some passes print the airline's code and the number under separate labels."""
+    number = extract_code(
+        ticket, "boarding_pass.flight", FLIGHT_NUMBER_PATTERN, UNLABELLED_FLIGHT_NUMBER_PATTERN
+    )
+    if not number.value or not number.value.isdigit():
+        return number
+    carrier = extract_code(ticket, "boarding_pass.carrier", CARRIER_PATTERN)
+    is_uncertain = number.is_uncertain or not carrier.value
+    return FieldValue(f"{carrier.value or ''}{number.value}", number.lines, is_uncertain)
 
 
-def extract_unlabelled_code(layout: Layout, pattern: re.Pattern[str]) -> FieldValue[str] | None:
-    for row in layout.rows:
-        if match := pattern.search(row.text):
-            lines = row.get_lines_in_span(*match.span())
-            return create_field_value(match[0].replace(" ", ""), lines, is_uncertain=True)
-    return None
+def extract_code(
+    ticket: Ticket,
+    label_list: str,
+    pattern: re.Pattern[str],
+    unlabelled_pattern: re.Pattern[str] | None = None,
+) -> FieldValue[str | None]:
+    """Return the labelled match of `pattern`, or as a guess one that fits `unlabelled_pattern`."""
+    candidates = []
+    for mention in ticket.find_mentions(pattern):
+        has_own_label = mention.has_direct_label(label_list)
+        evidence = {
+            "has_own_label": has_own_label,
+            "has_other_label": mention.has_direct_label() and not has_own_label,
+            "is_quantity": mention.is_quantity,
+            "is_small_print": mention.line in ticket.small_print,
+        }
+        if has_own_label or (unlabelled_pattern and unlabelled_pattern.fullmatch(mention.value)):
+            code = re.sub("[ -]", "", mention.value)
+            candidates.append(Candidate(code, [mention.line], evidence))
+    return rank_candidates(candidates, CODE_WEIGHTS)

@@ -1,95 +1,145 @@
-"""The origin and the destination that a boarding pass prints."""
+"""The origin and the destination of a flight, and the fields that follow from them."""
 
 import re
-from collections.abc import Iterator
-from typing import NamedTuple
+from dataclasses import replace
 
-from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.field_values import FieldValue, create_field_value
-from inkhop_api.extraction.keywords import load_keywords
-from inkhop_api.extraction.kinds.boarding_pass.airports import load_airports
-from inkhop_api.extraction.layout.labels import find_labelled_values
-from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.paragraphs import get_font_size
-from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.values.capitalization import restore_case
-from inkhop_api.text_folding import fold_text
+from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
+from inkhop_api.extraction.tickets.airports import (
+    find_city_airports,
+    infer_city_time_zone,
+    load_airports,
+    tokenize_name,
+)
+from inkhop_api.extraction.tickets.journey_times import DESTINATION_LABELS, ORIGIN_LABELS, STOP
+from inkhop_api.extraction.tickets.mentions import Mention
+from inkhop_api.extraction.tickets.stops import Route, extract_named_route
+from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.vocabulary import Vocabulary
 
-KEYWORDS = load_keywords("boarding_pass")
-
-SIZE_WEIGHT = 0.5
-ISOLATED_CODE_WEIGHT = 1.5
-CITY_WEIGHT = 1.5
-LABEL_WEIGHT = 1.5
-MIN_CODE_SCORE = 1.5
-
-# A label such as the French "VOL" is an airport code too.
-PRINTED_WORDS = {phrase for words in KEYWORDS.values() for phrase in words.phrases}
-CODE_PATTERN = re.compile(r"(?<![A-Z0-9])[A-Z]{3}(?![A-Za-z0-9])")
-CITY_PATTERN = re.compile(r"[^\W\d_]{2,}(?:[ ./-]+[^\W\d_]+){0,3}")
-
-
-class AirportMention(NamedTuple):
-    code: str
-    line: Line
-    score: float
-
-
-def find_labelled_lines(layout: Layout, list_name: str) -> set[Line]:
-    return {value.line for value in find_labelled_values(layout, KEYWORDS[list_name])}
+AIRPORT_WEIGHTS = {
+    "prior": -2.5,
+    "is_isolated": 3.0,
+    "has_printed_city": 3.0,
+    "is_international": 0.5,
+    "is_keyword": -4.0,
+    "is_small_print": -2.0,
+    "text_size": 1.0,
+    "has_own_label": 2.0,
+    "has_opposite_label": -4.0,
+    "position": 1.5,
+}
+CODE_PATTERN = re.compile(r"(?<![A-ZÀ-Ž0-9])[A-Z]{3}(?![A-Za-zÀ-ž0-9])")
+# OCR reads the aeroplane between two codes as one arbitrary character.
+CODE_LINE_PATTERN = re.compile(
+    r"\W*[A-Z]{3}(?:(?:\w|\W++(?:(?:\w|to)\W++)?)[A-Z]{3})?\W*", re.ASCII
+)
 
 
-def find_airport_mentions(layout: Layout) -> Iterator[AirportMention]:
-    labelled_lines = find_labelled_lines(layout, "origin") | find_labelled_lines(
-        layout, "destination"
+def extract_route(ticket: Ticket) -> Route:
+    """Return IATA codes, or the names of the cities for which the pass prints no code."""
+    codes = [
+        (mention, collect_code_evidence(ticket, mention))
+        for mention in ticket.find_mentions(CODE_PATTERN)
+        if mention.value in load_airports()
+    ]
+    top_codes = select_code_pair(codes)
+    origin = rank_codes(codes, ORIGIN_LABELS, DESTINATION_LABELS, top_codes)
+    other_codes = [(item, evidence) for item, evidence in codes if item.value != origin.value]
+    destination = rank_codes(other_codes, DESTINATION_LABELS, ORIGIN_LABELS, top_codes[::-1])
+    if origin.value and destination.value:
+        return Route(origin, destination)
+    cities = extract_named_route(ticket, None, None)
+    return Route(
+        origin if origin.value else verify_city(cities.origin, ticket.vocabulary),
+        destination if destination.value else verify_city(cities.destination, ticket.vocabulary),
     )
-    for line in layout.lines:
-        for code in CODE_PATTERN.findall(line.text):
-            airport = load_airports().get(code)
-            if not airport:
-                continue
-            has_city = bool(airport.city) and fold_text(airport.city) in layout.folded_text
-            # OCR reads the aeroplane between two codes as one arbitrary character.
-            is_isolated = f"({code})" in line.text or bool(
-                re.fullmatch(r"\W*[A-Z]{3}(?:\W*(?:\w|to)?\W*[A-Z]{3})?\W*", line.text, re.ASCII)
-            )
-            is_word = code.lower() in PRINTED_WORDS or any(
-                code in line.text[span.start : span.end]
-                for span in find_dates(line.text, layout.vocabulary)
-            )
-            score = (
-                SIZE_WEIGHT * get_font_size(line) / layout.median_line_height
-                + ISOLATED_CODE_WEIGHT * is_isolated
-                + CITY_WEIGHT * has_city
-                + LABEL_WEIGHT * (line in labelled_lines)
-            )
-            if score >= MIN_CODE_SCORE and (not is_word or (has_city and is_isolated)):
-                yield AirportMention(code, line, score)
 
 
-def extract_city(layout: Layout, list_name: str) -> FieldValue[str] | None:
-    for value in find_labelled_values(layout, KEYWORDS[list_name]):
-        starts_line = KEYWORDS[list_name].pattern.match(value.label_line.folded_text)
-        is_label = any(
-            labels.pattern.fullmatch(fold_text(value.text)) for labels in KEYWORDS.values()
+def verify_city(city: FieldValue[str | None], vocabulary: Vocabulary) -> FieldValue[str | None]:
+    has_airport = bool(find_city_airports(city.value or "", vocabulary))
+    return city if has_airport else replace(city, is_uncertain=True)
+
+
+def select_code_pair(codes: list[tuple[Mention[str], Evidence]]) -> list[str]:
+    """Return the two most plausible codes in reading order, or none if there are fewer."""
+    first = rank_codes(codes, STOP.own_labels, (), []).value
+    other_codes = [(item, evidence) for item, evidence in codes if item.value != first]
+    second = rank_codes(other_codes, STOP.own_labels, (), []).value
+    reading_order = [mention.value for mention, _ in codes]
+    return sorted([first, second], key=reading_order.index) if first and second else []
+
+
+def collect_code_evidence(ticket: Ticket, code: Mention[str]) -> Evidence:
+    line, airport = code.line, load_airports()[code.value]
+    is_label = any(
+        label.start <= code.start < label.end for label in ticket.label_reader.find_labels(line)
+    )
+    common_tokens = ticket.vocabulary.get_phrases("boarding_pass.non_airport_words")
+    city_token = max(tokenize_name(airport.city), key=len, default="")
+    is_city_printed = len(city_token) > len(code.value) and city_token in ticket.layout.folded_text
+    # The name before the code may be in another language: "Londres LHR".
+    preceding_name = CODE_PATTERN.split(ticket.mask_labels(line)[: code.start])[-1]
+    line_cities = {item.city for item in find_city_airports(preceding_name, ticket.vocabulary)}
+    return {
+        **ticket.collect_print_evidence(line),
+        "is_isolated": f"({code.value})" in line.text
+        or bool(CODE_LINE_PATTERN.fullmatch(line.text)),
+        "has_printed_city": is_city_printed or airport.city in line_cities,
+        "is_international": airport.is_international,
+        "is_keyword": is_label or code.value.lower() in common_tokens,
+    }
+
+
+def rank_codes(
+    codes: list[tuple[Mention[str], Evidence]],
+    own_labels: tuple[str, ...],
+    opposite_labels: tuple[str, ...],
+    ordered_codes: list[str],
+) -> FieldValue[str | None]:
+    """The reading order supports the first of `ordered_codes` and opposes the second."""
+    positions = dict(zip(ordered_codes, (1, -1), strict=False))
+    candidates = [
+        Candidate(
+            code.value,
+            [code.line],
+            {
+                **evidence,
+                "has_own_label": code.get_label_strength(*own_labels),
+                "has_opposite_label": code.has_direct_label(*opposite_labels)
+                and not code.has_direct_label(*own_labels),
+                "position": positions.get(code.value, 0),
+            },
+            is_verified=bool(evidence["has_printed_city"]),
         )
-        if starts_line and CITY_PATTERN.fullmatch(value.text) and not is_label:
-            return create_field_value(restore_case(value.text), [value.line], is_uncertain=True)
-    return None
+        for code, evidence in codes
+    ]
+    return rank_candidates(candidates, AIRPORT_WEIGHTS)
 
 
-def extract_route(layout: Layout) -> tuple[FieldValue[str] | None, FieldValue[str] | None]:
-    """Return the two most prominent airport codes in reading order, or else the labelled cities."""
-    mentions = list(find_airport_mentions(layout))
-    best_mentions = {item.code: item for item in sorted(mentions, key=lambda item: item.score)}
-    stops = sorted(best_mentions.values(), key=lambda item: -item.score)[:2]
-    if len(stops) < 2:
-        return extract_city(layout, "origin"), extract_city(layout, "destination")
-    origin, destination = sorted(stops, key=mentions.index)
-    origin_lines = find_labelled_lines(layout, "origin")
-    if destination.line in origin_lines and origin.line not in origin_lines:
-        origin, destination = destination, origin
-    return (
-        create_field_value(origin.code, [origin.line]),
-        create_field_value(destination.code, [destination.line]),
-    )
+def infer_time_zone(stop: FieldValue[str | None], vocabulary: Vocabulary) -> FieldValue[str | None]:
+    if airport := load_airports().get(stop.value or ""):
+        return FieldValue(airport.time_zone, is_uncertain=stop.is_uncertain)
+    time_zone = infer_city_time_zone(stop.value or "", vocabulary)
+    return replace(time_zone, is_uncertain=time_zone.is_uncertain or stop.is_uncertain)
+
+
+def get_city(stop: FieldValue[str | None]) -> FieldValue[str | None]:
+    airport = load_airports().get(stop.value or "")
+    return FieldValue((airport.city if airport else None) or stop.value, stop.lines)
+
+
+def describe_flight(flight_number: FieldValue[str | None], route: Route) -> FieldValues:
+    origin_city, destination_city = map(get_city, route)
+    cities = " → ".join(filter(None, (origin_city.value, destination_city.value)))
+    airport = load_airports().get(route.origin.value or "")
+    location = f"{airport.name} ({route.origin.value})" if airport else route.origin.value
+    return {
+        "title": FieldValue(f"{flight_number.value or ''} {cities}"),
+        "flight_number": flight_number,
+        "origin": route.origin,
+        "destination": route.destination,
+        "origin_city": origin_city,
+        "destination_city": destination_city,
+        "location": FieldValue(location, route.origin.lines, route.origin.is_uncertain),
+    }

@@ -1,9 +1,5 @@
 """Tickets, and confirmations of stays, tables and appointments."""
 
-from typing import Literal
-
-from typing_extensions import TypeAliasType
-
 from inkhop_api.extraction.fields import (
     Amount,
     CurrencyCode,
@@ -12,12 +8,11 @@ from inkhop_api.extraction.fields import (
     Text,
     TimeZone,
 )
-from inkhop_api.extraction.kinds.booking.evidence import EVIDENCE_WEIGHTS
+from inkhop_api.extraction.kinds.booking.booking_type import BookingType
+from inkhop_api.extraction.kinds.booking.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.booking.parser import parse_booking
 from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
 from inkhop_api.extraction.kinds.shared_topics import CURRENCY, NOTES
-
-BookingType = TypeAliasType("BookingType", Literal["stay", "journey", "event"])
 
 CHAT_TOPICS = (
     FieldTopic("title", "title", "title", "name|called|event|film|movie|show|train"),
@@ -78,6 +73,7 @@ BOOKING = KindDefinition(
     "hotel, restaurant, appointment or flight booking",
     field_model=BookingFields,
     evidence_weights=EVIDENCE_WEIGHTS,
+    collect_evidence=collect_evidence,
     parse_layout=parse_booking,
     main_fields=("start",),
     action_confidences={"createEvent": 0.96, "logExpense": 0.55, "createReminder": 0.5},

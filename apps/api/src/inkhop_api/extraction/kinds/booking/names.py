@@ -1,0 +1,219 @@
+"""The title of an event, and the name and the address of a venue or a hotel."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
+from inkhop_api.extraction.kinds.booking.phrases import Phrase
+from inkhop_api.extraction.layout.titles import is_large
+from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
+from inkhop_api.extraction.tickets.labels import follow_lines
+from inkhop_api.extraction.tickets.mentions import Mention
+from inkhop_api.extraction.tickets.reference import CODE_LABELS
+from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.extraction.values.person_names import has_frequent_name, has_name_form
+from inkhop_api.extraction.values.web_addresses import has_web_address
+from inkhop_api.text_folding import contains_text
+
+NAME_WEIGHTS = {
+    "has_own_label": 8.0,
+    "has_other_label": -4.0,
+    "is_boilerplate": -4.0,
+    "is_fragment": -3.0,
+    "is_poorly_read": -2.0,
+    "is_person": -2.5,
+    "has_code": -4.0,
+    "repetitions": 0.5,
+    "relative_top": -1.5,
+    "is_wrapped": 1.0,
+}
+VENUE_WEIGHTS = {
+    **NAME_WEIGHTS,
+    "prior": -1.0,
+    "start_distance": -4.0,
+    "has_keyword": 5.5,
+    "has_generic_keyword": 3.0,
+    "follows_preposition": 4.0,
+    "precedes_address": 5.0,
+    "has_keyword_and_address": -3.5,
+    "is_address": 3.5,
+    "has_address_label": 1.5,
+    "is_small_print": -0.5,
+    "text_size": 1.0,
+}
+TITLE_WEIGHTS = {
+    **NAME_WEIGHTS,
+    "prior": 1.5,
+    "start_distance": -2.0,
+    "is_venue": -3.0,
+    "is_visited": 7.0,
+    "precedes_details": 2.0,
+    "is_address": -4.0,
+    "is_small_print": -2.5,
+    "text_size": 2.0,
+}
+# An unlabelled venue is certain with two of these, or with one in large type.
+VENUE_SIGNS = ("has_keyword", "follows_preposition", "precedes_address", "repetitions")
+MAX_START_DISTANCE = 15
+MAX_DISTANCE_IN_LINES = 2
+MIN_NAME_BYTE_COUNT = 4
+MAX_NAME_LENGTH = 70
+MIN_DISTINCTIVE_NAME_LENGTH = 6
+BOILERPLATE_LISTS = ("booking.headings", "booking.boilerplate", "tickets.fare_terms")
+
+# A long number other than a year, a reference, or a price.
+CODE_PATTERN = re.compile(
+    r"(?<![0-9])(?!(?:19|20)[0-9]{2}\b)[0-9]{4}|[0-9][a-z]+[0-9]|[0-9][.,][0-9]{2}|[€$£#]"
+)
+
+
+def rank_venues(
+    ticket: Ticket,
+    phrases: Sequence[Phrase],
+    keyword_lists: Sequence[str],
+    start_lines: Sequence[Line],
+) -> FieldValue[str | None]:
+    """`keyword_lists` hold words such as "Theatre" that are part of a venue's name."""
+    keyword_pattern = ticket.vocabulary.get_pattern(*keyword_lists)
+    addresses = list_addresses(phrases)
+    candidates = []
+    for phrase in phrases:
+        keyword = keyword_pattern.search(phrase.folded_text)
+        evidence = {
+            **collect_name_evidence(ticket, phrase, "booking.venue", start_lines),
+            "has_keyword": bool(keyword and keyword[0] != phrase.folded_text),
+            "has_generic_keyword": not keyword
+            and ticket.vocabulary.has_keyword(phrase.folded_text, "poster.venues"),
+            "has_address_label": phrase.mention.has_direct_label("booking.address"),
+            "follows_preposition": phrase.follows_preposition,
+            "precedes_address": phrase not in addresses
+            and bool(find_address(ticket, addresses, phrase.lines[-1], 1)),
+        }
+        # The two overlap, and an advertisement for other venues has both.
+        evidence["has_keyword_and_address"] = evidence["has_keyword"] * evidence["precedes_address"]
+        sign_count = sum(bool(evidence[name]) for name in VENUE_SIGNS) + is_large(
+            phrase.mention.line, ticket.layout
+        )
+        is_guess = sign_count < 2 and not evidence["has_own_label"]
+        name = restore_case(phrase.mention.value)
+        candidates.append(Candidate(name, phrase.lines, evidence, is_guess=is_guess))
+    return rank_candidates(candidates, VENUE_WEIGHTS, is_equivalent=is_either_contained)
+
+
+def rank_titles(
+    ticket: Ticket,
+    phrases: Sequence[Phrase],
+    venue: FieldValue[str | None],
+    start_lines: Sequence[Line],
+    *,
+    is_visit: bool,
+) -> FieldValue[str | None]:
+    """If `is_visit`, the booking is named after `venue`, unless that is a bare address."""
+    is_visit = is_visit and not any(
+        list(address.lines) == list(venue.lines) for address in list_addresses(phrases)
+    )
+    preceding_lines = {
+        upper_line
+        for line in (*venue.lines, *start_lines)
+        for upper_line in follow_lines(line, ticket.layout.find_line_above, MAX_DISTANCE_IN_LINES)
+    }
+    candidates = []
+    for phrase in phrases:
+        title = restore_case(phrase.mention.value)
+        names_venue = bool(venue.value and is_either_contained(title, venue.value))
+        evidence = {
+            **collect_name_evidence(ticket, phrase, "booking.title", start_lines),
+            "is_venue": names_venue and not is_visit,
+            "is_visited": is_visit and title == venue.value,
+            "precedes_details": phrase.lines[-1] in preceding_lines,
+        }
+        is_heading = evidence["precedes_details"] and is_large(phrase.mention.line, ticket.layout)
+        is_certain_visit = evidence["is_visited"] and not venue.is_uncertain
+        is_guess = not (evidence["has_own_label"] or is_heading or is_certain_visit)
+        candidates.append(Candidate(title, phrase.lines, evidence, is_guess=is_guess))
+    return rank_candidates(candidates, TITLE_WEIGHTS, is_equivalent=is_either_contained)
+
+
+def collect_name_evidence(
+    ticket: Ticket, phrase: Phrase, label_list: str, start_lines: Sequence[Line]
+) -> Evidence:
+    mention, text, folded_text = phrase.mention, phrase.mention.value, phrase.folded_text
+    has_own_label = mention.has_direct_label(label_list)
+    # Above a name, "E-ticket" or "Booking" is a heading.
+    has_label = any(
+        item.strength == 1 and item.list_names - {*CODE_LABELS} for item in mention.labels
+    )
+    has_address = is_address_phrase(phrase)
+    has_number = bool(CODE_PATTERN.search(folded_text))
+    start_mentions = (Mention(None, line, 0, len(line.text), ()) for line in start_lines)
+    start_distance = min(map(mention.measure_distance, start_mentions), default=0)
+    is_distinctive = len(text) >= MIN_DISTINCTIVE_NAME_LENGTH
+    repetition_count = max(ticket.layout.folded_text.count(folded_text) - 1, 0) * is_distinctive
+    return {
+        **ticket.collect_print_evidence(mention.line),
+        "has_own_label": has_own_label,
+        "has_other_label": has_label and not (has_own_label or has_address),
+        "is_boilerplate": is_boilerplate(ticket, phrase),
+        "is_fragment": is_fragment(text),
+        "is_poorly_read": has_low_confidence(mention.line),
+        "is_person": has_name_form(text) and has_frequent_name(text),
+        "has_code": (has_number and not has_address) or has_web_address(folded_text),
+        "is_address": has_address,
+        "repetitions": scale_count(repetition_count),
+        "start_distance": min(start_distance / MAX_START_DISTANCE, 1),
+        "relative_top": ticket.layout.get_relative_top(mention.line),
+        "is_wrapped": len(phrase.lines) > 1,
+    }
+
+
+def is_boilerplate(ticket: Ticket, phrase: Phrase) -> bool:
+    """Return whether `phrase` is about the ticket itself, or is a detail such as "Row 8"."""
+    mention = phrase.mention
+    unlabelled_text = ticket.mask_labels(mention.line)[mention.start : mention.end]
+    is_detail = not re.search(r"[^\W\d]{2}", unlabelled_text)
+    return is_detail or ticket.vocabulary.has_keyword(phrase.folded_text, *BOILERPLATE_LISTS)
+
+
+def is_fragment(text: str) -> bool:
+    """Return whether `text` is the rest of a sentence, or a few letters of a logo."""
+    ends_sentence = bool(re.search(r"[a-z]{4}\.$", text))
+    has_name_length = len(text.encode()) >= MIN_NAME_BYTE_COUNT and len(text) <= MAX_NAME_LENGTH
+    return text[0].islower() or ends_sentence or not has_name_length
+
+
+def is_either_contained(first: str, second: str) -> bool:
+    return contains_text(first, second) or contains_text(second, first)
+
+
+def is_address_phrase(phrase: Phrase) -> bool:
+    has_label = phrase.mention.has_direct_label("booking.address")
+    return has_label or is_address(phrase.folded_text)
+
+
+def list_addresses(phrases: Sequence[Phrase]) -> list[Phrase]:
+    return list(filter(is_address_phrase, phrases))
+
+
+def find_address(
+    ticket: Ticket, addresses: Sequence[Phrase], line: Line, max_line_count: int
+) -> Phrase | None:
+    lower_lines = follow_lines(line, ticket.layout.find_line_below, max_line_count)
+    return next((address for address in addresses if address.mention.line in lower_lines), None)
+
+
+def describe_location(
+    ticket: Ticket, phrases: Sequence[Phrase], venue: FieldValue[str | None]
+) -> FieldValue[str | None]:
+    """Return `venue` followed by the address that is printed under it, if any."""
+    if not venue.value:
+        return venue
+    addresses = list_addresses(phrases)
+    address = find_address(ticket, addresses, venue.lines[-1], MAX_DISTANCE_IN_LINES)
+    if not address:
+        return venue
+    location = f"{venue.value}, {restore_case(address.mention.value)}"
+    return replace(venue, value=location, lines=[*venue.lines, *address.lines])

@@ -1,0 +1,193 @@
+"""The day and the time of one moment on a ticket, such as its departure or its check-out."""
+
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, time
+from typing import TypeVar
+
+from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
+from inkhop_api.extraction.tickets.mentions import DayMention, RangeSide, TimeMention
+from inkhop_api.extraction.tickets.ticket import Ticket
+
+DAY_WEIGHTS = {
+    "prior": 2.0,
+    "has_own_label": 3.0,
+    "has_generic_label": 1.5,
+    "has_other_label": -2.0,
+    "has_unrelated_label": -7.0,
+    "is_first": 1.5,
+    "repetitions": 0.5,
+    "is_small_print": -2.0,
+    "text_size": 1.0,
+    "has_time": 1.0,
+    "is_past": -1.0,
+    "is_superseded": -2.0,
+    "may_be_fraction": -3.5,
+}
+TIME_WEIGHTS = {
+    "prior": -2.0,
+    "has_own_label": 4.5,
+    "has_generic_label": 2.0,
+    "has_other_label": -4.5,
+    "has_unrelated_label": -8.0,
+    "is_first": 2.0,
+    "repetitions": 0.5,
+    "is_small_print": -2.0,
+    "text_size": 1.0,
+    "day_proximity": 3.5,
+    "belongs_to_other_day": -4.0,
+    "is_round": 0.5,
+    "is_day_boundary": -5.0,
+    "other_times": -0.5,
+}
+MAX_DAY_DISTANCE = 10
+ROUND_MINUTE_STEP = 5
+# A ticket that is valid for whole days prints these.
+DAY_BOUNDARIES = (time(0, 0), time(23, 59))
+
+MentionT = TypeVar("MentionT", DayMention, TimeMention)
+
+
+@dataclass(frozen=True)
+class Moment:
+    """The keyword lists that label a moment, and those that label the ticket's other moments."""
+
+    own_labels: tuple[str, ...]
+    other_labels: tuple[str, ...]
+    range_side: RangeSide = "start"
+
+
+def rank_days(
+    ticket: Ticket, moment: Moment, days: Sequence[DayMention]
+) -> FieldValue[DayMention | None]:
+    today = ticket.context.captured_at.date()
+    timed_lines = {item.day.line for item in ticket.times if item.day}
+    has_later_day = any(
+        day.value > today and not day.may_be_fraction and can_be_moment(ticket, moment, day)
+        for day in days
+    )
+    # A day of purchase is never after the capture, and precedes the day of use.
+    ordered_days = sorted(days, key=lambda day: (day.value < today, day.may_be_fraction))
+    candidates = [
+        Candidate(
+            day,
+            [day.line],
+            {
+                **evidence,
+                "has_generic_label": day.get_label_strength("tickets.date", "tickets.validity"),
+                "has_time": day.line in timed_lines,
+                "is_past": day.value < today,
+                "is_superseded": day.value <= today and has_later_day and not is_labelled(evidence),
+                "may_be_fraction": day.may_be_fraction,
+            },
+            is_guess=all(other.is_ambiguous for other in days if other == day),
+            is_verified=evidence["repetitions"] > 0,
+        )
+        for day, evidence in collect_evidence(ticket, moment, ordered_days)
+    ]
+    return rank_candidates(candidates, DAY_WEIGHTS)
+
+
+def rank_times(
+    ticket: Ticket, moment: Moment, times: Sequence[TimeMention], day: DayMention | None
+) -> FieldValue[TimeMention | None]:
+    """Return the time of `moment` on `day`."""
+    day_mentions = [mention for mention in ticket.days if mention == day]
+
+    def measure_proximity(mention: TimeMention) -> float:
+        distances = map(mention.measure_distance, day_mentions)
+        return 1 - min([MAX_DAY_DISTANCE, *distances]) / MAX_DAY_DISTANCE
+
+    def belongs_to_other_day(mention: TimeMention) -> bool:
+        return bool(mention.day and mention.day != day and not mention.day.may_be_fraction)
+
+    candidates = [
+        Candidate(
+            mention,
+            [mention.line],
+            {
+                **evidence,
+                "has_generic_label": mention.get_label_strength("tickets.time")
+                * (1 - evidence["has_other_label"]),
+                "day_proximity": measure_proximity(mention),
+                "belongs_to_other_day": belongs_to_other_day(mention),
+                "is_round": mention.value.minute % ROUND_MINUTE_STEP == 0,
+                "is_day_boundary": mention.value in DAY_BOUNDARIES,
+                "other_times": scale_count(len(set(times)) - 1),
+            },
+            is_verified=evidence["repetitions"] > 0,
+        )
+        for mention, evidence in collect_evidence(
+            ticket, moment, sorted(times, key=belongs_to_other_day)
+        )
+    ]
+    return rank_candidates(candidates, TIME_WEIGHTS)
+
+
+def rank_labelled_times(
+    ticket: Ticket, moment: Moment, day: DayMention | None
+) -> FieldValue[TimeMention | None]:
+    times = [item for item in ticket.times if item.get_label_strength(*moment.own_labels)]
+    return rank_times(ticket, moment, times, day)
+
+
+def collect_evidence(
+    ticket: Ticket, moment: Moment, mentions: Sequence[MentionT]
+) -> list[tuple[MentionT, Evidence]]:
+    """Return the evidence that days and times share, for those on the moment's side of a range."""
+    mentions = [item for item in mentions if item.range_side in (None, moment.range_side)]
+    first_mention = next((item for item in mentions if can_be_moment(ticket, moment, item)), None)
+    mention_counts = Counter(mentions)
+    return [
+        (
+            mention,
+            {
+                **weigh_labels(moment, mention),
+                **ticket.collect_print_evidence(mention.line),
+                "is_first": mention is first_mention,
+                "repetitions": scale_count(mention_counts[mention] - 1),
+            },
+        )
+        for mention in mentions
+    ]
+
+
+def weigh_labels(moment: Moment, mention: DayMention | TimeMention) -> Evidence:
+    """Only the strongest labels count, since weaker ones belong to neighboring values."""
+    strengths = {
+        "has_own_label": mention.get_label_strength(*moment.own_labels),
+        "has_other_label": mention.get_label_strength(*moment.other_labels),
+        "has_unrelated_label": mention.get_label_strength("tickets.other_dates"),
+    }
+    max_strength = max(strengths.values())
+    return {name: value if value == max_strength else 0 for name, value in strengths.items()}
+
+
+def is_labelled(evidence: Evidence) -> bool:
+    return evidence["has_own_label"] > evidence["has_unrelated_label"]
+
+
+def can_be_moment(ticket: Ticket, moment: Moment, mention: DayMention | TimeMention) -> bool:
+    evidence = weigh_labels(moment, mention)
+    has_fitting_labels = is_labelled(evidence) or not any(evidence.values())
+    return has_fitting_labels and mention.line not in ticket.small_print
+
+
+def combine_moment(
+    day: FieldValue[DayMention | None], clock: FieldValue[TimeMention | None]
+) -> FieldValue[datetime | None]:
+    """Return `day` at `clock`, or else at midnight. An alternative differs in one of the two."""
+    clock_time = clock.value.value if clock.value else time.min
+    other_days = [datetime.combine(item.value, clock_time) for item in day.alternatives if item]
+    if not day.value:
+        return FieldValue(None, alternatives=other_days)
+    date = day.value.value
+    other_times = [datetime.combine(date, item.value) for item in clock.alternatives if item]
+    return FieldValue(
+        datetime.combine(date, clock_time),
+        [*day.lines, *clock.lines],
+        day.is_uncertain or clock.is_uncertain,
+        [*other_days, *other_times] if day.is_uncertain else [*other_times, *other_days],
+    )
