@@ -152,6 +152,8 @@ def test_the_lines_of_an_address_are_joined(read_card):
     ("line", "expected"),
     [
         ("Anna Sample FRSC", "Anna Sample"),
+        ("Adam Sample, Jr., CPA", "Adam Sample Jr."),
+        ("Choi, Ha-Eun, Ph.D.", "Choi Ha-Eun"),
         ("Anna Sample, Dr. Eng.", "Anna Sample"),
         ("Anna Sample 202-555-0177", "Anna Sample"),
         ("王小明 销售经理", "王小明"),
@@ -284,3 +286,15 @@ def test_the_email_domain_is_offered_as_the_missing_website(extract_text):
 
 def test_a_website_outranks_a_social_profile(read_card):
     assert read_card("facebook.com/quillon\nquillon.example")["website"] == "quillon.example"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("株式会社見本\n## 森川 俊辅", "森川 俊輔"),
+        ("## 陈志华\nchen@quillon.com.tw", "陳志華"),
+        ("## 陈志华\nchen@quillon.cn", "陈志华"),
+    ],
+)
+def test_han_characters_take_the_form_of_the_cards_language(read_card, text, expected):
+    assert read_card(text)["name"] == expected

@@ -110,3 +110,21 @@ def test_a_repaired_or_ambiguous_strength_is_uncertain(extract_text, text):
 )
 def test_the_name_excludes_quantities_directions_and_the_maker(extract_text, text):
     assert extract_text(text, "medicine")["fields"]["name"] == "Calmivera"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "40 mg\nCalmivera 5 mg",
+        "# Calmivera\nNet 8 g\n5 mg",
+        "# Calmivera\nDo not exceed 40 mg a day.\n\n5 mg",
+    ],
+)
+def test_the_strength_outranks_other_quantities(extract_text, text):
+    assert extract_text(text, "medicine")["fields"]["strength"] == "5 mg"
+
+
+def test_the_date_beside_the_expiry_label_outranks_the_one_below_it(extract_text):
+    reply = extract_text("EXP 02/2028\n02/2026", "medicine")
+
+    assert (reply["fields"]["expiryDate"], reply["uncertainFields"]) == ("2028-02-29", [])

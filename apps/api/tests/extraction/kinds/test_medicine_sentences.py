@@ -116,3 +116,24 @@ def test_the_patient_and_the_pharmacy_are_not_directions(read_sentences):
     text = "Take ONE tablet twice a day\nAda Sample 12/01/2027\nAlder Pharmacy, 4 Mill Rd."
 
     assert read_sentences(text) == ("Take ONE tablet twice a day", [])
+
+
+@pytest.mark.parametrize(
+    "text", ["AVOID PROLONGED\nSUN EXPOSURE", "DO NOT TAKE THIS DRUG\nIF YOU BECOME PREGNANT"]
+)
+def test_a_warning_in_capitals_is_not_cut_at_the_end_of_a_line(read_sentences, text):
+    assert read_sentences(text) == (None, [text.replace("\n", " ")])
+
+
+def test_directions_that_may_continue_a_warning_in_capitals_are_uncertain(extract_text):
+    reply = extract_text("DO NOT ROUTINELY\nTAKE 2 TABLETS DAILY", "medicine")
+
+    assert "instructions" in reply["uncertainFields"]
+
+
+def test_a_capitalized_line_ends_a_direction_without_a_period(read_sentences):
+    assert read_sentences("Take one at night\nStore in a dry place")[0] == "Take one at night"
+
+
+def test_a_label_in_lower_case_has_its_directions_under_the_drug(read_sentences):
+    assert read_sentences("take two tablets at night") == ("take two tablets at night", [])

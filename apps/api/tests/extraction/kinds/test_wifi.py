@@ -177,7 +177,7 @@ def test_a_look_alike_character_is_offered_in_its_other_reading(extract_text):
 
 
 def test_a_sign_without_credentials_gives_none(extract_text):
-    text = "Welcome to our guest network\nScan the code with your phone\nAsk us for the password"
+    text = "Welcome to our guest network\nScan the code with your phone\nPassword at the bar"
 
     fields = extract_text(text, "wifi")["fields"]
 
@@ -195,3 +195,13 @@ def test_a_sign_without_credentials_gives_none(extract_text):
 )
 def test_a_network_that_needs_a_username_is_an_enterprise_one(extract_text, text, expected):
     assert extract_text(text, "wifi")["fields"]["isEnterprise"] is expected
+
+
+def test_a_value_may_resemble_its_label(extract_text):
+    fields = extract_text("Network\nMyNetwork\nPassword\nMyPassword", "wifi")["fields"]
+
+    assert (fields["ssid"], fields["password"]) == ("MyNetwork", "MyPassword")
+
+
+def test_a_password_that_is_too_short_for_wpa_is_uncertain(extract_text):
+    assert extract_text("Password\nmaple", "wifi")["uncertainFields"] == ["password"]

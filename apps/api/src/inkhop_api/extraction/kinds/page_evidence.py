@@ -12,15 +12,18 @@ from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.ranking import Evidence, scale_count
 from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.money import find_amounts
+from inkhop_api.extraction.values.web_addresses import find_emails, find_websites
 
 MAX_LETTER_COUNTS = {"has_few_letters": 60, "is_short": 250}
 MIN_LONG_LETTER_COUNT = 700
 MIN_DISPLAY_TEXT_SIZE = 2
 UPCOMING_DAY_OFFSETS = range(1, 300)
 
-PHONE_PATTERN = re.compile(r"[+(][0-9][0-9 ().-]{7,18}[0-9]|\b[0-9]{2,5}([ .-][0-9]{3,4}){2}\b")
-EMAIL_PATTERN = re.compile(r"\w ?@ ?[\w-]{1,60}[.,]\w")
-WEBSITE_PATTERN = re.compile(r"www\.|https?:")
+PHONE_PATTERN = re.compile(
+    r"[+(][0-9][0-9 ().-]{7,18}[0-9]|\b[0-9]{2,5}([ .-][0-9]{3,4}){2}\b"
+    # National numbers in pairs of digits: "04 55 50 01 42", "030 / 555 01 42".
+    r"|\b0[0-9]([ .][0-9]{2}){4}\b|\b0[0-9]{2,4}[ /-]{1,3}[0-9]{2,4}([ -][0-9]{2}){2,3}\b"
+)
 
 
 def collect_page_evidence(layout: Layout, context: CaptureContext) -> Evidence:
@@ -39,8 +42,8 @@ def collect_page_evidence(layout: Layout, context: CaptureContext) -> Evidence:
         "has_display_text": largest_text_size >= MIN_DISPLAY_TEXT_SIZE,
         "priced_rows": scale_count(priced_row_count),
         "has_phone": bool(PHONE_PATTERN.search(text)),
-        "has_email": bool(EMAIL_PATTERN.search(text)),
-        "has_website": bool(WEBSITE_PATTERN.search(text)),
+        "has_email": bool(find_emails(text)),
+        "has_website": bool(find_websites(text)),
         "has_address": any(is_address(line.folded_text) for line in layout.lines),
         **collect_date_evidence(layout, context),
     }

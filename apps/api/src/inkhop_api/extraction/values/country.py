@@ -10,6 +10,11 @@ from babel.core import get_global
 
 from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, read_lists
 from inkhop_api.extraction.values.locale_tags import get_territory
+from inkhop_api.extraction.values.web_addresses import (
+    find_emails,
+    find_websites,
+    get_top_level_domain,
+)
 from inkhop_api.text_folding import fold_text
 
 # Each marker ends in an empty group that is named after its country.
@@ -37,7 +42,6 @@ AMBIGUOUS_PLACES = {"center", "georgia", "jersey", "jordan", "turkey"}
 GENERIC_DOMAINS = {"ai", "cc", "co", "fm", "gl", "io", "ly", "me", "to", "tv"}
 
 CALLING_CODE_PATTERN = re.compile(r"\+([0-9]{1,3})[ ().-]{1,2}[0-9][0-9 ().-]{6}")
-DOMAIN_PATTERN = re.compile(r"(?:www\.|@)[a-z0-9.-]{2,60}\.([a-z]{2})(?![a-z.])")
 NORTH_AMERICAN_PHONE_PATTERN = re.compile(
     r"(?<![0-9-])(?:\([2-9][0-9]{2}\)[ -]?|[2-9][0-9]{2}[.-])[0-9]{3}[.-][0-9]{4}(?![0-9-])"
 )
@@ -66,7 +70,10 @@ def find_country_codes(folded_text: str) -> Iterator[str | None]:
         yield phonenumbers.region_code_for_country_code(int(calling_code[1]))
     if phone := NORTH_AMERICAN_PHONE_PATTERN.search(folded_text):
         yield phonenumbers.region_code_for_number(phonenumbers.parse(phone[0], "US"))
-    yield from map(str.upper, sorted(set(DOMAIN_PATTERN.findall(folded_text)) - GENERIC_DOMAINS))
+    # Without "www.", an abbreviated item such as "choc.milk.lt" would name a country.
+    websites = [website for website in find_websites(folded_text) if "www." in website]
+    domains = set(map(get_top_level_domain, [*websites, *find_emails(folded_text)]))
+    yield from sorted(domain.upper() for domain in domains - GENERIC_DOMAINS if len(domain) == 2)
     places = set(ADDRESS_ENDING_PATTERN.findall(folded_text)) - AMBIGUOUS_PLACES
     yield from map(COUNTRIES_BY_PLACE.get, sorted(places))
 

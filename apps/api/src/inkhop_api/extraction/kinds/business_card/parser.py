@@ -6,6 +6,7 @@ from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.kinds.business_card.card import Card
 from inkhop_api.extraction.kinds.business_card.company import extract_company
+from inkhop_api.extraction.kinds.business_card.han_variants import restore_han_variants
 from inkhop_api.extraction.kinds.business_card.job_title import extract_job_title
 from inkhop_api.extraction.kinds.business_card.person import extract_name
 from inkhop_api.extraction.kinds.business_card.phones import NUMBER, PHONE_LABEL, extract_phones
@@ -23,7 +24,8 @@ TRAILING_PHONE_TEMPLATE = rf"\W{{1,4}}{PHONE_LABEL}[^0-9]{{1,8}}{NUMBER}"
 PHONE_OR_TIME_PATTERN = re.compile(rf"{NUMBER}|[0-9](?:[:h][0-5][0-9]| ?[ap]m\b)")
 
 
-def parse_business_card(card_layout: Layout, context: CaptureContext) -> FieldValues:
+def parse_business_card(page_layout: Layout, context: CaptureContext) -> FieldValues:
+    card_layout = restore_han_variants(page_layout)
     layout = merge_adjacent_lines(card_layout)
     emails, website = extract_web_addresses(layout)
     card = Card(layout, [address.value for address in (*emails, website) if address.value])

@@ -38,6 +38,7 @@ NAME_WEIGHTS = {
     "shares_line_with_title": 2.0,
     # A card in Japanese or Chinese repeats the name in Latin letters, which the email matches.
     "is_large_cjk": 4.0,
+    "is_romanization": -2.0,
     "has_two_characters": -2.5,
     "is_part_of_line": -1.0,
     "is_part_of_name": -4.0,
@@ -59,12 +60,21 @@ PATRONYMIC_PATTERN = re.compile(r"(?:[оеії]в(?:ич|на)|ьич|ична|[
 def extract_name(card: Card) -> FieldValue[str | None]:
     candidates = []
     for segment in list_segments(card):
-        name = format_name(re.sub(r"\b- | -\b", "-", remove_honorifics(segment.text)))
+        name = read_name(segment.text)
         if is_possible_name(card, name):
             evidence = collect_evidence(card, segment, name)
             is_misread = bool(MISREAD_CASE_PATTERN.search(name) or evidence["has_two_characters"])
             candidates.append(Candidate(name, segment.lines, evidence, is_guess=is_misread))
     return rank_candidates(candidates, NAME_WEIGHTS, is_equivalent=contains_text)
+
+
+def read_name(text: str) -> str:
+    # A comma may follow a leading family name, or precede a suffix.
+    first_token, _, rest = text.partition(", ")
+    if rest and first_token.isalpha() and first_token.isascii() and has_frequent_name(first_token):
+        text = f"{first_token} {rest}"
+    text = re.sub(r",(?= (?:[JS]r|JR|II|III|IV)\b)", "", text)
+    return format_name(re.sub(r"\b- | -\b", "-", remove_honorifics(text)))
 
 
 def list_segments(card: Card) -> Iterator[Segment]:
@@ -158,6 +168,7 @@ def collect_evidence(card: Card, segment: Segment, name: str) -> Evidence:
             or has_name_evidence(card, name)
         ),
         "is_large_cjk": segment.is_cjk and is_large and not is_organization,
+        "is_romanization": not segment.is_cjk and join_segment(*card.title_lines).is_cjk,
         "has_two_characters": len(name.replace(" ", "")) == 2,
         "is_part_of_line": bool(segment.remainder) and not is_romanized_inline,
         "is_part_of_name": segment.is_cjk and is_part_of_name(card, segment),

@@ -3,6 +3,7 @@
 from calendar import monthrange
 from collections.abc import Iterator, Sequence
 from datetime import date
+from itertools import pairwise
 
 from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.names import load_calendar_names
@@ -34,11 +35,9 @@ def parse_medicine(pack_layout: Layout, context: CaptureContext) -> FieldValues:
     return {
         "name": name,
         "strength": extract_strength(layout, name.lines, statement_lines),
-        "instructions": join_directions(
-            [item for item in statements if item.section == "directions"]
-        ),
+        "instructions": join_directions(statements),
         "warnings": [
-            create_field_value(statement.text, statement.lines)
+            create_field_value(statement.text[0].upper() + statement.text[1:], statement.lines)
             for statement in statements
             if statement.section == "warnings" and statement.is_whole
         ],
@@ -46,15 +45,24 @@ def parse_medicine(pack_layout: Layout, context: CaptureContext) -> FieldValues:
     }
 
 
-def join_directions(sentences: Sequence[Sentence]) -> FieldValue[str]:
-    """Return the whole `sentences`, which are uncertain if a fragment had to be left out."""
-    whole_sentences = [sentence for sentence in sentences if sentence.is_whole]
+def join_directions(statements: Sequence[Sentence]) -> FieldValue[str]:
+    """Return the whole directions, which are uncertain if a fragment had to be left out."""
+    directions = [statement for statement in statements if statement.section == "directions"]
+    sentences = [direction for direction in directions if direction.is_whole]
+    # In capitals, nothing shows whether "TAKE" starts a direction or continues a warning.
+    may_continue_warning = any(
+        (upper.section, lower.section) == ("warnings", "directions") and upper.text[-1].isupper()
+        for upper, lower in pairwise(statements)
+    )
     text = "".join(
         sentence.text + (" " if SENTENCE_END_PATTERN.search(sentence.text) else "\n")
-        for sentence in whole_sentences
+        for sentence in sentences
     )
-    lines = [line for sentence in whole_sentences for line in sentence.lines]
-    return create_field_value(text, lines, is_uncertain=len(whole_sentences) < len(sentences))
+    return create_field_value(
+        text.replace("。 ", "。"),
+        [line for sentence in sentences for line in sentence.lines],
+        is_uncertain=may_continue_warning or len(sentences) < len(directions),
+    )
 
 
 def find_expiry_dates(layout: Layout, context: CaptureContext) -> Iterator[Candidate[date]]:

@@ -11,6 +11,7 @@ from inkhop_api.extraction.layout.markdown import is_prose, join_wrapped_text, s
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import have_similar_size
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
@@ -28,6 +29,7 @@ MAX_LINE_COUNT = 300
 
 FORM = "(?:<medicine.forms>|<medicine.ambiguous_forms>)"
 STATEMENT_LISTS = ("medicine.instruction_verbs", "medicine.schedules", "medicine.warning_phrases")
+OPENER_LISTS = ("medicine.instruction_verbs", "medicine.warning_openers")
 SENTENCE_END_PATTERN = re.compile(r"[.!?。]\W?$")
 INLINE_BULLET_PATTERN = re.compile(r"(?<=.)(?=[•■▪●])")
 UNFINISHED_TEMPLATE = r"(?:<medicine.connectors>|<medicine.negations>|[,、，(&-])$"
@@ -81,6 +83,12 @@ def group_passages(layout: Layout) -> list[Passage]:
             section, follows_heading = heading_section, True
         elif is_detail(fold_text(text), vocabulary):
             section = None
+        # On a pharmacy's label, the line that names the drug heads its directions.
+        if previous and text.islower() and not is_list_item:
+            upper = previous.lines[-1]
+            is_near = measure_gap(upper, line) <= MAX_WRAP_GAP
+            is_label_style = is_near and not SENTENCE_END_PATTERN.search(text)
+            follows_heading |= is_label_style and names_product(upper.folded_text, vocabulary)
         if body:
             passages.append(Passage([body], [line], section, is_list_item, follows_heading))
             follows_heading = False
@@ -145,32 +153,57 @@ def is_unmarked_item(previous: Passage | None, text: str, vocabulary: Vocabulary
 
 def continues(passage: Passage, line: Line, vocabulary: Vocabulary) -> bool:
     """Return whether `line` continues the last sentence of `passage`."""
-    upper, upper_text, text = passage.lines[-1], fold_text(passage.parts[-1]), line.folded_text
-    gap = (line.top - upper.bottom) / upper.height
-    if is_detail(text, vocabulary) and not line.text[0].islower():
+    upper, upper_text = passage.lines[-1], fold_text(" ".join(passage.parts[-3:]))
+    gap = measure_gap(upper, line)
+    if is_detail(line.folded_text, vocabulary) and not line.text[0].islower():
         return False
     if is_unfinished(upper_text, vocabulary):
         return gap <= MAX_UNFINISHED_WRAP_GAP
-    is_statement = passage.section in ("directions", "warnings") or any(
-        vocabulary.has_keyword(fold_text(part), *STATEMENT_LISTS) for part in passage.parts[-3:]
+    is_statement = passage.section in ("directions", "warnings") or vocabulary.has_keyword(
+        upper_text, *STATEMENT_LISTS, "medicine.negations"
     )
     if not is_statement and names_product(upper_text, vocabulary):
         return False
     is_finished = SENTENCE_END_PATTERN.search(upper_text)
     if line.text[0].islower():
-        return gap <= (MAX_WRAP_GAP if is_finished else MAX_UNFINISHED_WRAP_GAP) and (
-            is_statement or have_similar_size(upper, line)
-        )
-    if gap > MAX_WRAP_GAP or is_finished or not have_similar_size(upper, line):
-        return False
-    if vocabulary.get_pattern("medicine.instruction_verbs", "medicine.warning_openers").match(text):
-        return False
-    is_sentence_part = (
-        vocabulary.has_keyword(text, *STATEMENT_LISTS)
-        or vocabulary.get_pattern("medicine.connectors").match(text)
-        or re.search(r"\w\w[.。](?: |$)", text)
+        max_gap = MAX_WRAP_GAP if is_finished else MAX_UNFINISHED_WRAP_GAP
+        return gap <= max_gap and (is_statement or have_similar_size(upper, line))
+    return (
+        gap <= MAX_WRAP_GAP
+        and not is_finished
+        and (is_statement or is_prose(upper))
+        and have_similar_size(upper, line)
+        and continues_despite_capital(upper_text, line, vocabulary)
     )
-    return bool(is_sentence_part or is_prose(line)) and (is_statement or is_prose(upper))
+
+
+def continues_despite_capital(upper_text: str, line: Line, vocabulary: Vocabulary) -> bool:
+    """Judge by its wording a `line` that starts with a capital, a digit or a caseless letter."""
+
+    def starts_with(*list_names: str) -> bool:
+        return bool(vocabulary.get_pattern(*list_names).match(line.folded_text))
+
+    if line.text.isupper() and vocabulary.has_keyword(upper_text, "medicine.warning_phrases"):
+        # Joining two warnings loses nothing, whereas cutting one may change its meaning.
+        return starts_with("medicine.item_openers") or not (
+            starts_with(*OPENER_LISTS) or names_product(line.folded_text, vocabulary)
+        )
+    if starts_with(*OPENER_LISTS):
+        return False
+    if starts_with("medicine.schedules", "medicine.connectors", "medicine.counts"):
+        return True
+    # Only German capitalizes ordinary words inside a sentence.
+    if line.text[:2].istitle() and line.text[1:2].islower() and "de" not in vocabulary.languages:
+        return ". " in line.text
+    return bool(
+        vocabulary.has_keyword(line.folded_text, "medicine.schedules", "medicine.warning_phrases")
+        or re.search(r"\w\w[.。](?: |$)", line.text)
+        or is_prose(line)
+    ) and not is_address(line.folded_text)
+
+
+def measure_gap(upper: Line, lower: Line) -> float:
+    return (lower.top - upper.bottom) / upper.height
 
 
 def names_product(folded_text: str, vocabulary: Vocabulary) -> bool:

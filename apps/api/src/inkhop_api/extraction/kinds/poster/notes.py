@@ -5,10 +5,11 @@ from collections.abc import Collection, Sequence
 from itertools import accumulate
 
 from inkhop_api.extraction.field_values import FieldValue, create_text_value, has_low_confidence
-from inkhop_api.extraction.kinds.poster.segments import WEB_ADDRESS_PATTERN, is_content
+from inkhop_api.extraction.kinds.poster.segments import is_content
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import Paragraph, group_paragraphs
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.web_addresses import has_web_address
 
 MAX_NOTES_LENGTH = 300
 MIN_RELATIVE_TEXT_SIZE = 0.6
@@ -52,7 +53,7 @@ def has_detail(layout: Layout, paragraph: Paragraph) -> bool:
     text = paragraph.folded_text
     # A keyword such as "Tickets:" says nothing without its value.
     has_value = " " in text and not text.endswith(":")
-    return bool(DETAIL_PATTERN.search(text) or WEB_ADDRESS_PATTERN.search(text)) or (
+    return bool(DETAIL_PATTERN.search(text) or has_web_address(text)) or (
         has_value and layout.vocabulary.has_keyword(text, "poster.credits")
     )
 

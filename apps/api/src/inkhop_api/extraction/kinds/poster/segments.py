@@ -9,6 +9,7 @@ from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.web_addresses import has_web_address
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
@@ -16,7 +17,6 @@ MAX_LINE_COUNT = 300
 MAX_LABEL_HEIGHT_RATIO = 1.4
 SEPARATORS = " ,:：·•|/-–—>~*"
 
-WEB_ADDRESS_PATTERN = re.compile(r"www\.|https?:|\w@\w|[a-z]{3}\.[a-z]{2,3}\b")
 # A label ends with its line, with punctuation or, in Chinese, Japanese and Korean, with a space.
 LABEL_TEMPLATE = (
     r"\W*(?:(?P<title><poster.title_labels>)|(?P<location><poster.location_labels>))"
@@ -94,5 +94,5 @@ def is_content(text: str, vocabulary: Vocabulary) -> bool:
     folded_text = fold_text(text)
     pattern = load_calendar_names(vocabulary).compile_template(NON_CONTENT_TEMPLATE)
     return sum(map(str.isalpha, text)) > 1 and not (
-        WEB_ADDRESS_PATTERN.search(folded_text) or pattern.fullmatch(folded_text)
+        has_web_address(folded_text) or pattern.fullmatch(folded_text)
     )

@@ -94,7 +94,7 @@ def find_labels(line: Line, vocabulary: Vocabulary) -> list[Label]:
         )
         if not labels or label.has_colon or (introduces_password and label.start > labels[-1].end):
             labels.append(label)
-    return labels or find_misread_labels(line, vocabulary)
+    return labels
 
 
 def find_misread_labels(line: Line, vocabulary: Vocabulary) -> list[Label]:
@@ -132,6 +132,12 @@ class EntryReader:
         self.labels = {
             line: find_labels(line, layout.vocabulary) for line in layout.lines[:MAX_LINE_COUNT]
         }
+        # A value such as "MyPassword" also resembles a keyword, so a well-read label excludes it.
+        roles = {label.role for labels in self.labels.values() for label in labels}
+        for line, labels in self.labels.items():
+            if not labels:
+                misread_labels = find_misread_labels(line, layout.vocabulary)
+                labels += (label for label in misread_labels if label.role not in roles)
 
     def list_entries(self) -> list[Entry]:
         """Return the labelled entries, and then the remaining lines as entries without a role."""

@@ -33,7 +33,7 @@ PASSWORD_WEIGHTS = {
     "has_digit": 0.5,
     "is_last_value": 0.5,
     "has_ssid_form": -1.5,
-    "is_too_short": -2.0,
+    "is_too_short": -1.5,
     "follows_username": -1.5,
     "is_prose": -2.0,
     "is_message": -4.0,
@@ -135,7 +135,7 @@ def extract_ssid(
             **collect_evidence(layout, entry, value),
             "has_label": is_labelled_ssid(entry),
             "follows_heading": bool(entry.label.role) and not is_labelled_ssid(entry),
-            "precedes_password": entry.line is preceding_line,
+            "precedes_password": entry.line is preceding_line and not is_labelled_ssid(entry),
         }
         if len(value.encode()) <= MAX_SSID_BYTES:
             spellings = [value.replace(" ", "_"), value.replace(" ", "")]
