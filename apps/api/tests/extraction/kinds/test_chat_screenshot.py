@@ -113,6 +113,12 @@ def test_a_second_time_makes_the_start_uncertain(extract_chat):
     assert "start" in extract_chat("Friday 7pm?", "Yes, I land at 3pm")["uncertainFields"]
 
 
+def test_a_confirmed_time_stays_certain_after_a_remark(extract_chat):
+    reply = extract_chat("Friday 7pm?", "7pm works", "I land at 3pm")
+
+    assert "start" not in reply["uncertainFields"]
+
+
 def test_a_day_without_a_time_is_uncertain(extract_chat):
     assert "start" in extract_chat("Friday?", "Sure")["uncertainFields"]
 

@@ -62,6 +62,16 @@ def test_a_date_without_a_time_is_an_all_day_event(read_poster):
         ("May 14\n11am to 3", "2027-05-14T11:00:00", "2027-05-14T15:00:00"),
         ("14 May 6pm - 16 May 4pm", "2027-05-14T18:00:00", "2027-05-16T16:00:00"),
         ("14-15 May\n10pm-4am", "2027-05-14T22:00:00", "2027-05-15T04:00:00"),
+        ("14 May\n19.30\nDoors 19.00", "2027-05-14T19:30:00", None),
+        ("12-13-14 May", "2027-05-12T00:00:00", "2027-05-14T00:00:00"),
+        ("12th, 13th & 14th May", "2027-05-12T00:00:00", "2027-05-14T00:00:00"),
+        ("the fourteenth of May\nat four o'clock", "2027-05-14T16:00:00", None),
+        ('Friday 14" May', "2027-05-14T00:00:00", None),
+        ("RSVP by 28/04/2027\n06/05/2027", "2027-05-06T00:00:00", None),
+        ("Rehearsal 7 May\nDate: 14 May", "2027-05-14T00:00:00", None),
+        ("14 May, children from 5\n3pm", "2027-05-14T15:00:00", None),
+        ("Scanned 10:42 AM\n14 May\n3pm", "2027-05-14T15:00:00", None),
+        ("14 May\nFood 5pm\nStarts 7pm", "2027-05-14T19:00:00", None),
         ("# 14.05", "2027-05-14T00:00:00", None),
         ("14 May\n2028", "2028-05-14T00:00:00", None),
         ("RSVP by May 1\nMay 14 at 6pm", "2027-05-14T18:00:00", None),
@@ -92,6 +102,10 @@ def test_the_first_of_several_equal_dates_is_uncertain(extract_text):
     assert "start" in reply["uncertainFields"]
 
 
+def test_a_date_that_is_long_past_is_uncertain(extract_text):
+    assert "start" in extract_text("# Spring Gala\n14 May 2021", "poster")["uncertainFields"]
+
+
 def test_a_poster_without_a_date_has_no_start(read_poster):
     assert read_poster("# Spring Gala\nComing soon")["start"] is None
 
@@ -102,7 +116,7 @@ def test_a_poster_without_a_date_has_no_start(read_poster):
         ("14 May\nWhere: The Old Mill", "The Old Mill"),
         ("14 May, 7pm at The Old Mill", "The Old Mill"),
         ("Alder College\n14 May\nRoom 12", "Alder College, Room 12"),
-        ("14 May\nCome and join us at The Old Mill", "The Old Mill"),
+        ("14 May\nBlack Tie\nCome and join us at The Old Mill", "The Old Mill"),
         ("Town Hall · 14 May", "Town Hall"),
         ("14 May\nThe Old Mill\n12 River Road", "The Old Mill, 12 River Road"),
         ("14 May\nBring a friend and dance in the street all night.\nTOWN HALL", "Town Hall"),

@@ -11,7 +11,8 @@ DAY = "(?:3[01]|[12][0-9]|0?[1-9])"
 MONTH = "(?:1[0-2]|0?[1-9])"
 # Gregorian or Buddhist.
 FULL_YEAR = "(?:19[0-9]|20[0-9]|25[4-9])[0-9]"
-ORDINAL = r"(?:\.| ?<dates.ordinal_suffixes>)?"
+# OCR reads a raised "th" as quotation marks.
+ORDINAL = '(?:[."”™]| ?<dates.ordinal_suffixes>)?'
 SEPARATOR = r"[ ,./|·•-]{0,3}(?:<dates.date_connectors>\.? ?)?"
 NUMBER_START = "(?<![0-9$€£¥#])(?<![0-9][.:/])"
 # OCR often drops the space between a date and the time that follows it.
@@ -25,6 +26,8 @@ CJK_LAST_DAY = (
     rf"(?:\.?{BRACKETED_WEEKDAY}{RANGE_CONNECTOR}(?P<last_day>{DAY})(?: ?[日号일]|(?=\.? ?\()))?"
 )
 
+# The twelfth of June
+SPELLED_DATE_TEMPLATE = "(?P<day><day_name>) <dates.date_connectors> (?P<month><month>)"
 # Where two patterns match the same text, the earlier one wins.
 DATE_TEMPLATES = (
     # 2027年5月14日, 令和9年5月14日, 5월 14일, 5月14日(金)~16日
@@ -40,8 +43,8 @@ DATE_TEMPLATES = (
     rf"(?: ?(?={FULL_YEAR}))?(?P<year>{FULL_YEAR}|[0-9]{{2}})?",
     # 14/05/2027, 5-14-27
     rf"{NUMBER_START}(?<![0-9]-)(?P<first>{DAY}) ?(?P<separator>[-/.|·•]) ?(?P<second>{DAY})"
-    rf" ?(?P=separator)(?: ?(?={FULL_YEAR}))?(?P<year>{FULL_YEAR}|[0-9]{{2}}){NUMBER_END}"
-    r"(?![-/.][0-9]{2}(?![0-9]*[:/.]))",
+    rf" ?(?P=separator)(?: ?(?={FULL_YEAR}))?(?P<year>{FULL_YEAR}|[0-9]{{2}}(?! <month>))"
+    rf"{NUMBER_END}(?![-/.][0-9]{{2}}(?![0-9]*[:/.]))",
     # 14 05 2027, 14.05 2027
     rf"(?<![0-9] ){NUMBER_START}(?P<first>[0-3][0-9])[ .](?P<second>[0-3][0-9])"
     r" (?P<year>20[0-9]{2})(?![0-9])",
@@ -52,7 +55,9 @@ DATE_TEMPLATES = (
     rf"(?! {DAY}(?:<dates.ordinal_suffixes>|,? {FULL_YEAR}))"
     rf"(?:(?:{SEPARATOR}(?={FULL_YEAR})|\.?[ /-]?'?)(?P<year>{FULL_YEAR}{NUMBER_END}"
     rf"|[0-9]{{2}}(?!\.? ?<month>){NOT_A_TIME}{NOT_A_TIME_RANGE}))?",
-    # May 14, 2027; May 14-16; 2027. május 14.
+    # 2027. május 14.
+    rf"(?P<year>{FULL_YEAR})\. ?(?P<month><month>)\.? (?P<day>{DAY})\.",
+    # May 14, 2027; May 14-16
     rf"(?P<month><leading_month>)[ ./|·•-]{{0,3}}(?:the )?(?P<day>{DAY}){NOT_A_TIME}{ORDINAL}"
     rf"(?:{CONNECTOR}(?P<last_day>{DAY}){NOT_A_TIME}{NOT_A_TIME_RANGE}{ORDINAL})?"
     rf"(?:{SEPARATOR}'?(?P<year>{FULL_YEAR}|(?<=')[0-9]{{2}}){NUMBER_END})?",

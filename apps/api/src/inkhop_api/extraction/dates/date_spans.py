@@ -5,7 +5,11 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from inkhop_api.extraction.dates.date_patterns import DATE_TEMPLATES, ERA_OFFSETS
+from inkhop_api.extraction.dates.date_patterns import (
+    DATE_TEMPLATES,
+    ERA_OFFSETS,
+    SPELLED_DATE_TEMPLATE,
+)
 from inkhop_api.extraction.dates.names import CalendarNames, load_calendar_names
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
@@ -51,12 +55,11 @@ class DateSpan:
 
 def find_dates(text: str, vocabulary: Vocabulary) -> list[DateSpan]:
     """Return the dates in `text` from left to right. "14-16 May" gives two."""
-    if not re.search(r"\d", text):
-        return []
+    templates = DATE_TEMPLATES if re.search(r"\d", text) else ()
     names = load_calendar_names(vocabulary)
     remaining_text = repair_zeros(fold_text(text))
     spans: list[DateSpan] = []
-    for template in DATE_TEMPLATES:
+    for template in (*templates, SPELLED_DATE_TEMPLATE):
         for match in names.compile_template(template).finditer(remaining_text):
             spans += create_spans(match, names)
             remaining_text = mask_span(remaining_text, *match.span())
@@ -83,12 +86,11 @@ def create_spans(match: re.Match[str], names: CalendarNames) -> Iterator[DateSpa
     month_text = groups.get("month") or groups["first"]
     month = names.month_numbers.get(month_text) or int(month_text)
     # Two digits after a month's name may be a house number or a price instead of the year.
-    is_year_optional = not month_text.isdigit() and len(groups["year"] or "") == 2
+    is_year_optional = not month_text.isdigit() and len(groups.get("year") or "") == 2
     years = (year, None) if is_year_optional else (year,)
     day_groups = [name for name in ("first_day", "day", "second", "last_day") if groups.get(name)]
-    readings = [
-        tuple(PartialDate(year, month, int(groups[name])) for year in years) for name in day_groups
-    ]
+    days = [names.day_numbers.get(groups[name]) or int(groups[name]) for name in day_groups]
+    readings = [tuple(PartialDate(year, month, day) for year in years) for day in days]
     if len(day_groups) == 1:
         yield DateSpan(start, end, readings[0], False, weekday)
     else:

@@ -1,7 +1,9 @@
 """The upcoming dates and date ranges that a photo prints."""
 
+import re
+from collections import Counter
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from functools import cached_property
 from typing import NamedTuple
@@ -20,6 +22,7 @@ from inkhop_api.extraction.dates.resolution import (
     is_day_first_locale,
     resolve_date,
 )
+from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.values.country import detect_country
@@ -66,6 +69,17 @@ class EventDayReader:
     def _is_day_first(self) -> bool:
         return is_day_first_locale(detect_printed_locale(self.layout) or self.context.locale)
 
+    @cached_property
+    def _proven_reading_index(self) -> int | None:
+        """The reading of numeric dates that others, such as 13/02/2027, prove for the page."""
+        votes: Counter[int] = Counter()
+        for span in find_dates(self.layout.text, self.layout.vocabulary):
+            indexes = [index for index, reading in enumerate(span.readings) if reading.month <= 12]
+            if span.is_numeric and len(indexes) == 1:
+                # One fraction, such as 24/7, proves nothing.
+                votes[indexes[0]] += 1 if span.may_be_fraction else 2
+        return next(iter(votes)) if len(votes) == 1 and votes.total() > 1 else None
+
     def find_days(self, folded_text: str) -> Iterator[EventDays]:
         spans = find_dates(folded_text, self.layout.vocabulary)
         while spans:
@@ -79,6 +93,8 @@ class EventDayReader:
                 )
 
     def _resolve_day(self, span: DateSpan) -> ResolvedDate | None:
+        if span.is_numeric and (index := self._proven_reading_index) is not None:
+            span = replace(span, readings=(span.readings[index],), is_numeric=False)
         is_day_first = span.is_numeric and self._is_day_first
         today = self.context.captured_at.date()
         return resolve_date(span, today, is_day_first=is_day_first, direction=self.direction)
@@ -102,4 +118,13 @@ class EventDayReader:
         if connector and connector["list_connector"] and (last.value - first.value).days > 1:
             return None
         is_ambiguous = last.is_ambiguous or has_lost_dash
-        return EventDays(first.value, last.value, is_ambiguous, first_span, last_span.end)
+        first_day = extend_backwards(first.value, folded_text[: first_span.start])
+        return EventDays(first_day, last.value, is_ambiguous, first_span, last_span.end)
+
+
+def extend_backwards(first_day: date, leading_text: str) -> date:
+    """Return the 12th for "12, 13 & 14 June", of which a range holds only the last two days."""
+    previous_day = re.search(rf"\b{first_day.day - 1}(?:\.|[a-z]{{2}})? ?[-,·] ?$", leading_text)
+    if not previous_day or first_day.day == 1:
+        return first_day
+    return extend_backwards(add_days(first_day, -1), leading_text[: previous_day.start()])

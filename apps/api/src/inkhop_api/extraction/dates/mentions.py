@@ -18,8 +18,8 @@ from inkhop_api.extraction.vocabulary import Vocabulary
 MAX_MENTION_COUNT = 100
 MIN_COLUMN_GAP_IN_LINE_HEIGHTS = 2
 
-# "22.02" alone in a line, perhaps after an icon.
-BARE_DATE_PATTERN = re.compile(r"[^0-9$€£]? ?(?:3[01]|[0-2]?[0-9])\.(?:1[0-2]|0?[1-9])")
+# "22.02" or "19.30" at the start of a line, perhaps after an icon.
+DOTTED_NUMBER_PATTERN = re.compile(r"[^0-9$€£]? ?[0-3]?[0-9](\.)([0-5]?[0-9])(?=$| [^\W\d]{3})")
 YEAR_PATTERN = re.compile("20[0-9]{2}")
 
 ValueT = TypeVar("ValueT")
@@ -45,23 +45,25 @@ class Mention(Generic[ValueT_co]):
 
 
 def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
-    def read_rows(rows: Sequence[Row], suffix: str = "") -> Iterator[Mention[EventDays]]:
+    def read_rows(rows: Sequence[Row]) -> Iterator[Mention[EventDays]]:
         mentions = (
             Mention(days, row, days.first_span.start, days.end)
             for row in rows
-            for days in reader.find_days(separate_dated_cells(row, layout.vocabulary) + suffix)
+            for days in reader.find_days(separate_dated_cells(row, layout.vocabulary))
         )
         return islice(mentions, MAX_MENTION_COUNT)
 
     layout = reader.layout
     mentions = list(read_rows(layout.rows))
     dated_lines = {line for mention in mentions for line in mention.lines}
-    bare_dates = [
-        Row([line])
-        for line in layout.lines
-        if line not in dated_lines and BARE_DATE_PATTERN.fullmatch(line.folded_text)
-    ]
-    mentions += read_rows(bare_dates, suffix=".")
+    numbers = find_dotted_numbers(layout)
+    if not any(map(is_dotted_time, numbers.values())):
+        mentions += [
+            Mention(days, Row([line]), days.first_span.start, days.end)
+            for line, number in islice(numbers.items(), MAX_MENTION_COUNT)
+            for days in reader.find_days(f"{number[0]}.")
+            if line not in dated_lines
+        ]
     # A line with a date of its own is continued only by a year or by the end of a range.
     stacked_mentions = [
         mention
@@ -71,6 +73,16 @@ def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
         or (mention.value.last_day and not mention.value.is_ambiguous)
     ]
     return merge_mentions(layout, mentions, stacked_mentions)
+
+
+def find_dotted_numbers(layout: Layout) -> dict[Line, re.Match[str]]:
+    """On one page, these are either all days or all times."""
+    matches = {line: DOTTED_NUMBER_PATTERN.match(line.folded_text) for line in layout.lines}
+    return {line: match for line, match in matches.items() if match}
+
+
+def is_dotted_time(number: re.Match[str]) -> bool:
+    return number[2] in ("00", "15", "30", "45")
 
 
 def separate_dated_cells(row: Row, vocabulary: Vocabulary) -> str:
@@ -86,11 +98,19 @@ def separate_dated_cells(row: Row, vocabulary: Vocabulary) -> str:
 
 
 def find_time_mentions(layout: Layout) -> list[Mention[TimeSpan]]:
+    numbers = find_dotted_numbers(layout)
+    are_numbers_times = any(map(is_dotted_time, numbers.values()))
+
+    def get_text(row: Row) -> str:
+        if are_numbers_times and (number := numbers.get(row.lines[0])):
+            return f"{row.text[: number.start(1)]}:{row.text[number.end(1) :]}"
+        return row.text
+
     def read_rows(rows: Sequence[Row]) -> Iterator[Mention[TimeSpan]]:
         mentions = (
             Mention(span, row, span.start, span.end)
             for row in rows
-            for span in find_times(row.text, layout.vocabulary)
+            for span in find_times(get_text(row), layout.vocabulary)
         )
         return islice(mentions, MAX_MENTION_COUNT)
 

@@ -56,6 +56,7 @@ class CalendarNames:
             weekdays[name] = next(weekdays[other] for other in weekdays if other.startswith(stem))
         inflected_weekdays = self._number_phrases("dates.inflected_weekdays", start=0)
         self.weekday_numbers = NameNumbers(weekdays | inflected_weekdays)
+        self.day_numbers = NameNumbers(self._number_phrases("dates.day_names", start=1))
         self.hour_numbers = NameNumbers(self._number_phrases("dates.hour_names", start=1))
         self.minute_numbers = NameNumbers(
             self._number_phrases("dates.minute_names", start=5, step=5)
@@ -65,6 +66,7 @@ class CalendarNames:
             "leading_month": number_names(get_month_names, month_first_locales),
             "weekday": self.weekday_numbers,
             "full_weekday": number_names(get_day_names, locales, ["wide"]) | inflected_weekdays,
+            "day_name": self.day_numbers,
             "hour_name": self.hour_numbers,
             "minute_name": self.minute_numbers,
         }

@@ -16,8 +16,8 @@ RANGE_GAP_TEMPLATE = (
     rf"\.?{ZONE_ABBREVIATION}(?:{RANGE_CONNECTOR}|(?P<list_connector>{LIST_CONNECTOR}))"
     f"(?:{PREFIX})?(?:{LEADING_PERIOD})?"
 )
-# The numbers of "7pm - 18 Alder Lane" and "9pm-21+" are not hours.
-OTHER_NUMBER_PATTERN = re.compile(r" \W [0-9]+ \w\w|\D+[0-9]+\+")
+# The numbers of "7pm - 18 Alder Lane", "9pm-21+" and "18:00 - 12.05." are not hours.
+OTHER_NUMBER_PATTERN = re.compile(r" \W [0-9]+ \w\w|\D+[0-9]+(?:\+|\.[0-9]+\.)")
 
 
 @dataclass(frozen=True)

@@ -20,7 +20,6 @@ DAY_WEIGHTS = {
     "has_other_label": -4.5,
     "is_range": 1.0,
     "may_be_fraction": -3.5,
-    "is_other_reading": -1.0,
 }
 
 
@@ -35,9 +34,10 @@ def list_printed_days(reader: EventDayReader) -> Iterator[Candidate[DayRange]]:
     for mention in find_day_mentions(reader):
         days, lines = mention.value, mention.lines
         has_weekday = days.first_span.weekday == days.first_day.weekday()
+        is_upcoming = is_plausible_date(days.last_day or days.first_day, today, "upcoming")
         evidence = {
             "text_size": math.log2(layout.get_relative_height(lines[0])),
-            "is_upcoming": is_plausible_date(days.last_day or days.first_day, today, "upcoming"),
+            "is_upcoming": is_upcoming,
             "has_weekday": has_weekday,
             "has_date_label": has_keyword(mention.leading_text, "poster.date_labels"),
             "has_other_label": has_keyword(
@@ -47,9 +47,10 @@ def list_printed_days(reader: EventDayReader) -> Iterator[Candidate[DayRange]]:
             "may_be_fraction": days.first_span.may_be_fraction,
         }
         value = DayRange(days.first_day, days.last_day)
-        yield Candidate(value, lines, evidence, is_guess=days.is_ambiguous, is_verified=has_weekday)
+        is_guess = days.is_ambiguous or not is_upcoming
+        yield Candidate(value, lines, evidence, is_guess=is_guess, is_verified=has_weekday)
         for day in days.other_readings:
-            yield Candidate(DayRange(day), lines, {**evidence, "is_other_reading": True})
+            yield Candidate(DayRange(day), lines, evidence)
 
 
 def list_relative_days(reader: EventDayReader) -> Iterator[Candidate[DayRange]]:

@@ -17,7 +17,6 @@ from inkhop_api.extraction.vocabulary import Vocabulary
 TIME_WEIGHTS = {
     "prior": 3.0,
     "rows_from_day": -0.5,
-    "is_range": 0.5,
     "is_bare_number": -1.5,
     "is_bare_number_in_other_row": -1.5,
     "has_odd_minute": -2.0,
@@ -42,7 +41,6 @@ def rank_times(reader: EventDayReader, day_line: Line) -> FieldValue[EventTimes 
         row_count = abs(layout.get_row_index(first.lines[0]) - layout.get_row_index(day_line))
         evidence = {
             "rows_from_day": scale_count(row_count),
-            "is_range": times.span.end_time is not None,
             "is_bare_number": times.span.is_bare_number,
             "is_bare_number_in_other_row": times.span.is_bare_number and row_count > 0,
             "has_odd_minute": times.span.start_time.minute not in (*range(0, 60, 5), 59),

@@ -14,7 +14,7 @@ from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, 
 from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.extraction.vocabulary import Vocabulary
-from inkhop_api.text_folding import fold_text
+from inkhop_api.text_folding import contains_text, fold_text
 
 MAX_PART_COUNT = 3
 MAX_LOCATION_MARGIN = 5
@@ -71,7 +71,7 @@ def rank_locations(
     return rank_candidates(
         candidates,
         LOCATION_WEIGHTS,
-        is_equivalent=lambda top, other: other in top,
+        is_equivalent=contains_text,
         max_alternative_margin=MAX_LOCATION_MARGIN,
     )
 

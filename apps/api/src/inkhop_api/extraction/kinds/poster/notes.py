@@ -46,7 +46,7 @@ def extract_notes(
     if daily_hours:
         notes.insert(0, Paragraph(list(dict.fromkeys(daily_hours))))
     note_lines = [line for note in notes for line in note.lines]
-    return create_text_value("\n".join(note.text for note in notes), note_lines)
+    return create_text_value("\n".join(dict.fromkeys(note.text for note in notes)), note_lines)
 
 
 def has_detail(layout: Layout, paragraph: Paragraph) -> bool:

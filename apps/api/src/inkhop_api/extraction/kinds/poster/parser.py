@@ -19,6 +19,7 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import merge_adjacent_lines
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
+from inkhop_api.text_folding import contains_text
 
 
 @dataclass(frozen=True)
@@ -38,7 +39,7 @@ def parse_poster(layout: Layout, context: CaptureContext) -> FieldValues:
         segment
         for segment in segments
         if segment.line not in title.lines
-        or (segment.is_beside_date and segment.text.lower() not in str(title.value).lower())
+        or (segment.is_beside_date and not contains_text(title.value or "", segment.text))
     ]
     location = rank_locations(layout, unassigned_segments, schedule.lines)
     assigned_lines = {*title.lines, *schedule.lines, *location.lines}

@@ -25,9 +25,10 @@ LABEL_TEMPLATE = (
 # Masked dates and times with the words that belong to them: "on Friday, ... from ... ET".
 DATE_PHRASE_TEMPLATE = (
     "(?:(?:<weekday>|<dates.time_prefixes>|<dates.date_prefixes>|<dates.range_connectors>"
+    r"|\b[ap]m|(?=[一-힣])(?:<dates.morning>|<dates.afternoon>)"
     "|<poster.date_prepositions>|<poster.date_labels>|<poster.doors>)[ .,:?]{0,3}){0,4}"
     "(?:[0-9]{1,2}(?:,| &| <dates.list_connectors>) (?:<weekday> )?){0,9}"
-    rf"{MASK}+(?:[ .,]{{0,2}}\(?<weekday>\)?| [ecmp][sd]?t\b)?\.?"
+    rf"{MASK}+(?:[ .,]{{0,2}}\(?<weekday>\)?| ?\(.?\)| [ecmp][sd]?t\b|[^()]{1, 12}\))?\.?"
 )
 NON_CONTENT_TEMPLATE = r"[\W\d]*(?:<weekday>|<month>|<poster.app_controls>)[\W\d]*"
 
@@ -86,7 +87,7 @@ def split_at_dates(text: str, vocabulary: Vocabulary) -> list[str]:
         pattern = load_calendar_names(vocabulary).compile_template(DATE_PHRASE_TEMPLATE)
         for match in pattern.finditer(folded_text):
             text = mask_span(text, *match.span())
-    return [part.strip(SEPARATORS) for part in re.split(f"{MASK}+", text)]
+    return [part.strip(SEPARATORS).rstrip(" (") for part in re.split(f"{MASK}+", text)]
 
 
 def is_content(text: str, vocabulary: Vocabulary) -> bool:

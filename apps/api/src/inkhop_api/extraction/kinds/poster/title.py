@@ -12,6 +12,7 @@ from inkhop_api.extraction.layout.paragraphs import get_font_size
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.text_folding import contains_text
 
 MAX_MAIN_LINE_COUNT = 8
 MAX_ADJOINING_LINE_COUNT = 3
@@ -40,9 +41,7 @@ TITLE_WEIGHTS = {
 
 def rank_titles(layout: Layout, segments: Sequence[Segment]) -> FieldValue[str | None]:
     candidates = list_title_candidates(layout, segments)
-    return rank_candidates(
-        candidates, TITLE_WEIGHTS, is_equivalent=lambda top, other: other.lower() in top.lower()
-    )
+    return rank_candidates(candidates, TITLE_WEIGHTS, is_equivalent=contains_text)
 
 
 def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterator[Candidate[str]]:

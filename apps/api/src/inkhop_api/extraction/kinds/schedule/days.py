@@ -24,6 +24,11 @@ LIST_SEPARATOR = f"(?:, ?|{LIST_CONNECTOR})(?:<weekday>[ .]{{0,2}})?"
 # The other days of "5, 12 and 19 March" and of "March 5, 12 & 19".
 LEADING_DAYS_TEMPLATE = f"{NUMBER_START}(?:{DAY}{ORDINAL}{LIST_SEPARATOR}){{1,9}}$"
 TRAILING_DAYS_TEMPLATE = f"(?:{LIST_SEPARATOR}{DAY}{NOT_A_TIME}{ORDINAL}(?! ?[-/]| <month>)){{1,9}}"
+MONTH_HEADING_TEMPLATE = "<month>(?: 20[0-9]{2})?"
+BARE_DAYS_TEMPLATE = (
+    rf"(?:<weekday>\W{{0,2}})?{DAY}{NOT_A_TIME}{ORDINAL}(?: ?- ?{DAY}{NOT_A_TIME}{ORDINAL})?"
+    r"(?=\W+(?!<month>)\w)"
+)
 
 
 @dataclass(frozen=True)
@@ -34,7 +39,7 @@ class ListedDays:
 
 def find_listed_days(reader: EventDayReader) -> list[Mention[ListedDays]]:
     layout = reader.layout
-    mentions = [
+    mentions = list(find_days_under_months(reader)) or [
         mention
         for mention in find_day_mentions(reader)
         if not (is_issue_date(mention, layout) or is_fraction(mention))
@@ -54,6 +59,21 @@ def find_listed_days(reader: EventDayReader) -> list[Mention[ListedDays]]:
     if listed_days and is_overall_range(listed_days[0].value, listed_days[1:]):
         del listed_days[0]
     return listed_days[:MAX_MENTION_COUNT]
+
+
+def find_days_under_months(reader: EventDayReader) -> Iterator[Mention[EventDays]]:
+    """Yield the days of a calendar that names each month once, as a heading."""
+    compile_template = load_calendar_names(reader.layout.vocabulary).compile_template
+    month_text = None
+    for row in reader.layout.rows:
+        if compile_template(MONTH_HEADING_TEMPLATE).fullmatch(row.folded_text):
+            month_text = row.folded_text
+        elif month_text and (match := compile_template(BARE_DAYS_TEMPLATE).match(row.folded_text)):
+            for days in reader.find_days(f"{match[0]} {month_text}"):
+                yield Mention(days, row, *match.span())
+        elif not month_text and re.fullmatch(DAY, row.lines[0].text):
+            # The months are printed under their days.
+            return
 
 
 def is_fraction(mention: Mention[EventDays]) -> bool:

@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 from inkhop_api.extraction.dates.mentions import Mention
 from inkhop_api.extraction.kinds.poster.location import is_place
-from inkhop_api.extraction.kinds.poster.segments import list_segments
+from inkhop_api.extraction.kinds.poster.segments import SEPARATORS, list_segments
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.values.capitalization import restore_case
@@ -32,9 +32,16 @@ class DescriptionReader:
         self._day_lines = [line for day in days for line in day.lines]
         self._dated_lines = {*self._day_lines, *(line for time in times for line in time.lines)}
         self._texts_by_line: dict[Line, list[str]] = defaultdict(list)
+        # A day without its month, or a weekday without a date, remains in its segment.
+        day_texts = {day.lines[0]: day.row.text[day.start : day.end] for day in days}
         for segment in list_segments(layout):
-            if not layout.vocabulary.has_keyword(segment.folded_text, "schedule.ticket_details"):
-                self._texts_by_line[segment.line].append(restore_case(segment.text))
+            text = segment.text.removeprefix(day_texts.get(segment.line, "")).strip(SEPARATORS)
+            if text and not layout.vocabulary.has_keyword(
+                fold_text(text), "schedule.ticket_details"
+            ):
+                self._texts_by_line[segment.line].append(restore_case(text))
+        # The "v" between two teams is too short to be a segment.
+        self._texts_by_line |= {line: ["v"] for line in layout.lines if line.folded_text == "v"}
         label_pattern = layout.vocabulary.get_pattern("poster.location_labels", "schedule.columns")
         self._location_header = next(
             (line for line in layout.lines if label_pattern.fullmatch(line.folded_text)), None
@@ -93,7 +100,7 @@ class DescriptionReader:
 
     def _split_cells(self, cells: Sequence[Line]) -> tuple[str, str | None]:
         """Return the title and the location. A row's only text is its title, even if a place."""
-        texts = {line: " ".join(self._texts_by_line[line]) for line in cells}
+        texts = {line: ", ".join(self._texts_by_line[line]) for line in cells}
         if cells[1:] and (place_lines := list(filter(self._is_place, cells))):
             location = texts.pop(place_lines[-1])
             return " ".join(texts.values()), location
