@@ -4,9 +4,11 @@ import type { CaptureKind } from '@/api/generated';
 export const SAMPLE_KINDS = {
   'business-card': 'businessCard',
   receipt: 'receipt',
+  bill: 'bill',
   poster: 'poster',
   chat: 'chatScreenshot',
   'boarding-pass': 'boardingPass',
+  booking: 'booking',
   menu: 'menu',
   sign: 'sign',
   medicine: 'medicine',
