@@ -7,6 +7,7 @@ def test_each_block_is_paired_with_its_translation(model_client, model_stub):
 
     assert response.json() == {
         "blocks": [{"source": "Ausgang", "target": "Exit"}, {"source": "B7", "target": "B7"}],
+        "declinedIndexes": [1],
         "sourceLang": "de",
         "isApproximate": False,
     }

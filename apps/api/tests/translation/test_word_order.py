@@ -49,7 +49,7 @@ def test_a_final_verb_moves_before_its_object(translate_line, text, expected):
         ("Ne touchez pas", "Do not touch"),
         ("Vietato attraversare i binari", "Do not cross tracks"),
         ("Tiere füttern verboten", "Do not feed animals"),
-        ("Prohibido bañarse", "Swimming prohibited"),
+        ("Prohibido bañarse", "No swimming"),
         ("Keine Kartenzahlung", "No card payment"),
         ("わさび抜き", "Without wasabi"),
         ("触らないでください", "Please do not touch"),

@@ -9,18 +9,22 @@ from inkhop_api.translation.languages import ENGLISH
 from inkhop_api.translation.rendering import translate_block
 from inkhop_api.translation.senses import Term, select_terms
 
+MIN_GLOSSED_COVERAGE = 0.6
+
 
 @dataclass(frozen=True)
 class AnalyzedText:
     text: str
-    # None if the text is English, mostly unknown, or the same words in English.
+    # None if the text is English, declined by the glossary, or the same words in English.
     translation: str | None
     # Ordered so that "without" precedes its object in every language.
     terms: Sequence[Term]
+    # The English for each known word of a foreign text. For matching only, never for display.
+    glosses: Sequence[str]
 
     @property
     def searchable_text(self) -> str:
-        return f"{self.text} {self.translation or ''}"
+        return f"{self.text} {self.translation or ' '.join(self.glosses)}"
 
 
 def analyze_texts(texts: Sequence[str], *, is_menu: bool) -> list[AnalyzedText]:
@@ -35,6 +39,8 @@ def analyze_block(text: str, block: SegmentedBlock, *, is_menu: bool) -> Analyze
     if translation and set(split_words(translation)) <= set(split_words(text)):
         translation = None
     terms = select_terms(block, is_menu=is_menu)
+    is_foreign = block.language is not ENGLISH and block.coverage >= MIN_GLOSSED_COVERAGE
+    glosses = [term.concept.get_text(ENGLISH) for term in terms if term.concept and is_foreign]
     return AnalyzedText(
-        text, translation, terms[::-1] if block.language.has_postpositions else terms
+        text, translation, terms[::-1] if block.language.has_postpositions else terms, glosses
     )

@@ -13,8 +13,9 @@ from inkhop_api.translation.schemas import TranslatedBlock, TranslateReply, Tran
 MAX_TOKENS = 4096
 INSTRUCTIONS = """\
 Translate each string in `blocks` into the language `targetLang`. The strings were read from one \
-photo, often a menu or a sign, and may have recognition errors. Keep prices, numbers, proper \
-names and every negation. Repeat a string that cannot be translated."""
+photo, often a menu or a sign, and may have recognition errors. A sentence may continue across a \
+line break. Keep prices, numbers, proper names and every negation. Repeat a string that cannot be \
+translated."""
 
 
 class Translations(ApiModel):
@@ -32,7 +33,12 @@ class ModelTranslationEngine:
 
     async def translate_blocks(self, request: TranslateRequest) -> TranslateReply:
         if not request.blocks:
-            return TranslateReply(blocks=[], source_lang=request.source_lang, is_approximate=False)
+            return TranslateReply(
+                blocks=[],
+                declined_indexes=[],
+                source_lang=request.source_lang,
+                is_approximate=False,
+            )
         reply = await self._client.generate_reply(
             Translations,
             instructions=INSTRUCTIONS,
@@ -44,10 +50,14 @@ class ModelTranslationEngine:
                 "invalid_model_reply",
                 f"the reply has {len(reply.translations)} blocks; expected {len(request.blocks)}",
             )
+        blocks = [
+            TranslatedBlock(source=source, target=target.strip() or source)
+            for source, target in zip(request.blocks, reply.translations, strict=True)
+        ]
         return TranslateReply(
-            blocks=[
-                TranslatedBlock(source=source, target=target.strip() or source)
-                for source, target in zip(request.blocks, reply.translations, strict=True)
+            blocks=blocks,
+            declined_indexes=[
+                index for index, block in enumerate(blocks) if block.target == block.source
             ],
             source_lang=request.source_lang or parse_language_code(reply.source_lang),
             is_approximate=False,

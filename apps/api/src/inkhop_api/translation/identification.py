@@ -8,30 +8,39 @@ import re
 from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from inkhop_api.language_detection import detect_languages
 from inkhop_api.translation.languages import (
     CHINESE,
-    ENGLISH,
     JAPANESE,
     LANGUAGES,
-    LANGUAGES_BY_CODE,
     Language,
 )
-from inkhop_api.translation.lexicon import CONTENT_ROLES
+from inkhop_api.translation.lexicon import CONTENT_ROLES, FOOD_ROLES, PREDICATE_ROLES, Domain
 from inkhop_api.translation.phrase_index import load_phrase_index
 from inkhop_api.translation.segmentation import Segment, split_segments
-from inkhop_api.translation.tokens import HAN_RANGE, KANA_RANGE, Token, normalize_text, split_tokens
+from inkhop_api.translation.tokens import (
+    FOREIGN_LETTER_PATTERN,
+    HAN_RANGE,
+    KANA_RANGE,
+    Token,
+    normalize_text,
+    split_tokens,
+)
 
-MIN_COVERAGE = 0.5
-MIN_CERTAIN_COVERAGE = 0.7
+MIN_DISH_COVERAGE = 0.5
+SENTENCE_ENDINGS = (".", "!", "?", "。")
 # The coverage by which a language must beat that of the other blocks to be chosen for one block.
 CONTEXT_WEIGHT = 0.3
-MAX_UNSUPPORTED_COVERAGE = 0.3
+MIN_TRUSTED_COVERAGE = 0.45
 MIN_SAMPLE_LENGTH = 25
+# ISO 639-2 for an undetermined language: here, one in a script that the lexicon lacks.
+UNKNOWN_LANGUAGE_CODE = "und"
+WORD_PATTERN = re.compile(r"[^\W\d_]+")
 KANA_PATTERN = re.compile("[ぁ-ゖァ-ヺ]")
 HAN_PATTERN = re.compile(f"[{HAN_RANGE}]")
-SUPPORTED_LETTER_PATTERN = re.compile(f"[ a-zß-ɏ{KANA_RANGE}{HAN_RANGE}]")
+SUPPORTED_LETTER_PATTERN = re.compile(f"[ a-zß-ɏḀ-ỿ{KANA_RANGE}{HAN_RANGE}]")
 
 
 @dataclass(frozen=True)
@@ -46,9 +55,30 @@ class SegmentedBlock:
     def coverage(self) -> float:
         return self.known_word_count / max(self.word_count, 1)
 
+    @cached_property
+    def menu_evidence(self) -> int:
+        """The number of menu senses among the phrases, minus that of sign senses."""
+        matches = [segment.match for segment in self.segments if segment.match]
+        domains = [concept.domain for match in matches for concept in match.concepts]
+        return domains.count(Domain.MENU) - domains.count(Domain.SIGNS)
+
+    @cached_property
+    def is_dish(self) -> bool:
+        """Whether the block names food, and has no verb, negation or warning."""
+        matches = [segment.match for segment in self.segments if segment.match]
+        role_sets = [{concept.role for concept in match.concepts} for match in matches]
+        return (
+            self.menu_evidence > 0
+            and any(roles & FOOD_ROLES for roles in role_sets)
+            and not any(roles <= PREDICATE_ROLES for roles in role_sets)
+        )
+
     @property
-    def is_translatable(self) -> bool:
-        return self.coverage >= MIN_COVERAGE
+    def is_recognized(self) -> bool:
+        """Whether every word is known. Only a dish may keep some, as "Spaghetti Nerano" does."""
+        if self.is_dish and not self.text.endswith(SENTENCE_ENDINGS):
+            return self.coverage >= MIN_DISH_COVERAGE
+        return self.coverage == 1
 
 
 def segment_blocks(texts: Sequence[str], hint: Language | None = None) -> list[SegmentedBlock]:
@@ -56,22 +86,10 @@ def segment_blocks(texts: Sequence[str], hint: Language | None = None) -> list[S
     normalized_texts = [normalize_text(text) for text in texts]
     token_lists = [split_tokens(text) for text in normalized_texts]
     priors = estimate_priors([token for tokens in token_lists for token in tokens], hint)
-    blocks = [
+    return [
         segment_in_best_language(text, tokens, priors)
         for text, tokens in zip(normalized_texts, token_lists, strict=True)
     ]
-    if hint or not any(map(is_doubtful, blocks)) or detect_languages(" ".join(texts)).main != "en":
-        return blocks
-    return [
-        segment_in_language(block.text, tokens, ENGLISH) if is_doubtful(block) else block
-        for block, tokens in zip(blocks, token_lists, strict=True)
-    ]
-
-
-def is_doubtful(block: SegmentedBlock) -> bool:
-    """Return whether `block` may be English that matches by coincidence, as "Launch plan" does."""
-    is_spaced = bool(block.language.word_separator)
-    return is_spaced and MIN_COVERAGE <= block.coverage < MIN_CERTAIN_COVERAGE
 
 
 def estimate_priors(tokens: Sequence[Token], hint: Language | None) -> dict[Language, float]:
@@ -126,33 +144,31 @@ def segment_in_language(text: str, tokens: Sequence[Token], language: Language) 
 
 
 def count_unknown_words(text: str, segments: Sequence[Segment]) -> int:
-    """A name such as "Saint-Lazare" counts as one word."""
+    """A name such as "Saint-Lazare" counts as one word, and the "B" of "Salida B" as none."""
     count = 0
     is_within_name = False
     for segment in segments:
         word = "" if segment.match else text[segment.tokens[0].start : segment.tokens[0].end]
-        if word.isalpha() and not (is_within_name and word.istitle()):
+        is_label = len(word) == 1 and word.isupper()
+        if word.isalpha() and not is_label and not (is_within_name and word.istitle()):
             count += 1
         is_within_name = word.istitle()
     return count
 
 
-def find_main_language(blocks: Sequence[SegmentedBlock]) -> Language | None:
-    word_counts: Counter[Language] = Counter()
+def identify_language(blocks: Sequence[SegmentedBlock]) -> str | None:
+    """Return the ISO 639-1 code of the main language of `blocks`, or None if it is unclear."""
+    word_counts: Counter[str] = Counter()
     for block in blocks:
-        if block.is_translatable:
-            word_counts[block.language] += block.known_word_count
-    return word_counts.most_common(1)[0][0] if word_counts else None
+        if block.is_recognized:
+            word_counts[block.language.code] += block.known_word_count
+    lexicon_code = max(word_counts, key=lambda code: word_counts[code], default=None)
+    if word_counts.total() >= MIN_TRUSTED_COVERAGE * sum(block.word_count for block in blocks):
+        return lexicon_code
 
-
-def is_unsupported_language(blocks: Sequence[SegmentedBlock]) -> bool:
-    """Return whether `blocks` are clearly in a language that the lexicon lacks."""
-    known_word_count = sum(block.known_word_count for block in blocks if block.is_translatable)
-    if known_word_count >= MAX_UNSUPPORTED_COVERAGE * sum(block.word_count for block in blocks):
-        return False
-    tokens = (token for block in blocks for segment in block.segments for token in segment.tokens)
-    sample = " ".join(token.spelling for token in tokens if token.folded.isalpha())
+    sample = " ".join(WORD_PATTERN.findall(" ".join(block.text for block in blocks).lower()))
     if len(SUPPORTED_LETTER_PATTERN.findall(sample)) < len(sample) / 2:
-        return True
-    code = detect_languages(sample).main if len(sample) >= MIN_SAMPLE_LENGTH else None
-    return code is not None and code not in LANGUAGES_BY_CODE
+        return UNKNOWN_LANGUAGE_CODE
+    if len(sample) >= MIN_SAMPLE_LENGTH or FOREIGN_LETTER_PATTERN.search(sample):
+        return detect_languages(sample).main or lexicon_code
+    return lexicon_code

@@ -16,6 +16,8 @@ class Domain(StrEnum):
     COMMON = auto()
     MENU = auto()
     SIGNS = auto()
+    # A block with one of these words is never translated.
+    MEDICINE = auto()
 
 
 class Role(StrEnum):
@@ -51,6 +53,9 @@ FOOD_ROLES = frozenset({Role.DISH, Role.CUT, Role.FOOD})
 NOUN_ROLES = FOOD_ROLES | {Role.NOUN}
 INFLECTED_ROLES = NOUN_ROLES | {Role.ADJECTIVE, Role.TIME, Role.UNIT, Role.PLAIN}
 ADPOSITION_ROLES = frozenset({Role.TO, Role.WITH, Role.WITHOUT, Role.PREPOSITION})
+CONNECTIVE_ROLES = ADPOSITION_ROLES | {Role.OF, Role.AND, Role.OR}
+NEGATIVE_ROLES = frozenset({Role.NEGATION, Role.PROHIBITION})
+PREDICATE_ROLES = NEGATIVE_ROLES | {Role.VERB, Role.AUXILIARY, Role.PLEASE, Role.WARNING}
 CONTENT_ROLES = INFLECTED_ROLES | {Role.VERB, Role.PROHIBITION, Role.WARNING}
 
 
@@ -64,6 +69,10 @@ class Concept:
 
     def get_text(self, language: Language) -> str:
         return self.synonyms[language][0]
+
+    @property
+    def is_negative(self) -> bool:
+        return self.role in NEGATIVE_ROLES or self.get_text(ENGLISH).startswith(("no ", "do not "))
 
 
 def read_concepts(path: Path) -> list[Concept]:

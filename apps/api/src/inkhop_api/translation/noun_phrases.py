@@ -3,11 +3,12 @@
 from collections.abc import Callable, Sequence
 
 from inkhop_api.translation.languages import Language
-from inkhop_api.translation.lexicon import FOOD_ROLES, NOUN_ROLES, Role
+from inkhop_api.translation.lexicon import ADPOSITION_ROLES, FOOD_ROLES, NOUN_ROLES, Role
 from inkhop_api.translation.phrases import Phrase, create_phrase
 
 # A longer head is a description, such as "fried eggs over potatoes", and takes no noun in front.
 MAX_HEAD_WORD_COUNT = 2
+OBJECT_ROLES = NOUN_ROLES | {Role.TIME, Role.UNIT, Role.NUMBER, Role.PLAIN, Role.WARNING, None}
 
 PairMerger = Callable[[Phrase, Phrase], Phrase | None]
 
@@ -110,3 +111,21 @@ def join_phrases(phrases: Sequence[Phrase], target: Language) -> Phrase:
     text = target.join_words(*(phrase.text for phrase in phrases))
     singular_text = target.join_words(*(phrase.modifier_text for phrase in phrases))
     return Phrase(text, phrases[0].role, singular_text)
+
+
+def swap_adpositions(phrases: Sequence[Phrase]) -> list[Phrase]:
+    """Swap each adposition with the object that follows it: "without onion" is "玉ねぎ抜き"."""
+    result = list(phrases)
+    for index in reversed(range(len(phrases) - 1)):
+        if phrases[index].role in ADPOSITION_ROLES and phrases[index + 1].role in OBJECT_ROLES:
+            result[index], result[index + 1] = result[index + 1], result[index]
+    return result
+
+
+def swap_possessives(phrases: Sequence[Phrase]) -> list[Phrase]:
+    """Turn "A of B" into "B の A"."""
+    result = list(phrases)
+    for index in range(1, len(phrases) - 1):
+        if phrases[index].role is Role.OF:
+            result[index - 1], result[index + 1] = result[index + 1], result[index - 1]
+    return result

@@ -1,27 +1,60 @@
-"""Generation of a block's translation from its terms."""
+"""Translation of a block as a whole, or not at all."""
 
+import re
 from collections.abc import Sequence
+from itertools import groupby
 
-from inkhop_api.translation.clauses import reorder_clauses
+from inkhop_api.translation.frames import arrange_clause, is_bare_command
 from inkhop_api.translation.identification import SegmentedBlock
 from inkhop_api.translation.languages import Language
-from inkhop_api.translation.noun_phrases import build_noun_phrases
+from inkhop_api.translation.lexicon import Domain, Role
+from inkhop_api.translation.noun_phrases import (
+    build_noun_phrases,
+    swap_adpositions,
+    swap_possessives,
+)
 from inkhop_api.translation.phrases import Phrase, translate_terms
 from inkhop_api.translation.senses import select_terms
 
+# A longer clause is prose, which word-for-word translation garbles.
+MAX_CLAUSE_PHRASE_COUNT = 8
 SPACED_PUNCTUATION = str.maketrans({"、": ",", "。": ".", "・": "/", "¡": None, "¿": None})
-CLOSING_PUNCTUATION = tuple(",.;:!?)]*」】")
-OPENING_PUNCTUATION = tuple("([「【")
+CLOSING_PUNCTUATION = tuple(",.;:!?)]*」】\n")
+OPENING_PUNCTUATION = tuple("([「【\n")
+LINE_START_PATTERN = re.compile(r"^\W*\w", re.MULTILINE)
 
 
 def translate_block(block: SegmentedBlock, target: Language, *, is_menu: bool) -> str | None:
-    """Return the translation, or None if `block` is mostly unknown or already in `target`."""
-    if not block.is_translatable or block.language is target:
+    """Return the translation, or None if `block` is declined or already in `target`."""
+    if not block.is_recognized or block.language is target:
         return None
-    phrases = translate_terms(block.text, select_terms(block, is_menu=is_menu), target)
-    phrases = build_noun_phrases(phrases, block.language, target)
-    phrases = reorder_clauses(phrases, block.language, target)
-    return match_capitalization(join_text(phrases, target), block)
+    terms = select_terms(block, is_menu=is_menu)
+    concepts = [term.concept for term in terms if term.concept]
+    if any(concept.domain is Domain.MEDICINE for concept in concepts):
+        return None
+    has_negation = any(concept.is_negative for concept in concepts)
+
+    source = block.language
+    phrases = build_noun_phrases(translate_terms(block, terms, target), source, target)
+    result: list[Phrase] = []
+    for is_boundary, group in groupby(phrases, key=lambda phrase: phrase.is_boundary):
+        clause = list(group)
+        if source.has_postpositions:
+            clause = swap_adpositions(clause[::-1])[::-1]
+        if not (is_boundary or block.is_dish):
+            is_prose = (
+                sum(item.role is not Role.NUMBER for item in clause) > MAX_CLAUSE_PHRASE_COUNT
+            )
+            # In "No fumar, comer ni beber", the negation also governs the other clause.
+            if is_prose or (has_negation and is_bare_command(clause)):
+                return None
+            if (arranged_clause := arrange_clause(clause, source, target)) is None:
+                return None
+            clause = arranged_clause
+        if target.has_postpositions:
+            clause = swap_adpositions(clause)
+        result += clause if target.word_separator else swap_possessives(clause)
+    return match_capitalization(join_text(result, target), block)
 
 
 def join_text(phrases: Sequence[Phrase], target: Language) -> str:
@@ -46,7 +79,4 @@ def match_capitalization(translation: str, block: SegmentedBlock) -> str:
         return translation.upper()
     if block.language.word_separator and block.text.islower():
         return translation
-    for index, character in enumerate(translation):
-        if character.isalnum():
-            return translation[:index] + character.upper() + translation[index + 1 :]
-    return translation
+    return LINE_START_PATTERN.sub(lambda match: match[0].upper(), translation)

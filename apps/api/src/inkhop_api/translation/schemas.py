@@ -28,6 +28,10 @@ class TranslateReply(ApiModel):
     """One block per request block, in order. An untranslated block has `target` = `source`."""
 
     blocks: list[TranslatedBlock]
+    declined_indexes: list[int] = Field(
+        description="The blocks that could not be translated. Other unchanged blocks needed no "
+        "translation."
+    )
     source_lang: LanguageCode | None
     is_approximate: bool
 

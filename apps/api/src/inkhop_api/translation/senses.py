@@ -9,6 +9,7 @@ from inkhop_api.translation.identification import SegmentedBlock
 from inkhop_api.translation.languages import Language
 from inkhop_api.translation.lexicon import (
     FOOD_ROLES,
+    NEGATIVE_ROLES,
     NOUN_ROLES,
     Concept,
     Domain,
@@ -22,7 +23,10 @@ CONTEXT_DEPENDENT_ROLES = frozenset(
     {Role.ARTICLE, Role.NEGATION, Role.TO, Role.OF, Role.PREPOSITION}
 )
 MODIFIED_ROLES = FOOD_ROLES | {Role.ADJECTIVE}
+MODAL_ROLES = NEGATIVE_ROLES | {Role.PLEASE, Role.AUXILIARY}
 CONTEXT_TERM_COUNT = 3
+# A letter such as the "A" of "Salida A", which is no function word.
+LABEL_PATTERN = re.compile(r"[A-Z](?=\d|\s*(?:$|[,:/)]))")
 PRIVATIVE_SUFFIX_PATTERN = re.compile("frei(e[mnrs]?)?|vrije?|free", re.IGNORECASE)
 
 
@@ -45,26 +49,15 @@ class Term(NamedTuple):
         return self.concept is None and self.source_text.isalpha()
 
 
-def measure_menu_evidence(block: SegmentedBlock) -> int:
-    """Return the number of menu senses among the phrases of `block` minus that of sign senses."""
-    domains = [
-        concept.domain
-        for segment in block.segments
-        if segment.match
-        for concept in segment.match.concepts
-    ]
-    return domains.count(Domain.MENU) - domains.count(Domain.SIGNS)
-
-
 def select_terms(block: SegmentedBlock, *, is_menu: bool) -> list[Term]:
     """Return the terms of `block`. `is_menu` applies if the block itself gives no evidence."""
-    evidence = measure_menu_evidence(block)
+    evidence = block.menu_evidence
     excluded_domain = Domain.SIGNS if (evidence > 0 if evidence else is_menu) else Domain.MENU
     terms: list[Term] = []
     for segment in block.segments:
         start, end = segment.tokens[0].start, segment.tokens[-1].end
         concept, is_inflected = None, False
-        if match := segment.match:
+        if (match := segment.match) and not LABEL_PATTERN.match(block.text, start):
             previous_role = terms[-1].role if terms else None
             concept = find_adjective_sense(match, previous_role, block.language)
             concept = concept or select_concept(match.concepts, excluded_domain, previous_role)
@@ -103,8 +96,11 @@ def select_concept(
     def rank_concept(concept: Concept) -> tuple[bool, ...]:
         continues_range = previous_role in RANGE_BOUND_ROLES and concept.role is Role.TO
         is_counted = previous_role is Role.NUMBER and concept.role is Role.UNIT
-        is_expected = continues_range or is_counted
-        return not is_expected, concept.domain is excluded_domain, concept.role is Role.TO
+        is_verb = concept.role is Role.VERB
+        is_expected = continues_range or is_counted or (is_verb and previous_role in MODAL_ROLES)
+        is_unexpected = is_verb and previous_role in (Role.ARTICLE, Role.ADJECTIVE)
+        is_excluded = concept.domain is excluded_domain
+        return not is_expected, is_unexpected, is_excluded, concept.role is Role.TO
 
     return min(concepts, key=rank_concept)
 
@@ -113,7 +109,7 @@ def resolve_function_word(terms: Sequence[Term], index: int) -> Concept | None:
     """Return the concept of `terms[index]` given its neighbours; None keeps the source text."""
     term, next_term = terms[index], terms[index + 1]
     following_roles = {later.role for later in terms[index + 1 : index + 1 + CONTEXT_TERM_COUNT]}
-    if term.role is Role.ARTICLE and next_term.role is None:
+    if term.role is Role.ARTICLE and next_term.is_unknown_word:
         return None
     if index == 0 and term.role is Role.PREPOSITION and term.source_text.lower() == "no":
         # Portuguese for "in the", but at the start of a block it may be an English negation.

@@ -10,6 +10,8 @@ KANA_RANGE = "\u3041-\u30ff"
 HAN_RANGE = "\u3005\u3400-\u9fff"
 SPACED_LETTER = rf"[^\W\d_{KANA_RANGE}{HAN_RANGE}]"
 WIDTH_VARIANT_PATTERN = re.compile("[\uff00-\uffef]+")
+# Latin letters of other languages. Folded, the Vietnamese "cơm" would be the Portuguese "com".
+FOREIGN_LETTER_PATTERN = re.compile("[ā-őŕ-ɏḀ-ỿ]")
 TOKEN_PATTERN = re.compile(
     rf"""
     (?P<token>
@@ -45,5 +47,6 @@ def split_tokens(text: str) -> list[Token]:
     for match in TOKEN_PATTERN.finditer(fold_text(text)):
         start, end = match.span("token")
         spelling = text[start:end].casefold().replace("œ", "oe")
-        tokens.append(Token(spelling, fold_text(spelling), start, end))
+        folded = spelling if FOREIGN_LETTER_PATTERN.search(spelling) else fold_text(spelling)
+        tokens.append(Token(spelling, folded, start, end))
     return tokens
