@@ -65,7 +65,7 @@ function buildReply(
   if (path === '/translate') {
     const { blocks, targetLang } = body as TranslateRequest;
     const pairs = blocks.map((source) => ({ source, target: `[${targetLang}] ${source}` }));
-    return { blocks: pairs, sourceLang: 'it', isApproximate: false };
+    return { blocks: pairs, declinedIndexes: [], sourceLang: 'it', isApproximate: false };
   }
   const extraction = getCannedExtraction(zCaptureKind.parse(body.kindHint ?? kind));
   return { ...extraction, ...overrides, fields: { ...extraction.fields, ...overrides.fields } };

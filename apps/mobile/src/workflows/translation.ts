@@ -15,7 +15,7 @@ export async function translateAllBlocks(
   api: ApiClient,
   request: TranslateRequest,
   options?: RequestOptions,
-): Promise<TranslateReply> {
+): Promise<Omit<TranslateReply, 'declinedIndexes'>> {
   const blocks = request.blocks.flatMap((block) => block.match(BLOCK_PATTERN) ?? []);
   const replies: TranslateReply[] = [];
   for (let offset = 0; offset < blocks.length; offset += maxBlockCount) {
