@@ -69,6 +69,7 @@ FIELDS_BY_KIND = {
         "origin": "LHR",
         "destination": "LIS",
         "start": "2027-02-02T08:05:00",
+        "boardingTime": "2027-02-02T07:35:00",
         "seat": "14C",
         "gate": "B32",
     },

@@ -26,6 +26,7 @@ from inkhop_api.extraction.kinds.registry import KINDS
         ("chatScreenshot", "Where is it?", "The location is Pier Hall."),
         ("boardingPass", "What's my seat?", "Your seat is 14C."),
         ("boardingPass", "Which gate?", "Your gate is B32."),
+        ("boardingPass", "When is boarding?", "Boarding is on Tuesday, 2 February 2027 at 07:35."),
         ("boardingPass", "When does it leave?", "It leaves on Tuesday, 2 February 2027 at 08:05."),
         ("medicine", "When does it expire?", "The expiry date is Wednesday, 31 May 2028."),
         ("wifi", "What's the network name?", "The network name is CasaLimone_5G."),

@@ -152,6 +152,20 @@ def test_the_date_of_issue_gives_the_year_of_the_flight(
     assert reply["fields"]["start"] == f"{expected_day}T00:00:00"
 
 
+def test_a_year_of_issue_long_ago_is_uncertain(extract_payload):
+    reply = extract_payload(BOARDING_PASS.removesuffix("00") + "11>50B0WW0001BZZ 00")
+
+    assert reply["uncertainFields"] == ["start"]
+
+
+def test_the_printed_name_replaces_one_that_the_barcode_truncates(extract_payload):
+    payload = BOARDING_PASS.replace("SAMPLE/ADA          ", "SAMPLE BRIGHTWATER/A")
+
+    fields = extract_payload(payload, "Passenger: Ada Sample Brightwater")["fields"]
+
+    assert fields["passenger"] == "Ada Sample Brightwater"
+
+
 def test_a_quoted_printable_vcard_name_is_decoded(extract_payload):
     name = "FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:Zo=C3=AB M=C3=BCller"
 

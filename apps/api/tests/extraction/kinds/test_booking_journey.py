@@ -71,6 +71,20 @@ SAVER_TICKET = """
     via Olten - Bern
     Nur gültig für IC 8, Abfahrt 09:02
 """
+PART_OF_A_LINE = """
+    Bus ticket
+    Date            Stop         Time     Line
+    Fri 05/02/27    Jihlava      09:10    Prague → Vienna
+                    Mikulov      11:05
+"""
+SUMMARY_AND_TIMETABLE = """
+    JÍZDENKA
+    06/02   17:50   Plzeň hl.n.     Cheb     07/02   24:00
+    Datum vystavení: 4.1.2027 21:28
+    Jízdní řád a rezervace
+    Plzeň hl.n.                              06.02. 17:50
+    Cheb                                     06.02. 19:06
+"""
 POLISH_TICKET = """
     BILET INTERNETOWY
     Od/From              Do/To
@@ -92,6 +106,7 @@ POLISH_TICKET = """
         (NIGHT_TRAIN, ("2027-01-28T23:40:00", "2027-01-29T07:05:00")),
         (BUS_TICKET, ("2027-02-05T22:45:00", "2027-02-06T00:10:00")),
         (SAVER_TICKET, ("2027-02-14T09:02:00", "2027-02-14T10:28:00")),
+        (SUMMARY_AND_TIMETABLE, ("2027-02-06T17:50:00", "2027-02-06T19:06:00")),
         (POLISH_TICKET, ("2027-01-19T06:41:00", "2027-01-19T09:22:00")),
     ],
 )
@@ -113,6 +128,7 @@ def test_a_journey_lasts_from_the_departure_to_the_final_arrival(
         (NIGHT_TRAIN, ("Тверь", "Петрозаводск")),
         (BUS_TICKET, ("Ghent", "Lille Europe")),
         (SAVER_TICKET, ("Zürich HB", "Thun")),
+        (PART_OF_A_LINE, ("Jihlava", "Mikulov")),
         (POLISH_TICKET, ("Toruń Główny", "Sopot")),
     ],
 )
@@ -176,6 +192,21 @@ def test_a_flight_confirmation_has_the_time_zones_of_its_airports(extract_text):
         "Europe/Dublin",
         "America/New_York",
     ]
+
+
+def test_a_connecting_flight_ends_at_the_airport_in_its_title(extract_text):
+    text = """
+        Flight ZZ 118    19 Jan 2027
+        Departs 08:00    Dublin (DUB)
+        Arrives 10:40    Amsterdam (AMS)
+        Flight ZZ 565    19 Jan 2027
+        Departs 12:45    Amsterdam (AMS)
+        Arrives 22:50    Nairobi (NBO)
+    """
+
+    fields = extract_text(text, "booking")["fields"]
+
+    assert (fields["destination"], fields["end"]) == ("Amsterdam", "2027-01-19T10:40:00")
 
 
 @pytest.mark.parametrize(

@@ -9,7 +9,12 @@ from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.tickets.mentions import TimeMention
-from inkhop_api.extraction.tickets.moments import Moment, can_be_moment, weigh_labels
+from inkhop_api.extraction.tickets.moments import (
+    DAY_BOUNDARIES,
+    Moment,
+    can_be_moment,
+    weigh_labels,
+)
 from inkhop_api.extraction.tickets.ticket import Ticket
 
 ARRIVAL_WEIGHTS = {
@@ -20,6 +25,7 @@ ARRIVAL_WEIGHTS = {
     "ends_itinerary": 2.0,
     "is_aligned_with_departure": 1.0,
     "is_small_print": -2.0,
+    "precedes_departure": -2.0,
 }
 MAX_CONNECTION_TIME = timedelta(hours=3)
 # Across the date line, a flight lands on the day before it leaves, or two days after.
@@ -33,13 +39,15 @@ ARRIVAL = Moment(DESTINATION_LABELS, (*ORIGIN_LABELS, *BOARDING_LABELS))
 STOP = Moment((*ORIGIN_LABELS, *DESTINATION_LABELS), BOARDING_LABELS)
 
 
-def rank_arrival_times(ticket: Ticket, departure: TimeMention) -> FieldValue[TimeMention | None]:
-    # A summary at the end of the ticket may repeat the departure alone.
-    first_departure = ticket.times[ticket.times.index(departure)]
-    itinerary = list_itinerary(ticket, departure)
-    if len(itinerary) == 1:
-        departure, itinerary = first_departure, list_itinerary(ticket, first_departure)
-    final_arrival = find_final_arrival(itinerary)
+def rank_arrival_times(
+    ticket: Ticket, departure: TimeMention, *, includes_connections: bool
+) -> FieldValue[TimeMention | None]:
+    """Return the arrival of the first leg, or if `includes_connections` that of the last."""
+    # Summaries before and after the timetable may repeat the departure.
+    repetitions = (item for item in reversed(ticket.times) if item == departure)
+    itineraries = (list_itinerary(ticket, item) for item in repetitions)
+    itinerary = next((times for times in itineraries if len(times) > 1), [departure])
+    final_arrival = find_final_arrival(itinerary if includes_connections else itinerary[:2])
     candidates = [
         Candidate(
             mention,
@@ -47,9 +55,11 @@ def rank_arrival_times(ticket: Ticket, departure: TimeMention) -> FieldValue[Tim
             {
                 **weigh_labels(ARRIVAL, mention),
                 "ends_itinerary": mention is final_arrival,
-                "is_aligned_with_departure": ticket.are_in_one_row(mention, departure)
-                or mention.line.measure_horizontal_overlap(departure.line) > 0,
+                "is_aligned_with_departure": ticket.are_in_one_row(mention, itinerary[0])
+                or mention.line.measure_horizontal_overlap(itinerary[0].line) > 0,
                 "is_small_print": mention.line in ticket.small_print,
+                "precedes_departure": measure_interval(mention.value, departure.value)
+                < MAX_CONNECTION_TIME,
             },
         )
         for mention in ticket.times
@@ -61,7 +71,11 @@ def rank_arrival_times(ticket: Ticket, departure: TimeMention) -> FieldValue[Tim
 def list_itinerary(ticket: Ticket, departure: TimeMention) -> list[TimeMention]:
     """Return `departure` and the distinct times of the stops that are printed after it."""
     later_times = dropwhile(lambda item: item is not departure, ticket.times)
-    stop_times = (item for item in later_times if can_be_moment(ticket, STOP, item))
+    stop_times = (
+        item
+        for item in later_times
+        if can_be_moment(ticket, STOP, item) and item.value not in DAY_BOUNDARIES
+    )
     return remove_durations(list(dict.fromkeys([departure, *stop_times])))
 
 

@@ -15,21 +15,23 @@ from inkhop_api.extraction.tickets.journey_times import DESTINATION_LABELS, ORIG
 from inkhop_api.extraction.tickets.mentions import Mention, TimeMention
 from inkhop_api.extraction.tickets.ticket import MAX_MENTION_COUNT, Ticket, mask_spans
 from inkhop_api.extraction.values.capitalization import restore_case
+from inkhop_api.extraction.values.person_names import has_frequent_name, has_name_form
 from inkhop_api.text_folding import fold_text
 
 STOP_WEIGHTS = {
     "prior": -3.0,
     "has_own_label": 5.0,
     "has_opposite_label": -3.5,
-    "has_holder_label": -4.0,
+    "has_other_label": -4.0,
     "route_side": 3.0,
-    "is_nearest_to_time": 3.5,
+    "belongs_to_time": 3.5,
     "is_in_row_of_time": 1.0,
     "has_expected_position": 1.5,
     "is_intermediate": -4.0,
     "is_station": 2.0,
     "is_city": 1.5,
     "is_keyword": -3.0,
+    "is_person": -2.5,
     "is_sentence": -3.0,
     "is_small_print": -2.0,
     "text_size": 0.5,
@@ -59,8 +61,10 @@ def extract_named_route(
     mentions = (mention for line in lines for mention in find_names(ticket, line))
     names = list(islice(mentions, MAX_MENTION_COUNT))
     stops = [(name, collect_name_evidence(ticket, name)) for name in names]
-    origin = rank_stops(ticket, stops, departure, is_origin=True)
-    destination = rank_stops(ticket, stops, arrival, is_origin=False, excluded_name=origin.value)
+    origin = rank_stops(ticket, stops, (departure, arrival), is_origin=True)
+    destination = rank_stops(
+        ticket, stops, (arrival, departure), is_origin=False, excluded_name=origin.value
+    )
     return Route(origin, destination)
 
 
@@ -95,11 +99,14 @@ def collect_name_evidence(ticket: Ticket, name: Mention[str]) -> Evidence:
     is_fare = vocabulary.has_keyword(folded_name, "tickets.fare_terms")
     return {
         **ticket.collect_print_evidence(name.line),
-        "has_holder_label": name.has_direct_label("tickets.holder"),
+        "has_other_label": name.has_direct_label("tickets.holder", "booking.vehicle"),
         "is_intermediate": vocabulary.has_keyword(name.line.folded_text[: name.end], "tickets.via"),
         "is_station": is_station,
         "is_city": is_large_city,
         "is_keyword": is_fare or (has_label and not (is_station or is_large_city)),
+        "is_person": not (airports or is_station)
+        and has_name_form(name.value)
+        and has_frequent_name(name.value),
         "is_sentence": not airports and bool(LOWER_CASE_TOKEN_PATTERN.search(name.value)),
     }
 
@@ -107,11 +114,13 @@ def collect_name_evidence(ticket: Ticket, name: Mention[str]) -> Evidence:
 def rank_stops(
     ticket: Ticket,
     stops: Sequence[tuple[Mention[str], Evidence]],
-    time: TimeMention | None,
+    times: tuple[TimeMention | None, TimeMention | None],
     *,
     is_origin: bool,
     excluded_name: str | None = None,
 ) -> FieldValue[str | None]:
+    """`times` are those of this stop and of the other one."""
+    time, other_time = times
     label_lists = (ORIGIN_LABELS, DESTINATION_LABELS)
     own_labels, opposite_labels = label_lists if is_origin else reversed(label_lists)
     plausible_stops = [
@@ -121,7 +130,8 @@ def rank_stops(
         and not (excluded_name and have_same_city(name.value, excluded_name))
     ]
     places = [name for name, item in plausible_stops if item["is_station"] or item["is_city"]]
-    nearest_name = time and find_nearest_name(ticket, [name for name, _ in plausible_stops], time)
+    plausible_names = [name for name, _ in plausible_stops]
+    timed_name = time and find_name_of_time(ticket, plausible_names, time, other_time)
     links = [0, *(measure_link(ticket, *pair) for pair in pairwise(name for name, _ in stops)), 0]
     candidates = [
         Candidate(
@@ -132,7 +142,7 @@ def rank_stops(
                 "has_own_label": name.get_label_strength(*own_labels),
                 "has_opposite_label": name.get_label_strength(*opposite_labels),
                 "route_side": (links[index + 1] - links[index]) * (1 if is_origin else -1),
-                "is_nearest_to_time": name is nearest_name,
+                "belongs_to_time": name is timed_name,
                 "is_in_row_of_time": bool(time and ticket.are_in_one_row(name, time)),
                 "has_expected_position": any(
                     have_same_city(name.value, place.value) for place in places[:1]
@@ -145,12 +155,19 @@ def rank_stops(
     return rank_candidates(candidates, STOP_WEIGHTS, is_equivalent=have_same_city)
 
 
-def find_nearest_name(
-    ticket: Ticket, names: Sequence[Mention[str]], time: TimeMention
+def find_name_of_time(
+    ticket: Ticket, names: Sequence[Mention[str]], time: TimeMention, other_time: TimeMention | None
 ) -> Mention[str] | None:
-    near_names = [name for name in names if time.measure_distance(name) <= MAX_TIME_DISTANCE]
-    row_names = [name for name in near_names if ticket.are_in_one_row(name, time)]
-    return min(row_names or near_names, key=time.measure_distance, default=None)
+    """Return the first name in a timetable's row, or in another layout the nearest name."""
+    row_names = [name for name in names if ticket.are_in_one_row(name, time)]
+    if row_names and other_time and not ticket.are_in_one_row(time, other_time):
+        return row_names[0]
+    # A ticket's only time may be printed nearer to either stop.
+    eligible_names = row_names or (names if other_time else [])
+    near_names = [
+        item for item in eligible_names if time.measure_distance(item) <= MAX_TIME_DISTANCE
+    ]
+    return min(near_names, key=time.measure_distance, default=None)
 
 
 def measure_link(ticket: Ticket, first: Mention[str], second: Mention[str]) -> float:

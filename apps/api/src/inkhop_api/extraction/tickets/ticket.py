@@ -8,8 +8,9 @@ from itertools import chain, islice
 from typing import TypeVar
 
 from inkhop_api.extraction.dates.date_spans import find_dates, mask_span
-from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
 from inkhop_api.extraction.dates.names import load_calendar_names
+from inkhop_api.extraction.dates.resolution import MAX_CERTAIN_DAY_OFFSET
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.layout.page import Layout
@@ -127,16 +128,20 @@ class Ticket:
                 return
             labels = self.label_reader.read_labels(line, span.start)
             position = line, span.start, min(days.end, len(line.text))
-            # Only English prints numeric dates in both orders.
-            has_fixed_order = span.is_numeric and self.layout.language not in (None, "en")
-            is_certain = has_fixed_order and span.has_year and span.weekday is None
-            is_ambiguous = days.is_ambiguous and not is_certain
+            is_ambiguous = days.is_ambiguous and not self._has_certain_order(days)
             day = DayMention(days.first_day, *position, labels, is_ambiguous, span.may_be_fraction)
             if days.last_day:
                 yield replace(day, range_side="start")
                 yield replace(day, value=days.last_day, range_side="end")
             else:
                 yield day
+
+    def _has_certain_order(self, days: EventDays) -> bool:
+        """Return whether the language settles a numeric date. Only English has both orders."""
+        span, day_offset = days.first_span, (days.first_day - self.context.captured_at.date()).days
+        has_certain_year = span.has_year or 0 <= day_offset <= MAX_CERTAIN_DAY_OFFSET
+        is_plain_number = span.is_numeric and span.weekday is None
+        return self.layout.language not in (None, "en") and is_plain_number and has_certain_year
 
     def _list_date_texts(self, line: Line) -> Iterator[str]:
         """Yield the text of `line`, and then the completions that may make it a date."""

@@ -4,7 +4,7 @@ import re
 from calendar import isleap
 from collections.abc import Iterable, Iterator
 from contextlib import suppress
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from typing import cast
 
@@ -36,6 +36,8 @@ SEAT_PATTERN = re.compile(r"[1-9][0-9]*[A-Z]")
 IDENTIFYING_FIELDS = ("flight_number", "origin", "destination", "origin_city", "seat")
 DATE_TIME_FIELDS = ("start", "end", "boarding_time")
 DECADE_YEAR_COUNT = 10
+# An older date of issue may instead have a filler in place of its year.
+MAX_CERTAIN_AGE = timedelta(days=2 * 365)
 
 
 @dataclass(frozen=True)
@@ -44,6 +46,8 @@ class Leg:
     day: date | None
     # False if the barcode has no date of issue, so that `day` is in the year nearest the capture.
     has_year: bool
+    is_year_uncertain: bool
+    has_truncated_name: bool
 
 
 def parse_bcbp(payload: str, context: CaptureContext) -> FieldValues | None:
@@ -53,15 +57,15 @@ def parse_bcbp(payload: str, context: CaptureContext) -> FieldValues | None:
         return None
     today = context.captured_at.date()
     issue_date = read_issue_date(payload[matches[0].end() :], today)
-    # A name that fills its field may be cut off.
-    passenger = FieldValue(
-        format_passenger_name(header["passenger"]), is_uncertain=header["passenger"][-1] != " "
-    )
+    has_truncated_name = not header["passenger"].endswith(" ")
+    passenger = FieldValue(format_passenger_name(header["passenger"]), (), has_truncated_name)
     legs = [
         Leg(
             {**describe_leg(match), "passenger": passenger},
             resolve_flight_day(match["day_of_year"], issue_date, today),
             has_year=issue_date is not None,
+            is_year_uncertain=today - (issue_date or today) > MAX_CERTAIN_AGE,
+            has_truncated_name=has_truncated_name,
         )
         for match in matches
     ]
@@ -120,8 +124,7 @@ def merge_bcbp(encoded: FieldValues, printed: FieldValues) -> FieldValues:
     legs = cast("list[Leg]", get_value(encoded, "legs"))
     leg = max(legs, key=lambda leg: count_matching_fields(leg.field_values, printed))
     merged = {**prefer_encoded_values(leg.field_values, printed), **merge_times(leg, printed)}
-    encoded_name = str(get_value(leg.field_values, "passenger"))
-    if len(str(get_value(printed, "passenger") or "")) > len(encoded_name):
+    if leg.has_truncated_name and get_value(printed, "passenger"):
         merged["passenger"] = printed["passenger"]
     return merged
 
@@ -138,7 +141,7 @@ def merge_times(leg: Leg, printed: FieldValues) -> FieldValues:
         return {}
     if not isinstance(printed_start, datetime):
         return {
-            "start": FieldValue(datetime.combine(leg.day, time.min)),
+            "start": FieldValue(datetime.combine(leg.day, time.min), (), leg.is_year_uncertain),
             "all_day": FieldValue(True),
         }
     is_same_day_of_year = f"{leg.day:%j}" == f"{printed_start:%j}"
@@ -146,14 +149,16 @@ def merge_times(leg: Leg, printed: FieldValues) -> FieldValues:
         return {}
     day_count = (leg.day - printed_start.date()).days
     return {
-        name: move_date_time(field_value, day_count)
+        name: move_date_time(field_value, day_count, is_guess=leg.is_year_uncertain)
         for name in DATE_TIME_FIELDS
         if isinstance(field_value := printed.get(name), FieldValue)
     }
 
 
-def move_date_time(field_value: FieldValue[object], day_count: int) -> FieldValue[object] | None:
+def move_date_time(
+    field_value: FieldValue[object], day_count: int, *, is_guess: bool
+) -> FieldValue[object] | None:
     if not isinstance(value := field_value.value, datetime):
         return None
     moved_value = datetime.combine(add_days(value.date(), day_count), value.time())
-    return replace(field_value, value=moved_value, alternatives=())
+    return FieldValue(moved_value, field_value.lines, field_value.is_uncertain or is_guess)

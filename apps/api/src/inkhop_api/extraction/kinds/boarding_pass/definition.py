@@ -31,7 +31,12 @@ CHAT_TOPICS = (
         "It leaves on {value}",
     ),
     FieldTopic("end", "arrival time", "arrive|arrival|land|landing", "end", "It lands on {value}"),
-    FieldTopic("boardingTime", "boarding time", "boarding time|boarding start|board", "boarding"),
+    FieldTopic(
+        "boardingTime",
+        "boarding time",
+        "boarding time|boarding start|is boarding|board",
+        template="Boarding is on {value}",
+    ),
     FieldTopic("gate", "gate", "gate", template="Your gate is {value}"),
     FieldTopic("seat", "seat", "seat|sit|sitting", "row|seed|sheet", "Your seat is {value}"),
     FieldTopic(

@@ -43,7 +43,7 @@ def extract_flight_times(ticket: Ticket, route: Route) -> FieldValues:
     origin_zone, destination_zone = (infer_time_zone(stop, ticket.vocabulary) for stop in route)
     end = None
     if departure.value and origin_zone.value and destination_zone.value:
-        arrival = rank_arrival_times(ticket, departure.value)
+        arrival = rank_arrival_times(ticket, departure.value, includes_connections=False)
         end = resolve_arrival(start, arrival, (origin_zone.value, destination_zone.value))
     return {
         "start": start,

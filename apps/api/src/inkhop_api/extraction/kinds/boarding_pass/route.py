@@ -1,6 +1,7 @@
 """The origin and the destination of a flight, and the fields that follow from them."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
@@ -23,6 +24,7 @@ AIRPORT_WEIGHTS = {
     "has_printed_city": 3.0,
     "is_international": 0.5,
     "is_keyword": -4.0,
+    "is_connection": -2.0,
     "is_small_print": -2.0,
     "text_size": 1.0,
     "has_own_label": 2.0,
@@ -38,11 +40,7 @@ CODE_LINE_PATTERN = re.compile(
 
 def extract_route(ticket: Ticket) -> Route:
     """Return IATA codes, or the names of the cities for which the pass prints no code."""
-    codes = [
-        (mention, collect_code_evidence(ticket, mention))
-        for mention in ticket.find_mentions(CODE_PATTERN)
-        if mention.value in load_airports()
-    ]
+    codes = list(find_airport_codes(ticket))
     top_codes = select_code_pair(codes)
     origin = rank_codes(codes, ORIGIN_LABELS, DESTINATION_LABELS, top_codes)
     other_codes = [(item, evidence) for item, evidence in codes if item.value != origin.value]
@@ -59,6 +57,18 @@ def extract_route(ticket: Ticket) -> Route:
 def verify_city(city: FieldValue[str | None], vocabulary: Vocabulary) -> FieldValue[str | None]:
     has_airport = bool(find_city_airports(city.value or "", vocabulary))
     return city if has_airport else replace(city, is_uncertain=True)
+
+
+def find_airport_codes(ticket: Ticket) -> Iterator[tuple[Mention[str], Evidence]]:
+    """A code that follows two codes with printed cities belongs to a connecting flight."""
+    route: set[str] = set()
+    for code in ticket.find_mentions(CODE_PATTERN):
+        if code.value in load_airports():
+            evidence = collect_code_evidence(ticket, code)
+            is_connection = len(route - {code.value}) > 1
+            if evidence["has_printed_city"] and not is_connection:
+                route.add(code.value)
+            yield code, {**evidence, "is_connection": is_connection}
 
 
 def select_code_pair(codes: list[tuple[Mention[str], Evidence]]) -> list[str]:

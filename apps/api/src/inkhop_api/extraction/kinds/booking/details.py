@@ -23,9 +23,11 @@ ROOM_WEIGHTS = {
 }
 SEAT_LABELS = ("booking.section", "booking.row", "booking.seat")
 
-CODE = r"(?:[A-Z]{1,3}-?[0-9]{1,5}|0{0,2}[1-9][0-9]{0,4}[A-Z]?|[A-Z]{1,2})(?![\w%'’])"
+CODE = r"(?:[A-Z]{1,3}-?[0-9]{1,5}|0{0,2}[1-9][0-9]{0,4}[A-Z]?|[A-Z]{1,2})(?![\w%'’°-ӿ])"
 # "12A", "F", "A1, A2"; not the count in "2 seats".
-DETAIL_PATTERN = re.compile(rf"(?<![\w.,]){CODE}(?:, ?{CODE})*+(?! [a-z]{{3}})", re.ASCII)
+DETAIL_PATTERN = re.compile(
+    rf"(?<![\w.,]){CODE}(?:, ?{CODE}(?! \w{{3}}))*+(?! [a-z]{{3}})", re.ASCII
+)
 ROOM_COUNT_PATTERN = re.compile(r"[0-9](?![0-9])(?: ?/.*| \w+)?")
 # The ", 3 nights" of "Superior Double, 3 nights".
 TRAILING_COUNT_PATTERN = re.compile(r" ?[,·(] ?[0-9].*")
@@ -61,6 +63,8 @@ def rank_details(
             {"is_small_print": code.line in ticket.small_print},
         )
         for code in codes
+        # A row or a section may be a letter, and a seat has a number.
+        if label_list != "booking.seat" or not code.value.isalpha()
         for label in code.labels
         if label.strength == 1
         and (keyword := pattern.search(label.line.folded_text, label.start, label.end))

@@ -8,6 +8,7 @@ from inkhop_api.extraction.tickets.journey_times import (
     rank_arrival_times,
     resolve_arrival,
 )
+from inkhop_api.extraction.tickets.mentions import TimeMention
 from inkhop_api.extraction.tickets.moments import combine_moment, rank_days, rank_times
 from inkhop_api.extraction.tickets.stops import extract_named_route
 from inkhop_api.extraction.tickets.ticket import Ticket
@@ -47,7 +48,9 @@ def parse_flight(ticket: Ticket) -> FieldValues | None:
 def parse_surface_journey(ticket: Ticket) -> FieldValues:
     day = rank_days(ticket, DEPARTURE, ticket.days)
     departure = rank_times(ticket, DEPARTURE, ticket.times, day.value)
-    arrival = rank_arrival_times(ticket, departure.value) if departure.value else FieldValue(None)
+    arrival: FieldValue[TimeMention | None] = FieldValue(None)
+    if departure.value:
+        arrival = rank_arrival_times(ticket, departure.value, includes_connections=True)
     origin, destination = route = extract_named_route(ticket, departure.value, arrival.value)
     start = combine_moment(day, departure)
     return {
