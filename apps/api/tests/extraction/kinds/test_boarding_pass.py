@@ -92,6 +92,10 @@ def test_a_city_without_an_airport_code_gives_the_time_zone(extract_text, text, 
     assert "timeZone" not in reply["uncertainFields"]
 
 
+def test_a_city_without_a_counterpart_gives_an_uncertain_time_zone(extract_text):
+    assert "timeZone" in extract_text("Flight ZZ412\n# SOFIA", "boardingPass")["uncertainFields"]
+
+
 def test_the_time_zone_of_a_name_that_large_cities_share_is_uncertain(extract_text):
     reply = extract_text("From: Portland\nTo: Denver", "boardingPass")
 

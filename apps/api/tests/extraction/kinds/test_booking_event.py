@@ -180,3 +180,21 @@ def test_a_booking_with_a_price_offers_an_event_and_then_an_expense(extract_text
 
 def test_a_booking_without_a_price_offers_no_expense(extract_text):
     assert "logExpense" not in list_action_types(extract_text(TABLE_CONFIRMATION))
+
+
+@pytest.mark.parametrize(
+    ("sentence", "field_name"),
+    [
+        ("The price €6.00 covers an audio guide for the whole day", "total"),
+        ("Visitors with wheelchairs should ask for row A when they book", "seat"),
+    ],
+)
+def test_the_small_print_fills_no_field(extract_text, sentence, field_name):
+    assert extract_text(f"Hamlet\n20 Feb 2027\n{sentence}", "booking")["fields"][field_name] is None
+
+
+def test_a_date_in_the_small_print_is_only_an_alternative(extract_text):
+    reply = extract_text("Hamlet\nThe cafe will stay closed after 1 Feb 2027", "booking")
+
+    assert reply["fields"]["start"] is None
+    assert reply["alternatives"]["start"] == ["2027-02-01T00:00:00"]

@@ -100,3 +100,17 @@ def test_a_check_out_without_a_time_is_uncertain_if_the_check_in_has_one(extract
     reply = extract_text(EMAIL.replace(", until 11:00", ""), "booking")
 
     assert reply["uncertainFields"] == ["end"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_room"),
+    [
+        ("Deluxe King", "Deluxe King"),
+        ("Room    1", None),
+        ("You can ask for twin beds when you get there", None),
+    ],
+)
+def test_the_room_is_a_type_of_room(extract_text, text, expected_room):
+    reply = extract_text(f"Check-in 4 March\nCheck-out 7 March\n{text}", "booking")
+
+    assert reply["fields"]["seat"] == expected_room

@@ -22,7 +22,6 @@ DAY_WEIGHTS = {
     "is_small_print": -2.0,
     "text_size": 1.0,
     "has_time": 1.0,
-    "is_past": -1.0,
     "is_superseded": -2.0,
     "may_be_fraction": -3.5,
 }
@@ -78,7 +77,6 @@ def rank_days(
                 **evidence,
                 "has_generic_label": day.get_label_strength("tickets.date", "tickets.validity"),
                 "has_time": day.line in timed_lines,
-                "is_past": day.value < today,
                 "is_superseded": day.value <= today and has_later_day and not is_labelled(evidence),
                 "may_be_fraction": day.may_be_fraction,
             },

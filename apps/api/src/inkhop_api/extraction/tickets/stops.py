@@ -65,7 +65,10 @@ def extract_named_route(
     destination = rank_stops(
         ticket, stops, (arrival, departure), is_origin=False, excluded_name=origin.value
     )
-    return Route(origin, destination)
+    if origin.value and destination.value:
+        return Route(origin, destination)
+    # A name without a counterpart may be either stop, or a passenger who is named like a city.
+    return Route(replace(origin, is_uncertain=True), replace(destination, is_uncertain=True))
 
 
 def find_names(ticket: Ticket, line: Line) -> Iterator[Mention[str]]:

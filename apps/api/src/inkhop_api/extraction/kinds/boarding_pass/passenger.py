@@ -18,7 +18,7 @@ PASSENGER_WEIGHTS = {
     "has_label": 4.0,
     "is_surname_first": 2.5,
     "has_title": 3.0,
-    "has_frequent_name": 3.0,
+    "has_frequent_name": 2.5,
 }
 NAME_PATTERN = re.compile(r"[^\W\d]+(?:(?:[.,]? | ?/ ?|[,'’-])[^\W\d]+){1,6}+(?!\w)")
 TITLE_PATTERN = re.compile(r"\b(?:mrs?|ms|miss|mstr|dr|hr|herr|frau|mme|sra?|chd)\b\.?", re.I)

@@ -41,7 +41,6 @@ VENUE_WEIGHTS = {
     "precedes_address": 5.0,
     "has_keyword_and_address": -3.5,
     "is_address": 3.5,
-    "has_address_label": 1.5,
     "is_small_print": -0.5,
     "text_size": 1.0,
 }
@@ -65,7 +64,7 @@ MAX_NAME_LENGTH = 70
 MIN_DISTINCTIVE_NAME_LENGTH = 6
 BOILERPLATE_LISTS = ("booking.headings", "booking.boilerplate", "tickets.fare_terms")
 
-# A long number other than a year, a reference, or a price.
+# A reference, a price, or a long number other than a year.
 CODE_PATTERN = re.compile(
     r"(?<![0-9])(?!(?:19|20)[0-9]{2}\b)[0-9]{4}|[0-9][a-z]+[0-9]|[0-9][.,][0-9]{2}|[€$£#]"
 )
@@ -88,17 +87,15 @@ def rank_venues(
             "has_keyword": bool(keyword and keyword[0] != phrase.folded_text),
             "has_generic_keyword": not keyword
             and ticket.vocabulary.has_keyword(phrase.folded_text, "poster.venues"),
-            "has_address_label": phrase.mention.has_direct_label("booking.address"),
             "follows_preposition": phrase.follows_preposition,
             "precedes_address": phrase not in addresses
             and bool(find_address(ticket, addresses, phrase.lines[-1], 1)),
         }
         # The two overlap, and an advertisement for other venues has both.
         evidence["has_keyword_and_address"] = evidence["has_keyword"] * evidence["precedes_address"]
-        sign_count = sum(bool(evidence[name]) for name in VENUE_SIGNS) + is_large(
-            phrase.mention.line, ticket.layout
-        )
-        is_guess = sign_count < 2 and not evidence["has_own_label"]
+        signs = [evidence[name] for name in VENUE_SIGNS]
+        signs.append(is_large(phrase.mention.line, ticket.layout))
+        is_guess = sum(map(bool, signs)) < 2 and not evidence["has_own_label"]
         name = restore_case(phrase.mention.value)
         candidates.append(Candidate(name, phrase.lines, evidence, is_guess=is_guess))
     return rank_candidates(candidates, VENUE_WEIGHTS, is_equivalent=is_either_contained)

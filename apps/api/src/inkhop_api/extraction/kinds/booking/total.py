@@ -15,7 +15,6 @@ PRICE_WEIGHTS = {
     "has_total_label": 6.0,
     "has_price_label": 3.5,
     "has_component_label": -3.0,
-    "has_other_label": -1.5,
     "has_currency_mark": 1.5,
     "has_decimals": 1.0,
     "is_largest": 1.5,
@@ -44,8 +43,6 @@ def extract_total(ticket: Ticket, currency: str | None) -> FieldValue[Decimal | 
             "has_total_label": total_strength,
             "has_price_label": max(price_strength - total_strength, 0),
             "has_component_label": component_strength > max(total_strength, price_strength),
-            "has_other_label": mention.has_direct_label()
-            and not mention.has_direct_label(*PRICE_LABELS),
             "has_currency_mark": bool(amount.currency_mark),
             "has_decimals": amount.has_decimals,
             "is_largest": amount.value == max(values, default=None),
