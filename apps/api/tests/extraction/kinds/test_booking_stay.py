@@ -96,6 +96,13 @@ def test_a_hotel_confirmation_gives_every_field(extract_text):
     }
 
 
+@pytest.mark.parametrize("address", ["Havnestien 8, Oslo", "Nørregade 21, 8000 Aarhus"])
+def test_the_location_includes_a_street_and_its_city(extract_text, address):
+    text = f"## Hotel Fjord\n{address}\nCheck-in 4 March\nCheck-out 7 March"
+
+    assert extract_text(text, "booking")["fields"]["location"] == f"Hotel Fjord, {address}"
+
+
 def test_a_check_out_without_a_time_is_uncertain_if_the_check_in_has_one(extract_text):
     reply = extract_text(EMAIL.replace(", until 11:00", ""), "booking")
 

@@ -64,6 +64,8 @@ MAX_NAME_LENGTH = 70
 MIN_DISTINCTIVE_NAME_LENGTH = 6
 BOILERPLATE_LISTS = ("booking.headings", "booking.boilerplate", "tickets.fare_terms")
 
+# "Havnestien 8, Oslo", whose street has no keyword.
+STREET_AND_CITY_PATTERN = re.compile(r"\D{7,40} [0-9]{1,3}[a-z]?, ?(?:[0-9]{4,5} )?\D{3,30}")
 # A reference, a price, or a long number other than a year.
 CODE_PATTERN = re.compile(
     r"(?<![0-9])(?!(?:19|20)[0-9]{2}\b)[0-9]{4}|[0-9][a-z]+[0-9]|[0-9][.,][0-9]{2}|[€$£#]"
@@ -188,7 +190,8 @@ def is_either_contained(first: str, second: str) -> bool:
 
 def is_address_phrase(phrase: Phrase) -> bool:
     has_label = phrase.mention.has_direct_label("booking.address")
-    return has_label or is_address(phrase.folded_text)
+    text = phrase.folded_text
+    return has_label or is_address(text) or bool(STREET_AND_CITY_PATTERN.fullmatch(text))
 
 
 def list_addresses(phrases: Sequence[Phrase]) -> list[Phrase]:
