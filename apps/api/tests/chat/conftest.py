@@ -17,6 +17,13 @@ NOTE_FIELDS = {
     "body": "## Milestones\n- 22 January: samples approved\n- Budget is with Priya",
 }
 FIELDS_BY_KIND = {
+    "schedule": {
+        "title": "Spring term",
+        "events": [
+            {"title": "Farm visit", "start": "2027-03-02T00:00:00", "allDay": True},
+            {"title": "Concert", "start": "2027-03-18T18:00:00", "location": "Gym"},
+        ],
+    },
     "menu": {
         "title": "Nonna Ada",
         "currency": "EUR",

@@ -40,6 +40,7 @@ CaptureKind = TypeAliasType(
         "receipt",
         "bill",
         "poster",
+        "schedule",
         "chatScreenshot",
         "boardingPass",
         "booking",

@@ -11,6 +11,7 @@ from inkhop_api.extraction.kinds.medicine.definition import MEDICINE
 from inkhop_api.extraction.kinds.menu.definition import MENU
 from inkhop_api.extraction.kinds.poster.definition import POSTER
 from inkhop_api.extraction.kinds.receipt.definition import RECEIPT
+from inkhop_api.extraction.kinds.schedule.definition import SCHEDULE
 from inkhop_api.extraction.kinds.sign.definition import SIGN
 from inkhop_api.extraction.kinds.wifi.definition import WIFI
 
@@ -28,6 +29,7 @@ KINDS = {
         MENU,
         POSTER,
         RECEIPT,
+        SCHEDULE,
         SIGN,
         WHITEBOARD,
         WIFI,
