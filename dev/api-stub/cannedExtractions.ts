@@ -1,10 +1,19 @@
-import type { ActionType, Airport, CaptureKind, Extraction } from '@/api/generated';
+import type { ActionType, Airport, CaptureKind, Extraction, ScheduleEvent } from '@/api/generated';
 import { zExtraction } from '@/api/generated/zod.gen';
 
 type CannedCard = { fields: Extraction['fields']; actions: ActionType[]; sourceLang?: string };
 
 const EVENT_ACTIONS: ActionType[] = ['createEvent', 'createReminder', 'saveNote'];
 const EMPTY_EVENT = { end: null, allDay: false, timeZone: null, location: null, notes: null };
+
+function createSession(
+  title: string,
+  start: string,
+  end: string | null,
+  location: string,
+): ScheduleEvent {
+  return { title, start, end, allDay: false, location };
+}
 
 const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
   businessCard: {
@@ -59,6 +68,18 @@ const CANNED_CARDS: Record<CaptureKind, CannedCard> = {
       start: '2027-01-23T19:30:00',
       location: 'The Lantern Room, 8 Quay St',
       notes: 'Nora Vale Quartet. Free entry.',
+    },
+  },
+  schedule: {
+    actions: EVENT_ACTIONS,
+    fields: {
+      title: 'Harbour Design Days',
+      timeZone: null,
+      events: [
+        createSession('Opening talk', '2027-01-21T09:30:00', '2027-01-21T10:30:00', 'Main hall'),
+        createSession('Welcome dinner', '2027-01-21T18:00:00', null, 'The Boathouse'),
+        createSession('Colour workshop', '2027-01-22T10:00:00', '2027-01-22T13:00:00', 'Studio 2'),
+      ],
     },
   },
   chatScreenshot: {

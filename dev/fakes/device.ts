@@ -20,6 +20,8 @@ export type FakeDeviceState = {
   billingOutcome: BillingOutcome;
   subscription: { productId: string; expiresAt: string } | null;
   wifiJoinResult: WifiJoinResult;
+  /** Saving an event with one of these titles fails. */
+  rejectedEventTitles: string[];
 
   contacts: Record<string, ContactDetails>;
   events: Record<string, CalendarEvent>;
@@ -49,6 +51,7 @@ export const INITIAL_DEVICE_STATE: FakeDeviceState = {
   billingOutcome: 'succeed',
   subscription: null,
   wifiJoinResult: 'joined',
+  rejectedEventTitles: [],
   contacts: {},
   events: {},
   reminders: {},

@@ -1,11 +1,17 @@
-import { getEventInstants } from '@/domain/calendarEvent';
+import { getEventInstants, type Reminder } from '@/domain/calendarEvent';
 import { formatPersonName } from '@/domain/personName';
+import { formatTime } from '@/i18n/formatters';
 import type { AppServices } from '@/services/appServices';
 
 import type { FakeDevice, FakeDeviceState } from './device';
 
 type Collection = 'contacts' | 'events' | 'reminders';
 type NativeApps = Pick<AppServices, 'contacts' | 'calendar' | 'reminders' | 'wifi'>;
+
+function isDueAt(reminder: Reminder, dueAt: string | null): boolean {
+  if (!reminder.dailyRecurrence || !reminder.dueAt || !dueAt) return reminder.dueAt === dueAt;
+  return formatTime(reminder.dueAt) === formatTime(dueAt);
+}
 
 export function createFakeNativeApps(device: FakeDevice): NativeApps {
   function saveEntry<Name extends Collection>(
@@ -46,19 +52,34 @@ export function createFakeNativeApps(device: FakeDevice): NativeApps {
         const startTime = getEventInstants(event).startDate.getTime();
         return Object.entries(device.getState().events)
           .filter(([, stored]) => getEventInstants(stored).startDate.getTime() === startTime)
-          .map(([id, { title }]) => ({ id, title }));
+          .map(([id, { title, notes }]) => ({ id, title, notes }));
       },
-      saveEvent: async (event, existingId) => saveEntry('events', event, existingId),
+      async saveEvent(event, existingId) {
+        if (device.getState().rejectedEventTitles.includes(event.title)) {
+          throw new Error('event.title is in rejectedEventTitles');
+        }
+        return saveEntry('events', event, existingId);
+      },
       hasEvent: async (id) => id in device.getState().events,
       openEvent: openTarget,
     },
     reminders: {
-      getRequiredPermission: () => 'reminders',
+      storePermission: 'reminders',
+      canStoreUndated: true,
+      listRemindersDueAt: async ({ dueAt }) =>
+        Object.entries(device.getState().reminders)
+          .filter(([, stored]) => isDueAt(stored, dueAt))
+          .map(([id, { title, notes }]) => ({ id, title, notes })),
       saveReminder: async (reminder, existingId) => ({
         destination: 'reminders',
         id: saveEntry('reminders', reminder, existingId),
       }),
       hasReminder: async (id) => id in device.getState().reminders,
+      async deleteReminder(id) {
+        const reminders = { ...device.getState().reminders };
+        delete reminders[id];
+        device.setState({ reminders });
+      },
       openReminder: openTarget,
     },
     wifi: {

@@ -1,6 +1,8 @@
-import type { ActionType, CaptureKind } from '@/api/generated';
+import type { Capture } from '@/domain/capture';
+import type { CardAction } from '@/domain/completedAction';
+import type { CaptureKind } from '@/api/generated';
 import type { FieldId } from '@/domain/fields/descriptors';
-import { setDraftText } from '@/domain/fields/editing';
+import { type EditChanges, setDraftText } from '@/domain/fields/editing';
 import type { Cell } from '@/domain/fields/fieldPath';
 import type { AppServices } from '@/services/appServices';
 import { updateCapture } from '@/storage/captures';
@@ -33,7 +35,9 @@ export async function startCard(
       updateCapture(runtime.database, captureId, (capture) =>
         setDraftText(capture, { fieldId, cell }, text),
       ),
-    pressAction: (type: ActionType, duplicateChoice?: DuplicateChoice) =>
+    saveChanges: (getChanges: (capture: Capture) => EditChanges) =>
+      updateCapture(runtime.database, captureId, getChanges),
+    pressAction: (type: CardAction, duplicateChoice?: DuplicateChoice) =>
       runAction(runtime, { captureId, type, duplicateChoice }),
   };
 }

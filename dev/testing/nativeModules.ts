@@ -26,6 +26,7 @@ export function mockNativeCalendar() {
   nativeCalendar.getDefaultCalendarAsync.mockResolvedValue(calendar);
   nativeCalendar.getCalendarsAsync.mockResolvedValue([calendar]);
   nativeCalendar.getEventsAsync.mockResolvedValue([]);
+  nativeCalendar.getRemindersAsync.mockResolvedValue([]);
   nativeCalendar.saveEventAsync.mockResolvedValue('42');
   nativeCalendar.saveReminderAsync.mockResolvedValue('42');
   return nativeCalendar;

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { type CalendarEvent, getEventInstants, toInstant } from '@/domain/calendarEvent';
+import {
+  type CalendarEvent,
+  getEventInstants,
+  type Reminder,
+  toInstant,
+} from '@/domain/calendarEvent';
 import type { ContactDetails } from '@/domain/contact';
 import { toLocalDateTime } from '@/domain/localTime';
 import { formatPersonName } from '@/domain/personName';
@@ -47,6 +52,17 @@ function formatEventTime(event: CalendarEvent): string {
   return `${formatInstant(startDate)} to ${formatInstant(endDate)}`;
 }
 
+function listReminderLines(reminder: Reminder): string[] {
+  const { title, dueAt, timeZone, dailyRecurrence, notes } = reminder;
+  const duration = dailyRecurrence?.count ? `for ${dailyRecurrence.count} days` : 'without end';
+  return [
+    title,
+    dueAt ? formatInstant(toInstant(dueAt, timeZone)) : 'No date',
+    dailyRecurrence ? `Daily, ${duration}` : '',
+    notes,
+  ];
+}
+
 function listContactLines(contact: ContactDetails): string[] {
   const { company, jobTitle, phones, emails, websites, addresses } = contact;
   return [
@@ -70,9 +86,9 @@ export function NativeAppEntries(): ReactNode {
       id,
       lines: [event.title, formatEventTime(event), event.location, event.notes],
     })),
-    Reminders: Object.entries(reminders).map(([id, { title, dueAt, timeZone, notes }]) => ({
+    Reminders: Object.entries(reminders).map(([id, reminder]) => ({
       id,
-      lines: [title, dueAt ? formatInstant(toInstant(dueAt, timeZone)) : 'No date', notes],
+      lines: listReminderLines(reminder),
     })),
     'Joined network': joinedNetwork
       ? [

@@ -3,16 +3,19 @@ import { zLocalDateTime } from '@/api/generated/zod.gen';
 import type { DatePickerProps } from '@/services/system';
 
 const INPUTS = {
-  date: { type: 'date', length: 'YYYY-MM-DD'.length },
-  dateTime: { type: 'datetime-local', length: 'YYYY-MM-DDTHH:mm'.length },
+  date: { type: 'date', start: 0, end: 'YYYY-MM-DD'.length },
+  dateTime: { type: 'datetime-local', start: 0, end: 'YYYY-MM-DDTHH:mm'.length },
+  time: { type: 'time', start: 'YYYY-MM-DDT'.length, end: 'YYYY-MM-DDTHH:mm'.length },
 };
 
 export function BrowserDatePicker({ label, mode, value, onChange }: DatePickerProps): ReactNode {
-  const { type, length } = INPUTS[mode];
+  const { type, start, end } = INPUTS[mode];
 
   function handleInput(inputValue: string): void {
     // The input's value is empty while one of its parts is being typed.
-    const dateTime = zLocalDateTime.safeParse(inputValue + value.slice(length));
+    const dateTime = zLocalDateTime.safeParse(
+      value.slice(0, start) + inputValue + value.slice(end),
+    );
     if (dateTime.success) onChange(dateTime.data);
   }
 
@@ -23,7 +26,7 @@ export function BrowserDatePicker({ label, mode, value, onChange }: DatePickerPr
       type={type}
       aria-label={label}
       autoFocus
-      defaultValue={value.slice(0, length)}
+      defaultValue={value.slice(start, end)}
       onChange={({ target }) => handleInput(target.value)}
     />
   );

@@ -45,7 +45,9 @@ function Block({ block, color, isFirst }: BlockProps): ReactNode {
             </AppText>
           )}
           <View style={styles.listItemTexts}>
-            <AppText color={color}>{spans}</AppText>
+            <AppText color={color} style={block.isDone && styles.doneItem}>
+              {spans}
+            </AppText>
             {block.detail !== '' && (
               <AppText variant="meta" color="textTertiary">
                 {block.detail}
@@ -75,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { marginTop: spacing.md },
   bold: { fontFamily: fontFamilies[600], color: colors.textPrimary },
   listItem: { flexDirection: 'row', gap: spacing.md },
+  doneItem: { textDecorationLine: 'line-through' },
   listItemTexts: { flexShrink: 1 },
   bullet: {
     width: 7,

@@ -1,8 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import type { LocalDateTime } from '@/api/generated';
-import { HOUR_MS } from './localTime';
+import { HOUR_MS, LOCAL_DATE_TIME_PATTERN, toLocalDateTime } from './localTime';
 
 export const DEFAULT_EVENT_DURATION_MS = HOUR_MS;
 
@@ -21,14 +22,25 @@ export type CalendarEvent = {
   notes: string;
 };
 
-export type Reminder = {
-  title: string;
-  notes: string;
+export type ReminderTime = {
   /** Null for an undated reminder. */
   dueAt: LocalDateTime | null;
   /** The IANA zone of `dueAt`, or null for the phone's zone. */
   timeZone: string | null;
 };
+
+export type Reminder = ReminderTime & {
+  title: string;
+  notes: string;
+  /** Makes a new reminder ring on `count` consecutive days, or without end if that is null. */
+  dailyRecurrence?: { count: number | null };
+};
+
+export function toZonedDateTime(instant: Date, timeZone: string | null): LocalDateTime {
+  return timeZone
+    ? formatInTimeZone(instant, timeZone, LOCAL_DATE_TIME_PATTERN)
+    : toLocalDateTime(instant);
+}
 
 export function toInstant(dateTime: LocalDateTime, timeZone: string | null): Date {
   return timeZone ? fromZonedTime(dateTime, timeZone) : parseISO(dateTime);
@@ -50,6 +62,11 @@ function listTitleTokens(title: string): string[] {
       .toLowerCase()
       .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
   );
+}
+
+/** Ignores case and punctuation. */
+export function hasSameWords(firstText: string, secondText: string): boolean {
+  return listTitleTokens(firstText).join(' ') === listTitleTokens(secondText).join(' ');
 }
 
 /** Two photos of one poster can give titles that differ in case, punctuation or a subtitle. */

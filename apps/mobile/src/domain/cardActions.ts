@@ -1,11 +1,27 @@
-import type { ActionType } from '@/api/generated';
 import { DEFAULT_ACTIONS } from '@/api/generated/constants.gen';
-import { zActionType } from '@/api/generated/zod.gen';
 import type { Capture } from './capture';
+import { isTodoList, listTodos } from './checklist/todoList';
+import { CARD_ACTIONS, type CardAction } from './completedAction';
+import { suggestDoses } from './doses/doseDraft';
 import { hasField } from './kinds/kindDefinitions';
 
+/** Adds the action that writes several entries, first if it is what the card is about. */
+function addMultiEntryAction(capture: Capture, actions: CardAction[]): CardAction[] {
+  const addAction = (type: CardAction, isPrimary: boolean): CardAction[] =>
+    isPrimary ? [type, ...actions] : [...actions, type];
+
+  if (hasField(capture.kind, 'events')) {
+    return actions.map((type) => (type === 'createEvent' ? 'createEvents' : type));
+  }
+  if (hasField(capture.kind, 'instructions')) {
+    return addAction('createDoseReminders', suggestDoses(capture) !== null);
+  }
+  if (listTodos(capture).length > 0) return addAction('createTodoReminders', isTodoList(capture));
+  return actions;
+}
+
 /** Returns the actions that a card offers, the primary one first. */
-export function listCardActions(capture: Capture, targetLang: string): ActionType[] {
+export function listCardActions(capture: Capture, targetLang: string): CardAction[] {
   const rankedActions = [...capture.suggestedActions]
     .sort((first, second) => second.confidence - first.confidence)
     .map(({ type }) => type);
@@ -17,6 +33,6 @@ export function listCardActions(capture: Capture, targetLang: string): ActionTyp
     actions.delete('translate');
   else if (capture.sourceLang !== null) actions.add('translate');
 
-  const completedActions = zActionType.options.filter((type) => type in capture.completedActions);
-  return [...new Set([...actions, ...completedActions])];
+  const completedActions = CARD_ACTIONS.filter((type) => type in capture.completedActions);
+  return [...new Set([...addMultiEntryAction(capture, [...actions]), ...completedActions])];
 }

@@ -1,14 +1,37 @@
 /** The record that a capture keeps of each action that has run. */
 import { z } from 'zod';
 
-import type { ActionType } from '@/api/generated';
+import { zActionType } from '@/api/generated/zod.gen';
 
 export const COMPLETED_ACTION_VERSION = 2;
+
+/** The server's actions, and those that the app adds because they write several entries. */
+export const CARD_ACTIONS = [
+  ...zActionType.options,
+  'createEvents',
+  'createDoseReminders',
+  'createTodoReminders',
+] as const;
+
+export type CardAction = (typeof CARD_ACTIONS)[number];
 
 const effectSchema = z.enum(['contactUpdated', 'contactUnchanged', 'wifiJoined']);
 
 /** A JSON object of raw values: no label, formatted date or other text in the app's language. */
 export type ActionInput = Record<string, unknown>;
+
+const inputSchema = z.record(z.string(), z.unknown());
+
+const writtenItemSchema = z.object({
+  /** Identifies the item on the card, as `id` does its entry on the phone. */
+  key: z.string(),
+  id: z.string(),
+  input: inputSchema,
+  /** The entry existed before and is not Inkhop's, so it is never changed. */
+  isForeign: z.boolean().optional(),
+});
+
+export type WrittenItem = z.infer<typeof writtenItemSchema>;
 
 export type CompletedAction<Input = ActionInput, Output = unknown> = {
   /** Absent from a record of release 1.0.0, whose format is version 1. */
@@ -19,18 +42,21 @@ export type CompletedAction<Input = ActionInput, Output = unknown> = {
   input: Input;
   /** What the action needs to know about this write in order to update the entry. */
   output?: Output;
+  /** The entries of an action that writes several. `targetId` is the first of them. */
+  items?: WrittenItem[];
   /** What happened, for an action that can succeed in several ways. */
   effect?: z.infer<typeof effectSchema>;
 };
 
-export type CompletedActions = Partial<Record<ActionType, CompletedAction>>;
+export type CompletedActions = Partial<Record<CardAction, CompletedAction>>;
 
 export const completedActionsSchema: z.ZodType<CompletedActions> = z.record(
   z.string(),
   z.looseObject({
     version: z.number().optional(),
     targetId: z.string().nullable(),
-    input: z.record(z.string(), z.unknown()),
+    input: inputSchema,
+    items: z.array(writtenItemSchema).optional(),
     effect: effectSchema.optional(),
   }),
 );

@@ -1,6 +1,7 @@
-import type { ActionType, CaptureKind } from '@/api/generated';
+import type { CaptureKind } from '@/api/generated';
 import type { Capture } from './capture';
 import type { CaptureState, PendingReason } from './captureState';
+import type { CardAction } from './completedAction';
 import type { Note } from './note';
 
 export type HistoryFilter = { scope: 'all' | 'notes' | CaptureKind; query: string };
@@ -25,11 +26,14 @@ export type PipelineState =
   PendingReason | Exclude<CaptureState['status'], 'pending' | 'ready'> | 'blockedAfterUpload';
 
 /** The actions that are particular to a kind precede those that any capture offers. */
-const ACTIONS_BY_PRIORITY: ActionType[] = [
+const ACTIONS_BY_PRIORITY: CardAction[] = [
   'logExpense',
   'addContact',
   'createEvent',
+  'createEvents',
   'joinWifi',
+  'createDoseReminders',
+  'createTodoReminders',
   'createReminder',
   'saveNote',
   'translate',
@@ -42,6 +46,6 @@ export function getPipelineState(state: CaptureState): PipelineState | null {
   return state.status === 'pending' ? state.pendingReason : state.status;
 }
 
-export function findMainCompletedAction({ completedActions }: CaptureEntry): ActionType | null {
+export function findMainCompletedAction({ completedActions }: CaptureEntry): CardAction | null {
   return ACTIONS_BY_PRIORITY.find((type) => type in completedActions) ?? null;
 }

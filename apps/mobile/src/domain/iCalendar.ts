@@ -3,6 +3,9 @@ import ICAL from 'ical.js';
 import { type CalendarEvent, DEFAULT_EVENT_DURATION_MS, getEventInstants } from './calendarEvent';
 import { addWallClockDuration, getDatePart } from './localTime';
 
+/** A calendar that imports the same `uid` again updates its event instead of adding a copy. */
+export type SharedEvent = { uid: string; event: CalendarEvent };
+
 const PRODUCT_ID = '-//Inkhop//Inkhop//EN';
 
 function toUtcTime(instant: Date): ICAL.Time {
@@ -24,8 +27,7 @@ function getTimeRange(event: CalendarEvent): [ICAL.Time, ICAL.Time] {
   return [ICAL.Time.fromDateTimeString(event.start), ICAL.Time.fromDateTimeString(end)];
 }
 
-/** A calendar that imports the same `uid` again updates its event instead of adding a copy. */
-export function formatICalendar(event: CalendarEvent, uid: string, now: Date): string {
+function toEventComponent({ event, uid }: SharedEvent, now: Date): ICAL.Component {
   const [start, end] = getTimeRange(event);
   const properties = {
     uid,
@@ -40,10 +42,13 @@ export function formatICalendar(event: CalendarEvent, uid: string, now: Date): s
   for (const [name, value] of Object.entries(properties)) {
     if (value) eventComponent.addPropertyWithValue(name, value);
   }
+  return eventComponent;
+}
 
+export function formatICalendar(events: SharedEvent[], now: Date): string {
   const calendar = new ICAL.Component('vcalendar');
   calendar.addPropertyWithValue('version', '2.0');
   calendar.addPropertyWithValue('prodid', PRODUCT_ID);
-  calendar.addSubcomponent(eventComponent);
+  for (const event of events) calendar.addSubcomponent(toEventComponent(event, now));
   return ICAL.stringify(calendar.toJSON());
 }

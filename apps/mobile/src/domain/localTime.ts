@@ -1,9 +1,12 @@
 /** Dates and times without an offset: what a poster prints and a wall clock shows. */
+import { addHours } from 'date-fns/addHours';
 import { format } from 'date-fns/format';
+import { startOfHour } from 'date-fns/startOfHour';
 
 import type { LocalDate, LocalDateTime } from '@/api/generated';
 
 export const HOUR_MS = 60 * 60 * 1000;
+export const DAY_MS = 24 * HOUR_MS;
 export const LOCAL_DATE_TIME_PATTERN = "yyyy-MM-dd'T'HH:mm:ss";
 
 export function toLocalDateTime(instant: Date): LocalDateTime {
@@ -19,6 +22,10 @@ export function getMonthKey(instant: Date): string {
   return format(instant, 'yyyy-MM');
 }
 
+export function getNextFullHour(now: Date): Date {
+  return addHours(startOfHour(now), 1);
+}
+
 export function getDatePart(dateTime: LocalDateTime): LocalDate {
   return dateTime.slice(0, 'YYYY-MM-DD'.length);
 }
@@ -27,7 +34,7 @@ export function getMonthPart(date: LocalDate): string {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
-// The two functions below compute at a fixed offset, so that the daylight-saving rules of the
+// The functions below compute at a fixed offset, so that the daylight-saving rules of the
 // phone's time zone cannot shift a time that belongs to another zone.
 
 export function getWallClockDurationMs(start: LocalDateTime, end: LocalDateTime): number {
@@ -37,4 +44,8 @@ export function getWallClockDurationMs(start: LocalDateTime, end: LocalDateTime)
 export function addWallClockDuration(dateTime: LocalDateTime, durationMs: number): LocalDateTime {
   const result = new Date(Date.parse(`${dateTime}Z`) + durationMs);
   return result.toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
+}
+
+export function addWallClockDays(dateTime: LocalDateTime, dayCount: number): LocalDateTime {
+  return addWallClockDuration(dateTime, dayCount * DAY_MS);
 }

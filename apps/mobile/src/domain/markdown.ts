@@ -7,12 +7,12 @@ export type TextSpan = { text: string; isBold: boolean };
 
 export type MarkdownBlock = { spans: TextSpan[] } & (
   | { type: 'heading' | 'paragraph' }
-  // `detail` holds the indented lines that follow the item.
-  | { type: 'listItem'; number: string | null; detail: string }
+  // `detail` holds the indented lines that follow the item. Only an item with a checkbox has `isDone`.
+  | { type: 'listItem'; number: string | null; detail: string; isDone?: boolean }
 );
 
 const HEADING_PATTERN = /^#{1,6}\s+(.*)$/;
-const LIST_ITEM_PATTERN = /^\s*(?:[-*•]|(\d{1,3})[.)])\s+(.*)$/;
+const LIST_ITEM_PATTERN = /^\s*(?:[-*•]|(\d{1,3})[.)])\s+(?:\[([ xX])\]\s*)?(.*)$/;
 const BOLD_PATTERN = /\*\*([^*\s][^*]*)\*\*(?!\*)/;
 
 function parseSpans(text: string): TextSpan[] {
@@ -24,12 +24,13 @@ export function parseMarkdown(markdown: string): MarkdownBlock[] {
   for (const line of markdown.split(/\r?\n/).filter((text) => text.trim() !== '')) {
     const previousBlock = blocks.at(-1);
     const [, headingText] = HEADING_PATTERN.exec(line) ?? [];
-    const [, number = null, itemText] = LIST_ITEM_PATTERN.exec(line) ?? [];
+    const [, number = null, checkbox, itemText] = LIST_ITEM_PATTERN.exec(line) ?? [];
 
     if (headingText !== undefined) {
       blocks.push({ type: 'heading', spans: parseSpans(headingText) });
     } else if (itemText !== undefined) {
-      blocks.push({ type: 'listItem', spans: parseSpans(itemText), number, detail: '' });
+      const isDone = checkbox === undefined ? undefined : checkbox !== ' ';
+      blocks.push({ type: 'listItem', spans: parseSpans(itemText), number, detail: '', isDone });
     } else if (previousBlock?.type === 'listItem' && /^\s/.test(line)) {
       previousBlock.detail = `${previousBlock.detail}\n${line.trim()}`.trim();
     } else {
@@ -39,10 +40,14 @@ export function parseMarkdown(markdown: string): MarkdownBlock[] {
   return blocks;
 }
 
+export function getBlockText({ spans }: MarkdownBlock): string {
+  return spans.map(({ text }) => text).join('');
+}
+
 /** Returns the lines of `markdown` without heading, list and bold markers. */
 export function listPlainLines(markdown: string): string[] {
   return parseMarkdown(markdown).flatMap((block) => {
-    const text = block.spans.map((span) => span.text).join('');
+    const text = getBlockText(block);
     return block.type === 'listItem' && block.detail ? [text, block.detail] : text;
   });
 }

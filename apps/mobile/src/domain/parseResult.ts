@@ -13,6 +13,7 @@ type InputError =
   | 'invalidTimeZone'
   | 'ssidTooLong'
   | 'passwordOnOpenNetwork'
+  | 'missingStart'
   | 'endBeforeStart';
 
 export type ParseResult = { value: string; error?: never } | { value?: never; error: InputError };

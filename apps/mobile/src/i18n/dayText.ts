@@ -6,12 +6,17 @@ import type { LocalDate } from '@/api/generated';
 import { formatDate } from './formatters';
 import { i18n } from './i18n';
 
-/** Returns "Today", "Yesterday" or the date, with its year if that is not the year of `today`. */
+/** Returns "Sat 9 Jan", with the year if that is not the year of `today`. */
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
+  return isSameYear(parseISO(date), parseISO(today))
+    ? formatDate(date, 'EEE d MMM')
+    : formatDate(date);
+}
+
+/** Returns "Today", "Yesterday" or the date. */
 export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
   const elapsedDayCount = differenceInCalendarDays(parseISO(today), parseISO(date));
   if (elapsedDayCount === 0) return i18n.t('history.today');
   if (elapsedDayCount === 1) return i18n.t('history.yesterday');
-  return isSameYear(parseISO(date), parseISO(today))
-    ? formatDate(date, 'EEE d MMM')
-    : formatDate(date);
+  return formatShortDate(date, today);
 }

@@ -7,6 +7,7 @@ import { initReactI18next } from 'react-i18next';
 import { actions } from './en/actions';
 import { capture } from './en/capture';
 import { chat } from './en/chat';
+import { checklist } from './en/checklist';
 import { common } from './en/common';
 import { expenses } from './en/expenses';
 import { fields, inputErrors, options } from './en/fields';
@@ -16,6 +17,7 @@ import { liveTranslate } from './en/liveTranslate';
 import { notes } from './en/notes';
 import { pending } from './en/pending';
 import { plan } from './en/plan';
+import { doses, reminders } from './en/reminders';
 import { result } from './en/result';
 import { settings } from './en/settings';
 
@@ -24,7 +26,9 @@ const english = {
     actions,
     capture,
     chat,
+    checklist,
     common,
+    doses,
     expenses,
     fields,
     history,
@@ -35,6 +39,7 @@ const english = {
     options,
     pending,
     plan,
+    reminders,
     result,
     settings,
   },

@@ -1,5 +1,5 @@
 /** The phone's own apps, which actions write to. The caller has obtained the permission. */
-import type { CalendarEvent, Reminder } from '@/domain/calendarEvent';
+import type { CalendarEvent, Reminder, ReminderTime } from '@/domain/calendarEvent';
 import type { ContactDetails } from '@/domain/contact';
 import type { ContactSummary } from '@/domain/contactMatch';
 import type { WifiNetwork } from '@/domain/wifi';
@@ -16,11 +16,12 @@ export type Contacts = {
   openContact: (id: string) => Promise<void>;
 };
 
-export type EventSummary = { id: string; title: string };
+/** An event or a reminder. */
+export type EntrySummary = { id: string; title: string; notes: string };
 
 export type Calendar = {
   /** Searches all of the phone's calendars. */
-  listEventsWithSameStart: (event: CalendarEvent) => Promise<EventSummary[]>;
+  listEventsWithSameStart: (event: CalendarEvent) => Promise<EntrySummary[]>;
   /** Updates the event `existingId`, or creates one if that is null. Returns the event's id. */
   saveEvent: (event: CalendarEvent, existingId: string | null) => Promise<string>;
   hasEvent: (id: string) => Promise<boolean>;
@@ -32,14 +33,15 @@ type SavedReminder =
   { destination: 'reminders' | 'calendar'; id: string } | { destination: 'shareSheet'; id: null };
 
 export type Reminders = {
-  /** Returns the permission that saving `reminder` and accessing `existingId` need, if any. */
-  getRequiredPermission: (
-    reminder: Pick<Reminder, 'dueAt'>,
-    existingId: string | null,
-  ) => PermissionName | null;
+  /** The permission of the store that holds the reminders. */
+  storePermission: PermissionName;
+  canStoreUndated: boolean;
+  /** Returns the open reminders that ring at `time`, or those without a date if it has none. */
+  listRemindersDueAt: (time: ReminderTime) => Promise<EntrySummary[]>;
   /** Updates the reminder `existingId`, or creates one if that is null. A dated one has an alert. */
   saveReminder: (reminder: Reminder, existingId: string | null) => Promise<SavedReminder>;
   hasReminder: (id: string) => Promise<boolean>;
+  deleteReminder: (id: string) => Promise<void>;
   openReminder: (id: string) => Promise<void>;
 };
 

@@ -58,8 +58,8 @@ export type KeepScreenAwake = () => () => void;
 
 export type DatePickerProps = {
   label: string;
-  /** In `date` mode the picker keeps the time of day of `value`. */
-  mode: 'date' | 'dateTime';
+  /** In `date` mode the picker keeps the time of day of `value`, and in `time` mode its date. */
+  mode: 'date' | 'time' | 'dateTime';
   value: LocalDateTime;
   onChange: (value: LocalDateTime) => void;
 };

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useSyncExternalStore } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
@@ -16,4 +17,8 @@ export function useClock<Value extends string | number | boolean>(
 ): Value {
   const { clock } = useServices();
   return useSyncExternalStore(subscribeToTicks, () => select(clock.getNow()));
+}
+
+export function useCurrentMinute(): Date {
+  return new Date(useClock((now) => startOfMinute(now).getTime()));
 }

@@ -10,6 +10,7 @@ import {
 import type { Capture } from '@/domain/capture';
 import { type CaptureState, captureStateSchema } from '@/domain/captureState';
 import { completedActionsSchema } from '@/domain/completedAction';
+import { doseScheduleSchema } from '@/domain/doses/doseSchedule';
 import { captures } from './schema';
 
 export const STATE_COLUMNS = {
@@ -44,7 +45,11 @@ const fieldsSchema = z
 
 const listEntrySchema = z.object({ key: z.string(), values: z.record(z.string(), z.string()) });
 const editsSchema = z
-  .object({ airports: z.record(z.string(), zAirport).optional() })
+  .object({
+    airports: z.record(z.string(), zAirport).optional(),
+    ticks: z.record(z.string(), z.boolean()).optional(),
+    doseSchedule: doseScheduleSchema.optional(),
+  })
   .catchall(z.union([z.string(), z.boolean(), z.array(listEntrySchema)]));
 
 const textLinesSchema = z.array(

@@ -28,6 +28,7 @@ import eye from 'iconoir/icons/regular/eye.svg';
 import flashOff from 'iconoir/icons/regular/flash-off.svg';
 import flash from 'iconoir/icons/regular/flash.svg';
 import globe from 'iconoir/icons/regular/globe.svg';
+import halfMoon from 'iconoir/icons/regular/half-moon.svg';
 import hashtag from 'iconoir/icons/regular/hashtag.svg';
 import homeSimpleDoor from 'iconoir/icons/regular/home-simple-door.svg';
 import hourglass from 'iconoir/icons/regular/hourglass.svg';
@@ -45,6 +46,7 @@ import mapPin from 'iconoir/icons/regular/map-pin.svg';
 import mediaImage from 'iconoir/icons/regular/media-image.svg';
 import microphoneMute from 'iconoir/icons/regular/microphone-mute.svg';
 import microphone from 'iconoir/icons/regular/microphone.svg';
+import minus from 'iconoir/icons/regular/minus.svg';
 import moreHoriz from 'iconoir/icons/regular/more-horiz.svg';
 import navArrowDown from 'iconoir/icons/regular/nav-arrow-down.svg';
 import navArrowLeft from 'iconoir/icons/regular/nav-arrow-left.svg';
@@ -60,7 +62,10 @@ import phone from 'iconoir/icons/regular/phone.svg';
 import play from 'iconoir/icons/regular/play.svg';
 import plus from 'iconoir/icons/regular/plus.svg';
 import presentation from 'iconoir/icons/regular/presentation.svg';
+import quote from 'iconoir/icons/regular/quote.svg';
 import refreshDouble from 'iconoir/icons/regular/refresh-double.svg';
+import repeat from 'iconoir/icons/regular/repeat.svg';
+import seaAndSun from 'iconoir/icons/regular/sea-and-sun.svg';
 import search from 'iconoir/icons/regular/search.svg';
 import settings from 'iconoir/icons/regular/settings.svg';
 import shareIos from 'iconoir/icons/regular/share-ios.svg';
@@ -73,6 +78,8 @@ import sofa from 'iconoir/icons/regular/sofa.svg';
 import soundHigh from 'iconoir/icons/regular/sound-high.svg';
 import soundOff from 'iconoir/icons/regular/sound-off.svg';
 import suitcase from 'iconoir/icons/regular/suitcase.svg';
+import sunLight from 'iconoir/icons/regular/sun-light.svg';
+import taskList from 'iconoir/icons/regular/task-list.svg';
 import text from 'iconoir/icons/regular/text.svg';
 import train from 'iconoir/icons/regular/train.svg';
 import translate from 'iconoir/icons/regular/translate.svg';
@@ -122,6 +129,7 @@ export const icons = {
   flash,
   flashOff,
   globe,
+  halfMoon,
   hashtag,
   homeSimpleDoor,
   hourglass,
@@ -140,6 +148,7 @@ export const icons = {
   mediaImage,
   microphone,
   microphoneMute,
+  minus,
   moreHoriz,
   navArrowDown,
   navArrowLeft,
@@ -156,7 +165,10 @@ export const icons = {
   play,
   plus,
   presentation,
+  quote,
   refreshDouble,
+  repeat,
+  seaAndSun,
   search,
   sendDiagonalSolid,
   settings,
@@ -170,6 +182,8 @@ export const icons = {
   soundHigh,
   soundOff,
   suitcase,
+  sunLight,
+  taskList,
   text,
   train,
   translate,

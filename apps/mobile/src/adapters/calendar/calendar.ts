@@ -17,7 +17,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { CalendarEvent } from '@/domain/calendarEvent';
-import type { Calendar, EventSummary } from '@/services/nativeApps';
+import type { Calendar, EntrySummary } from '@/services/nativeApps';
 import { catchNotFound } from '../nativeErrors';
 import { toEventTimes } from './eventTimes';
 import { getWritableCalendarId } from './writableCalendar';
@@ -25,7 +25,8 @@ import { getWritableCalendarId } from './writableCalendar';
 const EVENT_NOT_FOUND_CODE = Platform.OS === 'ios' ? 'ERR_EVENT_NOT_FOUND' : 'E_EVENT_NOT_FOUND';
 
 /** What the card does not show, and the user may change in the calendar app. */
-type EventSettings = Pick<Event, 'availability'> & Partial<Pick<Event, 'alarms'>>;
+type EventSettings = Pick<Event, 'availability'> &
+  Partial<Pick<Event, 'alarms' | 'recurrenceRule'>>;
 
 async function updateNativeEvent(id: string, details: Partial<Event>): Promise<string> {
   const { alarms, availability, allDay: wasAllDay } = await getEventAsync(id);
@@ -54,7 +55,10 @@ function isReminderEvent({ allDay, availability }: Event): boolean {
   return Platform.OS === 'android' && !allDay && availability === Availability.FREE;
 }
 
-async function listEventsWithSameStart(event: CalendarEvent): Promise<EventSummary[]> {
+export async function listEntriesWithSameStart(
+  event: CalendarEvent,
+  entryType: 'event' | 'reminder',
+): Promise<EntrySummary[]> {
   const calendarIds = (await getCalendarsAsync(EntityTypes.EVENT)).map(({ id }) => id);
   if (calendarIds.length === 0) return [];
   const { startDate, endDate } = toEventTimes(event);
@@ -62,12 +66,12 @@ async function listEventsWithSameStart(event: CalendarEvent): Promise<EventSumma
   const storedEvents = await getEventsAsync(calendarIds, startDate, addDays(endDate, 1));
   return storedEvents
     .filter((stored) => new Date(stored.startDate).getTime() === startDate.getTime())
-    .filter((stored) => stored.title && !isReminderEvent(stored))
-    .map(({ id, title }) => ({ id, title }));
+    .filter((stored) => stored.title && isReminderEvent(stored) === (entryType === 'reminder'))
+    .map(({ id, title, notes }) => ({ id, title, notes: notes ?? '' }));
 }
 
 export const calendar: Calendar = {
-  listEventsWithSameStart,
+  listEventsWithSameStart: (event) => listEntriesWithSameStart(event, 'event'),
   saveEvent: (event, existingId) =>
     saveNativeEvent(event, existingId, {
       availability: event.allDay ? Availability.FREE : Availability.BUSY,

@@ -1,24 +1,65 @@
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { format } from 'date-fns/format';
 import {
   createReminderAsync,
   deleteReminderAsync,
+  EntityTypes,
+  Frequency,
+  getCalendarsAsync,
   getReminderAsync,
+  getRemindersAsync,
+  type RecurrenceRule,
   type Reminder as NativeReminder,
   updateReminderAsync,
 } from 'expo-calendar/legacy';
 import { Linking } from 'react-native';
 
-import { type Reminder, toInstant } from '@/domain/calendarEvent';
-import type { Reminders } from '@/services/nativeApps';
+import { type Reminder, type ReminderTime, toInstant } from '@/domain/calendarEvent';
+import { LOCAL_DATE_TIME_PATTERN } from '@/domain/localTime';
+import type { EntrySummary, Reminders } from '@/services/nativeApps';
 import { catchNotFound } from '../nativeErrors';
 
 /** Apple documents no way to open Reminders. This is the scheme that the app registers. */
 const REMINDERS_APP_URL = 'x-apple-reminderkit://';
 
-function toNativeReminder({ title, notes, dueAt, timeZone }: Reminder): NativeReminder {
+/** The Reminders app ends a repetition by date, and has no setting for a count. */
+function toDailyRule(dueDate: Date, count: number | null): RecurrenceRule {
+  if (count === null) return { frequency: Frequency.DAILY };
+  const endDate = endOfDay(addDays(dueDate, count - 1)).toISOString();
+  return { frequency: Frequency.DAILY, endDate };
+}
+
+function toNativeReminder(reminder: Reminder): NativeReminder {
+  const { title, notes, dueAt, timeZone, dailyRecurrence } = reminder;
   if (dueAt === null) return { title, notes };
   // The library converts `dueDate` to the phone's zone, so `timeZone` must not be passed on.
   const dueDate = toInstant(dueAt, timeZone);
-  return { title, notes, dueDate, alarms: [{ absoluteDate: dueDate.toISOString() }] };
+  return {
+    title,
+    notes,
+    dueDate,
+    alarms: [{ absoluteDate: dueDate.toISOString() }],
+    ...(dailyRecurrence && { recurrenceRule: toDailyRule(dueDate, dailyRecurrence.count) }),
+  };
+}
+
+function isDueAt(stored: NativeReminder, { dueAt, timeZone }: ReminderTime): boolean {
+  if (!stored.dueDate || dueAt === null) return !stored.dueDate && dueAt === null;
+  // EventKit exposes only the first open occurrence of a daily reminder.
+  const isDaily = stored.recurrenceRule?.frequency === Frequency.DAILY;
+  const pattern = isDaily ? 'HH:mm' : LOCAL_DATE_TIME_PATTERN;
+  return format(stored.dueDate, pattern) === format(toInstant(dueAt, timeZone), pattern);
+}
+
+async function listRemindersDueAt(time: ReminderTime): Promise<EntrySummary[]> {
+  const listIds = (await getCalendarsAsync(EntityTypes.REMINDER)).map(({ id }) => id);
+  if (listIds.length === 0) return [];
+  // The library's filter by status requires a date range, which would omit undated reminders.
+  const storedReminders = await getRemindersAsync(listIds, null, null, null);
+  return storedReminders
+    .filter((stored) => !stored.completed && isDueAt(stored, time))
+    .flatMap(({ id, title, notes }) => (id && title ? { id, title, notes: notes ?? '' } : []));
 }
 
 async function updateReminder(id: string, reminder: NativeReminder): Promise<string> {
@@ -33,7 +74,9 @@ async function updateReminder(id: string, reminder: NativeReminder): Promise<str
 }
 
 export const iosReminders: Reminders = {
-  getRequiredPermission: () => 'reminders',
+  storePermission: 'reminders',
+  canStoreUndated: true,
+  listRemindersDueAt,
   async saveReminder(reminder, existingId) {
     const nativeReminder = toNativeReminder(reminder);
     const id =
@@ -44,5 +87,6 @@ export const iosReminders: Reminders = {
   },
   hasReminder: async (id) =>
     (await catchNotFound(getReminderAsync(id), 'ERR_REMINDER_NOT_FOUND')) !== null,
+  deleteReminder: deleteReminderAsync,
   openReminder: () => Linking.openURL(REMINDERS_APP_URL),
 };

@@ -16,13 +16,15 @@ export function AndroidDatePicker(props: DatePickerProps): ReactNode {
 
   return (
     <View style={styles.row}>
-      <Pill
-        icon="calendar"
-        label={formatDate(value)}
-        accessibilityLabel={`${label}, ${formatDate(value)}`}
-        onPress={() => openDialog('date')}
-      />
-      {mode === 'dateTime' && (
+      {mode !== 'time' && (
+        <Pill
+          icon="calendar"
+          label={formatDate(value)}
+          accessibilityLabel={`${label}, ${formatDate(value)}`}
+          onPress={() => openDialog('date')}
+        />
+      )}
+      {mode !== 'date' && (
         <Pill
           icon="clock"
           label={formatTime(value)}

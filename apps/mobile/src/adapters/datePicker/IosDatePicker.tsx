@@ -11,7 +11,7 @@ export function IosDatePicker(props: DatePickerProps): ReactNode {
   return (
     <DateTimePicker
       {...toNativePickerProps(props)}
-      mode={props.mode === 'date' ? 'date' : 'datetime'}
+      mode={props.mode === 'dateTime' ? 'datetime' : props.mode}
       display="spinner"
       accessibilityLabel={props.label}
       textColor={colors.textPrimary}

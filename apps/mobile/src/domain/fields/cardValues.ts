@@ -10,9 +10,11 @@ import type {
   PhoneDetails,
   ReceiptFields,
   ReceiptItem,
+  ScheduleFields,
   WifiFields,
 } from '@/api/generated';
 import { zPhoneLabel } from '@/api/generated/zod.gen';
+import { getEntryError, listScheduleEvents } from '../checklist/scheduleEntries';
 import { getKindDefinition, getKindDescriptors, hasField } from '../kinds/kindDefinitions';
 import type { ParseResult } from '../parseResult';
 import { splitPhoneExtension } from '../phoneNumber';
@@ -37,6 +39,7 @@ export type CardFields = Partial<
     BoardingPassFields &
     BookingFields &
     MedicineFields &
+    ScheduleFields &
     WifiFields &
     LabelFields & { items: Partial<ReceiptItem & MenuItem>[] }
 >;
@@ -63,6 +66,8 @@ export function parseValue(source: CardSource, path: FieldPath): ParseResult {
   const text =
     fieldId === 'phones' && cell ? getPhoneCellText(source, cell) : getDraftText(source, path);
   if (fieldId === 'end' && isEndBeforeStart(source, text)) return { error: 'endBeforeStart' };
+  const entryError = fieldId === 'events' && cell && getEntryError(source, cell);
+  if (entryError) return { error: entryError };
   if (fieldId === 'password' && isPasswordOnOpenNetwork(source, text)) {
     return { error: 'passwordOnOpenNetwork' };
   }
@@ -98,6 +103,8 @@ function getFieldValue(source: CardSource, descriptor: FieldDescriptor): unknown
     case 'list':
     case 'phoneList':
       return getListEntries(source, fieldId).flatMap(({ key }) => getCellValue(key, 'value') ?? []);
+    case 'eventList':
+      return listScheduleEvents(source);
     case 'table':
       return getListEntries(source, fieldId)
         .filter(({ key }) => getCellValue(key, 'name'))

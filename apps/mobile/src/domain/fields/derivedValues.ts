@@ -1,12 +1,8 @@
 /** The values that follow other fields until the user edits them. */
-import { hasField } from '../kinds/kindDefinitions';
-import { addWallClockDuration, getDatePart, getWallClockDurationMs, HOUR_MS } from '../localTime';
+import { addWallClockDuration, DAY_MS, getDatePart, getWallClockDurationMs } from '../localTime';
 import type { FieldId } from './descriptors';
 import { deriveCity, deriveFlightLocation, deriveFlightTitle, deriveTimeZone } from './flight';
 import { type CardSource, getExtractedText, getStoredDraft, getStoredText } from './storedDrafts';
-
-const DAY_MS = 24 * HOUR_MS;
-const ALL_DAY_REMINDER_TIME = '09:00:00';
 
 /** An event shorter than a day keeps its duration. A longer one keeps its printed last day. */
 function deriveEnd(source: CardSource): string {
@@ -28,12 +24,6 @@ function deriveBoardingTime(source: CardSource): string {
   return addWallClockDuration(printedBoardingTime, offsetMs);
 }
 
-function deriveDueAt(source: CardSource): string {
-  const start = hasField(source.kind, 'start') ? getStoredText(source, 'start') : '';
-  const isAllDay = start !== '' && getStoredDraft(source, 'allDay') === true;
-  return isAllDay ? `${getDatePart(start)}T${ALL_DAY_REMINDER_TIME}` : start;
-}
-
 /** A typed password shows that a network which was read as open is not. */
 function deriveSecurity(source: CardSource): string {
   const security = getExtractedText(source, 'security');
@@ -44,7 +34,6 @@ export const VALUE_DERIVATIONS: Partial<Record<FieldId, (source: CardSource) => 
   boardingTime: deriveBoardingTime,
   destinationCity: (source) => deriveCity(source, 'destination'),
   destinationTimeZone: (source) => deriveTimeZone(source, 'destination'),
-  dueAt: deriveDueAt,
   end: deriveEnd,
   location: deriveFlightLocation,
   originCity: (source) => deriveCity(source, 'origin'),

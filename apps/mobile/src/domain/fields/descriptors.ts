@@ -1,6 +1,8 @@
 /** The one description of each field, from which cards, validation and notes are built. */
-import type { Airport } from '@/api/generated';
+import type { Airport, ScheduleEvent } from '@/api/generated';
 import { zBookingType, zExpenseCategory, zWifiSecurity } from '@/api/generated/zod.gen';
+import type { DoseSchedule } from '../doses/doseSchedule';
+import type { ReminderLead } from '../reminders/presets';
 
 export type TextFormat =
   | 'name'
@@ -18,7 +20,14 @@ export type TextFormat =
   | 'password';
 
 export type ColumnName =
-  'value' | 'name' | 'description' | 'amount' | 'price' | 'extension' | 'label';
+  | 'value'
+  | 'name'
+  | 'description'
+  | 'amount'
+  | 'price'
+  | 'extension'
+  | 'label'
+  | keyof ScheduleEvent;
 export type Column = { name: ColumnName; format: TextFormat };
 
 export type RowAction = 'call' | 'email' | 'website' | 'directions' | 'copy';
@@ -35,6 +44,8 @@ type FieldDefinition = {
   // A `list` has the single column `value`; the API sends its entries as strings.
   // A `phoneList` is a list whose entries also have an extension and a label, from `phoneDetails`.
   | { type: 'list' | 'phoneList' | 'table'; columns: readonly [Column, ...Column[]] }
+  // A column without a format is picked instead of typed.
+  | { type: 'eventList'; columns: readonly { name: ColumnName; format: TextFormat | null }[] }
 );
 
 const FIELD_DEFINITIONS = {
@@ -66,6 +77,16 @@ const FIELD_DEFINITIONS = {
   dueDate: { type: 'date' },
   emails: { type: 'list', rowAction: 'email', columns: [{ name: 'value', format: 'email' }] },
   end: { type: 'dateTime' },
+  events: {
+    type: 'eventList',
+    columns: [
+      { name: 'title', format: 'sentence' },
+      { name: 'start', format: null },
+      { name: 'end', format: null },
+      { name: 'allDay', format: null },
+      { name: 'location', format: 'name' },
+    ],
+  },
   expiryDate: { type: 'date' },
   flightNumber: { type: 'text', format: 'code' },
   gate: { type: 'text', format: 'code' },
@@ -125,6 +146,12 @@ export type FieldDraft = string | boolean | ListEntry[];
 export type FieldEdits = Partial<Record<FieldId, FieldDraft>> & {
   /** The airports that have been looked up for an edited route, by IATA code. */
   airports?: Record<string, Airport>;
+  /** The checklist items that the user has ticked or unticked, by their keys. */
+  ticks?: Record<string, boolean>;
+  /** How long before the card's date the reminder rings. An edit of `dueAt` overrides it. */
+  reminderLead?: ReminderLead;
+  /** The schedule that the user last confirmed. */
+  doseSchedule?: DoseSchedule;
 };
 
 export function getFieldDescriptor(id: FieldId): FieldDescriptor {

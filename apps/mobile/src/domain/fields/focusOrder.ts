@@ -1,12 +1,15 @@
 /** Which rows a card shows for its lists, and the order in which Previous and Next visit values. */
 import { getKindDescriptors } from '../kinds/kindDefinitions';
-import { type FieldId, getFieldDescriptor } from './descriptors';
+import { type ColumnName, type FieldId, getFieldDescriptor } from './descriptors';
 import { getListEntries } from './drafts';
 import type { FieldPath } from './fieldPath';
 import type { CardSource } from './storedDrafts';
 
 /** The key of the row that an empty list shows. Typing in it creates the entry. */
 const FIRST_ENTRY_KEY = 'first';
+
+/** Few numbers have an extension, and a switch takes no focus. */
+const SKIPPED_COLUMNS: ColumnName[] = ['extension', 'allDay'];
 
 /** Includes the entry at `activePath`, which is not stored until something is typed in it. */
 export function listEntryKeys(
@@ -30,8 +33,7 @@ export function listFocusablePaths(source: CardSource, activePath: FieldPath | n
     if (!('columns' in descriptor)) {
       return isEditedInCard(fieldId) ? [{ fieldId }] : [];
     }
-    // Next skips a phone's extension, which few numbers have.
-    const columns = descriptor.type === 'table' ? descriptor.columns : [descriptor.columns[0]];
+    const columns = descriptor.columns.filter(({ name }) => !SKIPPED_COLUMNS.includes(name));
     return listEntryKeys(source, fieldId, activePath).flatMap((entryKey) =>
       columns.map(({ name }) => ({ fieldId, cell: { entryKey, column: name } })),
     );

@@ -1,10 +1,7 @@
-import { addHours } from 'date-fns/addHours';
-import { startOfHour } from 'date-fns/startOfHour';
-
 import type { LocalDateTime } from '@/api/generated';
 import type { Capture } from '../capture';
 import { hasField } from '../kinds/kindDefinitions';
-import { getDatePart, toLocalDateTime } from '../localTime';
+import { getDatePart, getNextFullHour, toLocalDateTime } from '../localTime';
 import { getFieldDescriptor } from './descriptors';
 import { getDraftText, hasTimeOfDay } from './drafts';
 import { type EditChanges, setDraftText } from './editing';
@@ -39,9 +36,7 @@ function getInitialPickerValue(
   now: Date,
 ): LocalDateTime {
   const start = hasField(source.kind, 'start') && getDraftText(source, { fieldId: 'start' });
-  return (
-    start || toLocalDateTime(hasTimeOfDay(source, fieldId) ? addHours(startOfHour(now), 1) : now)
-  );
+  return start || toLocalDateTime(hasTimeOfDay(source, fieldId) ? getNextFullHour(now) : now);
 }
 
 /** Stores the value at which the picker of an empty field starts, so that it is what actions use. */

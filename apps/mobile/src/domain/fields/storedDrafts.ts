@@ -4,7 +4,7 @@ import { type FieldDraft, type FieldId, getFieldDescriptor, type ListEntry } fro
 
 export type CardSource = Pick<Capture, 'kind' | 'fields' | 'edits'>;
 type DraftSource = Pick<Capture, 'fields' | 'edits'>;
-type ExtractedEntry = string | Record<string, string | null>;
+type ExtractedEntry = string | Record<string, string | boolean | null>;
 type ExtractedFields = Partial<Record<string, string | boolean | null | ExtractedEntry[]>>;
 
 /** The fields that the API never leaves null, for a card that is filled in by hand. */
@@ -14,11 +14,12 @@ const DEFAULT_DRAFTS: Partial<Record<FieldId, string>> = {
   security: 'WPA',
 };
 
+/** Every cell is text. A switch is "true" or empty. */
 function toListEntry(entry: ExtractedEntry, index: number): ListEntry {
   const cells = Object.entries(typeof entry === 'string' ? { value: entry } : entry);
   return {
     key: String(index),
-    values: Object.fromEntries(cells.map(([column, text]) => [column, text ?? ''])),
+    values: Object.fromEntries(cells.map(([column, cell]) => [column, cell ? String(cell) : ''])),
   };
 }
 

@@ -1,10 +1,18 @@
 /** Everything that the app decides by a capture's kind. A kind's strings are in i18n/en/kinds.ts. */
 import type { CaptureKind } from '@/api/generated';
 import { type FieldDescriptor, type FieldId, getFieldDescriptor } from '../fields/descriptors';
+import type { ReminderPreset } from '../reminders/presets';
 import type { KindFieldId, UnlistedApiFields } from './schemaCheck';
 
 /** The component at the top of the card, named for the fact that it shows beside the photo. */
-export type PanelName = 'photo' | 'amount' | 'day' | 'route';
+export type PanelName = 'photo' | 'schedule' | 'amount' | 'day' | 'route';
+
+export type ReminderRule = {
+  /** The date that the reminder is about. Of `events`, it is the next one's start. */
+  fieldId: 'start' | 'dueDate' | 'events';
+  /** In order of preference: the default is the first that lies in the future. */
+  presets: readonly ReminderPreset[];
+};
 
 type KindDefinition<Id extends FieldId = FieldId> = {
   /** In display order. The first field is the card's title. */
@@ -12,6 +20,10 @@ type KindDefinition<Id extends FieldId = FieldId> = {
   /** Names the card while its first field is empty. */
   fallbackTitleFieldId?: Id;
   panel: PanelName;
+  /** Without it, the card's reminder is undated until the user picks a time. */
+  reminder?: ReminderRule;
+  /** Whether the list items of the card's body can become reminders. */
+  offersTodos?: boolean;
   /** The names of an icon and a tone of the theme, which `getKindAppearance` type-checks. */
   appearance: { icon: string; tone: string };
 };
@@ -26,6 +38,11 @@ const EVENT_FIELD_IDS = [
   'timeZone',
 ] as const;
 const DOCUMENT_FIELD_IDS = ['title', 'body'] as const;
+
+const EVENT_REMINDER = {
+  fieldId: 'start',
+  presets: ['hourBefore', 'quarterHourBefore', 'dayBefore', 'atStart'],
+} as const;
 
 const DEFINITIONS = {
   businessCard: {
@@ -52,16 +69,28 @@ const DEFINITIONS = {
       'category',
     ],
     panel: 'amount',
+    reminder: {
+      fieldId: 'dueDate',
+      presets: ['threeDaysBefore', 'tonight', 'onTheDay', 'nextHour'],
+    },
     appearance: { icon: 'page', tone: 'green' },
   },
   poster: {
     fieldIds: EVENT_FIELD_IDS,
     panel: 'day',
+    reminder: EVENT_REMINDER,
     appearance: { icon: 'calendar', tone: 'pink' },
+  },
+  schedule: {
+    fieldIds: ['title', 'events', 'timeZone'],
+    panel: 'schedule',
+    reminder: { ...EVENT_REMINDER, fieldId: 'events' },
+    appearance: { icon: 'taskList', tone: 'pink' },
   },
   chatScreenshot: {
     fieldIds: EVENT_FIELD_IDS,
     panel: 'day',
+    reminder: EVENT_REMINDER,
     appearance: { icon: 'chatLines', tone: 'pink' },
   },
   boardingPass: {
@@ -86,6 +115,10 @@ const DEFINITIONS = {
       'notes',
     ],
     panel: 'route',
+    reminder: {
+      fieldId: 'start',
+      presets: ['threeHoursBefore', 'hourBefore', 'dayBefore', 'atStart'],
+    },
     appearance: { icon: 'airplane', tone: 'teal' },
   },
   booking: {
@@ -107,6 +140,7 @@ const DEFINITIONS = {
       'destinationTimeZone',
     ],
     panel: 'day',
+    reminder: EVENT_REMINDER,
     appearance: { icon: 'suitcase', tone: 'amber' },
   },
   menu: {
@@ -127,11 +161,13 @@ const DEFINITIONS = {
   document: {
     fieldIds: DOCUMENT_FIELD_IDS,
     panel: 'photo',
+    offersTodos: true,
     appearance: { icon: 'page', tone: 'amber' },
   },
   whiteboard: {
     fieldIds: DOCUMENT_FIELD_IDS,
     panel: 'photo',
+    offersTodos: true,
     appearance: { icon: 'presentation', tone: 'amber' },
   },
   wifi: {

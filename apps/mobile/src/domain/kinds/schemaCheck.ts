@@ -1,5 +1,5 @@
 /** The types that compare the field definitions with the API's generated schema. */
-import type { CaptureKind, Extraction, PhoneDetails } from '@/api/generated';
+import type { CaptureKind, Extraction, PhoneDetails, ScheduleEvent } from '@/api/generated';
 import type { Column, FieldDefinitions, FieldId } from '../fields/descriptors';
 
 type ApiFields<Kind extends CaptureKind> = (Extraction & { kind: Kind })['fields'];
@@ -23,7 +23,9 @@ type ApiValue<Definition> = Definition extends { type: 'switch' }
       ? string[]
       : Definition extends { type: 'table'; columns: infer Columns extends readonly Column[] }
         ? TableEntry<Columns>[]
-        : string | null;
+        : Definition extends { type: 'eventList' }
+          ? ScheduleEvent[]
+          : string | null;
 
 /** The part of the API's `fields` object that the definition of `Id` describes. */
 type DescribedFields<Id extends FieldId> = FieldDefinitions[Id] extends { type: 'phoneList' }

@@ -6,6 +6,11 @@ export const actions = {
   phoneWithExtension: '{{number}} ext. {{extension}}',
   nextPhoto: 'Next photo',
   nextSteps: { addContact: 'Next card', logExpense: 'Next receipt' },
+  /** By kind. Each replaces `available` on the main button. */
+  mainLabels: {
+    bill: { createReminder: 'Remind me to pay' },
+    medicine: { createDoseReminders: 'Set dose reminders' },
+  },
   /** Each replaces the `tag` of its action. */
   effects: {
     contactUpdated: 'Contact updated',
@@ -66,6 +71,27 @@ export const actions = {
     shared: 'It has no date, so pick your task app to keep it.',
     updated: 'Reminder updated.',
     failed: "Couldn't save the reminder. Try again.",
+  },
+  createEvents: {
+    available: 'Add events',
+    done: 'See events',
+    outdated: 'Update events',
+    tag: 'Events added',
+    failed: "Couldn't save the events. Try again.",
+  },
+  createDoseReminders: {
+    available: 'Set doses',
+    done: 'See doses',
+    outdated: 'Update doses',
+    tag: 'Doses set',
+    failed: "Couldn't set the dose reminders. Try again.",
+  },
+  createTodoReminders: {
+    available: 'Add to-dos',
+    done: 'See to-dos',
+    outdated: 'Update to-dos',
+    tag: 'To-dos added',
+    failed: "Couldn't save the reminders. Try again.",
   },
   logExpense: {
     available: 'Log expense',

@@ -19,6 +19,7 @@ export const fields = {
   dueDate: { label: 'Due date', add: 'Add due date' },
   emails: { label: 'Email', add: 'Add email' },
   end: { label: 'Ends', add: 'Add end' },
+  events: { label: 'Events', add: 'Add a date' },
   expiryDate: { label: 'Expires', add: 'Add expiry date' },
   flightNumber: { label: 'Flight', add: 'Add flight number' },
   gate: { label: 'Gate', add: 'Add gate' },
@@ -85,5 +86,6 @@ export const inputErrors = {
   invalidTimeZone: 'Pick a time zone from the list.',
   ssidTooLong: 'Too long for a network name. The limit is 32 bytes.',
   passwordOnOpenNetwork: 'Security is set to No password. Change that, or clear the password.',
+  missingStart: 'Add a start, or remove this one.',
   endBeforeStart: "The end can't be before the start.",
 } as const;

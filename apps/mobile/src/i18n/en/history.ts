@@ -28,7 +28,10 @@ export const history = {
   outcomes: {
     addContact: 'Added',
     createEvent: 'Scheduled',
+    createEvents: 'Scheduled',
     createReminder: 'Reminder',
+    createDoseReminders: 'Reminders',
+    createTodoReminders: 'Reminders',
     logExpense: 'Logged',
     saveNote: 'Saved',
     joinWifi: 'Saved',

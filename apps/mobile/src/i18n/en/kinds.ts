@@ -34,6 +34,7 @@ export const kinds: Record<CaptureKind, KindText> = {
     chatSuggestions: EVENT_SUGGESTIONS,
     assumedEnd: 'Not on the poster. Assumed 1 hour.',
   },
+  schedule: { name: 'Schedule', chatSuggestions: ["What's on the schedule?", 'Where is it?'] },
   chatScreenshot: { name: 'Chat screenshot', chatSuggestions: EVENT_SUGGESTIONS },
   boardingPass: {
     name: 'Boarding pass',

@@ -1,5 +1,5 @@
 import type { Capture } from '@/domain/capture';
-import type { ActionInput, CompletedAction } from '@/domain/completedAction';
+import type { ActionInput, CompletedAction, WrittenItem } from '@/domain/completedAction';
 import type { ContactChange, ContactField } from '@/domain/contactMerge';
 import type { FieldId } from '@/domain/fields/descriptors';
 import type { Settings } from '@/domain/settings';
@@ -23,6 +23,8 @@ export type WriteRequest<Input, Output> = {
   /** The earlier run of this action, if its entry still exists. */
   previous: (CompletedAction<Input, Output> & { targetId: string }) | null;
   duplicateChoice: DuplicateChoice | undefined;
+  /** Stores the entries written so far, so that a failure or a restart does not repeat them. */
+  saveProgress: (items: WrittenItem[]) => Promise<void>;
 };
 
 /** Each `message` is shown to the user. */
@@ -48,9 +50,11 @@ export type WriteResult<Output = unknown> = (
 export type ActionDefinition<Input extends ActionInput = ActionInput, Output = unknown> = {
   /** Reads every raw value of the card that the entry depends on. */
   readInput(capture: Capture, settings: Settings): { input: Input } | { missingFieldId: FieldId };
+  /** Whether `record` covers `input`. By default their inputs must be equal. */
+  isWritten?(record: CompletedAction, input: Input): boolean;
   getPermission?(
     context: WorkflowContext,
-    input: Input,
+    capture: Capture,
     targetId: string | null,
   ): PermissionName | null;
   hasEntry?(context: WorkflowContext, targetId: string): Promise<boolean>;

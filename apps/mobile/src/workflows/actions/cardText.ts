@@ -1,4 +1,6 @@
 /** A card's values as text, for the entries that have no field of their own for them. */
+import { listScheduleEntries } from '@/domain/checklist/scheduleEntries';
+import { formatEntryLine } from '@/i18n/scheduleText';
 import type { Capture } from '@/domain/capture';
 import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
@@ -20,6 +22,7 @@ export function listDetailFieldIds({ kind }: Capture): FieldId[] {
 /** Returns one text for a filled field, and one for each entry of a list or table. */
 function listFieldTexts(capture: Capture, fieldId: FieldId): string[] {
   if (fieldId === 'phones') return getCardFields(capture).phoneDetails?.map(formatPhone) ?? [];
+  if (fieldId === 'events') return listScheduleEntries(capture).map(formatEntryLine);
   if ('columns' in getFieldDescriptor(fieldId)) return listRawValues(capture, fieldId);
   return [formatFieldValue(capture, { fieldId })].filter(Boolean);
 }
@@ -57,7 +60,7 @@ export function formatCardMarkdown(capture: Capture): string {
   for (const id of listDetailFieldIds(capture)) {
     const texts = listFieldTexts(capture, id);
     if (id === 'body') sections.push(...texts);
-    else if (getFieldDescriptor(id).type === 'table') {
+    else if (['table', 'eventList'].includes(getFieldDescriptor(id).type)) {
       sections.push(formatSection(getLabel(id), texts));
     } else details.push(...texts.map((text) => `**${getLabel(id)}:** ${text}`));
   }

@@ -7,13 +7,13 @@ async function createReminder({ pressAction, device }) {
 
 test('a card without a time gives an undated reminder', async () => {
   expect(await createReminder(await startCard('businessCard'))).toMatchObject({
-    title: 'Maya Lindqvist',
+    title: 'Follow up with Maya Lindqvist',
     dueAt: null,
   });
 });
 
-test("an event's reminder is due at its start", async () => {
-  expect((await createReminder(await startCard('poster'))).dueAt).toBe('2027-01-23T19:30:00');
+test("an event's reminder is due an hour before its start", async () => {
+  expect((await createReminder(await startCard('poster'))).dueAt).toBe('2027-01-23T18:30:00');
 });
 
 test("an all-day event's reminder is due that morning", async () => {
@@ -41,4 +41,44 @@ test('a reminder that went to the share sheet is not marked as done', async () =
 
   expect((await pressAction('createReminder')).status).toBe('shared');
   expect((await readCard()).completedActions).toEqual({});
+});
+
+test.each([
+  ['bill', {}, 'Pay Thornbury Water £184.60'],
+  ['bill', { total: null }, 'Pay Thornbury Water'],
+  ['booking', {}, 'Check in at Hotel Nordlykt'],
+  ['medicine', {}, 'Take Calmivera 200 mg'],
+  ['medicine', { instructions: 'Apply thinly. Do not swallow.' }, 'Time for Calmivera 200 mg'],
+  ['businessCard', { name: null, company: null }, 'Business card'],
+  ['sign', { title: '$t(common.back) {{amount}}' }, '$t(common.back) {{amount}}'],
+])('the reminder of a %s with %j is called %j', async (kind, fields, expectedTitle) => {
+  expect((await createReminder(await startCard(kind, fields))).title).toBe(expectedTitle);
+});
+
+test.each([
+  ['chatScreenshot', {}, 'Rings tomorrow at 18:30.'],
+  ['boardingPass', { timeZone: 'Asia/Tehran' }, 'Rings Sun 14 Feb at 06:40, Tehran time.'],
+])('the message for a %s says when the reminder rings', async (kind, fields, expectedText) => {
+  const { pressAction } = await startCard(kind, fields);
+
+  expect((await pressAction('createReminder')).message).toBe(`Added to Reminders. ${expectedText}`);
+});
+
+test('a picked time that has passed is refused', async () => {
+  const card = await startCard('businessCard');
+  await card.editText('dueAt', '2027-01-09T11:00:00');
+
+  expect(await card.pressAction('createReminder')).toEqual({
+    status: 'failed',
+    message: 'That reminder time has passed. Pick a later one.',
+  });
+});
+
+test('a reminder stays done after it has rung', async () => {
+  const { pressAction, device } = await startCard('bill');
+  await pressAction('createReminder');
+
+  device.setState({ fixedTime: '2027-01-20T12:00:00' });
+
+  expect((await pressAction('createReminder')).status).toBe('alreadyDone');
 });

@@ -1,10 +1,11 @@
-import type { ActionType } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
 import {
   type ActionInput,
+  type CardAction,
   COMPLETED_ACTION_VERSION,
   type CompletedAction,
   isSameInput,
+  type WrittenItem,
 } from '@/domain/completedAction';
 import { findInvalidPath } from '@/domain/fields/cardValues';
 import type { FieldPath } from '@/domain/fields/fieldPath';
@@ -15,18 +16,24 @@ import { findCapture, updateCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
 import type { ActionDefinition, DuplicateChoice, WriteResult } from './actionDefinition';
 import { addContactAction } from './addContact';
+import { createDoseRemindersAction } from './createDoseReminders';
 import { createEventAction } from './createEvent';
+import { createEventsAction } from './createEvents';
 import { createReminderAction } from './createReminder';
+import { createTodoRemindersAction } from './createTodoReminders';
 import { joinWifiAction } from './joinWifi';
 import { logExpenseAction } from './logExpense';
 import { saveNoteAction } from './saveNote';
 import { translateAction } from './translate';
 import { upgradeCompletedAction } from './upgradeCompletedAction';
 
-const ACTIONS: Record<ActionType, ActionDefinition> = {
+const ACTIONS: Record<CardAction, ActionDefinition> = {
   addContact: addContactAction,
   createEvent: createEventAction,
+  createEvents: createEventsAction,
   createReminder: createReminderAction,
+  createDoseReminders: createDoseRemindersAction,
+  createTodoReminders: createTodoRemindersAction,
   logExpense: logExpenseAction,
   saveNote: saveNoteAction,
   joinWifi: joinWifiAction,
@@ -38,7 +45,7 @@ export type ActionState = 'available' | 'done' | 'outdated';
 
 export type ActionRequest = {
   captureId: string;
-  type: ActionType;
+  type: CardAction;
   duplicateChoice?: DuplicateChoice;
 };
 
@@ -52,7 +59,7 @@ export type ActionOutcome =
 
 export function getActionState(
   capture: Capture,
-  type: ActionType,
+  type: CardAction,
   settings: Settings,
 ): ActionState {
   const record = capture.completedActions[type];
@@ -63,7 +70,9 @@ export function getActionState(
     return hasField(capture.kind, reading.missingFieldId) ? 'outdated' : 'done';
   }
   const { input } = upgradeCompletedAction(type, record, reading.input);
-  return isSameInput(input, reading.input) ? 'done' : 'outdated';
+  const isWritten =
+    ACTIONS[type].isWritten?.(record, reading.input) ?? isSameInput(input, reading.input);
+  return isWritten ? 'done' : 'outdated';
 }
 
 /** A `record` of null makes the action available again. */
@@ -83,23 +92,50 @@ async function storeCompletion(
 /** Returns the outcome that ends the action if the user denies its permission. */
 async function requestPermission(
   context: WorkflowContext,
-  type: ActionType,
-  { input, targetId }: Pick<CompletedAction, 'input' | 'targetId'>,
+  type: CardAction,
+  capture: Capture,
 ): Promise<ActionOutcome | null> {
-  const permission = ACTIONS[type].getPermission?.(context, input, targetId);
+  const targetId = capture.completedActions[type]?.targetId ?? null;
+  const permission = ACTIONS[type].getPermission?.(context, capture, targetId);
   if (!permission) return null;
   const status = await context.services.permissions.requestPermission(permission);
   return status === 'granted' ? null : { status: 'permissionDenied', permission };
 }
 
+/** Returns the record of an action of whose entries only `items` exist. */
+function toPartialRecord(items: WrittenItem[]): CompletedAction | null {
+  const [firstItem] = items;
+  if (!firstItem) return null;
+  return { version: COMPLETED_ACTION_VERSION, targetId: firstItem.id, input: {}, items };
+}
+
+/** Returns `record` itself if the user has deleted none of its entries, and null if all. */
+async function omitDeletedEntries(
+  context: WorkflowContext,
+  type: CardAction,
+  record: CompletedAction | undefined,
+): Promise<CompletedAction | null> {
+  const action = ACTIONS[type];
+  if (!record?.targetId || !action.hasEntry) return null;
+  if (!record.items) return (await action.hasEntry(context, record.targetId)) ? record : null;
+
+  const items: WrittenItem[] = [];
+  for (const item of record.items) {
+    if (await action.hasEntry(context, item.id)) items.push(item);
+  }
+  return items.length === record.items.length ? record : toPartialRecord(items);
+}
+
 async function locateEntry(
   context: WorkflowContext,
   request: ActionRequest,
-  targetId: string,
+  record: CompletedAction,
 ): Promise<ActionOutcome> {
-  const hasEntry = await ACTIONS[request.type].hasEntry?.(context, targetId);
-  if (hasEntry) return { status: 'alreadyDone', targetId };
-  await storeCompletion(context, request, null);
+  const remainingRecord = await omitDeletedEntries(context, request.type, record);
+  if (remainingRecord === record && record.targetId) {
+    return { status: 'alreadyDone', targetId: record.targetId };
+  }
+  await storeCompletion(context, request, remainingRecord);
   return { status: 'entryDeleted' };
 }
 
@@ -111,17 +147,22 @@ async function writeEntry(
 ): Promise<WriteResult> {
   const { type, duplicateChoice } = request;
   const action = ACTIONS[type];
-  const record = capture.completedActions[type];
-  const previous =
-    record?.targetId && (await action.hasEntry?.(context, record.targetId))
-      ? { ...upgradeCompletedAction(type, record, input), targetId: record.targetId }
-      : null;
+  const record = await omitDeletedEntries(context, type, capture.completedActions[type]);
+  const previous = record?.targetId
+    ? { ...upgradeCompletedAction(type, record, input), targetId: record.targetId }
+    : null;
 
-  const result = await action.writeEntry(context, { capture, input, previous, duplicateChoice });
+  const result = await action.writeEntry(context, {
+    capture,
+    input,
+    previous,
+    duplicateChoice,
+    saveProgress: (items) => storeCompletion(context, request, toPartialRecord(items)),
+  });
   if (result.status === 'written') {
-    const { targetId, output, effect } = result;
+    const { targetId, output, items, effect } = result;
     const version = COMPLETED_ACTION_VERSION;
-    await storeCompletion(context, request, { version, targetId, input, output, effect });
+    await storeCompletion(context, request, { version, targetId, input, output, items, effect });
   } else if (result.revokesCompletion) {
     await storeCompletion(context, request, null);
   }
@@ -140,8 +181,8 @@ async function executeAction(
   const record = capture.completedActions[type];
 
   if (record?.targetId && getActionState(capture, type, settings) === 'done') {
-    const denial = await requestPermission(context, type, record);
-    return denial ?? locateEntry(context, request, record.targetId);
+    const denial = await requestPermission(context, type, capture);
+    return denial ?? locateEntry(context, request, record);
   }
 
   const invalidPath = findInvalidPath(capture);
@@ -151,12 +192,8 @@ async function executeAction(
     return { status: 'needsValue', path: { fieldId: reading.missingFieldId } };
   }
 
-  const { input } = reading;
-  const denial = await requestPermission(context, type, {
-    input,
-    targetId: record?.targetId ?? null,
-  });
-  return denial ?? writeEntry(context, request, capture, input);
+  const denial = await requestPermission(context, type, capture);
+  return denial ?? writeEntry(context, request, capture, reading.input);
 }
 
 /** A request for an action that is still running is cancelled, so a double tap writes once. */

@@ -1,7 +1,7 @@
 import type { Capture } from '@/domain/capture';
 import { findInvalidPath } from '@/domain/fields/cardValues';
 import type { FieldPath } from '@/domain/fields/fieldPath';
-import { formatICalendar } from '@/domain/iCalendar';
+import { formatICalendar, type SharedEvent } from '@/domain/iCalendar';
 import { toPlainText } from '@/domain/markdown';
 import { formatVCard } from '@/domain/vCard';
 import type { AppServices } from '@/services/appServices';
@@ -10,6 +10,7 @@ import type { WorkflowContext } from '../workflowContext';
 import { readContact } from './addContact';
 import { formatCardMarkdown, getEntryTitle } from './cardText';
 import { buildEvent, readEventInput } from './createEvent';
+import { fillEventTitle, listEventItems } from './createEvents';
 
 export type ShareFormat = 'vCard' | 'iCalendar' | 'text' | 'photo';
 
@@ -20,10 +21,20 @@ export type ShareOutcome =
 const MAX_FILE_STEM_LENGTH = 50;
 const DEFAULT_FILE_STEM = 'Inkhop';
 
+/** A schedule is shared whole, whichever of its entries are ticked. */
+function listSharedEvents(capture: Capture): SharedEvent[] {
+  const input = readEventInput(capture);
+  if (input) return [{ uid: capture.id, event: buildEvent(capture, input) }];
+  return listEventItems(capture).map((item) => ({
+    uid: `${capture.id}-${item.key}`,
+    event: fillEventTitle(item.input),
+  }));
+}
+
 /** Returns the formats that `capture` has the values for, the most specific one first. */
 export function listShareFormats(capture: Capture): ShareFormat[] {
   if (readContact(capture)) return ['vCard', 'text', 'photo'];
-  return readEventInput(capture) ? ['iCalendar', 'text', 'photo'] : ['text', 'photo'];
+  return listSharedEvents(capture).length > 0 ? ['iCalendar', 'text', 'photo'] : ['text', 'photo'];
 }
 
 /** A title comes from a photo, so only its letters and digits go into a path. */
@@ -46,9 +57,9 @@ function presentShareSheet(
       return sharing.shareFile({ name: `${toFileStem(title)}.vcf`, type: 'text/x-vcard', content });
     }
     case 'iCalendar': {
-      const input = readEventInput(capture);
-      if (!input) throw new Error('format iCalendar requires a card with a start');
-      const content = formatICalendar(buildEvent(capture, input), capture.id, clock.getNow());
+      const events = listSharedEvents(capture);
+      if (events.length === 0) throw new Error('format iCalendar requires a card with a start');
+      const content = formatICalendar(events, clock.getNow());
       return sharing.shareFile({
         name: `${toFileStem(title)}.ics`,
         type: 'text/calendar',

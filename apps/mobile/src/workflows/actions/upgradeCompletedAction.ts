@@ -5,9 +5,9 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { ActionType } from '@/api/generated';
 import {
   type ActionInput,
+  type CardAction,
   COMPLETED_ACTION_VERSION,
   type CompletedAction,
 } from '@/domain/completedAction';
@@ -87,7 +87,7 @@ function upgradeContact(contact: ActionInput = {}): ContactDetails {
 }
 
 function upgradeValues(
-  type: ActionType,
+  type: CardAction,
   { input, addedInput }: Version1Record,
   currentInput: ActionInput,
 ): Pick<CompletedAction, 'input' | 'output'> {
@@ -105,6 +105,8 @@ function upgradeValues(
           ...rawInput,
           title: recoverTitle(title, currentInput.title),
           ...recoverRawValues(notes ?? body, currentInput),
+          // Version 1 stored its default time, the card's start, like a picked one.
+          ...(currentInput.lead === 'default' && { lead: 'default', dueAt: null }),
         },
         output: type === 'saveNote' ? input : undefined,
       };
@@ -116,7 +118,7 @@ function upgradeValues(
 
 /** `currentInput` is what the action reads from the card now. */
 export function upgradeCompletedAction(
-  type: ActionType,
+  type: CardAction,
   record: CompletedAction,
   currentInput: ActionInput,
 ): CompletedAction {

@@ -1,40 +1,62 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { ActionType } from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/Button';
+import type { Capture } from '@/domain/capture';
+import type { CardAction } from '@/domain/completedAction';
+import { i18n } from '@/i18n/i18n';
 import type { IconName } from '@/theme/icons';
-import { ActionPrompt } from './ActionPrompt';
-import { useActionMutation } from './useActionMutation';
+import { listTickedEventItems } from '@/workflows/actions/createEvents';
+import type { ActionState } from '@/workflows/actions/runAction';
+import { useCard } from '../card/CardContext';
+import { getChecklistButton } from '../checklist/checklistButton';
+import { useActionFlow } from './useActionFlow';
 import { useCardActionState } from './useCardActions';
 
-const ACTION_ICONS: Record<ActionType, IconName> = {
+const ACTION_ICONS: Record<CardAction, IconName> = {
   addContact: 'userPlus',
   createEvent: 'calendarPlus',
+  createEvents: 'calendarPlus',
   createReminder: 'bell',
+  createDoseReminders: 'repeat',
+  createTodoReminders: 'taskList',
   logExpense: 'wallet',
   saveNote: 'notes',
   joinWifi: 'wifi',
   translate: 'translate',
 };
 
-type ActionButtonProps = { type: ActionType } & Pick<ButtonProps, 'variant' | 'size' | 'style'>;
+type ActionButtonProps = { type: CardAction } & Pick<ButtonProps, 'variant' | 'size' | 'style'>;
 
-export function ActionButton({ type, ...buttonProps }: ActionButtonProps): ReactNode {
-  const { t } = useTranslation();
+function getButtonContent(
+  capture: Capture,
+  { type, variant }: ActionButtonProps,
+  state: ActionState,
+): Pick<ButtonProps, 'label' | 'disabled'> {
+  if (type === 'createEvents' && state !== 'done') {
+    return getChecklistButton(capture, type, listTickedEventItems(capture));
+  }
+  const label = i18n.t(`actions.${type}.${state}`);
+  if (state !== 'available' || variant !== 'primary') return { label };
+  return { label: i18n.t(`actions.mainLabels.${capture.kind}.${type}`, label) };
+}
+
+export function ActionButton(props: ActionButtonProps): ReactNode {
+  const { type, ...buttonProps } = props;
   const state = useCardActionState(type);
-  const mutation = useActionMutation(type);
+  const content = useCard((capture) => getButtonContent(capture, props, state));
+  const { startAction, isPending, sheets } = useActionFlow(type);
+  if (!content) return null;
 
   return (
     <>
       <Button
-        label={t(`actions.${type}.${state}`)}
+        {...content}
         icon={ACTION_ICONS[type]}
-        isBusy={mutation.isPending}
-        onPress={() => mutation.mutate(undefined)}
+        isBusy={isPending}
+        onPress={startAction}
         {...buttonProps}
       />
-      <ActionPrompt type={type} mutation={mutation} />
+      {sheets}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ActionType } from '@/api/generated';
+import type { CardAction } from '@/domain/completedAction';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { PromptIcon, PromptSheet, SheetButton } from '@/components/sheets/PromptSheet';
@@ -71,7 +71,7 @@ function DuplicateExpenseSheet({ onAddNew, ...sheetProps }: DuplicateSheetProps)
   );
 }
 
-type ActionPromptProps = { type: ActionType; mutation: ActionMutation };
+type ActionPromptProps = { type: CardAction; mutation: ActionMutation };
 
 /** The sheet for an outcome that needs the user's decision. */
 export function ActionPrompt({ type, mutation }: ActionPromptProps): ReactNode {

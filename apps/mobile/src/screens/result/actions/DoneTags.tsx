@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ActionType } from '@/api/generated';
+import type { CardAction } from '@/domain/completedAction';
 import { ScalePressable } from '@/components/ScalePressable';
 import { Tag, TAG_HEIGHT } from '@/components/Tag';
 import { getHitSlop, spacing } from '@/theme/metrics';
@@ -11,7 +11,7 @@ import { ActionPrompt } from './ActionPrompt';
 import { useActionMutation } from './useActionMutation';
 import { useDoneActions } from './useCardActions';
 
-function DoneTag({ type }: { type: ActionType }): ReactNode {
+function DoneTag({ type }: { type: CardAction }): ReactNode {
   const { t } = useTranslation();
   const record = useCard((capture) => capture.completedActions[type]);
   // Running an action that is done opens its entry.

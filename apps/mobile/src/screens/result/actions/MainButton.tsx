@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ActionType } from '@/api/generated';
+import type { CardAction } from '@/domain/completedAction';
 import { Button } from '@/components/Button';
 import { useStackNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme/metrics';
@@ -10,7 +10,7 @@ import { ActionButton } from './ActionButton';
 import { useCardActionState } from './useCardActions';
 
 /** Offers the card's main action, and the next photo once that is done. */
-export function MainButton({ type }: { type: ActionType }): ReactNode {
+export function MainButton({ type }: { type: CardAction }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isDone = useCardActionState(type) === 'done';

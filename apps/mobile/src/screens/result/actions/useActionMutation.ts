@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { ActionType } from '@/api/generated';
+import type { CardAction } from '@/domain/completedAction';
 import { hideToast, showToast, type ToastAction } from '@/components/toast/toastStore';
 import { getErrorMessage } from '@/i18n/apiErrorText';
 import { useRuntime } from '@/state/RuntimeContext';
@@ -15,7 +15,7 @@ import { useOpenEntry } from './useOpenEntry';
 export type ActionMutation = UseMutationResult<ActionOutcome, Error, DuplicateChoice | undefined>;
 
 /** Runs the action and gives its feedback. The outcomes that need a sheet are left in `data`. */
-export function useActionMutation(type: ActionType): ActionMutation {
+export function useActionMutation(type: CardAction): ActionMutation {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const captureId = useCaptureId();

@@ -1,21 +1,21 @@
-import type { ActionType } from '@/api/generated';
+import type { CardAction } from '@/domain/completedAction';
 import { listCardActions } from '@/domain/cardActions';
 import { useSettings } from '@/state/useSettings';
 import { type ActionState, getActionState } from '@/workflows/actions/runAction';
 import { useCard } from '../card/CardContext';
 
 /** Returns the actions that the card offers, the main one first. */
-export function useCardActions(): ActionType[] {
+export function useCardActions(): CardAction[] {
   const { targetLang } = useSettings();
   return useCard((capture) => listCardActions(capture, targetLang)) ?? [];
 }
 
-export function useCardActionState(type: ActionType): ActionState {
+export function useCardActionState(type: CardAction): ActionState {
   const settings = useSettings();
   return useCard((capture) => getActionState(capture, type, settings)) ?? 'available';
 }
 
-export function useDoneActions(): ActionType[] {
+export function useDoneActions(): CardAction[] {
   const settings = useSettings();
   const actions = useCardActions();
   const doneActions = useCard((capture) =>

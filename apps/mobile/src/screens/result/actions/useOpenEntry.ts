@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ActionType } from '@/api/generated';
+import type { CardAction } from '@/domain/completedAction';
 import { showToast } from '@/components/toast/toastStore';
 import { getMonthPart } from '@/domain/localTime';
 import { useStackNavigation } from '@/navigation/routes';
@@ -8,7 +8,7 @@ import { useRuntime } from '@/state/RuntimeContext';
 import { findExpense } from '@/storage/expenses';
 
 /** Returns a function that opens the entry that an action wrote. */
-export function useOpenEntry(): (type: ActionType, targetId: string) => Promise<void> {
+export function useOpenEntry(): (type: CardAction, targetId: string) => Promise<void> {
   const { t } = useTranslation();
   const { services, database, reportError } = useRuntime();
   const navigation = useStackNavigation();
@@ -19,10 +19,13 @@ export function useOpenEntry(): (type: ActionType, targetId: string) => Promise<
     navigation.popTo('Tabs', { screen: 'Expenses', params });
   }
 
-  const openers: Partial<Record<ActionType, (targetId: string) => Promise<void>>> = {
+  const openers: Partial<Record<CardAction, (targetId: string) => Promise<void>>> = {
     addContact: services.contacts.openContact,
     createEvent: services.calendar.openEvent,
+    createEvents: services.calendar.openEvent,
     createReminder: services.reminders.openReminder,
+    createDoseReminders: services.reminders.openReminder,
+    createTodoReminders: services.reminders.openReminder,
     logExpense: openExpenseMonth,
     saveNote: async (noteId) => navigation.navigate('Note', { noteId }),
   };

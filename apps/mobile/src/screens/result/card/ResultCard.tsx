@@ -5,14 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
+import { hasField } from '@/domain/kinds/kindDefinitions';
 import { spacing } from '@/theme/metrics';
 import { ActionBar, FurtherActions } from '../actions/ActionBar';
+import { ScheduleChecklist } from '../checklist/ScheduleChecklist';
 import { EditorToolbar } from '../editor/EditorToolbar';
 import { FieldCard } from '../fields/FieldCard';
 import { FieldGroup } from '../fields/FieldGroup';
 import { TitleField } from '../fields/TitleField';
-import { ValueField } from '../fields/ValueField';
 import { KindPanel } from '../panels/KindPanel';
+import { ReminderField } from '../reminder/ReminderField';
+import { WrittenReminders } from '../reminder/WrittenReminders';
 import { useCard, useCardEditor, useEditorPath } from './CardContext';
 import { CardHeader } from './CardHeader';
 import { CardNotice, ReadingProblemNotice } from './CardNotice';
@@ -68,11 +71,13 @@ export function ResultCard(): ReactNode {
         <ReadingProblemNotice />
         <TitleField kind={kind} />
         <TranslationCard />
+        <WrittenReminders />
+        {hasField(kind, 'events') && <ScheduleChecklist />}
         <FieldGroup kind={kind} />
         <EditHint />
         <CardNotice />
         <FieldCard>
-          <ValueField path={{ fieldId: 'dueAt' }} />
+          <ReminderField />
         </FieldCard>
         <HiddenWhileEditing>
           <FurtherActions />

@@ -10,7 +10,7 @@ import type { TextFormat } from '@/domain/fields/descriptors';
 import { type FieldPath, isSamePath } from '@/domain/fields/fieldPath';
 import { spacing } from '@/theme/metrics';
 import { useActivePath, useCardEditor, useCardTone } from '../card/CardContext';
-import { FIELD_ICONS } from '../fields/fieldIcons';
+import { COLUMN_ICONS, FIELD_ICONS } from '../fields/fieldIcons';
 import { useFieldDisplay } from '../fields/useFieldDisplay';
 import { AlternativeChips } from './AlternativeChips';
 import { INPUT_OPTIONS } from './inputOptions';
@@ -29,7 +29,7 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
   const { text, isTyping, typeText, replaceText } = useDraft(path);
   // A body uses the full width, and has too much text to clear with one tap.
   const isBody = format === 'markdown';
-  const icon = path.cell?.column === 'extension' ? 'hashtag' : FIELD_ICONS[path.fieldId];
+  const icon = (path.cell && COLUMN_ICONS[path.cell.column]) ?? FIELD_ICONS[path.fieldId];
 
   useEffect(() => {
     if (isActive) inputRef.current?.focus();

@@ -62,7 +62,10 @@ function Field({ fieldId }: { fieldId: FieldId }): ReactNode {
 
 /** The fields below the card's title. */
 export function FieldGroup({ kind }: { kind: CaptureKind }): ReactNode {
-  const fieldIds = getKindDefinition(kind).fieldIds.slice(1);
+  // A schedule's events have cards of their own, one for each day.
+  const fieldIds = getKindDefinition(kind)
+    .fieldIds.slice(1)
+    .filter((id) => id !== 'events');
 
   function renderRow(fieldId: FieldId, index: number): ReactNode {
     const previousId = fieldIds[index - 1];

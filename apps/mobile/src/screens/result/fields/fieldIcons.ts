@@ -1,4 +1,4 @@
-import type { FieldId } from '@/domain/fields/descriptors';
+import type { ColumnName, FieldId } from '@/domain/fields/descriptors';
 import type { IconName } from '@/theme/icons';
 
 export const FIELD_ICONS: Record<FieldId, IconName> = {
@@ -22,6 +22,7 @@ export const FIELD_ICONS: Record<FieldId, IconName> = {
   dueDate: 'calendar',
   emails: 'mail',
   end: 'clock',
+  events: 'text',
   expiryDate: 'calendar',
   flightNumber: 'airplane',
   gate: 'logIn',
@@ -54,4 +55,10 @@ export const FIELD_ICONS: Record<FieldId, IconName> = {
   total: 'coins',
   warnings: 'warningCircle',
   website: 'link',
+};
+
+/** The columns whose editors do not show the icon of their field. */
+export const COLUMN_ICONS: Partial<Record<ColumnName, IconName>> = {
+  extension: 'hashtag',
+  location: 'mapPin',
 };

@@ -7,10 +7,12 @@ import { getKindDefinition, type PanelName } from '@/domain/kinds/kindDefinition
 import { useStackNavigation } from '@/navigation/routes';
 import { useCaptureId, useCard, useIsPhotoMissing } from '../card/CardContext';
 import { AmountPanel, DayPanel, RoutePanel } from './HighlightPanels';
+import { SchedulePanel } from './SchedulePanel';
 import { SubjectPanel } from './SubjectPanel';
 
 const PANELS: Record<PanelName, ComponentType> = {
   photo: SubjectPanel,
+  schedule: SchedulePanel,
   amount: AmountPanel,
   day: DayPanel,
   route: RoutePanel,

@@ -61,13 +61,20 @@ function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
   );
 }
 
+type SubjectPanelProps = {
+  /** Leaves more room for a long list below. */
+  isCompact?: boolean;
+  children?: ReactNode;
+};
+
 /** The photo on the kind's tint, with `children` to its left. */
-export function SubjectPanel({ children }: { children?: ReactNode }): ReactNode {
+export function SubjectPanel({ isCompact = false, children }: SubjectPanelProps): ReactNode {
   const styles = useStyles();
   const backgroundColor = useColors().tones[useCardTone()].tint;
   const hasHighlight = children !== undefined;
   const tallScreenLayout = hasHighlight ? 'withHighlight' : 'regular';
-  const minHeight = MIN_PANEL_HEIGHT[useIsShortScreen() ? 'shortScreen' : tallScreenLayout];
+  const minHeight =
+    MIN_PANEL_HEIGHT[useIsShortScreen() || isCompact ? 'shortScreen' : tallScreenLayout];
   return (
     <View style={[styles.panel, { backgroundColor, minHeight }]}>
       {children}

@@ -1,0 +1,122 @@
+/** The groups and rows that a schedule and a to-do list share. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { DividedList } from '@/components/Card';
+import { CheckboxMark } from '@/components/CheckboxMark';
+import { ErrorText } from '@/components/ErrorText';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Tag } from '@/components/Tag';
+import { type ItemStatus, setItemTicked } from '@/domain/checklist/checklistItem';
+import { spacing } from '@/theme/metrics';
+import { useCardEditor } from '../card/CardContext';
+import { FieldCard } from '../fields/FieldCard';
+import { CheckTag } from '../fields/FieldRow';
+
+export type ItemDisplay = {
+  itemKey: string;
+  title: string;
+  detail: string;
+  isTicked: boolean;
+  status: ItemStatus;
+  isGuess?: boolean;
+  hint?: string;
+  error?: string;
+};
+
+type ChecklistGroupProps = { heading: string; children: ReactNode };
+
+export function ChecklistGroup({ heading, children }: ChecklistGroupProps): ReactNode {
+  return (
+    <View style={styles.group}>
+      {heading !== '' && (
+        <AppText role="heading" variant="overline" color="textTertiary" style={styles.heading}>
+          {heading}
+        </AppText>
+      )}
+      <FieldCard>
+        <DividedList>{children}</DividedList>
+      </FieldCard>
+    </View>
+  );
+}
+
+function ItemTexts({ title, detail, isTicked, hint, error }: ItemDisplay): ReactNode {
+  return (
+    <View style={styles.texts}>
+      <AppText variant="bodyStrong" color={isTicked ? 'textPrimary' : 'textTertiary'}>
+        {title}
+      </AppText>
+      {detail !== '' && (
+        <AppText variant="meta" color="textTertiary">
+          {detail}
+        </AppText>
+      )}
+      {hint !== undefined && (
+        <AppText variant="caption" color="warningText">
+          {hint}
+        </AppText>
+      )}
+      <ErrorText message={error} />
+    </View>
+  );
+}
+
+function StatusTag({ status }: { status: ItemStatus }): ReactNode {
+  const { t } = useTranslation();
+  if (status === 'new') return null;
+  const label = t(`checklist.statuses.${status}`);
+  return status === 'added' ? (
+    <Tag label={label} variant="success" icon="check" />
+  ) : (
+    <Tag label={label} variant="neutral" icon="editPencil" />
+  );
+}
+
+type ChecklistRowProps = { item: ItemDisplay; onEdit?: () => void };
+
+/** With `onEdit`, the circle toggles and the rest of the row edits. Without it, all of it toggles. */
+export function ChecklistRow({ item, onEdit }: ChecklistRowProps): ReactNode {
+  const { itemKey, title, isTicked, status, isGuess } = item;
+  const { saveChanges } = useCardEditor();
+  const checkboxProps = {
+    role: 'checkbox',
+    'aria-checked': isTicked,
+    onPress: () => saveChanges((capture) => setItemTicked(capture, itemKey, !isTicked)),
+  } as const;
+
+  if (!onEdit) {
+    return (
+      <Row {...checkboxProps}>
+        <CheckboxMark isChecked={isTicked} />
+        <ItemTexts {...item} />
+        <StatusTag status={status} />
+      </Row>
+    );
+  }
+  const chevron = <Icon name="navArrowRight" size={18} color="textSecondary" />;
+  return (
+    <View style={styles.splitRow}>
+      <Row {...checkboxProps} aria-label={title} style={styles.checkbox}>
+        <CheckboxMark isChecked={isTicked} />
+      </Row>
+      <Row onPress={onEdit} style={styles.editButton}>
+        <ItemTexts {...item} />
+        {status === 'new' && (isGuess ? <CheckTag /> : chevron)}
+        <StatusTag status={status} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  heading: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
+  splitRow: { flexDirection: 'row' },
+  checkbox: { paddingRight: spacing.sm },
+  editButton: { flex: 1, paddingLeft: spacing.xs, gap: spacing.sm },
+  texts: { flex: 1 },
+});
