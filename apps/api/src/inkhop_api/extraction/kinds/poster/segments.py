@@ -14,6 +14,7 @@ from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 MAX_LINE_COUNT = 300
+MAX_LINE_LENGTH = 200
 MAX_LABEL_HEIGHT_RATIO = 1.4
 SEPARATORS = " ,:：·•|/-–—>~*"
 
@@ -51,7 +52,7 @@ def list_segments(layout: Layout) -> list[Segment]:
     field_names: dict[Line, str | None] = {}
     segments = []
     for line in layout.lines[:MAX_LINE_COUNT]:
-        text = line.text
+        text = line.text[:MAX_LINE_LENGTH]
         if label := label_pattern.match(line.folded_text):
             value_line = line if text[label.end() :] else find_value_line(layout, line)
             if value_line:

@@ -42,10 +42,7 @@ class DescriptionReader:
                 self._texts_by_line[segment.line].append(restore_case(text))
         # The "v" between two teams is too short to be a segment.
         self._texts_by_line |= {line: ["v"] for line in layout.lines if line.folded_text == "v"}
-        label_pattern = layout.vocabulary.get_pattern("poster.location_labels", "schedule.columns")
-        self._location_header = next(
-            (line for line in layout.lines if label_pattern.fullmatch(line.folded_text)), None
-        )
+        self._location_cell = self._find_location_cell()
         # Days without text in their rows all have it on the same side.
         self._find_neighbor = max(
             layout.find_line_below, layout.find_line_above, key=self._count_adjoining_places
@@ -110,10 +107,27 @@ class DescriptionReader:
             return match[1], match[2]
         return title, None
 
+    def _find_location_cell(self) -> Line | None:
+        """Return the header of a column of locations, or a cell if most of a column are places."""
+        layout, vocabulary = self._layout, self._layout.vocabulary
+        pattern = vocabulary.get_pattern("poster.location_labels", "schedule.columns")
+        headers = [line for line in layout.lines if pattern.fullmatch(line.folded_text)]
+        last_cells = [
+            row.lines[-1]
+            for row in layout.rows
+            if self._dated_lines.intersection(row.lines)
+            and any(self._texts_by_line[line] for line in row.lines[:-1])
+        ]
+        places = [cell for cell in last_cells if is_place(cell.folded_text, vocabulary)]
+        return next(iter(headers + (places if len(places) >= len(last_cells) / 2 else [])), None)
+
     def _is_place(self, line: Line) -> bool:
-        header = self._location_header
-        is_under_header = header is not None and abs(header.left - line.left) < header.height
-        return is_under_header or is_place(line.folded_text, self._layout.vocabulary)
+        cell = self._location_cell
+        is_in_column = (
+            cell is not None
+            and min(abs(cell.left - line.left), abs(cell.right - line.right)) < cell.height
+        )
+        return is_in_column or is_place(line.folded_text, self._layout.vocabulary)
 
     def _count_adjoining_places(self, find_neighbor: Callable[[Line], Line | None]) -> int:
         neighbors = {self._find_text_line(line, find_neighbor) for line in self._day_lines}

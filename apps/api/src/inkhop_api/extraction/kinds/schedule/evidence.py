@@ -12,21 +12,23 @@ EVIDENCE_WEIGHTS = {
     "further_dated_rows": 1.5,
     "further_timed_rows": 2.5,
     "further_weekday_dates": 3.0,
+    "further_timed_dates": 4.0,
     "has_time": 1.0,
     "has_display_text": 1.5,
     "schedule.headings": 2.0,
     "priced_rows": -1.0,
 }
 
-ROW_TEMPLATES = {
-    "further_timed_rows": r"(?m)^[0-2]?[0-9](?:[:h][0-5][05]|\.[0-5][05] ?-| ?[ap]m\b)",
-    "further_dated_rows": (
-        rf"(?m)^\W?(?:<weekday>\W{{0,2}})?(?:{DAY}\w{{0,2}}[ .-]{{0,2}}<month>"
-        rf"|<month>\W{{0,2}}{DAY}\b|{DAY}(?:[/月월] ?{DAY}|\.{DAY}\.))"
-    ),
-    "further_weekday_dates": (
-        rf"<weekday>\W{{0,2}}(?:{DAY}\w{{0,2}}\W{{0,2}}<month>|<month>\W{{0,2}}{DAY}|{DAY}[./]{DAY})"
-    ),
+DATE = (
+    rf"(?:{DAY}\w{{0,2}}[ .-]{{0,2}}(?:de )?<month>|<month>\W{{0,2}}{DAY}\b"
+    rf"|{DAY}(?:[/月월] ?{DAY}|\.{DAY}\.))"
+)
+TIME = r"[0-2]?[0-9](?:[:h][0-5][05]|\.[0-5][05] ?[-hu]| ?(?:[ap]m\b|<dates.suffixes_24_hour>))"
+TEMPLATES = {
+    "further_timed_rows": f"(?m)^{TIME}",
+    "further_dated_rows": rf"(?m)^\W?(?:<weekday>\W{{0,2}})?({DATE})",
+    "further_weekday_dates": rf"<weekday>\W{{0,2}}({DATE})",
+    "further_timed_dates": rf"({DATE}).{{0,16}}?\b{TIME}",
 }
 
 
@@ -34,7 +36,7 @@ def collect_evidence(layout: Layout) -> Evidence:
     """Counts distinct dates and times after the first, which a poster has too."""
     names = load_calendar_names(layout.vocabulary)
     evidence = {}
-    for name, template in ROW_TEMPLATES.items():
+    for name, template in TEMPLATES.items():
         matches = set(names.compile_template(template).findall(layout.folded_text))
         evidence[name] = scale_count(max(len(matches) - 1, 0))
     return evidence

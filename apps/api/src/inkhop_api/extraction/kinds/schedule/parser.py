@@ -51,7 +51,14 @@ def read_entries(reader: EventDayReader) -> Sequence[Entry]:
     prose_lines = {line for entry in entries for line in entry.lines}
     if rows := [row for row in layout.rows if prose_lines.isdisjoint(row.lines)]:
         entries += read_listed_entries(replace(reader, layout=replace(layout, rows=rows)))
-    return entries[:MAX_MENTION_COUNT]
+    entries = entries[:MAX_MENTION_COUNT]
+    return [entry for entry in entries if not is_repeated_date(entry, entries)]
+
+
+def is_repeated_date(entry: Entry, entries: Sequence[Entry]) -> bool:
+    """True for the date in the header or the footer of that day's agenda."""
+    timed_entry_count = sum(other.days == entry.days for other in entries if other.times)
+    return not entry.times and timed_entry_count > (1 if entry.title else 0)
 
 
 def build_event(entry: Entry, layout: Layout) -> FieldValue[dict[str, object]]:
