@@ -174,8 +174,9 @@ def test_a_title_continues_on_a_line_that_starts_with_and(read_card):
     assert fields["title"] == "Head of Strategy and Growth"
 
 
-def test_a_phone_number_may_be_in_han_numerals(read_card):
-    assert read_card("# 山田 花子\n電話 〇三ー五五五五ー〇一四二")["phones"] == ["03-5555-0142"]
+@pytest.mark.parametrize("number", ["〇三ー五五五五ー〇一四二", "〇三|五五五五|〇一四二"])
+def test_a_phone_number_may_be_in_han_numerals(read_card, number):
+    assert read_card(f"# 山田 花子\n電話 {number}")["phones"] == ["03-5555-0142"]
 
 
 def test_a_company_and_an_address_in_han_numerals_make_a_card(extract_text):
@@ -240,6 +241,7 @@ def test_a_card_is_read_in_its_own_language(read_card, text, expected):
         "사업자등록번호 123-45-67890",
         "ИНН 7701234567",
         "Company ref: 01234567",
+        "17001234(03)",
     ],
 )
 def test_postal_codes_and_registration_numbers_are_not_phones(read_card, text):

@@ -52,7 +52,8 @@ EXTENDED_NUMBER_TEMPLATE = (
 )
 
 # Vertical Japanese text writes digits in Han characters.
-HAN_DIGIT_TABLE = str.maketrans("〇○一二三四五六七八九ー―‐", "00123456789---")
+HAN_DIGIT_TABLE = str.maketrans("〇○一二三四五六七八九ー―‐丨", "00123456789----")
+VERTICAL_DASH_PATTERN = re.compile("(?<=[〇一二三四五六七八九])[|1il]")
 MISREAD_DIGIT_TABLE = str.maketrans("oils", "0115")
 MISREAD_DIGIT_PATTERN = re.compile(
     r"(?<=[0-9])[oils](?![a-z])|(?<=[0-9][.-])[oils](?=[0-9])|(?:(?<=[.:] )|(?<=[:(]))o(?=[0-9])"
@@ -61,6 +62,8 @@ DATE_OR_HOURS_PATTERN = re.compile(
     r"[0-9]{1,2}([./-])[0-9]{1,2}\1(?:19|20)[0-9]{2}\b.*|(?:19|20)[0-9]{2} ?- ?20[0-9]{2}"
     r"|20[0-9]{2}([./-])[01][0-9]\2[0-3][0-9]|[0-9]{1,2}\.[03]0 ?- ?[0-9]{1,2}\.[03]0"
 )
+# Printed without a label under a certification seal: "10820345(05)".
+SEAL_NUMBER_PATTERN = re.compile(r"[0-9]{7,9}(?: ?\([0-9]{2})?")
 # The block number may follow the code: "100-0005 1-2-3 Marunouchi".
 JAPANESE_POSTAL_CODE_PATTERN = re.compile(r"[0-9]{3} ?- ?[0-9]{4}(?: [0-9]{1,4}(?:-[0-9]{1,3})*)?")
 JAPAN_PATTERN = re.compile(r"[ぁ-ヿ一-鿿]|japan|tokyo|osaka|-(?:ku|shi|ken)\b|\+ ?81|\.jp\b")
@@ -121,7 +124,7 @@ def find_numbers(layout: Layout) -> Iterator[PrintedNumber]:
     for row in layout.rows:
         row_label = ""
         for line in row.lines:
-            text = line.folded_text.translate(HAN_DIGIT_TABLE)
+            text = VERTICAL_DASH_PATTERN.sub("-", line.folded_text).translate(HAN_DIGIT_TABLE)
             text = MISREAD_DIGIT_PATTERN.sub(
                 lambda match: match[0].translate(MISREAD_DIGIT_TABLE), text
             )
@@ -152,6 +155,9 @@ def collect_evidence(
     digit_count = count_digits(number.text)
     is_in_address = digit_count <= MAX_POSTAL_CODE_DIGIT_COUNT and is_address(line.folded_text)
     is_beside_town = line.letter_count > 1 and POSTAL_CODE_PATTERN.fullmatch(number.text)
+    is_ungrouped = (
+        number.text.isdigit() if number.label else SEAL_NUMBER_PATTERN.fullmatch(number.text)
+    )
     return {
         "has_phone_label": bool(
             phone_label_pattern.search(number.label) or is_shared_with_fax or number.extension
@@ -165,8 +171,7 @@ def collect_evidence(
             and not re.search("tel|phone|電話", number.label)
         ),
         "may_be_postal_code": bool(is_in_address or is_beside_town) and "+" not in number.text,
-        "lacks_grouping": number.text.isdigit()
-        and bool(number.label)
+        "lacks_grouping": bool(is_ungrouped)
         and any(
             not other.text.lstrip("+").isdigit() and phone_label_pattern.search(other.label)
             for other in numbers
