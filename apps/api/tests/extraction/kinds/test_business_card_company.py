@@ -69,3 +69,9 @@ def test_a_company_without_a_legal_form_or_a_domain_is_uncertain(extract_card):
 
 def test_a_second_level_domain_is_not_a_company(extract_card):
     assert extract_card("Ada Sample\nada@quillon.or.jp")["fields"]["company"] == "Quillon"
+
+
+def test_the_subdomain_of_a_hosted_site_confirms_the_company(extract_card):
+    reply = extract_card("# Quillon Studio\nAnna Sample\nOwner\nquillon.wixsite.com")
+
+    assert (reply["fields"]["company"], reply["uncertainFields"]) == ("Quillon Studio", [])

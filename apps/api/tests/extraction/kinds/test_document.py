@@ -99,3 +99,14 @@ def test_tasks_without_a_heading_are_a_list(extract_text):
 @pytest.mark.parametrize(("empty_box", "checked_box"), [("☐", "☑"), ("[ ]", "[X]"), ("口", "✓")])
 def test_check_boxes_keep_their_state(read_body, empty_box, checked_box):
     assert read_body(f"{empty_box} Seeds\n{checked_box} Twine") == "- [ ] Seeds\n- [x] Twine"
+
+
+def test_sentences_under_a_list_heading_stay_a_paragraph(extract_text):
+    text = "We will write to you when the results are known."
+
+    assert extract_text(f"# Next steps\n{text}", "document")["fields"]["body"] == text
+
+
+@pytest.mark.parametrize("text", ["# Einkaufsliste\nMilch\nBrot", "Buy stamps\nPay rent\nCall Ada"])
+def test_a_short_list_is_a_document(extract_text, text):
+    assert extract_text(text)["kind"] == "document"

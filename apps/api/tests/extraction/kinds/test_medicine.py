@@ -78,6 +78,7 @@ def test_the_drug_outranks_a_large_pharmacy_logo(extract_text):
         ("Vitamin D3 25 000 IU", "25 000 IU"),
         ("Calmivera 1 500 000 UI", "1 500 000 UI"),
         ("Calmivera 20.000 I.E.", "20.000 I.E"),
+        ("Vitamin A 7 500 IU", "7 500 IU"),
         ("Vitamin B1 250 mg", "250 mg"),
         ("Calmivera 4o0 mg", "400 mg"),
         ("Calmivera l0O mg", "100 mg"),

@@ -152,6 +152,9 @@ def test_labels_are_read_in_any_language(extract_text, ssid_label, password_labe
         "와이파이 Attic\n비밀번호는 maple4471 입니다\n화장실 비밀번호 2048",
         "SSIDはAttic\nパスワードはmaple4471です",
         "WiFi: Attic, password: maple4471",
+        "WIFI ID/PW\nAttic / maple4471",
+        "WiFi name and password:\nAttic\nmaple4471",
+        "Network: Attic (5GHz)\nPassword: maple4471",
     ],
 )
 def test_a_sign_is_read_in_any_layout(extract_text, text):

@@ -116,7 +116,7 @@ def continues_item(item: Element, line: Line) -> bool:
     """A wrapped line starts in lower case, and is indented or follows a long, capitalized one."""
     upper = item.lines[0]
     is_indented = line.left - upper.left > MAX_LEFT_EDGE_OFFSET * line.height
-    is_full = upper.width > line.width and item.text[0].isupper() and " " in item.text
+    is_full = upper.width > line.width and item.text[0].isupper() and item.text.count(" ") > 2
     return item.marker != HEADING_MARKER and line.text[0].islower() and (is_indented or is_full)
 
 

@@ -14,7 +14,7 @@ from inkhop_api.text_folding import contains_text
 
 PAGE_TITLE_WEIGHTS = {
     "prior": 4.0,
-    "log_size": 4.0,
+    "log_size": 4.5,
     "relative_top": -3.5,
     "is_first_body_line": 0.5,
     # These three mark the fragments that OCR finds in pictures.

@@ -19,6 +19,7 @@ from inkhop_api.extraction.values.web_addresses import (
     get_domain_name,
     has_web_address,
     is_shared_domain,
+    split_address,
 )
 from inkhop_api.text_folding import contains_text, fold_text
 
@@ -82,6 +83,9 @@ class Card:
         self.domain_names = [
             get_domain_name(address) for address in web_addresses if not is_shared_domain(address)
         ]
+        # A site at a hosting service has its owner's name as the subdomain.
+        subdomains = (split_address(item).subdomain for item in web_addresses if "@" not in item)
+        self.domain_names += filter(re.compile("[a-z-]{5,}").fullmatch, subdomains)
         # These hold no phone number, web address or postal address.
         self.segments = [
             segment

@@ -142,6 +142,11 @@ def collect_evidence(card: Card, segment: Segment, name: str) -> Evidence:
     is_large = segment.font_size >= min(card.min_large_font_size, card.max_font_size)
     title_lines = [line for line in card.title_lines if line not in lines]
     has_inline_title = card.is_job_title(segment.remainder)
+    # In "Director, Key Accounts", the second part belongs to the title.
+    may_continue_title = not (
+        segment.is_cjk or lines[0].text.startswith(segment.text) or has_name_evidence(card, name)
+    )
+    title_gaps = (measure_gap(title_line, line) for line in lines for title_line in title_lines)
     is_romanized_inline = segment.is_cjk and segment.remainder.isascii()
     may_name_shop = is_large and not (
         card.title_lines or card.has_keyword(card.layout.folded_text, "legal_forms")
@@ -156,17 +161,9 @@ def collect_evidence(card: Card, segment: Segment, name: str) -> Evidence:
         "has_frequent_name": has_frequent_name(name),
         "has_initial": bool(INITIAL_PATTERN.search(name)),
         "tokens_beside_patronymic": has_patronymic * name.count(" "),
-        "is_near_title": has_inline_title
-        or any(
-            measure_gap(title, line) < MAX_NEIGHBOR_GAP for line in lines for title in title_lines
-        ),
+        "is_near_title": has_inline_title or any(gap < MAX_NEIGHBOR_GAP for gap in title_gaps),
         "precedes_title": card.layout.find_line_below(lines[-1]) in title_lines,
-        "shares_line_with_title": has_inline_title
-        and (
-            segment.is_cjk
-            or lines[0].text.startswith(segment.text)
-            or has_name_evidence(card, name)
-        ),
+        "shares_line_with_title": has_inline_title and not may_continue_title,
         "is_large_cjk": segment.is_cjk and is_large and not is_organization,
         "is_romanization": not segment.is_cjk and join_segment(*card.title_lines).is_cjk,
         "has_two_characters": len(name.replace(" ", "")) == 2,

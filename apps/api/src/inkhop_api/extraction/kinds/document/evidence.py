@@ -2,6 +2,7 @@
 
 from statistics import median
 
+from inkhop_api.extraction.kinds.document.parser import is_task_list
 from inkhop_api.extraction.layout.markdown import find_indented_lines, is_prose, split_marker
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
@@ -10,6 +11,7 @@ DOCUMENT_WEIGHTS = {
     "prior": 0.5,
     "prose_share": 5.0,
     "list_item_share": 2.5,
+    "is_task_list": 4.0,
     "is_long": 1.0,
     "document.printed_matter": 1.5,
     "document.board_notes": 3.0,
@@ -32,5 +34,6 @@ def collect_evidence(layout: Layout) -> Evidence:
     return {
         "prose_share": prose_length / len(layout.text),
         "list_item_share": len(list_items) / len(layout.lines),
+        "is_task_list": is_task_list(layout),
         "has_large_writing": height_fraction >= MIN_LARGE_WRITING_HEIGHT_FRACTION,
     }

@@ -54,7 +54,7 @@ def is_task(line: Line, layout: Layout) -> bool:
 def is_task_list(layout: Layout) -> bool:
     """True for a page without sentences that has a list's heading, or mostly lines of tasks."""
     task_count = sum(is_task(line, layout) for line in layout.lines)
-    has_sentences = any(is_prose(line) and ". " in line.text for line in layout.lines)
+    has_sentences = any(is_prose(line) and ". " in f"{line.text} " for line in layout.lines)
     has_mostly_tasks = task_count > max(len(layout.lines) / 2, 1)
     return not has_sentences and (has_list_heading(layout) or has_mostly_tasks)
 

@@ -18,7 +18,11 @@ STRENGTH_WEIGHTS = {
     "is_in_sentence": -1.5,
 }
 
-SPACE_GROUPED_NUMBER = r"(?<![a-z-])(?:[1-9][0-9]{0,2}(?: [0-9]00)?(?: 000)+|[12] [0-9]{2}0)"
+SPACE_GROUPED_NUMBER = (
+    r"(?<![a-z-])(?:[1-9][0-9]{0,2}(?: [0-9]00)?(?: 000)+|[12] [0-9]{2}0"
+    # Only international units run higher, so "28 500 mg" is a pack size and a strength.
+    r"|[1-9][0-9]? [0-9]00(?= ?[iu](?!g)))"
+)
 DECIMAL_FRACTION = r"(?:0[.,] ?|(?<![\w.])[.,])[0-9]{1,4}"
 NUMBER = (
     rf"(?:{SPACE_GROUPED_NUMBER}|{DECIMAL_FRACTION}|[1-9][0-9]{{0,6}}(?:[.,'][0-9]{{1,3}}){{0,2}})"

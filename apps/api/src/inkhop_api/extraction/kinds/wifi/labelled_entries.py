@@ -50,12 +50,14 @@ LABEL_TEMPLATE = (
     rf"(?<![a-z0-9_-])(?:(?:{KEYWORD}|<wifi.label_fillers>|{SUFFIX}){GAP}){{0,6}}"
     rf"{KEYWORD}(?:{GAP}{SUFFIX}){{0,3}}\)?(?:{'|'.join(LABEL_ENDINGS)})"
 )
+COMBINED_LABEL_TEMPLATE = r"(?:<wifi.ssid_labels>|wi-?fi) ?(?:[/&]|and) ?<wifi.password_labels>"
 # The last token before a colon, or else the only or first token of a line.
 LEADING_TOKEN_PATTERN = re.compile(r"(?:[^:]{0,20}[ -])?(\w{5,}) ?: ?|(\w{5,}[^\W\d])(?: |$)")
 QUOTED_PATTERN = re.compile(f"[{QUOTES}] ?(.+?) ?[{QUOTES}]|^['‘](.+)['’]$")
 # Dots or an arrow before a value, and a smiley or a remark in brackets after it.
 DECORATION_PATTERN = re.compile(
-    r"^(?:[ :：…→⇒▶►»•·]|\.{2,}|[-–—=.>]+ )+| (?:\(\D{6,40}|[:;]-?)\)$| ?[♥♡❤☺★☆]+$"
+    r"^(?:[ :：…→⇒▶►»•·]|\.{2,}|[-–—=.>]+ )+| (?:\(\D{6,40}|\((?:2\.4|5) ?G(?:Hz)?|[:;]-?)\)$"
+    "| ?[♥♡❤☺★☆]+$"
 )
 # An icon or a label in an unknown script, read as arbitrary characters.
 UNREAD_LABEL_PATTERN = re.compile(r"^(?:[^:：]*[:：] ?|.*[^ -ɏ] ?(?=[!-~]{4,}$)|\S (?=\S{4,}$))")
@@ -81,6 +83,9 @@ class Entry:
 def find_labels(line: Line, vocabulary: Vocabulary) -> list[Label]:
     labels: list[Label] = []
     for match in vocabulary.compile_template(LABEL_TEMPLATE).finditer(line.folded_text):
+        if vocabulary.compile_template(COMBINED_LABEL_TEMPLATE).search(match[0]):
+            # Its two values are told apart by their order, as unlabelled ones are.
+            return [] if line.text[match.end() :] else [Label("heading", *match.span())]
         roles = (
             role
             for name, role in ROLES_BY_LIST_NAME.items()

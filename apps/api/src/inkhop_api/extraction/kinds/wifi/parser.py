@@ -107,7 +107,9 @@ def extract_password(layout: Layout, entries: Sequence[Entry]) -> FieldValue[str
                 (entry.line, layout.find_line_above(entry.line))
             ),
         }
-        spellings = [printed_value, joined_value, value.lower() if value.isupper() else value]
+        # A sign may be lettered in capitals, and may end its sentence with a period.
+        spellings = [printed_value, joined_value, value.removesuffix(".")]
+        spellings += [value.lower()] if value.isupper() else []
         candidates += create_candidates(entry, value, spellings, evidence)
     return rank_candidates(candidates, PASSWORD_WEIGHTS)
 
@@ -175,16 +177,16 @@ def collect_evidence(layout: Layout, entry: Entry, value: str) -> Evidence:
     is_contact_detail = has_web_address(entry.line.folded_text) or re.search(
         "[0-9]:[0-9]{2}", entry.line.text
     )
+    # The token under a label is its value even if it is a greeting: "Password", "welcome".
+    is_message = (
+        (is_phrase and entry.is_inline) if is_labelled_token else (is_phrase or is_contact_detail)
+    )
     return {
         "has_colon": label.has_colon,
         "has_ssid_form": label.role != "password"
         and bool(vocabulary.compile_template(SSID_FORM_TEMPLATE).search(text)),
         "is_prose": " " in value and entry.is_inline and not label.has_colon,
-        "is_message": not is_explicit
-        and bool(
-            (is_phrase and (entry.is_inline or not is_labelled_token))
-            or (is_contact_detail and not is_labelled_token)
-        ),
+        "is_message": bool(is_message) and not is_explicit,
     }
 
 
@@ -193,9 +195,9 @@ def create_candidates(
 ) -> Iterator[Candidate[str]]:
     """Yield `value`, and for a labelled one the `spellings` that OCR may have misread."""
     respelled_value = LOOK_ALIKE_PATTERN.sub(swap_look_alike, value)
-    # A space after a capital or a digit may be an underscore, or only wide kerning.
-    has_unclear_space = bool(re.search("[A-Z0-9] ", value))
-    may_be_misread = respelled_value != value or has_unclear_space or not value.isascii()
+    # A space after a capital or a digit may be an underscore, and a period may end a sentence.
+    has_unclear_punctuation = bool(re.search(r"[A-Z0-9] |\.$", value))
+    may_be_misread = respelled_value != value or has_unclear_punctuation or not value.isascii()
     is_guess = may_be_misread or not evidence["has_label"]
     yield Candidate(value, [entry.line], evidence, is_guess=is_guess)
     if evidence["has_label"] and not evidence["is_message"]:
