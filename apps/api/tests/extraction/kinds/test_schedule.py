@@ -5,7 +5,7 @@ AGENDA = """
     12-13 March 2027
     Friday 12 March
     09:00 - 09:45    Welcome             Main Hall
-    10:00 - 11:00    Tide Models         Room 2
+    10:00 - 11:00    Tide Models         The Loft
     Saturday 13 March
     09:30 - 10:30    Closing Panel       Main Hall
 """
@@ -53,9 +53,15 @@ def test_the_main_action_creates_the_events(extract_text):
 def test_the_times_of_an_agenda_belong_to_the_heading_above_them(read_events):
     assert read_events(AGENDA, "title", "start", "end", "location") == [
         ("Welcome", "2027-03-12T09:00:00", "2027-03-12T09:45:00", "Main Hall"),
-        ("Tide Models", "2027-03-12T10:00:00", "2027-03-12T11:00:00", "Room 2"),
+        ("Tide Models", "2027-03-12T10:00:00", "2027-03-12T11:00:00", "The Loft"),
         ("Closing Panel", "2027-03-13T09:30:00", "2027-03-13T10:30:00", "Main Hall"),
     ]
+
+
+def test_a_footer_that_repeats_the_date_is_no_entry(read_events):
+    text = f"{AGENDA}\n    Harbour Summit, 12 March 2027"
+
+    assert read_events(text, "title") == read_events(AGENDA, "title")
 
 
 def test_a_letter_gives_the_dates_in_its_sentences_and_not_its_own(read_events):
@@ -125,6 +131,27 @@ def test_weekday_headings_are_days_of_the_printed_range(read_events):
         ("Ceilidh", "2027-05-14T19:00:00"),
         ("Parade", "2027-05-15T11:00:00"),
     ]
+
+
+def test_days_belong_to_the_month_heading_above_them(read_events):
+    text = "## March\n3 Quiz night\nWed 17  Folk club\n## April\n7-9  Book fair"
+
+    assert read_events(text, "title", "start") == [
+        ("Quiz night", "2027-03-03T00:00:00"),
+        ("Folk club", "2027-03-17T00:00:00"),
+        ("Book fair", "2027-04-07T00:00:00"),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_starts"),
+    [
+        ("5 March\n9.30 Welcome\n10.05 Budget", ["2027-03-05T09:30:00", "2027-03-05T10:05:00"]),
+        ("14.05 Leeds\n15.05 York", ["2027-05-14T00:00:00", "2027-05-15T00:00:00"]),
+    ],
+)
+def test_the_dotted_numbers_of_a_page_are_all_times_or_all_days(read_events, text, expected_starts):
+    assert read_events(text, "start") == [(start,) for start in expected_starts]
 
 
 def test_the_time_of_the_doors_is_no_entry(read_events):
