@@ -39,10 +39,10 @@ test('a flight without a time zone', async ({ app, page }) => {
   await app.launchApp();
   await app.stubApi({ kind: 'boardingPass', overrides: { fields: { timeZone: null } } });
   await app.captureCard('boarding-pass');
-  await app.getButton(/^Add time zone/).scrollIntoViewIfNeeded();
+  await app.getButton(/^Add departure time zone/).scrollIntoViewIfNeeded();
   await app.saveScreenshots('card-time-zone-missing');
 
-  await app.pressButton(/^Add time zone/);
+  await app.pressButton(/^Add departure time zone/);
   await page.getByRole('searchbox').fill('est');
   await app.saveScreenshots('edit-time-zone');
 });

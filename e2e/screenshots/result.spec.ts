@@ -3,9 +3,11 @@ import { expect, test } from '../support/fixtures';
 const SAMPLES = [
   'business-card',
   'receipt',
+  'bill',
   'poster',
   'chat',
   'boarding-pass',
+  'booking',
   'menu',
   'sign',
   'medicine',

@@ -5,21 +5,30 @@ import { SvgXml } from 'react-native-svg';
 import { type IconName, icons } from '@/theme/icons';
 import { type ForegroundColor, useForegroundColor } from '@/theme/useColors';
 
-type IconProps = { name: IconName; size?: number; color?: ForegroundColor; strokeWidth?: number };
+type IconProps = {
+  name: IconName;
+  size?: number;
+  color?: ForegroundColor;
+  strokeWidth?: number;
+  isFilled?: boolean;
+};
 
 export function Icon({
   name,
   size = 20,
   color = 'textPrimary',
   strokeWidth = 1.8,
+  isFilled = false,
 }: IconProps): ReactNode {
+  const foregroundColor = useForegroundColor(color);
   return (
     <View aria-hidden>
       <SvgXml
         xml={icons[name]}
         width={size}
         height={size}
-        color={useForegroundColor(color)}
+        color={foregroundColor}
+        fill={isFilled ? foregroundColor : 'none'}
         strokeWidth={strokeWidth}
       />
     </View>

@@ -3,6 +3,7 @@ import type { Capture } from './capture';
 import { isTodoList, listTodos } from './checklist/todoList';
 import { CARD_ACTIONS, type CardAction } from './completedAction';
 import { suggestDoses } from './doses/doseDraft';
+import { getDraftText } from './fields/drafts';
 import { hasField } from './kinds/kindDefinitions';
 
 /** Adds the action that writes several entries, first if it is what the card is about. */
@@ -20,13 +21,22 @@ function addMultiEntryAction(capture: Capture, actions: CardAction[]): CardActio
   return actions;
 }
 
-/** Returns the actions that a card offers, the primary one first. */
-export function listCardActions(capture: Capture, targetLang: string): CardAction[] {
+function rankKindActions(capture: Capture): CardAction[] {
+  if (hasField(capture.kind, 'bookingType')) {
+    // The server's ranking does not reflect a price that was typed or cleared later.
+    const hasPrice = getDraftText(capture, { fieldId: 'total' }).trim() !== '';
+    return DEFAULT_ACTIONS[capture.kind].filter((type) => hasPrice || type !== 'logExpense');
+  }
   const rankedActions = [...capture.suggestedActions]
     .sort((first, second) => second.confidence - first.confidence)
     .map(({ type }) => type);
   // A Wi-Fi code and a card that is filled in by hand have no ranked actions.
-  const actions = new Set([...rankedActions, ...DEFAULT_ACTIONS[capture.kind]]);
+  return [...rankedActions, ...DEFAULT_ACTIONS[capture.kind]];
+}
+
+/** Returns the actions that a card offers, the primary one first. */
+export function listCardActions(capture: Capture, targetLang: string): CardAction[] {
+  const actions = new Set(rankKindActions(capture));
 
   // The server ranks by the phone's language, which can differ from the target language.
   if (hasField(capture.kind, 'password') || capture.sourceLang === targetLang)

@@ -1,6 +1,8 @@
 /** Dates and times without an offset: what a poster prints and a wall clock shows. */
 import { addHours } from 'date-fns/addHours';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfHour } from 'date-fns/startOfHour';
 
 import type { LocalDate, LocalDateTime } from '@/api/generated';
@@ -32,6 +34,14 @@ export function getDatePart(dateTime: LocalDateTime): LocalDate {
 
 export function getMonthPart(date: LocalDate): string {
   return date.slice(0, 'YYYY-MM'.length);
+}
+
+/** Ignores the times of day. Is negative if `end` is on an earlier day than `start`. */
+export function countDaysBetween(
+  start: LocalDate | LocalDateTime,
+  end: LocalDate | LocalDateTime,
+): number {
+  return differenceInCalendarDays(parseISO(getDatePart(end)), parseISO(getDatePart(start)));
 }
 
 // The functions below compute at a fixed offset, so that the daylight-saving rules of the

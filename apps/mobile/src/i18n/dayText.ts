@@ -1,8 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate } from '@/api/generated';
+import { countDaysBetween } from '@/domain/localTime';
 import { formatDate } from './formatters';
 import { i18n } from './i18n';
 
@@ -15,7 +15,7 @@ export function formatShortDate(date: LocalDate, today: LocalDate): string {
 
 /** Returns "Today", "Yesterday" or the date. */
 export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
-  const elapsedDayCount = differenceInCalendarDays(parseISO(today), parseISO(date));
+  const elapsedDayCount = countDaysBetween(date, today);
   if (elapsedDayCount === 0) return i18n.t('history.today');
   if (elapsedDayCount === 1) return i18n.t('history.yesterday');
   return formatShortDate(date, today);

@@ -1,3 +1,4 @@
+import { getBookingType } from '@/domain/fields/booking';
 import { getDisplayValue, getPhoneDetails, parseValue } from '@/domain/fields/cardValues';
 import { getFieldDescriptor } from '@/domain/fields/descriptors';
 import { getDraftText, hasTimeOfDay, isSwitchOn } from '@/domain/fields/drafts';
@@ -6,6 +7,7 @@ import type { CardSource } from '@/domain/fields/storedDrafts';
 import { getTimeZoneCity, getTimeZoneEntry } from '@/domain/timeZones';
 import { formatAmount, formatDate, formatDateTime } from './formatters';
 import { i18n } from './i18n';
+import { getKindText } from './kindText';
 import { formatPhone } from './phoneText';
 
 export function getOptionLabel(option: string): string {
@@ -16,6 +18,28 @@ export function getFieldLabel({ fieldId, cell }: FieldPath): string {
   return cell && cell.column !== 'value'
     ? i18n.t(`result.columns.${cell.column}`)
     : i18n.t(`fields.${fieldId}.label`);
+}
+
+/** `name` is the noun for sentences, and `placeholder` replaces an empty value. */
+type FieldText = { label: string; name: string; placeholder: string };
+
+/** Returns what the card calls the value at `path`: a stay's `start` is its "Check-in". */
+export function getFieldText(source: CardSource, path: FieldPath): FieldText {
+  const { fieldId } = path;
+  const { fields, fieldsByBookingType } = getKindText(source.kind);
+  const bookingType = getBookingType(source);
+  const override =
+    (bookingType && fieldsByBookingType?.[bookingType][fieldId]) ?? fields?.[fieldId];
+  if (override) {
+    const { label, name = label } = override;
+    return { label, name, placeholder: i18n.t('result.addField', { field: name.toLowerCase() }) };
+  }
+  const label = getFieldLabel(path);
+  return {
+    label,
+    name: path.cell ? label : i18n.t(`fields.${fieldId}.name`, label),
+    placeholder: i18n.t(`fields.${fieldId}.add`),
+  };
 }
 
 function formatTimeZone(name: string): string {

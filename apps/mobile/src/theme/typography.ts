@@ -25,6 +25,7 @@ function defineVariant(
 }
 
 export const typography = {
+  airportCode: defineVariant('heading', 800, { fontSize: 56, lineHeight: 60, letterSpacing: -2 }),
   total: defineVariant('heading', 800, { fontSize: 42, lineHeight: 48, letterSpacing: -1.4 }),
   display: defineVariant('heading', 800, { fontSize: 34, lineHeight: 40, letterSpacing: -1 }),
   screenTitle: defineVariant('heading', 800, { fontSize: 30, lineHeight: 36, letterSpacing: -0.8 }),

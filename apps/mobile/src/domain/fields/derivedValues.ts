@@ -1,5 +1,6 @@
 /** The values that follow other fields until the user edits them. */
 import { addWallClockDuration, DAY_MS, getDatePart, getWallClockDurationMs } from '../localTime';
+import { deriveCategory } from './booking';
 import type { FieldId } from './descriptors';
 import { deriveCity, deriveFlightLocation, deriveFlightTitle, deriveTimeZone } from './flight';
 import { type CardSource, getExtractedText, getStoredDraft, getStoredText } from './storedDrafts';
@@ -32,6 +33,7 @@ function deriveSecurity(source: CardSource): string {
 
 export const VALUE_DERIVATIONS: Partial<Record<FieldId, (source: CardSource) => string>> = {
   boardingTime: deriveBoardingTime,
+  category: deriveCategory,
   destinationCity: (source) => deriveCity(source, 'destination'),
   destinationTimeZone: (source) => deriveTimeZone(source, 'destination'),
   end: deriveEnd,

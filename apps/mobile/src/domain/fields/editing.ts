@@ -1,8 +1,9 @@
 /** The changes that each editing gesture makes to a capture. */
 import type { Airport } from '@/api/generated';
 import type { Capture } from '../capture';
+import { isInvalidIban } from '../iban';
 import type { FieldDraft, FieldId, ListEntry } from './descriptors';
-import { getListEntries } from './drafts';
+import { getDraftText, getListEntries } from './drafts';
 import { isEndAssumed, isTimeZoneMissing } from './eventTimes';
 import { type Cell, type FieldPath, getValueKey } from './fieldPath';
 import { isAirportField, TIME_ZONE_FIELD_IDS } from './flight';
@@ -45,9 +46,14 @@ export function addAirports({ edits }: Capture, airports: Record<string, Airport
   return { edits: { ...edits, airports: { ...edits.airports, ...airports } } };
 }
 
+/** A wrong IBAN stays flagged after an edit, but blocks no action: a reminder does not need it. */
+export function hasInvalidIban(capture: Capture, path: FieldPath): boolean {
+  return path.fieldId === 'account' && isInvalidIban(getDraftText(capture, path));
+}
+
 /** Whether the value at `path` is a guess that the user has neither edited nor confirmed. */
 export function isUnconfirmedGuess(capture: Capture, path: FieldPath): boolean {
-  if (isTimeZoneMissing(capture, path.fieldId)) return true;
+  if (isTimeZoneMissing(capture, path.fieldId) || hasInvalidIban(capture, path)) return true;
   const valueKey = getValueKey(path);
   const isGuess =
     capture.uncertainFields.includes(valueKey) || (path.fieldId === 'end' && isEndAssumed(capture));

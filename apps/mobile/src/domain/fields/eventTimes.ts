@@ -1,11 +1,17 @@
 /** Relates a card's start and end, which a flight has in two time zones. */
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import type { LocalDateTime } from '@/api/generated';
-import { DEFAULT_EVENT_DURATION_MS } from '../calendarEvent';
+import { DEFAULT_EVENT_DURATION_MS, toInstant } from '../calendarEvent';
 import { hasField } from '../kinds/kindDefinitions';
-import { addWallClockDuration, getDatePart, LOCAL_DATE_TIME_PATTERN } from '../localTime';
+import {
+  addWallClockDuration,
+  countDaysBetween,
+  getDatePart,
+  LOCAL_DATE_TIME_PATTERN,
+} from '../localTime';
 import { parseTimeZone } from '../timeZones';
 import type { FieldId } from './descriptors';
 import { getDraftText, isSwitchOn } from './drafts';
@@ -39,7 +45,7 @@ export function isEndBeforeStart(source: CardSource, end: string): boolean {
   return end < getStartInEndZone(source);
 }
 
-function hasTime(source: CardSource, fieldId: 'start' | 'end'): boolean {
+export function hasTime(source: CardSource, fieldId: 'start' | 'end'): boolean {
   return getDraftText(source, { fieldId }) !== '' && !isSwitchOn(source, 'allDay');
 }
 
@@ -65,4 +71,19 @@ export function isTimeZoneMissing(source: CardSource, fieldId: FieldId): boolean
     // Release 1.0.0 stored no arrival zone, and had converted the arrival to the departure's zone.
     (source.fields === null || fieldId in source.fields)
   );
+}
+
+/** Returns null unless the card has both times. */
+export function getDurationMinutes(source: CardSource): number | null {
+  if (!hasTime(source, 'start') || !hasTime(source, 'end')) return null;
+  const getInstant = (fieldId: FieldId): Date =>
+    toInstant(getDraftText(source, { fieldId }), getFieldTimeZone(source, fieldId));
+  return differenceInMinutes(getInstant('end'), getInstant('start'));
+}
+
+/** Returns null unless the card has both days. */
+export function getNightCount(source: CardSource): number | null {
+  const start = getDraftText(source, { fieldId: 'start' });
+  const end = getDraftText(source, { fieldId: 'end' });
+  return start && end ? countDaysBetween(start, end) : null;
 }

@@ -1,5 +1,5 @@
 /** Which rows a card shows for its lists, and the order in which Previous and Next visit values. */
-import { getKindDescriptors } from '../kinds/kindDefinitions';
+import { listShownFieldIds } from '../kinds/cardLayout';
 import { type ColumnName, type FieldId, getFieldDescriptor } from './descriptors';
 import { getListEntries } from './drafts';
 import type { FieldPath } from './fieldPath';
@@ -28,8 +28,8 @@ export function isEditedInCard(fieldId: FieldId): boolean {
 }
 
 export function listFocusablePaths(source: CardSource, activePath: FieldPath | null): FieldPath[] {
-  const paths = getKindDescriptors(source.kind).flatMap((descriptor): FieldPath[] => {
-    const fieldId = descriptor.id;
+  const paths = listShownFieldIds(source).flatMap((fieldId): FieldPath[] => {
+    const descriptor = getFieldDescriptor(fieldId);
     if (!('columns' in descriptor)) {
       return isEditedInCard(fieldId) ? [{ fieldId }] : [];
     }

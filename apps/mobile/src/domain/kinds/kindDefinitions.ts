@@ -4,8 +4,8 @@ import { type FieldDescriptor, type FieldId, getFieldDescriptor } from '../field
 import type { ReminderPreset } from '../reminders/presets';
 import type { KindFieldId, UnlistedApiFields } from './schemaCheck';
 
-/** The component at the top of the card, named for the fact that it shows beside the photo. */
-export type PanelName = 'photo' | 'schedule' | 'amount' | 'day' | 'route';
+/** The component at the top of the card. */
+export type PanelName = 'photo' | 'schedule' | 'amount' | 'day' | 'bill' | 'booking' | 'ticket';
 
 export type ReminderRule = {
   /** The date that the reminder is about. Of `events`, it is the next one's start. */
@@ -19,7 +19,13 @@ type KindDefinition<Id extends FieldId = FieldId> = {
   fieldIds: readonly [Id, ...Id[]];
   /** Names the card while its first field is empty. */
   fallbackTitleFieldId?: Id;
+  /** Gives the title a Copy button. */
+  isTitleCopyable?: true;
   panel: PanelName;
+  /** The fields that are shown and edited in the panel instead of in rows. */
+  panelFieldIds?: readonly Id[];
+  /** The fields whose rows follow the reminder. A title that is listed here is not a heading. */
+  secondaryFieldIds?: readonly Id[];
   /** Without it, the card's reminder is undated until the user picks a time. */
   reminder?: ReminderRule;
   /** Whether the list items of the card's body can become reminders. */
@@ -68,7 +74,10 @@ const DEFINITIONS = {
       'tax',
       'category',
     ],
-    panel: 'amount',
+    isTitleCopyable: true,
+    panel: 'bill',
+    panelFieldIds: ['total', 'currency', 'dueDate'],
+    secondaryFieldIds: ['date', 'tax', 'category'],
     reminder: {
       fieldId: 'dueDate',
       presets: ['threeDaysBefore', 'tonight', 'onTheDay', 'nextHour'],
@@ -114,7 +123,20 @@ const DEFINITIONS = {
       'location',
       'notes',
     ],
-    panel: 'route',
+    panel: 'ticket',
+    panelFieldIds: [
+      'flightNumber',
+      'origin',
+      'originCity',
+      'destination',
+      'destinationCity',
+      'start',
+      'end',
+      'boardingTime',
+      'gate',
+      'seat',
+    ],
+    secondaryFieldIds: ['title', 'timeZone', 'destinationTimeZone', 'allDay', 'notes'],
     reminder: {
       fieldId: 'start',
       presets: ['threeHoursBefore', 'hourBefore', 'dayBefore', 'atStart'],
@@ -139,7 +161,16 @@ const DEFINITIONS = {
       'timeZone',
       'destinationTimeZone',
     ],
-    panel: 'day',
+    panel: 'booking',
+    panelFieldIds: ['start', 'end'],
+    secondaryFieldIds: [
+      'notes',
+      'bookingType',
+      'category',
+      'allDay',
+      'timeZone',
+      'destinationTimeZone',
+    ],
     reminder: EVENT_REMINDER,
     appearance: { icon: 'suitcase', tone: 'amber' },
   },

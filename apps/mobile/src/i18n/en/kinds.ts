@@ -1,11 +1,15 @@
-import type { CaptureKind } from '@/api/generated';
+import type { BookingType, CaptureKind } from '@/api/generated';
 import type { FieldId } from '@/domain/fields/descriptors';
+
+/** `name` is the noun for sentences such as "Edit …", where `label` is not one. */
+type FieldTexts = Partial<Record<FieldId, { label: string; name?: string }>>;
 
 export type KindText = {
   name: string;
   chatSuggestions: string[];
   /** Replaces the labels of the fields that this kind calls something else. */
-  fieldLabels?: Partial<Record<FieldId, string>>;
+  fields?: FieldTexts;
+  fieldsByBookingType?: Record<BookingType, FieldTexts>;
   /** Shown on every card of the kind. */
   caution?: { title: string; message: string };
   /** Replaces `result.assumedEnd`. */
@@ -26,7 +30,11 @@ export const kinds: Record<CaptureKind, KindText> = {
   },
   bill: {
     name: 'Bill',
-    fieldLabels: { merchant: 'Payee', total: 'Amount due', date: 'Bill date' },
+    fields: {
+      merchant: { label: 'Payee' },
+      total: { label: 'Amount due' },
+      date: { label: 'Bill date' },
+    },
     chatSuggestions: ['When is it due?', 'How much do I owe?', 'What reference should I use?'],
   },
   poster: {
@@ -38,17 +46,31 @@ export const kinds: Record<CaptureKind, KindText> = {
   chatScreenshot: { name: 'Chat screenshot', chatSuggestions: EVENT_SUGGESTIONS },
   boardingPass: {
     name: 'Boarding pass',
-    fieldLabels: {
-      origin: 'Origin',
-      destination: 'Destination',
-      start: 'Departure',
-      timeZone: 'Departure time zone',
-      end: 'Arrival',
+    fields: {
+      start: { label: 'Departure' },
+      timeZone: { label: 'Departure time zone' },
+      end: { label: 'Arrival' },
+      location: { label: 'Leaves from', name: 'Airport' },
     },
     chatSuggestions: ["What's my seat?", 'Which gate?', 'When does it leave?'],
   },
   booking: {
     name: 'Booking',
+    fields: { bookingReference: { label: 'Reference' } },
+    fieldsByBookingType: {
+      stay: {
+        start: { label: 'Check-in' },
+        end: { label: 'Check-out' },
+        location: { label: 'Address' },
+        seatOrRoom: { label: 'Room' },
+      },
+      journey: {
+        start: { label: 'Departure' },
+        end: { label: 'Arrival' },
+        location: { label: 'Leaves from', name: 'Departure station' },
+      },
+      event: { location: { label: 'Venue' } },
+    },
     chatSuggestions: ["What's my booking reference?", ...EVENT_SUGGESTIONS],
   },
   menu: {

@@ -6,7 +6,7 @@ import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
 import { listRawValues } from '@/domain/fields/rawValues';
 import { getKindDefinition } from '@/domain/kinds/kindDefinitions';
-import { formatFieldValue } from '@/i18n/fieldText';
+import { formatFieldValue, getFieldText } from '@/i18n/fieldText';
 import { i18n } from '@/i18n/i18n';
 import { formatPhone } from '@/i18n/phoneText';
 
@@ -27,14 +27,14 @@ function listFieldTexts(capture: Capture, fieldId: FieldId): string[] {
   return [formatFieldValue(capture, { fieldId })].filter(Boolean);
 }
 
-function getLabel(fieldId: FieldId): string {
-  return i18n.t(`fields.${fieldId}.label`);
+function getLabel(capture: Capture, fieldId: FieldId): string {
+  return getFieldText(capture, { fieldId }).label;
 }
 
 /** Returns lines such as "Seat: 17C". */
 export function listLabelledLines(capture: Capture, fieldIds: readonly FieldId[]): string[] {
   return fieldIds.flatMap((fieldId) =>
-    listFieldTexts(capture, fieldId).map((text) => `${getLabel(fieldId)}: ${text}`),
+    listFieldTexts(capture, fieldId).map((text) => `${getLabel(capture, fieldId)}: ${text}`),
   );
 }
 
@@ -61,8 +61,8 @@ export function formatCardMarkdown(capture: Capture): string {
     const texts = listFieldTexts(capture, id);
     if (id === 'body') sections.push(...texts);
     else if (['table', 'eventList'].includes(getFieldDescriptor(id).type)) {
-      sections.push(formatSection(getLabel(id), texts));
-    } else details.push(...texts.map((text) => `**${getLabel(id)}:** ${text}`));
+      sections.push(formatSection(getLabel(capture, id), texts));
+    } else details.push(...texts.map((text) => `**${getLabel(capture, id)}:** ${text}`));
   }
   const translation = formatSection(i18n.t('result.translation'), listTranslatedTexts(capture));
   return [formatList(details), ...sections, translation].filter(Boolean).join('\n\n');

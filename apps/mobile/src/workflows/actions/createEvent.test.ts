@@ -25,7 +25,7 @@ test('a flight has its time zone, and its details in the notes', async () => {
   expect(device.getState().events['entry-1']).toMatchObject({
     timeZone: 'Europe/Lisbon',
     notes:
-      'Flight: ZT482\nFrom: LIS\nTo: OSL\nBoarding: Sun 14 Feb 2027, 09:10\nSeat: 17C\nGate: B12\nBooking reference: K7RM4P',
+      'Flight: ZT482\nOrigin: LIS\nDestination: OSL\nBoarding: Sun 14 Feb 2027, 09:10\nSeat: 17C\nGate: B12\nBooking reference: K7RM4P',
   });
 });
 

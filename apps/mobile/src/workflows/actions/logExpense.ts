@@ -1,3 +1,5 @@
+import type { LocalDate } from '@/api/generated';
+import type { Capture } from '@/domain/capture';
 import type { Expense } from '@/domain/expense';
 import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { hasField } from '@/domain/kinds/kindDefinitions';
@@ -18,6 +20,12 @@ function getChangedValues(previous: ExpenseInput, current: ExpenseInput): Partia
   );
 }
 
+/** A booking is logged on its first day, or on the day of its photo if it had not started by then. */
+function getExpenseDate(capture: Capture): LocalDate {
+  const { date, start } = getCardFields(capture);
+  return date ?? getDatePart(start && start < capture.capturedAt ? start : capture.capturedAt);
+}
+
 export function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: Date): string {
   const money = formatMoney(amount, currency);
   const monthKey = getMonthPart(date);
@@ -28,14 +36,14 @@ export function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: 
 
 export const logExpenseAction: ActionDefinition<ExpenseInput> = {
   readInput(capture) {
-    const { total, price, currency, date, category } = getCardFields(capture);
+    const { total, price, currency, category } = getCardFields(capture);
     const amount = total ?? price;
     if (!amount) return { missingFieldId: hasField(capture.kind, 'total') ? 'total' : 'price' };
     if (!currency) return { missingFieldId: 'currency' };
     return {
       input: {
         merchant: getCardTitle(capture),
-        date: date ?? getDatePart(capture.capturedAt),
+        date: getExpenseDate(capture),
         amount,
         currency,
         category: category ?? 'other',

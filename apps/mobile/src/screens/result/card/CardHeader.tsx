@@ -15,13 +15,13 @@ import { MoreButton } from './MoreButton';
 function EditorHeader({ fieldId }: { fieldId: FieldId }): ReactNode {
   const { t } = useTranslation();
   const { cancelEditing } = useCardEditor();
-  const field = useFieldName(fieldId).toLowerCase();
+  const field = useFieldName({ fieldId }).toLowerCase();
   return (
     <StackHeader
       left={<Pill label={t('common.cancel')} onPress={cancelEditing} style={styles.cancelButton} />}
       center={
         <AppText role="heading" variant="section" align="center" style={styles.title}>
-          {t('result.editor.title', { field, context: fieldId })}
+          {t('result.editor.title', { field })}
         </AppText>
       }
       right={<MoreButton />}

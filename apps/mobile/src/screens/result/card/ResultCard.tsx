@@ -5,15 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
+import { getCardLayout } from '@/domain/kinds/cardLayout';
 import { hasField } from '@/domain/kinds/kindDefinitions';
 import { spacing } from '@/theme/metrics';
 import { ActionBar, FurtherActions } from '../actions/ActionBar';
+import { DoneTags } from '../actions/DoneTags';
 import { ScheduleChecklist } from '../checklist/ScheduleChecklist';
 import { EditorToolbar } from '../editor/EditorToolbar';
 import { FieldCard } from '../fields/FieldCard';
 import { FieldGroup } from '../fields/FieldGroup';
 import { TitleField } from '../fields/TitleField';
 import { KindPanel } from '../panels/KindPanel';
+import { PanelFieldEditor } from '../panels/PanelField';
 import { ReminderField } from '../reminder/ReminderField';
 import { WrittenReminders } from '../reminder/WrittenReminders';
 import { useCard, useCardEditor, useEditorPath } from './CardContext';
@@ -48,12 +51,13 @@ function EditHint(): ReactNode {
 
 export function ResultCard(): ReactNode {
   const kind = useCard((capture) => capture.kind);
+  const layout = useCard(getCardLayout);
   const kindChange = useKindChange();
   const { setActivePath } = useCardEditor();
   useAirportLookup();
   // The new kind may lack the field that is being edited.
   useEffect(() => setActivePath(null), [kind, setActivePath]);
-  if (!kind) return null;
+  if (!kind || !layout) return null;
 
   return (
     <Screen
@@ -66,19 +70,22 @@ export function ResultCard(): ReactNode {
       toolbar={<EditorToolbar />}
     >
       <CardScrollView key={kind}>
+        <PanelFieldEditor fieldIds={layout.panelFieldIds} />
         <KindPanel kind={kind} />
         <KindSuggestions kindChange={kindChange} />
         <ReadingProblemNotice />
-        <TitleField kind={kind} />
+        {layout.headingFieldId ? <TitleField kind={kind} /> : <DoneTags />}
         <TranslationCard />
         <WrittenReminders />
         {hasField(kind, 'events') && <ScheduleChecklist />}
-        <FieldGroup kind={kind} />
+        {/* A schedule's events have cards of their own, one for each day. */}
+        <FieldGroup fieldIds={layout.primaryFieldIds.filter((id) => id !== 'events')} />
         <EditHint />
         <CardNotice />
         <FieldCard>
           <ReminderField />
         </FieldCard>
+        <FieldGroup fieldIds={layout.secondaryFieldIds} />
         <HiddenWhileEditing>
           <FurtherActions />
         </HiddenWhileEditing>

@@ -10,7 +10,7 @@ import type { TextFormat } from '@/domain/fields/descriptors';
 import { type FieldPath, isSamePath } from '@/domain/fields/fieldPath';
 import { spacing } from '@/theme/metrics';
 import { useActivePath, useCardEditor, useCardTone } from '../card/CardContext';
-import { COLUMN_ICONS, FIELD_ICONS } from '../fields/fieldIcons';
+import { COLUMN_ICONS, useFieldIcon } from '../fields/fieldIcons';
 import { useFieldDisplay } from '../fields/useFieldDisplay';
 import { AlternativeChips } from './AlternativeChips';
 import { INPUT_OPTIONS } from './inputOptions';
@@ -25,11 +25,12 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
   const { setActivePath } = useCardEditor();
   const isActive = useActivePath((activePath) => isSamePath(activePath, path));
   const { nextPath, confirmAndMoveTo } = useFieldNavigation(path);
-  const { label, error } = useFieldDisplay(path);
+  const { label, error, hint } = useFieldDisplay(path);
   const { text, isTyping, typeText, replaceText } = useDraft(path);
   // A body uses the full width, and has too much text to clear with one tap.
   const isBody = format === 'markdown';
-  const icon = (path.cell && COLUMN_ICONS[path.cell.column]) ?? FIELD_ICONS[path.fieldId];
+  const fieldIcon = useFieldIcon(path.fieldId);
+  const icon = (path.cell && COLUMN_ICONS[path.cell.column]) ?? fieldIcon;
 
   useEffect(() => {
     if (isActive) inputRef.current?.focus();
@@ -65,7 +66,7 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
         label={label}
         isFocused={isActive}
         // A half-typed value is not a mistake yet.
-        error={isTyping ? undefined : error}
+        error={isTyping ? undefined : (error ?? hint)}
         leading={!isBody && leadingIcon}
         trailing={!isBody && isActive && text !== '' && clearButton}
       >

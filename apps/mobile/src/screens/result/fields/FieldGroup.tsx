@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { CaptureKind } from '@/api/generated';
 import { DividedList } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { SwitchRow } from '@/components/SwitchRow';
 import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
 import { isSwitchOn } from '@/domain/fields/drafts';
 import { setFieldDraft } from '@/domain/fields/editing';
-import { getKindDefinition } from '@/domain/kinds/kindDefinitions';
 import { getFieldLabel } from '@/i18n/fieldText';
 import { useCard, useCardEditor, useCardTone } from '../card/CardContext';
 import { FieldCard } from './FieldCard';
@@ -20,9 +18,7 @@ import { ValueField } from './ValueField';
 /** The field that shares a row with each key, in a kind that lists it next. */
 const ROW_PARTNERS: Partial<Record<FieldId, FieldId>> = {
   company: 'jobTitle',
-  origin: 'destination',
   price: 'currency',
-  seat: 'gate',
   total: 'currency',
 };
 
@@ -60,12 +56,9 @@ function Field({ fieldId }: { fieldId: FieldId }): ReactNode {
   }
 }
 
-/** The fields below the card's title. */
-export function FieldGroup({ kind }: { kind: CaptureKind }): ReactNode {
-  // A schedule's events have cards of their own, one for each day.
-  const fieldIds = getKindDefinition(kind)
-    .fieldIds.slice(1)
-    .filter((id) => id !== 'events');
+/** A card with the rows of `fieldIds`. */
+export function FieldGroup({ fieldIds }: { fieldIds: FieldId[] }): ReactNode {
+  if (fieldIds.length === 0) return null;
 
   function renderRow(fieldId: FieldId, index: number): ReactNode {
     const previousId = fieldIds[index - 1];

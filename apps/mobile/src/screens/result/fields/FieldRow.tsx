@@ -8,7 +8,7 @@ import type { FieldPath } from '@/domain/fields/fieldPath';
 import { getRowCommand } from '@/domain/fields/rowCommand';
 import { sizes, spacing } from '@/theme/metrics';
 import { useCard, useCardTone } from '../card/CardContext';
-import { FIELD_ICONS } from './fieldIcons';
+import { useFieldIcon } from './fieldIcons';
 import { RowButton } from './RowButton';
 import { useFieldDisplay } from './useFieldDisplay';
 import { useRowGestures } from './useRowGestures';
@@ -28,6 +28,7 @@ export type FieldRowProps = Partial<ValueRowProps> & {
 /** Shows the value at `path`, with the button that acts on it. */
 export function FieldRow({ path, accessory, extraButton, ...overrides }: FieldRowProps): ReactNode {
   const tone = useCardTone();
+  const icon = useFieldIcon(path.fieldId);
   const { isGuess, ...display } = useFieldDisplay(path);
   const gestures = useRowGestures(path, display.value);
   // A guess has the Check tag in place of its button.
@@ -40,7 +41,7 @@ export function FieldRow({ path, accessory, extraButton, ...overrides }: FieldRo
       <ValueRow
         {...display}
         {...gestures}
-        icon={FIELD_ICONS[path.fieldId]}
+        icon={icon}
         iconColor={tone}
         accessory={isGuess ? <CheckTag /> : accessory}
         style={[

@@ -14,7 +14,7 @@ import { TimeZoneSheet } from '../editor/TimeZoneSheet';
 import { FieldRow, type FieldRowProps } from './FieldRow';
 import { useFieldName } from './useFieldDisplay';
 
-function PickerSheet({ path }: { path: FieldPath }): ReactNode {
+export function PickerSheet({ path }: { path: FieldPath }): ReactNode {
   const descriptor = getFieldDescriptor(path.fieldId);
   const { setActivePath, saveChanges } = useCardEditor();
 
@@ -24,7 +24,7 @@ function PickerSheet({ path }: { path: FieldPath }): ReactNode {
   }
 
   const sheetProps = {
-    title: useFieldName(path.fieldId),
+    title: useFieldName(path),
     shortcuts: <AlternativeChips path={path} onSelect={selectValue} />,
     selectedValue: useCard((capture) => getDraftText(capture, path)),
     onSelect: selectValue,

@@ -9,12 +9,12 @@ import { showToast } from '@/components/toast/toastStore';
 import type { RowAction } from '@/domain/fields/descriptors';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import type { RowCommand } from '@/domain/fields/rowCommand';
-import { getFieldLabel } from '@/i18n/fieldText';
 import { useServices } from '@/services/ServicesContext';
 import type { IconName } from '@/theme/icons';
 import { getHitSlop, radii, sizes } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { useCardTone } from '../card/CardContext';
+import { useFieldName } from './useFieldDisplay';
 import { useCopyValue } from './useRowGestures';
 
 const ACTION_ICONS: Record<RowAction, IconName> = {
@@ -33,6 +33,7 @@ export function RowButton({ path, command: { action, target }, value }: RowButto
   const { links } = useServices();
   const tone = useCardTone();
   const backgroundColor = useColors().tones[tone].tint;
+  const field = useFieldName(path).toLowerCase();
   const copyValue = useCopyValue(path);
 
   const { mutate: runCommand } = useMutation({
@@ -45,10 +46,7 @@ export function RowButton({ path, command: { action, target }, value }: RowButto
 
   return (
     <ScalePressable
-      aria-label={t(`result.rowActions.${action}.label`, {
-        value,
-        field: getFieldLabel(path).toLowerCase(),
-      })}
+      aria-label={t(`result.rowActions.${action}.label`, { value, field })}
       hitSlop={getHitSlop(sizes.rowButton)}
       onPress={() => runCommand()}
       style={[styles.button, { backgroundColor }]}

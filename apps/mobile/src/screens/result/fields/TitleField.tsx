@@ -6,10 +6,11 @@ import { AppText } from '@/components/AppText';
 import { ErrorText } from '@/components/ErrorText';
 import { Row } from '@/components/Row';
 import { isSamePath } from '@/domain/fields/fieldPath';
-import { getTitleFieldId } from '@/domain/kinds/kindDefinitions';
+import { getKindDefinition, getTitleFieldId } from '@/domain/kinds/kindDefinitions';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { DoneTags } from '../actions/DoneTags';
 import { useActivePath } from '../card/CardContext';
+import { CopyButton } from './CopyButton';
 import { FieldCard } from './FieldCard';
 import { CheckTag } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';
@@ -33,18 +34,25 @@ export function TitleField({ kind }: { kind: CaptureKind }): ReactNode {
   }
   return (
     <View style={styles.container}>
-      <Row accessibilityHint={label} {...gestures} style={styles.row}>
-        <View style={styles.texts}>
-          <AppText
-            variant={value.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
-            color={value ? 'textPrimary' : 'textTertiary'}
-          >
-            {value || placeholder}
-          </AppText>
-          <ErrorText message={error} />
-        </View>
-        {isGuess && <CheckTag />}
-      </Row>
+      <View style={styles.heading}>
+        <Row accessibilityHint={label} {...gestures} style={styles.row}>
+          <View style={styles.texts}>
+            <AppText
+              variant={value.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+              color={value ? 'textPrimary' : 'textTertiary'}
+            >
+              {value || placeholder}
+            </AppText>
+            <ErrorText message={error} />
+          </View>
+          {isGuess && <CheckTag />}
+        </Row>
+        {getKindDefinition(kind).isTitleCopyable && (
+          <View style={styles.copyButton}>
+            <CopyButton path={path} />
+          </View>
+        )}
+      </View>
       <DoneTags />
     </View>
   );
@@ -53,9 +61,11 @@ export function TitleField({ kind }: { kind: CaptureKind }): ReactNode {
 const styles = StyleSheet.create({
   // The tags move below a title that leaves no room for them.
   container: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  heading: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  copyButton: { marginRight: spacing.md },
   row: {
     flexGrow: 1,
-    maxWidth: '100%',
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     marginVertical: -5,
     paddingHorizontal: spacing.xs,

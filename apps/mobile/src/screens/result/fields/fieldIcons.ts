@@ -1,5 +1,7 @@
+import { getBookingType } from '@/domain/fields/booking';
 import type { ColumnName, FieldId } from '@/domain/fields/descriptors';
 import type { IconName } from '@/theme/icons';
+import { useCard } from '../card/CardContext';
 
 export const FIELD_ICONS: Record<FieldId, IconName> = {
   account: 'bank',
@@ -62,3 +64,8 @@ export const COLUMN_ICONS: Partial<Record<ColumnName, IconName>> = {
   extension: 'hashtag',
   location: 'mapPin',
 };
+
+export function useFieldIcon(fieldId: FieldId): IconName {
+  const isStay = useCard(getBookingType) === 'stay';
+  return isStay && fieldId === 'seatOrRoom' ? 'key' : FIELD_ICONS[fieldId];
+}

@@ -1,11 +1,9 @@
 import { useCallback } from 'react';
 
-import type { CaptureKind } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
 import { parseValue } from '@/domain/fields/cardValues';
-import type { FieldId } from '@/domain/fields/descriptors';
 import { getDraftText, hasTimeOfDay } from '@/domain/fields/drafts';
-import { isUnconfirmedGuess } from '@/domain/fields/editing';
+import { hasInvalidIban, isUnconfirmedGuess } from '@/domain/fields/editing';
 import {
   getAssumedEnd,
   getFieldTimeZone,
@@ -14,7 +12,7 @@ import {
 } from '@/domain/fields/eventTimes';
 import { type FieldPath, getTextFormat, withColumn } from '@/domain/fields/fieldPath';
 import { getTimeZoneCity } from '@/domain/timeZones';
-import { formatFieldValue, getFieldLabel, getOptionLabel } from '@/i18n/fieldText';
+import { formatFieldValue, getFieldText, getOptionLabel } from '@/i18n/fieldText';
 import { formatDateTime } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 import { getKindText } from '@/i18n/kindText';
@@ -31,10 +29,6 @@ type FieldDisplay = {
 
 const DELETED_DISPLAY: FieldDisplay = { label: '', placeholder: '', value: '', isGuess: false };
 
-function getKindLabel(kind: CaptureKind, path: FieldPath): string {
-  return getKindText(kind).fieldLabels?.[path.fieldId] ?? getFieldLabel(path);
-}
-
 /** Returns what follows a label: a phone's "Mobile", or a time's "Oslo time". */
 function getLabelQualifier(capture: Capture, path: FieldPath): string {
   if (getTextFormat(path) === 'phone') {
@@ -47,15 +41,15 @@ function getLabelQualifier(capture: Capture, path: FieldPath): string {
 
 function getFieldDisplay(capture: Capture, path: FieldPath): FieldDisplay {
   const { error } = parseValue(capture, path);
+  const { label, placeholder } = getFieldText(capture, path);
   const display: FieldDisplay = {
-    label: [getKindLabel(capture.kind, path), getLabelQualifier(capture, path)]
-      .filter(Boolean)
-      .join(' · '),
-    placeholder: i18n.t(`fields.${path.fieldId}.add`),
+    label: [label, getLabelQualifier(capture, path)].filter(Boolean).join(' · '),
+    placeholder,
     value: formatFieldValue(capture, path),
     isGuess: isUnconfirmedGuess(capture, path),
     error: error && i18n.t(`inputErrors.${error}`),
   };
+  if (hasInvalidIban(capture, path)) return { ...display, hint: i18n.t('result.invalidIban') };
   if (isTimeZoneMissing(capture, path.fieldId)) {
     return { ...display, hint: i18n.t('result.timeZone.missing') };
   }
@@ -73,7 +67,8 @@ export function useFieldDisplay(path: FieldPath): FieldDisplay {
   return useCard(select) ?? DELETED_DISPLAY;
 }
 
-/** Returns what the card's kind calls the field. */
-export function useFieldName(fieldId: FieldId): string {
-  return useCard(({ kind }) => getKindLabel(kind, { fieldId })) ?? '';
+/** Returns the noun by which the card calls the value at `path`. */
+export function useFieldName(path: FieldPath): string {
+  const select = useCallback((capture: Capture) => getFieldText(capture, path).name, [path]);
+  return useCard(select) ?? '';
 }

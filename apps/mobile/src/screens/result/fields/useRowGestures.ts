@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import type { RowProps } from '@/components/Row';
 import { showToast } from '@/components/toast/toastStore';
 import type { FieldPath } from '@/domain/fields/fieldPath';
-import { getFieldLabel } from '@/i18n/fieldText';
 import { useServices } from '@/services/ServicesContext';
 import { useCardEditor } from '../card/CardContext';
+import { useFieldName } from './useFieldDisplay';
 
 /** Returns a function that copies the text of the value at `path` and says so in a toast. */
 export function useCopyValue(path: FieldPath): (text: string) => Promise<void> {
   const { t } = useTranslation();
   const { clipboard, haptics } = useServices();
+  const field = useFieldName(path);
   return async (text) => {
     await clipboard.copyText(text);
     haptics.playFeedback('light');
-    showToast({ type: 'success', message: t('result.copied', { field: getFieldLabel(path) }) });
+    showToast({ type: 'success', message: t('result.copied', { field }) });
   };
 }
 

@@ -14,11 +14,11 @@ import { StackHeader } from '@/components/ScreenHeader';
 import { useBottomInset } from '@/components/useBottomInset';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { getPickedText } from '@/domain/fields/pickedText';
-import { getFieldLabel } from '@/i18n/fieldText';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCard } from '../card/CardContext';
-import { FIELD_ICONS } from '../fields/fieldIcons';
+import { useFieldIcon } from '../fields/fieldIcons';
+import { useFieldName } from '../fields/useFieldDisplay';
 import { SelectableLines } from './SelectableLines';
 
 type SelectionBarProps = { path: FieldPath; lineCount: number; text: string; onUse: () => void };
@@ -27,7 +27,8 @@ type SelectionBarProps = { path: FieldPath; lineCount: number; text: string; onU
 function SelectionBar({ path, lineCount, text, onUse }: SelectionBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const field = getFieldLabel(path);
+  const field = useFieldName(path);
+  const icon = useFieldIcon(path.fieldId);
   const emptyMessage = t(`result.picker.${lineCount > 0 ? 'noValue' : 'noSelection'}`, {
     field: field.toLowerCase(),
   });
@@ -35,7 +36,7 @@ function SelectionBar({ path, lineCount, text, onUse }: SelectionBarProps): Reac
     <View style={[styles.bar, { paddingBottom: useBottomInset() + spacing.sm }]}>
       <View aria-live="polite" style={styles.texts}>
         <View style={styles.heading}>
-          <Icon name={FIELD_ICONS[path.fieldId]} size={16} color="accentFill" />
+          <Icon name={icon} size={16} color="accentFill" />
           <AppText variant="metaStrong" color="accentFill">
             {t('result.picker.selection', { field, count: lineCount })}
           </AppText>
@@ -73,6 +74,7 @@ export function LinePicker({ path, onPick, onClose }: LinePickerProps): ReactNod
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.xs);
+  const field = useFieldName(path).toLowerCase();
   const [selectedIndices, setSelectedIndices] = useState<number[]>([]);
   const capture = useCard((shownCapture) => shownCapture);
   if (!capture) return null;
@@ -130,7 +132,7 @@ export function LinePicker({ path, onPick, onClose }: LinePickerProps): ReactNod
           }
         />
         <AppText variant="small" color="onCamera" align="center" style={styles.instruction}>
-          {t('result.picker.instruction', { field: getFieldLabel(path).toLowerCase() })}
+          {t('result.picker.instruction', { field })}
         </AppText>
         <SelectableLines
           capture={capture}

@@ -6,16 +6,21 @@ import { isTextUnreadable } from '@/domain/capture';
 import { getKindDefinition, type PanelName } from '@/domain/kinds/kindDefinitions';
 import { useStackNavigation } from '@/navigation/routes';
 import { useCaptureId, useCard, useIsPhotoMissing } from '../card/CardContext';
-import { AmountPanel, DayPanel, RoutePanel } from './HighlightPanels';
+import { BillPanel } from './BillPanel';
+import { BookingPanel } from './BookingPanel';
+import { AmountPanel, DayPanel } from './HighlightPanels';
 import { SchedulePanel } from './SchedulePanel';
 import { SubjectPanel } from './SubjectPanel';
+import { TicketPanel } from './TicketPanel';
 
 const PANELS: Record<PanelName, ComponentType> = {
   photo: SubjectPanel,
   schedule: SchedulePanel,
   amount: AmountPanel,
   day: DayPanel,
-  route: RoutePanel,
+  bill: BillPanel,
+  booking: BookingPanel,
+  ticket: TicketPanel,
 };
 
 function FullPhotoPanel(): ReactNode {
@@ -32,7 +37,10 @@ function FullPhotoPanel(): ReactNode {
 }
 
 export function KindPanel({ kind }: { kind: CaptureKind }): ReactNode {
-  const Panel = PANELS[getKindDefinition(kind).panel];
+  const { panel, panelFieldIds } = getKindDefinition(kind);
+  const Panel = PANELS[panel];
   const isPhotoMissing = useIsPhotoMissing();
-  return useCard(isTextUnreadable) && !isPhotoMissing ? <FullPhotoPanel /> : <Panel />;
+  // A panel that holds fields is the only way to edit them.
+  const showsFullPhoto = useCard(isTextUnreadable) && !isPhotoMissing && !panelFieldIds;
+  return showsFullPhoto ? <FullPhotoPanel /> : <Panel />;
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CutoutSticker } from '@/components/CutoutSticker';
 import { MissingPhoto } from '@/components/MissingPhoto';
@@ -18,7 +18,7 @@ const OUTLINE_WIDTH = 4;
 const MIN_PANEL_HEIGHT = { regular: 175, withHighlight: 208, shortScreen: 148 };
 
 /** The cutout, or else the photo with the same outline. Pressing it opens the photo. */
-function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
+export function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
@@ -61,6 +61,16 @@ function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
   );
 }
 
+export function TintedPanel({ style, ...viewProps }: ViewProps): ReactNode {
+  const backgroundColor = useColors().tones[useCardTone()].tint;
+  return <View style={[useStyles().panel, { backgroundColor }, style]} {...viewProps} />;
+}
+
+/** The texts beside the subject. */
+export function PanelColumn({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().column}>{children}</View>;
+}
+
 type SubjectPanelProps = {
   /** Leaves more room for a long list below. */
   isCompact?: boolean;
@@ -70,29 +80,28 @@ type SubjectPanelProps = {
 /** The photo on the kind's tint, with `children` to its left. */
 export function SubjectPanel({ isCompact = false, children }: SubjectPanelProps): ReactNode {
   const styles = useStyles();
-  const backgroundColor = useColors().tones[useCardTone()].tint;
   const hasHighlight = children !== undefined;
   const tallScreenLayout = hasHighlight ? 'withHighlight' : 'regular';
   const minHeight =
     MIN_PANEL_HEIGHT[useIsShortScreen() || isCompact ? 'shortScreen' : tallScreenLayout];
   return (
-    <View style={[styles.panel, { backgroundColor, minHeight }]}>
+    <TintedPanel style={[styles.row, { minHeight }]}>
       {children}
       <Subject tilt={hasHighlight ? '5deg' : '-4deg'} />
-    </View>
+    </TintedPanel>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
-    flexGrow: 1,
-    flexDirection: 'row',
     gap: spacing.md,
     overflow: 'hidden',
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.gutter,
     borderRadius: radii.panel,
   },
+  row: { flexGrow: 1, flexDirection: 'row' },
+  column: { justifyContent: 'center', minWidth: '36%', maxWidth: '60%' },
   subject: { flex: 1 },
   bounds: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   photoFrame: {
