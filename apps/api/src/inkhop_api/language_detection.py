@@ -7,7 +7,7 @@ from functools import cache
 from babel.dates import get_day_names, get_month_names
 from py3langid.langid import MODEL_FILE, LanguageIdentifier
 
-from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, load_keyword_lists
+from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, load_keyword_lists
 from inkhop_api.text_folding import fold_text
 
 KEYWORD_LANGUAGES = sorted(path.name for path in KEYWORDS_DIRECTORY.glob("[a-z][a-z]"))

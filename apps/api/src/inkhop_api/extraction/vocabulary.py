@@ -9,7 +9,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from functools import cache, lru_cache
 
-from inkhop_api.extraction.keywords.files import load_keyword_lists
+from inkhop_api.extraction.keyword_files import load_keyword_lists
 from inkhop_api.text_folding import fold_text
 
 MAX_CACHED_VOCABULARY_COUNT = 64

@@ -8,7 +8,7 @@ from itertools import product
 from babel import Locale
 from babel.dates import get_day_names, get_month_names
 
-from inkhop_api.extraction.keywords.files import load_keyword_lists
+from inkhop_api.extraction.keyword_files import load_keyword_lists
 from inkhop_api.extraction.vocabulary import (
     MAX_CACHED_VOCABULARY_COUNT,
     Vocabulary,

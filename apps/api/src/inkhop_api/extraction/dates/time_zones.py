@@ -9,7 +9,7 @@ from babel.core import get_global
 
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.field_values import FieldValue
-from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, read_lists
+from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.ranking import Candidate, rank_candidates

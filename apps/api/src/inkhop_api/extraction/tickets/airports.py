@@ -9,7 +9,7 @@ import airportsdata
 from babel import Locale
 
 from inkhop_api.extraction.field_values import FieldValue
-from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, read_lists
+from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text

@@ -8,7 +8,7 @@ import phonenumbers
 from babel import Locale
 from babel.core import get_global
 
-from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, read_lists
+from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
 from inkhop_api.extraction.values.locale_tags import get_territory
 from inkhop_api.extraction.values.web_addresses import (
     find_emails,

@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 
-from inkhop_api.extraction.keywords.files import KEYWORDS_DIRECTORY, read_lists
+from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
 
 
 def load_currencies_by_mark() -> dict[str, list[str]]:

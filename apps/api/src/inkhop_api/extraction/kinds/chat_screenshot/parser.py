@@ -6,7 +6,7 @@ from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.time_zones import read_time_zone
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_field_value
-from inkhop_api.extraction.keywords.files import load_keyword_lists
+from inkhop_api.extraction.keyword_files import load_keyword_lists
 from inkhop_api.extraction.kinds.chat_screenshot.conversation import (
     Conversation,
     read_conversation,

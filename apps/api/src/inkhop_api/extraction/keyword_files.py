@@ -1,22 +1,15 @@
-"""The keyword files as they are written, for lists whose language or order matters."""
+"""The TOML files in keywords/, as they are written."""
 
 import tomllib
 from functools import cache
 from pathlib import Path
 
-KEYWORDS_DIRECTORY = Path(__file__).parent
+KEYWORDS_DIRECTORY = Path(__file__).parent / "keywords"
 
 
 @cache
 def read_lists(path: Path) -> dict[str, list[str]]:
     return tomllib.loads(path.read_text(encoding="utf-8"))
-
-
-@cache
-def load_phrases_by_language(topic: str) -> dict[str, dict[str, list[str]]]:
-    """Return the lists of `<language>/<topic>.toml` by language and list name."""
-    paths = sorted(KEYWORDS_DIRECTORY.glob(f"*/{topic}.toml"))
-    return {path.parent.name: read_lists(path) for path in paths}
 
 
 @cache
