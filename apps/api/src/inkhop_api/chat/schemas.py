@@ -3,16 +3,19 @@
 from typing import Annotated, Any, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import ConfigDict, Field, model_validator
 
 from inkhop_api.chat.field_validation import constrain_fields
 from inkhop_api.extraction.fields import CaptureKind
+from inkhop_api.extraction.schemas import ActionType
 from inkhop_api.schemas import ApiModel, LocaleTag
 
 MAX_QUESTION_LENGTH = 1000
 MAX_RECOGNIZED_TEXT_LENGTH = 100_000
 MAX_TURN_COUNT = 50
 MAX_TURN_LENGTH = 20_000
+
+LocalTime = Annotated[str, Field(pattern=r"^[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}$")]
 
 
 class ChatTurn(ApiModel):
@@ -30,6 +33,9 @@ class ChatRequest(ApiModel):
     question: Annotated[str, Field(min_length=1, max_length=MAX_QUESTION_LENGTH)]
     recognized_text: Annotated[str, Field(max_length=MAX_RECOGNIZED_TEXT_LENGTH)] | None = None
     locale: LocaleTag | None = None
+    local_time: LocalTime | None = Field(
+        default=None, description='The phone\'s date and time, for "now" and "tomorrow".'
+    )
     history: list[ChatTurn] = Field(
         default_factory=list,
         max_length=MAX_TURN_COUNT,
@@ -42,8 +48,31 @@ class ChatRequest(ApiModel):
         return self
 
 
+class ChatAction(ApiModel):
+    """An action to offer with an answer. The card supplies each value that is null."""
+
+    type: ActionType | Literal["call", "email"]
+    title: str | None = Field(default=None, description="Of the event or the reminder.")
+    start: LocalTime | None = Field(
+        default=None, description="The start of the event, or the time of the reminder."
+    )
+    all_day: bool = Field(default=False, description="Whether only the date of `start` is known.")
+    recipient: str | None = Field(default=None, description="The phone number or email address.")
+
+
 class ChatReply(ApiModel):
+    # Release 1.0.0 replies with `answer` only.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     answer: str = Field(
         description='Paragraphs and "- " bullets. A bullet may have a second line, indented by '
-        "two spaces."
+        "two spaces. Each of `quotes` is also a paragraph here, between curly quotation marks."
     )
+    is_answered: bool = Field(default=True, description="False if no answer was found.")
+    quotes: list[str] = Field(
+        default_factory=list, description="Sentences of the photo, with wrapped lines joined."
+    )
+    source_fields: list[str] = Field(
+        default_factory=list, description="The keys of `fields` that the answer came from."
+    )
+    action: ChatAction | None = None
