@@ -56,6 +56,7 @@ export function createAppConfig({ name, applicationId, appDirectory }: AppVarian
       // Expo's template and the libraries declare these for features that the app does not use.
       blockedPermissions: [
         'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.ACTIVITY_RECOGNITION',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -69,6 +70,8 @@ export function createAppConfig({ name, applicationId, appDirectory }: AppVarian
       ['expo-camera', { cameraPermission, microphonePermission }],
       ['expo-contacts', { contactsPermission }],
       ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
+      // The accelerometer needs no permission.
+      ['expo-sensors', { motionPermission: false }],
       [
         'expo-splash-screen',
         {
@@ -85,6 +88,7 @@ export function createAppConfig({ name, applicationId, appDirectory }: AppVarian
       [`${appDirectory}/plugins/withAndroidAccentColor.ts`, ACCENT_COLORS],
       `${appDirectory}/plugins/withAndroidBackupRules.ts`,
       `${appDirectory}/plugins/withMlKitModels.ts`,
+      `${appDirectory}/plugins/withTranslatorQuery.ts`,
     ],
   };
 }

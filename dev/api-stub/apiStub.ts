@@ -34,6 +34,8 @@ export type ApiStubState = {
   /** Laid over the canned extraction. */
   overrides: Partial<Omit<Extraction, 'kind' | 'fields'>> & { fields?: Record<string, unknown> };
   transcriptFlags: Partial<Omit<TranscribeReply, 'text'>>;
+  /** The blocks that `/translate` declines. */
+  declinedTexts: string[];
   /** If set, every request gets this error reply. */
   error: { status: number; code: string } | null;
 };
@@ -54,7 +56,7 @@ function parseBody(data: unknown): Record<string, unknown> {
 
 function buildReply(
   { path, body }: StubRequest,
-  { kind, overrides, transcriptFlags }: ApiStubState,
+  { kind, overrides, transcriptFlags, declinedTexts }: ApiStubState,
 ): unknown {
   if (path === '/languages') return { languages: ['de', 'en', 'es', 'fr', 'it', 'ja'] };
   if (path === '/transcribe') {
@@ -64,8 +66,14 @@ function buildReply(
   if (path === '/chat') return { answer: `Stub answer to: ${body.question}` };
   if (path === '/translate') {
     const { blocks, targetLang } = body as TranslateRequest;
-    const pairs = blocks.map((source) => ({ source, target: `[${targetLang}] ${source}` }));
-    return { blocks: pairs, declinedIndexes: [], sourceLang: 'it', isApproximate: false };
+    const pairs = blocks.map((source) => ({
+      source,
+      target: declinedTexts.includes(source) ? source : `[${targetLang}] ${source}`,
+    }));
+    const declinedIndexes = blocks.flatMap((text, index) =>
+      declinedTexts.includes(text) ? index : [],
+    );
+    return { blocks: pairs, declinedIndexes, sourceLang: 'it', isApproximate: false };
   }
   const extraction = getCannedExtraction(zCaptureKind.parse(body.kindHint ?? kind));
   return { ...extraction, ...overrides, fields: { ...extraction.fields, ...overrides.fields } };
@@ -94,6 +102,7 @@ export function createApiStub(): ApiStub {
     kind: 'receipt',
     overrides: {},
     transcriptFlags: {},
+    declinedTexts: [],
     error: null,
   }));
   const requests: StubRequest[] = [];

@@ -16,6 +16,7 @@ import { createFakeNativeApps } from './nativeApps';
 import { PHOTOS } from './photos';
 import { createInMemoryKeyValueStore, createInMemorySqlConnection } from './storage';
 import { createFakeSystem } from './system';
+import { createFakeTranslator } from './translator';
 
 export type Fakes = {
   services: AppServices;
@@ -79,6 +80,7 @@ export async function createFakeServices(
     subjectCutout: { cutOutSubject: async () => null },
     useRecorder: () => recorder,
     speech: { speakText: async () => undefined, stopSpeaking: async () => undefined },
+    translator: createFakeTranslator(device),
     haptics: { playFeedback: () => undefined },
     keepScreenAwake: () => () => undefined,
     DatePicker: FakeDatePicker,

@@ -13,6 +13,8 @@ export type FakeDeviceState = {
   fixedTime: string | null;
   isOnline: boolean;
   isForeground: boolean;
+  /** True on iOS 18 and later. */
+  hasSystemTranslator: boolean;
   /** Incrementing it presses Android's back button. */
   backPressCount: number;
   /** A request grants an `undetermined` permission. */
@@ -40,6 +42,7 @@ export const INITIAL_DEVICE_STATE: FakeDeviceState = {
   fixedTime: null,
   isOnline: true,
   isForeground: true,
+  hasSystemTranslator: false,
   backPressCount: 0,
   permissions: {
     camera: 'granted',

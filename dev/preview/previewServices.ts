@@ -14,6 +14,7 @@ import { createFakeBilling } from '../fakes/billing';
 import { consoleCrashReporter } from '../fakes/crashReporter';
 import { createFakeNativeApps } from '../fakes/nativeApps';
 import { createFakeSystem } from '../fakes/system';
+import { createFakeTranslator } from '../fakes/translator';
 import { apiStub, controls, device } from './previewState';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { openBrowserFileStore } from './standIns/fileStore';
@@ -61,6 +62,7 @@ export async function createPreviewServices(): Promise<AppServices> {
     subjectCutout: sampleCutout,
     useRecorder,
     speech,
+    translator: createFakeTranslator(device),
     haptics: { playFeedback: () => undefined },
     keepScreenAwake: () => () => undefined,
     DatePicker: BrowserDatePicker,

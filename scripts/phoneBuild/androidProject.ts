@@ -54,12 +54,28 @@ function listMlKitModels(manifest: AndroidManifest): string[] {
   return findMlKitEntry(manifest)?.['android:value']?.split(',') ?? [];
 }
 
+function checkTranslator({ manifest }: AndroidManifest, libraryDirectories: string[]): void {
+  assert(
+    !libraryDirectories.some((directory) => directory.includes('expo-translate-text')),
+    "the Android build links expo-translate-text, and with it ML Kit's translator",
+  );
+  const queriedActions = manifest.queries
+    .flatMap(({ intent }) => intent ?? [])
+    .flatMap(({ action }) => action ?? [])
+    .map(({ $ }) => $['android:name']);
+  assert(
+    queriedActions.includes('android.intent.action.TRANSLATE'),
+    'the manifest does not query translator apps',
+  );
+}
+
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
   const appManifest = await readAndroidManifestAsync(
     path.join(projectDirectory, 'app', MANIFEST_PATH),
   );
+  const libraryDirectories = listAndroidLibraryDirectories();
   const libraryManifests = await Promise.all(
-    listAndroidLibraryDirectories()
+    libraryDirectories
       .map((directory) => path.join(directory, MANIFEST_PATH))
       .filter(existsSync)
       .map(readAndroidManifestAsync),
@@ -79,5 +95,6 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     readFileSync(path.join(projectDirectory, 'app/build.gradle')).includes('sentry.gradle'),
     'the Gradle project does not upload its source map',
   );
+  checkTranslator(appManifest, libraryDirectories);
   await checkBackupRules(appManifest, path.join(projectDirectory, 'app/src/main/res'));
 }

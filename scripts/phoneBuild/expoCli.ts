@@ -15,7 +15,7 @@ const BUILD_ENVIRONMENT = {
   EXPO_PUBLIC_SENTRY_DSN: 'https://publickey@sentry.example.com/1',
 };
 
-type ExpoModules = { modules: { projects: { sourceDir: string }[] }[] };
+type ExpoModules = { modules: { packageName: string; projects: { sourceDir: string }[] }[] };
 type ReactNativeModules = {
   dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
 };
@@ -63,4 +63,16 @@ export function listAndroidLibraryDirectories(): string[] {
     ...modules.flatMap(({ projects }) => projects),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
   ].map(({ sourceDir }) => sourceDir);
+}
+
+/** Returns the package name of each Expo module that the iOS build links. */
+export function listIosModuleNames(): string[] {
+  const output = runBinary('expo-modules-autolinking', [
+    'resolve',
+    '--platform',
+    'apple',
+    '--json',
+  ]);
+  const { modules }: ExpoModules = JSON.parse(output);
+  return modules.map(({ packageName }) => packageName);
 }

@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import plist from '@expo/plist';
 
+import { listIosModuleNames } from './expoCli';
+
 const EXPECTED_USAGE_KEYS = [
   'NSCalendarsFullAccessUsageDescription',
   'NSCalendarsUsageDescription',
@@ -43,6 +45,7 @@ export function checkIosProject(projectDirectory: string): void {
     ),
     'the Xcode project does not upload its source map',
   );
+  assert(listIosModuleNames().includes('expo-translate-text'), 'expo-translate-text is not linked');
 
   const entitlements = readPlist(path.join(projectDirectory, 'Inkhop/Inkhop.entitlements'));
   assert.deepEqual(entitlements, EXPECTED_ENTITLEMENTS);

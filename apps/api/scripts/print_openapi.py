@@ -13,6 +13,7 @@ from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.schemas import MAX_TEXT_LINE_COUNT
 from inkhop_api.main import create_app
 from inkhop_api.transcription.audio import MAX_DURATION_SECONDS
+from inkhop_api.translation.languages import LANGUAGES_BY_CODE
 from inkhop_api.translation.schemas import MAX_BLOCK_COUNT, MAX_BLOCK_LENGTH
 
 LIMITS = {
@@ -36,5 +37,9 @@ def list_default_actions(kind: CaptureKind) -> list[str]:
 if __name__ == "__main__":
     app = create_app(Settings(rate_limit_secret=SecretStr(secrets.token_hex())))
     default_actions = {kind: list_default_actions(kind) for kind in KINDS}
-    extensions = {"x-limits": LIMITS, "x-default-actions": default_actions}
+    extensions = {
+        "x-limits": LIMITS,
+        "x-default-actions": default_actions,
+        "x-glossary-languages": list(LANGUAGES_BY_CODE),
+    }
     print(json.dumps(app.openapi() | extensions, indent=2))

@@ -66,6 +66,14 @@ export function DeviceControls(): ReactNode {
         />
       </label>
       <label>
+        System translator
+        <input
+          type="checkbox"
+          checked={deviceState.hasSystemTranslator}
+          onChange={({ target }) => device.setState({ hasSystemTranslator: target.checked })}
+        />
+      </label>
+      <label>
         Send recognized text
         <input
           type="checkbox"

@@ -1,8 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView as ExpoCameraView } from 'expo-camera';
+import { Accelerometer } from 'expo-sensors';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { CameraView } from './CameraView';
+
+jest.mock('expo-sensors', () => ({
+  Accelerometer: { setUpdateInterval: jest.fn(), addListener: jest.fn(() => ({ remove() {} })) },
+}));
 
 const takePictureAsync = jest
   .spyOn(ExpoCameraView.prototype, 'takePictureAsync')
@@ -33,6 +39,17 @@ test('a live frame is small, silent and not animated', async () => {
 
   expect(takePictureAsync).toHaveBeenLastCalledWith({ quality: 0.7, shutterSound: false });
   expect(screen.root.props).toMatchObject({ pictureSize: '1920x1080', animateShutter: false });
+});
+
+test.each([
+  { edge: 'left', x: { ios: -1, android: 1 }, expected: 90 },
+  { edge: 'right', x: { ios: 1, android: -1 }, expected: -90 },
+])('a frame with the $edge edge down has the rotation $expected', async ({ x, expected }) => {
+  const camera = renderCamera({ mode: 'frames' });
+
+  Accelerometer.addListener.mock.lastCall[0]({ x: x[Platform.OS] });
+
+  expect(await camera.takePhoto()).toMatchObject({ landscapeRotationDegrees: expected });
 });
 
 test.each([

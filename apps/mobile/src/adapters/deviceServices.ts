@@ -34,6 +34,8 @@ import { openSqlConnection } from './sqlConnection';
 import { createSubjectCutout } from './subjectCutout';
 import { createMlKitRecognizer } from './textRecognition/mlKitRecognizer';
 import { createVisionRecognizer } from './textRecognition/visionRecognizer';
+import { androidTranslator } from './translator/androidTranslator';
+import { iosTranslator } from './translator/iosTranslator';
 import { androidWifi } from './wifi/androidWifi';
 import { iosWifi } from './wifi/iosWifi';
 
@@ -73,6 +75,7 @@ export function createDeviceServices({ apiUrl, billing }: DeviceServicesOptions)
 
     useRecorder,
     speech,
+    translator: isIos ? iosTranslator : androidTranslator,
     sharing,
     clipboard,
     links,

@@ -12,7 +12,15 @@ import type { CaptureState } from './captureState';
 import type { CompletedActions } from './completedAction';
 import type { FieldEdits } from './fields/descriptors';
 
-export type Translation = { blocks: TranslatedBlock[]; targetLang: string; isApproximate: boolean };
+/** `isDeclined` tells a block that could not be translated from one that needed no translation. */
+export type TranslationBlock = TranslatedBlock & { isDeclined?: boolean };
+
+/** `blocks` is empty while the translation that Freeze requested is pending. */
+export type Translation = {
+  blocks: TranslationBlock[];
+  targetLang: string;
+  isApproximate: boolean;
+};
 
 export type Capture = {
   id: string;

@@ -15,7 +15,12 @@ export const CARD_ACTIONS = [
 
 export type CardAction = (typeof CARD_ACTIONS)[number];
 
-const effectSchema = z.enum(['contactUpdated', 'contactUnchanged', 'wifiJoined']);
+const effectSchema = z.enum([
+  'contactUpdated',
+  'contactUnchanged',
+  'wifiJoined',
+  'partlyTranslated',
+]);
 
 /** A JSON object of raw values: no label, formatted date or other text in the app's language. */
 export type ActionInput = Record<string, unknown>;

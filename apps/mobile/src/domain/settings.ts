@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
+import { GLOSSARY_LANGUAGES } from '@/api/generated/constants.gen';
 import { zCurrencyCode } from '@/api/generated/zod.gen';
+
+export const FALLBACK_TARGET_LANG = 'en';
 
 export const settingsSchema = z.object({
   installId: z.uuid(),
@@ -23,7 +26,8 @@ export type DeviceLocale = {
 export function createDefaultSettings(installId: string, locale: DeviceLocale): Settings {
   return {
     installId,
-    targetLang: locale.languageCode ?? 'en',
+    targetLang:
+      GLOSSARY_LANGUAGES.find((code) => code === locale.languageCode) ?? FALLBACK_TARGET_LANG,
     homeCurrency: locale.currencyCode ?? 'USD',
     crashReports: true,
     speakAnswers: true,

@@ -20,6 +20,7 @@ import { plan } from './en/plan';
 import { doses, reminders } from './en/reminders';
 import { result } from './en/result';
 import { settings } from './en/settings';
+import { translationCard } from './en/translationCard';
 
 const english = {
   translation: {
@@ -42,6 +43,7 @@ const english = {
     reminders,
     result,
     settings,
+    translationCard,
   },
 };
 

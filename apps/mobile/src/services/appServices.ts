@@ -27,6 +27,7 @@ import type {
   Permissions,
   Sharing,
 } from './system';
+import type { Translator } from './translator';
 
 /** Everything that touches the phone or the network. Each entry point builds one of these. */
 export type AppServices = {
@@ -59,6 +60,7 @@ export type AppServices = {
 
   useRecorder: UseRecorder;
   speech: Speech;
+  translator: Translator;
   sharing: Sharing;
   clipboard: Clipboard;
   links: Links;

@@ -10,6 +10,8 @@ export type SourcePhoto = {
   uri: string;
   /** The EXIF time of an imported photo. */
   takenAt?: LocalDateTime;
+  /** Of a live frame: the clockwise rotation that aligns it with the preview if it is landscape. */
+  landscapeRotationDegrees?: 90 | -90;
 };
 
 export type CameraHandle = { takePhoto: () => Promise<SourcePhoto> };

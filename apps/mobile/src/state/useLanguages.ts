@@ -4,12 +4,12 @@ import { useRuntime } from './RuntimeContext';
 import { useIsOnline } from './useIsOnline';
 
 /** Queries the ISO 639-1 codes that the server translates. Offline, it waits for a connection. */
-export function useLanguages(): UseQueryResult<string[]> {
+export function useLanguages(isEnabled = true): UseQueryResult<string[]> {
   const { api } = useRuntime();
   return useQuery({
     queryKey: ['languages'],
     queryFn: async ({ signal }) => (await api.listLanguages({ signal })).languages,
-    enabled: useIsOnline(),
+    enabled: useIsOnline() && isEnabled,
     gcTime: Infinity,
   });
 }

@@ -56,7 +56,11 @@ const textLinesSchema = z.array(
   z.object({ text: z.string(), boundingBox: boxSchema, confidence: z.number().nullish() }),
 );
 const translationSchema = z
-  .object({ blocks: z.array(zTranslatedBlock), targetLang: z.string(), isApproximate: z.boolean() })
+  .object({
+    blocks: z.array(zTranslatedBlock.extend({ isDeclined: z.boolean().optional() })),
+    targetLang: z.string(),
+    isApproximate: z.boolean(),
+  })
   .nullable();
 const alternativesSchema = z.record(z.string(), stringsSchema);
 const alternativeKindsSchema = z.array(zCaptureKind);

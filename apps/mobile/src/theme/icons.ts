@@ -55,11 +55,9 @@ import navArrowUp from 'iconoir/icons/regular/nav-arrow-up.svg';
 import notes from 'iconoir/icons/regular/notes.svg';
 import oneFingerSelectHandGesture from 'iconoir/icons/regular/one-finger-select-hand-gesture.svg';
 import page from 'iconoir/icons/regular/page.svg';
-import pause from 'iconoir/icons/regular/pause.svg';
 import percentage from 'iconoir/icons/regular/percentage.svg';
 import pharmacyCrossCircle from 'iconoir/icons/regular/pharmacy-cross-circle.svg';
 import phone from 'iconoir/icons/regular/phone.svg';
-import play from 'iconoir/icons/regular/play.svg';
 import plus from 'iconoir/icons/regular/plus.svg';
 import presentation from 'iconoir/icons/regular/presentation.svg';
 import quote from 'iconoir/icons/regular/quote.svg';
@@ -157,12 +155,10 @@ export const icons = {
   notes,
   oneFingerSelectHandGesture,
   page,
-  pause,
   percentage,
   pharmacyCrossCircle,
   phone,
   phoneSolid,
-  play,
   plus,
   presentation,
   quote,

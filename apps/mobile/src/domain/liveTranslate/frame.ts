@@ -1,20 +1,20 @@
 import type { TextLine } from '@/api/generated';
 import { API_LIMITS } from '@/api/generated/constants.gen';
 import type { Size } from '../imageGeometry';
-import { normalizeSearchText } from '../searchText';
 import { detectSensitiveContent } from '../sensitive/detectSensitiveContent';
+import { analyzePage, type Page } from '../translation/textBlocks';
+import { listWords } from '../translation/textMetrics';
 
-type TextFrame = { type: 'text'; size: Size; lines: TextLine[] };
-/** Only a `text` frame keeps its lines, so nothing from any other frame can be sent. */
-export type Frame = TextFrame | { type: 'empty' | 'landscape' | 'sensitive' | 'unreadable' };
+/** `rotationDegrees` turns the frame clockwise into the orientation of the preview. */
+type TextFrame = Page & { type: 'text'; rotationDegrees: number };
+/** Only a `text` frame keeps its text, so nothing from any other frame can be sent. */
+export type Frame = TextFrame | { type: 'empty' | 'sensitive' | 'unreadable' };
 
 /** Below the lowest confidence that Apple Vision gives a correct line, which is 0.3. */
 const MIN_LINE_CONFIDENCE = 0.25;
 const MIN_SHARED_WORD_FRACTION = 0.5;
 
 const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
-/** Chinese and Japanese have no spaces, so each of their characters counts as a word. */
-const WORD_PATTERN = /[\u3040-\u30ff\u3400-\u9fff]|[\p{L}\p{M}]{2,}/gu;
 
 function isLegibleLine({ text, confidence, boundingBox }: TextLine): boolean {
   return (
@@ -24,23 +24,23 @@ function isLegibleLine({ text, confidence, boundingBox }: TextLine): boolean {
   );
 }
 
-export function classifyFrame(size: Size, lines: TextLine[], barcodes: string[]): Frame {
+export function classifyFrame(
+  size: Size,
+  lines: TextLine[],
+  barcodes: string[],
+  landscapeRotationDegrees = 90,
+): Frame {
   if (detectSensitiveContent({ lines, barcodes }) !== 'clear') return { type: 'sensitive' };
   const legibleLines = lines.filter(isLegibleLine).slice(0, API_LIMITS.maxBlockCount);
   if (legibleLines.length === 0) return { type: 'empty' };
-  // The view stays portrait, and a landscape frame does not tell which way the phone was turned.
-  if (size.width > size.height) return { type: 'landscape' };
-  return { type: 'text', size, lines: legibleLines };
+  const rotationDegrees = size.width > size.height ? landscapeRotationDegrees : 0;
+  return { type: 'text', rotationDegrees, ...analyzePage(legibleLines, size) };
 }
 
-function listWords(text: string): string[] {
-  return normalizeSearchText(text).match(WORD_PATTERN) ?? [];
-}
-
-/** Returns each distinct line that has a word, which leaves out prices. */
+/** Returns each distinct block that has a word, which leaves out prices. */
 export function listTranslatableTexts(frame: Frame): string[] {
   if (frame.type !== 'text') return [];
-  const texts = new Set(frame.lines.map(({ text }) => text));
+  const texts = new Set(frame.blocks.map(({ text }) => text));
   return [...texts].filter((text) => listWords(text).length > 0);
 }
 

@@ -1,23 +1,27 @@
-/** Positions each translation over its line so that it hides no other label and no other line. */
-import { getAspectFillBounds, projectRegion, type Rectangle, type Size } from '../imageGeometry';
+/** Positions each translation over its block so that it hides no other label and no other print. */
+import { getAspectFillBounds, type Rectangle, type Size } from '../imageGeometry';
 import {
   LABEL_PADDING,
   type LabelShape,
   listLabelShapes,
   MIN_LABEL_HEIGHT,
-  type PrintedLine,
+  type PrintedBlock,
 } from './labelShapes';
 import type { Overlay } from './overlay';
 
-const MIN_VERTICAL_ASPECT_RATIO = 1.8;
+/** In points. */
+const ALIGNMENT_TOLERANCE = 12;
 
 export type Label = LabelShape &
-  Omit<PrintedLine, 'box'> & {
+  Omit<PrintedBlock, 'box'> & {
     /** The text is turned by 90° inside `bounds`, along a column of Japanese or Chinese. */
     isVertical: boolean;
   };
 
 export type LabelLayout = {
+  /** The layer that holds `labels`. It is centered in the view and rotated clockwise. */
+  size: Size;
+  rotationDegrees: number;
   labels: Label[];
   /** The number of translations in view that have no room for a label. */
   omittedCount: number;
@@ -25,15 +29,6 @@ export type LabelLayout = {
 
 function getCenterX({ x, width }: Rectangle): number {
   return x + width / 2;
-}
-
-function isVerticalBox({ width, height }: Rectangle): boolean {
-  return height > width * MIN_VERTICAL_ASPECT_RATIO;
-}
-
-/** A label grows upwards, or leftwards if it is vertical, towards those already positioned. */
-function getLayoutOrder(box: Rectangle): number {
-  return isVerticalBox(box) ? box.x : box.y;
 }
 
 function swapAxes({ x, y, width, height }: Rectangle): Rectangle {
@@ -55,20 +50,20 @@ function getInnerBox({ x, y, width, height }: Rectangle): Rectangle {
   return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
 }
 
-/** A line counts as centered unless more lines share its left edge than its center. */
+/** A block counts as centered unless more blocks share its left edge than its center. */
 function isCenteredAmong(box: Rectangle, boxes: Rectangle[]): boolean {
   const countAlignedBoxes = (getX: (other: Rectangle) => number): number =>
-    boxes.filter((other) => Math.abs(getX(other) - getX(box)) < 1.5 * box.height).length;
+    boxes.filter((other) => Math.abs(getX(other) - getX(box)) < ALIGNMENT_TOLERANCE).length;
   return countAlignedBoxes(getCenterX) >= countAlignedBoxes(({ x }) => x);
 }
 
 /** Leaves out the shapes that are wider than the view, and shifts the others into it. */
-function listShapesInView(line: PrintedLine, viewWidth: number): LabelShape[] {
-  const left = Math.max(line.box.x, LABEL_PADDING.horizontal);
-  const right = Math.min(line.box.x + line.box.width, viewWidth - LABEL_PADDING.horizontal);
-  const box = { ...line.box, x: left, width: right - left };
+function listShapesInView(block: PrintedBlock, viewWidth: number): LabelShape[] {
+  const left = Math.max(block.box.x, LABEL_PADDING.horizontal);
+  const right = Math.min(block.box.x + block.box.width, viewWidth - LABEL_PADDING.horizontal);
+  const box = { ...block.box, x: left, width: Math.max(right - left, 1) };
 
-  return listLabelShapes({ ...line, box }).flatMap((shape) => {
+  return listLabelShapes({ ...block, box }).flatMap((shape) => {
     const maxX = viewWidth - shape.bounds.width;
     if (maxX < 0) return [];
     const x = Math.min(Math.max(shape.bounds.x, 0), maxX);
@@ -76,46 +71,62 @@ function listShapesInView(line: PrintedLine, viewWidth: number): LabelShape[] {
   });
 }
 
-function findLabel(line: PrintedLine, obstacles: Rectangle[], viewSize: Size): Label | null {
-  const { box, ...content } = line;
-  const isVertical = isVerticalBox(box);
-  const shapes = isVertical
-    ? listShapesInView({ ...line, box: swapAxes(box) }, viewSize.height).map((shape) => ({
+function findLabel(
+  block: PrintedBlock & { isVertical: boolean },
+  obstacles: Rectangle[],
+  viewSize: Size,
+): Label | null {
+  const { box, ...content } = block;
+  const shapes = block.isVertical
+    ? listShapesInView({ ...block, box: swapAxes(box) }, viewSize.height).map((shape) => ({
         ...shape,
         bounds: swapAxes(shape.bounds),
       }))
-    : listShapesInView(line, viewSize.width);
+    : listShapesInView(block, viewSize.width);
   const shape = shapes.find(({ bounds }) => !obstacles.some((other) => hasOverlap(bounds, other)));
-  return shape ? { ...content, ...shape, isVertical } : null;
+  return shape ? { ...content, ...shape } : null;
+}
+
+/** Converts `box` from pixels of a frame to points of the view that the frame fills. */
+function projectBox(box: Rectangle, frameSize: Size, viewSize: Size): Rectangle {
+  const frameBounds = getAspectFillBounds(frameSize, viewSize);
+  const scale = frameBounds.width / frameSize.width;
+  return {
+    x: frameBounds.x + box.x * scale,
+    y: frameBounds.y + box.y * scale,
+    width: box.width * scale,
+    height: box.height * scale,
+  };
 }
 
 export function layOutLabels(
-  { frameSize, lines }: Pick<Overlay, 'frameSize' | 'lines'>,
+  { frameSize, rotationDegrees, tiltDegrees, blocks }: Overlay,
   viewSize: Size,
 ): LabelLayout {
-  const frameBounds = getAspectFillBounds(frameSize, viewSize);
-  const visibleLines = lines
-    .map((line) => ({ ...line, box: projectRegion(line.boundingBox, frameBounds) }))
+  const size =
+    rotationDegrees === 0 ? viewSize : { width: viewSize.height, height: viewSize.width };
+  const visibleBlocks = blocks
+    .map((block) => ({ ...block, box: projectBox(block.box, frameSize, size) }))
     .filter(({ box }) => {
       const center = { x: getCenterX(box), y: box.y + box.height / 2, width: 0, height: 0 };
-      return hasOverlap(center, { x: 0, y: 0, ...viewSize });
-    })
-    .sort((first, second) => getLayoutOrder(first.box) - getLayoutOrder(second.box));
-  const boxes = visibleLines.map(({ box }) => box);
+      return hasOverlap(center, { x: 0, y: 0, ...size });
+    });
+  const boxes = visibleBlocks.map(({ box }) => box);
 
-  // A line's obstacle is its print at first, and its label once it has one.
+  // A block's obstacle is its print at first, and its label once it has one.
   const obstacles = boxes.map(getInnerBox);
-  const layout: LabelLayout = { labels: [], omittedCount: 0 };
-  for (const [index, { source, target, box }] of visibleLines.entries()) {
+  const labels: Label[] = [];
+  let omittedCount = 0;
+  for (const [index, { text: source, target, box, isVertical }] of visibleBlocks.entries()) {
     if (target === null) continue;
-    const line = { source, target, box, isCentered: isCenteredAmong(box, boxes) };
-    const label = findLabel(line, obstacles.toSpliced(index, 1), viewSize);
+    const block = { source, target, box, isVertical, isCentered: isCenteredAmong(box, boxes) };
+    const label = findLabel(block, obstacles.toSpliced(index, 1), size);
     if (label) {
-      layout.labels.push(label);
+      labels.push(label);
       obstacles[index] = label.bounds;
     } else {
-      layout.omittedCount += 1;
+      omittedCount += 1;
     }
   }
-  return layout;
+  return { size, rotationDegrees: rotationDegrees + tiltDegrees, labels, omittedCount };
 }

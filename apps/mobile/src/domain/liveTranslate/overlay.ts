@@ -1,7 +1,6 @@
 /** What live translation shows for a frame, given the translations that have arrived so far. */
-import type { BoundingBox } from '@/api/generated';
-import type { Translation } from '../capture';
 import type { Size } from '../imageGeometry';
+import type { TextBlock } from '../translation/textBlocks';
 import { type Frame, listTranslatableTexts } from './frame';
 import type { CachedTranslation, TranslationCache } from './translationCache';
 
@@ -11,16 +10,19 @@ export type OverlayStatus =
   | Exclude<Frame['type'], 'text'>
   | CachedTranslation['type']
   | RequestFailure
+  | 'partlyTranslated'
   | 'unstable'
   | 'translating';
 
-/** `target` is null for a line that has no translation, such as a price or a name. */
-type OverlayLine = { source: string; target: string | null; boundingBox: BoundingBox };
+/** `target` is null for a block that has no translation, such as a price or a name. */
+type OverlayBlock = TextBlock & { target: string | null };
 
 export type Overlay = {
   status: OverlayStatus;
   frameSize: Size;
-  lines: OverlayLine[];
+  rotationDegrees: number;
+  tiltDegrees: number;
+  blocks: OverlayBlock[];
   detectedLang: string | null;
   isApproximate: boolean;
 };
@@ -30,7 +32,9 @@ export type LoopState = { frame: Frame; isStable: boolean; failure: RequestFailu
 export const EMPTY_OVERLAY: Overlay = {
   status: 'empty',
   frameSize: { width: 1, height: 1 },
-  lines: [],
+  rotationDegrees: 0,
+  tiltDegrees: 0,
+  blocks: [],
   detectedLang: null,
   isApproximate: false,
 };
@@ -50,11 +54,12 @@ function getTextStatus(
 ): OverlayStatus {
   const resultTypes = results.map((result) => result?.type);
   const isIncomplete = resultTypes.includes(undefined);
+  const refusal = resultTypes.find((type) => type === 'declined' || type === 'unsupportedLanguage');
   if (!isStable) return 'unstable';
   if (isIncomplete && failure) return failure;
-  if (resultTypes.includes('translated')) return 'translated';
+  if (resultTypes.includes('translated')) return refusal ? 'partlyTranslated' : 'translated';
   if (isIncomplete) return 'translating';
-  return resultTypes.includes('unsupportedLanguage') ? 'unsupportedLanguage' : 'unchanged';
+  return refusal ?? 'unchanged';
 }
 
 export function buildOverlay(state: LoopState, cache: TranslationCache): Overlay {
@@ -66,24 +71,13 @@ export function buildOverlay(state: LoopState, cache: TranslationCache): Overlay
   return {
     status: getTextStatus(state, results),
     frameSize: frame.size,
-    lines: frame.lines.map(({ text, boundingBox }) => {
-      const result = cache.get(text);
-      const target = result?.type === 'translated' ? result.target : null;
-      return { source: text, target, boundingBox };
+    rotationDegrees: frame.rotationDegrees,
+    tiltDegrees: frame.tiltDegrees,
+    blocks: frame.blocks.map((block) => {
+      const result = cache.get(block.text);
+      return { ...block, target: result?.type === 'translated' ? result.target : null };
     }),
     detectedLang: findMostFrequentValue(translations.flatMap(({ sourceLang }) => sourceLang ?? [])),
     isApproximate: translations.some(({ isApproximate }) => isApproximate),
   };
-}
-
-/** Returns the pairs that Freeze stores, or undefined if no line has been translated. */
-export function getOverlayTranslation(
-  { lines, isApproximate }: Overlay,
-  targetLang: string,
-): Translation | undefined {
-  const targetsBySource = new Map(lines.map(({ source, target }) => [source, target]));
-  const blocks = [...targetsBySource].flatMap(([source, target]) =>
-    target === null ? [] : { source, target },
-  );
-  return blocks.length > 0 ? { blocks, targetLang, isApproximate } : undefined;
 }

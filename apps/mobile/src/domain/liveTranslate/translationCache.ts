@@ -1,6 +1,6 @@
 export type CachedTranslation =
   | { type: 'translated'; target: string; sourceLang: string | null; isApproximate: boolean }
-  | { type: 'unchanged' | 'unsupportedLanguage' };
+  | { type: 'unchanged' | 'declined' | 'unsupportedLanguage' };
 
 /** The server's result for each source text, in one pair of languages. */
 export type TranslationCache = Map<string, CachedTranslation>;

@@ -16,6 +16,7 @@ export const actions = {
     contactUpdated: 'Contact updated',
     contactUnchanged: 'In Contacts',
     wifiJoined: 'Wi-Fi joined',
+    partlyTranslated: 'Partly translated',
   },
   addContact: {
     available: 'Add contact',

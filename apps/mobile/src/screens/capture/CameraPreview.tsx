@@ -9,12 +9,15 @@ import { createThemedStyles } from '@/theme/useColors';
 import type { Camera } from './useCamera';
 
 const ZOOM_PER_PINCH_SCALE = 0.35;
+const HOLD_DURATION_MS = 250;
+/** In points. A finger drifts while the other hand aims the phone. */
+const MAX_HOLD_DISTANCE = 100;
 
 type LiveViewProps = { camera: Camera; mode: CameraViewProps['mode'] };
 
 /** Unmounting it releases the camera, and resets the torch and the zoom. */
 function LiveView({
-  camera: { viewProps, isTorchOn, resetCamera },
+  camera: { viewProps, isTorchOn, resetCamera, setIsPreviewHeld },
   mode,
 }: LiveViewProps): ReactNode {
   const { CameraView } = useServices();
@@ -27,9 +30,16 @@ function LiveView({
     .onChange(({ scaleChange }) => {
       setZoom((current) => clamp(current + (scaleChange - 1) * ZOOM_PER_PINCH_SCALE, 0, 1));
     });
+  const holdGesture = Gesture.LongPress()
+    .runOnJS(true)
+    .enabled(mode === 'frames')
+    .minDuration(HOLD_DURATION_MS)
+    .maxDistance(MAX_HOLD_DISTANCE)
+    .onStart(() => setIsPreviewHeld(true))
+    .onFinalize(() => setIsPreviewHeld(false));
 
   return (
-    <GestureDetector gesture={pinchGesture}>
+    <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, holdGesture)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <CameraView {...viewProps} mode={mode} isTorchOn={isTorchOn} zoom={zoom} />
       </View>

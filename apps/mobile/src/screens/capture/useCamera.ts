@@ -16,6 +16,9 @@ export type Camera = {
   takePhoto: () => Promise<SourcePhoto>;
   isTorchOn: boolean;
   toggleTorch: () => void;
+  /** Whether the user is touching and holding the preview. */
+  isPreviewHeld: boolean;
+  setIsPreviewHeld: (isHeld: boolean) => void;
   /** Connects the CameraView to this hook. */
   viewProps: { ref: Ref<CameraHandle>; onReady: () => void; onError: () => void };
   /** To be called when the CameraView unmounts. */
@@ -29,6 +32,7 @@ export function useCamera(): Camera {
   const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isPreviewHeld, setIsPreviewHeld] = useState(false);
 
   function getUnavailableReason(): CameraUnavailableReason | null {
     if (permission.status && permission.status !== 'granted') return permission.status;
@@ -55,6 +59,7 @@ export function useCamera(): Camera {
     photoMutexRef.current = new Mutex();
     setIsReady(false);
     setIsTorchOn(false);
+    setIsPreviewHeld(false);
   }, []);
 
   return {
@@ -65,6 +70,8 @@ export function useCamera(): Camera {
     takePhoto,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
+    isPreviewHeld,
+    setIsPreviewHeld,
     viewProps: {
       ref: handleRef,
       onReady: () => setIsReady(true),

@@ -8,6 +8,7 @@ import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { Icon } from '@/components/Icon';
 import { Tag, type TagProps } from '@/components/Tag';
 import { isFlagged } from '@/domain/captureState';
+import type { CardAction, CompletedAction } from '@/domain/completedAction';
 import {
   type CaptureEntry,
   findMainCompletedAction,
@@ -75,6 +76,16 @@ function formatEntryTime({ createdAt }: HistoryEntry): string {
   return formatTime(toLocalDateTime(createdAt));
 }
 
+type OutcomeTagProps = { action: CardAction; record: CompletedAction | undefined };
+
+function OutcomeTag({ action, record }: OutcomeTagProps): ReactNode {
+  const { t } = useTranslation();
+  if (record?.effect === 'partlyTranslated') {
+    return <Tag variant="warning" label={t('actions.effects.partlyTranslated')} />;
+  }
+  return <Tag variant="success" icon="check" label={t(`history.outcomes.${action}`)} />;
+}
+
 function CaptureSummary({ capture }: { capture: CaptureEntry }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -99,7 +110,7 @@ function CaptureSummary({ capture }: { capture: CaptureEntry }): ReactNode {
         </EntryTexts>
       )}
       {action ? (
-        <Tag variant="success" icon="check" label={t(`history.outcomes.${action}`)} />
+        <OutcomeTag action={action} record={capture.completedActions[action]} />
       ) : (
         <Chevron />
       )}

@@ -1,7 +1,6 @@
 /** A card's values as text, for the entries that have no field of their own for them. */
-import { listScheduleEntries } from '@/domain/checklist/scheduleEntries';
-import { formatEntryLine } from '@/i18n/scheduleText';
 import type { Capture } from '@/domain/capture';
+import { listScheduleEntries } from '@/domain/checklist/scheduleEntries';
 import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
 import { listRawValues } from '@/domain/fields/rawValues';
@@ -9,6 +8,7 @@ import { getKindDefinition } from '@/domain/kinds/kindDefinitions';
 import { formatFieldValue, getFieldText } from '@/i18n/fieldText';
 import { i18n } from '@/i18n/i18n';
 import { formatPhone } from '@/i18n/phoneText';
+import { formatEntryLine } from '@/i18n/scheduleText';
 
 export function getEntryTitle(capture: Capture): string {
   return getCardTitle(capture) || i18n.t(`kinds.${capture.kind}.name`);
@@ -38,11 +38,11 @@ export function listLabelledLines(capture: Capture, fieldIds: readonly FieldId[]
   );
 }
 
-/** Returns each translated block, with its source on a second line. */
-export function listTranslatedTexts({ translation }: Capture): string[] {
+/** Returns each block's translation, or `declinedLabel`, with its source on a second line. */
+export function listTranslatedTexts({ translation }: Capture, declinedLabel = ''): string[] {
   return (translation?.blocks ?? [])
-    .filter(({ source, target }) => source !== target)
-    .map(({ source, target }) => `${target}\n${source}`);
+    .filter(({ source, target, isDeclined }) => isDeclined || source !== target)
+    .map(({ source, target, isDeclined }) => `${isDeclined ? declinedLabel : target}\n${source}`);
 }
 
 function formatList(items: string[]): string {
@@ -64,6 +64,9 @@ export function formatCardMarkdown(capture: Capture): string {
       sections.push(formatSection(getLabel(capture, id), texts));
     } else details.push(...texts.map((text) => `**${getLabel(capture, id)}:** ${text}`));
   }
-  const translation = formatSection(i18n.t('result.translation'), listTranslatedTexts(capture));
+  const translation = formatSection(
+    i18n.t('result.translation'),
+    listTranslatedTexts(capture, i18n.t('translationCard.untranslated')),
+  );
   return [formatList(details), ...sections, translation].filter(Boolean).join('\n\n');
 }

@@ -6,19 +6,74 @@ function listSentBlocks(apiStub) {
     .map(({ body }) => body.blocks);
 }
 
-test('the translated pairs are stored on the capture', async () => {
+const SIGN_TEXT = 'Prohibido aparcar\nSalida de vehículos';
+const WARNING = 'Darf nicht gekaut werden.';
+const LEAFLET = { title: 'Hinweis', body: WARNING };
+
+async function startLeafletCard() {
+  const card = await startCard('document', LEAFLET);
+  card.apiStub.setState({ declinedTexts: [WARNING] });
+  const listTargets = async () =>
+    (await card.readCard()).translation.blocks.map(({ target }) => target);
+  return { ...card, listTargets };
+}
+
+test("a sign's lines are translated and stored as one block", async () => {
   const { pressAction, readCard } = await startCard('sign');
 
   await pressAction('translate');
 
   expect((await readCard()).translation).toEqual({
-    blocks: [
-      { source: 'Prohibido aparcar', target: '[en] Prohibido aparcar' },
-      { source: 'Salida de vehículos', target: '[en] Salida de vehículos' },
-    ],
+    blocks: [{ source: SIGN_TEXT, target: `[en] ${SIGN_TEXT}`, isDeclined: false }],
     targetLang: 'en',
     isApproximate: false,
   });
+});
+
+test('a declined block is counted in the result', async () => {
+  const { pressAction } = await startLeafletCard();
+
+  expect(await pressAction('translate')).toMatchObject({
+    message: 'Translated to English, except 1 part.',
+    effect: 'partlyTranslated',
+  });
+});
+
+describe("the phone's translator", () => {
+  test('gets only the declined blocks', async () => {
+    const { device, listTargets, pressAction } = await startLeafletCard();
+    device.setState({ hasSystemTranslator: true });
+
+    await pressAction('translate');
+
+    expect(await listTargets()).toEqual(['[en] Hinweis', `[phone, en] ${WARNING}`]);
+  });
+
+  test.each([
+    { cause: 'is unreachable', stubState: { mode: 'offline' } },
+    {
+      cause: 'lacks the language',
+      stubState: { error: { status: 422, code: 'unsupported_language' } },
+    },
+  ])('gets every block if the server $cause', async ({ stubState }) => {
+    const { apiStub, device, listTargets, pressAction } = await startLeafletCard();
+    device.setState({ hasSystemTranslator: true });
+    apiStub.setState(stubState);
+
+    await pressAction('translate');
+
+    expect(await listTargets()).toEqual(['[phone, en] Hinweis', `[phone, en] ${WARNING}`]);
+  });
+});
+
+test('a failed request keeps the earlier translation', async () => {
+  const { apiStub, listTargets, pressAction } = await startLeafletCard();
+  await pressAction('translate');
+  apiStub.setState({ mode: 'serverError' });
+
+  await expect(pressAction('translate')).rejects.toMatchObject({ kind: 'rejected' });
+
+  expect(await listTargets()).toEqual(['[en] Hinweis', WARNING]);
 });
 
 test("a menu's dishes are translated as the user edited them", async () => {
@@ -39,11 +94,11 @@ test('a new target language replaces the stored translation', async () => {
 
   await pressAction('translate');
 
-  expect((await readCard()).translation.blocks[0].target).toBe('[de] Prohibido aparcar');
+  expect((await readCard()).translation.blocks[0].target).toBe(`[de] ${SIGN_TEXT}`);
 });
 
 test('more than 200 lines are sent in several requests', async () => {
-  const body = Array.from({ length: 250 }, (_, index) => `Línea ${index}`).join('\n');
+  const body = Array.from({ length: 250 }, (_, index) => `Línea ${index}.`).join('\n');
   const { apiStub, pressAction } = await startCard('sign', { title: null, body });
 
   await pressAction('translate');
@@ -65,7 +120,8 @@ test('a paragraph above 500 characters is split between words', async () => {
 test('a reply that changes no block fails the action', async () => {
   const { pressAction, runtime } = await startCard('sign');
   jest.spyOn(runtime.api, 'translateBlocks').mockResolvedValue({
-    blocks: [{ source: 'Prohibido aparcar', target: 'Prohibido aparcar' }],
+    blocks: [{ source: SIGN_TEXT, target: SIGN_TEXT }],
+    declinedIndexes: [],
     sourceLang: null,
     isApproximate: true,
   });
@@ -73,6 +129,7 @@ test('a reply that changes no block fails the action', async () => {
   expect(await pressAction('translate')).toEqual({
     status: 'failed',
     message: 'Found nothing here to translate to English.',
+    revokesCompletion: true,
   });
 });
 

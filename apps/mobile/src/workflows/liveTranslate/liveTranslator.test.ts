@@ -28,7 +28,7 @@ async function startLoop(photo, sourceLang = null) {
     stopLoop,
     resumeLoop: () => startTranslationLoop(translator, takePhoto),
     getOverlay: translator.overlay.getState,
-    listTargets: () => translator.overlay.getState().lines.map(({ target }) => target),
+    listTargets: () => translator.overlay.getState().blocks.map(({ target }) => target),
     listSentBlocks: () => context.apiStub.requests.map(({ body }) => body.blocks),
   };
 }
@@ -100,7 +100,6 @@ describe('frames', () => {
   test.each([
     { subject: 'a payment card', photo: PHOTOS.paymentCard, status: 'sensitive' },
     { subject: 'a possible ID', photo: PHOTOS.membershipCard, status: 'sensitive' },
-    { subject: 'a landscape frame', photo: { ...MENU, width: 2400 }, status: 'landscape' },
     { subject: 'a frame without text', photo: {}, status: 'empty' },
   ])('$subject is not sent', async ({ photo, status }) => {
     const { getOverlay, listSentBlocks } = await startLoop(photo);
@@ -109,6 +108,14 @@ describe('frames', () => {
 
     expect(getOverlay().status).toBe(status);
     expect(listSentBlocks()).toEqual([]);
+  });
+
+  test('a landscape frame is translated', async () => {
+    const { getOverlay } = await startLoop({ ...SIGN, width: 2400 });
+
+    await advanceFrames(1);
+
+    expect(getOverlay()).toMatchObject({ status: 'translated', rotationDegrees: 90 });
   });
 
   test('a frame whose recognition fails is not sent', async () => {
@@ -183,6 +190,18 @@ describe('frames', () => {
 });
 
 describe('failures', () => {
+  test.each([
+    { declinedTexts: ['Torta al limone'], status: 'partlyTranslated' },
+    { declinedTexts: MENU.texts, status: 'declined' },
+  ])('declined text shows as $status', async ({ declinedTexts, status }) => {
+    const { apiStub, getOverlay } = await startLoop(MENU);
+    apiStub.setState({ declinedTexts });
+
+    await advanceFrames(1);
+
+    expect(getOverlay().status).toBe(status);
+  });
+
   test('text in an unsupported language is reported and not sent again', async () => {
     const { apiStub, getOverlay } = await startLoop({ texts: ['Запасный выход'] });
     apiStub.setState({ error: { status: 422, code: 'unsupported_language' } });

@@ -11,17 +11,15 @@ import {
 } from '@/domain/liveTranslate/overlay';
 import { cacheTranslation, type TranslationCache } from '@/domain/liveTranslate/translationCache';
 import type { CameraHandle } from '@/services/imaging';
-import { translateAllBlocks } from '../translation';
+import type { LanguagePair } from '@/services/translator';
+import { translateOnServer } from '../translation';
 import type { WorkflowContext } from '../workflowContext';
 import { createFrameReader } from './readFrame';
 
 const FRAME_INTERVAL_MS = 1000;
 const RETRY_DELAY_MS = 3000;
 
-/** A null `sourceLang` leaves the detection to the server. */
-export type LanguagePair = { sourceLang: string | null; targetLang: string };
-
-/** The state for one pair of languages. Its cache outlasts a pause of the loop. */
+/** The state for one pair of languages. Its cache outlasts a restart of the loop. */
 export type LiveTranslator = {
   context: WorkflowContext;
   languages: LanguagePair;
@@ -47,12 +45,12 @@ async function fetchTranslations(
   signal: AbortSignal,
 ): Promise<void> {
   try {
-    const reply = await translateAllBlocks(context.api, { ...languages, blocks }, { signal });
+    const reply = await translateOnServer(context.api, { ...languages, blocks }, { signal });
     const { sourceLang, isApproximate } = reply;
-    for (const source of blocks) {
-      const target = reply.blocks.find((block) => block.source === source)?.target || source;
+    for (const { source, target, isDeclined } of reply.blocks) {
       const translation = { type: 'translated', target, sourceLang, isApproximate } as const;
-      cacheTranslation(cache, source, target === source ? { type: 'unchanged' } : translation);
+      const type = isDeclined ? 'declined' : 'unchanged';
+      cacheTranslation(cache, source, target === source ? { type } : translation);
     }
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'unsupported_language')) throw error;

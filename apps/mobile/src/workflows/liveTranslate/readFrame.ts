@@ -25,7 +25,8 @@ async function recognizeFrame(
         return [];
       }),
     ]);
-    return classifyFrame({ width: image.width, height: image.height }, lines, barcodes);
+    const size = { width: image.width, height: image.height };
+    return classifyFrame(size, lines, barcodes, photo.landscapeRotationDegrees);
   } finally {
     await fileStore.deleteTemporaryFile(image.uri);
   }

@@ -7,9 +7,9 @@ import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { LanguageSheet } from '@/components/sheets/LanguageSheet';
 import { getLanguageName } from '@/i18n/languageNames';
+import type { LanguagePair } from '@/services/translator';
 import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import type { LanguagePair } from '@/workflows/liveTranslate/liveTranslator';
 
 const AUTOMATIC_DETECTION = 'auto';
 

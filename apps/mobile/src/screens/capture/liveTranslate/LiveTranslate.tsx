@@ -5,31 +5,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { Tag } from '@/components/Tag';
-import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import { useBottomInset } from '@/components/useBottomInset';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import type { Translation } from '@/domain/capture';
 import { layOutLabels } from '@/domain/liveTranslate/labelLayout';
-import { getOverlayTranslation } from '@/domain/liveTranslate/overlay';
-import { useRuntime } from '@/state/RuntimeContext';
+import { createPendingTranslation } from '@/domain/translation/cardTranslation';
+import { useDefaultTargetLang } from '@/state/useDefaultTargetLang';
 import { useIsForeground } from '@/state/useIsForeground';
 import { useIsOnline } from '@/state/useIsOnline';
-import { useSettings } from '@/state/useSettings';
-import { sizes, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { TorchButton } from '../TorchButton';
 import type { Camera } from '../useCamera';
 import { FreezeButton } from './FreezeButton';
+import { LabelLayer } from './LabelLayer';
 import { LanguagePicker } from './LanguagePicker';
 import { type LiveStatus, LiveStatusHint } from './LiveStatusHint';
 import { StatusBarScrim } from './StatusBarScrim';
-import { TranslationLabel } from './TranslationLabel';
 import { useFullScreenMode } from './useFullScreenMode';
 import { useLiveOverlay } from './useLiveOverlay';
 
 type LiveTranslateProps = {
   camera: Camera;
   isFreezing: boolean;
-  onFreeze: (translation: Translation | undefined) => void;
+  onFreeze: (translation: Translation) => void;
   onClose: () => void;
 };
 
@@ -41,26 +39,25 @@ export function LiveTranslate({
   onClose,
 }: LiveTranslateProps): ReactNode {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
-  const { targetLang } = useSettings();
-  const handleSaveError = useSaveErrorHandler();
+  const { targetLang: defaultTargetLang } = useDefaultTargetLang();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const top = useSafeAreaInsets().top + spacing.md;
   const bottom = useBottomInset() + spacing.xs;
   const [viewSize, handleLayout] = useLayoutSize();
   const [sourceLang, setSourceLang] = useState<string | null>(null);
-  const [isPaused, setIsPaused] = useState(false);
+  const [chosenTargetLang, setChosenTargetLang] = useState<string | null>(null);
+  const targetLang = chosenTargetLang ?? defaultTargetLang;
   useFullScreenMode(onClose);
 
-  const isEnabled = isOnline && isForeground && !isPaused && !isFreezing;
+  const isEnabled = isOnline && isForeground && !isFreezing;
   const overlay = useLiveOverlay(camera, { sourceLang, targetLang }, isEnabled);
   const layout = viewSize && layOutLabels(overlay, viewSize);
 
   function getStatus(): LiveStatus {
     if (isFreezing) return 'freezing';
     if (!isOnline) return 'offline';
-    if (isPaused) return 'paused';
+    if (camera.isPreviewHeld) return 'original';
     if (overlay.status === 'translated' && layout?.omittedCount) return 'labelsOmitted';
     return overlay.status;
   }
@@ -68,51 +65,41 @@ export function LiveTranslate({
   return (
     <>
       <View testID="live-labels" onLayout={handleLayout} style={styles.labels}>
-        {layout?.labels.map((label, index) => (
-          <TranslationLabel key={index} label={label} />
-        ))}
+        {layout && !camera.isPreviewHeld && <LabelLayer layout={layout} />}
       </View>
       <StatusBarScrim />
       <View style={[styles.header, { top }]}>
         <View style={styles.headerRow}>
-          <View style={styles.closeSlot}>
-            <IconButton icon="xmark" label={t('common.close')} variant="camera" onPress={onClose} />
-          </View>
+          <IconButton icon="xmark" label={t('common.close')} variant="camera" onPress={onClose} />
           <LanguagePicker
             sourceLang={sourceLang}
             targetLang={targetLang}
             detectedLang={overlay.detectedLang}
             onChangeSource={setSourceLang}
-            onChangeTarget={(language) =>
-              void settings.saveState({ targetLang: language }).catch(handleSaveError)
-            }
+            onChangeTarget={setChosenTargetLang}
           />
-          <View style={styles.spacer} />
+          <TorchButton camera={camera} />
         </View>
         {overlay.isApproximate && <Tag label={t('common.wordByWord')} variant="camera" />}
       </View>
       <View style={[styles.footer, { bottom }]}>
-        <LiveStatusHint status={getStatus()} />
-        <View style={styles.controls}>
-          <IconButton
-            icon={isPaused ? 'play' : 'pause'}
-            label={t(isPaused ? 'liveTranslate.resume' : 'liveTranslate.pause')}
-            variant={isPaused ? 'accent' : 'camera'}
-            onPress={() => setIsPaused(!isPaused)}
-          />
-          <FreezeButton
-            isBusy={isFreezing || !camera.isReady}
-            onPress={() => onFreeze(getOverlayTranslation(overlay, targetLang))}
-          />
-          <TorchButton camera={camera} />
-        </View>
+        <LiveStatusHint status={getStatus()} targetLang={targetLang} />
+        <FreezeButton
+          isBusy={isFreezing || !camera.isReady}
+          onPress={() => onFreeze(createPendingTranslation(targetLang))}
+        />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  labels: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   header: {
     position: 'absolute',
     left: spacing.gutter,
@@ -120,20 +107,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  headerRow: { alignSelf: 'stretch', flexDirection: 'row' },
-  closeSlot: { flex: 1, minWidth: sizes.headerButton + spacing.sm },
-  spacer: { flex: 1 },
+  headerRow: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   footer: {
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
     alignItems: 'center',
     gap: spacing.md,
-  },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
   },
 });

@@ -23,32 +23,22 @@ export function TranslationLabel({ label }: { label: Label }): ReactNode {
   const styles = useStyles();
   // A label's size follows the print, so it grows with the zoom instead of the system's text size.
   // No `adjustsFontSizeToFit`: with a fixed `lineHeight`, iOS can shrink the text to 4 pt.
-  const textProps = {
-    align: label.isCentered ? 'center' : 'left',
-    allowFontScaling: false,
-  } as const;
+  // No `numberOfLines` either, which could cut off a final "prohibited".
   return (
-    <View accessible style={[styles.label, getPositionStyle(label)]}>
+    <View
+      accessible
+      accessibilityHint={label.source}
+      style={[styles.label, getPositionStyle(label)]}
+    >
       <AppText
-        {...textProps}
+        align={label.isCentered ? 'center' : 'left'}
+        allowFontScaling={false}
         variant="chip"
         color="onTranslation"
-        numberOfLines={label.lineCount}
         style={getFontStyle(label.fontSize)}
       >
         {label.target}
       </AppText>
-      {label.sourceFontSize !== null && (
-        <AppText
-          {...textProps}
-          variant="meta"
-          color="onTranslationSecondary"
-          numberOfLines={1}
-          style={getFontStyle(label.sourceFontSize)}
-        >
-          {label.source}
-        </AppText>
-      )}
     </View>
   );
 }

@@ -2,10 +2,10 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Overlay } from '@/domain/liveTranslate/overlay';
+import type { LanguagePair } from '@/services/translator';
 import { useRuntime } from '@/state/RuntimeContext';
 import {
   createLiveTranslator,
-  type LanguagePair,
   startTranslationLoop,
 } from '@/workflows/liveTranslate/liveTranslator';
 import type { Camera } from '../useCamera';
