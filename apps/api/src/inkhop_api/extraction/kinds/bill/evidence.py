@@ -4,21 +4,18 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 
 EVIDENCE_WEIGHTS = {
-    "prior": -5.5,
+    "prior": -6.0,
     "has_total": 3.5,
     "has_tax_or_subtotal": 2.0,
-    "has_payment": 1.0,
-    "has_item_sum": 2.5,
-    "priced_rows": 2.0,
+    "has_item_sum": 3.0,
+    "priced_rows": 1.5,
     "receipt.headings": 1.5,
     "receipt.tax": 1.0,
     "bill.payment_requests": 4.0,
-    "bill.titles": 1.5,
+    "bill.titles": 2.0,
     "bill.amount_due": 1.0,
     "bill.bank_details": 1.5,
-    "bill.paid": -5.0,
-    "has_payment_deadline": 3.0,
-    "is_settled": -15.0,
+    "is_settled": -10.0,
 }
 
 # "Due by 14 May", "Terms: 14 days", "Net 30"

@@ -2,9 +2,9 @@
 
 EVIDENCE_WEIGHTS = {
     "prior": -3.5,
-    "boarding_pass.headings": 4.0,
+    "boarding_pass.headings": 4.5,
     "boarding_pass.flight": 3.0,
-    "boarding_pass.boarding": 2.0,
+    "boarding_pass.boarding": 2.5,
     "boarding_pass.seat": 2.0,
     "boarding_pass.gate": 2.0,
 }

@@ -11,11 +11,11 @@ DOCUMENT_WEIGHTS = {
     "prior": 0.5,
     "prose_share": 5.0,
     "list_item_share": 2.5,
-    "is_task_list": 4.0,
-    "is_long": 1.0,
+    "is_long": 0.5,
     "document.printed_matter": 1.5,
-    "document.board_notes": 3.0,
-    "is_poorly_read": 1.0,
+    "document.board_notes": 2.0,
+    "is_poorly_read": 1.5,
+    "is_task_list": 4.0,
 }
 WHITEBOARD_WEIGHTS = DOCUMENT_WEIGHTS | {
     "prior": -2.0,

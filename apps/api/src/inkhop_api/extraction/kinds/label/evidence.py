@@ -8,12 +8,15 @@ from inkhop_api.extraction.ranking import Evidence
 
 EVIDENCE_WEIGHTS = {
     "prior": -3.0,
-    "has_prominent_price": 3.5,
-    "has_package_size": 1.5,
-    "label.price_tag": 1.0,
+    "has_prominent_price": 3.0,
+    "has_package_size": 2.0,
+    "has_article_number": 1.5,
+    "label.price_tag": 1.5,
     "label.product_details": 3.0,
-    "is_short": 2.0,
+    "is_short": 1.5,
     "priced_rows": 0.5,
+    "has_time": -1.5,
+    "has_no_legible_text": 5.5,
 }
 
 PACKAGE_SIZE_PATTERN = re.compile(r"[0-9] ?(?:[cm]?l|k?g|gm|oz|lb|ct|pk|pack)\b")

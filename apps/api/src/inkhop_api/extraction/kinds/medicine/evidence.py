@@ -6,11 +6,13 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 
 EVIDENCE_WEIGHTS = {
-    "prior": -1.0,
-    "has_strength": 3.5,
-    "has_substance": 2.5,
-    "medicine.forms": 2.5,
-    "medicine.medical_words": 1.5,
+    "prior": -2.0,
+    "has_strength": 3.0,
+    "has_substance": 3.0,
+    "medicine.forms": 3.0,
+    "medicine.medical_words": 3.0,
+    "has_trademark_sign": 2.5,
+    "is_short": 1.5,
 }
 
 

@@ -10,15 +10,18 @@ from inkhop_api.extraction.ranking import Evidence
 
 EVIDENCE_WEIGHTS = {
     "prior": -2.5,
-    "has_total": 3.5,
-    "has_tax_or_subtotal": 2.0,
+    "has_total": 3.0,
+    "has_tax_or_subtotal": 1.5,
     "has_payment": 3.0,
-    "has_item_sum": 2.5,
-    "has_register_timestamp": 4.0,
-    "priced_rows": 2.0,
-    "receipt.headings": 1.5,
+    "has_item_sum": 1.5,
+    "has_register_timestamp": 3.5,
+    "priced_rows": 1.5,
+    "receipt.headings": 1.0,
     "receipt.boilerplate": 1.0,
-    "receipt.tax": 1.5,
+    "receipt.total": 0.5,
+    "receipt.tax": 2.0,
+    "has_upcoming_date": -1.5,
+    "booking.headings": -1.5,
 }
 
 # A numeric date followed by a time that, unlike an event's, is not on a quarter of an hour.

@@ -1,9 +1,12 @@
 """The evidence that a photo shows a sign."""
 
 EVIDENCE_WEIGHTS = {
-    "prior": -3.0,
+    "prior": -3.5,
     "is_short": 3.0,
     "has_few_letters": 2.0,
-    "is_upper_case": 1.5,
+    "is_upper_case": 1.0,
     "sign.notices": 2.0,
+    "has_large_writing": 1.5,
+    "has_date": -2.0,
+    "is_poorly_read": -1.0,
 }

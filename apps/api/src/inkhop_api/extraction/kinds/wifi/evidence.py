@@ -7,8 +7,8 @@ EVIDENCE_WEIGHTS = {
     "prior": -4.0,
     "wifi.wifi_words": 4.5,
     "wifi.ssid_labels": 2.0,
-    "wifi.password_labels": 3.5,
-    "has_labelled_password": 2.5,
+    "wifi.password_labels": 3.0,
+    "has_labelled_password": 2.0,
     "is_short": 2.0,
     "has_few_letters": 1.5,
 }
