@@ -38,7 +38,7 @@ def list_plausible_kinds(layout: Layout, context: CaptureContext) -> list[Captur
         Candidate(
             kind.name, (), {f"{kind.name}:{name}": evidence[name] for name in kind.evidence_weights}
         )
-        for kind in KINDS.values()
+        for kind in sorted(KINDS.values(), key=lambda kind: kind.name)
     ]
     ranking = rank_candidates(
         candidates, KIND_WEIGHTS, max_alternative_margin=MAX_PLAUSIBLE_KIND_MARGIN

@@ -186,3 +186,9 @@ def test_the_print_fills_what_a_payment_code_lacks(scan_invoice):
     fields = scan_invoice("BCD\n002\n1\nSCT\n\nAlder Tools\nDE89370400440532013000")
 
     assert (fields["total"], fields["dueDate"]) == ("96.00", "2027-02-04")
+
+
+def test_the_caption_under_a_large_date_labels_it(extract_text):
+    text = "Alder Power\nStatement date: 2 Jan 2027\n\n\n\n# 23 Jan 2027\nNew charges due by"
+
+    assert extract_text(text, "bill")["fields"]["dueDate"] == "2027-01-23"

@@ -3,6 +3,7 @@
 import re
 
 from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.mentions import find_day_mentions
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
@@ -19,6 +20,7 @@ MIN_LONG_LETTER_COUNT = 700
 MIN_DISPLAY_TEXT_SIZE = 2
 UPCOMING_DAY_OFFSETS = range(1, 300)
 
+NUMBER_COLUMN_PATTERN = re.compile(r"(?m) [0-9]{1,3}(?:[.,][0-9]{2,3})?$")
 PHONE_PATTERN = re.compile(
     r"[+(][0-9][0-9 ().-]{7,18}[0-9]|\b[0-9]{2,5}([ .-][0-9]{3,4}){2}\b"
     # National numbers in pairs of digits: "04 55 50 01 42", "030 / 555 01 42".
@@ -42,6 +44,7 @@ def collect_page_evidence(layout: Layout, context: CaptureContext) -> Evidence:
         "is_poorly_read": is_poorly_read(layout.lines),
         "has_display_text": largest_text_size >= MIN_DISPLAY_TEXT_SIZE,
         "priced_rows": scale_count(priced_row_count),
+        "number_column_share": len(NUMBER_COLUMN_PATTERN.findall(text)) / len(layout.rows),
         "has_phone": bool(PHONE_PATTERN.search(text)),
         "has_email": bool(find_emails(text)),
         "has_website": bool(find_websites(text)),
@@ -55,9 +58,9 @@ def collect_date_evidence(layout: Layout, context: CaptureContext) -> Evidence:
     today = context.captured_at.date()
     time_count = sum(not span.is_bare_number for span in find_times(text, layout.vocabulary))
     days = {
-        event_days.first_day
-        for event_days in EventDayReader(layout, context).find_days(text.replace("\n", " "))
-        if time_count or not event_days.first_span.may_be_fraction
+        mention.value.first_day
+        for mention in find_day_mentions(EventDayReader(layout, context))
+        if time_count or not mention.value.first_span.may_be_fraction
     }
     upcoming_day_count = sum((day - today).days in UPCOMING_DAY_OFFSETS for day in days)
     return {

@@ -11,11 +11,13 @@ EVIDENCE_WEIGHTS = {
     "priced_rows": 1.5,
     "receipt.headings": 1.5,
     "receipt.tax": 1.0,
-    "bill.payment_requests": 4.0,
+    "bill.payment_requests": 4.5,
     "bill.titles": 2.0,
-    "bill.amount_due": 1.0,
-    "bill.bank_details": 1.5,
+    "bill.amount_due": 1.5,
+    "bill.paid": -4.5,
+    "has_payment_deadline": 3.0,
     "is_settled": -10.0,
+    "is_short": -1.5,
 }
 
 # "Due by 14 May", "Terms: 14 days", "Net 30"

@@ -6,21 +6,22 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 
 EVIDENCE_WEIGHTS = {
-    "prior": -7.0,
-    "has_date": 3.0,
+    "prior": -6.0,
+    "has_date": 2.5,
     "has_upcoming_date": 3.0,
     "has_time": 1.0,
     "has_scheduled_time": 1.0,
     "has_total": 2.0,
     "booking.headings": 4.5,
+    "booking.terms": 2.0,
     "booking.journeys": 1.0,
-    "booking.events": 1.0,
     "booking.attractions": 1.5,
+    "tickets.fare_terms": 0.5,
     "tickets.ticket_number": 3.0,
     "has_booking_reference": 3.0,
     "has_assigned_seat": 3.0,
     "has_row_and_seat": 6.0,
-    "has_start_and_end_labels": 3.0,
+    "has_start_and_end_labels": 5.0,
     "boarding_pass.headings": -7.0,
     "has_flight_and_boarding": -7.0,
 }

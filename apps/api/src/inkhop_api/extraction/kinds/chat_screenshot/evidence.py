@@ -10,15 +10,15 @@ from inkhop_api.extraction.layout.screenshots import is_status_bar
 from inkhop_api.extraction.ranking import Evidence, scale_count
 
 EVIDENCE_WEIGHTS = {
-    "prior": -3.5,
-    "has_status_bar": 2.5,
-    "has_delivery_status": 2.0,
-    "message_timestamps": 3.5,
+    "prior": -3.0,
+    "has_status_bar": 3.0,
+    "has_composer": 4.0,
+    "has_delivery_status": 2.5,
+    "has_message_timestamps": 4.0,
     "question_marks": 2.0,
-    "chat_screenshot.conversation_words": 2.0,
+    "chat_screenshot.conversation_words": 2.5,
     "is_long": -1.5,
-    "has_display_text": -1.5,
-    "has_timestamps_on_screen": 3.5,
+    "has_timestamps_on_screen": 4.0,
 }
 
 
@@ -30,6 +30,6 @@ def collect_evidence(layout: Layout) -> Evidence:
         "has_timestamps_on_screen": has_status_bar and timestamp_count > 1,
         "has_composer": any(is_composer(line, layout.vocabulary) for line in layout.lines),
         "has_delivery_status": any(is_status(line, layout.vocabulary) for line in layout.lines),
-        "message_timestamps": scale_count(timestamp_count),
+        "has_message_timestamps": timestamp_count > 1,
         "question_marks": scale_count(layout.folded_text.count("?")),
     }

@@ -8,18 +8,18 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 
 DOCUMENT_WEIGHTS = {
-    "prior": 0.5,
+    "prior": 0.2,
     "prose_share": 5.0,
-    "list_item_share": 2.5,
-    "is_long": 0.5,
+    "list_item_share": 3.0,
     "document.printed_matter": 1.5,
     "document.board_notes": 2.0,
-    "is_poorly_read": 1.5,
+    "is_poorly_read": 1.0,
     "is_task_list": 4.0,
 }
+# With large writing and no printed matter, it just outranks a document.
 WHITEBOARD_WEIGHTS = DOCUMENT_WEIGHTS | {
     "prior": -2.0,
-    "has_large_writing": 2.6,
+    "has_large_writing": 2.3,
     "document.printed_matter": 0.0,
 }
 

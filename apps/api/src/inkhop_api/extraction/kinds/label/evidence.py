@@ -7,7 +7,7 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 
 EVIDENCE_WEIGHTS = {
-    "prior": -3.0,
+    "prior": -3.5,
     "has_prominent_price": 3.0,
     "has_package_size": 2.0,
     "has_article_number": 1.5,

@@ -5,12 +5,13 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence, scale_count
 
 EVIDENCE_WEIGHTS = {
-    "prior": -2.5,
+    "prior": -3.0,
     "food_terms": 1.5,
     "priced_rows": 1.5,
     "menu.sections": 2.0,
+    "menu.titles": 1.5,
     "menu.recipe_words": -1.5,
-    "has_date": -1.0,
+    "number_column_share": 3.5,
 }
 
 

@@ -9,19 +9,20 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 
 EVIDENCE_WEIGHTS = {
-    "prior": -2.5,
+    "prior": -3.0,
     "has_total": 3.0,
     "has_tax_or_subtotal": 1.5,
     "has_payment": 3.0,
-    "has_item_sum": 1.5,
+    "has_item_sum": 2.0,
     "has_register_timestamp": 3.5,
-    "priced_rows": 1.5,
+    "priced_rows": 2.0,
     "receipt.headings": 1.0,
     "receipt.boilerplate": 1.0,
     "receipt.total": 0.5,
     "receipt.tax": 2.0,
-    "has_upcoming_date": -1.5,
-    "booking.headings": -1.5,
+    "has_upcoming_date": -1.0,
+    "booking.headings": -1.0,
+    "number_column_share": 1.5,
 }
 
 # A numeric date followed by a time that, unlike an event's, is not on a quarter of an hour.

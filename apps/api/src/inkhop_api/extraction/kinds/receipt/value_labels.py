@@ -1,8 +1,9 @@
-"""The label of a date or an amount, which is printed before it or at the head of its column."""
+"""The label of a date or an amount, printed before it, above its column or as its caption."""
 
 import re
 
 from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import have_similar_size
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
 
@@ -15,7 +16,7 @@ POSTPOSITION_PATTERN = re.compile(r"[ ()぀-힣]{2,8}")
 
 
 def read_label(layout: Layout, row: Row, start: int, end: int) -> str:
-    """Return the folded text before `row.text[start:end]`, and its heading on a further line."""
+    """Return the folded text before `row.text[start:end]`, then its heading and its caption."""
     preceding_text = row.folded_text[max(start - MAX_LABEL_DISTANCE, 0) : start]
     parts = [PREVIOUS_VALUE_PATTERN.sub("", preceding_text)]
     if postposition := POSTPOSITION_PATTERN.match(row.folded_text, end):
@@ -25,7 +26,14 @@ def read_label(layout: Layout, row: Row, start: int, end: int) -> str:
     heading = layout.find_line_above(line) if fills_line else None
     if heading and is_column_heading(heading, layout):
         parts.append(heading.folded_text)
+    caption = layout.find_line_below(line) if fills_line else None
+    if caption and is_column_heading(caption, layout) and is_display_figure(line, caption):
+        parts.append(caption.folded_text)
     return "\n".join(parts)
+
+
+def is_display_figure(line: Line, caption: Line) -> bool:
+    return line.text_size > caption.text_size and not have_similar_size(line, caption)
 
 
 def is_column_heading(line: Line, layout: Layout) -> bool:

@@ -6,19 +6,21 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence, scale_count
 
 EVIDENCE_WEIGHTS = {
-    "prior": -4.5,
-    "has_upcoming_date": 1.5,
-    "further_upcoming_dates": 2.0,
+    "prior": -5.0,
+    "has_upcoming_date": 1.0,
+    "further_upcoming_dates": 2.5,
     "further_dated_rows": 1.0,
-    "further_timed_rows": 1.5,
-    "further_weekday_dates": 3.0,
+    "further_timed_rows": 1.0,
+    "further_weekday_dates": 2.5,
     "has_time": 1.0,
-    "has_display_text": 2.5,
-    "schedule.headings": 2.5,
+    "has_display_text": 3.0,
+    "schedule.headings": 3.0,
+    "has_composer": -4.0,
     "poster.event_words": 1.0,
-    "poster.venues": 0.5,
-    "has_date": 1.0,
+    "has_date": 0.5,
     "further_timed_dates": 3.5,
+    "further_times": 0.5,
+    "has_start_and_end_labels": -3.0,
 }
 
 DATE = (

@@ -9,7 +9,7 @@ EVIDENCE_WEIGHTS = {
     "wifi.ssid_labels": 2.0,
     "wifi.password_labels": 3.0,
     "has_labelled_password": 2.0,
-    "is_short": 2.0,
+    "is_short": 1.5,
     "has_few_letters": 1.5,
 }
 
