@@ -6,6 +6,7 @@ export const SAMPLE_KINDS = {
   receipt: 'receipt',
   bill: 'bill',
   poster: 'poster',
+  schedule: 'schedule',
   chat: 'chatScreenshot',
   'boarding-pass': 'boardingPass',
   booking: 'booking',

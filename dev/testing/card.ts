@@ -1,6 +1,6 @@
+import type { CaptureKind } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
 import type { CardAction } from '@/domain/completedAction';
-import type { CaptureKind } from '@/api/generated';
 import type { FieldId } from '@/domain/fields/descriptors';
 import { type EditChanges, setDraftText } from '@/domain/fields/editing';
 import type { Cell } from '@/domain/fields/fieldPath';

@@ -3,14 +3,18 @@ import type { SampleName } from '@dev/preview/samples';
 import { expect, test } from '../support/fixtures';
 import type { PreviewApp } from '../support/previewApp';
 
-async function captureStubbedCard(app: PreviewApp, sample: SampleName, stub: Partial<ApiStubState>) {
+async function captureStubbedCard(
+  app: PreviewApp,
+  sample: SampleName,
+  stub: Partial<ApiStubState>,
+) {
   await app.launchApp();
   await app.stubApi(stub);
   await app.captureCard(sample);
 }
 
 test('a schedule', async ({ app, page }) => {
-  await captureStubbedCard(app, 'poster', {
+  await captureStubbedCard(app, 'schedule', {
     kind: 'schedule',
     overrides: { uncertainFields: ['events.1'] },
   });
@@ -23,7 +27,9 @@ test('a schedule', async ({ app, page }) => {
 
   await app.pressButton('Cancel');
   await app.pressButton('Add a date');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Portfolio reviews with the visiting studios');
+  await page
+    .getByRole('textbox', { name: 'Title' })
+    .fill('Portfolio reviews with the visiting studios');
   await app.saveScreenshots('schedule-new-entry');
 
   await app.pressButton('Add start');
@@ -42,19 +48,27 @@ test('a schedule', async ({ app, page }) => {
 });
 
 test('a to-do list', async ({ app, page }) => {
-  const body = '## This week\n- [ ] Finish the landing page\n- [x] Book the photo shoot\n## Later\n- [ ] Order 200 sample boxes';
-  await captureStubbedCard(app, 'whiteboard', { kind: 'whiteboard', overrides: { fields: { body } } });
+  const body =
+    '## This week\n- [ ] Finish the landing page\n- [x] Book the photo shoot\n## Later\n- [ ] Order 200 sample boxes';
+  await captureStubbedCard(app, 'whiteboard', {
+    kind: 'whiteboard',
+    overrides: { fields: { body } },
+  });
   await app.pressButton('Add to-dos');
   await page.getByRole('dialog').getByRole('radio', { name: 'Tomorrow' }).click();
   await app.saveScreenshots('todos');
 
   await app.pressButton('Add 2 reminders');
+  await expect(app.getButton('To-dos added')).toBeVisible();
   await app.saveScreenshots('todos-added');
 });
 
 test('a dose schedule', async ({ app }) => {
   const instructions = 'Take ONE capsule THREE times a day for 7 days. Space the doses evenly.';
-  await captureStubbedCard(app, 'medicine', { kind: 'medicine', overrides: { fields: { instructions } } });
+  await captureStubbedCard(app, 'medicine', {
+    kind: 'medicine',
+    overrides: { fields: { instructions } },
+  });
   await app.pressButton('Set dose reminders');
   await app.saveScreenshots('doses');
 
@@ -74,8 +88,8 @@ test('a dose schedule', async ({ app }) => {
 });
 
 test("a reminder's time", async ({ app, page }) => {
-  await captureStubbedCard(app, 'poster', { kind: 'poster' });
-  await page.getByRole('radio', { name: 'Day before' }).click();
+  await captureStubbedCard(app, 'bill', { kind: 'bill' });
+  await page.getByRole('radio', { name: 'On the day' }).click();
   await app.saveScreenshots('reminder-chips');
 
   await app.pressButton(/^Reminder/);
@@ -83,6 +97,6 @@ test("a reminder's time", async ({ app, page }) => {
   await app.saveScreenshots('reminder-editor');
 
   await app.pressButton('Done');
-  await page.getByRole('radio', { name: 'Day before' }).scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: 'On the day' }).scrollIntoViewIfNeeded();
   await app.saveScreenshots('reminder-past-time');
 });

@@ -3,8 +3,8 @@ import type { LocalDateTime, ScheduleEvent } from '@/api/generated';
 import { DEFAULT_EVENT_DURATION_MS } from '../calendarEvent';
 import type { ColumnName, ListEntry } from '../fields/descriptors';
 import { getListEntries } from '../fields/drafts';
-import type { CardSource } from '../fields/storedDrafts';
 import type { Cell, FieldPath } from '../fields/fieldPath';
+import type { CardSource } from '../fields/storedDrafts';
 import { parseText } from '../fields/textFormats';
 import { addWallClockDuration, getDatePart } from '../localTime';
 

@@ -39,6 +39,7 @@ describe.each([
       'Take 1 tablet every 8 hours as needed for pain',
       'Two puffs four times a day when required',
       '1 tab q6h prn',
+      'Every 8 hours as neede for pain',
       'Bei Bedarf 3x täglich',
       '3 fois par jour si besoin',
       '1日3回まで',
@@ -72,6 +73,7 @@ describe.each([
       'Take one tablet once a week',
       'Take one in the morning every other day',
       'Twice a day on Mondays',
+      'Take 1 tablet the night before your scan',
       'One at night every 3 days',
       'Once a day, 5 days a week',
       'Change the patch every 72 hours',
@@ -88,8 +90,11 @@ describe.each([
       'Take one in the morning or evening',
       'Take one in the evening, before bed',
       'Do not take at night',
+      'Not to be taken twice a day',
       'Twice a day at 6am and 2pm',
       'Take THREF times a day',
+      'Take 1 tablet twlce daily',
+      'Twice a day for 7 dsys',
     ],
   ],
 ])('%s directions', (_category, examples) => {
@@ -98,8 +103,9 @@ describe.each([
   });
 });
 
-test('a dose limit among the warnings gives no schedule', () => {
-  const warnings = ['Do not take more than 8 tablets in 24 hours.'];
-
-  expect(parseDirections('Take 2 tablets every 4 hours', warnings)).toBeNull();
+test.each([
+  ['Take 2 tablets every 4 hours', 'Do not take more than 8 tablets in 24 hours.'],
+  ['Take 1 tablet in the morning', 'Take only once a week.'],
+])('%j with the warning %j gives no schedule', (directions, warning) => {
+  expect(parseDirections(directions, [warning])).toBeNull();
 });

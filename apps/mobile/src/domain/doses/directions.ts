@@ -98,8 +98,7 @@ function readDayParts(text: string): DayPart[] | null {
     // "After exercise and at bedtime" has a dose at no fixed time.
     hasMatch(text.slice(0, firstIndex), vocabulary.CONJUNCTION) ||
     hasMatch(text.slice(lastIndex).replace(/\..*/, ''), vocabulary.CONJUNCTION) ||
-    hasMatch(text.slice(firstIndex, lastIndex), vocabulary.ALTERNATIVE) ||
-    hasMatch(text.slice(0, lastIndex), vocabulary.NEGATION);
+    hasMatch(text.slice(firstIndex, lastIndex), vocabulary.ALTERNATIVE);
   return isUnclear ? null : dayParts;
 }
 
@@ -111,7 +110,7 @@ function inferDailyCount(text: string, remainder: string, dayParts: DayPart[]): 
   if (dayParts.length > 0) return dayParts.length;
   // "Two tablets daily" may be one dose or two.
   const isSingleUnit = listNumbers(remainder, /(\d+)/g).every((amount) => amount === 1);
-  return isSingleUnit && hasMatch(text, vocabulary.DAILY) ? 1 : null;
+  return isSingleUnit && hasMatch(text, vocabulary.DAILY_WITHOUT_COUNT) ? 1 : null;
 }
 
 /** `remainder` is `text` without its frequency and duration. */
@@ -134,10 +133,20 @@ function readTimes(text: string, remainder: string): string[] | null {
   return WAKING_TIMES[count] ?? null;
 }
 
-/** With a limit such as "at most 8 tablets a day", an interval is a minimum and not a schedule. */
-function isDoseLimit(warning: string): boolean {
+/** Whether a sentence forbids a frequency or a time of day, as in "Do not take at night". */
+function negatesSchedule(text: string): boolean {
+  const patterns = [...SCHEDULE_PATTERNS, ...Object.values(vocabulary.DAY_PARTS)];
+  return text.split('. ').some((sentence) => {
+    const index = sentence.search(vocabulary.NEGATION);
+    return index >= 0 && patterns.some((pattern) => hasMatch(sentence.slice(index), pattern));
+  });
+}
+
+function restrictsSchedule(warning: string): boolean {
   const text = normalizeDirections(warning);
-  return /\d/.test(text) && hasMatch(text, vocabulary.MAXIMUM);
+  // With a limit such as "at most 8 tablets a day", an interval is a minimum and not a schedule.
+  const isDoseLimit = /\d/.test(text) && hasMatch(text, vocabulary.MAXIMUM);
+  return isDoseLimit || hasMatch(text, vocabulary.AS_NEEDED) || hasMatch(text, vocabulary.WEEKLY);
 }
 
 /** Returns null unless `directions` give the same fixed doses for every day. */
@@ -147,7 +156,7 @@ export function parseDirections(
 ): DoseSuggestion | null {
   const text = normalizeDirections(directions);
   if (UNSCHEDULABLE_PATTERNS.some((pattern) => hasMatch(text, pattern))) return null;
-  if (warnings.some(isDoseLimit)) return null;
+  if (negatesSchedule(text) || warnings.some(restrictsSchedule)) return null;
 
   const remainder = SCHEDULE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ' '), text);
   if (hasMatch(remainder, vocabulary.TIME_WORD)) return null;

@@ -78,6 +78,11 @@ export const DAY_DURATION = matchDuration(
 export const WEEK_DURATION = matchDuration(WEEKS);
 
 export const DAILY = matchWords(PER_DAY);
+/** An unknown word before "daily" may be a misread count. */
+export const DAILY_WITHOUT_COUNT = matchWords(
+  `(?:1|take|apply|use|mouth|orally|tablet[a-z]*|capsul[ae]|kapsel|gelule|compr[a-z]+) (?:${PER_DAY})`,
+);
+export const WEEKLY = matchWords('weekly|times (?:a|per) week|wochentlich|par semaine|semanal');
 export const WITH_MEALS = matchWords(MEALS, 'essen|maaltijd(?:en)?|毎食|[饭餐][前后]');
 
 /** "An hour before food" has a unit of time, but does not affect the schedule. */
@@ -105,7 +110,7 @@ export const DAY_PARTS = {
 };
 
 export const AS_NEEDED = matchWords(
-  String.raw`needed|required|necessary|p\.?r\.?n|sos`,
+  String.raw`as ne[a-z]*|as req[a-z]*|needed|required|necessary|p\.?r\.?n|sos`,
   'bedarf|notig',
   'besoin|necessaire',
   'necesario|precisa|demanda',
@@ -138,6 +143,7 @@ export const CONDITION = matchWords(
 export const VARYING_DOSE = matchWords(
   'then|thereafter|followed|(?:reduc|increas|decreas|taper|initial|alternat)[a-z]*',
   'first|second|other|now|today|tonight|tomorrow|single|divided|surgery|procedure',
+  '(?<!in )the (?:night|evening|morning) (?:before|of|after)',
   'dann|danach|anschliessend|(?:reduzier|steiger|erhoh|ausschleich|zweit)[a-z]*',
   'puis|ensuite|(?:diminu|augment)[a-z]*|sur \\d',
   'luego|despues(?! del? )|seguido|(?:aument|altern)[a-z]*',
@@ -158,6 +164,7 @@ export const TIME_WORD = matchWords(
   DAYS,
   WEEKS,
   HOURS,
+  '(?:for|pendant|durante|gedurende) \\d+',
   'times|mal|fois|vez|veces|volt[ae]|vezes|keer|maal|\\d+ doses',
   '(?:week|fortnight|month|wochent|monat|hebdo|mensu|semanal|settimanal|wekelijk|maand)[a-z]*',
   'mois|mes|meses|mes[ei]|cycle|日|天|週|周|月',

@@ -3,7 +3,7 @@ import { addWallClockDuration, DAY_MS, getDatePart, getWallClockDurationMs } fro
 import { deriveCategory } from './booking';
 import type { FieldId } from './descriptors';
 import { deriveCity, deriveFlightLocation, deriveFlightTitle, deriveTimeZone } from './flight';
-import { type CardSource, getExtractedText, getStoredDraft, getStoredText } from './storedDrafts';
+import { type CardSource, getExtractedText, getStoredText } from './storedDrafts';
 
 /** An event shorter than a day keeps its duration. A longer one keeps its printed last day. */
 function deriveEnd(source: CardSource): string {

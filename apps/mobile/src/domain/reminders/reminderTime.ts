@@ -4,9 +4,9 @@ import { toInstant, toZonedDateTime } from '../calendarEvent';
 import type { Capture } from '../capture';
 import { listScheduleEntries } from '../checklist/scheduleEntries';
 import { getDraftText, isSwitchOn } from '../fields/drafts';
-import type { CardSource } from '../fields/storedDrafts';
 import { type EditChanges, setFieldDraft } from '../fields/editing';
 import { getFieldTimeZone } from '../fields/eventTimes';
+import type { CardSource } from '../fields/storedDrafts';
 import { getKindDefinition, type ReminderRule } from '../kinds/kindDefinitions';
 import { getDelayInstant, getLeadInstant, isLead, type ReminderPreset } from './presets';
 

@@ -75,7 +75,7 @@ test('the time that a picker shows is stored without Done being pressed', async 
   await openTab('History');
   await pressButton(/Maya Lindqvist/);
 
-  expect(getRow(/^Reminder/)).toHaveTextContent(/Sat 9 Jan 2027, 14:00/);
+  expect(getRow(/^Reminder/)).toHaveTextContent(/Today, 14:00/);
 });
 
 test('passing an empty date with Next leaves it empty', async () => {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CardAction } from '@/domain/completedAction';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { PromptIcon, PromptSheet, SheetButton } from '@/components/sheets/PromptSheet';
+import type { CardAction } from '@/domain/completedAction';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { useServices } from '@/services/ServicesContext';
 import { useCard } from '../card/CardContext';

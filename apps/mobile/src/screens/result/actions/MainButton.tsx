@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CardAction } from '@/domain/completedAction';
 import { Button } from '@/components/Button';
+import type { CardAction } from '@/domain/completedAction';
 import { useStackNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme/metrics';
 import { ActionButton } from './ActionButton';

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { CardAction } from '@/domain/completedAction';
 import { hideToast, showToast, type ToastAction } from '@/components/toast/toastStore';
+import type { CardAction } from '@/domain/completedAction';
 import { getErrorMessage } from '@/i18n/apiErrorText';
 import { useRuntime } from '@/state/RuntimeContext';
 import type { DuplicateChoice } from '@/workflows/actions/actionDefinition';

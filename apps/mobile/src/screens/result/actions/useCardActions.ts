@@ -1,5 +1,5 @@
-import type { CardAction } from '@/domain/completedAction';
 import { listCardActions } from '@/domain/cardActions';
+import type { CardAction } from '@/domain/completedAction';
 import { useSettings } from '@/state/useSettings';
 import { type ActionState, getActionState } from '@/workflows/actions/runAction';
 import { useCard } from '../card/CardContext';

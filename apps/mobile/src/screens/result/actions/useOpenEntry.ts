@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { CardAction } from '@/domain/completedAction';
 import { showToast } from '@/components/toast/toastStore';
+import type { CardAction } from '@/domain/completedAction';
 import { getMonthPart } from '@/domain/localTime';
 import { useStackNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/state/RuntimeContext';

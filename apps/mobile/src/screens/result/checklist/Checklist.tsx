@@ -105,8 +105,10 @@ export function ChecklistRow({ item, onEdit }: ChecklistRowProps): ReactNode {
       </Row>
       <Row onPress={onEdit} style={styles.editButton}>
         <ItemTexts {...item} />
-        {status === 'new' && (isGuess ? <CheckTag /> : chevron)}
-        <StatusTag status={status} />
+        <View style={styles.accessories}>
+          <StatusTag status={status} />
+          {isGuess ? <CheckTag /> : status === 'new' && chevron}
+        </View>
       </Row>
     </View>
   );
@@ -119,4 +121,5 @@ const styles = StyleSheet.create({
   checkbox: { paddingRight: spacing.sm },
   editButton: { flex: 1, paddingLeft: spacing.xs, gap: spacing.sm },
   texts: { flex: 1 },
+  accessories: { alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -73,7 +73,8 @@ function TimeField({ entryKey, column }: EntryProps & { column: 'start' | 'end' 
       label={label}
       placeholder={t(`fields.${column}.add`)}
       value={value ? formatValue(value) : ''}
-      error={error}
+      // A new entry's empty start is not a mistake while its title is being typed.
+      error={value || isActive ? error : undefined}
       onPress={openPicker}
     />
   );

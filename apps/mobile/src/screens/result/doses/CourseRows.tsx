@@ -97,7 +97,7 @@ export function DayCountRow({ schedule, now, onChange }: CourseRowProps<number |
         <AppTextInput
           label={t('doses.dayCount')}
           inputMode="numeric"
-          placeholder="–"
+          placeholder="∞"
           selectTextOnFocus
           variant="section"
           value={String(schedule.dayCount ?? '')}

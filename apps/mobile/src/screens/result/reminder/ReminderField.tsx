@@ -6,7 +6,7 @@ import { InputBox } from '@/components/InputBox';
 import { Pill } from '@/components/Pill';
 import { setFieldDraft } from '@/domain/fields/editing';
 import { isSamePath } from '@/domain/fields/fieldPath';
-import { getReminderTime } from '@/domain/reminders/reminderTime';
+import { getReminderTime, isPastTime } from '@/domain/reminders/reminderTime';
 import { useServices } from '@/services/ServicesContext';
 import { useCurrentMinute } from '@/state/useClock';
 import { getWrittenReminderTime } from '@/workflows/actions/createReminder';
@@ -21,6 +21,8 @@ function ReminderTimeEditor({ dueAt }: { dueAt: LocalDateTime }): ReactNode {
   const { DatePicker } = useServices();
   const { saveChanges, setActivePath } = useCardEditor();
   const { label } = useFieldDisplay(DUE_AT_PATH);
+  const now = useCurrentMinute();
+  const isPast = useCard((capture) => isPastTime(capture, dueAt, now));
 
   function saveTime(time: LocalDateTime): void {
     saveChanges((capture) => setFieldDraft(capture, 'dueAt', time));
@@ -33,7 +35,7 @@ function ReminderTimeEditor({ dueAt }: { dueAt: LocalDateTime }): ReactNode {
 
   return (
     <EditorPanel path={DUE_AT_PATH}>
-      <InputBox label={label} isFocused>
+      <InputBox label={label} isFocused error={isPast ? t('reminders.pastTime') : undefined}>
         <DatePicker label={label} mode="dateTime" value={dueAt} onChange={saveTime} />
       </InputBox>
       <EditorButtons>

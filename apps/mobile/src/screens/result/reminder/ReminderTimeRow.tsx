@@ -16,6 +16,7 @@ import {
 } from '@/domain/reminders/reminderTime';
 import { formatTime } from '@/i18n/formatters';
 import { formatDueLabel } from '@/i18n/reminderText';
+import { useServices } from '@/services/ServicesContext';
 import { useCurrentMinute } from '@/state/useClock';
 import { useCard, useCardEditor, useCardTone } from '../card/CardContext';
 import { useFieldDisplay } from '../fields/useFieldDisplay';
@@ -37,6 +38,7 @@ export function ReminderTimeRow({
   onOpenEditor,
 }: ReminderTimeRowProps): ReactNode {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const now = useCurrentMinute();
   const tone = useCardTone();
   const { saveChanges, stepToPath } = useCardEditor();
@@ -49,7 +51,7 @@ export function ReminderTimeRow({
     onOpenEditor?.();
     stepToPath(DUE_AT_PATH);
     if (dueAt !== null) return;
-    const firstValue = toZonedDateTime(getNextFullHour(now), timeZone);
+    const firstValue = toZonedDateTime(getNextFullHour(clock.getNow()), timeZone);
     saveChanges((capture) => setFieldDraft(capture, 'dueAt', firstValue));
   }
 
