@@ -23,6 +23,15 @@ function toListEntry(entry: ExtractedEntry, index: number): ListEntry {
   };
 }
 
+/** Each cell is read through its list, so converting the list each time would be quadratic. */
+const listEntryCache = new WeakMap<ExtractedEntry[], ListEntry[]>();
+
+function toListEntries(extractedEntries: ExtractedEntry[]): ListEntry[] {
+  const entries = listEntryCache.get(extractedEntries) ?? extractedEntries.map(toListEntry);
+  listEntryCache.set(extractedEntries, entries);
+  return entries;
+}
+
 /** A capture that release 1.0.0 stored has no `phoneDetails`. */
 function listExtractedPhones({ fields }: DraftSource): ExtractedEntry[] {
   const { phones = [], phoneDetails = [] } = fields && 'phones' in fields ? fields : {};
@@ -37,7 +46,7 @@ function getExtractedDraft(source: DraftSource, fieldId: FieldId): FieldDraft | 
   const extractedFields: ExtractedFields = source.fields ?? {};
   const extracted = type === 'phoneList' ? listExtractedPhones(source) : extractedFields[apiName];
   return Array.isArray(extracted)
-    ? extracted.map(toListEntry)
+    ? toListEntries(extracted)
     : (extracted ?? DEFAULT_DRAFTS[fieldId]);
 }
 
