@@ -19,3 +19,18 @@ test("a reply's ranking precedes the default ranking", () => {
     'saveNote',
   ]);
 });
+
+test.each([
+  ['without a price', null, {}, ['createEvent', 'createReminder', 'saveNote']],
+  ['whose price is cleared', '24.00', { total: '' }, ['createEvent', 'createReminder', 'saveNote']],
+  [
+    'whose price is typed',
+    null,
+    { total: '24' },
+    ['createEvent', 'logExpense', 'createReminder', 'saveNote'],
+  ],
+])('a booking %s offers an expense only for a price', (_, total, edits, expectedActions) => {
+  const card = { ...UNRANKED_CARD, kind: 'booking', fields: { total }, edits };
+
+  expect(listCardActions(card, 'en')).toEqual(expectedActions);
+});

@@ -12,7 +12,7 @@ export const TIME_ZONE_FIELD_IDS = {
 
 type AirportFieldId = keyof typeof TIME_ZONE_FIELD_IDS;
 
-const AIRPORT_FIELD_IDS: AirportFieldId[] = ['origin', 'destination'];
+export const AIRPORT_FIELD_IDS: AirportFieldId[] = ['origin', 'destination'];
 const ROUTE_FIELD_IDS: FieldId[] = ['flightNumber', ...AIRPORT_FIELD_IDS];
 
 export function isAirportField(fieldId: FieldId): fieldId is AirportFieldId {

@@ -1,6 +1,6 @@
 import type { LocalDateTime } from '@/api/generated';
 import type { Capture } from '../capture';
-import { hasField } from '../kinds/kindDefinitions';
+import { getKindDefinition, hasField } from '../kinds/kindDefinitions';
 import { getDatePart, getNextFullHour, toLocalDateTime } from '../localTime';
 import { getFieldDescriptor } from './descriptors';
 import { getDraftText, hasTimeOfDay } from './drafts';
@@ -41,6 +41,11 @@ function getInitialPickerValue(
 
 /** Stores the value at which the picker of an empty field starts, so that it is what actions use. */
 export function fillEmptyDate(capture: Capture, path: FieldPath, now: Date): EditChanges {
+  const isInPanel = getKindDefinition(capture.kind).panelFieldIds?.includes(path.fieldId);
+  // Unlike a row, a panel shows an assumed end as empty.
+  if (isInPanel && path.fieldId === 'end' && isEndAssumed(capture)) {
+    return setPickerValue(capture, path, getAssumedEnd(capture));
+  }
   if (getPickerValue(capture, path) !== null) return {};
   return setPickerValue(capture, path, getInitialPickerValue(capture, path, now));
 }

@@ -71,3 +71,19 @@ test('an update keeps what was edited under Expenses', async () => {
     category: 'office',
   });
 });
+
+test.each([
+  ['a past stay is logged on its first day', '2026-12-18T15:00:00', '2026-12-18'],
+  ['a future stay is logged on the day of its photo', '2027-02-14T15:00:00', '2027-01-09'],
+])('%s', async (_, start, expectedDate) => {
+  const { runtime, pressAction } = await startCard('booking', { start });
+
+  const { targetId } = await pressAction('logExpense');
+
+  expect(await findExpense(runtime.database, targetId)).toMatchObject({
+    merchant: 'Hotel Nordlykt',
+    date: expectedDate,
+    amount: '4470.00',
+    category: 'lodging',
+  });
+});

@@ -44,3 +44,14 @@ test('a note that the user has edited is not overwritten', async () => {
 
   expect((await findNote(database, targetId)).body).toBe('Pay by Friday');
 });
+
+test.each([
+  ['bill', '**Amount due:** 184.60'],
+  ['booking', '**Check-out:** Wed 17 Feb 2027, 11:00'],
+])('the note of a %s has the labels of its card', async (kind, expectedLine) => {
+  const { runtime, pressAction } = await startCard(kind);
+
+  const { targetId } = await pressAction('saveNote');
+
+  expect((await findNote(runtime.database, targetId)).body).toContain(expectedLine);
+});

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/ProgressRing';
 import { ScalePressable } from '@/components/ScalePressable';
 import { getKindAppearance } from '@/theme/kindAppearance';
-import { getHitSlop, radii, sizes } from '@/theme/metrics';
+import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { KindSheet } from '../KindSheet';
 import { useCard, useIsPhotoMissing } from './CardContext';
@@ -74,9 +74,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    gap: 6,
+    gap: 5,
     minHeight: sizes.chip,
-    paddingLeft: 14,
+    paddingLeft: spacing.md,
     paddingRight: 10,
     borderRadius: radii.full,
   },

@@ -39,7 +39,9 @@ export function PickerSheet({ path }: { path: FieldPath }): ReactNode {
 /** A choice, a currency or a time zone: a row that opens a sheet. */
 export function PickerField({ path, ...rowProps }: FieldRowProps): ReactNode {
   const isActive = useActivePath((activePath) => isSamePath(activePath, path));
-  const chevron = <Icon name="navArrowDown" size={18} color="textSecondary" />;
+  // In a split row, the placeholder needs the chevron's width.
+  const hasValue = useCard((capture) => getDraftText(capture, path) !== '');
+  const chevron = hasValue && <Icon name="navArrowDown" size={18} color="textSecondary" />;
   return (
     <>
       <FieldRow path={path} accessory={chevron} {...rowProps} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { LocalDateTime } from '@/api/generated';
 import { AppText } from '@/components/AppText';
@@ -21,6 +21,8 @@ import { PanelField } from './PanelField';
 import { PanelColumn, Subject, SubjectPanel, TintedPanel } from './SubjectPanel';
 
 const SUBJECT_HEIGHT = { regular: 140, shortScreen: 84 };
+/** The screen widths from which these fit between two wide dates such as "28 May". */
+const MIN_SCREEN_WIDTH = { badge: 340, badgeIcon: 390 };
 
 type IntervalType = 'stay' | 'journey';
 type Endpoint = { type: IntervalType; fieldId: 'start' | 'end' };
@@ -101,9 +103,16 @@ function IntervalLength({ type }: { type: IntervalType }): ReactNode {
   const { t } = useTranslation();
   const tone = useCardTone();
   const count = useCard(type === 'stay' ? getNightCount : getDurationMinutes);
-  if (count === null || count <= 0) return <Icon name="arrowRight" color={tone} />;
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  if (count === null || count <= 0 || scaledWidth < MIN_SCREEN_WIDTH.badge) {
+    return <Icon name="arrowRight" color={tone} />;
+  }
   return type === 'stay' ? (
-    <PanelBadge icon="halfMoon" label={t('result.panel.nightCount', { count })} />
+    <PanelBadge
+      icon={scaledWidth >= MIN_SCREEN_WIDTH.badgeIcon ? 'halfMoon' : undefined}
+      label={t('result.panel.nightCount', { count })}
+    />
   ) : (
     <PanelBadge label={formatDuration(count)} />
   );
@@ -195,8 +204,8 @@ const styles = StyleSheet.create({
   connector: {
     position: 'absolute',
     top: spacing.lg,
-    left: '31%',
-    right: '31%',
+    left: '33%',
+    right: '33%',
     minHeight: spacing.xxl,
   },
   startTime: { marginVertical: spacing.sm },

@@ -100,7 +100,12 @@ export function PanelFieldEditor({ fieldIds }: { fieldIds: readonly FieldId[] })
 
 const useStyles = createThemedStyles((colors) => ({
   field: { flexShrink: 1, justifyContent: 'center', minHeight: MIN_FIELD_HEIGHT },
-  placeholder: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_FIELD_HEIGHT },
+  placeholder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs / 2,
+    minHeight: MIN_FIELD_HEIGHT,
+  },
   // The tag's fill is close to the amber tint.
   checkTag: {
     marginVertical: spacing.xs,

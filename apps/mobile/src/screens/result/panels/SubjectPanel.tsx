@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.panel,
   },
   row: { flexGrow: 1, flexDirection: 'row' },
-  column: { justifyContent: 'center', minWidth: '36%', maxWidth: '60%' },
+  column: { justifyContent: 'center', minWidth: '36%', maxWidth: '60%', marginRight: spacing.xs },
   subject: { flex: 1 },
   bounds: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   photoFrame: {

@@ -9,13 +9,16 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { MissingPhoto } from '@/components/MissingPhoto';
 import { ScalePressable } from '@/components/ScalePressable';
+import { getDraftText } from '@/domain/fields/drafts';
 import { getNightCount, hasTime } from '@/domain/fields/eventTimes';
+import { AIRPORT_FIELD_IDS } from '@/domain/fields/flight';
 import { toLocalDate } from '@/domain/localTime';
 import { formatShortDate } from '@/i18n/dayText';
 import { formatDate, formatTime } from '@/i18n/formatters';
 import { useStackNavigation } from '@/navigation/routes';
 import { useClock } from '@/state/useClock';
 import { radii, spacing } from '@/theme/metrics';
+import type { TextVariant } from '@/theme/typography';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
 import { Connector, DashedLine } from './Connector';
@@ -24,14 +27,21 @@ import { Subject, TintedPanel } from './SubjectPanel';
 
 const NOTCH_SIZE = 26;
 const THUMBNAIL_SIZE = { width: 56, height: 72 };
-/** Two wide codes such as WAW and MUC do not fit a narrower screen in the largest type. */
 const MIN_LARGE_CODE_SCREEN_WIDTH = 390;
 const MAX_LARGE_VALUE_LENGTH = 5;
 
+/** Both codes have one size. The largest does not fit with a wide letter, as in WAW. */
+function useCodeVariant(): TextVariant {
+  const { width, fontScale } = useWindowDimensions();
+  const hasWideLetter = useCard((capture) =>
+    AIRPORT_FIELD_IDS.some((fieldId) => /[MW]/i.test(getDraftText(capture, { fieldId }))),
+  );
+  return hasWideLetter || width / fontScale < MIN_LARGE_CODE_SCREEN_WIDTH ? 'total' : 'airportCode';
+}
+
 function AirportField({ fieldId }: { fieldId: 'origin' | 'destination' }): ReactNode {
-  const { width } = useWindowDimensions();
   const align = fieldId === 'origin' ? 'left' : 'right';
-  const codeVariant = width >= MIN_LARGE_CODE_SCREEN_WIDTH ? 'airportCode' : 'total';
+  const codeVariant = useCodeVariant();
   return (
     <PanelField
       fieldId={fieldId}
