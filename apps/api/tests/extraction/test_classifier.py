@@ -33,7 +33,7 @@ def test_a_clear_kind_has_no_alternatives(extract_text):
     assert reply["alternativeKinds"] == []
 
 
-def test_a_doubtful_kind_has_alternatives(extract_text):
+def test_an_uncertain_kind_has_alternatives(extract_text):
     assert extract_text("Alder Lane")["alternativeKinds"]
 
 

@@ -50,7 +50,7 @@ def test_ocr_runs_if_the_text_lines_leave_the_main_field_empty(post_text_lines):
     assert post_text_lines("Corner Bistro", kindHint="receipt")["fields"]["total"] == "23.40"
 
 
-def test_doubtful_text_lines_are_kept_if_ocr_finds_no_text(post_text_lines, blank_jpeg):
+def test_uncertain_text_lines_are_kept_if_ocr_finds_no_text(post_text_lines, blank_jpeg):
     reply = post_text_lines(CONSISTENT_RECEIPT, confidence=0.3, image=blank_jpeg)
 
     assert reply["fields"]["total"] == "7.50"

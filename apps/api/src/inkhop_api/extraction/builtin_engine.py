@@ -12,8 +12,7 @@ from inkhop_api.extraction.engine import ExtractionInput, RawExtraction
 from inkhop_api.extraction.fast_path import PhoneExtraction, parse_text_lines
 from inkhop_api.extraction.image import decode_jpeg
 from inkhop_api.extraction.ocr.recognizer import TextRecognizer
-from inkhop_api.extraction.parsing import parse_lines, parse_with_barcode
-from inkhop_api.language_detection import load_language_identifier
+from inkhop_api.extraction.parsing import parse_lines, parse_with_barcode, preload_parser_data
 
 # For all that precedes the parsing of the OCR's lines. A whole request may take 5 s.
 CPU_BUDGET_SECONDS = 4
@@ -27,7 +26,7 @@ class BuiltinExtractionEngine:
         self._parsing_pool = WorkerPool(thread_count=2, max_job_count=64)
         # The barcode search uses the core that the OCR's sequential steps leave idle.
         self._barcode_executor = ThreadPoolExecutor(1)
-        load_language_identifier()
+        preload_parser_data()
 
     async def extract_field_values(self, extraction_input: ExtractionInput) -> RawExtraction:
         phone_result, spent_seconds = None, 0.0

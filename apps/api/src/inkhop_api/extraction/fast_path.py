@@ -54,7 +54,7 @@ def parse_text_lines(extraction_input: ExtractionInput) -> PhoneExtraction | Non
     kind = KINDS[extraction.kind]
     # Decoding the image takes longer than parsing, so other kinds are not searched for a barcode.
     if (kind.barcode_parsers or kind.may_caption_barcode) and (
-        barcode := read_barcode_extraction(decode_jpeg(extraction_input.jpeg_bytes), context)
+        barcode := read_barcode_extraction(decode_jpeg(extraction_input.jpeg_bytes, "L"), context)
     ):
         extraction = parse_with_barcode(lines, barcode, context, kind_hint)
     is_well_read = not is_poorly_read(lines) and has_certain_orientation(lines)

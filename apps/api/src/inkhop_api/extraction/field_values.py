@@ -1,8 +1,8 @@
 """Field values before normalization, with the lines that they were read from."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
-from typing import Generic, TypeVar
+from dataclasses import dataclass, replace
+from typing import Generic, Self, TypeVar
 
 from inkhop_api.extraction.line import Line
 
@@ -20,6 +20,10 @@ class FieldValue(Generic[ValueT_co]):
     is_uncertain: bool = False
     # Other readings, most plausible first. A field whose value is None may have some too.
     alternatives: Sequence[ValueT_co] = ()
+
+    def flag_if(self, is_uncertain: bool) -> Self:
+        """Return a copy that is also uncertain if `is_uncertain`, which other fields decide."""
+        return replace(self, is_uncertain=self.is_uncertain or is_uncertain)
 
 
 # Keyed by the snake_case field names of the kind's model. A list field has a value per entry.

@@ -21,12 +21,13 @@ SCAN_HEADER_PATTERN = re.compile(rb"\xff\xda\x00[\x08\x0a\x0c\x0e]")
 SLOW_FRAME_HEADER_PATTERN = re.compile(rb"\xff[\xc3\xc9-\xcb]\x00[\x0b\x0e\x11\x14]\x08")
 
 
-def decode_jpeg(jpeg_bytes: bytes) -> Image.Image:
-    """Return `jpeg_bytes` as an RGB image with its EXIF orientation applied."""
+def decode_jpeg(jpeg_bytes: bytes, mode: str = "RGB") -> Image.Image:
+    """Return `jpeg_bytes` as an image of Pillow's `mode`, with its EXIF orientation applied."""
     with _open_jpeg(jpeg_bytes) as image:
+        image.draft(mode, None)
         ImageOps.exif_transpose(image, in_place=True)
         image.load()
-        return image if image.mode == "RGB" else image.convert("RGB")
+        return image if image.mode == mode else image.convert(mode)
 
 
 def measure_jpeg(jpeg_bytes: bytes) -> tuple[int, int]:

@@ -39,15 +39,15 @@ class Line:
     def letter_count(self) -> int:
         return sum(map(str.isalpha, self.text))
 
-    @property
+    @cached_property
     def is_mostly_letters(self) -> bool:
         return self.letter_count > len(self.text.replace(" ", "")) / 2
 
-    @property
+    @cached_property
     def width(self) -> float:
         return self.right - self.left
 
-    @property
+    @cached_property
     def height(self) -> float:
         """At least one pixel, so that it can be a divisor."""
         return max(self.bottom - self.top, 1)
@@ -64,17 +64,21 @@ class Line:
         # The bound covers letter-spaced text, and lines of which OCR dropped characters.
         return math.sqrt(self.height * min(implied_height, MAX_IMPLIED_HEIGHT_RATIO * self.height))
 
-    @property
+    @cached_property
     def center_x(self) -> float:
         return (self.left + self.right) / 2
 
-    @property
+    @cached_property
     def center_y(self) -> float:
         return (self.top + self.bottom) / 2
 
     def measure_horizontal_overlap(self, other: "Line") -> float:
         """Return the width that both lines span, in pixels. A gap between them is negative."""
         return min(self.right, other.right) - max(self.left, other.left)
+
+    def measure_vertical_gap(self, other: "Line") -> float:
+        """Return the height between the lines, in pixels. An overlap is negative."""
+        return max(other.top - self.bottom, self.top - other.bottom)
 
 
 def join_lines(lines: Sequence[Line]) -> Line:

@@ -13,9 +13,24 @@ from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.layout.page import Layout, build_layout
 from inkhop_api.extraction.layout.rows import group_rows
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.tickets.airports import load_airports_by_city
+from inkhop_api.language_detection import (
+    KEYWORD_LANGUAGES,
+    load_keyword_tokens,
+    load_language_identifier,
+)
 
-# Bounds the time spent searching for fields. A dense page has about a quarter of this.
-MAX_SEARCHED_CHARACTER_COUNT = 20_000
+# These bound the time of a request. A dense page has about 5,000 characters.
+MAX_CLASSIFIED_CHARACTER_COUNT = 6000
+MAX_SEARCHED_CHARACTER_COUNT = 12_000
+
+
+def preload_parser_data() -> None:
+    """Load the files that the first request would otherwise wait for."""
+    load_language_identifier()
+    load_airports_by_city()
+    for language in KEYWORD_LANGUAGES:
+        load_keyword_tokens(language)
 
 
 def parse_lines(
@@ -23,20 +38,20 @@ def parse_lines(
 ) -> RawExtraction:
     """Parse `lines`, which must not be empty, as `kind_hint`, or else as the top-ranked kind."""
     layout = build_layout(lines)
-    leading_layout = truncate_layout(layout)
+    leading_layout = truncate_layout(layout, MAX_CLASSIFIED_CHARACTER_COUNT)
     kinds = [kind_hint] if kind_hint else list_plausible_kinds(leading_layout, context)
     kind = KINDS[kinds[0]]
-    field_values = kind.parse_layout(
-        layout if "body" in kind.main_fields else leading_layout, context
-    )
+    has_body = "body" in kind.main_fields
+    parsed_layout = layout if has_body else truncate_layout(layout, MAX_SEARCHED_CHARACTER_COUNT)
+    field_values = kind.parse_layout(parsed_layout, context)
     return RawExtraction(
         kind.name, field_values, layout.text, layout.language, layout.lines, kinds[1:]
     )
 
 
-def truncate_layout(layout: Layout) -> Layout:
+def truncate_layout(layout: Layout, max_character_count: int) -> Layout:
     character_counts = list(accumulate(len(line.text) for line in layout.lines))
-    line_count = bisect(character_counts, MAX_SEARCHED_CHARACTER_COUNT) + 1
+    line_count = bisect(character_counts, max_character_count) + 1
     if line_count >= len(layout.lines):
         return layout
     return replace(layout, rows=group_rows(layout.lines[:line_count]))

@@ -5,9 +5,7 @@ from typing import Annotated, Literal
 from pydantic import ConfigDict, Field
 from typing_extensions import TypeAliasType
 
-from inkhop_api.extraction.fields import (
-    CaptureKind,
-)
+from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.schemas import ApiModel
 
 MAX_TEXT_LINE_COUNT = 1000

@@ -15,8 +15,9 @@ from inkhop_api.text_folding import fold_text
 MAX_CACHED_VOCABULARY_COUNT = 64
 
 # Only these scripts have word boundaries. Korean attaches its particles, and others have no spaces.
-LETTER = "[a-zα-ωа-џґ]"
-TOKEN_BOUNDARY = f"(?:(?<!{LETTER})|(?!{LETTER}))"
+# The second range holds Greek and Cyrillic. A class of more than two ranges compiles slowly.
+LETTER = "[a-zα-ґ]"
+TOKEN_BOUNDARY = f"(?<!{LETTER}(?={LETTER}))"
 CHARACTER_PATTERNS = {
     # OCR loses spaces, and abbreviations are printed with or without a period.
     " ": r"\.? ?",
@@ -62,7 +63,7 @@ class Vocabulary:
         self.compile_template = cache(self._compile_template)
 
     def has_keyword(self, folded_text: str, *list_names: str) -> bool:
-        return bool(self.get_pattern(*list_names).search(folded_text))
+        return any(self.get_pattern(list_name).search(folded_text) for list_name in list_names)
 
     def count_keywords(self, folded_text: str, *list_names: str) -> int:
         """Return the number of distinct phrases of the lists in `folded_text`."""

@@ -144,3 +144,21 @@ def test_airport_codes_are_told_from_the_words_around_them(extract_text, route):
     fields = extract_text(route, "boardingPass")["fields"]
 
     assert (fields["origin"], fields["destination"]) == ("CDG", "LHR")
+
+
+def test_a_gate_is_not_taken_for_the_seat(extract_text):
+    assert extract_text("Flight ZZ 412\nGate 12A", "boardingPass")["fields"]["seat"] is None
+
+
+def test_a_pass_without_a_date_is_assumed_to_be_for_today(extract_text):
+    reply = extract_text("Flight ZZ 412\nDeparture 18:10", "boardingPass")
+
+    assert reply["fields"]["start"] == "2027-01-09T18:10:00"
+    assert "start" in reply["uncertainFields"]
+
+
+def test_the_time_zone_of_a_minor_city_is_uncertain(extract_text):
+    reply = extract_text("From: Visby\nTo: Stockholm\nFlight ZZ 412", "boardingPass")
+
+    assert reply["fields"]["timeZone"] == "Europe/Stockholm"
+    assert "timeZone" in reply["uncertainFields"]

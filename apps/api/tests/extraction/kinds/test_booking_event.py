@@ -198,3 +198,9 @@ def test_a_date_in_the_small_print_is_only_an_alternative(extract_text):
 
     assert reply["fields"]["start"] is None
     assert reply["alternatives"]["start"] == ["2027-02-01T00:00:00"]
+
+
+def test_a_row_in_the_small_print_is_not_the_seat(extract_text):
+    text = "Hamlet\n20 Feb 2027\nWheelchair users will find their spaces behind row 12"
+
+    assert extract_text(text, "booking")["fields"]["seat"] is None

@@ -183,3 +183,7 @@ def test_a_payment_that_contradicts_the_labelled_total_is_uncertain(read_receipt
     reply = read_receipt("Tea  4.00", "Jam  9.00", "Subtotal  13.00", "Total  18.00", "Visa  13.00")
 
     assert "total" in reply["uncertainFields"]
+
+
+def test_a_conversion_in_parentheses_is_not_a_refund(read_receipt):
+    assert read_receipt("Tea  €4.50", "Total  €4.50 ($4.90)")["fields"]["total"] == "4.50"

@@ -208,3 +208,7 @@ def test_a_value_may_resemble_its_label(extract_text):
 
 def test_a_password_that_is_too_short_for_wpa_is_uncertain(extract_text):
     assert extract_text("Password\nmaple", "wifi")["uncertainFields"] == ["password"]
+
+
+def test_a_value_with_an_unknown_label_is_not_the_network_name(extract_text):
+    assert extract_text("Password: maple4471\nManager: Ada", "wifi")["fields"]["ssid"] is None

@@ -3,16 +3,16 @@ from dataclasses import replace
 
 import pytest
 
-from inkhop_api.extraction.ocr.merging import merge_by_character, merge_by_word
+from inkhop_api.extraction.ocr.merging import merge_by_character, merge_by_token
 from inkhop_api.extraction.ocr.reading import Character, Reading
 
 
 def build_reading(text, *, non_space_probability=0.0):
-    """A character followed by a question mark is doubtful; the others are confident."""
+    """A character followed by a question mark is uncertain; the others are confident."""
     return Reading(
         [
-            Character(value, 0.4 if doubt else 0.95, 1 if space else non_space_probability)
-            for space, value, doubt in re.findall(r"( ?)(\S)(\??)", text)
+            Character(value, 0.4 if uncertainty else 0.95, 1 if space else non_space_probability)
+            for space, value, uncertainty in re.findall(r"( ?)(\S)(\??)", text)
         ]
     )
 
@@ -33,11 +33,11 @@ def test_tesseract_supplies_kana_and_japanese_character_forms():
     assert merge_texts("东京本店", "東京さくら本店") == "東京さくら本店"
 
 
-def test_a_doubtful_accent_is_ignored():
+def test_an_uncertain_accent_is_ignored():
     assert merge_texts("Portland", "Portlañ?d") == "Portland"
 
 
-def test_a_doubtful_character_is_corrected():
+def test_an_uncertain_character_is_corrected():
     assert merge_texts("I?ago-48", "lago-48") == "lago-48"
 
 
@@ -66,8 +66,8 @@ def build_positioned_reading(text, confidence):
     return Reading(
         [
             replace(character, confidence=confidence, position=index)
-            for index, word in enumerate(text.split())
-            for character in build_reading(f" {word}").characters
+            for index, token in enumerate(text.split())
+            for character in build_reading(f" {token}").characters
         ]
     )
 
@@ -88,7 +88,7 @@ def test_each_word_comes_from_the_better_reading(
     paddle_reading = build_positioned_reading(paddle_text, 0.99)
     tesseract_reading = build_positioned_reading(tesseract_text, tesseract_confidence)
 
-    assert merge_by_word(paddle_reading, tesseract_reading).text == expected
+    assert merge_by_token(paddle_reading, tesseract_reading).text == expected
 
 
 def test_agreement_raises_the_confidence():

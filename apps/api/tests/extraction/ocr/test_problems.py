@@ -22,7 +22,7 @@ def build_readings(confidences):
     ("confidences", "expected"),
     [([], None), ([0.99, 0.99, 0.7], None), ([0.99, 0.7, 0.7], "illegible")],
 )
-def test_a_page_is_illegible_if_most_of_it_is_doubtful(confidences, expected):
+def test_a_page_is_illegible_if_most_of_it_is_uncertain(confidences, expected):
     assert find_reading_problem(build_readings(confidences)) == expected
 
 

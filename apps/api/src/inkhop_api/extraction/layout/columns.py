@@ -50,9 +50,11 @@ def find_column_splits(lines: list[Line]) -> Iterator[ColumnSplit]:
         end = 0
         for is_crossing, group in groupby([left < gutter_x < right for left, right in extents]):
             start, end = end, end + len(list(group))
+            if is_crossing or end - start < 2 * MIN_COLUMN_LINE_COUNT:
+                continue
             left = [line for line in lines[start:end] if line.center_x < gutter_x]
             right = [line for line in lines[start:end] if line.center_x >= gutter_x]
-            if left and right and not is_crossing:
+            if left and right:
                 yield ColumnSplit(lines[:start], left, right, lines[end:])
 
 

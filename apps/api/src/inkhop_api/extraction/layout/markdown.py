@@ -17,7 +17,7 @@ MAX_LEFT_EDGE_OFFSET = 0.4
 MIN_PARAGRAPH_PITCH_RATIO = 1.35
 MIN_HEADING_SIZE_RATIO = 1.3
 MAX_WRAPPED_SIZE_RATIO = 1.25
-MAX_HEADING_WORD_COUNT = 6
+MAX_HEADING_TOKEN_COUNT = 6
 # A shorter line is not taken to have wrapped merely because it reaches the margin.
 MIN_WRAPPED_LINE_LENGTH = 30
 MIN_PROSE_COLUMN_COUNT = 34
@@ -159,12 +159,12 @@ def is_prose(line: Line) -> bool:
 def is_wrapped(upper: Line, lower: Line, right_margin: float) -> bool:
     if upper.text_size > MAX_WRAPPED_SIZE_RATIO * lower.text_size:
         return False
-    first_word = WIDE_CHARACTER_PATTERN.sub(" ", lower.text).partition(" ")[0]
-    first_word_width = lower.width * (len(first_word) + 2) / len(lower.text)
-    is_full = upper.right + first_word_width > right_margin
+    first_token = WIDE_CHARACTER_PATTERN.sub(" ", lower.text).partition(" ")[0]
+    first_token_width = lower.width * (len(first_token) + 2) / len(lower.text)
+    is_full = upper.right + first_token_width > right_margin
     if upper.column_count >= MIN_WRAPPED_LINE_LENGTH and is_full:
         return True
-    is_long = upper.right + 2 * first_word_width + upper.height > right_margin
+    is_long = upper.right + 2 * first_token_width + upper.height > right_margin
     return is_long and lower.text[0].islower() and not upper.text.endswith(SENTENCE_ENDINGS)
 
 
@@ -181,7 +181,9 @@ def is_heading(element: Element, following: Element, body_text_size: float) -> b
     line = element.lines[0]
     if element.marker or element.lines[1:] or not line.is_mostly_letters:
         return False
-    if len(line.text.split()) > MAX_HEADING_WORD_COUNT or line.text.endswith((".", ",", ";", "。")):
+    if len(line.text.split()) > MAX_HEADING_TOKEN_COUNT or line.text.endswith(
+        (".", ",", ";", "。")
+    ):
         return False
     introduces_text = bool(following.marker or following.lines[1:])
     is_large = line.text_size >= MIN_HEADING_SIZE_RATIO * max(

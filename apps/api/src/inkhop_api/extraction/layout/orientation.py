@@ -69,8 +69,8 @@ def count_upright_votes(lines: Sequence[Line]) -> int:
     Upright text is aligned on the left, and a number follows its label.
     """
     ordered_lines = sorted(lines, key=lambda line: line.center_y)
-    word_lines = [line for line in ordered_lines if line.is_mostly_letters]
-    return sum(vote_on_alignment(*pair) for pair in pairwise(word_lines)) + sum(
+    text_lines = [line for line in ordered_lines if line.is_mostly_letters]
+    return sum(vote_on_alignment(*pair) for pair in pairwise(text_lines)) + sum(
         vote_on_row_order(*pair) for pair in pairwise(ordered_lines)
     )
 

@@ -1,9 +1,10 @@
 """Recognized lines, arranged into rows in reading order, with geometric look-ups."""
 
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass, replace
 from functools import cached_property
 from statistics import median, median_low
+from typing import Self
 
 from inkhop_api.extraction.field_values import has_low_confidence
 from inkhop_api.extraction.layout.rows import Row, group_rows
@@ -13,6 +14,9 @@ from inkhop_api.language_detection import detect_languages
 
 MAX_NEIGHBOR_ROW_COUNT = 4
 MAX_NEIGHBOR_GAP_IN_LINE_HEIGHTS = 2.5
+
+# One of the `find_line_*` methods of a layout.
+FindNeighbor = Callable[[Line], Line | None]
 
 
 @dataclass(frozen=True, eq=False)
@@ -55,6 +59,9 @@ class Layout:
     def get_row_index(self, line: Line) -> int:
         return self._row_indexes[line]
 
+    def get_row(self, line: Line) -> Row:
+        return self.rows[self._row_indexes[line]]
+
     def get_relative_height(self, line: Line) -> float:
         """Return the height of `line` as a multiple of the median line height."""
         return line.height / self.median_line_height
@@ -62,14 +69,22 @@ class Layout:
     def get_relative_text_size(self, line: Line) -> float:
         return line.text_size / self.body_text_size
 
+    def measure_prominence(self, line: Line) -> float:
+        """Return 0 for text of the body's size, and 1 for text of at least twice that size."""
+        return min(self.get_relative_text_size(line), 2) - 1
+
     def get_relative_top(self, line: Line) -> float:
         """Return the position of `line`, from 0 at the top of the text to 1 at its bottom."""
         top, bottom = self._vertical_extent
         return (line.top - top) / max(bottom - top, 1)
 
+    def find_line_left_of(self, line: Line) -> Line | None:
+        row_lines = self.get_row(line).lines
+        return None if line is row_lines[0] else row_lines[row_lines.index(line) - 1]
+
     def find_line_right_of(self, line: Line) -> Line | None:
-        row_lines = self.rows[self.get_row_index(line)].lines
-        return next(iter(row_lines[row_lines.index(line) + 1 :]), None)
+        row_lines = self.get_row(line).lines
+        return None if line is row_lines[-1] else row_lines[row_lines.index(line) + 1]
 
     def find_line_below(self, line: Line) -> Line | None:
         """Return the nearest line under `line` that overlaps it horizontally, unless it is far."""
@@ -81,14 +96,26 @@ class Layout:
         rows = self.rows[max(end - MAX_NEIGHBOR_ROW_COUNT, 0) : end]
         return find_vertical_neighbor(line, reversed(rows))
 
+    def convert_text(self, convert: Callable[[str], str]) -> Self:
+        """Return a copy with `convert` applied to the text of each line."""
+        rows = [
+            Row([replace(line, text=convert(line.text)) for line in row.lines]) for row in self.rows
+        ]
+        return replace(self, rows=rows)
+
+
+def follow_lines(line: Line, find_neighbor: FindNeighbor, max_count: int) -> list[Line]:
+    """Return the lines that `find_neighbor` reaches from `line`, the nearest first."""
+    neighbor = find_neighbor(line) if max_count else None
+    return [neighbor, *follow_lines(neighbor, find_neighbor, max_count - 1)] if neighbor else []
+
 
 def find_vertical_neighbor(line: Line, rows: Iterable[Row]) -> Line | None:
     for row in rows:
         neighbor = max(row.lines, key=line.measure_horizontal_overlap)
         if line.measure_horizontal_overlap(neighbor) > 0:
-            gap = max(neighbor.top - line.bottom, line.top - neighbor.bottom)
             max_gap = MAX_NEIGHBOR_GAP_IN_LINE_HEIGHTS * max(line.height, neighbor.height)
-            return neighbor if gap <= max_gap else None
+            return neighbor if line.measure_vertical_gap(neighbor) <= max_gap else None
     return None
 
 

@@ -10,11 +10,11 @@ from inkhop_api.extraction.layout.rows import LineGroup, Row
 from inkhop_api.extraction.line import Line, join_lines
 
 # Distances in line heights.
-MAX_WORD_GAP = 0.7
-MAX_CJK_WORD_GAP = 2.0
+MAX_TOKEN_GAP = 0.7
+MAX_CJK_TOKEN_GAP = 2.0
 MAX_LINE_GAP = 0.8
 MIN_HEIGHT_RATIO = 0.75
-MAX_CJK_WORD_LENGTH = 3
+MAX_CJK_TOKEN_LENGTH = 3
 
 
 class Paragraph(LineGroup):
@@ -39,13 +39,13 @@ def are_stacked(upper: Line, lower: Line) -> bool:
     return lower.top - upper.bottom <= MAX_LINE_GAP * min(upper.height, lower.height)
 
 
-def are_words_of_one_phrase(left: Line, right: Line) -> bool:
+def are_parts_of_one_phrase(left: Line, right: Line) -> bool:
     # Japanese and Chinese names and titles are set with wide spaces between their characters.
     is_cjk = all(
-        len(line.text.replace(" ", "")) <= MAX_CJK_WORD_LENGTH and line.text >= "々"
+        len(line.text.replace(" ", "")) <= MAX_CJK_TOKEN_LENGTH and line.text >= "々"
         for line in (left, right)
     )
-    max_gap = (MAX_CJK_WORD_GAP if is_cjk else MAX_WORD_GAP) * min(left.height, right.height)
+    max_gap = (MAX_CJK_TOKEN_GAP if is_cjk else MAX_TOKEN_GAP) * min(left.height, right.height)
     is_vertical = any(len(line.text) > 1 and line.height > 2 * line.width for line in (left, right))
     return right.left - left.right <= max_gap and have_similar_size(left, right) and not is_vertical
 
@@ -56,11 +56,11 @@ def merge_adjacent_lines(layout: Layout) -> Layout:
     for row in layout.rows:
         phrases = [[row.lines[0]]]
         for line in row.lines[1:]:
-            if are_words_of_one_phrase(phrases[-1][-1], line):
+            if are_parts_of_one_phrase(phrases[-1][-1], line):
                 phrases[-1].append(line)
             else:
                 phrases.append([line])
-        rows.append(Row([join_lines(words) if words[1:] else words[0] for words in phrases]))
+        rows.append(Row([join_lines(tokens) if tokens[1:] else tokens[0] for tokens in phrases]))
     return replace(layout, rows=rows)
 
 

@@ -40,18 +40,21 @@ class LineGroup:
 class Row(LineGroup):
     """The lines that share a baseline, from left to right."""
 
-    @property
-    def height(self) -> float:
-        return max(line.height for line in self.lines)
-
     def get_lines_in_span(self, start: int, end: int) -> list[Line]:
         """Return the lines that hold `text[start:end]`."""
-        lines, offset = [], 0
-        for line in self.lines:
-            if offset < end and start < offset + len(line.text):
-                lines.append(line)
-            offset += len(line.text) + 1
-        return lines
+        return select_lines_in_span(self.lines, [line.text for line in self.lines], start, end)
+
+
+def select_lines_in_span(
+    lines: Sequence[Line], texts: Sequence[str], start: int, end: int
+) -> list[Line]:
+    """`start` and `end` are offsets into `texts`, one for each of `lines`, joined by spaces."""
+    selected_lines, offset = [], 0
+    for line, text in zip(lines, texts, strict=True):
+        if offset < end and start < offset + len(text):
+            selected_lines.append(line)
+        offset += len(text) + 1
+    return selected_lines
 
 
 def group_rows(unordered_lines: Iterable[Line]) -> list[Row]:
@@ -68,7 +71,8 @@ def group_rows(unordered_lines: Iterable[Line]) -> list[Row]:
     for line, partner in sorted(aligned_pairs, key=lambda pair: offsets[pair]):
         if rows_by_line[line] is rows_by_line[partner]:
             continue
-        members = sorted([*rows_by_line[line].lines, *rows_by_line[partner].lines], key=get_left)
+        members = [*rows_by_line[line].lines, *rows_by_line[partner].lines]
+        members.sort(key=lambda member: member.left)
         if all(are_side_by_side(*neighbors) for neighbors in pairwise(members)):
             rows_by_line.update(dict.fromkeys(members, Row(members)))
 
@@ -80,10 +84,6 @@ def group_rows(unordered_lines: Iterable[Line]) -> list[Row]:
         )
 
     return sorted(dict.fromkeys(rows_by_line.values()), key=get_level_y)
-
-
-def get_left(line: Line) -> float:
-    return line.left
 
 
 def are_side_by_side(line: Line, partner: Line) -> bool:
@@ -114,8 +114,8 @@ def estimate_row_slopes(lines: list[Line]) -> list[float]:
     delta_x, delta_y = x[partners] - x[:, None], y[partners] - y[:, None]
     is_beside = np.abs(delta_x) > (widths[partners] + widths[:, None]) / 2
     # Axes: slope, line, partner.
-    offsets = (delta_y - CANDIDATE_SLOPES[:, None, None] * delta_x) / heights[:, None]
-    alignments = (is_beside * np.exp(-((offsets / ALIGNMENT_TOLERANCE) ** 2))).max(axis=2)
+    offsets = np.where(is_beside, delta_y, np.inf) - CANDIDATE_SLOPES[:, None, None] * delta_x
+    alignments = np.exp(-((np.abs(offsets).min(axis=2) / heights / ALIGNMENT_TOLERANCE) ** 2))
     window = np.exp(-(((y - y[:, None]) / (SLOPE_WINDOW * np.median(heights))) ** 2))
     local_alignments = np.einsum("sl,lm->sm", alignments, window / window.sum(axis=0))
     scores = local_alignments - SLOPE_PENALTY * np.abs(CANDIDATE_SLOPES)[:, None]

@@ -14,14 +14,12 @@ MAX_MEASURED_LINE_COUNT = 80
 MIN_HEIGHT_IN_CHARACTER_WIDTHS = 1.0
 ALIGNMENT_TOLERANCE_IN_CHARACTER_WIDTHS = 0.6
 ALIGNMENT_NEIGHBOR_COUNT = 4
-GLYPH_SHAPE_WEIGHT = 1.0
 PENALTY_PER_DEGREE = 0.01
 
 
 def remove_skew(lines: Sequence[Line]) -> list[Line]:
-    x, y, widths, heights = compute_level_boxes(lines, np.array([estimate_skew_degrees(lines)]))[
-        :, 0
-    ]
+    degrees = np.array([estimate_skew_degrees(lines)])
+    x, y, widths, heights = compute_level_boxes(lines, degrees)[:, 0]
     edges = np.stack([x - widths / 2, y - heights / 2, x + widths / 2, y + heights / 2], axis=1)
     return [
         replace(line, left=left, top=top, right=right, bottom=bottom)
@@ -63,7 +61,7 @@ def estimate_skew_degrees(lines: Sequence[Line]) -> float:
     x, y, widths, heights = compute_level_boxes(sample, CANDIDATE_DEGREES)
     character_widths = widths / [line.column_count for line in sample]
     shape_errors = np.abs(np.log(heights / character_widths / TYPICAL_GLYPH_ASPECT_RATIO))
-    scores = -GLYPH_SHAPE_WEIGHT * shape_errors.mean(axis=1)
+    scores = -shape_errors.mean(axis=1)
 
     # Two lines are aligned if they share a left edge, a right edge, a vertical axis or a row.
     guides = np.stack([x - widths / 2, x + widths / 2, x, y])

@@ -2,7 +2,8 @@
 
 import math
 import re
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterator, Sequence
+from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.layout.page import Layout
@@ -33,18 +34,27 @@ MIN_DISPLAY_SIZE = 2.2
 
 
 def rank_titles(layout: Layout, lines: Sequence[Line]) -> FieldValue[str | None]:
-    """Rank the first of `lines` and the large ones, with and without their continuations."""
+    """Rank the first of `lines` and the large ones, with and without their continuations.
+
+    Among several lines, one that is neither large nor in capitals is a guess.
+    """
     eligible_lines = list(filter(can_be_title, lines))
     large_lines = dict.fromkeys(line for line in eligible_lines if is_large(line, layout))
     headings = [extend_heading(layout, line, large_lines) for line in large_lines]
     headings.sort(key=lambda heading: -len(heading.lines))
     single_lines = [Paragraph((line,)) for line in (*large_lines, *eligible_lines[:1])]
-    return rank_paragraphs(layout, [*headings, *single_lines])
+    guessed_lines = [line for line in lines if line not in large_lines and not line.text.isupper()]
+    candidates = [
+        replace(candidate, is_guess=len(lines) > 1 and candidate.lines[0] in guessed_lines)
+        for candidate in list_title_candidates(layout, [*headings, *single_lines])
+    ]
+    return rank_candidates(candidates, PAGE_TITLE_WEIGHTS, is_equivalent=contains_text)
 
 
-def rank_paragraphs(layout: Layout, paragraphs: Sequence[Paragraph]) -> FieldValue[str | None]:
+def list_title_candidates(
+    layout: Layout, paragraphs: Sequence[Paragraph]
+) -> Iterator[Candidate[str]]:
     first_row_index = min((layout.get_row_index(item.lines[0]) for item in paragraphs), default=0)
-    candidates = []
     for paragraph in paragraphs:
         first_line = paragraph.lines[0]
         main_line = max(paragraph.lines, key=layout.get_relative_text_size)
@@ -59,8 +69,7 @@ def rank_paragraphs(layout: Layout, paragraphs: Sequence[Paragraph]) -> FieldVal
             "missing_columns": max(MIN_TITLE_COLUMN_COUNT - column_count, 0),
         }
         title = restore_case(re.sub(r"(?<=\w-) (?=[A-Z])", "", paragraph.text))
-        candidates.append(Candidate(title, paragraph.lines, evidence))
-    return rank_candidates(candidates, PAGE_TITLE_WEIGHTS, is_equivalent=contains_text)
+        yield Candidate(title, paragraph.lines, evidence)
 
 
 def extend_heading(layout: Layout, line: Line, large_lines: Collection[Line]) -> Paragraph:

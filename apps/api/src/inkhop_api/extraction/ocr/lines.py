@@ -35,7 +35,7 @@ def build_lines(readings: Readings, page_size: Points, quarter_turn_count: int) 
         left, top = (level_center - size / 2).tolist()
         right, bottom = (level_center + size / 2).tolist()
         region = _locate_in_photo(box.corners / page_size, quarter_turn_count)
-        # One wrong character makes a value wrong, so the most doubtful one has half the weight.
+        # One wrong character makes a value wrong, so the most uncertain one has half the weight.
         confidence = (reading.mean_confidence + reading.min_confidence) / 2
         return Line(reading.text, left, top, right, bottom, region, confidence)
 

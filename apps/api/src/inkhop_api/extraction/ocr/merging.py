@@ -48,33 +48,35 @@ def merge_by_character(paddle: Reading, tesseract: Reading) -> Reading:
         if tag == "equal":
             characters += map(_merge_match, paddle_span.characters, tesseract_span.characters)
         elif not is_beyond_line or SUPPLEMENT_PATTERN.search(tesseract_span.text):
-            characters += _select_span(paddle_span, _drop_doubtful(tesseract_span)).characters
+            characters += _select_span(
+                paddle_span, _drop_uncertain_characters(tesseract_span)
+            ).characters
     return Reading(characters)
 
 
-def merge_by_word(paddle: Reading, tesseract: Reading) -> Reading:
+def merge_by_token(paddle: Reading, tesseract: Reading) -> Reading:
     """Align the readings by position. The model of another script misreads Latin words."""
-    tesseract_words: list[list[Character]] = [[]]
+    tesseract_tokens: list[list[Character]] = [[]]
     for character in tesseract.characters:
-        if character.starts_word and tesseract_words[-1]:
-            tesseract_words.append([])
-        tesseract_words[-1].append(character)
+        if character.starts_token and tesseract_tokens[-1]:
+            tesseract_tokens.append([])
+        tesseract_tokens[-1].append(character)
 
-    boundaries = [word[0].position for word in tesseract_words[1:]]
-    paddle_words: list[list[Character]] = [[] for _ in tesseract_words]
+    boundaries = [token[0].position for token in tesseract_tokens[1:]]
+    paddle_tokens: list[list[Character]] = [[] for _ in tesseract_tokens]
     for character in paddle.characters:
         if character.value.isascii():
-            paddle_words[bisect(boundaries, character.position)].append(character)
+            paddle_tokens[bisect(boundaries, character.position)].append(character)
 
     characters: list[Character] = []
-    follows_paddle_word = False
-    for paddle_word, tesseract_word in zip(paddle_words, tesseract_words, strict=True):
-        word = _select_span(Reading(paddle_word), Reading(tesseract_word)).characters
-        if word is paddle_word and follows_paddle_word:
-            characters += word
-        elif word:
-            characters += [replace(word[0], space_probability=1), *word[1:]]
-        follows_paddle_word = word is paddle_word
+    follows_paddle_token = False
+    for paddle_token, tesseract_token in zip(paddle_tokens, tesseract_tokens, strict=True):
+        token = _select_span(Reading(paddle_token), Reading(tesseract_token)).characters
+        if token is paddle_token and follows_paddle_token:
+            characters += token
+        elif token:
+            characters += [replace(token[0], space_probability=1), *token[1:]]
+        follows_paddle_token = token is paddle_token
     return Reading(characters)
 
 
@@ -82,7 +84,7 @@ def _merge_match(paddle: Character, tesseract: Character) -> Character:
     """Merge two characters that differ at most in their case and accent."""
     # Tesseract splits domain names before their dots.
     if tesseract.confidence >= MIN_SPAN_CONFIDENCE and tesseract.value != ".":
-        factor = CONFIRMED_SPACE_FACTOR if tesseract.starts_word else REFUTED_SPACE_FACTOR
+        factor = CONFIRMED_SPACE_FACTOR if tesseract.starts_token else REFUTED_SPACE_FACTOR
         paddle = replace(paddle, space_probability=factor * paddle.space_probability)
     if paddle.value == tesseract.value:
         return replace(paddle, confidence=1 - (1 - paddle.confidence) * (1 - tesseract.confidence))
@@ -91,7 +93,7 @@ def _merge_match(paddle: Character, tesseract: Character) -> Character:
     return replace(paddle, value=_select_span(Reading([paddle]), Reading([tesseract])).text)
 
 
-def _drop_doubtful(reading: Reading) -> Reading:
+def _drop_uncertain_characters(reading: Reading) -> Reading:
     return Reading([item for item in reading.characters if item.confidence >= MIN_SPAN_CONFIDENCE])
 
 

@@ -12,7 +12,7 @@ STEP_WIDTH = 8
 MIN_STEP_COUNT = 4
 MAX_STEP_COUNT = 400
 
-# Condensed type has too few time steps for its characters, so a doubtful line of it is read again
+# Condensed type has too few time steps for its characters, so an uncertain line of it is read again
 # at a greater width. The density is in characters for each line height of width.
 MIN_CONDENSED_DENSITY = 2
 MIN_FINAL_CONFIDENCE = 0.8

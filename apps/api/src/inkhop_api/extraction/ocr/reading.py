@@ -9,7 +9,7 @@ MIN_SPACE_PROBABILITY = 0.1
 # The gaps beside the at sign of an address, and above an underscore, are as wide as spaces.
 FALSE_SPACE_PATTERN = re.compile(r"(?<=\w) ?(@(?= ?[\w-]+\.[a-zA-Z]{2})|_(?= ?\w)) ?")
 CLIPPED_LONG_VOWEL_PATTERN = re.compile("(?<=[ァ-ヺ])-$")
-# Raising confidences to this power keeps many doubtful characters from outscoring a few good ones.
+# Raising confidences to this power keeps many uncertain characters from outscoring a few good ones.
 SCORE_EXPONENT = 4
 HAN_PATTERN = re.compile("[一-鿿].?[一-鿿]")
 
@@ -27,7 +27,7 @@ class Character:
     position: float = 0
 
     @property
-    def starts_word(self) -> bool:
+    def starts_token(self) -> bool:
         return self.space_probability >= MIN_SPACE_PROBABILITY
 
 
@@ -40,7 +40,7 @@ class Reading:
     @property
     def text(self) -> str:
         text = "".join(
-            f" {character.value}" if character.starts_word else character.value
+            f" {character.value}" if character.starts_token else character.value
             for character in self.characters
         )
         return FALSE_SPACE_PATTERN.sub(r"\1", CLIPPED_LONG_VOWEL_PATTERN.sub("ー", text.lstrip()))
@@ -56,7 +56,7 @@ class Reading:
 
     @property
     def min_confidence(self) -> float:
-        """The confidence of the most doubtful letter or digit."""
+        """The confidence of the most uncertain letter or digit."""
         confidences = [item.confidence for item in self.characters if item.value.isalnum()]
         return min(confidences, default=self.mean_confidence)
 

@@ -14,7 +14,7 @@ from inkhop_api.extraction.ocr.detection import TextDetector
 from inkhop_api.extraction.ocr.display_text import replace_fragments, select_unread_boxes
 from inkhop_api.extraction.ocr.language_data import TesseractModel
 from inkhop_api.extraction.ocr.lines import build_lines
-from inkhop_api.extraction.ocr.merging import merge_by_character, merge_by_word
+from inkhop_api.extraction.ocr.merging import merge_by_character, merge_by_token
 from inkhop_api.extraction.ocr.paddle_reader import PaddleReader
 from inkhop_api.extraction.ocr.page_reader import PageReader, Readings
 from inkhop_api.extraction.ocr.problems import find_reading_problem
@@ -137,14 +137,14 @@ class TextRecognizer:
         self, page: PageReader, model: TesseractModel, boxes: list[TextBox], sample: Readings
     ) -> Readings:
         readings = page.read_boxes(self._tesseract_readers[model], boxes)
-        short_or_doubtful_boxes = [
+        short_or_uncertain_boxes = [
             box
             for box, reading in readings.items()
             if not _is_prose(box) or reading.mean_confidence < MIN_FINAL_CONFIDENCE
         ]
-        unread_boxes = [box for box in short_or_doubtful_boxes if box not in sample]
+        unread_boxes = [box for box in short_or_uncertain_boxes if box not in sample]
         paddle_readings = sample | page.read_boxes(self._paddle_reader.read_line, unread_boxes)
-        merge = merge_by_character if model in ("Latin", "jpn") else merge_by_word
+        merge = merge_by_character if model in ("Latin", "jpn") else merge_by_token
         for box in readings.keys() & paddle_readings.keys():
             readings[box] = merge(paddle_readings[box], readings[box])
         return readings

@@ -10,18 +10,18 @@ from inkhop_api.extraction.ocr.tesseract_reader import TesseractReaders
 from inkhop_api.extraction.ocr.text_box import TextBox, limit_total_length
 
 # A word of each script. A model that is given another script seldom writes one with confidence.
-WORD_PATTERNS: dict[TesseractModel, re.Pattern[str]] = {
+TOKEN_PATTERNS: dict[TesseractModel, re.Pattern[str]] = {
     "jpn": re.compile("[ぁ-ゖァ-ヺー]{3,}"),
     "kor": re.compile("[가-힣]{2,}"),
     "rus": re.compile("[Ѐ-ӿ]{4,}"),
     "ell": re.compile("[Ά-ώ]{4,}"),
     "tha": re.compile("[ก-๎]{4,}"),
 }
-# PP-OCRv4 reads these scripts as doubtful Latin, and drops the letters of the others.
+# PP-OCRv4 reads these scripts as uncertain Latin, and drops the letters of the others.
 LATIN_LOOKALIKE_MODELS = ("rus", "ell")
 MAX_LOOKALIKE_CONFIDENCE = 0.8
 MIN_LETTER_CONFIDENCE = 0.9
-MIN_WORD_SHARE = 0.3
+MIN_TOKEN_SHARE = 0.3
 # What tells Ukrainian from Russian. These make up 7% of its letters.
 UKRAINIAN_PATTERN = re.compile("[іїєґ]", re.IGNORECASE)
 MIN_UKRAINIAN_SHARE = 0.02
@@ -48,34 +48,34 @@ def identify_script(
         return list(page.read_boxes(readers[model], limit_total_length(boxes, length)).values())
 
     if han_boxes := [box for box in sample if KANJI_PATTERN.search(sample[box].text)]:
-        boxes = [box for box in sample if box in han_boxes or _is_doubtful({box: sample[box]})]
+        boxes = [box for box in sample if box in han_boxes or _is_poorly_read({box: sample[box]})]
         boxes.sort(key=lambda box: box.width, reverse=True)
         if any(map(_is_japanese, read_probe("jpn", boxes, LONG_PROBE_LENGTH))):
             return "jpn"
-    if not _is_doubtful(sample):
+    if not _is_poorly_read(sample):
         return None
 
-    probe_boxes = {model: _select_probe_boxes(model, sample) for model in WORD_PATTERNS}
+    probe_boxes = {model: _select_probe_boxes(model, sample) for model in TOKEN_PATTERNS}
     probes = {model: read_probe(model, probe_boxes[model], PROBE_LENGTH) for model in probe_boxes}
-    shares = {model: _measure_match_share(probes[model], WORD_PATTERNS[model]) for model in probes}
-    best_model, share = max(shares.items(), key=lambda item: item[1])
-    if 0 < share < MIN_WORD_SHARE:
+    shares = {model: _measure_match_share(probes[model], TOKEN_PATTERNS[model]) for model in probes}
+    top_model, share = max(shares.items(), key=lambda item: item[1])
+    if 0 < share < MIN_TOKEN_SHARE:
         # On a blurred photo few lines read well, so the better half of a longer probe decides.
-        probe = read_probe(best_model, probe_boxes[best_model], LONG_PROBE_LENGTH)
+        probe = read_probe(top_model, probe_boxes[top_model], LONG_PROBE_LENGTH)
         probe.sort(key=lambda reading: reading.mean_confidence)
-        share = _measure_match_share(probe[len(probe) // 2 :], WORD_PATTERNS[best_model])
-    if share < MIN_WORD_SHARE:
+        share = _measure_match_share(probe[len(probe) // 2 :], TOKEN_PATTERNS[top_model])
+    if share < MIN_TOKEN_SHARE:
         return None
-    if best_model in LATIN_LOOKALIKE_MODELS:
+    if top_model in LATIN_LOOKALIKE_MODELS:
         # These models also turn Latin capitals into words, though less well than the Latin one.
-        latin_probe = read_probe("Latin", probe_boxes[best_model], PROBE_LENGTH)
-        if _get_max_confidence(latin_probe) > _get_max_confidence(probes[best_model]):
+        latin_probe = read_probe("Latin", probe_boxes[top_model], PROBE_LENGTH)
+        if _get_max_confidence(latin_probe) > _get_max_confidence(probes[top_model]):
             return None
-    if best_model == "rus":
+    if top_model == "rus":
         probe = read_probe("ukr", probe_boxes["rus"], LONG_PROBE_LENGTH)
         if _measure_match_share(probe, UKRAINIAN_PATTERN) >= MIN_UKRAINIAN_SHARE:
             return "ukr"
-    return best_model
+    return top_model
 
 
 def _measure_unread_length(box: TextBox, reading: Reading) -> float:
@@ -83,14 +83,14 @@ def _measure_unread_length(box: TextBox, reading: Reading) -> float:
     return box.aspect_ratio * (1 - reading.score / expected_count)
 
 
-def _is_doubtful(readings: Readings) -> bool:
+def _is_poorly_read(readings: Readings) -> bool:
     unread_length = sum(_measure_unread_length(box, readings[box]) for box in readings)
     return unread_length > MIN_UNREAD_SHARE * sum(box.aspect_ratio for box in readings)
 
 
 def _select_probe_boxes(model: TesseractModel, sample: Readings) -> list[TextBox]:
-    """Return the middle parts of the doubtful lines, the likeliest for `model` first."""
-    boxes = [box for box in sample if _is_doubtful({box: sample[box]})]
+    """Return the middle parts of the uncertain lines, the likeliest for `model` first."""
+    boxes = [box for box in sample if _is_poorly_read({box: sample[box]})]
     if model in LATIN_LOOKALIKE_MODELS:
         boxes = [box for box in boxes if sample[box].min_confidence < MAX_LOOKALIKE_CONFIDENCE]
         boxes.sort(key=lambda box: sum(map(str.isalpha, sample[box].text)), reverse=True)

@@ -24,7 +24,7 @@ INPUT_HEIGHT = 48
 MAX_INPUT_WIDTH = 3200
 VERTICAL_MARGIN = 4
 HORIZONTAL_MARGIN = 12
-WORD_GAP = 10
+TOKEN_GAP = 10
 # These models write a backslash for the yen sign, and the micro sign for mu.
 SYMBOL_CORRECTIONS: dict[TesseractModel, dict[str, str]] = {"jpn": {"\\": "¥"}, "ell": {"µ": "μ"}}
 # Japanese that is read in the wrong writing direction stays below this confidence.
@@ -98,12 +98,12 @@ def load_tesseract_readers(*, thread_count: int) -> TesseractReaders:
 def _convert_symbol(symbol: PyResultIterator, width: int, corrections: dict[str, str]) -> Character:
     value = unicodedata.normalize("NFC", symbol.GetUTF8Text(RIL.SYMBOL))
     # The boxes of single symbols are unreliable, so each is placed in the gap before its word.
-    word_left = symbol.BoundingBox(RIL.WORD)[0] - WORD_GAP / 2
+    token_left = symbol.BoundingBox(RIL.WORD)[0] - TOKEN_GAP / 2
     return Character(
         value=corrections.get(value, value),
         confidence=max(1 - UNCERTAINTY_FACTOR * (1 - symbol.Confidence(RIL.SYMBOL) / 100), 0),
         space_probability=float(symbol.IsAtBeginningOf(RIL.WORD) and symbol.BlanksBeforeWord() > 0),
-        position=(word_left - HORIZONTAL_MARGIN) / (width - 2 * HORIZONTAL_MARGIN),
+        position=(token_left - HORIZONTAL_MARGIN) / (width - 2 * HORIZONTAL_MARGIN),
     )
 
 

@@ -24,7 +24,6 @@ ARRIVAL_WEIGHTS = {
     "has_unrelated_label": -8.0,
     "ends_itinerary": 2.0,
     "is_aligned_with_departure": 1.0,
-    "is_small_print": -2.0,
     "precedes_departure": -2.0,
 }
 MAX_CONNECTION_TIME = timedelta(hours=3)
@@ -57,7 +56,6 @@ def rank_arrival_times(
                 "ends_itinerary": mention is final_arrival,
                 "is_aligned_with_departure": ticket.are_in_one_row(mention, itinerary[0])
                 or mention.line.measure_horizontal_overlap(itinerary[0].line) > 0,
-                "is_small_print": mention.line in ticket.small_print,
                 "precedes_departure": measure_interval(mention.value, departure.value)
                 < MAX_CONNECTION_TIME,
             },

@@ -1,12 +1,12 @@
 """The labels of a value on a ticket, which are printed before it, beside it or above it."""
 
 import re
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from functools import cache
 from typing import NamedTuple
 
 from inkhop_api.extraction.dates.date_spans import MASK, mask_span, repair_zeros
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.page import FindNeighbor, Layout, follow_lines
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK_PATTERN
 
@@ -39,12 +39,6 @@ class Label(NamedTuple):
     strength: float = 1
 
 
-def follow_lines(line: Line, find_next: Callable[[Line], Line | None], count: int) -> list[Line]:
-    """Return up to `count` lines that `find_next` reaches from `line`, the nearest first."""
-    next_line = find_next(line) if count else None
-    return [next_line, *follow_lines(next_line, find_next, count - 1)] if next_line else []
-
-
 def weaken_labels(labels: Sequence[Label]) -> list[Label]:
     return [label._replace(strength=label.strength * INDIRECT_STRENGTH) for label in labels]
 
@@ -73,10 +67,10 @@ class LabelReader:
 
     def _find_headings(self, line: Line) -> list[Label]:
         """Return the labels that other lines give to `line`."""
-        row_heading = self._find_heading(line, self._find_line_left_of)
+        row_heading = self._find_heading(line, self._layout.find_line_left_of)
         # A timeline prints "15:00" to the left of "Flight departs".
         right_line = self._layout.find_line_right_of(line)
-        if right_line and can_be_heading(right_line) and not self._find_line_left_of(line):
+        if right_line and can_be_heading(right_line) and not self._layout.find_line_left_of(line):
             row_heading = weaken_labels(self.find_labels(right_line))
         column_heading = self._find_heading(line, self._layout.find_line_above)
         upper_line = self._layout.find_line_above(line)
@@ -112,17 +106,13 @@ class LabelReader:
         translations = CURRENCY_MARK_PATTERN.sub("", REMARK_PATTERN.sub("", text)).split("/")
         return text.endswith(":") or any(map(MASKED_LABEL_PATTERN.fullmatch, translations))
 
-    def _find_heading(self, line: Line, find_next: Callable[[Line], Line | None]) -> list[Label]:
-        neighbors = follow_lines(line, find_next, MAX_HEADING_DISTANCE_IN_LINES)
+    def _find_heading(self, line: Line, find_neighbor: FindNeighbor) -> list[Label]:
+        neighbors = follow_lines(line, find_neighbor, MAX_HEADING_DISTANCE_IN_LINES)
         for neighbor in neighbors:
             if (labels := self.find_labels(neighbor)) and can_be_heading(neighbor):
                 is_adjacent = neighbor is neighbors[0] and self.is_label(neighbor)
                 return labels if is_adjacent else weaken_labels(labels)
         return []
-
-    def _find_line_left_of(self, line: Line) -> Line | None:
-        row_lines = self._layout.rows[self._layout.get_row_index(line)].lines
-        return next(reversed(row_lines[: row_lines.index(line)]), None)
 
 
 def are_aligned(upper: Line, lower: Line) -> bool:

@@ -9,9 +9,10 @@ from typing import TypeVar
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
 from inkhop_api.extraction.tickets.mentions import DayMention, RangeSide, TimeMention
-from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.tickets.ticket import PRINT_WEIGHTS, Ticket
 
 DAY_WEIGHTS = {
+    **PRINT_WEIGHTS,
     "prior": 2.0,
     "has_own_label": 3.0,
     "has_generic_label": 1.5,
@@ -19,13 +20,12 @@ DAY_WEIGHTS = {
     "has_unrelated_label": -7.0,
     "is_first": 1.5,
     "repetitions": 0.5,
-    "is_small_print": -2.0,
-    "text_size": 1.0,
     "has_time": 1.0,
     "is_superseded": -2.0,
     "may_be_fraction": -3.5,
 }
 TIME_WEIGHTS = {
+    **PRINT_WEIGHTS,
     "prior": -2.0,
     "has_own_label": 4.5,
     "has_generic_label": 2.0,
@@ -33,8 +33,6 @@ TIME_WEIGHTS = {
     "has_unrelated_label": -8.0,
     "is_first": 2.0,
     "repetitions": 0.5,
-    "is_small_print": -2.0,
-    "text_size": 1.0,
     "day_proximity": 3.5,
     "belongs_to_other_day": -4.0,
     "is_round": 0.5,

@@ -1,10 +1,8 @@
 """The small print of a ticket, and the keywords that its kerning splits."""
 
 import re
-from dataclasses import replace
 
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
 from inkhop_api.language_detection import load_keyword_tokens
 from inkhop_api.text_folding import fold_text
@@ -52,7 +50,4 @@ def join_split_keywords(layout: Layout) -> Layout:
         )
         return match[1] + match[2] if is_keyword and not is_ending_a_keyword else match[0]
 
-    def repair_line(line: Line) -> Line:
-        return replace(line, text=SPLIT_TOKEN_PATTERN.sub(join_token, line.text))
-
-    return replace(layout, rows=[Row(list(map(repair_line, row.lines))) for row in layout.rows])
+    return layout.convert_text(lambda text: SPLIT_TOKEN_PATTERN.sub(join_token, text))

@@ -19,7 +19,7 @@ REFERENCE_WEIGHTS = {
     "has_code_form": 2.0,
     "has_locator_form": 1.0,
     "is_quantity": -3.0,
-    "may_be_word": -3.0,
+    "is_pronounceable": -3.0,
 }
 CODE_LABELS = ("tickets.reference", "tickets.ticket_number", "tickets.number")
 
@@ -64,7 +64,7 @@ def collect_reference_evidence(mention: Mention[str]) -> Evidence:
         "has_code_form": bool(CODE_PATTERN.fullmatch(mention.value)),
         "has_locator_form": bool(LOCATOR_PATTERN.fullmatch(mention.value)),
         "is_quantity": mention.is_quantity,
-        "may_be_word": is_pronounceable and not has_colon,
+        "is_pronounceable": is_pronounceable and not has_colon,
     }
 
 

@@ -65,10 +65,8 @@ def extract_named_route(
     destination = rank_stops(
         ticket, stops, (arrival, departure), is_origin=False, excluded_name=origin.value
     )
-    if origin.value and destination.value:
-        return Route(origin, destination)
     # A name without a counterpart may be either stop, or a passenger who is named like a city.
-    return Route(replace(origin, is_uncertain=True), replace(destination, is_uncertain=True))
+    return Route(origin.flag_if(not destination.value), destination.flag_if(not origin.value))
 
 
 def find_names(ticket: Ticket, line: Line) -> Iterator[Mention[str]]:
@@ -132,7 +130,7 @@ def rank_stops(
         if all(STOP_WEIGHTS[key] * strength >= 0 for key, strength in evidence.items())
         and not (excluded_name and have_same_city(name.value, excluded_name))
     ]
-    places = [name for name, item in plausible_stops if item["is_station"] or item["is_city"]]
+    known_stops = [name for name, item in plausible_stops if item["is_station"] or item["is_city"]]
     plausible_names = [name for name, _ in plausible_stops]
     timed_name = time and find_name_of_time(ticket, plausible_names, time, other_time)
     links = [0, *(measure_link(ticket, *pair) for pair in pairwise(name for name, _ in stops)), 0]
@@ -148,7 +146,7 @@ def rank_stops(
                 "belongs_to_time": name is timed_name,
                 "is_in_row_of_time": bool(time and ticket.are_in_one_row(name, time)),
                 "has_expected_position": any(
-                    have_same_city(name.value, place.value) for place in places[:1]
+                    have_same_city(name.value, stop.value) for stop in known_stops[:1]
                 ),
             },
         )
@@ -178,7 +176,7 @@ def measure_link(ticket: Ticket, first: Mention[str], second: Mention[str]) -> f
     if first.line is second.line:
         gap = ticket.mask_schedule(first.line)[first.end : second.start]
     elif ticket.are_in_one_row(first, second):
-        row_lines = ticket.layout.rows[ticket.layout.get_row_index(first.line)].lines
+        row_lines = ticket.layout.get_row(first.line).lines
         inner_lines = row_lines[row_lines.index(first.line) + 1 : row_lines.index(second.line)]
         inner_text = "".join(map(ticket.mask_schedule, inner_lines))
         gap = first.line.text[first.end :] + inner_text + second.line.text[: second.start]

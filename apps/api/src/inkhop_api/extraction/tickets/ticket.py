@@ -13,12 +13,12 @@ from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.resolution import MAX_CERTAIN_DAY_OFFSET
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.page import Layout, follow_lines
 from inkhop_api.extraction.layout.paragraphs import are_stacked
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Evidence
-from inkhop_api.extraction.tickets.labels import LabelReader, follow_lines
+from inkhop_api.extraction.tickets.labels import LabelReader
 from inkhop_api.extraction.tickets.mentions import DayMention, Mention, TimeMention
 from inkhop_api.extraction.tickets.print_quality import find_small_print, join_split_keywords
 
@@ -26,6 +26,8 @@ from inkhop_api.extraction.tickets.print_quality import find_small_print, join_s
 MAX_MENTION_COUNT = 100
 MAX_ADJACENT_DISTANCE = 2.5
 MAX_TEXT_SIZE = 3
+# The weights of `Ticket.collect_print_evidence`, which a field's table may override.
+PRINT_WEIGHTS = {"is_small_print": -2.0, "text_size": 1.0}
 
 TIME_LABELS = (
     "tickets.time",
@@ -109,16 +111,19 @@ class Ticket:
         lower = layout.find_line_below(line) if mention.has_direct_label() else None
         if not lower or self.label_reader.find_labels(lower) or re.search(r"[\d:]", lower.text):
             return None
-        row, lower_row = (layout.rows[layout.get_row_index(item)] for item in (line, lower))
+        row, lower_row = layout.get_row(line), layout.get_row(lower)
         is_wrapped = len(lower_row.lines) == 1 < len(row.lines) and lower not in self.small_print
         return lower if is_wrapped and are_stacked(line, lower) else None
 
     def are_in_one_row(self, first: Mention[object], second: Mention[object]) -> bool:
-        return self.layout.get_row_index(first.line) == self.layout.get_row_index(second.line)
+        return self.layout.get_row(first.line) is self.layout.get_row(second.line)
+
+    def measure_text_size(self, line: Line) -> float:
+        return math.log2(min(max(self.layout.get_relative_text_size(line), 1), MAX_TEXT_SIZE))
 
     def collect_print_evidence(self, line: Line) -> Evidence:
-        text_size = min(max(self.layout.get_relative_text_size(line), 1), MAX_TEXT_SIZE)
-        return {"is_small_print": line in self.small_print, "text_size": math.log2(text_size)}
+        is_small_print = line in self.small_print
+        return {"is_small_print": is_small_print, "text_size": self.measure_text_size(line)}
 
     def _find_days(self, line: Line) -> Iterator[DayMention]:
         readings = (list(self._day_reader.find_days(text)) for text in self._list_date_texts(line))
@@ -155,7 +160,7 @@ class Ticket:
                     yield " ".join((text, *texts))
         elif DOTTED_NUMBER_PATTERN.fullmatch(text.split()[0]):
             mention = self.create_mention(text, line, 0, len(text))
-            row_text = self.layout.rows[self.layout.get_row_index(line)].text
+            row_text = self.layout.get_row(line).text
             if mention.get_label_strength("tickets.date") or re.search("[0-9]:[0-9]", row_text):
                 yield text.replace(".", "/", 1)
 

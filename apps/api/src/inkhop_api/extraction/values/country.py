@@ -10,11 +10,7 @@ from babel.core import get_global
 
 from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
 from inkhop_api.extraction.values.locale_tags import get_territory
-from inkhop_api.extraction.values.web_addresses import (
-    find_emails,
-    find_websites,
-    get_top_level_domain,
-)
+from inkhop_api.extraction.values.web_addresses import find_explicit_addresses, get_top_level_domain
 from inkhop_api.text_folding import fold_text
 
 # Each marker ends in an empty group that is named after its country.
@@ -24,7 +20,7 @@ MARKERS = "|".join(
     for index, marker in enumerate(markers)
 )
 MARKER_PATTERN = re.compile(rf"(?<![a-zα-ωа-џ0-9])(?:{MARKERS})(?![a-zα-ωа-џ0-9])", re.MULTILINE)
-COUNTRIES_BY_PLACE = {
+COUNTRIES_BY_PLACE_NAME = {
     # Time zones are named after major cities.
     **{
         zone.rpartition("/")[2].replace("_", " ").lower(): country
@@ -37,7 +33,7 @@ COUNTRIES_BY_PLACE = {
         for name in names
     },
 }
-AMBIGUOUS_PLACES = {"center", "georgia", "jersey", "jordan", "turkey"}
+AMBIGUOUS_PLACE_NAMES = {"center", "georgia", "jersey", "jordan", "turkey"}
 # Country domains that are mostly used as generic ones.
 GENERIC_DOMAINS = {"ai", "cc", "co", "fm", "gl", "io", "ly", "me", "to", "tv"}
 
@@ -70,12 +66,10 @@ def find_country_codes(folded_text: str) -> Iterator[str | None]:
         yield phonenumbers.region_code_for_country_code(int(calling_code[1]))
     if phone := NORTH_AMERICAN_PHONE_PATTERN.search(folded_text):
         yield phonenumbers.region_code_for_number(phonenumbers.parse(phone[0], "US"))
-    # Without "www.", an abbreviated item such as "choc.milk.lt" would name a country.
-    websites = [website for website in find_websites(folded_text) if "www." in website]
-    domains = set(map(get_top_level_domain, [*websites, *find_emails(folded_text)]))
+    domains = set(map(get_top_level_domain, find_explicit_addresses(folded_text)))
     yield from sorted(domain.upper() for domain in domains - GENERIC_DOMAINS if len(domain) == 2)
-    places = set(ADDRESS_ENDING_PATTERN.findall(folded_text)) - AMBIGUOUS_PLACES
-    yield from map(COUNTRIES_BY_PLACE.get, sorted(places))
+    place_names = set(ADDRESS_ENDING_PATTERN.findall(folded_text)) - AMBIGUOUS_PLACE_NAMES
+    yield from map(COUNTRIES_BY_PLACE_NAME.get, sorted(place_names))
 
 
 def get_likely_country(language: str) -> str | None:

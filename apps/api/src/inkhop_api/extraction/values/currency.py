@@ -32,7 +32,7 @@ INTERNATIONAL_LANGUAGE = "en"
 
 
 def extract_currency(layout: Layout, context: CaptureContext) -> FieldValue[str | None]:
-    """A currency that marks no amount is a guess, unless a printed sign and another one agree."""
+    """A currency that marks no amount is a guess, unless two indicators agree on it."""
     amounts = [(amount, row) for row in layout.rows for amount in find_amounts(row.text)]
     has_decimals = prints_decimals(amount for amount, _ in amounts)
     marks = [
@@ -64,9 +64,9 @@ def extract_currency(layout: Layout, context: CaptureContext) -> FieldValue[str 
             "is_phone_currency": code in phone_currencies,
             "has_unexpected_decimals": has_decimals and not get_currency_precision(code),
         }
-        printed_sign_count = votes[code] + (code in mention_counts)
+        printed_indicator_count = votes[code] + (code in mention_counts)
         is_expected = code in (*language_currencies, *phone_currencies)
-        is_guess = code not in mark_counts and printed_sign_count + is_expected < 2
+        is_guess = code not in mark_counts and printed_indicator_count + is_expected < 2
         return Candidate(code, (), evidence, is_guess=is_guess)
 
     codes = (*mark_counts, *votes, *language_currencies, context.home_currency, *phone_currencies)

@@ -15,7 +15,7 @@ def load_currencies_by_mark() -> dict[str, list[str]]:
 
 
 CURRENCIES_BY_MARK = load_currencies_by_mark()
-LETTER_BOUNDARY = "(?:(?<![A-Za-zÀ-ỹ])|(?![A-Za-zÀ-ỹ]))"
+LETTER_BOUNDARY = "(?<![A-Za-zÀ-ỹ](?=[A-Za-zÀ-ỹ]))"
 MARK_ALTERNATIVES = "|".join(map(re.escape, sorted(CURRENCIES_BY_MARK, key=len, reverse=True)))
 CURRENCY_MARK = f"{LETTER_BOUNDARY}(?:{MARK_ALTERNATIVES}){LETTER_BOUNDARY}"
 CURRENCY_MARK_PATTERN = re.compile(CURRENCY_MARK)

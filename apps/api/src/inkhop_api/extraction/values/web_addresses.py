@@ -61,6 +61,12 @@ def is_website(match: re.Match[str]) -> bool:
     return is_country_code and len(match["host"]) > MAX_ABBREVIATION_LENGTH
 
 
+def find_explicit_addresses(folded_text: str) -> list[str]:
+    """Omits a site without "www.", which may be a company's name or an item like "choc.milk.lt"."""
+    websites = [website for website in find_websites(folded_text) if "ww." in website]
+    return [*websites, *find_emails(folded_text)]
+
+
 def has_web_address(folded_text: str) -> bool:
     return bool(find_emails(folded_text) or find_websites(folded_text))
 

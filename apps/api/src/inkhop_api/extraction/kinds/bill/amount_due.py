@@ -55,7 +55,7 @@ def extract_amount_due(
             "is_other_amount": layout.vocabulary.has_keyword(label, "bill.other_amounts"),
             "is_component": role in (*ADJUSTMENT_ROLES, Role.SUBTOTAL),
             "repetitions": scale_count(value_counts[amount.value] - 1),
-            "text_size": min(layout.get_relative_text_size(line), 2) - 1,
+            "text_size": layout.measure_prominence(line),
         }
         is_confirmed = value_counts[amount.value] > 1 or (is_total and not total.is_uncertain)
         is_certain = has_due_label or (role in TOTAL_ROLES and is_confirmed)

@@ -15,12 +15,12 @@ DUE_DATE_WEIGHTS = {
     "prior": -4.0,
     "has_due_label": 6.0,
     "order_support": 1.5,
-    "has_usual_term": 2.5,
+    "has_typical_term": 2.5,
     "is_before_issue": -3.0,
     "follows_from_terms": 7.0,
     "is_discount_deadline": -2.5,
 }
-USUAL_TERMS_IN_DAYS = range(1, 100)
+TYPICAL_TERMS_IN_DAYS = range(1, 100)
 
 TERM_TEMPLATE = (
     r"\bnet ?([0-9]{1,3})(?![0-9]|[.,][0-9])"
@@ -38,7 +38,7 @@ def extract_due_date(
         evidence = {
             "has_due_label": layout.vocabulary.has_keyword(reading.label, "bill.due_labels"),
             "order_support": reading.order_support,
-            "has_usual_term": term_in_days in USUAL_TERMS_IN_DAYS,
+            "has_typical_term": term_in_days in TYPICAL_TERMS_IN_DAYS,
             "is_before_issue": bool(issue_date.value) and term_in_days < 0,
             "is_discount_deadline": layout.vocabulary.has_keyword(reading.label, "bill.discounts"),
         }

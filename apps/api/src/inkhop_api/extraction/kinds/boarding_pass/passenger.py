@@ -7,11 +7,7 @@ from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.tickets.journey_times import STOP
 from inkhop_api.extraction.tickets.ticket import Ticket
-from inkhop_api.extraction.values.person_names import (
-    format_name,
-    has_frequent_name,
-    has_name_form,
-)
+from inkhop_api.extraction.values.person_names import format_name, has_frequent_name, has_name_form
 
 PASSENGER_WEIGHTS = {
     "prior": -2.0,

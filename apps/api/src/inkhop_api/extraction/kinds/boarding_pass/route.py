@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
@@ -15,18 +14,17 @@ from inkhop_api.extraction.tickets.airports import (
 from inkhop_api.extraction.tickets.journey_times import DESTINATION_LABELS, ORIGIN_LABELS, STOP
 from inkhop_api.extraction.tickets.mentions import Mention
 from inkhop_api.extraction.tickets.stops import Route, extract_named_route
-from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.tickets.ticket import PRINT_WEIGHTS, Ticket
 from inkhop_api.extraction.vocabulary import Vocabulary
 
 AIRPORT_WEIGHTS = {
+    **PRINT_WEIGHTS,
     "prior": -2.5,
     "is_isolated": 3.0,
     "has_printed_city": 3.0,
     "is_international": 0.5,
     "is_keyword": -4.0,
     "is_connection": -2.0,
-    "is_small_print": -2.0,
-    "text_size": 1.0,
     "has_own_label": 2.0,
     "has_opposite_label": -4.0,
     "position": 1.5,
@@ -55,8 +53,7 @@ def extract_route(ticket: Ticket) -> Route:
 
 
 def verify_city(city: FieldValue[str | None], vocabulary: Vocabulary) -> FieldValue[str | None]:
-    has_airport = bool(find_city_airports(city.value or "", vocabulary))
-    return city if has_airport else replace(city, is_uncertain=True)
+    return city.flag_if(not find_city_airports(city.value or "", vocabulary))
 
 
 def find_airport_codes(ticket: Ticket) -> Iterator[tuple[Mention[str], Evidence]]:
@@ -85,7 +82,7 @@ def collect_code_evidence(ticket: Ticket, code: Mention[str]) -> Evidence:
     is_label = any(
         label.start <= code.start < label.end for label in ticket.label_reader.find_labels(line)
     )
-    common_tokens = ticket.vocabulary.get_phrases("boarding_pass.non_airport_words")
+    common_tokens = ticket.vocabulary.get_phrases("boarding_pass.non_airport_tokens")
     city_token = max(tokenize_name(airport.city), key=len, default="")
     is_city_printed = len(city_token) > len(code.value) and city_token in ticket.layout.folded_text
     # The name before the code may be in another language: "Londres LHR".
@@ -130,8 +127,7 @@ def rank_codes(
 def infer_time_zone(stop: FieldValue[str | None], vocabulary: Vocabulary) -> FieldValue[str | None]:
     if airport := load_airports().get(stop.value or ""):
         return FieldValue(airport.time_zone, is_uncertain=stop.is_uncertain)
-    time_zone = infer_city_time_zone(stop.value or "", vocabulary)
-    return replace(time_zone, is_uncertain=time_zone.is_uncertain or stop.is_uncertain)
+    return infer_city_time_zone(stop.value or "", vocabulary).flag_if(stop.is_uncertain)
 
 
 def get_city(stop: FieldValue[str | None]) -> FieldValue[str | None]:

@@ -15,11 +15,9 @@ DETAIL_WEIGHTS = {
     "is_small_print": -3.0,
 }
 ROOM_WEIGHTS = {
-    "prior": -1.0,
     "has_label": 3.0,
     "has_keyword": 2.5,
     "is_count": -3.0,
-    "is_small_print": -3.0,
 }
 SEAT_LABELS = ("booking.section", "booking.row", "booking.seat")
 
@@ -80,7 +78,6 @@ def extract_room(ticket: Ticket, phrases: Sequence[Phrase]) -> FieldValue[str | 
             "has_label": phrase.mention.has_direct_label("booking.room"),
             "has_keyword": ticket.vocabulary.has_keyword(phrase.folded_text, "booking.room_types"),
             "is_count": bool(ROOM_COUNT_PATTERN.fullmatch(room)),
-            "is_small_print": phrase.mention.line in ticket.small_print,
         }
         if evidence["has_label"] or evidence["has_keyword"]:
             candidates.append(Candidate(room, phrase.lines, evidence))

@@ -7,11 +7,7 @@ from inkhop_api.extraction.dates.schedule import EARLIEST_MORNING_HOUR, add_days
 from inkhop_api.extraction.dates.time_zones import read_time_zone
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.kinds.booking.details import extract_seat
-from inkhop_api.extraction.kinds.booking.names import (
-    describe_location,
-    rank_titles,
-    rank_venues,
-)
+from inkhop_api.extraction.kinds.booking.names import describe_location, rank_titles, rank_venues
 from inkhop_api.extraction.kinds.booking.phrases import find_phrases
 from inkhop_api.extraction.tickets.mentions import DayMention, TimeMention
 from inkhop_api.extraction.tickets.moments import (
@@ -100,5 +96,4 @@ def find_end(mentions: list[MentionT], start: MentionT) -> MentionT | None:
 
 def read_start_time_zone(ticket: Ticket, clock: TimeMention) -> FieldValue[str | None]:
     """A zone in another row may be that of the purchase."""
-    layout = ticket.layout
-    return read_time_zone(replace(layout, rows=[layout.rows[layout.get_row_index(clock.line)]]))
+    return read_time_zone(replace(ticket.layout, rows=[ticket.layout.get_row(clock.line)]))

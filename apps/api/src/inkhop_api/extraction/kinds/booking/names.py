@@ -6,10 +6,10 @@ from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.booking.phrases import Phrase
+from inkhop_api.extraction.layout.page import follow_lines
 from inkhop_api.extraction.layout.titles import is_large
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
-from inkhop_api.extraction.tickets.labels import follow_lines
 from inkhop_api.extraction.tickets.mentions import Mention
 from inkhop_api.extraction.tickets.reference import CODE_LABELS
 from inkhop_api.extraction.tickets.ticket import Ticket
@@ -41,7 +41,6 @@ VENUE_WEIGHTS = {
     "precedes_address": 5.0,
     "has_keyword_and_address": -3.5,
     "is_address": 3.5,
-    "is_small_print": -0.5,
     "text_size": 1.0,
 }
 TITLE_WEIGHTS = {
@@ -56,7 +55,7 @@ TITLE_WEIGHTS = {
     "text_size": 2.0,
 }
 # An unlabelled venue is certain with two of these, or with one in large type.
-VENUE_SIGNS = ("has_keyword", "follows_preposition", "precedes_address", "repetitions")
+VENUE_INDICATORS = ("has_keyword", "follows_preposition", "precedes_address", "repetitions")
 MAX_START_DISTANCE = 15
 MAX_DISTANCE_IN_LINES = 2
 MIN_NAME_BYTE_COUNT = 4
@@ -95,9 +94,9 @@ def rank_venues(
         }
         # The two overlap, and an advertisement for other venues has both.
         evidence["has_keyword_and_address"] = evidence["has_keyword"] * evidence["precedes_address"]
-        signs = [evidence[name] for name in VENUE_SIGNS]
-        signs.append(is_large(phrase.mention.line, ticket.layout))
-        is_guess = sum(map(bool, signs)) < 2 and not evidence["has_own_label"]
+        indicators = [evidence[name] for name in VENUE_INDICATORS]
+        indicators.append(is_large(phrase.mention.line, ticket.layout))
+        is_guess = sum(map(bool, indicators)) < 2 and not evidence["has_own_label"]
         name = restore_case(phrase.mention.value)
         candidates.append(Candidate(name, phrase.lines, evidence, is_guess=is_guess))
     return rank_candidates(candidates, VENUE_WEIGHTS, is_equivalent=is_either_contained)
@@ -126,6 +125,7 @@ def rank_titles(
         names_venue = bool(venue.value and is_either_contained(title, venue.value))
         evidence = {
             **collect_name_evidence(ticket, phrase, "booking.title", start_lines),
+            "is_small_print": phrase.mention.line in ticket.small_print,
             "is_venue": names_venue and not is_visit,
             "is_visited": is_visit and title == venue.value,
             "precedes_details": phrase.lines[-1] in preceding_lines,
@@ -153,7 +153,7 @@ def collect_name_evidence(
     is_distinctive = len(text) >= MIN_DISTINCTIVE_NAME_LENGTH
     repetition_count = max(ticket.layout.folded_text.count(folded_text) - 1, 0) * is_distinctive
     return {
-        **ticket.collect_print_evidence(mention.line),
+        "text_size": ticket.measure_text_size(mention.line),
         "has_own_label": has_own_label,
         "has_other_label": has_label and not (has_own_label or has_address),
         "is_boilerplate": is_boilerplate(ticket, phrase),

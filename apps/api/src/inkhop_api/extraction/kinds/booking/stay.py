@@ -1,7 +1,5 @@
 """A stay, from check-in to check-out."""
 
-from dataclasses import replace
-
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.kinds.booking.details import extract_room
 from inkhop_api.extraction.kinds.booking.names import describe_location, rank_titles, rank_venues
@@ -42,4 +40,4 @@ def extract_stay_times(ticket: Ticket) -> FieldValues:
     other_times = [time for time in ticket.times if time is not check_in.value]
     check_out = rank_times(ticket, CHECK_OUT, other_times, last_day.value)
     end = combine_moment(last_day, check_out)
-    return {"start": start, "end": end if check_out.value else replace(end, is_uncertain=True)}
+    return {"start": start, "end": end.flag_if(not check_out.value)}

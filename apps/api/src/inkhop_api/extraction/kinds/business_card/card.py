@@ -141,6 +141,12 @@ class Card:
     def is_organization(self, folded_text: str) -> bool:
         return self.has_keyword(folded_text, "legal_forms") or self.has_trade_keyword(folded_text)
 
+    def measure_size_ratio(self, segment: Segment) -> float:
+        return min(segment.font_size / self.max_font_size, 1)
+
+    def is_large(self, segment: Segment) -> bool:
+        return segment.font_size >= min(self.min_large_font_size, self.max_font_size)
+
     def find_subtitle(self, name: FieldValue[str | None]) -> Line | None:
         """Return the line directly under the person's `name`."""
         lower = self.layout.find_line_below(name.lines[-1]) if name.lines else None
@@ -173,7 +179,7 @@ def is_plain_text(folded_text: str) -> bool:
 def measure_gap(line: Line, other_line: Line) -> float:
     """Return the distance between the boxes of two lines, in font sizes of `line`."""
     horizontal_gap = -line.measure_horizontal_overlap(other_line)
-    vertical_gap = max(other_line.top - line.bottom, line.top - other_line.bottom)
+    vertical_gap = line.measure_vertical_gap(other_line)
     return (max(horizontal_gap, 0) + max(vertical_gap, 0)) / get_font_size(line)
 
 

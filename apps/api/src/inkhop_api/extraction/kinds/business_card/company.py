@@ -164,8 +164,8 @@ def collect_evidence(card: Card, segment: Segment, name: FieldValue[str | None])
         line in card.title_lines for line in segment.lines
     )
     return {
-        "size_ratio": min(segment.font_size / card.max_font_size, 1),
-        "is_large": segment.font_size >= min(card.min_large_font_size, card.max_font_size),
+        "size_ratio": card.measure_size_ratio(segment),
+        "is_large": card.is_large(segment),
         "domain_coverage": measure_domain_coverage(card, text),
         "has_legal_form": card.has_keyword(text, "legal_forms"),
         "has_trade_keyword": card.has_trade_keyword(text),
@@ -177,6 +177,6 @@ def collect_evidence(card: Card, segment: Segment, name: FieldValue[str | None])
         "is_abbreviation": is_abbreviation(card, text),
         "is_department": card.has_keyword(text, "departments"),
         "is_sentence": token_count > MAX_TOKEN_COUNT
-        or (card.has_keyword(text, "sentence_words") and not is_organization),
+        or (card.has_keyword(text, "sentence_markers") and not is_organization),
         "is_subtitle": not segment.remainder and card.find_subtitle(name) in segment.lines,
     }

@@ -5,12 +5,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 from typing_extensions import TypeAliasType
 
-from inkhop_api.extraction.fields import (
-    MAX_LIST_LENGTH,
-    EmailAddress,
-    PhoneNumber,
-    Text,
-)
+from inkhop_api.extraction.fields import MAX_LIST_LENGTH, EmailAddress, PhoneNumber, Text
 from inkhop_api.extraction.kinds.business_card.barcode import parse_mecard, parse_vcard
 from inkhop_api.extraction.kinds.business_card.evidence import EVIDENCE_WEIGHTS
 from inkhop_api.extraction.kinds.business_card.parser import parse_business_card

@@ -1,13 +1,11 @@
 """Repair of the simplified Chinese characters that OCR writes on other cards in Han script."""
 
 import re
-from dataclasses import replace
 from functools import cache
 
 from opencc import OpenCC
 
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.rows import Row
 
 HAN_PATTERN = re.compile("[一-鿿]")
 JAPANESE_PATTERN = re.compile(r"[ぁ-ヺ]{2}|会社|丁目|〒|\.jp\b")
@@ -36,13 +34,4 @@ def restore_han_variants(layout: Layout) -> Layout:
             variant = load_converter(configuration).convert(variant)
         return variant
 
-    rows = [
-        Row(
-            [
-                replace(line, text=HAN_PATTERN.sub(convert_character, line.text))
-                for line in row.lines
-            ]
-        )
-        for row in layout.rows
-    ]
-    return replace(layout, rows=rows)
+    return layout.convert_text(lambda text: HAN_PATTERN.sub(convert_character, text))

@@ -1,12 +1,7 @@
 """The job title on a business card."""
 
 from inkhop_api.extraction.field_values import FieldValue
-from inkhop_api.extraction.kinds.business_card.card import (
-    Card,
-    Segment,
-    join_segment,
-    measure_gap,
-)
+from inkhop_api.extraction.kinds.business_card.card import Card, Segment, join_segment, measure_gap
 from inkhop_api.extraction.kinds.business_card.person import split_at_job_titles
 from inkhop_api.extraction.line import WIDE_CHARACTER_PATTERN
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
@@ -71,7 +66,7 @@ def create_candidate(
         "differs_in_script": bool(name.value)
         and segment.is_cjk != bool(WIDE_CHARACTER_PATTERN.search(name.value or "")),
         "is_cut_short": bool(segment.remainder) and line not in (*name.lines, *company.lines),
-        "is_sentence": not is_title and card.has_keyword(text, "sentence_words"),
+        "is_sentence": not is_title and card.has_keyword(text, "sentence_markers"),
         "is_organization": card.has_trade_keyword(text),
     }
     title = restore_case(segment.text).strip(" ,/|")

@@ -42,8 +42,8 @@ NAME_WEIGHTS = {
     "has_two_characters": -2.5,
     "is_part_of_line": -1.0,
     "is_part_of_name": -4.0,
-    # The card has no job title and no legal form, so its heading may name a shop.
-    "may_name_shop": -1.5,
+    # The card has no job title and no legal form, so its heading may name a business.
+    "may_name_business": -1.5,
     "domain_coverage": -1.5,
     "is_organization": -4.5,
     "has_sentence_keyword": -2.5,
@@ -70,9 +70,14 @@ def extract_name(card: Card) -> FieldValue[str | None]:
 
 def read_name(text: str) -> str:
     # A comma may follow a leading family name, or precede a suffix.
-    first_token, _, rest = text.partition(", ")
-    if rest and first_token.isalpha() and first_token.isascii() and has_frequent_name(first_token):
-        text = f"{first_token} {rest}"
+    first_token, _, remainder = text.partition(", ")
+    if (
+        remainder
+        and first_token.isalpha()
+        and first_token.isascii()
+        and has_frequent_name(first_token)
+    ):
+        text = f"{first_token} {remainder}"
     text = re.sub(r",(?= (?:[JS]r|JR|II|III|IV)\b)", "", text)
     return format_name(re.sub(r"\b- | -\b", "-", remove_honorifics(text)))
 
@@ -139,7 +144,7 @@ def collect_evidence(card: Card, segment: Segment, name: str) -> Evidence:
     is_organization = card.is_organization(segment.folded_text) or card.has_keyword(
         segment.folded_text, "departments"
     )
-    is_large = segment.font_size >= min(card.min_large_font_size, card.max_font_size)
+    is_large = card.is_large(segment)
     title_lines = [line for line in card.title_lines if line not in lines]
     has_inline_title = card.is_job_title(segment.remainder)
     # In "Director, Key Accounts", the second part belongs to the title.
@@ -148,15 +153,15 @@ def collect_evidence(card: Card, segment: Segment, name: str) -> Evidence:
     )
     title_gaps = (measure_gap(title_line, line) for line in lines for title_line in title_lines)
     is_romanized_inline = segment.is_cjk and segment.remainder.isascii()
-    may_name_shop = is_large and not (
+    may_name_business = is_large and not (
         card.title_lines or card.has_keyword(card.layout.folded_text, "legal_forms")
     )
     has_patronymic = bool(PATRONYMIC_PATTERN.search(folded_name))
     return {
-        "size_ratio": min(segment.font_size / card.max_font_size, 1),
-        # A mailbox at a mail provider is as often named after a shop.
+        "size_ratio": card.measure_size_ratio(segment),
+        # A mailbox at a mail provider is as often named after a business.
         "matches_mailbox": matches_mailbox(card, name)
-        and bool(card.domain_names or not may_name_shop),
+        and bool(card.domain_names or not may_name_business),
         "has_honorific": remove_honorifics(segment.text) != segment.text.strip(" ,"),
         "has_frequent_name": has_frequent_name(name),
         "has_initial": bool(INITIAL_PATTERN.search(name)),
@@ -169,10 +174,10 @@ def collect_evidence(card: Card, segment: Segment, name: str) -> Evidence:
         "has_two_characters": len(name.replace(" ", "")) == 2,
         "is_part_of_line": bool(segment.remainder) and not is_romanized_inline,
         "is_part_of_name": segment.is_cjk and is_part_of_name(card, segment),
-        "may_name_shop": may_name_shop,
+        "may_name_business": may_name_business,
         "domain_coverage": measure_coverage(folded_name, card.domain_names),
         "is_organization": is_organization,
-        "has_sentence_keyword": card.has_keyword(folded_name, "sentence_words"),
+        "has_sentence_keyword": card.has_keyword(folded_name, "sentence_markers"),
         "has_lowercase_token": any(map(str.islower, segment.text.split())),
     }
 

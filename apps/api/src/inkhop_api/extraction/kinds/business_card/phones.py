@@ -14,6 +14,7 @@ from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.normalization import normalize_phone_number
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.values.misread_digits import restore_digits
 
 PHONE_WEIGHTS = {
     "prior": 1.5,
@@ -54,7 +55,6 @@ EXTENDED_NUMBER_TEMPLATE = (
 # Vertical Japanese text writes digits in Han characters.
 HAN_DIGIT_TABLE = str.maketrans("〇○一二三四五六七八九ー―‐丨", "00123456789----")
 VERTICAL_DASH_PATTERN = re.compile("(?<=[〇一二三四五六七八九])[|1il]")
-MISREAD_DIGIT_TABLE = str.maketrans("oils", "0115")
 MISREAD_DIGIT_PATTERN = re.compile(
     r"(?<=[0-9])[oils](?![a-z])|(?<=[0-9][.-])[oils](?=[0-9])|(?:(?<=[.:] )|(?<=[:(]))o(?=[0-9])"
 )
@@ -125,9 +125,7 @@ def find_numbers(layout: Layout) -> Iterator[PrintedNumber]:
         row_label = ""
         for line in row.lines:
             text = VERTICAL_DASH_PATTERN.sub("-", line.folded_text).translate(HAN_DIGIT_TABLE)
-            text = MISREAD_DIGIT_PATTERN.sub(
-                lambda match: match[0].translate(MISREAD_DIGIT_TABLE), text
-            )
+            text = restore_digits(text, MISREAD_DIGIT_PATTERN)
             parts = number_pattern.split(text)
             gaps, digit_runs, extensions = parts[::3], parts[1::3], parts[2::3]
             has_trailing_labels = label_pattern.fullmatch(gaps[-1]) and ":" not in gaps[0]

@@ -1,7 +1,6 @@
 """Documents and whiteboards, which become a title and a Markdown body."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_text_value
@@ -25,12 +24,13 @@ def parse_document(page_layout: Layout, context: CaptureContext) -> FieldValues:
         layout,
         [line for line in layout.lines if is_large(line, layout) or not split_marker(line.text)[0]],
     )
-    body_lines = [line for line in layout.lines if line not in title.lines]
-    if title.lines and not any(is_large(line, layout) for line in title.lines):
-        first_line = title.lines[0]
-        title = replace(title, is_uncertain=title.is_uncertain or not first_line.text.isupper())
-        if is_prose(first_line) or is_task(first_line, layout):
-            body_lines = layout.lines
+    # A first sentence or task serves as the title, and stays in the body.
+    heading_lines = [
+        line
+        for line in title.lines
+        if is_large(line, layout) or not (is_prose(line) or is_task(line, layout))
+    ]
+    body_lines = [line for line in layout.lines if line not in heading_lines]
     return {"title": title, "body": create_body(layout, body_lines)}
 
 

@@ -55,8 +55,7 @@ def read_price(
     """Yield the values that `amount` can mean."""
     vocabulary = layout.vocabulary
     is_whole_line = amount.end - amount.start >= len(line.text.strip(".,* "))
-    row_lines = layout.rows[layout.get_row_index(line)].lines
-    neighbors = [*row_lines[: row_lines.index(line)][-1:], layout.find_line_above(line)]
+    neighbors = [layout.find_line_left_of(line), layout.find_line_above(line)]
     other_pattern = vocabulary.get_pattern("label.other_price_labels")
     evidence = {
         "text_size": max(math.log2(layout.get_relative_height(line)), -1),

@@ -19,7 +19,6 @@ from inkhop_api.extraction.vocabulary import COMMON_VOCABULARY, Vocabulary
 from inkhop_api.text_folding import contains_text
 
 MEDICINE_NAME_WEIGHTS = {
-    "prior": -1.5,
     "size_ratio": 5.0,
     "is_largest": 1.0,
     "is_first": 0.5,
@@ -91,9 +90,7 @@ def read_product_name(line: Line, vocabulary: Vocabulary) -> str | None:
     pattern = vocabulary.compile_template(DELIMITER_TEMPLATE)
     masked_text = pattern.sub(lambda match: "\n" * len(match[0]), repair_digits(line.folded_text))
     for part in re.finditer(".+", masked_text):
-        name = " ".join(re.sub("[®™*]", " ", line.text[slice(*part.span())]).split()).strip(
-            " .,:-("
-        )
+        name = re.sub("[®™* ]+", " ", line.text[part.start() : part.end()]).strip(" .,:-(")
         is_continuation = vocabulary.compile_template(" ?<medicine.connectors> ").match(part[0])
         if sum(map(str.isalpha, name)) >= MIN_NAME_LENGTH and not is_continuation:
             return restore_case(name)

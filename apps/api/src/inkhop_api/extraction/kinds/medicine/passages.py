@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
+from functools import reduce
 from typing import Literal
 
 from inkhop_api.extraction.kinds.medicine.strength import STRENGTH_PATTERN, WEAK_STRENGTH_PATTERN
@@ -34,7 +35,7 @@ SENTENCE_END_PATTERN = re.compile(r"[.!?。]\W?$")
 INLINE_BULLET_PATTERN = re.compile(r"(?<=.)(?=[•■▪●])")
 UNFINISHED_TEMPLATE = r"(?:<medicine.connectors>|<medicine.negations>|[,、，(&-])$"
 # The rest of a heading such as "How to take Calmivera" or "Warnings and precautions".
-HEADING_TAIL_PATTERN = re.compile(r"(?: [^\s\d.:]+){0,5} ?[?:]?")
+HEADING_SUFFIX_PATTERN = re.compile(r"(?: [^\s\d.:]+){0,5} ?[?:]?")
 
 
 @dataclass
@@ -49,10 +50,7 @@ class Passage:
 
     @property
     def text(self) -> str:
-        text = self.parts[0]
-        for part in self.parts[1:]:
-            text = join_wrapped_text(text, part)
-        return text
+        return reduce(join_wrapped_text, self.parts)
 
 
 def is_unfinished(text: str, vocabulary: Vocabulary) -> bool:
@@ -113,14 +111,16 @@ def split_heading(text: str, vocabulary: Vocabulary) -> tuple[Section | None, st
     for list_name, section in SECTIONS_BY_LIST_NAME.items():
         if not (heading := vocabulary.compile_template(rf"\W?<{list_name}>").match(folded_text)):
             continue
-        rest, folded_rest = text[heading.end() :], folded_text[heading.end() :]
-        if separator := re.match(r" ?[:\]】>》!]+ ?| - |\.$", folded_rest):
-            return section, rest[separator.end() :]
-        is_statement = vocabulary.has_keyword(folded_rest, *STATEMENT_LISTS)
-        if rest.endswith("?") or (HEADING_TAIL_PATTERN.fullmatch(rest) and not is_statement):
+        remainder, folded_remainder = text[heading.end() :], folded_text[heading.end() :]
+        if separator := re.match(r" ?[:\]】>》!]+ ?| - |\.$", folded_remainder):
+            return section, remainder[separator.end() :]
+        is_statement = vocabulary.has_keyword(folded_remainder, *STATEMENT_LISTS)
+        if remainder.endswith("?") or (
+            HEADING_SUFFIX_PATTERN.fullmatch(remainder) and not is_statement
+        ):
             return section, ""
-        if re.match(r" (?:[A-Z][a-z]|[0-9])", rest):
-            return section, rest.lstrip()
+        if re.match(r" (?:[A-Z][a-z]|[0-9])", remainder):
+            return section, remainder.lstrip()
     return None, text
 
 

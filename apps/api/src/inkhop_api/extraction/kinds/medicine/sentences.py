@@ -16,6 +16,7 @@ from inkhop_api.extraction.kinds.medicine.passages import (
 )
 from inkhop_api.extraction.layout.markdown import join_wrapped_text
 from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.rows import select_lines_in_span
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
@@ -97,18 +98,9 @@ def split_sentences(passage: Passage, vocabulary: Vocabulary) -> Iterator[Senten
         lacks_end = is_unfinished(
             re.sub(r",( \w{1,4})?$", "", sentence) if passage.is_list_item else sentence, vocabulary
         )
-        lines = get_lines_in_span(passage, start, end)
+        lines = select_lines_in_span(passage.lines, passage.parts, start, end)
         is_whole = not (lacks_start or lacks_end)
         yield Sentence(sentence, lines, passage.section, is_whole, has_period or is_introduced)
-
-
-def get_lines_in_span(passage: Passage, start: int, end: int) -> list[Line]:
-    lines, offset = [], 0
-    for line, part in zip(passage.lines, passage.parts, strict=True):
-        if offset < end and start < offset + len(part):
-            lines.append(line)
-        offset += len(part) + 1
-    return lines
 
 
 def classify_sentence(sentence: Sentence, vocabulary: Vocabulary) -> Section:

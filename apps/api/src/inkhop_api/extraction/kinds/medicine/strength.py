@@ -8,6 +8,7 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import Paragraph, get_font_size
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
+from inkhop_api.extraction.values.misread_digits import restore_digits
 
 STRENGTH_WEIGHTS = {
     "prior": 1.0,
@@ -44,16 +45,13 @@ WEAK_STRENGTH_PATTERN = re.compile(
 MISREAD_NUMBER_PATTERN = re.compile(
     rf"(?:(?<![a-z])[oils][.,]?o{{0,2}})?[0-9][0-9oil.,]{{0,6}}?(?= ?{UNIT})"
 )
-MISREAD_DIGIT_TABLE = str.maketrans("oils", "0115")
 # What precedes a number may be its first digits or its decimal point: "28 500 mg", "Tab.5 mg".
 AMBIGUOUS_PREFIX_PATTERN = re.compile(r"(?:\b[0-9]{1,3}[.,]? |[.,]|[0-9][a-z])$")
 
 
 def repair_digits(folded_text: str) -> str:
     """Return `folded_text`, at the same length, with "4o0 mg" as "400 mg"."""
-    return MISREAD_NUMBER_PATTERN.sub(
-        lambda match: match[0].translate(MISREAD_DIGIT_TABLE), folded_text
-    )
+    return restore_digits(folded_text, MISREAD_NUMBER_PATTERN)
 
 
 def extract_strength(

@@ -12,7 +12,7 @@ from inkhop_api.extraction.kinds.menu.prices import (
     select_plausible_prices,
 )
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.paragraphs import are_stacked, are_words_of_one_phrase
+from inkhop_api.extraction.layout.paragraphs import are_parts_of_one_phrase, are_stacked
 from inkhop_api.extraction.line import Line, join_lines
 from inkhop_api.extraction.vocabulary import Vocabulary
 
@@ -50,21 +50,21 @@ def read_cell_rows(layout: Layout, currency: str | None) -> list[list[Cell]]:
 def split_line(line: Line, prices: list[MenuPrice], vocabulary: Vocabulary) -> Iterator[Cell]:
     """Split "Soup 4.00 Salad 5.50" after each price. Of several sizes, the first is kept."""
     last_end = prices[-1].end if prices else 0
-    tail = line.text[last_end:].strip(LEADER_CHARACTERS)
+    remainder = line.text[last_end:].strip(LEADER_CHARACTERS)
     is_unit = bool(prices) and line.text.startswith("/", last_end)
-    has_tail = has_text(tail, vocabulary) and not is_unit
+    has_remainder = has_text(remainder, vocabulary) and not is_unit
     start = 0
     for price in prices:
         label = line.text[start : price.start].strip(LEADER_CHARACTERS).removesuffix("(")
         label = label if has_text(label, vocabulary) else ""
         # Text in lower case after the last price describes that dish.
-        if label and price is prices[-1] and has_tail and tail[0].islower():
-            label, has_tail = f"{label} - {tail}", False
+        if label and price is prices[-1] and has_remainder and remainder[0].islower():
+            label, has_remainder = f"{label} - {remainder}", False
         if label or not start:
             yield Cell(slice_line(line, start, price.end), label, price)
         start = price.end
-    if has_tail:
-        yield Cell(slice_line(line, last_end, len(line.text)), tail)
+    if has_remainder:
+        yield Cell(slice_line(line, last_end, len(line.text)), remainder)
 
 
 def slice_line(line: Line, start: int, end: int) -> Line:
@@ -77,7 +77,7 @@ def append_cell(cells: list[Cell], cell: Cell) -> None:
     last = cells[-1] if cells and cell.label and not cells[-1].price else None
     # A short Chinese or Korean name is spread over the width of its column.
     is_spread = last and SPREAD_CHARACTER_PATTERN.search(last.label)
-    if last and (is_spread or are_words_of_one_phrase(last.line, cell.line)):
+    if last and (is_spread or are_parts_of_one_phrase(last.line, cell.line)):
         cells[-1] = Cell(
             join_lines([last.line, cell.line]), f"{last.label} {cell.label}", cell.price
         )

@@ -2,24 +2,24 @@
 
 import math
 from collections import Counter
-from collections.abc import Callable, Iterator
+from collections.abc import Iterator
 from dataclasses import replace
 from itertools import takewhile
 from statistics import median
 
 from inkhop_api.extraction.field_values import FieldValue, create_field_value, has_low_confidence
 from inkhop_api.extraction.kinds.menu.cells import Cell
-from inkhop_api.extraction.kinds.menu.food_terms import count_food_terms
-from inkhop_api.extraction.kinds.menu.prices import has_text
-from inkhop_api.extraction.kinds.menu.wording import (
-    collect_wording_evidence,
+from inkhop_api.extraction.kinds.menu.dish_text import (
+    collect_text_evidence,
     continues_name,
     is_heading,
     remove_references,
     split_name,
 )
+from inkhop_api.extraction.kinds.menu.food_terms import count_food_terms
+from inkhop_api.extraction.kinds.menu.prices import has_text
 from inkhop_api.extraction.layout.columns import split_blocks
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.page import FindNeighbor, Layout
 from inkhop_api.extraction.layout.paragraphs import are_stacked, have_similar_size
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
@@ -39,12 +39,11 @@ NAME_WEIGHTS = {
     "text_size": 4.0,
     "is_upper_case": 1.0,
     "capitalized_share": 2.0,
-    "description_signs": -1.5,
+    "description_markers": -1.5,
     "starts_with_connector": -4.0,
     "is_heading": -7.0,
     # These compare the cell with the names that the evidence above selects on the whole menu.
     "position_share": 4.0,
-    "case_share": 4.0,
     "size_deviation": -4.0,
 }
 MAX_STACK_LINE_COUNT = 5
@@ -56,7 +55,7 @@ MIN_PRICED_SHARE = 0.2
 
 def measure_gap(first: Line, second: Line | None) -> float:
     """Return the vertical gap in line heights, from 0 to `MAX_GAP_IN_LINE_HEIGHTS`."""
-    gap = max(first.top - second.bottom, second.top - first.bottom, 0) if second else math.inf
+    gap = max(first.measure_vertical_gap(second), 0) if second else math.inf
     return min(gap / first.height, MAX_GAP_IN_LINE_HEIGHTS)
 
 
@@ -107,7 +106,7 @@ class DishReader:
             and cell.line.top >= top
             and cell not in self._headings
             and not (
-                collect_wording_evidence(cell, self._vocabulary)["description_signs"]
+                collect_text_evidence(cell, self._vocabulary)["description_markers"]
                 and any(
                     upper not in self._headings and are_stacked(upper.line, cell.line)
                     for upper in self._list_stack(cell, self._layout.find_line_above)[:1]
@@ -126,15 +125,13 @@ class DishReader:
         if not first_choices:
             return {}
         positions = Counter(get_position(name, cell) for cell, name in first_choices.items())
-        cases = Counter(name.label[0].islower() for name in first_choices.values())
-        usual_size = median(name.line.text_size for name in first_choices.values())
+        median_size = median(name.line.text_size for name in first_choices.values())
 
         def add_page_evidence(candidate: Candidate[Cell], cell: Cell) -> Candidate[Cell]:
             name = candidate.value
             page_evidence = {
                 "position_share": positions[get_position(name, cell)] / positions.total(),
-                "case_share": cases[name.label[0].islower()] / cases.total(),
-                "size_deviation": min(abs(math.log2(name.line.text_size / usual_size)), 1),
+                "size_deviation": min(abs(math.log2(name.line.text_size / median_size)), 1),
             }
             return replace(candidate, evidence={**candidate.evidence, **page_evidence})
 
@@ -168,12 +165,12 @@ class DishReader:
                 "space_above": gap_difference if upper and lower else 0,
                 "distance": measure_gap(priced_cell.line, nearest_cell.line),
                 "text_size": math.log2(size_ratio),
-                **collect_wording_evidence(cell, self._vocabulary),
+                **collect_text_evidence(cell, self._vocabulary),
                 "is_heading": cell in self._headings,
             }
             yield Candidate(cell, [line], evidence)
 
-    def _list_stack(self, cell: Cell, find_neighbor: Callable[[Line], Line | None]) -> list[Cell]:
+    def _list_stack(self, cell: Cell, find_neighbor: FindNeighbor) -> list[Cell]:
         """Return the unpriced cells that adjoin `cell` in one direction, up to a heading."""
         stack = [cell]
         while len(stack) <= MAX_STACK_LINE_COUNT and (line := find_neighbor(stack[-1].line)):

@@ -18,15 +18,14 @@ CATEGORIES = ("food", "travel", "lodging", "office")
 def infer_category(
     merchant: str | None, folded_text: str, vocabulary: Vocabulary
 ) -> FieldValue[str | None]:
+    name = fold_text(merchant or "")
     candidates = []
     for category in CATEGORIES:
-        keywords = vocabulary.get_pattern(f"expense_category.{category}")
-        chains = vocabulary.get_pattern(f"chains.{category}")
-        name = fold_text(merchant or "")
+        keyword_list, chain_list = f"expense_category.{category}", f"chains.{category}"
         food_term_count = count_food_terms(folded_text, vocabulary) if category == "food" else 0
         evidence = {
-            "keywords": scale_count(len(set(keywords.findall(folded_text)))),
-            "describes_merchant": bool(keywords.search(name) or chains.search(name)),
+            "keywords": scale_count(vocabulary.count_keywords(folded_text, keyword_list)),
+            "describes_merchant": vocabulary.has_keyword(name, keyword_list, chain_list),
             "food_terms": scale_count(food_term_count),
         }
         if any(evidence.values()):

@@ -102,7 +102,7 @@ class MerchantReader:
 
     def list_candidates(self) -> Iterator[Candidate[str]]:
         evidence_by_name = {
-            name: {**self._collect_wording(name), **self._collect_position(name)}
+            name: {**self._collect_text_evidence(name), **self._collect_position_evidence(name)}
             for name in self._names
         }
         plausible_names = [
@@ -124,7 +124,7 @@ class MerchantReader:
                 value, name.lines, evidence, is_guess=not is_certain, is_verified=is_verified
             )
 
-    def _collect_wording(self, name: PrintedName) -> Evidence:
+    def _collect_text_evidence(self, name: PrintedName) -> Evidence:
         text, vocabulary = name.folded_text, self._vocabulary
         chain = vocabulary.get_pattern(*CHAIN_LISTS).search(text)
         is_quoted = name.text in QUOTED_NAME_PATTERN.findall(name.lines[0].text)
@@ -154,14 +154,14 @@ class MerchantReader:
             "is_poorly_read": any(map(has_low_confidence, name.lines)),
         }
 
-    def _collect_position(self, name: PrintedName) -> Evidence:
+    def _collect_position_evidence(self, name: PrintedName) -> Evidence:
         layout, first_line = self._layout, name.lines[0]
         row_index = layout.get_row_index(first_line)
         lower = layout.find_line_below(name.lines[-1])
         lower_text = lower.folded_text if lower else ""
         return {
             "is_first": first_line is self._names[0].lines[0],
-            "text_size": min(max(map(layout.get_relative_text_size, name.lines)), 2) - 1,
+            "text_size": max(map(layout.measure_prominence, name.lines)),
             "row_position": min(row_index / HEADER_ROW_COUNT, 1),
             "is_above_details": bool(DETAILS_PATTERN.search(lower_text)) or is_address(lower_text),
             "has_company_number": bool(
@@ -184,8 +184,7 @@ class MerchantReader:
 
     def _is_customer(self, line: Line) -> bool:
         """Return whether a label such as "Bill to" is in `line`, to its left or above it."""
-        row_lines = self._layout.rows[self._layout.get_row_index(line)].lines
-        neighbors = [*row_lines[: row_lines.index(line)][-1:], self._layout.find_line_above(line)]
+        neighbors = [self._layout.find_line_left_of(line), self._layout.find_line_above(line)]
         pattern = self._vocabulary.compile_template(
             r"^<receipt.customer_labels>|<receipt.customer_labels>\W*$"
         )

@@ -10,6 +10,7 @@ from inkhop_api.extraction.kinds.receipt.category import CATEGORIES
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.values.addresses import is_address
+from inkhop_api.extraction.values.web_addresses import find_explicit_addresses
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
@@ -36,7 +37,7 @@ IDENTIFIER_PATTERN = re.compile(
 QUOTED_NAME_PATTERN = re.compile(r"\w ?[\"“”«„]([^\"“”»]{3,})[\"“”»]?$")
 MISREAD_LETTER_PATTERN = re.compile(r"(?<=[A-Z]{2})0(?![0-9])|(?<![0-9])0(?=[A-Z]{2})")
 PRICE_PATTERN = re.compile(r"(?:(?<![0-9.,])[0-9]+[.,][0-9]{2,3}|¥[0-9]+)\b.{0,3}$")
-NON_NAME_PATTERN = re.compile(r"ww\.|@[a-z0-9-]+\.|:|[0-9]{5}")
+NON_NAME_PATTERN = re.compile(":|[0-9]{5}")
 DECORATION_CHARACTERS = " *=~_-–·•:,<>[]|!\"'"
 
 
@@ -120,5 +121,6 @@ def can_be_name(text: str, line: Line, vocabulary: Vocabulary) -> bool:
         len(boilerplate) > (0 if has_number else MAX_BOILERPLATE_SHARE * len(name))
         or vocabulary.get_pattern(*PARTY_LABEL_LISTS).fullmatch(name)
         or (is_address(line.folded_text) and not vocabulary.has_keyword(name, LEGAL_FORMS))
+        or find_explicit_addresses(name)
         or find_dates(name, vocabulary)
     )

@@ -7,10 +7,7 @@ from itertools import islice
 
 from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
 from inkhop_api.extraction.dates.event_days import detect_printed_locale
-from inkhop_api.extraction.dates.resolution import (
-    is_day_first_locale,
-    list_possible_dates,
-)
+from inkhop_api.extraction.dates.resolution import is_day_first_locale, list_possible_dates
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue

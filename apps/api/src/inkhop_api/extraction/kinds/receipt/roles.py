@@ -63,14 +63,13 @@ def classify_label(folded_label: str, vocabulary: Vocabulary) -> Role:
 
 
 @lru_cache
-def list_sum_tokens(vocabulary: Vocabulary) -> list[str]:
-    phrases = vocabulary.get_phrases(*(f"receipt.{role}" for role in SUM_ROLES))
+def list_tokens(phrases: frozenset[str]) -> list[str]:
     return sorted({token for phrase in phrases for token in phrase.split()})
 
 
 def repair_label(label: str, vocabulary: Vocabulary) -> str:
     """Join spaced letters, and restore a word for "total" in which one character is misread."""
-    keywords = list_sum_tokens(vocabulary)
+    keywords = list_tokens(vocabulary.get_phrases(*(f"receipt.{role}" for role in SUM_ROLES)))
 
     def correct_token(match: re.Match[str]) -> str:
         nearest = process.extractOne(match[0], keywords, scorer=Hamming.distance, score_cutoff=1)

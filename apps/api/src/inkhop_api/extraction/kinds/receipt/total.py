@@ -65,7 +65,7 @@ def list_total_candidates(layout: Layout, entries: list[Entry]) -> Iterator[Cand
             "is_item": main_entry.role is Role.ITEM,
             "repetitions": scale_count(len({entry.role for entry in group}) - 1),
             "is_largest": value == largest_value,
-            "text_size": min(layout.get_relative_text_size(main_entry.amount_lines[0]), 2) - 1,
+            "text_size": layout.measure_prominence(main_entry.amount_lines[0]),
         }
         is_sum, is_paid = is_item_sum or value in adjusted_sums, value in paid_totals
         is_confirmed = len(group) > 1 or is_sum or (is_paid and Role.PAYMENT not in roles)

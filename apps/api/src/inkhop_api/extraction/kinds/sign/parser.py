@@ -1,9 +1,7 @@
 """Signs, whose few words are spread over several lines."""
 
-from dataclasses import replace
-
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValues, create_text_value, has_low_confidence
+from inkhop_api.extraction.field_values import FieldValues, create_text_value
 from inkhop_api.extraction.layout.markdown import SENTENCE_ENDINGS
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import (
@@ -13,31 +11,31 @@ from inkhop_api.extraction.layout.paragraphs import (
 )
 from inkhop_api.extraction.layout.titles import (
     MAX_TITLE_LENGTH,
+    PAGE_TITLE_WEIGHTS,
     can_be_title,
-    rank_paragraphs,
+    list_title_candidates,
 )
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import rank_candidates
 
 
 def parse_sign(sign_layout: Layout, context: CaptureContext) -> FieldValues:
     """A phrase stays whole, since "NO" and "PARKING" apart would translate to the opposite."""
     layout = merge_adjacent_lines(sign_layout)
     phrases = group_phrases(layout)
-    title = rank_paragraphs(
-        layout,
-        [
-            item
-            for item in phrases
-            if can_be_title(item.lines[0]) and len(item.text) <= MAX_TITLE_LENGTH
-        ],
+    titles = [
+        item
+        for item in phrases
+        if can_be_title(item.lines[0]) and len(item.text) <= MAX_TITLE_LENGTH
+    ]
+    # The other phrases stay in the body, so a narrow margin is no reason for a flag.
+    title = rank_candidates(
+        list_title_candidates(layout, titles), PAGE_TITLE_WEIGHTS, is_equivalent=lambda *_: True
     )
     body_phrases = [phrase for phrase in phrases if phrase.lines != title.lines]
     body_lines = [line for phrase in body_phrases for line in phrase.lines]
-    return {
-        # The other phrases stay in the body, so a narrow margin is no reason for a flag.
-        "title": replace(title, is_uncertain=any(map(has_low_confidence, title.lines))),
-        "body": create_text_value("\n".join(phrase.text for phrase in body_phrases), body_lines),
-    }
+    body = create_text_value("\n".join(phrase.text for phrase in body_phrases), body_lines)
+    return {"title": title, "body": body}
 
 
 def group_phrases(layout: Layout) -> list[Paragraph]:
@@ -59,7 +57,7 @@ def continues_phrase(upper: Line, lower: Line) -> bool:
         return False
     if lower.text[0].islower():
         return True
-    is_single_word = " " not in upper.text
+    is_single_token = " " not in upper.text
     if upper.text.isupper() and lower.text.isupper():
-        return is_single_word or have_similar_size(upper, lower)
-    return is_single_word and upper.text.istitle() and lower.text.istitle()
+        return is_single_token or have_similar_size(upper, lower)
+    return is_single_token and upper.text.istitle() and lower.text.istitle()

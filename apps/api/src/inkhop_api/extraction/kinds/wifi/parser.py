@@ -13,18 +13,18 @@ from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.values.web_addresses import has_web_address
 from inkhop_api.text_folding import fold_text
 
+ENTRY_WEIGHTS = {"is_prose": -2.0, "is_message": -4.0, "is_respelled": -1.5}
 SSID_WEIGHTS = {
+    **ENTRY_WEIGHTS,
     "prior": -1.5,
     "has_label": 4.0,
     "follows_heading": 1.0,
     "has_colon": 1.0,
     "has_ssid_form": 2.0,
     "precedes_password": 2.0,
-    "is_prose": -2.0,
-    "is_message": -4.0,
-    "is_respelled": -1.5,
 }
 PASSWORD_WEIGHTS = {
+    **ENTRY_WEIGHTS,
     "prior": -2.0,
     "has_label": 4.0,
     "label_mentions_wifi": 1.0,
@@ -35,9 +35,6 @@ PASSWORD_WEIGHTS = {
     "has_ssid_form": -1.5,
     "is_too_short": -1.5,
     "follows_username": -1.5,
-    "is_prose": -2.0,
-    "is_message": -4.0,
-    "is_respelled": -1.5,
 }
 MIN_PASSWORD_LENGTH = 8
 MAX_ENTRY_COUNT = 100
@@ -208,7 +205,7 @@ def create_candidates(
 def swap_look_alike(match: re.Match[str]) -> str:
     before, after = match.string[: match.start()][-1:], match.string[match.end() :][:1]
     if before.islower():
-        return match[0].translate(AS_LOWER_CASE if match[0] != "O" else AS_DIGIT)
+        return match[0].translate(AS_DIGIT if match[0] == "O" else AS_LOWER_CASE)
     return match[0].translate(AS_DIGIT if before.isdigit() or after.isdigit() else AS_CAPITAL)
 
 

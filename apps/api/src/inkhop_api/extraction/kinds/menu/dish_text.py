@@ -1,4 +1,4 @@
-"""What the words of a menu's line say about it: a heading, a name or a description."""
+"""Whether the text of a menu's line is a heading, a name or a description."""
 
 import re
 from functools import lru_cache
@@ -51,11 +51,11 @@ def is_heading(text: str, vocabulary: Vocabulary) -> bool:
     return is_section or bool(text and not remove_weekday(text, vocabulary))
 
 
-def collect_wording_evidence(cell: Cell, vocabulary: Vocabulary) -> Evidence:
+def collect_text_evidence(cell: Cell, vocabulary: Vocabulary) -> Evidence:
     """Return what tells a name from a description. `cell` must have a label."""
     name, _ = split_name(cell.label, vocabulary)
     tokens = name.split()
-    description_signs = (
+    description_markers = (
         cell.label[0].islower() or cell.label[0] in "(（",
         any(separator in name for separator in ",、•") or " | " in cell.label,
         len(tokens) > MAX_NAME_TOKEN_COUNT,
@@ -65,7 +65,7 @@ def collect_wording_evidence(cell: Cell, vocabulary: Vocabulary) -> Evidence:
     return {
         "is_upper_case": name.isupper(),
         "capitalized_share": sum(not token.islower() for token in tokens) / max(len(tokens), 1),
-        "description_signs": sum(description_signs),
+        "description_markers": sum(description_markers),
         "starts_with_connector": bool(connector),
     }
 
