@@ -8,6 +8,8 @@ export const LINE_HEIGHT_RATIO = 1.2;
 const MIN_FONT_SIZE = 10;
 export const MIN_LABEL_HEIGHT = MIN_FONT_SIZE * LINE_HEIGHT_RATIO + 2 * LABEL_PADDING.vertical;
 const MAX_FONT_SIZE = 32;
+/** The box of a line without descenders is lower than its font size. */
+const MIN_LINE_HEIGHT_EMS = 0.75;
 /** Lines break between words, so wrapped text needs more than an equal share of its width. */
 const WRAPPED_WIDTH_FACTOR = 1.2;
 
@@ -41,7 +43,10 @@ export function listLabelShapes({ source, target, box, isCentered }: PrintedBloc
   const sourceEms = source.split('\n').map(estimateTextWidth);
   const targetEms = target.split('\n').map(estimateTextWidth);
   // Skew inflates the height of a box, and letter spacing its width.
-  const printSize = Math.min(box.width / Math.max(...sourceEms), box.height / sourceEms.length);
+  const printSize = Math.min(
+    box.width / Math.max(...sourceEms),
+    box.height / sourceEms.length / MIN_LINE_HEIGHT_EMS,
+  );
 
   return VARIANTS.map(({ scale, wraps, coversBox }) => {
     const fontSize = Math.max(

@@ -1,8 +1,12 @@
 /** What live translation shows for a frame, given the translations that have arrived so far. */
 import type { Size } from '../imageGeometry';
 import type { TextBlock } from '../translation/textBlocks';
+import { listWords } from '../translation/textMetrics';
 import { type Frame, listTranslatableTexts } from './frame';
 import type { CachedTranslation, TranslationCache } from './translationCache';
+
+/** Nearly every menu has a name that is declined, which is not worth a warning. */
+const MAX_NAME_WORD_COUNT = 3;
 
 type RequestFailure = 'offline' | 'failed';
 
@@ -47,19 +51,25 @@ function findMostFrequentValue(values: string[]): string | null {
   return rankedValues[0] ?? null;
 }
 
-/** An undefined entry of `results` is a text that the server has not answered for. */
 function getTextStatus(
-  { isStable, failure }: LoopState,
-  results: (CachedTranslation | undefined)[],
+  { frame, isStable, failure }: LoopState,
+  cache: TranslationCache,
 ): OverlayStatus {
-  const resultTypes = results.map((result) => result?.type);
-  const isIncomplete = resultTypes.includes(undefined);
-  const refusal = resultTypes.find((type) => type === 'declined' || type === 'unsupportedLanguage');
+  const texts = listTranslatableTexts(frame);
+  const listTextsOfType = (type: CachedTranslation['type']): string[] =>
+    texts.filter((text) => cache.get(text)?.type === type);
+  const isIncomplete = texts.some((text) => !cache.has(text));
+  const declinedTexts = listTextsOfType('declined');
+
   if (!isStable) return 'unstable';
   if (isIncomplete && failure) return failure;
-  if (resultTypes.includes('translated')) return refusal ? 'partlyTranslated' : 'translated';
+  if (listTextsOfType('translated').length > 0) {
+    const hasSentence = declinedTexts.some((text) => listWords(text).length > MAX_NAME_WORD_COUNT);
+    return hasSentence ? 'partlyTranslated' : 'translated';
+  }
   if (isIncomplete) return 'translating';
-  return refusal ?? 'unchanged';
+  if (listTextsOfType('unsupportedLanguage').length > 0) return 'unsupportedLanguage';
+  return declinedTexts.length > 0 ? 'declined' : 'unchanged';
 }
 
 export function buildOverlay(state: LoopState, cache: TranslationCache): Overlay {
@@ -69,7 +79,7 @@ export function buildOverlay(state: LoopState, cache: TranslationCache): Overlay
   const results = listTranslatableTexts(frame).map((text) => cache.get(text));
   const translations = results.filter((result) => result?.type === 'translated');
   return {
-    status: getTextStatus(state, results),
+    status: getTextStatus(state, cache),
     frameSize: frame.size,
     rotationDegrees: frame.rotationDegrees,
     tiltDegrees: frame.tiltDegrees,

@@ -7,6 +7,8 @@ const TILT_STEP_DEGREES = 0.5;
 /** Any two lines align at some angle. */
 const MIN_LINE_COUNT = 3;
 const MAX_SAMPLE_COUNT = 24;
+/** The factor by which a tilt must beat an upright page, so that noise does not tilt labels. */
+const MIN_SCORE_GAIN = 1.1;
 const ALIGNMENT_TOLERANCE_EMS = 0.6;
 /** An angle is impossible if it leaves several lines lower than lower-case letters. */
 const MIN_LINE_HEIGHT_EMS = 0.5;
@@ -57,12 +59,14 @@ export function estimateTilt(lines: PrintedText[], imageSize: Size): number {
     .map(({ text, box }) => ({ box, emSize: box.width / estimateTextWidth(text) }));
   if (samples.length < MIN_LINE_COUNT) return 0;
 
-  // One aligned pair scores at most 1.
-  let best = { degrees: 0, score: 1 };
-  for (let degrees = -MAX_TILT_DEGREES; degrees <= MAX_TILT_DEGREES; degrees += TILT_STEP_DEGREES) {
-    const score = scoreAlignment(
+  const scoreTilt = (degrees: number): number =>
+    scoreAlignment(
       samples.map(({ box, emSize }) => ({ ...removeTilt(box, degrees, imageSize), emSize })),
     );
+  // One aligned pair scores at most 1.
+  let best = { degrees: 0, score: Math.max(1, scoreTilt(0) * MIN_SCORE_GAIN) };
+  for (let degrees = -MAX_TILT_DEGREES; degrees <= MAX_TILT_DEGREES; degrees += TILT_STEP_DEGREES) {
+    const score = scoreTilt(degrees);
     if (score > best.score) best = { degrees, score };
   }
   return best.degrees;

@@ -65,6 +65,12 @@ test('each dish with a price is a block of its own', () => {
   ).toEqual(['Zuppa di pesce', '9,50', 'Torta di mele', '5,00']);
 });
 
+test('a single amount does not end a block', () => {
+  expect(
+    listBlockTexts(['No se admiten', 100, 100, 230, 28], ['billetes de 200 €', 100, 140, 260, 28]),
+  ).toHaveLength(1);
+});
+
 describe.each([-8, 0, 3.5])('on a page tilted by %d degrees', (tiltDegrees) => {
   const lines = [
     ['Zuppa di pesce', 200, 300, 240, 28],

@@ -11,7 +11,9 @@ import { estimateTextWidth, isVerticalLine, type PrintedText } from './textMetri
 const MAX_LINE_PITCH_EMS = 2.1;
 const MAX_SIZE_RATIO = 1.4;
 const SENTENCE_END_PATTERN = /[.!?。！？]$/;
-const PRICE_PATTERN = /[€$£¥￥]\s?\d|\d\s?[€$£円元]|\d[.,](\d\d|-)$/;
+const PRICE_PATTERN = /([€$£¥￥]\s?[\d.,]*\d|\d\s?[€$£円元]|\d[.,](\d\d|-))$/;
+/** A single amount may be a fine or a fee in a sentence. */
+const MIN_MENU_PRICE_COUNT = 2;
 const LIST_MARKER_PATTERN = /^([-–•*·]|\d+[.)])\s/;
 
 export type TextBlock = PrintedText & { isVertical: boolean };
@@ -63,6 +65,7 @@ function continuesBlock(block: Line[], lower: Line): boolean {
 function groupLines(lines: Line[]): Line[][] {
   const prices = lines.filter(({ text }) => PRICE_PATTERN.test(text));
   const hasPrice = (line: Line): boolean =>
+    prices.length >= MIN_MENU_PRICE_COUNT &&
     prices.some((price) => Math.abs(getCenterY(price) - getCenterY(line)) < 0.6 * line.emSize);
 
   const blocks: Line[][] = [];

@@ -5,6 +5,7 @@ import { createLiveTranslator, startTranslationLoop } from './liveTranslator';
 
 const MENU = { texts: ['Risotto ai funghi', '€ 15,00', 'Torta al limone'] };
 const SIGN = { texts: ['Uscita di sicurezza'] };
+const NOTICE = { texts: ['Bar Lumina', 'Domani apriamo più tardi'] };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -191,10 +192,11 @@ describe('frames', () => {
 
 describe('failures', () => {
   test.each([
-    { declinedTexts: ['Torta al limone'], status: 'partlyTranslated' },
-    { declinedTexts: MENU.texts, status: 'declined' },
-  ])('declined text shows as $status', async ({ declinedTexts, status }) => {
-    const { apiStub, getOverlay } = await startLoop(MENU);
+    { declinedTexts: [NOTICE.texts[0]], status: 'translated' },
+    { declinedTexts: [NOTICE.texts[1]], status: 'partlyTranslated' },
+    { declinedTexts: NOTICE.texts, status: 'declined' },
+  ])('declining $declinedTexts shows as $status', async ({ declinedTexts, status }) => {
+    const { apiStub, getOverlay } = await startLoop(NOTICE);
     apiStub.setState({ declinedTexts });
 
     await advanceFrames(1);

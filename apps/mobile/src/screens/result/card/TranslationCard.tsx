@@ -74,12 +74,11 @@ function UntranslatedNotice({ blocks }: { blocks: TranslationBlock[] }): ReactNo
 
 function BlockRow({ block }: { block: TranslationBlock }): ReactNode {
   const { t } = useTranslation();
-  const source = unwrapLines(block.source);
   if (isUntranslated(block)) {
     return (
       <View style={styles.row}>
         <AppText selectable color="textSecondary">
-          {source}
+          {unwrapLines(block.source)}
         </AppText>
         <AppText variant="metaStrong" color="warningText">
           {t('translationCard.untranslated')}
@@ -94,7 +93,7 @@ function BlockRow({ block }: { block: TranslationBlock }): ReactNode {
       </AppText>
       {block.target !== block.source && (
         <AppText selectable variant="meta" color="textTertiary">
-          {source}
+          {block.target.includes('\n') ? block.source : unwrapLines(block.source)}
         </AppText>
       )}
     </View>
