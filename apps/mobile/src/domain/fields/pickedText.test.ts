@@ -14,12 +14,25 @@ test.each([
   [['VAT 3.90 (20.00 %)'], '3.90'],
   [['2 Cappuccino 7,00 1'], '7.00'],
   [['Summe: 1 204,50 €'], '1204.50'],
+  [['ИТОГ =1 338.90'], '1338.90'],
+  [['Celkem 1 249 Kč'], '1249.00'],
+  [['Articles 3', '125.00'], '125.00'],
+  [['Formule midi 12€50'], '12.50'],
   [['Thank you'], ''],
 ])('the amount in %j is "%s"', (lines, expectedText) => {
   expect(pickLines('total', lines)).toBe(expectedText);
 });
 
+test("a quantity is not part of an item's amount", () => {
+  const cell = { entryKey: '0', column: 'amount' };
+
+  expect(pickLines('items', ['Desk lamp 2 125.00'], cell)).toBe('125.00');
+});
+
 test.each([
+  ['Office 202 555 0101 x204', '202 555 0101 ext. 204'],
+  ['Tél. 01 99 00 12 34 (poste 12)', '01 99 00 12 34 ext. 12'],
+  ['T 202 555 0101 Fax 202 555 0102', '202 555 0101'],
   ['Tel: +1 (202) 555-0142', '+1 (202) 555-0142'],
   ['M. 07700 900123', '07700 900123'],
   ['Telefon 030/23125 456', '030 23125 456'],

@@ -7,9 +7,14 @@ import { type FieldPath, getTextFormat } from './fieldPath';
 import { PRINTED_LABELS } from './printedLabels';
 import type { CardSource } from './storedDrafts';
 
-/** A space groups digits only in a number with decimals; elsewhere it follows a quantity. */
-const AMOUNT_PATTERN = /\b\d{1,3}(?: \d{3})+,\d\d\b|\d(?:[.,'’]?\d)*(?: ?%)?/g;
+/** Matches "12€50", "1,204.50" and "20 %". */
+const NUMBER = String.raw`\d+€\d\d\b|\d(?:[.,'’]?\d)*(?: ?%)?`;
+const AMOUNT_PATTERN = new RegExp(String.raw`\b\d{1,3}(?: \d{3})+(?:[.,]\d\d)?\b|${NUMBER}`, 'g');
+/** On an item's line a space can follow a quantity, so it groups digits only before a decimal comma. */
+const ITEM_AMOUNT_PATTERN = new RegExp(String.raw`\b\d{1,3}(?: \d{3})+,\d\d\b|${NUMBER}`, 'g');
 const PHONE_PATTERN = /\(?\+? ?\(?\d[\d ().\u2010-\u2015-]{4,}\d/;
+const EXTENSION_PATTERN =
+  /^[\s,(]*(?:ext(?:ension|n)?|x|dw|durchwahl|poste|int|ramal|доб|内線|内线|分機|내선)[.: ]*(\d{1,6})\b/i;
 const AREA_CODE_SLASH_PATTERN = /(?<=^\D*(?:\+\d+ )?[\d()]{2,7}) ?\/ ?/;
 const EMAIL_PATTERN = /[\p{L}\p{N}._%+'-]+ ?@ ?[\p{L}\p{N}.-]*[\p{L}\p{N}]/u;
 const EMAIL_LABEL_PATTERN = /^(?:e-?mail|e)\.(?= )|^e-?mail[.-]/i;
@@ -27,14 +32,20 @@ function removeLabel(line: string, fieldId: FieldId, separator = '[:：]'): stri
 }
 
 /** Prefers the last number with decimals, since a quantity or a code may follow the amount. */
-function findAmount(text: string, currency: string): string {
-  const numbers = (text.match(AMOUNT_PATTERN) ?? []).filter((number) => !number.endsWith('%'));
+function findAmount(lines: string[], pattern: RegExp, currency: string): string {
+  const text = lines.join('\n').normalize('NFKC');
+  const numbers = (text.match(pattern) ?? []).filter((number) => !number.endsWith('%'));
   const number = numbers.findLast((candidate) => /[.,]\d\d$/.test(candidate)) ?? numbers.at(-1);
   return number ? (parseAmount(number, currency).value ?? number) : '';
 }
 
-function findPhoneNumber(text: string): string {
-  return PHONE_PATTERN.exec(text.replace(AREA_CODE_SLASH_PATTERN, ' '))?.[0].trim() ?? '';
+function findPhoneNumber(line: string): string {
+  const text = line.replace(AREA_CODE_SLASH_PATTERN, ' ');
+  const match = PHONE_PATTERN.exec(text);
+  if (!match) return '';
+  const number = match[0].trim();
+  const extension = EXTENSION_PATTERN.exec(text.slice(match.index + match[0].length))?.[1];
+  return extension ? `${number} ext. ${extension}` : number;
 }
 
 /** An address that wraps onto a second line breaks beside one of its punctuation marks. */
@@ -65,8 +76,10 @@ export function getPickedText(source: CardSource, path: FieldPath, lines: string
     lines.map(getValue).filter(Boolean).join(separator);
 
   switch (getTextFormat(path)) {
-    case 'amount':
-      return findAmount(text, getDraftText(source, { fieldId: 'currency' }));
+    case 'amount': {
+      const pattern = path.cell ? ITEM_AMOUNT_PATTERN : AMOUNT_PATTERN;
+      return findAmount(lines, pattern, getDraftText(source, { fieldId: 'currency' }));
+    }
     case 'phone':
       return findPhoneNumber(text);
     case 'extension':

@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Pill } from '@/components/Pill';
-import type { FieldPath } from '@/domain/fields/fieldPath';
+import { setDraftText } from '@/domain/fields/editing';
+import { type FieldPath, getTextFormat, withColumn } from '@/domain/fields/fieldPath';
+import { splitPhoneExtension } from '@/domain/phoneNumber';
 import { sizes } from '@/theme/metrics';
 import { useForegroundColor } from '@/theme/useColors';
-import { useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
+import { useCard, useCardEditor, useCardTone, useIsPhotoMissing } from '../card/CardContext';
 import { LinePicker } from '../linePicker/LinePicker';
 
 type PickFromPhotoButtonProps = { path: FieldPath; onPick: (text: string) => void };
 
 export function PickFromPhotoButton({ path, onPick }: PickFromPhotoButtonProps): ReactNode {
   const { t } = useTranslation();
+  const { saveChanges } = useCardEditor();
   const tone = useCardTone();
   const borderColor = useForegroundColor(tone);
   const hasLines = useCard(({ textLines }) => textLines.length > 0);
@@ -25,6 +28,13 @@ export function PickFromPhotoButton({ path, onPick }: PickFromPhotoButtonProps):
     setIsPicking(true);
   }
 
+  /** The extension of the previous number does not apply to the picked one. */
+  function pickPhone(text: string): void {
+    const { number, extension } = splitPhoneExtension(text);
+    onPick(number);
+    saveChanges((capture) => setDraftText(capture, withColumn(path, 'extension'), extension ?? ''));
+  }
+
   return (
     <>
       <Pill
@@ -35,7 +45,13 @@ export function PickFromPhotoButton({ path, onPick }: PickFromPhotoButtonProps):
         onPress={openPicker}
         style={{ borderColor, minHeight: sizes.touchTarget }}
       />
-      {isPicking && <LinePicker path={path} onPick={onPick} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <LinePicker
+          path={path}
+          onPick={getTextFormat(path) === 'phone' ? pickPhone : onPick}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -2,8 +2,8 @@ import { useCallback, useState } from 'react';
 
 import { getDraftText } from '@/domain/fields/drafts';
 import { setDraftText } from '@/domain/fields/editing';
-import type { FieldPath } from '@/domain/fields/fieldPath';
-import { useCard, useCardEditor } from '../card/CardContext';
+import { type FieldPath, isSamePath } from '@/domain/fields/fieldPath';
+import { useActivePath, useCard, useCardEditor } from '../card/CardContext';
 
 type Draft = {
   text: string;
@@ -19,6 +19,9 @@ export function useDraft(path: FieldPath): Draft {
   const { saveChanges, saveKeystroke } = useCardEditor();
   const [typedText, setTypedText] = useState<string | null>(null);
   const storedText = useCard((capture) => getDraftText(capture, path)) ?? '';
+  const isActive = useActivePath((activePath) => isSamePath(activePath, path));
+  // An inactive input whose text is stored follows the changes that its siblings make to it.
+  if (!isActive && typedText === storedText) setTypedText(null);
   const text = typedText ?? storedText;
 
   function typeText(newText: string): void {
