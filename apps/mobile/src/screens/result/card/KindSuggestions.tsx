@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Pill } from '@/components/Pill';
@@ -16,7 +16,13 @@ export function KindSuggestions({ kindChange }: { kindChange: KindChange }): Rea
   if (kinds.length === 0) return null;
 
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.viewport}
+      contentContainerStyle={styles.row}
+    >
       <AppText variant="metaStrong" color="textSecondary" style={styles.question}>
         {t('result.kind.alternatives')}
       </AppText>
@@ -31,11 +37,18 @@ export function KindSuggestions({ kindChange }: { kindChange: KindChange }): Rea
           onPress={() => kindChange.requestKind(kind)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The row scrolls to the screen's edges, and its padding contains the chips' touch targets.
+  viewport: { flexGrow: 0, marginHorizontal: -spacing.gutter, marginVertical: -spacing.xs },
+  row: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
   question: { paddingLeft: spacing.xs },
 });

@@ -54,6 +54,7 @@ export function SplitRow({ fieldIds }: { fieldIds: [FieldId, FieldId] }): ReactN
       <View style={styles.left}>
         <FieldRow path={leftPath} />
       </View>
+      <View style={styles.divider} />
       <View style={styles.right}>
         <RightRow path={rightPath} icon={undefined} />
       </View>
@@ -62,7 +63,9 @@ export function SplitRow({ fieldIds }: { fieldIds: [FieldId, FieldId] }): ReactN
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row' },
+  // Aligned at the top, so that both labels share a baseline if one value wraps.
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   left: { flex: 1 },
-  right: { width: '47%', borderLeftWidth: 1, borderColor: colors.divider },
+  divider: { alignSelf: 'stretch', width: 1, backgroundColor: colors.divider },
+  right: { width: '47%' },
 }));
