@@ -4,6 +4,8 @@ export type Note = {
   title: string;
   /** Markdown: headings, lists and bold text. */
   body: string;
+  /** The photo of a deleted capture whose text was unreadable. */
+  imagePath: string | null;
   createdAt: Date;
   updatedAt: Date;
 };

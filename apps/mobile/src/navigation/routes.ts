@@ -14,7 +14,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Result: { captureId: string };
-  Photo: { captureId: string };
+  Photo: { captureId: string } | { imagePath: string };
   Chat: { captureId: string };
   Note: { noteId: string };
   EditNote: { noteId: string };

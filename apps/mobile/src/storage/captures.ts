@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
-import type { Capture, CaptureChanges } from '@/domain/capture';
+import { type Capture, type CaptureChanges, isTextUnreadable } from '@/domain/capture';
 import {
   type CaptureEvent,
   getNextState,
@@ -13,9 +13,11 @@ import { buildCaptureSearchText } from '@/domain/searchText';
 import { parseCaptureRow, parseStateColumns, STATE_COLUMNS, toStateColumns } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import type { Page } from './paging';
-import { captures } from './schema';
+import { captures, notes } from './schema';
 
 const FILE_PAGE_SIZE = 200;
+/** `buildCaptureSearchText` never returns this value. */
+const STALE_SEARCH_TEXT = '';
 
 const FILE_COLUMNS = {
   imagePath: captures.imagePath,
@@ -87,7 +89,7 @@ export function updateCapture(
 
 /**
  * Stores the edits in which `capture` differs from `previousEdits`, without reading the row.
- * The search text stays as it is until `rebuildSearchText` runs.
+ * The search text is marked as stale until `rebuildSearchText` runs.
  */
 export async function saveCardEdits(
   database: Database,
@@ -107,6 +109,7 @@ export async function saveCardEdits(
         edits: sql`json_patch(${captures.edits}, ${JSON.stringify(patch)})`,
         confirmedFields,
         title: getCardTitle(capture),
+        searchText: STALE_SEARCH_TEXT,
       })
       .where(eq(captures.id, id)),
   );
@@ -114,6 +117,13 @@ export async function saveCardEdits(
 
 export async function rebuildSearchText(database: Database, id: string): Promise<void> {
   await updateCapture(database, id, () => ({}));
+}
+
+/** Repairs the rows that were being edited when the app was killed. */
+export async function rebuildStaleSearchTexts(database: Database): Promise<void> {
+  for (const id of await listCaptureIds(database, eq(captures.searchText, STALE_SEARCH_TEXT))) {
+    await rebuildSearchText(database, id);
+  }
 }
 
 /**
@@ -137,15 +147,20 @@ export function transitionCapture(
   });
 }
 
-/** Foreign keys delete the capture's messages and unlink its expenses and notes. */
-export async function deleteCaptureRow(
-  database: Database,
-  id: string,
-): Promise<CaptureFiles | null> {
-  const [files] = await database.runTransaction('all', (builder) =>
-    builder.delete(captures).where(eq(captures.id, id)).returning(FILE_COLUMNS),
-  );
-  return files ?? null;
+/**
+ * Foreign keys delete the capture's messages and unlink its expenses and notes.
+ * If its text is unreadable, its notes take over its `imagePath`, which is their only content.
+ */
+export function deleteCaptureRow(database: Database, id: string): Promise<CaptureFiles | null> {
+  return database.runTransaction('all', async (builder) => {
+    const capture = await selectCapture(database, builder, id);
+    if (capture && isTextUnreadable(capture)) {
+      const { imagePath } = capture;
+      await builder.update(notes).set({ imagePath }).where(eq(notes.captureId, id));
+    }
+    await builder.delete(captures).where(eq(captures.id, id));
+    return capture;
+  });
 }
 
 export function listPendingCaptureIds(

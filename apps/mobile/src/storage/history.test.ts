@@ -1,6 +1,6 @@
 import { PHOTOS } from '@dev/fakes/photos';
 import { startRuntime } from '@dev/testing/runtime';
-import { insertCapture } from './captures';
+import { insertCapture, saveCardEdits } from './captures';
 import { FIRST_HISTORY_CURSOR, listHistoryPage, readHistoryOverview } from './history';
 import { saveNote, updateNote } from './notes';
 
@@ -32,6 +32,7 @@ async function startHistory() {
       saveNote(database, {
         id: title,
         captureId: null,
+        imagePath: null,
         title,
         body,
         createdAt,
@@ -145,4 +146,16 @@ test('the overview lists the kinds that have a card, the most recent first', asy
   await processPhoto(PHOTOS.paymentCard);
 
   expect((await readHistoryOverview(database)).kinds).toEqual(['menu', 'receipt']);
+});
+
+test('search finds an edit that was being typed when the app was killed', async () => {
+  const { addCard, database, restartRuntime } = await startHistory();
+  const capture = await addCard('receipt');
+  await saveCardEdits(database, { ...capture, edits: { merchant: 'Quayside Deli' } }, {});
+
+  const { runtime } = await restartRuntime();
+
+  const filter = { scope: 'all', query: 'quayside' } as const;
+  const page = await listHistoryPage(runtime.database, filter, FIRST_HISTORY_CURSOR);
+  expect(page.rows).toHaveLength(1);
 });

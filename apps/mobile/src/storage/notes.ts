@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 
 import type { Note } from '@/domain/note';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -40,4 +40,11 @@ export async function deleteNoteRow(database: Database, id: string): Promise<Not
     builder.delete(notes).where(eq(notes.id, id)).returning(),
   );
   return note ?? null;
+}
+
+export async function listNoteImagePaths(database: Database): Promise<string[]> {
+  const rows = await database.runQuery((builder) =>
+    builder.select({ imagePath: notes.imagePath }).from(notes).where(isNotNull(notes.imagePath)),
+  );
+  return rows.flatMap(({ imagePath }) => imagePath ?? []);
 }

@@ -96,6 +96,7 @@ export const notes = sqliteTable(
     // Derived from `title` and `body` on every write.
     searchText: text().notNull(),
     body: text().notNull(),
+    imagePath: text(),
   },
   (table) => [
     index('notes_created_at').on(table.createdAt),

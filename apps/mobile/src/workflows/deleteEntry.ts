@@ -3,6 +3,7 @@ import { updateCapture } from '@/storage/captures';
 import type { Database } from '@/storage/database';
 import { deleteExpenseRow } from '@/storage/expenses';
 import { deleteNoteRow } from '@/storage/notes';
+import { reconcileAllFiles } from './capture/captureFiles';
 import { deleteFormDraft } from './formDrafts';
 import type { WorkflowContext } from './workflowContext';
 
@@ -28,5 +29,8 @@ export async function deleteExpense(context: WorkflowContext, id: string): Promi
 export async function deleteNote(context: WorkflowContext, id: string): Promise<void> {
   const { database } = context;
   await deleteFormDraft(context, id);
-  await resetCompletedAction(database, 'saveNote', await deleteNoteRow(database, id));
+  const note = await deleteNoteRow(database, id);
+  await resetCompletedAction(database, 'saveNote', note);
+  // Another note of the same capture may still refer to the image.
+  if (note?.imagePath) await reconcileAllFiles(context);
 }

@@ -157,6 +157,7 @@ test('Save works after the source capture is deleted while the form is open', as
   const { typeText, pressButton } = await renderReceiptExpenseForm();
   await typeText('Amount', '9');
   await pressButton(/From capture/);
+  await pressButton('More');
   await pressButton('Delete');
   await pressButton('Delete capture');
   expect(screen.queryByText('From capture')).toBeNull();

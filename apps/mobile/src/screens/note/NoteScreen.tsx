@@ -19,6 +19,7 @@ import { useNote } from '@/state/useNote';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { shareNote } from '@/workflows/shareNote';
+import { NotePhoto } from './NotePhoto';
 import { SourceCaptureCard } from './SourceCaptureCard';
 
 function NoteHeader({ noteId }: { noteId: string }): ReactNode {
@@ -90,6 +91,7 @@ export function NoteScreen({ route }: StackScreenProps<'Note'>): ReactNode {
           </AppText>
         </View>
         {note.captureId !== null && <SourceCaptureCard captureId={note.captureId} />}
+        {note.imagePath !== null && <NotePhoto imagePath={note.imagePath} />}
         {note.body.trim() === '' ? (
           <AppText color="textTertiary">{t('notes.emptyBody')}</AppText>
         ) : (

@@ -8,16 +8,16 @@ import { IconButton } from '@/components/IconButton';
 import { MissingPhoto } from '@/components/MissingPhoto';
 import { StoredImage } from '@/components/StoredImage';
 import { ZoomView } from '@/components/ZoomView';
-import type { StackScreenProps } from '@/navigation/routes';
+import { type StackScreenProps, useStackNavigation } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
-export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>): ReactNode {
+function PhotoViewer({ imagePath }: { imagePath?: string | null }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.md;
-  const imagePath = useCapture(route.params.captureId, (capture) => capture.imagePath);
+  const navigation = useStackNavigation();
   const [isMissing, setIsMissing] = useState(false);
 
   return (
@@ -45,6 +45,14 @@ export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>): R
       />
     </View>
   );
+}
+
+function CapturePhotoViewer({ captureId }: { captureId: string }): ReactNode {
+  return <PhotoViewer imagePath={useCapture(captureId, ({ imagePath }) => imagePath)} />;
+}
+
+export function PhotoScreen({ route: { params } }: StackScreenProps<'Photo'>): ReactNode {
+  return 'captureId' in params ? <CapturePhotoViewer {...params} /> : <PhotoViewer {...params} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

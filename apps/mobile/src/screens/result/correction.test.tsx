@@ -2,14 +2,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderCard, settleApp } from '@dev/testing/renderApp';
 
-const textLines = ['Oakland, CA 94607', 'Studio Manager', '42 Kiln Yard'].map((text, index) => ({
-  text,
-  confidence: 0.9,
-  boundingBox: { x: 0.1, y: 0.2 * (index + 1), width: 0.5, height: 0.05 },
-}));
+const textLines = ['Oakland, CA 94607', 'Studio Manager', '42 Kiln Yard', 'M 202 555 0188'].map(
+  (text, index) => ({
+    text,
+    confidence: 0.9,
+    boundingBox: { x: 0.1, y: 0.2 * (index + 1), width: 0.5, height: 0.05 },
+  }),
+);
 
 function getRow(name) {
   return screen.getByRole('button', { name });
+}
+
+function layOutPhoto() {
+  const layout = { width: 390, height: 600 };
+  fireEvent(screen.getByTestId('photoViewport'), 'layout', { nativeEvent: { layout } });
 }
 
 test('an alternative reading replaces the value in one tap', async () => {
@@ -25,8 +32,7 @@ test('the lines that stay selected on the photo fill the field in the order tapp
   const { pressButton, pressElement } = await renderCard('businessCard', { textLines });
   await pressButton(/^Address/);
   await pressButton('Pick from photo');
-  const layout = { width: 390, height: 600 };
-  fireEvent(screen.getByTestId('photoViewport'), 'layout', { nativeEvent: { layout } });
+  layOutPhoto();
   for (const line of ['Studio Manager', '42 Kiln Yard', 'Oakland, CA 94607', 'Studio Manager']) {
     await pressElement('checkbox', line);
   }
@@ -34,6 +40,20 @@ test('the lines that stay selected on the photo fill the field in the order tapp
   await pressButton('Use');
 
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('42 Kiln Yard, Oakland, CA 94607');
+});
+
+test('a picked phone number does not keep the extension of the previous one', async () => {
+  const { pressButton, pressElement, typeText } = await renderCard('businessCard', { textLines });
+  await pressButton(/^Phone/);
+  await typeText('Extension', '12');
+  fireEvent(screen.getByLabelText('Phone'), 'focus');
+  await pressButton('Pick from photo');
+  layOutPhoto();
+  await pressElement('checkbox', 'M 202 555 0188');
+
+  await pressButton('Use');
+
+  expect(screen.getByLabelText('Extension')).toHaveDisplayValue('');
 });
 
 test('a doubtful card offers its other kinds', async () => {
@@ -141,6 +161,18 @@ test('the card says that text may be missing from a dense page', async () => {
   await renderCard('document', { readingProblem: 'incomplete' });
 
   expect(screen.getByText('Some text may be missing.')).toBeOnTheScreen();
+});
+
+test('the note of illegible writing is not titled with the misread text', async () => {
+  const { pressButton } = await renderCard('whiteboard', {
+    readingProblem: 'illegible',
+    uncertainFields: ['title'],
+  });
+  await pressButton('Save note');
+
+  await pressButton('Open in app');
+
+  expect(screen.getByRole('heading', { name: 'Whiteboard' })).toBeOnTheScreen();
 });
 
 test('the note of illegible writing leads with the photo', async () => {

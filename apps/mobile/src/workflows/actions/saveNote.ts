@@ -1,4 +1,6 @@
+import { type Capture, isTextUnreadable } from '@/domain/capture';
 import { getCardTitle } from '@/domain/fields/cardValues';
+import { isUnconfirmedGuess } from '@/domain/fields/editing';
 import { type RawValues, readRawValues } from '@/domain/fields/rawValues';
 import type { Note } from '@/domain/note';
 import { i18n } from '@/i18n/i18n';
@@ -14,6 +16,13 @@ import {
 type NoteInput = { title: string; details: RawValues; translatedTexts: string[] };
 type NoteContent = Pick<Note, 'title' | 'body'>;
 
+/** A note has no Check tag, so it does not take a title that was guessed from unreadable text. */
+function getNoteTitle(capture: Capture): string {
+  const isTitleUnreadable =
+    isTextUnreadable(capture) && isUnconfirmedGuess(capture, { fieldId: 'title' });
+  return isTitleUnreadable ? i18n.t(`kinds.${capture.kind}.name`) : getEntryTitle(capture);
+}
+
 export const saveNoteAction: ActionDefinition<NoteInput, NoteContent> = {
   readInput: (capture) => ({
     input: {
@@ -27,7 +36,7 @@ export const saveNoteAction: ActionDefinition<NoteInput, NoteContent> = {
 
   async writeEntry({ database, services }, { capture, previous }) {
     const now = services.clock.getNow();
-    const output = { title: getEntryTitle(capture), body: formatCardMarkdown(capture) };
+    const output = { title: getNoteTitle(capture), body: formatCardMarkdown(capture) };
     const note = previous && (await findNote(database, previous.targetId));
     if (note && note.title === previous.output?.title && note.body === previous.output.body) {
       await saveNote(database, { ...note, ...output, updatedAt: now });
@@ -41,6 +50,7 @@ export const saveNoteAction: ActionDefinition<NoteInput, NoteContent> = {
       ...output,
       id,
       captureId: capture.id,
+      imagePath: null,
       createdAt: now,
       updatedAt: now,
     });

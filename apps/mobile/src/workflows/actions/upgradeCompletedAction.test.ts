@@ -86,7 +86,13 @@ test('a note of release 1.0.0 is updated in place', async () => {
   const card = await startCard('receipt');
   const { database } = card.runtime;
   const dates = { createdAt: new Date(), updatedAt: new Date() };
-  await saveNote(database, { ...RECEIPT_NOTE, ...dates, id: 'entry-1', captureId: card.captureId });
+  await saveNote(database, {
+    ...RECEIPT_NOTE,
+    ...dates,
+    id: 'entry-1',
+    captureId: card.captureId,
+    imagePath: null,
+  });
   await storeRecord(card, 'saveNote', { input: RECEIPT_NOTE });
   await card.editText('merchant', 'Lumina');
 

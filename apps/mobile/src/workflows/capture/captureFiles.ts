@@ -2,6 +2,7 @@
 import type { FileStore } from '@/services/persistence';
 import { type CaptureFiles, listCaptureFilePage } from '@/storage/captures';
 import type { Database } from '@/storage/database';
+import { listNoteImagePaths } from '@/storage/notes';
 import type { WorkflowContext } from '../workflowContext';
 
 export function listFilePaths({ imagePath, tileSourcePath, cutoutPath }: CaptureFiles): string[] {
@@ -43,7 +44,8 @@ async function listReferencedPaths(database: Database): Promise<string[]> {
     paths.push(...page.rows.flatMap(listFilePaths));
     cursor = page.nextCursor;
   }
-  return paths;
+  // Notes are read last, because a capture that is deleted meanwhile passes its image to them.
+  return [...paths, ...(await listNoteImagePaths(database))];
 }
 
 /** Deletes the orphan files and undoes the unfinished moves that a killed app can leave behind. */

@@ -1,4 +1,5 @@
 import { deleteCaptureRow, listExpiredCaptureIds } from '@/storage/captures';
+import { listNoteImagePaths } from '@/storage/notes';
 import type { WorkflowContext } from '../workflowContext';
 import { listFilePaths } from './captureFiles';
 import { abortUpload } from './uploadCapture';
@@ -8,8 +9,10 @@ export async function deleteCapture(context: WorkflowContext, captureId: string)
   const files = await deleteCaptureRow(context.database, captureId);
   abortUpload(context, captureId);
   if (!files) return;
+  const noteImagePaths = await listNoteImagePaths(context.database);
+  const orphanPaths = listFilePaths(files).filter((path) => !noteImagePaths.includes(path));
   await context.locks.files.runExclusive(async () => {
-    for (const path of listFilePaths(files)) await context.services.fileStore.deleteFile(path);
+    for (const path of orphanPaths) await context.services.fileStore.deleteFile(path);
   });
 }
 
