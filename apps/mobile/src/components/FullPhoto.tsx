@@ -10,7 +10,7 @@ import { createThemedStyles, useColors } from '@/theme/useColors';
 import { ScalePressable } from './ScalePressable';
 import { StoredImage } from './StoredImage';
 
-const MAX_WINDOW_HEIGHT_SHARE = 0.44;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.44;
 
 type FullPhotoProps = {
   capture: Pick<Capture, 'kind' | 'imagePath' | 'imageWidth' | 'imageHeight'>;
@@ -27,7 +27,7 @@ export function FullPhoto({ capture, onPress }: FullPhotoProps): ReactNode {
     { width: capture.imageWidth, height: capture.imageHeight },
     {
       width: window.width - 2 * (spacing.gutter + spacing.md),
-      height: window.height * MAX_WINDOW_HEIGHT_SHARE,
+      height: window.height * MAX_WINDOW_HEIGHT_FRACTION,
     },
   );
   return (

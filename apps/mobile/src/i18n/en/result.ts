@@ -32,8 +32,8 @@ export const result = {
       message: 'This page is dense. Compare it with the photo, or take it in closer parts.',
     },
     unsupportedScript: {
-      title: "We can't read this writing system.",
-      message: 'The text below may be wrong or incomplete. Go by the photo.',
+      title: "We couldn't read this writing.",
+      message: "It may be handwriting, or a script that we don't know. Go by the photo.",
     },
     illegible: {
       title: 'This writing was hard to read.',
@@ -121,6 +121,7 @@ export const result = {
   deletion: {
     title: 'Delete this capture?',
     confirm: 'Delete capture',
-    message: 'Its photo, details and chat are deleted. Anything you made from it stays.',
+    message:
+      'Its photo, details and chat are deleted. Anything you made from it stays, and a note of unreadable writing keeps the photo.',
   },
 } as const;

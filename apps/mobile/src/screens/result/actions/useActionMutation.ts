@@ -26,13 +26,16 @@ export function useActionMutation(type: CardAction): ActionMutation {
 
   function listEntryActions(targetId: string | null): ToastAction[] {
     if (targetId === null) return [];
-    const open = {
+    const openAction = {
       label: t('actions.openInApp'),
       opensEntry: true,
       onPress: () => void openEntry(type, targetId),
     };
-    const share = { label: t('common.share'), onPress: () => void shareNote(runtime, targetId) };
-    return type === 'saveNote' ? [share, open] : [open];
+    const shareAction = {
+      label: t('common.share'),
+      onPress: () => void shareNote(runtime, targetId),
+    };
+    return type === 'saveNote' ? [shareAction, openAction] : [openAction];
   }
 
   function showFailure(message: string): void {

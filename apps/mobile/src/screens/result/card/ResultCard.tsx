@@ -36,9 +36,9 @@ function HiddenWhileEditing({ children }: { children: ReactNode }): ReactNode {
 
 function EditHint(): ReactNode {
   const { t } = useTranslation();
-  const isUntouched = useCard(({ confirmedFields }) => confirmedFields.length === 0);
+  const hasConfirmedFields = useCard(({ confirmedFields }) => confirmedFields.length > 0);
   const isEditing = useEditorPath() !== null;
-  if (!isUntouched || isEditing) return null;
+  if (hasConfirmedFields || isEditing) return null;
   return (
     <View style={styles.hint}>
       <Icon name="editPencil" size={15} color="textTertiary" />

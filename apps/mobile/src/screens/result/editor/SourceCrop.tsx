@@ -16,8 +16,8 @@ import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
 
 const CROP_HEIGHT = 98;
-/** The share of the crop that the region may take up. The rest shows its surroundings. */
-const REGION_SHARE = { width: 0.82, height: 0.6 };
+/** The fraction of the crop that the region may take up. The rest shows its surroundings. */
+const REGION_FRACTION = { width: 0.82, height: 0.6 };
 const HIGHLIGHT_SIDE_PADDING = 8;
 
 /** The part of the photo that the value at `path` was read from. Pressing it opens the photo. */
@@ -36,7 +36,7 @@ export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
   const isPhotoMissing = useIsPhotoMissing();
   if (!source?.region || isPhotoMissing) return null;
 
-  const frame = viewport && frameRegion(source.imageSize, source.region, viewport, REGION_SHARE);
+  const frame = viewport && frameRegion(source.imageSize, source.region, viewport, REGION_FRACTION);
   return (
     <ScalePressable onPress={() => navigation.navigate('Photo', { captureId })}>
       <View style={styles.header}>

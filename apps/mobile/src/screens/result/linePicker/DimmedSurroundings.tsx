@@ -7,24 +7,24 @@ import { maskColors } from '@/theme/colors';
 import { radii } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
-/** Dims its parent, which has `size`, everywhere but in `openings`. */
+/** Dims its parent, which has `size`, everywhere but in `excludedRegions`. */
 export function DimmedSurroundings({
   size,
-  openings,
+  excludedRegions,
 }: {
   size: Size;
-  openings: Rectangle[];
+  excludedRegions: Rectangle[];
 }): ReactNode {
   const { width, height } = size;
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Mask id="surroundings">
         <Rect width={width} height={height} fill={maskColors.opaque} />
-        {openings.map((opening, index) => (
+        {excludedRegions.map((region, index) => (
           <Rect
             key={index}
-            {...opening}
-            rx={Math.min(radii.textBlock, opening.height / 2)}
+            {...region}
+            rx={Math.min(radii.textBlock, region.height / 2)}
             fill={maskColors.transparent}
           />
         ))}

@@ -18,8 +18,8 @@ import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { DimmedSurroundings } from './DimmedSurroundings';
 
-/** The share of the viewport that the photo's text takes up before the user zooms. */
-const TEXT_SHARE = { width: 0.84, height: 0.88 };
+/** The fraction of the viewport that the photo's text takes up before the user zooms. */
+const TEXT_FRACTION = { width: 0.84, height: 0.88 };
 /** The space to the left and right of a line's text, as a fraction of the line's thickness. */
 const LINE_SIDE_PADDING = 0.3;
 /** In points, between the outlines of two lines that touch. */
@@ -93,7 +93,7 @@ export function SelectableLines({
       <View style={toPositionStyle(image)}>
         <View style={styles.photo}>
           <StoredImage path={imagePath} allowDownscaling={false} style={styles.fill} />
-          <DimmedSurroundings size={image} openings={outlines} />
+          <DimmedSurroundings size={image} excludedRegions={outlines} />
         </View>
         {outlines.map((bounds, index) => (
           <LineButton
@@ -113,7 +113,7 @@ export function SelectableLines({
   return (
     <View testID="photoViewport" onLayout={handleLayout} style={styles.viewport}>
       <ZoomView hasButtons>
-        {viewport && renderPhoto(frameRegion(imageSize, textBox, viewport, TEXT_SHARE).image)}
+        {viewport && renderPhoto(frameRegion(imageSize, textBox, viewport, TEXT_FRACTION).image)}
       </ZoomView>
     </View>
   );
