@@ -45,3 +45,7 @@ def test_a_bilingual_text_has_both_languages():
     text = "Merci de votre visite, à bientôt\nMontant à payer\nZwischensumme\nRückgeld"
 
     assert {"de", "fr"} <= detect_languages(text).possible
+
+
+def test_a_text_in_many_scripts_has_at_most_five_languages():
+    assert len(detect_languages("Exit 出口 출구 Выход Έξοδος ทางออก").possible) == 5

@@ -12,7 +12,7 @@ from inkhop_api.text_folding import fold_text
 
 KEYWORD_LANGUAGES = sorted(path.name for path in KEYWORDS_DIRECTORY.glob("[a-z][a-z]"))
 # Identified in addition to the languages that have keyword files.
-OTHER_LANGUAGES = {"ar", "el", "he", "hi", "hu", "no", "ro", "ru", "th", "uk"}
+OTHER_LANGUAGES = {"ar", "he", "hi"}
 MAX_SAMPLE_LENGTH = 2000
 # Character statistics are unreliable on a few tokens, so a keyword multiplies its language's odds.
 KEYWORD_ODDS_FACTOR = 8
@@ -22,6 +22,8 @@ MIN_MAIN_PROBABILITY = 0.5
 MIN_POSSIBLE_PROBABILITY = 0.1
 # One such token is often a coincidence, as the Swedish "moms" is on an English receipt.
 MIN_SECOND_LANGUAGE_KEYWORD_COUNT = 2
+# Each language lengthens every keyword pattern, and so the time to compile and to match it.
+MAX_POSSIBLE_LANGUAGE_COUNT = 5
 
 TOKEN_PATTERN = re.compile(r"[^\W\d_]{2,}")
 LANGUAGES_BY_SCRIPT_PATTERN = {
@@ -38,7 +40,7 @@ class DetectedLanguages:
     """ISO 639-1 codes. `main` is None if the text is inconclusive."""
 
     main: str | None
-    # Every language of which the text may hold a part.
+    # The languages of which the text may hold a part.
     possible: frozenset[str]
 
 
@@ -80,7 +82,12 @@ def detect_languages(text: str) -> DetectedLanguages:
 
     main = max(probabilities, key=lambda code: probabilities[code])
     is_conclusive = probabilities[main] >= MIN_MAIN_PROBABILITY
-    return DetectedLanguages(main if is_conclusive else None, frozenset(possible))
+    ranked_codes = sorted(
+        possible, key=lambda code: (code not in ("en", main), -len(keywords[code]), code)
+    )
+    return DetectedLanguages(
+        main if is_conclusive else None, frozenset(ranked_codes[:MAX_POSSIBLE_LANGUAGE_COUNT])
+    )
 
 
 def estimate_probabilities(tokens: list[str], keywords: dict[str, set[str]]) -> dict[str, float]:

@@ -12,7 +12,8 @@ from functools import cache, lru_cache
 from inkhop_api.extraction.keyword_files import load_keyword_lists
 from inkhop_api.text_folding import fold_text
 
-MAX_CACHED_VOCABULARY_COUNT = 64
+# The patterns of one vocabulary take up to 3 MB.
+MAX_CACHED_VOCABULARY_COUNT = 20
 
 # Only these scripts have word boundaries. Korean attaches its particles, and others have no spaces.
 # The second range holds Greek and Cyrillic. A class of more than two ranges compiles slowly.

@@ -8,6 +8,7 @@ from statistics import fmean
 
 import numpy as np
 
+from inkhop_api.extraction.layout.skew import compute_gaussian
 from inkhop_api.extraction.line import Line
 
 CANDIDATE_SLOPES = np.linspace(-0.15, 0.15, 61)
@@ -115,8 +116,8 @@ def estimate_row_slopes(lines: list[Line]) -> list[float]:
     is_beside = np.abs(delta_x) > (widths[partners] + widths[:, None]) / 2
     # Axes: slope, line, partner.
     offsets = np.where(is_beside, delta_y, np.inf) - CANDIDATE_SLOPES[:, None, None] * delta_x
-    alignments = np.exp(-((np.abs(offsets).min(axis=2) / heights / ALIGNMENT_TOLERANCE) ** 2))
-    window = np.exp(-(((y - y[:, None]) / (SLOPE_WINDOW * np.median(heights))) ** 2))
+    alignments = compute_gaussian(np.abs(offsets).min(axis=2) / heights / ALIGNMENT_TOLERANCE)
+    window = compute_gaussian((y - y[:, None]) / (SLOPE_WINDOW * np.median(heights)))
     local_alignments = np.einsum("sl,lm->sm", alignments, window / window.sum(axis=0))
     scores = local_alignments - SLOPE_PENALTY * np.abs(CANDIDATE_SLOPES)[:, None]
     return [float(CANDIDATE_SLOPES[index]) for index in scores.argmax(axis=0)]

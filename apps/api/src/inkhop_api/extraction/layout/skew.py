@@ -15,6 +15,13 @@ MIN_HEIGHT_IN_CHARACTER_WIDTHS = 1.0
 ALIGNMENT_TOLERANCE_IN_CHARACTER_WIDTHS = 0.6
 ALIGNMENT_NEIGHBOR_COUNT = 4
 PENALTY_PER_DEGREE = 0.01
+# Arithmetic on results that underflow is many times slower.
+MAX_EXPONENT = 50
+
+
+def compute_gaussian(offsets: NDArray[np.float64]) -> NDArray[np.float64]:
+    """Return 1 for an offset of 0, and nearly 0 for one beyond 2."""
+    return np.exp(-np.minimum(offsets**2, MAX_EXPONENT))
 
 
 def remove_skew(lines: Sequence[Line]) -> list[Line]:
@@ -68,6 +75,6 @@ def estimate_skew_degrees(lines: Sequence[Line]) -> float:
     tolerances = ALIGNMENT_TOLERANCE_IN_CHARACTER_WIDTHS * character_widths
     for distance in range(1, ALIGNMENT_NEIGHBOR_COUNT + 1):
         offsets = np.abs(guides[..., distance:] - guides[..., :-distance]).min(axis=0)
-        scores += np.exp(-((offsets / tolerances[:, distance:]) ** 2)).sum(axis=1) / len(sample)
+        scores += compute_gaussian(offsets / tolerances[:, distance:]).sum(axis=1) / len(sample)
     scores -= PENALTY_PER_DEGREE * np.abs(CANDIDATE_DEGREES)
     return float(CANDIDATE_DEGREES[scores.argmax()])
