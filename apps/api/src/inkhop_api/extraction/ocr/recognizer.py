@@ -40,7 +40,9 @@ MIN_SAMPLE_LENGTH = 40
 MAX_SAMPLE_LENGTH = 120
 # PP-OCRv4 drops letters from a longer line, and takes more time for it than Tesseract does.
 MIN_PROSE_LINE_LENGTH = 25
-# PP-OCRv4 reads such a line only if Tesseract is less confident than this.
+# On a page with more text in short lines, Tesseract, which is faster, reads the smallest first.
+MAX_PADDLE_LENGTH = 350
+# PP-OCRv4 reads a line of prose only if Tesseract is less confident than this.
 MIN_FINAL_CONFIDENCE = 0.9
 
 MIN_UPRIGHT_CONFIDENCE = 0.93
@@ -85,7 +87,7 @@ class TextRecognizer:
         return RecognizedText(lines, problem)
 
     def _read_page(self, page: PageReader, boxes: list[TextBox]) -> Readings:
-        boxes = sorted(boxes, key=lambda box: (_is_prose(box), -box.height))
+        boxes = sorted(boxes, key=_get_reading_priority)
         sample = self._read_with_paddle(page, _select_sample(boxes))
         # The script comes first: in one that PP-OCRv4 lacks, both orientations read as noise.
         script_model = identify_script(page, sample, self._tesseract_readers)
@@ -94,21 +96,28 @@ class TextRecognizer:
             sample = self._read_with_paddle(page, boxes[: len(sample)])
             script_model = identify_script(page, sample, self._tesseract_readers)
         boxes = [*sample, *boxes[len(sample) :]]
-        if script_model:
-            return self._read_with_tesseract(page, script_model, boxes, sample)
+        if script_model is None:
+            return self._read_latin_or_chinese(page, boxes, sample)
+        readings = page.read_boxes(self._tesseract_readers[script_model], boxes)
+        return self._merge_paddle_readings(page, script_model, readings, sample)
 
-        prose_boxes = [box for box in boxes if _is_prose(box)]
-        if any(reading.has_han for reading in sample.values()):
-            prose_boxes = []
-        unread_boxes = [box for box in boxes if box not in sample and box not in prose_boxes]
-        readings = {box: sample[box] for box in sample if box not in prose_boxes}
-        readings |= self._read_with_paddle(page, unread_boxes)
+    def _read_latin_or_chinese(
+        self, page: PageReader, boxes: list[TextBox], sample: Readings
+    ) -> Readings:
+        """Every line is read once before any is read again, in case the CPU budget runs out."""
+        is_chinese = any(reading.has_han for reading in sample.values())
+        short_boxes = [box for box in boxes if not _is_prose(box)]
+        paddle_boxes = boxes if is_chinese else limit_total_length(short_boxes, MAX_PADDLE_LENGTH)
+        tesseract_boxes = [box for box in boxes if box not in paddle_boxes]
+        readings = {box: sample[box] for box in sample if box in paddle_boxes}
+        readings |= self._read_with_paddle(page, [box for box in paddle_boxes if box not in sample])
         if len(boxes) <= MAX_DISPLAY_PAGE_LINE_COUNT:
             display_boxes = self._detector.detect_display_boxes(page.pixels)
-            display_boxes = select_unread_boxes(display_boxes, readings, prose_boxes)
+            display_boxes = select_unread_boxes(display_boxes, readings, tesseract_boxes)
             readings = replace_fragments(readings, self._read_with_paddle(page, display_boxes))
+        tesseract_readings = page.read_boxes(self._tesseract_readers["Latin"], tesseract_boxes)
         readings = refine_latin_readings(page, readings, self._tesseract_readers["Latin"])
-        return readings | self._read_with_tesseract(page, "Latin", prose_boxes, sample)
+        return readings | self._merge_paddle_readings(page, "Latin", tesseract_readings, sample)
 
     def _is_upside_down(self, page: PageReader, sample: Readings) -> bool:
         level_boxes = [box for box in sample if not is_vertical(box.angle)]
@@ -133,17 +142,19 @@ class TextRecognizer:
                 readings[box] = reading
         return readings
 
-    def _read_with_tesseract(
-        self, page: PageReader, model: TesseractModel, boxes: list[TextBox], sample: Readings
+    def _merge_paddle_readings(
+        self, page: PageReader, model: TesseractModel, readings: Readings, sample: Readings
     ) -> Readings:
-        readings = page.read_boxes(self._tesseract_readers[model], boxes)
+        """Improve `readings`, which Tesseract's `model` made, with PP-OCRv4's second reading."""
         short_or_uncertain_boxes = [
             box
             for box, reading in readings.items()
             if not _is_prose(box) or reading.mean_confidence < MIN_FINAL_CONFIDENCE
         ]
         unread_boxes = [box for box in short_or_uncertain_boxes if box not in sample]
-        paddle_readings = sample | page.read_boxes(self._paddle_reader.read_line, unread_boxes)
+        paddle_readings = sample | page.read_boxes(
+            self._paddle_reader.read_line, unread_boxes, is_optional=True
+        )
         merge = merge_by_character if model in ("Latin", "jpn") else merge_by_token
         for box in readings.keys() & paddle_readings.keys():
             readings[box] = merge(paddle_readings[box], readings[box])
@@ -152,6 +163,11 @@ class TextRecognizer:
 
 def _is_prose(box: TextBox) -> bool:
     return box.aspect_ratio >= MIN_PROSE_LINE_LENGTH
+
+
+def _get_reading_priority(box: TextBox) -> tuple[bool, float]:
+    """Short lines come first, by size. Prose follows from the top, so a cut leaves no gaps."""
+    return (True, box.center[1]) if _is_prose(box) else (False, -box.height)
 
 
 def _select_sample(boxes: list[TextBox]) -> list[TextBox]:
