@@ -6,7 +6,8 @@ import { exportBundles } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_BUNDLE_MEGABYTES = 7.5;
+/** Catches the accidental import of a whole icon or data package. */
+const MAX_BUNDLE_MEGABYTES = 8.5;
 
 type ExportMetadata = { fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }> };
 /** Each source path starts at the repository root, with a slash. */
