@@ -49,7 +49,8 @@ export async function translateOnServer(
     const batch = pieces.slice(offset, offset + maxBlockCount);
     const reply = await api.translateBlocks({ ...request, blocks: batch }, options);
     for (const [index, { source, target }] of reply.blocks.entries()) {
-      if (!reply.declinedIndexes.includes(index)) targetsByPiece.set(source, target);
+      const isDeclined = reply.declinedIndexes?.includes(index) ?? target === source;
+      if (!isDeclined) targetsByPiece.set(source, target);
     }
     sourceLang ??= reply.sourceLang;
     isApproximate ||= reply.isApproximate;

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from inkhop_api.schemas import ApiModel
 
@@ -27,10 +27,14 @@ class TranslatedBlock(ApiModel):
 class TranslateReply(ApiModel):
     """One block per request block, in order. An untranslated block has `target` = `source`."""
 
+    # Release 1.0.0 replies without `declinedIndexes`.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     blocks: list[TranslatedBlock]
-    declined_indexes: list[int] = Field(
+    declined_indexes: list[int] | None = Field(
+        default=None,
         description="The blocks that could not be translated. Other unchanged blocks needed no "
-        "translation."
+        "translation.",
     )
     source_lang: LanguageCode | None
     is_approximate: bool
