@@ -33,6 +33,24 @@ def test_tesseract_supplies_kana_and_japanese_character_forms():
     assert merge_texts("东京本店", "東京さくら本店") == "東京さくら本店"
 
 
+def test_a_missing_kanji_is_supplied_at_a_moderate_confidence():
+    tesseract_reading = Reading([Character(value, 0.7) for value in "北薬局"])
+
+    assert merge_by_character(build_reading("北局"), tesseract_reading).text == "北薬局"
+
+
+def test_tesseract_supplies_a_stroked_l_that_was_read_as_t():
+    assert merge_texts("Biatystok", "Białystok") == "Białystok"
+
+
+def test_an_uncertain_middle_dot_between_words_is_kept():
+    assert merge_texts("Quiz ·? Raffle", "Quiz - Raffle") == "Quiz · Raffle"
+
+
+def test_an_uncertain_middle_dot_inside_a_number_becomes_a_hyphen():
+    assert merge_texts("555·?0142", "555-0142") == "555-0142"
+
+
 def test_an_uncertain_accent_is_ignored():
     assert merge_texts("Portland", "Portlañ?d") == "Portland"
 

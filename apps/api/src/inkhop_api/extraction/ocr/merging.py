@@ -23,6 +23,7 @@ HOMOGLYPH_PATTERNS = {r"[ABCEHIKMNOPTXYZaceiopxy]+\W?": "[Ά-ӿ]", "[BCESY]": "[
 # Thresholds on Tesseract's confidence.
 MIN_LINE_CONFIDENCE = 0.5
 MIN_ACCENT_CONFIDENCE = 0.65
+MIN_JAPANESE_CONFIDENCE = 0.65
 MIN_SPAN_CONFIDENCE = 0.75
 
 # Applied to PP-OCRv4's space probability where Tesseract does or does not start a word.
@@ -34,11 +35,7 @@ def merge_by_character(paddle: Reading, tesseract: Reading) -> Reading:
     """Align the readings by the characters that they share, as Latin and Japanese ones do."""
     if tesseract.mean_confidence < MIN_LINE_CONFIDENCE:
         return paddle
-    matcher = SequenceMatcher(
-        a=[fold_text(character.value) for character in paddle.characters],
-        b=[fold_text(character.value) for character in tesseract.characters],
-        autojunk=False,
-    )
+    matcher = SequenceMatcher(a=_fold_reading(paddle), b=_fold_reading(tesseract), autojunk=False)
     characters: list[Character] = []
     for tag, paddle_start, paddle_end, tesseract_start, tesseract_end in matcher.get_opcodes():
         paddle_span = Reading(paddle.characters[paddle_start:paddle_end])
@@ -80,8 +77,13 @@ def merge_by_token(paddle: Reading, tesseract: Reading) -> Reading:
     return Reading(characters)
 
 
+def _fold_reading(reading: Reading) -> list[str]:
+    """PP-OCRv4 writes "l" or "t" for the Polish "ł", so all three align with each other."""
+    return [fold_text(character.value).replace("t", "l") for character in reading.characters]
+
+
 def _merge_match(paddle: Character, tesseract: Character) -> Character:
-    """Merge two characters that differ at most in their case and accent."""
+    """Merge two characters that `_fold_reading` makes equal."""
     # Tesseract splits domain names before their dots.
     if tesseract.confidence >= MIN_SPAN_CONFIDENCE and tesseract.value != ".":
         factor = CONFIRMED_SPACE_FACTOR if tesseract.starts_token else REFUTED_SPACE_FACTOR
@@ -94,11 +96,21 @@ def _merge_match(paddle: Character, tesseract: Character) -> Character:
 
 
 def _drop_uncertain_characters(reading: Reading) -> Reading:
-    return Reading([item for item in reading.characters if item.confidence >= MIN_SPAN_CONFIDENCE])
+    return Reading(
+        [item for item in reading.characters if item.confidence >= _get_min_confidence(item.value)]
+    )
+
+
+def _get_min_confidence(text: str) -> float:
+    """PP-OCRv4 writes nothing for most kana and many kanji, so less certain ones are kept."""
+    return MIN_JAPANESE_CONFIDENCE if re.fullmatch("[ぁ-鿿]+", text) else MIN_SPAN_CONFIDENCE
 
 
 def _select_span(paddle: Reading, tesseract: Reading) -> Reading:
-    if tesseract.mean_confidence < MIN_SPAN_CONFIDENCE:
+    if tesseract.mean_confidence < _get_min_confidence(tesseract.text):
+        return paddle
+    # Tesseract writes a hyphen for the middle dot between two words.
+    if (paddle.text, tesseract.text) == ("·", "-") and tesseract.characters[0].starts_token:
         return paddle
     for paddle_pattern, pattern in HOMOGLYPH_PATTERNS.items():
         if re.fullmatch(paddle_pattern, paddle.text) and re.match(pattern, tesseract.text):

@@ -20,8 +20,10 @@ TOKEN_PATTERNS: dict[TesseractModel, re.Pattern[str]] = {
 # PP-OCRv4 reads these scripts as uncertain Latin, and drops the letters of the others.
 LATIN_LOOKALIKE_MODELS = ("rus", "ell")
 MAX_LOOKALIKE_CONFIDENCE = 0.8
+MIN_LOOKALIKE_GAIN = 1.1
 MIN_LETTER_CONFIDENCE = 0.9
-MIN_TOKEN_SHARE = 0.3
+MIN_TOKEN_SHARE = 0.2
+MIN_CONCLUSIVE_TOKEN_SHARE = 0.3
 # What tells Ukrainian from Russian. These make up 7% of its letters.
 UKRAINIAN_PATTERN = re.compile("[іїєґ]", re.IGNORECASE)
 MIN_UKRAINIAN_SHARE = 0.02
@@ -59,7 +61,7 @@ def identify_script(
     probes = {model: read_probe(model, probe_boxes[model], PROBE_LENGTH) for model in probe_boxes}
     shares = {model: _measure_match_share(probes[model], TOKEN_PATTERNS[model]) for model in probes}
     top_model, share = max(shares.items(), key=lambda item: item[1])
-    if 0 < share < MIN_TOKEN_SHARE:
+    if 0 < share < MIN_CONCLUSIVE_TOKEN_SHARE:
         # On a blurred photo few lines read well, so the better half of a longer probe decides.
         probe = read_probe(top_model, probe_boxes[top_model], LONG_PROBE_LENGTH)
         probe.sort(key=lambda reading: reading.mean_confidence)
@@ -69,7 +71,7 @@ def identify_script(
     if top_model in LATIN_LOOKALIKE_MODELS:
         # These models also turn Latin capitals into words, though less well than the Latin one.
         latin_probe = read_probe("Latin", probe_boxes[top_model], PROBE_LENGTH)
-        if _get_max_confidence(latin_probe) > _get_max_confidence(probes[top_model]):
+        if _sum_scores(probes[top_model]) < MIN_LOOKALIKE_GAIN * _sum_scores(latin_probe):
             return None
     if top_model == "rus":
         probe = read_probe("ukr", probe_boxes["rus"], LONG_PROBE_LENGTH)
@@ -99,8 +101,8 @@ def _select_probe_boxes(model: TesseractModel, sample: Readings) -> list[TextBox
     return [replace(box, width=min(box.width, MAX_PROBE_LINE_LENGTH * box.height)) for box in boxes]
 
 
-def _get_max_confidence(readings: list[Reading]) -> float:
-    return max((reading.mean_confidence for reading in readings), default=0)
+def _sum_scores(readings: list[Reading]) -> float:
+    return sum(reading.score for reading in readings)
 
 
 def _is_japanese(reading: Reading) -> bool:
