@@ -128,3 +128,10 @@ def test_a_day_without_a_time_is_uncertain(extract_chat):
 )
 def test_a_place_may_be_in_japanese_or_chinese(extract_chat, text, expected):
     assert extract_chat("Friday?", text)["fields"]["location"] == expected
+
+
+def test_a_capitalized_name_with_an_article_is_a_certain_place(extract_text):
+    reply = extract_text("Lunch on Friday 1pm at The Copper Kettle?\nSure", "chatScreenshot")
+
+    assert reply["fields"]["location"] == "The Copper Kettle"
+    assert "location" not in reply["uncertainFields"]

@@ -276,3 +276,73 @@ def test_the_notes_omit_logos_and_app_controls(read_poster):
     """)
 
     assert fields["notes"] == "Tickets £12"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_start"),
+    [
+        ("Вечер поэзии\n26.02 в 18:30", "2027-02-26T18:30:00"),
+        ("Poetry night\n26.02 | 18:30", "2027-02-26T18:30:00"),
+        ("Poetry night\n9 Apnil 2027", "2027-04-09T00:00:00"),
+        ("Poetry night\nSeptenber 9", "2027-09-09T00:00:00"),
+    ],
+)
+def test_a_short_or_misread_date_is_found(read_poster, text, expected_start):
+    assert read_poster(text)["start"] == expected_start
+
+
+def test_a_word_that_resembles_a_short_month_name_is_no_date(read_poster):
+    assert read_poster("Chess club\nRound 3 match")["start"] is None
+
+
+@pytest.mark.parametrize("days", ["11/12 March", "11./12. March", "11./12.03.2027", "11, 12 March"])
+def test_consecutive_days_share_their_month(read_poster, days):
+    fields = read_poster(f"# Craft Fair\n{days}")
+
+    assert (fields["start"], fields["end"]) == ("2027-03-11T00:00:00", "2027-03-12T00:00:00")
+
+
+@pytest.mark.parametrize("deadline", ["Closing date\n2 March", "2 March: entries close"])
+def test_a_deadline_may_be_labelled_above_or_after_its_date(read_poster, deadline):
+    fields = read_poster(f"# Baking Contest\n{deadline}\nJudging\n20 March")
+
+    assert fields["start"] == "2027-03-20T00:00:00"
+
+
+def test_a_date_with_a_time_outranks_one_without(read_poster):
+    fields = read_poster("# Baking Contest\nForms by 2 March\n20 March, 3pm")
+
+    assert fields["start"] == "2027-03-20T15:00:00"
+
+
+def test_a_short_poorly_read_logo_is_not_the_title(extract_text):
+    reply = extract_text("# KvB\n\n\n\n## Winter Lecture\n20 March", "poster", confidence=0.7)
+
+    assert reply["fields"]["title"] == "Winter Lecture"
+
+
+def test_a_title_in_body_type_is_uncertain(extract_text):
+    assert "title" in extract_text("Northside\n20 March, 3pm", "poster")["uncertainFields"]
+
+
+def test_the_caption_of_a_post_is_left_out_of_the_notes(read_poster):
+    fields = read_poster(
+        """
+        Follow
+        # Harbour Swing
+        20 March, 8pm
+
+        Bring your dancing shoes
+
+        harbour_swing So excited for this one
+        """
+    )
+
+    assert fields["notes"] == "Bring your dancing shoes"
+
+
+@pytest.mark.parametrize("days", ["# 20 March", "20-22 March"])
+def test_a_large_date_or_a_range_outranks_an_earlier_date(read_poster, days):
+    fields = read_poster(f"# Baking Contest\nForms by 2 March\nJudging\n{days}")
+
+    assert fields["start"] == "2027-03-20T00:00:00"

@@ -178,3 +178,22 @@ def test_the_time_zone_applies_to_the_whole_schedule(extract_text):
     reply = extract_text(f"{AGENDA}    All times CET", "schedule")
 
     assert reply["fields"]["timeZone"] == "Europe/Berlin"
+
+
+def test_the_numbers_of_a_list_are_no_date(extract_text):
+    reply = extract_text(
+        """
+        # Junior Cup
+        20 March 2027
+        3.    Oakfield
+        4.    Riverside
+        09:30  First round
+        10:30  Final
+        """,
+        "schedule",
+    )
+
+    assert [event["start"] for event in reply["fields"]["events"]] == [
+        "2027-03-20T09:30:00",
+        "2027-03-20T10:30:00",
+    ]

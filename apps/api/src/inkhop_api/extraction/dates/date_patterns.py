@@ -38,9 +38,9 @@ DATE_TEMPLATES = (
     # 2027-05-14, and Taiwan's 116/05/14
     rf"(?<![0-9])(?P<year>{FULL_YEAR}|(?<![./-])1[01][0-9](?=/)|(?<=民[國国])1[0-9]{{2}})"
     rf" ?[-/.年] ?(?P<month>{MONTH}) ?[-/.] ?(?P<day>{DAY}){NUMBER_END}{CJK_LAST_DAY}",
-    # 14.-16.05.2027, 14-16/05/2027
-    rf"{NUMBER_START}(?P<first_day>{DAY})\.?{CONNECTOR}(?P<day>{DAY})[./] ?(?P<month>{MONTH})[./]"
-    rf"(?: ?(?={FULL_YEAR}))?(?P<year>{FULL_YEAR}|[0-9]{{2}})?",
+    # 14.-16.05.2027, 14-16/05/2027, 14./15.05.
+    rf"{NUMBER_START}(?P<first_day>{DAY})(?:\.?{CONNECTOR}|\./)(?P<day>{DAY})[./] ?"
+    rf"(?P<month>{MONTH})[./](?: ?(?={FULL_YEAR}))?(?P<year>{FULL_YEAR}|[0-9]{{2}})?",
     # 14/05/2027, 5-14-27
     rf"{NUMBER_START}(?<![0-9]-)(?P<first>{DAY}) ?(?P<separator>[-/.|·•]) ?(?P<second>{DAY})"
     rf" ?(?P=separator)(?: ?(?={FULL_YEAR}))?(?P<year>{FULL_YEAR}|[0-9]{{2}}(?! <month>))"
@@ -48,9 +48,9 @@ DATE_TEMPLATES = (
     # 14 05 2027, 14.05 2027
     rf"(?<![0-9] ){NUMBER_START}(?P<first>[0-3][0-9])[ .](?P<second>[0-3][0-9])"
     r" (?P<year>20[0-9]{2})(?![0-9])",
-    # 14 May 2027, 14-16 de mayo, 7 au vendredi 10 juillet, 14MAY27;
+    # 14 May 2027, 14-16 de mayo, 14./15. Mai, 7 au vendredi 10 juillet, 14MAY27;
     # not the "5 May" of "Room 5 May 14th" or the "30-May" of "April 30-May 2"
-    rf"{NUMBER_START}(?:(?P<first_day>{DAY}){ORDINAL}{CONNECTOR}(?:<weekday>[ .,]{{0,2}})?)?"
+    rf"{NUMBER_START}(?:(?P<first_day>{DAY}){ORDINAL}(?:{CONNECTOR}|/)(?:<weekday>[ .,]{{0,2}})?)?"
     rf"(?P<day>{DAY}){ORDINAL}(?! ?- ?<month>\.? {DAY}{NOT_A_TIME}){SEPARATOR}(?P<month><month>)"
     rf"(?! {DAY}(?:<dates.ordinal_suffixes>|,? {FULL_YEAR}))"
     rf"(?:(?:{SEPARATOR}(?={FULL_YEAR})|\.?[ /-]?'?)(?P<year>{FULL_YEAR}{NUMBER_END}"
@@ -66,6 +66,9 @@ DATE_TEMPLATES = (
     rf"{CJK_LAST_DAY}",
     # Sat 14.05, unless it is a time as in "Sat 7.10pm"
     rf"(?P<weekday><weekday>)[ .,]{{1,3}}(?P<first>{DAY})\.(?P<second>{MONTH}){NOT_A_TIME}",
+    # 28.12 at 19:00
+    rf"{NUMBER_START}(?P<first>{DAY})\.(?P<second>0[1-9]|1[0-2])"
+    r"(?=[ ,|/·•]{1,3}(?:<dates.time_prefixes>\.? ?)?[0-9]{1,2}[:h][0-9]{2})",
     # 5.14 (金), 12. 27.(금), 5.14 Fri
     rf"{NUMBER_START}(?P<first>{DAY})\. ?(?P<second>{DAY})"
     r"(?=\.? ?(?:[(\[]|(?=[a-z]{3}))(?P<weekday><weekday>))",

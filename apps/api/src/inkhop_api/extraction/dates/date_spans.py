@@ -1,5 +1,6 @@
 """Detection of printed dates. `resolution` turns a span into a calendar date."""
 
+import operator
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -24,6 +25,10 @@ THAI_YEAR_OFFSETS = {range(50, 100): 1957, **YEAR_OFFSETS}
 ZERO_IN_NAME_PATTERN = re.compile("(?<![0-9:.])0(?=[a-z]{2})|(?<=[a-z]{2})0(?![0-9:.])")
 LETTER_IN_NUMBER_PATTERN = re.compile(
     "(?<=[0-9])o(?=:?[0-9])|(?<=[0-9]:[0-5o])o|(?<=[0-9]:)o(?=[0o])"
+)
+# A short token must precede a year, since other words also differ from "June" by one letter.
+POSSIBLE_MONTH_PATTERN = re.compile(
+    r"[^\s\d.,/-]{7,}|[^\s\d.,/-]{4,6}(?= (?:[0-9]{1,2}, )?2[05][0-9]{2}\b)"
 )
 
 
@@ -57,7 +62,9 @@ def find_dates(text: str, vocabulary: Vocabulary) -> list[DateSpan]:
     """Return the dates in `text` from left to right. "14-16 May" gives two."""
     templates = DATE_TEMPLATES if re.search(r"\d", text) else ()
     names = load_calendar_names(vocabulary)
-    remaining_text = repair_zeros(fold_text(text))
+    remaining_text = POSSIBLE_MONTH_PATTERN.sub(
+        lambda match: repair_month(match[0], names), repair_zeros(fold_text(text))
+    )
     spans: list[DateSpan] = []
     for template in (*templates, SPELLED_DATE_TEMPLATE):
         for match in names.compile_template(template).finditer(remaining_text):
@@ -68,6 +75,16 @@ def find_dates(text: str, vocabulary: Vocabulary) -> list[DateSpan]:
 
 def repair_zeros(folded_text: str) -> str:
     return ZERO_IN_NAME_PATTERN.sub("o", LETTER_IN_NUMBER_PATTERN.sub("0", folded_text))
+
+
+def repair_month(token: str, names: CalendarNames) -> str:
+    """Return the name of the only month that is within one letter of `token`, or else `token`."""
+    names_by_month = {
+        names.month_numbers[name]: name
+        for name in names.month_numbers
+        if len(name) == len(token) and sum(map(operator.ne, name, token)) <= 1
+    }
+    return next(iter(names_by_month.values())) if len(names_by_month) == 1 else token
 
 
 def mask_span(text: str, start: int, end: int) -> str:

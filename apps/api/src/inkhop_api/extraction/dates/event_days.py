@@ -29,7 +29,7 @@ from inkhop_api.extraction.values.country import detect_country
 
 RANGE_GAP_TEMPLATE = (
     rf"{ORDINAL}(?: ?<weekday>\.?)?{BRACKETED_WEEKDAY}"
-    rf"(?:{RANGE_CONNECTOR}|(?P<list_connector>{LIST_CONNECTOR}))(?:<weekday>\W*)?"
+    rf"(?:{RANGE_CONNECTOR}|(?P<list_connector>{LIST_CONNECTOR}|/))(?:<weekday>\W*)?"
     "(?:<dates.date_prefixes> ?)?"
 )
 

@@ -65,10 +65,11 @@ def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
             if line not in dated_lines
         ]
     # A line with a date of its own is continued only by a year or by the end of a range.
+    # The stacked numbers of a list, "6." and "7.", are no date.
     stacked_mentions = [
         mention
         for mention in read_rows(list_stacked_rows(layout))
-        if dated_lines.isdisjoint(mention.lines)
+        if (dated_lines.isdisjoint(mention.lines) and not mention.value.first_span.may_be_fraction)
         or YEAR_PATTERN.fullmatch(mention.lines[-1].text)
         or (mention.value.last_day and not mention.value.is_ambiguous)
     ]

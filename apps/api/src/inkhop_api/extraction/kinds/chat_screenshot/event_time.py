@@ -111,7 +111,8 @@ def list_day_candidates(statements: Sequence[Statement]) -> Iterator[Candidate[D
                 "is_superseded": is_superseded,
                 "is_repeated": counts[days] > 1,
             }
-            yield Candidate(days, item.message.lines, evidence, is_guess=is_ambiguous_by_day[days])
+            lines, is_guess = item.message.lines, is_ambiguous_by_day[days]
+            yield Candidate(days, lines, evidence, is_guess=is_guess, is_verified=counts[days] > 1)
         is_superseded |= item.is_proposal and bool(item.is_ambiguous_by_day)
 
 
@@ -136,7 +137,10 @@ def list_time_candidates(
             }
             fullest_span = fullest_spans[format_clock(span)]
             is_same_time = span.is_period_ambiguous or span.start_time == fullest_span.start_time
-            yield Candidate(fullest_span if is_same_time else span, item.message.lines, evidence)
+            value = fullest_span if is_same_time else span
+            yield Candidate(
+                value, item.message.lines, evidence, is_verified=evidence["is_repeated"]
+            )
         is_superseded |= item.is_proposal and bool(item.times)
 
 

@@ -69,7 +69,8 @@ def find_places(message: Message, vocabulary: Vocabulary) -> Iterator[tuple[str,
             yield name, evidence
     lower_case_pattern = vocabulary.compile_template(LOWER_CASE_NAME_TEMPLATE)
     for match in lower_case_pattern.finditer(fold_text(masked_text)):
-        yield message.text[match.start("name") : match.end("name")], {"follows_preposition": True}
+        if (name := message.text[slice(*match.span("name"))])[0].islower():
+            yield name, {"follows_preposition": True}
     for name in CJK_NAME_PATTERN.findall(masked_text):
         if not vocabulary.has_keyword(name, "chat_screenshot.conversation_words"):
             yield name, {"follows_preposition": True}

@@ -50,7 +50,9 @@ def rank_times(reader: EventDayReader, day_line: Line) -> FieldValue[EventTimes 
                 first.leading_text, "poster.other_dates", "poster.other_times", "poster.end_labels"
             ),
         }
-        candidates.append(Candidate(times, [*first.lines, *group[-1].lines], evidence))
+        lines = [*first.lines, *group[-1].lines]
+        # The day's ranking decides whether a poorly read `day_line` can be trusted.
+        candidates.append(Candidate(times, lines, evidence, is_verified=set(lines) == {day_line}))
     return rank_candidates(
         candidates,
         TIME_WEIGHTS,

@@ -36,6 +36,8 @@ LOCATION_WEIGHTS = {
     "follows_preposition": 2.0,
     "distance_from_date": -1.0,
     "is_above_date": -0.5,
+    "is_in_row_of_date": 1.0,
+    "text_size": 0.5,
     "is_credit": -4.0,
     "has_event_word": -2.0,
     "is_sentence": -3.0,
@@ -114,7 +116,11 @@ def collect_location_evidence(
         "follows_preposition": name != segment.text,
         "distance_from_date": scale_count(min(gaps, default=1)),
         "is_above_date": all(line.bottom < date_line.center_y for date_line in date_lines),
-        "is_credit": vocabulary.has_keyword(segment.folded_text, "poster.credits"),
+        "is_in_row_of_date": layout.get_row_index(line) in map(layout.get_row_index, date_lines),
+        "text_size": math.log2(layout.get_relative_height(line)),
+        "is_credit": vocabulary.has_keyword(
+            segment.folded_text, "poster.credits", "poster.sponsors"
+        ),
         "has_event_word": vocabulary.has_keyword(folded_name, "poster.event_words"),
         "is_sentence": bool(SENTENCE_PATTERN.search(name)),
         "has_untypical_length": replace(line, text=name).column_count not in TYPICAL_COLUMN_COUNTS,

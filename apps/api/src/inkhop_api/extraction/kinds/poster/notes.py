@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Collection, Sequence
-from itertools import accumulate
+from itertools import accumulate, takewhile
 
 from inkhop_api.extraction.field_values import FieldValue, create_text_value, has_low_confidence
 from inkhop_api.extraction.kinds.poster.segments import is_content
@@ -18,6 +18,8 @@ MIN_RELATIVE_TEXT_SIZE = 0.6
 DETAIL_PATTERN = re.compile(r"[$€£¥] ?[0-9]|[0-9] ?[$€£円원]|[0-9][0-9 ./-]{7}[0-9]")
 # Three words, or ten characters of a script without spaces.
 PHRASE_PATTERN = re.compile(r"(?:[^\W\d]{2}\W*? .*?){2}[^\W\d]{2}|[ก-๛ぁ-鿿]{10}")
+# The name of an account, alone or before the first word of its caption.
+CAPTION_START_PATTERN = re.compile(r"[a-z][a-z0-9._]{5,}(?: [A-Z]|$)")
 
 
 def extract_notes(
@@ -26,7 +28,7 @@ def extract_notes(
     """Return `daily_hours` and as many paragraphs as fit, preferring practical details."""
     lines = [
         line
-        for line in layout.lines
+        for line in list_lines_before_caption(layout, assigned_lines)
         if line not in assigned_lines
         and line not in daily_hours
         and not has_low_confidence(line)
@@ -47,6 +49,19 @@ def extract_notes(
         notes.insert(0, Paragraph(list(dict.fromkeys(daily_hours))))
     note_lines = [line for note in notes for line in note.lines]
     return create_text_value("\n".join(dict.fromkeys(note.text for note in notes)), note_lines)
+
+
+def list_lines_before_caption(layout: Layout, assigned_lines: Collection[Line]) -> list[Line]:
+    """In a screenshot of a social network, a caption may follow the last of `assigned_lines`."""
+    control_pattern = layout.vocabulary.get_pattern("poster.app_controls")
+    if not any(control_pattern.fullmatch(line.folded_text) for line in layout.lines):
+        return layout.lines
+    bottom = max((line.bottom for line in assigned_lines), default=0)
+    return list(takewhile(lambda line: line.top < bottom or not starts_caption(line), layout.lines))
+
+
+def starts_caption(line: Line) -> bool:
+    return bool(CAPTION_START_PATTERN.match(line.text)) and not has_web_address(line.folded_text)
 
 
 def has_detail(layout: Layout, paragraph: Paragraph) -> bool:

@@ -16,11 +16,11 @@ from inkhop_api.text_folding import fold_text
 MAX_LINE_COUNT = 300
 MAX_LINE_LENGTH = 200
 MAX_LABEL_HEIGHT_RATIO = 1.4
-SEPARATORS = " ,:：·•|/-–—>~*"
+SEPARATORS = " ,:：·•|/-–—>~*`"
 
 # A label ends with its line, with punctuation or, in Chinese, Japanese and Korean, with a space.
 LABEL_TEMPLATE = (
-    r"\W*(?:(?P<title><poster.title_labels>)|(?P<location><poster.location_labels>))"
+    r"\W*(?:(?P<title><poster.title_labels>)|(?P<location>(?:[ /]*<poster.location_labels>){1,2}))"
     r"(?:$| ?[:?】\]|] ?|(?<=[一-힣]) )"
 )
 # Masked dates and times with the words that belong to them: "on Friday, ... from ... ET".
@@ -29,7 +29,7 @@ DATE_PHRASE_TEMPLATE = (
     r"|\b[ap]m|(?=[一-힣])(?:<dates.morning>|<dates.afternoon>)"
     "|<poster.date_prepositions>|<poster.date_labels>|<poster.doors>)[ .,:?]{0,3}){0,4}"
     "(?:[0-9]{1,2}(?:,| &| <dates.list_connectors>) (?:<weekday> )?){0,9}"
-    rf"{MASK}+(?:[ .,]{{0,2}}\(?<weekday>\)?| ?\(.?\)| [ecmp][sd]?t\b|[^()]{1, 12}\))?\.?"
+    rf"{MASK}+(?:[ .,]{{0,2}}\(?<weekday>\)?| ?\(.?\)| [ecmp][sd]?t\b)?\.?"
 )
 NON_CONTENT_TEMPLATE = r"[\W\d]*(?:<weekday>|<month>|<poster.app_controls>)[\W\d]*"
 

@@ -3,12 +3,14 @@
 import math
 from collections.abc import Callable, Iterator, Sequence
 from itertools import product
+from statistics import fmean
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.poster.location import is_place
 from inkhop_api.extraction.kinds.poster.segments import Segment
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import get_font_size
+from inkhop_api.extraction.layout.titles import is_large
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.values.capitalization import restore_case
@@ -16,7 +18,7 @@ from inkhop_api.text_folding import contains_text
 
 MAX_MAIN_LINE_COUNT = 8
 MAX_ADJOINING_LINE_COUNT = 3
-TYPICAL_COLUMN_COUNTS = range(5, 60)
+TYPICAL_COLUMN_COUNTS = range(5, 70)
 
 TITLE_WEIGHTS = {
     "prior": 4.0,
@@ -29,6 +31,8 @@ TITLE_WEIGHTS = {
     "has_event_word": 0.5,
     "is_only_event_word": -1.5,
     "follows_introduction": 1.5,
+    "is_quoted": 1.0,
+    "is_lower_case": -1.5,
     "is_credit": -2.5,
     "is_place": -1.5,
     "is_beside_date": -1.5,
@@ -49,6 +53,10 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
     undated_lines = {segment.line for segment in segments if not segment.is_beside_date}
     lines = sorted(segments_by_line, key=lambda line: (-get_font_size(line), line.top))
     labelled_lines = [segment.line for segment in segments if segment.field_name == "title"]
+    if not (largest_line := min(lines, key=is_logo, default=None)):
+        return
+    # The title may be in decorative lettering that was misread or not read at all.
+    may_be_unread = has_low_confidence(largest_line) or not is_large(largest_line, layout)
     for main_line in lines[:MAX_MAIN_LINE_COUNT] + labelled_lines[:1]:
         upper_lines = list_adjoining_lines(main_line, layout.find_line_above, undated_lines)
         lower_lines = list_adjoining_lines(main_line, layout.find_line_below, undated_lines)
@@ -59,7 +67,7 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
             sizes = [math.log2(get_font_size(segment.line)) for segment in run]
             omitted_lines = stack[:start][-1:] + stack[end : end + 1]
             evidence = {
-                "size_below_largest": math.log2(get_font_size(lines[0])) - max(sizes),
+                "size_below_largest": max(math.log2(get_font_size(largest_line)) - max(sizes), 0),
                 "size_spread": max(sizes) - min(sizes),
                 "omitted_line_similarity": sum(
                     measure_title_likeness(layout, line, max(sizes)) for line in omitted_lines
@@ -67,7 +75,12 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
                 **collect_text_evidence(layout, run),
             }
             text = restore_case(" ".join(segment.text for segment in run)).removesuffix(".")
-            yield Candidate(text, stack[start:end], evidence)
+            is_guess = may_be_unread and not evidence["has_label"]
+            yield Candidate(text, stack[start:end], evidence, is_guess=is_guess)
+
+
+def is_logo(line: Line) -> bool:
+    return has_low_confidence(line) and line.column_count < TYPICAL_COLUMN_COUNTS.start
 
 
 def list_adjoining_lines(
@@ -107,11 +120,13 @@ def collect_text_evidence(layout: Layout, run: Sequence[Segment]) -> Evidence:
         "follows_introduction": is_introduced,
         "follows_connector": not is_introduced and bool(trailing_connector.search(upper_text)),
         "mixes_case": len({segment.text.isupper() for segment in run}) > 1,
+        "is_quoted": text[0] in '"“„«「『《',
+        "is_lower_case": run[0].text[0].islower(),
         "is_credit": vocabulary.has_keyword(text, "poster.credits", "poster.introductions"),
         "is_place": is_place(text, vocabulary),
         "is_beside_date": any(segment.is_beside_date for segment in run),
         "is_fragment": bool(leading_connector.search(text) or trailing_connector.search(text)),
         "has_untypical_length": sum(segment.line.column_count for segment in run)
         not in TYPICAL_COLUMN_COUNTS,
-        "is_poorly_read": all(has_low_confidence(segment.line) for segment in run),
+        "is_poorly_read": fmean(has_low_confidence(segment.line) for segment in run),
     }
