@@ -69,6 +69,15 @@ test('a doubtful kind and date', async ({ app }) => {
   await app.saveScreenshots('card-more');
 });
 
+for (const readingProblem of ['incomplete', 'unsupportedScript'] as const) {
+  test(`reading problem ${readingProblem}`, async ({ app }) => {
+    await app.launchApp();
+    await app.stubApi({ kind: 'document', overrides: { readingProblem } });
+    await app.captureCard('document');
+    await app.saveScreenshots(`card-${readingProblem}`);
+  });
+}
+
 test('illegible writing', async ({ app }) => {
   await app.launchApp();
   await app.stubApi({ kind: 'whiteboard', overrides: { readingProblem: 'illegible' } });

@@ -1,7 +1,7 @@
 /** A dose schedule before the user has confirmed it. */
 import type { Capture } from '../capture';
 import { getCardFields, getDisplayValue } from '../fields/cardValues';
-import { type EditChanges, isUnconfirmedGuess } from '../fields/editing';
+import { type EditChanges, isValueUncertain } from '../fields/editing';
 import { toLocalDate } from '../localTime';
 import { type DoseSuggestion, parseDirections } from './directions';
 import {
@@ -17,9 +17,7 @@ export type DoseDraft = DoseSuggestion & { firstDose: DosePosition | null; direc
 
 export function areDirectionsFlagged(capture: Capture): boolean {
   if (capture.confirmedFields.includes('instructions')) return false;
-  return (
-    capture.readingProblem !== null || isUnconfirmedGuess(capture, { fieldId: 'instructions' })
-  );
+  return capture.readingProblem !== null || isValueUncertain(capture, { fieldId: 'instructions' });
 }
 
 export function suggestDoses(capture: Capture): DoseSuggestion | null {

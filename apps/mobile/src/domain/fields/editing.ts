@@ -51,11 +51,11 @@ export function hasInvalidIban(capture: Capture, path: FieldPath): boolean {
   return path.fieldId === 'account' && isInvalidIban(getDraftText(capture, path));
 }
 
-/** Whether the value at `path` is a guess that the user has neither edited nor confirmed. */
-export function isUnconfirmedGuess(capture: Capture, path: FieldPath): boolean {
+/** Whether the value at `path` is flagged, and the user has neither edited nor confirmed it. */
+export function isValueUncertain(capture: Capture, path: FieldPath): boolean {
   if (isTimeZoneMissing(capture, path.fieldId) || hasInvalidIban(capture, path)) return true;
   const valueKey = getValueKey(path);
-  const isGuess =
+  const isFlagged =
     capture.uncertainFields.includes(valueKey) || (path.fieldId === 'end' && isEndAssumed(capture));
-  return isGuess && !capture.confirmedFields.includes(valueKey);
+  return isFlagged && !capture.confirmedFields.includes(valueKey);
 }

@@ -1,7 +1,7 @@
 import { CANNED_AIRPORTS } from '@dev/api-stub/cannedExtractions';
 import { createCard, editCard } from '@dev/testing/createCard';
 import { getCardFields, parseValue } from './cardValues';
-import { addAirports, confirmValue, isUnconfirmedGuess } from './editing';
+import { addAirports, confirmValue, isValueUncertain } from './editing';
 import { getAssumedEnd } from './eventTimes';
 import { listUnresolvedAirportCodes } from './flight';
 
@@ -44,7 +44,7 @@ test('the zone of an airport that has not been looked up is empty and flagged', 
   const card = editCard({ ...flight, ...confirmValue(flight, TIME_ZONE_PATH) }, 'origin', 'JFK');
 
   expect(getCardFields(card).timeZone).toBeNull();
-  expect(isUnconfirmedGuess(card, TIME_ZONE_PATH)).toBe(true);
+  expect(isValueUncertain(card, TIME_ZONE_PATH)).toBe(true);
 });
 
 test('an unedited route is not looked up', () => {
@@ -57,7 +57,7 @@ test.each([
 ])('whether a %s without a zone is flagged: %s', (kind, expectedFlag) => {
   const card = createCard(kind, { fields: { timeZone: null } });
 
-  expect(isUnconfirmedGuess(card, TIME_ZONE_PATH)).toBe(expectedFlag);
+  expect(isValueUncertain(card, TIME_ZONE_PATH)).toBe(expectedFlag);
 });
 
 test.each([

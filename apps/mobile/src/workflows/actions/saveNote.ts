@@ -1,6 +1,6 @@
 import { type Capture, isTextUnreadable } from '@/domain/capture';
 import { getCardTitle } from '@/domain/fields/cardValues';
-import { isUnconfirmedGuess } from '@/domain/fields/editing';
+import { isValueUncertain } from '@/domain/fields/editing';
 import { type RawValues, readRawValues } from '@/domain/fields/rawValues';
 import type { Note } from '@/domain/note';
 import { i18n } from '@/i18n/i18n';
@@ -19,7 +19,7 @@ type NoteContent = Pick<Note, 'title' | 'body'>;
 /** A note has no Check tag, so it does not take a title that was guessed from unreadable text. */
 function getNoteTitle(capture: Capture): string {
   const isTitleUnreadable =
-    isTextUnreadable(capture) && isUnconfirmedGuess(capture, { fieldId: 'title' });
+    isTextUnreadable(capture) && isValueUncertain(capture, { fieldId: 'title' });
   return isTitleUnreadable ? i18n.t(`kinds.${capture.kind}.name`) : getEntryTitle(capture);
 }
 

@@ -1,5 +1,5 @@
 import { getCardFields } from '@/domain/fields/cardValues';
-import { confirmValue, isUnconfirmedGuess } from '@/domain/fields/editing';
+import { confirmValue, isValueUncertain } from '@/domain/fields/editing';
 import { updateCapture } from '@/storage/captures';
 import { PHOTOS } from '@dev/fakes/photos';
 import { startCard } from '@dev/testing/card';
@@ -151,7 +151,7 @@ test('a confirmed value is kept, and is not flagged again', async () => {
 
   const card = await readCard();
   expect(getCardFields(card).start).toBe('2027-01-23T19:30:00');
-  expect(isUnconfirmedGuess(card, path)).toBe(false);
+  expect(isValueUncertain(card, path)).toBe(false);
 });
 
 test("an edited job title does not confirm an event's guessed title", async () => {
@@ -161,7 +161,7 @@ test("an edited job title does not confirm an event's guessed title", async () =
 
   await changeKind(runtime, captureId, 'poster');
 
-  expect(isUnconfirmedGuess(await readCard(), { fieldId: 'title' })).toBe(true);
+  expect(isValueUncertain(await readCard(), { fieldId: 'title' })).toBe(true);
 });
 
 test("a Wi-Fi code's network survives a change to another kind and back", async () => {

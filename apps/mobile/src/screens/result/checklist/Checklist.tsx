@@ -22,7 +22,7 @@ export type ItemDisplay = {
   detail: string;
   isTicked: boolean;
   status: ItemStatus;
-  isGuess?: boolean;
+  isUncertain?: boolean;
   hint?: string;
   error?: string;
 };
@@ -80,7 +80,7 @@ type ChecklistRowProps = { item: ItemDisplay; onEdit?: () => void };
 
 /** With `onEdit`, the circle toggles and the rest of the row edits. Without it, all of it toggles. */
 export function ChecklistRow({ item, onEdit }: ChecklistRowProps): ReactNode {
-  const { itemKey, title, isTicked, status, isGuess } = item;
+  const { itemKey, title, isTicked, status, isUncertain } = item;
   const { saveChanges } = useCardEditor();
   const checkboxProps = {
     role: 'checkbox',
@@ -107,7 +107,7 @@ export function ChecklistRow({ item, onEdit }: ChecklistRowProps): ReactNode {
         <ItemTexts {...item} />
         <View style={styles.accessories}>
           <StatusTag status={status} />
-          {isGuess ? <CheckTag /> : status === 'new' && chevron}
+          {isUncertain ? <CheckTag /> : status === 'new' && chevron}
         </View>
       </Row>
     </View>

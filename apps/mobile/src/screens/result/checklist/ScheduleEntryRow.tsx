@@ -9,7 +9,7 @@ import {
   getEntryPath,
 } from '@/domain/checklist/scheduleEntries';
 import { getDisplayValue } from '@/domain/fields/cardValues';
-import { isUnconfirmedGuess } from '@/domain/fields/editing';
+import { isValueUncertain } from '@/domain/fields/editing';
 import { getValueKey } from '@/domain/fields/fieldPath';
 import { i18n } from '@/i18n/i18n';
 import { formatEntryTimes } from '@/i18n/scheduleText';
@@ -40,7 +40,7 @@ function getEntryDisplay(capture: Capture, entryKey: string): ItemDisplay {
     title: fillEventTitle(item.input).title,
     detail: [times, event.location].filter(Boolean).join(' · '),
     status: getItemStatus(item, capture.completedActions.createEvents?.items),
-    isGuess: isUnconfirmedGuess(capture, path),
+    isUncertain: isValueUncertain(capture, path),
     hint: isEndAssumed ? i18n.t('checklist.schedule.assumedEnd') : undefined,
   };
 }

@@ -11,7 +11,7 @@ import { useFieldDisplay } from './useFieldDisplay';
 import { useRowGestures } from './useRowGestures';
 
 export function BodyRow({ path }: { path: FieldPath }): ReactNode {
-  const { label, value, isGuess } = useFieldDisplay(path);
+  const { label, value, isUncertain } = useFieldDisplay(path);
   const gestures = useRowGestures(path, value);
   if (value === '') return <FieldRow path={path} />;
   return (
@@ -20,7 +20,7 @@ export function BodyRow({ path }: { path: FieldPath }): ReactNode {
         <AppText variant="caption" color="textTertiary">
           {label}
         </AppText>
-        {isGuess && <CheckTag />}
+        {isUncertain && <CheckTag />}
       </View>
       <Markdown text={value} color="textSecondary" />
     </Row>

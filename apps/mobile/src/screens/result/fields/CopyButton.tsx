@@ -8,11 +8,11 @@ import { useFieldDisplay } from './useFieldDisplay';
 
 /** Copies a value that has no row. As in a row, a guess or an invalid value has no button. */
 export function CopyButton({ path }: { path: FieldPath }): ReactNode {
-  const { value, isGuess, error } = useFieldDisplay(path);
+  const { value, isUncertain, error } = useFieldDisplay(path);
   // A bank's amount input rejects a thousands separator.
   const target = useCard((capture) =>
     getTextFormat(path) === 'amount' ? getDisplayValue(capture, path) : value,
   );
-  if (!target || isGuess || error) return null;
+  if (!target || isUncertain || error) return null;
   return <RowButton path={path} command={{ action: 'copy', target }} value={value} />;
 }

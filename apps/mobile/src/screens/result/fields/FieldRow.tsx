@@ -29,10 +29,10 @@ export type FieldRowProps = Partial<ValueRowProps> & {
 export function FieldRow({ path, accessory, extraButton, ...overrides }: FieldRowProps): ReactNode {
   const tone = useCardTone();
   const icon = useFieldIcon(path.fieldId);
-  const { isGuess, ...display } = useFieldDisplay(path);
+  const { isUncertain, ...display } = useFieldDisplay(path);
   const gestures = useRowGestures(path, display.value);
-  // A guess has the Check tag in place of its button.
-  const command = useCard((capture) => (isGuess ? null : getRowCommand(capture, path)));
+  // An uncertain value has the Check tag instead of its button.
+  const command = useCard((capture) => (isUncertain ? null : getRowCommand(capture, path)));
   const buttonCount = [command, extraButton].filter(Boolean).length;
 
   // The buttons lie over the row, because a screen reader cannot reach a button inside another.
@@ -43,7 +43,7 @@ export function FieldRow({ path, accessory, extraButton, ...overrides }: FieldRo
         {...gestures}
         icon={icon}
         iconColor={tone}
-        accessory={isGuess ? <CheckTag /> : accessory}
+        accessory={isUncertain ? <CheckTag /> : accessory}
         style={[
           styles.container,
           { paddingRight: spacing.lg + buttonCount * (sizes.rowButton + spacing.xs) },

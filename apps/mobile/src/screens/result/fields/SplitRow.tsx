@@ -5,7 +5,7 @@ import { DividedList } from '@/components/Card';
 import type { Capture } from '@/domain/capture';
 import { parseValue } from '@/domain/fields/cardValues';
 import type { FieldId } from '@/domain/fields/descriptors';
-import { isUnconfirmedGuess } from '@/domain/fields/editing';
+import { isValueUncertain } from '@/domain/fields/editing';
 import { isEditedInCard } from '@/domain/fields/focusOrder';
 import { formatFieldValue } from '@/i18n/fieldText';
 import { createThemedStyles } from '@/theme/useColors';
@@ -23,7 +23,7 @@ function fitsInHalfRow(capture: Capture, fieldId: FieldId, maxLength: number): b
   return (
     formatFieldValue(capture, { fieldId }).length <= maxLength &&
     !parseValue(capture, { fieldId }).error &&
-    !isUnconfirmedGuess(capture, { fieldId })
+    !isValueUncertain(capture, { fieldId })
   );
 }
 

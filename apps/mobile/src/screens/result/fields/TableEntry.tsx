@@ -50,7 +50,7 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
         <AppText variant="bodyStrong" isTabular>
           {amount.value}
         </AppText>
-        {name.isGuess && <CheckTag />}
+        {name.isUncertain && <CheckTag />}
       </View>
     </Row>
   );

@@ -22,7 +22,7 @@ const MAX_LARGE_TITLE_LENGTH = 40;
 export function TitleField({ kind }: { kind: CaptureKind }): ReactNode {
   const path = { fieldId: getTitleFieldId(kind) };
   const isActive = useActivePath((activePath) => isSamePath(activePath, path));
-  const { label, placeholder, value, isGuess, error } = useFieldDisplay(path);
+  const { label, placeholder, value, isUncertain, error } = useFieldDisplay(path);
   const gestures = useRowGestures(path, value);
 
   if (isActive) {
@@ -45,7 +45,7 @@ export function TitleField({ kind }: { kind: CaptureKind }): ReactNode {
             </AppText>
             <ErrorText message={error} />
           </View>
-          {isGuess && <CheckTag />}
+          {isUncertain && <CheckTag />}
         </Row>
         {getKindDefinition(kind).isTitleCopyable && (
           <View style={styles.copyButton}>

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { Capture } from '@/domain/capture';
 import { parseValue } from '@/domain/fields/cardValues';
 import { getDraftText, hasTimeOfDay } from '@/domain/fields/drafts';
-import { hasInvalidIban, isUnconfirmedGuess } from '@/domain/fields/editing';
+import { hasInvalidIban, isValueUncertain } from '@/domain/fields/editing';
 import {
   getAssumedEnd,
   getFieldTimeZone,
@@ -22,12 +22,12 @@ type FieldDisplay = {
   label: string;
   placeholder: string;
   value: string;
-  isGuess: boolean;
+  isUncertain: boolean;
   hint?: string;
   error?: string;
 };
 
-const DELETED_DISPLAY: FieldDisplay = { label: '', placeholder: '', value: '', isGuess: false };
+const DELETED_DISPLAY: FieldDisplay = { label: '', placeholder: '', value: '', isUncertain: false };
 
 /** Returns what follows a label: a phone's "Mobile", or a time's "Oslo time". */
 function getLabelQualifier(capture: Capture, path: FieldPath): string {
@@ -46,7 +46,7 @@ function getFieldDisplay(capture: Capture, path: FieldPath): FieldDisplay {
     label: [label, getLabelQualifier(capture, path)].filter(Boolean).join(' · '),
     placeholder,
     value: formatFieldValue(capture, path),
-    isGuess: isUnconfirmedGuess(capture, path),
+    isUncertain: isValueUncertain(capture, path),
     error: error && i18n.t(`inputErrors.${error}`),
   };
   if (hasInvalidIban(capture, path)) return { ...display, hint: i18n.t('result.invalidIban') };
@@ -56,7 +56,7 @@ function getFieldDisplay(capture: Capture, path: FieldPath): FieldDisplay {
   if (path.fieldId === 'end' && isEndAssumed(capture)) {
     const hint = getKindText(capture.kind).assumedEnd ?? i18n.t('result.assumedEnd');
     const value = formatDateTime(getAssumedEnd(capture));
-    return { ...display, value, hint: display.isGuess ? hint : undefined };
+    return { ...display, value, hint: display.isUncertain ? hint : undefined };
   }
   return display;
 }

@@ -57,7 +57,7 @@ export function PanelField({
     <ScalePressable
       {...gestures}
       aria-label={value ? `${display.label} ${display.value}` : display.placeholder}
-      accessibilityHint={value && display.isGuess ? t('result.check') : display.error}
+      accessibilityHint={value && display.isUncertain ? t('result.check') : display.error}
       hitSlop={getHitSlop(MIN_FIELD_HEIGHT)}
       style={[styles.field, { alignItems: FLEX_ALIGNMENTS[align] }]}
     >
@@ -69,7 +69,7 @@ export function PanelField({
       {value ? (
         <>
           {renderValue(value)}
-          {display.isGuess && (
+          {display.isUncertain && (
             <View style={styles.checkTag}>
               <CheckTag />
             </View>
