@@ -79,3 +79,17 @@ def test_an_arrival_at_an_earlier_local_time_is_kept():
 
 def test_a_time_zone_that_is_no_iana_name_is_dropped():
     assert build_reply_for("poster", {"time_zone": FieldValue("BST")}).fields.time_zone is None
+
+
+def test_printed_values_are_uncertain_if_the_script_is_unsupported(build_lines):
+    field_values = {
+        "title": FieldValue("Hana", build_lines("Hana")),
+        "notes": FieldValue("Encoded"),
+    }
+    raw_extraction = RawExtraction(
+        "poster", field_values, "", None, reading_problem="unsupportedScript"
+    )
+
+    reply = build_reply(raw_extraction, CaptureContext(datetime(2027, 1, 9), "en-US"))
+
+    assert reply.uncertain_fields == ["title"]

@@ -39,6 +39,7 @@ Extraction = TypeAliasType("Extraction", reduce(operator.or_, REPLY_MODELS.value
 def build_reply(raw: RawExtraction, context: CaptureContext) -> ExtractionBase:
     values, sources_by_path = normalize_field_values(raw)
     is_foreign_language = raw.source_lang not in (None, get_language(context.locale))
+    is_mostly_unread = raw.reading_problem == "unsupportedScript"
     return REPLY_MODELS[raw.kind].model_validate(
         {
             "kind": raw.kind,
@@ -49,7 +50,9 @@ def build_reply(raw: RawExtraction, context: CaptureContext) -> ExtractionBase:
             "source_lang": raw.source_lang,
             "recognized_text": raw.recognized_text,
             "uncertain_fields": [
-                path for path, source in sources_by_path.items() if source.is_uncertain
+                path
+                for path, source in sources_by_path.items()
+                if source.is_uncertain or (source.lines and is_mostly_unread)
             ],
             "field_regions": {
                 path: merge_regions([line.region for line in source.lines])

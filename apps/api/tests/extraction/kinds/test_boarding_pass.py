@@ -162,3 +162,9 @@ def test_the_time_zone_of_a_minor_city_is_uncertain(extract_text):
 
     assert reply["fields"]["timeZone"] == "Europe/Stockholm"
     assert "timeZone" in reply["uncertainFields"]
+
+
+def test_a_start_without_any_time_is_uncertain(extract_text):
+    reply = extract_text("Flight LH 400\nDate 14 May 2027", "boardingPass")
+
+    assert "start" in reply["uncertainFields"]

@@ -204,3 +204,30 @@ def test_a_row_in_the_small_print_is_not_the_seat(extract_text):
     text = "Hamlet\n20 Feb 2027\nWheelchair users will find their spaces behind row 12"
 
     assert extract_text(text, "booking")["fields"]["seat"] is None
+
+
+def test_a_reference_that_starts_with_a_digit_outranks_the_ticket_number(extract_text):
+    reply = extract_text("Booking      Ticket no\n4kd9xwp      550/2/71046", "booking")
+
+    assert reply["fields"]["bookingReference"] == "4kd9xwp"
+
+
+def test_the_code_of_a_supplier_is_not_the_reference(extract_text):
+    reply = extract_text("Supplier reference: Q4HZ7TLM\nBooking ref: 7720465318", "booking")
+
+    assert reply["fields"]["bookingReference"] == "7720465318"
+
+
+def test_the_holder_is_not_the_title(extract_text):
+    reply = extract_text(
+        """
+        # Harbour Lights
+        14 May 2027 19:30
+
+                       Show
+        Ordered by     Maria Lopez
+        """,
+        "booking",
+    )
+
+    assert reply["fields"]["title"] == "Harbour Lights"

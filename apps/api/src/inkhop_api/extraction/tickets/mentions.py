@@ -11,7 +11,7 @@ from inkhop_api.extraction.tickets.labels import Label
 
 # The cells of one row belong together across gaps that would separate two rows.
 HORIZONTAL_DISTANCE_FACTOR = 0.2
-QUANTITY_PATTERN = re.compile(r"[0-9]{1,2} ?[^\W\d]?[a-zà-ÿа-я]")
+QUANTITY_PATTERN = re.compile(r"[0-9]{1,2} ?[^\W\d]?[a-zà-ÿа-я](?![a-z]*[0-9])")
 
 ValueT_co = TypeVar("ValueT_co", covariant=True)
 RangeSide = Literal["start", "end"]

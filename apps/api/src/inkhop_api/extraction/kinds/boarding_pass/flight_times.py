@@ -28,13 +28,13 @@ GATE_CLOSING = Moment(("boarding_pass.gate_closing",), STOP.own_labels)
 
 
 def extract_flight_times(ticket: Ticket, route: Route) -> FieldValues:
-    """A pass without a departure time starts at its boarding time, which is uncertain."""
+    """Without a departure time, the start is uncertain: the boarding time, or the whole day."""
     day = rank_days(ticket, DEPARTURE, ticket.days)
     departure = rank_times(ticket, DEPARTURE, ticket.times, day.value)
     boarding = rank_labelled_times(ticket, BOARDING, day.value)
     if not departure.value:
         earlier = boarding if boarding.value else rank_labelled_times(ticket, GATE_CLOSING, None)
-        departure = replace(earlier, is_uncertain=True) if earlier.value else departure
+        departure = replace(earlier if earlier.value else departure, is_uncertain=True)
     start = combine_moment(day, departure)
     if departure.value and not day.value:
         assumed_start = datetime.combine(ticket.context.captured_at, departure.value.value)

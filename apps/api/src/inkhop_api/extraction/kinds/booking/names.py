@@ -59,7 +59,7 @@ VENUE_INDICATORS = ("has_keyword", "follows_preposition", "precedes_address", "r
 MAX_START_DISTANCE = 15
 MAX_DISTANCE_IN_LINES = 2
 MIN_NAME_BYTE_COUNT = 4
-MAX_NAME_LENGTH = 70
+MAX_NAME_LENGTH = 80
 MIN_DISTINCTIVE_NAME_LENGTH = 6
 BOILERPLATE_LISTS = ("booking.headings", "booking.boilerplate", "tickets.fare_terms")
 
@@ -141,7 +141,11 @@ def collect_name_evidence(
     ticket: Ticket, phrase: Phrase, label_list: str, start_lines: Sequence[Line]
 ) -> Evidence:
     mention, text, folded_text = phrase.mention, phrase.mention.value, phrase.folded_text
-    has_own_label = mention.has_direct_label(label_list)
+    is_holder = mention.has_direct_label("tickets.holder")
+    # A label such as "Event name" is in both lists.
+    has_own_label = mention.has_direct_label(label_list) and not (
+        is_holder and has_frequent_name(text)
+    )
     # Above a name, "E-ticket" or "Booking" is a heading.
     has_label = any(
         item.strength == 1 and item.list_names - {*CODE_LABELS} for item in mention.labels

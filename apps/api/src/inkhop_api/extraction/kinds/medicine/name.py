@@ -24,7 +24,7 @@ MEDICINE_NAME_WEIGHTS = {
     "is_first": 0.5,
     "is_stacked": 0.5,
     "has_strength_or_form": 1.5,
-    "has_substance": 0.5,
+    "has_substance": 1.0,
     # A pharmacy's label prints its own name and the patient's larger than the drug's.
     "is_dispensed_drug": 3.5,
     "has_medical_keyword": -3.0,
