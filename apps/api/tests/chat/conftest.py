@@ -2,9 +2,11 @@ from uuid import uuid4
 
 import pytest
 
-from inkhop_api.chat.builtin_engine import build_answer
+from inkhop_api.chat.builtin_engine import build_reply
 from inkhop_api.chat.schemas import ChatRequest, ChatTurn
 
+# A Saturday.
+LOCAL_TIME = "2027-01-09T12:00"
 EVENT_FIELDS = {
     "title": "Harbour Jazz Night",
     "start": "2027-03-13T19:30:00",
@@ -95,10 +97,12 @@ FIELDS_BY_KIND = {
 
 
 @pytest.fixture(scope="session")
-def ask_questions():
-    """Ask each question in one thread about a sample capture, and return the last answer."""
+def get_reply():
+    """Ask each question in one thread about a sample capture, and return the last reply."""
 
-    def _ask_questions(kind, *questions, recognized_text=None, locale=None, **field_overrides):
+    def _get_reply(
+        kind, *questions, recognized_text=None, locale=None, local_time=None, **field_overrides
+    ):
         history = []
         for question in questions:
             request = ChatRequest(
@@ -108,13 +112,20 @@ def ask_questions():
                 question=question,
                 recognized_text=recognized_text,
                 locale=locale,
+                local_time=local_time,
                 history=history,
             )
-            answer = build_answer(request)
+            reply = build_reply(request)
             history += [
                 ChatTurn(role="user", text=question),
-                ChatTurn(role="assistant", text=answer),
+                ChatTurn(role="assistant", text=reply.answer),
             ]
-        return answer
+        return reply
 
-    return _ask_questions
+    return _get_reply
+
+
+@pytest.fixture(scope="session")
+def ask_questions(get_reply):
+    """Return only the answer of `get_reply`."""
+    return lambda *arguments, **options: get_reply(*arguments, **options).answer

@@ -109,3 +109,36 @@ def test_a_follow_up_keeps_the_restriction(ask_questions):
     answer = ask_questions("menu", "Is the risotto gluten free?", "What about the bruschetta?")
 
     assert answer.startswith("Usually made with gluten:\n\n- Bruschetta al pomodoro")
+
+
+def test_a_substitute_in_a_labelled_dish_is_not_meat(get_heading):
+    assert get_heading("The VEGAN club", "carrot bacon, lettuce, vegan mayo") == LIKELY_VEGETARIAN
+
+
+def test_meat_in_a_labelled_dish_is_doubtful(get_heading):
+    assert get_heading("Veggie club", "carrot, bacon, lettuce") == ASK_THE_STAFF
+
+
+def test_a_labelled_ingredient_is_not_meat(get_heading):
+    assert get_heading("Mushrooms", "with vegan gravy") == LIKELY_VEGETARIAN
+
+
+@pytest.mark.parametrize("heading", ["WEDNESDAY", "Salads"])
+def test_a_heading_is_not_a_dish(ask_questions, heading):
+    items = [{"name": heading, "price": "9"}, {"name": "Tomato soup"}]
+
+    assert heading not in ask_questions("menu", "Which dishes are vegetarian?", items=items)
+
+
+def test_each_dish_of_a_long_menu_is_named_once(ask_questions):
+    names = [f"{food} no. {number}" for food in ("Ham", "Tofu", "Pie") for number in range(10, 30)]
+
+    answer = ask_questions("menu", "Anything vegetarian?", items=[{"name": name} for name in names])
+
+    assert {answer.count(name) for name in names} == {1}
+
+
+def test_a_name_with_an_english_article_is_not_omitted_as_a_tea(ask_questions):
+    items = [{"name": "The Lumberjack"}, {"name": "The Double"}, {"name": "Tomato soup"}]
+
+    assert "The Lumberjack, The Double" in ask_questions("menu", "Anything vegan?", items=items)

@@ -1,15 +1,38 @@
 import pytest
 
+from tests.chat.conftest import LOCAL_TIME
 
-@pytest.mark.parametrize("question", ["What's on the schedule?", "When are the events?"])
+FARM_VISIT = "Farm visit, Tuesday, 2 March 2027"
+CONCERT = "Concert, Thursday, 18 March 2027 at 18:00, at Gym"
+
+
+@pytest.mark.parametrize(
+    "question", ["What's on the schedule?", "When are the events?", "Where is it?"]
+)
 def test_the_entries_of_a_schedule_are_listed(ask_questions, question):
-    assert ask_questions("schedule", question) == (
-        "On the schedule: Farm visit, Tuesday, 2 March 2027;"
-        " Concert, Thursday, 18 March 2027 at 18:00, Gym."
-    )
+    assert ask_questions("schedule", question).endswith(f"\n\n- {FARM_VISIT}\n- {CONCERT}")
 
 
-def test_invalid_entries_are_omitted(ask_questions):
-    answer = ask_questions("schedule", "What's on the schedule?", events=[7, {"title": None}])
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("When is the concert?", CONCERT),
+        ("What's on March 18th?", CONCERT),
+        ("What's the last event?", CONCERT),
+        ("What's on Thursday at 6pm?", CONCERT),
+        ("What's next?", FARM_VISIT),
+    ],
+)
+def test_one_entry_is_selected(ask_questions, question, expected):
+    assert ask_questions("schedule", question, local_time=LOCAL_TIME).endswith(f":\n\n{expected}.")
 
-    assert answer == "I can't find the events in this capture."
+
+@pytest.mark.parametrize("question", ["When is sports day?", "Where is the farm visit?"])
+def test_a_missing_entry_or_value_is_declined(get_reply, question):
+    assert not get_reply("schedule", question).is_answered
+
+
+def test_invalid_entries_are_omitted(get_reply):
+    reply = get_reply("schedule", "What's on the schedule?", events=[7, {"title": None}])
+
+    assert not reply.is_answered

@@ -2,6 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from inkhop_api.chat.topics import load_topics
 from inkhop_api.extraction.kinds.registry import KINDS
 
 
@@ -25,6 +26,10 @@ from inkhop_api.extraction.kinds.registry import KINDS
         ("poster", "When does it start?", "It starts on Saturday, 13 March 2027 at 19:30."),
         ("chatScreenshot", "Where is it?", "The location is Pier Hall."),
         ("boardingPass", "What's my seat?", "Your seat is 14C."),
+        ("boardingPass", "Where is the flight from?", "You fly from London (LHR)."),
+        ("boardingPass", "Where do we land?", "You fly to Lisbon (LIS)."),
+        ("booking", "Where is it?", "The location is Quay Street 8."),
+        ("booking", "When does it start?", "It starts on Sunday, 14 February 2027 at 15:00."),
         ("boardingPass", "Which gate?", "Your gate is B32."),
         ("boardingPass", "When is boarding?", "Boarding is on Tuesday, 2 February 2027 at 07:35."),
         ("boardingPass", "When does it leave?", "It leaves on Tuesday, 2 February 2027 at 08:05."),
@@ -42,7 +47,20 @@ def test_a_field_is_read_out(ask_questions, kind, question, expected):
 def test_every_topic_names_a_field_of_its_kind(kind):
     field_names = {field.alias for field in KINDS[kind].field_model.model_fields.values()}
 
-    assert {topic.field_name for topic in KINDS[kind].chat_topics} <= field_names
+    assert {topic.field_name for topic in load_topics(kind)} <= field_names
+
+
+def test_a_reply_names_its_source_field(get_reply):
+    assert get_reply("boardingPass", "Which gate?").source_fields == ["gate"]
+
+
+def test_a_phone_number_is_selected_by_its_label(ask_questions):
+    phones = ["+46 8 555 0100", "+46 70 555 0111"]
+    details = [{"number": phones[1], "label": "mobile"}]
+
+    answer = ask_questions("businessCard", "Her cell number?", phones=phones, phoneDetails=details)
+
+    assert answer == "The mobile number is +46 70 555 0111."
 
 
 def test_an_all_day_event_has_no_time(ask_questions):
@@ -55,10 +73,8 @@ def test_a_us_locale_puts_the_month_first(ask_questions):
     assert "March 13, 2027" in ask_questions("poster", "When is it?", locale="en-US")
 
 
-def test_an_empty_field_is_not_guessed(ask_questions):
-    assert (
-        ask_questions("poster", "When does it end?") == "I can't find the end time in this capture."
-    )
+def test_an_empty_field_is_not_guessed(get_reply):
+    assert not get_reply("poster", "When does it end?").is_answered
 
 
 @pytest.mark.parametrize(
@@ -66,11 +82,12 @@ def test_an_empty_field_is_not_guessed(ask_questions):
     [
         ("businessCard", "What's the fax number?"),
         ("poster", "Where is the cloakroom?"),
+        ("poster", "Is there parking?"),
         ("boardingPass", "When does the gate close?"),
     ],
 )
 def test_a_related_field_is_not_given_as_the_answer(ask_questions, kind, question):
-    assert ask_questions(kind, question).startswith("I can't find that in this capture.")
+    assert ask_questions(kind, question).startswith("I couldn't find that in the photo.")
 
 
 def test_a_password_question_points_to_the_card(ask_questions):
@@ -104,3 +121,12 @@ def test_any_field_values_get_an_answer(ask_questions, data, kind, question):
     fields = data.draw(st.dictionaries(names, SCALARS | st.lists(SCALARS | ITEMS, max_size=3)))
 
     assert ask_questions(kind, question, **fields) != ""
+
+
+@pytest.mark.parametrize(("booking_type", "expected"), [("stay", "start"), ("journey", "end")])
+def test_an_arrival_depends_on_the_type_of_booking(get_reply, booking_type, expected):
+    reply = get_reply(
+        "booking", "When do I arrive?", bookingType=booking_type, end="2027-02-15T11:00:00"
+    )
+
+    assert reply.source_fields == [expected]

@@ -24,7 +24,7 @@ def test_a_comparison_can_be_limited_to_an_ingredient(ask_questions):
 def test_two_named_dishes_are_compared(ask_questions):
     answer = ask_questions("menu", "Is the risotto cheaper than the ravioli?")
 
-    assert answer.startswith("The cheapest is:\n\n- Ravioli della casa")
+    assert answer.startswith("Ravioli della casa is cheaper, by €1.50.")
 
 
 def test_dishes_under_a_price_are_listed(ask_questions):
@@ -42,8 +42,7 @@ def test_a_dish_is_explained(ask_questions):
 
 def test_a_dish_that_is_not_on_the_menu_is_explained_as_such(ask_questions):
     assert ask_questions("menu", "What is ossobuco?") == (
-        "I can't find it in this capture, but here's what it means:\n\n"
-        "- ossobuco\n  braised veal shank"
+        "It isn't in the photo, but here's what it means:\n\n- ossobuco\n  braised veal shank"
     )
 
 
@@ -55,6 +54,33 @@ def test_it_refers_to_the_dish_of_the_previous_answer(ask_questions):
 
 def test_the_items_of_a_receipt_are_listed(ask_questions):
     assert ask_questions("receipt", "What did I buy?") == (
-        "Here's what's on the receipt:\n\n"
-        "- Cappuccino\n  €3.40\n- Torta al limone\n  Lemon cake · €20"
+        "Here's what's listed:\n\n- Cappuccino\n  €3.40\n- Torta al limone\n  Lemon cake · €20"
+    )
+
+
+@pytest.mark.parametrize(
+    "text", ["2 Cappuccino 3.40", "Cappuccino x2 3.40", "Cappuccino 3.40\n2 @ 1.70"]
+)
+def test_the_price_of_one_unit_is_calculated(ask_questions, text):
+    answer = ask_questions("receipt", "How much is one cappuccino?", recognized_text=text)
+
+    assert answer.startswith("It's €1.70 each")
+
+
+def test_an_order_is_added_up(ask_questions):
+    answer = ask_questions("menu", "How much are two risottos and the bruschetta?")
+
+    assert answer.startswith("It's €37 for 2 × Risotto ai funghi and Bruschetta al pomodoro.")
+
+
+def test_an_order_with_an_unknown_dish_is_declined(get_reply):
+    assert not get_reply("menu", "How much are the risotto and a tiramisu?").is_answered
+
+
+def test_a_section_is_found_by_its_translated_heading(ask_questions):
+    text = "ANTIPASTI\nBruschetta al pomodoro 7\nPRIMI\nRisotto ai funghi 15"
+
+    assert (
+        ask_questions("menu", "Any starters?", recognized_text=text)
+        == f"Here it is:\n\n{BRUSCHETTA}"
     )

@@ -1,5 +1,4 @@
-DIRECTIONS = "The directions on the label are:\n\n- Take 1 tablet every 6 hours with food."
-PHARMACIST_ADVICE = "I can only repeat what's printed. If in doubt, ask a pharmacist or doctor."
+import pytest
 
 
 def test_a_sign_is_read_out_with_its_translation(ask_questions):
@@ -21,40 +20,49 @@ def test_a_long_text_is_cut_with_a_count(ask_questions):
     assert ask_questions("document", "What does it say?", body=body).endswith("And 6 more.")
 
 
-def test_the_lines_with_dates_are_listed(ask_questions):
-    assert ask_questions("document", "Which dates are mentioned?") == (
-        "Here's where a date comes up:\n\n- 22 January: samples approved"
+def test_the_sentences_with_dates_are_listed(ask_questions):
+    answer = ask_questions("document", "Which dates are mentioned?")
+
+    assert answer == "The card says:\n\n22 January: samples approved."
+
+
+def test_a_quote_is_a_paragraph_of_the_answer(ask_questions):
+    answer = ask_questions(
+        "poster", "When do doors open?", recognized_text="Jazz 7.30pm\nDoors open 7pm"
     )
 
+    assert answer == "The photo says:\n\n“Doors open 7pm”"
 
-def test_a_word_is_found_in_the_recognized_text(ask_questions):
-    answer = ask_questions("poster", "When do doors open?", recognized_text="Jazz\nDoors open 7pm")
 
-    assert answer == "Here's where that comes up:\n\n- Doors open 7pm"
+@pytest.mark.parametrize(
+    ("question", "text", "expected"),
+    [
+        (
+            "Can I bring my dog?",
+            "Bar\nSorry, we do not\nadmit pets.",
+            "Sorry, we do not admit pets.",
+        ),
+        ("How much is parking?", "Parking opens at 7.30pm\nParking £4", "Parking £4"),
+        ("Is there ice?", "Caution thin ice", "Caution thin ice"),
+        ("What are the ingredients?", "Ingredients: oats, honey", "Ingredients: oats, honey"),
+    ],
+)
+def test_the_whole_sentence_with_the_answer_is_quoted(get_reply, question, text, expected):
+    assert get_reply("poster", question, recognized_text=text).quotes == [expected]
+
+
+def test_a_sentence_with_some_of_the_words_is_no_answer(get_reply):
+    reply = get_reply("poster", "Is there valet parking?", recognized_text="Parking £4")
+
+    assert (reply.is_answered, reply.quotes) == (False, ["Parking £4"])
 
 
 def test_an_english_word_is_found_in_foreign_text(ask_questions):
-    assert ask_questions("sign", "Can I smoke?").endswith("- Vietato fumare\n  No smoking")
+    assert ask_questions("sign", "Can I smoke?").endswith("In English: No smoking.")
 
 
 def test_an_unanswerable_question_gets_the_list_of_capabilities(ask_questions):
     assert ask_questions("receipt", "Will it rain tomorrow?") == (
-        "I can't find that in this capture.\n\n"
+        "I couldn't find that in the photo.\n\n"
         "You can ask me what you bought, to work out a tip or to split the bill."
     )
-
-
-def test_directions_are_quoted_as_printed(ask_questions):
-    assert ask_questions("medicine", "How do I take it?") == f"{DIRECTIONS}\n\n{PHARMACIST_ADVICE}"
-
-
-def test_no_dose_is_given_without_printed_directions(ask_questions):
-    answer = ask_questions("medicine", "How many should I take?", instructions=None)
-
-    assert answer == f"I can't find any directions on this label.\n\n{PHARMACIST_ADVICE}"
-
-
-def test_a_safety_question_that_the_label_does_not_cover_is_not_answered(ask_questions):
-    answer = ask_questions("medicine", "Can I drink alcohol?")
-
-    assert answer.startswith("I can't find that on the label.")

@@ -1,80 +1,167 @@
-"""The items of a menu or a receipt with their translations, and references to them."""
+"""The items of a menu or a receipt, with their translations, sections and quantities."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+import re
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, replace
 from decimal import Decimal
+from functools import cached_property
 
-from inkhop_api.chat.capture import Capture
 from inkhop_api.chat.formatting import format_amount, format_bullet
-from inkhop_api.chat.question import Question, count_matching_words
-from inkhop_api.chat.text_analysis import AnalyzedText
+from inkhop_api.chat.keywords import normalize_text
+from inkhop_api.chat.text_analysis import AnalyzedText, analyze_texts
+from inkhop_api.chat.values import parse_amount, parse_text
+from inkhop_api.extraction.kinds.menu.dish_text import is_heading, remove_weekday
+from inkhop_api.extraction.vocabulary import Vocabulary
+from inkhop_api.text_folding import fold_text
 from inkhop_api.translation.lexicon import FOOD_ROLES, Role
 
 ANIMAL_TAGS = frozenset({"meat", "fish", "shellfish"})
-GENERIC_KEYWORDS = "dish|item|thing|option|food|meal|menu|receipt|ones|order|eat|serve"
-PRONOUN_KEYWORDS = "is it|is that|does it|does that|in it|in that|that 1"
+CATEGORY_TAGS = ANIMAL_TAGS | {"alcohol", "pork"}
+HEADING_PATTERN = re.compile(r"[^\d,.]{3,30}")
+# "2 x Tea", "2 Tea" and "Tea x2", but not the measure in "2 kg Flour".
+QUANTITY_PATTERN = re.compile(
+    r"^([1-9][0-9]?)(?: ?[x×*] ?| (?!(?:k?g|[mc]?l|oz|lb)\b))(?=[^\W\d])| [x×] ?([1-9][0-9]?)(?!\S)"
+)
+UNIT_PRICE_PATTERN = re.compile(r"(?<!\S)([1-9][0-9]?)(?: ?[x×@] ?| )[€$£]?([0-9]+[.,][0-9]{2})")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Dish:
+    """A dish on a menu or a line on a receipt. `amount` is the price of `quantity` units."""
+
     name: AnalyzedText
     description: AnalyzedText
     amount: Decimal | None
     currency: str | None
-
-    @property
-    def price_text(self) -> str | None:
-        return format_amount(self.amount, self.currency) if self.amount else None
+    quantity: int = 1
+    section: str = ""
 
     @property
     def is_drink(self) -> bool:
         foods = [term for term in self.name.terms if term.role in FOOD_ROLES]
         # "Orange juice" is a drink and "coffee cake" is not.
         heads = [term for term in foods if term.role is Role.DISH] or foods
-        has_animal_tag = any(term.tags & ANIMAL_TAGS for term in foods)
+        has_animal_tag = any(term.tags & ANIMAL_TAGS for term in [*foods, *self.description.terms])
         return bool(heads) and not has_animal_tag and all("drink" in term.tags for term in heads)
 
-    @property
-    def category(self) -> str:
-        if self.is_drink:
-            return "drink"
+    @cached_property
+    def normalized_name(self) -> str:
+        name = self.name.text
+        if self.quantity > 1:
+            name = QUANTITY_PATTERN.sub("", fold_text(name))
+        return normalize_text(f"{name} {self.name.english_text}")
+
+    @cached_property
+    def name_words(self) -> set[str]:
+        return set(self.normalized_name.split())
+
+    @cached_property
+    def category_words(self) -> set[str]:
         tags = {tag for term in self.name.terms for tag in term.tags}
-        return "dessert" if "dessert" in tags and not tags & ANIMAL_TAGS else ""
+        categories = [self.section, "drink" if self.is_drink else "food", *(tags & CATEGORY_TAGS)]
+        if "dessert" in tags and not tags & ANIMAL_TAGS and not self.is_drink:
+            categories.append("dessert")
+        return set(normalize_text(" ".join(categories)).split())
+
+    @cached_property
+    def words(self) -> set[str]:
+        description = normalize_text(f"{self.description.text} {self.description.english_text}")
+        return self.name_words | self.category_words | set(description.split())
 
 
-def analyze_dishes(capture: Capture) -> list[Dish]:
-    names, descriptions = capture.analyzed_names, capture.analyzed_descriptions
-    return [
-        Dish(name, description, item.amount, capture.currency)
-        for item, name, description in zip(capture.items, names, descriptions, strict=True)
+def read_dishes(
+    entries: Sequence[Mapping[str, object]],
+    lines: Sequence[str],
+    vocabulary: Vocabulary,
+    currency: str | None,
+    *,
+    is_purchase: bool,
+) -> list[Dish]:
+    """Return the named `entries`, with the quantities or the sections that `lines` print."""
+    names, descriptions, amounts = [], [], []
+    for entry in entries:
+        name, description = parse_text(entry.get("name")), parse_text(entry.get("description"))
+        # A daily special may be stored as the description of its weekday.
+        if not remove_weekday(name, vocabulary):
+            name, description = description, ""
+        if name:
+            names.append(name)
+            descriptions.append(description)
+            amounts.append(parse_amount(entry.get("price") or entry.get("amount")))
+    analyzed_names, analyzed_descriptions = (
+        analyze_texts(texts, is_menu=True) for texts in (names, descriptions)
+    )
+    dishes = [
+        Dish(*values, currency)
+        for values in zip(analyzed_names, analyzed_descriptions, amounts, strict=True)
     ]
+    line_indexes = locate_dishes(dishes, lines)
+    if is_purchase:
+        return [
+            replace(dish, quantity=read_quantity(dish, lines, line_indexes.get(dish)))
+            for dish in dishes
+        ]
+    sections = read_sections(line_indexes, lines, vocabulary)
+    return [replace(dish, section=sections.get(dish, "")) for dish in dishes]
+
+
+def locate_dishes(dishes: Sequence[Dish], lines: Sequence[str]) -> dict[Dish, int]:
+    """Return the index of the line with each printed name, if possible below the previous one."""
+    folded_lines = list(map(fold_text, lines))
+    line_indexes, previous_index = {}, -1
+    for dish in dishes:
+        name = fold_text(dish.name.text)
+        if indexes := [index for index, line in enumerate(folded_lines) if name in line]:
+            previous_index = next(
+                (index for index in indexes if index > previous_index), indexes[0]
+            )
+            line_indexes[dish] = previous_index
+    return line_indexes
+
+
+def read_quantity(dish: Dish, lines: Sequence[str], line_index: int | None) -> int:
+    own_lines = [dish.name.text] if line_index is None else lines[line_index : line_index + 2]
+    for count, unit_price in UNIT_PRICE_PATTERN.findall(" ".join(own_lines).lower()):
+        if int(count) * (parse_amount(unit_price) or 0) == dish.amount:
+            return int(count)
+    match = QUANTITY_PATTERN.search(fold_text(own_lines[0]))
+    return int(match[1] or match[2]) if match else 1
+
+
+def read_sections(
+    line_indexes: Mapping[Dish, int], lines: Sequence[str], vocabulary: Vocabulary
+) -> dict[Dish, str]:
+    """Return the heading above each dish, with its translation."""
+    indexes = list(line_indexes.values())
+    # The lines of a menu with several columns do not show which heading a dish is under.
+    if indexes != sorted(set(indexes)):
+        return {}
+    dish_text = " ".join(f"{dish.name.text} {dish.description.text}" for dish in line_indexes)
+    headings = {
+        index: line
+        for index, line in enumerate(lines)
+        if HEADING_PATTERN.fullmatch(line)
+        and (
+            is_heading(line, vocabulary)
+            or (line[0].isupper() and line not in dish_text and index not in indexes)
+        )
+    }
+    analyses = dict(
+        zip(headings, analyze_texts(list(headings.values()), is_menu=True), strict=True)
+    )
+    sections = {}
+    for dish, dish_index in line_indexes.items():
+        if above := [heading for index, heading in analyses.items() if index < dish_index]:
+            sections[dish] = f"{above[-1].text} {above[-1].english_text}"
+    return sections
 
 
 def format_dishes(dishes: Sequence[Dish]) -> list[str]:
     return [
-        format_bullet(dish.name.text, dish.name.translation, dish.price_text) for dish in dishes
+        format_bullet(
+            dish.name.text,
+            dish.name.translation,
+            format_amount(dish.amount, dish.currency) if dish.amount else None,
+        )
+        for dish in dishes
     ]
-
-
-def find_dishes(words: Sequence[str], dishes: Sequence[Dish]) -> list[Dish]:
-    """Return the dishes that have all of `words` in their name, or else in their whole text."""
-
-    def has_words(dish: Dish, additional_text: str = "") -> bool:
-        searched_text = f"{dish.name.searchable_text} {dish.category} {additional_text}"
-        return count_matching_words(words, searched_text) == len(words)
-
-    if not words:
-        return []
-    named_dishes = [dish for dish in dishes if has_words(dish)]
-    return named_dishes or [
-        dish for dish in dishes if has_words(dish, dish.description.searchable_text)
-    ]
-
-
-def find_antecedent(question: Question, dishes: Sequence[Dish]) -> list[Dish]:
-    """Return the dish that "it" refers to: the only one that the previous answer lists."""
-    if not question.has_keyword(PRONOUN_KEYWORDS) or question.has_keyword("say|which|anything"):
-        return []
-    answer_lines = question.previous_answer.splitlines()
-    listed_dishes = [dish for dish in dishes if format_bullet(dish.name.text) in answer_lines]
-    return listed_dishes if len(listed_dishes) == 1 else []

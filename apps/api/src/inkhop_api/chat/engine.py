@@ -2,8 +2,8 @@
 
 from typing import Protocol
 
-from inkhop_api.chat.schemas import ChatRequest
+from inkhop_api.chat.schemas import ChatReply, ChatRequest
 
 
 class ChatEngine(Protocol):
-    async def answer_question(self, request: ChatRequest) -> str: ...
+    async def answer_question(self, request: ChatRequest) -> ChatReply: ...

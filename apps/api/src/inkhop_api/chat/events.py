@@ -1,25 +1,31 @@
-"""The entries of a schedule, as an answer shows them."""
+"""The entries of a schedule as sentences, so that they are searched as printed text is."""
 
-from collections.abc import Mapping
-
-from inkhop_api.chat.capture import Capture, parse_text
-from inkhop_api.chat.formatting import MAX_BULLET_COUNT, format_local_time, truncate_text
-
-
-def format_events(capture: Capture) -> str:
-    entries = capture.fields.get("events")
-    events = (
-        [entry for entry in entries if isinstance(entry, dict)] if isinstance(entries, list) else []
-    )
-    texts = [format_event(event, capture.locale) for event in events[:MAX_BULLET_COUNT]]
-    if omitted_events := events[MAX_BULLET_COUNT:]:
-        texts.append(f"and {len(omitted_events)} more")
-    return "; ".join(filter(None, texts))
+from inkhop_api.chat.actions import create_timed_action
+from inkhop_api.chat.capture import Capture
+from inkhop_api.chat.formatting import format_clock, format_local_time
+from inkhop_api.chat.schemas import ChatAction
+from inkhop_api.chat.sentences import Sentence
+from inkhop_api.chat.values import parse_local_time, parse_text
+from inkhop_api.extraction.vocabulary import COMMON_VOCABULARY
 
 
-def format_event(event: Mapping[str, object], locale: str | None) -> str:
-    title, start, location = (
-        truncate_text(parse_text(event.get(name))) for name in ("title", "start", "location")
-    )
-    start_text = format_local_time(start, locale, includes_time=event.get("allDay") is not True)
-    return ", ".join(filter(None, (title, start_text, location)))
+def read_events(capture: Capture) -> dict[Sentence, ChatAction]:
+    """Return the dated entries in chronological order, each with the action that adds it."""
+    events = {}
+    for entry in capture.get_entries("events"):
+        if not (start := parse_local_time(entry.get("start"))):
+            continue
+        title, location = parse_text(entry.get("title")), parse_text(entry.get("location"))
+        end, has_clock = parse_local_time(entry.get("end")), not entry.get("allDay")
+        time_text = format_local_time(start, capture.locale, includes_time=has_clock)
+        if end and end.date() != start.date():
+            time_text += f" until {format_local_time(end, capture.locale, includes_time=has_clock)}"
+        elif end and has_clock:
+            time_text += f" until {format_clock(end.time(), capture.locale)}"
+        text = ", ".join(
+            filter(None, (title, parse_text(time_text), location and f"at {location}"))
+        )
+        sentence = Sentence(text, COMMON_VOCABULARY, field_name="events")
+        clock = start.time() if has_clock else None
+        events[sentence] = create_timed_action("createEvent", title, start.date(), clock)
+    return dict(sorted(events.items(), key=lambda event: event[1].start or ""))

@@ -1,129 +1,155 @@
-"""Normalization of a typed or transcribed question, and keyword matching on it."""
+"""A question as normalized words, from which a handler removes those that it accounts for."""
 
 import re
-from collections.abc import Sequence
-from dataclasses import dataclass
-from functools import cached_property
+from collections.abc import Sequence, Set
+from dataclasses import dataclass, replace
+from typing import Literal, Self
 
+from rapidfuzz import process
 from rapidfuzz.distance import OSA
-from text_to_num import alpha2digit
 
+from inkhop_api.chat.keywords import (
+    NUMBER,
+    compile_template,
+    convert_number_words,
+    normalize_text,
+)
 from inkhop_api.chat.schemas import MAX_QUESTION_LENGTH, ChatTurn
-from inkhop_api.text_folding import fold_text
-from inkhop_api.translation.languages import ENGLISH, create_stemmer
 
 RECENT_TURN_COUNT = 8
-MAX_CONTENT_WORD_COUNT = 20
-# A keyword tolerates one edit from 6 letters and two from 9. Shorter ones are too alike.
-MIN_LENGTHS_PER_EDIT = (6, 9)
-WORD_PATTERN = re.compile(r"(?<!\S)-\d+|\d+(?:[.,]\d+)?|[%€$£¥]|[^\W\d_]+")
-CLITIC_PATTERN = re.compile(r"'(?:s|m|re|ve|ll|d)\b")
-NEGATIVE_CONTRACTION_PATTERN = re.compile(r"\b(?:\w+n't|cannot|cant|dont|doesnt|isnt|arent)\b")
-MISHEARD_WORDS = {
-    "diary": "dairy",
-    "derry": "dairy",
-    "gait": "gate",
-    "tipp": "tip",
-    "spit": "split",
-    "spilt": "split",
-    "cheep": "cheap",
-    "vegetation": "vegetarian",
-    "veterinarian": "vegetarian",
-    "percent": "%",
-}
-STOP_WORD_PATTERN = re.compile(
-    r"a|about|again|all|also|am|an|and|any|anything|anywhere|appears?|are|at|be|by|can|capture"
-    r"|card|could|did|do|does|er|exactly|find|for|from|get|give|got|has|have|he|hello|her|here"
-    r"|hey|hi|him|his|how|i|if|in|is|it|its|just|know|like|many|me|mention|mentioned|mentions"
-    r"|much|my|need|now|of|ok|okay|on|or|our|photo|please|said|say|says|see|shall|she|should|show"
-    r"|so|some|something|tell|that|the|their|them|then|there|these|they|this|those|to|uh|um|us"
-    r"|want|was|we|were|what|whats|when|where|which|who|will|with|word|would|you|your|1|[%€$£¥]"
-    r"|actually|possibly|really|maybe|available"
-)
+# Shorter stems are too alike for one edit to indicate a misspelling.
+MIN_CORRECTED_LENGTH = 7
+# The stemmer keeps the suffixes of "blurry" and "chocolatey".
+ADJECTIVE_SUFFIX_PATTERN = re.compile("(?<=[a-z]{4})(?:i|ey)$")
+REMOVED_WORD = "_"
 
-stem_search_word = create_stemmer("ing|ed|es?|(?<!s)s", ("ies$", "y"))
+AnswerType = Literal["duration", "clock", "date", "time", "count", "amount", "place", "person"]
+# The first match applies. "time" is a date or a clock time.
+TEMPLATES_BY_ANSWER_TYPE: dict[AnswerType, str] = {
+    "duration": "<asks_duration>",
+    "clock": "<asks_clock>",
+    "date": "<asks_date>",
+    "time": "<asks_time>|^when|when$",
+    "count": "<asks_count>",
+    "place": "<asks_place>",
+    "person": r"^(?:\S+ ){0,2}<asks_person>|<asks_person> <stop_words>",
+    "amount": "<asks_amount>|<amount_endings>$",
+}
+TIME_TYPES = ("clock", "date", "time")
+STOP_LISTS = "|".join(["stop_words", *(f"asks_{name}" for name in TEMPLATES_BY_ANSWER_TYPE)])
+
+
+def list_significant_words(normalized_text: str) -> list[str]:
+    """Return the generic words and the content words."""
+    return compile_template(f"<{STOP_LISTS}>").sub("", normalized_text).split()
+
+
+def list_content_words(normalized_text: str) -> list[str]:
+    return compile_template(f"<{STOP_LISTS}|generic_words>").sub("", normalized_text).split()
 
 
 @dataclass(frozen=True)
 class Question:
-    # Folded, without punctuation, and with numbers as digits.
-    words: Sequence[str]
+    source_text: str
+    text: str
+    # `text` before any removal, in which words are classified.
+    full_text: str
+    # The words for the capture itself, such as "flight", which every answer accounts for.
+    subject_words: Set[str]
     previous: "Question | None" = None
     previous_answer: str = ""
 
     @property
-    def text(self) -> str:
-        return " ".join(self.words)
-
-    @property
     def content_words(self) -> list[str]:
-        words = [word for word in self.words if not STOP_WORD_PATTERN.fullmatch(word)]
-        return words[:MAX_CONTENT_WORD_COUNT]
+        """The remaining words that an answer must account for."""
+        return self._select_remaining(list_content_words(self.full_text))
 
     @property
-    def is_elliptical(self) -> bool:
-        return self.text.startswith(("and ", "what about ", "how about ", "what if ", "or "))
+    def significant_words(self) -> list[str]:
+        return self._select_remaining(list_significant_words(self.full_text))
 
-    @cached_property
-    def stems(self) -> list[str]:
-        return [ENGLISH.stem_word(word) for word in self.words]
+    @property
+    def answer_type(self) -> AnswerType | None:
+        for answer_type, template in TEMPLATES_BY_ANSWER_TYPE.items():
+            if compile_template(template).search(self.full_text):
+                return answer_type
+        return None
 
-    def has_keyword(self, keywords: str) -> bool:
-        return bool(self.find_keyword_words(keywords))
+    @property
+    def thread(self) -> "list[Question]":
+        """This question, and the earlier ones that it continues with "and" or "what about"."""
+        if self.previous and self.matches("^<follow_up_openers>|<follow_up_endings>$"):
+            return [self, *self.previous.thread]
+        return [self]
 
-    def find_keyword_words(self, keywords: str) -> set[str]:
-        """Return the words that match any of `keywords`, which are phrases separated by "|"."""
-        matched_words: set[str] = set()
-        for keyword in filter(None, keywords.split("|")):
-            keyword_stems = [ENGLISH.stem_word(word) for word in keyword.split()]
-            for start in range(len(self.words) - len(keyword_stems) + 1):
-                end = start + len(keyword_stems)
-                if all(map(is_similar_word, self.stems[start:end], keyword_stems)):
-                    matched_words.update(self.words[start:end])
-        return matched_words
+    @property
+    def thread_answer_type(self) -> AnswerType | None:
+        return next(filter(None, (question.answer_type for question in self.thread)), None)
 
-    def get_other_words(self, keywords: str) -> list[str]:
-        """Return the content words that match none of `keywords`."""
-        matched_words = self.find_keyword_words(keywords)
-        return [word for word in self.content_words if word not in matched_words]
+    @property
+    def is_follow_up(self) -> bool:
+        return len(self.thread) > 1 or bool(self.previous and self.matches("<pronouns>"))
 
-    def has_only_keywords(self, keywords: str) -> bool:
-        return self.has_keyword(keywords) and not self.get_other_words(keywords)
+    def matches(self, template: str) -> bool:
+        return bool(self.find_match(template))
 
+    def find_match(self, template: str) -> re.Match[str] | None:
+        return compile_template(template).search(self.text)
 
-def is_similar_word(word: str, keyword: str) -> bool:
-    # A prefix can invert the meaning ("inexpensive"), so the first letter must be the same.
-    if word[0] != keyword[0]:
-        return False
-    max_edit_count = sum(len(keyword) >= length for length in MIN_LENGTHS_PER_EDIT)
-    return OSA.distance(word, keyword, score_cutoff=max_edit_count) <= max_edit_count
+    def remove_matches(self, template: str) -> Self:
+        return replace(self, text=compile_template(template).sub(REMOVED_WORD, self.text))
 
+    def matches_only(self, template: str) -> bool:
+        return self.matches(template) and not self.remove_matches(template).significant_words
 
-def count_matching_words(words: Sequence[str], text: str) -> int:
-    """Return how many of `words` occur in `text`, allowing for inflection and misspelling."""
-    stems = set(map(stem_search_word, split_words(text)))
-    return sum(
-        any(is_similar_word(word_stem, stem) for stem in stems)
-        for word_stem in map(stem_search_word, words)
-    )
+    def split_at(self, template: str) -> list[Self]:
+        parts = compile_template(template).split(self.text)
+        return [replace(self, text=part.strip()) for part in parts]
 
+    def replace_text(self, normalized_text: str) -> Self:
+        text = " ".join(normalized_text.replace(REMOVED_WORD, "").split())
+        return replace(self, text=text, full_text=text)
 
-def split_words(text: str) -> list[str]:
-    return WORD_PATTERN.findall(CLITIC_PATTERN.sub("", fold_text(text)))
-
-
-def normalize_words(text: str) -> list[str]:
-    text = NEGATIVE_CONTRACTION_PATTERN.sub("not", fold_text(text[:MAX_QUESTION_LENGTH]))
-    text = alpha2digit(text.replace("per cent", "percent"), "en", threshold=0)
-    return [MISHEARD_WORDS.get(word, word) for word in split_words(text)]
+    def _select_remaining(self, words: Sequence[str]) -> list[str]:
+        selected_words = set(words) - self.subject_words
+        return [word for word in self.text.split() if word in selected_words]
 
 
-def parse_question(text: str, history: Sequence[ChatTurn]) -> Question:
-    """Return `text` as a question that links to the recent questions in `history`."""
+def parse_question(
+    source_text: str, history: Sequence[ChatTurn], subject_words: Set[str], known_words: Set[str]
+) -> Question:
+    """Return a question that links to those in `history`, spelled as in `known_words`."""
     previous, previous_answer = None, ""
+
+    def create_question(source_text: str) -> Question:
+        source_text = expand_number_follow_up(source_text[:MAX_QUESTION_LENGTH], previous)
+        words = normalize_text(source_text).split()
+        text = " ".join(correct_spelling(word, known_words) for word in words)
+        return Question(source_text, text, text, subject_words, previous, previous_answer)
+
     for turn in history[-RECENT_TURN_COUNT:]:
         if turn.role == "user":
-            previous = Question(normalize_words(turn.text), previous, previous_answer)
+            previous = create_question(turn.text)
         else:
             previous_answer = turn.text
-    return Question(normalize_words(text), previous, previous_answer)
+    return create_question(source_text)
+
+
+def correct_spelling(word: str, known_words: Set[str]) -> str:
+    if word in known_words or not word.isalpha() or not list_content_words(word):
+        return word
+    if (noun := ADJECTIVE_SUFFIX_PATTERN.sub("", word)) in known_words:
+        return noun
+    if len(word) < MIN_CORRECTED_LENGTH:
+        return word
+    match = process.extractOne(word, list(known_words), scorer=OSA.distance, score_cutoff=1)
+    return match[0] if match else word
+
+
+def expand_number_follow_up(source_text: str, previous: Question | None) -> str:
+    """Return the previous question with its only number replaced, for "what about 3?"."""
+    pattern = compile_template(f"<follow_up_openers> ({NUMBER})")
+    if not previous or not (match := pattern.fullmatch(normalize_text(source_text))):
+        return source_text
+    text, number_count = re.subn(NUMBER, match[1], convert_number_words(previous.source_text))
+    return text if number_count == 1 else source_text

@@ -24,45 +24,45 @@ class Verdict(IntEnum):
 @dataclass(frozen=True)
 class Restriction:
     name: str
-    keywords: str
+    template: str
     excluded_tags: Set[str]
     is_diet: bool = False
 
 
 ALLERGENS = (
-    Restriction("dairy", "dairy|lactose|milk", {"dairy"}),
-    Restriction("egg", "egg", {"egg"}),
-    Restriction("gluten", "gluten|wheat|celiac|coeliac", {"gluten"}),
-    Restriction("nuts", "nut|tree nut", {"nuts", "peanut"}),
-    Restriction("peanuts", "peanut", {"peanut"}),
-    Restriction("fish", "fish|seafood", {"fish"}),
-    Restriction("shellfish", "shellfish|seafood|crustacean|mollusc|kosher", {"shellfish"}),
-    Restriction("soy", "soy|soya", {"soy"}),
-    Restriction("sesame", "sesame", {"sesame"}),
+    Restriction("dairy", "<dairy>", {"dairy"}),
+    Restriction("egg", "<egg>", {"egg"}),
+    Restriction("gluten", "<gluten>", {"gluten"}),
+    Restriction("nuts", "<nuts>", {"nuts", "peanut"}),
+    Restriction("peanuts", "<peanuts>", {"peanut"}),
+    Restriction("fish", "<fish>", {"fish"}),
+    Restriction("shellfish", "<shellfish>", {"shellfish"}),
+    Restriction("soy", "<soy>", {"soy"}),
+    Restriction("sesame", "<sesame>", {"sesame"}),
 )
 RESTRICTIONS = (
-    Restriction("vegan", "vegan|plant based", VEGAN_EXCLUDED_TAGS, is_diet=True),
-    Restriction("vegetarian", "vegetarian|veggie|meatless", ANIMAL_TAGS, is_diet=True),
-    Restriction("pescatarian", "pescatarian", {"meat"}, is_diet=True),
-    Restriction("meat", "meat", {"meat"}),
-    Restriction("pork", "pork|halal|kosher", {"pork"}),
-    Restriction("alcohol", "alcohol|alcoholic|halal", {"alcohol"}),
-    Restriction("hot spices", "spicy|spice", {"spicy"}),
+    Restriction("vegan", "<vegan>", VEGAN_EXCLUDED_TAGS, is_diet=True),
+    Restriction("vegetarian", "<vegetarian>", ANIMAL_TAGS, is_diet=True),
+    Restriction("pescatarian", "<pescatarian>", {"meat"}, is_diet=True),
+    Restriction("meat", "<meat>", {"meat"}),
+    Restriction("pork", "<pork>", {"pork"}),
+    Restriction("alcohol", "<alcohol>", {"alcohol"}),
+    Restriction("hot spices", "<hot_spices>", {"spicy"}),
     *ALLERGENS,
 )
-RESTRICTION_KEYWORDS = "|".join(restriction.keywords for restriction in RESTRICTIONS)
+# "The pork" names a dish.
+NOT_AFTER_ARTICLE = "(?<!the )"
 
 
-def find_restrictions(question: Question) -> list[Restriction]:
-    return [entry for entry in RESTRICTIONS if question.has_keyword(entry.keywords)]
-
-
-def find_previous_restrictions(question: Question) -> list[Restriction]:
-    previous = question.previous
-    if previous is None:
-        return []
-    restrictions = find_restrictions(previous)
-    return restrictions or (find_previous_restrictions(previous) if previous.is_elliptical else [])
+def parse_restrictions(question: Question) -> tuple[list[Restriction], Question]:
+    """Return the restrictions that `question` names, and the rest of it."""
+    restrictions, rest = [], question
+    for restriction in RESTRICTIONS:
+        template = ("" if restriction.is_diet else NOT_AFTER_ARTICLE) + restriction.template
+        if question.matches(template):
+            restrictions.append(restriction)
+            rest = rest.remove_matches(template)
+    return restrictions, rest
 
 
 def classify_dish(dish: Dish, restrictions: Sequence[Restriction]) -> Verdict:
@@ -71,8 +71,13 @@ def classify_dish(dish: Dish, restrictions: Sequence[Restriction]) -> Verdict:
 
 def classify_for_restriction(dish: Dish, restriction: Restriction) -> Verdict:
     terms = [*drop_negated_terms(dish.name.terms), *drop_negated_terms(dish.description.terms)]
-    conflicts = [term for term in terms if term.tags & restriction.excluded_tags]
-    if has_label(dish, restriction):
+    is_labelled = has_label(dish, restriction)
+    conflicts = [
+        term
+        for text in (dish.name, dish.description)
+        for term in find_conflicts(text.terms, restriction, is_labelled=is_labelled)
+    ]
+    if is_labelled:
         # The label of "veggie burger" outweighs the usual recipe, but not a listed ingredient.
         has_ingredient = any(term.role is Role.FOOD for term in conflicts)
         return Verdict.UNKNOWN if has_ingredient else Verdict.LIKELY
@@ -83,6 +88,25 @@ def classify_for_restriction(dish: Dish, restriction: Restriction) -> Verdict:
     if any(term.tags & doubtful_tags or is_unrecognized(term) for term in terms):
         return Verdict.UNKNOWN
     return Verdict.LIKELY if has_main_ingredient(terms) else Verdict.UNKNOWN
+
+
+def find_conflicts(
+    terms: Sequence[Term], restriction: Restriction, *, is_labelled: bool
+) -> Iterator[Term]:
+    """Skip substitutes: "vegan gravy", and "coconut bacon" if the whole dish `is_labelled`."""
+    modifier_tags: set[str] = set()
+    follows_plant = False
+    for term in drop_negated_terms(terms):
+        tags = {
+            tag for tag in term.tags & restriction.excluded_tags if f"no-{tag}" not in modifier_tags
+        }
+        if tags and not (is_labelled and follows_plant):
+            yield term
+        is_modifier = term.role is Role.ADJECTIVE or term.source_text == "/"
+        modifier_tags = modifier_tags | term.tags if is_modifier else set()
+        follows_plant = (
+            restriction.is_diet and term.role is Role.FOOD and not term.tags & VEGAN_EXCLUDED_TAGS
+        )
 
 
 def drop_negated_terms(terms: Sequence[Term]) -> Iterator[Term]:

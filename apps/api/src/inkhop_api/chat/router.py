@@ -13,4 +13,4 @@ router = create_limited_router("chat", lambda settings: settings.chat_requests_p
 async def answer_question(engines: EnginesDependency, body: ChatRequest) -> ChatReply:
     """Answer a question from the fields and the text of one capture."""
     async with enforce_deadline(DEADLINE_SECONDS):
-        return ChatReply(answer=await engines.chat.answer_question(body))
+        return await engines.chat.answer_question(body)

@@ -15,6 +15,7 @@ MAX_RECOGNIZED_TEXT_LENGTH = 100_000
 MAX_TURN_COUNT = 50
 MAX_TURN_LENGTH = 20_000
 
+ChatActionType = ActionType | Literal["call", "email"]
 LocalTime = Annotated[str, Field(pattern=r"^[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}$")]
 
 
@@ -51,7 +52,7 @@ class ChatRequest(ApiModel):
 class ChatAction(ApiModel):
     """An action to offer with an answer. The card supplies each value that is null."""
 
-    type: ActionType | Literal["call", "email"]
+    type: ChatActionType
     title: str | None = Field(default=None, description="Of the event or the reminder.")
     start: LocalTime | None = Field(
         default=None, description="The start of the event, or the time of the reminder."

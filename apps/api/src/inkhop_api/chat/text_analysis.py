@@ -1,15 +1,18 @@
 """English translations and lexicon terms for the texts of a capture."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from inkhop_api.chat.question import split_words
+from inkhop_api.chat.keywords import split_words
 from inkhop_api.translation.identification import SegmentedBlock, segment_blocks
 from inkhop_api.translation.languages import ENGLISH
 from inkhop_api.translation.rendering import translate_block
 from inkhop_api.translation.senses import Term, select_terms
 
 MIN_GLOSSED_COVERAGE = 0.6
+# In a name without other English words, the glossary reads it as the French for tea.
+LEADING_ARTICLE_PATTERN = re.compile("^the ", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -23,14 +26,16 @@ class AnalyzedText:
     glosses: Sequence[str]
 
     @property
-    def searchable_text(self) -> str:
-        return f"{self.text} {self.translation or ' '.join(self.glosses)}"
+    def english_text(self) -> str:
+        """For matching only. Empty if the text is English."""
+        return self.translation or " ".join(self.glosses)
 
 
 def analyze_texts(texts: Sequence[str], *, is_menu: bool) -> list[AnalyzedText]:
+    blocks = segment_blocks([LEADING_ARTICLE_PATTERN.sub("", text) for text in texts])
     return [
         analyze_block(text, block, is_menu=is_menu)
-        for text, block in zip(texts, segment_blocks(texts), strict=True)
+        for text, block in zip(texts, blocks, strict=True)
     ]
 
 

@@ -1,32 +1,26 @@
 """Questions about the diets and the allergens of a menu's dishes."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.dishes import (
-    GENERIC_KEYWORDS,
-    Dish,
-    analyze_dishes,
-    find_antecedent,
-    find_dishes,
-    format_dishes,
-)
+from inkhop_api.chat.dishes import Dish, format_dishes
 from inkhop_api.chat.formatting import format_list, join_names, join_paragraphs
+from inkhop_api.chat.mentions import find_antecedents, list_dishes, parse_mentions
 from inkhop_api.chat.question import Question
+from inkhop_api.chat.replies import decline_question
 from inkhop_api.chat.restrictions import (
     ALLERGENS,
-    RESTRICTION_KEYWORDS,
     Restriction,
     Verdict,
     classify_dish,
-    find_previous_restrictions,
-    find_restrictions,
+    parse_restrictions,
 )
+from inkhop_api.chat.schemas import ChatReply
+from inkhop_api.extraction.kinds.menu.dish_text import is_heading
 
-ALLERGY_KEYWORDS = "allergy|allergic|allergen|intolerant|intolerance"
-AVOIDANCE_KEYWORDS = f"without|free|no|not|non|avoid|safe|celiac|halal|kosher|{ALLERGY_KEYWORDS}"
-FRAMING_KEYWORDS = "|".join(
-    (RESTRICTION_KEYWORDS, AVOIDANCE_KEYWORDS, GENERIC_KEYWORDS, "contain|suitable|friendly|made")
+DIET_FRAMING_TEMPLATE = (
+    "<allergy|avoidance|unsuitable|negations|diet_words|list_words|item_details|companions>"
 )
 ALLERGY_ADVICE = (
     "A menu doesn't list everything, so I can't rule anything out. "
@@ -34,25 +28,29 @@ ALLERGY_ADVICE = (
 )
 
 
-def answer_diet_question(question: Question, capture: Capture) -> str | None:
-    if not capture.has_intent("diets") or not capture.items:
+def answer_diet_question(question: Question, capture: Capture) -> ChatReply | None:
+    if not capture.has_intent("diets") or question.thread_answer_type not in (None, "count"):
         return None
-    restrictions = find_restrictions(question)
-    follows_diet_question = question.is_elliptical and bool(find_previous_restrictions(question))
-    if not (restrictions or follows_diet_question or question.has_keyword(ALLERGY_KEYWORDS)):
+    diet_question = next(
+        (asked for asked in question.thread if parse_restrictions(asked)[0]), question
+    )
+    restrictions, _ = parse_restrictions(diet_question)
+    if not restrictions and not question.matches("<allergy>"):
         return None
+    dishes = [dish for dish in capture.dishes if not is_heading(dish.name.text, capture.vocabulary)]
+    _, rest = parse_restrictions(question)
+    mentions = parse_mentions(rest.remove_matches(DIET_FRAMING_TEMPLATE), dishes)
+    if mentions is None or not dishes:
+        return decline_question(advice=ALLERGY_ADVICE) if question.matches("<allergy>") else None
+    antecedents = [] if question.matches("<any_words>") else find_antecedents(question, dishes)
+    named_dishes = list_dishes(mentions or (antecedents if len(antecedents) == 1 else []))
 
-    dishes = analyze_dishes(capture)
-    subject_words = question.get_other_words(FRAMING_KEYWORDS)
-    named_dishes = find_dishes(subject_words, dishes) or find_antecedent(question, dishes)
-    if not restrictions and follows_diet_question:
-        if not named_dishes:
-            return None
-        restrictions = find_previous_restrictions(question)
-    if not restrictions:
-        return describe_allergens(named_dishes)
-    foods = [dish for dish in dishes if not dish.is_drink]
-    return describe_groups(question, named_dishes or foods or dishes, restrictions)
+    if restrictions:
+        foods = [dish for dish in dishes if not dish.is_drink or question.matches("<alcohol>")]
+        answer = describe_groups(diet_question, named_dishes or foods or dishes, restrictions)
+    else:
+        answer = describe_allergens(named_dishes)
+    return ChatReply(answer=answer, source_fields=["items"])
 
 
 def describe_allergens(named_dishes: Sequence[Dish]) -> str:
@@ -75,13 +73,25 @@ def describe_allergens(named_dishes: Sequence[Dish]) -> str:
     )
 
 
+def group_dishes(
+    dishes: Sequence[Dish], restrictions: Sequence[Restriction]
+) -> dict[Verdict, list[Dish]]:
+    """Put each name in one group. It is unknown if dishes of that name differ."""
+    dishes_by_name = defaultdict(list)
+    for dish in dishes:
+        dishes_by_name[dish.name.text].append(dish)
+    groups: dict[Verdict, list[Dish]] = {verdict: [] for verdict in Verdict}
+    for variants in dishes_by_name.values():
+        verdict, *other_verdicts = {classify_dish(dish, restrictions) for dish in variants}
+        groups[Verdict.UNKNOWN if other_verdicts else verdict].append(variants[0])
+    return groups
+
+
 def describe_groups(
     question: Question, dishes: Sequence[Dish], restrictions: Sequence[Restriction]
 ) -> str:
     """List the group that the question asks for, and name the dishes of the other two."""
-    groups: dict[Verdict, list[Dish]] = {verdict: [] for verdict in Verdict}
-    for dish in dishes:
-        groups[classify_dish(dish, restrictions)].append(dish)
+    groups = group_dishes(dishes, restrictions)
     headings = build_headings(restrictions)
     advice = build_advice(question, groups[Verdict.LIKELY], restrictions)
 
@@ -93,6 +103,9 @@ def describe_groups(
         opening = format_list(f"{headings[listed_verdict]}:", format_dishes(listed_dishes))
     else:
         opening = f"I can't see a dish that's {headings[listed_verdict].lower()}."
+    is_diet = any(restriction.is_diet for restriction in restrictions)
+    if listed_dishes and not is_diet and not question.matches("<allergy|avoidance|negations>"):
+        return join_paragraphs(opening, advice)
     other_groups = [
         f"{headings[verdict]}: {join_names([dish.name.text for dish in group])}."
         for verdict, group in groups.items()
@@ -102,10 +115,12 @@ def describe_groups(
 
 
 def get_requested_verdict(question: Question, restrictions: Sequence[Restriction]) -> Verdict:
-    if all(restriction.is_diet for restriction in restrictions):
-        requests_suitable = not question.has_keyword("not|non|avoid")
+    if question.matches("<unsuitable>"):
+        requests_suitable = False
+    elif any(restriction.is_diet for restriction in restrictions):
+        requests_suitable = not question.matches("<negations> <vegan|vegetarian|pescatarian>")
     else:
-        requests_suitable = question.has_keyword(AVOIDANCE_KEYWORDS)
+        requests_suitable = question.matches("<allergy|avoidance|negations>")
     return Verdict.LIKELY if requests_suitable else Verdict.UNSUITABLE
 
 
@@ -126,7 +141,7 @@ def build_headings(restrictions: Sequence[Restriction]) -> dict[Verdict, str]:
 def build_advice(
     question: Question, likely_dishes: Sequence[Dish], restrictions: Sequence[Restriction]
 ) -> str:
-    if question.has_keyword("halal|kosher"):
+    if question.matches("<religious_diets>"):
         return "Only the staff can say whether a dish is halal or kosher."
     if not all("meat" in restriction.excluded_tags for restriction in restrictions):
         return ALLERGY_ADVICE

@@ -1,29 +1,44 @@
-"""The answer to a question that no other handler recognizes."""
+"""The replies to a greeting, and to a question that no handler answers."""
 
+from inkhop_api.chat.actions import create_card_action
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.formatting import join_names, join_paragraphs
+from inkhop_api.chat.formatting import join_names
+from inkhop_api.chat.intents.medicine import PHARMACIST_ADVICE
 from inkhop_api.chat.question import Question
+from inkhop_api.chat.replies import decline_question, quote_sentences
+from inkhop_api.chat.schemas import ChatReply
+from inkhop_api.chat.search import SentenceSearch
 
 MAX_SUGGESTED_FIELD_COUNT = 4
 
 
-def describe_capabilities(question: Question, capture: Capture) -> str:
-    if question.has_only_keywords("thanks|thank|cheers|great|perfect|very|lot"):
-        return "You're welcome!"
-    is_greeting = question.has_only_keywords("hello|hi|hey|help|ask|can you do")
-    return join_paragraphs(
-        None if is_greeting else "I can't find that in this capture.",
-        f"You can ask me {join_names(list_capabilities(capture), 'or')}.",
-    )
+def answer_greeting(question: Question, capture: Capture) -> ChatReply | None:
+    if question.matches("^<thanks>(?: <thanks>)?$"):
+        return ChatReply(answer="You're welcome!")
+    if question.matches("^<greetings>$"):
+        return ChatReply(answer=describe_capabilities(capture))
+    return None
 
 
-def list_capabilities(capture: Capture) -> list[str]:
+def decline_with_advice(question: Question, capture: Capture) -> ChatReply:
+    advice, action = describe_capabilities(capture), None
+    if capture.has_intent("directions"):
+        advice = PHARMACIST_ADVICE
+    elif action := create_card_action("email", capture) or create_card_action("call", capture):
+        advice = f"You could ask at {action.recipient}."
+    if not (sentence := SentenceSearch(question, capture.sentences).find_related_sentence()):
+        return decline_question(advice=advice, action=action)
+    introduction = f"{decline_question().answer} This is the closest:"
+    reply = quote_sentences([sentence], introduction, advice=advice, action=action)
+    return reply.model_copy(update={"is_answered": False})
+
+
+def describe_capabilities(capture: Capture) -> str:
     if capture.has_intent("diets"):
-        return ["what a dish is", "what's cheapest", "about diets and allergens"]
+        return "You can ask me what a dish is, what's cheapest or about diets and allergens."
     if capture.has_intent("items"):
-        return ["what you bought", "to work out a tip", "to split the bill"]
-    labels = [topic.label for topic in capture.topics if capture.get_text(topic.field_name)][
-        :MAX_SUGGESTED_FIELD_COUNT
-    ]
-    last_capability = f"for the {join_names(labels, 'or')}" if labels else "which dates it mentions"
-    return ["what it says", "where a word appears", last_capability]
+        return "You can ask me what you bought, to work out a tip or to split the bill."
+    labels = [topic.label for topic in capture.topics if capture.get_text(topic.field_name)]
+    if capture.has_intent("full_text") or not labels:
+        return "You can ask me what it says or which dates it mentions."
+    return f"You can ask me for the {join_names(labels[:MAX_SUGGESTED_FIELD_COUNT], 'or')}."

@@ -1,73 +1,169 @@
 """Questions about the value of a field."""
 
+from collections.abc import Sequence
+
+from inkhop_api.chat.actions import create_card_action
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.events import format_events
-from inkhop_api.chat.field_topics import DATE_FIELDS, SUBJECT_KEYWORDS
-from inkhop_api.chat.formatting import end_sentence, format_amount, format_local_time, truncate_text
-from inkhop_api.chat.question import Question, split_words
-from inkhop_api.extraction.kinds.definition import FieldTopic
+from inkhop_api.chat.formatting import (
+    end_sentence,
+    format_amount,
+    format_count,
+    format_local_time,
+    truncate_text,
+)
+from inkhop_api.chat.keywords import compile_template
+from inkhop_api.chat.question import TIME_TYPES, AnswerType, Question
+from inkhop_api.chat.replies import quote_sentences
+from inkhop_api.chat.schemas import ChatAction, ChatActionType, ChatReply
+from inkhop_api.chat.topics import FieldTopic
+from inkhop_api.chat.values import parse_text
+from inkhop_api.extraction.tickets.airports import load_airports
+
+ACTION_TYPES_BY_FIELD: dict[str, ChatActionType] = {
+    "dueDate": "createReminder",
+    "emails": "email",
+    "phones": "call",
+    "ssid": "joinWifi",
+    "start": "createEvent",
+}
+DEADLINE_FIELDS = ("dueDate", "expiryDate")
+PHONE_LABELS = ("mobile", "work", "home")
 
 
-def answer_password_question(question: Question, capture: Capture) -> str | None:
-    if not capture.has_intent("password") or not question.has_keyword(
-        "password|pass|passphrase|passcode|key"
-    ):
+def answer_password_question(question: Question, capture: Capture) -> ChatReply | None:
+    if not capture.has_intent("password") or not question.matches("<password>"):
         return None
     if capture.get_text("security") == "nopass":
-        return "This network is open, so it needs no password."
-    return "The password isn't shared with this chat. Tap the eye next to it on the card to see it."
+        return ChatReply(
+            answer="This network is open, so it needs no password.", source_fields=["security"]
+        )
+    return ChatReply(
+        answer="The password isn't shared with this chat. "
+        "Tap the eye next to it on the card to see it."
+    )
 
 
-def answer_field_question(question: Question, capture: Capture) -> str | None:
-    topics = find_named_topics(question, capture) or find_implied_topics(question, capture)
-    return " ".join(describe_field(topic, capture) for topic in topics) or None
+def answer_field_question(question: Question, capture: Capture) -> ChatReply | None:
+    topics = find_topics(question, capture, question.answer_type)
+    rest = question
+    for topic in topics:
+        rest = rest.remove_matches(topic.any_keyword_template)
+    if rest.remove_matches("<light_verbs>").significant_words:
+        topics = []
+    return describe_fields(topics, question, capture) or describe_labelled_phone(question, capture)
 
 
-def find_named_topics(question: Question, capture: Capture) -> list[FieldTopic]:
-    matches = {topic: question.find_keyword_words(topic.keywords) for topic in capture.topics}
-    if question.text.startswith(("when", "what time")):
-        # "When does the gate close" does not ask for the gate.
-        matches = {topic: matches[topic] for topic in matches if topic.field_name in DATE_FIELDS}
+def answer_from_default_field(question: Question, capture: Capture) -> ChatReply | None:
+    """Answer "where do we meet?" with the location, once no sentence has its generic words."""
+    topics = find_topics(question, capture, question.answer_type)
+    if not topics and question.answer_type:
+        topics = find_topics(
+            question.remove_matches("<light_verbs>"), capture, question.answer_type
+        )
+    return describe_fields(topics, question, capture)
+
+
+def find_topics(
+    question: Question, capture: Capture, answer_type: AnswerType | None
+) -> list[FieldTopic]:
+    """Return the topics of `answer_type` whose keywords account for `question`."""
+
+    def find_words(template: str) -> set[str]:
+        return set(" ".join(compile_template(template).findall(question.text)).split())
+
+    answer_type = "time" if answer_type in TIME_TYPES else answer_type
+    value_types = ("place", "text") if answer_type == "person" else (answer_type,)
+    topics = [
+        topic for topic in capture.topics if not answer_type or topic.value_type in value_types
+    ]
+    matches = {topic: find_words(topic.keyword_template) for topic in topics}
     # "Email address" does not also ask for the address.
-    return [
+    named_topics = [
         topic
         for topic, words in matches.items()
         if words and not any(words < other_words for other_words in matches.values())
     ]
+    if named_topics:
+        matched_words = (find_words(topic.any_keyword_template) for topic in named_topics)
+        return [] if set(question.content_words).difference(*matched_words) else named_topics
+
+    word_counts = {}
+    for topic in topics:
+        words = find_words(topic.any_keyword_template)
+        is_default = answer_type in topic.default_for
+        if (words or is_default) and words.issuperset(question.significant_words):
+            word_counts[topic] = (len(words), is_default)
+    return [topic for topic, count in word_counts.items() if count == max(word_counts.values())]
 
 
-def find_implied_topics(question: Question, capture: Capture) -> list[FieldTopic]:
-    """Return the topics whose weak keywords account for all the content words of `question`."""
-    title = truncate_text(capture.get_text("name") or capture.get_text("title"))
-    subject_words = question.find_keyword_words("|".join([SUBJECT_KEYWORDS, *split_words(title)]))
-    matches = {
-        topic: words
-        for topic in capture.topics
-        if (words := question.find_keyword_words(topic.weak_keywords))
-    }
-    if set(question.content_words).difference(subject_words, *matches.values()):
+def describe_fields(
+    topics: Sequence[FieldTopic], question: Question, capture: Capture
+) -> ChatReply | None:
+    """Return None if a value is missing, since the text may still have it."""
+    values = {topic: format_field(topic, capture) for topic in topics}
+    field_names = [topic.field_name for topic in topics]
+    # Directions and warnings are quoted sentence by sentence.
+    if capture.has_intent("directions") and any(topic.value_type == "prose" for topic in topics):
+        return None
+    if not values or not all(values.values()):
+        return None
+    if question.answer_type == "clock" and not all(map(capture.has_clock_time, field_names)):
+        timestamps = [
+            sentence for sentence in capture.sentences if sentence.date_spans and sentence.times
+        ]
+        return (
+            quote_sentences(timestamps) if len(timestamps) == 1 and topics[0].default_for else None
+        )
+    sentences = [
+        end_sentence(topic.answer.format(label=topic.label, value=value))
+        for topic, value in values.items()
+    ]
+    if field_names[-1] in DEADLINE_FIELDS:
+        sentences += describe_days_left(field_names[-1], capture)
+    action_type = ACTION_TYPES_BY_FIELD.get(field_names[0])
+    action = create_card_action(action_type, capture) if action_type else None
+    return ChatReply(answer=" ".join(sentences), source_fields=field_names, action=action)
+
+
+def describe_days_left(field_name: str, capture: Capture) -> list[str]:
+    if not capture.now or not (deadline := capture.get_local_time(field_name)):
         return []
-    # "When is the flight" asks for the time only, and "what's my flight" for the number.
-    return [topic for topic, words in matches.items() if words - subject_words] or list(matches)
+    day_count = (deadline.date() - capture.now.date()).days
+    if day_count < 0:
+        return [f"That was {format_count(-day_count, 'day')} ago."]
+    return [f"That's in {format_count(day_count, 'day')}." if day_count else "That's today."]
 
 
-def describe_field(topic: FieldTopic, capture: Capture) -> str:
-    if value := format_field(topic.field_name, capture):
-        return end_sentence(topic.template.format(label=topic.label, value=value))
-    return f"I can't find the {topic.label} in this capture."
+def describe_labelled_phone(question: Question, capture: Capture) -> ChatReply | None:
+    for details in capture.get_entries("phoneDetails"):
+        label, number = details.get("label"), parse_text(details.get("number"))
+        if label not in PHONE_LABELS or number not in capture.get_texts("phones"):
+            continue
+        if question.matches(f"<{label}_phone>") and question.matches_only(
+            f"<{label}_phone|call|phone_words>"
+        ):
+            action = ChatAction(type="call", recipient=number)
+            return ChatReply(
+                answer=f"The {label} number is {number}.", source_fields=["phones"], action=action
+            )
+    return None
 
 
-def format_field(field_name: str, capture: Capture) -> str:
+def format_field(topic: FieldTopic, capture: Capture) -> str:
     """Return the field as an answer shows it, or "" if it is empty."""
+    field_name = topic.field_name
+    if topic.value_type == "amount" and (amount := capture.get_amount(field_name)):
+        return format_amount(amount, capture.currency)
+    if topic.value_type == "time" and (value := capture.get_local_time(field_name)):
+        return format_local_time(
+            value, capture.locale, includes_time=capture.has_clock_time(field_name)
+        )
     text = truncate_text(capture.get_text(field_name))
     match field_name:
-        case "total" | "tax" | "price" if amount := capture.get_amount(field_name):
-            return format_amount(amount, capture.currency)
-        case _ if field_name in DATE_FIELDS:
-            is_all_day = capture.fields.get("allDay") is True
-            return format_local_time(text, capture.locale, includes_time=not is_all_day)
-        case "events":
-            return format_events(capture)
+        case "origin" | "destination" if text and (city := capture.get_text(f"{field_name}City")):
+            return f"{city} ({text})"
+        case "origin" | "destination" if airport := load_airports().get(text):
+            return f"{airport.city} ({text})"
         case "security" if text == "nopass":
             return "no password"
         case "security" if text == "WPA":

@@ -1,50 +1,145 @@
-"""Questions about the items of a menu or a receipt: the whole list, or what one is and costs."""
+"""Questions about the items of a menu or a receipt: which there are, what they are and cost."""
+
+from collections.abc import Sequence
 
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.dishes import (
-    GENERIC_KEYWORDS,
-    analyze_dishes,
-    find_antecedent,
-    find_dishes,
-    format_dishes,
+from inkhop_api.chat.dishes import Dish, format_dishes
+from inkhop_api.chat.formatting import (
+    end_sentence,
+    format_amount,
+    format_count,
+    format_list,
+    join_names,
+    join_paragraphs,
+    round_amount,
 )
-from inkhop_api.chat.formatting import end_sentence, format_list, join_paragraphs
-from inkhop_api.chat.intents.prices import PRICE_KEYWORDS
+from inkhop_api.chat.intents.diets import ALLERGY_ADVICE
+from inkhop_api.chat.mentions import (
+    Mention,
+    find_antecedents,
+    list_dishes,
+    parse_mentions,
+    sum_amounts,
+)
 from inkhop_api.chat.question import Question
+from inkhop_api.chat.schemas import ChatReply
 
-LIST_KEYWORDS = f"buy|bought|purchase|ordered|list|pay for|get|have|{GENERIC_KEYWORDS}"
-DETAIL_KEYWORDS = "mean|explain|describe|translate|english|made|come|contain|ingredient|without|no"
+# A sum of items has no surcharge, so a request to leave one out is already met.
+FRAMING_TEMPLATE = (
+    "<exclusions|before> (?:<stop_words> )?<surcharges|tip>|<list_words|item_details|sums|each>"
+)
 
 
-def answer_item_list(question: Question, capture: Capture) -> str | None:
-    if not capture.has_intent("items") or not question.has_only_keywords(LIST_KEYWORDS):
+def answer_item_question(question: Question, capture: Capture) -> ChatReply | None:
+    if not capture.dishes or question.answer_type not in (None, "amount", "count"):
         return None
-    if question.has_keyword("how much|when|where"):
+    answer = describe_items(question, capture)
+    return ChatReply(answer=answer, source_fields=["items"]) if answer else None
+
+
+def describe_items(question: Question, capture: Capture) -> str | None:
+    rest = question.remove_matches(FRAMING_TEMPLATE)
+    answer_type = (
+        "amount"
+        if question.matches("<sums>") and not question.answer_type
+        else question.thread_answer_type
+    )
+    if rest.matches("<negations|exclusions>"):
+        return None if answer_type else describe_other_dishes(rest, capture)
+    if (mentions := parse_mentions(rest, capture.dishes)) is None:
         return None
-    if not capture.items:
-        return f"I can't find any items on this {capture.kind}. You can add them on the card."
-    bullets = format_dishes(analyze_dishes(capture))
-    return format_list(f"Here's what's on the {capture.kind}:", bullets)
-
-
-def answer_item_question(question: Question, capture: Capture) -> str | None:
-    dishes = analyze_dishes(capture)
-    words = question.get_other_words(f"{GENERIC_KEYWORDS}|{PRICE_KEYWORDS}|{DETAIL_KEYWORDS}")
-    matches = find_dishes(words, dishes) if words else find_antecedent(question, dishes)
-    if not matches:
+    antecedents = find_antecedents(question, capture.dishes)
+    if mentions and question.previous and question.matches("^<follow_up_openers>.* <additions>"):
+        previous_rest = question.previous.remove_matches(FRAMING_TEMPLATE)
+        mentions = [*(parse_mentions(previous_rest, capture.dishes) or []), *mentions]
+    elif not mentions and not rest.remove_matches("<light_verbs>").significant_words:
+        if question.matches("<both>") or (
+            len(antecedents) == 1
+            and not question.matches("<whole_bill>")
+            and (answer_type or question.matches("<item_details|each>"))
+        ):
+            mentions = antecedents
+        elif question.matches("<list_words>") and answer_type == "count":
+            return describe_count(capture.dishes)
+        elif question.matches("<list_words>") and not answer_type:
+            return format_list("Here's what's listed:", format_dishes(capture.dishes))
+    if not mentions:
         return None
-    if len(matches) > 1 or question.has_keyword("without|no"):
-        return format_list(f"These mention “{' '.join(words)}”:", format_dishes(matches))
 
-    dish = matches[0]
-    if not question.has_keyword(f"how much|{PRICE_KEYWORDS}"):
-        introduction = f"Here it is on the {capture.kind}:"
-    elif dish.price_text:
-        introduction = f"It's {dish.price_text}."
-    else:
-        introduction = "I can't find a price for it."
-    description = dish.description.translation or dish.description.text
+    if answer_type == "count" and capture.has_intent("arithmetic"):
+        dishes = list_dishes(mentions)
+        return format_list(describe_count(dishes), format_dishes(dishes))
+    if answer_type == "amount" or any((mention.quantity or 0) > 1 for mention in mentions):
+        return describe_price(mentions, is_purchase=capture.has_intent("arithmetic"))
+    if question.matches("<any_words>") and len(mentions) == 1:
+        return describe_dishes(mentions[0].matches)
+    # In "does the fish come with rice?", the description of the first one is the answer.
+    dishes = list_dishes(mentions[:1] if question.matches("<item_details>") else mentions)
+    if answer_type == "count":
+        return format_list(describe_count(dishes), format_dishes(dishes)) if dishes[1:] else None
+    return describe_dishes(dishes)
+
+
+def describe_other_dishes(rest: Question, capture: Capture) -> str | None:
+    """List the dishes that do not mention what follows "without"."""
+    parts = [
+        parse_mentions(part, capture.dishes) for part in rest.split_at("<negations|exclusions>")
+    ]
+    if not capture.has_intent("diets") or len(parts) != 2 or parts[0] is None or not parts[1]:
+        return None
+    excluded_dishes = {dish for mention in parts[1] for dish in mention.matches}
+    dishes = [
+        dish for dish in list_dishes(parts[0]) or capture.dishes if dish not in excluded_dishes
+    ]
+    if not dishes:
+        return None
     return join_paragraphs(
-        format_list(introduction, format_dishes(matches)),
+        format_list("These don't mention it:", format_dishes(dishes)), ALLERGY_ADVICE
+    )
+
+
+def describe_count(dishes: Sequence[Dish]) -> str:
+    unit_count = sum(dish.quantity for dish in dishes)
+    has_multiples = 1 < len(dishes) < unit_count
+    return f"I count {unit_count}" + (
+        f", on {format_count(len(dishes), 'line')}." if has_multiples else "."
+    )
+
+
+def describe_dishes(dishes: Sequence[Dish]) -> str:
+    if len(dishes) > 1:
+        return format_list("Here's what I found:", format_dishes(dishes))
+    if dishes[0].quantity > 1 and (
+        price_text := describe_price([Mention(list(dishes))], is_purchase=True)
+    ):
+        return price_text
+    description = dishes[0].description.translation or dishes[0].description.text
+    return join_paragraphs(
+        format_list("Here it is:", format_dishes(dishes)),
         end_sentence(f"The menu adds: {description}") if description else None,
     )
+
+
+def describe_price(mentions: Sequence[Mention], *, is_purchase: bool) -> str | None:
+    """Several matches of one mention are added up on a receipt, and are a choice on a menu."""
+    first, *others = dishes = list_dishes(mentions)
+    if not any(dish.amount for dish in dishes):
+        return None
+    total = sum_amounts(mentions)
+    if not total or (not is_purchase and len(dishes) > len(mentions)):
+        return format_list("These are the prices I can see:", format_dishes(dishes))
+    total_text = format_amount(total, first.currency)
+    if others or mentions[0].quantity not in (None, first.quantity):
+        introduction = (
+            f"It's {total_text} for {join_names([mention.label for mention in mentions])}."
+        )
+    elif first.amount and first.quantity > 1:
+        unit_text = format_amount(
+            round_amount(first.amount / first.quantity, first.currency), first.currency
+        )
+        introduction = f"It's {unit_text} each, and {total_text} for {first.quantity}."
+    elif len(mentions) == 1:
+        introduction = f"It's {total_text}."
+    else:
+        return None
+    return format_list(introduction, format_dishes(dishes))

@@ -1,35 +1,87 @@
-"""Questions about taking a medicine. An answer only ever quotes the label."""
+"""Questions about taking a medicine. An answer gives no dose that the label does not print."""
+
+import math
 
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.formatting import format_bullet, format_list, join_paragraphs
-from inkhop_api.chat.intents.text import find_lines
+from inkhop_api.chat.formatting import format_count
+from inkhop_api.chat.keywords import compile_template
 from inkhop_api.chat.question import Question
+from inkhop_api.chat.replies import decline_question, quote_sentences
+from inkhop_api.chat.schemas import ChatReply
+from inkhop_api.chat.search import SentenceSearch
+from inkhop_api.chat.sentences import Sentence
 
-DIRECTION_KEYWORDS = (
-    "take|taking|taken|dose|dosage|direction|instruction|use|apply|give|often|how many|how much"
-)
-DOSE_KEYWORDS = "tablet|pill|capsule|drop|medicine|medication|time|day|daily|per|supposed"
-SAFETY_KEYWORDS = "safe|overdose|side effect|pregnant|alcohol|drive|child|children|mix|allergic"
 PHARMACIST_ADVICE = "I can only repeat what's printed. If in doubt, ask a pharmacist or doctor."
+COUNT = "[1-9][0-9]{0,2}"
+PACK_SIZE_TEMPLATE = (
+    f"({COUNT}) (?:(?!<strength_units>)[a-z]+ ){{0,3}}(?:[0-9.]+ <strength_units> )?<dosage_forms>"
+)
 
 
-def answer_medicine_question(question: Question, capture: Capture) -> str | None:
+def answer_supply_question(question: Question, capture: Capture) -> ChatReply | None:
+    """Answer how many a pack holds, and how long it lasts at the rate that the user states."""
+    if not capture.has_intent("directions") or question.answer_type not in ("count", "duration"):
+        return None
+    if question.matches("<pack_contents>") and not find_pack_size(capture):
+        return decline_question(advice=PHARMACIST_ADVICE)
+    rest = question.remove_matches(f"{COUNT}|<supply|twice|per_day>")
+    if (
+        not question.matches("<supply>")
+        or rest.content_words
+        or not (pack := find_pack_size(capture))
+    ):
+        return None
+    sentence, unit_count = pack
+    factors = [int(count) for count in compile_template(COUNT).findall(question.text)]
+    factors += [2] if question.matches("<twice>") else []
+    if not factors and question.answer_type == "count":
+        return quote_sentences([sentence])
+    if (
+        not factors
+        or not question.matches("<per_day>")
+        or question.matches(f"{COUNT} <days|weeks|supply>")
+    ):
+        return None
+    daily_count = math.prod(factors)
+    duration_text = format_count(unit_count // daily_count, "day")
+    return quote_sentences(
+        [sentence],
+        f"At {daily_count} a day, the pack lasts {duration_text}.",
+        advice="Check that against the directions on the label.",
+    )
+
+
+def find_pack_size(capture: Capture) -> tuple[Sentence, int] | None:
+    for sentence in capture.sentences:
+        match = compile_template(PACK_SIZE_TEMPLATE).search(sentence.search_text)
+        if match and not sentence.matches("<directions|warnings>"):
+            return sentence, int(match[1])
+    return None
+
+
+def answer_medicine_question(question: Question, capture: Capture) -> ChatReply | None:
     if not capture.has_intent("directions"):
         return None
-    if not question.has_keyword(f"{DIRECTION_KEYWORDS}|{SAFETY_KEYWORDS}"):
+    if not (sentences := find_label_sentences(question, capture)):
         return None
-    # A word-by-word translation could distort a dose, so the label is quoted untranslated.
-    instructions = capture.get_text("instructions")
-    directions = (
-        format_list("The directions on the label are:", [format_bullet(instructions)])
-        if instructions
-        else "I can't find any directions on this label."
-    )
-    words = question.get_other_words(f"{DIRECTION_KEYWORDS}|{DOSE_KEYWORDS}")
-    if not words:
-        return join_paragraphs(directions, PHARMACIST_ADVICE)
-    if lines := find_lines(words, capture):
-        quotation = format_list("The label says:", [format_bullet(line.text) for line in lines])
-        has_directions = any(line.text == instructions for line in lines)
-        return join_paragraphs(quotation, None if has_directions else directions, PHARMACIST_ADVICE)
-    return join_paragraphs("I can't find that on the label.", directions, PHARMACIST_ADVICE)
+    return quote_sentences(sentences, advice=PHARMACIST_ADVICE)
+
+
+def find_label_sentences(question: Question, capture: Capture) -> list[Sentence]:
+    if question.matches("<warnings>") and not question.remove_matches("<warnings>").content_words:
+        warnings = capture.read_field_sentences("warnings")
+        return warnings or [
+            sentence for sentence in capture.sentences if sentence.matches("<warnings>")
+        ]
+    # A total in milligrams is a dose that the label does not print.
+    if question.matches("<strength_units>") and question.matches("<per_day>|[2-9] <dosage_forms>"):
+        return []
+    search = SentenceSearch(question, capture.sentences)
+    # A prohibition answers "how many for a child?" as well as a number does.
+    answer_type = question.answer_type if question.answer_type == "duration" else None
+    if search.has_terms and (sentences := search.find_sentences(answer_type)):
+        return sentences
+    rest = question.remove_matches("<directions|dose_words|light_verbs>|[0-9]+")
+    if question.matches("<directions>") and not rest.significant_words:
+        return capture.read_field_sentences("instructions")
+    return []

@@ -1,79 +1,101 @@
 """Questions that compare the prices on a menu or a receipt."""
 
-import re
-from collections.abc import Sequence
+import operator
+from collections.abc import Mapping
 from decimal import Decimal
 
-from inkhop_api.chat.capture import Capture, parse_amount
-from inkhop_api.chat.dishes import (
-    Dish,
-    analyze_dishes,
-    find_dishes,
-    format_dishes,
-)
+from inkhop_api.chat.capture import Capture
+from inkhop_api.chat.dishes import Dish, format_dishes
 from inkhop_api.chat.formatting import format_amount, format_list, join_paragraphs
-from inkhop_api.chat.intents.diets import FRAMING_KEYWORDS, build_advice, get_requested_verdict
+from inkhop_api.chat.intents.diets import DIET_FRAMING_TEMPLATE, build_advice, get_requested_verdict
+from inkhop_api.chat.keywords import NUMBER, parse_number
+from inkhop_api.chat.mentions import find_antecedents, list_dishes, parse_mentions
 from inkhop_api.chat.question import Question
-from inkhop_api.chat.restrictions import classify_dish, find_restrictions
+from inkhop_api.chat.replies import decline_question
+from inkhop_api.chat.restrictions import classify_dish, parse_restrictions
+from inkhop_api.chat.schemas import ChatReply
 
-LOWEST_PRICE_KEYWORDS = "cheapest|cheap|cheaper|least|lowest|inexpensive|affordable"
-HIGHEST_PRICE_KEYWORDS = "expensive|dearest|priciest|highest|costliest|cost the most|cost most"
-PRICE_KEYWORDS = "price|priced|cost|pay|paid|euro|dollar|pound|yen"
-PRICE_LIMIT_PATTERN = re.compile(r"\b(?:under|below|less than|cheaper than) (\d[\d.,]*)")
+COMPARISON_TEMPLATE = "<lowest_price|highest_price|price_difference>"
+LIMIT_TEMPLATE = f"<under|up_to|over> (?:[€$£¥] )?({NUMBER})"
+LIMIT_OPERATORS = {"under": operator.lt, "up_to": operator.le, "over": operator.gt}
 
 
-def answer_price_comparison(question: Question, capture: Capture) -> str | None:
-    limit_match = PRICE_LIMIT_PATTERN.search(question.text)
-    comparison_keywords = f"{LOWEST_PRICE_KEYWORDS}|{HIGHEST_PRICE_KEYWORDS}"
-    if not capture.has_intent("items"):
+def answer_price_comparison(question: Question, capture: Capture) -> ChatReply | None:
+    template = f"{LIMIT_TEMPLATE}|{COMPARISON_TEMPLATE}"
+    comparison = next((asked for asked in question.thread if asked.matches(template)), None)
+    if not capture.dishes or not comparison:
         return None
-    if not limit_match and not question.has_keyword(comparison_keywords):
+    if comparison is not question and question.matches("<pronouns|asks_amount>"):
         return None
+    restrictions, rest = parse_restrictions(question.remove_matches(template))
+    rest = rest.remove_matches("<list_words|comparison_words>")
+    mentions = parse_mentions(
+        rest.remove_matches(DIET_FRAMING_TEMPLATE) if restrictions else rest, capture.dishes
+    )
+    if mentions is None:
+        return None
+    # The limit of "a starter and a main under 25" applies to combinations.
+    if len(mentions) > 1 and comparison.matches(LIMIT_TEMPLATE):
+        return decline_question(advice="Ask me what two dishes cost together.")
+    if question.matches("<plural_pronouns>") or (len(mentions) == 1 and question.matches("than")):
+        mentions += find_antecedents(question, capture.dishes)
 
-    ignored_keywords = f"{comparison_keywords}|most|{limit_match[0] if limit_match else ''}"
-    dishes = select_compared_dishes(question, capture, ignored_keywords)
-    refers_back = question.has_keyword("those|these|them") and not find_restrictions(question)
-    diet_question = question.previous if question.previous and refers_back else question
-    if restrictions := find_restrictions(diet_question):
-        verdict = get_requested_verdict(diet_question, restrictions)
+    foods = [dish for dish in capture.dishes if capture.has_intent("diets") and not dish.is_drink]
+    dishes = list_dishes(mentions) or foods or capture.dishes
+    if restrictions:
+        verdict = get_requested_verdict(question, restrictions)
         dishes = [dish for dish in dishes if classify_dish(dish, restrictions) is verdict]
-    if not any(dish.amount for dish in dishes):
-        return f"I can't find prices for that on this {capture.kind}."
+    if not (amounts := {dish: dish.amount for dish in dishes if dish.amount}):
+        return None
 
-    if limit_match and (limit := parse_amount(limit_match[1])):
-        answer = describe_dishes_under(limit, dishes, capture.currency)
+    if comparison.matches(LIMIT_TEMPLATE):
+        answer = describe_limit(comparison, amounts, capture.currency)
+    elif len(mentions) == len(amounts) == 2:
+        answer = describe_difference(comparison, amounts, capture.currency)
+    elif comparison.matches("<lowest_price|highest_price>"):
+        answer = describe_extreme(amounts, is_lowest=comparison.matches("<lowest_price>"))
     else:
-        answer = describe_extreme(dishes, is_lowest=question.has_keyword(LOWEST_PRICE_KEYWORDS))
-    return join_paragraphs(
-        answer, build_advice(question, [], restrictions) if restrictions else None
+        return None
+    caveat = "I left out the ones without a price." if len(amounts) < len(dishes) else None
+    advice = build_advice(question, [], restrictions) if restrictions else None
+    return ChatReply(answer=join_paragraphs(answer, caveat, advice), source_fields=["items"])
+
+
+def describe_extreme(amounts: Mapping[Dish, Decimal], *, is_lowest: bool) -> str:
+    extreme_amount = min(amounts.values()) if is_lowest else max(amounts.values())
+    matches = [dish for dish, amount in amounts.items() if amount == extreme_amount]
+    superlative = "cheapest" if is_lowest else "most expensive"
+    return format_list(
+        f"The {superlative} {'is' if len(matches) == 1 else 'are'}:", format_dishes(matches)
     )
 
 
-def select_compared_dishes(question: Question, capture: Capture, keywords: str) -> list[Dish]:
-    """Return the dishes that the words other than `keywords` name; by default, all but drinks."""
-    dishes = analyze_dishes(capture)
-    if words := question.get_other_words(f"{keywords}|{PRICE_KEYWORDS}|{FRAMING_KEYWORDS}"):
-        # "Risotto or ravioli" names two dishes, and "mushroom risotto" one.
-        alternatives = [
-            dish for dish in dishes if any(find_dishes([word], [dish]) for word in words)
-        ]
-        return alternatives if question.has_keyword("or|than") else find_dishes(words, dishes)
-    foods = [dish for dish in dishes if not dish.is_drink]
-    return foods if foods and capture.has_intent("diets") else dishes
+def describe_difference(
+    question: Question, amounts: Mapping[Dish, Decimal], currency: str | None
+) -> str:
+    is_lowest = question.matches("<lowest_price>")
+    first, second = sorted(amounts, key=lambda dish: amounts[dish], reverse=not is_lowest)
+    introduction = "They cost the same."
+    if difference := abs(amounts[first] - amounts[second]):
+        comparative = "cheaper" if is_lowest else "more expensive"
+        introduction = (
+            f"{first.name.text} is {comparative}, by {format_amount(difference, currency)}."
+        )
+    return format_list(introduction, format_dishes([first, second]))
 
 
-def describe_extreme(dishes: Sequence[Dish], *, is_lowest: bool) -> str:
-    amounts = [dish.amount for dish in dishes if dish.amount]
-    extreme_amount = min(amounts) if is_lowest else max(amounts)
-    matches = [dish for dish in dishes if dish.amount == extreme_amount]
-    superlative = "cheapest" if is_lowest else "most expensive"
-    introduction = f"The {superlative} {'is' if len(matches) == 1 else 'are'}:"
-    caveat = "I left out the ones without a price." if len(amounts) < len(dishes) else None
-    return join_paragraphs(format_list(introduction, format_dishes(matches)), caveat)
-
-
-def describe_dishes_under(limit: Decimal, dishes: Sequence[Dish], currency: str | None) -> str:
-    limit_text = format_amount(limit, currency)
-    if matches := [dish for dish in dishes if dish.amount and dish.amount < limit]:
-        return format_list(f"Under {limit_text}:", format_dishes(matches))
-    return f"I can't see any under {limit_text}."
+def describe_limit(
+    question: Question, amounts: Mapping[Dish, Decimal], currency: str | None
+) -> str:
+    dishes, conditions = list(amounts), []
+    for list_name, compare in LIMIT_OPERATORS.items():
+        if match := question.find_match(f"<{list_name}> (?:[€$£¥] )?({NUMBER})"):
+            limit = parse_number(match[1])
+            dishes = [dish for dish in dishes if compare(amounts[dish], limit)]
+            conditions.append(f"{list_name.replace('_', ' ')} {format_amount(limit, currency)}")
+    condition = " and ".join(conditions)
+    return (
+        format_list(f"{condition[0].upper()}{condition[1:]}:", format_dishes(dishes))
+        if dishes
+        else f"I can't see any {condition}."
+    )

@@ -1,94 +1,143 @@
-"""Questions about the text of a capture: a summary, its dates, a word's lines or meaning."""
+"""Questions about the text of a capture: a summary, its dates, a printed fact, a word's meaning."""
 
 from collections.abc import Sequence
+from datetime import datetime, time, timedelta
 
+from inkhop_api.chat.actions import create_quoted_event, resolve_day
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.dishes import analyze_dishes, format_dishes
-from inkhop_api.chat.field_topics import DATE_FIELDS, SUBJECT_KEYWORDS
-from inkhop_api.chat.formatting import format_bullet, format_list
-from inkhop_api.chat.intents.fields import format_field
-from inkhop_api.chat.question import Question, count_matching_words
-from inkhop_api.chat.text_analysis import AnalyzedText, analyze_texts
-from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.vocabulary import load_vocabulary
-from inkhop_api.language_detection import detect_languages
-
-SUMMARY_KEYWORDS = (
-    "say|summary|summarize|sum up|read|read out|overview|about|mean|translate|english|into|written"
-    "|explain|detail|main point|key point|what is this|what this|what is it|text|whiteboard|note"
+from inkhop_api.chat.dishes import format_dishes
+from inkhop_api.chat.formatting import (
+    format_bullet,
+    format_clock,
+    format_duration,
+    format_list,
+    format_local_time,
 )
-WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
-DATE_KEYWORDS = "date|day|deadline|when|list"
+from inkhop_api.chat.intents.fields import format_field
+from inkhop_api.chat.keywords import normalize_text, split_words
+from inkhop_api.chat.question import TIME_TYPES, Question
+from inkhop_api.chat.replies import decline_question, quote_sentences
+from inkhop_api.chat.schemas import ChatAction, ChatReply
+from inkhop_api.chat.search import DURATION_TEMPLATE, SentenceSearch, has_answer_type
+from inkhop_api.chat.sentences import Sentence
+from inkhop_api.chat.text_analysis import analyze_texts
+from inkhop_api.extraction.dates.time_spans import measure_duration_minutes
+from inkhop_api.extraction.values.web_addresses import find_emails
+from inkhop_api.text_folding import fold_text
+
+MAX_LISTED_SENTENCE_COUNT = 15
 
 
-def answer_summary_question(question: Question, capture: Capture) -> str | None:
-    if not question.has_only_keywords(f"{SUMMARY_KEYWORDS}|{SUBJECT_KEYWORDS}"):
+def answer_summary_question(question: Question, capture: Capture) -> ChatReply | None:
+    if question.answer_type or not question.matches_only("<summary>|^<summary_questions>$"):
         return None
-    field_bullets = [
-        format_bullet(f"{topic.label.capitalize()}: {value}")
-        for topic in capture.topics
-        if (value := format_field(topic.field_name, capture))
+    values = {topic: value for topic in capture.topics if (value := format_field(topic, capture))}
+    bullets = [
+        format_bullet(f"{topic.label.capitalize()}: {value}") for topic, value in values.items()
     ]
-    is_free_text = capture.has_intent("full_text")
-    if capture.lines and (is_free_text or not field_bullets):
-        return format_list("It says:", format_lines(analyze_lines(capture)))
-    if bullets := [*field_bullets, *format_dishes(analyze_dishes(capture))]:
-        return format_list("Here's what I can see:", bullets)
-    return "I can't find any text in this capture."
+    bullets += format_dishes(capture.dishes)
+    if capture.sentences and (capture.has_intent("full_text") or not bullets):
+        bullets = [
+            format_bullet(sentence.text, sentence.translation) for sentence in capture.sentences
+        ]
+        return ChatReply(answer=format_list("It says:", bullets, MAX_LISTED_SENTENCE_COUNT))
+    if not bullets:
+        return decline_question("any text")
+    answer = format_list("Here's what I can see:", bullets, MAX_LISTED_SENTENCE_COUNT)
+    return ChatReply(answer=answer, source_fields=[topic.field_name for topic in values])
 
 
-def answer_dates_question(question: Question, capture: Capture) -> str | None:
-    asks_for_list = "dates" in question.words
-    has_date_field = any(topic.field_name in DATE_FIELDS for topic in capture.topics)
-    if capture.has_intent("diets") or (has_date_field and not asks_for_list):
+def answer_dates_question(question: Question, capture: Capture) -> ChatReply | None:
+    if not question.matches_only("<date_list>"):
         return None
-    if not (asks_for_list or question.has_only_keywords(DATE_KEYWORDS)):
-        return None
-    vocabulary = load_vocabulary(detect_languages("\n".join(capture.lines)).possible)
-    lines = [
-        line
-        for line in analyze_lines(capture)
-        if find_dates(line.text, vocabulary)
-        or count_matching_words(WEEKDAY_NAMES, line.searchable_text)
+    sentences = [
+        sentence
+        for sentence in capture.sentences
+        if has_answer_type((sentence,), "date", is_named=False)
     ]
-    if not lines:
-        return "I can't find any dates in this capture."
-    return format_list("Here's where a date comes up:", format_lines(lines))
+    return (
+        quote_sentences(sentences[:MAX_LISTED_SENTENCE_COUNT])
+        if sentences
+        else decline_question("any dates")
+    )
 
 
-def answer_search_question(question: Question, capture: Capture) -> str | None:
-    lines = find_lines(question.get_other_words(SUMMARY_KEYWORDS), capture)
-    return format_list("Here's where that comes up:", format_lines(lines)) if lines else None
-
-
-def answer_definition_question(question: Question, capture: Capture) -> str | None:
-    """Translate a foreign word of the question that the capture does not contain."""
-    if not question.has_keyword("what|mean|translate"):
+def answer_search_question(question: Question, capture: Capture) -> ChatReply | None:
+    if capture.has_intent("directions"):
         return None
-    phrase = " ".join(question.get_other_words(SUMMARY_KEYWORDS))
-    [analyzed_phrase] = analyze_texts([phrase], is_menu=capture.has_intent("diets"))
-    is_fully_known = not any(term.is_unknown_word for term in analyzed_phrase.terms)
-    if (
-        not capture.has_intent("definitions")
-        or not is_fully_known
-        or not analyzed_phrase.translation
+    search = SentenceSearch(question, capture.sentences)
+    answer_type = question.thread_answer_type
+    # Among items and in a card's own times, a value without a term is about something else.
+    is_covered = (
+        capture.dishes
+        if answer_type in ("amount", "count")
+        else answer_type == "duration" and capture.get_text("start")
+    )
+    if not search.has_terms and (is_covered or answer_type == "count"):
+        return None
+    if not (
+        sentences := search.find_sentences(answer_type)
+        or search.find_sentences(question.answer_type)
     ):
         return None
-    introduction = "I can't find it in this capture, but here's what it means:"
-    return format_list(introduction, format_lines([analyzed_phrase]))
+    if answer_type == "duration":
+        return quote_sentences(sentences, describe_time_range(sentences, capture))
+    if (
+        answer_type in TIME_TYPES
+        and len(sentences) == 1
+        and (day := resolve_day(sentences[0], capture))
+    ):
+        day_text = format_local_time(
+            datetime.combine(day, time.min), capture.locale, includes_time=False
+        )
+        introduction = None if answer_type == "clock" else f"The date given is {day_text}."
+        return quote_sentences(
+            sentences, introduction, action=create_quoted_event(sentences[0], capture)
+        )
+    return quote_sentences(sentences, action=suggest_contact_action(sentences[0]))
 
 
-def analyze_lines(capture: Capture) -> list[AnalyzedText]:
-    return analyze_texts(capture.lines, is_menu=capture.has_intent("diets"))
+def suggest_contact_action(sentence: Sentence) -> ChatAction | None:
+    if sentence.phone_number and not sentence.matches("^<fax>"):
+        return ChatAction(type="call", recipient=sentence.phone_number)
+    emails = find_emails(fold_text(sentence.text))
+    return ChatAction(type="email", recipient=emails[0]) if emails else None
 
 
-def find_lines(words: Sequence[str], capture: Capture) -> list[AnalyzedText]:
-    """Return the lines that hold the most of `words`, as printed or in English."""
-    lines = analyze_lines(capture)
-    counts = [count_matching_words(words, line.searchable_text) for line in lines]
-    required_count = max([1, *counts])
-    return [line for line, count in zip(lines, counts, strict=True) if count == required_count]
+def describe_time_range(sentences: Sequence[Sentence], capture: Capture) -> str | None:
+    """Return the time between the two clock times of `sentences`, unless they print a duration."""
+    times = [clock for sentence in sentences for clock in sentence.times]
+    date_count = sum(len(sentence.date_spans) for sentence in sentences)
+    if (
+        len(times) != 2
+        or date_count > 1
+        or any(sentence.matches(DURATION_TEMPLATE) for sentence in sentences)
+    ):
+        return None
+    is_range = any(span.end_time for sentence in sentences for span in sentence.time_spans)
+    if not is_range and times[1] <= times[0]:
+        return None
+    start_text, end_text = (format_clock(clock, capture.locale) for clock in times)
+    duration = timedelta(minutes=measure_duration_minutes(*times))
+    return f"It's {format_duration(duration)} from {start_text} to {end_text}."
 
 
-def format_lines(lines: Sequence[AnalyzedText]) -> list[str]:
-    return [format_bullet(line.text, line.translation) for line in lines]
+def answer_definition_question(question: Question, capture: Capture) -> ChatReply | None:
+    """Translate a foreign phrase of the question that the capture does not contain."""
+    if (
+        not capture.has_intent("definitions")
+        or question.answer_type
+        or not question.matches("<definition>")
+    ):
+        return None
+    stems = question.remove_matches("<definition>").content_words
+    phrase = " ".join(
+        word for word in split_words(question.source_text) if normalize_text(word) in stems
+    )
+    [analysis] = analyze_texts([phrase], is_menu=capture.has_intent("diets"))
+    if not analysis.translation or any(term.is_unknown_word for term in analysis.terms):
+        return None
+    bullet = format_bullet(analysis.text, analysis.translation)
+    return ChatReply(
+        answer=format_list("It isn't in the photo, but here's what it means:", [bullet])
+    )

@@ -15,23 +15,10 @@ from inkhop_api.schemas import ApiModel
 
 # The questions that chat answers for only some kinds.
 ChatIntent = Literal[
-    "arithmetic", "definitions", "diets", "directions", "full_text", "items", "password"
+    "arithmetic", "definitions", "diets", "directions", "events", "full_text", "items", "password"
 ]
 # Returns None if the payload is not in its format.
 BarcodeParser = Callable[[str, CaptureContext], FieldValues | None]
-
-
-@dataclass(frozen=True)
-class FieldTopic:
-    """A field that a chat question can ask about, and the keywords that ask for it."""
-
-    field_name: str
-    label: str
-    keywords: str
-    # These select the field only in a question without other content words: "where is it", but
-    # not "where is the cloakroom".
-    weak_keywords: str = ""
-    template: str = "The {label} is {value}"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -61,5 +48,5 @@ class KindDefinition:
     action_confidences: Mapping[ActionType, float]
     # These are left out, instead of ranked lower, if the field that they require is empty.
     optional_actions: tuple[ActionType, ...] = ()
-    chat_topics: tuple[FieldTopic, ...]
+    # The fields that chat answers from are in chat/data/topics.toml.
     chat_intents: tuple[ChatIntent, ...] = ()

@@ -4,26 +4,8 @@ from inkhop_api.extraction.fields import Amount, CurrencyCode, ExpenseCategory, 
 from inkhop_api.extraction.kinds.bill.barcode import parse_epc_code, parse_swiss_code
 from inkhop_api.extraction.kinds.bill.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.bill.parser import parse_bill
-from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
-from inkhop_api.extraction.kinds.shared_topics import CURRENCY
+from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.schemas import ApiModel
-
-CHAT_TOPICS = (
-    FieldTopic("merchant", "payee", "payee|who|whom|company|sender", "name|from"),
-    FieldTopic(
-        "dueDate",
-        "due date",
-        "due date|deadline|when is|when do|when should|when must|by when",
-        "when|due|date|day|late|overdue",
-        "It's due on {value}",
-    ),
-    FieldTopic("date", "bill date", "bill date|invoice date|issued|dated|sent"),
-    FieldTopic("total", "amount due", "amount|total|owe|balance|how much", "cost|price"),
-    FieldTopic("paymentReference", "reference", "reference|ref|invoice number", "quote"),
-    FieldTopic("account", "account", "account|iban|bank", "where|transfer"),
-    FieldTopic("tax", "tax", "tax|vat|gst|how much tax|how much vat"),
-    CURRENCY,
-)
 
 
 class BillFields(ApiModel):
@@ -49,6 +31,5 @@ BILL = KindDefinition(
     main_fields=("total",),
     cross_checked_fields=("total", "account"),
     action_confidences={"createReminder": 0.95, "logExpense": 0.7},
-    chat_topics=CHAT_TOPICS,
     chat_intents=("arithmetic",),
 )

@@ -9,28 +9,8 @@ from inkhop_api.extraction.fields import MAX_LIST_LENGTH, EmailAddress, PhoneNum
 from inkhop_api.extraction.kinds.business_card.barcode import parse_mecard, parse_vcard
 from inkhop_api.extraction.kinds.business_card.evidence import EVIDENCE_WEIGHTS
 from inkhop_api.extraction.kinds.business_card.parser import parse_business_card
-from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
+from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.schemas import ApiModel
-
-CHAT_TOPICS = (
-    FieldTopic("name", "name", "surname", "name|who|whose|called|person|full|first|last"),
-    FieldTopic("title", "job title", "title|job|role|position|profession", "they do|he do|she do"),
-    FieldTopic(
-        "company",
-        "company",
-        "company|employer|firm|organization|they work|he work|she work|work for|work at",
-        "work|business",
-    ),
-    FieldTopic(
-        "phones", "phone number", "phone|telephone|mobile|cell", "number|call|ring|contact|reach"
-    ),
-    FieldTopic(
-        "emails", "email address", "email|email address|mail|mail address", "write|contact|reach"
-    ),
-    FieldTopic("website", "website", "website|web address|site|url|homepage", "web|online"),
-    FieldTopic("address", "address", "address|street|located|based", "where|office|city|location"),
-)
-
 
 PhoneLabel = TypeAliasType("PhoneLabel", Literal["mobile", "work", "home"])
 
@@ -63,5 +43,4 @@ BUSINESS_CARD = KindDefinition(
     barcode_parsers=(parse_vcard, parse_mecard),
     main_fields=("phones", "emails"),
     action_confidences={"addContact": 0.96, "createReminder": 0.45},
-    chat_topics=CHAT_TOPICS,
 )

@@ -4,7 +4,6 @@ from inkhop_api.extraction.fields import EventFields
 from inkhop_api.extraction.kinds.chat_screenshot.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.chat_screenshot.parser import parse_chat_screenshot
 from inkhop_api.extraction.kinds.definition import KindDefinition
-from inkhop_api.extraction.kinds.shared_topics import EVENT_TOPICS
 
 CHAT_SCREENSHOT = KindDefinition(
     name="chatScreenshot",
@@ -15,5 +14,4 @@ CHAT_SCREENSHOT = KindDefinition(
     parse_layout=parse_chat_screenshot,
     main_fields=("start",),
     action_confidences={"createEvent": 0.9, "createReminder": 0.6},
-    chat_topics=EVENT_TOPICS,
 )

@@ -8,7 +8,6 @@ from inkhop_api.extraction.kinds.document.evidence import (
     collect_evidence,
 )
 from inkhop_api.extraction.kinds.document.parser import parse_document
-from inkhop_api.extraction.kinds.shared_topics import TITLE
 
 DOCUMENT = KindDefinition(
     name="document",
@@ -19,7 +18,6 @@ DOCUMENT = KindDefinition(
     parse_layout=parse_document,
     main_fields=("title", "body"),
     action_confidences={"saveNote": 0.9},
-    chat_topics=(TITLE,),
     chat_intents=("full_text",),
 )
 WHITEBOARD = KindDefinition(
@@ -30,6 +28,5 @@ WHITEBOARD = KindDefinition(
     parse_layout=parse_document,
     main_fields=("title", "body"),
     action_confidences={"saveNote": 0.95},
-    chat_topics=(TITLE,),
     chat_intents=("full_text",),
 )

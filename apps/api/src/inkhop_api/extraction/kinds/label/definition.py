@@ -1,10 +1,9 @@
 """Price tags, product labels, and photos with next to no text."""
 
 from inkhop_api.extraction.fields import Amount, CurrencyCode, DocumentFields
-from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
+from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.label.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.label.parser import parse_label
-from inkhop_api.extraction.kinds.shared_topics import CURRENCY, TITLE
 
 
 class LabelFields(DocumentFields):
@@ -23,6 +22,5 @@ LABEL = KindDefinition(
     main_fields=("title", "price"),
     cross_checked_fields=("price",),
     action_confidences={"saveNote": 0.7, "logExpense": 0.6},
-    chat_topics=(TITLE, FieldTopic("price", "price", "price|cost", "how much|expensive"), CURRENCY),
     chat_intents=("arithmetic", "full_text"),
 )

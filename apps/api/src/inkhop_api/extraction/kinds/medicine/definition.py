@@ -3,22 +3,10 @@
 from pydantic import Field
 
 from inkhop_api.extraction.fields import MAX_LIST_LENGTH, LocalDate, Paragraph, Text
-from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
+from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.medicine.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.medicine.parser import parse_medicine
 from inkhop_api.schemas import ApiModel
-
-CHAT_TOPICS = (
-    FieldTopic("name", "name", "", "name|called|medicine|medication|drug"),
-    FieldTopic("strength", "strength", "strength|strong|concentration", "mg|milligram"),
-    FieldTopic("instructions", "directions", ""),
-    FieldTopic(
-        "expiryDate",
-        "expiry date",
-        "expire|expiry|expiration|use by|best before|out of date|good until",
-        "date|still good",
-    ),
-)
 
 
 class MedicineFields(ApiModel):
@@ -38,6 +26,5 @@ MEDICINE = KindDefinition(
     parse_layout=parse_medicine,
     main_fields=("name",),
     action_confidences={"createReminder": 0.9},
-    chat_topics=CHAT_TOPICS,
     chat_intents=("directions",),
 )

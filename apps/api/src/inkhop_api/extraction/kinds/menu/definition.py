@@ -3,10 +3,9 @@
 from pydantic import Field
 
 from inkhop_api.extraction.fields import MAX_LIST_LENGTH, Amount, CurrencyCode, Text
-from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
+from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.menu.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.menu.parser import parse_menu
-from inkhop_api.extraction.kinds.shared_topics import CURRENCY
 from inkhop_api.schemas import ApiModel
 
 
@@ -31,6 +30,5 @@ MENU = KindDefinition(
     parse_layout=parse_menu,
     main_fields=("items",),
     action_confidences={"saveNote": 0.6, "translate": 0.3},
-    chat_topics=(FieldTopic("title", "name", "title", "name|called|restaurant|place"), CURRENCY),
     chat_intents=("definitions", "diets", "items"),
 )

@@ -5,7 +5,6 @@ from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.poster.barcode import merge_vevent, parse_vevent
 from inkhop_api.extraction.kinds.poster.evidence import EVIDENCE_WEIGHTS
 from inkhop_api.extraction.kinds.poster.parser import parse_poster
-from inkhop_api.extraction.kinds.shared_topics import EVENT_TOPICS
 
 POSTER = KindDefinition(
     name="poster",
@@ -17,5 +16,4 @@ POSTER = KindDefinition(
     merge_barcode=merge_vevent,
     main_fields=("start",),
     action_confidences={"createEvent": 0.95, "createReminder": 0.5},
-    chat_topics=EVENT_TOPICS,
 )

@@ -10,31 +10,10 @@ from inkhop_api.extraction.fields import (
     LocalDate,
     Text,
 )
-from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
+from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.receipt.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.receipt.parser import parse_receipt
-from inkhop_api.extraction.kinds.shared_topics import CURRENCY
 from inkhop_api.schemas import ApiModel
-
-CHAT_TOPICS = (
-    FieldTopic(
-        "merchant",
-        "merchant",
-        "merchant|vendor|seller",
-        "where|who|shop|store|restaurant|place|name|called|buy|bought",
-        "It's from {value}",
-    ),
-    FieldTopic("date", "date", "date|when did|when was", "when|day"),
-    FieldTopic(
-        "total",
-        "total",
-        "total|altogether|in all",
-        "how much|spend|spent|pay|paid|cost|amount|bill|come|price|owe",
-    ),
-    FieldTopic("tax", "tax", "tax|vat|gst"),
-    CURRENCY,
-    FieldTopic("category", "category", "category", "kind|type|expense"),
-)
 
 
 class ReceiptItem(ApiModel):
@@ -62,6 +41,5 @@ RECEIPT = KindDefinition(
     main_fields=("total",),
     cross_checked_fields=("total",),
     action_confidences={"logExpense": 0.96},
-    chat_topics=CHAT_TOPICS,
     chat_intents=("arithmetic", "items"),
 )

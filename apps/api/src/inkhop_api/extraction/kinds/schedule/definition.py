@@ -3,10 +3,9 @@
 from pydantic import Field
 
 from inkhop_api.extraction.fields import MAX_LIST_LENGTH, LocalDateTime, Text, TimeZone
-from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
+from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.schedule.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.schedule.parser import parse_schedule
-from inkhop_api.extraction.kinds.shared_topics import TITLE
 from inkhop_api.schemas import ApiModel
 
 
@@ -33,15 +32,5 @@ SCHEDULE = KindDefinition(
     parse_layout=parse_schedule,
     main_fields=("events",),
     action_confidences={"createEvent": 0.95, "createReminder": 0.3},
-    chat_topics=(
-        TITLE,
-        FieldTopic("timeZone", "time zone", "time zone|timezone"),
-        FieldTopic(
-            "events",
-            "events",
-            "schedule|agenda|programme|program|timetable|fixture",
-            "event|when|where|date|day|time|happening|list",
-            "On the schedule: {value}",
-        ),
-    ),
+    chat_intents=("events",),
 )

@@ -2,7 +2,6 @@
 
 from inkhop_api.extraction.fields import DocumentFields
 from inkhop_api.extraction.kinds.definition import KindDefinition
-from inkhop_api.extraction.kinds.shared_topics import TITLE
 from inkhop_api.extraction.kinds.sign.evidence import EVIDENCE_WEIGHTS
 from inkhop_api.extraction.kinds.sign.parser import parse_sign
 
@@ -15,6 +14,5 @@ SIGN = KindDefinition(
     may_caption_barcode=True,
     main_fields=("title", "body"),
     action_confidences={"saveNote": 0.6, "translate": 0.3},
-    chat_topics=(TITLE,),
     chat_intents=("definitions", "full_text"),
 )

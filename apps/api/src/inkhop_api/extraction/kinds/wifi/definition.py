@@ -5,23 +5,10 @@ from typing import Literal
 from typing_extensions import TypeAliasType
 
 from inkhop_api.extraction.fields import Ssid, Text
-from inkhop_api.extraction.kinds.definition import FieldTopic, KindDefinition
+from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.wifi.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.wifi.parser import parse_wifi
 from inkhop_api.schemas import ApiModel
-
-CHAT_TOPICS = (
-    FieldTopic("ssid", "network name", "ssid|network name", "name|network|called|wifi|wi fi"),
-    FieldTopic(
-        "security",
-        "security",
-        "security|secure|encryption|encrypted|wpa|wep",
-        "open|protected",
-        "The network uses {value}",
-    ),
-    FieldTopic("isHidden", "visibility", "hidden|visible", template="The network is {value}"),
-)
-
 
 WifiSecurity = TypeAliasType("WifiSecurity", Literal["WPA", "WEP", "nopass"])
 
@@ -45,6 +32,5 @@ WIFI = KindDefinition(
     main_fields=("ssid",),
     verbatim_fields=("password",),
     action_confidences={"joinWifi": 0.97},
-    chat_topics=CHAT_TOPICS,
     chat_intents=("password",),
 )

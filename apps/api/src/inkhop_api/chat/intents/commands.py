@@ -1,0 +1,122 @@
+"""Requests for an action, such as "Add this to my calendar" and "Remind me tomorrow"."""
+
+import re
+from dataclasses import replace
+from datetime import datetime, time, timedelta
+
+from inkhop_api.chat.actions import (
+    create_card_action,
+    create_quoted_event,
+    create_timed_action,
+    describe_action,
+    resolve_day,
+)
+from inkhop_api.chat.capture import Capture
+from inkhop_api.chat.events import read_events
+from inkhop_api.chat.keywords import normalize_text
+from inkhop_api.chat.moments import parse_duration, parse_moment
+from inkhop_api.chat.question import Question
+from inkhop_api.chat.replies import decline_question, quote_sentences
+from inkhop_api.chat.schemas import ChatAction, ChatActionType, ChatReply
+from inkhop_api.chat.search import SentenceSearch
+from inkhop_api.chat.sentences import Sentence
+from inkhop_api.extraction.vocabulary import COMMON_VOCABULARY
+
+TEMPLATES_BY_ACTION_TYPE: dict[ChatActionType, str] = {
+    "createEvent": "<create_event>",
+    "addContact": "<add_contact>",
+    "logExpense": "<log_expense>",
+    "saveNote": "<save_note>",
+    "joinWifi": "<join_wifi>",
+    "translate": "<translate>",
+    "call": "^(?:<command_openers> )*<call>",
+    "email": "^(?:<command_openers> )*<email>",
+}
+# Two spaces are what is left of a removed day or time.
+TASK_PATTERN = re.compile(
+    r"\bto (\w.*?)(?: at| on| by)?(?=  | in (?:an? |\d)|[.!?]*$)", re.IGNORECASE
+)
+
+
+def answer_command(question: Question, capture: Capture) -> ChatReply | None:
+    if question.matches("<question_words>"):
+        return None
+    if question.matches("<create_reminder>"):
+        if not (reminder := create_reminder(question, capture)):
+            return ChatReply(
+                answer="When should I remind you? Try “Remind me tomorrow at 9am”.",
+                is_answered=False,
+            )
+        return offer_action(reminder, capture)
+    for action_type, template in TEMPLATES_BY_ACTION_TYPE.items():
+        if not question.matches(template):
+            continue
+        rest = question.remove_matches(template).remove_matches("<command_words>")
+        if not rest.content_words and (action := create_card_action(action_type, capture)):
+            return offer_action(action, capture)
+        if action_type == "createEvent":
+            return offer_named_event(rest, capture)
+        if action_type in ("call", "email") and not rest.content_words:
+            return decline_question()
+    return None
+
+
+def offer_action(action: ChatAction, capture: Capture) -> ChatReply:
+    return ChatReply(answer=describe_action(action, capture.locale), action=action)
+
+
+def offer_named_event(question: Question, capture: Capture) -> ChatReply:
+    """Offer the entry of a schedule, or else the dated sentence, that `question` names."""
+    events = read_events(capture)
+    for sentences in (list(events), capture.sentences):
+        for sentence in SentenceSearch(question, sentences).find_sentences("date"):
+            if action := events.get(sentence) or create_quoted_event(sentence, capture):
+                return quote_sentences(
+                    [sentence], describe_action(action, capture.locale), action=action
+                )
+    return decline_question("a date for that")
+
+
+def create_reminder(question: Question, capture: Capture) -> ChatAction | None:
+    """Return None if the requested time is not understood or has passed."""
+    request = Sentence(question.source_text, COMMON_VOCABULARY)
+    if day := resolve_day(request, capture):
+        span = request.date_spans[0]
+        question = replace(
+            question, source_text=f"{request.text[: span.start]}  {request.text[span.end :]}"
+        )
+    moment, rest = parse_moment(question, capture.now)
+    task = TASK_PATTERN.search(rest.source_text)
+    title = task[1][0].upper() + task[1][1:] if task else None
+    offset, text = parse_duration(normalize_text(TASK_PATTERN.sub("", rest.source_text)))
+    rest = rest.replace_text(text).remove_matches("<create_reminder|command_words>")
+    topics = [topic for topic in capture.topics if topic.value_type == "time"]
+    topic = next(
+        (topic for topic in topics if rest.matches(topic.keyword_template)),
+        next(iter(topics), None),
+    )
+
+    day, clock = day or moment.day, moment.clock
+    if offset and rest.matches("<before>"):
+        if not topic or not (deadline := capture.get_local_time(topic.field_name)):
+            return None
+        day, rest = (
+            (deadline - offset).date(),
+            rest.remove_matches(f"<before>|{topic.any_keyword_template}"),
+        )
+        clock = clock or (
+            (deadline - offset).time() if capture.has_clock_time(topic.field_name) else None
+        )
+    elif offset and capture.now and not day:
+        start = capture.now + offset
+        day, clock = start.date(), start.time() if offset.seconds else clock
+    elif clock and capture.now and not day:
+        day = capture.now.date() + timedelta(days=clock <= capture.now.time())
+
+    if rest.content_words or (not day and (offset or clock or moment.weekdays)):
+        return None
+    if not day:
+        return ChatAction(type="createReminder", title=title)
+    if capture.now and datetime.combine(day, clock or time.max) < capture.now:
+        return None
+    return create_timed_action("createReminder", title, day, clock)

@@ -1,0 +1,69 @@
+import pytest
+
+from inkhop_api.chat.schemas import ChatAction
+from tests.chat.conftest import LOCAL_TIME
+
+
+@pytest.mark.parametrize(
+    ("kind", "question", "expected"),
+    [
+        ("poster", "Add this to my calendar", ChatAction(type="createEvent")),
+        ("receipt", "Log this as an expense", ChatAction(type="logExpense")),
+        ("businessCard", "Save to my contacts", ChatAction(type="addContact")),
+        ("businessCard", "Call them", ChatAction(type="call", recipient="+46 8 555 0100")),
+        ("businessCard", "Email Mara", ChatAction(type="email", recipient="mara@fjord.example")),
+        (
+            "schedule",
+            "Put the concert in my calendar",
+            ChatAction(type="createEvent", title="Concert", start="2027-03-18T18:00"),
+        ),
+    ],
+)
+def test_a_requested_action_is_offered(get_reply, kind, question, expected):
+    reply = get_reply(kind, question)
+
+    assert reply.action == expected
+    assert reply.answer.startswith("Tap below to")
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("Remind me tomorrow", (None, "2027-01-10T00:00", True)),
+        ("Remind me in 2 hours", (None, "2027-01-09T14:00", False)),
+        ("Remind me at 9am", (None, "2027-01-10T09:00", False)),
+        ("Remind me on 1 March", (None, "2027-03-01T00:00", True)),
+        ("Remind me an hour before it starts", (None, "2027-03-13T18:30", False)),
+        ("Remind me to buy tickets on Monday at 6pm", ("Buy tickets", "2027-01-11T18:00", False)),
+    ],
+)
+def test_a_reminder_has_the_requested_time(get_reply, question, expected):
+    action = get_reply("poster", question, local_time=LOCAL_TIME).action
+
+    assert (action.title, action.start, action.all_day) == expected
+
+
+@pytest.mark.parametrize("question", ["Call them", "Add it to my calendar", "Remind me at Easter"])
+def test_an_action_without_its_value_is_not_offered(get_reply, question):
+    reply = get_reply("menu", question, local_time=LOCAL_TIME)
+
+    assert (reply.is_answered, reply.action) == (False, None)
+
+
+def test_a_quoted_date_suggests_an_event(get_reply):
+    body = "The pool reopens on 6 March."
+
+    reply = get_reply("document", "When does the pool reopen?", body=body, local_time=LOCAL_TIME)
+
+    assert reply.action == ChatAction(
+        type="createEvent",
+        title="The pool reopens on 6 March",
+        start="2027-03-06T00:00",
+        all_day=True,
+    )
+
+
+def test_a_declined_question_suggests_the_printed_contact(get_reply):
+    reply = get_reply("poster", "Can I bring my dog?", recognized_text="hello@pier.example")
+
+    assert reply.action == ChatAction(type="email", recipient="hello@pier.example")

@@ -1,0 +1,24 @@
+import pytest
+
+TICKETS = "Adults £9, children £4"
+TIERS = "Up to 1 hour £2\nUp to 3 hours £5"
+
+
+@pytest.mark.parametrize(
+    ("body", "question", "expected"),
+    [
+        (TICKETS, "How much for 2 adults and a child?", "2 × £9 + 1 × £4 is £22."),
+        (TICKETS, "How much for three kids?", "3 × £4 is £12."),
+        (TIERS, "How much for 90 minutes?", "For 1 hour 30 minutes, it's £5."),
+        ("£1.50 per hour", "How much for 3 hours?", "For 3 hours, it's £4.50."),
+    ],
+)
+def test_a_printed_price_is_applied(ask_questions, body, question, expected):
+    assert ask_questions("sign", question, title="Prices", body=body).startswith(expected)
+
+
+@pytest.mark.parametrize(
+    ("body", "question"), [(TICKETS, "How much for 2 dogs?"), (TIERS, "How much for 5 hours?")]
+)
+def test_a_price_that_is_not_printed_is_declined(get_reply, body, question):
+    assert not get_reply("sign", question, title="Prices", body=body).is_answered
