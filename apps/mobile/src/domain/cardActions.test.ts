@@ -34,3 +34,9 @@ test.each([
 
   expect(listCardActions(card, 'en')).toEqual(expectedActions);
 });
+
+test('Translate is the last action of a sign whose text is unreadable', () => {
+  const card = { ...UNRANKED_CARD, kind: 'sign', edits: {}, readingProblem: 'unsupportedScript' };
+
+  expect(listCardActions(card, 'en').at(-1)).toBe('translate');
+});

@@ -1,5 +1,5 @@
 import { DEFAULT_ACTIONS } from '@/api/generated/constants.gen';
-import type { Capture } from './capture';
+import { type Capture, isTextUnreadable } from './capture';
 import { isTodoList, listTodos } from './checklist/todoList';
 import { CARD_ACTIONS, type CardAction } from './completedAction';
 import { suggestDoses } from './doses/doseDraft';
@@ -42,6 +42,11 @@ export function listCardActions(capture: Capture, targetLang: string): CardActio
   if (hasField(capture.kind, 'password') || capture.sourceLang === targetLang)
     actions.delete('translate');
   else if (capture.sourceLang !== null) actions.add('translate');
+  if (isTextUnreadable(capture) && actions.has('translate')) {
+    // Moves it to the end: misread text is worth translating only once the user has retyped it.
+    actions.delete('translate');
+    actions.add('translate');
+  }
 
   const completedActions = CARD_ACTIONS.filter((type) => type in capture.completedActions);
   return [...new Set([...addMultiEntryAction(capture, [...actions]), ...completedActions])];
