@@ -137,3 +137,24 @@ def test_a_capitalized_line_ends_a_direction_without_a_period(read_sentences):
 
 def test_a_label_in_lower_case_has_its_directions_under_the_drug(read_sentences):
     assert read_sentences("take two tablets at night") == ("take two tablets at night", [])
+
+
+@pytest.mark.parametrize(
+    "qualifier",
+    [
+        "Then take TWO for 3 days, then ONE.",
+        "Then 1 tablet daily for a week and stop.",
+        "Reduce by half on Monday.",
+        "Day 4: two tablets.",
+        "Only when required for pain.",
+        "If needed.",
+        "For 5 days.",
+    ],
+)
+def test_a_sentence_that_alters_a_direction_stays_with_it(read_sentences, qualifier):
+    assert read_sentences(f"{DIRECTIONS}\n{qualifier}") == (f"{DIRECTIONS} {qualifier}", [])
+
+
+@pytest.mark.parametrize("row", ["Qty: 21 for 7 days", "Birch Pharmacy", "28 tablets"])
+def test_other_text_after_a_direction_is_left_out(read_sentences, row):
+    assert read_sentences(f"{DIRECTIONS}\n{row}") == (DIRECTIONS, [])

@@ -45,11 +45,28 @@ class Sentence:
 
 def list_statements(layout: Layout) -> list[Sentence]:
     """Return the directions and the warnings, each with the section that its wording implies."""
-    return [
-        replace(sentence, section=section)
-        for sentence in list_sentences(layout)
-        if (section := classify_sentence(sentence, layout.vocabulary)) != "other"
-    ]
+    statements = []
+    previous_section: Section = "other"
+    for sentence in list_sentences(layout):
+        section = classify_sentence(sentence, layout.vocabulary)
+        if previous_section == "directions" and qualifies_direction(
+            sentence, section, layout.vocabulary
+        ):
+            section = "directions"
+        if section != "other":
+            statements.append(replace(sentence, section=section))
+        previous_section = section
+    return statements
+
+
+def qualifies_direction(sentence: Sentence, section: Section, vocabulary: Vocabulary) -> bool:
+    """Return whether `sentence` alters the preceding direction, as "Then take one" does."""
+    text = fold_text(sentence.text)
+    if vocabulary.get_pattern("medicine.step_openers").match(text):
+        return True
+    if section == "warnings" or sentence.section == "other" or is_detail(text, vocabulary):
+        return False
+    return vocabulary.has_keyword(text, "medicine.schedules", "medicine.dose_qualifiers")
 
 
 def list_sentences(layout: Layout) -> Iterator[Sentence]:
