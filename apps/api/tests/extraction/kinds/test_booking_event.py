@@ -231,3 +231,18 @@ def test_the_holder_is_not_the_title(extract_text):
     )
 
     assert reply["fields"]["title"] == "Harbour Lights"
+
+
+def test_an_address_far_from_the_venue_joins_the_location_as_a_guess(extract_text):
+    text = """
+        ## Trattoria Lucana
+        Your reservation is confirmed
+        Table for 4
+        Saturday 16 January 2027, 19:30
+        22 Dock Road, Leeds LS1 2AB
+    """
+
+    reply = extract_text(text, "booking")
+
+    assert reply["fields"]["location"] == "Trattoria Lucana, 22 Dock Road, Leeds LS1 2AB"
+    assert "location" in reply["uncertainFields"]

@@ -45,7 +45,7 @@ def parse_event(ticket: Ticket) -> FieldValues:
         "end": extract_end(ticket, start, day.value, clock.value),
         "all_day": FieldValue(bool(day.value and not clock.value)),
         "time_zone": read_start_time_zone(ticket, clock.value) if clock.value else None,
-        "location": describe_location(ticket, phrases, venue),
+        "location": describe_location(ticket, phrases, venue, title.value),
         "seat": extract_seat(ticket),
         "category": FieldValue("food" if is_meal else "other"),
     }

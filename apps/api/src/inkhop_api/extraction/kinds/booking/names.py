@@ -210,14 +210,24 @@ def find_address(
 
 
 def describe_location(
-    ticket: Ticket, phrases: Sequence[Phrase], venue: FieldValue[str | None]
+    ticket: Ticket, phrases: Sequence[Phrase], venue: FieldValue[str | None], title: str | None
 ) -> FieldValue[str | None]:
-    """Return `venue` followed by the address that is printed under it, if any."""
+    """Return `venue` followed by its address, if any."""
     if not venue.value:
         return venue
     addresses = list_addresses(phrases)
-    address = find_address(ticket, addresses, venue.lines[-1], MAX_DISTANCE_IN_LINES)
-    if not address:
+    if address := find_address(ticket, addresses, venue.lines[-1], MAX_DISTANCE_IN_LINES):
+        return append_address(venue, address)
+
+    # A distant address is probably the venue's on its own confirmation, but the promoter's on the
+    # ticket for a show.
+    is_venue_confirmation = not title or is_either_contained(title, venue.value)
+    if not is_venue_confirmation or len(addresses) != 1 or addresses[0].mention.line in venue.lines:
         return venue
+    location = append_address(venue, addresses[0])
+    return replace(location, is_uncertain=True, alternatives=[venue.value, *venue.alternatives])
+
+
+def append_address(venue: FieldValue[str | None], address: Phrase) -> FieldValue[str | None]:
     location = f"{venue.value}, {restore_case(address.mention.value)}"
     return replace(venue, value=location, lines=[*venue.lines, *address.lines])

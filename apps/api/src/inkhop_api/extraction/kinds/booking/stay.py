@@ -16,10 +16,11 @@ CHECK_OUT = Moment(CHECK_OUT_LABELS, CHECK_IN_LABELS, "end")
 def parse_stay(ticket: Ticket) -> FieldValues:
     phrases = find_phrases(ticket)
     hotel = rank_venues(ticket, phrases, ("booking.lodgings", "chains.lodging"), ())
+    title = rank_titles(ticket, phrases, hotel, (), is_visit=True)
     return {
         **extract_stay_times(ticket),
-        "title": rank_titles(ticket, phrases, hotel, (), is_visit=True),
-        "location": describe_location(ticket, phrases, hotel),
+        "title": title,
+        "location": describe_location(ticket, phrases, hotel, title.value),
         "seat": extract_room(ticket, phrases),
         "category": FieldValue("lodging"),
     }
