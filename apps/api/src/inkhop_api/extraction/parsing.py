@@ -9,6 +9,7 @@ from inkhop_api.extraction.barcodes.reader import BarcodeExtraction
 from inkhop_api.extraction.classifier import list_plausible_kinds
 from inkhop_api.extraction.engine import CaptureContext, RawExtraction
 from inkhop_api.extraction.fields import CaptureKind
+from inkhop_api.extraction.kinds.bill.evidence import is_settled
 from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.layout.page import Layout, build_layout
 from inkhop_api.extraction.layout.rows import group_rows
@@ -64,6 +65,10 @@ def parse_with_barcode(
     kind_hint: CaptureKind | None,
 ) -> RawExtraction:
     """`barcode` outranks `lines`, which may be empty, unless `kind_hint` names another kind."""
+    # An invoice still has its payment code after it was paid.
+    if barcode.kind == "bill" and not kind_hint and lines and is_settled(build_layout(lines)):
+        return replace(parse_lines(lines, context, "receipt"), alternative_kinds=["bill"])
+
     kind = kind_hint or barcode.kind
     printed = parse_lines(lines, context, kind) if lines else RawExtraction(kind, {}, "", None)
     if kind != barcode.kind:

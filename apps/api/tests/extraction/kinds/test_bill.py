@@ -48,13 +48,13 @@ def read_bill(extract_text):
 
 @pytest.fixture
 def scan_invoice(build_lines):
-    """Return the fields of `INVOICE` with a QR code that holds `payload`."""
+    """Return the reply to `text` with a QR code that holds `payload`."""
 
-    def _scan_invoice(payload):
+    def _scan_invoice(payload, text=INVOICE, kind_hint=None):
         context = CaptureContext(datetime(2027, 1, 9))
         barcode = parse_payload(payload, context)
-        raw_extraction = parse_with_barcode(build_lines(INVOICE), barcode, context, None)
-        return build_reply(raw_extraction, context).model_dump(mode="json", by_alias=True)["fields"]
+        raw_extraction = parse_with_barcode(build_lines(text), barcode, context, kind_hint)
+        return build_reply(raw_extraction, context).model_dump(mode="json", by_alias=True)
 
     return _scan_invoice
 
@@ -176,16 +176,40 @@ def test_only_a_payment_reference_outranks_the_invoice_number(read_bill, row, re
     ids=["EPC", "Swiss"],
 )
 def test_a_payment_code_outranks_the_print(scan_invoice, payload, expected):
-    fields = scan_invoice(payload)
+    fields = scan_invoice(payload)["fields"]
 
     names = ("merchant", "total", "currency", "paymentReference", "account")
     assert [fields[name] for name in names] == expected
 
 
 def test_the_print_fills_what_a_payment_code_lacks(scan_invoice):
-    fields = scan_invoice("BCD\n002\n1\nSCT\n\nAlder Tools\nDE89370400440532013000")
+    fields = scan_invoice("BCD\n002\n1\nSCT\n\nAlder Tools\nDE89370400440532013000")["fields"]
 
     assert (fields["total"], fields["dueDate"]) == ("96.00", "2027-02-04")
+
+
+def test_a_paid_invoice_is_a_receipt_despite_its_payment_code(scan_invoice):
+    reply = scan_invoice(EPC_CODE, f"{INVOICE}    PAID")
+
+    assert (reply["kind"], reply["alternativeKinds"]) == ("receipt", ["bill"])
+
+
+def test_a_paid_invoice_that_the_user_calls_a_bill_uses_its_payment_code(scan_invoice):
+    assert scan_invoice(EPC_CODE, f"{INVOICE}    PAID", "bill")["fields"]["total"] == "96.50"
+
+
+@pytest.mark.parametrize(
+    ("terms", "is_uncertain"),
+    [
+        ("Please pay within 14 days", False),
+        ("Please pay within 14 days of receipt", True),
+        ("Zahlbar innerhalb von 14 Tagen nach Erhalt der Rechnung", True),
+    ],
+)
+def test_a_term_that_starts_on_receipt_gives_an_uncertain_date(read_bill, terms, is_uncertain):
+    reply = read_bill("Date: 2027-01-05", terms)
+
+    assert ("dueDate" in reply["uncertainFields"]) == is_uncertain
 
 
 def test_the_caption_under_a_large_date_labels_it(extract_text):

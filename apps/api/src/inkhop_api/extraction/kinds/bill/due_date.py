@@ -68,7 +68,9 @@ def list_term_dates(
         }
         # "30 days end of month" is also counted from the end of the month.
         is_end_of_month = vocabulary.has_keyword(text, "bill.end_of_month")
-        is_guess = issue_date.is_uncertain or is_end_of_month or not day_count
+        # The bill does not show the day on which it was received.
+        starts_on_receipt = not day_count or vocabulary.has_keyword(text, "bill.from_receipt")
+        is_guess = issue_date.is_uncertain or is_end_of_month or starts_on_receipt
         with suppress(OverflowError):
             due_date = issue_date.value + timedelta(day_count)
             if is_end_of_month:

@@ -32,10 +32,9 @@ SETTLED_TEMPLATE = (
 
 
 def collect_evidence(layout: Layout) -> Evidence:
-    compile_template = layout.vocabulary.compile_template
-    return {
-        "has_payment_deadline": bool(
-            compile_template(DEADLINE_TEMPLATE).search(layout.folded_text)
-        ),
-        "is_settled": bool(compile_template(SETTLED_TEMPLATE).search(layout.folded_text)),
-    }
+    deadline = layout.vocabulary.compile_template(DEADLINE_TEMPLATE).search(layout.folded_text)
+    return {"has_payment_deadline": bool(deadline), "is_settled": is_settled(layout)}
+
+
+def is_settled(layout: Layout) -> bool:
+    return bool(layout.vocabulary.compile_template(SETTLED_TEMPLATE).search(layout.folded_text))
