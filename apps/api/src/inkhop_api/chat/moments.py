@@ -10,7 +10,6 @@ from babel.dates import get_day_names
 from inkhop_api.chat.keywords import compile_template, get_phrases, normalize_text
 from inkhop_api.chat.question import Question
 from inkhop_api.extraction.dates.date_patterns import RANGE_CONNECTOR
-from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.schedule import infer_period
 from inkhop_api.extraction.dates.time_spans import find_times
@@ -45,15 +44,15 @@ class Moment:
 def find_weekdays(text: str, vocabulary: Vocabulary) -> list[WeekdaySpan]:
     """Return the spans such as "Sundays", "Mon-Fri" and "weekend", from left to right."""
     folded_text = fold_text(text).replace("days", "day ")
-    names = load_calendar_names(vocabulary)
     spans = [
         WeekdaySpan(*match.span(), weekdays)
         for pattern, weekdays in WEEKDAYS_BY_PATTERN.items()
         for match in pattern.finditer(folded_text)
     ]
-    for match in names.compile_template(WEEKDAY_RANGE_TEMPLATE).finditer(folded_text):
-        first = names.weekday_numbers[match["first"]]
-        day_count = (names.weekday_numbers[match["last"] or match["first"]] - first) % 7 + 1
+    for match in vocabulary.compile_template(WEEKDAY_RANGE_TEMPLATE).finditer(folded_text):
+        first = vocabulary.parse_number("weekday", match["first"])
+        last = vocabulary.parse_number("weekday", match["last"] or match["first"])
+        day_count = (last - first) % 7 + 1
         weekdays = frozenset((first + offset) % 7 for offset in range(day_count))
         spans.append(WeekdaySpan(*match.span(), weekdays))
     return sorted(spans)
@@ -73,7 +72,7 @@ def parse_moment(question: Question, now: datetime | None) -> tuple[Moment, Ques
     if times := find_times(text, COMMON_VOCABULARY):
         time_span = infer_period(FieldValue(times[0]), fold_text(text), COMMON_VOCABULARY).value
         # A range stays in the question, since one clock time does not account for it.
-        if time_span.end_time is None:
+        if time_span and time_span.end_time is None:
             moment = replace(moment, clock=time_span.start_time)
             spans.append((time_span.start, time_span.end))
     for start, end in spans:

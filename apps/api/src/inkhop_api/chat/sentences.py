@@ -10,13 +10,14 @@ from itertools import islice
 from inkhop_api.chat.keywords import compile_template, normalize_text
 from inkhop_api.chat.moments import WEEKDAY_NAMES, find_weekdays
 from inkhop_api.chat.text_analysis import analyze_texts
-from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates, mask_span
+from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
 from inkhop_api.extraction.kinds.medicine import passages
 from inkhop_api.extraction.kinds.medicine.sentences import classify_sentence, list_sentences
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import group_rows
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.masking import mask_spans
 from inkhop_api.extraction.schemas import BoundingBox
 from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.money import PrintedAmount, find_amounts
@@ -84,11 +85,8 @@ class Sentence:
     @cached_property
     def undated_text(self) -> str:
         """The text with its dates and times masked."""
-        text = self.text
         spans: list[DateSpan | TimeSpan] = [*self.date_spans, *self.time_spans]
-        for span in spans:
-            text = mask_span(text, span.start, span.end)
-        return text
+        return mask_spans(self.text, [(span.start, span.end) for span in spans])
 
     @cached_property
     def amounts(self) -> list[PrintedAmount]:

@@ -1,6 +1,6 @@
 """Field values before normalization, with the lines that they were read from."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from typing import Generic, Self, TypeVar
 
@@ -10,6 +10,7 @@ MIN_RELIABLE_CONFIDENCE = 0.85
 MAX_POORLY_READ_SHARE = 0.25
 
 ValueT = TypeVar("ValueT")
+ResultT = TypeVar("ResultT")
 ValueT_co = TypeVar("ValueT_co", covariant=True)
 
 
@@ -40,6 +41,15 @@ def create_field_value(
 def create_text_value(text: str, lines: Sequence[Line]) -> FieldValue[str]:
     """Return a text of many lines, which one poorly read line does not make uncertain."""
     return FieldValue(text, lines, is_poorly_read(lines))
+
+
+def convert_value(
+    field_value: FieldValue[ValueT | None], convert: Callable[[ValueT], ResultT]
+) -> FieldValue[ResultT | None]:
+    """Return `field_value` with `convert` applied to its value and its alternatives."""
+    value = None if field_value.value is None else convert(field_value.value)
+    alternatives = [convert(item) for item in field_value.alternatives if item is not None]
+    return FieldValue(value, field_value.lines, field_value.is_uncertain, alternatives)
 
 
 def get_value(field_values: FieldValues, name: str) -> object:

@@ -1,14 +1,17 @@
 """The keywords of a photo's languages.
 
 The file `keywords/<language>/<topic>.toml` maps list names to phrases, such as
-`total = ["total", "amount due"]`. Code refers to that list as "<topic>.<list name>".
+`total = ["total", "amount due"]`. Code refers to that list as "<topic>.<list name>". A list name
+without a topic, such as "month", refers to the numbered names of `load_calendar_names`.
 """
 
 import re
 from collections import defaultdict
 from collections.abc import Iterable
 from functools import cache, lru_cache
+from itertools import chain
 
+from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.keyword_files import load_keyword_lists
 from inkhop_api.text_folding import fold_text
 
@@ -28,7 +31,8 @@ CHARACTER_PATTERNS = {
     "\u0e33": "\u0e4d?[\u0e32\u0e33]",
 }
 NO_MATCH = "(?!)"
-PLACEHOLDER_PATTERN = re.compile(r"<(\w+\.\w+)>")
+OPTIONAL_CHARACTER_PATTERN = re.compile("[ .\u0e48-\u0e4c]")
+PLACEHOLDER_PATTERN = re.compile(r"(?<!\?P)<([\w.]+)>")
 
 
 def build_character_pattern(character: str) -> str:
@@ -58,6 +62,12 @@ class Vocabulary:
 
     def __init__(self, languages: frozenset[str]) -> None:
         self.languages = languages
+        self._calendar_names = load_calendar_names(languages)
+        self._numbers = {
+            (list_name, OPTIONAL_CHARACTER_PATTERN.sub("", name)): number
+            for list_name, numbers in self._calendar_names.items()
+            for name, number in numbers.items()
+        }
         # Cached per instance, so that the patterns are freed with it.
         self.get_phrases = cache(self._merge_phrases)
         self.get_pattern = cache(self._compile_lists)
@@ -70,14 +80,24 @@ class Vocabulary:
         """Return the number of distinct phrases of the lists in `folded_text`."""
         return len(set(self.get_pattern(*list_names).findall(folded_text)))
 
+    def find_number(self, list_name: str, folded_name: str) -> int | None:
+        """Return 5 for the "may" of the list "month", or None if the list lacks `folded_name`."""
+        return self._numbers.get((list_name, OPTIONAL_CHARACTER_PATTERN.sub("", folded_name)))
+
+    def parse_number(self, list_name: str, digits_or_name: str) -> int:
+        number = self.find_number(list_name, digits_or_name)
+        return int(digits_or_name) if number is None else number
+
     def _merge_phrases(self, *list_names: str) -> frozenset[str]:
         return frozenset(
-            fold_text(phrase)
-            for list_name in list_names
-            for language, phrases in load_keyword_lists()[list_name].items()
-            if language in self.languages
-            for phrase in phrases
+            fold_text(phrase) for name in list_names for phrase in self._list_phrases(name)
         )
+
+    def _list_phrases(self, list_name: str) -> Iterable[str]:
+        if list_name in self._calendar_names:
+            return self._calendar_names[list_name]
+        phrases = load_keyword_lists()[list_name]
+        return chain(*(phrases.get(language, ()) for language in ("common", *self.languages)))
 
     def _compile_lists(self, *list_names: str) -> re.Pattern[str]:
         return re.compile(build_phrase_pattern(self.get_phrases(*list_names)))
@@ -94,7 +114,7 @@ class Vocabulary:
 @lru_cache(MAX_CACHED_VOCABULARY_COUNT)
 def load_vocabulary(languages: frozenset[str]) -> Vocabulary:
     """Return the keywords of `languages`, of English, and those that are common to all."""
-    return Vocabulary(languages | {"common", "en"})
+    return Vocabulary(languages | {"en"})
 
 
 # For names and addresses, which keep their own language on any page.

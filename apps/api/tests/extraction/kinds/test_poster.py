@@ -346,3 +346,18 @@ def test_a_large_date_or_a_range_outranks_an_earlier_date(read_poster, days):
     fields = read_poster(f"# Baking Contest\nForms by 2 March\nJudging\n{days}")
 
     assert fields["start"] == "2027-03-20T00:00:00"
+
+
+def test_a_weekday_without_a_date_is_an_uncertain_start(extract_text):
+    reply = extract_text("# Quiz Night\nThis Friday at 8pm", "poster")
+
+    assert reply["fields"]["start"] == "2027-01-15T20:00:00"
+    assert "start" in reply["uncertainFields"]
+
+
+def test_two_days_a_week_apart_are_not_a_range(read_poster):
+    assert read_poster("# Quiz Night\n14 & 21 May")["end"] is None
+
+
+def test_a_fraction_does_not_outrank_the_date(read_poster):
+    assert read_poster("# Quiz Night\n1/2 price drinks\n14 May")["start"] == "2027-05-14T00:00:00"

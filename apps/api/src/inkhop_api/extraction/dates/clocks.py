@@ -4,8 +4,8 @@ import re
 from dataclasses import dataclass
 from typing import Literal
 
-from inkhop_api.extraction.dates.date_spans import MASK
-from inkhop_api.extraction.dates.names import CalendarNames
+from inkhop_api.extraction.masking import MASK
+from inkhop_api.extraction.vocabulary import TOKEN_BOUNDARY, Vocabulary
 
 Period = Literal["am", "pm"]
 
@@ -41,11 +41,10 @@ TRAILING_OFFSET = (
     "| (?:<dates.plus_minutes>|(?P<minus_minutes><dates.minus_minutes>))"
     " (?P<trailing_minutes><minute_name>)"
 )
-NOT_INSIDE_A_WORD = "(?<![a-z](?=[a-z]))"
 NOT_AFTER_A_NUMBER = "(?<![0-9$€£¥#])(?<![0-9][.:,/])"
 NOT_BEFORE_A_NUMBER = "(?![0-9]|[.,/:][0-9]| ?%| ?[€$£](?![0-9]))"
 CLOCK_TEMPLATE = (
-    f"{NOT_INSIDE_A_WORD}(?:{PREFIX})??(?:(?P<named_time>{NAMED_TIME})|(?:{LEADING_PERIOD})?"
+    f"{TOKEN_BOUNDARY}(?:{PREFIX})??(?:(?P<named_time>{NAMED_TIME})|(?:{LEADING_PERIOD})?"
     f"(?P<offset>{LEADING_OFFSET})?{NOT_AFTER_A_NUMBER}{HOUR}(?:{MINUTES})?{NOT_BEFORE_A_NUMBER}"
     f"(?: ?(?P<unit>{UNIT})|(?![a-z]))(?:{TRAILING_OFFSET})?)"
 )
@@ -65,17 +64,17 @@ class Clock:
     has_time_prefix: bool = False
 
 
-def find_clocks(folded_text: str, names: CalendarNames) -> list[Clock]:
+def find_clocks(folded_text: str, vocabulary: Vocabulary) -> list[Clock]:
     """The dates in `folded_text` must be masked."""
-    matches = names.compile_template(CLOCK_TEMPLATE).finditer(folded_text)
-    return [read_clock(match, names) for match in matches]
+    matches = vocabulary.compile_template(CLOCK_TEMPLATE).finditer(folded_text)
+    return [read_clock(match, vocabulary) for match in matches]
 
 
-def read_clock(match: re.Match[str], names: CalendarNames) -> Clock:
+def read_clock(match: re.Match[str], vocabulary: Vocabulary) -> Clock:
     if match["named_time"]:
         return Clock(*match.span("named_time"), 12, 0, "pm" if match["noon"] else "am", True)
-    hour = names.hour_numbers.get(match["hour"]) or int(match["hour"])
-    minute_offset = read_minute_offset(match, names)
+    hour = vocabulary.parse_number("hour_name", match["hour"])
+    minute_offset = read_minute_offset(match, vocabulary)
     # "19.30" is more often a price, unless it follows a prefix or a date.
     follows_date = match.string[: match.start()].rstrip(" .,·•|/-").endswith(MASK)
     has_minutes = match["minute"] and (match["separator"] != "." or match["prefix"] or follows_date)
@@ -90,14 +89,14 @@ def read_clock(match: re.Match[str], names: CalendarNames) -> Clock:
     )
 
 
-def read_minute_offset(match: re.Match[str], names: CalendarNames) -> int:
+def read_minute_offset(match: re.Match[str], vocabulary: Vocabulary) -> int:
     """Return the minutes that words add to the hour: -15 for "quarter to"."""
     if match["half_to"]:
         return -30
     if match["half_past"] or match["trailing_half"]:
         return 30
     name = match["leading_minutes"] or match["trailing_minutes"] or "0"
-    minutes = names.minute_numbers.get(name) or int(name)
+    minutes = vocabulary.parse_number("minute_name", name)
     return -minutes if match["minutes_to"] or match["minus_minutes"] else minutes
 
 

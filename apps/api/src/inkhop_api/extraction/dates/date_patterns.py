@@ -1,4 +1,4 @@
-"""The printed forms of a date, as templates for `CalendarNames.compile_template`."""
+"""The printed forms of a date, as templates for `Vocabulary.compile_template`."""
 
 # The Gregorian year that precedes year 1 of each era.
 ERA_OFFSETS = {"令和": 2018, "r": 2018, "平成": 1988, "h": 1988, "昭和": 1925}

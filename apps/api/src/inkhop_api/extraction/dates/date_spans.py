@@ -1,22 +1,23 @@
 """Detection of printed dates. `resolution` turns a span into a calendar date."""
 
-import operator
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import NamedTuple
+
+from rapidfuzz import process
+from rapidfuzz.distance import Hamming
 
 from inkhop_api.extraction.dates.date_patterns import (
     DATE_TEMPLATES,
     ERA_OFFSETS,
     SPELLED_DATE_TEMPLATE,
 )
-from inkhop_api.extraction.dates.names import CalendarNames, load_calendar_names
+from inkhop_api.extraction.masking import mask_spans
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 MAX_WEEKDAY_DISTANCE = 20
-MASK = "\0"
 # By printed year: two Gregorian digits, Taiwan's calendar and the Buddhist calendar.
 YEAR_OFFSETS = {range(100): 2000, range(100, 200): 1911, range(2500, 2600): -543}
 THAI_YEAR_OFFSETS = {range(50, 100): 1957, **YEAR_OFFSETS}
@@ -57,19 +58,24 @@ class DateSpan:
         """True for "1/2", which without a weekday is also a fraction or a page number."""
         return self.is_numeric and not self.has_year and self.weekday is None
 
+    def order_readings(self, *, is_day_first: bool) -> tuple[PartialDate, ...]:
+        """Return the readings, starting with the one in the local order of day and month."""
+        if is_day_first or not self.is_numeric:
+            return self.readings
+        return (self.readings[1], self.readings[0], *self.readings[2:])
+
 
 def find_dates(text: str, vocabulary: Vocabulary) -> list[DateSpan]:
     """Return the dates in `text` from left to right. "14-16 May" gives two."""
     templates = DATE_TEMPLATES if re.search(r"\d", text) else ()
-    names = load_calendar_names(vocabulary)
     remaining_text = POSSIBLE_MONTH_PATTERN.sub(
-        lambda match: repair_month(match[0], names), repair_zeros(fold_text(text))
+        lambda match: repair_month(match[0], vocabulary), repair_zeros(fold_text(text))
     )
     spans: list[DateSpan] = []
     for template in (*templates, SPELLED_DATE_TEMPLATE):
-        for match in names.compile_template(template).finditer(remaining_text):
-            spans += create_spans(match, names)
-            remaining_text = mask_span(remaining_text, *match.span())
+        for match in vocabulary.compile_template(template).finditer(remaining_text):
+            spans += create_spans(match, vocabulary)
+            remaining_text = mask_spans(remaining_text, [match.span()])
     return sorted(spans, key=lambda span: span.start)
 
 
@@ -77,36 +83,33 @@ def repair_zeros(folded_text: str) -> str:
     return ZERO_IN_NAME_PATTERN.sub("o", LETTER_IN_NUMBER_PATTERN.sub("0", folded_text))
 
 
-def repair_month(token: str, names: CalendarNames) -> str:
+def repair_month(token: str, vocabulary: Vocabulary) -> str:
     """Return the name of the only month that is within one letter of `token`, or else `token`."""
-    names_by_month = {
-        names.month_numbers[name]: name
-        for name in names.month_numbers
-        if len(name) == len(token) and sum(map(operator.ne, name, token)) <= 1
-    }
-    return next(iter(names_by_month.values())) if len(names_by_month) == 1 else token
+    months = vocabulary.get_phrases("month")
+    matches = sorted(process.extract(token, months, scorer=Hamming.distance, score_cutoff=1))
+    names = [name for name, *_ in matches if len(name) == len(token)]
+    return (
+        names[0] if len({vocabulary.find_number("month", name) for name in names}) == 1 else token
+    )
 
 
-def mask_span(text: str, start: int, end: int) -> str:
-    """Return `text` with the same length and with nothing to match from `start` to `end`."""
-    return text[:start] + MASK * (end - start) + text[end:]
-
-
-def create_spans(match: re.Match[str], names: CalendarNames) -> Iterator[DateSpan]:
+def create_spans(match: re.Match[str], vocabulary: Vocabulary) -> Iterator[DateSpan]:
     groups = match.groupdict()
     start, end = match.span()
-    weekday = names.weekday_numbers.get(groups.get("weekday") or find_weekday(match, names))
-    year = read_year(groups, names.vocabulary)
+    weekday = vocabulary.find_number(
+        "weekday", groups.get("weekday") or find_weekday(match, vocabulary)
+    )
+    year = read_year(groups, vocabulary)
     if "first" in groups and not groups.get("last_day"):
         yield DateSpan(start, end, read_numeric_date(groups, year), True, weekday)
         return
     month_text = groups.get("month") or groups["first"]
-    month = names.month_numbers.get(month_text) or int(month_text)
+    month = vocabulary.parse_number("month", month_text)
     # Two digits after a month's name may be a house number or a price instead of the year.
     is_year_optional = not month_text.isdigit() and len(groups.get("year") or "") == 2
     years = (year, None) if is_year_optional else (year,)
     day_groups = [name for name in ("first_day", "day", "second", "last_day") if groups.get(name)]
-    days = [names.day_numbers.get(groups[name]) or int(groups[name]) for name in day_groups]
+    days = [vocabulary.parse_number("day_name", groups[name]) for name in day_groups]
     readings = [tuple(PartialDate(year, month, day) for year in years) for day in days]
     if len(day_groups) == 1:
         yield DateSpan(start, end, readings[0], False, weekday)
@@ -115,15 +118,15 @@ def create_spans(match: re.Match[str], names: CalendarNames) -> Iterator[DateSpa
         yield DateSpan(match.start(day_groups[1]), end, readings[1], False, None)
 
 
-def find_weekday(date_match: re.Match[str], names: CalendarNames) -> str:
+def find_weekday(date_match: re.Match[str], vocabulary: Vocabulary) -> str:
     """Return the weekday name that adjoins `date_match`, or an empty string."""
     text, (start, end) = date_match.string, date_match.span()
-    match = names.compile_template("(<weekday>)[ .,|·•-]{0,3}(?:<dates.date_prefixes> ?)?$").search(
-        text, max(start - MAX_WEEKDAY_DISTANCE, 0), start
-    )
+    match = vocabulary.compile_template(
+        "(<weekday>)[ .,|·•-]{0,3}(?:<dates.date_prefixes> ?)?$"
+    ).search(text, max(start - MAX_WEEKDAY_DISTANCE, 0), start)
     # The weekday after "5/14~16" is that of the last day.
     if not match and not date_match.groupdict().get("last_day"):
-        match = names.compile_template(r"[ .,(\[]{0,3}(<weekday>)").match(text, end)
+        match = vocabulary.compile_template(r"[ .,(\[]{0,3}(<weekday>)").match(text, end)
     return match[1] if match else ""
 
 

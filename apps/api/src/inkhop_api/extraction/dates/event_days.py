@@ -6,7 +6,6 @@ from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import date
 from functools import cached_property
-from typing import NamedTuple
 
 from inkhop_api.extraction.dates.date_patterns import (
     BRACKETED_WEEKDAY,
@@ -15,7 +14,6 @@ from inkhop_api.extraction.dates.date_patterns import (
     RANGE_CONNECTOR,
 )
 from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
-from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.resolution import (
     Direction,
     ResolvedDate,
@@ -32,11 +30,6 @@ RANGE_GAP_TEMPLATE = (
     rf"(?:{RANGE_CONNECTOR}|(?P<list_connector>{LIST_CONNECTOR}|/))(?:<weekday>\W*)?"
     "(?:<dates.date_prefixes> ?)?"
 )
-
-
-class DayRange(NamedTuple):
-    first_day: date
-    last_day: date | None = None
 
 
 @dataclass(frozen=True)
@@ -103,8 +96,8 @@ class EventDayReader:
         self, first_span: DateSpan, last_span: DateSpan, folded_text: str
     ) -> EventDays | None:
         gap = folded_text[first_span.end : last_span.start]
-        names = load_calendar_names(self.layout.vocabulary)
-        connector = names.compile_template(RANGE_GAP_TEMPLATE).fullmatch(gap)
+        vocabulary = self.layout.vocabulary
+        connector = vocabulary.compile_template(RANGE_GAP_TEMPLATE).fullmatch(gap)
         # OCR drops the thin dash of "16 Jun – 18 Oct 2027".
         has_lost_dash = gap == " " and last_span.has_year and not first_span.has_year
         if not (connector or has_lost_dash) or not (last := self._resolve_day(last_span)):

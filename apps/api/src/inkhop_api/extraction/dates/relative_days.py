@@ -5,7 +5,6 @@ from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date
 
-from inkhop_api.extraction.dates.names import CalendarNames, load_calendar_names
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
@@ -35,11 +34,10 @@ class RelativeDay:
 
 def find_relative_days(text: str, vocabulary: Vocabulary, reference: date) -> list[RelativeDay]:
     """Return the relative days in `text` from left to right, with offsets from `reference`."""
-    names = load_calendar_names(vocabulary)
     days = []
-    for match in names.compile_template(RELATIVE_DAY_TEMPLATE).finditer(fold_text(text)):
+    for match in vocabulary.compile_template(RELATIVE_DAY_TEMPLATE).finditer(fold_text(text)):
         if match.lastgroup == "weekday":
-            days.append(read_weekday(match, names, reference))
+            days.append(read_weekday(match, vocabulary, reference))
         elif match.lastgroup == "day":
             days.append(read_day_of_month(match, reference))
         elif match.lastgroup:
@@ -53,13 +51,13 @@ def read_day_of_month(match: re.Match[str], reference: date) -> RelativeDay:
     return RelativeDay(*match.span(), day_offset, is_ambiguous=True)
 
 
-def read_weekday(match: re.Match[str], names: CalendarNames, reference: date) -> RelativeDay:
+def read_weekday(match: re.Match[str], vocabulary: Vocabulary, reference: date) -> RelativeDay:
     start, end = match.span()
     nearby_text = match.string[max(start - MAX_MODIFIER_DISTANCE, 0) : end + MAX_MODIFIER_DISTANCE]
-    offset_in_week = names.weekday_numbers[match["weekday"]] - reference.weekday()
-    if names.vocabulary.has_keyword(nearby_text, "dates.next_week"):
+    offset_in_week = vocabulary.parse_number("weekday", match["weekday"]) - reference.weekday()
+    if vocabulary.has_keyword(nearby_text, "dates.next_week"):
         return RelativeDay(start, end, offset_in_week + 7, is_ambiguous=False)
     # Said on a Monday, "next Friday" and "Monday" can both be in this week or in the next.
-    has_next = names.vocabulary.has_keyword(nearby_text, "dates.next")
+    has_next = vocabulary.has_keyword(nearby_text, "dates.next")
     is_ambiguous = offset_in_week > 0 if has_next else offset_in_week == 0
     return RelativeDay(start, end, offset_in_week % 7 or 7, is_ambiguous)

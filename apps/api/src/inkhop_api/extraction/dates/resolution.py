@@ -10,6 +10,7 @@ from typing import Literal
 from babel import Locale, UnknownLocaleError
 
 from inkhop_api.extraction.dates.date_spans import DateSpan, PartialDate
+from inkhop_api.extraction.values.locale_tags import get_language, get_territory
 
 # The side of the reference date on which a date is expected.
 Direction = Literal["past", "future", "upcoming"]
@@ -36,8 +37,7 @@ class ResolvedDate:
 @lru_cache(maxsize=256)
 def is_day_first_locale(locale_tag: str) -> bool:
     """Return whether numeric dates start with the day, as they do in most unknown locales."""
-    language, *subtags = locale_tag.replace("_", "-").split("-")
-    territory = next((subtag for subtag in subtags if len(subtag) == 2), None)
+    language, territory = get_language(locale_tag), get_territory(locale_tag)
     for identifier in (f"{language}_{territory}", f"und_{territory}") if territory else (language,):
         with suppress(UnknownLocaleError, ValueError):
             pattern: str = Locale.parse(identifier).date_formats["short"].pattern
@@ -76,9 +76,7 @@ def resolve_date(
     span: DateSpan, reference: date, *, is_day_first: bool, direction: Direction
 ) -> ResolvedDate | None:
     """Return the date that `span` most likely means, or None if no reading of it exists."""
-    readings = list(span.readings)
-    if span.is_numeric and not is_day_first:
-        readings[:2] = readings[1], readings[0]
+    readings = span.order_readings(is_day_first=is_day_first)
     options = [list_possible_dates(reading, reference) for reading in readings]
     weekday_options = [[day for day in days if day.weekday() == span.weekday] for days in options]
     if has_matching_weekday := any(weekday_options):

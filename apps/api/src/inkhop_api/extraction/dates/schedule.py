@@ -2,9 +2,10 @@
 
 from dataclasses import replace
 from datetime import date, datetime, time
+from typing import NamedTuple
 
 from inkhop_api.extraction.dates.time_spans import TimeSpan
-from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.field_values import FieldValue, FieldValues, convert_value
 from inkhop_api.extraction.vocabulary import Vocabulary
 
 # Without other evidence, "at 8" is in the evening and "at 9" is in the morning.
@@ -13,17 +14,22 @@ EARLIEST_MORNING_HOUR = 9
 LATEST_CERTAIN_AFTERNOON_HOUR = 6
 
 
+class DayRange(NamedTuple):
+    first_day: date
+    last_day: date | None = None
+
+
 def add_days(day: date, day_count: int) -> date:
     """Saturates at `date.min` and `date.max`, which a request may name as its capture date."""
     return date.fromordinal(min(max(day.toordinal() + day_count, 1), date.max.toordinal()))
 
 
 def infer_period(
-    times: FieldValue[TimeSpan], folded_text: str, vocabulary: Vocabulary
-) -> FieldValue[TimeSpan]:
+    times: FieldValue[TimeSpan | None], folded_text: str, vocabulary: Vocabulary
+) -> FieldValue[TimeSpan | None]:
     """Decide between 7:30 and 19:30 by words such as "breakfast" and "tonight" in `folded_text`."""
-    span, hour = times.value, times.value.start_time.hour
-    if not span.is_period_ambiguous or hour == 12:
+    span = times.value
+    if not span or not span.is_period_ambiguous or (hour := span.start_time.hour) == 12:
         return times
     is_morning = vocabulary.has_keyword(folded_text, "dates.morning")
     is_afternoon = vocabulary.has_keyword(folded_text, "dates.afternoon")
@@ -47,32 +53,41 @@ def add_twelve_hours(value: time) -> time:
     return value.replace(hour=(value.hour + 12) % 24)
 
 
+def combine_day_and_time(
+    day: FieldValue[date | None], clock: FieldValue[time | None]
+) -> FieldValue[datetime | None]:
+    """Return `day` at `clock`, or else at midnight. An alternative differs in one of the two."""
+    start = convert_value(day, lambda value: datetime.combine(value, clock.value or time.min))
+    if not day.value:
+        return start
+    other_days = start.alternatives
+    other_times = [datetime.combine(day.value, value) for value in clock.alternatives if value]
+    return FieldValue(
+        start.value,
+        [*day.lines, *clock.lines],
+        day.is_uncertain or clock.is_uncertain,
+        [*other_times[:1], *other_days, *other_times[1:]],
+    )
+
+
 def build_schedule(
-    day: FieldValue[date] | None, times: FieldValue[TimeSpan] | None, last_day: date | None = None
+    days: FieldValue[DayRange | None], times: FieldValue[TimeSpan | None]
 ) -> FieldValues:
-    """Without `times`, the event lasts all day and its end is the start of `last_day`."""
-    if not day:
-        return {}
-    if not times:
-        start = FieldValue(datetime.combine(day.value, time.min), day.lines, day.is_uncertain)
-        end = replace(start, value=datetime.combine(last_day, time.min)) if last_day else None
-        other_starts = [datetime.combine(other, time.min) for other in day.alternatives]
-        return {
-            "start": replace(start, alternatives=other_starts),
-            "end": end,
-            "all_day": FieldValue(True),
-        }
-    lines = [*day.lines, *times.lines]
-    is_uncertain = day.is_uncertain or times.is_uncertain
-    start_time, end_time = times.value.start_time, times.value.end_time
-    at_other_times = [datetime.combine(day.value, span.start_time) for span in times.alternatives]
-    on_other_days = [datetime.combine(other, start_time) for other in day.alternatives]
-    other_starts = at_other_times[:1] + on_other_days + at_other_times[1:]
-    start = FieldValue(datetime.combine(day.value, start_time), lines, is_uncertain, other_starts)
-    if end_time is None:
+    """Without a time, the event lasts all day and its end is the start of its last day."""
+    start = combine_day_and_time(
+        convert_value(days, lambda value: value.first_day),
+        convert_value(times, lambda value: value.start_time),
+    )
+    if not days.value:
         return {"start": start}
-    end_day = last_day or add_days(day.value, 1 if end_time <= start_time else 0)
+    (first_day, last_day), span, end = days.value, times.value, None
+    if span and span.end_time:
+        end_day = last_day or add_days(first_day, 1 if span.end_time <= span.start_time else 0)
+        end = datetime.combine(end_day, span.end_time)
+    elif last_day and not span:
+        end = datetime.combine(last_day, time.min)
     return {
         "start": start,
-        "end": FieldValue(datetime.combine(end_day, end_time), lines, is_uncertain),
+        "end": replace(start, value=end, alternatives=()),
+        "all_day": FieldValue(not span),
     }

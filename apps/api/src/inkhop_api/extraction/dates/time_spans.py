@@ -6,8 +6,8 @@ from datetime import time
 
 from inkhop_api.extraction.dates.clocks import LEADING_PERIOD, PREFIX, Clock, Period, find_clocks
 from inkhop_api.extraction.dates.date_patterns import LIST_CONNECTOR, RANGE_CONNECTOR
-from inkhop_api.extraction.dates.date_spans import find_dates, mask_span, repair_zeros
-from inkhop_api.extraction.dates.names import load_calendar_names
+from inkhop_api.extraction.dates.date_spans import find_dates, repair_zeros
+from inkhop_api.extraction.masking import mask_spans
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
@@ -34,10 +34,9 @@ class TimeSpan:
 
 def find_times(text: str, vocabulary: Vocabulary) -> list[TimeSpan]:
     """Return the times and time ranges in `text` from left to right."""
-    folded_text = repair_zeros(fold_text(text))
-    for date_span in find_dates(text, vocabulary):
-        folded_text = mask_span(folded_text, date_span.start, date_span.end)
-    clocks = find_clocks(folded_text, load_calendar_names(vocabulary))
+    date_offsets = [(span.start, span.end) for span in find_dates(text, vocabulary)]
+    folded_text = mask_spans(repair_zeros(fold_text(text)), date_offsets)
+    clocks = find_clocks(folded_text, vocabulary)
     spans = []
     while clocks:
         first = clocks.pop(0)

@@ -83,7 +83,7 @@ def names_its_zone(airport: Airport) -> bool:
 
 def find_city_airports(place_name: str, vocabulary: Vocabulary) -> list[Airport]:
     """Return the airports of every city whose name starts `place_name`, as in "Londra Gatwick"."""
-    translations = list(map(load_english_city_names, sorted(vocabulary.languages - {"common"})))
+    translations = list(map(load_english_city_names, sorted(vocabulary.languages)))
     tokens = tokenize_name(place_name)
     for token_count in range(len(tokens), 0, -1):
         name = tokens[:token_count]

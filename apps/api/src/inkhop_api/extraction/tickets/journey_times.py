@@ -6,7 +6,7 @@ from itertools import dropwhile
 from zoneinfo import ZoneInfo
 
 from inkhop_api.extraction.dates.schedule import add_days
-from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.field_values import FieldValue, convert_value
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.tickets.mentions import TimeMention
 from inkhop_api.extraction.tickets.moments import (
@@ -116,15 +116,11 @@ def resolve_arrival(
         return FieldValue(None)
     origin_zone, destination_zone = map(ZoneInfo, time_zones)
 
-    def resolve_day(mention: TimeMention | None) -> datetime | None:
-        if not mention:
-            return None
+    def resolve_day(mention: TimeMention) -> datetime | None:
         printed_days = [mention.day.value] if mention.day and not mention.day.is_ambiguous else []
         days = [*printed_days, *(add_days(start.date(), offset) for offset in ARRIVAL_DAY_OFFSETS)]
         ends = (datetime.combine(day, mention.value, destination_zone) for day in days)
         end = next((end for end in ends if end > start.replace(tzinfo=origin_zone)), None)
         return end and end.replace(tzinfo=None)
 
-    is_uncertain = departure.is_uncertain or arrival.is_uncertain
-    alternatives = list(map(resolve_day, arrival.alternatives))
-    return FieldValue(resolve_day(arrival.value), arrival.lines, is_uncertain, alternatives)
+    return convert_value(arrival, resolve_day).flag_if(departure.is_uncertain)

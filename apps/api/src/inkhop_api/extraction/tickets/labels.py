@@ -5,9 +5,10 @@ from collections.abc import Iterator, Sequence
 from functools import cache
 from typing import NamedTuple
 
-from inkhop_api.extraction.dates.date_spans import MASK, mask_span, repair_zeros
+from inkhop_api.extraction.dates.date_spans import repair_zeros
 from inkhop_api.extraction.layout.page import FindNeighbor, Layout, follow_lines
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.masking import MASK, mask_spans
 from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK_PATTERN
 
 # The strength of a label that other text separates from the value. An adjacent one has 1.
@@ -100,9 +101,7 @@ class LabelReader:
         """Return whether `line` holds no value. One language of "Odchod / Departure" suffices."""
         if not can_be_heading(line):
             return False
-        text = line.text
-        for label in self.find_labels(line):
-            text = mask_span(text, label.start, label.end)
+        text = mask_spans(line.text, [(label.start, label.end) for label in self.find_labels(line)])
         translations = CURRENCY_MARK_PATTERN.sub("", REMARK_PATTERN.sub("", text)).split("/")
         return text.endswith(":") or any(map(MASKED_LABEL_PATTERN.fullmatch, translations))
 

@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from datetime import datetime, time
 from typing import TypeVar
 
-from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.dates.schedule import combine_day_and_time
+from inkhop_api.extraction.field_values import FieldValue, convert_value
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
 from inkhop_api.extraction.tickets.mentions import DayMention, RangeSide, TimeMention
 from inkhop_api.extraction.tickets.ticket import PRINT_WEIGHTS, Ticket
@@ -174,16 +175,7 @@ def can_be_moment(ticket: Ticket, moment: Moment, mention: DayMention | TimeMent
 def combine_moment(
     day: FieldValue[DayMention | None], clock: FieldValue[TimeMention | None]
 ) -> FieldValue[datetime | None]:
-    """Return `day` at `clock`, or else at midnight. An alternative differs in one of the two."""
-    clock_time = clock.value.value if clock.value else time.min
-    other_days = [datetime.combine(item.value, clock_time) for item in day.alternatives if item]
-    if not day.value:
-        return FieldValue(None, alternatives=other_days)
-    date = day.value.value
-    other_times = [datetime.combine(date, item.value) for item in clock.alternatives if item]
-    return FieldValue(
-        datetime.combine(date, clock_time),
-        [*day.lines, *clock.lines],
-        day.is_uncertain or clock.is_uncertain,
-        [*other_days, *other_times] if day.is_uncertain else [*other_times, *other_days],
+    return combine_day_and_time(
+        convert_value(day, lambda mention: mention.value),
+        convert_value(clock, lambda mention: mention.value),
     )

@@ -41,7 +41,7 @@ def is_heading_size(line: Line, layout: Layout) -> bool:
 
 def join_split_keywords(layout: Layout) -> Layout:
     """Return `layout` with "J uly" and "R eference" as single tokens."""
-    keyword_sets = list(map(load_keyword_tokens, layout.vocabulary.languages - {"common"}))
+    keyword_sets = list(map(load_keyword_tokens, layout.vocabulary.languages))
 
     def join_token(match: re.Match[str]) -> str:
         is_keyword, is_ending_a_keyword = (

@@ -6,14 +6,14 @@ from dataclasses import replace
 from itertools import islice, pairwise
 from typing import NamedTuple
 
-from inkhop_api.extraction.dates.date_spans import MASK
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.masking import MASK, mask_spans
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.tickets.airports import find_city_airports, names_its_zone, tokenize_name
 from inkhop_api.extraction.tickets.journey_times import DESTINATION_LABELS, ORIGIN_LABELS
 from inkhop_api.extraction.tickets.mentions import Mention, TimeMention
-from inkhop_api.extraction.tickets.ticket import MAX_MENTION_COUNT, Ticket, mask_spans
+from inkhop_api.extraction.tickets.ticket import MAX_MENTION_COUNT, Ticket
 from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.extraction.values.person_names import has_frequent_name, has_name_form
 from inkhop_api.text_folding import fold_text

@@ -7,9 +7,8 @@ from dataclasses import replace
 from itertools import chain, islice
 from typing import TypeVar
 
-from inkhop_api.extraction.dates.date_spans import find_dates, mask_span
+from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
-from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.resolution import MAX_CERTAIN_DAY_OFFSET
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
@@ -17,6 +16,7 @@ from inkhop_api.extraction.layout.page import Layout, follow_lines
 from inkhop_api.extraction.layout.paragraphs import are_stacked
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.masking import mask_spans
 from inkhop_api.extraction.ranking import Evidence
 from inkhop_api.extraction.tickets.labels import LabelReader
 from inkhop_api.extraction.tickets.mentions import DayMention, Mention, TimeMention
@@ -95,7 +95,7 @@ class Ticket:
         """Return the text of `line` with its dates, their weekdays and its times masked."""
         mentions = [item for item in (*self.days, *self.times) if item.line is line]
         spans = [(mention.start, mention.end) for mention in mentions]
-        weekday_pattern = load_calendar_names(self.vocabulary).compile_template("<weekday>")
+        weekday_pattern = self.vocabulary.compile_template("<weekday>")
         if mentions:
             spans += [match.span() for match in weekday_pattern.finditer(line.folded_text)]
         return mask_spans(line.text, spans)
@@ -205,9 +205,3 @@ class Ticket:
         preceding_days = [day for day in days if day.line is time.line and day.end <= time.start]
         row_days = [day for day in days if self.are_in_one_row(day, time)]
         return min(preceding_days or row_days or days, key=time.measure_distance, default=None)
-
-
-def mask_spans(text: str, spans: Sequence[tuple[int, int]]) -> str:
-    for start, end in spans:
-        text = mask_span(text, start, end)
-    return text

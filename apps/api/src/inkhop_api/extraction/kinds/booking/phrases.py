@@ -5,9 +5,9 @@ from collections.abc import Iterator, Sequence
 from itertools import chain, islice
 from typing import NamedTuple
 
-from inkhop_api.extraction.dates.date_spans import MASK
 from inkhop_api.extraction.layout.paragraphs import are_stacked, have_similar_size
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.masking import MASK
 from inkhop_api.extraction.tickets.mentions import Mention
 from inkhop_api.extraction.tickets.print_quality import is_heading_size
 from inkhop_api.extraction.tickets.ticket import MAX_MENTION_COUNT, Ticket

@@ -7,7 +7,6 @@ from datetime import date
 from math import inf
 
 from inkhop_api.extraction.dates.date_spans import find_dates
-from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.dates.resolution import (
     is_day_first_locale,
     is_plausible_date,
@@ -30,7 +29,7 @@ MAX_SEPARATOR_CENTER_OFFSET = 0.06
 MAX_TIMESTAMP_GAP_MINUTES = 45
 MIN_TIMESTAMP_CLUSTER_SIZE = 3
 MAX_TIMESTAMP_RELATIVE_HEIGHT = 0.9
-MAX_CONTACT_WORD_COUNT = 5
+MAX_CONTACT_TOKEN_COUNT = 5
 
 # OCR reads the delivery ticks after a timestamp as a few arbitrary characters.
 TIMESTAMP_PATTERN = re.compile(
@@ -64,7 +63,7 @@ def is_composer(line: Line, vocabulary: Vocabulary) -> bool:
 
 
 def is_status(line: Line, vocabulary: Vocabulary) -> bool:
-    pattern = load_calendar_names(vocabulary).compile_template(STATUS_TEMPLATE)
+    pattern = vocabulary.compile_template(STATUS_TEMPLATE)
     return bool(pattern.fullmatch(line.folded_text))
 
 
@@ -103,19 +102,20 @@ def read_day_separator(line: Line, vocabulary: Vocabulary, context: CaptureConte
     if abs(line.region.x + line.region.width / 2 - 0.5) > MAX_SEPARATOR_CENTER_OFFSET:
         return None
     today = context.captured_at.date()
-    weekday_numbers = load_calendar_names(vocabulary).weekday_numbers
     text = TIMESTAMP_PATTERN.sub("", line.folded_text).strip(" ,·•")
     if text in vocabulary.get_phrases("dates.today"):
         return today
     if text in vocabulary.get_phrases("dates.yesterday"):
         return add_days(today, -1)
-    if (weekday := weekday_numbers.get(text)) is not None:
+    if (weekday := vocabulary.find_number("weekday", text)) is not None:
         return add_days(today, -((today.weekday() - weekday) % 7))
     for span in find_dates(text, vocabulary):
         is_day_first = is_day_first_locale(context.locale)
         day = resolve_date(span, today, is_day_first=is_day_first, direction="past")
-        other_words = (text[: span.start] + text[span.end :]).replace(",", " ").split()
-        is_only_date = all(word in weekday_numbers or len(word) <= 2 for word in other_words)
+        other_tokens = (text[: span.start] + text[span.end :]).replace(",", " ").split()
+        is_only_date = all(
+            vocabulary.has_keyword(token, "weekday") or len(token) <= 2 for token in other_tokens
+        )
         if day and is_only_date and is_plausible_date(day.value, today, "future"):
             return day.value
     return None
@@ -128,7 +128,7 @@ def find_contact_line(lines: Sequence[Line], vocabulary: Vocabulary) -> Line | N
         if line.region.y < MAX_HEADER_TOP
         and line.letter_count > 1
         and line.is_mostly_letters
-        and len(line.text.split()) <= MAX_CONTACT_WORD_COUNT
+        and len(line.text.split()) <= MAX_CONTACT_TOKEN_COUNT
         and not re.search("[?!]", line.text)
         and not find_times(line.text, vocabulary)
     ]

@@ -3,14 +3,14 @@
 import re
 from collections import ChainMap, Counter
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
-from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader
+from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.relative_days import find_relative_days
-from inkhop_api.extraction.dates.schedule import add_days, build_schedule, infer_period
+from inkhop_api.extraction.dates.schedule import DayRange, add_days, build_schedule, infer_period
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
-from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.field_values import FieldValues
 from inkhop_api.extraction.kinds.chat_screenshot.conversation import Message
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.text_folding import fold_text
@@ -57,18 +57,12 @@ def extract_schedule(messages: Sequence[Message], reader: EventDayReader) -> Fie
     times = rank_candidates(list_time_candidates(statements, days.value), PLAN_WEIGHTS)
     if not (days.value or times.value):
         return {}
-    first_day, last_day = days.value or DayRange(messages[-1].sent_on)
-    # A plan nearly always has both, so the missing one is in a wording that was not understood.
-    is_uncertain = days.is_uncertain or not (days.value and times.value)
-    other_days = [other.first_day for other in days.alternatives if other]
-    day = FieldValue(first_day, days.lines, is_uncertain, other_days)
-    if not times.value:
-        return build_schedule(day, None, last_day)
-    span = FieldValue(
-        times.value, times.lines, times.is_uncertain, [*filter(None, times.alternatives)]
-    )
+    # A plan nearly always has both, so the missing one is in a phrase that was not understood.
+    if not days.value:
+        days = replace(days, value=DayRange(messages[-1].sent_on), is_uncertain=True)
     folded_text = fold_text("\n".join(message.text for message in messages))
-    return build_schedule(day, infer_period(span, folded_text, reader.layout.vocabulary), last_day)
+    times = infer_period(times, folded_text, reader.layout.vocabulary)
+    return build_schedule(days.flag_if(not times.value), times)
 
 
 def read_statement(message: Message, reader: EventDayReader, named_days: set[date]) -> Statement:
@@ -122,7 +116,7 @@ def list_time_candidates(
     """Yield the last time first. After "7-9pm", "see you at 7" stands for the same span."""
     spans = [span for item in statements for span in item.times]
     spans.sort(key=lambda span: (span.end_time is not None, not span.is_period_ambiguous))
-    fullest_spans = {format_clock(span): span for span in spans}
+    complete_spans = {format_clock(span): span for span in spans}
     counts = Counter(map(format_clock, spans))
     is_superseded = False
     for item in reversed(statements):
@@ -135,9 +129,9 @@ def list_time_candidates(
                 "is_for_other_day": bool(list(days_by_span)[1:])
                 and days_by_span.get(span) != agreed_days,
             }
-            fullest_span = fullest_spans[format_clock(span)]
-            is_same_time = span.is_period_ambiguous or span.start_time == fullest_span.start_time
-            value = fullest_span if is_same_time else span
+            complete_span = complete_spans[format_clock(span)]
+            is_same_time = span.is_period_ambiguous or span.start_time == complete_span.start_time
+            value = complete_span if is_same_time else span
             yield Candidate(
                 value, item.message.lines, evidence, is_verified=evidence["is_repeated"]
             )

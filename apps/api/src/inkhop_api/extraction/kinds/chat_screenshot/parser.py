@@ -7,12 +7,9 @@ from inkhop_api.extraction.dates.time_zones import read_time_zone
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_field_value
 from inkhop_api.extraction.keyword_files import load_keyword_lists
-from inkhop_api.extraction.kinds.chat_screenshot.conversation import (
-    Conversation,
-    read_conversation,
-)
+from inkhop_api.extraction.kinds.chat_screenshot.conversation import Conversation, read_conversation
 from inkhop_api.extraction.kinds.chat_screenshot.event_time import extract_schedule
-from inkhop_api.extraction.kinds.chat_screenshot.location import rank_places
+from inkhop_api.extraction.kinds.chat_screenshot.location import rank_locations
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.vocabulary import load_vocabulary
 from inkhop_api.language_detection import detect_languages
@@ -28,7 +25,7 @@ def parse_chat_screenshot(layout: Layout, context: CaptureContext) -> FieldValue
         "title": extract_title(conversation),
         **extract_schedule(conversation.messages, EventDayReader(layout, context)),
         "time_zone": read_time_zone(layout),
-        "location": rank_places(conversation.messages, layout.vocabulary),
+        "location": rank_locations(conversation.messages, layout.vocabulary),
     }
 
 

@@ -6,7 +6,6 @@ from datetime import date
 from itertools import pairwise
 
 from inkhop_api.extraction.dates.event_days import EventDayReader
-from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, create_field_value
 from inkhop_api.extraction.kinds.medicine.name import extract_name
@@ -67,13 +66,13 @@ def join_directions(statements: Sequence[Sentence]) -> FieldValue[str]:
 
 def find_expiry_dates(layout: Layout, context: CaptureContext) -> Iterator[Candidate[date]]:
     """A pack that prints only a month expires on that month's last day."""
-    names, day_reader = load_calendar_names(layout.vocabulary), EventDayReader(layout, context)
+    vocabulary, day_reader = layout.vocabulary, EventDayReader(layout, context)
     for text, line, is_below_label in find_expiry_texts(layout):
         evidence = {"is_below_label": is_below_label}
-        matches = (names.compile_template(item).match(text) for item in EXPIRY_MONTH_TEMPLATES)
+        matches = (vocabulary.compile_template(item).match(text) for item in EXPIRY_MONTH_TEMPLATES)
         if match := next(filter(None, matches), None):
             year = 2000 + int(match["year"])
-            month = names.month_numbers.get(match["month"]) or int(match["month"])
+            month = vocabulary.parse_number("month", match["month"])
             yield Candidate(date(year, month, monthrange(year, month)[1]), [line], evidence)
         elif days := next(day_reader.find_days(text), None):
             yield Candidate(days.first_day, [line], evidence, is_guess=days.is_ambiguous)

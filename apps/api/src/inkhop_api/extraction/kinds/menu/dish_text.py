@@ -1,17 +1,16 @@
 """Whether the text of a menu's line is a heading, a name or a description."""
 
 import re
-from functools import lru_cache
-
-from babel.dates import get_day_names
 
 from inkhop_api.extraction.kinds.menu.cells import Cell
 from inkhop_api.extraction.kinds.menu.prices import has_text
 from inkhop_api.extraction.ranking import Evidence
-from inkhop_api.extraction.vocabulary import Vocabulary, build_phrase_pattern
+from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
 MAX_NAME_TOKEN_COUNT = 6
+# A weekday that is a whole line or its label, but not that of "Sunday roast".
+WEEKDAY_TEMPLATE = r"\W*<full_weekday>(?:.{1,6}<full_weekday>)?(?:[\W\d]*$|[ ,./\d]*[:|-] ?)"
 
 SENTENCE_END_PATTERN = re.compile(r"[a-z]{3}\.(?: |$)")
 NUMBERING_PATTERN = re.compile(r"^(?:[\W_]+|[A-Z]?[0-9]{1,3}[a-z]?(?:[.)]| -) ?(?![0-9]))")
@@ -26,19 +25,8 @@ DESCRIPTION_START_PATTERN = re.compile(
 )
 
 
-@lru_cache
-def compile_weekday_pattern(languages: frozenset[str]) -> re.Pattern[str]:
-    """Match a weekday that is a whole line or its label, but not that of "Sunday roast"."""
-    weekday = build_phrase_pattern(
-        fold_text(name)
-        for language in languages - {"common"}
-        for name in get_day_names(locale=language).values()
-    )
-    return re.compile(rf"\W*{weekday}(?:.{{1,6}}{weekday})?(?:[\W\d]*$|[ ,./\d]*[:|-] ?)")
-
-
 def remove_weekday(text: str, vocabulary: Vocabulary) -> str:
-    match = compile_weekday_pattern(vocabulary.languages).match(fold_text(text))
+    match = vocabulary.compile_template(WEEKDAY_TEMPLATE).match(fold_text(text))
     return text[match.end() :] if match else text
 
 

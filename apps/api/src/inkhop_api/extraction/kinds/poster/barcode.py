@@ -9,7 +9,7 @@ from vobject.base import VObjectError
 from vobject.icalendar import stringToDurations
 
 from inkhop_api.extraction.barcodes.components import Properties, get_property_text, read_component
-from inkhop_api.extraction.barcodes.merging import prefer_encoded_values, replace_event_times
+from inkhop_api.extraction.barcodes.merging import prefer_encoded_values
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.dates.time_zones import find_named_zones
 from inkhop_api.extraction.engine import CaptureContext
@@ -71,5 +71,8 @@ def merge_vevent(encoded: FieldValues, printed: FieldValues) -> FieldValues:
     """A printed local time outranks one that is encoded in UTC."""
     has_printed_time = get_value(printed, "start") and not get_value(printed, "all_day")
     source = printed if has_printed_time and get_value(encoded, "time_zone") == "UTC" else encoded
-    merged = replace_event_times(prefer_encoded_values(encoded, printed), source)
-    return {**merged, "time_zone": source.get("time_zone") or printed.get("time_zone")}
+    return {
+        **prefer_encoded_values(encoded, printed),
+        **{name: source.get(name) for name in ("start", "end", "all_day")},
+        "time_zone": source.get("time_zone") or printed.get("time_zone"),
+    }

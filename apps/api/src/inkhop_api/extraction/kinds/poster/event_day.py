@@ -3,11 +3,11 @@
 import math
 from collections.abc import Iterator
 
-from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader, extend_backwards
+from inkhop_api.extraction.dates.event_days import EventDayReader, extend_backwards
 from inkhop_api.extraction.dates.mentions import find_day_mentions
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.resolution import is_plausible_date
-from inkhop_api.extraction.dates.schedule import add_days
+from inkhop_api.extraction.dates.schedule import DayRange, add_days
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.ranking import Candidate, rank_candidates

@@ -19,7 +19,7 @@ TIME_WEIGHTS = {
     "rows_from_day": -0.5,
     "is_bare_number": -1.5,
     "is_bare_number_in_other_row": -1.5,
-    "has_odd_minute": -2.0,
+    "has_unrounded_minute": -2.0,
     "has_start_label": 1.0,
     "is_doors_time": -1.5,
     "has_other_label": -3.0,
@@ -43,7 +43,7 @@ def rank_times(reader: EventDayReader, day_line: Line) -> FieldValue[EventTimes 
             "rows_from_day": scale_count(row_count),
             "is_bare_number": times.span.is_bare_number,
             "is_bare_number_in_other_row": times.span.is_bare_number and row_count > 0,
-            "has_odd_minute": times.span.start_time.minute not in (*range(0, 60, 5), 59),
+            "has_unrounded_minute": times.span.start_time.minute not in (*range(0, 60, 5), 59),
             "has_start_label": vocabulary.has_keyword(first.row.folded_text, "poster.start_labels"),
             "is_doors_time": is_doors_time(first, mentions, vocabulary),
             "has_other_label": vocabulary.has_keyword(

@@ -2,12 +2,12 @@
 
 import math
 import re
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.poster.segments import SEPARATORS, Segment
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.page import FindNeighbor, Layout
 from inkhop_api.extraction.layout.paragraphs import are_stacked, have_similar_size
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
@@ -19,9 +19,9 @@ from inkhop_api.text_folding import contains_text, fold_text
 MAX_PART_COUNT = 3
 MAX_LOCATION_MARGIN = 5
 TYPICAL_COLUMN_COUNTS = range(4, 80)
-PLACE_EVIDENCE_NAMES = (
+LOCATION_INDICATORS = (
     "has_label",
-    "has_venue_word",
+    "has_venue_keyword",
     "is_address",
     "has_room_number",
     "follows_preposition",
@@ -30,7 +30,7 @@ PLACE_EVIDENCE_NAMES = (
 LOCATION_WEIGHTS = {
     "prior": 1.5,
     "has_label": 5.0,
-    "has_venue_word": 4.0,
+    "has_venue_keyword": 4.0,
     "is_address": 4.0,
     "has_room_number": 1.5,
     "follows_preposition": 2.0,
@@ -39,7 +39,7 @@ LOCATION_WEIGHTS = {
     "is_in_row_of_date": 1.0,
     "text_size": 0.5,
     "is_credit": -4.0,
-    "has_event_word": -2.0,
+    "has_event_keyword": -2.0,
     "is_sentence": -3.0,
     "has_untypical_length": -3.0,
     "is_poorly_read": -1.0,
@@ -58,16 +58,16 @@ def rank_locations(
     names_by_line = {
         segment.line: segment
         for segment in segments
-        if not SENTENCE_PATTERN.search(read_place_name(segment.text, vocabulary))
+        if not SENTENCE_PATTERN.search(read_location_name(segment.text, vocabulary))
         and not vocabulary.has_keyword(segment.folded_text, "poster.credits")
     }
     candidates = []
     for segment in segments:
         parts = list_location_parts(layout, segment, names_by_line, date_lines)
-        names = (restore_case(read_place_name(part.text, vocabulary)) for part in parts)
+        names = (restore_case(read_location_name(part.text, vocabulary)) for part in parts)
         evidence = collect_location_evidence(layout, segment, date_lines)
         lines = [part.line for part in parts]
-        is_guess = not any(evidence[name] for name in PLACE_EVIDENCE_NAMES)
+        is_guess = not any(evidence[name] for name in LOCATION_INDICATORS)
         text = ", ".join(dict.fromkeys(names))
         candidates.append(Candidate(text, lines, evidence, is_guess=is_guess))
     return rank_candidates(
@@ -78,22 +78,22 @@ def rank_locations(
     )
 
 
-def is_place(folded_text: str, vocabulary: Vocabulary) -> bool:
-    return has_venue_word(folded_text, vocabulary) or is_address(folded_text)
+def is_location(folded_text: str, vocabulary: Vocabulary) -> bool:
+    return has_venue_keyword(folded_text, vocabulary) or is_address(folded_text)
 
 
-def has_venue_word(folded_text: str, vocabulary: Vocabulary) -> bool:
+def has_venue_keyword(folded_text: str, vocabulary: Vocabulary) -> bool:
     return vocabulary.has_keyword(folded_text, "poster.venues") or any(
         stem in folded_text for stem in vocabulary.get_phrases("poster.venue_stems")
     )
 
 
-def read_place_name(text: str, vocabulary: Vocabulary) -> str:
+def read_location_name(text: str, vocabulary: Vocabulary) -> str:
     """Return the capitalized name after a preposition such as "at", or else all of `text`."""
     pattern = vocabulary.compile_template("(?:^| )<poster.location_prepositions> ?")
     for match in pattern.finditer(fold_text(text)):
         name = text[match.end() :]
-        if not name.islower() and not is_place(match.string[: match.start()], vocabulary):
+        if not name.islower() and not is_location(match.string[: match.start()], vocabulary):
             return name.strip(SEPARATORS) or text
     return text
 
@@ -102,7 +102,7 @@ def collect_location_evidence(
     layout: Layout, segment: Segment, date_lines: Sequence[Line]
 ) -> Evidence:
     vocabulary, line = layout.vocabulary, segment.line
-    name = read_place_name(segment.text, vocabulary)
+    name = read_location_name(segment.text, vocabulary)
     folded_name = fold_text(name)
     gaps = [
         measure_gap(line, date_line) / max(line.height, layout.median_line_height)
@@ -110,7 +110,7 @@ def collect_location_evidence(
     ]
     return {
         "has_label": segment.field_name == "location",
-        "has_venue_word": has_venue_word(folded_name, vocabulary),
+        "has_venue_keyword": has_venue_keyword(folded_name, vocabulary),
         "is_address": is_address(folded_name),
         "has_room_number": bool(ROOM_NUMBER_PATTERN.search(folded_name)),
         "follows_preposition": name != segment.text,
@@ -121,7 +121,7 @@ def collect_location_evidence(
         "is_credit": vocabulary.has_keyword(
             segment.folded_text, "poster.credits", "poster.sponsors"
         ),
-        "has_event_word": vocabulary.has_keyword(folded_name, "poster.event_words"),
+        "has_event_keyword": vocabulary.has_keyword(folded_name, "poster.event_words"),
         "is_sentence": bool(SENTENCE_PATTERN.search(name)),
         "has_untypical_length": replace(line, text=name).column_count not in TYPICAL_COLUMN_COUNTS,
         "is_poorly_read": has_low_confidence(line),
@@ -130,7 +130,7 @@ def collect_location_evidence(
 
 def measure_gap(first: Line, second: Line) -> float:
     """Return the distance between the boxes of two lines, in pixels."""
-    vertical_gap = max(first.top - second.bottom, second.top - first.bottom, 0)
+    vertical_gap = max(first.measure_vertical_gap(second), 0)
     return math.hypot(vertical_gap, min(first.measure_horizontal_overlap(second), 0))
 
 
@@ -142,12 +142,12 @@ def list_location_parts(
 ) -> list[Segment]:
     """Return `segment` with the lines above and below it that belong to the same location."""
 
-    def find_name(find_neighbor: Callable[[Line], Line | None], line: Line) -> Segment | None:
+    def find_name(find_neighbor: FindNeighbor, line: Line) -> Segment | None:
         """A date may stand between a venue and its room."""
         neighbor = find_neighbor(line)
         if neighbor and neighbor in date_lines and neighbor not in names_by_line:
             neighbor = find_neighbor(neighbor)
-            if neighbor and not is_place(neighbor.folded_text, layout.vocabulary):
+            if neighbor and not is_location(neighbor.folded_text, layout.vocabulary):
                 return None
         return names_by_line.get(neighbor) if neighbor else None
 
@@ -167,7 +167,7 @@ def list_location_parts(
 def are_one_location(upper: Segment, lower: Segment, vocabulary: Vocabulary) -> bool:
     """True for a venue above its room, a name above its address, and a wrapped name."""
     texts = (upper.folded_text, lower.folded_text)
-    if all(is_place(text, vocabulary) for text in texts):
+    if all(is_location(text, vocabulary) for text in texts):
         return True
     if lower.field_name or lower.is_beside_date or ":" in lower.line.folded_text:
         return False

@@ -1,14 +1,14 @@
 """Posters and invitations."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
-from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader
-from inkhop_api.extraction.dates.schedule import add_days, build_schedule, infer_period
+from inkhop_api.extraction.dates.event_days import EventDayReader
+from inkhop_api.extraction.dates.schedule import DayRange, add_days, build_schedule, infer_period
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.dates.time_zones import read_time_zone
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.field_values import FieldValue, FieldValues, convert_value
 from inkhop_api.extraction.kinds.poster.event_day import rank_days
 from inkhop_api.extraction.kinds.poster.event_time import rank_times
 from inkhop_api.extraction.kinds.poster.location import rank_locations
@@ -56,17 +56,14 @@ def extract_schedule(reader: EventDayReader) -> EventSchedule:
     days = rank_days(reader)
     if not days.value:
         return EventSchedule({})
-    other_days = [other.first_day for other in days.alternatives if other]
-    day = FieldValue(days.value.first_day, days.lines, days.is_uncertain, other_days)
     times = rank_times(reader, days.lines[-1])
     if not times.value or (not times.value.last_day and is_daily(days.value, times.value.span)):
-        return EventSchedule(
-            build_schedule(day, None, days.value.last_day), days.lines, times.lines
-        )
-    other_spans = [other.span for other in times.alternatives if other]
-    span = FieldValue(times.value.span, times.lines, times.is_uncertain, other_spans)
-    span = infer_period(span, reader.layout.folded_text, reader.layout.vocabulary)
-    field_values = build_schedule(day, span, times.value.last_day)
+        return EventSchedule(build_schedule(days, FieldValue(None)), days.lines, times.lines)
+    spans = convert_value(times, lambda value: value.span)
+    field_values = build_schedule(
+        replace(days, value=DayRange(days.value.first_day, times.value.last_day)),
+        infer_period(spans, reader.layout.folded_text, reader.layout.vocabulary),
+    )
     return EventSchedule(field_values, [*days.lines, *times.lines])
 
 

@@ -4,11 +4,11 @@ import re
 from dataclasses import dataclass
 from functools import cached_property
 
-from inkhop_api.extraction.dates.date_spans import MASK, find_dates, mask_span, repair_zeros
-from inkhop_api.extraction.dates.names import load_calendar_names
+from inkhop_api.extraction.dates.date_spans import find_dates, repair_zeros
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.masking import MASK, mask_spans
 from inkhop_api.extraction.values.web_addresses import has_web_address
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
@@ -72,7 +72,7 @@ def find_value_line(layout: Layout, label_line: Line) -> Line | None:
     line = next((line for line in neighbors if line and not line.folded_text.endswith(":")), None)
     if not line or ":" in label_line.folded_text:
         return line
-    is_header = len(layout.rows[layout.get_row_index(label_line)].lines) > 2
+    is_header = len(layout.get_row(label_line).lines) > 2
     return None if is_header or label_line.height > MAX_LABEL_HEIGHT_RATIO * line.height else line
 
 
@@ -82,19 +82,16 @@ def split_at_dates(text: str, vocabulary: Vocabulary) -> list[str]:
     times = [span for span in find_times(text, vocabulary) if offsets or not span.is_bare_number]
     offsets += [(span.start, span.end) for span in times]
     if offsets:
-        folded_text = repair_zeros(fold_text(text))
-        for start, end in offsets:
-            folded_text = mask_span(folded_text, start, end)
-        pattern = load_calendar_names(vocabulary).compile_template(DATE_PHRASE_TEMPLATE)
-        for match in pattern.finditer(folded_text):
-            text = mask_span(text, *match.span())
+        folded_text = mask_spans(repair_zeros(fold_text(text)), offsets)
+        pattern = vocabulary.compile_template(DATE_PHRASE_TEMPLATE)
+        text = mask_spans(text, [match.span() for match in pattern.finditer(folded_text)])
     return [part.strip(SEPARATORS).rstrip(" (") for part in re.split(f"{MASK}+", text)]
 
 
 def is_content(text: str, vocabulary: Vocabulary) -> bool:
     """False for a web address, a lone weekday, and a button of the app that shows the poster."""
     folded_text = fold_text(text)
-    pattern = load_calendar_names(vocabulary).compile_template(NON_CONTENT_TEMPLATE)
+    pattern = vocabulary.compile_template(NON_CONTENT_TEMPLATE)
     return sum(map(str.isalpha, text)) > 1 and not (
         has_web_address(folded_text) or pattern.fullmatch(folded_text)
     )

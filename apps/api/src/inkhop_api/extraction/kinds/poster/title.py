@@ -1,14 +1,14 @@
 """The title of a poster: a prominent run of stacked lines that is not a place or a credit."""
 
 import math
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from itertools import product
 from statistics import fmean
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
-from inkhop_api.extraction.kinds.poster.location import is_place
+from inkhop_api.extraction.kinds.poster.location import is_location
 from inkhop_api.extraction.kinds.poster.segments import Segment
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.page import FindNeighbor, Layout
 from inkhop_api.extraction.layout.paragraphs import get_font_size
 from inkhop_api.extraction.layout.titles import is_large
 from inkhop_api.extraction.line import Line
@@ -28,13 +28,13 @@ TITLE_WEIGHTS = {
     "mixes_case": -1.0,
     "omitted_line_similarity": -3.5,
     "relative_top": -2.0,
-    "has_event_word": 0.5,
-    "is_only_event_word": -1.5,
+    "has_event_keyword": 0.5,
+    "is_only_event_keyword": -1.5,
     "follows_introduction": 1.5,
     "is_quoted": 1.0,
     "is_lower_case": -1.5,
     "is_credit": -2.5,
-    "is_place": -1.5,
+    "is_location": -1.5,
     "is_beside_date": -1.5,
     "is_fragment": -2.0,
     "follows_connector": -4.5,
@@ -70,7 +70,7 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
                 "size_below_largest": max(math.log2(get_font_size(largest_line)) - max(sizes), 0),
                 "size_spread": max(sizes) - min(sizes),
                 "omitted_line_similarity": sum(
-                    measure_title_likeness(layout, line, max(sizes)) for line in omitted_lines
+                    measure_title_similarity(layout, line, max(sizes)) for line in omitted_lines
                 ),
                 **collect_text_evidence(layout, run),
             }
@@ -84,12 +84,12 @@ def is_logo(line: Line) -> bool:
 
 
 def list_adjoining_lines(
-    line: Line, find_neighbor: Callable[[Line], Line | None], eligible_lines: set[Line]
+    line: Line, find_neighbor: FindNeighbor, eligible_lines: set[Line]
 ) -> list[Line]:
     """Return the lines that follow `line` in one direction with gaps of at most a line's height."""
     lines: list[Line] = []
     while len(lines) < MAX_ADJOINING_LINE_COUNT and (neighbor := find_neighbor(line)):
-        gap = max(neighbor.top - line.bottom, line.top - neighbor.bottom)
+        gap = line.measure_vertical_gap(neighbor)
         if neighbor not in eligible_lines or gap > (line.height + neighbor.height) / 2:
             break
         lines.append(neighbor)
@@ -97,7 +97,7 @@ def list_adjoining_lines(
     return lines
 
 
-def measure_title_likeness(layout: Layout, line: Line, title_log_size: float) -> float:
+def measure_title_similarity(layout: Layout, line: Line, title_log_size: float) -> float:
     """Return 1 for a line of the title's size, and 0 for a credit or at half or twice that size."""
     if layout.vocabulary.has_keyword(line.folded_text, "poster.credits"):
         return 0
@@ -115,15 +115,15 @@ def collect_text_evidence(layout: Layout, run: Sequence[Segment]) -> Evidence:
     return {
         "has_label": all(segment.field_name == "title" for segment in run),
         "relative_top": layout.get_relative_top(run[0].line),
-        "has_event_word": vocabulary.has_keyword(text, "poster.event_words"),
-        "is_only_event_word": bool(vocabulary.get_pattern("poster.event_words").fullmatch(text)),
+        "has_event_keyword": vocabulary.has_keyword(text, "poster.event_words"),
+        "is_only_event_keyword": bool(vocabulary.get_pattern("poster.event_words").fullmatch(text)),
         "follows_introduction": is_introduced,
         "follows_connector": not is_introduced and bool(trailing_connector.search(upper_text)),
         "mixes_case": len({segment.text.isupper() for segment in run}) > 1,
         "is_quoted": text[0] in '"“„«「『《',
         "is_lower_case": run[0].text[0].islower(),
         "is_credit": vocabulary.has_keyword(text, "poster.credits", "poster.introductions"),
-        "is_place": is_place(text, vocabulary),
+        "is_location": is_location(text, vocabulary),
         "is_beside_date": any(segment.is_beside_date for segment in run),
         "is_fragment": bool(leading_connector.search(text) or trailing_connector.search(text)),
         "has_untypical_length": sum(segment.line.column_count for segment in run)

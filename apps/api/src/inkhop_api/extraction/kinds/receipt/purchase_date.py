@@ -80,9 +80,7 @@ def read_dates(
 
 def list_date_options(span: DateSpan, today: date, is_day_first: bool) -> list[list[date]]:
     """Return the dates of each valid reading of `span`, that in the local order first."""
-    readings = list(span.readings)
-    if span.is_numeric and not is_day_first:
-        readings[:2] = readings[1], readings[0]
+    readings = span.order_readings(is_day_first=is_day_first)
     options = (list_possible_dates(reading, today) for reading in readings)
     return [sorted(days, key=lambda day: abs(day - today))[:2] for days in options if days]
 

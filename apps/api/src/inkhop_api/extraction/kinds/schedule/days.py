@@ -13,10 +13,9 @@ from inkhop_api.extraction.dates.date_patterns import (
     NUMBER_START,
     ORDINAL,
 )
-from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader, EventDays
+from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
 from inkhop_api.extraction.dates.mentions import MAX_MENTION_COUNT, Mention, find_day_mentions
-from inkhop_api.extraction.dates.names import load_calendar_names
-from inkhop_api.extraction.dates.schedule import add_days
+from inkhop_api.extraction.dates.schedule import DayRange, add_days
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.vocabulary import Vocabulary
 
@@ -52,7 +51,7 @@ def find_listed_days(reader: EventDayReader) -> list[Mention[ListedDays]]:
         for item in mentions
     ]
     if not mentions[1:]:
-        dated_rows = [layout.rows[layout.get_row_index(item.lines[0])] for item in mentions]
+        dated_rows = [layout.get_row(item.lines[0]) for item in mentions]
         headings = list(find_weekday_headings(layout, first_day, is_ambiguous=not mentions))
         if headings[1:]:
             listed_days += [heading for heading in headings if heading.row not in dated_rows]
@@ -63,7 +62,7 @@ def find_listed_days(reader: EventDayReader) -> list[Mention[ListedDays]]:
 
 def find_days_under_months(reader: EventDayReader) -> Iterator[Mention[EventDays]]:
     """Yield the days of a calendar that names each month once, as a heading."""
-    compile_template = load_calendar_names(reader.layout.vocabulary).compile_template
+    compile_template = reader.layout.vocabulary.compile_template
     month_text = None
     for row in reader.layout.rows:
         if compile_template(MONTH_HEADING_TEMPLATE).fullmatch(row.folded_text):
@@ -106,7 +105,7 @@ def is_overall_range(days: ListedDays, other_mentions: Sequence[Mention[ListedDa
 
 def expand_day_list(mention: Mention[EventDays], vocabulary: Vocabulary) -> ListedDays:
     days, text = mention.value, mention.row.folded_text
-    compile_template = load_calendar_names(vocabulary).compile_template
+    compile_template = vocabulary.compile_template
     if days.last_day and not compile_template(LIST_CONNECTOR).search(
         text, mention.start, mention.end
     ):
@@ -126,10 +125,12 @@ def find_weekday_headings(
     layout: Layout, first_day: date, *, is_ambiguous: bool
 ) -> Iterator[Mention[ListedDays]]:
     """Yield the weekdays that start a row, as days of the week that begins on `first_day`."""
-    names = load_calendar_names(layout.vocabulary)
+    vocabulary = layout.vocabulary
     for row in layout.rows:
-        if match := names.compile_template("<full_weekday>|<weekday>(?=\\W*(?:[0-9]|$))").match(
-            row.folded_text
-        ):
-            day = add_days(first_day, (names.weekday_numbers[match[0]] - first_day.weekday()) % 7)
+        if match := vocabulary.compile_template(
+            "<full_weekday>|<weekday>(?=\\W*(?:[0-9]|$))"
+        ).match(row.folded_text):
+            day = add_days(
+                first_day, (vocabulary.parse_number("weekday", match[0]) - first_day.weekday()) % 7
+            )
             yield Mention(ListedDays((DayRange(day),), is_ambiguous), row, *match.span())

@@ -3,13 +3,13 @@
 import math
 import re
 from collections import defaultdict
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from inkhop_api.extraction.dates.mentions import Mention
-from inkhop_api.extraction.kinds.poster.location import is_place
+from inkhop_api.extraction.kinds.poster.location import is_location
 from inkhop_api.extraction.kinds.poster.segments import SEPARATORS, list_segments
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.page import FindNeighbor, Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.text_folding import fold_text
@@ -45,10 +45,10 @@ class DescriptionReader:
         self._location_cell = self._find_location_cell()
         # Days without text in their rows all have it on the same side.
         self._find_neighbor = max(
-            layout.find_line_below, layout.find_line_above, key=self._count_adjoining_places
+            layout.find_line_below, layout.find_line_above, key=self._count_adjoining_locations
         )
-        self._are_neighbors_places = (
-            self._count_adjoining_places(self._find_neighbor) >= len(days) / 2
+        self._are_neighbors_locations = (
+            self._count_adjoining_locations(self._find_neighbor) >= len(days) / 2
         )
 
     def read_description(self, mentions: Sequence[Mention[object]]) -> Description:
@@ -57,11 +57,15 @@ class DescriptionReader:
         if not cells:
             if not (neighbor := self._find_text_line(lines[-1], self._find_neighbor)):
                 return Description(None, None, lines)
-            if self._are_neighbors_places:
+            if self._are_neighbors_locations:
                 return Description(None, self._texts_by_line[neighbor][0], [*lines, neighbor])
             cells = [neighbor]
         lower_line = self._find_text_line(cells[-1], self._layout.find_line_below)
-        if lower_line and self._is_place(lower_line) and not any(map(self._is_place, cells[1:])):
+        if (
+            lower_line
+            and self._is_location(lower_line)
+            and not any(map(self._is_location, cells[1:]))
+        ):
             cells.append(lower_line)
         return Description(*self._split_cells(cells), [*lines, *cells])
 
@@ -73,7 +77,7 @@ class DescriptionReader:
         left_limit = max(own_lefts, default=-math.inf)
         if sum(line.right < left_limit for line in self._day_lines) < 2:
             left_limit = -math.inf
-        row = self._layout.rows[self._layout.get_row_index(dated_line)]
+        row = self._layout.get_row(dated_line)
         return [
             line
             for line in row.lines
@@ -81,9 +85,7 @@ class DescriptionReader:
             and (line is dated_line or left_limit < line.center_x < right_limit)
         ]
 
-    def _find_text_line(
-        self, line: Line, find_neighbor: Callable[[Line], Line | None]
-    ) -> Line | None:
+    def _find_text_line(self, line: Line, find_neighbor: FindNeighbor) -> Line | None:
         """Return the nearest text beyond any weekday or time, unless it is another entry's."""
         neighbor = find_neighbor(line)
         while neighbor and not self._texts_by_line[neighbor]:
@@ -92,18 +94,18 @@ class DescriptionReader:
             neighbor = find_neighbor(neighbor)
         if not neighbor:
             return None
-        row = self._layout.rows[self._layout.get_row_index(neighbor)]
+        row = self._layout.get_row(neighbor)
         return neighbor if self._dated_lines.isdisjoint(row.lines) else None
 
     def _split_cells(self, cells: Sequence[Line]) -> tuple[str, str | None]:
         """Return the title and the location. A row's only text is its title, even if a place."""
         texts = {line: ", ".join(self._texts_by_line[line]) for line in cells}
-        if cells[1:] and (place_lines := list(filter(self._is_place, cells))):
-            location = texts.pop(place_lines[-1])
+        if cells[1:] and (location_lines := list(filter(self._is_location, cells))):
+            location = texts.pop(location_lines[-1])
             return " ".join(texts.values()), location
         title = " ".join(texts.values())
         match = TRAILING_PART_PATTERN.fullmatch(title)
-        if match and is_place(fold_text(match[2]), self._layout.vocabulary):
+        if match and is_location(fold_text(match[2]), self._layout.vocabulary):
             return match[1], match[2]
         return title, None
 
@@ -118,17 +120,19 @@ class DescriptionReader:
             if self._dated_lines.intersection(row.lines)
             and any(self._texts_by_line[line] for line in row.lines[:-1])
         ]
-        places = [cell for cell in last_cells if is_place(cell.folded_text, vocabulary)]
-        return next(iter(headers + (places if len(places) >= len(last_cells) / 2 else [])), None)
+        locations = [cell for cell in last_cells if is_location(cell.folded_text, vocabulary)]
+        return next(
+            iter(headers + (locations if len(locations) >= len(last_cells) / 2 else [])), None
+        )
 
-    def _is_place(self, line: Line) -> bool:
+    def _is_location(self, line: Line) -> bool:
         cell = self._location_cell
         is_in_column = (
             cell is not None
             and min(abs(cell.left - line.left), abs(cell.right - line.right)) < cell.height
         )
-        return is_in_column or is_place(line.folded_text, self._layout.vocabulary)
+        return is_in_column or is_location(line.folded_text, self._layout.vocabulary)
 
-    def _count_adjoining_places(self, find_neighbor: Callable[[Line], Line | None]) -> int:
+    def _count_adjoining_locations(self, find_neighbor: FindNeighbor) -> int:
         neighbors = {self._find_text_line(line, find_neighbor) for line in self._day_lines}
-        return sum(self._is_place(line) for line in neighbors if line)
+        return sum(self._is_location(line) for line in neighbors if line)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from inkhop_api.extraction.dates.event_days import DayRange
+from inkhop_api.extraction.dates.schedule import DayRange
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.line import Line
 

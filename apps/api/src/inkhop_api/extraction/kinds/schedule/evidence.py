@@ -1,7 +1,6 @@
 """The evidence that a photo shows a schedule."""
 
 from inkhop_api.extraction.dates.date_patterns import DAY
-from inkhop_api.extraction.dates.names import load_calendar_names
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence, scale_count
 
@@ -38,9 +37,9 @@ TEMPLATES = {
 
 def collect_evidence(layout: Layout) -> Evidence:
     """Counts distinct dates and times after the first, which a poster has too."""
-    names = load_calendar_names(layout.vocabulary)
+    vocabulary = layout.vocabulary
     evidence = {}
     for name, template in TEMPLATES.items():
-        matches = set(names.compile_template(template).findall(layout.folded_text))
+        matches = set(vocabulary.compile_template(template).findall(layout.folded_text))
         evidence[name] = scale_count(max(len(matches) - 1, 0))
     return evidence

@@ -4,9 +4,9 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from itertools import groupby, pairwise
 
-from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader
+from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.mentions import Mention, find_time_mentions
-from inkhop_api.extraction.dates.schedule import move_to_afternoon
+from inkhop_api.extraction.dates.schedule import DayRange, move_to_afternoon
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.kinds.poster.event_time import is_doors_time

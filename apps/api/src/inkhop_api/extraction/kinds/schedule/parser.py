@@ -62,17 +62,13 @@ def is_repeated_date(entry: Entry, entries: Sequence[Entry]) -> bool:
 
 
 def build_event(entry: Entry, layout: Layout) -> FieldValue[dict[str, object]]:
-    day, times = FieldValue(entry.days.first_day), None
-    if entry.times:
-        folded_text = " ".join(line.folded_text for line in entry.lines)
-        times = infer_period(FieldValue(entry.times), folded_text, layout.vocabulary)
-    schedule = build_schedule(day, times, entry.days.last_day)
+    folded_text = " ".join(line.folded_text for line in entry.lines)
+    times = infer_period(FieldValue(entry.times), folded_text, layout.vocabulary)
+    schedule = build_schedule(FieldValue(entry.days), times)
     event = {
         "title": entry.title,
         **{name: get_value(schedule, name) for name in schedule},
         "location": entry.location,
     }
-    is_period_guessed = times is not None and times.is_uncertain
-    return FieldValue(
-        event, entry.lines, entry.is_uncertain or is_period_guessed or is_poorly_read(entry.lines)
-    )
+    is_uncertain = entry.is_uncertain or times.is_uncertain or is_poorly_read(entry.lines)
+    return FieldValue(event, entry.lines, is_uncertain)

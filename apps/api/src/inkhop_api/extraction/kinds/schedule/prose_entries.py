@@ -5,10 +5,11 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from itertools import dropwhile, islice, pairwise
 
-from inkhop_api.extraction.dates.event_days import DayRange, EventDayReader
+from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.mentions import MAX_MENTION_COUNT
+from inkhop_api.extraction.dates.schedule import DayRange
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
-from inkhop_api.extraction.kinds.poster.location import is_place
+from inkhop_api.extraction.kinds.poster.location import is_location
 from inkhop_api.extraction.kinds.poster.segments import split_at_dates
 from inkhop_api.extraction.kinds.schedule.entry import Entry
 from inkhop_api.extraction.layout.page import Layout
@@ -60,15 +61,10 @@ def read_prose_entries(paragraph: Row, reader: EventDayReader) -> Iterator[Entry
         sentence_end = min([end, *(offset for offset in sentence_starts if offset >= days.end)])
         title, location = read_subject(paragraph.text[start:sentence_end], vocabulary)
         # The subjects and the times of two dates in one sentence may be confused.
-        is_uncertain = days.is_ambiguous or not {start, end} <= {
-            0,
-            *sentence_starts,
-            len(paragraph.text),
-        }
-        day_range, lines = (
-            DayRange(days.first_day, days.last_day),
-            paragraph.get_lines_in_span(start, end),
-        )
+        boundaries = {0, *sentence_starts, len(paragraph.text)}
+        is_uncertain = days.is_ambiguous or not {start, end} <= boundaries
+        day_range = DayRange(days.first_day, days.last_day)
+        lines = paragraph.get_lines_in_span(start, end)
         yield Entry(day_range, read_times(text, vocabulary), title, location, lines, is_uncertain)
 
 
@@ -85,7 +81,7 @@ def read_times(text: str, vocabulary: Vocabulary) -> TimeSpan | None:
 
 def read_subject(sentence: str, vocabulary: Vocabulary) -> tuple[str | None, str | None]:
     """Return the title and the location in "The fair will be on 3 May at 2pm in the gym"."""
-    place_pattern = vocabulary.compile_template("<schedule.place_prepositions> ")
+    location_pattern = vocabulary.compile_template("<schedule.place_prepositions> ")
     subject_pattern = vocabulary.compile_template(
         r"(?:<schedule.leading_phrases>\W*)*(.*?)(?:\W*<schedule.trailing_phrases>){0,3}\W*"
     )
@@ -94,7 +90,9 @@ def read_subject(sentence: str, vocabulary: Vocabulary) -> tuple[str | None, str
         folded_part = fold_text(part)
         if not (subject := subject_pattern.fullmatch(folded_part)) or not subject[1]:
             continue
-        if (preposition := place_pattern.match(folded_part)) and is_place(folded_part, vocabulary):
+        if (preposition := location_pattern.match(folded_part)) and is_location(
+            folded_part, vocabulary
+        ):
             locations.append(capitalize_initial(part[preposition.end() : subject.end(1)]))
         else:
             titles.append(capitalize_initial(part[subject.start(1) : subject.end(1)]))
