@@ -7,8 +7,10 @@ import { checkAndroidProject } from './phoneBuild/androidProject';
 import { checkBundles } from './phoneBuild/bundles';
 import { generateNativeProjects } from './phoneBuild/expoCli';
 import { checkIosProject } from './phoneBuild/iosProject';
+import { checkOnDeviceSpeechRecognition } from './phoneBuild/speechRecognition';
 
 async function checkPhoneBuild(): Promise<void> {
+  checkOnDeviceSpeechRecognition();
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'inkhop-phone-build-'));
   try {
     const appDirectory = generateNativeProjects(temporaryDirectory);

@@ -12,6 +12,8 @@ const cameraPermission =
 const photosPermission = 'Inkhop reads only the photos you choose to import.';
 const microphonePermission =
   'Inkhop uses the microphone only while you hold the button to ask a question.';
+const speechRecognitionPermission =
+  'Inkhop turns your spoken questions into text on your phone, without sending the audio to Apple.';
 const contactsPermission =
   'Inkhop adds business cards to your contacts, and checks on your phone whether the person is already there.';
 const calendarPermission =
@@ -72,6 +74,7 @@ export function createAppConfig({ name, applicationId, appDirectory }: AppVarian
       ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
       // The accelerometer needs no permission.
       ['expo-sensors', { motionPermission: false }],
+      ['expo-speech-recognition', { microphonePermission, speechRecognitionPermission }],
       [
         'expo-splash-screen',
         {

@@ -14,6 +14,7 @@ import { createFakeDevice, type FakeDevice, type FakeDeviceState } from './devic
 import { createFakeImaging, type FakeImaging, type PhotoDescription } from './imaging';
 import { createFakeNativeApps } from './nativeApps';
 import { PHOTOS } from './photos';
+import { createFakeSpeechRecognizer } from './speechRecognizer';
 import { createInMemoryKeyValueStore, createInMemorySqlConnection } from './storage';
 import { createFakeSystem } from './system';
 import { createFakeTranslator } from './translator';
@@ -79,6 +80,7 @@ export async function createFakeServices(
     },
     subjectCutout: { cutOutSubject: async () => null },
     useRecorder: () => recorder,
+    speechRecognizer: createFakeSpeechRecognizer(device),
     speech: { speakText: async () => undefined, stopSpeaking: async () => undefined },
     translator: createFakeTranslator(device),
     haptics: { playFeedback: () => undefined },

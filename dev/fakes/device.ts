@@ -15,6 +15,9 @@ export type FakeDeviceState = {
   isForeground: boolean;
   /** True on iOS 18 and later. */
   hasSystemTranslator: boolean;
+  /** Whether speech is recognized on the phone, always as `spokenText`. */
+  hasSpeechRecognizer: boolean;
+  spokenText: string;
   /** Incrementing it presses Android's back button. */
   backPressCount: number;
   /** A request grants an `undetermined` permission. */
@@ -43,6 +46,8 @@ export const INITIAL_DEVICE_STATE: FakeDeviceState = {
   isOnline: true,
   isForeground: true,
   hasSystemTranslator: false,
+  hasSpeechRecognizer: false,
+  spokenText: 'Which dishes are vegetarian?',
   backPressCount: 0,
   permissions: {
     camera: 'granted',

@@ -13,6 +13,7 @@ import type { AppServices } from '@/services/appServices';
 import { createFakeBilling } from '../fakes/billing';
 import { consoleCrashReporter } from '../fakes/crashReporter';
 import { createFakeNativeApps } from '../fakes/nativeApps';
+import { createFakeSpeechRecognizer } from '../fakes/speechRecognizer';
 import { createFakeSystem } from '../fakes/system';
 import { createFakeTranslator } from '../fakes/translator';
 import { apiStub, controls, device } from './previewState';
@@ -61,6 +62,7 @@ export async function createPreviewServices(): Promise<AppServices> {
     barcodeReader: createBarcodeReader(),
     subjectCutout: sampleCutout,
     useRecorder,
+    speechRecognizer: createFakeSpeechRecognizer(device),
     speech,
     translator: createFakeTranslator(device),
     haptics: { playFeedback: () => undefined },

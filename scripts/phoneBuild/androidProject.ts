@@ -96,5 +96,9 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     'the Gradle project does not upload its source map',
   );
   checkTranslator(appManifest, libraryDirectories);
+  assert(
+    JSON.stringify(appManifest.manifest.queries).includes('android.speech.RecognitionService'),
+    'the manifest does not query the speech recognition service',
+  );
   await checkBackupRules(appManifest, path.join(projectDirectory, 'app/src/main/res'));
 }

@@ -15,6 +15,7 @@ const EXPECTED_USAGE_KEYS = [
   'NSPhotoLibraryUsageDescription',
   'NSRemindersFullAccessUsageDescription',
   'NSRemindersUsageDescription',
+  'NSSpeechRecognitionUsageDescription',
 ];
 
 const EXPECTED_ENTITLEMENTS = {

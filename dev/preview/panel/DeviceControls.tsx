@@ -66,6 +66,14 @@ export function DeviceControls(): ReactNode {
         />
       </label>
       <label>
+        On-device speech
+        <input
+          type="checkbox"
+          checked={deviceState.hasSpeechRecognizer}
+          onChange={({ target }) => device.setState({ hasSpeechRecognizer: target.checked })}
+        />
+      </label>
+      <label>
         System translator
         <input
           type="checkbox"

@@ -30,6 +30,7 @@ import { permissions } from './permissions';
 import { useRecorder } from './recorder';
 import { sharing } from './sharing';
 import { speech } from './speech';
+import { speechRecognizer } from './speechRecognizer';
 import { openSqlConnection } from './sqlConnection';
 import { createSubjectCutout } from './subjectCutout';
 import { createMlKitRecognizer } from './textRecognition/mlKitRecognizer';
@@ -74,6 +75,7 @@ export function createDeviceServices({ apiUrl, billing }: DeviceServicesOptions)
     wifi: isIos ? iosWifi : androidWifi,
 
     useRecorder,
+    speechRecognizer,
     speech,
     translator: isIos ? iosTranslator : androidTranslator,
     sharing,

@@ -3,14 +3,13 @@ import {
   type AudioRecorder,
   type RecordingOptions,
   RecordingPresets,
-  setAudioModeAsync,
-  setIsAudioActiveAsync,
   useAudioRecorder,
 } from 'expo-audio';
 import { useMemo } from 'react';
 
 import type { Recorder } from '@/services/audio';
 import type { FileReference } from '@/services/persistence';
+import { releaseMicrophone, setRecordingAllowed } from './audioSession';
 import { clampFraction } from './fractions';
 
 /** Mono AAC. The LOW_QUALITY preset would record narrowband AMR on Android. */
@@ -23,16 +22,6 @@ const RECORDING_OPTIONS: RecordingOptions = {
 /** A shorter recording is an accidental tap, and on Android an invalid file. */
 const MIN_DURATION_MS = 300;
 const SILENCE_DBFS = -60;
-
-function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({
-    allowsRecording,
-    // iOS rejects `allowsRecording` without `playsInSilentMode`.
-    playsInSilentMode: true,
-    // Another app's audio would otherwise play into the microphone.
-    interruptionMode: allowsRecording ? 'doNotMix' : 'mixWithOthers',
-  });
-}
 
 async function startRecording(audioRecorder: AudioRecorder): Promise<void> {
   await setRecordingAllowed(true);
@@ -48,10 +37,7 @@ async function stopRecording(audioRecorder: AudioRecorder): Promise<FileReferenc
   // Stopping resets the duration.
   const { canRecord, durationMillis } = audioRecorder.getStatus();
   if (canRecord) await audioRecorder.stop();
-  // Lets the interrupted app resume. iOS rejects this while speech plays; the recording is intact.
-  // eslint-disable-next-line no-restricted-syntax
-  await setIsAudioActiveAsync(false).catch(() => undefined);
-  await setRecordingAllowed(false);
+  await releaseMicrophone();
 
   const { uri } = audioRecorder;
   if (!uri || durationMillis < MIN_DURATION_MS) return null;

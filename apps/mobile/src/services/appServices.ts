@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { DeviceLocale } from '@/domain/settings';
-import type { Speech, UseRecorder } from './audio';
+import type { Speech, SpeechRecognizer, UseRecorder } from './audio';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type {
@@ -59,6 +59,7 @@ export type AppServices = {
   wifi: Wifi;
 
   useRecorder: UseRecorder;
+  speechRecognizer: SpeechRecognizer;
   speech: Speech;
   translator: Translator;
   sharing: Sharing;

@@ -1,14 +1,13 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { type ChatMessage, findUnansweredQuestion, type Question } from '@/domain/chatMessage';
-import type { FileReference } from '@/services/persistence';
 import { listChatMessages } from '@/storage/chatMessages';
 import {
   type AnsweredQuestion,
   answerLastQuestion,
   saveQuestion,
 } from '@/workflows/chat/askQuestion';
-import { transcribeRecording } from '@/workflows/chat/voiceQuestion';
+import { transcribeRecording, type Utterance } from '@/workflows/chat/voiceQuestion';
 import { invalidateDatabaseQueries, useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
 import { appendToChatDraft } from './useChatDraft';
@@ -28,7 +27,7 @@ export type ChatThread = {
   /** Resolves once the question is stored. Its answer follows through `status`. */
   sendQuestion: (question: Question) => Promise<void>;
   /** Resolves once the transcript is stored as a question or, if it is uncertain, as the draft. */
-  sendRecording: (recording: FileReference) => Promise<RecordingOutcome>;
+  sendUtterance: (utterance: Utterance) => Promise<RecordingOutcome>;
   requestAnswer: () => void;
 };
 
@@ -70,8 +69,9 @@ export function useChatThread(
     requestAnswer();
   }
 
-  async function sendRecording(recording: FileReference): Promise<RecordingOutcome> {
-    const { text, isUncertain, isTruncated } = await transcribeRecording(runtime, recording);
+  async function sendUtterance(utterance: Utterance): Promise<RecordingOutcome> {
+    const { text, isUncertain, isTruncated } =
+      'uri' in utterance ? await transcribeRecording(runtime, utterance) : utterance;
     if (isUncertain) {
       appendToChatDraft(captureId, text);
       return isTruncated ? 'truncated' : 'uncertain';
@@ -82,7 +82,7 @@ export function useChatThread(
 
   const transcriptionMutation = useMutation({
     mutationKey: transcriptionKey,
-    mutationFn: sendRecording,
+    mutationFn: sendUtterance,
   });
   const lastAnswer = useMutationState({ filters: { mutationKey: answerKey } }).at(-1);
   const lastTranscription = useMutationState({ filters: { mutationKey: transcriptionKey } }).at(-1);
@@ -100,7 +100,7 @@ export function useChatThread(
     canSend: isOnline && (status === 'idle' || status === 'failed'),
     answerError: lastAnswer?.error ?? null,
     sendQuestion,
-    sendRecording: transcriptionMutation.mutateAsync,
+    sendUtterance: transcriptionMutation.mutateAsync,
     requestAnswer,
   };
 }

@@ -4,6 +4,9 @@ export const chat = {
   freeQuestions: "Questions don't use captures.",
   emptyTitle: 'Ask about this photo',
   youSaid: 'You said',
+  listening: 'Listening',
+  /** For speech recognition on a phone whose own locale has no model. */
+  defaultSpeechLocale: 'en-US',
   transcribing: 'Transcribing',
   answering: 'Looking at your capture',
   answerFailedTitle: "Couldn't get an answer",

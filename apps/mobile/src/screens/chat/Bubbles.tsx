@@ -10,10 +10,41 @@ import { Pill } from '@/components/Pill';
 import { Spinner } from '@/components/ProgressRing';
 import type { ChatMessage } from '@/domain/chatMessage';
 import { getErrorMessage } from '@/i18n/apiErrorText';
-import { radii, spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 const SENDER_CORNER_RADIUS = 8;
+const LIVE_TEXT_MAX_HEIGHT = 96;
+
+function VoiceLabel({ label }: { label: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Icon name="voice" size={18} color="toastAction" />
+      <AppText variant="tab" color="toastAction">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+type LiveTranscriptBubbleProps = { text: string; isCancelling: boolean };
+
+/** The question while it is being spoken. A long one shows its last lines. */
+export function LiveTranscriptBubble({ text, isCancelling }: LiveTranscriptBubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.bubble, styles.user, isCancelling && styles.cancelling]}>
+      <VoiceLabel label={t('chat.listening')} />
+      <View style={styles.liveText}>
+        <AppText color="onPrimary" style={styles.unshrinkable}>
+          {text}
+        </AppText>
+      </View>
+    </View>
+  );
+}
 
 type MessageBubbleProps = Pick<ChatMessage, 'role' | 'text' | 'isSpoken'>;
 
@@ -26,14 +57,7 @@ export const MessageBubble = memo(function MessageBubble({
   const styles = useStyles();
   return (
     <EnterView accessible style={[styles.bubble, styles[role]]}>
-      {isSpoken && (
-        <View style={styles.row}>
-          <Icon name="voice" size={18} color="toastAction" />
-          <AppText variant="tab" color="toastAction">
-            {t('chat.youSaid')}
-          </AppText>
-        </View>
-      )}
+      {isSpoken && <VoiceLabel label={t('chat.youSaid')} />}
       {role === 'user' ? <AppText color="onPrimary">{text}</AppText> : <Markdown text={text} />}
     </EnterView>
   );
@@ -103,6 +127,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.errorTint,
     backgroundColor: colors.errorTint,
   },
+  cancelling: { opacity: DISABLED_OPACITY },
+  liveText: { maxHeight: LIVE_TEXT_MAX_HEIGHT, justifyContent: 'flex-end', overflow: 'hidden' },
+  unshrinkable: { flexShrink: 0 },
   errorMessage: { marginTop: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

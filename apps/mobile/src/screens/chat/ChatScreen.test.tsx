@@ -231,6 +231,28 @@ describe('recording', () => {
   });
 });
 
+describe('recognition on the phone', () => {
+  test('the words appear while they are spoken', async () => {
+    const { setDeviceState } = await openChat();
+    await setDeviceState({ hasSpeechRecognizer: true });
+    await holdMicrophone();
+
+    await advanceTime(700);
+
+    expect(screen.getByText(/^Which dishes/)).toBeOnTheScreen();
+  });
+
+  test('the question is answered without uploading audio', async () => {
+    const { listChatPaths, setDeviceState } = await openChat();
+    await setDeviceState({ hasSpeechRecognizer: true });
+
+    await speakQuestion();
+
+    expect(screen.getByText(SPOKEN_ANSWER)).toBeOnTheScreen();
+    expect(listChatPaths()).toEqual(['/chat']);
+  });
+});
+
 describe('speech', () => {
   test('the answer to a spoken question is read aloud', async () => {
     const { speakText } = await openChat();

@@ -34,7 +34,7 @@ export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactNode {
     >
       <Screen
         header={<ChatHeader capture={capture} />}
-        footer={<Composer captureId={captureId} thread={thread} />}
+        footer={<Composer capture={capture} thread={thread} />}
       >
         {thread.messages.length === 0 && thread.status === 'idle' ? (
           <EmptyThread capture={capture} suggestions={suggestions} />

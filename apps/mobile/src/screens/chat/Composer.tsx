@@ -6,27 +6,29 @@ import { API_LIMITS } from '@/api/generated/constants.gen';
 import { AppTextInput } from '@/components/AppTextInput';
 import { IconButton } from '@/components/IconButton';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import type { Capture } from '@/domain/capture';
 import { useChatDraft } from '@/state/useChatDraft';
 import type { ChatThread } from '@/state/useChatThread';
 import { sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { RecordingDecision } from '@/workflows/chat/voiceQuestion';
+import { LiveTranscriptBubble } from './Bubbles';
 import { ComposerNotice } from './ComposerNotice';
 import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingBar } from './RecordingBar';
 import { useVoiceInput } from './useVoiceInput';
 
-type ComposerProps = { captureId: string; thread: ChatThread };
+type ComposerProps = { capture: Capture; thread: ChatThread };
 
-export function Composer({ captureId, thread }: ComposerProps): ReactNode {
+export function Composer({ capture, thread }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const handleSaveError = useSaveErrorHandler();
-  const voiceInput = useVoiceInput(thread.sendRecording);
+  const voiceInput = useVoiceInput(capture, thread.sendUtterance);
   const inputRef = useRef<TextInput>(null);
-  const [draft, setDraft] = useChatDraft(captureId);
+  const [draft, setDraft] = useChatDraft(capture.id);
   const [holdDecision, setHoldDecision] = useState<RecordingDecision | null>(null);
-  const { isDenied, isRecording } = voiceInput;
+  const { isDenied, isRecording, liveText } = voiceInput;
   const hasDraft = draft.trim() !== '';
   const canSendDraft = hasDraft && thread.canSend && !isRecording;
 
@@ -52,6 +54,9 @@ export function Composer({ captureId, thread }: ComposerProps): ReactNode {
   return (
     <>
       <ComposerNotice voiceInput={voiceInput} onTypeInstead={focusInput} onClear={clearDraft} />
+      {liveText !== '' && (
+        <LiveTranscriptBubble text={liveText} isCancelling={holdDecision === 'cancel'} />
+      )}
       <View style={styles.row}>
         <View style={styles.inputContainer}>
           <AppTextInput

@@ -1,7 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { ApiError } from '@/api/apiError';
+import type { Capture } from '@/domain/capture';
+import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { reportUnexpectedError } from '@/services/errorPolicy';
 import { useServices } from '@/services/ServicesContext';
 import type { ChatThread } from '@/state/useChatThread';
@@ -25,6 +27,8 @@ export type VoiceInput = {
   isDenied: boolean;
   openSettings: () => void;
   isRecording: boolean;
+  /** The words that the phone has recognized so far. Empty if it is recording for the server. */
+  liveText: string;
   getLevel: () => number;
   startRecording: () => void;
   endRecording: (decision: RecordingDecision) => void;
@@ -38,7 +42,15 @@ function getTranscriptionProblem(error: unknown): VoiceProblem {
   return isSilence ? 'silence' : 'transcriptionFailed';
 }
 
-export function useVoiceInput(sendRecording: ChatThread['sendRecording']): VoiceInput {
+function listExpectedPhrases(capture: Capture): string[] {
+  const itemNames = getCardFields(capture).items?.map(({ name }) => name ?? '') ?? [];
+  return [getCardTitle(capture), ...itemNames].filter(Boolean);
+}
+
+export function useVoiceInput(
+  capture: Capture,
+  sendUtterance: ChatThread['sendUtterance'],
+): VoiceInput {
   const services = useServices();
   const { haptics, useRecorder } = services;
   const recorder = useRecorder();
@@ -46,6 +58,8 @@ export function useVoiceInput(sendRecording: ChatThread['sendRecording']): Voice
   // A release can arrive before the render that follows the press.
   const sessionRef = useRef<RecordingSession>(null);
   const [isRecording, setIsRecording] = useState(false);
+  const [liveText, setLiveText] = useState('');
+  const getLevel = useCallback(() => sessionRef.current?.getLevel() ?? 0, []);
   const [problem, setProblem] = useState<VoiceProblem | null>(null);
 
   function showProblem(newProblem: VoiceProblem): void {
@@ -54,7 +68,10 @@ export function useVoiceInput(sendRecording: ChatThread['sendRecording']): Voice
   }
 
   async function recordQuestion(): Promise<void> {
-    sessionRef.current = startRecordingSession(services, recorder);
+    sessionRef.current = startRecordingSession(services, recorder, {
+      expectedPhrases: listExpectedPhrases(capture),
+      onText: setLiveText,
+    });
     setIsRecording(true);
     const outcome = await sessionRef.current.outcome.catch((error) => {
       reportUnexpectedError(services, error);
@@ -62,10 +79,11 @@ export function useVoiceInput(sendRecording: ChatThread['sendRecording']): Voice
     });
     sessionRef.current = null;
     setIsRecording(false);
+    setLiveText('');
 
     if (outcome === 'cancelled') return;
-    if (outcome === 'tooShort' || outcome === 'recorderFailed') return showProblem(outcome);
-    const result = await sendRecording(outcome).catch(getTranscriptionProblem);
+    if (typeof outcome === 'string') return showProblem(outcome);
+    const result = await sendUtterance(outcome).catch(getTranscriptionProblem);
     if (result !== 'sent') showProblem(result);
   }
 
@@ -93,7 +111,8 @@ export function useVoiceInput(sendRecording: ChatThread['sendRecording']): Voice
     isDenied: permission.status === 'denied',
     openSettings: permission.openSettings,
     isRecording,
-    getLevel: recorder.getLevel,
+    liveText,
+    getLevel,
     startRecording,
     endRecording,
     problem: permission.status === 'granted' ? problem : null,

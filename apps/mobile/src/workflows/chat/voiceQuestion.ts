@@ -1,35 +1,74 @@
 import { ApiError } from '@/api/apiError';
 import type { TranscribeReply } from '@/api/generated';
 import { API_LIMITS } from '@/api/generated/constants.gen';
+import type { DeviceLocale } from '@/domain/settings';
+import { i18n } from '@/i18n/i18n';
 import type { AppServices } from '@/services/appServices';
-import type { Recorder } from '@/services/audio';
+import type { RecognitionRequest, Recorder, Transcript } from '@/services/audio';
+import { reportUnexpectedError } from '@/services/errorPolicy';
 import type { FileReference } from '@/services/persistence';
 import type { WorkflowContext } from '../workflowContext';
 
 const MAX_RECORDING_DURATION_MS = API_LIMITS.maxAudioDurationSeconds * 1000;
+/** A shorter press without words is a tap. */
+const MIN_SILENCE_DURATION_MS = 1000;
 
 export type RecordingDecision = 'send' | 'cancel';
 
+/** The phone's own transcript, or a recording that the server has yet to transcribe. */
+export type Utterance = Transcript | FileReference;
+
 export type RecordingSession = {
-  /** May be called before the recorder has started. Only the first call counts. */
+  /** May be called before the microphone has started. Only the first call counts. */
   endRecording: (decision: RecordingDecision) => void;
+  getLevel: Recorder['getLevel'];
   /** Rejects if the recorder fails. */
-  outcome: Promise<FileReference | 'tooShort' | 'cancelled'>;
+  outcome: Promise<Utterance | 'tooShort' | 'silence' | 'cancelled'>;
 };
 
-/** The recording is sent at the duration limit, and cancelled if the app leaves the foreground. */
+/**
+ * The phone's recognizer needs to be told the language. A user whose phone has another language
+ * than the app may speak either, so that is left to the server.
+ */
+function listRecognitionLocales({ languageCode, languageTag }: DeviceLocale): string[] {
+  return languageCode === i18n.language ? [languageTag, i18n.t('chat.defaultSpeechLocale')] : [];
+}
+
+/**
+ * Recognizes the speech on the phone if it can, and otherwise records it. The question is sent at
+ * the duration limit, and cancelled if the app leaves the foreground.
+ */
 export function startRecordingSession(
-  { appLifecycle, fileStore, speech }: AppServices,
+  services: AppServices,
   recorder: Recorder,
+  options: Pick<RecognitionRequest, 'expectedPhrases' | 'onText'>,
 ): RecordingSession {
+  const { appLifecycle, clock, fileStore, locale, speech, speechRecognizer } = services;
+  const startTime = clock.getNow();
+  let getLevel: Recorder['getLevel'] = () => 0;
   let endRecording!: RecordingSession['endRecording'];
   const decisionPromise = new Promise<RecordingDecision>((resolve) => {
     endRecording = resolve;
   });
 
+  async function recognizeOnDevice(): Promise<Transcript | null> {
+    try {
+      return await speechRecognizer.recognizeSpeech({
+        ...options,
+        languageTags: listRecognitionLocales(locale),
+        stopSignal: decisionPromise,
+        onLevel(level) {
+          getLevel = () => level;
+        },
+      });
+    } catch (error) {
+      reportUnexpectedError(services, error);
+      return null;
+    }
+  }
+
   async function recordUntilDecision(): RecordingSession['outcome'] {
-    // The microphone would record an answer that is still being read aloud.
-    await speech.stopSpeaking();
+    getLevel = recorder.getLevel;
     await recorder.startRecording();
     const decision = await decisionPromise;
     const recording = await recorder.stopRecording();
@@ -38,15 +77,29 @@ export function startRecordingSession(
     return 'cancelled';
   }
 
+  async function captureUtterance(): RecordingSession['outcome'] {
+    // The microphone would pick up an answer that is still being read aloud.
+    await speech.stopSpeaking();
+    const transcript = await recognizeOnDevice();
+    if (!transcript) return recordUntilDecision();
+
+    // An interrupted recognizer returns while the button is still held.
+    endRecording('send');
+    if ((await decisionPromise) === 'cancel') return 'cancelled';
+    if (transcript.text !== '') return transcript;
+    const durationMs = clock.getNow().getTime() - startTime.getTime();
+    return durationMs < MIN_SILENCE_DURATION_MS ? 'tooShort' : 'silence';
+  }
+
   const limitTimer = setTimeout(() => endRecording('send'), MAX_RECORDING_DURATION_MS);
   const unsubscribe = appLifecycle.subscribe(() => {
     if (!appLifecycle.isForeground()) endRecording('cancel');
   });
-  const outcome = recordUntilDecision().finally(() => {
+  const outcome = captureUtterance().finally(() => {
     clearTimeout(limitTimer);
     unsubscribe();
   });
-  return { endRecording, outcome };
+  return { endRecording, getLevel: () => getLevel(), outcome };
 }
 
 /** Deletes `recording` whether or not the request succeeds. */
