@@ -83,6 +83,15 @@ def test_the_configured_key_and_model_are_sent(start_client, model_stub):
     assert model_stub.requests[0].json["model"] == "vision-model"
 
 
+def test_reasoning_is_turned_off(model_client, model_stub):
+    model_stub.queue_completion(VALID_CONTENT)
+
+    model_client.post("/translate", json=TRANSLATE_REQUEST)
+
+    assert model_stub.requests[0].json["reasoning_effort"] == "none"
+    assert model_stub.requests[0].json["chat_template_kwargs"] == {"enable_thinking": False}
+
+
 def test_an_unrelated_key_in_the_environment_is_not_sent(start_client, model_stub, monkeypatch):
     monkeypatch.setenv("OPENAI_API_KEY", "unrelated-key")
     model_stub.queue_completion(VALID_CONTENT)

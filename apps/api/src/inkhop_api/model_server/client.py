@@ -139,16 +139,20 @@ class ModelClient:
                 },
                 max_tokens=max_tokens,
                 temperature=0,
+                # Reasoning is on by default, and would spend `max_tokens` and the deadline.
+                reasoning_effort="none",
+                # llama.cpp b9222 ignores `reasoning_effort`.
+                extra_body={"chat_template_kwargs": {"enable_thinking": False}},
             )
             completion = Completion.model_validate_json(response.content)
             return reply_type.model_validate_json(get_complete_content(completion.choices[0]))
 
-    async def transcribe_wav(self, wav_bytes: bytes, language: str | None) -> str:
+    async def transcribe_wav(self, wav_bytes: bytes) -> str:
+        """Omit `language`: vLLM forces the transcript into it, and rejects codes such as `nb`."""
         with convert_failures():
             response = await self._client.audio.transcriptions.with_raw_response.create(
                 model=self._model_name,
                 file=("question.wav", wav_bytes, "audio/wav"),
-                language=language or openai.omit,
                 response_format="json",
             )
             return Transcription.model_validate_json(response.content).text

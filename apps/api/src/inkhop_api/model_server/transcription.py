@@ -3,7 +3,6 @@
 import wave
 from io import BytesIO
 
-from inkhop_api.extraction.values.locale_tags import parse_language_code
 from inkhop_api.model_server.client import ModelClient
 from inkhop_api.transcription.engine import Transcript
 from inkhop_api.transcription.samples import SAMPLE_RATE_HZ, Samples
@@ -24,5 +23,4 @@ class ModelTranscriptionEngine:
         self._client = client
 
     async def transcribe_speech(self, samples: Samples, locale: str | None) -> Transcript:
-        language = parse_language_code(locale)
-        return Transcript(await self._client.transcribe_wav(encode_wav(samples), language))
+        return Transcript(await self._client.transcribe_wav(encode_wav(samples)))
