@@ -6,7 +6,13 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CaptureKind, Extraction, TranscribeReply, TranslateRequest } from '@/api/generated';
+import type {
+  CaptureKind,
+  ChatReply,
+  Extraction,
+  TranscribeReply,
+  TranslateRequest,
+} from '@/api/generated';
 import { zCaptureKind } from '@/api/generated/zod.gen';
 
 import { CANNED_AIRPORTS, getCannedExtraction } from './cannedExtractions';
@@ -36,6 +42,8 @@ export type ApiStubState = {
   transcriptFlags: Partial<Omit<TranscribeReply, 'text'>>;
   /** The blocks that `/translate` declines. */
   declinedTexts: string[];
+  /** Laid over the reply to a question. */
+  chatReply: Partial<ChatReply>;
   /** If set, every request gets this error reply. */
   error: { status: number; code: string } | null;
 };
@@ -56,14 +64,14 @@ function parseBody(data: unknown): Record<string, unknown> {
 
 function buildReply(
   { path, body }: StubRequest,
-  { kind, overrides, transcriptFlags, declinedTexts }: ApiStubState,
+  { kind, overrides, chatReply, transcriptFlags, declinedTexts }: ApiStubState,
 ): unknown {
   if (path === '/languages') return { languages: ['de', 'en', 'es', 'fr', 'it', 'ja'] };
   if (path === '/transcribe') {
     return { text: 'Which dishes are vegetarian?', ...transcriptFlags };
   }
   if (path === '/airports') return { airports: CANNED_AIRPORTS };
-  if (path === '/chat') return { answer: `Stub answer to: ${body.question}` };
+  if (path === '/chat') return { answer: `Stub answer to: ${body.question}`, ...chatReply };
   if (path === '/translate') {
     const { blocks, targetLang } = body as TranslateRequest;
     const pairs = blocks.map((source) => ({
@@ -102,6 +110,7 @@ export function createApiStub(): ApiStub {
     kind: 'receipt',
     overrides: {},
     transcriptFlags: {},
+    chatReply: {},
     declinedTexts: [],
     error: null,
   }));

@@ -17,6 +17,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-audio', () => ({ RecordingPresets: {} }));
 jest.mock('expo-contacts', () => ({ ContactField: {} }));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-speech-recognition', () => ({}));
 // Importing Sentry starts a timer that would outlive the test.
 jest.mock('@sentry/react-native', () => ({}));

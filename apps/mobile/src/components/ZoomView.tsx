@@ -8,11 +8,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { Size } from '@/domain/imageGeometry';
+import type { Rectangle, Size } from '@/domain/imageGeometry';
 import { useLayoutSize } from './useLayoutSize';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+/** The share of the view that a focused region fills. */
+const FOCUS_SHARE = 0.88;
 
 type Transform = { scale: number; x: number; y: number };
 
@@ -40,17 +42,29 @@ function scaleAround(
   return clampTransform({ scale, x, y }, view);
 }
 
+type Focus = { region: Rectangle; view: Size };
+
+function getFocusTransform({ region, view }: Focus): Transform {
+  const fittingScale = Math.min(view.width / region.width, view.height / region.height);
+  const scale = Math.max(1, Math.min(FOCUS_SHARE * fittingScale, DOUBLE_TAP_SCALE));
+  const x = ((view.width - region.width) / 2 - region.x) * scale;
+  const y = ((view.height - region.height) / 2 - region.y) * scale;
+  return clampTransform({ scale, x, y }, view);
+}
+
 type ZoomViewProps = {
+  /** Starts zoomed in on `region`. `view` is the size of this component. */
+  initialFocus?: Focus;
   /** Lets taps reach the content. A double tap is then two taps, and does not zoom. */
   hasButtons?: boolean;
   children: ReactNode;
 };
 
 /** Zooms its content with a pinch or a double tap, and pans it with a drag. */
-export function ZoomView({ hasButtons = false, children }: ZoomViewProps): ReactNode {
+export function ZoomView({ initialFocus, hasButtons = false, children }: ZoomViewProps): ReactNode {
   const [layoutSize, handleLayout] = useLayoutSize();
   const view = layoutSize ?? { width: 0, height: 0 };
-  const transform = useSharedValue(IDENTITY);
+  const transform = useSharedValue(initialFocus ? getFocusTransform(initialFocus) : IDENTITY);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     transform.set(scaleAround(transform.get(), { factor: scaleChange, focalX, focalY }, view));

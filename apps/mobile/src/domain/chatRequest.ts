@@ -1,7 +1,7 @@
 import type { ChatRequest } from '@/api/generated';
 import { API_LIMITS } from '@/api/generated/constants.gen';
 import type { Capture } from './capture';
-import type { ChatMessage } from './chatMessage';
+import type { ChatMessage, Exchange } from './chatMessage';
 import { getCardFields } from './fields/cardValues';
 import { hasField } from './kinds/kindDefinitions';
 import { createPasswordRedactor } from './passwordRedaction';
@@ -14,9 +14,9 @@ function truncateText(text: string, maxLength: number): string {
 }
 
 /** Leaves out unanswered questions, because a model's chat template needs alternating roles. */
-function listRecentTurns(messages: ChatMessage[]): ChatMessage[] {
-  return messages
-    .filter(({ role }, index) => role === 'assistant' || messages[index + 1]?.role === 'assistant')
+function listRecentTurns(exchanges: Exchange[]): ChatMessage[] {
+  return exchanges
+    .flatMap(({ question, answer }) => (answer ? [question, answer] : []))
     .slice(-MAX_TURN_COUNT);
 }
 
@@ -24,7 +24,7 @@ function listRecentTurns(messages: ChatMessage[]): ChatMessage[] {
 export function buildChatRequest(
   capture: Capture,
   question: string,
-  messages: ChatMessage[],
+  earlierExchanges: Exchange[],
 ): ChatRequest {
   const redactPasswords = createPasswordRedactor(capture);
   const fieldsJson = JSON.stringify(
@@ -42,7 +42,7 @@ export function buildChatRequest(
     fields: JSON.parse(fieldsJson),
     question: truncateText(redactPasswords(question), API_LIMITS.maxQuestionLength),
     recognizedText: truncateText(recognizedText, API_LIMITS.maxRecognizedTextLength),
-    history: listRecentTurns(messages).map(({ role, text }) => ({
+    history: listRecentTurns(earlierExchanges).map(({ role, text }) => ({
       role,
       text: truncateText(redactPasswords(text), API_LIMITS.maxTurnLength),
     })),

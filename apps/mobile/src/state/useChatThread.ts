@@ -1,34 +1,33 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
-import { type ChatMessage, findUnansweredQuestion, type Question } from '@/domain/chatMessage';
+import { type Exchange, listExchanges, type Question } from '@/domain/chatMessage';
 import { listChatMessages } from '@/storage/chatMessages';
-import {
-  type AnsweredQuestion,
-  answerLastQuestion,
-  saveQuestion,
-} from '@/workflows/chat/askQuestion';
+import { type AnsweredQuestion, answerQuestion, saveQuestion } from '@/workflows/chat/askQuestion';
 import { transcribeRecording, type Utterance } from '@/workflows/chat/voiceQuestion';
 import { invalidateDatabaseQueries, useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
 import { appendToChatDraft } from './useChatDraft';
 import { useIsOnline } from './useIsOnline';
 
-type ChatStatus = 'idle' | 'transcribing' | 'answering' | 'failed';
+type ChatStatus = 'idle' | 'transcribing' | 'answering';
 type RecordingOutcome = 'sent' | 'uncertain' | 'truncated';
 
 export type ChatThread = {
   /** Undefined while loading. */
-  messages: ChatMessage[] | undefined;
+  exchanges: Exchange[] | undefined;
   status: ChatStatus;
+  /** The id of the question that this screen last sent or retried. */
+  lastRequestedId: string | undefined;
   /** False while the phone is offline or a request is running. */
   canSend: boolean;
-  /** The cause of a `failed` status. Null if it is no longer known, as after a restart. */
-  answerError: Error | null;
-  /** Resolves once the question is stored. Its answer follows through `status`. */
+  /** The state of a question without an answer. `error` is null after a restart. */
+  getRequestState: (questionId: string) => { isPending: boolean; error: Error | null };
+  /** Resolves once the question is stored. Does nothing while another one is being sent. */
   sendQuestion: (question: Question) => Promise<void>;
   /** Resolves once the transcript is stored as a question or, if it is uncertain, as the draft. */
   sendUtterance: (utterance: Utterance) => Promise<RecordingOutcome>;
-  requestAnswer: () => void;
+  requestAnswer: (questionId: string) => void;
 };
 
 /**
@@ -42,12 +41,14 @@ export function useChatThread(
   const runtime = useRuntime();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const isSavingRef = useRef(false);
   const answerKey = ['chat', captureId, 'answer'];
   const transcriptionKey = ['chat', captureId, 'transcription'];
 
-  const { data: messages } = useQuery({
+  const { data: exchanges } = useQuery({
     ...useDatabaseQueryOptions('chatMessages', captureId),
     queryFn: () => listChatMessages(runtime.database, captureId),
+    select: listExchanges,
     // A cached thread can lack an answer that arrived later, and would show its question as failed.
     gcTime: 0,
   });
@@ -55,18 +56,24 @@ export function useChatThread(
     mutationKey: answerKey,
     // Requests of one scope run in series, so a double tap on Retry stores one answer.
     scope: { id: captureId },
-    mutationFn: () => answerLastQuestion(runtime, captureId),
-    // Keeps the mutation pending until `messages` has the answer.
+    mutationFn: (questionId: string) => answerQuestion(runtime, captureId, questionId),
+    // Keeps the mutation pending until `exchanges` has the answer.
     onSuccess: () => invalidateDatabaseQueries(queryClient, 'chatMessages'),
   });
 
-  function requestAnswer(): void {
-    answerMutation.mutate(undefined, { onSuccess: (result) => result && onAnswered(result) });
+  function requestAnswer(questionId: string): void {
+    answerMutation.mutate(questionId, { onSuccess: (result) => result && onAnswered(result) });
   }
 
   async function sendQuestion(question: Question): Promise<void> {
-    await saveQuestion(runtime, captureId, question);
-    requestAnswer();
+    // The second tap of a double tap can arrive before the render that clears `canSend`.
+    if (isSavingRef.current || queryClient.isMutating({ mutationKey: answerKey }) > 0) return;
+    isSavingRef.current = true;
+    try {
+      requestAnswer(await saveQuestion(runtime, captureId, question));
+    } finally {
+      isSavingRef.current = false;
+    }
   }
 
   async function sendUtterance(utterance: Utterance): Promise<RecordingOutcome> {
@@ -76,7 +83,7 @@ export function useChatThread(
       appendToChatDraft(captureId, text);
       return isTruncated ? 'truncated' : 'uncertain';
     }
-    await sendQuestion({ text, isSpoken: true });
+    requestAnswer(await saveQuestion(runtime, captureId, { text, isSpoken: true }));
     return 'sent';
   }
 
@@ -84,21 +91,24 @@ export function useChatThread(
     mutationKey: transcriptionKey,
     mutationFn: sendUtterance,
   });
-  const lastAnswer = useMutationState({ filters: { mutationKey: answerKey } }).at(-1);
+  const answerRequests = useMutationState({ filters: { mutationKey: answerKey } });
   const lastTranscription = useMutationState({ filters: { mutationKey: transcriptionKey } }).at(-1);
 
   function getStatus(): ChatStatus {
-    if (lastAnswer?.status === 'pending') return 'answering';
-    if (lastTranscription?.status === 'pending') return 'transcribing';
-    return messages && findUnansweredQuestion(messages) ? 'failed' : 'idle';
+    if (answerRequests.some((request) => request.status === 'pending')) return 'answering';
+    return lastTranscription?.status === 'pending' ? 'transcribing' : 'idle';
   }
 
   const status = getStatus();
   return {
-    messages,
+    exchanges,
     status,
-    canSend: isOnline && (status === 'idle' || status === 'failed'),
-    answerError: lastAnswer?.error ?? null,
+    lastRequestedId: answerMutation.variables,
+    canSend: isOnline && status === 'idle',
+    getRequestState(questionId) {
+      const request = answerRequests.filter(({ variables }) => variables === questionId).at(-1);
+      return { isPending: request?.status === 'pending', error: request?.error ?? null };
+    },
     sendQuestion,
     sendUtterance: transcriptionMutation.mutateAsync,
     requestAnswer,

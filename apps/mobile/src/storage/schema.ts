@@ -115,6 +115,9 @@ export const chatMessages = sqliteTable(
     role: text().$type<ChatMessage['role']>().notNull(),
     isSpoken: integer({ mode: 'boolean' }).notNull(),
     text: text().notNull(),
+    questionId: text(),
+    details: json(),
+    entryId: text(),
   },
   (table) => [index('chat_messages_capture_id').on(table.captureId)],
 );

@@ -30,6 +30,7 @@ import flash from 'iconoir/icons/regular/flash.svg';
 import globe from 'iconoir/icons/regular/globe.svg';
 import halfMoon from 'iconoir/icons/regular/half-moon.svg';
 import hashtag from 'iconoir/icons/regular/hashtag.svg';
+import helpCircle from 'iconoir/icons/regular/help-circle.svg';
 import homeSimpleDoor from 'iconoir/icons/regular/home-simple-door.svg';
 import hourglass from 'iconoir/icons/regular/hourglass.svg';
 import infinite from 'iconoir/icons/regular/infinite.svg';
@@ -129,6 +130,7 @@ export const icons = {
   globe,
   halfMoon,
   hashtag,
+  helpCircle,
   homeSimpleDoor,
   hourglass,
   infinite,

@@ -9,11 +9,11 @@ import type { CardSource } from './storedDrafts';
 export type RowCommand = { action: RowAction; target: string };
 
 /** A comma makes the dialler pause before the extension. */
-function toPhoneUrl(number: string, extension?: string | null): string {
+export function toPhoneUrl(number: string, extension?: string | null): string {
   return `tel:${number.replace(/[^+\d]/g, '')}${extension ? `,${extension}` : ''}`;
 }
 
-function toMailUrl(address: string): string {
+export function toMailUrl(address: string): string {
   return `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;
 }
 

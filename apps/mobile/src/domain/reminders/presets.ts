@@ -9,7 +9,7 @@ import { toInstant } from '../calendarEvent';
 import { addWallClockDays, getDatePart, getNextFullHour } from '../localTime';
 
 const MORNING_HOUR = 9;
-const MORNING_TIME = '09:00:00';
+export const MORNING_TIME = '09:00:00';
 const EVENING_HOUR = 20;
 
 /** Relative to the card's date. A lead in days rings in the morning. */

@@ -5,13 +5,13 @@ import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { EnterView } from '@/components/EnterView';
 import { Icon } from '@/components/Icon';
-import { Markdown } from '@/components/Markdown';
 import { Pill } from '@/components/Pill';
 import { Spinner } from '@/components/ProgressRing';
-import type { ChatMessage } from '@/domain/chatMessage';
+import type { Question } from '@/domain/chatMessage';
 import { getErrorMessage } from '@/i18n/apiErrorText';
 import { DISABLED_OPACITY, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { AnswerContent, type AnswerProps } from './AnswerContent';
 
 const SENDER_CORNER_RADIUS = 8;
 const LIVE_TEXT_MAX_HEIGHT = 96;
@@ -35,7 +35,7 @@ export function LiveTranscriptBubble({ text, isCancelling }: LiveTranscriptBubbl
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.bubble, styles.user, isCancelling && styles.cancelling]}>
+    <View style={[styles.bubble, styles.user, styles.live, isCancelling && styles.cancelling]}>
       <VoiceLabel label={t('chat.listening')} />
       <View style={styles.liveText}>
         <AppText color="onPrimary" style={styles.unshrinkable}>
@@ -46,19 +46,22 @@ export function LiveTranscriptBubble({ text, isCancelling }: LiveTranscriptBubbl
   );
 }
 
-type MessageBubbleProps = Pick<ChatMessage, 'role' | 'text' | 'isSpoken'>;
-
-export const MessageBubble = memo(function MessageBubble({
-  role,
-  text,
-  isSpoken,
-}: MessageBubbleProps): ReactNode {
+export function QuestionBubble({ text, isSpoken }: Question): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <EnterView accessible style={[styles.bubble, styles[role]]}>
+    <EnterView accessible style={[styles.bubble, styles.user]}>
       {isSpoken && <VoiceLabel label={t('chat.youSaid')} />}
-      {role === 'user' ? <AppText color="onPrimary">{text}</AppText> : <Markdown text={text} />}
+      <AppText color="onPrimary">{text}</AppText>
+    </EnterView>
+  );
+}
+
+export const AnswerBubble = memo(function AnswerBubble(props: AnswerProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <EnterView style={[styles.bubble, styles.assistant]}>
+      <AnswerContent {...props} />
     </EnterView>
   );
 });
@@ -127,6 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.errorTint,
     backgroundColor: colors.errorTint,
   },
+  live: { marginTop: 0, marginBottom: spacing.sm },
   cancelling: { opacity: DISABLED_OPACITY },
   liveText: { maxHeight: LIVE_TEXT_MAX_HEIGHT, justifyContent: 'flex-end', overflow: 'hidden' },
   unshrinkable: { flexShrink: 0 },

@@ -81,6 +81,30 @@ describe('typing', () => {
     expect(screen.getByText('Stub answer to: What did I buy?')).toBeOnTheScreen();
   });
 
+  test('a failed question keeps its Retry after a later question', async () => {
+    const { apiStub, pressButton, typeText } = await openChat();
+    apiStub.setState({ mode: 'serverError' });
+    await pressButton('What did I buy?');
+    apiStub.setState({ mode: 'normal' });
+    await typeText('Question', 'Tax?');
+    await pressButton('Send');
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Stub answer to: What did I buy?')).toBeOnTheScreen();
+  });
+
+  test('a double tap sends one question', async () => {
+    await openChat();
+    const suggestion = screen.getByRole('button', { name: 'What did I buy?' });
+
+    fireEvent.press(suggestion);
+    fireEvent.press(suggestion);
+    await settleApp();
+
+    expect(screen.getAllByText('What did I buy?')).toHaveLength(1);
+  });
+
   test('a question that is still being answered does not look failed on return', async () => {
     const { apiStub, pressButton, reopenChat } = await openChat();
     apiStub.setState({ mode: 'noReply' });
@@ -103,6 +127,29 @@ describe('typing', () => {
     await pressButton('Send');
 
     expect(screen.getByText('Stub answer to: Tax?')).toBeOnTheScreen();
+  });
+});
+
+describe('an answer', () => {
+  test('names the fields that it came from', async () => {
+    const { apiStub, pressButton } = await openChat();
+    apiStub.setState({ chatReply: { sourceFields: ['total'] } });
+
+    await pressButton('What did I buy?');
+
+    expect(screen.getByText('From your card: Total')).toBeOnTheScreen();
+  });
+
+  test('shows its action as done, also after leaving the screen', async () => {
+    const { apiStub, pressButton, reopenChat } = await openChat();
+    const action = { type: 'createEvent', title: 'Tasting', start: '2027-03-06T18:00' };
+    apiStub.setState({ chatReply: { action: { ...action, recipient: null } } });
+    await pressButton('What did I buy?');
+
+    await pressButton('Add to calendar');
+    await reopenChat();
+
+    expect(screen.getByRole('button', { name: 'See event' })).toBeOnTheScreen();
   });
 });
 

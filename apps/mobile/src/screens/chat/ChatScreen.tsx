@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { Screen } from '@/components/Screen';
 import { useBottomInset } from '@/components/useBottomInset';
+import type { Capture } from '@/domain/capture';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
 import { useChatThread } from '@/state/useChatThread';
@@ -15,15 +17,15 @@ import { EmptyThread } from './EmptyThread';
 import { MessageList } from './MessageList';
 import { Suggestions } from './Suggestions';
 import { useAnswerSpeech } from './useAnswerSpeech';
+import { useVoiceInput } from './useVoiceInput';
 
-export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactNode {
-  const { captureId } = route.params;
-  const capture = useCapture(captureId, (storedCapture) => storedCapture);
-  const thread = useChatThread(captureId, useAnswerSpeech());
+function CaptureChat({ capture }: { capture: Capture }): ReactNode {
+  const thread = useChatThread(capture.id, useAnswerSpeech());
+  const voiceInput = useVoiceInput(capture, thread.sendUtterance);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // The keyboard covers the home bar, so the screen's bottom inset may slide under it.
   const keyboardOffset = spacing.sm - useBottomInset();
-  if (!capture || !thread.messages) return <MissingEntryScreen isDeleted={capture === null} />;
+  if (!thread.exchanges) return <MissingEntryScreen isDeleted={false} />;
 
   const suggestions = <Suggestions kind={capture.kind} thread={thread} />;
   return (
@@ -34,29 +36,38 @@ export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactNode {
     >
       <Screen
         header={<ChatHeader capture={capture} />}
-        footer={<Composer capture={capture} thread={thread} />}
+        footer={<Composer captureId={capture.id} thread={thread} voiceInput={voiceInput} />}
       >
-        {thread.messages.length === 0 && thread.status === 'idle' ? (
+        {thread.exchanges.length === 0 && thread.status === 'idle' ? (
           <EmptyThread capture={capture} suggestions={suggestions} />
         ) : (
           <>
-            <MessageList thread={thread} />
-            {!isKeyboardVisible && (
-              <ScrollView
-                horizontal
-                keyboardShouldPersistTaps="handled"
-                showsHorizontalScrollIndicator={false}
-                style={styles.suggestionRow}
-                contentContainerStyle={styles.suggestionRowContent}
-              >
-                {suggestions}
-              </ScrollView>
+            <MessageList capture={capture} thread={thread} />
+            {!isKeyboardVisible && voiceInput.liveText === '' && (
+              // Sending a suggestion moves the next one under the finger.
+              <DoubleTapGuard key={thread.exchanges.length}>
+                <ScrollView
+                  horizontal
+                  keyboardShouldPersistTaps="handled"
+                  showsHorizontalScrollIndicator={false}
+                  style={styles.suggestionRow}
+                  contentContainerStyle={styles.suggestionRowContent}
+                >
+                  {suggestions}
+                </ScrollView>
+              </DoubleTapGuard>
             )}
           </>
         )}
       </Screen>
     </KeyboardAvoidingView>
   );
+}
+
+export function ChatScreen({ route }: StackScreenProps<'Chat'>): ReactNode {
+  const capture = useCapture(route.params.captureId, (storedCapture) => storedCapture);
+  if (!capture) return <MissingEntryScreen isDeleted={capture === null} />;
+  return <CaptureChat capture={capture} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,9 +4,9 @@ import { type TextInput, View } from 'react-native';
 
 import { API_LIMITS } from '@/api/generated/constants.gen';
 import { AppTextInput } from '@/components/AppTextInput';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
-import type { Capture } from '@/domain/capture';
 import { useChatDraft } from '@/state/useChatDraft';
 import type { ChatThread } from '@/state/useChatThread';
 import { sizes, spacing } from '@/theme/metrics';
@@ -16,17 +16,16 @@ import { LiveTranscriptBubble } from './Bubbles';
 import { ComposerNotice } from './ComposerNotice';
 import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingBar } from './RecordingBar';
-import { useVoiceInput } from './useVoiceInput';
+import type { VoiceInput } from './useVoiceInput';
 
-type ComposerProps = { capture: Capture; thread: ChatThread };
+type ComposerProps = { captureId: string; thread: ChatThread; voiceInput: VoiceInput };
 
-export function Composer({ capture, thread }: ComposerProps): ReactNode {
+export function Composer({ captureId, thread, voiceInput }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const handleSaveError = useSaveErrorHandler();
-  const voiceInput = useVoiceInput(capture, thread.sendUtterance);
   const inputRef = useRef<TextInput>(null);
-  const [draft, setDraft] = useChatDraft(capture.id);
+  const [draft, setDraft] = useChatDraft(captureId);
   const [holdDecision, setHoldDecision] = useState<RecordingDecision | null>(null);
   const { isDenied, isRecording, liveText } = voiceInput;
   const hasDraft = draft.trim() !== '';
@@ -86,11 +85,13 @@ export function Composer({ capture, thread }: ComposerProps): ReactNode {
             onPress={sendDraft}
           />
         ) : (
-          <MicrophoneButton
-            voiceInput={voiceInput}
-            disabled={!thread.canSend && !isRecording}
-            onHoldChange={setHoldDecision}
-          />
+          <DoubleTapGuard>
+            <MicrophoneButton
+              voiceInput={voiceInput}
+              disabled={!thread.canSend && !isRecording}
+              onHoldChange={setHoldDecision}
+            />
+          </DoubleTapGuard>
         )}
       </View>
     </>

@@ -3,25 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import type { Capture } from '@/domain/capture';
+import type { Exchange } from '@/domain/chatMessage';
 import type { ChatThread } from '@/state/useChatThread';
 import { spacing } from '@/theme/metrics';
-import { ErrorBubble, MessageBubble, PendingBubble } from './Bubbles';
+import { AnswerBubble, ErrorBubble, PendingBubble, QuestionBubble } from './Bubbles';
 
-export function MessageList({ thread }: { thread: ChatThread }): ReactNode {
+type MessageListProps = { capture: Capture; thread: ChatThread };
+
+export function MessageList({ capture, thread }: MessageListProps): ReactNode {
   const { t } = useTranslation();
-  const { messages = [], status, answerError, requestAnswer } = thread;
+  const { exchanges = [], status, getRequestState, requestAnswer } = thread;
   const scrollViewRef = useRef<ScrollView>(null);
-  const lastQuestionYRef = useRef(0);
+  const offsetsByQuestionIdRef = useRef(new Map<string, number>());
+  const currentQuestionId = thread.lastRequestedId ?? exchanges.at(-1)?.question.id ?? '';
 
-  /** Ends at the bottom of the thread, unless that would hide the start of a long answer. */
-  function scrollToLatestTurn(): void {
-    if (status === 'idle') scrollViewRef.current?.scrollTo({ y: lastQuestionYRef.current });
-    else scrollViewRef.current?.scrollToEnd();
+  /** Ends at the bottom of the thread, unless that would hide the start of the current answer. */
+  function scrollToCurrentQuestion(): void {
+    const y = offsetsByQuestionIdRef.current.get(currentQuestionId);
+    if (status === 'transcribing' || y === undefined) scrollViewRef.current?.scrollToEnd();
+    else scrollViewRef.current?.scrollTo({ y });
   }
 
-  function handleQuestionLayout({ nativeEvent }: LayoutChangeEvent): void {
-    lastQuestionYRef.current = Math.max(lastQuestionYRef.current, nativeEvent.layout.y);
-    scrollToLatestTurn();
+  function handleExchangeLayout(questionId: string, { nativeEvent }: LayoutChangeEvent): void {
+    offsetsByQuestionIdRef.current.set(questionId, nativeEvent.layout.y);
+    scrollToCurrentQuestion();
+  }
+
+  function renderReply({ question, answer }: Exchange): ReactNode {
+    if (answer) return <AnswerBubble capture={capture} message={answer} />;
+    const { isPending, error } = getRequestState(question.id);
+    if (isPending) return <PendingBubble step="answering" />;
+    return <ErrorBubble error={error} onRetry={() => requestAnswer(question.id)} />;
   }
 
   return (
@@ -29,27 +42,30 @@ export function MessageList({ thread }: { thread: ChatThread }): ReactNode {
       ref={scrollViewRef}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onLayout={scrollToLatestTurn}
-      onContentSizeChange={scrollToLatestTurn}
+      onLayout={scrollToCurrentQuestion}
+      onContentSizeChange={scrollToCurrentQuestion}
       contentContainerStyle={styles.content}
     >
       <AppText variant="caption" color="textTertiary" align="center">
         {t('chat.freeQuestions')}
       </AppText>
-      {messages.map(({ id, role, text, isSpoken }) => (
-        <View key={id} onLayout={role === 'user' ? handleQuestionLayout : undefined}>
-          <MessageBubble role={role} text={text} isSpoken={isSpoken} />
+      {exchanges.map((exchange) => (
+        <View
+          key={exchange.question.id}
+          onLayout={(event) => handleExchangeLayout(exchange.question.id, event)}
+          style={styles.exchange}
+        >
+          <QuestionBubble {...exchange.question} />
+          {renderReply(exchange)}
         </View>
       ))}
-      {(status === 'transcribing' || status === 'answering') && (
-        <PendingBubble key={status} step={status} />
-      )}
-      {status === 'failed' && <ErrorBubble error={answerError} onRetry={requestAnswer} />}
+      {status === 'transcribing' && <PendingBubble step="transcribing" />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  exchange: { gap: spacing.sm },
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

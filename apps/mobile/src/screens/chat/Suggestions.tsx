@@ -20,9 +20,9 @@ export function Suggestions({ kind, thread }: SuggestionsProps): ReactNode {
   const handleSaveError = useSaveErrorHandler();
   const { tone } = getKindAppearance(kind);
   const backgroundColor = useColors().tones[tone].tint;
-  const askedQuestions = (thread.messages ?? [])
-    .filter(({ role }) => role === 'user')
-    .map(({ text }) => normalizeQuestion(text));
+  const askedQuestions = (thread.exchanges ?? []).map(({ question }) =>
+    normalizeQuestion(question.text),
+  );
 
   return getKindText(kind)
     .chatSuggestions.filter((text) => !askedQuestions.includes(normalizeQuestion(text)))

@@ -3,7 +3,8 @@ import type { Capture } from '@/domain/capture';
 import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { type RawValues, readRawValues } from '@/domain/fields/rawValues';
 import { i18n } from '@/i18n/i18n';
-import type { ActionDefinition } from './actionDefinition';
+import type { WorkflowContext } from '../workflowContext';
+import type { ActionDefinition, WriteRequest, WriteResult } from './actionDefinition';
 import { getEntryTitle, listLabelledLines } from './cardText';
 
 type EventInput = Omit<CalendarEvent, 'notes'> & { details: RawValues };
@@ -43,6 +44,28 @@ export function buildEvent(capture: Capture, { details, ...values }: EventInput)
   return { ...values, title: getEntryTitle(capture), notes };
 }
 
+export async function writeEvent(
+  { services: { calendar } }: WorkflowContext,
+  event: CalendarEvent,
+  {
+    previous,
+    duplicateChoice,
+  }: Pick<WriteRequest<EventInput, unknown>, 'previous' | 'duplicateChoice'>,
+): Promise<WriteResult> {
+  if (!previous && !duplicateChoice) {
+    const candidates = await calendar.listEventsWithSameStart(event);
+    const duplicate = candidates.find(({ title }) => isSameEventTitle(title, event.title));
+    if (duplicate) {
+      const message = i18n.t('actions.createEvent.duplicate', { title: duplicate.title });
+      return { status: 'duplicate', message, targetId: duplicate.id };
+    }
+  }
+
+  const targetId = await calendar.saveEvent(event, previous?.targetId ?? null);
+  const message = i18n.t(`actions.createEvent.${previous ? 'updated' : 'created'}`);
+  return { status: 'written', message, targetId };
+}
+
 export const createEventAction: ActionDefinition<EventInput> = {
   readInput(capture) {
     const input = readEventInput(capture);
@@ -53,19 +76,6 @@ export const createEventAction: ActionDefinition<EventInput> = {
 
   hasEntry: ({ services }, id) => services.calendar.hasEvent(id),
 
-  async writeEntry({ services: { calendar } }, { capture, input, previous, duplicateChoice }) {
-    const event = buildEvent(capture, input);
-    if (!previous && !duplicateChoice) {
-      const candidates = await calendar.listEventsWithSameStart(event);
-      const duplicate = candidates.find(({ title }) => isSameEventTitle(title, event.title));
-      if (duplicate) {
-        const message = i18n.t('actions.createEvent.duplicate', { title: duplicate.title });
-        return { status: 'duplicate', message, targetId: duplicate.id };
-      }
-    }
-
-    const targetId = await calendar.saveEvent(event, previous?.targetId ?? null);
-    const message = i18n.t(`actions.createEvent.${previous ? 'updated' : 'created'}`);
-    return { status: 'written', message, targetId };
-  },
+  writeEntry: (context, request) =>
+    writeEvent(context, buildEvent(request.capture, request.input), request),
 };

@@ -197,16 +197,24 @@ async function executeAction(
 }
 
 /** A request for an action that is still running is cancelled, so a double tap writes once. */
-export async function runAction(
+export async function runExclusively(
+  { runningActionKeys }: WorkflowContext,
+  actionKey: string,
+  startAction: () => Promise<ActionOutcome>,
+): Promise<ActionOutcome> {
+  if (runningActionKeys.has(actionKey)) return { status: 'cancelled' };
+  runningActionKeys.add(actionKey);
+  try {
+    return await startAction();
+  } finally {
+    runningActionKeys.delete(actionKey);
+  }
+}
+
+export function runAction(
   context: WorkflowContext,
   request: ActionRequest,
 ): Promise<ActionOutcome> {
   const actionKey = `${request.captureId}:${request.type}`;
-  if (context.runningActionKeys.has(actionKey)) return { status: 'cancelled' };
-  context.runningActionKeys.add(actionKey);
-  try {
-    return await executeAction(context, request);
-  } finally {
-    context.runningActionKeys.delete(actionKey);
-  }
+  return runExclusively(context, actionKey, () => executeAction(context, request));
 }

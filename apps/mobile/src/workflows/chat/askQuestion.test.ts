@@ -1,11 +1,12 @@
 import { zChatRequest } from '@/api/generated/zod.gen';
+import { listExchanges } from '@/domain/chatMessage';
 import { getUsedCaptureCount } from '@/domain/quota';
 import { listChatMessages } from '@/storage/chatMessages';
 import { startCard } from '@dev/testing/card';
 import { flushPromises } from '@dev/testing/runtime';
 import { changeKind } from '../capture/changeKind';
 import { deleteCapture } from '../capture/deleteCapture';
-import { answerLastQuestion, saveQuestion } from './askQuestion';
+import { answerQuestion, saveQuestion } from './askQuestion';
 
 async function startChat(kind, fields) {
   const card = await startCard(kind, fields);
@@ -13,11 +14,18 @@ async function startChat(kind, fields) {
   return {
     ...card,
     async askQuestion(text) {
-      await saveQuestion(runtime, captureId, { text, isSpoken: false });
-      return answerLastQuestion(runtime, captureId);
+      const questionId = await saveQuestion(runtime, captureId, { text, isSpoken: false });
+      return answerQuestion(runtime, captureId, questionId);
+    },
+    async retryFirstQuestion() {
+      const [question] = await listChatMessages(runtime.database, captureId);
+      return answerQuestion(runtime, captureId, question.id);
     },
     listTexts: async (database = runtime.database) =>
-      (await listChatMessages(database, captureId)).map(({ text }) => text),
+      listExchanges(await listChatMessages(database, captureId)).flatMap(({ question, answer }) => [
+        question.text,
+        answer?.text,
+      ]),
     getLastRequest: () => apiStub.requests.at(-1).body,
   };
 }
@@ -33,21 +41,21 @@ describe('the thread', () => {
   });
 
   test('retrying a failed question does not store it twice', async () => {
-    const { apiStub, askQuestion, captureId, listTexts, runtime } = await startChat('menu');
+    const { apiStub, askQuestion, listTexts, retryFirstQuestion } = await startChat('menu');
     apiStub.setState({ mode: 'serverError' });
     await expect(askQuestion('Any fish?')).rejects.toMatchObject({ kind: 'rejected' });
     apiStub.setState({ mode: 'normal' });
 
-    await answerLastQuestion(runtime, captureId);
+    await retryFirstQuestion();
 
     expect(await listTexts()).toEqual(['Any fish?', 'Stub answer to: Any fish?']);
   });
 
   test('an answered question is not sent again', async () => {
-    const { askQuestion, captureId, runtime } = await startChat('menu');
+    const { askQuestion, retryFirstQuestion } = await startChat('menu');
     await askQuestion('Any fish?');
 
-    expect(await answerLastQuestion(runtime, captureId)).toBeNull();
+    expect(await retryFirstQuestion()).toBeNull();
   });
 
   test('an answer for a capture that was deleted meanwhile is dropped', async () => {
@@ -63,17 +71,20 @@ describe('the thread', () => {
     expect(await listTexts()).toEqual([]);
   });
 
-  test('an answer is not stored under a newer question', async () => {
-    const { apiStub, askQuestion, captureId, listTexts, runtime } = await startChat('menu');
-    apiStub.setState({ mode: 'noReply' });
-    const pendingAnswer = askQuestion('Any fish?');
-    await flushPromises();
+  test('an answer that is retried after a later question follows its own question', async () => {
+    const { askQuestion, captureId, listTexts, retryFirstQuestion, runtime } =
+      await startChat('menu');
+    await saveQuestion(runtime, captureId, { text: 'Any fish?', isSpoken: false });
+    await askQuestion('Any meat?');
 
-    await saveQuestion(runtime, captureId, { text: 'Any meat?', isSpoken: true });
-    apiStub.setState({ mode: 'normal' });
-    await pendingAnswer;
+    await retryFirstQuestion();
 
-    expect(await listTexts()).toEqual(['Any fish?', 'Any meat?']);
+    expect(await listTexts()).toEqual([
+      'Any fish?',
+      'Stub answer to: Any fish?',
+      'Any meat?',
+      'Stub answer to: Any meat?',
+    ]);
   });
 
   test('a question does not count against the quota', async () => {
@@ -94,6 +105,25 @@ describe('the request', () => {
     await askQuestion('Split it between 3');
 
     expect(getLastRequest()).toMatchObject({ locale: 'en-IE', fields: { total: '30.50' } });
+  });
+
+  test("has the phone's date and time", async () => {
+    const { askQuestion, getLastRequest } = await startChat('sign');
+
+    await askQuestion('Can I park now?');
+
+    expect(getLastRequest().localTime).toBe('2027-01-09T12:00');
+  });
+
+  test('of a retry leaves later questions out of the history', async () => {
+    const { askQuestion, captureId, getLastRequest, retryFirstQuestion, runtime } =
+      await startChat('menu');
+    await saveQuestion(runtime, captureId, { text: 'Any fish?', isSpoken: false });
+    await askQuestion('Any meat?');
+
+    await retryFirstQuestion();
+
+    expect(getLastRequest()).toMatchObject({ question: 'Any fish?', history: [] });
   });
 
   test('has the six most recent questions with their answers', async () => {

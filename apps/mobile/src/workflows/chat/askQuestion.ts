@@ -1,50 +1,59 @@
 /** A question is stored before it is sent, so a failed request can be retried at any later time. */
-import { type ChatMessage, findUnansweredQuestion, type Question } from '@/domain/chatMessage';
+import { omitCardValues } from '@/domain/chatAction';
+import { listExchanges, type Question } from '@/domain/chatMessage';
 import { buildChatRequest } from '@/domain/chatRequest';
+import { toLocalDateTime } from '@/domain/localTime';
 import { findCapture } from '@/storage/captures';
-import { insertChatMessage, listChatMessages } from '@/storage/chatMessages';
+import { insertChatMessage, listChatMessages, type NewChatMessage } from '@/storage/chatMessages';
 import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
 
 export type AnsweredQuestion = { question: Question; answer: string };
 
-function saveMessage(
+async function saveMessage(
   { database, services }: WorkflowContext,
-  content: Omit<ChatMessage, 'id' | 'createdAt'>,
-): Promise<void> {
-  const message = { ...content, id: services.createUuid(), createdAt: services.clock.getNow() };
-  return insertChatMessage(database, message);
+  content: Omit<NewChatMessage, 'id' | 'createdAt'>,
+): Promise<string> {
+  const id = services.createUuid();
+  await insertChatMessage(database, { ...content, id, createdAt: services.clock.getNow() });
+  return id;
 }
 
+/** Returns the question's id. */
 export function saveQuestion(
   context: WorkflowContext,
   captureId: string,
   question: Question,
-): Promise<void> {
+): Promise<string> {
   return saveMessage(context, { ...question, captureId, role: 'user' });
 }
 
-/**
- * Requests and stores the answer to the thread's last question. Returns null if that question has
- * an answer already, or is no longer the last one when the reply arrives.
- */
-export async function answerLastQuestion(
+/** Requests and stores the answer. Returns null if the question has one or has been deleted. */
+export async function answerQuestion(
   context: WorkflowContext,
   captureId: string,
+  questionId: string,
 ): Promise<AnsweredQuestion | null> {
   const { api, database, services } = context;
   const capture = await findCapture(database, captureId);
-  const messages = await listChatMessages(database, captureId);
-  const question = findUnansweredQuestion(messages);
-  if (!capture || !question) return null;
+  const exchanges = listExchanges(await listChatMessages(database, captureId));
+  const exchange = exchanges.find(({ question }) => question.id === questionId);
+  if (!capture || !exchange || exchange.answer) return null;
   assertOnline(services);
 
-  const { answer } = await api.askQuestion({
-    ...buildChatRequest(capture, question.text, messages),
+  const earlierExchanges = exchanges.slice(0, exchanges.indexOf(exchange));
+  const { answer, action, ...sources } = await api.askQuestion({
+    ...buildChatRequest(capture, exchange.question.text, earlierExchanges),
     locale: services.locale.languageTag,
+    localTime: toLocalDateTime(services.clock.getNow()).slice(0, 'YYYY-MM-DDTHH:mm'.length),
   });
-  const currentQuestion = findUnansweredQuestion(await listChatMessages(database, captureId));
-  if (currentQuestion?.id !== question.id) return null;
-  await saveMessage(context, { captureId, role: 'assistant', isSpoken: false, text: answer });
-  return { question, answer };
+  await saveMessage(context, {
+    captureId,
+    questionId,
+    role: 'assistant',
+    isSpoken: false,
+    text: answer,
+    details: { ...sources, action: action && omitCardValues(capture, action) },
+  });
+  return { question: exchange.question, answer };
 }

@@ -12,7 +12,7 @@ import { getChecklistButton } from '../checklist/checklistButton';
 import { useActionFlow } from './useActionFlow';
 import { useCardActionState } from './useCardActions';
 
-const ACTION_ICONS: Record<CardAction, IconName> = {
+export const ACTION_ICONS: Record<CardAction, IconName> = {
   addContact: 'userPlus',
   createEvent: 'calendarPlus',
   createEvents: 'calendarPlus',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hideToast, showToast, type ToastAction } from '@/components/toast/toastStore';
 import type { CardAction } from '@/domain/completedAction';
+import type { FieldPath } from '@/domain/fields/fieldPath';
 import { getErrorMessage } from '@/i18n/apiErrorText';
 import { useRuntime } from '@/state/RuntimeContext';
 import type { DuplicateChoice } from '@/workflows/actions/actionDefinition';
@@ -14,8 +15,14 @@ import { useOpenEntry } from './useOpenEntry';
 
 export type ActionMutation = UseMutationResult<ActionOutcome, Error, DuplicateChoice | undefined>;
 
+/** For a button outside the card, where no field can be edited. */
+type ActionOverrides = {
+  executeAction: (duplicateChoice: DuplicateChoice | undefined) => Promise<ActionOutcome>;
+  onValueNeeded: (path: FieldPath) => void;
+};
+
 /** Runs the action and gives its feedback. The outcomes that need a sheet are left in `data`. */
-export function useActionMutation(type: CardAction): ActionMutation {
+export function useActionMutation(type: CardAction, overrides?: ActionOverrides): ActionMutation {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const captureId = useCaptureId();
@@ -68,7 +75,8 @@ export function useActionMutation(type: CardAction): ActionMutation {
         break;
       case 'needsValue':
         haptics.playFeedback('warning');
-        setActivePath(outcome.path);
+        if (overrides) overrides.onValueNeeded(outcome.path);
+        else setActivePath(outcome.path);
         break;
     }
   }
@@ -78,7 +86,9 @@ export function useActionMutation(type: CardAction): ActionMutation {
       setActivePath(null);
       hideToast();
     },
-    mutationFn: (duplicateChoice) => runAction(runtime, { captureId, type, duplicateChoice }),
+    mutationFn: (duplicateChoice) =>
+      overrides?.executeAction(duplicateChoice) ??
+      runAction(runtime, { captureId, type, duplicateChoice }),
     onSuccess: handleOutcome,
     onError: (error) => showFailure(getErrorMessage(error, t(`actions.${type}.failed`))),
   });
