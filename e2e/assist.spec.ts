@@ -16,7 +16,7 @@ test('acceptance 10: a spoken question is transcribed and answered from the menu
   await expect(app.getText(/^Which dishes are vegetarian[?.]$/)).toBeVisible();
   await expect(app.getText('Risotto ai funghi')).toBeVisible();
   await expect(app.getText('Ravioli di zucca')).toBeVisible();
-  expect(app.apiRequests).toEqual(['/extract', '/transcribe', '/chat']);
+  expect(app.apiRequests).toEqual(['/extract', '/translate', '/transcribe', '/chat']);
 });
 
 test('acceptance 11: a denied microphone leaves typing and a settings link', async ({
