@@ -3,7 +3,7 @@
 import re
 from collections.abc import Collection, Iterator
 
-from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.medicine.passages import FORM, is_detail, split_heading
 from inkhop_api.extraction.kinds.medicine.strength import (
     STRENGTH_PATTERN,
@@ -24,11 +24,12 @@ MEDICINE_NAME_WEIGHTS = {
     "is_first": 0.5,
     "is_stacked": 0.5,
     "has_strength_or_form": 1.5,
-    "has_substance": 1.0,
+    "has_substance": 0.5,
     # A pharmacy's label prints its own name and the patient's larger than the drug's.
     "is_dispensed_drug": 3.5,
     "has_medical_keyword": -3.0,
     "is_organization": -5.0,
+    "is_poorly_read": -1.0,
 }
 MIN_LARGEST_SIZE_RATIO = 0.88
 MIN_NAME_LENGTH = 3
@@ -65,6 +66,7 @@ def extract_name(layout: Layout, sentence_lines: Collection[Line]) -> FieldValue
             "size_ratio": paragraph.font_size / max_font_size,
             "is_largest": paragraph.font_size >= MIN_LARGEST_SIZE_RATIO * max_font_size,
             "is_first": paragraph.lines[0] is next(iter(names)),
+            "is_poorly_read": any(map(has_low_confidence, paragraph.lines)),
             "is_stacked": len(paragraph.lines) > 1,
             "has_strength_or_form": bool(has_strength)
             or vocabulary.has_keyword(text, "medicine.forms"),
