@@ -168,3 +168,10 @@ def test_a_start_without_any_time_is_uncertain(extract_text):
     reply = extract_text("Flight LH 400\nDate 14 May 2027", "boardingPass")
 
     assert "start" in reply["uncertainFields"]
+
+
+@pytest.mark.parametrize("printed_time", ["0845 Hrs", "0845HRS", "0845 hours", "0845H"])
+def test_a_time_without_a_colon_may_have_a_unit(extract_text, printed_time):
+    text = f"Flight LH 400\nDate 14 May 2027\nDeparture {printed_time}"
+
+    assert extract_text(text, "boardingPass")["fields"]["start"] == "2027-05-14T08:45:00"

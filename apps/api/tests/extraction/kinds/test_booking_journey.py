@@ -214,3 +214,9 @@ def test_a_connecting_flight_ends_at_the_airport_in_its_title(extract_text):
 )
 def test_a_rail_or_bus_ticket_is_a_booking(extract_text, text):
     assert extract_text(text)["kind"] == "booking"
+
+
+def test_an_abbreviated_stop_is_uncertain(extract_text):
+    reply = extract_text("Bus ticket\nFrom: Sev-P.Arm\nTo: Granada\n14/05/2027 10:00", "booking")
+
+    assert "location" in reply["uncertainFields"]

@@ -33,7 +33,7 @@ MINUTES = (
 UNIT = (
     r"(?P<meridiem>[ap])(?:\.? ?m\b\.?|(?<=[:-][0-9][0-9][ap]|.-[0-9][ap])\b|(?=-[0-9:]+[ap]))"
     "|(?P<suffix_am><dates.suffixes_am>)|(?P<suffix_pm><dates.suffixes_pm>)"
-    "|<dates.suffixes_12_hour>|(?P<suffix_24_hour><dates.suffixes_24_hour>)"
+    r"|<dates.suffixes_12_hour>|(?P<suffix_24_hour><dates.suffixes_24_hour>|(?<=:[0-9]{2})h\b)"
 )
 # "y media" but not "half price", "menos cuarto"
 TRAILING_OFFSET = (

@@ -45,6 +45,7 @@ NAME_PATTERN = re.compile(
     r"\b(?![a-zß-ÿа-я])[^\W\d]++\b(?:(?:[.'’+/-]|\.? ?\(|[.)]? |\))[^\W\d]++\b){0,6}[.)]?"
 )
 LOWER_CASE_TOKEN_PATTERN = re.compile(r"[ '][a-zà-ÿ]{5}")
+ABBREVIATION_PATTERN = re.compile(r"\.|^.{1,3}$")
 ARROW_PATTERN = re.compile(r"[→➔➜➝⇒⟶▶►✈>›»]")
 DASH_PATTERN = re.compile(r" ?[-–—/] ?")
 
@@ -149,6 +150,8 @@ def rank_stops(
                     have_same_city(name.value, stop.value) for stop in known_stops[:1]
                 ),
             },
+            is_guess=bool(ABBREVIATION_PATTERN.search(name.value))
+            and not (evidence["is_city"] or evidence["is_station"]),
         )
         for index, (name, evidence) in enumerate(stops)
         if name.value != excluded_name

@@ -58,8 +58,10 @@ COMMON_LABELS = (
 
 # Rail tickets print both the date 14.02 and the time 08.30 in this form.
 DOTTED_NUMBER_PATTERN = re.compile(r"(?<![0-9.,])([0-9]{1,2})\.([0-9]{2})(?![.,]?[0-9])")
-# Boarding passes omit the colon: "0835", "835A".
-COMPACT_TIME_PATTERN = re.compile(r"(?<![^ :])([0-9]{2}|[0-9](?=..[AP]))([0-9]{2} ?(?:[AP]M?)?)$")
+# Boarding passes omit the colon: "0835", "835A", "0835 Hrs".
+COMPACT_TIME_PATTERN = re.compile(
+    r"(?<![^ :])([0-9]{2}|[0-9](?=..[AP]))([0-9]{2} ?(?:[AP]M?|(?i:h|hrs?|hours))?)\.?$"
+)
 DAY_NUMBER_PATTERN = re.compile(r"(?:^|[^\W\d],? )[0-9]{1,2}\.?$")
 
 ValueT = TypeVar("ValueT")

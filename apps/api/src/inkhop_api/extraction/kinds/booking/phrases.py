@@ -39,7 +39,10 @@ def find_phrases(ticket: Ticket) -> list[Phrase]:
         *(find_line_phrases(ticket, line) for line in lines),
         *(find_proper_names(ticket, line) for line in lines),
     )
-    return list(islice(phrases, 2 * MAX_MENTION_COUNT))
+    # A stacked date leaves its month and its weekday on lines of their own.
+    date_part_pattern = ticket.vocabulary.compile_template("<month>|<weekday>")
+    names = (phrase for phrase in phrases if not date_part_pattern.fullmatch(phrase.folded_text))
+    return list(islice(names, 2 * MAX_MENTION_COUNT))
 
 
 def find_line_phrases(ticket: Ticket, line: Line) -> Iterator[Phrase]:
@@ -51,7 +54,8 @@ def find_line_phrases(ticket: Ticket, line: Line) -> Iterator[Phrase]:
     value = max((segment.strip(PUNCTUATION) for segment in segments), key=len)
     start = text.rindex(value)
     mention = ticket.create_mention(value, line, start, start + len(value))
-    if not value or (line in ticket.small_print and not prefix):
+    is_labelled = prefix or mention.has_direct_label("booking.venue")
+    if not value or (line in ticket.small_print and not is_labelled):
         return
     if continuation := ticket.find_continuation(mention) or find_heading_continuation(ticket, line):
         joined = ticket.create_mention(f"{value} {continuation.text}", line, start, mention.end)
