@@ -1,12 +1,21 @@
 import { findQuoteBoxes, listAnswerParts } from './chatSources';
 
-const LINES = ['Keep dry. Do not use', 'for chil-', 'dren under 12.', 'Shake well.'];
+const LINES = [
+  'Keep dry. Do not use',
+  'for chil-',
+  'dren under 12.',
+  'Shake well.',
+  'Avoid:',
+  '• heat',
+  '• alcohol',
+];
 const TEXT_LINES = LINES.map((text, y) => ({ text, boundingBox: { y } }));
 const CAPTURE = { recognizedText: LINES.join('\n') };
 
 test.each([
   ['Do not use for children under 12.', [0, 1, 2]],
   ['Shake well.', [3]],
+  ['Avoid alcohol', [4, 6]],
   ['Shake well before use.', []],
 ])('the quote "%s" is on the lines %j', (quote, expected) => {
   expect(findQuoteBoxes(TEXT_LINES, quote).map(({ y }) => y)).toEqual(expected);

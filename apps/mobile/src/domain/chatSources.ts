@@ -13,26 +13,48 @@ function toComparableText(text: string): string {
   return normalizeSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Returns the boxes of the lines that print `quote`, or none unless all of it is found. */
-export function findQuoteBoxes(textLines: TextLine[], quote: string): BoundingBox[] {
-  const lineTexts = textLines.map(({ text }) => toComparableText(text));
-  const quoteText = toComparableText(quote);
-  const quoteStart = lineTexts.join('').indexOf(quoteText);
-  if (quoteStart === -1) return [];
+/** Returns the indices of the consecutive lines, from `firstIndex` on, that contain `text`. */
+function findLineRun(lineTexts: string[], text: string, firstIndex = 0): number[] {
+  const textStart = lineTexts
+    .join('')
+    .indexOf(text, lineTexts.slice(0, firstIndex).join('').length);
+  if (textStart === -1) return [];
 
   let lineEnd = 0;
-  return textLines.flatMap(({ boundingBox }, index) => {
-    const lineStart = lineEnd;
-    lineEnd += lineTexts[index]?.length ?? 0;
-    return lineEnd > quoteStart && lineStart < quoteStart + quoteText.length ? [boundingBox] : [];
+  return lineTexts.flatMap(({ length }, index) => {
+    lineEnd += length;
+    return lineEnd > textStart && lineEnd - length < textStart + text.length ? [index] : [];
   });
+}
+
+/** The quote of a list item starts with the list's heading, which can be several lines above. */
+function findQuoteLineIndices(lines: string[], quote: string): number[] {
+  const lineTexts = lines.map(toComparableText);
+  const quoteText = toComparableText(quote);
+  const indices = findLineRun(lineTexts, quoteText);
+  if (indices.length > 0) return indices;
+
+  for (const [index, heading] of lineTexts.entries()) {
+    if (heading === '' || !quoteText.startsWith(heading)) continue;
+    const itemIndices = findLineRun(lineTexts, quoteText.slice(heading.length), index + 1);
+    if (itemIndices.length > 0) return [index, ...itemIndices];
+  }
+  return [];
+}
+
+/** Returns the boxes of the lines that print `quote`, or none unless all of it is found. */
+export function findQuoteBoxes(textLines: TextLine[], quote: string): BoundingBox[] {
+  const lines = textLines.map(({ text }) => text);
+  return findQuoteLineIndices(lines, quote).flatMap((index) => textLines[index]?.boundingBox ?? []);
 }
 
 /** Splits the answer at its quotes. One that the photo does not print stays ordinary text. */
 export function listAnswerParts(capture: Capture, { text, details }: ChatMessage): AnswerPart[] {
   if (details.quotes.length === 0) return [{ type: 'markdown', text }];
-  const printedText = toComparableText(capture.recognizedText);
-  const quotes = details.quotes.filter((quote) => printedText.includes(toComparableText(quote)));
+  const printedLines = capture.recognizedText.split('\n');
+  const quotes = details.quotes.filter(
+    (quote) => findQuoteLineIndices(printedLines, quote).length > 0,
+  );
 
   const parts: AnswerPart[] = [];
   for (const line of text.split(/\n+/)) {
