@@ -45,3 +45,15 @@ test("a medicine's directions become daily reminders that end with the course", 
     { title: 'Take Calmivera 200 mg', dueAt: '2027-01-10T08:00:00', dailyRecurrence: { count: 5 } },
   ]);
 });
+
+test("a double tap on a checklist's button runs no action under the sheet", async ({ app }) => {
+  await app.launchApp();
+  await app.captureCard('whiteboard');
+  await app.pressButton('Add to-dos');
+
+  await app.getButton(/^Add \d+ reminders/).dblclick();
+
+  await expect(app.getText(/^Added \d+ reminders/)).toBeVisible();
+  await expect(app.getButton('Remind me')).toBeVisible();
+  await expect(app.getButton('Save note')).toBeVisible();
+});

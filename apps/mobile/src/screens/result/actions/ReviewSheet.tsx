@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
+import { DOUBLE_TAP_INTERVAL_MS, DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { spacing } from '@/theme/metrics';
@@ -11,16 +12,31 @@ import { spacing } from '@/theme/metrics';
 /** `onConfirm` closes the sheet and runs its action. */
 export type ReviewProps = { onConfirm: () => void; onClose: () => void };
 
-type ReviewSheetProps = {
+type ReviewSheetProps = ReviewProps & {
   title: string;
   button: ButtonProps;
-  onClose: () => void;
   children: ReactNode;
 };
 
 /** The frame of a sheet in which the user reviews what an action is about to write. */
-export function ReviewSheet({ title, button, onClose, children }: ReviewSheetProps): ReactNode {
+export function ReviewSheet({
+  title,
+  button,
+  onConfirm,
+  onClose,
+  children,
+}: ReviewSheetProps): ReactNode {
   const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmReview = useEffectEvent(onConfirm);
+
+  // The sheet outlasts a double tap, whose second tap would run the card's action under the button.
+  useEffect(() => {
+    if (!isConfirming) return undefined;
+    const timer = setTimeout(() => confirmReview(), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isConfirming]);
+
   return (
     <Sheet onClose={onClose}>
       <View style={styles.header}>
@@ -29,10 +45,15 @@ export function ReviewSheet({ title, button, onClose, children }: ReviewSheetPro
         </AppText>
         <IconButton icon="xmark" label={t('common.cancel')} onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <DoubleTapGuard style={styles.content}>{children}</DoubleTapGuard>
       </ScrollView>
-      <Button {...button} style={styles.button} />
+      <Button
+        {...button}
+        isBusy={isConfirming}
+        onPress={() => setIsConfirming(true)}
+        style={styles.button}
+      />
     </Sheet>
   );
 }

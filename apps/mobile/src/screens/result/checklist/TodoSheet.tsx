@@ -58,7 +58,8 @@ export function TodoSheet({ onConfirm, onClose }: ReviewProps): ReactNode {
   return (
     <ReviewSheet
       title={t('checklist.todos.title')}
-      button={{ ...button, onPress: onConfirm }}
+      button={button}
+      onConfirm={onConfirm}
       onClose={onClose}
     >
       {groups.map(({ heading, items }, index) => (

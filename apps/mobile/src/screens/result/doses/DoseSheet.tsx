@@ -80,8 +80,8 @@ export function DoseSheet({ onConfirm, onClose }: ReviewProps): ReactNode {
         icon: 'bell',
         label: t('doses.confirm', { count: reminderCount }),
         disabled: reminderCount === 0 || hasRepeatedTime(draft.times),
-        onPress: confirmSchedule,
       }}
+      onConfirm={confirmSchedule}
       onClose={onClose}
     >
       <LabelQuotation directions={draft.directions} />
