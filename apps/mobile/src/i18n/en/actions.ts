@@ -71,6 +71,7 @@ export const actions = {
     },
     shared: 'It has no date, so pick your task app to keep it.',
     updated: 'Reminder updated.',
+    found: 'You already have this reminder.',
     failed: "Couldn't save the reminder. Try again.",
   },
   createEvents: {

@@ -82,3 +82,24 @@ test('a reminder stays done after it has rung', async () => {
 
   expect((await pressAction('createReminder')).status).toBe('alreadyDone');
 });
+
+test('a bill that already has its reminder gets no second one', async () => {
+  const earlierReminder = await createReminder(await startCard('bill'));
+  const { pressAction, device } = await startCard('bill');
+  device.setState({ reminders: { earlier: earlierReminder } });
+
+  const outcome = await pressAction('createReminder');
+
+  expect(outcome.message).toBe('You already have this reminder. Rings Mon 18 Jan at 09:00.');
+  expect(Object.keys(device.getState().reminders)).toEqual(['earlier']);
+});
+
+test('a bill that differs only in its reference gets its own reminder', async () => {
+  const earlierReminder = await createReminder(await startCard('bill'));
+  const { pressAction, device } = await startCard('bill', { paymentReference: 'TW10000001' });
+  device.setState({ reminders: { earlier: earlierReminder } });
+
+  await pressAction('createReminder');
+
+  expect(Object.keys(device.getState().reminders)).toHaveLength(2);
+});

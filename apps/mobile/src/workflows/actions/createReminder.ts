@@ -15,6 +15,7 @@ import {
   isTimeFromCard,
 } from '@/domain/reminders/reminderTime';
 import { i18n } from '@/i18n/i18n';
+import type { Reminders } from '@/services/nativeApps';
 import type { PermissionName } from '@/services/system';
 import type { WorkflowContext } from '../workflowContext';
 import type { ActionDefinition } from './actionDefinition';
@@ -64,6 +65,16 @@ export function getReminderPermission(
   return usesStore ? reminders.storePermission : null;
 }
 
+/** Finds the dated reminder of another photo of the page, or of a run that was interrupted. */
+async function findDuplicateId(reminders: Reminders, reminder: Reminder): Promise<string | null> {
+  if (reminder.dueAt === null) return null;
+  const candidates = await reminders.listRemindersDueAt(reminder);
+  const duplicate = candidates.find(
+    ({ title, notes }) => title === reminder.title && notes === reminder.notes,
+  );
+  return duplicate?.id ?? null;
+}
+
 export const createReminderAction: ActionDefinition<ReminderInput, ReminderOutput> = {
   readInput: (capture) => ({
     input: {
@@ -93,6 +104,12 @@ export const createReminderAction: ActionDefinition<ReminderInput, ReminderOutpu
     }
 
     const existingId = previous?.targetId ?? null;
+    const duplicateId = existingId ? null : await findDuplicateId(services.reminders, reminder);
+    if (duplicateId) {
+      const message = appendRingTime(i18n.t('actions.createReminder.found'), reminder, now);
+      return { status: 'written', message, targetId: duplicateId, output: { dueAt } };
+    }
+
     const { id, destination } = await services.reminders.saveReminder(reminder, existingId);
     if (destination === 'shareSheet') {
       const message = i18n.t('actions.createReminder.shared');
