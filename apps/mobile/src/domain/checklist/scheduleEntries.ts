@@ -1,12 +1,14 @@
 /** Reads the entries of a schedule's `events` field. */
 import type { LocalDateTime, ScheduleEvent } from '@/api/generated';
 import { DEFAULT_EVENT_DURATION_MS } from '../calendarEvent';
+import type { Capture } from '../capture';
 import type { ColumnName, ListEntry } from '../fields/descriptors';
 import { getListEntries } from '../fields/drafts';
 import type { Cell, FieldPath } from '../fields/fieldPath';
 import type { CardSource } from '../fields/storedDrafts';
 import { parseText } from '../fields/textFormats';
 import { addWallClockDuration, getDatePart } from '../localTime';
+import { isItemTicked } from './checklistItem';
 
 export type ScheduleEntry = ScheduleEvent & { key: string };
 
@@ -52,6 +54,20 @@ export function listScheduleEntries(source: CardSource): ScheduleEntry[] {
 /** Returns the end that the calendar gets: an entry without one lasts an hour, or its day. */
 export function getEffectiveEnd({ start, end, allDay }: ScheduleEvent): LocalDateTime {
   return end ?? (allDay ? start : addWallClockDuration(start, DEFAULT_EVENT_DURATION_MS));
+}
+
+/** Compares with `capturedAt` and not the clock, so that no tick changes as time passes. */
+export function isPastEntry({ capturedAt }: Capture, event: ScheduleEvent): boolean {
+  return getDatePart(getEffectiveEnd(event)) < getDatePart(capturedAt);
+}
+
+/** A past entry is unticked by default. `event` is null for an entry without a start. */
+export function isEntryTicked(
+  capture: Capture,
+  entryKey: string,
+  event: ScheduleEvent | null,
+): boolean {
+  return isItemTicked(capture, entryKey, !event || !isPastEntry(capture, event));
 }
 
 export function getEntryError(

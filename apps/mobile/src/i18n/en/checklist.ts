@@ -42,6 +42,7 @@ export const checklist = {
     undated: 'No date yet',
     untitled: 'New event',
     allDay: 'All day',
+    past: 'Already over',
     until: '{{start}} until {{end}}',
     assumedEnd: 'No end time. Assumed 1 hour.',
   },

@@ -14,6 +14,7 @@ const type = 'createEvents';
 const TITLES = ['Opening talk', 'Welcome dinner', 'Colour workshop'];
 const FIRST_TITLE_CELL = { entryKey: '0', column: 'title' };
 const SESSION = { title: 'Workshop', start: '2027-01-21T09:30:00', end: null, allDay: false };
+const PAST_SESSION = { ...SESSION, title: 'Rehearsal', start: '2027-01-02T15:00:00' };
 
 function listEventTitles({ device }) {
   return Object.values(device.getState().events).map(({ title }) => title);
@@ -33,6 +34,23 @@ test('only the ticked entries are added', async () => {
 
   expect(outcome.message).toBe('Added 2 events to your calendar.');
   expect(listEventTitles(card)).toEqual(['Opening talk', 'Colour workshop']);
+});
+
+test('an entry that was over before the photo is left out by default', async () => {
+  const card = await startCard('schedule', { events: [PAST_SESSION, SESSION] });
+
+  await card.pressAction(type);
+
+  expect(listEventTitles(card)).toEqual(['Workshop']);
+});
+
+test('a past entry that the user ticked is added', async () => {
+  const card = await startCard('schedule', { events: [PAST_SESSION, SESSION] });
+  await card.saveChanges((capture) => setItemTicked(capture, '0', true));
+
+  await card.pressAction(type);
+
+  expect(listEventTitles(card)).toEqual(['Rehearsal', 'Workshop']);
 });
 
 test('a double tap and a later tap add no duplicate', async () => {

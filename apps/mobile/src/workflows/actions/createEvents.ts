@@ -1,8 +1,12 @@
 /** Adds the ticked entries of a schedule to the calendar. */
 import type { CalendarEvent } from '@/domain/calendarEvent';
 import type { Capture } from '@/domain/capture';
-import { type ChecklistItem, isItemTicked } from '@/domain/checklist/checklistItem';
-import { listScheduleEntries, type ScheduleEntry } from '@/domain/checklist/scheduleEntries';
+import type { ChecklistItem } from '@/domain/checklist/checklistItem';
+import {
+  isEntryTicked,
+  listScheduleEntries,
+  type ScheduleEntry,
+} from '@/domain/checklist/scheduleEntries';
 import { getCardTitle } from '@/domain/fields/cardValues';
 import { getFieldTimeZone } from '@/domain/fields/eventTimes';
 import { hasField } from '@/domain/kinds/kindDefinitions';
@@ -35,7 +39,7 @@ export function listEventItems(capture: Capture): ChecklistItem<CalendarEvent>[]
 }
 
 export function listTickedEventItems(capture: Capture): ChecklistItem<CalendarEvent>[] {
-  return listEventItems(capture).filter(({ key }) => isItemTicked(capture, key));
+  return listEventItems(capture).filter(({ key, input }) => isEntryTicked(capture, key, input));
 }
 
 export function fillEventTitle(event: CalendarEvent): CalendarEvent {

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import type { Capture } from '@/domain/capture';
-import { getItemStatus, isItemTicked } from '@/domain/checklist/checklistItem';
+import { getItemStatus } from '@/domain/checklist/checklistItem';
 import {
   findScheduleEvent,
   getEffectiveEnd,
   getEntryError,
   getEntryPath,
+  isEntryTicked,
+  isPastEntry,
 } from '@/domain/checklist/scheduleEntries';
 import { getDisplayValue } from '@/domain/fields/cardValues';
 import { isValueUncertain } from '@/domain/fields/editing';
@@ -23,7 +25,7 @@ function getEntryDisplay(capture: Capture, entryKey: string): ItemDisplay {
   const errorCode = getEntryError(capture, { entryKey, column: event ? 'end' : 'start' });
   const display = {
     itemKey: entryKey,
-    isTicked: isItemTicked(capture, entryKey),
+    isTicked: isEntryTicked(capture, entryKey, event),
     error: errorCode ? i18n.t(`inputErrors.${errorCode}`) : undefined,
   };
   if (!event) {
@@ -33,12 +35,13 @@ function getEntryDisplay(capture: Capture, entryKey: string): ItemDisplay {
 
   const item = toEventItem(capture, { ...event, key: entryKey });
   const times = formatEntryTimes({ ...event, end: getEffectiveEnd(event) });
+  const pastLabel = isPastEntry(capture, event) ? i18n.t('checklist.schedule.past') : '';
   const isConfirmed = capture.confirmedFields.includes(getValueKey(path));
   const isEndAssumed = !event.end && !event.allDay && !isConfirmed;
   return {
     ...display,
     title: fillEventTitle(item.input).title,
-    detail: [times, event.location].filter(Boolean).join(' · '),
+    detail: [pastLabel, times, event.location].filter(Boolean).join(' · '),
     status: getItemStatus(item, capture.completedActions.createEvents?.items),
     isUncertain: isValueUncertain(capture, path),
     hint: isEndAssumed ? i18n.t('checklist.schedule.assumedEnd') : undefined,
