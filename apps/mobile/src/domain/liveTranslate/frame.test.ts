@@ -1,10 +1,14 @@
 import { classifyFrame, isTextStable, listTranslatableTexts } from './frame';
 
 const PORTRAIT_SIZE = { width: 900, height: 1600 };
-const BOUNDING_BOX = { x: 0.1, y: 0.1, width: 0.5, height: 0.03 };
 
+/** The lines are far apart, so each is a block of its own. */
 function createFrame(texts, confidence = 0.9) {
-  const lines = texts.map((text) => ({ text, confidence, boundingBox: BOUNDING_BOX }));
+  const lines = texts.map((text, index) => ({
+    text,
+    confidence,
+    boundingBox: { x: 0.1, y: 0.1 * (index + 1), width: 0.5, height: 0.03 },
+  }));
   return classifyFrame(PORTRAIT_SIZE, lines, []);
 }
 
