@@ -12,6 +12,8 @@ import { resumeCapture } from './capture/userDecisions';
 import { purchaseProduct } from './plan';
 
 jest.useFakeTimers();
+// The one test runs about 1,900 operations on a real database.
+jest.setTimeout(400_000);
 
 async function listCaptureIds({ runtime }, statuses) {
   const rows = await runtime.database.runQuery((builder) =>
