@@ -11,7 +11,11 @@ def test_the_sample_photo_gives_every_field(client, read_sample):
         "instructions": "Adults and children 12 years and over: take 1 tablet every 4 to 6 hours "
         "with water.",
         "expiryDate": "2028-08-31",
-        "warnings": ["Do not exceed 6 tablets in 24 hours."],
+        "warnings": [
+            "Do not exceed 6 tablets in 24 hours.",
+            "Keep out of reach of children.",
+            "Read the leaflet before use.",
+        ],
     }
 
 
