@@ -1,4 +1,5 @@
 import { startCard } from '@dev/testing/card';
+import { runAction } from './runAction';
 
 test('the event holds the values of the card', async () => {
   const { pressAction, device } = await startCard('poster');
@@ -81,3 +82,26 @@ test.each([
     expect((await pressAction('createEvent', choice)).status).toBe(expected);
   },
 );
+
+describe('a second card of a poster whose event was created in another time zone', () => {
+  async function startSecondCard() {
+    const { runtime, device, editText, pressAction, processPhoto } = await startCard('poster');
+    await editText('timeZone', 'Atlantic/Azores');
+    await pressAction('createEvent');
+    const { id: captureId } = await processPhoto();
+    return { device, createEvent: () => runAction(runtime, { captureId, type: 'createEvent' }) };
+  }
+
+  test('reports that event as a duplicate', async () => {
+    const { createEvent } = await startSecondCard();
+
+    expect(await createEvent()).toMatchObject({ status: 'duplicate', targetId: 'entry-1' });
+  });
+
+  test('creates an event if the user has deleted the first one', async () => {
+    const { device, createEvent } = await startSecondCard();
+    device.setState({ events: {} });
+
+    expect((await createEvent()).status).toBe('written');
+  });
+});

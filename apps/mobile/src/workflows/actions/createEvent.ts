@@ -3,6 +3,7 @@ import type { Capture } from '@/domain/capture';
 import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { type RawValues, readRawValues } from '@/domain/fields/rawValues';
 import { i18n } from '@/i18n/i18n';
+import { type CreatedEvent, listCreatedEvents } from '@/storage/createdEvents';
 import type { WorkflowContext } from '../workflowContext';
 import type { ActionDefinition, WriteRequest, WriteResult } from './actionDefinition';
 import { getEntryTitle, listLabelledLines } from './cardText';
@@ -44,8 +45,26 @@ export function buildEvent(capture: Capture, { details, ...values }: EventInput)
   return { ...values, title: getEntryTitle(capture), notes };
 }
 
+/**
+ * Two cards of one poster start at different instants if only one was given a time zone. iOS
+ * reports no IANA zone for a stored event, so such a copy is found through the cards' records.
+ */
+async function findDuplicateEvent(
+  { database, services: { calendar } }: WorkflowContext,
+  event: CalendarEvent,
+): Promise<CreatedEvent | null> {
+  const candidates = [
+    ...(await calendar.listEventsWithSameStart(event)),
+    ...(await listCreatedEvents(database, event.start)),
+  ];
+  for (const { id, title } of candidates) {
+    if (isSameEventTitle(title, event.title) && (await calendar.hasEvent(id))) return { id, title };
+  }
+  return null;
+}
+
 export async function writeEvent(
-  { services: { calendar } }: WorkflowContext,
+  context: WorkflowContext,
   event: CalendarEvent,
   {
     previous,
@@ -53,15 +72,14 @@ export async function writeEvent(
   }: Pick<WriteRequest<EventInput, unknown>, 'previous' | 'duplicateChoice'>,
 ): Promise<WriteResult> {
   if (!previous && !duplicateChoice) {
-    const candidates = await calendar.listEventsWithSameStart(event);
-    const duplicate = candidates.find(({ title }) => isSameEventTitle(title, event.title));
+    const duplicate = await findDuplicateEvent(context, event);
     if (duplicate) {
       const message = i18n.t('actions.createEvent.duplicate', { title: duplicate.title });
       return { status: 'duplicate', message, targetId: duplicate.id };
     }
   }
 
-  const targetId = await calendar.saveEvent(event, previous?.targetId ?? null);
+  const targetId = await context.services.calendar.saveEvent(event, previous?.targetId ?? null);
   const message = i18n.t(`actions.createEvent.${previous ? 'updated' : 'created'}`);
   return { status: 'written', message, targetId };
 }
