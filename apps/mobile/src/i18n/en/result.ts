@@ -25,6 +25,8 @@ export const result = {
     phone: "This phone's time zone",
     localTime: '{{city}} time',
     missing: 'Unknown for this airport, so the time may be off.',
+    missingTitle: 'Time zone unknown.',
+    missingMessage: 'Choose it below, or your calendar may be hours off.',
   },
   readingProblems: {
     incomplete: {

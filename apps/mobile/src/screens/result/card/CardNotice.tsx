@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { wasReadFromCode } from '@/domain/capture';
+import { isTimeZoneMissing } from '@/domain/fields/eventTimes';
+import { TIME_ZONE_FIELD_IDS } from '@/domain/fields/flight';
 import { getKindText } from '@/i18n/kindText';
 import { useCard } from './CardContext';
 
@@ -18,6 +20,23 @@ export function CardNotice(): ReactNode {
       icon="smartphoneDevice"
       title={t('result.notices.readOnPhone')}
       message={t('result.notices.noQuotaUsed')}
+    />
+  );
+}
+
+/** A flight's time zone rows are flagged too, but are off screen when the card opens. */
+export function MissingTimeZoneNotice(): ReactNode {
+  const { t } = useTranslation();
+  const isMissing = useCard((capture) =>
+    Object.values(TIME_ZONE_FIELD_IDS).some((fieldId) => isTimeZoneMissing(capture, fieldId)),
+  );
+  if (!isMissing) return null;
+  return (
+    <Notice
+      isWarning
+      icon="warningCircle"
+      title={t('result.timeZone.missingTitle')}
+      message={t('result.timeZone.missingMessage')}
     />
   );
 }

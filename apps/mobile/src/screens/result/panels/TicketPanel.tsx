@@ -21,6 +21,7 @@ import { radii, spacing } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
+import { MissingTimeZoneNotice } from '../card/CardNotice';
 import { Connector, DashedLine } from './Connector';
 import { PanelField } from './PanelField';
 import { Subject, TintedPanel } from './SubjectPanel';
@@ -200,6 +201,7 @@ export function TicketPanel(): ReactNode {
   return (
     <TintedPanel>
       <Route />
+      <MissingTimeZoneNotice />
       <Perforation />
       <View style={styles.row}>
         <PanelField

@@ -55,6 +55,12 @@ describe('a boarding pass', () => {
     expect(screen.getAllByText('C4')).toHaveLength(1);
   });
 
+  test('warns of a missing time zone', async () => {
+    await renderCard('boardingPass', { fields: { timeZone: null } });
+
+    expect(screen.getByText(/Time zone unknown/)).toBeOnTheScreen();
+  });
+
   test('opens its photo for the gate', async () => {
     const { pressButton } = await renderCard('boardingPass');
 
