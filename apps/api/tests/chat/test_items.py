@@ -84,3 +84,9 @@ def test_a_section_is_found_by_its_translated_heading(ask_questions):
         ask_questions("menu", "Any starters?", recognized_text=text)
         == f"Here it is:\n\n{BRUSCHETTA}"
     )
+
+
+def test_a_budget_is_not_read_as_a_quantity(ask_questions):
+    answer = ask_questions("menu", "Is 20 euros enough for the bruschetta and the vitello?")
+
+    assert answer.startswith("It's €19 for ")

@@ -38,3 +38,14 @@ def test_no_dose_is_given_without_printed_directions(get_reply):
 
 def test_a_safety_question_that_the_label_does_not_cover_is_declined(get_reply):
     assert not get_reply("medicine", "Can I drink alcohol?", recognized_text=LABEL).is_answered
+
+
+def test_an_age_does_not_match_the_same_number_in_a_dose(get_reply):
+    warning = "Do not give to children under 6."
+    text = f"Children over 12: take 1 tablet every 4 hours.\n{warning}"
+
+    reply = get_reply(
+        "medicine", "Is it safe for my 4 year old?", recognized_text=text, instructions=None
+    )
+
+    assert warning in reply.quotes

@@ -22,3 +22,9 @@ def test_a_printed_price_is_applied(ask_questions, body, question, expected):
 )
 def test_a_price_that_is_not_printed_is_declined(get_reply, body, question):
     assert not get_reply("sign", question, title="Prices", body=body).is_answered
+
+
+def test_a_follow_up_keeps_the_ticket_type(ask_questions):
+    answer = ask_questions("sign", "How much for a child?", "And for two?", body=TICKETS)
+
+    assert answer.startswith("2 × £4 is £8.")

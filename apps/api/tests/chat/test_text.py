@@ -43,6 +43,8 @@ def test_a_quote_is_a_paragraph_of_the_answer(ask_questions):
             "Sorry, we do not admit pets.",
         ),
         ("How much is parking?", "Parking opens at 7.30pm\nParking £4", "Parking £4"),
+        ("What's the gas safe number?", "Gas Safe reg. 554210", "Gas Safe reg. 554210"),
+        ("Who is the judge?", "The judge is Mrs. Okoro.", "The judge is Mrs. Okoro."),
         ("Is there ice?", "Caution thin ice", "Caution thin ice"),
         ("What are the ingredients?", "Ingredients: oats, honey", "Ingredients: oats, honey"),
     ],

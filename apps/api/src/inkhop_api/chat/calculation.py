@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from inkhop_api.chat.capture import Capture
 from inkhop_api.chat.keywords import NUMBER, compile_template, parse_number, split_words
-from inkhop_api.chat.mentions import Mention, parse_mentions
+from inkhop_api.chat.mentions import PRICE_TEMPLATE, Mention, parse_mentions
 from inkhop_api.chat.question import Question
 
 WITHOUT_TAX_TEMPLATE = "<exclusions|before> (?:<stop_words> )?<tax>|<tax> <removed>|<subtotal>"
@@ -16,7 +16,7 @@ WITHOUT_TIP_TEMPLATE = "<exclusions|negations> (?:<stop_words> )?<tip>"
 DISCOUNT_TEMPLATE = f"({NUMBER}) <percent> <discount>"
 PERCENTAGE_TEMPLATE = f"({NUMBER}) <percent>"
 # The currency is not consumed, so that one other than the capture's remains a content word.
-MONEY_TEMPLATE = f"(?<=[€$£¥] ){NUMBER}|{NUMBER}(?= <currencies|currency_slang|tip>)"
+MONEY_TEMPLATE = f"{PRICE_TEMPLATE}|{NUMBER}(?= <tip>)"
 PERSON_COUNT_TEMPLATE = f"({NUMBER}) <people|companions>|<count_prefixes> ({NUMBER})"
 COMPANION_TEMPLATE = f"(?:({NUMBER}) (?:of )?(?:my )?(?:other )?)?(<companions>)"
 

@@ -8,10 +8,11 @@ from itertools import pairwise
 
 from inkhop_api.chat.dishes import Dish
 from inkhop_api.chat.formatting import format_bullet, join_names, round_amount
-from inkhop_api.chat.keywords import compile_template, contains_phrase, load_synonyms
+from inkhop_api.chat.keywords import NUMBER, compile_template, contains_phrase, load_synonyms
 from inkhop_api.chat.question import Question
 
 QUANTITY_PATTERN = re.compile("[1-9][0-9]{0,2}")
+PRICE_TEMPLATE = f"(?<=[€$£¥] ){NUMBER}|{NUMBER}(?= <currencies|currency_slang>)"
 
 
 @dataclass
@@ -54,6 +55,9 @@ class Mention:
 
 def parse_mentions(question: Question, dishes: Sequence[Dish]) -> list[Mention] | None:
     """Return the mentions in order, or None if a content word of `question` is part of none."""
+    # A price would be read as a quantity.
+    if question.matches(PRICE_TEMPLATE):
+        return None
     content_words = set(question.content_words)
     naming_words = content_words | question.subject_words
     matched_words = naming_words.union(question.significant_words)

@@ -27,6 +27,7 @@ from inkhop_api.chat.sentences import Sentence
 
 MAX_RESULT_COUNT = 3
 DURATION_TEMPLATE = rf"{NUMBER} (?:\S+ )?<minutes|hours|days|weeks|long_units>|<durations>"
+AGE_TEMPLATE = f"{NUMBER}(?= <long_units> old)"
 ALTERNATIVES_TEMPLATE = r"\S+ or (?:<stop_words> )?\S+"
 
 # One sentence, or two consecutive ones.
@@ -65,7 +66,9 @@ def list_terms(question: Question) -> Iterator[Term]:
     content_words = set(rest.remove_matches(ALTERNATIVES_TEMPLATE).content_words)
     generic_words = set(rest.significant_words)
     hint_words = set(list_significant_words(question.full_text))
-    for phrase in dict.fromkeys(compile_template(build_term_template()).findall(question.text)):
+    # The 4 of "my 4 year old" must not rank "every 4 hours" above "not for children under 6".
+    text = question.remove_matches(AGE_TEMPLATE).text
+    for phrase in dict.fromkeys(compile_template(build_term_template()).findall(text)):
         words, synonyms = phrase.split(), load_synonyms().get(phrase, set())
         if content_words.intersection(words):
             yield Term(list_significant_words(phrase) or words, synonyms, "content")

@@ -67,10 +67,10 @@ def offer_action(action: ChatAction, capture: Capture) -> ChatReply:
 
 def offer_named_event(question: Question, capture: Capture) -> ChatReply:
     """Offer the entry of a schedule, or else the dated sentence, that `question` names."""
-    events = read_events(capture)
-    for sentences in (list(events), capture.sentences):
+    actions = {event.sentence: event.action for event in read_events(capture)}
+    for sentences in (list(actions), capture.sentences):
         for sentence in SentenceSearch(question, sentences).find_sentences("date"):
-            if action := events.get(sentence) or create_quoted_event(sentence, capture):
+            if action := actions.get(sentence) or create_quoted_event(sentence, capture):
                 return quote_sentences(
                     [sentence], describe_action(action, capture.locale), action=action
                 )

@@ -15,6 +15,7 @@ from inkhop_api.chat.formatting import (
 )
 from inkhop_api.chat.intents.diets import ALLERGY_ADVICE
 from inkhop_api.chat.mentions import (
+    PRICE_TEMPLATE,
     Mention,
     find_antecedents,
     list_dishes,
@@ -39,6 +40,8 @@ def answer_item_question(question: Question, capture: Capture) -> ChatReply | No
 
 def describe_items(question: Question, capture: Capture) -> str | None:
     rest = question.remove_matches(FRAMING_TEMPLATE)
+    if question.matches("<affordability>"):
+        rest = rest.remove_matches(PRICE_TEMPLATE)
     answer_type = (
         "amount"
         if question.matches("<sums>") and not question.answer_type

@@ -113,7 +113,10 @@ def describe_group_price(
         return None
     rest = question.remove_matches(f"{GROUP_TEMPLATE}|an? <ticket_holders>|<both|sums>")
     total, products, used_clauses = Decimal(), [], []
-    for count, noun in groups:
+    holders = (asked.find_match("<ticket_holders>") for asked in question.thread)
+    default_noun = next((holder[0] for holder in holders if holder), "")
+    for count, group_noun in groups:
+        noun = group_noun or default_noun
         # "3 adults" pay the general price if none is printed for adults.
         is_general = not noun or compile_template("<people|general_tickets>").fullmatch(noun)
         for text in [noun, "adult", "ticket", ""][not noun :] if is_general else [noun]:
