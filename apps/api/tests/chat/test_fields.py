@@ -130,3 +130,9 @@ def test_an_arrival_depends_on_the_type_of_booking(get_reply, booking_type, expe
     )
 
     assert reply.source_fields == [expected]
+
+
+def test_the_method_of_payment_is_quoted_instead_of_the_total(get_reply):
+    reply = get_reply("receipt", "How did I pay?", recognized_text="AMEX ****1009")
+
+    assert reply.quotes == ["AMEX ****1009"]

@@ -28,6 +28,8 @@ ACTION_TYPES_BY_FIELD: dict[str, ChatActionType] = {
 }
 DEADLINE_FIELDS = ("dueDate", "expiryDate")
 PHONE_LABELS = ("mobile", "work", "home")
+# No field holds the method of payment, although "pay" selects the total and the date.
+PAYMENT_METHOD_TEMPLATE = "how (?:did|do|can) (?:i|we) pay"
 
 
 def answer_password_question(question: Question, capture: Capture) -> ChatReply | None:
@@ -71,6 +73,8 @@ def find_topics(
     def find_words(template: str) -> set[str]:
         return set(" ".join(compile_template(template).findall(question.text)).split())
 
+    if question.matches(PAYMENT_METHOD_TEMPLATE):
+        return []
     answer_type = "time" if answer_type in TIME_TYPES else answer_type
     value_types = ("place", "text") if answer_type == "person" else (answer_type,)
     topics = [
