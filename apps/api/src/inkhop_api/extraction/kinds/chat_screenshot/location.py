@@ -69,7 +69,7 @@ def find_locations(message: Message, vocabulary: Vocabulary) -> Iterator[tuple[s
         if (name := message.text[slice(*match.span("name"))])[0].islower():
             yield name, {"follows_preposition": True}
     for name in CJK_NAME_PATTERN.findall(masked_text):
-        if not vocabulary.has_keyword(name, "chat_screenshot.conversation_words"):
+        if not vocabulary.has_keyword(name, "chat_screenshot.conversation_terms"):
             yield name, {"follows_preposition": True}
 
 

@@ -10,7 +10,7 @@ EVIDENCE_WEIGHTS = {
     "has_strength": 3.0,
     "has_substance": 3.0,
     "medicine.forms": 3.0,
-    "medicine.medical_words": 3.0,
+    "medicine.medical_terms": 3.0,
     "has_trademark_sign": 2.5,
     "is_short": 1.5,
 }

@@ -55,7 +55,7 @@ def extract_name(layout: Layout, sentence_lines: Collection[Line]) -> FieldValue
     }
     paragraphs = list(list_paragraphs(layout, names))
     max_font_size = max((paragraph.font_size for paragraph in paragraphs), default=1)
-    is_dispensed = vocabulary.has_keyword(layout.folded_text, "medicine.dispensing_words")
+    is_dispensed = vocabulary.has_keyword(layout.folded_text, "medicine.dispensing_terms")
     variant_pattern = vocabulary.compile_template("(?:<medicine.variants>[ &+]*)+")
     variant_lines = [line for line in names if variant_pattern.fullmatch(line.folded_text)]
     candidates = []
@@ -73,7 +73,7 @@ def extract_name(layout: Layout, sentence_lines: Collection[Line]) -> FieldValue
             "has_substance": bool(has_substance),
             "is_dispensed_drug": is_dispensed and bool(has_strength or has_substance),
             "has_medical_keyword": not has_strength
-            and vocabulary.has_keyword(paragraph.lines[0].folded_text, "medicine.medical_words"),
+            and vocabulary.has_keyword(paragraph.lines[0].folded_text, "medicine.medical_terms"),
             "is_organization": vocabulary.has_keyword(
                 text, "medicine.manufacturers", "business_card.legal_forms"
             )

@@ -10,7 +10,7 @@ EVIDENCE_WEIGHTS = {
     "priced_rows": 1.5,
     "menu.sections": 2.0,
     "menu.titles": 1.5,
-    "menu.recipe_words": -1.5,
+    "menu.recipe_terms": -1.5,
     "number_column_share": 3.5,
 }
 

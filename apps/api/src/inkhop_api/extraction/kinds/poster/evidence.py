@@ -6,7 +6,7 @@ EVIDENCE_WEIGHTS = {
     "has_upcoming_date": 2.0,
     "has_time": 2.0,
     "has_one_weekday": 1.0,
-    "poster.event_words": 1.5,
+    "poster.event_terms": 1.5,
     "poster.venues": 1.0,
     "has_display_text": 2.0,
     "is_long": -2.0,

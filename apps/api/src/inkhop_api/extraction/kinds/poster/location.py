@@ -121,7 +121,7 @@ def collect_location_evidence(
         "is_credit": vocabulary.has_keyword(
             segment.folded_text, "poster.credits", "poster.sponsors"
         ),
-        "has_event_keyword": vocabulary.has_keyword(folded_name, "poster.event_words"),
+        "has_event_keyword": vocabulary.has_keyword(folded_name, "poster.event_terms"),
         "is_sentence": bool(SENTENCE_PATTERN.search(name)),
         "has_untypical_length": replace(line, text=name).column_count not in TYPICAL_COLUMN_COUNTS,
         "is_poorly_read": has_low_confidence(line),

@@ -5,7 +5,7 @@ from inkhop_api.extraction.ranking import Evidence
 
 EVIDENCE_WEIGHTS = {
     "prior": -4.0,
-    "wifi.wifi_words": 4.5,
+    "wifi.wifi_terms": 4.5,
     "wifi.ssid_labels": 2.0,
     "wifi.password_labels": 3.0,
     "has_labelled_password": 2.0,

@@ -26,7 +26,7 @@ ROLES_BY_LIST_NAME: dict[str, Role] = {
     "wifi.code_labels": "password",
     "wifi.username_labels": "username",
     "wifi.ssid_labels": "ssid",
-    "wifi.wifi_words": "heading",
+    "wifi.wifi_terms": "heading",
 }
 KEYWORD = rf"(?:{'|'.join(f'<{name}>' for name in ROLES_BY_LIST_NAME)})(?:(?<=wpa|sid)[123])?"
 SUFFIX = r"(?:(?:2[.,]4|2|5|6) ?g(?:hz)?|<wifi.label_suffixes>|[12ag](?=\)? ?:))"
@@ -91,7 +91,7 @@ def find_labels(line: Line, vocabulary: Vocabulary) -> list[Label]:
             for name, role in ROLES_BY_LIST_NAME.items()
             if vocabulary.has_keyword(match[0], name)
         )
-        mentions_wifi = vocabulary.has_keyword(match[0], "wifi.wifi_words")
+        mentions_wifi = vocabulary.has_keyword(match[0], "wifi.wifi_terms")
         label = Label(next(roles, None), *match.span(), match["colon"] is not None, mentions_wifi)
         # The value of the previous label may hold keywords too: "Network: Cafe WiFi".
         introduces_password = label.end < len(line.text) and vocabulary.has_keyword(
