@@ -35,6 +35,10 @@ MAX_IMAGE_SIDE = 32_000
 # More pixels only take memory: the detector sees far fewer.
 MAX_PIXEL_COUNT = 6_000_000
 
+# The detector's input is bounded. More than this is spin-waiting on a busy host, which must not
+# use up the budget for reading.
+MAX_DETECTION_SECONDS = 1.0
+
 # Lengths are in line heights. A sample of the largest lines decides script and orientation.
 MIN_SAMPLE_LENGTH = 40
 MAX_SAMPLE_LENGTH = 120
@@ -77,7 +81,9 @@ class TextRecognizer:
             boxes = self._detector.detect_boxes(pixels)
         boxes = self._detector.detect_small_text(pixels, boxes)
         # The network's other threads work at most as long as this one.
-        detection_seconds = THREAD_COUNT * (time.thread_time() - start_time)
+        detection_seconds = min(
+            THREAD_COUNT * (time.thread_time() - start_time), MAX_DETECTION_SECONDS
+        )
         page = PageReader(
             pixels, self._executor, cpu_budget_seconds=cpu_budget_seconds - detection_seconds
         )
