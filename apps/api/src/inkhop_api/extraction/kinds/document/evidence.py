@@ -16,10 +16,11 @@ DOCUMENT_WEIGHTS = {
     "is_poorly_read": 1.0,
     "is_task_list": 4.0,
 }
-# With large writing and no printed matter, it just outranks a document.
+# With large writing it outranks a document, unless more of its wording is that of printed matter.
 WHITEBOARD_WEIGHTS = DOCUMENT_WEIGHTS | {
-    "prior": -2.0,
-    "has_large_writing": 2.3,
+    "prior": -4.0,
+    "has_large_writing": 4.3,
+    "document.board_notes": 3.5,
     "document.printed_matter": 0.0,
 }
 
