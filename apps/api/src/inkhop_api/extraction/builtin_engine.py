@@ -15,7 +15,7 @@ from inkhop_api.extraction.ocr.recognizer import TextRecognizer
 from inkhop_api.extraction.parsing import parse_lines, parse_with_barcode, preload_parser_data
 
 # For all that precedes the parsing of the OCR's lines. A whole request may take 5 s.
-CPU_BUDGET_SECONDS = 4.4
+CPU_BUDGET_SECONDS = 4
 
 
 class BuiltinExtractionEngine:

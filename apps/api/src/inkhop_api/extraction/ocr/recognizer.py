@@ -37,7 +37,7 @@ MAX_PIXEL_COUNT = 6_000_000
 
 # The detector's input is bounded. More than this is spin-waiting on a busy host, which must not
 # use up the budget for reading.
-MAX_DETECTION_SECONDS = 1.0
+MAX_DETECTION_SECONDS = 2.4
 
 # Lengths are in line heights. A sample of the largest lines decides script and orientation.
 MIN_SAMPLE_LENGTH = 40
