@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 test('acceptance 2: a business card becomes a contact', async ({ app }) => {
-  await app.launchApp();
+  await app.launchApp({ controls: { readsPhotoText: true } });
   await app.captureCard('business-card');
 
   await app.pressButton('Add contact');

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 test('an imported photo shows its details, also after a reload', async ({ app, page }) => {
-  await app.launchApp();
+  await app.launchApp({ controls: { readsPhotoText: true } });
   await app.importPhotos(['dev/samples/medicine.jpg']);
   await expect(app.getText('200 mg')).toBeVisible();
 
@@ -13,7 +13,7 @@ test('an imported photo shows its details, also after a reload', async ({ app, p
 });
 
 test('acceptance 5: a payment card is blocked without any request', async ({ app }) => {
-  await app.launchApp();
+  await app.launchApp({ controls: { readsPhotoText: true } });
 
   await app.takePhoto('payment-card');
 
@@ -25,7 +25,7 @@ test('acceptance 5: a payment card is blocked without any request', async ({ app
 });
 
 test('acceptance 9: an offline capture becomes ready on reconnect', async ({ app }) => {
-  await app.launchApp({ device: { isOnline: false } });
+  await app.launchApp({ device: { isOnline: false }, controls: { readsPhotoText: true } });
   await app.takePhoto('poster');
   await expect(app.getText('Waiting for connection')).toBeVisible();
 

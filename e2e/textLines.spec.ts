@@ -14,7 +14,7 @@ test('the server builds the card from the lines that the phone recognized', asyn
   page,
 }) => {
   await page.addInitScript(renamePersonInTextLines);
-  await app.launchApp({ storage: { 'preview.controls': { sendsTextLines: true } } });
+  await app.launchApp({ controls: { readsPhotoText: true, sendsTextLines: true } });
 
   await app.captureCard('business-card');
 

@@ -46,7 +46,7 @@ test('History with cards', async ({ app, page }) => {
 });
 
 test('History without cards', async ({ app, page }) => {
-  await app.launchApp();
+  await app.launchApp({ controls: { readsPhotoText: true } });
   await app.openTab('History');
   await app.saveScreenshots('history-empty');
 

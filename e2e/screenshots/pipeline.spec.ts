@@ -13,7 +13,7 @@ async function executeSql(page: Page, statement: string) {
 }
 
 test('sensitive prompts', async ({ app, page }) => {
-  await app.launchApp();
+  await app.launchApp({ controls: { readsPhotoText: true } });
   await app.takePhoto('payment-card');
   await expect(app.getButton('Discard')).toBeVisible();
   await app.saveScreenshots('sensitive-blocked');
@@ -80,7 +80,10 @@ test('results without a card', async ({ app }) => {
 });
 
 test('an import with a flagged photo that exceeds the quota', async ({ app }) => {
-  await app.launchApp({ storage: { quota: createUsedQuota(14) } });
+  await app.launchApp({
+    controls: { readsPhotoText: true },
+    storage: { quota: createUsedQuota(14) },
+  });
   await app.stubApi({ kind: 'sign' });
   await app.importPhotos(['dev/samples/sign.jpg', 'dev/samples/membership-card.jpg']);
   await expect(app.getText('Photo 2 of 2')).toBeVisible();

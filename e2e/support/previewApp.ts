@@ -19,6 +19,8 @@ type LaunchOptions = {
   device?: Partial<FakeDeviceState>;
   /** The app's stored `settings`, `quota` or `entitlement`. */
   storage?: Record<string, object>;
+  /** Recognition on the phone is slow in a browser, so only the tests that depend on it enable it. */
+  controls?: { readsPhotoText?: boolean; sendsTextLines?: boolean };
 };
 
 /** Drives the app in the browser preview, and the phone that the preview simulates. */
@@ -32,8 +34,12 @@ export class PreviewApp {
     });
   }
 
-  async launchApp({ device, storage }: LaunchOptions = {}) {
-    const items = { ...storage, 'preview.device': { fixedTime: FIXED_TIME, ...device } };
+  async launchApp({ device, storage, controls }: LaunchOptions = {}) {
+    const items = {
+      ...storage,
+      'preview.device': { fixedTime: FIXED_TIME, ...device },
+      'preview.controls': { readsPhotoText: false, ...controls },
+    };
     await this.page.addInitScript((initialItems) => {
       for (const [key, value] of Object.entries(initialItems)) {
         localStorage[key] ??= JSON.stringify(value);

@@ -36,7 +36,7 @@ function Select<Value extends string>({
 
 export function DeviceControls(): ReactNode {
   const deviceState = useStore(device);
-  const { sample, usesApiStub, sendsTextLines } = useStore(controls);
+  const { sample, usesApiStub, readsPhotoText, sendsTextLines } = useStore(controls);
   const { mode } = useStore(apiStub);
 
   function selectSample(newSample: SampleName): void {
@@ -79,6 +79,14 @@ export function DeviceControls(): ReactNode {
           type="checkbox"
           checked={deviceState.hasSystemTranslator}
           onChange={({ target }) => device.setState({ hasSystemTranslator: target.checked })}
+        />
+      </label>
+      <label>
+        Read a photo’s text
+        <input
+          type="checkbox"
+          checked={readsPhotoText}
+          onChange={({ target }) => controls.setState({ readsPhotoText: target.checked })}
         />
       </label>
       <label>

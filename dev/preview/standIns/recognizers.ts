@@ -52,7 +52,9 @@ export function createTextRecognizer(): TextRecognizer {
       return controls.getState().sendsTextLines;
     },
     recognizeLines: createLineRecognizer(FRAME_LANGUAGES),
-    recognizeAllScripts: async (image) => [await recognizePhotoLines(image)],
+    recognizeAllScripts: async (image) => [
+      controls.getState().readsPhotoText ? await recognizePhotoLines(image) : [],
+    ],
   };
 }
 
