@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Capture } from '@/domain/capture';
 import { canDisplayPhoto } from '@/domain/captureState';
 import { getKindAppearance } from '@/theme/kindAppearance';
-import { useColors } from '@/theme/useColors';
 import { CutoutSticker } from './CutoutSticker';
 import { Icon } from './Icon';
 import { StoredImage } from './StoredImage';
+import { TintView } from './TintView';
 
 const CORNER_RADIUS_RATIO = 0.29;
 
@@ -50,15 +50,15 @@ export function CaptureThumbnail({
   size,
   width = size,
 }: CaptureThumbnailProps): ReactNode {
-  const backgroundColor = useColors().tones[getKindAppearance(capture.kind).tone].tint;
   const borderRadius = size * CORNER_RADIUS_RATIO;
   return (
-    <View
+    <TintView
+      tone={getKindAppearance(capture.kind).tone}
       aria-hidden
-      style={[styles.frame, { width, height: size, borderRadius, backgroundColor }]}
+      style={[styles.frame, { width, height: size, borderRadius }]}
     >
       <ThumbnailContent capture={capture} />
-    </View>
+    </TintView>
   );
 }
 

@@ -21,7 +21,7 @@ type FullPhotoProps = {
 export function FullPhoto({ capture, onPress }: FullPhotoProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const backgroundColor = useColors().tones[getKindAppearance(capture.kind).tone].tint;
+  const backgroundColor = useColors().tones[getKindAppearance(capture.kind).tone].panel;
   const window = useWindowDimensions();
   const size = fitSize(
     { width: capture.imageWidth, height: capture.imageHeight },

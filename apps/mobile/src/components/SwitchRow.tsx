@@ -7,7 +7,11 @@ import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
-const THUMB_TRAVEL = 20;
+const TRACK_SIZE = { width: 51, height: 31 };
+const TRACK_BORDER_WIDTH = 1.5;
+const THUMB_SIZE = 26;
+const OFF_THUMB_SCALE = 18 / THUMB_SIZE;
+const THUMB_TRAVEL = TRACK_SIZE.width - TRACK_SIZE.height;
 
 type SwitchRowProps = {
   /** An icon or an icon tile. */
@@ -28,8 +32,10 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => {
-    const translateX = withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.pressOutMs });
-    return { transform: [{ translateX }] };
+    const timing = { duration: motion.pressOutMs };
+    const translateX = withTiming(isOn ? THUMB_TRAVEL : 0, timing);
+    const scale = withTiming(isOn ? 1 : OFF_THUMB_SCALE, timing);
+    return { transform: [{ translateX }, { scale }] };
   });
   return (
     <Row role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
@@ -43,7 +49,7 @@ export function SwitchRow({
         )}
       </View>
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
       </View>
     </Row>
   );
@@ -51,7 +57,21 @@ export function SwitchRow({
 
 const useStyles = createThemedStyles((colors) => ({
   texts: { flex: 1 },
-  track: { width: 51, padding: 2, borderRadius: radii.full, backgroundColor: colors.controlBorder },
-  trackOn: { backgroundColor: colors.successFill },
-  thumb: { width: 27, height: 27, borderRadius: radii.full, backgroundColor: colors.surface },
+  track: {
+    ...TRACK_SIZE,
+    justifyContent: 'center',
+    paddingLeft: (TRACK_SIZE.height - THUMB_SIZE) / 2 - TRACK_BORDER_WIDTH,
+    borderRadius: radii.full,
+    borderWidth: TRACK_BORDER_WIDTH,
+    borderColor: colors.switchOffThumb,
+    backgroundColor: colors.switchOffTrack,
+  },
+  trackOn: { borderColor: colors.successFill, backgroundColor: colors.successFill },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.switchOffThumb,
+  },
+  thumbOn: { backgroundColor: colors.surface },
 }));

@@ -15,6 +15,7 @@ const VARIANTS = {
   warning: { fill: 'warningTint', text: 'warningText' },
   error: { fill: 'errorTint', text: 'errorText' },
   neutral: { fill: 'surfaceMuted', text: 'textSecondary' },
+  surface: { fill: 'surface', text: 'successText' },
   camera: { fill: 'cameraOverlay', text: 'onCamera' },
   highlight: { fill: 'badgeFill', text: 'onAccent' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;

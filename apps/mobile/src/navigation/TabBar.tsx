@@ -30,7 +30,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
     <Animated.View role="tablist" style={[styles.bar, { marginBottom }, tabBarStyle]}>
       {state.routes.map(({ key, name }) => {
         const tabName = name as keyof TabRoutes;
-        const color = key === focusedKey ? 'textPrimary' : 'textTertiary';
+        const color = key === focusedKey ? 'onAccent' : 'textTertiary';
 
         function selectTab(): void {
           // Lists listen for this event to scroll back to their top.

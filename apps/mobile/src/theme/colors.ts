@@ -32,6 +32,8 @@ export const lightColors = {
   warningText: '#7A4E00',
   errorText: '#B3283F',
   controlBorder: '#8F8577',
+  switchOffTrack: '#F3ECE3',
+  switchOffThumb: '#8F8577',
   chartFood: '#DF6A58',
   chartTravel: '#2B7DBD',
   chartLodging: '#C4830F',
@@ -43,14 +45,14 @@ export const lightColors = {
   onCamera: '#FFFFFF',
   photoViewerBackground: '#000000',
   tones: {
-    violet: { text: '#5342B8', tint: '#E7E1FC' },
-    green: { text: '#146C3C', tint: '#D6EEDC' },
-    pink: { text: '#A82853', tint: '#FFDFE6' },
-    blue: { text: '#1A5F92', tint: '#DBEAFB' },
-    teal: { text: '#0A626C', tint: '#CDEEF0' },
-    terracotta: { text: '#A13B31', tint: '#FDE3DA' },
-    amber: { text: '#7A4E00', tint: '#FDEDC4' },
-    neutral: { text: '#57515E', tint: '#EEE8E1' },
+    violet: { text: '#5342B8', tint: '#E7E1FC', panel: '#E7E1FC' },
+    green: { text: '#146C3C', tint: '#D6EEDC', panel: '#D6EEDC' },
+    pink: { text: '#A82853', tint: '#FFDFE6', panel: '#FFDFE6' },
+    blue: { text: '#1A5F92', tint: '#DBEAFB', panel: '#DBEAFB' },
+    teal: { text: '#0A626C', tint: '#CDEEF0', panel: '#CDEEF0' },
+    terracotta: { text: '#A13B31', tint: '#FDE3DA', panel: '#FDE3DA' },
+    amber: { text: '#7A4E00', tint: '#FDEDC4', panel: '#FDEDC4' },
+    neutral: { text: '#57515E', tint: '#EEE8E1', panel: '#EEE8E1' },
   },
 };
 
@@ -59,17 +61,22 @@ export const maskColors = { opaque: '#FFFFFF', transparent: '#000000' };
 
 export type Colors = typeof lightColors;
 export type ColorName = Exclude<keyof Colors, 'tones'>;
-/** A text colour and its tint, shared by related capture kinds and expense categories. */
+/**
+ * A text colour and its tint, shared by related capture kinds and expense categories. `panel`
+ * replaces the tint in an area so large that it would glare in the dark theme.
+ */
 export type ToneName = keyof Colors['tones'];
+
+const DARK_SURFACE = '#26222B';
 
 export const darkColors: Colors = {
   background: '#18151B',
-  surface: '#26222B',
+  surface: DARK_SURFACE,
   surfaceMuted: '#342F3A',
   divider: '#3A3541',
   primaryFill: '#F9F3EC',
   accentFill: '#FF8BA4',
-  accentTint: '#482732',
+  accentTint: '#F0A0B6',
   successFill: '#86DDA8',
   successTint: '#1D3A2B',
   warningTint: '#493815',
@@ -94,6 +101,8 @@ export const darkColors: Colors = {
   warningText: '#FFD37A',
   errorText: '#FF9FA6',
   controlBorder: '#8B8493',
+  switchOffTrack: '#342F3A',
+  switchOffThumb: '#B1A9B8',
   chartFood: '#FF9480',
   chartTravel: '#6DB7F2',
   chartLodging: '#F5C04F',
@@ -105,13 +114,32 @@ export const darkColors: Colors = {
   onCamera: '#FFFFFF',
   photoViewerBackground: '#000000',
   tones: {
-    violet: { text: '#C5BAFF', tint: '#352D5A' },
-    green: { text: '#86DDA8', tint: '#1D3A2B' },
-    pink: { text: '#FFA9BC', tint: '#482732' },
-    blue: { text: '#9CCDF7', tint: '#1F364C' },
-    teal: { text: '#8ADCE3', tint: '#173A3F' },
-    terracotta: { text: '#FFB09F', tint: '#4A2B26' },
-    amber: { text: '#FFD37A', tint: '#423416' },
-    neutral: { text: '#CFC7D3', tint: '#36313C' },
+    violet: { text: '#C5BAFF', tint: '#B3A7EE', panel: DARK_SURFACE },
+    green: { text: '#86DDA8', tint: '#8FCBA5', panel: DARK_SURFACE },
+    pink: { text: '#FFA9BC', tint: '#F0A0B6', panel: DARK_SURFACE },
+    blue: { text: '#9CCDF7', tint: '#93BFE8', panel: DARK_SURFACE },
+    teal: { text: '#8ADCE3', tint: '#7FC8D0', panel: DARK_SURFACE },
+    terracotta: { text: '#FFB09F', tint: '#F3AE96', panel: DARK_SURFACE },
+    amber: { text: '#FFD37A', tint: '#E8C672', panel: DARK_SURFACE },
+    neutral: { text: '#CFC7D3', tint: '#B9B1BC', panel: DARK_SURFACE },
   },
+};
+
+const ON_TINT = '#2A2530';
+
+/** The dark theme's colours for the content of a tint, which is light in that theme too. */
+export const darkTintColors: Colors = {
+  ...lightColors,
+  // Shows through a ticket's notches.
+  background: darkColors.background,
+  accentTint: darkColors.accentTint,
+  textSecondary: ON_TINT,
+  textTertiary: ON_TINT,
+  accentText: ON_TINT,
+  successText: '#0B3D21',
+  warningText: '#4A2F00',
+  errorText: '#6E0F22',
+  tones: Object.fromEntries(
+    Object.entries(darkColors.tones).map(([name, tone]) => [name, { ...tone, text: ON_TINT }]),
+  ) as Colors['tones'],
 };

@@ -1,6 +1,14 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { type ColorName, type Colors, darkColors, lightColors, type ToneName } from './colors';
+import {
+  type ColorName,
+  type Colors,
+  darkColors,
+  darkTintColors,
+  lightColors,
+  type ToneName,
+} from './colors';
 
 /** A colour's name, or a tone's name for that tone's text colour. */
 export type ForegroundColor = ColorName | ToneName;
@@ -9,8 +17,18 @@ function isToneName(name: ForegroundColor): name is ToneName {
   return name in lightColors.tones;
 }
 
+const PALETTES = { light: lightColors, dark: darkColors, darkTint: darkTintColors };
+
+export const IsOnTintContext = createContext(false);
+
+function usePaletteName(): keyof typeof PALETTES {
+  const isOnTint = use(IsOnTintContext);
+  if (useColorScheme() !== 'dark') return 'light';
+  return isOnTint ? 'darkTint' : 'dark';
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return PALETTES[usePaletteName()];
 }
 
 export function useForegroundColor(name: ForegroundColor): string {
@@ -18,13 +36,13 @@ export function useForegroundColor(name: ForegroundColor): string {
   return isToneName(name) ? colors.tones[name].text : colors[name];
 }
 
-/** Builds a style sheet for each theme, and returns a hook that selects the current one. */
+/** Returns a hook for the current palette's style sheet, which is built at its first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightColors));
-  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  const styleSheets: Partial<Record<keyof typeof PALETTES, Styles>> = {};
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    const name = usePaletteName();
+    return (styleSheets[name] ??= StyleSheet.create(buildStyles(PALETTES[name])));
   };
 }

@@ -89,7 +89,7 @@ export function OptionSheet({
               onPress={() => selectOption(value)}
               style={[
                 styles.row,
-                value === selectedValue && { backgroundColor: colors.accentTint },
+                value === selectedValue && { backgroundColor: colors.tones.pink.panel },
               ]}
             >
               <AppText variant="bodyStrong" style={styles.label}>

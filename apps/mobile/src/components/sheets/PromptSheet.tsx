@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
+import { OnTint } from '../TintView';
 import { Sheet } from './Sheet';
 
 type PromptSheetProps = {
@@ -51,7 +52,13 @@ export function PromptIcon({ name, isDestructive = false }: PromptIconProps): Re
   const styles = useStyles();
   return (
     <View style={[styles.iconCircle, isDestructive && styles.destructiveIconCircle]}>
-      <Icon name={name} size={28} color={isDestructive ? 'errorText' : 'accentText'} />
+      {isDestructive ? (
+        <Icon name={name} size={28} color="errorText" />
+      ) : (
+        <OnTint>
+          <Icon name={name} size={28} color="accentText" />
+        </OnTint>
+      )}
     </View>
   );
 }

@@ -30,6 +30,6 @@ export function CameraNotice({ reason, onEnable }: CameraNoticeProps): ReactNode
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { flex: 1, backgroundColor: colors.accentTint },
+  panel: { flex: 1, backgroundColor: colors.tones.pink.panel },
   button: { alignSelf: 'stretch' },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
+import { OnTint } from '@/components/TintView';
 import type { Capture } from '@/domain/capture';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { radii, spacing } from '@/theme/metrics';
@@ -24,14 +25,16 @@ export function QuoteCard({ capture, quote }: { capture: Capture; quote: string 
         onPress={() => setIsOpen(true)}
         style={[styles.card, { backgroundColor }]}
       >
-        <View style={styles.header}>
-          <Icon name="quote" size={16} color={tone} />
-          <AppText variant="metaStrong" color={tone} style={styles.label}>
-            {t('chat.fromPhoto')}
-          </AppText>
-          <Icon name="expand" size={16} color={tone} />
-        </View>
-        <AppText>{t('chat.quote', { quote })}</AppText>
+        <OnTint>
+          <View style={styles.header}>
+            <Icon name="quote" size={16} color={tone} />
+            <AppText variant="metaStrong" color={tone} style={styles.label}>
+              {t('chat.fromPhoto')}
+            </AppText>
+            <Icon name="expand" size={16} color={tone} />
+          </View>
+          <AppText>{t('chat.quote', { quote })}</AppText>
+        </OnTint>
       </ScalePressable>
       {isOpen && <QuoteViewer capture={capture} quote={quote} onClose={() => setIsOpen(false)} />}
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { CaptureKind } from '@/api/generated';
 import { Pill } from '@/components/Pill';
+import { OnTint } from '@/components/TintView';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import { normalizeSearchText } from '@/domain/searchText';
 import { getKindText } from '@/i18n/kindText';
@@ -27,15 +28,16 @@ export function Suggestions({ kind, thread }: SuggestionsProps): ReactNode {
   return getKindText(kind)
     .chatSuggestions.filter((text) => !askedQuestions.includes(normalizeQuestion(text)))
     .map((text) => (
-      <Pill
-        key={text}
-        label={text}
-        labelColor={tone}
-        variant="plain"
-        size="chip"
-        disabled={!thread.canSend}
-        onPress={() => void thread.sendQuestion({ text, isSpoken: false }).catch(handleSaveError)}
-        style={{ backgroundColor }}
-      />
+      <OnTint key={text}>
+        <Pill
+          label={text}
+          labelColor={tone}
+          variant="plain"
+          size="chip"
+          disabled={!thread.canSend}
+          onPress={() => void thread.sendQuestion({ text, isSpoken: false }).catch(handleSaveError)}
+          style={{ backgroundColor }}
+        />
+      </OnTint>
     ));
 }

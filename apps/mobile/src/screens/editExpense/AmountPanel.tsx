@@ -63,7 +63,7 @@ export function AmountPanel({ autoFocus }: { autoFocus: boolean }): ReactNode {
     fieldState,
   } = useController<ExpenseDetails, 'amount'>({ name: 'amount' });
   const { tone } = categoryAppearance[useWatch<ExpenseDetails, 'category'>({ name: 'category' })];
-  const backgroundColor = useColors().tones[tone].tint;
+  const backgroundColor = useColors().tones[tone].panel;
   const currency = useWatch<ExpenseDetails, 'currency'>({ name: 'currency' });
   const error = fieldState.invalid ? parseAmount(value, currency).error : undefined;
   const variant = getAmountVariant(value);

@@ -31,7 +31,7 @@ const useStyles = createThemedStyles((colors) => ({
     aspectRatio: 1,
     padding: spacing.md,
     borderRadius: radii.panel,
-    backgroundColor: colors.tones.amber.tint,
+    backgroundColor: colors.tones.amber.panel,
   },
   photo: { flex: 1 },
 }));

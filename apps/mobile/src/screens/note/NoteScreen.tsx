@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,6 +10,7 @@ import { Markdown } from '@/components/Markdown';
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
+import { TintView } from '@/components/TintView';
 import { showToast } from '@/components/toast/toastStore';
 import { toLocalDateTime } from '@/domain/localTime';
 import { formatDateTime } from '@/i18n/formatters';
@@ -17,23 +18,21 @@ import { type StackScreenProps, useStackNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/state/RuntimeContext';
 import { useNote } from '@/state/useNote';
 import { radii, spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useColors';
 import { shareNote } from '@/workflows/shareNote';
 import { NotePhoto } from './NotePhoto';
 import { SourceCaptureCard } from './SourceCaptureCard';
 
 function NoteHeader({ noteId }: { noteId: string }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <StackHeader
       center={
-        <View style={styles.chip}>
+        <TintView tone="amber" style={styles.chip}>
           <Icon name="notes" size={18} color="amber" />
           <AppText variant="chip" color="amber">
             {t('notes.note')}
           </AppText>
-        </View>
+        </TintView>
       }
       right={<DeleteButton type="note" id={noteId} />}
     />
@@ -42,7 +41,6 @@ function NoteHeader({ noteId }: { noteId: string }): ReactNode {
 
 function NoteActions({ noteId }: { noteId: string }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const runtime = useRuntime();
   const navigation = useStackNavigation();
 
@@ -74,7 +72,6 @@ function NoteActions({ noteId }: { noteId: string }): ReactNode {
 
 export function NoteScreen({ route }: StackScreenProps<'Note'>): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { noteId } = route.params;
   const note = useNote(noteId);
   if (!note) return <MissingEntryScreen isDeleted={note === null} />;
@@ -102,7 +99,7 @@ export function NoteScreen({ route }: StackScreenProps<'Note'>): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -110,7 +107,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 38,
     paddingHorizontal: 14,
     borderRadius: radii.full,
-    backgroundColor: colors.tones.amber.tint,
   },
   content: {
     gap: 14,
@@ -121,4 +117,4 @@ const useStyles = createThemedStyles((colors) => ({
   titles: { gap: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
-}));
+});

@@ -7,6 +7,7 @@ import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { FullPhoto } from '@/components/FullPhoto';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
+import { OnTint } from '@/components/TintView';
 import { isTextUnreadable } from '@/domain/capture';
 import { useStackNavigation } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
@@ -36,13 +37,15 @@ export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNo
       style={[styles.card, { backgroundColor: tones[tone].tint }]}
     >
       <CaptureThumbnail capture={capture} size={96} width={128} />
-      <View style={styles.texts}>
-        <AppText variant="caption" color={tone}>
-          {t('common.fromCapture')}
-        </AppText>
-        <AppText variant="bodyStrong">{t(`kinds.${capture.kind}.name`)}</AppText>
-      </View>
-      <Icon name="navArrowRight" color={tone} />
+      <OnTint>
+        <View style={styles.texts}>
+          <AppText variant="caption" color={tone}>
+            {t('common.fromCapture')}
+          </AppText>
+          <AppText variant="bodyStrong">{t(`kinds.${capture.kind}.name`)}</AppText>
+        </View>
+        <Icon name="navArrowRight" color={tone} />
+      </OnTint>
     </ScalePressable>
   );
 }

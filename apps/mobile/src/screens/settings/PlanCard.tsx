@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { Pill } from '@/components/Pill';
 import { Tag } from '@/components/Tag';
+import { TintView } from '@/components/TintView';
 import { MONTHLY_CAPTURE_LIMIT } from '@/domain/quota';
 import { formatDate } from '@/i18n/formatters';
 import { usePlanStatus } from '@/state/usePlanStatus';
@@ -54,7 +55,7 @@ export function PlanCard(): ReactNode {
 
   return (
     <Card>
-      <View style={styles.summary}>
+      <TintView tone={isUnlimited ? 'green' : 'pink'} style={styles.summary}>
         <View style={styles.heading}>
           <View style={styles.appIcon}>
             <Illustration name="appIcon" height={APP_ICON_SIZE} />
@@ -68,7 +69,7 @@ export function PlanCard(): ReactNode {
             )}
           </View>
           {isUnlimited ? (
-            <Tag icon="check" label={t('plan.active')} variant="success" />
+            <Tag icon="check" label={t('plan.active')} variant="surface" />
           ) : (
             <Pill
               variant="primary"
@@ -79,7 +80,7 @@ export function PlanCard(): ReactNode {
           )}
         </View>
         {!isUnlimited && <QuotaMeter />}
-      </View>
+      </TintView>
       <SettingRow
         icon="refreshDouble"
         tone="neutral"
@@ -92,7 +93,7 @@ export function PlanCard(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  summary: { gap: spacing.lg, padding: spacing.lg, backgroundColor: colors.accentTint },
+  summary: { gap: spacing.lg, padding: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   appIcon: { width: APP_ICON_SIZE, overflow: 'hidden', borderRadius: radii.tile },
   planName: { flex: 1 },

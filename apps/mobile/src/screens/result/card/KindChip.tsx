@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/ProgressRing';
 import { ScalePressable } from '@/components/ScalePressable';
+import { OnTint } from '@/components/TintView';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
@@ -47,15 +48,17 @@ export function KindChip({
         onPress={() => setIsPickingKind(true)}
         style={[styles.chip, { backgroundColor }]}
       >
-        {pendingKind ? (
-          <Spinner size={18} color={tone} />
-        ) : (
-          <Icon name={icon} size={18} color={tone} />
-        )}
-        <AppText variant="chip" color={tone}>
-          {t(`kinds.${pendingKind ?? kind}.name`)}
-        </AppText>
-        <Icon name="navArrowDown" size={16} color={tone} strokeWidth={2.2} />
+        <OnTint>
+          {pendingKind ? (
+            <Spinner size={18} color={tone} />
+          ) : (
+            <Icon name={icon} size={18} color={tone} />
+          )}
+          <AppText variant="chip" color={tone}>
+            {t(`kinds.${pendingKind ?? kind}.name`)}
+          </AppText>
+          <Icon name="navArrowDown" size={16} color={tone} strokeWidth={2.2} />
+        </OnTint>
       </ScalePressable>
       {isPickingKind && (
         <KindSheet

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { AppTextInput } from '@/components/AppTextInput';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { OnTint } from '@/components/TintView';
 import { ValueRow } from '@/components/ValueRow';
 import { MAX_DAY_COUNT } from '@/domain/doses/directions';
 import {
@@ -86,14 +87,16 @@ export function DayCountRow({ schedule, now, onChange }: CourseRowProps<number |
         </AppText>
       </View>
       <View style={styles.stepper}>
-        <IconButton
-          icon="minus"
-          label={t('doses.fewerDays')}
-          size={sizes.rowButton}
-          disabled={dayCount === 0}
-          onPress={() => setDayCount(dayCount - 1)}
-          style={buttonStyle}
-        />
+        <OnTint>
+          <IconButton
+            icon="minus"
+            label={t('doses.fewerDays')}
+            size={sizes.rowButton}
+            disabled={dayCount === 0}
+            onPress={() => setDayCount(dayCount - 1)}
+            style={buttonStyle}
+          />
+        </OnTint>
         <AppTextInput
           label={t('doses.dayCount')}
           inputMode="numeric"
@@ -104,14 +107,16 @@ export function DayCountRow({ schedule, now, onChange }: CourseRowProps<number |
           onChangeText={(text) => setDayCount(Number(text.replace(/\D/g, '')))}
           style={styles.input}
         />
-        <IconButton
-          icon="plus"
-          label={t('doses.moreDays')}
-          size={sizes.rowButton}
-          disabled={dayCount === MAX_DAY_COUNT}
-          onPress={() => setDayCount(dayCount + 1)}
-          style={buttonStyle}
-        />
+        <OnTint>
+          <IconButton
+            icon="plus"
+            label={t('doses.moreDays')}
+            size={sizes.rowButton}
+            disabled={dayCount === MAX_DAY_COUNT}
+            onPress={() => setDayCount(dayCount + 1)}
+            style={buttonStyle}
+          />
+        </OnTint>
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card, DividedList } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
+import { TintView } from '@/components/TintView';
 import type { Capture } from '@/domain/capture';
 import {
   areDirectionsFlagged,
@@ -20,7 +21,6 @@ import { listRemainingSeries } from '@/domain/doses/doseSchedule';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { useCurrentMinute } from '@/state/useClock';
 import { radii, spacing } from '@/theme/metrics';
-import { useColors } from '@/theme/useColors';
 import { getEntryTitle } from '@/workflows/actions/cardText';
 import { type ReviewProps, ReviewSheet } from '../actions/ReviewSheet';
 import { useCard, useCardEditor, useCardTone } from '../card/CardContext';
@@ -41,7 +41,7 @@ function LabelQuotation({ directions }: { directions: string }): ReactNode {
   const tone = useCardTone();
   const medicine = useCard(formatMedicineName) ?? '';
   return (
-    <View style={[styles.quotation, { backgroundColor: useColors().tones[tone].tint }]}>
+    <TintView tone={tone} style={styles.quotation}>
       <View style={styles.source}>
         <Icon name="quote" size={18} color={tone} />
         <AppText variant="metaStrong" color={tone}>
@@ -51,7 +51,7 @@ function LabelQuotation({ directions }: { directions: string }): ReactNode {
       <AppText variant="bodyStrong">
         {directions ? t('doses.quotation', { directions }) : t('doses.noDirections')}
       </AppText>
-    </View>
+    </TintView>
   );
 }
 

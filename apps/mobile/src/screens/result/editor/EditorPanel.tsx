@@ -44,7 +44,7 @@ type EditorPanelProps = { path: FieldPath; children: ReactNode };
 /** Surrounds the input of the value at `path` with its source crop and its list's buttons. */
 export function EditorPanel({ path, children }: EditorPanelProps): ReactNode {
   const { background, tones } = useColors();
-  const { tint } = tones[useCardTone()];
+  const { panel } = tones[useCardTone()];
   const scrollToEditor = useScrollToEditor();
   const panelRef = useRef<View>(null);
   return (
@@ -53,7 +53,7 @@ export function EditorPanel({ path, children }: EditorPanelProps): ReactNode {
       onLayout={() => scrollToEditor(panelRef.current)}
       style={[styles.backdrop, { backgroundColor: background }]}
     >
-      <View style={[styles.panel, { backgroundColor: tint }]}>
+      <View style={[styles.panel, { backgroundColor: panel }]}>
         <SourceCrop path={path} />
         {children}
         {path.cell && <EntryButtons fieldId={path.fieldId} cell={path.cell} />}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
+import { OnTint } from '@/components/TintView';
 import { showToast } from '@/components/toast/toastStore';
 import type { RowAction } from '@/domain/fields/descriptors';
 import type { FieldPath } from '@/domain/fields/fieldPath';
@@ -51,7 +52,9 @@ export function RowButton({ path, command: { action, target }, value }: RowButto
       onPress={() => runCommand()}
       style={[styles.button, { backgroundColor }]}
     >
-      <Icon name={ACTION_ICONS[action]} size={18} color={tone} />
+      <OnTint>
+        <Icon name={ACTION_ICONS[action]} size={18} color={tone} />
+      </OnTint>
     </ScalePressable>
   );
 }

@@ -6,12 +6,13 @@ import { CutoutSticker } from '@/components/CutoutSticker';
 import { MissingPhoto } from '@/components/MissingPhoto';
 import { ScalePressable } from '@/components/ScalePressable';
 import { StoredImage } from '@/components/StoredImage';
+import { TintView } from '@/components/TintView';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { fitSize } from '@/domain/imageGeometry';
 import { useStackNavigation } from '@/navigation/routes';
 import { radii, shadows, spacing } from '@/theme/metrics';
-import { createThemedStyles, useColors } from '@/theme/useColors';
+import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
 
 const OUTLINE_WIDTH = 4;
@@ -62,8 +63,7 @@ export function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
 }
 
 export function TintedPanel({ style, ...viewProps }: ViewProps): ReactNode {
-  const backgroundColor = useColors().tones[useCardTone()].tint;
-  return <View style={[useStyles().panel, { backgroundColor }, style]} {...viewProps} />;
+  return <TintView tone={useCardTone()} style={[useStyles().panel, style]} {...viewProps} />;
 }
 
 /** The texts beside the subject. */

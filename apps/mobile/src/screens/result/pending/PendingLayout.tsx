@@ -80,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.panel,
-    backgroundColor: colors.tones.neutral.tint,
+    backgroundColor: colors.tones.neutral.panel,
   },
   footer: { gap: spacing.sm },
   texts: { gap: spacing.xs, marginTop: 6, paddingHorizontal: spacing.xs },
