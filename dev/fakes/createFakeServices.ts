@@ -77,6 +77,11 @@ export async function createFakeServices(
     imagePicker: {
       pickPhotos: async () =>
         photoSources.library.map((photo) => ({ uri: imaging.createPhoto(photo) })),
+      async pickPhoto() {
+        const [photo] = photoSources.library;
+        return photo ? { uri: imaging.createPhoto(photo) } : null;
+      },
+      takePhoto: async () => ({ uri: imaging.createPhoto(photoSources.camera) }),
     },
     subjectCutout: { cutOutSubject: async () => null },
     useRecorder: () => recorder,

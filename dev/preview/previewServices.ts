@@ -20,7 +20,7 @@ import { apiStub, controls, device } from './previewState';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { openBrowserFileStore } from './standIns/fileStore';
 import { createBarcodeReader, createTextRecognizer } from './standIns/recognizers';
-import { SampleCameraView, sampleCutout } from './standIns/SampleCameraView';
+import { SampleCameraView, sampleCutout, takeSamplePhoto } from './standIns/SampleCameraView';
 
 function createPreviewHttpClient(): AxiosInstance {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -56,7 +56,7 @@ export async function createPreviewServices(): Promise<AppServices> {
     keyValueStore: AsyncStorage,
     fileStore: await openBrowserFileStore(),
     CameraView: SampleCameraView,
-    imagePicker,
+    imagePicker: { ...imagePicker, takePhoto: takeSamplePhoto },
     imageEditor,
     textRecognizer: createTextRecognizer(),
     barcodeReader: createBarcodeReader(),

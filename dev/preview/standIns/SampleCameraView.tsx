@@ -1,10 +1,14 @@
 import { type ReactNode, useImperativeHandle } from 'react';
 import { useStore } from 'zustand';
 import { imageEditor } from '@/adapters/imageEditor';
-import type { CameraViewProps, SubjectCutout } from '@/services/imaging';
+import type { CameraViewProps, SourcePhoto, SubjectCutout } from '@/services/imaging';
 
 import { controls } from '../previewState';
 import { getCutoutUrl, getSampleUrl } from '../samples';
+
+export async function takeSamplePhoto(): Promise<SourcePhoto> {
+  return { uri: getSampleUrl(controls.getState().sample) };
+}
 
 /** A camera that points at the sample chosen in the control panel. */
 export function SampleCameraView({
@@ -15,7 +19,7 @@ export function SampleCameraView({
   onError,
 }: CameraViewProps): ReactNode {
   const sampleUrl = useStore(controls, ({ sample }) => getSampleUrl(sample));
-  useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: sampleUrl }) }));
+  useImperativeHandle(ref, () => ({ takePhoto: takeSamplePhoto }));
   return (
     <img
       className="sample-camera"

@@ -1,7 +1,7 @@
 import { getNativeModuleMock } from '@dev/testing/nativeModules';
 import { imagePicker } from './imagePicker';
 
-const { launchImageLibraryAsync } = getNativeModuleMock('ExponentImagePicker');
+const { launchCameraAsync, launchImageLibraryAsync } = getNativeModuleMock('ExponentImagePicker');
 
 test('the system picker offers several images and returns them in order', async () => {
   const assets = [{ uri: 'file:///b.heic' }, { uri: 'file:///a.png' }];
@@ -21,6 +21,29 @@ test('cancelling returns no photos', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await imagePicker.pickPhotos()).toEqual([]);
+});
+
+test('pickPhoto offers a single image', async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///a.png' }],
+  });
+
+  expect(await imagePicker.pickPhoto()).toEqual({ uri: 'file:///a.png' });
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith({ mediaTypes: ['images'], exif: true });
+});
+
+test('takePhoto returns the photo of the system camera', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///a.jpg' }] });
+
+  expect(await imagePicker.takePhoto()).toEqual({ uri: 'file:///a.jpg' });
+  expect(launchCameraAsync).toHaveBeenLastCalledWith({ mediaTypes: ['images'] });
+});
+
+test('cancelling the system camera returns null', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await imagePicker.takePhoto()).toBeNull();
 });
 
 test.each([

@@ -1,8 +1,12 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
 import { z } from 'zod';
 
 import type { LocalDateTime } from '@/api/generated';
-import type { ImagePicker } from '@/services/imaging';
+import type { ImagePicker, SourcePhoto } from '@/services/imaging';
 
 const MAX_PHOTO_COUNT = 30;
 const EXIF_DATE_TIME_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) (\d{2}:\d{2}:\d{2})/;
@@ -16,6 +20,10 @@ function parseExifDateTime(exifValue: unknown): LocalDateTime | undefined {
   return dateTimeSchema.safeParse(`${year}-${month}-${day}T${time}`).data;
 }
 
+function toSourcePhoto({ uri, exif }: ImagePickerAsset): SourcePhoto {
+  return { uri, takenAt: parseExifDateTime(exif?.DateTimeOriginal) };
+}
+
 export const imagePicker: ImagePicker = {
   async pickPhotos() {
     // The system picker runs outside the app, so it needs no photo library permission.
@@ -26,9 +34,14 @@ export const imagePicker: ImagePicker = {
       orderedSelection: true,
       exif: true,
     });
-    return (assets ?? []).map(({ uri, exif }) => ({
-      uri,
-      takenAt: parseExifDateTime(exif?.DateTimeOriginal),
-    }));
+    return (assets ?? []).map(toSourcePhoto);
+  },
+  async pickPhoto() {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', exif: true });
+    return assets?.[0] ? toSourcePhoto(assets[0]) : null;
+  },
+  async takePhoto() {
+    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    return assets?.[0] ? toSourcePhoto(assets[0]) : null;
   },
 };

@@ -33,6 +33,10 @@ export type CameraView = ComponentType<CameraViewProps>;
 export type ImagePicker = {
   /** Returns an empty array if the user cancels. */
   pickPhotos: () => Promise<SourcePhoto[]>;
+  /** Returns null if the user cancels. */
+  pickPhoto: () => Promise<SourcePhoto | null>;
+  /** Opens the system's camera, which needs the camera permission. Null if the user cancels. */
+  takePhoto: () => Promise<SourcePhoto | null>;
 };
 
 export type RenderOptions = {

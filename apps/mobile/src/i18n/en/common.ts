@@ -24,6 +24,12 @@ export const common = {
     confirm: 'Discard changes',
     cancel: 'Keep editing',
   },
+  photoSource: {
+    camera: 'Take a photo',
+    library: 'Choose from library',
+    denied: 'Camera access is off. Turn it on, or choose a photo you already have.',
+    failed: "Couldn't get that photo. Try again.",
+  },
   restoredDraft: { title: 'Picked up where you left off', message: 'Save to keep these changes.' },
   launchError: {
     title: "Couldn't open your captures",
