@@ -8,6 +8,8 @@ export type ImageFile = Size & { uri: string };
 /** A temporary file in any format, possibly with an EXIF orientation. */
 export type SourcePhoto = {
   uri: string;
+  /** The id that the photo's capture gets, if the source has chosen one. */
+  captureId?: string;
   /** The EXIF time of an imported photo. */
   takenAt?: LocalDateTime;
   /** Of a live frame: the clockwise rotation that aligns it with the preview if it is landscape. */

@@ -27,7 +27,7 @@ export function storePhoto(
   translation: Translation | null = null,
 ): Promise<string> {
   const { fileStore, imageEditor } = services;
-  const id = services.createUuid();
+  const id = photo.captureId ?? services.createUuid();
   const createdAt = services.clock.getNow();
   const imagePath = `${CAPTURES_DIRECTORY}/${id}.jpg`;
   const tileSourcePath = `${CAPTURES_DIRECTORY}/${id}-full.jpg`;
