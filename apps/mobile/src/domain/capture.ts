@@ -22,8 +22,19 @@ export type Translation = {
   isApproximate: boolean;
 };
 
+/** `pageId` names the later page that the box is on. Without it, the box is on the first page. */
+export type FieldRegion = BoundingBox & { pageId?: string };
+
+/** What was read from one photo. In a capture with later pages, these values are merged. */
+export type PageReading = Pick<
+  Capture,
+  'fields' | 'uncertainFields' | 'alternatives' | 'fieldRegions' | 'recognizedText'
+>;
+
 export type Capture = {
   id: string;
+  /** Set on a later page: the capture whose card it extends. A page has no card of its own. */
+  parentId: string | null;
   createdAt: Date;
   /** When the photo was taken. The server resolves "tomorrow" against this. */
   capturedAt: LocalDateTime;
@@ -50,10 +61,12 @@ export type Capture = {
   alternatives: Record<string, string[]>;
   alternativeKinds: CaptureKind[];
   readingProblem: ReadingProblem | null;
-  fieldRegions: Record<string, BoundingBox>;
+  fieldRegions: Record<string, FieldRegion>;
   recognizedText: string;
   sourceLang: string | null;
   suggestedActions: SuggestedAction[];
+  /** The first page's own values, kept while those of later pages are merged into the card. */
+  firstPageReading: PageReading | null;
 
   /** The user's input, stored apart from `fields` so that no extraction overwrites it. */
   edits: FieldEdits;
@@ -77,6 +90,7 @@ export const EMPTY_EXTRACTION = {
   recognizedText: '',
   sourceLang: null,
   suggestedActions: [],
+  firstPageReading: null,
 } satisfies CaptureChanges;
 
 /** Whether the fields come from a barcode that the phone decoded, without the server. */

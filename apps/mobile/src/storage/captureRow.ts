@@ -1,4 +1,5 @@
 /** Validates a row of `captures`, so that a corrupt cell affects only its own capture. */
+import { isNull } from 'drizzle-orm';
 import { z } from 'zod';
 
 import {
@@ -22,6 +23,9 @@ export const STATE_COLUMNS = {
   wasUploaded: captures.wasUploaded,
   expiresAt: captures.expiresAt,
 };
+
+/** A later page is a row of `captures` too, so every list of captures needs this condition. */
+export const IS_FIRST_PAGE = isNull(captures.parentId);
 
 type CaptureRow = typeof captures.$inferSelect;
 type StateColumns = Pick<CaptureRow, keyof typeof STATE_COLUMNS>;
@@ -64,8 +68,20 @@ const translationSchema = z
   .nullable();
 const alternativesSchema = z.record(z.string(), stringsSchema);
 const alternativeKindsSchema = z.array(zCaptureKind);
-const fieldRegionsSchema = z.record(z.string(), boxSchema);
+const fieldRegionsSchema = z.record(
+  z.string(),
+  boxSchema.extend({ pageId: z.string().optional() }),
+);
 const suggestedActionsSchema = z.array(zSuggestedAction);
+const pageReadingSchema = z
+  .object({
+    fields: fieldsSchema,
+    uncertainFields: stringsSchema,
+    alternatives: alternativesSchema,
+    fieldRegions: fieldRegionsSchema,
+    recognizedText: z.string(),
+  })
+  .nullable();
 
 export function toStateColumns(state: CaptureState): StateColumns {
   return {
@@ -108,6 +124,7 @@ export function parseCaptureRow(row: CaptureRow, reportError: (error: unknown) =
     alternativeKinds: parseCell(row.alternativeKinds, alternativeKindsSchema, []),
     fieldRegions: parseCell(row.fieldRegions, fieldRegionsSchema, {}),
     suggestedActions: parseCell(row.suggestedActions, suggestedActionsSchema, []),
+    firstPageReading: parseCell(row.firstPageReading, pageReadingSchema, null),
     edits: parseCell(row.edits, editsSchema, {}),
     confirmedFields: parseCell(row.confirmedFields, stringsSchema, []),
     completedActions: parseCell(row.completedActions, completedActionsSchema, {}),

@@ -5,7 +5,7 @@ import { zCaptureKind } from '@/api/generated/zod.gen';
 import { completedActionsSchema } from '@/domain/completedAction';
 import type { CaptureEntry, HistoryEntry, HistoryFilter, NoteEntry } from '@/domain/history';
 import { normalizeSearchText } from '@/domain/searchText';
-import { parseStateColumns, STATE_COLUMNS } from './captureRow';
+import { IS_FIRST_PAGE, parseStateColumns, STATE_COLUMNS } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import { createPage, type Page, PAGE_SIZE } from './paging';
 import { captures, notes } from './schema';
@@ -32,7 +32,7 @@ function matchesQuery(searchText: Column, query: string): SQL | undefined {
 
 /** A capture's `kind` is a default value until the capture is ready. */
 function hasKind(kind: CaptureKind | SQL): SQL | undefined {
-  return and(eq(captures.kind, kind), eq(captures.status, 'ready'));
+  return and(eq(captures.kind, kind), eq(captures.status, 'ready'), IS_FIRST_PAGE);
 }
 
 async function selectCaptureEntries(
@@ -54,7 +54,10 @@ async function selectCaptureEntries(
     })
     .from(captures)
     .where(
-      and(scope === 'all' ? undefined : hasKind(scope), matchesQuery(captures.searchText, query)),
+      and(
+        scope === 'all' ? IS_FIRST_PAGE : hasKind(scope),
+        matchesQuery(captures.searchText, query),
+      ),
     )
     .orderBy(desc(captures.createdAt), desc(ROW_ID))
     .limit(PAGE_SIZE)

@@ -1,5 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { customType, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  type AnySQLiteColumn,
+  customType,
+  index,
+  integer,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 
 import type { Capture } from '@/domain/capture';
 import type { CaptureState, PendingReason } from '@/domain/captureState';
@@ -57,12 +64,18 @@ export const captures = sqliteTable(
       .notNull()
       .default(sql`'[]'`),
     readingProblem: text().$type<Capture['readingProblem']>(),
+    parentId: text().references((): AnySQLiteColumn => captures.id, { onDelete: 'cascade' }),
+    firstPageReading: json(),
   },
   (table) => [
     index('captures_created_at').on(table.createdAt),
     index('captures_kind_created_at').on(table.kind, table.createdAt),
     index('captures_status').on(table.status),
     index('captures_counted_month_key').on(table.countedMonthKey),
+    // Partial, so that SQLite does not choose it for a list's `parentId IS NULL`.
+    index('captures_parent_id')
+      .on(table.parentId)
+      .where(sql`"parentId" is not null`),
   ],
 );
 

@@ -11,6 +11,7 @@ export const MAX_LONG_EDGE_PX = 1600;
 
 const NEW_CAPTURE_DEFAULTS = {
   ...EMPTY_EXTRACTION,
+  parentId: null,
   state: INITIAL_STATE,
   cutoutPath: null,
   countedMonthKey: null,
