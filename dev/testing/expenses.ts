@@ -23,6 +23,8 @@ export async function storeExpenses({ services }: Fakes, overrides: Partial<Expe
       currency: 'EUR',
       category: 'food',
       note: '',
+      tax: null,
+      tag: null,
       ...values,
     });
   }

@@ -72,6 +72,8 @@ export type Capture = {
   edits: FieldEdits;
   /** The keys of the values that the user has edited or confirmed, as in `uncertainFields`. */
   confirmedFields: string[];
+  /** Where the person on a business card was met, or the trip or client of an expense. */
+  tag: string | null;
   completedActions: CompletedActions;
   translation: Translation | null;
 };

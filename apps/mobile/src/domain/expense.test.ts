@@ -1,6 +1,13 @@
 import { expenseFormSchema } from './expense';
 
-const FORM = { merchant: 'Kiosk', date: '2027-01-09', category: 'food', note: '' };
+const FORM = {
+  merchant: 'Kiosk',
+  date: '2027-01-09',
+  category: 'food',
+  note: '',
+  tax: '',
+  tag: '',
+};
 
 test("the amount is read in the form's currency", () => {
   const { amount } = expenseFormSchema.parse({ ...FORM, amount: '1,500', currency: 'JPY' });

@@ -1,6 +1,7 @@
 type InputError =
   | 'invalidAmount'
   | 'amountNotPositive'
+  | 'taxExceedsAmount'
   | 'tooManyDecimals'
   | 'ambiguousAmount'
   | 'currencyMismatch'

@@ -20,6 +20,7 @@ import { plan } from './en/plan';
 import { doses, reminders } from './en/reminders';
 import { result } from './en/result';
 import { settings } from './en/settings';
+import { tags } from './en/tags';
 import { translationCard } from './en/translationCard';
 
 const english = {
@@ -43,6 +44,7 @@ const english = {
     reminders,
     result,
     settings,
+    tags,
     translationCard,
   },
 };

@@ -18,6 +18,7 @@ const WRITE_SCOPES_BY_RESOURCE = {
   historyOverview: ['captures', 'notes'],
   monthSummary: ['expenses'],
   note: ['notes'],
+  recentTags: ['captures', 'expenses'],
   waitingForQuotaCount: ['captures'],
 } satisfies Record<string, WriteScope[]>;
 

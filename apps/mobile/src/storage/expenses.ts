@@ -8,7 +8,7 @@ import { type Database, ROW_ID } from './database';
 import { createPage, type Page, PAGE_SIZE } from './paging';
 import { expenses } from './schema';
 
-export type ExpenseListItem = Omit<Expense, 'captureId' | 'createdAt' | 'note'>;
+export type ExpenseListItem = Omit<Expense, 'captureId' | 'createdAt' | 'note' | 'tax'>;
 export type MonthRange = { firstMonthKey: string; lastMonthKey: string };
 
 function isInMonth(monthKey: string): SQL {
@@ -72,10 +72,10 @@ export async function listExpensePage(
   database: Database,
   offset: number,
 ): Promise<Page<ExpenseListItem, number>> {
-  const { id, merchant, date, amount, currency, category } = expenses;
+  const { id, merchant, date, amount, currency, category, tag } = expenses;
   const rows = await database.runQuery((builder) =>
     builder
-      .select({ id, merchant, date, amount, currency, category })
+      .select({ id, merchant, date, amount, currency, category, tag })
       .from(expenses)
       .orderBy(desc(date), desc(ROW_ID))
       .limit(PAGE_SIZE)

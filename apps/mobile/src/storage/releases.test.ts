@@ -96,6 +96,7 @@ test('the expense is linked to its receipt', async () => {
     captureId: id,
     date: '2027-01-09',
     amount: '25.40',
+    tax: '2.13',
     currency: 'EUR',
   });
 });

@@ -66,6 +66,7 @@ export const captures = sqliteTable(
     readingProblem: text().$type<Capture['readingProblem']>(),
     parentId: text().references((): AnySQLiteColumn => captures.id, { onDelete: 'cascade' }),
     firstPageReading: json(),
+    tag: text(),
   },
   (table) => [
     index('captures_created_at').on(table.createdAt),
@@ -76,6 +77,7 @@ export const captures = sqliteTable(
     index('captures_parent_id')
       .on(table.parentId)
       .where(sql`"parentId" is not null`),
+    index('captures_tag').on(table.tag, table.createdAt),
   ],
 );
 
@@ -91,10 +93,13 @@ export const expenses = sqliteTable(
     currency: text().notNull(),
     category: text().$type<Expense['category']>().notNull(),
     note: text().notNull(),
+    tax: text(),
+    tag: text(),
   },
   (table) => [
     index('expenses_date').on(table.date),
     index('expenses_capture_id').on(table.captureId),
+    index('expenses_tag').on(table.tag, table.createdAt),
   ],
 );
 

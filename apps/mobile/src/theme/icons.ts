@@ -28,6 +28,7 @@ import eye from 'iconoir/icons/regular/eye.svg';
 import flashOff from 'iconoir/icons/regular/flash-off.svg';
 import flash from 'iconoir/icons/regular/flash.svg';
 import globe from 'iconoir/icons/regular/globe.svg';
+import group from 'iconoir/icons/regular/group.svg';
 import halfMoon from 'iconoir/icons/regular/half-moon.svg';
 import hashtag from 'iconoir/icons/regular/hashtag.svg';
 import helpCircle from 'iconoir/icons/regular/help-circle.svg';
@@ -128,6 +129,7 @@ export const icons = {
   flash,
   flashOff,
   globe,
+  group,
   halfMoon,
   hashtag,
   helpCircle,

@@ -21,22 +21,23 @@ import { type DraftTarget, useFormDraft } from './useFormDraft';
 /** Room between the caret and the keyboard for the Save button. */
 const CARET_CLEARANCE = 100;
 
-export type FormScreenProps<Values extends FieldValues> = {
+export type FormScreenProps<Values extends FieldValues, Output = Values> = {
   title: string;
   /** Identifies the draft that holds the input until it is saved or discarded. */
   draftTarget: DraftTarget;
   /** Each field follows its value here until the user changes that field. */
   values: Values;
-  resolver?: Resolver<Values>;
+  /** Validates the values, and converts them to `Output`. */
+  resolver?: Resolver<Values, unknown, Output>;
   /** If this rejects, the form stays open with its input. */
-  saveValues: (values: Values) => Promise<void>;
+  saveValues: (values: Output) => Promise<void>;
   /** Leaves the screen. Called when doing so no longer asks for confirmation. */
-  onSaved: (values: Values) => void;
+  onSaved: (values: Output) => void;
   children?: ReactNode;
 };
 
 /** A scrolling form with Cancel at the top, and Save at the bottom or above the keyboard. */
-export function FormScreen<Values extends FieldValues>({
+export function FormScreen<Values extends FieldValues, Output = Values>({
   title,
   draftTarget,
   values,
@@ -44,11 +45,15 @@ export function FormScreen<Values extends FieldValues>({
   saveValues,
   onSaved,
   children,
-}: FormScreenProps<Values>): ReactNode {
+}: FormScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const form = useForm<Values>({ values, resolver, resetOptions: { keepDirtyValues: true } });
+  const form = useForm<Values, unknown, Output>({
+    values,
+    resolver,
+    resetOptions: { keepDirtyValues: true },
+  });
   const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
   const { isRestored, deleteDraft } = useFormDraft(form, draftTarget, values);
   const saveMutation = useMutation({

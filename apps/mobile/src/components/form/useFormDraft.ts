@@ -9,7 +9,7 @@ export type DraftTarget = Omit<FormDraft, 'changes'>;
 
 /** Fills the form with the stored draft of `target`, and stores each later change. */
 export function useFormDraft<Values extends FieldValues>(
-  { setValue, subscribe }: UseFormReturn<Values>,
+  { setValue, subscribe }: Pick<UseFormReturn<Values>, 'setValue' | 'subscribe'>,
   target: DraftTarget,
   savedValues: Values,
 ): { isRestored: boolean; deleteDraft: () => void } {

@@ -74,6 +74,7 @@ export const options = {
 export const inputErrors = {
   invalidAmount: 'Enter an amount like 23.40.',
   amountNotPositive: 'Enter an amount above zero.',
+  taxExceedsAmount: "The tax can't be more than the amount.",
   tooManyDecimals: 'Use at most two decimal places.',
   ambiguousAmount: 'Use at most two decimal places, or leave out the thousands separator.',
   currencyMismatch: 'That is another currency. Change the currency, or enter only the number.',

@@ -9,7 +9,7 @@ import { ErrorText } from '@/components/ErrorText';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { CurrencySheet } from '@/components/sheets/CurrencySheet';
-import type { ExpenseDetails } from '@/domain/expense';
+import type { ExpenseFormValues } from '@/domain/expense';
 import { parseAmount } from '@/domain/money';
 import { categoryAppearance } from '@/theme/categoryAppearance';
 import { radii, sizes, spacing } from '@/theme/metrics';
@@ -26,7 +26,7 @@ function getAmountVariant({ length }: string): TextVariant {
 
 function CurrencyPicker(): ReactNode {
   const { t } = useTranslation();
-  const { field } = useController<ExpenseDetails, 'currency'>({ name: 'currency' });
+  const { field } = useController<ExpenseFormValues, 'currency'>({ name: 'currency' });
   const [isChoosing, setIsChoosing] = useState(false);
 
   function openSheet(): void {
@@ -61,10 +61,11 @@ export function AmountPanel({ autoFocus }: { autoFocus: boolean }): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController<ExpenseDetails, 'amount'>({ name: 'amount' });
-  const { tone } = categoryAppearance[useWatch<ExpenseDetails, 'category'>({ name: 'category' })];
+  } = useController<ExpenseFormValues, 'amount'>({ name: 'amount' });
+  const { tone } =
+    categoryAppearance[useWatch<ExpenseFormValues, 'category'>({ name: 'category' })];
   const backgroundColor = useColors().tones[tone].panel;
-  const currency = useWatch<ExpenseDetails, 'currency'>({ name: 'currency' });
+  const currency = useWatch<ExpenseFormValues, 'currency'>({ name: 'currency' });
   const error = fieldState.invalid ? parseAmount(value, currency).error : undefined;
   const variant = getAmountVariant(value);
 

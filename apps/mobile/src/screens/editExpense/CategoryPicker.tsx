@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { zExpenseCategory } from '@/api/generated/zod.gen';
 import { AppText } from '@/components/AppText';
 import { ChoicePill } from '@/components/ChoicePill';
-import type { ExpenseDetails } from '@/domain/expense';
+import type { ExpenseFormValues } from '@/domain/expense';
 import { categoryAppearance } from '@/theme/categoryAppearance';
 import { spacing } from '@/theme/metrics';
 
 export function CategoryPicker(): ReactNode {
   const { t } = useTranslation();
-  const { field } = useController<ExpenseDetails, 'category'>({ name: 'category' });
+  const { field } = useController<ExpenseFormValues, 'category'>({ name: 'category' });
   const label = t('expenses.fields.category');
   return (
     <View style={styles.section}>

@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { ValueRow } from '@/components/ValueRow';
-import type { ExpenseDetails } from '@/domain/expense';
+import type { ExpenseFormValues } from '@/domain/expense';
 import { getDatePart } from '@/domain/localTime';
 import { formatDate } from '@/i18n/formatters';
 import { useServices } from '@/services/ServicesContext';
@@ -17,7 +17,7 @@ export function DateRow(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { DatePicker } = useServices();
-  const { field } = useController<ExpenseDetails, 'date'>({ name: 'date' });
+  const { field } = useController<ExpenseFormValues, 'date'>({ name: 'date' });
   const [isExpanded, setIsExpanded] = useState(false);
   const label = t('expenses.fields.date');
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { showToast } from '@/components/toast/toastStore';
-import type { Expense, ExpenseDetails } from '@/domain/expense';
+import type { Expense, ExpenseDetails, ExpenseFormValues } from '@/domain/expense';
 import { getMonthPart, toLocalDate } from '@/domain/localTime';
 import { formatAmount } from '@/i18n/formatters';
 import { type StackScreenProps, useStackNavigation } from '@/navigation/routes';
@@ -45,7 +45,16 @@ function NewExpenseForm(): ReactNode {
     <ExpenseForm
       title={t('expenses.add')}
       draftTarget={{ form: 'newExpense', entryId: id }}
-      values={{ merchant: '', date, amount: '', currency, category: 'other', note: '' }}
+      values={{
+        merchant: '',
+        date,
+        amount: '',
+        currency,
+        category: 'other',
+        note: '',
+        tax: '',
+        tag: '',
+      }}
       saveValues={(details) =>
         saveExpense(database, {
           ...details,
@@ -59,17 +68,20 @@ function NewExpenseForm(): ReactNode {
   );
 }
 
-function toFormValues({
-  merchant,
-  date,
-  amount,
-  currency,
-  category,
-  note,
-}: Expense): ExpenseDetails {
+function toFormValues(expense: Expense): ExpenseFormValues {
+  const { merchant, date, amount, currency, category, note, tax, tag } = expense;
   // With a group separator, deleting the last digit of "8,400" would leave 8.40.
-  const amountText = formatAmount(amount, currency).replaceAll(',', '');
-  return { merchant, date, amount: amountText, currency, category, note };
+  const toInputText = (value: string): string => formatAmount(value, currency).replaceAll(',', '');
+  return {
+    merchant,
+    date,
+    amount: toInputText(amount),
+    currency,
+    category,
+    note,
+    tax: tax === null ? '' : toInputText(tax),
+    tag: tag ?? '',
+  };
 }
 
 function StoredExpenseForm({ expenseId }: { expenseId: string }): ReactNode {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, DividedList } from '@/components/Card';
 import { FormInput } from '@/components/form/FormInput';
 import { FormScreen, type FormScreenProps } from '@/components/form/FormScreen';
-import { type ExpenseDetails, expenseFormSchema } from '@/domain/expense';
+import { type ExpenseDetails, expenseFormSchema, type ExpenseFormValues } from '@/domain/expense';
 import { AmountPanel } from './AmountPanel';
 import { CategoryPicker } from './CategoryPicker';
 import { DateRow } from './DateRow';
@@ -16,7 +16,7 @@ const resolver = zodResolver(expenseFormSchema);
 export function ExpenseForm({
   children,
   ...formProps
-}: Omit<FormScreenProps<ExpenseDetails>, 'resolver'>): ReactNode {
+}: Omit<FormScreenProps<ExpenseFormValues, ExpenseDetails>, 'resolver'>): ReactNode {
   const { t } = useTranslation();
   return (
     <FormScreen {...formProps} resolver={resolver}>

@@ -6,6 +6,7 @@ import m0001 from './0001_capture_state_and_alternatives.sql';
 import m0002 from './0002_note_image_path.sql';
 import m0003 from './0003_chat_answers.sql';
 import m0004 from './0004_capture_pages.sql';
+import m0005 from './0005_tax_and_tag.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_capture_pages.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
-import type { Expense } from '@/domain/expense';
+import { type Expense, isTaxWithinAmount } from '@/domain/expense';
 import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { hasField } from '@/domain/kinds/kindDefinitions';
 import { getDatePart, getMonthKey, getMonthPart } from '@/domain/localTime';
@@ -10,13 +10,16 @@ import { findExpense, hasDuplicateExpense, saveExpense } from '@/storage/expense
 import type { ActionDefinition } from './actionDefinition';
 import { getEntryTitle } from './cardText';
 
-type ExpenseInput = Pick<Expense, 'merchant' | 'date' | 'amount' | 'currency' | 'category'>;
+type ExpenseInput = Pick<
+  Expense,
+  'merchant' | 'date' | 'amount' | 'currency' | 'category' | 'tax' | 'tag'
+>;
 
 /** An update copies only what changed on the card, which keeps edits made under Expenses. */
 function getChangedValues(previous: ExpenseInput, current: ExpenseInput): Partial<ExpenseInput> {
-  const previousValues: Record<string, string> = previous;
+  const previousValues: Record<string, unknown> = previous;
   return Object.fromEntries(
-    Object.entries(current).filter(([key, value]) => previousValues[key] !== value),
+    Object.entries(current).filter(([key, value]) => (previousValues[key] ?? null) !== value),
   );
 }
 
@@ -36,7 +39,7 @@ export function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: 
 
 export const logExpenseAction: ActionDefinition<ExpenseInput> = {
   readInput(capture) {
-    const { total, price, currency, category } = getCardFields(capture);
+    const { total, price, currency, category, tax } = getCardFields(capture);
     const amount = total ?? price;
     if (!amount) return { missingFieldId: hasField(capture.kind, 'total') ? 'total' : 'price' };
     if (!currency) return { missingFieldId: 'currency' };
@@ -47,6 +50,8 @@ export const logExpenseAction: ActionDefinition<ExpenseInput> = {
         amount,
         currency,
         category: category ?? 'other',
+        tax: tax && isTaxWithinAmount(tax, amount) ? tax : null,
+        tag: capture.tag,
       },
     };
   },

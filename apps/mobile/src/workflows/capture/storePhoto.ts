@@ -18,6 +18,7 @@ const NEW_CAPTURE_DEFAULTS = {
   kind: 'other',
   edits: {},
   confirmedFields: [],
+  tag: null,
   completedActions: {},
 } satisfies Partial<Capture>;
 
