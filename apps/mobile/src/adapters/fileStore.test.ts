@@ -1,8 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { fileStore } from './fileStore';
 
-// expo-file-system supplies an in-memory mock of its native module.
+// expo-file-system supplies an in-memory mock of its native module, but not of the legacy one.
 
 function writeFile(...pathSegments) {
   const file = new File(...pathSegments);
@@ -12,6 +13,9 @@ function writeFile(...pathSegments) {
 }
 
 beforeEach(() => {
+  jest
+    .mocked(readDirectoryAsync)
+    .mockImplementation(async (uri) => new Directory(uri).list().map(({ name }) => name));
   [...Paths.document.list(), ...Paths.cache.list()].forEach((entry) => entry.delete());
 });
 

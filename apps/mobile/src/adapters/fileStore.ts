@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { BLOCKED_DIRECTORY, CAPTURES_DIRECTORY, type FileStore } from '@/services/persistence';
 
@@ -34,14 +35,22 @@ async function moveFileToPath(file: File, path: string): Promise<void> {
   await file.move(destination, { overwrite: true });
 }
 
-function listPaths(directoryName: string): string[] {
-  const directory = new Directory(getRootDirectory(directoryName), directoryName);
-  return directory.exists ? directory.list().map(({ name }) => `${directoryName}/${name}`) : [];
+/** `Directory.list` would block the JavaScript thread while it creates an object for each file. */
+async function listNames(directory: Directory): Promise<string[]> {
+  return directory.exists ? readDirectoryAsync(directory.uri) : [];
+}
+
+async function listPaths(directoryName: string): Promise<string[]> {
+  const names = await listNames(new Directory(getRootDirectory(directoryName), directoryName));
+  return names.map((name) => `${directoryName}/${name}`);
 }
 
 /** On Android the cutout library writes its output to the top of the document directory. */
-function listTemporaryCutouts(): (File | Directory)[] {
-  return Paths.document.list().filter(({ name }) => name.endsWith('.png'));
+async function listTemporaryCutouts(): Promise<File[]> {
+  const names = await listNames(Paths.document);
+  return names
+    .filter((name) => name.endsWith('.png'))
+    .map((name) => new File(Paths.document, name));
 }
 
 export const fileStore: FileStore = {
@@ -50,12 +59,16 @@ export const fileStore: FileStore = {
     moveFileToPath(getFile(sourcePath), destinationPath),
   hasFile: async (path) => getFile(path).exists,
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
-  listFiles: async () => [CAPTURES_DIRECTORY, BLOCKED_DIRECTORY].flatMap(listPaths),
+  listFiles: async () => [
+    ...(await listPaths(CAPTURES_DIRECTORY)),
+    ...(await listPaths(BLOCKED_DIRECTORY)),
+  ],
   getUri: (path) => getFile(path).uri,
   deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
   async deleteAllTemporaryFiles() {
     const directories = TEMPORARY_DIRECTORIES.map((name) => new Directory(Paths.cache, name));
-    [...directories, ...listTemporaryCutouts()].forEach(deleteIfPresent);
+    directories.forEach(deleteIfPresent);
+    (await listTemporaryCutouts()).forEach(deleteIfPresent);
   },
   // React Native's FormData streams a file from its URI.
   createUploadPart: async (file) => file,

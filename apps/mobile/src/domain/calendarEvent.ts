@@ -47,7 +47,9 @@ export function toInstant(dateTime: LocalDateTime, timeZone: string | null): Dat
 }
 
 /** Returns the instants of an event that is not all-day. */
-export function getEventInstants(event: CalendarEvent): { startDate: Date; endDate: Date } {
+export function getEventInstants(
+  event: Pick<CalendarEvent, 'start' | 'end' | 'timeZone' | 'endTimeZone'>,
+): { startDate: Date; endDate: Date } {
   const startDate = toInstant(event.start, event.timeZone);
   const endDate = event.end
     ? toInstant(event.end, event.endTimeZone ?? event.timeZone)

@@ -4,7 +4,7 @@ import { isTodoList, listTodos } from './checklist/todoList';
 import { CARD_ACTIONS, type CardAction } from './completedAction';
 import { suggestDoses } from './doses/doseDraft';
 import { getDraftText } from './fields/drafts';
-import { hasField } from './kinds/kindDefinitions';
+import { getKindDefinition, hasField } from './kinds/kindDefinitions';
 
 /** Adds the action that writes several entries, first if it is what the card is about. */
 function addMultiEntryAction(capture: Capture, actions: CardAction[]): CardAction[] {
@@ -50,4 +50,16 @@ export function listCardActions(capture: Capture, targetLang: string): CardActio
 
   const completedActions = CARD_ACTIONS.filter((type) => type in capture.completedActions);
   return [...new Set([...addMultiEntryAction(capture, [...actions]), ...completedActions])];
+}
+
+/** Whether the card's main action has not run. A translation is never left to do. */
+export function isToDo(capture: Capture): boolean {
+  const { isNeverToDo, reminder } = getKindDefinition(capture.kind);
+  if (isNeverToDo) return false;
+  const actions = rankKindActions(capture).filter((type) => type !== 'translate');
+  const [mainAction] = addMultiEntryAction(capture, actions);
+  if (!mainAction || mainAction in capture.completedActions) return false;
+  if (mainAction !== 'createReminder') return true;
+  // Android sends an undated reminder to the share sheet, which does not report a result.
+  return reminder !== undefined && getDraftText(capture, { fieldId: reminder.fieldId }) !== '';
 }

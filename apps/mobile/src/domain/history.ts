@@ -2,13 +2,19 @@ import type { CaptureKind } from '@/api/generated';
 import type { Capture } from './capture';
 import type { CaptureState, PendingReason } from './captureState';
 import type { CardAction } from './completedAction';
+import type { KeyValue } from './keyValues';
 import type { Note } from './note';
 
-export type HistoryFilter = { scope: 'all' | 'notes' | CaptureKind; query: string };
+export type HistoryFilter = { scope: 'all' | 'toDo' | 'notes' | CaptureKind; query: string };
 
 export const EMPTY_HISTORY_FILTER: HistoryFilter = { scope: 'all', query: '' };
 
-export type CaptureEntry = { type: 'capture'; title: string } & Pick<
+export type CaptureEntry = {
+  type: 'capture';
+  title: string;
+  keyValues: KeyValue[];
+  isToDo: boolean;
+} & Pick<
   Capture,
   'id' | 'createdAt' | 'kind' | 'state' | 'imagePath' | 'cutoutPath' | 'completedActions'
 >;

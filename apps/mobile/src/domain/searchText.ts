@@ -1,7 +1,3 @@
-import type { Capture } from './capture';
-import { getDisplayValue } from './fields/cardValues';
-import { listFieldPaths } from './fields/drafts';
-
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -43,10 +39,11 @@ export function searchItems<Item>(
   return [...new Set([...wholeWordMatches, ...matches])];
 }
 
-export function buildCaptureSearchText(capture: Capture): string {
-  const values = listFieldPaths(capture).map((path) => getDisplayValue(capture, path));
-  const translations = capture.translation?.blocks.map(({ target }) => target) ?? [];
-  const recognizedText =
-    capture.recognizedText || capture.textLines.map(({ text }) => text).join('\n');
-  return normalizeSearchText([...values, ...translations, recognizedText].join('\n'));
+export function listSearchTerms(text: string): string[] {
+  return normalizeSearchText(text).match(/\S+/g) ?? [];
+}
+
+/** A search matches each of its terms by itself, so every word needs to be stored only once. */
+export function buildSearchText(values: string[]): string {
+  return [...new Set(listSearchTerms(values.join(' ')))].join(' ');
 }

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Capture } from '@/domain/capture';
 import type { EditChanges } from '@/domain/fields/editing';
-import { rebuildSearchText, saveCardEdits } from '@/storage/captures';
+import { rebuildDerivedColumns, saveCardEdits } from '@/storage/captures';
 import type { Database } from '@/storage/database';
 import { getDatabaseQueryKey } from './databaseQueries';
 
@@ -50,7 +50,7 @@ export function createEditWriter({
 
   function publishChanges(): void {
     if (!unpublishedChanges) return;
-    // A read that is under way may predate the changes. Rebuilding the search text starts another.
+    // A read that is under way may predate the changes. `rebuildDerivedColumns` starts another.
     void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, getEditedCapture() ?? undefined);
     unpublishedChanges = null;
@@ -74,7 +74,7 @@ export function createEditWriter({
     clearTimeout(pauseTimer);
     pauseTimer = setTimeout(() => {
       publishChanges();
-      rebuildSearchText(database, captureId).catch(handleWriteError);
+      rebuildDerivedColumns(database, captureId).catch(handleWriteError);
     }, TYPING_PAUSE_MS);
   }
 

@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { HistoryEntry, HistoryFilter } from '@/domain/history';
+import { toLocalDate } from '@/domain/localTime';
 import {
   FIRST_HISTORY_CURSOR,
   type HistoryOverview,
@@ -9,6 +10,7 @@ import {
 } from '@/storage/history';
 import { useDatabaseQueryOptions } from './databaseQueries';
 import { useRuntime } from './RuntimeContext';
+import { useClock } from './useClock';
 import { type PagedRows, usePagedRows } from './usePagedRows';
 
 export function useHistoryEntries(filter: HistoryFilter): PagedRows<HistoryEntry> {
@@ -21,8 +23,10 @@ export function useHistoryEntries(filter: HistoryFilter): PagedRows<HistoryEntry
 /** Returns undefined while loading. */
 export function useHistoryOverview(): HistoryOverview | undefined {
   const { database } = useRuntime();
+  const today = useClock(toLocalDate);
   return useQuery({
-    ...useDatabaseQueryOptions('historyOverview'),
-    queryFn: () => readHistoryOverview(database),
+    ...useDatabaseQueryOptions('historyOverview', today),
+    queryFn: () => readHistoryOverview(database, today),
+    placeholderData: keepPreviousData,
   }).data;
 }

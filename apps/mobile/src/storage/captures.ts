@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, lte, type SQL, sql } from 'drizzle-orm';
 
 import { type Capture, type CaptureChanges, isTextUnreadable } from '@/domain/capture';
 import {
@@ -9,15 +9,14 @@ import {
 } from '@/domain/captureState';
 import { getCardTitle } from '@/domain/fields/cardValues';
 import type { FieldEdits } from '@/domain/fields/descriptors';
-import { buildCaptureSearchText } from '@/domain/searchText';
 import { parseCaptureRow, parseStateColumns, STATE_COLUMNS, toStateColumns } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
+import { DERIVED_VERSION, getDerivedColumns, STALE_DERIVED_VERSION } from './derivedColumns';
 import type { Page } from './paging';
 import { captures, notes } from './schema';
 
 const FILE_PAGE_SIZE = 200;
-/** `buildCaptureSearchText` never returns this value. */
-const STALE_SEARCH_TEXT = '';
+const REBUILD_BATCH_SIZE = 20;
 
 const FILE_COLUMNS = {
   imagePath: captures.imagePath,
@@ -27,10 +26,6 @@ const FILE_COLUMNS = {
 
 export type CaptureFiles = Pick<Capture, keyof typeof FILE_COLUMNS>;
 export type QueuedCapture = Pick<Capture, 'id' | 'state'>;
-
-function getDerivedColumns(capture: Capture): { title: string; searchText: string } {
-  return { title: getCardTitle(capture), searchText: buildCaptureSearchText(capture) };
-}
 
 function toRow(capture: Capture): typeof captures.$inferInsert {
   const { state, ...columns } = capture;
@@ -89,7 +84,7 @@ export function updateCapture(
 
 /**
  * Stores the edits in which `capture` differs from `previousEdits`, without reading the row.
- * The search text is marked as stale until `rebuildSearchText` runs.
+ * The derived columns other than `title` are stale until `rebuildDerivedColumns` runs.
  */
 export async function saveCardEdits(
   database: Database,
@@ -109,20 +104,39 @@ export async function saveCardEdits(
         edits: sql`json_patch(${captures.edits}, ${JSON.stringify(patch)})`,
         confirmedFields,
         title: getCardTitle(capture),
-        searchText: STALE_SEARCH_TEXT,
+        derivedVersion: STALE_DERIVED_VERSION,
       })
       .where(eq(captures.id, id)),
   );
 }
 
-export async function rebuildSearchText(database: Database, id: string): Promise<void> {
+export async function rebuildDerivedColumns(database: Database, id: string): Promise<void> {
   await updateCapture(database, id, () => ({}));
 }
 
-/** Repairs the rows that were being edited when the app was killed. */
-export async function rebuildStaleSearchTexts(database: Database): Promise<void> {
-  for (const id of await listCaptureIds(database, eq(captures.searchText, STALE_SEARCH_TEXT))) {
-    await rebuildSearchText(database, id);
+/**
+ * Rebuilds the rows that an earlier release stored, or that were being edited when the app was
+ * killed, newest first. Other queries run between the batches.
+ */
+export async function rebuildStaleDerivedColumns(database: Database): Promise<void> {
+  const staleRows = await database.runQuery((builder) =>
+    builder
+      .select({ id: captures.id })
+      .from(captures)
+      .where(lt(captures.derivedVersion, DERIVED_VERSION))
+      .orderBy(desc(captures.derivedVersion), desc(ROW_ID)),
+  );
+  while (staleRows.length > 0) {
+    const batch = staleRows.splice(0, REBUILD_BATCH_SIZE);
+    // A refresh after every batch would cancel each screen's query before it had finished.
+    const scope = staleRows.length > 0 ? 'none' : 'captures';
+    await database.runTransaction(scope, async (builder) => {
+      for (const { id } of batch) {
+        const capture = await selectCapture(database, builder, id);
+        if (!capture) continue;
+        await builder.update(captures).set(getDerivedColumns(capture)).where(eq(captures.id, id));
+      }
+    });
   }
 }
 

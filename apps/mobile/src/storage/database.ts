@@ -11,8 +11,9 @@ export type QueryBuilder = Pick<
   'select' | 'selectDistinct' | 'insert' | 'update' | 'delete'
 >;
 
-/** What a transaction changes: one table, a card's edits and title only, or any table. */
-export type WriteScope = 'captures' | 'expenses' | 'notes' | 'chatMessages' | 'cardEdits' | 'all';
+/** What to refresh after a transaction: one table, a card's edits and title, all or nothing. */
+export type WriteScope =
+  'captures' | 'expenses' | 'notes' | 'chatMessages' | 'cardEdits' | 'all' | 'none';
 
 /** Reads and writes run one at a time in call order, so a read sees every earlier write. */
 export type Database = {

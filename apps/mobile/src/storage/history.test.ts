@@ -1,6 +1,8 @@
+import { runAction } from '@/workflows/actions/runAction';
+import { deleteCapture } from '@/workflows/capture/deleteCapture';
 import { PHOTOS } from '@dev/fakes/photos';
 import { startRuntime } from '@dev/testing/runtime';
-import { insertCapture, saveCardEdits } from './captures';
+import { insertCapture, saveCardEdits, updateCapture } from './captures';
 import { FIRST_HISTORY_CURSOR, listHistoryPage, readHistoryOverview } from './history';
 import { saveNote, updateNote } from './notes';
 
@@ -41,13 +43,31 @@ async function startHistory() {
   };
 }
 
-test('captures are listed newest first, without notes', async () => {
-  const { addCard, addNote, listTitles } = await startHistory();
+test('captures are listed newest first', async () => {
+  const { addCard, listTitles } = await startHistory();
   await addCard('receipt');
   await addCard('poster');
-  await addNote('Groceries', '- Milk');
 
   expect(await listTitles()).toEqual(['Blue Hour Jazz', 'Caffè Lumina']);
+});
+
+test('a note is not listed beside its capture', async () => {
+  const { runtime, addCard, listTitles } = await startHistory();
+  const { id } = await addCard('whiteboard');
+
+  await runAction(runtime, { captureId: id, type: 'saveNote' });
+
+  expect(await listTitles()).toEqual(['Spring launch plan']);
+});
+
+test('a note is listed once its capture is deleted', async () => {
+  const { runtime, addCard, listTitles } = await startHistory();
+  const { id } = await addCard('whiteboard');
+  await runAction(runtime, { captureId: id, type: 'saveNote' });
+
+  await deleteCapture(runtime, id);
+
+  expect(await listTitles()).toEqual(['Spring launch plan']);
 });
 
 test("a business card without a person's name is listed under its company", async () => {
@@ -84,6 +104,40 @@ test.each([
   await addCard('receipt');
 
   expect(await listTitles({ query })).toEqual([merchant]);
+});
+
+test.each([
+  ['1,204.50', 'receipt', { total: '1204.50' }],
+  ['1204.50', 'receipt', { total: '1204.50' }],
+  ['22 Feb', 'poster', { start: '2027-02-22T19:30:00' }],
+  ['Monday February 22', 'bill', { dueDate: '2027-02-22' }],
+  ['22 Jan', 'schedule', {}],
+  ['3125550142', 'businessCard', { phones: ['+1 312-555-0142'] }],
+  ['55779911', 'bill', { account: '5577 9911' }],
+  ['boarding pass', 'boardingPass', {}],
+  ['wifi', 'wifi', {}],
+])('the query %j finds a %s with %j', async (query, kind, fields) => {
+  const { addCard, listTitles } = await startHistory();
+  await addCard(kind, { fields });
+
+  expect(await listTitles({ query })).toHaveLength(1);
+});
+
+test('the day in a query does not match a part of a longer number', async () => {
+  const { addCard, listTitles } = await startHistory();
+  await addCard('poster', { fields: { title: 'Early', start: '2027-02-02T19:30:00' } });
+  await addCard('poster', { fields: { title: 'Late', start: '2027-02-22T19:30:00' } });
+
+  expect(await listTitles({ query: '2 Feb' })).toEqual(['Early']);
+});
+
+test("search finds a capture's tag", async () => {
+  const { database, addCard, listTitles } = await startHistory();
+  const { id } = await addCard('businessCard');
+
+  await updateCapture(database, id, () => ({ tag: 'Oslo Expo' }));
+
+  expect(await listTitles({ query: 'expo' })).toEqual(['Maya Lindqvist']);
 });
 
 test('search does not find the text of a blocked photo', async () => {
@@ -145,7 +199,50 @@ test('the overview lists the kinds that have a card, the most recent first', asy
   await addCard('menu');
   await processPhoto(PHOTOS.paymentCard);
 
-  expect((await readHistoryOverview(database)).kinds).toEqual(['menu', 'receipt']);
+  expect((await readHistoryOverview(database, '2027-01-09')).kinds).toEqual(['menu', 'receipt']);
+});
+
+test('a card leaves the scope "toDo" when its main action has run', async () => {
+  const { runtime, addCard, listTitles } = await startHistory();
+  await addCard('poster');
+  const { id } = await addCard('receipt');
+
+  await runAction(runtime, { captureId: id, type: 'logExpense' });
+
+  expect(await listTitles({ scope: 'toDo' })).toEqual(['Blue Hour Jazz']);
+});
+
+test('the overview counts the cards that are left to do', async () => {
+  const { database, addCard, processPhoto } = await startHistory();
+  await addCard('poster');
+  await addCard('menu');
+  await processPhoto(PHOTOS.paymentCard);
+
+  expect((await readHistoryOverview(database, '2027-01-09')).toDoCount).toBe(1);
+});
+
+test('the overview leaves out the agenda of a past event', async () => {
+  const { database, addCard } = await startHistory();
+  await addCard('poster');
+  await addCard('boardingPass');
+
+  const { agendas } = await readHistoryOverview(database, '2027-02-01');
+
+  expect(agendas.map(({ kind }) => kind)).toEqual(['boardingPass']);
+});
+
+test('launch rebuilds the stale rows beyond its first batch', async () => {
+  const { addCard, database, services, restartRuntime } = await startHistory();
+  const capture = await addCard('receipt');
+  for (let index = 1; index < 45; index += 1) {
+    await insertCapture(database, { ...capture, id: String(index) });
+  }
+  const connection = await services.openSqlConnection();
+  await connection.executeStatement('UPDATE captures SET derivedVersion = 0, isToDo = 0', []);
+
+  const { runtime } = await restartRuntime();
+
+  expect((await readHistoryOverview(runtime.database, '2027-01-09')).toDoCount).toBe(45);
 });
 
 test('search finds an edit that was being typed when the app was killed', async () => {

@@ -1,16 +1,21 @@
-import { and, type Column, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, count, desc, eq, gte, isNull, type SQL, sql } from 'drizzle-orm';
 
-import type { CaptureKind } from '@/api/generated';
+import type { CaptureKind, LocalDate } from '@/api/generated';
 import { zCaptureKind } from '@/api/generated/zod.gen';
+import { agendaSchema } from '@/domain/agenda';
 import { completedActionsSchema } from '@/domain/completedAction';
 import type { CaptureEntry, HistoryEntry, HistoryFilter, NoteEntry } from '@/domain/history';
-import { normalizeSearchText } from '@/domain/searchText';
+import { keyValuesSchema } from '@/domain/keyValues';
+import { listSearchTerms } from '@/domain/searchText';
+import { type CaptureAgenda, getMinAgendaDate } from '@/domain/upcomingItems';
 import { IS_FIRST_PAGE, parseStateColumns, STATE_COLUMNS } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import { createPage, type Page, PAGE_SIZE } from './paging';
 import { captures, notes } from './schema';
 
 const NOTE_EXCERPT_LENGTH = 200;
+/** Counting stops above this number, so that its cost does not grow with the table. */
+export const MAX_TO_DO_COUNT = 99;
 
 /** The number of rows of each table that the earlier pages hold. */
 type HistoryCursor = { captureOffset: number; noteOffset: number };
@@ -22,17 +27,31 @@ export type HistoryOverview = {
   hasNotes: boolean;
   /** The kinds that have a card, the most recently captured first. */
   kinds: CaptureKind[];
+  /** At most `MAX_TO_DO_COUNT` + 1. */
+  toDoCount: number;
+  /** Of the captures that may have an upcoming item. */
+  agendas: CaptureAgenda[];
 };
 
 /** Requires every word of `query`. Unlike LIKE, `instr` has no wildcard characters. */
 function matchesQuery(searchText: Column, query: string): SQL | undefined {
-  const terms = normalizeSearchText(query).match(/\S+/g) ?? [];
-  return and(...terms.map((term) => sql`instr(${searchText}, ${term}) > 0`));
+  const terms = listSearchTerms(query);
+  // Beside a word, a short number must match a whole number: "2 Feb" does not find "14 Feb 2027".
+  const shortNumbers = /\p{L}/u.test(query) ? terms.filter((term) => /^\d\d?$/.test(term)) : [];
+  return and(
+    ...terms.map((term) => sql`instr(${searchText}, ${term}) > 0`),
+    ...shortNumbers.map((term) => sql`' ' || ${searchText} || ' ' glob ${`*[^0-9]${term}[^0-9]*`}`),
+  );
 }
 
 /** A capture's `kind` is a default value until the capture is ready. */
 function hasKind(kind: CaptureKind | SQL): SQL | undefined {
   return and(eq(captures.kind, kind), eq(captures.status, 'ready'), IS_FIRST_PAGE);
+}
+
+function isInScope(scope: Exclude<HistoryFilter['scope'], 'notes'>): SQL | undefined {
+  if (scope === 'all') return IS_FIRST_PAGE;
+  return scope === 'toDo' ? eq(captures.isToDo, true) : hasKind(scope);
 }
 
 async function selectCaptureEntries(
@@ -51,14 +70,12 @@ async function selectCaptureEntries(
       imagePath: captures.imagePath,
       cutoutPath: captures.cutoutPath,
       completedActions: captures.completedActions,
+      keyValues: captures.keyValues,
+      isToDo: captures.isToDo,
     })
     .from(captures)
-    .where(
-      and(
-        scope === 'all' ? IS_FIRST_PAGE : hasKind(scope),
-        matchesQuery(captures.searchText, query),
-      ),
-    )
+    // The match comes first, because the scope's columns are at the end of a long row.
+    .where(and(matchesQuery(captures.searchText, query), isInScope(scope)))
     .orderBy(desc(captures.createdAt), desc(ROW_ID))
     .limit(PAGE_SIZE)
     .offset(offset);
@@ -67,6 +84,7 @@ async function selectCaptureEntries(
     type: 'capture',
     state: parseStateColumns(row.state),
     completedActions: completedActionsSchema.safeParse(row.completedActions).data ?? {},
+    keyValues: keyValuesSchema.safeParse(row.keyValues).data ?? [],
   }));
 }
 
@@ -75,8 +93,9 @@ async function selectNoteEntries(
   { scope, query }: HistoryFilter,
   offset: number,
 ): Promise<NoteEntry[]> {
-  const includesNotes = scope === 'notes' || (scope === 'all' && query.trim() !== '');
-  if (!includesNotes) return [];
+  if (scope !== 'notes' && scope !== 'all') return [];
+  // In the unfiltered list, a note that still has its capture is represented by that capture.
+  const isUnfiltered = scope === 'all' && query.trim() === '';
   const rows = await builder
     .select({
       id: notes.id,
@@ -85,7 +104,7 @@ async function selectNoteEntries(
       excerpt: sql<string>`substr(${notes.body}, 1, ${NOTE_EXCERPT_LENGTH})`,
     })
     .from(notes)
-    .where(matchesQuery(notes.searchText, query))
+    .where(isUnfiltered ? isNull(notes.captureId) : matchesQuery(notes.searchText, query))
     .orderBy(desc(notes.createdAt), desc(ROW_ID))
     .limit(PAGE_SIZE)
     .offset(offset);
@@ -129,7 +148,32 @@ async function selectCapturedKinds(builder: QueryBuilder): Promise<CaptureKind[]
   return rows.map((row) => row.kind);
 }
 
-export function readHistoryOverview(database: Database): Promise<HistoryOverview> {
+async function selectToDoCount(builder: QueryBuilder): Promise<number> {
+  const toDoRows = builder
+    .select({ isToDo: captures.isToDo })
+    .from(captures)
+    .where(isInScope('toDo'))
+    .limit(MAX_TO_DO_COUNT + 1);
+  const [row] = await builder.select({ count: count() }).from(toDoRows.as('to_do_rows'));
+  return row?.count ?? 0;
+}
+
+async function selectAgendas(builder: QueryBuilder, today: LocalDate): Promise<CaptureAgenda[]> {
+  const rows = await builder
+    .select({ captureId: captures.id, kind: captures.kind, agenda: captures.agenda })
+    .from(captures)
+    .where(gte(captures.lastAgendaDate, getMinAgendaDate(today)))
+    .orderBy(captures.lastAgendaDate, ROW_ID);
+  return rows.map(({ agenda, ...row }) => ({
+    ...row,
+    items: agendaSchema.safeParse(agenda).data ?? [],
+  }));
+}
+
+export function readHistoryOverview(
+  database: Database,
+  today: LocalDate,
+): Promise<HistoryOverview> {
   return database.runQuery(async (builder) => {
     const captureRows = await builder.select({ id: captures.id }).from(captures).limit(1);
     const noteRows = await builder.select({ id: notes.id }).from(notes).limit(1);
@@ -137,6 +181,8 @@ export function readHistoryOverview(database: Database): Promise<HistoryOverview
       hasCaptures: captureRows.length > 0,
       hasNotes: noteRows.length > 0,
       kinds: await selectCapturedKinds(builder),
+      toDoCount: await selectToDoCount(builder),
+      agendas: await selectAgendas(builder, today),
     };
   });
 }

@@ -1,13 +1,9 @@
 import { eq, isNotNull } from 'drizzle-orm';
 
 import type { Note } from '@/domain/note';
-import { normalizeSearchText } from '@/domain/searchText';
+import { buildSearchText } from '@/domain/searchText';
 import type { Database } from './database';
 import { notes } from './schema';
-
-function buildSearchText({ title, body }: Pick<Note, 'title' | 'body'>): string {
-  return normalizeSearchText(`${title}\n${body}`);
-}
 
 export async function findNote(database: Database, id: string): Promise<Note | null> {
   const [note] = await database.runQuery((builder) =>
@@ -17,7 +13,7 @@ export async function findNote(database: Database, id: string): Promise<Note | n
 }
 
 export async function saveNote(database: Database, note: Note): Promise<void> {
-  const row = { ...note, searchText: buildSearchText(note) };
+  const row = { ...note, searchText: buildSearchText([note.title, note.body]) };
   await database.runTransaction('notes', (builder) =>
     builder.insert(notes).values(row).onConflictDoUpdate({ target: notes.id, set: row }),
   );
@@ -29,7 +25,7 @@ export async function updateNote(
   id: string,
   changes: Pick<Note, 'title' | 'body' | 'updatedAt'>,
 ): Promise<void> {
-  const row = { ...changes, searchText: buildSearchText(changes) };
+  const row = { ...changes, searchText: buildSearchText([changes.title, changes.body]) };
   await database.runTransaction('notes', (builder) =>
     builder.update(notes).set(row).where(eq(notes.id, id)),
   );

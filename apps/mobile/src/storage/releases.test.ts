@@ -13,6 +13,7 @@ import { findCapture } from './captures';
 import { listChatMessages } from './chatMessages';
 import { ROW_ID } from './database';
 import { findExpense } from './expenses';
+import { FIRST_HISTORY_CURSOR, listHistoryPage, readHistoryOverview } from './history';
 import { findNote } from './notes';
 import { captures } from './schema';
 
@@ -99,6 +100,23 @@ test('the expense is linked to its receipt', async () => {
     tax: '2.13',
     currency: 'EUR',
   });
+});
+
+test('History finds a card by the name of its kind, and shows its key value', async () => {
+  const { database } = await openRelease();
+
+  const filter = { scope: 'all', query: 'receipt' } as const;
+  const { rows } = await listHistoryPage(database, filter, FIRST_HISTORY_CURSOR);
+
+  expect(rows).toMatchObject([{ keyValues: [{ amount: '25.40', currency: 'EUR' }] }]);
+});
+
+test('History has the agendas of the events', async () => {
+  const { database } = await openRelease();
+
+  const { agendas } = await readHistoryOverview(database, '2027-01-09');
+
+  expect(agendas.map(({ kind }) => kind)).toEqual(['chatScreenshot', 'poster', 'boardingPass']);
 });
 
 test('the note has its body', async () => {

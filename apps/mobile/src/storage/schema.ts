@@ -42,7 +42,7 @@ export const captures = sqliteTable(
     countedMonthKey: text(),
     kind: text().$type<Capture['kind']>().notNull(),
     sourceLang: text(),
-    // `title` and `searchText` are derived from the other columns on every write.
+    // `title` and `searchText` are derived, like the columns from `isToDo` on.
     title: text().notNull(),
     searchText: text().notNull(),
     completedActions: json().notNull(),
@@ -67,11 +67,20 @@ export const captures = sqliteTable(
     parentId: text().references((): AnySQLiteColumn => captures.id, { onDelete: 'cascade' }),
     firstPageReading: json(),
     tag: text(),
+    // derivedColumns.ts computes these from the other columns on every write.
+    isToDo: integer({ mode: 'boolean' }).notNull().default(false),
+    keyValues: json(),
+    agenda: json(),
+    lastAgendaDate: text(),
+    derivedVersion: integer().notNull().default(0),
   },
   (table) => [
     index('captures_created_at').on(table.createdAt),
     index('captures_kind_created_at').on(table.kind, table.createdAt),
     index('captures_status').on(table.status),
+    index('captures_is_to_do_created_at').on(table.isToDo, table.createdAt),
+    index('captures_last_agenda_date').on(table.lastAgendaDate),
+    index('captures_derived_version').on(table.derivedVersion),
     index('captures_counted_month_key').on(table.countedMonthKey),
     // Partial, so that SQLite does not choose it for a list's `parentId IS NULL`.
     index('captures_parent_id')
@@ -118,7 +127,7 @@ export const notes = sqliteTable(
   },
   (table) => [
     index('notes_created_at').on(table.createdAt),
-    index('notes_capture_id').on(table.captureId),
+    index('notes_capture_id_created_at').on(table.captureId, table.createdAt),
   ],
 );
 

@@ -1,5 +1,5 @@
 import type { AppServices } from '@/services/appServices';
-import { rebuildStaleSearchTexts } from '@/storage/captures';
+import { rebuildStaleDerivedColumns } from '@/storage/captures';
 import type { AppRuntime } from './appRuntime';
 import { reconcileAllFiles } from './capture/captureFiles';
 import { createCaptureQueue } from './capture/captureQueue';
@@ -35,7 +35,7 @@ export function startBackgroundWork(runtime: AppRuntime): () => void {
   // First, so that the queue waits for an image that a killed app left in the wrong directory.
   reconcileAllFiles(runtime).catch(runtime.reportError);
   fileStore.deleteAllTemporaryFiles().catch(runtime.reportError);
-  rebuildStaleSearchTexts(runtime.database).catch(runtime.reportError);
+  rebuildStaleDerivedColumns(runtime.database).catch(runtime.reportError);
   resumeWork();
 
   const subscriptions = [

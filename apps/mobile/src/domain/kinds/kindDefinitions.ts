@@ -30,6 +30,8 @@ type KindDefinition<Id extends FieldId = FieldId> = {
   reminder?: ReminderRule;
   /** Whether the list items of the card's body can become reminders. */
   offersTodos?: boolean;
+  /** The card is of use on the spot, so History never lists it under "To do". */
+  isNeverToDo?: true;
   /** The names of an icon and a tone of the theme, which `getKindAppearance` type-checks. */
   appearance: { icon: string; tone: string };
 };
@@ -177,11 +179,13 @@ const DEFINITIONS = {
   menu: {
     fieldIds: ['title', 'dishes', 'currency'],
     panel: 'photo',
+    isNeverToDo: true,
     appearance: { icon: 'cutlery', tone: 'blue' },
   },
   sign: {
     fieldIds: DOCUMENT_FIELD_IDS,
     panel: 'photo',
+    isNeverToDo: true,
     appearance: { icon: 'infoCircle', tone: 'blue' },
   },
   medicine: {
@@ -204,11 +208,13 @@ const DEFINITIONS = {
   wifi: {
     fieldIds: ['ssid', 'password', 'security', 'isHidden', 'isWpa3', 'isEnterprise'],
     panel: 'photo',
+    isNeverToDo: true,
     appearance: { icon: 'wifi', tone: 'blue' },
   },
   other: {
     fieldIds: ['title', 'price', 'currency', 'body'],
     panel: 'amount',
+    isNeverToDo: true,
     appearance: { icon: 'label', tone: 'neutral' },
   },
 } as const satisfies { [Kind in CaptureKind]: KindDefinition<KindFieldId<Kind>> };

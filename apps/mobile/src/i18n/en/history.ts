@@ -2,6 +2,7 @@ export const history = {
   search: 'Search captures and notes',
   filters: 'Filters',
   all: 'All',
+  toDo: 'To do',
   notes: 'Notes',
   today: 'Today',
   yesterday: 'Yesterday',

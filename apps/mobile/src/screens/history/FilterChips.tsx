@@ -15,6 +15,7 @@ type Scope = HistoryFilter['scope'];
 
 function getScopeProps(scope: Scope): { label: string; icon?: IconName; tone?: ToneName } {
   if (scope === 'all') return { label: i18n.t('history.all') };
+  if (scope === 'toDo') return { label: i18n.t('history.toDo') };
   if (scope === 'notes') return { label: i18n.t('history.notes'), icon: 'notes', tone: 'amber' };
   return { label: i18n.t(`kinds.${scope}.name`), ...getKindAppearance(scope) };
 }
