@@ -12,6 +12,7 @@ const ICON_COLORS = {
   plain: 'textSecondary',
   accent: 'onAccent',
   camera: 'onCamera',
+  cameraBar: 'onCamera',
 } satisfies Record<string, ColorName>;
 
 type IconButtonProps = Omit<ScalePressableProps, 'children'> & {
@@ -62,4 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
   plain: {},
   accent: { backgroundColor: colors.accentFill },
   camera: { backgroundColor: colors.cameraOverlay },
+  cameraBar: { backgroundColor: colors.cameraControl },
 }));

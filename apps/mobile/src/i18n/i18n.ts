@@ -5,6 +5,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { actions } from './en/actions';
+import { batch } from './en/batch';
 import { capture } from './en/capture';
 import { chat } from './en/chat';
 import { checklist } from './en/checklist';
@@ -26,6 +27,7 @@ import { translationCard } from './en/translationCard';
 const english = {
   translation: {
     actions,
+    batch,
     capture,
     chat,
     checklist,

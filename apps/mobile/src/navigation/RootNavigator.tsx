@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { BatchReviewScreen } from '@/screens/batchReview/BatchReviewScreen';
 import { CaptureScreen } from '@/screens/capture/CaptureScreen';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { EditExpenseScreen } from '@/screens/editExpense/EditExpenseScreen';
@@ -52,6 +53,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="BatchReview" component={BatchReviewScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} options={PHOTO_OPTIONS} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Note" component={NoteScreen} />

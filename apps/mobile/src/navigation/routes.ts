@@ -14,6 +14,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Result: { captureId: string };
+  BatchReview: undefined;
   Photo: { captureId: string } | { imagePath: string };
   Chat: { captureId: string };
   Note: { noteId: string };

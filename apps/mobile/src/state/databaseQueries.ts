@@ -7,6 +7,7 @@ import type { WriteScope } from '@/storage/database';
 const DATABASE_QUERY_KEY = ['database'];
 
 const WRITE_SCOPES_BY_RESOURCE = {
+  batchCaptures: ['captures', 'cardEdits'],
   // The card puts its own edits into this query's cache.
   capture: ['captures'],
   chatMessages: ['chatMessages'],
@@ -14,6 +15,7 @@ const WRITE_SCOPES_BY_RESOURCE = {
   expenseMonthKeys: ['expenses'],
   expenseMonthRange: ['expenses'],
   expenses: ['expenses', 'captures'],
+  hasQuotaForNewPhoto: ['captures'],
   history: ['captures', 'cardEdits', 'notes'],
   historyOverview: ['captures', 'notes'],
   monthSummary: ['expenses'],

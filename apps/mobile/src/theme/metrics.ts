@@ -20,6 +20,7 @@ export const sizes = {
   row: 56,
   chip: 38,
   rowButton: 36,
+  shutter: 84,
 } as const;
 
 export const shadows = {

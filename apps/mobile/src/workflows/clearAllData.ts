@@ -1,3 +1,4 @@
+import { EMPTY_BATCH } from '@/domain/batch';
 import { createDefaultSettings } from '@/domain/settings';
 import { deleteAllRows } from '@/storage/deleteAllRows';
 import { reconcileAllFiles } from './capture/captureFiles';
@@ -14,6 +15,7 @@ export async function clearAllData(context: WorkflowContext): Promise<void> {
   activeUpload.getState()?.controller.abort();
   await reconcileAllFiles(context);
   await context.formDrafts.saveState({ drafts: [] });
+  await context.batch.saveState(EMPTY_BATCH);
 
   const { installId, crashReports } = settings.getState();
   await settings.saveState({ ...createDefaultSettings(installId, services.locale), crashReports });

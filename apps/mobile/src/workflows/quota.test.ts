@@ -3,7 +3,8 @@ import { createUsedQuota } from '@dev/testing/quota';
 import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { runAction } from './actions/runAction';
 import { changeKind } from './capture/changeKind';
-import { countOverQuotaCaptures, importPhotos } from './capture/createCapture';
+import { addPhotosToBatch } from './batch/openBatch';
+import { hasQuotaForNewPhoto } from './quota';
 import { allowUpload, resumeCapture } from './capture/userDecisions';
 import { purchaseProduct } from './plan';
 
@@ -49,7 +50,7 @@ test('each imported photo passes the sensitive check and the quota', async () =>
     uri: imaging.createPhoto(photo),
   }));
 
-  await importPhotos(runtime, photos, () => undefined);
+  await addPhotosToBatch(runtime, photos);
   await flushPromises();
 
   expect(apiStub.requests.map(({ body }) => JSON.parse(body.textLines)[0].text)).toEqual([
@@ -58,20 +59,19 @@ test('each imported photo passes the sensitive check and the quota', async () =>
 });
 
 test.each([
-  { usedCount: 11, isOnline: true, expectedCount: 0 },
-  { usedCount: 13, isOnline: true, expectedCount: 2 },
-  { usedCount: 13, isOnline: false, expectedCount: 2 },
-  { usedCount: 15, isOnline: true, expectedCount: 4 },
+  { usedCount: 10, isOnline: true, expected: true },
+  { usedCount: 10, isOnline: false, expected: true },
+  { usedCount: 11, isOnline: true, expected: false },
+  { usedCount: 11, isOnline: false, expected: false },
 ])(
-  '$expectedCount of 4 imported photos exceed the quota with $usedCount used, online: $isOnline',
-  async ({ usedCount, isOnline, expectedCount }) => {
+  'with $usedCount used and 4 photos in flight, online: $isOnline, a new photo has quota: $expected',
+  async ({ usedCount, isOnline, expected }) => {
     const { runtime, imaging } = await startWithUsedQuota(usedCount, { isOnline });
     const photos = [1, 2, 3, 4].map(() => ({ uri: imaging.createPhoto(PHOTOS.receipt) }));
 
-    const outcomes = await importPhotos(runtime, photos, () => undefined);
+    await addPhotosToBatch(runtime, photos);
 
-    const captureIds = outcomes.map(({ captureId }) => captureId);
-    expect(await countOverQuotaCaptures(runtime, captureIds)).toBe(expectedCount);
+    expect(await hasQuotaForNewPhoto(runtime)).toBe(expected);
   },
 );
 
@@ -95,7 +95,8 @@ describe('at zero', () => {
   test("photos that are imported offline do not spend next month's quota", async () => {
     const { runtime, imaging, device, apiStub } = await startWithUsedQuota(15, { isOnline: false });
     const photos = [1, 2].map(() => ({ uri: imaging.createPhoto(PHOTOS.receipt) }));
-    await importPhotos(runtime, photos, () => undefined);
+    await addPhotosToBatch(runtime, photos);
+    await flushPromises();
 
     device.setState({ fixedTime: '2027-02-01T08:00:00', isOnline: true });
     await flushPromises();

@@ -2,11 +2,8 @@ import type { Capture } from '@/domain/capture';
 import { isEntitlementActive } from '@/domain/entitlement';
 import { getMonthKey } from '@/domain/localTime';
 import { addCountedCaptures, getRemainingCaptureCount, getUsedCaptureCount } from '@/domain/quota';
-import {
-  listCountedCaptureIds,
-  listPendingCaptureIds,
-  listQueuedCaptures,
-} from '@/storage/captures';
+import { listCountedCaptureIds, listQueuedCaptures } from '@/storage/captures';
+import { findCaptures } from '@/storage/findCaptures';
 import type { WorkflowContext } from './workflowContext';
 
 /** Returns Infinity while a plan is active. */
@@ -24,17 +21,17 @@ export async function hasQuotaFor(context: WorkflowContext, capture: Capture): P
   return capture.countedMonthKey !== null || (await countRemainingCaptures(context)) > 0;
 }
 
-/** Returns the captures that wait for the quota, and those in the queue that it will not cover. */
-export async function listOverQuotaCaptureIds(context: WorkflowContext): Promise<string[]> {
-  const queuedCaptures = await listQueuedCaptures(context.database);
-  const waitingIds = await listPendingCaptureIds(context.database, 'quota');
+/** Whether a capture is left once the queue has counted the photos that it holds. */
+export async function hasQuotaForNewPhoto(context: WorkflowContext): Promise<boolean> {
+  const queuedIds = (await listQueuedCaptures(context.database)).map(({ id }) => id);
+  const queuedCaptures = await findCaptures(context.database, queuedIds);
   const remainingCount = await countRemainingCaptures(context);
   // The queue keeps running, so a listed capture may have been counted since.
   const { countedCaptureIds } = context.quota.getState();
-  const uncountedIds = queuedCaptures
-    .map(({ id }) => id)
-    .filter((id) => !countedCaptureIds.includes(id));
-  return [...waitingIds, ...uncountedIds.slice(remainingCount)];
+  const uncountedCaptures = queuedCaptures.filter(
+    ({ id, parentId }) => parentId === null && !countedCaptureIds.includes(id),
+  );
+  return remainingCount > uncountedCaptures.length;
 }
 
 /**

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, createApiClient } from '@/api/apiClient';
+import { type Batch, batchSchema, EMPTY_BATCH } from '@/domain/batch';
 import { type Entitlement, entitlementSchema, NO_ENTITLEMENT } from '@/domain/entitlement';
 import { type FormDrafts, formDraftsSchema } from '@/domain/formDraft';
 import { createEmptyQuota, type Quota, quotaSchema } from '@/domain/quota';
@@ -21,6 +22,7 @@ export type WorkflowContext = {
   database: Database;
   settings: PersistedStore<Settings>;
   formDrafts: PersistedStore<FormDrafts>;
+  batch: PersistedStore<Batch>;
   quota: PersistedStore<Quota>;
   entitlement: PersistedStore<Entitlement>;
   activeUpload: StoreApi<ActiveUpload | null>;
@@ -35,6 +37,10 @@ export type WorkflowContext = {
     upload: Mutex;
     /** Held during an entitlement check, so that a slow, older reply cannot undo a purchase. */
     entitlement: Mutex;
+    /** Held while a photo joins the batch, and while the batch is tagged or closed. */
+    batch: Mutex;
+    /** Held while the batch's actions run. */
+    batchRun: Mutex;
   };
 };
 
@@ -56,7 +62,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
 
   // Before the other stores, which must stay untouched if a later release wrote the data.
   const database = await openDatabase(await services.openSqlConnection(), reportError);
-  const [quota, entitlement, formDrafts] = await Promise.all([
+  const [quota, entitlement, formDrafts, batch] = await Promise.all([
     openPersistedStore(keyValueStore, {
       key: 'quota',
       schema: quotaSchema,
@@ -72,6 +78,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
       schema: formDraftsSchema,
       defaults: { drafts: [] },
     }),
+    openPersistedStore(keyValueStore, { key: 'batch', schema: batchSchema, defaults: EMPTY_BATCH }),
   ]);
   return {
     services,
@@ -80,6 +87,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
     database,
     settings,
     formDrafts,
+    batch,
     quota,
     entitlement,
     activeUpload: createStore<ActiveUpload | null>(() => null),
@@ -89,6 +97,8 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
       check: new Mutex(),
       upload: new Mutex(),
       entitlement: new Mutex(),
+      batch: new Mutex(),
+      batchRun: new Mutex(),
     },
   };
 }

@@ -13,17 +13,11 @@ export type SensitiveDecision = 'retake' | 'discard' | 'upload' | 'refuse' | 'di
 
 type SensitivePromptProps = {
   captureId: string;
-  /** Names the photo among several that were imported together. */
-  photoLabel?: string;
   onClose: (decision: SensitiveDecision) => void;
 };
 
 /** Asks about a capture that the card and ID check flagged, and carries out the answer. */
-export function SensitivePrompt({
-  captureId,
-  photoLabel,
-  onClose,
-}: SensitivePromptProps): ReactNode {
+export function SensitivePrompt({ captureId, onClose }: SensitivePromptProps): ReactNode {
   const runtime = useRuntime();
   const handleSaveError = useSaveErrorHandler();
   const capture = useCapture(captureId, ({ state, imagePath }) => ({ state, imagePath }));
@@ -52,7 +46,7 @@ export function SensitivePrompt({
 
   if (!capture || !isFlagged(capture.state)) return null;
   const { status, wasUploaded } = capture.state;
-  const sheetProps = { wasUploaded, photoLabel, onDismiss: () => onClose('dismiss') };
+  const sheetProps = { wasUploaded, onDismiss: () => onClose('dismiss') };
   return status === 'blockedSensitive' ? (
     <BlockedSheet {...sheetProps} onRetake={() => onClose('retake')} onDiscard={discardCapture} />
   ) : (

@@ -8,11 +8,10 @@ import { createThemedStyles } from '@/theme/useColors';
 import { Button } from '../Button';
 import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Illustration } from '../Illustration';
-import { Tag } from '../Tag';
 import { PromptSheet } from './PromptSheet';
 import { SensitivePhoto } from './SensitivePhoto';
 
-type SheetProps = { wasUploaded: boolean; photoLabel?: string; onDismiss: () => void };
+type SheetProps = { wasUploaded: boolean; onDismiss: () => void };
 
 function IllustrationPanel({ name }: { name: 'sensitiveBlocked' | 'sensitiveUnsure' }): ReactNode {
   const styles = useStyles();
@@ -23,25 +22,10 @@ function IllustrationPanel({ name }: { name: 'sensitiveBlocked' | 'sensitiveUnsu
   );
 }
 
-function Artwork({ label, children }: { label?: string; children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.artwork}>
-      {children}
-      {label !== undefined && (
-        <View style={styles.label}>
-          <Tag variant="camera" label={label} />
-        </View>
-      )}
-    </View>
-  );
-}
-
 type BlockedSheetProps = SheetProps & { onRetake: () => void; onDiscard: () => void };
 
 export function BlockedSheet({
   wasUploaded,
-  photoLabel,
   onDismiss,
   onRetake,
   onDiscard,
@@ -52,9 +36,9 @@ export function BlockedSheet({
   return (
     <PromptSheet
       artwork={
-        <Artwork label={photoLabel}>
+        <View style={styles.artwork}>
           <IllustrationPanel name={wasUploaded ? 'sensitiveUnsure' : 'sensitiveBlocked'} />
-        </Artwork>
+        </View>
       }
       title={t(`capture.sensitive.${textKey}.title`)}
       message={t(`capture.sensitive.${textKey}.message`)}
@@ -81,7 +65,6 @@ type ConsentSheetProps = SheetProps & {
 
 export function ConsentSheet({
   wasUploaded,
-  photoLabel,
   imagePath,
   onDismiss,
   onUpload,
@@ -94,13 +77,13 @@ export function ConsentSheet({
   return (
     <PromptSheet
       artwork={
-        <Artwork label={photoLabel}>
+        <View style={styles.artwork}>
           {isImageMissing ? (
             <IllustrationPanel name="sensitiveUnsure" />
           ) : (
             <SensitivePhoto path={imagePath} />
           )}
-        </Artwork>
+        </View>
       }
       title={t(`capture.sensitive.${textKey}.title`)}
       message={t(`capture.sensitive.${textKey}.message`)}
@@ -126,7 +109,6 @@ export function ConsentSheet({
 
 const useStyles = createThemedStyles((colors) => ({
   artwork: { alignSelf: 'stretch' },
-  label: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
   panel: { paddingVertical: spacing.md, borderRadius: radii.card },
   sensitiveBlocked: { backgroundColor: colors.successTint },
   sensitiveUnsure: { backgroundColor: colors.warningTint },

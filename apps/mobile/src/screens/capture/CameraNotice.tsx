@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { CameraUnavailableReason } from './useCamera';
 
 type CameraNoticeProps = { reason: CameraUnavailableReason; onEnable: () => void };
 
+/** The button is outside the scrolling texts, so that it stays in view with large text. */
 export function CameraNotice({ reason, onEnable }: CameraNoticeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -18,18 +20,17 @@ export function CameraNotice({ reason, onEnable }: CameraNoticeProps): ReactNode
         illustration={reason === 'undetermined' ? 'historyEmpty' : 'cameraDenied'}
         title={t(`capture.camera.${reason}.title`)}
         message={t(`capture.camera.${reason}.message`)}
-      >
-        <Button
-          label={t(`capture.camera.${reason}.action`)}
-          onPress={onEnable}
-          style={styles.button}
-        />
-      </EmptyState>
+      />
+      <Button
+        label={t(`capture.camera.${reason}.action`)}
+        onPress={onEnable}
+        style={styles.button}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flex: 1, backgroundColor: colors.tones.pink.panel },
-  button: { alignSelf: 'stretch' },
+  button: { marginHorizontal: spacing.gutter, marginBottom: spacing.gutter },
 }));

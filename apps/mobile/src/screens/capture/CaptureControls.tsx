@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,12 +6,12 @@ import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
 import type { IconName } from '@/theme/icons';
-import { DISABLED_OPACITY, radii, spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 type SideButtonProps = { icon: IconName; label: string; disabled: boolean; onPress: () => void };
 
-function SideButton({ icon, label, disabled, onPress }: SideButtonProps): ReactNode {
+export function SideButton({ icon, label, disabled, onPress }: SideButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <ScalePressable
@@ -30,76 +29,39 @@ function SideButton({ icon, label, disabled, onPress }: SideButtonProps): ReactN
   );
 }
 
-type CaptureControlsProps = {
-  isCameraReady: boolean;
-  isBusy: boolean;
-  onTakePhoto: () => void;
-  onImport: () => void;
-  onTranslateLive: () => void;
-};
+type CaptureControlsProps = Record<'top' | 'left' | 'shutter' | 'right', ReactNode>;
 
-export function CaptureControls({
-  isCameraReady,
-  isBusy,
-  onTakePhoto,
-  onImport,
-  onTranslateLive,
-}: CaptureControlsProps): ReactNode {
-  const { t } = useTranslation();
+/** Lays out the controls below the camera. The shutter stays centered whatever is beside it. */
+export function CaptureControls({ top, left, shutter, right }: CaptureControlsProps): ReactNode {
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
-  const isCameraDisabled = isBusy || !isCameraReady;
   return (
     <View style={[styles.controls, !isShortScreen && styles.spaciousControls]}>
-      <SideButton
-        icon="mediaImage"
-        label={t('capture.import')}
-        disabled={isBusy}
-        onPress={onImport}
-      />
-      <ScalePressable
-        aria-label={t('capture.takePhoto')}
-        disabled={isCameraDisabled}
-        onPress={onTakePhoto}
-        style={[styles.shutterRing, isCameraDisabled && styles.disabled]}
-      >
-        <View style={styles.shutter} />
-      </ScalePressable>
-      <SideButton
-        icon="translate"
-        label={t('capture.translateLive')}
-        disabled={isCameraDisabled}
-        onPress={onTranslateLive}
-      />
+      {top}
+      <View style={styles.row}>
+        <View style={styles.side}>{left}</View>
+        {shutter}
+        <View style={styles.side}>{right}</View>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'center',
-    gap: spacing.gutter,
-    paddingBottom: spacing.sm,
-  },
-  spaciousControls: { paddingTop: spacing.lg, paddingBottom: 28 },
+  controls: { gap: spacing.sm, paddingBottom: spacing.sm },
+  spaciousControls: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  side: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', alignSelf: 'stretch' },
   disabled: { opacity: DISABLED_OPACITY },
-  sideButton: { flex: 1, maxWidth: 116, alignItems: 'center', gap: spacing.xs, marginTop: 14 },
+  sideButton: { alignItems: 'center', gap: spacing.xs, marginTop: spacing.md },
   sideCircle: {
-    padding: 15,
+    width: sizes.row,
+    height: sizes.row,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  shutterRing: {
-    width: 84,
-    height: 84,
-    padding: 4,
-    borderRadius: radii.full,
-    borderWidth: 4,
-    borderColor: colors.primaryFill,
-  },
-  shutter: { flex: 1, borderRadius: radii.full, backgroundColor: colors.accentFill },
 }));

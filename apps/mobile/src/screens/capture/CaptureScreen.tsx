@@ -7,15 +7,16 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SensitivePrompt } from '@/components/sheets/SensitivePrompt';
 import { radii, spacing } from '@/theme/metrics';
+import { CameraBar } from './CameraBar';
 import { CameraNotice } from './CameraNotice';
 import { CameraPreview } from './CameraPreview';
-import { CaptureControls } from './CaptureControls';
-import { CaptureHint } from './CaptureHint';
+import { CaptureFooter } from './CaptureFooter';
 import { LiveTranslate } from './liveTranslate/LiveTranslate';
 import { QuotaBadge } from './QuotaBadge';
-import { TorchButton } from './TorchButton';
 import { useCamera } from './useCamera';
 import { useCaptureFlow } from './useCaptureFlow';
+import { useCaptureHint } from './useCaptureHint';
+import { useCaptureMode } from './useCaptureMode';
 import { useTabBarState } from './useTabBarState';
 import { ViewfinderCorners } from './ViewfinderCorners';
 
@@ -24,6 +25,8 @@ export function CaptureScreen(): ReactNode {
   const isFocused = useIsFocused();
   const camera = useCamera();
   const flow = useCaptureFlow();
+  const modeState = useCaptureMode();
+  const hint = useCaptureHint(flow.progressMessage, modeState);
   const [isLiveRequested, setIsLiveRequested] = useState(false);
   const isLive = isLiveRequested && !camera.unavailableReason;
   const isBusy = flow.progressMessage !== null;
@@ -35,16 +38,15 @@ export function CaptureScreen(): ReactNode {
     </TabHeader>
   );
   const footer = (
-    <CaptureControls
-      isCameraReady={camera.isReady}
-      isBusy={isBusy}
-      onTakePhoto={() => flow.capturePhoto(camera.takePhoto)}
-      onImport={flow.importFromLibrary}
+    <CaptureFooter
+      camera={camera}
+      flow={flow}
+      modeState={modeState}
       onTranslateLive={() => setIsLiveRequested(true)}
     />
   );
 
-  // Both modes share one CameraPreview: on Android, unmounting a camera view unbinds all others.
+  // Photos and live translation share one CameraPreview: on Android, unmounting a camera view unbinds all others.
   return (
     <Screen {...(isLive ? { isFullScreen: true } : { header, footer })}>
       <View style={[styles.viewfinder, !isLive && styles.framedViewfinder]}>
@@ -64,15 +66,12 @@ export function CaptureScreen(): ReactNode {
                 onClose={() => setIsLiveRequested(false)}
               />
             ) : (
-              <>
-                <ViewfinderCorners />
-                {camera.isReady && <TorchButton camera={camera} style={styles.torchButton} />}
-              </>
+              <ViewfinderCorners />
             )}
           </CameraPreview>
         )}
-        {!isLive && (
-          <CaptureHint progressMessage={flow.progressMessage} isCameraReady={camera.isReady} />
+        {!isLive && (!camera.unavailableReason || isBusy) && (
+          <CameraBar camera={camera} hint={hint} />
         )}
       </View>
       {flow.prompt && <SensitivePrompt key={flow.prompt.captureId} {...flow.prompt} />}
@@ -83,5 +82,4 @@ export function CaptureScreen(): ReactNode {
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, overflow: 'hidden' },
   framedViewfinder: { marginHorizontal: spacing.md, borderRadius: radii.panel },
-  torchButton: { position: 'absolute', top: spacing.xxl, right: spacing.xxl },
 });

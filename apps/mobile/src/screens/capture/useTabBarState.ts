@@ -9,7 +9,7 @@ type TabBarState = { isHidden: boolean; isPromptOpen: boolean };
 
 /**
  * A prompt's buttons cover the tab bar, so the bar ignores touches just after a prompt closes.
- * A double tap would otherwise leave the Capture tab and skip an import's remaining prompts.
+ * A double tap would otherwise leave the Capture tab.
  */
 export function useTabBarState({ isHidden, isPromptOpen }: TabBarState): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();

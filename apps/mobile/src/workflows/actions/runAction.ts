@@ -75,6 +75,18 @@ export function getActionState(
   return isWritten ? 'done' : 'outdated';
 }
 
+/** Returns the action's input, or the path of the first invalid or missing value that prevents it. */
+export function readActionInput(
+  capture: Capture,
+  type: CardAction,
+  settings: Settings,
+): { input: ActionInput } | { path: FieldPath } {
+  const invalidPath = findInvalidPath(capture);
+  if (invalidPath) return { path: invalidPath };
+  const reading = ACTIONS[type].readInput(capture, settings);
+  return 'missingFieldId' in reading ? { path: { fieldId: reading.missingFieldId } } : reading;
+}
+
 /** A `record` of null makes the action available again. */
 async function storeCompletion(
   { database }: WorkflowContext,
@@ -185,12 +197,8 @@ async function executeAction(
     return denial ?? locateEntry(context, request, record);
   }
 
-  const invalidPath = findInvalidPath(capture);
-  if (invalidPath) return { status: 'needsValue', path: invalidPath };
-  const reading = ACTIONS[type].readInput(capture, settings);
-  if ('missingFieldId' in reading) {
-    return { status: 'needsValue', path: { fieldId: reading.missingFieldId } };
-  }
+  const reading = readActionInput(capture, type, settings);
+  if ('path' in reading) return { status: 'needsValue', path: reading.path };
 
   const denial = await requestPermission(context, type, capture);
   return denial ?? writeEntry(context, request, capture, reading.input);

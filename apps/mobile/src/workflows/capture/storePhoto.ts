@@ -1,4 +1,4 @@
-import { type Capture, EMPTY_EXTRACTION, type Translation } from '@/domain/capture';
+import { type Capture, EMPTY_EXTRACTION } from '@/domain/capture';
 import { INITIAL_STATE } from '@/domain/captureState';
 import { toLocalDateTime } from '@/domain/localTime';
 import { needsTiling } from '@/domain/tiling';
@@ -20,13 +20,14 @@ const NEW_CAPTURE_DEFAULTS = {
   confirmedFields: [],
   tag: null,
   completedActions: {},
+  translation: null,
 } satisfies Partial<Capture>;
 
 /** Normalizes `photo`, stores it as an unchecked capture and returns the capture's id. */
 export function storePhoto(
   { services, database, locks }: WorkflowContext,
   photo: SourcePhoto,
-  translation: Translation | null = null,
+  initialValues: Partial<Pick<Capture, 'translation' | 'tag'>> = {},
 ): Promise<string> {
   const { fileStore, imageEditor } = services;
   const id = photo.captureId ?? services.createUuid();
@@ -52,7 +53,7 @@ export function storePhoto(
         imageWidth: image.width,
         imageHeight: image.height,
         tileSourcePath: isTiled ? tileSourcePath : null,
-        translation,
+        ...initialValues,
       });
       return id;
     } catch (error) {

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +10,12 @@ import { spacing } from '@/theme/metrics';
 import { ActionButton } from './ActionButton';
 import { useCardActionState } from './useCardActions';
 
-/** Offers the card's main action, and the next photo once that is done. */
+/** Offers the card's main action, and the next photo or the batch's review once that is done. */
 export function MainButton({ type }: { type: CardAction }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isDone = useCardActionState(type) === 'done';
+  const isInBatchReview = useNavigationState(({ routes }) => routes.at(-2)?.name === 'BatchReview');
   // A phone can leave or forget a network at any time.
   const isRepeatable = type === 'joinWifi';
 
@@ -22,7 +24,15 @@ export function MainButton({ type }: { type: CardAction }): ReactNode {
       {(!isDone || isRepeatable) && (
         <ActionButton type={type} variant={isDone ? 'outline' : 'primary'} style={styles.button} />
       )}
-      {isDone && (
+      {isDone && isInBatchReview && (
+        <Button
+          label={t('batch.backToReview')}
+          icon="taskList"
+          onPress={() => navigation.popTo('BatchReview')}
+          style={styles.button}
+        />
+      )}
+      {isDone && !isInBatchReview && (
         <Button
           label={t(`actions.nextSteps.${type}`, t('actions.nextPhoto'))}
           icon="camera"

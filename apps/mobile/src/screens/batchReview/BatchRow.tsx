@@ -1,0 +1,138 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { Divider } from '@/components/Card';
+import { CheckboxMark } from '@/components/CheckboxMark';
+import { Icon } from '@/components/Icon';
+import { Spinner } from '@/components/ProgressRing';
+import { Row } from '@/components/Row';
+import { Tag } from '@/components/Tag';
+import type { ColorName } from '@/theme/colors';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import type { BatchGroup, BatchItem } from '@/workflows/batch/batchItems';
+import { getItemTitle, listKeyValues } from './batchText';
+
+const THUMBNAIL = { width: 72, size: 54 };
+const MAX_DETAIL_LINE_COUNT = 4;
+
+const DETAIL_COLORS: Record<BatchGroup, ColorName> = {
+  failed: 'errorText',
+  attention: 'warningText',
+  reading: 'textTertiary',
+  ready: 'textTertiary',
+  done: 'textTertiary',
+};
+
+export type ReviewRow = BatchItem & {
+  /** The photo's number in the batch, from 1. */
+  position: number;
+  isFirstInGroup: boolean;
+  isLastInGroup: boolean;
+  /** In a batch of several kinds, each row says what the button will do with it. */
+  namesAction: boolean;
+};
+
+function RowStatus({ row: { group, action, capture } }: { row: ReviewRow }): ReactNode {
+  const { t } = useTranslation();
+  if (group === 'reading') return <Spinner />;
+  if (!action) return <Icon name="navArrowRight" color="textSecondary" />;
+  if (group !== 'done') {
+    return <Tag variant="warning" icon="warningCircle" label={t('result.check')} />;
+  }
+  const effect = capture.completedActions[action]?.effect;
+  return effect === 'partlyTranslated' ? (
+    <Tag variant="warning" label={t('actions.effects.partlyTranslated')} />
+  ) : (
+    <Tag variant="success" icon="check" label={t(`history.outcomes.${action}`)} />
+  );
+}
+
+type BatchRowProps = { row: ReviewRow; onOpen: () => void; onToggle: () => void };
+
+/** The rows of a group join up as one card. */
+export function BatchRow({ row, onOpen, onToggle }: BatchRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { capture, group, action, reason, isTicked } = row;
+  const title = getItemTitle(capture, row.position);
+
+  function getDetail(): string {
+    if (reason) return reason;
+    const values = listKeyValues(capture);
+    if (action && group === 'ready' && row.namesAction) {
+      const state = action in capture.completedActions ? 'outdated' : 'available';
+      return [t(`actions.${action}.${state}`), ...values.slice(0, 1)].join(' · ');
+    }
+    return values.join(' · ') || t(`kinds.${capture.kind}.name`);
+  }
+
+  return (
+    <View
+      style={[styles.frame, row.isFirstInGroup && styles.first, row.isLastInGroup && styles.last]}
+    >
+      {!row.isFirstInGroup && <Divider inset={THUMBNAIL.width + 2 * spacing.md} />}
+      <View style={styles.controls}>
+        <Row onPress={onOpen} style={[styles.row, isTicked !== null && styles.tickableRow]}>
+          <CaptureThumbnail capture={capture} {...THUMBNAIL} />
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText
+              variant="meta"
+              color={DETAIL_COLORS[group]}
+              numberOfLines={reason ? MAX_DETAIL_LINE_COUNT : 2}
+            >
+              {getDetail()}
+            </AppText>
+          </View>
+          {isTicked === null && <RowStatus row={row} />}
+        </Row>
+        {isTicked !== null && (
+          <Pressable
+            role="checkbox"
+            aria-checked={isTicked}
+            aria-label={t('batch.include', { title })}
+            onPress={onToggle}
+            style={({ pressed }) => [styles.checkbox, pressed && styles.pressed]}
+          >
+            <CheckboxMark isChecked={isTicked} />
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    overflow: 'hidden',
+    marginHorizontal: spacing.gutter,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  first: {
+    marginTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  last: {
+    marginBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  controls: { flexDirection: 'row' },
+  row: { flex: 1, paddingHorizontal: spacing.md },
+  tickableRow: { paddingRight: 0 },
+  texts: { flex: 1 },
+  checkbox: { width: sizes.row, alignItems: 'center', justifyContent: 'center' },
+  pressed: { backgroundColor: colors.surfaceMuted },
+}));

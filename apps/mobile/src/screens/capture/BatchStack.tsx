@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { EnterView } from '@/components/EnterView';
+import { ScalePressable } from '@/components/ScalePressable';
+import { DISABLED_OPACITY, radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import type { BatchItem } from '@/workflows/batch/batchItems';
+
+/** From the top thumbnail down. */
+const THUMBNAIL_ANGLES = ['0deg', '10deg', '-11deg'];
+const THUMBNAIL = { width: 62, size: 42 };
+const BADGE_SIZE = 24;
+
+type BatchStackProps = { items: BatchItem[]; isBusy: boolean; onPress: () => void };
+
+/** The batch's latest photos, above the button that opens its review. */
+export function BatchStack({ items, isBusy, onPress }: BatchStackProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t('batch.review', { count: items.length });
+  const isEmpty = items.length === 0;
+  const topItems = items.slice(-THUMBNAIL_ANGLES.length);
+
+  return (
+    <ScalePressable
+      aria-label={label}
+      disabled={isBusy || isEmpty}
+      onPress={onPress}
+      style={[styles.button, isEmpty && styles.disabled]}
+    >
+      <View style={[styles.stack, isEmpty && styles.emptyStack]}>
+        {topItems.map(({ id, capture }, index) => {
+          const rotate = THUMBNAIL_ANGLES[topItems.length - 1 - index] ?? '0deg';
+          return (
+            <EnterView key={id} style={styles.layer}>
+              <View style={[styles.thumbnail, { transform: [{ rotate }] }]}>
+                <CaptureThumbnail capture={capture} {...THUMBNAIL} />
+              </View>
+            </EnterView>
+          );
+        })}
+        {!isEmpty && (
+          <View style={styles.badge}>
+            <AppText variant="tag" color="onAccent" isTabular>
+              {items.length}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={styles.pill}>
+        <AppText variant="chip" color="onPrimary" align="center">
+          {label}
+        </AppText>
+      </View>
+    </ScalePressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: { alignItems: 'center', gap: spacing.sm },
+  disabled: { opacity: DISABLED_OPACITY },
+  stack: {
+    width: THUMBNAIL.width,
+    height: THUMBNAIL.size,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  emptyStack: {
+    borderRadius: radii.tile,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
+  },
+  layer: { position: 'absolute' },
+  thumbnail: {
+    borderRadius: radii.tile + 2,
+    borderWidth: 2,
+    borderColor: colors.cutoutOutline,
+    backgroundColor: colors.cutoutOutline,
+    boxShadow: shadows.textBlock,
+  },
+  badge: {
+    position: 'absolute',
+    top: -spacing.md,
+    right: -spacing.md,
+    minWidth: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentFill,
+  },
+  pill: {
+    minHeight: sizes.rowButton,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.full,
+    backgroundColor: colors.primaryFill,
+  },
+}));
