@@ -8,8 +8,9 @@ const TEXT_NAMES = [
   'Suffix',
   'Company',
   'JobTitle',
+  'Note',
 ];
-const ENTRY_NAMES = ['Phone', 'Email', 'UrlAddress', 'Address'];
+const ENTRY_NAMES = ['Phone', 'Email', 'UrlAddress', 'Address', 'Date'];
 const WRITE_METHOD_NAMES = [
   ...TEXT_NAMES.map((name) => `set${name}`),
   ...ENTRY_NAMES.flatMap((name) => [`add${name}`, `delete${name}`]),
@@ -34,9 +35,16 @@ export function mockStoredContact(details) {
     ...details,
   };
   const writes = [];
-  const nativeContact = { getDetails: async () => storedDetails };
+  const nativeContact = {
+    getDetails: async () => storedDetails,
+    getDates: async () => storedDetails.dates ?? [],
+    getNote: async () => storedDetails.note ?? null,
+  };
   for (const name of WRITE_METHOD_NAMES) {
-    nativeContact[name] = async (argument) => void writes.push([name, argument]);
+    nativeContact[name] = async (argument) => {
+      writes.push([name, argument]);
+      return true;
+    };
   }
   Contact.mockImplementation(() => nativeContact);
   Contact.getAllDetails.mockResolvedValue([storedDetails]);

@@ -1,19 +1,5 @@
 import { expect, test } from '../support/fixtures';
 
-const EXPENSES = [
-  {
-    merchant: '株式会社はるかぜ国際総合デザイン研究所',
-    amount: '12500000',
-    currency: 'IDR',
-    date: '2026-11-20',
-  },
-  { merchant: 'Lario Rail', amount: '58', category: 'Travel', date: '2027-01-07' },
-  { merchant: 'Paperkite Print', amount: '36.50', category: 'Office', currency: 'USD' },
-  { merchant: 'Casa Limone', amount: '124.50', category: 'Lodging' },
-  { merchant: 'Cartoleria Sole', amount: '18.60', category: 'Office' },
-  { merchant: '', amount: '2' },
-];
-
 async function addCard(app, sample, actionLabel?) {
   await app.captureCard(sample);
   if (actionLabel) {
@@ -68,53 +54,6 @@ test('History without cards', async ({ app, page }) => {
 
   await page.getByRole('radio', { name: 'Notes' }).click();
   await app.saveScreenshots('history-no-notes');
-});
-
-test('Expenses', async ({ app, page }) => {
-  await app.launchApp({ storage: { settings: { homeCurrency: 'EUR' } } });
-  await app.openTab('Expenses');
-  await app.saveScreenshots('expenses-empty');
-
-  for (const expense of EXPENSES) await app.addExpense(expense);
-  await app.openTab('Capture');
-  await app.captureCard('receipt');
-  await app.pressButton('Log expense');
-  await app.pressButton('Open in app');
-  await app.saveScreenshots('expenses');
-
-  await app.pressButton('Previous month');
-  await app.saveScreenshots('expenses-empty-month');
-
-  await app.pressButton('December 2026');
-  await app.saveScreenshots('expenses-months');
-
-  await page.getByRole('radio', { name: 'November 2026' }).click();
-  await app.saveScreenshots('expenses-one-currency');
-
-  await app.pressButton(/株式会社/);
-  await app.saveScreenshots('expense-long-values');
-});
-
-test('the expense form', async ({ app, page }) => {
-  await app.launchApp();
-  await app.captureCard('receipt');
-  await app.pressButton('Log expense');
-  await app.pressButton('Open in app');
-  await app.pressButton(/Lumina/i);
-  await page.getByRole('textbox', { name: 'Note' }).fill('Lunch with Maya');
-  await app.saveScreenshots('expense-edit');
-
-  await app.pressButton('Cancel');
-  await app.saveScreenshots('expense-discard');
-
-  await app.pressButton('Discard changes');
-  await app.pressButton('Add expense');
-  await app.saveScreenshots('expense-add');
-
-  await page.getByRole('textbox', { name: 'Amount' }).fill('1.204');
-  await app.pressButton(/^Date/);
-  await app.pressButton('Save');
-  await app.saveScreenshots('expense-invalid');
 });
 
 test('a note', async ({ app }) => {

@@ -105,6 +105,7 @@ export class PreviewApp {
     date,
     currency,
     category,
+    tag,
   }: Partial<Record<string, string>>) {
     await this.pressButton('Add expense');
     await this.page.getByRole('textbox', { name: 'Amount' }).fill(amount);
@@ -117,6 +118,11 @@ export class PreviewApp {
       await this.pressButton(/^Currency/);
       await this.page.getByRole('searchbox').fill(currency);
       await this.page.getByRole('radio', { name: new RegExp(`^${currency}`) }).click();
+    }
+    if (tag) {
+      await this.pressButton('Add a trip or client');
+      await this.page.getByRole('textbox', { name: 'Trip or client' }).fill(tag);
+      await this.pressButton('Done');
     }
     if (category) await this.page.getByRole('radio', { name: category }).click();
     await this.pressButton('Save');

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapOverlay } from './components/DoubleTapOverlay';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/launch/FailureScreens';
@@ -41,6 +42,7 @@ export function createApp(services: AppServices): ComponentType {
                       <RootNavigator />
                     </ErrorBoundary>
                   </LaunchGate>
+                  <DoubleTapOverlay />
                 </QueryClientProvider>
               </ServicesContext>
             </I18nextProvider>

@@ -10,6 +10,7 @@ import type { ContactDetails } from '@/domain/contact';
 import { toLocalDateTime } from '@/domain/localTime';
 import { formatPersonName } from '@/domain/personName';
 import { formatDate, formatDateTime } from '@/i18n/formatters';
+import { formatMeeting } from '@/i18n/meetingText';
 
 import { device } from '../previewState';
 
@@ -64,13 +65,14 @@ function listReminderLines(reminder: Reminder): string[] {
 }
 
 function listContactLines(contact: ContactDetails): string[] {
-  const { company, jobTitle, phones, emails, websites, addresses } = contact;
+  const { company, jobTitle, phones, emails, websites, addresses, meetings } = contact;
   return [
     formatPersonName(contact),
     company,
     jobTitle,
     ...phones.map(({ value, label }) => `${value} (${label})`),
     ...[...emails, ...websites, ...addresses].map(({ value }) => value),
+    ...meetings.map(formatMeeting),
   ];
 }
 

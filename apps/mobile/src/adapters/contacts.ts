@@ -20,6 +20,7 @@ import {
 } from '@/domain/contact';
 import { i18n } from '@/i18n/i18n';
 import type { Contacts } from '@/services/nativeApps';
+import { getMeetingStore } from './contactMeetings';
 import { catchNotFound } from './nativeErrors';
 
 const ANDROID_CONTACTS_URI = 'content://com.android.contacts/contacts';
@@ -97,6 +98,7 @@ async function readContact(contact: Contact): Promise<ContactDetails> {
     emails: details.emails.map(readEmail),
     websites: details.urlAddresses.map(readWebsite),
     addresses: details.addresses.map(readAddress),
+    meetings: await getMeetingStore().readMeetings(contact),
   };
 }
 
@@ -162,15 +164,24 @@ export const contacts: Contacts = {
   async createContact(details) {
     const filledKeys = CONTACT_TEXT_KEYS.filter((key) => details[key] !== '');
     const texts = Object.fromEntries(filledKeys.map((key) => [key, details[key]]));
-    const contact = await Contact.create({ ...texts, ...toNativeEntries(details) });
+    const meetings = details.meetings.length > 0 && getMeetingStore().toRecord(details.meetings);
+    const contact = await Contact.create({ ...texts, ...toNativeEntries(details), ...meetings });
     return contact.id;
   },
 
   async updateContact(id, before, after) {
     const contact = new Contact(id);
+    const added = subtractLists(after, before);
+    const removed = subtractLists(before, after);
     await setTexts(contact, before, after);
-    await addEntries(contact, subtractLists(after, before));
-    await deleteEntries(contact, subtractLists(before, after));
+    await addEntries(contact, added);
+    await deleteEntries(contact, removed);
+    if (added.meetings.length + removed.meetings.length > 0) {
+      await getMeetingStore().updateMeetings(contact, {
+        added: added.meetings,
+        removed: removed.meetings,
+      });
+    }
   },
 
   async openContact(id) {

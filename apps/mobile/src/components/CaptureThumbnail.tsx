@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Capture } from '@/domain/capture';
 import { canDisplayPhoto } from '@/domain/captureState';
+import type { ToneName } from '@/theme/colors';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { CutoutSticker } from './CutoutSticker';
 import { Icon } from './Icon';
@@ -16,6 +17,8 @@ type CaptureThumbnailProps = {
   size: number;
   /** Defaults to `size`, which gives a square. */
   width?: number;
+  /** Defaults to the tone of the capture's kind. */
+  tone?: ToneName;
 };
 
 function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): ReactNode {
@@ -49,14 +52,11 @@ export function CaptureThumbnail({
   capture,
   size,
   width = size,
+  tone = getKindAppearance(capture.kind).tone,
 }: CaptureThumbnailProps): ReactNode {
   const borderRadius = size * CORNER_RADIUS_RATIO;
   return (
-    <TintView
-      tone={getKindAppearance(capture.kind).tone}
-      aria-hidden
-      style={[styles.frame, { width, height: size, borderRadius }]}
-    >
+    <TintView tone={tone} aria-hidden style={[styles.frame, { width, height: size, borderRadius }]}>
       <ThumbnailContent capture={capture} />
     </TintView>
   );

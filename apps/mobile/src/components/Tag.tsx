@@ -20,14 +20,19 @@ const VARIANTS = {
   highlight: { fill: 'badgeFill', text: 'onAccent' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;
 
-export type TagProps = { label: string; variant: keyof typeof VARIANTS; icon?: IconName };
+export type TagProps = {
+  label: string;
+  variant: keyof typeof VARIANTS;
+  icon?: IconName;
+  maxLineCount?: number;
+};
 
-export function Tag({ label, variant, icon }: TagProps): ReactNode {
+export function Tag({ label, variant, icon, maxLineCount }: TagProps): ReactNode {
   const { fill, text } = VARIANTS[variant];
   return (
     <View style={[styles.tag, { backgroundColor: useColors()[fill] }]}>
       {icon && <Icon name={icon} size={14} color={text} strokeWidth={2.2} />}
-      <AppText variant="tag" color={text}>
+      <AppText variant="tag" color={text} numberOfLines={maxLineCount} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -35,7 +40,9 @@ export function Tag({ label, variant, icon }: TagProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   tag: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

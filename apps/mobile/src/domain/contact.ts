@@ -3,12 +3,15 @@ import { isSamePhoneNumber, splitPhoneExtension } from './phoneNumber';
 
 export const CONTACT_NAME_KEYS = ['prefix', 'givenName', 'familyName', 'suffix'] as const;
 export const CONTACT_TEXT_KEYS = [...CONTACT_NAME_KEYS, 'company', 'jobTitle'] as const;
-export const CONTACT_LIST_KEYS = ['phones', 'emails', 'websites', 'addresses'] as const;
+export const CONTACT_LIST_KEYS = ['phones', 'emails', 'websites', 'addresses', 'meetings'] as const;
 
 export type ContactTextKey = (typeof CONTACT_TEXT_KEYS)[number];
 export type ContactListKey = (typeof CONTACT_LIST_KEYS)[number];
 
-/** The `value` of an address is a single line. That of a phone includes its extension. */
+/**
+ * The `value` of an address is a single line. That of a phone includes its extension.
+ * The `value` of a meeting is its occasion, and its `label` is its date (YYYY-MM-DD).
+ */
 export type ContactEntry = { value: string; label: string };
 export type ContactLists = Record<ContactListKey, ContactEntry[]>;
 /** A missing text is the empty string. */
@@ -25,6 +28,7 @@ export function createContactLists(
     emails: listEntries('emails'),
     websites: listEntries('websites'),
     addresses: listEntries('addresses'),
+    meetings: listEntries('meetings'),
   };
 }
 
@@ -52,6 +56,7 @@ const INSIGNIFICANT_PATTERNS = {
   emails: /\s/g,
   websites: /^\s*(https?:\/\/)?(www\.)?|[\s/]+$/g,
   addresses: /[\s,.]/g,
+  meetings: /\s/g,
 };
 
 /** Whether `value` adds nothing to `entries`. A new extension adds to a known number. */

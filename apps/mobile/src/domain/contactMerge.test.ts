@@ -1,5 +1,5 @@
 import { EMPTY_CONTACT, toContactEntry } from './contact';
-import { EMPTY_MERGE_BASE, mergeContact } from './contactMerge';
+import { mergeContact } from './contactMerge';
 
 const PHONE = toContactEntry('202 555 0142');
 const CARD = {
@@ -9,6 +9,8 @@ const CARD = {
   company: 'Fernhill',
   phones: [PHONE],
 };
+/** The card has never been written to the contact. */
+const EMPTY_MERGE_BASE = { card: EMPTY_CONTACT, ownDetails: EMPTY_CONTACT };
 /** The card has created the contact. */
 const CREATED_BASE = { card: CARD, ownDetails: CARD };
 /** The contact had all of the card's values before the first merge. */

@@ -7,7 +7,6 @@ import {
   type ContactEntry,
   type ContactListKey,
   createContactLists,
-  EMPTY_CONTACT,
   includesEntry,
   includesValue,
   subtractLists,
@@ -29,9 +28,6 @@ export type MergeBase = {
   /** The values that writes of this card put into the contact. Only these are ever removed. */
   ownDetails: ContactDetails;
 };
-
-/** The base of a card that has never been written to the contact. */
-export const EMPTY_MERGE_BASE: MergeBase = { card: EMPTY_CONTACT, ownDetails: EMPTY_CONTACT };
 
 function getText(contact: ContactDetails, field: TextField): string {
   return field === 'name' ? formatPersonName(contact) : contact[field];

@@ -8,6 +8,10 @@ import { normalizeTag } from './tag';
 
 const ZERO_PATTERN = /^0+([.,]0*)?$/;
 
+export function isZeroAmount(text: string): boolean {
+  return ZERO_PATTERN.test(text.trim());
+}
+
 export function isTaxWithinAmount(tax: string, amount: string): boolean {
   return new Big(tax).lte(amount);
 }
@@ -17,7 +21,7 @@ type MoneyInput = { tax: string; amount: string; currency: string };
 /** The value is empty if the tax is unknown. Unlike an amount, a tax can be zero. */
 export function parseTax({ tax, amount, currency }: MoneyInput): ParseResult {
   if (tax.trim() === '') return { value: '' };
-  if (ZERO_PATTERN.test(tax.trim())) return { value: '0.00' };
+  if (isZeroAmount(tax)) return { value: '0.00' };
   const result = parseAmount(tax, currency);
   const parsedAmount = parseAmount(amount, currency).value;
   const exceedsAmount =

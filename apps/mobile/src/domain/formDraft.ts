@@ -5,6 +5,8 @@ const formDraftSchema = z.object({
   form: z.enum(['note', 'expense', 'newExpense']),
   /** The id of the note or expense, or the id that a new expense will get. */
   entryId: z.string(),
+  /** The day on which a new expense was started, which is its date until the user picks one. */
+  startDate: z.string().optional(),
   /** Only the fields that differ from the saved values. */
   changes: z.record(z.string(), z.string()),
 });

@@ -71,6 +71,14 @@ export function hasMinorUnits(currency?: string | null): boolean {
   return !currency || findCurrency(currency)?.digits !== 0;
 }
 
+/** Returns the signs and the countries by which people search for `currency`. */
+export function listCurrencyKeywords(currency: string): string[] {
+  const symbols = [...CURRENCIES_BY_SYMBOL]
+    .filter(([, currencies]) => currencies.includes(currency))
+    .map(([symbol]) => symbol);
+  return [...symbols, ...(findCurrency(currency)?.countries ?? [])];
+}
+
 /** Returns the currencies that a symbol or an ISO code stands for, and none for any other word. */
 function listCurrencies(mark: string): string[] {
   const name = mark.replace('.', '').toLowerCase();

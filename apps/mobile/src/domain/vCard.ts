@@ -12,7 +12,7 @@ function getParameters({ label }: ContactEntry): Record<string, string> {
 }
 
 /** Formats version 3.0, which the contacts apps of both platforms import. */
-export function formatVCard(contact: ContactDetails): string {
+export function formatVCard(contact: ContactDetails, note: string): string {
   const { prefix, givenName, familyName, suffix, company, jobTitle } = contact;
   const { phones, emails, websites, addresses } = contact;
   const properties: Property[] = [
@@ -32,5 +32,6 @@ export function formatVCard(contact: ContactDetails): string {
     const components = ['', '', address.value, '', '', '', ''];
     properties.push(['adr', getParameters(address), 'text', components]);
   }
+  if (note) properties.push(['note', {}, 'text', note]);
   return ICAL.stringify(['vcard', properties, []]);
 }

@@ -28,9 +28,11 @@ export function useExpense(expenseId: string): Expense | null | undefined {
   }).data;
 }
 
-export function useExpenseList(): PagedRows<ExpenseListItem> {
+export function useMonthExpenses(monthKey: string): PagedRows<ExpenseListItem> {
   const { database } = useRuntime();
-  return usePagedRows(['expenses'], 0, (offset) => listExpensePage(database, offset));
+  return usePagedRows(['expenses', monthKey], 0, (offset) =>
+    listExpensePage(database, monthKey, offset),
+  );
 }
 
 /** After a change of `monthKey`, returns the previous summary until the new one has loaded. */

@@ -1,14 +1,18 @@
 import { and, between, desc, eq, max, min, type SQL, sql } from 'drizzle-orm';
 
-import type { Expense, ExpenseDetails } from '@/domain/expense';
+import type { Capture } from '@/domain/capture';
+import type { Expense } from '@/domain/expense';
 import type { CategorizedAmount } from '@/domain/expenseSummary';
 import { getMonthPart } from '@/domain/localTime';
 import { normalizeSearchText } from '@/domain/searchText';
+import { parseStateColumns, STATE_COLUMNS } from './captureRow';
 import { type Database, ROW_ID } from './database';
 import { createPage, type Page, PAGE_SIZE } from './paging';
-import { expenses } from './schema';
+import { captures, expenses } from './schema';
 
-export type ExpenseListItem = Omit<Expense, 'captureId' | 'createdAt' | 'note' | 'tax'>;
+export type ExpenseListItem = Omit<Expense, 'captureId' | 'createdAt' | 'note' | 'tax'> & {
+  receipt: Pick<Capture, 'kind' | 'state' | 'imagePath' | 'cutoutPath'> | null;
+};
 export type MonthRange = { firstMonthKey: string; lastMonthKey: string };
 
 function isInMonth(monthKey: string): SQL {
@@ -49,14 +53,14 @@ export async function saveExpense(database: Database, expense: Expense): Promise
   );
 }
 
-/** Leaves `captureId` as it is stored, since the capture may have been deleted meanwhile. */
+/** Leaves the other columns as they are stored: the capture may have been deleted meanwhile. */
 export async function updateExpense(
   database: Database,
   id: string,
-  details: ExpenseDetails,
+  changes: Partial<Omit<Expense, 'id'>>,
 ): Promise<void> {
   await database.runTransaction('expenses', (builder) =>
-    builder.update(expenses).set(details).where(eq(expenses.id, id)),
+    builder.update(expenses).set(changes).where(eq(expenses.id, id)),
   );
 }
 
@@ -67,20 +71,29 @@ export async function deleteExpenseRow(database: Database, id: string): Promise<
   return expense ?? null;
 }
 
-/** Returns the expenses from `offset` on, newest first. */
+/** Returns the month's expenses from `offset` on, newest first. */
 export async function listExpensePage(
   database: Database,
+  monthKey: string,
   offset: number,
 ): Promise<Page<ExpenseListItem, number>> {
   const { id, merchant, date, amount, currency, category, tag } = expenses;
-  const rows = await database.runQuery((builder) =>
+  const { kind, imagePath, cutoutPath } = captures;
+  const capture = { kind, imagePath, cutoutPath, ...STATE_COLUMNS };
+  const joinedRows = await database.runQuery((builder) =>
     builder
-      .select({ id, merchant, date, amount, currency, category, tag })
+      .select({ id, merchant, date, amount, currency, category, tag, capture })
       .from(expenses)
-      .orderBy(desc(date), desc(ROW_ID))
+      .leftJoin(captures, eq(captures.id, expenses.captureId))
+      .where(isInMonth(monthKey))
+      .orderBy(desc(date), desc(sql`${expenses}.${ROW_ID}`))
       .limit(PAGE_SIZE)
       .offset(offset),
   );
+  const rows = joinedRows.map(({ capture: columns, ...expense }) => ({
+    ...expense,
+    receipt: columns && { ...columns, state: parseStateColumns(columns) },
+  }));
   return createPage(rows, offset + rows.length);
 }
 

@@ -1,8 +1,10 @@
 /** From the values on a card down to the calls of expo-contacts. */
 import { Contact } from 'expo-contacts';
 
+import { tagCaptures } from '@/workflows/capture/tagCaptures';
 import { startCard } from '@dev/testing/card';
 import { mockStoredContact } from '@dev/testing/nativeContacts';
+import { describePlatform } from '@dev/testing/nativeModules';
 import { contacts } from '../contacts';
 
 jest.mock('expo-contacts', () =>
@@ -95,4 +97,59 @@ test('an update adds the corrected number before it deletes the old one', async 
     ['addPhone', { label: 'work', number: '+44 20 7946 0018,7' }],
     ['deletePhone', STORED_CARD.phones[0]],
   ]);
+});
+
+/** Adds the contact with "Met at Winter fair". */
+async function addMetContact() {
+  const context = await startCard('businessCard', {}, { contacts });
+  const setTag = (tag) => tagCaptures(context.runtime, [context.captureId], tag);
+  await setTag('Winter fair');
+  await context.pressAction('addContact');
+  return { ...context, setTag };
+}
+
+describePlatform('ios', () => {
+  const date = { year: 2027, month: 1, day: 9 };
+
+  test('"Met at" is the label of the day of the photo, and no note is written', async () => {
+    await addMetContact();
+
+    const [record] = Contact.create.mock.lastCall;
+    expect(record.dates).toEqual([{ label: 'Met at Winter fair', date }]);
+    expect(record).not.toHaveProperty('note');
+  });
+
+  test('a changed "Met at" replaces only its own date', async () => {
+    const { pressAction, setTag } = await addMetContact();
+    const ownDate = { id: 'd1', label: 'Met at Winter fair', date };
+    const otherDate = { id: 'd2', label: 'Met at school', date };
+    const writes = mockStoredContact({ ...STORED_CARD, dates: [ownDate, otherDate] });
+    await setTag('Spring fair');
+
+    await pressAction('addContact');
+
+    expect(writes).toEqual([
+      ['addDate', { label: 'Met at Spring fair', date }],
+      ['deleteDate', ownDate],
+    ]);
+  });
+});
+
+describePlatform('android', () => {
+  test('"Met at" is the note', async () => {
+    await addMetContact();
+
+    expect(Contact.create.mock.lastCall[0].note).toBe('Met at Winter fair (2027-01-09)');
+  });
+
+  test('a changed "Met at" keeps the other lines of the note', async () => {
+    const { pressAction, setTag } = await addMetContact();
+    const note = 'Met at Winter fair (2027-01-09)\nLikes tea';
+    const writes = mockStoredContact({ ...STORED_CARD, note });
+    await setTag('Spring fair');
+
+    await pressAction('addContact');
+
+    expect(writes).toEqual([['setNote', 'Likes tea\nMet at Spring fair (2027-01-09)']]);
+  });
 });

@@ -13,6 +13,7 @@ type FormInputProps = TextInputProps & {
   name: string;
   label: string;
   variant?: TextVariant;
+  error?: string;
   /** Draws the input as a row of a card that starts with this icon. */
   rowIcon?: IconName;
   /** Makes the return key insert a line break instead of closing the keyboard. */
@@ -23,6 +24,7 @@ type FormInputProps = TextInputProps & {
 export function FormInput({
   name,
   label,
+  error,
   rowIcon,
   allowsLineBreaks = false,
   ...inputProps
@@ -35,6 +37,7 @@ export function FormInput({
       <InputBox
         label={label}
         isFocused={isFocused}
+        error={error}
         isInCard={rowIcon !== undefined}
         leading={rowIcon && <Icon name={rowIcon} color="textSecondary" />}
         trailing={rowIcon && <Icon name="editPencil" size={18} color="textTertiary" />}

@@ -9,10 +9,12 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { spacing } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ignoreSecondTap } from '../DoubleTapOverlay';
 import { Notice } from '../Notice';
 import { Pill } from '../Pill';
 import { Screen } from '../Screen';
 import { StackHeader } from '../ScreenHeader';
+import { hideToast } from '../toast/toastStore';
 import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
 import { useBottomInset } from '../useBottomInset';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
@@ -57,8 +59,12 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
   const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
   const { isRestored, deleteDraft } = useFormDraft(form, draftTarget, values);
   const saveMutation = useMutation({
-    // The keyboard would cover the toast of a failed save.
-    onMutate: () => Keyboard.dismiss(),
+    onMutate() {
+      hideToast();
+      ignoreSecondTap();
+      // The keyboard would cover the toast of a failed save.
+      Keyboard.dismiss();
+    },
     mutationFn: saveValues,
     onSuccess: deleteDraft,
     onError: useSaveErrorHandler(),

@@ -2,6 +2,7 @@ import { codes as listCurrencyCodes, code as findCurrency } from 'currency-codes
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listCurrencyKeywords } from '@/domain/money';
 import { useSettings } from '@/state/useSettings';
 import { OptionSheet, type OptionSheetProps } from './OptionSheet';
 
@@ -25,6 +26,7 @@ export function CurrencySheet(props: CurrencySheetProps): ReactNode {
     value: code,
     label: code,
     description: findCurrency(code)?.currency,
+    keywords: listCurrencyKeywords(code).join(' '),
   }));
   return <OptionSheet {...props} options={options} searchLabel={t('common.searchCurrencies')} />;
 }

@@ -9,6 +9,7 @@ export const expenses = {
     currency: 'Currency',
     category: 'Category',
     note: 'Note',
+    tax: 'Tax included',
   },
   empty: {
     title: 'No expenses logged.',
@@ -22,6 +23,8 @@ export const expenses = {
     thisMonth: 'This month',
     monthTotal: 'Month total',
     emptyMonth: 'No expenses in {{month}}.',
+    emptyMonthHint: 'Choose another month, or add one with +.',
+    showInChart: 'Shows this currency in the chart',
   },
   export: {
     action: 'Export',
@@ -31,6 +34,21 @@ export const expenses = {
     heading: 'Edit expense',
     currency: 'Currency: {{currency}}',
     addNote: 'Add note',
+    addTax: 'Add tax',
+  },
+  receipt: {
+    missing: 'No receipt',
+    add: 'Add receipt',
+    hint: "It stays on this phone and doesn't use a capture.",
+    checking: 'Checking the photo…',
+    attached: 'Receipt added.',
+    blocked: "Looks like a payment card or ID, so it wasn't added. Try another photo.",
+    failed: "Couldn't add that photo. Try another one.",
+    unsure: {
+      title: 'This may contain a card or ID. Add anyway?',
+      message: "It isn't uploaded, but it will be in the reports that you share.",
+      confirm: 'Add anyway',
+    },
   },
   deletion: {
     title: 'Delete this expense?',

@@ -47,6 +47,36 @@ test('an expense added to another month opens that month', async () => {
   expect(screen.getByLabelText('Month total: 5.00 EUR')).toBeOnTheScreen();
 });
 
+test('a new expense keeps its date over midnight and a restart', async () => {
+  const { typeText, setDeviceState, restartApp } = await renderNewExpenseForm();
+  await typeText('Amount', '5');
+
+  await setDeviceState({ fixedTime: '2027-01-10T00:05:00' });
+  await restartApp();
+
+  expect(screen.getByText('Sat 9 Jan 2027')).toBeOnTheScreen();
+});
+
+test.each(['japan', '¥'])('the currency search finds JPY for %j', async (query) => {
+  const { typeText, pressButton } = await renderNewExpenseForm();
+  await pressButton('Currency: EUR');
+
+  await typeText('Search currencies', query);
+
+  expect(screen.getByRole('radio', { name: /^JPY/ })).toBeOnTheScreen();
+});
+
+test('a recent tag is set with one tap', async () => {
+  const { pressButton } = await renderStoredExpenseForm({ tag: 'Como trip' });
+  await pressButton('Cancel');
+  await pressButton('Add expense');
+
+  await pressButton('Add a trip or client');
+  await pressButton('Como trip');
+
+  expect(screen.getByRole('button', { name: /^Tag/ })).toHaveTextContent('TagComo trip');
+});
+
 test('a double tap on Save adds one expense', async () => {
   const { typeText } = await renderNewExpenseForm();
   await typeText('Amount', '5');
@@ -88,8 +118,9 @@ test('the list shows the saved changes', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: /Ferry/ })).toHaveTextContent(
-    'FerrySat 9 Jan · Travel23.40 USD',
+    'Ferry23.40 USDSat 9 Jan · No receipt',
   );
+  expect(screen.getByRole('img', { name: 'Travel 23.40 USD' })).toBeOnTheScreen();
 });
 
 test('a reopened form shows the saved values', async () => {
@@ -151,6 +182,19 @@ test('a failed save keeps the form and its input', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't save that/);
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('9');
+});
+
+test('the error of a failed save goes when a retry succeeds', async () => {
+  const { pressButton, services } = await renderStoredExpenseForm();
+  jest.spyOn(services.crashReporter, 'reportError').mockImplementation(() => undefined);
+  const { executeStatement } = await services.openSqlConnection();
+  await executeStatement('PRAGMA query_only = ON', []);
+  await pressButton('Save');
+  await executeStatement('PRAGMA query_only = OFF', []);
+
+  await pressButton('Save');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('Save works after the source capture is deleted while the form is open', async () => {

@@ -8,12 +8,12 @@ import { getMonthPart, toLocalDate } from '@/domain/localTime';
 import { formatAmount } from '@/i18n/formatters';
 import { type StackScreenProps, useStackNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/state/RuntimeContext';
-import { useClock } from '@/state/useClock';
 import { useExpense } from '@/state/useExpenses';
 import { useSettings } from '@/state/useSettings';
 import { saveExpense, updateExpense } from '@/storage/expenses';
 import { getLoggedMessage } from '@/workflows/actions/logExpense';
 import { listFormDrafts } from '@/workflows/formDrafts';
+import { AddReceiptRow } from './AddReceiptRow';
 import { DeleteExpenseButton } from './DeleteExpenseButton';
 import { ExpenseForm } from './ExpenseForm';
 import { SourceCaptureRow } from './SourceCaptureRow';
@@ -23,14 +23,15 @@ function NewExpenseForm(): ReactNode {
   const runtime = useRuntime();
   const { database, services } = runtime;
   const navigation = useStackNavigation();
-  const date = useClock(toLocalDate);
   const currency = useSettings().homeCurrency;
-  // One id for the life of the draft, so that a repeated Save writes one expense.
-  const [id] = useState(
-    () =>
-      listFormDrafts(runtime).find(({ form }) => form === 'newExpense')?.entryId ??
-      services.createUuid(),
-  );
+  // Fixed for the life of the draft: a repeated Save writes one expense, and midnight changes no date.
+  const [{ id, date }] = useState(() => {
+    const draft = listFormDrafts(runtime).find(({ form }) => form === 'newExpense');
+    return {
+      id: draft?.entryId ?? services.createUuid(),
+      date: draft?.startDate ?? toLocalDate(services.clock.getNow()),
+    };
+  });
 
   function showSavedExpense(details: ExpenseDetails): void {
     navigation.popTo('Tabs', {
@@ -44,7 +45,7 @@ function NewExpenseForm(): ReactNode {
   return (
     <ExpenseForm
       title={t('expenses.add')}
-      draftTarget={{ form: 'newExpense', entryId: id }}
+      draftTarget={{ form: 'newExpense', entryId: id, startDate: date }}
       values={{
         merchant: '',
         date,
@@ -99,7 +100,11 @@ function StoredExpenseForm({ expenseId }: { expenseId: string }): ReactNode {
       saveValues={(details) => updateExpense(database, expenseId, details)}
       onSaved={() => navigation.goBack()}
     >
-      {expense.captureId !== null && <SourceCaptureRow captureId={expense.captureId} />}
+      {expense.captureId === null ? (
+        <AddReceiptRow expenseId={expenseId} />
+      ) : (
+        <SourceCaptureRow captureId={expense.captureId} />
+      )}
       <DeleteExpenseButton expenseId={expenseId} />
     </ExpenseForm>
   );

@@ -18,6 +18,6 @@ test('an expense dated 2026-11-01 stays on that day and in November after two sa
     await pressButton('Save');
   }
 
-  expect(screen.getByText('Sun 1 Nov · Food')).toBeOnTheScreen();
+  expect(screen.getByText('Sun 1 Nov · No receipt')).toBeOnTheScreen();
   expect(screen.getByLabelText('This month: 23.40 EUR')).toBeOnTheScreen();
 });

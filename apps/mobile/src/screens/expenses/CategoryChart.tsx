@@ -77,7 +77,7 @@ export function CategoryChart({ summary }: { summary: CurrencySummary }): ReactN
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.lg },
-  cell: { paddingVertical: 3.5 },
+  cell: { paddingVertical: spacing.xs / 2 },
   amount: { fontFamily: fontFamilies[600] },
   bars: { flex: 1 },
 });

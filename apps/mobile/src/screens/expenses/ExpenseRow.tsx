@@ -3,51 +3,108 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { Divider } from '@/components/Card';
-import { IconTile } from '@/components/IconTile';
+import { ReceiptPlaceholder } from '@/components/receipt/ReceiptPlaceholder';
 import { Row } from '@/components/Row';
+import { ScalePressable } from '@/components/ScalePressable';
+import { Tag, TAG_HEIGHT } from '@/components/Tag';
 import { formatAmount, formatDate } from '@/i18n/formatters';
 import { useStackNavigation } from '@/navigation/routes';
 import type { ExpenseListItem } from '@/storage/expenses';
 import { categoryAppearance } from '@/theme/categoryAppearance';
 import { spacing } from '@/theme/metrics';
 
-const TILE_SIZE = 40;
+const THUMBNAIL_SIZE = 52;
 
-export function ExpenseRow({ expense }: { expense: ExpenseListItem }): ReactNode {
+function ExpenseTexts({ expense }: { expense: ExpenseListItem }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { id, merchant, date, amount, currency, category } = expense;
-  const { icon, tone } = categoryAppearance[category];
+  const { merchant, date, amount, currency, category, tag, receipt } = expense;
   return (
-    <>
-      <Row onPress={() => navigation.navigate('EditExpense', { expenseId: id })} style={styles.row}>
-        <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {merchant || t('expenses.unnamed')}
-          </AppText>
-          <AppText variant="meta" color="textTertiary" numberOfLines={1}>
-            {formatDate(date, 'EEE d MMM')} · {t(`options.${category}`)}
-          </AppText>
-        </View>
+    <View style={styles.texts}>
+      <View style={styles.line}>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.merchant}>
+          {merchant || t('expenses.unnamed')}
+        </AppText>
         <AppText variant="bodyStrong" align="right" isTabular style={styles.amount}>
           {formatAmount(amount, currency)}{' '}
           <AppText variant="caption" color="textTertiary">
             {currency}
           </AppText>
         </AppText>
-      </Row>
-      <View style={styles.divider}>
-        <Divider inset={TILE_SIZE + spacing.md} />
       </View>
-    </>
+      <View style={styles.line}>
+        <AppText variant="meta" color="textTertiary" numberOfLines={1} style={styles.details}>
+          {formatDate(date, 'EEE d MMM')} ·{' '}
+          {receipt ? (
+            t(`options.${category}`)
+          ) : (
+            <AppText variant="metaStrong" color="warningText">
+              {t('expenses.receipt.missing')}
+            </AppText>
+          )}
+        </AppText>
+        <View style={styles.tag}>
+          {tag !== null && <Tag variant="neutral" icon="label" label={tag} maxLineCount={1} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+type ExpenseRowProps = {
+  expense: ExpenseListItem;
+  /** The expense to which a receipt is being attached. */
+  busyExpenseId: string | null;
+  onAddReceipt: () => void;
+};
+
+export function ExpenseRow({ expense, busyExpenseId, onAddReceipt }: ExpenseRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { id, category, receipt } = expense;
+  const { tone } = categoryAppearance[category];
+  return (
+    <View>
+      <Row onPress={() => navigation.navigate('EditExpense', { expenseId: id })} style={styles.row}>
+        <View style={styles.thumbnail}>
+          {receipt && <CaptureThumbnail capture={receipt} tone={tone} size={THUMBNAIL_SIZE} />}
+        </View>
+        <ExpenseTexts expense={expense} />
+      </Row>
+      {/* Lies over the row, because a screen reader cannot reach a button inside another. */}
+      {!receipt && (
+        <ScalePressable
+          aria-label={t('expenses.receipt.add')}
+          disabled={busyExpenseId !== null}
+          onPress={onAddReceipt}
+          style={styles.addReceipt}
+        >
+          <ReceiptPlaceholder size={THUMBNAIL_SIZE} isBusy={busyExpenseId === id} />
+        </ScalePressable>
+      )}
+      <View style={styles.divider}>
+        <Divider inset={THUMBNAIL_SIZE + spacing.md} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 63, paddingHorizontal: spacing.gutter },
+  row: { paddingHorizontal: spacing.gutter },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  addReceipt: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: spacing.gutter,
+    justifyContent: 'center',
+  },
   texts: { flex: 1 },
-  amount: { maxWidth: '50%' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: TAG_HEIGHT },
+  merchant: { flex: 1 },
+  amount: { maxWidth: '65%' },
+  details: { flexShrink: 1 },
+  tag: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   divider: { paddingHorizontal: spacing.gutter },
 });

@@ -18,20 +18,20 @@ test('the app starts without expenses', async () => {
   expect(screen.getByText('No expenses logged.')).toBeOnTheScreen();
 });
 
-test('one currency needs no currency choice', async () => {
+test('the only currency is not offered again below the chart', async () => {
   await renderExpenses({ amount: '0.10' }, { amount: '0.20' });
 
   expect(screen.getByLabelText('This month: 0.30 EUR')).toBeOnTheScreen();
-  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.queryByRole('button', { name: '0.30 EUR' })).toBeNull();
 });
 
 test('choosing a currency shows its chart', async () => {
-  const { pressElement } = await renderExpenses(
+  const { pressButton } = await renderExpenses(
     {},
     { amount: '8400.00', currency: 'JPY', category: 'travel' },
   );
 
-  await pressElement('radio', '8,400 JPY');
+  await pressButton('8,400 JPY');
 
   expect(screen.getByRole('img', { name: 'Travel 8,400 JPY' })).toBeOnTheScreen();
 });
@@ -45,14 +45,15 @@ test('a month without expenses says so and cannot be exported', async () => {
   expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
 });
 
-test('the switcher changes the summary and leaves the list whole', async () => {
+test('the switcher changes the summary and the rows', async () => {
   const { pressButton, pressElement } = await renderExpenses({}, NOVEMBER_TRIP);
 
   await pressButton('January 2027');
   await pressElement('radio', 'November 2026');
 
   expect(screen.getByLabelText('Month total: 58.00 EUR')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Caffè Lumina/ })).toBeOnTheScreen();
+  expect(screen.getByText('Lario Rail')).toBeOnTheScreen();
+  expect(screen.queryByText('Caffè Lumina')).toBeNull();
 });
 
 test('the arrows stop at the first expense and at the current month', async () => {
@@ -73,15 +74,27 @@ test('a logged receipt opens its month each time, whichever month was selected s
   expect(screen.getByRole('button', { name: 'November 2026' })).toBeOnTheScreen();
   await pressButton('Next month');
 
+  await openTab('History');
   await pressButton(/Old receipt/);
-  await pressButton(/From capture/);
   await pressButton('Expense logged');
 
   expect(screen.getByRole('button', { name: 'November 2026' })).toBeOnTheScreen();
 });
 
+test('a receipt is added from the row of an expense that has none', async () => {
+  const { pressButton } = await renderExpenses({ tag: 'Como trip' });
+
+  await pressButton('Add receipt');
+  await pressButton('Take a photo');
+
+  expect(await screen.findByText('Receipt added.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Caffè Lumina/ })).toHaveTextContent(
+    'Caffè Lumina23.40 EURSat 9 Jan · FoodComo trip',
+  );
+});
+
 test('reaching the end of the list loads the next page', async () => {
-  await renderExpenses(NOVEMBER_TRIP, ...Array(40).fill({}));
+  await renderExpenses({ merchant: 'Lario Rail' }, ...Array(40).fill({}));
 
   fireEvent(screen.getByText('Latest'), 'endReached');
 

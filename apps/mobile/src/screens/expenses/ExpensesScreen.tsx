@@ -9,13 +9,14 @@ import { GroupedList } from '@/components/GroupedList';
 import { IconButton } from '@/components/IconButton';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { Pill } from '@/components/Pill';
+import { useAttachReceipt } from '@/components/receipt/useAttachReceipt';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { getMonthKey, getMonthPart } from '@/domain/localTime';
 import { formatMonth } from '@/i18n/formatters';
 import { type TabRoutes, useStackNavigation } from '@/navigation/routes';
 import { useClock } from '@/state/useClock';
-import { useExpenseList, useMonthSummary } from '@/state/useExpenses';
+import { useExpenseMonthRange, useMonthExpenses, useMonthSummary } from '@/state/useExpenses';
 import { spacing } from '@/theme/metrics';
 import { ExpenseRow } from './ExpenseRow';
 import { ExportButton } from './ExportButton';
@@ -50,20 +51,22 @@ export function ExpensesScreen({
   const { t } = useTranslation();
   const stackNavigation = useStackNavigation();
   const currentMonthKey = useClock(getMonthKey);
-  const summary = useMonthSummary(route.params?.monthKey ?? currentMonthKey);
-  const { rows: expenses, loadNextPage } = useExpenseList();
+  const selectedMonthKey = route.params?.monthKey ?? currentMonthKey;
+  const monthRange = useExpenseMonthRange();
+  const summary = useMonthSummary(selectedMonthKey);
+  const { rows: expenses, loadNextPage } = useMonthExpenses(selectedMonthKey);
+  const { attachReceipt, busyExpenseId, sheet: receiptSheet } = useAttachReceipt();
   const title = t('common.tabs.Expenses');
   const addExpense = (): void => stackNavigation.navigate('EditExpense', {});
 
   function formatHeading(monthKey: string): string {
-    const isLatest = monthKey === currentMonthKey && expenses?.[0]?.date.startsWith(monthKey);
-    return isLatest ? t('expenses.latest') : formatMonth(monthKey);
+    return monthKey === currentMonthKey ? t('expenses.latest') : formatMonth(monthKey);
   }
 
-  if (!summary || !expenses?.length) {
+  if (!monthRange || !summary || !expenses) {
     return (
       <Screen header={<TabHeader title={title} />}>
-        {expenses?.length === 0 ? <EmptyExpenses onAddExpense={addExpense} /> : <ListSkeleton />}
+        {monthRange === null ? <EmptyExpenses onAddExpense={addExpense} /> : <ListSkeleton />}
       </Screen>
     );
   }
@@ -82,7 +85,13 @@ export function ExpensesScreen({
         rows={expenses}
         getGroupKey={({ date }) => getMonthPart(date)}
         formatHeading={formatHeading}
-        renderRow={(expense) => <ExpenseRow expense={expense} />}
+        renderRow={(expense) => (
+          <ExpenseRow
+            expense={expense}
+            busyExpenseId={busyExpenseId}
+            onAddReceipt={() => attachReceipt(expense.id)}
+          />
+        )}
         onEndReached={loadNextPage}
         header={
           <SummaryCard
@@ -92,6 +101,7 @@ export function ExpensesScreen({
         }
         scrollResetKey={route.params}
       />
+      {receiptSheet}
     </Screen>
   );
 }

@@ -9,7 +9,6 @@ import {
 import { type ContactMatch, findContactMatch } from '@/domain/contactMatch';
 import {
   type ContactField,
-  EMPTY_MERGE_BASE,
   getOwnDetails,
   hasMergeConflict,
   listContactChanges,
@@ -18,6 +17,7 @@ import {
 } from '@/domain/contactMerge';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { hasField } from '@/domain/kinds/kindDefinitions';
+import { getDatePart } from '@/domain/localTime';
 import { formatPersonName, splitPersonName } from '@/domain/personName';
 import { i18n } from '@/i18n/i18n';
 import type { Contacts } from '@/services/nativeApps';
@@ -48,6 +48,7 @@ export function readContact(capture: Capture): ContactDetails | null {
       emails: emails.map((email) => toContactEntry(email)),
       websites: website ? [toContactEntry(website)] : [],
       addresses: address ? [toContactEntry(address)] : [],
+      meetings: capture.tag ? [{ value: capture.tag, label: getDatePart(capture.capturedAt) }] : [],
     }),
   };
 }
@@ -60,9 +61,11 @@ async function planMerge(
 ): Promise<MergePlan> {
   const before = await contacts.getContact(contactId);
   if (!before) throw new Error('the contact was deleted before it could be updated');
-  const base = previous
-    ? { card: previous.input, ownDetails: previous.output ?? EMPTY_CONTACT }
-    : EMPTY_MERGE_BASE;
+  // A record can be older than some of a contact's lists.
+  const base = {
+    card: { ...EMPTY_CONTACT, ...previous?.input },
+    ownDetails: { ...EMPTY_CONTACT, ...previous?.output },
+  };
   return { contactId, base, before, after: mergeContact(before, input, base, skippedFields) };
 }
 

@@ -1,6 +1,19 @@
-import { findExpense, saveExpense } from '@/storage/expenses';
+import { changeKindLocally } from '@/domain/kinds/carryOver';
+import { findExpense, saveExpense, updateExpense } from '@/storage/expenses';
 import { startCard } from '@dev/testing/card';
+import { tagCaptures } from '../capture/tagCaptures';
 import { runAction } from './runAction';
+
+const YEN_FIELDS = { total: '844.00', currency: 'JPY', tax: '76.00' };
+
+/** Logs a receipt with `fields`, and then edits its expense as under Expenses. */
+async function startLoggedReceipt(fields = {}, expenseChanges = { note: 'Lunch' }) {
+  const context = await startCard('receipt', fields);
+  const { database } = context.runtime;
+  const { targetId } = await context.pressAction('logExpense');
+  await updateExpense(database, targetId, expenseChanges);
+  return { ...context, readExpense: () => findExpense(database, targetId) };
+}
 
 test('the expense holds the typed total as a decimal string', async () => {
   const { runtime, captureId, pressAction, editText } = await startCard('receipt');
@@ -85,5 +98,67 @@ test.each([
     date: expectedDate,
     amount: '4470.00',
     category: 'lodging',
+  });
+});
+
+test.each([
+  ['2.13', '2.13'],
+  [null, null],
+  ['213.00', null],
+])("the card's tax %j is logged as %j", async (tax, expectedTax) => {
+  const { readExpense } = await startLoggedReceipt({ tax });
+
+  expect((await readExpense()).tax).toBe(expectedTax);
+});
+
+test("an update copies the card's new tag", async () => {
+  const { runtime, captureId, pressAction, readExpense } = await startLoggedReceipt();
+  await tagCaptures(runtime, [captureId], 'Como trip');
+
+  await pressAction('logExpense');
+
+  expect((await readExpense()).tag).toBe('Como trip');
+});
+
+test.each([
+  ['total', '1044', { amount: '1044.00', currency: 'JPY', tax: '76.00' }],
+  ['tax', '5', { amount: '844.00', currency: 'JPY', tax: '5.00' }],
+  ['currency', 'USD', { amount: '844.00', currency: 'USD' }],
+])('a corrected %s never mixes with a converted amount', async (fieldId, text, expected) => {
+  const { pressAction, editText, readExpense } = await startLoggedReceipt(YEN_FIELDS, {
+    amount: '7.80',
+    currency: 'USD',
+    tax: '0.70',
+  });
+  await editText(fieldId, text);
+
+  await pressAction('logExpense');
+
+  expect(await readExpense()).toMatchObject(expected);
+});
+
+test('a corrected tax keeps an amount that was edited in the same currency', async () => {
+  const { pressAction, editText, readExpense } = await startLoggedReceipt({}, { amount: '26.00' });
+  await editText('tax', '2.50');
+
+  await pressAction('logExpense');
+
+  expect(await readExpense()).toMatchObject({ amount: '26.00', tax: '2.50' });
+});
+
+test('after a change of kind, an update keeps the values that the card does not show', async () => {
+  const { pressAction, editText, saveChanges, readExpense } = await startLoggedReceipt({
+    date: '2026-12-18',
+  });
+  await saveChanges((capture) => changeKindLocally(capture, 'other'));
+  await editText('price', '25');
+
+  await pressAction('logExpense');
+
+  expect(await readExpense()).toMatchObject({
+    amount: '25.00',
+    date: '2026-12-18',
+    category: 'food',
+    tax: '2.13',
   });
 });

@@ -16,17 +16,43 @@ type ExpenseInput = Pick<
 >;
 
 /** An update copies only what changed on the card, which keeps edits made under Expenses. */
-function getChangedValues(previous: ExpenseInput, current: ExpenseInput): Partial<ExpenseInput> {
+function applyCardChanges(expense: Expense, previous: ExpenseInput, card: ExpenseInput): Expense {
   const previousValues: Record<string, unknown> = previous;
-  return Object.fromEntries(
-    Object.entries(current).filter(([key, value]) => (previousValues[key] ?? null) !== value),
+  const changes: Partial<ExpenseInput> = Object.fromEntries(
+    Object.entries(card).filter(([key, value]) => (previousValues[key] ?? null) !== value),
   );
+  const updatedExpense = { ...expense, ...changes };
+  if (!('amount' in changes || 'currency' in changes || 'tax' in changes)) return updatedExpense;
+
+  // An amount and a tax mean nothing apart from their currency, and the amount includes the tax.
+  const { amount, currency, tax } = card;
+  const isSameCurrency = expense.currency === currency;
+  if (isSameCurrency && 'currency' in changes) updatedExpense.amount = amount;
+  const isConsistent =
+    isSameCurrency && isTaxWithinAmount(updatedExpense.tax ?? '0', updatedExpense.amount);
+  return isConsistent ? updatedExpense : { ...updatedExpense, amount, currency, tax };
+}
+
+/** What was last logged stands in for the values that the card does not show. */
+function getLoggedInput({ completedActions }: Capture): Partial<ExpenseInput> {
+  return completedActions.logExpense?.input ?? {};
 }
 
 /** A booking is logged on its first day, or on the day of its photo if it had not started by then. */
 function getExpenseDate(capture: Capture): LocalDate {
   const { date, start } = getCardFields(capture);
-  return date ?? getDatePart(start && start < capture.capturedAt ? start : capture.capturedAt);
+  const { capturedAt } = capture;
+  if (start) return getDatePart(start < capturedAt ? start : capturedAt);
+  return date ?? getLoggedInput(capture).date ?? getDatePart(capturedAt);
+}
+
+/** A tax above `amount` has been misread, and counts as unknown. */
+function getExpenseTax(capture: Capture, amount: string): string | null {
+  const { tax, currency } = getCardFields(capture);
+  const loggedInput = getLoggedInput(capture);
+  const loggedTax = loggedInput.currency === currency ? loggedInput.tax : null;
+  const knownTax = hasField(capture.kind, 'tax') ? tax : loggedTax;
+  return knownTax && isTaxWithinAmount(knownTax, amount) ? knownTax : null;
 }
 
 export function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: Date): string {
@@ -39,7 +65,7 @@ export function getLoggedMessage({ amount, currency, date }: ExpenseInput, now: 
 
 export const logExpenseAction: ActionDefinition<ExpenseInput> = {
   readInput(capture) {
-    const { total, price, currency, category, tax } = getCardFields(capture);
+    const { total, price, currency, category } = getCardFields(capture);
     const amount = total ?? price;
     if (!amount) return { missingFieldId: hasField(capture.kind, 'total') ? 'total' : 'price' };
     if (!currency) return { missingFieldId: 'currency' };
@@ -49,8 +75,8 @@ export const logExpenseAction: ActionDefinition<ExpenseInput> = {
         date: getExpenseDate(capture),
         amount,
         currency,
-        category: category ?? 'other',
-        tax: tax && isTaxWithinAmount(tax, amount) ? tax : null,
+        category: category ?? getLoggedInput(capture).category ?? 'other',
+        tax: getExpenseTax(capture, amount),
         tag: capture.tag,
       },
     };
@@ -62,9 +88,9 @@ export const logExpenseAction: ActionDefinition<ExpenseInput> = {
     const values = { ...input, merchant: getEntryTitle(capture) };
     const expense = previous && (await findExpense(database, previous.targetId));
     if (previous && expense) {
-      const changes = getChangedValues(previous.input, input);
-      if (changes.merchant === '') changes.merchant = values.merchant;
-      await saveExpense(database, { ...expense, ...changes });
+      const updatedExpense = applyCardChanges(expense, previous.input, input);
+      const merchant = updatedExpense.merchant || values.merchant;
+      await saveExpense(database, { ...updatedExpense, merchant });
       const message = i18n.t('actions.logExpense.updated');
       return { status: 'written', message, targetId: expense.id };
     }

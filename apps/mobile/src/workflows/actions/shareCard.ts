@@ -4,6 +4,7 @@ import type { FieldPath } from '@/domain/fields/fieldPath';
 import { formatICalendar, type SharedEvent } from '@/domain/iCalendar';
 import { toPlainText } from '@/domain/markdown';
 import { formatVCard } from '@/domain/vCard';
+import { formatMeeting } from '@/i18n/meetingText';
 import type { AppServices } from '@/services/appServices';
 import { findCapture } from '@/storage/captures';
 import type { WorkflowContext } from '../workflowContext';
@@ -53,7 +54,7 @@ function presentShareSheet(
     case 'vCard': {
       const contact = readContact(capture);
       if (!contact) throw new Error('format vCard requires a card with contact details');
-      const content = formatVCard(contact);
+      const content = formatVCard(contact, contact.meetings.map(formatMeeting).join('\n'));
       return sharing.shareFile({ name: `${toFileStem(title)}.vcf`, type: 'text/x-vcard', content });
     }
     case 'iCalendar': {

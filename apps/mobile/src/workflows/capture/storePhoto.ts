@@ -9,7 +9,7 @@ import type { WorkflowContext } from '../workflowContext';
 
 export const MAX_LONG_EDGE_PX = 1600;
 
-const NEW_CAPTURE_DEFAULTS = {
+export const NEW_CAPTURE_DEFAULTS = {
   ...EMPTY_EXTRACTION,
   parentId: null,
   state: INITIAL_STATE,

@@ -8,19 +8,19 @@ import { CheckboxMark } from '@/components/CheckboxMark';
 import { Row } from '@/components/Row';
 import type { ContactEntry } from '@/domain/contact';
 import type { ContactChange, ContactField } from '@/domain/contactMerge';
-import type { FieldId } from '@/domain/fields/descriptors';
 import { splitPhoneExtension } from '@/domain/phoneNumber';
 import { formatPhone } from '@/i18n/phoneText';
 
-const CARD_FIELD_IDS = {
-  name: 'name',
-  company: 'company',
-  jobTitle: 'jobTitle',
-  phones: 'phones',
-  emails: 'emails',
-  websites: 'website',
-  addresses: 'address',
-} as const satisfies Record<ContactField, FieldId>;
+const LABEL_KEYS = {
+  name: 'fields.name.label',
+  company: 'fields.company.label',
+  jobTitle: 'fields.jobTitle.label',
+  phones: 'fields.phones.label',
+  emails: 'fields.emails.label',
+  websites: 'fields.website.label',
+  addresses: 'fields.address.label',
+  meetings: 'tags.contact.label',
+} as const satisfies Record<ContactField, string>;
 
 function formatEntry(field: ContactField, { value, label }: ContactEntry): string {
   if (field !== 'phones') return value;
@@ -46,7 +46,7 @@ export function ContactChangeRow({
       <CheckboxMark isChecked={isChecked} />
       <View style={styles.texts}>
         <AppText variant="caption" color="textSecondary">
-          {t(`fields.${CARD_FIELD_IDS[change.field]}.label`)}
+          {t(LABEL_KEYS[change.field])}
         </AppText>
         {addedValues.map((value) => (
           <AppText

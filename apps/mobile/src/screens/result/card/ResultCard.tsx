@@ -14,6 +14,7 @@ import { ScheduleChecklist } from '../checklist/ScheduleChecklist';
 import { EditorToolbar } from '../editor/EditorToolbar';
 import { FieldCard } from '../fields/FieldCard';
 import { FieldGroup } from '../fields/FieldGroup';
+import { TagField } from '../fields/TagField';
 import { TitleField } from '../fields/TitleField';
 import { KindPanel } from '../panels/KindPanel';
 import { PanelFieldEditor } from '../panels/PanelField';
@@ -82,6 +83,7 @@ export function ResultCard(): ReactNode {
         <FieldGroup fieldIds={layout.primaryFieldIds.filter((id) => id !== 'events')} />
         <EditHint />
         <CardNotice />
+        <TagField />
         <FieldCard>
           <ReminderField />
         </FieldCard>

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import type { CurrencySummary } from '@/domain/expenseSummary';
+import { formatAmount } from '@/i18n/formatters';
+import { spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+
+type OtherCurrenciesProps = { summaries: CurrencySummary[]; onSelect: (currency: string) => void };
+
+/** The totals that are not in the chart, two to a line where they fit. */
+export function OtherCurrencies({ summaries, onSelect }: OtherCurrenciesProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {summaries.map(({ currency, total }) => (
+        <Row
+          key={currency}
+          accessibilityHint={t('expenses.summary.showInChart')}
+          onPress={() => onSelect(currency)}
+          style={styles.cell}
+        >
+          <AppText variant="section">
+            {formatAmount(total, currency)}{' '}
+            <AppText variant="metaStrong" color="textTertiary">
+              {currency}
+            </AppText>
+          </AppText>
+          <Icon name="navArrowRight" size={18} color="textSecondary" />
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The margin moves the left border of each line's first cell out of the card.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
+  cell: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    minWidth: '50%',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.md,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.divider,
+  },
+}));
