@@ -18,6 +18,17 @@ test('acceptance 4: logging a receipt raises the month total by exactly its amou
   await expect(page.getByLabel('This month: 33.50 EUR')).toBeVisible();
 });
 
+test('the second tap of a double tap on Save presses no tab', async ({ app, page }) => {
+  await app.launchApp();
+  await app.openTab('Expenses');
+  await app.pressButton('Add expense');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('5');
+
+  await app.getButton('Save').dblclick({ delay: 100, position: { x: 60, y: 20 } });
+
+  await expect(page.getByRole('tab', { name: 'Expenses', selected: true })).toBeVisible();
+});
+
 test('acceptance 8: a Wi-Fi QR code joins its network and uses no quota', async ({ app, page }) => {
   await app.launchApp();
   await app.captureCard('wifi-qr');

@@ -32,7 +32,12 @@ test.each([
 });
 
 test('a tax above the amount is an error of the tax', () => {
-  const { error } = expenseFormSchema.safeParse({ ...FORM, amount: '7.80', currency: 'USD', tax: '76' });
+  const { error } = expenseFormSchema.safeParse({
+    ...FORM,
+    amount: '7.80',
+    currency: 'USD',
+    tax: '76',
+  });
 
   expect(error.issues).toMatchObject([{ path: ['tax'], message: 'taxExceedsAmount' }]);
 });

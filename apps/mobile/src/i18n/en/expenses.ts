@@ -24,7 +24,7 @@ export const expenses = {
     monthTotal: 'Month total',
     emptyMonth: 'No expenses in {{month}}.',
     emptyMonthHint: 'Choose another month, or add one with +.',
-    showInChart: 'Shows this currency in the chart',
+    showInChart: 'Show {{money}} in the chart',
   },
   export: {
     action: 'Export',

@@ -22,7 +22,7 @@ test('the only currency is not offered again below the chart', async () => {
   await renderExpenses({ amount: '0.10' }, { amount: '0.20' });
 
   expect(screen.getByLabelText('This month: 0.30 EUR')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: '0.30 EUR' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /in the chart/ })).toBeNull();
 });
 
 test('choosing a currency shows its chart', async () => {
@@ -31,7 +31,7 @@ test('choosing a currency shows its chart', async () => {
     { amount: '8400.00', currency: 'JPY', category: 'travel' },
   );
 
-  await pressButton('8,400 JPY');
+  await pressButton('Show 8,400 JPY in the chart');
 
   expect(screen.getByRole('img', { name: 'Travel 8,400 JPY' })).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import type { CurrencySummary } from '@/domain/expenseSummary';
-import { formatAmount } from '@/i18n/formatters';
+import { formatAmount, formatMoney } from '@/i18n/formatters';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
@@ -21,7 +21,7 @@ export function OtherCurrencies({ summaries, onSelect }: OtherCurrenciesProps): 
       {summaries.map(({ currency, total }) => (
         <Row
           key={currency}
-          accessibilityHint={t('expenses.summary.showInChart')}
+          aria-label={t('expenses.summary.showInChart', { money: formatMoney(total, currency) })}
           onPress={() => onSelect(currency)}
           style={styles.cell}
         >
