@@ -41,7 +41,7 @@ test('History finds a bill by its reference and a booking by its kind', async ({
     await app.pressButton('Back');
   }
   await app.openTab('History');
-  const rows = app.getButton(/Thornbury Water|Hotel Nordlykt/);
+  const rows = app.getButton(/^(Thornbury Water|Hotel Nordlykt)/);
 
   await page.getByRole('searchbox').fill('tw8841');
   await expect(rows).toHaveText([/Thornbury Water/]);

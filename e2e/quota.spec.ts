@@ -33,5 +33,5 @@ test('a photo that waits for the quota is read after a purchase', async ({ app }
   await app.pressButton('Upgrade for €29.99 a year');
   await app.openTab('History');
 
-  await expect(app.getText('Blue Hour Jazz')).toBeVisible();
+  await expect(app.getButton(/^Blue Hour Jazz/)).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
-import { DISABLED_OPACITY, getHitSlop, radii, spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles, type ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -34,6 +35,8 @@ export type ButtonProps = Omit<ScalePressableProps, 'children'> & {
   labelColor?: ForegroundColor;
   icon?: IconName;
   iconColor?: ForegroundColor;
+  /** A count that follows the label. */
+  badge?: string;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
 };
@@ -45,6 +48,7 @@ export function Button({
   labelColor = LABEL_COLORS[variant],
   icon,
   iconColor = labelColor,
+  badge,
   isBusy = false,
   disabled,
   style,
@@ -54,6 +58,7 @@ export function Button({
   const { minHeight, iconSize, textVariant } = SIZES[size];
   return (
     <ScalePressable
+      aria-label={badge && `${label}, ${badge}`}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       hitSlop={getHitSlop(minHeight)}
@@ -65,6 +70,13 @@ export function Button({
       <AppText variant={textVariant} color={labelColor} align="center">
         {label}
       </AppText>
+      {badge !== undefined && (
+        <View style={styles.badge}>
+          <AppText variant="tag" color="onAccent" isTabular>
+            {badge}
+          </AppText>
+        </View>
+      )}
     </ScalePressable>
   );
 }
@@ -80,6 +92,16 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: 'transparent',
+  },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.countBadge,
+    minHeight: sizes.countBadge,
+    marginRight: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentFill,
   },
   disabled: { opacity: DISABLED_OPACITY },
   primary: { backgroundColor: colors.primaryFill },

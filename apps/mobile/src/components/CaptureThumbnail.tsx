@@ -25,8 +25,8 @@ function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): 
   // A path instead of a flag, because a list recycles this component for other captures.
   const [missingPath, setMissingPath] = useState<string | null>(null);
   const isBlurred = capture.state.status === 'undecided';
-  const cutoutPath = capture.state.status === 'ready' ? capture.cutoutPath : null;
-  const path = cutoutPath ?? capture.imagePath;
+  const hasCard = capture.state.status === 'ready';
+  const path = (hasCard && capture.cutoutPath) || capture.imagePath;
   const handleError = (): void => setMissingPath(path);
 
   if (!canDisplayPhoto(capture.state) && !isBlurred) {
@@ -36,7 +36,8 @@ function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): 
     const { icon, tone } = getKindAppearance(capture.kind);
     return <Icon name={icon} size={26} color={tone} />;
   }
-  return cutoutPath ? (
+  // A photo without a cutout is fitted whole too, and gets the same outline.
+  return hasCard ? (
     <CutoutSticker path={path} outlineWidth={2} onError={handleError} style={styles.sticker} />
   ) : (
     <StoredImage

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 
 import { type MarkdownBlock, parseMarkdown, type TextSpan } from '@/domain/markdown';
 import { radii, spacing } from '@/theme/metrics';
-import { fontFamilies } from '@/theme/typography';
+import { fontFamilies, getBodyVariant, type TextVariant } from '@/theme/typography';
 import { createThemedStyles, type ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 
@@ -20,23 +20,32 @@ function Spans({ spans }: { spans: TextSpan[] }): ReactNode {
   );
 }
 
-type BlockProps = { block: MarkdownBlock; color: ForegroundColor; isFirst: boolean };
+type BlockProps = {
+  block: MarkdownBlock;
+  color: ForegroundColor;
+  variant: TextVariant;
+  marginTop: number;
+};
 
-function Block({ block, color, isFirst }: BlockProps): ReactNode {
+function Block({ block, color, variant, marginTop }: BlockProps): ReactNode {
   const styles = useStyles();
   const spans = <Spans spans={block.spans} />;
   switch (block.type) {
     case 'heading':
       return (
-        <AppText role="heading" variant="section" style={!isFirst && styles.heading}>
+        <AppText role="heading" variant="section" style={{ marginTop }}>
           {spans}
         </AppText>
       );
     case 'paragraph':
-      return <AppText color={color}>{spans}</AppText>;
+      return (
+        <AppText variant={variant} color={color} style={{ marginTop }}>
+          {spans}
+        </AppText>
+      );
     case 'listItem':
       return (
-        <View style={styles.listItem}>
+        <View style={[styles.listItem, { marginTop }]}>
           {block.number === null ? (
             <View style={styles.bullet} />
           ) : (
@@ -45,7 +54,7 @@ function Block({ block, color, isFirst }: BlockProps): ReactNode {
             </AppText>
           )}
           <View style={styles.listItemTexts}>
-            <AppText color={color} style={block.isDone && styles.doneItem}>
+            <AppText variant={variant} color={color} style={block.isDone && styles.doneItem}>
               {spans}
             </AppText>
             {block.detail !== '' && (
@@ -59,22 +68,36 @@ function Block({ block, color, isFirst }: BlockProps): ReactNode {
   }
 }
 
+function getMarginTop(block: MarkdownBlock, previousBlock: MarkdownBlock | undefined): number {
+  if (!previousBlock) return 0;
+  if (block.type === 'heading') return spacing.gutter;
+  if (previousBlock.type === 'heading') return spacing.sm;
+  if (block.followsBlankLine) return spacing.lg;
+  const continuesParagraph = block.type === 'paragraph' && previousBlock.type === 'paragraph';
+  return continuesParagraph ? 0 : spacing.sm;
+}
+
 type MarkdownProps = { text: string; color?: ForegroundColor };
 
 export function Markdown({ text, color = 'textPrimary' }: MarkdownProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.blocks}>
-      {parseMarkdown(text).map((block, index) => (
-        <Block key={index} block={block} color={color} isFirst={index === 0} />
+      {parseMarkdown(text).map((block, index, blocks) => (
+        <Block
+          key={index}
+          block={block}
+          color={color}
+          variant={getBodyVariant(text)}
+          marginTop={getMarginTop(block, blocks[index - 1])}
+        />
       ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  blocks: { flexShrink: 1, gap: spacing.sm },
-  heading: { marginTop: spacing.md },
+  blocks: { flexShrink: 1 },
   bold: { fontFamily: fontFamilies[600], color: colors.textPrimary },
   listItem: { flexDirection: 'row', gap: spacing.md },
   doneItem: { textDecorationLine: 'line-through' },

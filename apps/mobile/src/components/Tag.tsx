@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export const TAG_HEIGHT = 24;
+const OUTLINE_WIDTH = 1.5;
 
 const VARIANTS = {
   success: { fill: 'successTint', text: 'successText' },
@@ -18,6 +19,7 @@ const VARIANTS = {
   surface: { fill: 'surface', text: 'successText' },
   camera: { fill: 'cameraOverlay', text: 'onCamera' },
   highlight: { fill: 'badgeFill', text: 'onAccent' },
+  outline: { fill: 'background', text: 'accentText' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;
 
 export type TagProps = {
@@ -29,8 +31,10 @@ export type TagProps = {
 
 export function Tag({ label, variant, icon, maxLineCount }: TagProps): ReactNode {
   const { fill, text } = VARIANTS[variant];
+  const colors = useColors();
+  const border = variant === 'outline' && { borderWidth: OUTLINE_WIDTH, borderColor: colors[text] };
   return (
-    <View style={[styles.tag, { backgroundColor: useColors()[fill] }]}>
+    <View style={[styles.tag, { backgroundColor: colors[fill] }, border]}>
       {icon && <Icon name={icon} size={14} color={text} strokeWidth={2.2} />}
       <AppText variant="tag" color={text} numberOfLines={maxLineCount} style={styles.label}>
         {label}

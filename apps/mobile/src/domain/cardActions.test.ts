@@ -1,4 +1,5 @@
-import { listCardActions } from './cardActions';
+import { createCard } from '@dev/testing/createCard';
+import { isToDo, listCardActions } from './cardActions';
 
 const UNRANKED_CARD = { suggestedActions: [], sourceLang: null, completedActions: {} };
 
@@ -39,4 +40,22 @@ test('Translate is the last action of a sign whose text is unreadable', () => {
   const card = { ...UNRANKED_CARD, kind: 'sign', edits: {}, readingProblem: 'unsupportedScript' };
 
   expect(listCardActions(card, 'en').at(-1)).toBe('translate');
+});
+
+test.each([
+  ['receipt', {}, true],
+  ['bill', {}, true],
+  ['bill', { dueDate: null }, false],
+  ['medicine', { instructions: 'Take one three times a day for 7 days.' }, true],
+  ['medicine', { instructions: 'Take one as needed.' }, false],
+  ['menu', {}, false],
+  ['wifi', {}, false],
+])('a new %s with %j is left to do: %s', (kind, fields, expected) => {
+  expect(isToDo({ ...createCard(kind, { fields }), completedActions: {} })).toBe(expected);
+});
+
+test('a booking is left to do after only its expense has been logged', () => {
+  const completedActions = { logExpense: { targetId: 'expense', input: {} } };
+
+  expect(isToDo({ ...createCard('booking'), completedActions })).toBe(true);
 });

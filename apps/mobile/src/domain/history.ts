@@ -45,6 +45,10 @@ const ACTIONS_BY_PRIORITY: CardAction[] = [
   'translate',
 ];
 
+export function isUnfiltered({ scope, query }: HistoryFilter): boolean {
+  return scope === 'all' && query.trim() === '';
+}
+
 /** Returns null for a capture that is ready. */
 export function getPipelineState(state: CaptureState): PipelineState | null {
   if (state.status === 'ready') return null;

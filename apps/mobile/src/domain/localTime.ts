@@ -36,6 +36,10 @@ export function getMonthPart(date: LocalDate): string {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
+export function getYearPart(date: LocalDate): string {
+  return date.slice(0, 'YYYY'.length);
+}
+
 /** Ignores the times of day. Is negative if `end` is on an earlier day than `start`. */
 export function countDaysBetween(
   start: LocalDate | LocalDateTime,

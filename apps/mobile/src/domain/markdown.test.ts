@@ -37,6 +37,16 @@ test('an indented line is the detail of the list item above it', () => {
   ]);
 });
 
+test('a blank line separates paragraphs, and a line break does not', () => {
+  const blocks = parseMarkdown('Dear Maya,\n \nThe garden reopens\non 6 March.');
+
+  expect(blocks.map(({ followsBlankLine }) => followsBlankLine)).toEqual([
+    undefined,
+    true,
+    undefined,
+  ]);
+});
+
 test('plain lines have no markers and no blank lines', () => {
   expect(listPlainLines('# Plan\n\n- **Fri:** samples')).toEqual(['Plan', 'Fri: samples']);
 });

@@ -5,7 +5,7 @@
 
 export type TextSpan = { text: string; isBold: boolean };
 
-export type MarkdownBlock = { spans: TextSpan[] } & (
+export type MarkdownBlock = { spans: TextSpan[]; followsBlankLine?: true } & (
   | { type: 'heading' | 'paragraph' }
   // `detail` holds the indented lines that follow the item. Only an item with a checkbox has `isDone`.
   | { type: 'listItem'; number: string | null; detail: string; isDone?: boolean }
@@ -21,20 +21,30 @@ function parseSpans(text: string): TextSpan[] {
 
 export function parseMarkdown(markdown: string): MarkdownBlock[] {
   const blocks: MarkdownBlock[] = [];
-  for (const line of markdown.split(/\r?\n/).filter((text) => text.trim() !== '')) {
+  const lines = markdown.split(/\r?\n/);
+  for (const [index, line] of lines.entries()) {
+    if (line.trim() === '') continue;
+    const followsBlankLine = lines[index - 1]?.trim() === '' || undefined;
     const previousBlock = blocks.at(-1);
     const [, headingText] = HEADING_PATTERN.exec(line) ?? [];
     const [, number = null, checkbox, itemText] = LIST_ITEM_PATTERN.exec(line) ?? [];
 
     if (headingText !== undefined) {
-      blocks.push({ type: 'heading', spans: parseSpans(headingText) });
+      blocks.push({ type: 'heading', spans: parseSpans(headingText), followsBlankLine });
     } else if (itemText !== undefined) {
       const isDone = checkbox === undefined ? undefined : checkbox !== ' ';
-      blocks.push({ type: 'listItem', spans: parseSpans(itemText), number, detail: '', isDone });
-    } else if (previousBlock?.type === 'listItem' && /^\s/.test(line)) {
+      blocks.push({
+        type: 'listItem',
+        spans: parseSpans(itemText),
+        number,
+        detail: '',
+        isDone,
+        followsBlankLine,
+      });
+    } else if (previousBlock?.type === 'listItem' && !followsBlankLine && /^\s/.test(line)) {
       previousBlock.detail = `${previousBlock.detail}\n${line.trim()}`.trim();
     } else {
-      blocks.push({ type: 'paragraph', spans: parseSpans(line.trim()) });
+      blocks.push({ type: 'paragraph', spans: parseSpans(line.trim()), followsBlankLine });
     }
   }
   return blocks;

@@ -4,7 +4,13 @@ import type { CaptureKind, LocalDate } from '@/api/generated';
 import { zCaptureKind } from '@/api/generated/zod.gen';
 import { agendaSchema } from '@/domain/agenda';
 import { completedActionsSchema } from '@/domain/completedAction';
-import type { CaptureEntry, HistoryEntry, HistoryFilter, NoteEntry } from '@/domain/history';
+import {
+  type CaptureEntry,
+  type HistoryEntry,
+  type HistoryFilter,
+  isUnfiltered,
+  type NoteEntry,
+} from '@/domain/history';
 import { keyValuesSchema } from '@/domain/keyValues';
 import { listSearchTerms } from '@/domain/searchText';
 import { type CaptureAgenda, getMinAgendaDate } from '@/domain/upcomingItems';
@@ -90,12 +96,14 @@ async function selectCaptureEntries(
 
 async function selectNoteEntries(
   builder: QueryBuilder,
-  { scope, query }: HistoryFilter,
+  filter: HistoryFilter,
   offset: number,
 ): Promise<NoteEntry[]> {
-  if (scope !== 'notes' && scope !== 'all') return [];
+  if (filter.scope !== 'notes' && filter.scope !== 'all') return [];
   // In the unfiltered list, a note that still has its capture is represented by that capture.
-  const isUnfiltered = scope === 'all' && query.trim() === '';
+  const condition = isUnfiltered(filter)
+    ? isNull(notes.captureId)
+    : matchesQuery(notes.searchText, filter.query);
   const rows = await builder
     .select({
       id: notes.id,
@@ -104,7 +112,7 @@ async function selectNoteEntries(
       excerpt: sql<string>`substr(${notes.body}, 1, ${NOTE_EXCERPT_LENGTH})`,
     })
     .from(notes)
-    .where(isUnfiltered ? isNull(notes.captureId) : matchesQuery(notes.searchText, query))
+    .where(condition)
     .orderBy(desc(notes.createdAt), desc(ROW_ID))
     .limit(PAGE_SIZE)
     .offset(offset);

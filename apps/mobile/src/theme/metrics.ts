@@ -21,6 +21,9 @@ export const sizes = {
   chip: 38,
   rowButton: 36,
   shutter: 84,
+  countBadge: 22,
+  historyThumbnail: 62,
+  upcomingCard: { minWidth: 136, maxWidth: 280 },
 } as const;
 
 export const shadows = {

@@ -1,12 +1,20 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import type { TextStyle } from 'react-native';
 
-export const fontAssets = { Inter_500Medium, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
+export const fontAssets = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+};
 
 export const fontFamilies = {
+  400: 'Inter_400Regular',
   500: 'Inter_500Medium',
   600: 'Inter_600SemiBold',
   700: 'Inter_700Bold',
@@ -34,6 +42,7 @@ export const typography = {
   button: defineVariant('control', 700, { fontSize: 17, lineHeight: 22, letterSpacing: -0.2 }),
   bodyStrong: defineVariant('content', 600, { fontSize: 16, lineHeight: 22, letterSpacing: -0.2 }),
   body: defineVariant('content', 500, { fontSize: 16, lineHeight: 24 }),
+  longBody: defineVariant('content', 400, { fontSize: 16, lineHeight: 24 }),
   chip: defineVariant('control', 600, { fontSize: 14, lineHeight: 20, letterSpacing: -0.1 }),
   small: defineVariant('content', 500, { fontSize: 14, lineHeight: 20 }),
   meta: defineVariant('content', 500, { fontSize: 13, lineHeight: 18 }),
@@ -50,3 +59,10 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_SHORT_BODY_LENGTH = 400;
+
+/** Several paragraphs are easier to read in the regular weight. */
+export function getBodyVariant(text: string): TextVariant {
+  return text.length > MAX_SHORT_BODY_LENGTH ? 'longBody' : 'body';
+}

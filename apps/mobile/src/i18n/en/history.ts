@@ -4,6 +4,16 @@ export const history = {
   all: 'All',
   toDo: 'To do',
   notes: 'Notes',
+  dueDate: 'Due {{date}}',
+  upcoming: {
+    heading: 'Coming up',
+    now: 'Now',
+    tonight: 'Tonight',
+    tomorrow: 'Tomorrow',
+    inDays: 'In {{count}} days',
+    dose: '{{name}} dose',
+    zonedTime: '{{time}} ({{zonedTime}} in {{city}})',
+  },
   today: 'Today',
   yesterday: 'Yesterday',
   loading: 'Loading',
@@ -45,6 +55,10 @@ export const history = {
   noNotes: {
     title: 'No notes yet.',
     message: 'Snap a whiteboard or a page, then choose Save note to keep it here.',
+  },
+  nothingToDo: {
+    title: 'Nothing left to do.',
+    message: 'A capture waits here until you log it, add it or save it.',
   },
   noMatches: {
     title: 'No matches',

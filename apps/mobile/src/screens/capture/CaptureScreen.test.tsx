@@ -156,7 +156,7 @@ test.each([
   apiStub.setState({ kind: 'receipt' });
   await pressButton('Take photo');
   await openTab('History');
-  await pressButton(/Blue Hour Jazz/);
+  await pressButton(/^Poster ·/);
 
   finishCheck([]);
   await settleApp();

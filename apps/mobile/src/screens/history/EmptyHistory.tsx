@@ -10,13 +10,15 @@ import { Pill } from '@/components/Pill';
 import { useStackNavigation } from '@/navigation/routes';
 import { sizes, spacing } from '@/theme/metrics';
 
-export function EmptyHistory({ reason }: { reason: 'noCaptures' | 'noNotes' }): ReactNode {
+const TONES_BY_REASON = { noCaptures: 'pink', noNotes: 'amber', nothingToDo: 'green' } as const;
+
+export function EmptyHistory({ reason }: { reason: keyof typeof TONES_BY_REASON }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <EmptyState
       illustration="historyEmpty"
-      tone={reason === 'noNotes' ? 'amber' : 'pink'}
+      tone={TONES_BY_REASON[reason]}
       title={t(`history.${reason}.title`)}
       message={t(`history.${reason}.message`)}
     >

@@ -1,14 +1,15 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import type { LocalDate } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { Icon } from '@/components/Icon';
 import { Tag, type TagProps } from '@/components/Tag';
-import { isFlagged } from '@/domain/captureState';
-import type { CardAction, CompletedAction } from '@/domain/completedAction';
+import { TintView } from '@/components/TintView';
+import { type CaptureState, isFlagged } from '@/domain/captureState';
 import {
   type CaptureEntry,
   findMainCompletedAction,
@@ -20,11 +21,10 @@ import {
 import { toLocalDateTime } from '@/domain/localTime';
 import { listPlainLines } from '@/domain/markdown';
 import { formatTime } from '@/i18n/formatters';
+import { formatKeyValue } from '@/i18n/historyText';
 import { useClock } from '@/state/useClock';
-import { radii } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useColors';
-
-const THUMBNAIL_SIZE = 62;
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { KeyValueText } from './KeyValueText';
 
 const PIPELINE_TAGS: Record<PipelineState, Omit<TagProps, 'label'>> = {
   checking: { variant: 'neutral', icon: 'smartphoneDevice' },
@@ -43,7 +43,7 @@ const PIPELINE_TAGS: Record<PipelineState, Omit<TagProps, 'label'>> = {
 
 function EntryTexts({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
-    <View style={useStyles().texts}>
+    <View style={styles.texts}>
       <AppText variant="bodyStrong" numberOfLines={1}>
         {title}
       </AppText>
@@ -76,44 +76,67 @@ function formatEntryTime({ createdAt }: HistoryEntry): string {
   return formatTime(toLocalDateTime(createdAt));
 }
 
-type OutcomeTagProps = { action: CardAction; record: CompletedAction | undefined };
-
-function OutcomeTag({ action, record }: OutcomeTagProps): ReactNode {
+function StatusTag({ capture }: { capture: CaptureEntry }): ReactNode {
   const { t } = useTranslation();
-  if (record?.effect === 'partlyTranslated') {
+  if (capture.isToDo) return <Tag variant="outline" label={t('history.toDo')} />;
+  const action = findMainCompletedAction(capture);
+  if (!action) return capture.keyValues.length === 0 && <Chevron />;
+  if (capture.completedActions[action]?.effect === 'partlyTranslated') {
     return <Tag variant="warning" label={t('actions.effects.partlyTranslated')} />;
   }
   return <Tag variant="success" icon="check" label={t(`history.outcomes.${action}`)} />;
 }
 
-function CaptureSummary({ capture }: { capture: CaptureEntry }): ReactNode {
+function CardSummary({ capture, today }: { capture: CaptureEntry; today: LocalDate }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const state = getPipelineState(capture.state);
-  const action = findMainCompletedAction(capture);
   const kindName = t(`kinds.${capture.kind}.name`);
+  const title = capture.title || kindName;
+  const [mainValue, secondValue] = capture.keyValues;
+  // The detail line has no room for the mark of an uncertain value.
+  const detail =
+    secondValue && !secondValue.isUncertain
+      ? formatKeyValue(secondValue, today)
+      : formatEntryTime(capture);
+  const detailLine = <DetailLine parts={[kindName, detail]} />;
+
+  if (!mainValue) {
+    return (
+      <>
+        <EntryTexts title={title}>{detailLine}</EntryTexts>
+        <StatusTag capture={capture} />
+      </>
+    );
+  }
+  return (
+    <View style={styles.texts}>
+      <View style={styles.line}>
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        <KeyValueText value={mainValue} today={today} />
+      </View>
+      <View style={styles.line}>
+        {detailLine}
+        <StatusTag capture={capture} />
+      </View>
+    </View>
+  );
+}
+
+type PipelineSummaryProps = { state: CaptureState; pipelineState: PipelineState };
+
+function PipelineSummary({ state, pipelineState }: PipelineSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const label = t(`history.pipelineStates.${pipelineState}`);
   return (
     <>
-      <CaptureThumbnail capture={capture} size={THUMBNAIL_SIZE} />
-      {state ? (
-        <EntryTexts
-          title={t(`history.${isFlagged(capture.state) ? 'blockedCapture' : 'newCapture'}`)}
-        >
-          <View style={styles.tagLine}>
-            <Tag {...PIPELINE_TAGS[state]} label={t(`history.pipelineStates.${state}`)} />
-          </View>
-          {isFlagged(capture.state) && <ExpiryLine expiresAt={capture.state.expiresAt} />}
-        </EntryTexts>
-      ) : (
-        <EntryTexts title={capture.title || kindName}>
-          <DetailLine parts={[kindName, formatEntryTime(capture)]} />
-        </EntryTexts>
-      )}
-      {action ? (
-        <OutcomeTag action={action} record={capture.completedActions[action]} />
-      ) : (
-        <Chevron />
-      )}
+      <EntryTexts title={t(`history.${isFlagged(state) ? 'blockedCapture' : 'newCapture'}`)}>
+        <View style={styles.tagLine}>
+          <Tag {...PIPELINE_TAGS[pipelineState]} label={label} />
+        </View>
+        {isFlagged(state) && <ExpiryLine expiresAt={state.expiresAt} />}
+      </EntryTexts>
+      <Chevron />
     </>
   );
 }
@@ -126,9 +149,9 @@ function NoteSummary({ note }: { note: NoteEntry }): ReactNode {
   );
   return (
     <>
-      <View style={useStyles().noteTile}>
+      <TintView tone="amber" style={styles.noteTile}>
         <Icon name="notes" size={26} color="amber" />
-      </View>
+      </TintView>
       <EntryTexts title={note.title || t('notes.untitled')}>
         <DetailLine parts={[t('notes.note'), formatEntryTime(note), ...previewLines]} />
       </EntryTexts>
@@ -138,23 +161,42 @@ function NoteSummary({ note }: { note: NoteEntry }): ReactNode {
 }
 
 /** The content of a History row. */
-export function EntrySummary({ entry }: { entry: HistoryEntry }): ReactNode {
-  return entry.type === 'capture' ? (
-    <CaptureSummary capture={entry} />
-  ) : (
-    <NoteSummary note={entry} />
+export function EntrySummary({
+  entry,
+  today,
+}: {
+  entry: HistoryEntry;
+  today: LocalDate;
+}): ReactNode {
+  if (entry.type === 'note') return <NoteSummary note={entry} />;
+  const pipelineState = getPipelineState(entry.state);
+  return (
+    <>
+      <CaptureThumbnail capture={entry} size={sizes.historyThumbnail} />
+      {pipelineState ? (
+        <PipelineSummary state={entry.state} pipelineState={pipelineState} />
+      ) : (
+        <CardSummary capture={entry} today={today} />
+      )}
+    </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  texts: { flex: 1, gap: 3 },
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  title: { flex: 1 },
   tagLine: { alignItems: 'flex-start' },
   noteTile: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
+    width: sizes.historyThumbnail,
+    height: sizes.historyThumbnail,
     borderRadius: radii.thumbnail,
-    backgroundColor: colors.tones.amber.tint,
   },
-}));
+});

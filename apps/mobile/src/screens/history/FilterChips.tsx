@@ -6,6 +6,7 @@ import type { CaptureKind } from '@/api/generated';
 import { ChoicePill } from '@/components/ChoicePill';
 import type { HistoryFilter } from '@/domain/history';
 import { i18n } from '@/i18n/i18n';
+import { MAX_TO_DO_COUNT } from '@/storage/history';
 import type { ToneName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 import { getKindAppearance } from '@/theme/kindAppearance';
@@ -20,16 +21,27 @@ function getScopeProps(scope: Scope): { label: string; icon?: IconName; tone?: T
   return { label: i18n.t(`kinds.${scope}.name`), ...getKindAppearance(scope) };
 }
 
+function formatToDoCount(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count > MAX_TO_DO_COUNT ? `${MAX_TO_DO_COUNT}+` : String(count);
+}
+
 type FilterChipsProps = {
   kinds: CaptureKind[];
+  toDoCount: number;
   selectedScope: Scope;
   onSelect: (scope: Scope) => void;
 };
 
-export function FilterChips({ kinds, selectedScope, onSelect }: FilterChipsProps): ReactNode {
+export function FilterChips({
+  kinds,
+  toDoCount,
+  selectedScope,
+  onSelect,
+}: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
   // The selected kind stays listed after its last capture is deleted.
-  const scopes = new Set<Scope>(['all', 'notes', ...kinds, selectedScope]);
+  const scopes = new Set<Scope>(['all', 'toDo', 'notes', ...kinds, selectedScope]);
   return (
     <ScrollView
       horizontal
@@ -44,6 +56,7 @@ export function FilterChips({ kinds, selectedScope, onSelect }: FilterChipsProps
         <ChoicePill
           key={scope}
           {...getScopeProps(scope)}
+          badge={scope === 'toDo' ? formatToDoCount(toDoCount) : undefined}
           size="chip"
           isSelected={scope === selectedScope}
           onPress={() => onSelect(scope)}

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 
 import { GroupedList } from '@/components/GroupedList';
 import { DeleteSheet } from '@/components/sheets/DeleteSheet';
@@ -13,10 +13,16 @@ import { SwipeableRow, type SwipeableRowRef } from './SwipeableRow';
 type HistoryListProps = {
   entries: HistoryEntry[];
   filter: HistoryFilter;
+  header: ReactElement | undefined;
   onEndReached: () => void;
 };
 
-export function HistoryList({ entries, filter, onEndReached }: HistoryListProps): ReactNode {
+export function HistoryList({
+  entries,
+  filter,
+  header,
+  onEndReached,
+}: HistoryListProps): ReactNode {
   const navigation = useStackNavigation();
   const today = useClock(toLocalDate);
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
@@ -45,9 +51,10 @@ export function HistoryList({ entries, filter, onEndReached }: HistoryListProps)
             onDelete={() => setEntryToDelete(entry)}
             onSwipeStart={closeOtherSwipedRow}
           >
-            <EntrySummary entry={entry} />
+            <EntrySummary entry={entry} today={today} />
           </SwipeableRow>
         )}
+        header={header}
         onEndReached={onEndReached}
         scrollResetKey={filter}
       />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PHOTOS } from '@dev/fakes/photos';
 import { renderApp } from '@dev/testing/renderApp';
@@ -33,10 +33,10 @@ test('the empty state leads to the camera', async () => {
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
 
-test('a row shows the title, kind, time and outcome', async () => {
+test('a row shows the title, key value, kind, time and outcome', async () => {
   await renderHistory(['receipt', 'Log expense']);
 
-  expect(getRow(/Caffè Lumina/)).toHaveTextContent('Caffè LuminaReceipt · 12:00Logged');
+  expect(getRow(/Caffè Lumina/)).toHaveTextContent('Caffè Lumina23.40 EURReceipt · 12:00Logged');
 });
 
 test('a row opens its result card', async () => {
@@ -81,6 +81,28 @@ test('a kind chip hides the other kinds', async () => {
   expect(queryRow(/Caffè Lumina/)).toBeNull();
 });
 
+test('the "To do" chip counts and lists the cards whose main action has not run', async () => {
+  const { pressElement } = await renderHistory(['receipt', 'Log expense'], ['booking']);
+
+  await pressElement('radio', 'To do, 1');
+
+  expect(getRow(/Hotel Nordlykt/)).toHaveTextContent(
+    'Hotel Nordlykt14–17 FebBooking · 4,470.00 NOKTo do',
+  );
+  expect(queryRow(/Caffè Lumina/)).toBeNull();
+});
+
+test('"Coming up" follows the clock, and is hidden once it is empty', async () => {
+  const { setDeviceState } = await renderHistory(['chatScreenshot']);
+  expect(getRow(/^Tomorrow/)).toHaveTextContent('TomorrowDinner with Sofia Marin19:30');
+
+  await setDeviceState({ fixedTime: '2027-01-10T00:00:00' });
+  expect(await screen.findByRole('button', { name: /^Tonight/ })).toBeOnTheScreen();
+
+  await setDeviceState({ fixedTime: '2027-01-10T20:30:00' });
+  await waitFor(() => expect(screen.queryByText('Coming up')).toBeNull());
+});
+
 test('"Clear filters" leaves a search without matches', async () => {
   const { typeText, pressButton } = await renderHistory(['receipt']);
   await typeText(SEARCH_LABEL, 'zz');
@@ -108,12 +130,11 @@ test('the accessibility action deletes a capture after a confirmation', async ()
   expect(screen.getByText('No captures yet — snap something.')).toBeOnTheScreen();
 });
 
-test('a note stays reachable after the last capture is deleted', async () => {
-  const { pressButton, pressElement } = await renderHistory(['whiteboard', 'Save note']);
+test('a note takes the place of its deleted capture', async () => {
+  const { pressButton } = await renderHistory(['whiteboard', 'Save note']);
   runDeleteAction(/Spring launch plan/);
-  await pressButton('Delete capture');
 
-  await pressElement('radio', 'Notes');
+  await pressButton('Delete capture');
 
   expect(getRow(/Spring launch plan/)).toHaveTextContent(/Note · 12:00 · This week/);
 });

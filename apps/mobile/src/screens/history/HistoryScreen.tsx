@@ -6,9 +6,10 @@ import { ListSkeleton } from '@/components/ListSkeleton';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { SearchInput } from '@/components/SearchInput';
-import { EMPTY_HISTORY_FILTER } from '@/domain/history';
+import { EMPTY_HISTORY_FILTER, isUnfiltered } from '@/domain/history';
 import { useHistoryEntries, useHistoryOverview } from '@/state/useHistory';
 import { spacing } from '@/theme/metrics';
+import { ComingUp } from './ComingUp';
 import { EmptyHistory, NoMatches } from './EmptyHistory';
 import { FilterChips } from './FilterChips';
 import { HistoryList } from './HistoryList';
@@ -20,7 +21,7 @@ function HistoryContent(): ReactNode {
   const overview = useHistoryOverview();
 
   if (!entries || !overview) return <ListSkeleton />;
-  const { hasCaptures, hasNotes, kinds } = overview;
+  const { hasCaptures, hasNotes, kinds, toDoCount, agendas } = overview;
   if (!hasCaptures && !hasNotes) {
     // A filter left over from deleted entries would hide the next capture.
     if (filter !== EMPTY_HISTORY_FILTER) setFilter(EMPTY_HISTORY_FILTER);
@@ -29,8 +30,7 @@ function HistoryContent(): ReactNode {
 
   function renderEmptyResult(): ReactNode {
     if (filter.scope === 'notes' && !hasNotes) return <EmptyHistory reason="noNotes" />;
-    const isUnfiltered = filter.scope === 'all' && filter.query.trim() === '';
-    if (isUnfiltered && !hasCaptures) return <EmptyHistory reason="noCaptures" />;
+    if (filter.scope === 'toDo' && toDoCount === 0) return <EmptyHistory reason="nothingToDo" />;
     return <NoMatches onClearFilters={() => setFilter(EMPTY_HISTORY_FILTER)} />;
   }
 
@@ -45,11 +45,17 @@ function HistoryContent(): ReactNode {
       </View>
       <FilterChips
         kinds={kinds}
+        toDoCount={toDoCount}
         selectedScope={filter.scope}
         onSelect={(scope) => setFilter({ ...filter, scope })}
       />
       {entries.length > 0 ? (
-        <HistoryList entries={entries} filter={filter} onEndReached={loadNextPage} />
+        <HistoryList
+          entries={entries}
+          filter={filter}
+          header={isUnfiltered(filter) ? <ComingUp agendas={agendas} /> : undefined}
+          onEndReached={loadNextPage}
+        />
       ) : (
         renderEmptyResult()
       )}

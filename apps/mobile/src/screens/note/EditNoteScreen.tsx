@@ -12,6 +12,7 @@ import { useRuntime } from '@/state/RuntimeContext';
 import { useNote } from '@/state/useNote';
 import { updateNote } from '@/storage/notes';
 import { spacing } from '@/theme/metrics';
+import { getBodyVariant } from '@/theme/typography';
 
 export function EditNoteScreen({ route, navigation }: StackScreenProps<'EditNote'>): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +47,7 @@ export function EditNoteScreen({ route, navigation }: StackScreenProps<'EditNote
       <FormInput
         name="body"
         label={t('notes.editor.body')}
-        variant="body"
+        variant={getBodyVariant(note.body)}
         allowsLineBreaks
         style={styles.body}
       />

@@ -11,7 +11,7 @@ import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
 import { TintView } from '@/components/TintView';
-import { showToast } from '@/components/toast/toastStore';
+import { hideToast, showToast } from '@/components/toast/toastStore';
 import { toLocalDateTime } from '@/domain/localTime';
 import { formatDateTime } from '@/i18n/formatters';
 import { type StackScreenProps, useStackNavigation } from '@/navigation/routes';
@@ -45,6 +45,8 @@ function NoteActions({ noteId }: { noteId: string }): ReactNode {
   const navigation = useStackNavigation();
 
   function handleShare(): void {
+    // The error of an earlier attempt must not outlast a retry.
+    hideToast();
     shareNote(runtime, noteId).catch((error) => {
       runtime.reportError(error);
       showToast({ type: 'error', message: t('notes.shareFailed') });
