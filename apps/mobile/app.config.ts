@@ -5,6 +5,7 @@ import { version } from './package.json';
 
 const BACKGROUND_COLORS = { light: '#FCF8F3', dark: '#18151B' };
 const ACCENT_COLORS = { light: '#AE2B56', dark: '#FFA9BC' };
+const MAX_SHARED_IMAGE_COUNT = 30;
 
 // iOS shows these reasons in its permission prompts.
 const cameraPermission =
@@ -74,6 +75,21 @@ export function createAppConfig({ name, applicationId, appDirectory }: AppVarian
       ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
       // The accelerometer needs no permission.
       ['expo-sensors', { motionPermission: false }],
+      [
+        'expo-sharing',
+        {
+          ios: {
+            enabled: true,
+            appGroupId: `group.${applicationId}`,
+            activationRule: { supportsImageWithMaxCount: MAX_SHARED_IMAGE_COUNT },
+          },
+          android: {
+            enabled: true,
+            singleShareMimeTypes: ['image/*'],
+            multipleShareMimeTypes: ['image/*'],
+          },
+        },
+      ],
       ['expo-speech-recognition', { microphonePermission, speechRecognitionPermission }],
       [
         'expo-splash-screen',
@@ -91,6 +107,7 @@ export function createAppConfig({ name, applicationId, appDirectory }: AppVarian
       [`${appDirectory}/plugins/withAndroidAccentColor.ts`, ACCENT_COLORS],
       `${appDirectory}/plugins/withAndroidBackupRules.ts`,
       `${appDirectory}/plugins/withMlKitModels.ts`,
+      `${appDirectory}/plugins/withShareTarget.ts`,
       `${appDirectory}/plugins/withTranslatorQuery.ts`,
     ],
   };

@@ -12,7 +12,9 @@ import { createFakeBilling } from './billing';
 import { consoleCrashReporter } from './crashReporter';
 import { createFakeDevice, type FakeDevice, type FakeDeviceState } from './device';
 import { createFakeImaging, type FakeImaging, type PhotoDescription } from './imaging';
+import { createFakeIncomingShares } from './incomingShares';
 import { createFakeNativeApps } from './nativeApps';
+import { createFakePdfPrinter } from './pdfPrinter';
 import { PHOTOS } from './photos';
 import { createFakeSpeechRecognizer } from './speechRecognizer';
 import { createInMemoryKeyValueStore, createInMemorySqlConnection } from './storage';
@@ -28,6 +30,8 @@ export type Fakes = {
   storedItems: Map<string, string>;
   /** What the camera points at, and what the image picker returns. */
   photoSources: { camera: PhotoDescription; library: PhotoDescription[] };
+  /** Shares from another app. A null stands for an item that is no image. */
+  shareItems: (photos: (PhotoDescription | null)[]) => void;
 };
 
 /** A text input that takes a local date and time, for `fireEvent.changeText`. */
@@ -41,6 +45,7 @@ export async function createFakeServices(
   const device = createFakeDevice({ fixedTime: '2027-01-09T12:00:00', ...deviceState });
   const apiStub = createApiStub();
   const imaging = createFakeImaging();
+  const incomingShares = createFakeIncomingShares(randomUUID, imaging.hasUri);
   const storedItems = new Map<string, string>();
   const sqlConnection = await createInMemorySqlConnection();
   const photoSources: Fakes['photoSources'] = { camera: PHOTOS.receipt, library: [] };
@@ -68,7 +73,13 @@ export async function createFakeServices(
     ...createFakeNativeApps(device),
     ...imaging.services,
     appVersion: '1.0.0',
-    locale: { languageTag: 'en-IE', languageCode: 'en', regionCode: 'IE', currencyCode: 'EUR' },
+    locale: {
+      languageTag: 'en-IE',
+      languageCode: 'en',
+      regionCode: 'IE',
+      currencyCode: 'EUR',
+      decimalSeparator: '.',
+    },
     createUuid: randomUUID,
     httpClient: createAxios({ adapter: apiStub.handleRequest }),
     openSqlConnection: async () => sqlConnection,
@@ -88,11 +99,15 @@ export async function createFakeServices(
     speechRecognizer: createFakeSpeechRecognizer(device),
     speech: { speakText: async () => undefined, stopSpeaking: async () => undefined },
     translator: createFakeTranslator(device),
+    incomingShares,
+    pdfPrinter: createFakePdfPrinter(device, imaging),
     haptics: { playFeedback: () => undefined },
     keepScreenAwake: () => () => undefined,
     DatePicker: FakeDatePicker,
     billing: createFakeBilling(device),
     crashReporter: { ...consoleCrashReporter },
   };
-  return { services, device, apiStub, imaging, storedItems, photoSources };
+  const shareItems: Fakes['shareItems'] = (photos) =>
+    incomingShares.shareItems(photos.map((photo) => photo && imaging.createSharedPhoto(photo)));
+  return { services, device, apiStub, imaging, storedItems, photoSources, shareItems };
 }

@@ -6,7 +6,9 @@ import type { FileStore } from '@/services/persistence';
 
 const STORE_PREFIX = 'file:///store/';
 const TEMPORARY_PREFIX = 'file:///temporary/';
+const SHARED_PREFIX = 'file:///shared/';
 const LINE_HEIGHT_PX = 40;
+const JPEG_BYTES_PER_PIXEL = 0.15;
 
 export type PhotoDescription = {
   width?: number;
@@ -28,6 +30,9 @@ export type FakeImaging = {
   services: Pick<AppServices, 'fileStore' | 'imageEditor' | 'textRecognizer' | 'barcodeReader'>;
   /** Returns the URI of a new temporary file. */
   createPhoto: (description: PhotoDescription) => string;
+  /** Returns the URI of a new file that the sweep of temporary files leaves. */
+  createSharedPhoto: (description: PhotoDescription) => string;
+  hasUri: (uri: string) => boolean;
   listTemporaryFiles: () => string[];
 };
 
@@ -44,6 +49,20 @@ function layOutLines(texts: string[], height: number, readableAtDegrees: number)
     y: (index * height) / texts.length,
     readableAtDegrees,
   }));
+}
+
+function createImage({
+  texts = [],
+  sidewaysTexts = [],
+  readableAtDegrees = 0,
+  height = 1600,
+  ...description
+}: PhotoDescription): FakeImage {
+  const lines = [
+    ...layOutLines(texts, height, readableAtDegrees),
+    ...layOutLines(sidewaysTexts, height, 90),
+  ];
+  return { width: 1200, barcodes: [], isCorrupt: false, ...description, height, lines };
 }
 
 function readTextLines({ lines, height }: FakeImage): TextLine[] {
@@ -67,9 +86,9 @@ export function createFakeImaging(): FakeImaging {
     return image;
   }
 
-  function writeTemporaryFile(image: FakeImage): string {
+  function writeTemporaryFile(image: FakeImage, prefix = TEMPORARY_PREFIX): string {
     temporaryFileCount += 1;
-    const uri = `${TEMPORARY_PREFIX}${temporaryFileCount}`;
+    const uri = `${prefix}${temporaryFileCount}`;
     files.set(uri, image);
     return uri;
   }
@@ -87,6 +106,10 @@ export function createFakeImaging(): FakeImaging {
     deleteFile: async (path) => void files.delete(STORE_PREFIX + path),
     listFiles: async () => listUris(STORE_PREFIX).map((uri) => uri.slice(STORE_PREFIX.length)),
     getUri: (path) => STORE_PREFIX + path,
+    async readBase64(uri) {
+      const { width, height } = readImage(uri);
+      return Buffer.alloc(Math.round(width * height * JPEG_BYTES_PER_PIXEL)).toString('base64');
+    },
     deleteTemporaryFile: async (uri) => void files.delete(uri),
     deleteAllTemporaryFiles: async () =>
       listUris(TEMPORARY_PREFIX).forEach((uri) => files.delete(uri)),
@@ -123,20 +146,9 @@ export function createFakeImaging(): FakeImaging {
       },
       barcodeReader: { readBarcodes: async (uri) => readImage(uri).barcodes },
     },
-    createPhoto({
-      texts = [],
-      sidewaysTexts = [],
-      readableAtDegrees = 0,
-      height = 1600,
-      ...description
-    }) {
-      const lines = [
-        ...layOutLines(texts, height, readableAtDegrees),
-        ...layOutLines(sidewaysTexts, height, 90),
-      ];
-      const defaults = { width: 1200, barcodes: [], isCorrupt: false };
-      return writeTemporaryFile({ ...defaults, ...description, height, lines });
-    },
+    createPhoto: (description) => writeTemporaryFile(createImage(description)),
+    createSharedPhoto: (description) => writeTemporaryFile(createImage(description), SHARED_PREFIX),
+    hasUri: (uri) => files.has(uri),
     listTemporaryFiles: () => listUris(TEMPORARY_PREFIX),
   };
 }

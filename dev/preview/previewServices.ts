@@ -19,6 +19,8 @@ import { createFakeTranslator } from '../fakes/translator';
 import { apiStub, controls, device } from './previewState';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { openBrowserFileStore } from './standIns/fileStore';
+import { incomingShares } from './standIns/incomingShares';
+import { createBrowserPdfPrinter } from './standIns/pdfPrinter';
 import { createBarcodeReader, createTextRecognizer } from './standIns/recognizers';
 import { SampleCameraView, sampleCutout, takeSamplePhoto } from './standIns/SampleCameraView';
 
@@ -65,6 +67,8 @@ export async function createPreviewServices(): Promise<AppServices> {
     speechRecognizer: createFakeSpeechRecognizer(device),
     speech,
     translator: createFakeTranslator(device),
+    incomingShares,
+    pdfPrinter: createBrowserPdfPrinter(),
     haptics: { playFeedback: () => undefined },
     keepScreenAwake: () => () => undefined,
     DatePicker: BrowserDatePicker,

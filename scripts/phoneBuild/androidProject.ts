@@ -6,6 +6,7 @@ import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 
 import { checkBackupRules } from './androidBackup';
 import { listAndroidLibraryDirectories } from './expoCli';
+import { checkAndroidShareTarget } from './shareTarget';
 
 const { readAndroidManifestAsync } = AndroidConfig.Manifest;
 
@@ -100,5 +101,6 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     JSON.stringify(appManifest.manifest.queries).includes('android.speech.RecognitionService'),
     'the manifest does not query the speech recognition service',
   );
+  await checkAndroidShareTarget(projectDirectory);
   await checkBackupRules(appManifest, path.join(projectDirectory, 'app/src/main/res'));
 }

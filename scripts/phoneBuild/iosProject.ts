@@ -5,6 +5,7 @@ import path from 'node:path';
 import plist from '@expo/plist';
 
 import { listIosModuleNames } from './expoCli';
+import { APP_GROUP_ENTITLEMENT, checkIosShareExtension } from './shareTarget';
 
 const EXPECTED_USAGE_KEYS = [
   'NSCalendarsFullAccessUsageDescription',
@@ -19,6 +20,7 @@ const EXPECTED_USAGE_KEYS = [
 ];
 
 const EXPECTED_ENTITLEMENTS = {
+  ...APP_GROUP_ENTITLEMENT,
   'com.apple.developer.networking.HotspotConfiguration': true,
   'com.apple.developer.networking.wifi-info': true,
 };
@@ -50,4 +52,5 @@ export function checkIosProject(projectDirectory: string): void {
 
   const entitlements = readPlist(path.join(projectDirectory, 'Inkhop/Inkhop.entitlements'));
   assert.deepEqual(entitlements, EXPECTED_ENTITLEMENTS);
+  checkIosShareExtension(projectDirectory);
 }

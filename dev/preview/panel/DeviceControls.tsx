@@ -6,6 +6,7 @@ import { API_STUB_MODES } from '@dev/api-stub/apiStub';
 import { setPermission } from '@dev/fakes/device';
 import { apiStub, controls, device } from '../previewState';
 import { SAMPLE_KINDS, type SampleName } from '../samples';
+import { shareFiles } from '../standIns/incomingShares';
 
 const REAL_SERVER = 'off (real server)';
 
@@ -57,6 +58,17 @@ export function DeviceControls(): ReactNode {
         options={Object.keys(SAMPLE_KINDS) as SampleName[]}
         onChange={selectSample}
       />
+      <label>
+        Share to Inkhop
+        <input
+          type="file"
+          multiple
+          onChange={({ target }) => {
+            shareFiles([...(target.files ?? [])]);
+            target.value = '';
+          }}
+        />
+      </label>
       <label>
         Airplane mode
         <input

@@ -15,7 +15,7 @@ import { formatMeeting } from '@/i18n/meetingText';
 import { device } from '../previewState';
 
 /** The first line is the entry's title. */
-type Entry = { id: string; lines: (string | null)[] };
+type Entry = { id: string; lines: (string | null)[]; url?: string };
 
 function scrollIntoView(element: HTMLElement | null): void {
   element?.scrollIntoView({ block: 'nearest' });
@@ -27,13 +27,18 @@ function EntryList({ title, entries }: { title: string; entries: Entry[] }): Rea
     <section aria-label={title}>
       <h2>{title}</h2>
       {entries.length === 0 && <p>Empty</p>}
-      {entries.map(({ id, lines }) => (
+      {entries.map(({ id, lines, url }) => (
         <article
           key={id}
           aria-current={id === openedId}
           ref={id === openedId ? scrollIntoView : null}
         >
           {lines.filter(Boolean).join('\n')}
+          {url && (
+            <a href={url} target="_blank" rel="noreferrer">
+              {'\nOpen, then print to PDF'}
+            </a>
+          )}
         </article>
       ))}
     </section>
@@ -102,7 +107,11 @@ export function NativeAppEntries(): ReactNode {
       : [],
     'Share sheet': sharedItems
       .slice(-1)
-      .map(({ name, content }) => ({ id: name, lines: [name, content] })),
+      .map(({ name, content }) =>
+        name.endsWith('.pdf')
+          ? { id: name, lines: [name], url: content }
+          : { id: name, lines: [name, content] },
+      ),
     Clipboard: clipboardText ? [{ id: 'clipboard', lines: [clipboardText] }] : [],
   };
   return Object.entries(entriesByApp).map(([title, entries]) => (

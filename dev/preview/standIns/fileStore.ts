@@ -4,8 +4,18 @@ import type { FileStore } from '@/services/persistence';
 /** An image that fails to load without a network request. */
 const MISSING_FILE_URI = 'data:image/jpeg;base64,';
 
+/** A browser cannot tell whether an object URL has been revoked. */
+export const deletedTemporaryUris = new Set<string>();
+
 async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
+}
+
+async function readBase64(uri: string): Promise<string> {
+  const reader = new FileReader();
+  reader.readAsDataURL(await readBlob(uri));
+  await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+  return String(reader.result).split(',')[1] ?? '';
 }
 
 /** Keeps files in IndexedDB. Stored and temporary files are addressed by object URLs. */
@@ -36,7 +46,11 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     deleteFile,
     listFiles: async () => [...urisByPath.keys()],
     getUri,
-    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+    readBase64,
+    async deleteTemporaryFile(uri) {
+      URL.revokeObjectURL(uri);
+      deletedTemporaryUris.add(uri);
+    },
     // Object URLs do not outlive the page.
     deleteAllTemporaryFiles: async () => undefined,
     createUploadPart: ({ uri }) => readBlob(uri),

@@ -9,6 +9,7 @@ const SWISS_LOCALE = {
   languageCode: 'de',
   regionCode: 'CH',
   currencyCode: 'CHF',
+  decimalSeparator: '.',
 };
 
 test('the first preferred locale is used', () => {

@@ -10,11 +10,12 @@ function removeExtensions(languageTag: string): string {
 }
 
 export function getDeviceLocale(): DeviceLocale {
-  const [{ languageTag, languageCode, regionCode, currencyCode }] = getLocales();
+  const [{ languageTag, languageCode, regionCode, currencyCode, decimalSeparator }] = getLocales();
   return {
     languageTag: removeExtensions(languageTag),
     languageCode,
     regionCode,
     currencyCode,
+    decimalSeparator,
   };
 }

@@ -24,8 +24,10 @@ import { haptics } from './haptics';
 import { createHttpClient } from './httpClient';
 import { imageEditor } from './imageEditor';
 import { imagePicker } from './imagePicker';
+import { incomingShares } from './incomingShares';
 import { keepScreenAwake } from './keepScreenAwake';
 import { links } from './links';
+import { pdfPrinter } from './pdfPrinter';
 import { permissions } from './permissions';
 import { useRecorder } from './recorder';
 import { sharing } from './sharing';
@@ -79,6 +81,8 @@ export function createDeviceServices({ apiUrl, billing }: DeviceServicesOptions)
     speech,
     translator: isIos ? iosTranslator : androidTranslator,
     sharing,
+    incomingShares,
+    pdfPrinter,
     clipboard,
     links,
     haptics,

@@ -71,6 +71,7 @@ test.each([
   ['cache', 'ImageManipulator/a.jpg'],
   ['cache', 'ExpoAudio/a.m4a'],
   ['cache', 'Audio/a.m4a'],
+  ['cache', 'Print/a.pdf'],
   ['cache', 'Export/a.csv'],
   ['document', 'a.png'],
 ])('deleteAllTemporaryFiles deletes %s/%s', async (rootName, path) => {

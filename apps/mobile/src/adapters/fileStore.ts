@@ -11,6 +11,7 @@ const TEMPORARY_DIRECTORIES = [
   'Camera',
   'ImagePicker',
   'ImageManipulator',
+  'Print',
   'ExpoAudio', // iOS
   'Audio', // Android
   EXPORT_DIRECTORY,
@@ -36,7 +37,7 @@ async function moveFileToPath(file: File, path: string): Promise<void> {
 }
 
 /** `Directory.list` would block the JavaScript thread while it creates an object for each file. */
-async function listNames(directory: Directory): Promise<string[]> {
+export async function listNames(directory: Directory): Promise<string[]> {
   return directory.exists ? readDirectoryAsync(directory.uri) : [];
 }
 
@@ -64,6 +65,7 @@ export const fileStore: FileStore = {
     ...(await listPaths(BLOCKED_DIRECTORY)),
   ],
   getUri: (path) => getFile(path).uri,
+  readBase64: async (uri) => new File(uri).base64(),
   deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
   async deleteAllTemporaryFiles() {
     const directories = TEMPORARY_DIRECTORIES.map((name) => new Directory(Paths.cache, name));

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { ImageEditor } from '@/services/imaging';
 
-const JPEG_QUALITY = 0.8;
+const DEFAULT_JPEG_QUALITY = 0.8;
 
 // Native bitmaps are large, so both methods release them without waiting for garbage collection.
 export const imageEditor: ImageEditor = {
@@ -19,7 +19,10 @@ export const imageEditor: ImageEditor = {
     }
   },
 
-  async renderJpeg(uri, { crop, rotationDegrees, maxLongEdge = Infinity }) {
+  async renderJpeg(
+    uri,
+    { crop, rotationDegrees, maxLongEdge = Infinity, quality = DEFAULT_JPEG_QUALITY },
+  ) {
     const context = ImageManipulator.manipulate(uri);
     const nativeObjects: { release: () => void }[] = [context];
     try {
@@ -36,7 +39,7 @@ export const imageEditor: ImageEditor = {
         image = await context.renderAsync();
         nativeObjects.push(image);
       }
-      const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+      const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
       return {
         uri: file.uri,
         width: file.width,

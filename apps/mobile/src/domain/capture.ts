@@ -42,7 +42,7 @@ export type Capture = {
   imagePath: string;
   imageWidth: number;
   imageHeight: number;
-  /** A full-size copy of a very tall screenshot, kept until its text has been recognized. */
+  /** A full-size copy of a very tall image, for text recognition and the expense report. */
   tileSourcePath: string | null;
   cutoutPath: string | null;
 

@@ -21,6 +21,7 @@ export type DeviceLocale = {
   languageCode: string | null;
   regionCode: string | null;
   currencyCode: string | null;
+  decimalSeparator: string | null;
 };
 
 export function createDefaultSettings(installId: string, locale: DeviceLocale): Settings {

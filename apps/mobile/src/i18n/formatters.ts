@@ -2,8 +2,9 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate, LocalDateTime } from '@/api/generated';
-import { getDatePart } from '@/domain/localTime';
+import { getDatePart, getMonthPart } from '@/domain/localTime';
 import { hasMinorUnits } from '@/domain/money';
+import type { DateRange } from '@/domain/report/expenseReport';
 
 /** Formats the day of a local date or date-time, by default as "Sat 9 Jan 2027". */
 export function formatDate(date: LocalDate | LocalDateTime, pattern = 'EEE d MMM yyyy'): string {
@@ -17,6 +18,18 @@ export function formatTime(dateTime: LocalDateTime): string {
 
 export function formatDateTime(dateTime: LocalDateTime): string {
   return `${formatDate(dateTime)}, ${formatTime(dateTime)}`;
+}
+
+/** Names a shared month or year once, as in "1–9 January 2027". */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  const endText = formatDate(endDate, 'd MMMM yyyy');
+  if (startDate === endDate) return endText;
+  if (getMonthPart(startDate) === getMonthPart(endDate)) {
+    return `${formatDate(startDate, 'd')}–${endText}`;
+  }
+  const isSameYear = formatDate(startDate, 'yyyy') === formatDate(endDate, 'yyyy');
+  const startText = formatDate(startDate, isSameYear ? 'd MMM' : 'd MMM yyyy');
+  return `${startText} – ${formatDate(endDate, 'd MMM yyyy')}`;
 }
 
 export function formatMonth(monthKey: string): string {

@@ -19,6 +19,7 @@ import { notes } from './en/notes';
 import { pending } from './en/pending';
 import { plan } from './en/plan';
 import { doses, reminders } from './en/reminders';
+import { report } from './en/report';
 import { result } from './en/result';
 import { settings } from './en/settings';
 import { tags } from './en/tags';
@@ -44,6 +45,7 @@ const english = {
     pending,
     plan,
     reminders,
+    report,
     result,
     settings,
     tags,

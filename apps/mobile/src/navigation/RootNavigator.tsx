@@ -1,7 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { BatchReviewScreen } from '@/screens/batchReview/BatchReviewScreen';
 import { CaptureScreen } from '@/screens/capture/CaptureScreen';
@@ -13,6 +17,7 @@ import { EditNoteScreen } from '@/screens/note/EditNoteScreen';
 import { NoteScreen } from '@/screens/note/NoteScreen';
 import { PhotoScreen } from '@/screens/photo/PhotoScreen';
 import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
+import { ReportScreen } from '@/screens/report/ReportScreen';
 import { ResultScreen } from '@/screens/result/ResultScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
@@ -22,6 +27,7 @@ import { listFormDrafts } from '@/workflows/formDrafts';
 import { getInitialState } from './initialState';
 import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { useIncomingShares } from './useIncomingShares';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -44,8 +50,13 @@ export function RootNavigator(): ReactNode {
   const { background } = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
   const initialState = getInitialState(listFormDrafts(useRuntime()));
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setIsReady] = useState(false);
+  useIncomingShares(isReady ? navigationRef : null);
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
       theme={theme}
       initialState={initialState}
       documentTitle={{ enabled: false }}
@@ -57,6 +68,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Photo" component={PhotoScreen} options={PHOTO_OPTIONS} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="EditExpense" component={EditExpenseScreen} />

@@ -21,6 +21,8 @@ export type StackRoutes = {
   EditNote: { noteId: string };
   /** Without `expenseId`, adds an expense by hand. */
   EditExpense: { expenseId?: string };
+  /** Starts with the period of `monthKey`. */
+  Report: { monthKey: string };
   Upgrade: undefined;
   Privacy: undefined;
 };

@@ -12,7 +12,9 @@ import type {
   SubjectCutout,
   TextRecognizer,
 } from './imaging';
+import type { IncomingShares } from './incomingShares';
 import type { Calendar, Contacts, Reminders, Wifi } from './nativeApps';
+import type { PdfPrinter } from './pdfPrinter';
 import type { FileStore, KeyValueStore, SqlConnection } from './persistence';
 import type {
   AppLifecycle,
@@ -63,6 +65,8 @@ export type AppServices = {
   speech: Speech;
   translator: Translator;
   sharing: Sharing;
+  incomingShares: IncomingShares;
+  pdfPrinter: PdfPrinter;
   clipboard: Clipboard;
   links: Links;
   haptics: Haptics;

@@ -48,11 +48,13 @@ export type RenderOptions = {
   rotationDegrees?: 90 | 180 | 270;
   /** Downscales a larger image; never upscales. */
   maxLongEdge?: number;
+  /** From 0 to 1. The default is 0.8. */
+  quality?: number;
 };
 
 export type ImageEditor = {
   measureImage: (uri: string) => Promise<Size>;
-  /** Writes a temporary JPEG: upright, at quality 0.8, without metadata. */
+  /** Writes a temporary JPEG: upright and without metadata. */
   renderJpeg: (uri: string, options: RenderOptions) => Promise<ImageFile & { sourceSize: Size }>;
 };
 

@@ -34,6 +34,7 @@ export type FileStore = {
   /** Returns the paths of the files in both directories. */
   listFiles: () => Promise<string[]>;
   getUri: (path: string) => string;
+  readBase64: (uri: string) => Promise<string>;
   /** Does nothing if the file is missing. */
   deleteTemporaryFile: (uri: string) => Promise<void>;
   deleteAllTemporaryFiles: () => Promise<void>;

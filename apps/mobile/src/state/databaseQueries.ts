@@ -14,6 +14,7 @@ const WRITE_SCOPES_BY_RESOURCE = {
   expense: ['expenses'],
   expenseMonthKeys: ['expenses'],
   expenseMonthRange: ['expenses'],
+  expenseReport: ['expenses', 'captures'],
   expenses: ['expenses', 'captures'],
   hasQuotaForNewPhoto: ['captures'],
   history: ['captures', 'cardEdits', 'notes'],

@@ -97,13 +97,6 @@ export async function listExpensePage(
   return createPage(rows, offset + rows.length);
 }
 
-/** Returns the month's expenses, oldest first. */
-export function listMonthExpenses(database: Database, monthKey: string): Promise<Expense[]> {
-  return database.runQuery((builder) =>
-    builder.select().from(expenses).where(isInMonth(monthKey)).orderBy(expenses.date, ROW_ID),
-  );
-}
-
 /** The caller sums these, because SQLite would sum them in floating point. */
 export function listMonthAmounts(
   database: Database,

@@ -79,6 +79,7 @@ import soundHigh from 'iconoir/icons/regular/sound-high.svg';
 import soundOff from 'iconoir/icons/regular/sound-off.svg';
 import suitcase from 'iconoir/icons/regular/suitcase.svg';
 import sunLight from 'iconoir/icons/regular/sun-light.svg';
+import table from 'iconoir/icons/regular/table.svg';
 import taskList from 'iconoir/icons/regular/task-list.svg';
 import text from 'iconoir/icons/regular/text.svg';
 import train from 'iconoir/icons/regular/train.svg';
@@ -183,6 +184,7 @@ export const icons = {
   soundOff,
   suitcase,
   sunLight,
+  table,
   taskList,
   text,
   train,

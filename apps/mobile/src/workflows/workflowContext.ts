@@ -31,6 +31,8 @@ export type WorkflowContext = {
   locks: {
     /** Held from storing or moving a file until a row refers to it, and by the orphan sweep. */
     files: Mutex;
+    /** Held from collecting the shared photos until they are stored. */
+    shares: Mutex;
     /** Held during the on-device check of a capture or a live frame. */
     check: Mutex;
     /** Held from the quota check until the capture is counted. */
@@ -94,6 +96,7 @@ export async function openWorkflowContext(services: AppServices): Promise<Workfl
     runningActionKeys: new Set(),
     locks: {
       files: new Mutex(),
+      shares: new Mutex(),
       check: new Mutex(),
       upload: new Mutex(),
       entitlement: new Mutex(),

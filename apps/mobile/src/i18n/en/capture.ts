@@ -16,6 +16,12 @@ export const capture = {
     needsConsent: 'Your last photo needs your OK in History.',
     needsQuota: 'Your last photo is waiting for a free capture in History.',
   },
+  share: {
+    unsupported_one: 'Inkhop reads only photos and screenshots, so 1 shared item was left out.',
+    unsupported_other:
+      'Inkhop reads only photos and screenshots, so {{count}} shared items were left out.',
+    failed: "Couldn't open what you shared. Save it to your photos, then use Import.",
+  },
   camera: {
     undetermined: {
       title: 'Snap it. Use it.',

@@ -26,10 +26,6 @@ export const expenses = {
     emptyMonthHint: 'Choose another month, or add one with +.',
     showInChart: 'Show {{money}} in the chart',
   },
-  export: {
-    action: 'Export',
-    failed: "Couldn't export this month. Check your free storage.",
-  },
   editor: {
     heading: 'Edit expense',
     currency: 'Currency: {{currency}}',

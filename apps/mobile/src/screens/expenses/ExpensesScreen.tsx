@@ -19,7 +19,7 @@ import { useClock } from '@/state/useClock';
 import { useExpenseMonthRange, useMonthExpenses, useMonthSummary } from '@/state/useExpenses';
 import { spacing } from '@/theme/metrics';
 import { ExpenseRow } from './ExpenseRow';
-import { ExportButton } from './ExportButton';
+import { ReportButton } from './ReportButton';
 import { SummaryCard } from './SummaryCard';
 
 function EmptyExpenses({ onAddExpense }: { onAddExpense: () => void }): ReactNode {
@@ -76,7 +76,7 @@ export function ExpensesScreen({
         <TabHeader title={title}>
           <View style={styles.headerButtons}>
             <IconButton icon="plus" label={t('expenses.add')} onPress={addExpense} />
-            <ExportButton summary={summary} />
+            <ReportButton monthKey={summary.monthKey} />
           </View>
         </TabHeader>
       }

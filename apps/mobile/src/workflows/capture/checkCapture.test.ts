@@ -22,12 +22,12 @@ test('each line of a 1080×12000 screenshot is read once', async () => {
   expect(capture.textLines.map(({ text }) => text)).toEqual(texts);
 });
 
-test('the full-size copy of a tall screenshot is deleted after it is read', async () => {
+test('the full-size copy of a very tall image is kept for the expense report', async () => {
   const { processPhoto, services } = await startRuntime();
 
   const capture = await processPhoto({ width: 1080, height: 12_000, texts: ['Message'] });
 
-  expect(await services.fileStore.listFiles()).toEqual([capture.imagePath]);
+  expect(await services.fileStore.listFiles()).toEqual([capture.imagePath, capture.tileSourcePath]);
 });
 
 describe('a payment card', () => {

@@ -27,8 +27,8 @@ async function acceptPhoto(
   capture: Capture,
   { textLines, barcodes }: PhotoInspection,
 ): Promise<void> {
-  const { database, services } = context;
-  const changes = { textLines, tileSourcePath: null };
+  const { database } = context;
+  const changes = { textLines };
   const wifiFields = barcodes.map(parseWifiCode).find((fields) => fields !== null);
   if (wifiFields) {
     // A Wi-Fi code is never uploaded, so it needs no quota.
@@ -41,7 +41,6 @@ async function acceptPhoto(
     const hasQuota = await hasQuotaFor(context, capture);
     await transitionCapture(database, capture.id, { type: 'passCheck', hasQuota }, () => changes);
   }
-  if (capture.tileSourcePath) await services.fileStore.deleteFile(capture.tileSourcePath);
   addCutoutInBackground(context, capture);
 }
 

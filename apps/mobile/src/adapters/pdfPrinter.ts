@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { PdfPrinter } from '@/services/pdfPrinter';
+import { EXPORT_DIRECTORY } from './fileStore';
+import { getErrorCode } from './nativeErrors';
+
+/** Without it, Android scales the text by the system's font size and the rows overflow. */
+const TEXT_ZOOM_PERCENT = 100;
+
+export const pdfPrinter: PdfPrinter = {
+  async printToFile({ name, html, paperSize }) {
+    const { uri } = await printToFileAsync({ html, ...paperSize, textZoom: TEXT_ZOOM_PERCENT });
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
+    directory.create({ idempotent: true });
+    const destination = new File(directory, name);
+    await new File(uri).move(destination, { overwrite: true });
+    return destination.uri;
+  },
+
+  sharePdf: (uri) => shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
+
+  async previewPdf(uri) {
+    try {
+      await printAsync({ uri });
+    } catch (error) {
+      // iOS rejects when the user closes the dialog without printing.
+      if (getErrorCode(error) !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }
+  },
+};

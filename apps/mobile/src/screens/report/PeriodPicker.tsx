@@ -1,0 +1,124 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { LocalDate } from '@/api/generated';
+import { Card } from '@/components/Card';
+import { ChoicePill } from '@/components/ChoicePill';
+import { ValueRow } from '@/components/ValueRow';
+import { getDatePart, getMonthKey } from '@/domain/localTime';
+import { type DateRange, getMonthDateRange, isSameRange } from '@/domain/report/expenseReport';
+import { formatDate } from '@/i18n/formatters';
+import { useServices } from '@/services/ServicesContext';
+import { useClock } from '@/state/useClock';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import { ChoiceGroup } from './ChoiceGroup';
+
+const PRESETS = [
+  { name: 'thisMonth', monthOffset: 0 },
+  { name: 'lastMonth', monthOffset: -1 },
+] as const;
+const BOUNDS = ['startDate', 'endDate'] as const;
+
+type PeriodProps = { range: DateRange; onChange: (range: DateRange) => void };
+
+function DateRangeCard({ range, onChange }: PeriodProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { DatePicker } = useServices();
+  const [openBound, setOpenBound] = useState<keyof DateRange | null>(null);
+
+  /** A date beyond the other bound moves that bound with it. */
+  function changeBound(bound: keyof DateRange, date: LocalDate): void {
+    const newRange = { ...range, [bound]: date };
+    const isOrdered = newRange.startDate <= newRange.endDate;
+    onChange(isOrdered ? newRange : { startDate: date, endDate: date });
+  }
+
+  return (
+    <Card>
+      <View style={styles.bounds}>
+        {BOUNDS.map((bound) => (
+          <ValueRow
+            key={bound}
+            icon="calendar"
+            iconColor="green"
+            label={t(`report.period.${bound}`)}
+            placeholder={t(`report.period.${bound}`)}
+            value={formatDate(range[bound], 'd MMM yyyy')}
+            aria-expanded={bound === openBound}
+            onPress={() => setOpenBound(bound === openBound ? null : bound)}
+            style={[styles.bound, bound === openBound && styles.openBound]}
+          />
+        ))}
+      </View>
+      {openBound && (
+        <View style={styles.picker}>
+          <DatePicker
+            key={openBound}
+            label={t(`report.period.${openBound}`)}
+            mode="date"
+            value={`${range[openBound]}T12:00:00`}
+            onChange={(dateTime) => changeBound(openBound, getDatePart(dateTime))}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function PeriodPicker({ range, onChange }: PeriodProps): ReactNode {
+  const { t } = useTranslation();
+  const currentMonthKey = useClock(getMonthKey);
+  const [isPickingDates, setIsPickingDates] = useState(false);
+  const presets = PRESETS.map(({ name, monthOffset }) => {
+    const presetRange = getMonthDateRange(currentMonthKey, monthOffset);
+    return { name, presetRange, isSelected: !isPickingDates && isSameRange(presetRange, range) };
+  });
+  const isCustom = !presets.some(({ isSelected }) => isSelected);
+
+  function selectRange(newRange: DateRange, isPicked: boolean): void {
+    setIsPickingDates(isPicked);
+    onChange(newRange);
+  }
+
+  return (
+    <>
+      <ChoiceGroup label={t('report.period.heading')}>
+        {presets.map(({ name, presetRange, isSelected }) => (
+          <ChoicePill
+            key={name}
+            size="chip"
+            label={t(`report.period.${name}`)}
+            isSelected={isSelected}
+            onPress={() => selectRange(presetRange, false)}
+          />
+        ))}
+        <ChoicePill
+          size="chip"
+          icon="calendar"
+          label={t('report.period.custom')}
+          isSelected={isCustom}
+          onPress={() => setIsPickingDates(true)}
+        />
+      </ChoiceGroup>
+      {isCustom && (
+        <DateRangeCard range={range} onChange={(newRange) => selectRange(newRange, true)} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bounds: { flexDirection: 'row', gap: spacing.xs, padding: spacing.xs },
+  bound: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.toast },
+  openBound: { backgroundColor: colors.surfaceMuted },
+  picker: {
+    margin: spacing.xs,
+    marginTop: 0,
+    padding: spacing.md,
+    borderRadius: radii.toast,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
