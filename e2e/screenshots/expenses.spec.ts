@@ -83,6 +83,7 @@ test('adding a receipt', async ({ app, page }) => {
   await app.openTab('Expenses');
   await app.addExpense({ merchant: 'Luggage storage', amount: '12' });
   await app.pressButton(/Luggage storage/);
+  await page.getByRole('alert').click();
   await app.getButton('Delete expense').scrollIntoViewIfNeeded();
   await app.saveScreenshots('receipt-missing');
 

@@ -120,7 +120,7 @@ export class PreviewApp {
       await this.page.getByRole('radio', { name: new RegExp(`^${currency}`) }).click();
     }
     if (tag) {
-      await this.pressButton('Add a trip or client');
+      await this.pressButton(/^Tag/);
       await this.page.getByRole('textbox', { name: 'Trip or client' }).fill(tag);
       await this.pressButton('Done');
     }

@@ -15,6 +15,8 @@ export type ValueRowProps = Omit<RowProps, 'children'> & {
   value: string;
   /** Replaces the label and the value while the value is empty, such as "Add email". */
   placeholder: string;
+  /** Keeps the label above the placeholder, as the inputs of a form do. */
+  isLabelPersistent?: boolean;
   maxLineCount?: number;
   hint?: string;
   error?: string;
@@ -29,6 +31,7 @@ export function ValueRow({
   label,
   value,
   placeholder,
+  isLabelPersistent = false,
   maxLineCount,
   hint,
   error,
@@ -39,15 +42,19 @@ export function ValueRow({
     <Row {...rowProps}>
       {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
-        {value === '' ? (
+        {value === '' && !isLabelPersistent ? (
           <AppText color="textTertiary">{placeholder}</AppText>
         ) : (
           <>
             <AppText variant="caption" color="textTertiary">
               {label}
             </AppText>
-            <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
-              {value}
+            <AppText
+              variant="bodyStrong"
+              color={value ? 'textPrimary' : 'textTertiary'}
+              numberOfLines={maxLineCount}
+            >
+              {value || placeholder}
             </AppText>
           </>
         )}

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { Share } from 'react-native';
 
 import { shareCard } from '@/workflows/actions/shareCard';
+import { tagCaptures } from '@/workflows/capture/tagCaptures';
 import { startCard } from '@dev/testing/card';
 import { getNativeModuleMock } from '@dev/testing/nativeModules';
 import { sharing } from '../sharing';
@@ -46,6 +47,15 @@ test('a business card is shared as a vCard', async () => {
     String.raw`ADR;TYPE=WORK:;;18 Alder Lane\, Oakland;;;;`,
     'END:VCARD',
   ]);
+});
+
+test('"Met at" is the note of a vCard', async () => {
+  const { runtime, captureId } = await startCard('businessCard', {}, { sharing });
+  await tagCaptures(runtime, [captureId], 'Fair; hall 2');
+
+  await shareCard(runtime, captureId, 'vCard');
+
+  expect(await readSharedLines()).toContain(String.raw`NOTE:Met at Fair\; hall 2 (2027-01-09)`);
 });
 
 test('an event is shared as an iCalendar file', async () => {

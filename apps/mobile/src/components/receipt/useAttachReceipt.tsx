@@ -10,7 +10,6 @@ import {
   checkReceipt,
   discardReceipt,
 } from '@/workflows/attachReceipt';
-import { Button } from '../Button';
 import { PhotoSourceSheet } from '../sheets/PhotoSourceSheet';
 import { PromptIcon, PromptSheet, SheetButton } from '../sheets/PromptSheet';
 import { hideToast, showToast } from '../toast/toastStore';
@@ -39,7 +38,7 @@ function UnsureSheet({ onAttach, onCancel }: UnsureSheetProps): ReactNode {
       message={t('expenses.receipt.unsure.message')}
       onClose={onCancel}
     >
-      <Button label={t('expenses.receipt.unsure.confirm')} onPress={onAttach} />
+      <SheetButton label={t('expenses.receipt.unsure.confirm')} onPress={onAttach} />
       <SheetButton label={t('common.cancel')} onPress={onCancel} />
     </PromptSheet>
   );

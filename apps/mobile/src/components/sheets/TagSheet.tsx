@@ -63,6 +63,9 @@ export function TagSheet({ purpose, value, onChange, onClose }: TagSheetProps): 
             onChangeText={setText}
             onSubmitEditing={submitText}
             maxLength={MAX_TAG_LENGTH}
+            multiline
+            scrollEnabled={false}
+            blurOnSubmit
             enterKeyHint="done"
             autoFocus
           />

@@ -23,7 +23,7 @@ export const expenses = {
     thisMonth: 'This month',
     monthTotal: 'Month total',
     emptyMonth: 'No expenses in {{month}}.',
-    emptyMonthHint: 'Choose another month, or add one with +.',
+    emptyMonthHint: 'Add one, or choose another month.',
     showInChart: 'Show {{money}} in the chart',
   },
   editor: {

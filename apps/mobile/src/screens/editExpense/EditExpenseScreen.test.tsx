@@ -71,7 +71,7 @@ test('a recent tag is set with one tap', async () => {
   await pressButton('Cancel');
   await pressButton('Add expense');
 
-  await pressButton('Add a trip or client');
+  await pressButton(/^Tag/);
   await pressButton('Como trip');
 
   expect(screen.getByRole('button', { name: /^Tag/ })).toHaveTextContent('TagComo trip');

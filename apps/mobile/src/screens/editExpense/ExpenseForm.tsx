@@ -46,6 +46,7 @@ function TagInput(): ReactNode {
   return (
     <TagRow
       purpose="expense"
+      isLabelPersistent
       value={field.value || null}
       onChange={(tag) => field.onChange(tag ?? '')}
     />
