@@ -38,7 +38,7 @@ export function Screen({
       {header}
       <View style={styles.body}>
         {children}
-        <ToastHost bottomInset={isFullScreen && isTab ? bottomInset : 0} />
+        <ToastHost isOverlay={isFullScreen && isTab} />
       </View>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       {toolbar}

@@ -13,8 +13,13 @@ import { hideToast, type ToastAction, useToastStore } from './toastStore';
 
 const VISIBLE_DURATION_MS = 6000;
 
-/** Draws the current toast `bottomInset` above the bottom edge of its parent. */
-export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactNode {
+type ToastHostProps = {
+  /** Lays the toast over the middle of its parent, for a camera view that must not resize. */
+  isOverlay: boolean;
+};
+
+/** Draws the current toast. It takes space in the layout, so that it covers no control. */
+export function ToastHost({ isOverlay }: ToastHostProps): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const toast = useToastStore((state) => (isFocused ? state.toast : null));
@@ -32,7 +37,7 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactN
 
   if (!toast) return null;
   return (
-    <EnterView key={toast.message} style={[styles.toast, { marginBottom: bottomInset }]}>
+    <EnterView key={toast.message} style={[styles.toast, isOverlay && styles.overlay]}>
       <Pressable role="alert" onPress={hideToast} style={styles.message}>
         {toast.type === 'success' ? (
           <CheckMark />
@@ -63,21 +68,24 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactN
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    bottom: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginVertical: spacing.xs,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     minHeight: sizes.row,
     paddingHorizontal: 14,
     borderRadius: radii.toast,
     backgroundColor: colors.primaryFill,
     boxShadow: shadows.floating,
   },
+  overlay: { position: 'absolute', top: '45%', left: 0, right: 0 },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -2,6 +2,7 @@ export const result = {
   ask: 'Ask',
   check: 'Check',
   yes: 'Yes',
+  moreOptions: 'More options',
   translation: 'Translation',
   translatedTo: 'In {{language}}',
   openPhoto: 'Open photo',

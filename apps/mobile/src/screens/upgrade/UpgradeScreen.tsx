@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { usePlanStatus } from '@/state/usePlanStatus';
@@ -19,6 +20,7 @@ export function UpgradeScreen({ navigation }: StackScreenProps<'Upgrade'>): Reac
   const { t } = useTranslation();
   const { billing } = useServices();
   const { isUnlimited } = usePlanStatus();
+  const hasLargeText = useHasLargeText();
   const closeButtonTop = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.xs;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const productsQuery = useQuery({ queryKey: ['products'], queryFn: () => billing.getProducts() });
@@ -49,20 +51,23 @@ export function UpgradeScreen({ navigation }: StackScreenProps<'Upgrade'>): Reac
     );
   }
 
+  const purchaseControls = (
+    <PurchaseControls
+      product={selectedProduct}
+      isLoading={productsQuery.isFetching}
+      onRetry={() => void productsQuery.refetch()}
+    />
+  );
+
+  // In a footer, large controls would leave no room for the plans.
   return (
-    <Screen
-      isFullScreen
-      footer={
-        <PurchaseControls
-          product={selectedProduct}
-          isLoading={productsQuery.isFetching}
-          onRetry={() => void productsQuery.refetch()}
-        />
-      }
-    >
+    <Screen isFullScreen footer={hasLargeText ? undefined : purchaseControls}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <UpgradeIntroduction />
-        <View style={styles.products}>{renderProducts()}</View>
+        <View style={styles.products}>
+          {renderProducts()}
+          {hasLargeText && purchaseControls}
+        </View>
       </ScrollView>
       <IconButton
         icon="xmark"
@@ -76,6 +81,6 @@ export function UpgradeScreen({ navigation }: StackScreenProps<'Upgrade'>): Reac
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg },
-  products: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  products: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   closeButton: { position: 'absolute', right: spacing.gutter },
 });

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DividedList } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -13,6 +14,7 @@ import { FIELD_ICONS } from './fieldIcons';
 import { ListField, TableField } from './ListFields';
 import { PickerField } from './PickerField';
 import { SplitRow } from './SplitRow';
+import { SummaryRow } from './SummaryRow';
 import { ValueField } from './ValueField';
 
 /** The field that shares a row with each key, in a kind that lists it next. */
@@ -21,6 +23,8 @@ const ROW_PARTNERS: Partial<Record<FieldId, FieldId>> = {
   price: 'currency',
   total: 'currency',
 };
+
+const RARE_SWITCH_IDS: FieldId[] = ['isHidden', 'isWpa3', 'isEnterprise'];
 
 function SwitchField({ fieldId }: { fieldId: FieldId }): ReactNode {
   const tone = useCardTone();
@@ -32,6 +36,25 @@ function SwitchField({ fieldId }: { fieldId: FieldId }): ReactNode {
       isOn={useCard((capture) => isSwitchOn(capture, fieldId)) ?? false}
       onChange={(isOn) => saveChanges((capture) => setFieldDraft(capture, fieldId, isOn))}
     />
+  );
+}
+
+/** Switches that few cards need, behind one row that names those that are on. */
+function RareSwitches({ fieldIds }: { fieldIds: FieldId[] }): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const enabledIds = useCard((capture) => fieldIds.filter((id) => isSwitchOn(capture, id))) ?? [];
+  return (
+    <DividedList>
+      <SummaryRow
+        icon="settings"
+        label={t('result.moreOptions')}
+        values={enabledIds.map((fieldId) => getFieldLabel({ fieldId }))}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && fieldIds.map((fieldId) => <SwitchField key={fieldId} fieldId={fieldId} />)}
+    </DividedList>
   );
 }
 
@@ -59,10 +82,12 @@ function Field({ fieldId }: { fieldId: FieldId }): ReactNode {
 /** A card with the rows of `fieldIds`. */
 export function FieldGroup({ fieldIds }: { fieldIds: FieldId[] }): ReactNode {
   if (fieldIds.length === 0) return null;
+  const rareIds = fieldIds.filter((id) => RARE_SWITCH_IDS.includes(id));
 
   function renderRow(fieldId: FieldId, index: number): ReactNode {
     const previousId = fieldIds[index - 1];
     const nextId = fieldIds[index + 1];
+    if (rareIds.includes(fieldId)) return null;
     if (previousId && ROW_PARTNERS[previousId] === fieldId) return null;
     if (nextId && ROW_PARTNERS[fieldId] === nextId)
       return <SplitRow key={fieldId} fieldIds={[fieldId, nextId]} />;
@@ -71,7 +96,10 @@ export function FieldGroup({ fieldIds }: { fieldIds: FieldId[] }): ReactNode {
 
   return (
     <FieldCard>
-      <DividedList>{fieldIds.map(renderRow)}</DividedList>
+      <DividedList>
+        {fieldIds.map(renderRow)}
+        {rareIds.length > 0 && <RareSwitches fieldIds={rareIds} />}
+      </DividedList>
     </FieldCard>
   );
 }

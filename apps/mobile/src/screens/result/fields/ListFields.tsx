@@ -2,13 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DividedList } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { ValueRow } from '@/components/ValueRow';
 import type { Column, FieldId } from '@/domain/fields/descriptors';
 import { getListEntries } from '@/domain/fields/drafts';
 import { listEntryKeys } from '@/domain/fields/focusOrder';
-import { useActivePath, useCard, useCardTone } from '../card/CardContext';
+import { useActivePath, useCard } from '../card/CardContext';
 import { FIELD_ICONS } from './fieldIcons';
+import { SummaryRow } from './SummaryRow';
 import { TableEntry } from './TableEntry';
 import { ValueField } from './ValueField';
 
@@ -30,25 +29,17 @@ export function ListField({ fieldId }: { fieldId: FieldId }): ReactNode {
 
 type TableSummaryProps = { fieldId: FieldId; isExpanded: boolean; onPress: () => void };
 
-function TableSummary({ fieldId, isExpanded, onPress }: TableSummaryProps): ReactNode {
+function TableSummary({ fieldId, ...rowProps }: TableSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const tone = useCardTone();
   const names =
-    useCard((capture) => getListEntries(capture, fieldId).map(({ values }) => values.name)) ?? [];
-  const label = t('result.itemCount', { count: names.length });
+    useCard((capture) => getListEntries(capture, fieldId).map(({ values }) => values.name ?? '')) ??
+    [];
   return (
-    <ValueRow
-      aria-expanded={isExpanded}
+    <SummaryRow
       icon={FIELD_ICONS[fieldId]}
-      iconColor={tone}
-      label={label}
-      placeholder={label}
-      value={names.filter(Boolean).join(', ')}
-      maxLineCount={1}
-      accessory={
-        <Icon name={isExpanded ? 'navArrowUp' : 'navArrowDown'} size={18} color="textSecondary" />
-      }
-      onPress={onPress}
+      label={t('result.itemCount', { count: names.length })}
+      values={names.filter(Boolean)}
+      {...rowProps}
     />
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ErrorText } from '@/components/ErrorText';
 import { Row } from '@/components/Row';
 import type { Column, ColumnName, FieldId } from '@/domain/fields/descriptors';
+import { getDraftText } from '@/domain/fields/drafts';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { radii, spacing } from '@/theme/metrics';
 import { useForegroundColor } from '@/theme/useColors';
@@ -28,6 +29,7 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
   const bulletColor = useForegroundColor(useCardTone());
   const name = useFieldDisplay(getPath('name'));
   const amount = useFieldDisplay(getPath(isDish ? 'price' : 'amount'));
+  const currency = useCard((capture) => getDraftText(capture, { fieldId: 'currency' }));
   const translatedName = useTranslatedText(name.value);
   const description = useTranslatedText(useFieldDisplay(getPath('description')).value);
   const details = [translatedName !== name.value && name.value, description].filter(Boolean);
@@ -49,6 +51,9 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
       <View style={styles.amount}>
         <AppText variant="bodyStrong" isTabular>
           {amount.value}
+          {isDish && amount.value !== '' && !amount.error && currency ? (
+            <AppText variant="caption" color="textTertiary">{` ${currency}`}</AppText>
+          ) : null}
         </AppText>
         {name.isUncertain && <CheckTag />}
       </View>
