@@ -4,8 +4,10 @@ import { createApp } from '@/App';
 import { exposePhotoCheck } from './exposePhotoCheck';
 import { renderControlPanel } from './panel/ControlPanel';
 import { createPreviewServices } from './previewServices';
+import { simulateFontScale } from './standIns/fontScale';
 import './preview.css';
 
+simulateFontScale();
 renderControlPanel();
 void createPreviewServices().then((services) => {
   exposePhotoCheck(services);

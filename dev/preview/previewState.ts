@@ -8,6 +8,8 @@ import type { SampleName } from './samples';
 type Controls = {
   sample: SampleName;
   usesApiStub: boolean;
+  /** The system's text size, as a factor. */
+  fontScale: number;
   /** Tesseract takes seconds for a photo's four rotations. While this is off, it finds no text. */
   readsPhotoText: boolean;
   /** A phone always sends its lines. Tesseract reads worse than the server, so this starts off. */
@@ -19,6 +21,7 @@ export const apiStub = createApiStub();
 export const controls = createStore<Controls>(() => ({
   sample: 'business-card',
   usesApiStub: false,
+  fontScale: 1,
   readsPhotoText: true,
   sendsTextLines: false,
 }));

@@ -7,11 +7,12 @@ import type { SampleName } from '@dev/preview/samples';
 const FIXED_TIME = '2027-01-09T13:14';
 
 const SCREENSHOT_VARIANTS = [
-  { width: 390, height: 844, colorScheme: 'light' },
-  { width: 360, height: 640, colorScheme: 'light' },
-  { width: 360, height: 640, colorScheme: 'dark' },
-  { width: 430, height: 932, colorScheme: 'dark' },
-  { width: 430, height: 932, colorScheme: 'light' },
+  { width: 390, height: 844, colorScheme: 'light', fontScale: 1 },
+  { width: 360, height: 640, colorScheme: 'light', fontScale: 1 },
+  { width: 360, height: 640, colorScheme: 'dark', fontScale: 1 },
+  { width: 430, height: 932, colorScheme: 'dark', fontScale: 1 },
+  { width: 430, height: 932, colorScheme: 'light', fontScale: 1 },
+  { width: 360, height: 640, colorScheme: 'light', fontScale: 2 },
 ] as const;
 const ANIMATION_DURATION_MS = 450;
 
@@ -149,17 +150,23 @@ export class PreviewApp {
     }, changes);
   }
 
-  /** Writes screenshots/<name>/<width>-<theme>.png for three phone sizes and both themes. */
+  async setFontScale(fontScale: number) {
+    await this.page.evaluate((state) => window.preview.controls.setState(state), { fontScale });
+  }
+
+  /** Writes screenshots/<name>/<width>-<theme>.png for three phone sizes, both themes and large text. */
   async saveScreenshots(name: string) {
-    for (const { width, height, colorScheme } of SCREENSHOT_VARIANTS) {
+    for (const { width, height, colorScheme, fontScale } of SCREENSHOT_VARIANTS) {
       await this.page.setViewportSize({ width, height });
       await this.page.emulateMedia({ colorScheme });
+      await this.setFontScale(fontScale);
       await this.page.waitForTimeout(ANIMATION_DURATION_MS);
       await this.page.screenshot({
-        path: `screenshots/${name}/${width}-${colorScheme}.png`,
+        path: `screenshots/${name}/${width}-${colorScheme}${fontScale > 1 ? '-large' : ''}.png`,
         style: '.panel-handle { display: none }',
       });
     }
+    await this.setFontScale(1);
     await this.page.setViewportSize({ width: 390, height: 844 });
   }
 }

@@ -37,7 +37,7 @@ function Select<Value extends string>({
 
 export function DeviceControls(): ReactNode {
   const deviceState = useStore(device);
-  const { sample, usesApiStub, readsPhotoText, sendsTextLines } = useStore(controls);
+  const { sample, usesApiStub, fontScale, readsPhotoText, sendsTextLines } = useStore(controls);
   const { mode } = useStore(apiStub);
 
   function selectSample(newSample: SampleName): void {
@@ -107,6 +107,14 @@ export function DeviceControls(): ReactNode {
           type="checkbox"
           checked={sendsTextLines}
           onChange={({ target }) => controls.setState({ sendsTextLines: target.checked })}
+        />
+      </label>
+      <label>
+        Large text
+        <input
+          type="checkbox"
+          checked={fontScale > 1}
+          onChange={({ target }) => controls.setState({ fontScale: target.checked ? 2 : 1 })}
         />
       </label>
       <label>
