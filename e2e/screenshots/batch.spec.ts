@@ -83,7 +83,7 @@ test('blocked, failed and waiting photos, and the quota', async ({ app }) => {
   await expect(app.getText(/Couldn't read the last one/)).toBeVisible();
   await app.stubApi({ mode: 'noReply' });
   await app.takePhoto('receipt');
-  await expect(app.getText(/No free captures left/)).toBeVisible();
+  await expect(app.getText(/all your free captures/)).toBeVisible();
   await app.saveScreenshots('batch-camera-quota');
 
   await app.importPhotos(['dev/samples/menu.jpg', 'dev/samples/poster.jpg']);

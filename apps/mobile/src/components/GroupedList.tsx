@@ -12,7 +12,7 @@ type GroupedListProps<Row> = {
   getGroupKey: (row: Row) => string;
   formatHeading: (groupKey: string) => string;
   renderRow: (row: Row) => ReactElement;
-  onEndReached?: () => void;
+  onEndReached: () => void;
   header?: ReactElement;
   /** The list scrolls to its top when this value changes. */
   scrollResetKey: unknown;
@@ -31,7 +31,7 @@ function insertGroupKeys<Row>(rows: Row[], getGroupKey: (row: Row) => string): (
   return items;
 }
 
-/** A list with headings. It recycles its rows, so a row must not keep state of its own. */
+/** The paged list of a tab. It recycles its rows, so a row must not keep state of its own. */
 export function GroupedList<Row extends { id: string }>({
   rows,
   getGroupKey,

@@ -3,11 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
-import { Notice } from '@/components/Notice';
-import { Pill } from '@/components/Pill';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import { useStackNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/state/RuntimeContext';
@@ -22,52 +19,7 @@ import { closeBatch } from '@/workflows/batch/openBatch';
 import { type BatchResult, runBatch } from '@/workflows/batch/runBatch';
 import { ACTION_ICONS } from '../result/actions/ActionButton';
 import { findCommonValue, formatSavedItems, formatUnsavedItems, getRunLabel } from './batchText';
-
-/** Names the items of the last run that are still unsaved. */
-function ResultNotice({ result, items }: { result: BatchResult; items: BatchItem[] }): ReactNode {
-  const { t } = useTranslation();
-  const { permissions } = useRuntime().services;
-  const savedText = formatSavedItems(result);
-  const unsavedItems = items.filter(
-    (item) => isOpenItem(item) && result.unsavedItems.some(({ id }) => id === item.id),
-  );
-
-  if (unsavedItems.length === 0) {
-    return savedText ? <Notice icon="checkCircle" title={savedText} /> : null;
-  }
-  return (
-    <Notice
-      isWarning
-      icon="warningCircle"
-      title={formatUnsavedItems(unsavedItems)}
-      message={savedText || undefined}
-      action={
-        result.isPermissionDenied && (
-          <Pill
-            size="chip"
-            label={t('common.openSettings')}
-            onPress={() => void permissions.openSettings()}
-          />
-        )
-      }
-    />
-  );
-}
-
-/** Says what the button leaves out. */
-function RemainderNote({ items }: { items: BatchItem[] }): ReactNode {
-  const { t } = useTranslation();
-  const readingCount = items.filter(({ group }) => group === 'reading').length;
-  const count = items.filter((item) => isOpenItem(item) && !isTickedItem(item)).length;
-  if (count === 0) return null;
-  return (
-    <AppText variant="meta" color="textTertiary" align="center">
-      {readingCount > 0
-        ? t('batch.stillReading', { count: readingCount })
-        : t('batch.remaining', { count })}
-    </AppText>
-  );
-}
+import { RemainderNote, ResultNote } from './FooterNote';
 
 function CloseButton({ openCount }: { openCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -125,8 +77,8 @@ export function BatchFooter({ items }: { items: BatchItem[] }): ReactNode {
   return (
     // The key renews the guard when another button takes the position of the one just pressed.
     <DoubleTapGuard key={canRun ? 'run' : 'close'} style={styles.footer}>
-      {result && !run.isPending && <ResultNotice result={result} items={items} />}
-      {canRun && !result && <RemainderNote items={items} />}
+      {result && !run.isPending && <ResultNote result={result} items={items} />}
+      {canRun && !result && !run.isPending && <RemainderNote items={items} />}
       {canRun && (
         <Button
           icon={action ? ACTION_ICONS[action] : 'check'}

@@ -27,16 +27,7 @@ const DETAIL_COLORS: Record<BatchGroup, ColorName> = {
   done: 'textTertiary',
 };
 
-export type ReviewRow = BatchItem & {
-  /** The photo's number in the batch, from 1. */
-  position: number;
-  isFirstInGroup: boolean;
-  isLastInGroup: boolean;
-  /** In a batch of several kinds, each row says what the button will do with it. */
-  namesAction: boolean;
-};
-
-function RowStatus({ row: { group, action, capture } }: { row: ReviewRow }): ReactNode {
+function RowStatus({ item: { group, action, capture } }: { item: BatchItem }): ReactNode {
   const { t } = useTranslation();
   if (group === 'reading') return <Spinner />;
   if (!action) return <Icon name="navArrowRight" color="textSecondary" />;
@@ -51,19 +42,37 @@ function RowStatus({ row: { group, action, capture } }: { row: ReviewRow }): Rea
   );
 }
 
-type BatchRowProps = { row: ReviewRow; onOpen: () => void; onToggle: () => void };
+type BatchRowProps = {
+  item: BatchItem;
+  /** The photo's number in the batch, from 1. */
+  position: number;
+  isFirst: boolean;
+  isLast: boolean;
+  /** Says what the button will do with the card, for a batch of several kinds. */
+  namesAction: boolean;
+  onOpen: () => void;
+  onToggle: () => void;
+};
 
 /** The rows of a group join up as one card. */
-export function BatchRow({ row, onOpen, onToggle }: BatchRowProps): ReactNode {
+export function BatchRow({
+  item,
+  position,
+  isFirst,
+  isLast,
+  namesAction,
+  onOpen,
+  onToggle,
+}: BatchRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { capture, group, action, reason, isTicked } = row;
-  const title = getItemTitle(capture, row.position);
+  const { capture, group, action, reason, isTicked } = item;
+  const title = getItemTitle(capture, position);
 
   function getDetail(): string {
     if (reason) return reason;
     const values = listKeyValues(capture);
-    if (action && group === 'ready' && row.namesAction) {
+    if (action && namesAction) {
       const state = action in capture.completedActions ? 'outdated' : 'available';
       return [t(`actions.${action}.${state}`), ...values.slice(0, 1)].join(' · ');
     }
@@ -71,10 +80,8 @@ export function BatchRow({ row, onOpen, onToggle }: BatchRowProps): ReactNode {
   }
 
   return (
-    <View
-      style={[styles.frame, row.isFirstInGroup && styles.first, row.isLastInGroup && styles.last]}
-    >
-      {!row.isFirstInGroup && <Divider inset={THUMBNAIL.width + 2 * spacing.md} />}
+    <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider inset={THUMBNAIL.width + 2 * spacing.md} />}
       <View style={styles.controls}>
         <Row onPress={onOpen} style={[styles.row, isTicked !== null && styles.tickableRow]}>
           <CaptureThumbnail capture={capture} {...THUMBNAIL} />
@@ -90,7 +97,7 @@ export function BatchRow({ row, onOpen, onToggle }: BatchRowProps): ReactNode {
               {getDetail()}
             </AppText>
           </View>
-          {isTicked === null && <RowStatus row={row} />}
+          {isTicked === null && <RowStatus item={item} />}
         </Row>
         {isTicked !== null && (
           <Pressable
@@ -111,20 +118,17 @@ export function BatchRow({ row, onOpen, onToggle }: BatchRowProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   frame: {
     overflow: 'hidden',
-    marginHorizontal: spacing.gutter,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   first: {
-    marginTop: spacing.xs,
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
   last: {
-    marginBottom: spacing.xs,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,

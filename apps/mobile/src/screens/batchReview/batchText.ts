@@ -50,9 +50,9 @@ export function listKeyValues(capture: Capture): string[] {
   const day = dueDate ?? date;
   const values = [
     company === getCardTitle(capture) ? emails?.[0] : (company ?? emails?.[0]),
+    hasField(capture.kind, 'start') && formatFieldValue(capture, { fieldId: 'start' }),
     total && currency && formatMoney(total, currency),
     day && formatDate(day, 'd MMM yyyy'),
-    hasField(capture.kind, 'start') && formatFieldValue(capture, { fieldId: 'start' }),
   ];
   return values.flatMap((value) => value || []);
 }

@@ -11,7 +11,11 @@ import { createThemedStyles } from '@/theme/useColors';
 import type { BatchItem } from '@/workflows/batch/batchItems';
 
 /** From the top thumbnail down. */
-const THUMBNAIL_ANGLES = ['0deg', '10deg', '-11deg'];
+const THUMBNAIL_TRANSFORMS = [
+  [{ translateY: 2 }],
+  [{ translateX: 6 }, { translateY: -3 }, { rotate: '11deg' }],
+  [{ translateX: -7 }, { translateY: -3 }, { rotate: '-13deg' }],
+];
 const THUMBNAIL = { width: 62, size: 42 };
 const BADGE_SIZE = 24;
 
@@ -23,7 +27,7 @@ export function BatchStack({ items, isBusy, onPress }: BatchStackProps): ReactNo
   const styles = useStyles();
   const label = t('batch.review', { count: items.length });
   const isEmpty = items.length === 0;
-  const topItems = items.slice(-THUMBNAIL_ANGLES.length);
+  const topItems = items.slice(-THUMBNAIL_TRANSFORMS.length);
 
   return (
     <ScalePressable
@@ -34,10 +38,10 @@ export function BatchStack({ items, isBusy, onPress }: BatchStackProps): ReactNo
     >
       <View style={[styles.stack, isEmpty && styles.emptyStack]}>
         {topItems.map(({ id, capture }, index) => {
-          const rotate = THUMBNAIL_ANGLES[topItems.length - 1 - index] ?? '0deg';
+          const transform = THUMBNAIL_TRANSFORMS[topItems.length - 1 - index];
           return (
             <EnterView key={id} style={styles.layer}>
-              <View style={[styles.thumbnail, { transform: [{ rotate }] }]}>
+              <View style={[styles.thumbnail, { transform }]}>
                 <CaptureThumbnail capture={capture} {...THUMBNAIL} />
               </View>
             </EnterView>
@@ -86,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     position: 'absolute',
     top: -spacing.md,
-    right: -spacing.md,
+    right: -spacing.lg,
     minWidth: BADGE_SIZE,
     minHeight: BADGE_SIZE,
     alignItems: 'center',

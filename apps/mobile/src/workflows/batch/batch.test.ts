@@ -41,10 +41,10 @@ async function listStates(runtime) {
 
 describe('review', () => {
   test.each([
-    ['businessCard', { uncertainFields: ['address'] }, 'Not sure about the address'],
-    ['receipt', { uncertainFields: ['total', 'date'] }, 'Not sure about the total and 1 more'],
+    ['businessCard', { uncertainFields: ['address'] }, 'Unsure of the address'],
+    ['receipt', { uncertainFields: ['total', 'date'] }, 'Unsure of the total and 1 more'],
     ['receipt', { fields: { total: null } }, 'Needs the total'],
-    ['receipt', { alternativeKinds: ['bill'] }, 'Not sure what this is'],
+    ['receipt', { alternativeKinds: ['bill'] }, 'Unsure what this is'],
     ['document', { readingProblem: 'illegible' }, 'The writing is hard to read'],
     [
       'medicine',
