@@ -11,7 +11,7 @@ export const batch = {
     stored: 'Got it. Point at the next one.',
     flagged: "That may be a card or ID. It wasn't read.",
     failed: "Couldn't read the last one. Try it again.",
-    noQuota: "That's all your free captures this month.",
+    noQuota: "That's all your free captures.",
   },
   titles: {
     businessCard_one: 'Review 1 card',
@@ -110,6 +110,7 @@ export const batch = {
   runMixed: 'Save all {{count}}',
   runUpdates_one: 'Update 1 entry',
   runUpdates_other: 'Update {{count}} entries',
+  savedMixed: '{{count}} saved.',
   unsaved: 'Not saved: {{titles}}.',
   unsavedMore: 'Not saved: {{titles}} and {{count}} more.',
   reading_one: 'Reading 1 photo',

@@ -10,14 +10,15 @@ import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import { Tag } from '@/components/Tag';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { ColorName } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { BatchGroup, BatchItem } from '@/workflows/batch/batchItems';
 import { getItemTitle, listKeyValues } from './batchText';
 
-const THUMBNAIL = { width: 72, size: 54 };
-const MAX_DETAIL_LINE_COUNT = 4;
+const THUMBNAIL_SIZE = 54;
+const WIDE_THUMBNAIL_WIDTH = 72;
 
 const DETAIL_COLORS: Record<BatchGroup, ColorName> = {
   failed: 'errorText',
@@ -29,8 +30,10 @@ const DETAIL_COLORS: Record<BatchGroup, ColorName> = {
 
 function RowStatus({ item: { group, action, capture } }: { item: BatchItem }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   if (group === 'reading') return <Spinner />;
-  if (!action) return <Icon name="navArrowRight" color="textSecondary" />;
+  // With large text a tag would leave the title no width. The group's heading says the same.
+  if (!action || hasLargeText) return <Icon name="navArrowRight" color="textSecondary" />;
   if (group !== 'done') {
     return <Tag variant="warning" icon="warningCircle" label={t('result.check')} />;
   }
@@ -67,6 +70,7 @@ export function BatchRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { capture, group, action, reason, isTicked } = item;
+  const thumbnailWidth = useHasLargeText() ? THUMBNAIL_SIZE : WIDE_THUMBNAIL_WIDTH;
   const title = getItemTitle(capture, position);
 
   function getDetail(): string {
@@ -81,10 +85,10 @@ export function BatchRow({
 
   return (
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider inset={THUMBNAIL.width + 2 * spacing.md} />}
+      {!isFirst && <Divider inset={thumbnailWidth + 2 * spacing.md} />}
       <View style={styles.controls}>
         <Row onPress={onOpen} style={[styles.row, isTicked !== null && styles.tickableRow]}>
-          <CaptureThumbnail capture={capture} {...THUMBNAIL} />
+          <CaptureThumbnail capture={capture} size={THUMBNAIL_SIZE} width={thumbnailWidth} />
           <View style={styles.texts}>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {title}
@@ -92,7 +96,7 @@ export function BatchRow({
             <AppText
               variant="meta"
               color={DETAIL_COLORS[group]}
-              numberOfLines={reason ? MAX_DETAIL_LINE_COUNT : 2}
+              numberOfLines={reason ? undefined : 2}
             >
               {getDetail()}
             </AppText>

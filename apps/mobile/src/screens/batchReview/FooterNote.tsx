@@ -53,7 +53,7 @@ export function RemainderNote({ items }: { items: BatchItem[] }): ReactNode {
   const count = items.filter((item) => isOpenItem(item) && !isTickedItem(item)).length;
   if (count === 0) return null;
   return (
-    <AppText variant="meta" color="textTertiary" align="center">
+    <AppText variant="metaStrong" color="textTertiary" align="center">
       {readingCount > 0
         ? t('batch.stillReading', { count: readingCount })
         : t('batch.remaining', { count })}

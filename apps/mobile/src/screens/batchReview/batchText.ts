@@ -11,6 +11,7 @@ import { type BatchItem, isOpenItem, type RunnableItem } from '@/workflows/batch
 import type { BatchResult } from '@/workflows/batch/runBatch';
 
 const MAX_NAMED_ITEM_COUNT = 2;
+const MAX_NAMED_ACTION_COUNT = 2;
 
 /** A batch never runs the other actions, which always ask first. */
 function isBatchAction(action: CardAction): action is keyof typeof batch.actions {
@@ -73,7 +74,11 @@ export function getRunLabel(items: RunnableItem[]): string {
 
 export function formatSavedItems({ savedItems }: BatchResult): string {
   const actions = savedItems.map(({ action }) => action).filter(isBatchAction);
-  return [...new Set(actions)]
+  const distinctActions = [...new Set(actions)];
+  if (distinctActions.length > MAX_NAMED_ACTION_COUNT) {
+    return i18n.t('batch.savedMixed', { count: actions.length });
+  }
+  return distinctActions
     .map((action) => {
       const count = actions.filter((other) => other === action).length;
       return i18n.t(`batch.actions.${action}.saved`, { count });
