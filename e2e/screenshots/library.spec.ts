@@ -45,7 +45,7 @@ test('History without cards', async ({ app, page }) => {
   await app.pressButton('Back');
   await app.setDeviceState({ isOnline: false });
   await app.takePhoto('menu');
-  await app.pressButton('Keep capturing');
+  await app.pressButton('Next photo');
   await app.takePhoto('membership-card');
   await expect(app.getButton('Upload')).toBeVisible();
   await page.reload();

@@ -8,7 +8,7 @@ import type {
   TextLine,
   TranslatedBlock,
 } from '@/api/generated';
-import type { CaptureState } from './captureState';
+import { type CaptureState, isUploadable } from './captureState';
 import type { CompletedActions } from './completedAction';
 import type { FieldEdits } from './fields/descriptors';
 
@@ -46,7 +46,7 @@ export type Capture = {
   tileSourcePath: string | null;
   cutoutPath: string | null;
 
-  /** Only `transitionCapture` changes it. */
+  /** Only `getNextState` changes it. */
   state: CaptureState;
   /** The month (YYYY-MM) whose quota this capture used, or null if it used none. */
   countedMonthKey: string | null;
@@ -78,6 +78,12 @@ export type Capture = {
   translation: Translation | null;
 };
 
+/** A page that may be displayed, with its number among all pages of its capture, from 1. */
+export type PagePhoto = Pick<
+  Capture,
+  'id' | 'imagePath' | 'imageWidth' | 'imageHeight' | 'textLines'
+> & { pageNumber: number };
+
 export type CaptureChanges = Partial<Omit<Capture, 'id' | 'state'>> & { state?: never };
 
 /** The values of a capture from whose photo nothing has been read. */
@@ -98,6 +104,16 @@ export const EMPTY_EXTRACTION = {
 /** Whether the fields come from a barcode that the phone decoded, without the server. */
 export function wasReadFromCode({ fields, countedMonthKey }: Capture): boolean {
   return fields !== null && countedMonthKey === null;
+}
+
+/** Whether the server has read this photo itself, as opposed to a later page of its capture. */
+export function hasAcceptedReply(capture: Capture): boolean {
+  return (capture.firstPageReading ?? capture).recognizedText !== '';
+}
+
+/** Returns the text that the phone read, or nothing for a photo that has not passed the check. */
+export function getPhoneText({ state, textLines }: Capture): string {
+  return isUploadable(state.sensitivity) ? textLines.map(({ text }) => text).join('\n') : '';
 }
 
 /** Whether the photo is a better record than the text that was read from it. */

@@ -10,7 +10,7 @@ const sensitivitySchema = z.enum(['unchecked', 'clear', 'unsure', 'consented', '
 const uploadableSensitivitySchema = sensitivitySchema.extract(['clear', 'consented']);
 
 /** `connection`: the phone is offline. `unreachable`: it is online, but the server is not. */
-const QUEUED_REASONS = ['queued', 'connection', 'unreachable', 'busy'] as const;
+export const QUEUED_REASONS = ['queued', 'connection', 'unreachable', 'busy'] as const;
 /** The queue skips `quota` and `cancelled`, which wait for the user. */
 const pendingReasonSchema = z.enum([...QUEUED_REASONS, 'quota', 'cancelled']);
 
@@ -33,7 +33,7 @@ const flaggedShape = {
   expiresAt: z.date(),
 };
 
-export const captureStateSchema = z.discriminatedUnion('status', [
+const statusSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('checking'),
     sensitivity: sensitivitySchema.extract(['unchecked', 'consented']),
@@ -66,6 +66,24 @@ export const captureStateSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('ready'), sensitivity: sensitivitySchema }),
 ]);
 
+/** A card that the user filled in while its photo waited: still queued, failed or flagged. */
+const unreadCardShape = { status: z.literal('ready'), sensitivity: uploadableSensitivitySchema };
+
+export const captureStateSchema = z.union([
+  z.object({
+    ...unreadCardShape,
+    pendingReason: pendingReasonSchema,
+    attemptCount: attemptCountSchema,
+  }),
+  z.object({ ...unreadCardShape, failureReason: failureReasonSchema }),
+  z.object({
+    ...unreadCardShape,
+    sensitivity: sensitivitySchema.extract(['unsure', 'certain']),
+    wasUploaded: z.literal(true),
+  }),
+  statusSchema,
+]);
+
 export type CaptureState = z.infer<typeof captureStateSchema>;
 export type PendingReason = z.infer<typeof pendingReasonSchema>;
 export type FailureReason = z.infer<typeof failureReasonSchema>;
@@ -83,6 +101,7 @@ export type CaptureEvent =
   | { type: 'wait'; reason: PendingReason }
   | { type: 'fail'; reason: FailureReason }
   | { type: 'resume' }
+  | { type: 'requeue' }
   | { type: 'enterDetails' };
 
 export const INITIAL_STATE: CaptureState = {
@@ -91,6 +110,7 @@ export const INITIAL_STATE: CaptureState = {
   attemptCount: 0,
 };
 
+const FIRST_ATTEMPT = { pendingReason: 'queued', attemptCount: 0 } as const;
 const CONSENTED_CHECK_STATE: CaptureState = { ...INITIAL_STATE, sensitivity: 'consented' };
 
 export function isFlagged(state: CaptureState): state is FlaggedState {
@@ -99,9 +119,10 @@ export function isFlagged(state: CaptureState): state is FlaggedState {
 
 /** Whether the queue advances the capture without the user. */
 export function isQueued(state: CaptureState): boolean {
-  if (state.status !== 'pending')
-    return state.status === 'checking' || state.status === 'extracting';
-  return QUEUED_REASONS.some((reason) => reason === state.pendingReason);
+  if (state.status === 'checking' || state.status === 'extracting') return true;
+  return (
+    'pendingReason' in state && QUEUED_REASONS.some((reason) => reason === state.pendingReason)
+  );
 }
 
 export function isUploadable(
@@ -118,7 +139,7 @@ export function canDisplayPhoto(state: CaptureState): boolean {
 /** Returns null if `event` does not apply in `state`, as with a reply that arrives after Cancel. */
 export function getNextState(state: CaptureState, event: CaptureEvent): CaptureState | null {
   const { status, sensitivity } = state;
-  const isAwaitingReply = status === 'pending' || status === 'extracting';
+  const isAwaitingReply = 'pendingReason' in state;
   const passedSensitivity = sensitivity === 'consented' ? 'consented' : 'clear';
 
   switch (event.type) {
@@ -136,7 +157,10 @@ export function getNextState(state: CaptureState, event: CaptureEvent): CaptureS
 
     case 'flag': {
       // A card stays a card, because it can hold the user's input.
-      if (status === 'ready') return { status, sensitivity: event.sensitivity };
+      if (status === 'ready') {
+        const cardState = { status, sensitivity: event.sensitivity };
+        return isAwaitingReply ? { ...cardState, wasUploaded: true } : cardState;
+      }
       if (status !== 'checking' && status !== 'extracting') return null;
       const wasUploaded = status === 'extracting';
       const expiresAt = addHours(event.now, FLAGGED_RETENTION_HOURS);
@@ -157,7 +181,9 @@ export function getNextState(state: CaptureState, event: CaptureEvent): CaptureS
 
     case 'startUpload':
       if (!isAwaitingReply || !isQueued(state)) return null;
-      return { ...state, status: 'extracting', attemptCount: state.attemptCount + 1 };
+      return state.status === 'ready'
+        ? { ...state, attemptCount: state.attemptCount + 1 }
+        : { ...state, status: 'extracting', attemptCount: state.attemptCount + 1 };
 
     case 'acceptReply':
       return status === 'extracting' || status === 'ready'
@@ -167,26 +193,41 @@ export function getNextState(state: CaptureState, event: CaptureEvent): CaptureS
     case 'wait': {
       if (!isAwaitingReply || !isQueued(state)) return null;
       // Only the wait for a busy server has a limit, so only it uses up the interrupted attempt.
+      if (state.status === 'ready') {
+        const attemptCount = event.reason === 'busy' ? state.attemptCount : 0;
+        return { ...state, pendingReason: event.reason, attemptCount };
+      }
       const isAttemptUnused = status === 'extracting' && event.reason !== 'busy';
       const attemptCount = isAttemptUnused ? state.attemptCount - 1 : state.attemptCount;
       return { ...state, status: 'pending', pendingReason: event.reason, attemptCount };
     }
 
     case 'fail':
-      return isQueued(state)
-        ? { status: 'failed', sensitivity, failureReason: event.reason }
-        : null;
+      if (!isQueued(state)) return null;
+      return status === 'ready' && isUploadable(sensitivity)
+        ? { status, sensitivity, failureReason: event.reason }
+        : { status: 'failed', sensitivity, failureReason: event.reason };
 
     case 'resume':
+      if (status === 'ready' && (isAwaitingReply || 'failureReason' in state)) {
+        return { status, sensitivity: state.sensitivity, ...FIRST_ATTEMPT };
+      }
       if (status !== 'pending' && status !== 'failed') return null;
       // The lines and the Wi-Fi code of a corrupt capture have to be read again.
       if (status === 'failed' && state.failureReason === 'corrupt') {
         return sensitivity === 'consented' ? CONSENTED_CHECK_STATE : INITIAL_STATE;
       }
       if (!isUploadable(sensitivity)) return INITIAL_STATE;
-      return { status: 'pending', sensitivity, pendingReason: 'queued', attemptCount: 0 };
+      return { status: 'pending', sensitivity, ...FIRST_ATTEMPT };
+
+    case 'requeue':
+      return status === 'ready' && isUploadable(sensitivity)
+        ? { status: 'pending', sensitivity, ...FIRST_ATTEMPT }
+        : null;
 
     case 'enterDetails':
+      if (status === 'ready') return null;
+      if (isAwaitingReply && isQueued(state)) return { ...state, status: 'ready' };
       return isAwaitingReply || status === 'failed' ? { status: 'ready', sensitivity } : null;
   }
 }

@@ -16,6 +16,7 @@ import { history } from './en/history';
 import { kinds } from './en/kinds';
 import { liveTranslate } from './en/liveTranslate';
 import { notes } from './en/notes';
+import { pages } from './en/pages';
 import { pending } from './en/pending';
 import { plan } from './en/plan';
 import { doses, reminders } from './en/reminders';
@@ -42,6 +43,7 @@ const english = {
     liveTranslate,
     notes,
     options,
+    pages,
     pending,
     plan,
     reminders,

@@ -15,7 +15,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Result: { captureId: string };
   BatchReview: undefined;
-  Photo: { captureId: string } | { imagePath: string };
+  Photo: { captureId: string; pageId?: string } | { imagePath: string };
   Chat: { captureId: string };
   Note: { noteId: string };
   EditNote: { noteId: string };

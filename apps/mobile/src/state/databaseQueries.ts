@@ -19,6 +19,7 @@ const WRITE_SCOPES_BY_RESOURCE = {
   hasQuotaForNewPhoto: ['captures'],
   history: ['captures', 'cardEdits', 'notes'],
   historyOverview: ['captures', 'notes'],
+  laterPages: ['captures'],
   monthSummary: ['expenses'],
   note: ['notes'],
   recentTags: ['captures', 'expenses'],

@@ -1,11 +1,12 @@
-import { and, desc, eq, gt, inArray, lt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
-import { type Capture, type CaptureChanges, isTextUnreadable } from '@/domain/capture';
+import type { Capture, CaptureChanges } from '@/domain/capture';
 import {
   type CaptureEvent,
   getNextState,
   isQueued,
   type PendingReason,
+  QUEUED_REASONS,
 } from '@/domain/captureState';
 import { getCardTitle } from '@/domain/fields/cardValues';
 import type { FieldEdits } from '@/domain/fields/descriptors';
@@ -13,7 +14,7 @@ import { parseCaptureRow, parseStateColumns, STATE_COLUMNS, toStateColumns } fro
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import { DERIVED_VERSION, getDerivedColumns, STALE_DERIVED_VERSION } from './derivedColumns';
 import type { Page } from './paging';
-import { captures, notes } from './schema';
+import { captures } from './schema';
 
 const FILE_PAGE_SIZE = 200;
 const REBUILD_BATCH_SIZE = 20;
@@ -32,7 +33,7 @@ function toRow(capture: Capture): typeof captures.$inferInsert {
   return { ...columns, ...toStateColumns(state), ...getDerivedColumns(capture) };
 }
 
-async function selectCapture(
+export async function selectCapture(
   database: Database,
   builder: QueryBuilder,
   id: string,
@@ -63,6 +64,20 @@ export async function insertCapture(database: Database, capture: Capture): Promi
   );
 }
 
+/** The part of `updateCapture` that runs inside a transaction. */
+export async function writeChanges(
+  builder: QueryBuilder,
+  capture: Capture,
+  changes: CaptureChanges,
+): Promise<Capture> {
+  const updatedCapture = { ...capture, ...changes };
+  await builder
+    .update(captures)
+    .set({ ...changes, ...getDerivedColumns(updatedCapture) })
+    .where(eq(captures.id, capture.id));
+  return updatedCapture;
+}
+
 /** Applies `getChanges` to the stored capture atomically. Returns null if it has been deleted. */
 export function updateCapture(
   database: Database,
@@ -71,14 +86,7 @@ export function updateCapture(
 ): Promise<Capture | null> {
   return database.runTransaction('captures', async (builder) => {
     const capture = await selectCapture(database, builder, id);
-    if (!capture) return null;
-    const changes = getChanges(capture);
-    const updatedCapture = { ...capture, ...changes };
-    await builder
-      .update(captures)
-      .set({ ...changes, ...getDerivedColumns(updatedCapture) })
-      .where(eq(captures.id, id));
-    return updatedCapture;
+    return capture && writeChanges(builder, capture, getChanges(capture));
   });
 }
 
@@ -140,6 +148,21 @@ export async function rebuildStaleDerivedColumns(database: Database): Promise<vo
   }
 }
 
+/** The part of `transitionCapture` that runs inside a transaction. */
+export async function writeTransition(
+  builder: QueryBuilder,
+  capture: Capture,
+  event: CaptureEvent,
+  getChanges?: (capture: Capture) => CaptureChanges,
+): Promise<Capture | null> {
+  const state = getNextState(capture.state, event);
+  if (!state) return null;
+  const updatedCapture = { ...capture, ...getChanges?.(capture), state };
+  // Writing the whole row also replaces any corrupt cell.
+  await builder.update(captures).set(toRow(updatedCapture)).where(eq(captures.id, capture.id));
+  return updatedCapture;
+}
+
 /**
  * Applies `event` and `getChanges` to the stored capture atomically. Changes nothing and returns
  * null if the event does not apply in the capture's state, or if the capture has been deleted.
@@ -152,28 +175,7 @@ export function transitionCapture(
 ): Promise<Capture | null> {
   return database.runTransaction('captures', async (builder) => {
     const capture = await selectCapture(database, builder, id);
-    const state = capture && getNextState(capture.state, event);
-    if (!state) return null;
-    const updatedCapture = { ...capture, ...getChanges?.(capture), state };
-    // Writing the whole row also replaces any corrupt cell.
-    await builder.update(captures).set(toRow(updatedCapture)).where(eq(captures.id, id));
-    return updatedCapture;
-  });
-}
-
-/**
- * Foreign keys delete the capture's messages and unlink its expenses and notes.
- * If its text is unreadable, its notes take over its `imagePath`, which is their only content.
- */
-export function deleteCaptureRow(database: Database, id: string): Promise<CaptureFiles | null> {
-  return database.runTransaction('all', async (builder) => {
-    const capture = await selectCapture(database, builder, id);
-    if (capture && isTextUnreadable(capture)) {
-      const { imagePath } = capture;
-      await builder.update(notes).set({ imagePath }).where(eq(notes.captureId, id));
-    }
-    await builder.delete(captures).where(eq(captures.id, id));
-    return capture;
+    return capture && writeTransition(builder, capture, event, getChanges);
   });
 }
 
@@ -181,10 +183,7 @@ export function listPendingCaptureIds(
   database: Database,
   reason: PendingReason,
 ): Promise<string[]> {
-  return listCaptureIds(
-    database,
-    and(eq(captures.status, 'pending'), eq(captures.pendingReason, reason)),
-  );
+  return listCaptureIds(database, eq(captures.pendingReason, reason));
 }
 
 /** Oldest first. Includes the captures whose check or extraction was interrupted. */
@@ -193,7 +192,9 @@ export async function listQueuedCaptures(database: Database): Promise<QueuedCapt
     builder
       .select({ id: captures.id, state: STATE_COLUMNS })
       .from(captures)
-      .where(inArray(captures.status, ['checking', 'pending', 'extracting']))
+      .where(
+        or(eq(captures.status, 'checking'), inArray(captures.pendingReason, [...QUEUED_REASONS])),
+      )
       .orderBy(captures.createdAt, ROW_ID),
   );
   return rows

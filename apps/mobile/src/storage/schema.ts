@@ -78,6 +78,7 @@ export const captures = sqliteTable(
     index('captures_created_at').on(table.createdAt),
     index('captures_kind_created_at').on(table.kind, table.createdAt),
     index('captures_status').on(table.status),
+    index('captures_pending_reason').on(table.pendingReason),
     index('captures_is_to_do_created_at').on(table.isToDo, table.createdAt),
     index('captures_last_agenda_date').on(table.lastAgendaDate),
     index('captures_derived_version').on(table.derivedVersion),

@@ -2,7 +2,7 @@ import type { Capture } from '@/domain/capture';
 import { isEntitlementActive } from '@/domain/entitlement';
 import { getMonthKey } from '@/domain/localTime';
 import { addCountedCaptures, getRemainingCaptureCount, getUsedCaptureCount } from '@/domain/quota';
-import { listCountedCaptureIds, listQueuedCaptures } from '@/storage/captures';
+import { findCapture, listCountedCaptureIds, listQueuedCaptures } from '@/storage/captures';
 import { findCaptures } from '@/storage/findCaptures';
 import type { WorkflowContext } from './workflowContext';
 
@@ -16,9 +16,10 @@ async function countRemainingCaptures(context: WorkflowContext): Promise<number>
   return getRemainingCaptureCount(quota.getState(), now);
 }
 
-/** A capture that has been counted is extracted again for free. */
+/** A capture that has been counted is extracted again for free, and so are its later pages. */
 export async function hasQuotaFor(context: WorkflowContext, capture: Capture): Promise<boolean> {
-  return capture.countedMonthKey !== null || (await countRemainingCaptures(context)) > 0;
+  const card = capture.parentId ? await findCapture(context.database, capture.parentId) : capture;
+  return Boolean(card?.countedMonthKey) || (await countRemainingCaptures(context)) > 0;
 }
 
 /** Whether a capture is left once the queue has counted the photos that it holds. */

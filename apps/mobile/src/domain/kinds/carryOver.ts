@@ -71,6 +71,7 @@ export function carryOverValues(
  * means different things in different kinds, while a field id does not.
  */
 export function changeKindLocally(capture: Capture, kind: CaptureKind): CaptureChanges {
+  const { firstPageReading } = capture;
   const edits = pinValues(capture, getKindDefinition(capture.kind).fieldIds);
   return {
     ...carryOverValues({ ...capture, edits }, kind),
@@ -79,5 +80,6 @@ export function changeKindLocally(capture: Capture, kind: CaptureKind): CaptureC
     alternatives: {},
     alternativeKinds: [],
     suggestedActions: [],
+    firstPageReading: firstPageReading && { ...firstPageReading, fields: null, alternatives: {} },
   };
 }

@@ -30,6 +30,10 @@ type KindDefinition<Id extends FieldId = FieldId> = {
   reminder?: ReminderRule;
   /** Whether the list items of the card's body can become reminders. */
   offersTodos?: boolean;
+  /** The card takes later pages. The first of them is offered as this. */
+  addsPages?: 'back' | 'page';
+  /** The typed fields that "Fill in now" picks from the photo. The default is the title. */
+  guidedFieldIds?: readonly Id[];
   /** The card is of use on the spot, so History never lists it under "To do". */
   isNeverToDo?: true;
   /** The names of an icon and a tone of the theme, which `getKindAppearance` type-checks. */
@@ -56,11 +60,15 @@ const DEFINITIONS = {
   businessCard: {
     fieldIds: ['name', 'company', 'jobTitle', 'phones', 'emails', 'website', 'address'],
     fallbackTitleFieldId: 'company',
+    addsPages: 'back',
+    guidedFieldIds: ['name', 'company', 'phones', 'emails'],
     panel: 'photo',
     appearance: { icon: 'userSquare', tone: 'violet' },
   },
   receipt: {
     fieldIds: ['merchant', 'total', 'currency', 'date', 'tax', 'category', 'items'],
+    addsPages: 'page',
+    guidedFieldIds: ['merchant', 'total'],
     panel: 'amount',
     appearance: { icon: 'journalPage', tone: 'green' },
   },
@@ -77,6 +85,8 @@ const DEFINITIONS = {
       'category',
     ],
     isTitleCopyable: true,
+    addsPages: 'page',
+    guidedFieldIds: ['merchant', 'total'],
     panel: 'bill',
     panelFieldIds: ['total', 'currency', 'dueDate'],
     secondaryFieldIds: ['date', 'tax', 'category'],
@@ -88,6 +98,7 @@ const DEFINITIONS = {
   },
   poster: {
     fieldIds: EVENT_FIELD_IDS,
+    guidedFieldIds: ['title', 'location'],
     panel: 'day',
     reminder: EVENT_REMINDER,
     appearance: { icon: 'calendar', tone: 'pink' },
@@ -125,6 +136,7 @@ const DEFINITIONS = {
       'location',
       'notes',
     ],
+    guidedFieldIds: ['flightNumber'],
     panel: 'ticket',
     panelFieldIds: [
       'flightNumber',
@@ -163,6 +175,8 @@ const DEFINITIONS = {
       'timeZone',
       'destinationTimeZone',
     ],
+    addsPages: 'page',
+    guidedFieldIds: ['title', 'bookingReference'],
     panel: 'booking',
     panelFieldIds: ['start', 'end'],
     secondaryFieldIds: [
@@ -178,6 +192,7 @@ const DEFINITIONS = {
   },
   menu: {
     fieldIds: ['title', 'dishes', 'currency'],
+    addsPages: 'page',
     panel: 'photo',
     isNeverToDo: true,
     appearance: { icon: 'cutlery', tone: 'blue' },
@@ -195,6 +210,7 @@ const DEFINITIONS = {
   },
   document: {
     fieldIds: DOCUMENT_FIELD_IDS,
+    addsPages: 'page',
     panel: 'photo',
     offersTodos: true,
     appearance: { icon: 'page', tone: 'amber' },
@@ -207,6 +223,7 @@ const DEFINITIONS = {
   },
   wifi: {
     fieldIds: ['ssid', 'password', 'security', 'isHidden', 'isWpa3', 'isEnterprise'],
+    guidedFieldIds: ['ssid', 'password'],
     panel: 'photo',
     isNeverToDo: true,
     appearance: { icon: 'wifi', tone: 'blue' },

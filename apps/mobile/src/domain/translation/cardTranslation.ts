@@ -11,10 +11,16 @@ const PARAGRAPH_BREAK_PATTERN = /\n(?!\p{Ll})/u;
 
 /** Returns null if the stored lines are not those that the card's text was read from. */
 function listPrintedBlocks(capture: Capture): string[] | null {
-  const { textLines, recognizedText, imageWidth: width, imageHeight: height } = capture;
+  const { textLines, imageWidth: width, imageHeight: height } = capture;
+  const { recognizedText } = capture.firstPageReading ?? capture;
   const hasLines =
     textLines.length > 0 && textLines.every(({ text }) => recognizedText.includes(text));
-  return hasLines ? analyzePage(textLines, { width, height }).blocks.map(({ text }) => text) : null;
+  if (!hasLines) return null;
+  const laterPagesText = capture.recognizedText.slice(recognizedText.length);
+  return [
+    ...analyzePage(textLines, { width, height }).blocks.map(({ text }) => text),
+    ...laterPagesText.split(PARAGRAPH_BREAK_PATTERN),
+  ];
 }
 
 function listSourceTexts(capture: Capture): (string | null | undefined)[] {
@@ -50,11 +56,19 @@ export function getPendingTargetLang({ translation }: Capture): string | null {
   return translation?.blocks.length === 0 ? translation.targetLang : null;
 }
 
-/** Whether the card translates itself on opening: after Freeze, or as a foreign menu or sign. */
+function hasUntranslatedPage(capture: Capture, targetLang: string): boolean {
+  const { firstPageReading, translation } = capture;
+  if (!firstPageReading || translation?.targetLang !== targetLang) return false;
+  const sources = translation.blocks.map(({ source }) => source);
+  return listCardBlocks(capture).some((text) => !sources.includes(text));
+}
+
+/** Whether the card translates itself: after Freeze, as a foreign menu or sign, or for a new page. */
 export function needsAutomaticTranslation(capture: Capture, defaultTargetLang: string): boolean {
   const { kind, sourceLang, translation } = capture;
   const pendingTargetLang = getPendingTargetLang(capture);
   if (sourceLang === (pendingTargetLang ?? defaultTargetLang)) return false;
+  if (hasUntranslatedPage(capture, defaultTargetLang)) return true;
   const isForeignMenuOrSign = (kind === 'menu' || kind === 'sign') && sourceLang !== null;
   const isRequested = translation ? pendingTargetLang !== null : isForeignMenuOrSign;
   return isRequested && listCardBlocks(capture).length > 0;

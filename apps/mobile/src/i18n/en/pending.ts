@@ -1,6 +1,5 @@
 export const pending = {
   enterDetails: 'Enter details',
-  keepCapturing: 'Keep capturing',
   readNow: 'Read it now',
   progress: {
     title: 'Reading your photo',
@@ -11,17 +10,26 @@ export const pending = {
     sent: 'Photo sent',
     extracting: 'Finding the details',
   },
+  saved: {
+    title: 'Saved for later',
+    kind: 'New capture',
+    fillIn: 'Fill in now',
+    typeMessage: "Pick a kind, then type its details. We'll read the rest later.",
+    pickMessage: "Pick a kind, then tap its details on the photo. We'll read the rest later.",
+    copied: 'Text copied.',
+    noText: 'This phone found no text to show. You can still type the details.',
+  },
   connection: {
     title: 'Waiting for connection',
-    message: "Your photo is saved. We'll read it as soon as you're back online.",
+    message: "We'll finish once you're online, or you can fill it in.",
   },
   unreachable: {
     title: "Can't reach Inkhop",
-    message: "Our server isn't answering. Your photo is saved, and we'll keep trying.",
+    message: "Our server isn't answering. We'll keep trying, or you can fill it in.",
   },
   busy: {
     title: 'Inkhop is busy',
-    message: "Our server asked us to wait. Your photo is saved, and we'll try again.",
+    message: "Our server asked us to wait. We'll try again, or you can fill it in.",
   },
   quota: {
     title: 'Waiting for a free capture',

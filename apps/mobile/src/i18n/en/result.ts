@@ -53,6 +53,7 @@ export const result = {
     noValue: 'No {{field}} there. Try another line.',
     clear: 'Clear selection',
     use: 'Use',
+    skip: 'Skip',
   },
   more: { button: 'More', retakeMessage: 'Opens the camera. This card stays in History.' },
   editor: {

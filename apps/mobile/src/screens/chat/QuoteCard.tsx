@@ -36,7 +36,9 @@ export function QuoteCard({ capture, quote }: { capture: Capture; quote: string 
           <AppText>{t('chat.quote', { quote })}</AppText>
         </OnTint>
       </ScalePressable>
-      {isOpen && <QuoteViewer capture={capture} quote={quote} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <QuoteViewer captureId={capture.id} quote={quote} onClose={() => setIsOpen(false)} />
+      )}
     </View>
   );
 }

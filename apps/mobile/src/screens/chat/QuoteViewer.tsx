@@ -11,7 +11,7 @@ import { toPositionStyle } from '@/components/positionStyle';
 import { StoredImage } from '@/components/StoredImage';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { ZoomView } from '@/components/ZoomView';
-import type { Capture } from '@/domain/capture';
+import type { PagePhoto } from '@/domain/capture';
 import { findQuoteBoxes } from '@/domain/chatSources';
 import {
   fitSize,
@@ -21,30 +21,31 @@ import {
   type Size,
 } from '@/domain/imageGeometry';
 import { useIsFileMissing } from '@/state/useIsFileMissing';
+import { usePagePhotos } from '@/state/usePages';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { DimmedSurroundings } from '../result/linePicker/DimmedSurroundings';
 
-type QuoteProps = { capture: Capture; quote: string };
+type QuoteProps = { photo: PagePhoto; quote: string };
 
-function findHighlight({ capture, quote }: QuoteProps, image: Rectangle): Rectangle | undefined {
-  const boxes = findQuoteBoxes(capture.textLines, quote);
+function findHighlight({ photo, quote }: QuoteProps, image: Rectangle): Rectangle | undefined {
+  const boxes = findQuoteBoxes(photo.textLines, quote);
   if (boxes.length === 0) return undefined;
   const region = projectRegion(getEnclosingBox(boxes), image);
   return { ...region, x: region.x - spacing.xs, width: region.width + 2 * spacing.xs };
 }
 
-function HighlightedPhoto({ capture, quote, view }: QuoteProps & { view: Size }): ReactNode {
+function HighlightedPhoto({ photo, quote, view }: QuoteProps & { view: Size }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const size = fitSize({ width: capture.imageWidth, height: capture.imageHeight }, view);
+  const size = fitSize({ width: photo.imageWidth, height: photo.imageHeight }, view);
   const image = { ...size, x: (view.width - size.width) / 2, y: (view.height - size.height) / 2 };
-  const region = findHighlight({ capture, quote }, image);
+  const region = findHighlight({ photo, quote }, image);
   return (
     <ZoomView key={`${view.width}x${view.height}`} initialFocus={region && { region, view }}>
       <View style={toPositionStyle(image)}>
         <StoredImage
-          path={capture.imagePath}
+          path={photo.imagePath}
           alt={t('result.photo')}
           allowDownscaling={false}
           style={styles.fill}
@@ -60,17 +61,18 @@ function HighlightedPhoto({ capture, quote, view }: QuoteProps & { view: Size })
   );
 }
 
-/** The full-screen photo, zoomed to the lines that print `quote` if they can be located. */
-export function QuoteViewer({
-  capture,
-  quote,
-  onClose,
-}: QuoteProps & { onClose: () => void }): ReactNode {
+type QuoteViewerProps = { captureId: string; quote: string; onClose: () => void };
+
+/** The page that prints `quote`, zoomed to its lines, or the first page if none can be located. */
+export function QuoteViewer({ captureId, quote, onClose }: QuoteViewerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.md;
   const [view, handleLayout] = useLayoutSize();
-  const isMissing = useIsFileMissing(capture.imagePath);
+  const photos = usePagePhotos(captureId);
+  const photo =
+    photos.find(({ textLines }) => findQuoteBoxes(textLines, quote).length > 0) ?? photos[0];
+  const isMissing = useIsFileMissing(photo?.imagePath ?? '');
   return (
     <Modal
       animationType="fade"
@@ -81,8 +83,10 @@ export function QuoteViewer({
       {/* On Android, a modal is outside the app's gesture root. */}
       <GestureHandlerRootView onLayout={handleLayout} style={styles.screen}>
         <StatusBar style="light" />
-        {isMissing && <MissingPhoto color="onCamera" />}
-        {!isMissing && view && <HighlightedPhoto capture={capture} quote={quote} view={view} />}
+        {photo && isMissing && <MissingPhoto color="onCamera" />}
+        {!isMissing && view && photo && (
+          <HighlightedPhoto key={photo.id} photo={photo} quote={quote} view={view} />
+        )}
         <IconButton
           icon="xmark"
           label={t('common.close')}

@@ -6,56 +6,99 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { MissingPhoto } from '@/components/MissingPhoto';
+import { PageSwitcher } from '@/components/PageThumbnail';
+import { StackHeader } from '@/components/ScreenHeader';
 import { StoredImage } from '@/components/StoredImage';
+import { Tag } from '@/components/Tag';
+import { useBottomInset } from '@/components/useBottomInset';
 import { ZoomView } from '@/components/ZoomView';
 import { type StackScreenProps, useStackNavigation } from '@/navigation/routes';
-import { useCapture } from '@/state/useCapture';
+import { useLaterPages, usePagePhotos } from '@/state/usePages';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { RemovePageButton } from './RemovePageButton';
 
-function PhotoViewer({ imagePath }: { imagePath?: string | null }): ReactNode {
+function ZoomablePhoto({ imagePath }: { imagePath: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isMissing, setIsMissing] = useState(false);
+  if (isMissing) return <MissingPhoto color="onCamera" />;
+  return (
+    <ZoomView>
+      <StoredImage
+        path={imagePath}
+        alt={t('result.photo')}
+        contentFit="contain"
+        allowDownscaling={false}
+        onError={() => setIsMissing(true)}
+        style={StyleSheet.absoluteFill}
+      />
+    </ZoomView>
+  );
+}
+
+type PhotoViewerProps = {
+  imagePath?: string;
+  title?: ReactNode;
+  button?: ReactNode;
+  footer?: ReactNode;
+};
+
+function PhotoViewer({ imagePath, title, button, footer }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + spacing.md;
+  const top = useSafeAreaInsets().top + spacing.xs;
+  const bottom = useBottomInset();
   const navigation = useStackNavigation();
-  const [isMissing, setIsMissing] = useState(false);
+  const closeButton = (
+    <IconButton
+      icon="xmark"
+      label={t('common.close')}
+      variant="camera"
+      onPress={() => navigation.goBack()}
+    />
+  );
 
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
-      {isMissing && <MissingPhoto color="onCamera" />}
-      {imagePath && !isMissing && (
-        <ZoomView>
-          <StoredImage
-            path={imagePath}
-            alt={t('result.photo')}
-            contentFit="contain"
-            allowDownscaling={false}
-            onError={() => setIsMissing(true)}
-            style={StyleSheet.absoluteFill}
-          />
-        </ZoomView>
-      )}
-      <IconButton
-        icon="xmark"
-        label={t('common.close')}
-        variant="camera"
-        onPress={() => navigation.goBack()}
-        style={[styles.closeButton, { top }]}
-      />
+      {imagePath && <ZoomablePhoto key={imagePath} imagePath={imagePath} />}
+      <View style={[styles.overlay, { top }]}>
+        <StackHeader left={closeButton} center={title} right={button} />
+      </View>
+      <View style={[styles.overlay, { bottom }]}>{footer}</View>
     </View>
   );
 }
 
-function CapturePhotoViewer({ captureId }: { captureId: string }): ReactNode {
-  return <PhotoViewer imagePath={useCapture(captureId, ({ imagePath }) => imagePath)} />;
+function CaptureViewer({ captureId, pageId }: { captureId: string; pageId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const photos = usePagePhotos(captureId);
+  const pageCount = 1 + (useLaterPages(captureId)?.length ?? 0);
+  const [selectedId, setSelectedId] = useState(pageId);
+  const photo = photos.find(({ id }) => id === selectedId) ?? photos[0];
+  if (!photo || pageCount === 1) return <PhotoViewer imagePath={photo?.imagePath} />;
+
+  const { id, imagePath, pageNumber } = photo;
+  return (
+    <PhotoViewer
+      imagePath={imagePath}
+      title={
+        <Tag
+          variant="camera"
+          label={t('pages.position', { number: pageNumber, count: pageCount })}
+        />
+      }
+      button={id !== captureId && <RemovePageButton pageId={id} pageNumber={pageNumber} />}
+      footer={<PageSwitcher photos={photos} selectedId={id} onSelect={setSelectedId} />}
+    />
+  );
 }
 
 export function PhotoScreen({ route: { params } }: StackScreenProps<'Photo'>): ReactNode {
-  return 'captureId' in params ? <CapturePhotoViewer {...params} /> : <PhotoViewer {...params} />;
+  return 'captureId' in params ? <CaptureViewer {...params} /> : <PhotoViewer {...params} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.photoViewerBackground },
-  closeButton: { position: 'absolute', left: spacing.gutter },
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 }));

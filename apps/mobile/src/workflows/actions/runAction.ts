@@ -88,7 +88,7 @@ export function readActionInput(
 }
 
 /** A `record` of null makes the action available again. */
-async function storeCompletion(
+export async function storeCompletion(
   { database }: WorkflowContext,
   { captureId, type }: ActionRequest,
   record: CompletedAction | null,

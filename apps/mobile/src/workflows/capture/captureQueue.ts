@@ -56,7 +56,8 @@ export function createCaptureQueue(context: WorkflowContext): CaptureQueue {
   async function updatePendingReasons(captures: QueuedCapture[]): Promise<void> {
     for (const { id, state } of captures) {
       if (state.status === 'checking') continue;
-      const storedReason = state.status === 'pending' ? state.pendingReason : null;
+      const storedReason =
+        state.status !== 'extracting' && 'pendingReason' in state ? state.pendingReason : null;
       const reason = findPauseReason() ?? (storedReason === 'connection' ? 'queued' : null);
       if (reason && reason !== storedReason) {
         await transitionCapture(database, id, { type: 'wait', reason });

@@ -3,17 +3,21 @@ import type { CaptureKind } from '@/api/generated';
 import type { Capture } from '@/domain/capture';
 import { carryOverValues, changeKindLocally } from '@/domain/kinds/carryOver';
 import { findCapture, transitionCapture, updateCapture } from '@/storage/captures';
+import type { AppRuntime } from '../appRuntime';
 import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
 import { hasImage } from './captureFiles';
 import { abortUpload, uploadCapture, type UploadRefusal } from './uploadCapture';
 
-/** Turns a failed or waiting capture into a card of `kind`, without using the quota. */
+/**
+ * Turns a failed or waiting capture into a card of `kind`, without using the quota. A capture that
+ * is in the queue stays there, to be read as `kind`. Returns false if it already has a card.
+ */
 export async function enterDetailsByHand(
   context: WorkflowContext,
   captureId: string,
   kind: CaptureKind,
-): Promise<void> {
+): Promise<boolean> {
   const capture = await transitionCapture(
     context.database,
     captureId,
@@ -21,6 +25,7 @@ export async function enterDetailsByHand(
     (current) => changeKindLocally(current, kind),
   );
   if (capture) abortUpload(context, captureId);
+  return capture !== null;
 }
 
 async function canUploadAgain(context: WorkflowContext, capture: Capture): Promise<boolean> {
@@ -32,7 +37,7 @@ async function canUploadAgain(context: WorkflowContext, capture: Capture): Promi
  * If its image is missing or blocked, the card takes the kind with the values that it has.
  */
 export async function changeKind(
-  context: WorkflowContext,
+  context: AppRuntime,
   captureId: string,
   kind: CaptureKind,
 ): Promise<UploadRefusal | null> {
@@ -53,5 +58,8 @@ export async function changeKind(
   } catch (error) {
     if (error instanceof ApiError && capture?.kind === kind) return null;
     throw error;
+  } finally {
+    // The reply returns the card's later pages to the queue.
+    context.queue.processNewCaptures();
   }
 }

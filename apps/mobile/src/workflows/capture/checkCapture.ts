@@ -41,7 +41,7 @@ async function acceptPhoto(
     const hasQuota = await hasQuotaFor(context, capture);
     await transitionCapture(database, capture.id, { type: 'passCheck', hasQuota }, () => changes);
   }
-  addCutoutInBackground(context, capture);
+  if (capture.parentId === null) addCutoutInBackground(context, capture);
 }
 
 /** Does nothing for a capture that has already been checked or deleted. */

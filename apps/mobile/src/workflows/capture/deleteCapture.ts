@@ -1,16 +1,19 @@
-import { deleteCaptureRow, listExpiredCaptureIds } from '@/storage/captures';
+import { listExpiredCaptureIds } from '@/storage/captures';
 import { listNoteImagePaths } from '@/storage/notes';
+import { deleteCaptureRows } from '@/storage/pages';
 import type { WorkflowContext } from '../workflowContext';
 import { listFilePaths } from './captureFiles';
 import { abortUpload } from './uploadCapture';
 
-/** Also aborts the capture's upload. Expenses and notes made from it stay. */
+/**
+ * Deletes a capture with all of its pages, or one later page, and aborts their uploads.
+ * Expenses and notes made from the capture stay.
+ */
 export async function deleteCapture(context: WorkflowContext, captureId: string): Promise<void> {
-  const files = await deleteCaptureRow(context.database, captureId);
-  abortUpload(context, captureId);
-  if (!files) return;
+  const pages = await deleteCaptureRows(context.database, captureId);
+  for (const { id } of pages) abortUpload(context, id);
   const noteImagePaths = await listNoteImagePaths(context.database);
-  const orphanPaths = listFilePaths(files).filter((path) => !noteImagePaths.includes(path));
+  const orphanPaths = pages.flatMap(listFilePaths).filter((path) => !noteImagePaths.includes(path));
   await context.locks.files.runExclusive(async () => {
     for (const path of orphanPaths) await context.services.fileStore.deleteFile(path);
   });

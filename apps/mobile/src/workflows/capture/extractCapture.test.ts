@@ -1,5 +1,4 @@
 import { flushPromises, startRuntime } from '@dev/testing/runtime';
-import { enterDetailsByHand } from './changeKind';
 import { deleteCapture } from './deleteCapture';
 import { cancelExtraction, resumeCapture } from './userDecisions';
 
@@ -248,7 +247,6 @@ async function interruptExtraction(interrupt) {
 describe.each([
   ['Cancel', cancelExtraction],
   ['Delete', deleteCapture],
-  ['Enter details', (runtime, id) => enterDetailsByHand(runtime, id, 'menu')],
 ])('%s during an extraction', (_name, interrupt) => {
   test('aborts the request', async () => {
     const { runtime } = await interruptExtraction(interrupt);

@@ -42,7 +42,7 @@ export async function extractCapture(
   }
 
   const capture = await transitionCapture(database, captureId, { type: 'startUpload' });
-  if (capture?.state.status !== 'extracting') return null;
+  if (!capture || !('attemptCount' in capture.state)) return null;
   const { attemptCount } = capture.state;
   if (attemptCount > MAX_ATTEMPT_COUNT) {
     await applyEvent({ type: 'fail', reason: 'unreadable' });

@@ -23,7 +23,13 @@ function getChangesForState(files: CaptureFiles, state: CaptureState): CaptureCh
     tileSourcePath: files.tileSourcePath && getPathForState(files.tileSourcePath, state),
   };
   if (!isFlagged(state)) return paths;
-  return { ...paths, ...EMPTY_EXTRACTION, cutoutPath: null, translation: null };
+  return {
+    ...paths,
+    ...EMPTY_EXTRACTION,
+    cutoutPath: null,
+    translation: null,
+    completedActions: {},
+  };
 }
 
 /** Returns the new paths of the files that exist. */

@@ -27,7 +27,7 @@ export const NEW_CAPTURE_DEFAULTS = {
 export function storePhoto(
   { services, database, locks }: WorkflowContext,
   photo: SourcePhoto,
-  initialValues: Partial<Pick<Capture, 'translation' | 'tag'>> = {},
+  initialValues: Partial<Pick<Capture, 'translation' | 'tag' | 'parentId'>> = {},
 ): Promise<string> {
   const { fileStore, imageEditor } = services;
   const id = photo.captureId ?? services.createUuid();

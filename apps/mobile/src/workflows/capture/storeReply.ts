@@ -1,11 +1,14 @@
 /** The server can read text that the phone could not, so its reply passes the check too. */
 import type { Extraction, TextLine } from '@/api/generated';
-import type { Capture } from '@/domain/capture';
+import { type Capture, type CaptureChanges, hasAcceptedReply } from '@/domain/capture';
+import { isQueued } from '@/domain/captureState';
 import { carryOverValues } from '@/domain/kinds/carryOver';
 import { getMonthKey } from '@/domain/localTime';
+import { extendTypedLists } from '@/domain/pages/rebaseEdits';
 import { detectSensitiveContent } from '@/domain/sensitive/detectSensitiveContent';
 import type { Sensitivity } from '@/domain/sensitive/sensitivity';
-import { transitionCapture } from '@/storage/captures';
+import { findCapture, transitionCapture } from '@/storage/captures';
+import { acceptReply } from '@/storage/pages';
 import { syncQuota } from '../quota';
 import type { WorkflowContext } from '../workflowContext';
 import { applyQuarantineEvent } from './quarantine';
@@ -24,50 +27,70 @@ function listReplyLines({ textLines, recognizedText }: Extraction): TextLine[] {
 /** Consent, or an earlier reply that became the card, overrides `unsure` but never `certain`. */
 function getReplySensitivity(capture: Capture, extraction: Extraction): Sensitivity {
   const sensitivity = detectSensitiveContent({ lines: listReplyLines(extraction), barcodes: [] });
-  const isAccepted = capture.state.sensitivity === 'consented' || capture.countedMonthKey !== null;
+  const isAccepted = capture.state.sensitivity === 'consented' || hasAcceptedReply(capture);
   return sensitivity === 'unsure' && isAccepted ? 'clear' : sensitivity;
 }
 
 async function discardReply(
   context: WorkflowContext,
-  capture: Capture,
+  captureId: string,
   sensitivity: 'unsure' | 'certain',
 ): Promise<void> {
   const event = { type: 'flag', sensitivity, now: context.services.clock.getNow() } as const;
-  if (capture.state.status !== 'ready') return applyQuarantineEvent(context, capture.id, event);
-  // After a change of kind the card keeps its values, which the user may have typed.
-  if (sensitivity === 'certain') {
-    await transitionCapture(context.database, capture.id, event, () => ({
-      textLines: [],
-      recognizedText: '',
-    }));
+  // The user may have filled in the card during the request.
+  const state = (await findCapture(context.database, captureId))?.state;
+  if (state?.status !== 'ready') return applyQuarantineEvent(context, captureId, event);
+  // A card keeps its values, which the user may have typed. After a change of kind, the user is
+  // asked about an unsure reply instead.
+  if (sensitivity === 'certain' || isQueued(state)) {
+    await transitionCapture(context.database, captureId, event, eraseFirstPageText);
   }
 }
 
-/** Makes the capture ready and counts it once, unless the check flags the reply. */
+function eraseFirstPageText({ firstPageReading, recognizedText }: Capture): CaptureChanges {
+  if (!firstPageReading) return { textLines: [], recognizedText: '' };
+  return {
+    textLines: [],
+    recognizedText: recognizedText.slice(firstPageReading.recognizedText.length),
+    firstPageReading: { ...firstPageReading, recognizedText: '' },
+  };
+}
+
+function getReplyChanges(page: Capture, extraction: Extraction): CaptureChanges {
+  const textLines = extraction.textLines.length > 0 ? extraction.textLines : page.textLines;
+  if (page.parentId !== null) return { ...extraction, textLines };
+
+  const { edits, confirmedFields } = carryOverValues(page, extraction.kind);
+  const isFilledIn = page.fields === null && page.kind === extraction.kind;
+  return {
+    ...extraction,
+    textLines,
+    edits: isFilledIn ? extendTypedLists({ ...page, edits }, extraction.fields) : edits,
+    confirmedFields,
+  };
+}
+
+/** Makes the page ready and counts its capture once, unless the check flags the reply. */
 export async function storeReply(
   context: WorkflowContext,
   capture: Capture,
   extraction: Extraction,
+  isKindChange: boolean,
 ): Promise<ReplyRefusal | null> {
   const sensitivity = getReplySensitivity(capture, extraction);
   if (sensitivity !== 'clear') {
-    await discardReply(context, capture, sensitivity);
+    await discardReply(context, capture.id, sensitivity);
     return sensitivity === 'certain' ? 'sensitiveReply' : 'unsureReply';
   }
 
+  function getChanges(page: Capture, card: Capture): CaptureChanges | null {
+    // The user chose another kind during the request. The page stays queued, and is read again.
+    const isStale = !isKindChange && card.state.status === 'ready' && card.kind !== extraction.kind;
+    return isStale ? null : getReplyChanges(page, extraction);
+  }
+
   const monthKey = getMonthKey(context.services.clock.getNow());
-  await transitionCapture(
-    context.database,
-    capture.id,
-    { type: 'acceptReply' },
-    (storedCapture) => ({
-      ...extraction,
-      textLines: extraction.textLines.length > 0 ? extraction.textLines : storedCapture.textLines,
-      ...carryOverValues(storedCapture, extraction.kind),
-      countedMonthKey: storedCapture.countedMonthKey ?? monthKey,
-    }),
-  );
+  await acceptReply(context.database, capture.id, getChanges, monthKey);
   await syncQuota(context);
   return null;
 }

@@ -4,8 +4,8 @@ import { ApiError } from '@/api/apiError';
 import type { CaptureKind, Extraction, TextLine } from '@/api/generated';
 import { API_LIMITS } from '@/api/generated/constants.gen';
 import { zTextLine } from '@/api/generated/zod.gen';
-import type { Capture } from '@/domain/capture';
-import { isUploadable } from '@/domain/captureState';
+import { type Capture, hasAcceptedReply } from '@/domain/capture';
+import { isQueued, isUploadable } from '@/domain/captureState';
 import { findCapture } from '@/storage/captures';
 import { hasQuotaFor } from '../quota';
 import type { WorkflowContext } from '../workflowContext';
@@ -31,9 +31,17 @@ async function findUploadRefusal(
 
 /** Without lines that are accurate and within the API's limits, the server runs its own OCR. */
 function getSendableLines({ services }: WorkflowContext, capture: Capture): TextLine[] | undefined {
-  const hasServerLines = capture.countedMonthKey !== null;
-  if (!hasServerLines && !services.textRecognizer.isAccurate) return undefined;
+  if (!hasAcceptedReply(capture) && !services.textRecognizer.isAccurate) return undefined;
   return textLinesSchema.safeParse(capture.textLines).data;
+}
+
+/** A later page is read as its card's kind, and a filled-in card as the kind that the user chose. */
+async function findCardKind(
+  { database }: WorkflowContext,
+  page: Capture,
+): Promise<CaptureKind | undefined> {
+  const card = page.parentId ? await findCapture(database, page.parentId) : page;
+  return card?.state.status === 'ready' ? card.kind : undefined;
 }
 
 /** Retries once if the reply is invalid. */
@@ -75,11 +83,12 @@ export function abortUpload({ activeUpload }: WorkflowContext, captureId: string
 /**
  * Extracts the capture's fields, makes it ready and counts it once. Returns the reason if the
  * upload or its reply is refused, and rejects with an ApiError if the request fails.
+ * `newKind` is for a card's change of kind; without it, the capture must be the queue's.
  */
 export function uploadCapture(
   context: WorkflowContext,
   captureId: string,
-  kindHint?: CaptureKind,
+  newKind?: CaptureKind,
 ): Promise<UploadRefusal | null> {
   const { database, activeUpload } = context;
   return context.locks.upload.runExclusive(async () => {
@@ -92,12 +101,16 @@ export function uploadCapture(
       const refusal = await findUploadRefusal(context, capture);
       if (refusal) return refusal;
       // The user can cancel or enter the details while this call waits for the lock.
-      if (capture.state.status !== (kindHint ? 'ready' : 'extracting'))
-        throw new ApiError('cancelled');
+      const { state } = capture;
+      const isDue = newKind
+        ? state.status === 'ready'
+        : isQueued(state) && state.status !== 'pending';
+      if (!isDue) throw new ApiError('cancelled');
 
+      const kindHint = newKind ?? (await findCardKind(context, capture));
       const { signal } = controller;
       const extraction = await requestExtraction(context, capture, { kindHint, signal });
-      return await storeReply(context, capture, extraction);
+      return await storeReply(context, capture, extraction, newKind !== undefined);
     } finally {
       activeUpload.setState(null);
     }

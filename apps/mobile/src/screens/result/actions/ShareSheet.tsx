@@ -12,11 +12,17 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { showToast } from '@/components/toast/toastStore';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { useRuntime } from '@/state/RuntimeContext';
-import { useIsFileMissing } from '@/state/useIsFileMissing';
+import { usePagePhotos } from '@/state/usePages';
 import type { IconName } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
 import { listShareFormats, shareCard, type ShareFormat } from '@/workflows/actions/shareCard';
-import { useCaptureId, useCard, useCardEditor, useCardTone } from '../card/CardContext';
+import {
+  useCaptureId,
+  useCard,
+  useCardEditor,
+  useCardTone,
+  useIsPhotoMissing,
+} from '../card/CardContext';
 
 const FORMAT_ICONS: Record<ShareFormat, IconName> = {
   vCard: 'userSquare',
@@ -26,22 +32,37 @@ const FORMAT_ICONS: Record<ShareFormat, IconName> = {
 };
 const TILE_SIZE = 40;
 
-function useShareFormats(): ShareFormat[] {
+/** `captureId` is that of a page for the format `photo`. */
+type ShareOption = { format: ShareFormat; captureId: string; label: string };
+
+function useShareOptions(): ShareOption[] {
+  const { t } = useTranslation();
+  const captureId = useCaptureId();
   const formats = useCard(listShareFormats) ?? [];
-  const isPhotoMissing = useIsFileMissing(useCard(({ imagePath }) => imagePath) ?? '');
-  return isPhotoMissing ? formats.filter((format) => format !== 'photo') : formats;
+  const photos = usePagePhotos(captureId);
+  const isPhotoMissing = useIsPhotoMissing();
+  return formats.flatMap<ShareOption>((format) => {
+    const option = { format, captureId, label: t(`actions.share.formats.${format}.label`) };
+    if (format !== 'photo') return option;
+    if (isPhotoMissing) return [];
+    if (photos.length < 2) return option;
+    return photos.map(({ id, pageNumber }) => ({
+      format,
+      captureId: id,
+      label: t('pages.sharePage', { number: pageNumber }),
+    }));
+  });
 }
 
 export function ShareSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const captureId = useCaptureId();
   const tone = useCardTone();
   const { setActivePath } = useCardEditor();
-  const formats = useShareFormats();
+  const options = useShareOptions();
   const hasPassword = useCard((capture) => Boolean(getCardFields(capture).password));
   const { mutate, isPending } = useMutation({
-    mutationFn: (format: ShareFormat) => shareCard(runtime, captureId, format),
+    mutationFn: ({ captureId, format }: ShareOption) => shareCard(runtime, captureId, format),
     onSuccess(outcome) {
       if (outcome.status === 'needsValue') setActivePath(outcome.path);
     },
@@ -58,18 +79,16 @@ export function ShareSheet({ onClose }: { onClose: () => void }): ReactNode {
         </AppText>
         <Card>
           <DividedList inset={spacing.lg + TILE_SIZE + spacing.md}>
-            {formats.map((format) => (
+            {options.map(({ format, captureId, label }) => (
               <Row
-                key={format}
+                key={label}
                 disabled={isPending}
-                onPress={() => mutate(format)}
+                onPress={() => mutate({ format, captureId, label })}
                 style={styles.row}
               >
                 <IconTile icon={FORMAT_ICONS[format]} tone={tone} size={TILE_SIZE} />
                 <View style={styles.texts}>
-                  <AppText variant="bodyStrong">
-                    {t(`actions.share.formats.${format}.label`)}
-                  </AppText>
+                  <AppText variant="bodyStrong">{label}</AppText>
                   <AppText variant="meta" color={hasPassword ? 'warningText' : 'textSecondary'}>
                     {hasPassword
                       ? t('actions.share.includesPassword')

@@ -16,7 +16,7 @@ import { FieldCard } from '../fields/FieldCard';
 import { FieldGroup } from '../fields/FieldGroup';
 import { TagField } from '../fields/TagField';
 import { TitleField } from '../fields/TitleField';
-import { KindPanel } from '../panels/KindPanel';
+import { CardPages } from '../pages/CardPages';
 import { PanelFieldEditor } from '../panels/PanelField';
 import { ReminderField } from '../reminder/ReminderField';
 import { WrittenReminders } from '../reminder/WrittenReminders';
@@ -72,7 +72,7 @@ export function ResultCard(): ReactNode {
     >
       <CardScrollView key={kind}>
         <PanelFieldEditor fieldIds={layout.panelFieldIds} />
-        <KindPanel kind={kind} />
+        <CardPages kind={kind} />
         <KindSuggestions kindChange={kindChange} />
         <ReadingProblemNotice />
         {layout.headingFieldId ? <TitleField kind={kind} /> : <DoneTags />}

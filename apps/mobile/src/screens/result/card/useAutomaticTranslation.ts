@@ -7,19 +7,21 @@ import { useDefaultTargetLang } from '@/state/useDefaultTargetLang';
 import { runAction } from '@/workflows/actions/runAction';
 import { useCaptureId, useCard } from './CardContext';
 
-/** Runs Translate once, without a toast, for a card that needs it. Returns true while it runs. */
+/** Runs Translate without a toast, once for each set of pages. Returns true while it runs. */
 export function useAutomaticTranslation(): boolean {
   const runtime = useRuntime();
   const captureId = useCaptureId();
   const { targetLang, isSettled } = useDefaultTargetLang();
   const isNeeded = useCard((capture) => needsAutomaticTranslation(capture, targetLang)) ?? false;
-  const { mutate, isIdle, isPending } = useMutation({
-    mutationFn: () => runAction(runtime, { captureId, type: 'translate' }),
+  const text = useCard(({ recognizedText }) => recognizedText);
+  const { mutate, variables, isPending } = useMutation({
+    mutationFn: (_text: string | null) => runAction(runtime, { captureId, type: 'translate' }),
   });
+  const isDue = isNeeded && variables !== text;
 
   useEffect(() => {
-    if (isNeeded && isSettled && isIdle) mutate();
-  }, [isNeeded, isSettled, isIdle, mutate]);
+    if (isDue && isSettled && !isPending) mutate(text);
+  }, [isDue, isSettled, isPending, mutate, text]);
 
-  return isNeeded && (isIdle || isPending);
+  return isDue || (isNeeded && isPending);
 }

@@ -8,8 +8,9 @@ import { type FieldPath, getTextFormat, withColumn } from '@/domain/fields/field
 import { splitPhoneExtension } from '@/domain/phoneNumber';
 import { sizes } from '@/theme/metrics';
 import { useForegroundColor } from '@/theme/useColors';
-import { useCard, useCardEditor, useCardTone, useIsPhotoMissing } from '../card/CardContext';
+import { useCardEditor, useCardTone } from '../card/CardContext';
 import { LinePicker } from '../linePicker/LinePicker';
+import { usePickablePhotos } from '../linePicker/usePickablePhotos';
 
 type PickFromPhotoButtonProps = { path: FieldPath; onPick: (text: string) => void };
 
@@ -18,10 +19,9 @@ export function PickFromPhotoButton({ path, onPick }: PickFromPhotoButtonProps):
   const { saveChanges } = useCardEditor();
   const tone = useCardTone();
   const borderColor = useForegroundColor(tone);
-  const hasLines = useCard(({ textLines }) => textLines.length > 0);
+  const photos = usePickablePhotos();
   const [isPicking, setIsPicking] = useState(false);
-  const isPhotoMissing = useIsPhotoMissing();
-  if (!hasLines || isPhotoMissing) return null;
+  if (photos.length === 0) return null;
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -33,6 +33,12 @@ export function PickFromPhotoButton({ path, onPick }: PickFromPhotoButtonProps):
     const { number, extension } = splitPhoneExtension(text);
     onPick(number);
     saveChanges((capture) => setDraftText(capture, withColumn(path, 'extension'), extension ?? ''));
+  }
+
+  function handlePick(text: string): void {
+    setIsPicking(false);
+    if (getTextFormat(path) === 'phone') pickPhone(text);
+    else onPick(text);
   }
 
   return (
@@ -48,7 +54,8 @@ export function PickFromPhotoButton({ path, onPick }: PickFromPhotoButtonProps):
       {isPicking && (
         <LinePicker
           path={path}
-          onPick={getTextFormat(path) === 'phone' ? pickPhone : onPick}
+          photos={photos}
+          onPick={handlePick}
           onClose={() => setIsPicking(false)}
         />
       )}

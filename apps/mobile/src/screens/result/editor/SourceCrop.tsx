@@ -11,9 +11,11 @@ import { useLayoutSize } from '@/components/useLayoutSize';
 import { type FieldPath, getValueKey } from '@/domain/fields/fieldPath';
 import { frameRegion } from '@/domain/imageGeometry';
 import { useStackNavigation } from '@/navigation/routes';
+import { useIsFileMissing } from '@/state/useIsFileMissing';
+import { usePagePhotos } from '@/state/usePages';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
+import { useCaptureId, useCard, useCardTone } from '../card/CardContext';
 
 const CROP_HEIGHT = 98;
 /** The fraction of the crop that the region may take up. The rest shows its surroundings. */
@@ -28,17 +30,16 @@ export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
   const navigation = useStackNavigation();
   const captureId = useCaptureId();
   const [viewport, handleLayout] = useLayoutSize();
-  const source = useCard(({ imagePath, imageWidth, imageHeight, fieldRegions }) => ({
-    imagePath,
-    imageSize: { width: imageWidth, height: imageHeight },
-    region: fieldRegions[getValueKey(path)],
-  }));
-  const isPhotoMissing = useIsPhotoMissing();
-  if (!source?.region || isPhotoMissing) return null;
+  const region = useCard(({ fieldRegions }) => fieldRegions[getValueKey(path)]);
+  const pageId = region?.pageId ?? captureId;
+  const photo = usePagePhotos(captureId).find(({ id }) => id === pageId);
+  const isPhotoMissing = useIsFileMissing(photo?.imagePath ?? '');
+  if (!region || !photo || isPhotoMissing) return null;
 
-  const frame = viewport && frameRegion(source.imageSize, source.region, viewport, REGION_FRACTION);
+  const imageSize = { width: photo.imageWidth, height: photo.imageHeight };
+  const frame = viewport && frameRegion(imageSize, region, viewport, REGION_FRACTION);
   return (
-    <ScalePressable onPress={() => navigation.navigate('Photo', { captureId })}>
+    <ScalePressable onPress={() => navigation.navigate('Photo', { captureId, pageId })}>
       <View style={styles.header}>
         <Icon name="zoomIn" color={tone} />
         <AppText variant="chip" color={tone} style={styles.heading}>
@@ -51,7 +52,7 @@ export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
           {frame && (
             <>
               <View style={toPositionStyle(frame.image)}>
-                <StoredImage path={source.imagePath} style={styles.image} />
+                <StoredImage path={photo.imagePath} style={styles.image} />
               </View>
               <View
                 style={[styles.highlight, toPositionStyle(frame.region, HIGHLIGHT_SIDE_PADDING)]}

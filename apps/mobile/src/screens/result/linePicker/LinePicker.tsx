@@ -9,10 +9,12 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { PageSwitcher } from '@/components/PageThumbnail';
 import { Pill } from '@/components/Pill';
 import { StackHeader } from '@/components/ScreenHeader';
 import { useBottomInset } from '@/components/useBottomInset';
-import type { FieldPath } from '@/domain/fields/fieldPath';
+import type { PagePhoto } from '@/domain/capture';
+import { type FieldPath, getValueKey } from '@/domain/fields/fieldPath';
 import { getPickedText } from '@/domain/fields/pickedText';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
@@ -62,36 +64,47 @@ function SelectionBar({ path, lineCount, text, onUse }: SelectionBarProps): Reac
   );
 }
 
+type SelectedLine = { pageId: string; index: number; text: string };
+
 type LinePickerProps = {
   path: FieldPath;
-  /** Called after `onClose`. */
+  /** The pages that have lines. */
+  photos: PagePhoto[];
   onPick: (text: string) => void;
+  /** Adds a Skip button, for a picker that goes through several values. */
+  onSkip?: () => void;
   onClose: () => void;
 };
 
 /** The full-screen photo on which the user taps the lines that make up the value at `path`. */
-export function LinePicker({ path, onPick, onClose }: LinePickerProps): ReactNode {
+export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.xs);
   const field = useFieldName(path).toLowerCase();
-  const [selectedIndices, setSelectedIndices] = useState<number[]>([]);
   const capture = useCard((shownCapture) => shownCapture);
-  if (!capture) return null;
+  const [selection, setSelection] = useState<SelectedLine[]>([]);
+  const [shownPageId, setShownPageId] = useState(capture?.fieldRegions[getValueKey(path)]?.pageId);
+  const photo = photos.find(({ id }) => id === shownPageId) ?? photos[0];
+  if (!capture || !photo) return null;
 
-  const selectedLines = selectedIndices.flatMap((index) => capture.textLines[index]?.text ?? []);
-  const text = getPickedText(capture, path, selectedLines);
+  const { id: pageId, textLines } = photo;
+  const text = getPickedText(
+    capture,
+    path,
+    selection.map((line) => line.text),
+  );
 
-  function toggleLine(lineIndex: number): void {
-    setSelectedIndices((indices) =>
-      indices.includes(lineIndex)
-        ? indices.filter((index) => index !== lineIndex)
-        : [...indices, lineIndex],
-    );
+  function toggleLine(index: number): void {
+    setSelection((lines) => {
+      const otherLines = lines.filter((line) => line.pageId !== pageId || line.index !== index);
+      if (otherLines.length < lines.length) return otherLines;
+      return [...lines, { pageId, index, text: textLines[index]?.text ?? '' }];
+    });
   }
 
   function submitText(): void {
-    onClose();
+    setSelection([]);
     onPick(text);
   }
 
@@ -121,30 +134,37 @@ export function LinePicker({ path, onPick, onClose }: LinePickerProps): ReactNod
             </AppText>
           }
           right={
-            <Pill
-              label={t('result.editor.clear')}
-              aria-label={t('result.picker.clear')}
-              labelColor="onCamera"
-              disabled={selectedIndices.length === 0}
-              onPress={() => setSelectedIndices([])}
-              style={styles.control}
-            />
+            onSkip && selection.length === 0 ? (
+              <Pill
+                label={t('result.picker.skip')}
+                labelColor="onCamera"
+                onPress={onSkip}
+                style={styles.control}
+              />
+            ) : (
+              <Pill
+                label={t('result.editor.clear')}
+                aria-label={t('result.picker.clear')}
+                labelColor="onCamera"
+                disabled={selection.length === 0}
+                onPress={() => setSelection([])}
+                style={styles.control}
+              />
+            )
           }
         />
         <AppText variant="small" color="onCamera" align="center" style={styles.instruction}>
           {t('result.picker.instruction', { field })}
         </AppText>
         <SelectableLines
-          capture={capture}
-          selectedIndices={selectedIndices}
+          key={pageId}
+          photo={photo}
+          // A line of another page keeps its position in the order, under an index that no line has.
+          selectedIndices={selection.map((line) => (line.pageId === pageId ? line.index : -1))}
           onToggle={toggleLine}
         />
-        <SelectionBar
-          path={path}
-          lineCount={selectedIndices.length}
-          text={text}
-          onUse={submitText}
-        />
+        <PageSwitcher photos={photos} selectedId={pageId} onSelect={setShownPageId} />
+        <SelectionBar path={path} lineCount={selection.length} text={text} onUse={submitText} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -6,7 +6,7 @@ import { toPositionStyle } from '@/components/positionStyle';
 import { StoredImage } from '@/components/StoredImage';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { ZoomView } from '@/components/ZoomView';
-import type { Capture } from '@/domain/capture';
+import type { PagePhoto } from '@/domain/capture';
 import {
   frameRegion,
   getEnclosingBox,
@@ -68,21 +68,21 @@ function LineButton({ text, bounds, position, onPress }: LineButtonProps): React
 }
 
 type SelectableLinesProps = {
-  capture: Capture;
-  /** Indices into `capture.textLines`, in the order in which they were selected. */
+  photo: PagePhoto;
+  /** Indices into `photo.textLines`, in the order in which they were selected. */
   selectedIndices: number[];
   onToggle: (lineIndex: number) => void;
 };
 
 /** The photo, framed around its text, with a button on each recognized line. */
 export function SelectableLines({
-  capture,
+  photo,
   selectedIndices,
   onToggle,
 }: SelectableLinesProps): ReactNode {
   const styles = useStyles();
   const [viewport, handleLayout] = useLayoutSize();
-  const { imagePath, imageWidth, imageHeight, textLines } = capture;
+  const { imagePath, imageWidth, imageHeight, textLines } = photo;
 
   function renderPhoto(image: Rectangle): ReactNode {
     const boxes = textLines.map(({ boundingBox }) =>

@@ -15,6 +15,7 @@ import { useClock } from '@/state/useClock';
 import { spacing } from '@/theme/metrics';
 import { useCard, useCardTone } from '../card/CardContext';
 import { useFieldName } from '../fields/useFieldDisplay';
+import { AddPageButton } from '../pages/AddPageButton';
 import { Connector } from './Connector';
 import { PanelBadge } from './PanelBadge';
 import { PanelField } from './PanelField';
@@ -123,8 +124,9 @@ function IntervalPanel({ type }: { type: IntervalType }): ReactNode {
   const minHeight = SUBJECT_HEIGHT[useIsShortScreen() ? 'shortScreen' : 'regular'];
   return (
     <TintedPanel style={styles.intervalPanel}>
-      <View style={{ minHeight }}>
+      <View style={[styles.photoRow, { minHeight }]}>
         <Subject tilt="-3deg" />
+        <AddPageButton variant="tile" />
       </View>
       <View style={styles.endpoints}>
         <View style={styles.connector}>
@@ -194,6 +196,7 @@ export function BookingPanel(): ReactNode {
 
 const styles = StyleSheet.create({
   intervalPanel: { gap: spacing.gutter },
+  photoRow: { flexDirection: 'row', gap: spacing.md },
   endpoints: {
     flexDirection: 'row',
     alignItems: 'flex-start',

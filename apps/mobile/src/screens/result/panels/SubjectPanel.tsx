@@ -14,6 +14,7 @@ import { useStackNavigation } from '@/navigation/routes';
 import { radii, shadows, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
+import { AddPageButton } from '../pages/AddPageButton';
 
 const OUTLINE_WIDTH = 4;
 const MIN_PANEL_HEIGHT = { regular: 175, withHighlight: 208, shortScreen: 148 };
@@ -88,6 +89,7 @@ export function SubjectPanel({ isCompact = false, children }: SubjectPanelProps)
     <TintedPanel style={[styles.row, { minHeight }]}>
       {children}
       <Subject tilt={hasHighlight ? '5deg' : '-4deg'} />
+      <AddPageButton variant={hasHighlight ? 'badge' : 'tile'} />
     </TintedPanel>
   );
 }

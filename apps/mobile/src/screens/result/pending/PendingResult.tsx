@@ -2,21 +2,19 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import type { CaptureKind } from '@/api/generated';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import type { Capture } from '@/domain/capture';
+import { isQueued } from '@/domain/captureState';
 import { useRuntime } from '@/state/RuntimeContext';
-import { useCapture } from '@/state/useCapture';
 import { enterDetailsByHand } from '@/workflows/capture/changeKind';
+import { useCard } from '../card/CardContext';
 import { KindSheet } from '../KindSheet';
 import { ExtractingResult } from './ExtractingResult';
 import { FailedResult } from './FailedResult';
 import { FlaggedResult } from './FlaggedResult';
-import {
-  CancelledResult,
-  WaitingForConnection,
-  WaitingForQuota,
-  WaitingForServer,
-} from './WaitingResult';
+import { SavedResult } from './SavedResult';
+import { CancelledResult, WaitingForQuota } from './WaitingResult';
 
 type StateViewProps = { capture: Capture; onEnterDetails: () => void };
 
@@ -46,10 +44,9 @@ function StateView({ capture, onEnterDetails }: StateViewProps): ReactNode {
     case 'queued':
       return <ExtractingResult capture={capture} isSent={isSent} />;
     case 'connection':
-      return <WaitingForConnection capture={capture} />;
     case 'unreachable':
     case 'busy':
-      return <WaitingForServer capture={capture} reason={reason} onEnterDetails={onEnterDetails} />;
+      return <SavedResult capture={capture} reason={reason} onFillIn={onEnterDetails} />;
     case 'quota':
       return <WaitingForQuota capture={capture} />;
     case 'cancelled':
@@ -57,26 +54,40 @@ function StateView({ capture, onEnterDetails }: StateViewProps): ReactNode {
   }
 }
 
+type PendingResultProps = {
+  /** Called when the user starts a card of `kind` for a photo that still waits to be read. */
+  onFillIn: (kind: CaptureKind) => void;
+};
+
 /** The Result screen of a capture that has no card yet. */
-export function PendingResult({ captureId }: { captureId: string }): ReactNode {
+export function PendingResult({ onFillIn }: PendingResultProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const handleSaveError = useSaveErrorHandler();
-  const capture = useCapture(captureId, (storedCapture) => storedCapture);
+  const capture = useCard((storedCapture) => storedCapture);
   // Held here, so that the sheet stays open while an automatic retry changes the view under it.
   const [isPickingKind, setIsPickingKind] = useState(false);
   if (!capture) return null;
 
+  const { id: captureId } = capture;
+  const isGuided = isQueued(capture.state) && capture.textLines.length > 0;
+
+  function startCard(kind: CaptureKind): void {
+    enterDetailsByHand(runtime, captureId, kind).then(
+      (hasStarted) => hasStarted && isGuided && onFillIn(kind),
+      handleSaveError,
+    );
+  }
+
+  const messageKey = isGuided ? 'pending.saved.pickMessage' : 'pending.saved.typeMessage';
   return (
     <>
       <StateView capture={capture} onEnterDetails={() => setIsPickingKind(true)} />
       {isPickingKind && (
         <KindSheet
-          message={t('result.kind.byHand')}
+          message={t(isQueued(capture.state) ? messageKey : 'result.kind.byHand')}
           selectedKind={null}
-          onSelect={(kind) =>
-            void enterDetailsByHand(runtime, captureId, kind).catch(handleSaveError)
-          }
+          onSelect={startCard}
           onClose={() => setIsPickingKind(false)}
         />
       )}

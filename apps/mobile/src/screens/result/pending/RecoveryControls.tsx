@@ -10,7 +10,10 @@ import { useRuntime } from '@/state/RuntimeContext';
 import { spacing } from '@/theme/metrics';
 import { resumeCapture } from '@/workflows/capture/userDecisions';
 
-type ResumeButtonProps = { captureId: string } & Pick<ButtonProps, 'label' | 'icon'>;
+type ResumeButtonProps = { captureId: string } & Pick<
+  ButtonProps,
+  'label' | 'icon' | 'variant' | 'size'
+>;
 
 export function ResumeButton({ captureId, ...buttonProps }: ResumeButtonProps): ReactNode {
   const runtime = useRuntime();

@@ -4,58 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Capture } from '@/domain/capture';
-import { useStackNavigation } from '@/navigation/routes';
 import { useOpenUpgrade } from '@/screens/upgrade/useOpenUpgrade';
 import { usePlanStatus } from '@/state/usePlanStatus';
 import { PendingLayout } from './PendingLayout';
 import { FallbackPills, ResumeButton } from './RecoveryControls';
-
-export function WaitingForConnection({ capture }: { capture: Capture }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  return (
-    <PendingLayout
-      capture={capture}
-      title={t('pending.connection.title')}
-      message={t('pending.connection.message')}
-      footer={
-        <Button
-          icon="camera"
-          label={t('pending.keepCapturing')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Capture' })}
-        />
-      }
-    />
-  );
-}
-
-type WaitingForServerProps = {
-  capture: Capture;
-  reason: 'unreachable' | 'busy';
-  onEnterDetails: () => void;
-};
-
-export function WaitingForServer({
-  capture,
-  reason,
-  onEnterDetails,
-}: WaitingForServerProps): ReactNode {
-  const { t } = useTranslation();
-  const footer = (
-    <>
-      <ResumeButton captureId={capture.id} icon="refreshDouble" label={t('common.retry')} />
-      <FallbackPills onEnterDetails={onEnterDetails} />
-    </>
-  );
-  return (
-    <PendingLayout
-      capture={capture}
-      title={t(`pending.${reason}.title`)}
-      message={t(`pending.${reason}.message`)}
-      footer={footer}
-    />
-  );
-}
 
 export function WaitingForQuota({ capture }: { capture: Capture }): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+
+import { PHOTOS } from '@dev/fakes/photos';
+import { renderCard } from '@dev/testing/renderApp';
+
+test('Add back adds the details of the back, and Remove page takes them away', async () => {
+  const { pressButton, apiStub } = await renderCard('businessCard', { fields: { website: null } });
+  apiStub.setState({ overrides: {} });
+
+  await pressButton('Add back');
+  await pressButton('Take a photo');
+  expect(screen.getByText('fernhill.example.com')).toBeOnTheScreen();
+
+  await pressButton('Page 2');
+  await pressButton('Remove page');
+  await pressButton('Remove');
+  expect(screen.queryByText('fernhill.example.com')).toBeNull();
+});
+
+test('a payment card as a page is announced, and the card stays', async () => {
+  const { pressButton, photoSources } = await renderCard('receipt');
+  photoSources.camera = PHOTOS.paymentCard;
+
+  await pressButton('Add page');
+  await pressButton('Take a photo');
+  expect(screen.getByText('Looks like a payment card or ID. Not uploaded.')).toBeOnTheScreen();
+
+  await pressButton('Discard');
+  expect(screen.getByText('Caffè Lumina')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Page 2' })).toBeNull();
+});
+
+test('with camera access off, Add page offers the settings', async () => {
+  const { pressButton, setDeviceState, device } = await renderCard('menu');
+  await setDeviceState({ permissions: { ...device.getState().permissions, camera: 'denied' } });
+
+  await pressButton('Add page');
+  await pressButton('Take a photo');
+
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});

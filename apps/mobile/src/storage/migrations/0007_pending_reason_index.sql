@@ -1,0 +1,1 @@
+CREATE INDEX `captures_pending_reason` ON `captures` (`pendingReason`);
