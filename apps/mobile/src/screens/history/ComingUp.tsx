@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { TintView } from '@/components/TintView';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { toLocalDate } from '@/domain/localTime';
 import { type CaptureAgenda, listUpcomingItems, type UpcomingItem } from '@/domain/upcomingItems';
 import { formatUpcomingDay, formatUpcomingDetail, formatUpcomingTitle } from '@/i18n/historyText';
@@ -22,20 +23,21 @@ function UpcomingCard({ item, today }: { item: UpcomingItem; today: LocalDate })
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { icon, tone } = getKindAppearance(item.kind);
+  const lineCount = useHasLargeText() ? 2 : 1;
   const day = formatUpcomingDay(item, today);
   return (
     <ScalePressable onPress={() => navigation.navigate('Result', { captureId: item.captureId })}>
       <TintView tone={tone} style={styles.card}>
         <View style={styles.day}>
           <Icon name={item.type === 'doses' ? 'bell' : icon} size={ICON_SIZE} color={tone} />
-          <AppText variant="overline" color={tone} numberOfLines={1}>
+          <AppText variant="overline" color={tone} numberOfLines={lineCount}>
             {item.isUncertain ? `${day} · ${t('result.check')}` : day}
           </AppText>
         </View>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={lineCount}>
           {formatUpcomingTitle(item)}
         </AppText>
-        <AppText variant="meta" numberOfLines={1}>
+        <AppText variant="meta" numberOfLines={lineCount}>
           {formatUpcomingDetail(item, today)}
         </AppText>
       </TintView>

@@ -9,6 +9,7 @@ import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { Icon } from '@/components/Icon';
 import { Tag, type TagProps } from '@/components/Tag';
 import { TintView } from '@/components/TintView';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { type CaptureState, isFlagged } from '@/domain/captureState';
 import {
   type CaptureEntry,
@@ -44,7 +45,7 @@ const PIPELINE_TAGS: Record<PipelineState, Omit<TagProps, 'label'>> = {
 function EntryTexts({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.texts}>
-      <AppText variant="bodyStrong" numberOfLines={1}>
+      <AppText variant="bodyStrong" numberOfLines={2}>
         {title}
       </AppText>
       {children}
@@ -80,7 +81,7 @@ function StatusTag({ capture }: { capture: CaptureEntry }): ReactNode {
   const { t } = useTranslation();
   if (capture.isToDo) return <Tag variant="outline" label={t('history.toDo')} />;
   const action = findMainCompletedAction(capture);
-  if (!action) return capture.keyValues.length === 0 && <Chevron />;
+  if (!action) return null;
   if (capture.completedActions[action]?.effect === 'partlyTranslated') {
     return <Tag variant="warning" label={t('actions.effects.partlyTranslated')} />;
   }
@@ -89,6 +90,7 @@ function StatusTag({ capture }: { capture: CaptureEntry }): ReactNode {
 
 function CardSummary({ capture, today }: { capture: CaptureEntry; today: LocalDate }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const kindName = t(`kinds.${capture.kind}.name`);
   const title = capture.title || kindName;
   const [mainValue, secondValue] = capture.keyValues;
@@ -99,11 +101,23 @@ function CardSummary({ capture, today }: { capture: CaptureEntry; today: LocalDa
       : formatEntryTime(capture);
   const detailLine = <DetailLine parts={[kindName, detail]} />;
 
+  if (hasLargeText) {
+    return (
+      <EntryTexts title={title}>
+        {mainValue && <KeyValueText value={mainValue} today={today} />}
+        {detailLine}
+        <View style={styles.tagLine}>
+          <StatusTag capture={capture} />
+        </View>
+      </EntryTexts>
+    );
+  }
   if (!mainValue) {
+    const hasStatus = capture.isToDo || findMainCompletedAction(capture) !== null;
     return (
       <>
         <EntryTexts title={title}>{detailLine}</EntryTexts>
-        <StatusTag capture={capture} />
+        {hasStatus ? <StatusTag capture={capture} /> : <Chevron />}
       </>
     );
   }
@@ -113,7 +127,9 @@ function CardSummary({ capture, today }: { capture: CaptureEntry; today: LocalDa
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
-        <KeyValueText value={mainValue} today={today} />
+        <View style={mainValue.type === 'company' && styles.company}>
+          <KeyValueText value={mainValue} today={today} />
+        </View>
       </View>
       <View style={styles.line}>
         {detailLine}
@@ -191,6 +207,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   title: { flex: 1 },
+  company: { maxWidth: '42%' },
   tagLine: { alignItems: 'flex-start' },
   noteTile: {
     alignItems: 'center',

@@ -37,11 +37,11 @@ function ValueText({ value, today }: KeyValueTextProps): ReactNode {
   );
 }
 
-/** The value beside a row's title. A long company name is shortened, but a figure is not. */
+/** Marks a value that the card flags. */
 export function KeyValueText({ value, today }: KeyValueTextProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={[styles.value, value.type === 'company' && styles.company]}>
+    <View style={styles.value}>
       {value.isUncertain && (
         <View role="img" aria-label={t('result.check')}>
           <Icon name="warningCircle" size={WARNING_ICON_SIZE} color="warningText" />
@@ -53,6 +53,5 @@ export function KeyValueText({ value, today }: KeyValueTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '75%' },
-  company: { maxWidth: '42%' },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

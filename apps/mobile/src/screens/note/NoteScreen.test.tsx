@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { renderApp } from '@dev/testing/renderApp';
 
 async function renderNote() {
@@ -49,6 +50,18 @@ test('Share sends the note as plain text', async () => {
         'Spring launch plan\n\nThis week\n\n• Finish the landing page\n• Book the photo shoot',
     },
   ]);
+});
+
+test('the error of a failed Share goes when a retry succeeds', async () => {
+  const { pressButton, services } = await renderNote();
+  spyOnErrorReports(services);
+  jest.spyOn(services.sharing, 'shareText').mockRejectedValueOnce(new Error('no activity'));
+  await pressButton('Share');
+  expect(screen.getByRole('alert')).toHaveTextContent(/share/);
+
+  await pressButton('Share');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('a saved edit is shown with its time', async () => {
