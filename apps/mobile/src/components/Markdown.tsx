@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 
 import { type MarkdownBlock, parseMarkdown, type TextSpan } from '@/domain/markdown';
 import { radii, spacing } from '@/theme/metrics';
-import { fontFamilies, getBodyVariant, type TextVariant } from '@/theme/typography';
+import { fontFamilies, getBodyVariant, type TextVariant, typography } from '@/theme/typography';
 import { createThemedStyles, type ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
+
+const BULLET_SIZE = 7;
 
 function Spans({ spans }: { spans: TextSpan[] }): ReactNode {
   const styles = useStyles();
@@ -18,6 +20,13 @@ function Spans({ spans }: { spans: TextSpan[] }): ReactNode {
       text
     ),
   );
+}
+
+/** Is centred on the first line of its item, at every text size. */
+function Bullet(): ReactNode {
+  const { style, maxScale } = typography.body;
+  const lineHeight = (style.lineHeight ?? 0) * Math.min(useWindowDimensions().fontScale, maxScale);
+  return <View style={[useStyles().bullet, { marginTop: (lineHeight - BULLET_SIZE) / 2 }]} />;
 }
 
 type BlockProps = {
@@ -47,7 +56,7 @@ function Block({ block, color, variant, marginTop }: BlockProps): ReactNode {
       return (
         <View style={[styles.listItem, { marginTop }]}>
           {block.number === null ? (
-            <View style={styles.bullet} />
+            <Bullet />
           ) : (
             <AppText color="accentText" isTabular style={styles.number}>
               {block.number}.
@@ -103,9 +112,8 @@ const useStyles = createThemedStyles((colors) => ({
   doneItem: { textDecorationLine: 'line-through' },
   listItemTexts: { flexShrink: 1 },
   bullet: {
-    width: 7,
-    height: 7,
-    marginTop: 9,
+    width: BULLET_SIZE,
+    height: BULLET_SIZE,
     borderRadius: radii.full,
     backgroundColor: colors.accentFill,
   },

@@ -75,7 +75,8 @@ export const captures = sqliteTable(
     derivedVersion: integer().notNull().default(0),
   },
   (table) => [
-    index('captures_created_at').on(table.createdAt),
+    // With `searchText` in the index, a search reads only the rows that match.
+    index('captures_created_at_search_text').on(table.createdAt, table.searchText),
     index('captures_kind_created_at').on(table.kind, table.createdAt),
     index('captures_status').on(table.status),
     index('captures_pending_reason').on(table.pendingReason),

@@ -26,7 +26,10 @@ function UpcomingCard({ item, today }: { item: UpcomingItem; today: LocalDate })
   const lineCount = useHasLargeText() ? 2 : 1;
   const day = formatUpcomingDay(item, today);
   return (
-    <ScalePressable onPress={() => navigation.navigate('Result', { captureId: item.captureId })}>
+    <ScalePressable
+      onPress={() => navigation.navigate('Result', { captureId: item.captureId })}
+      style={styles.button}
+    >
       <TintView tone={tone} style={styles.card}>
         <View style={styles.day}>
           <Icon name={item.type === 'doses' ? 'bell' : icon} size={ICON_SIZE} color={tone} />
@@ -73,7 +76,9 @@ export function ComingUp({ agendas }: { agendas: CaptureAgenda[] }): ReactNode {
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.sm },
   cards: { paddingLeft: spacing.gutter, paddingRight: spacing.gutter - spacing.sm },
+  button: { flexGrow: 1 },
   card: {
+    flexGrow: 1,
     ...sizes.upcomingCard,
     marginRight: spacing.sm,
     paddingHorizontal: spacing.lg,

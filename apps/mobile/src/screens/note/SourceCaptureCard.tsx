@@ -8,6 +8,7 @@ import { FullPhoto } from '@/components/FullPhoto';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { OnTint } from '@/components/TintView';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { isTextUnreadable } from '@/domain/capture';
 import { useStackNavigation } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
@@ -16,12 +17,16 @@ import { getKindAppearance } from '@/theme/kindAppearance';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
+const THUMBNAIL = { size: 96, width: 128 };
+const SMALL_THUMBNAIL = { size: 64 };
+
 export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { tones } = useColors();
   const capture = useCapture(captureId, (storedCapture) => storedCapture);
   const isImageMissing = useIsFileMissing(capture?.imagePath ?? '');
+  const hasLargeText = useHasLargeText();
   if (!capture) return null;
 
   if (isTextUnreadable(capture) && !isImageMissing) {
@@ -36,7 +41,7 @@ export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNo
       onPress={() => navigation.navigate('Result', { captureId }, { pop: true })}
       style={[styles.card, { backgroundColor: tones[tone].tint }]}
     >
-      <CaptureThumbnail capture={capture} size={96} width={128} />
+      <CaptureThumbnail capture={capture} {...(hasLargeText ? SMALL_THUMBNAIL : THUMBNAIL)} />
       <OnTint>
         <View style={styles.texts}>
           <AppText variant="caption" color={tone}>
@@ -60,5 +65,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     borderRadius: radii.panel,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: spacing.sm },
 });

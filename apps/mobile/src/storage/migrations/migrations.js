@@ -9,6 +9,7 @@ import m0004 from './0004_capture_pages.sql';
 import m0005 from './0005_tax_and_tag.sql';
 import m0006 from './0006_history_columns.sql';
 import m0007 from './0007_pending_reason_index.sql';
+import m0008 from './0008_search_index.sql';
 
   export default {
     journal,
@@ -20,7 +21,8 @@ m0003,
 m0004,
 m0005,
 m0006,
-m0007
+m0007,
+m0008
     }
   }
   
