@@ -18,15 +18,22 @@ test('acceptance 4: logging a receipt raises the month total by exactly its amou
   await expect(page.getByLabel('This month: 33.50 EUR')).toBeVisible();
 });
 
-test('the second tap of a double tap on Save presses no tab', async ({ app, page }) => {
+test('the second tap of a double tap on Save cannot reach a tab', async ({ app, page }) => {
   await app.launchApp();
   await app.openTab('Expenses');
   await app.pressButton('Add expense');
   await page.getByRole('textbox', { name: 'Amount' }).fill('5');
+  // Resolves in the first frame that shows the tab bar again.
+  const hitTest = page.waitForFunction(() => {
+    const tab = document.querySelector('[role=tab]');
+    const { x, y, width, height } = tab.getBoundingClientRect();
+    const target = document.elementFromPoint(x + width / 2, y + height / 2);
+    return width > 0 && { isTabHit: tab.contains(target) };
+  });
 
-  await app.getButton('Save').dblclick({ delay: 100, position: { x: 60, y: 20 } });
+  await app.pressButton('Save');
 
-  await expect(page.getByRole('tab', { name: 'Expenses', selected: true })).toBeVisible();
+  expect(await (await hitTest).jsonValue()).toEqual({ isTabHit: false });
 });
 
 test('acceptance 8: a Wi-Fi QR code joins its network and uses no quota', async ({ app, page }) => {

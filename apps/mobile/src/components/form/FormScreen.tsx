@@ -61,7 +61,6 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
   const saveMutation = useMutation({
     onMutate() {
       hideToast();
-      ignoreSecondTap();
       // The keyboard would cover the toast of a failed save.
       Keyboard.dismiss();
     },
@@ -74,7 +73,9 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
   const savedValues = saveMutation.isSuccess ? saveMutation.variables : null;
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
-    if (savedValues) handleSaved(savedValues);
+    if (!savedValues) return;
+    ignoreSecondTap();
+    handleSaved(savedValues);
   }, [savedValues]);
 
   return (
