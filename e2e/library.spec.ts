@@ -28,7 +28,7 @@ test('the second tap of a double tap on Save cannot reach a tab', async ({ app, 
     const tab = document.querySelector('[role=tab]');
     const { x, y, width, height } = tab.getBoundingClientRect();
     const target = document.elementFromPoint(x + width / 2, y + height / 2);
-    return width > 0 && { isTabHit: tab.contains(target) };
+    return width > 0 && !tab.closest('[aria-hidden=true]') && { isTabHit: tab.contains(target) };
   });
 
   await app.pressButton('Save');

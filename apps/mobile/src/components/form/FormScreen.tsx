@@ -10,6 +10,7 @@ import { spacing } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ignoreSecondTap } from '../DoubleTapOverlay';
+import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Pill } from '../Pill';
 import { Screen } from '../Screen';
@@ -17,6 +18,7 @@ import { StackHeader } from '../ScreenHeader';
 import { hideToast } from '../toast/toastStore';
 import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
 import { useBottomInset } from '../useBottomInset';
+import { useHasLargeText } from '../useHasLargeText';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
 import { type DraftTarget, useFormDraft } from './useFormDraft';
 
@@ -38,6 +40,18 @@ export type FormScreenProps<Values extends FieldValues, Output = Values> = {
   children?: ReactNode;
 };
 
+/** In large text, the label would leave no room for the title. */
+function CancelButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const buttonProps = { label: t('common.cancel'), onPress: () => navigation.goBack() };
+  return useHasLargeText() ? (
+    <IconButton icon="xmark" {...buttonProps} />
+  ) : (
+    <Pill {...buttonProps} />
+  );
+}
+
 /** A scrolling form with Cancel at the top, and Save at the bottom or above the keyboard. */
 export function FormScreen<Values extends FieldValues, Output = Values>({
   title,
@@ -49,7 +63,6 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const form = useForm<Values, unknown, Output>({
     values,
@@ -82,7 +95,7 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
     <Screen
       header={
         <StackHeader
-          left={<Pill label={t('common.cancel')} onPress={() => navigation.goBack()} />}
+          left={<CancelButton />}
           center={
             <AppText role="heading" variant="section" align="center">
               {title}

@@ -9,6 +9,7 @@ import { ErrorText } from '@/components/ErrorText';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { CurrencySheet } from '@/components/sheets/CurrencySheet';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { ExpenseFormValues } from '@/domain/expense';
 import { parseAmount } from '@/domain/money';
 import { categoryAppearance } from '@/theme/categoryAppearance';
@@ -68,10 +69,11 @@ export function AmountPanel({ autoFocus }: { autoFocus: boolean }): ReactNode {
   const currency = useWatch<ExpenseFormValues, 'currency'>({ name: 'currency' });
   const error = fieldState.invalid ? parseAmount(value, currency).error : undefined;
   const variant = getAmountVariant(value);
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.panel, { backgroundColor }]}>
-      <View style={styles.controls}>
+      <View style={hasLargeText ? styles.stackedControls : styles.controls}>
         <View style={styles.amount}>
           <AppText aria-hidden variant="overline" color={tone}>
             {t('expenses.fields.amount')}
@@ -105,7 +107,8 @@ export function AmountPanel({ autoFocus }: { autoFocus: boolean }): ReactNode {
 const styles = StyleSheet.create({
   panel: { padding: spacing.xl, paddingRight: spacing.gutter, borderRadius: radii.panel },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  amount: { flex: 1 },
+  stackedControls: { gap: spacing.sm },
+  amount: { flexGrow: 1, flexShrink: 1 },
   inputLine: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.touchTarget },
   invisibleText: { opacity: 0 },
   currency: { flexDirection: 'row-reverse' },

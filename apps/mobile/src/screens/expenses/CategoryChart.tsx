@@ -11,7 +11,6 @@ import type { Size } from '@/domain/imageGeometry';
 import { formatAmount, formatMoney } from '@/i18n/formatters';
 import { categoryAppearance } from '@/theme/categoryAppearance';
 import { spacing } from '@/theme/metrics';
-import { fontFamilies } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 
 const BAR_HEIGHT = 12;
@@ -50,7 +49,7 @@ export function CategoryChart({ summary }: { summary: CurrencySummary }): ReactN
     <View accessible role="img" aria-label={description} style={styles.chart}>
       <View>
         {categoryTotals.map(({ category }) => (
-          <AppText key={category} variant="small" color="textSecondary" style={styles.cell}>
+          <AppText key={category} variant="chip" color="textSecondary" style={styles.cell}>
             {t(`options.${category}`)}
           </AppText>
         ))}
@@ -60,13 +59,7 @@ export function CategoryChart({ summary }: { summary: CurrencySummary }): ReactN
       </View>
       <View>
         {categoryTotals.map(({ category, total }) => (
-          <AppText
-            key={category}
-            variant="small"
-            align="right"
-            isTabular
-            style={[styles.cell, styles.amount]}
-          >
+          <AppText key={category} variant="chip" align="right" isTabular style={styles.cell}>
             {formatAmount(total, currency)}
           </AppText>
         ))}
@@ -78,6 +71,5 @@ export function CategoryChart({ summary }: { summary: CurrencySummary }): ReactN
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.lg },
   cell: { paddingVertical: spacing.xs / 2 },
-  amount: { fontFamily: fontFamilies[600] },
   bars: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { ReceiptPlaceholder } from '@/components/receipt/ReceiptPlaceholder';
 import { Row } from '@/components/Row';
 import { ScalePressable } from '@/components/ScalePressable';
 import { Tag, TAG_HEIGHT } from '@/components/Tag';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { formatAmount, formatDate } from '@/i18n/formatters';
 import { useStackNavigation } from '@/navigation/routes';
 import type { ExpenseListItem } from '@/storage/expenses';
@@ -20,21 +21,29 @@ const THUMBNAIL_SIZE = 52;
 function ExpenseTexts({ expense }: { expense: ExpenseListItem }): ReactNode {
   const { t } = useTranslation();
   const { merchant, date, amount, currency, category, tag, receipt } = expense;
+  const hasLargeText = useHasLargeText();
+  const layout = hasLargeText ? stackedLayout : twoLineLayout;
+  const maxLineCount = hasLargeText ? 2 : 1;
   return (
     <View style={styles.texts}>
-      <View style={styles.line}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.merchant}>
+      <View style={layout.line}>
+        <AppText variant="bodyStrong" numberOfLines={maxLineCount} style={layout.merchant}>
           {merchant || t('expenses.unnamed')}
         </AppText>
-        <AppText variant="bodyStrong" align="right" isTabular style={styles.amount}>
+        <AppText variant="bodyStrong" isTabular style={layout.amount}>
           {formatAmount(amount, currency)}{' '}
           <AppText variant="caption" color="textTertiary">
             {currency}
           </AppText>
         </AppText>
       </View>
-      <View style={styles.line}>
-        <AppText variant="meta" color="textTertiary" numberOfLines={1} style={styles.details}>
+      <View style={layout.line}>
+        <AppText
+          variant="meta"
+          color="textTertiary"
+          numberOfLines={maxLineCount}
+          style={layout.details}
+        >
           {formatDate(date, 'EEE d MMM')} ·{' '}
           {receipt ? (
             t(`options.${category}`)
@@ -44,7 +53,7 @@ function ExpenseTexts({ expense }: { expense: ExpenseListItem }): ReactNode {
             </AppText>
           )}
         </AppText>
-        <View style={styles.tag}>
+        <View style={layout.tag}>
           {tag !== null && <Tag variant="neutral" icon="label" label={tag} maxLineCount={1} />}
         </View>
       </View>
@@ -101,10 +110,21 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   texts: { flex: 1 },
+  divider: { paddingHorizontal: spacing.gutter },
+});
+
+const twoLineLayout = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: TAG_HEIGHT },
   merchant: { flex: 1 },
-  amount: { maxWidth: '65%' },
+  amount: { maxWidth: '65%', textAlign: 'right' },
   details: { flexShrink: 1 },
   tag: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  divider: { paddingHorizontal: spacing.gutter },
+});
+
+const stackedLayout = StyleSheet.create({
+  line: {},
+  merchant: {},
+  amount: {},
+  details: {},
+  tag: { flexDirection: 'row' },
 });
