@@ -51,9 +51,6 @@ test('Expenses', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'November 2026' }).click();
   await app.saveScreenshots('expenses-long-values');
 
-  await app.getButton(/株式会社/).evaluate((row) => row.scrollIntoView());
-  await app.saveScreenshots('expenses-rows');
-
   await app.pressButton(/株式会社/);
   await app.saveScreenshots('expense-long-values');
 });
