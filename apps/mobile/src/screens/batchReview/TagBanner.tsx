@@ -57,7 +57,11 @@ export function TagBanner({ items }: { items: BatchItem[] }): ReactNode {
             <AppText variant="tab" color={tone}>
               {t(`batch.tagLabels.${target ?? 'both'}`)}
             </AppText>
-            <AppText variant="bodyStrong" color={tag === null ? 'textSecondary' : 'textPrimary'}>
+            <AppText
+              variant="bodyStrong"
+              color={tag === null ? 'textSecondary' : 'textPrimary'}
+              numberOfLines={2}
+            >
               {tag ?? t(`tags.${purpose}.add`)}
             </AppText>
           </View>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { EnterView } from '@/components/EnterView';
 import { ScalePressable } from '@/components/ScalePressable';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { DISABLED_OPACITY, radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { BatchItem } from '@/workflows/batch/batchItems';
@@ -26,6 +27,8 @@ export function BatchStack({ items, isBusy, onPress }: BatchStackProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t('batch.review', { count: items.length });
+  // With large text the count would wrap, so only the badge shows it.
+  const pillLabel = useHasLargeText() ? t('batch.review', { count: 0 }) : label;
   const isEmpty = items.length === 0;
   const topItems = items.slice(-THUMBNAIL_TRANSFORMS.length);
 
@@ -57,7 +60,7 @@ export function BatchStack({ items, isBusy, onPress }: BatchStackProps): ReactNo
       </View>
       <View style={styles.pill}>
         <AppText variant="chip" color="onPrimary" align="center">
-          {label}
+          {pillLabel}
         </AppText>
       </View>
     </ScalePressable>
@@ -102,7 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
   pill: {
     minHeight: sizes.rowButton,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.full,
     backgroundColor: colors.primaryFill,
   },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { CameraUnavailableReason } from './useCamera';
@@ -14,10 +15,12 @@ type CameraNoticeProps = { reason: CameraUnavailableReason; onEnable: () => void
 export function CameraNotice({ reason, onEnable }: CameraNoticeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const illustration = reason === 'undetermined' ? 'historyEmpty' : 'cameraDenied';
   return (
     <View style={styles.panel}>
       <EmptyState
-        illustration={reason === 'undetermined' ? 'historyEmpty' : 'cameraDenied'}
+        illustration={hasLargeText ? <View /> : illustration}
         title={t(`capture.camera.${reason}.title`)}
         message={t(`capture.camera.${reason}.message`)}
       />
@@ -32,5 +35,5 @@ export function CameraNotice({ reason, onEnable }: CameraNoticeProps): ReactNode
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flex: 1, backgroundColor: colors.tones.pink.panel },
-  button: { marginHorizontal: spacing.gutter, marginBottom: spacing.gutter },
+  button: { margin: spacing.gutter, marginTop: spacing.sm },
 }));
