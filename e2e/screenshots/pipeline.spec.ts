@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { PHOTOS } from '@dev/fakes/photos';
-import { createUsedQuota } from '@dev/testing/quota';
 import { createReplyText } from '@dev/testing/replyText';
 import { expect, test } from '../support/fixtures';
 

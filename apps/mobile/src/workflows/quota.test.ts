@@ -2,11 +2,11 @@ import { PHOTOS } from '@dev/fakes/photos';
 import { createUsedQuota } from '@dev/testing/quota';
 import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { runAction } from './actions/runAction';
-import { changeKind } from './capture/changeKind';
 import { addPhotosToBatch } from './batch/openBatch';
-import { hasQuotaForNewPhoto } from './quota';
+import { changeKind } from './capture/changeKind';
 import { allowUpload, resumeCapture } from './capture/userDecisions';
 import { purchaseProduct } from './plan';
+import { hasQuotaForNewPhoto } from './quota';
 
 async function startWithUsedQuota(usedCount, deviceState) {
   const context = await startRuntime(deviceState);

@@ -33,7 +33,7 @@ export function getReviewTitle(items: BatchItem[]): string {
   return i18n.t(`batch.titles.${kind ?? 'mixed'}`, { count, defaultValue: title });
 }
 
-export function getCardName(capture: Capture): string {
+function getCardName(capture: Capture): string {
   return getCardTitle(capture) || i18n.t(`kinds.${capture.kind}.name`);
 }
 
@@ -59,7 +59,7 @@ export function listKeyValues(capture: Capture): string[] {
 }
 
 /** Whether the item's action has run before, so that it would update its entry. */
-export function isUpdate({ capture, action }: RunnableItem): boolean {
+function isUpdate({ capture, action }: RunnableItem): boolean {
   return action in capture.completedActions;
 }
 

@@ -1,10 +1,10 @@
-import { PHOTOS } from '@dev/fakes/photos';
-import { setPermission } from '@dev/fakes/device';
-import { spyOnErrorReports } from '@dev/testing/errorReports';
-import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { confirmValue } from '@/domain/fields/editing';
 import { updateCapture } from '@/storage/captures';
 import { findExpense } from '@/storage/expenses';
+import { setPermission } from '@dev/fakes/device';
+import { PHOTOS } from '@dev/fakes/photos';
+import { spyOnErrorReports } from '@dev/testing/errorReports';
+import { flushPromises, startRuntime } from '@dev/testing/runtime';
 import { deleteCapture } from '../capture/deleteCapture';
 import { tagCaptures } from '../capture/tagCaptures';
 import { listBatchItems } from './batchItems';

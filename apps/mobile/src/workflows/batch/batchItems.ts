@@ -43,16 +43,16 @@ function getFieldName(capture: Capture, { fieldId }: FieldPath): string {
 
 /** Returns what the user has to enter or choose on the card before `action` can run. */
 function findBlocker(capture: Capture, action: CardAction, settings: Settings): string | null {
-  const reading = readActionInput(capture, action, settings);
-  if ('path' in reading) {
-    const key = parseValue(capture, reading.path).error ? 'invalidValue' : 'missingValue';
-    return i18n.t(`batch.reasons.${key}`, { field: getFieldName(capture, reading.path) });
-  }
   const needsChoice =
     action === 'createDoseReminders' ||
     action === 'createTodoReminders' ||
     (action === 'createEvents' && listTickedEventItems(capture).length === 0);
-  return needsChoice ? i18n.t(`batch.reasons.${action}`) : null;
+  if (needsChoice) return i18n.t(`batch.reasons.${action}`);
+
+  const reading = readActionInput(capture, action, settings);
+  if ('input' in reading) return null;
+  const key = parseValue(capture, reading.path).error ? 'invalidValue' : 'missingValue';
+  return i18n.t(`batch.reasons.${key}`, { field: getFieldName(capture, reading.path) });
 }
 
 /** Returns what the extraction was not sure about, and the user has not confirmed. */
