@@ -78,3 +78,24 @@ def test_a_dish_neither_loses_nor_gains_meat(translate_line, text, expected):
 
 def test_a_message_in_several_languages_is_translated_once(translate_line):
     assert translate_line("Sortie de secours\nNotausgang\nEmergency exit") == "Emergency exit"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Los perros no pueden entrar",
+        "Hunde dürfen nicht in den Laden",
+        "O bilhete deve ser pago até ao fim da viagem.",
+        "このバスは駅には行きません",
+    ],
+)
+def test_a_statement_that_needs_grammar_is_declined(translate_line, text):
+    assert translate_line(text) == text
+
+
+def test_a_name_that_is_a_word_of_another_language_is_kept(translate_line):
+    assert translate_line("Rosa", "Please wait here", "Staff only") == "Rosa"
+
+
+def test_a_cocktail_does_not_become_a_pizza(translate_line):
+    assert translate_line("Margarita", "Cerveza", "Vino tinto") == "Margarita"

@@ -7,8 +7,8 @@ import re
 from collections.abc import Sequence
 from itertools import dropwhile
 
-from inkhop_api.translation.languages import CHINESE, Language
-from inkhop_api.translation.lexicon import CONNECTIVE_ROLES, NOUN_ROLES, Role
+from inkhop_api.translation.languages import CHINESE, ENGLISH, Language
+from inkhop_api.translation.lexicon import ADPOSITION_ROLES, CONNECTIVE_ROLES, NOUN_ROLES, Role
 from inkhop_api.translation.phrases import Phrase, create_phrase
 
 SYMBOLS: dict[Role | None, str] = {
@@ -32,12 +32,14 @@ COMMAND_FRAMES = (
     f"(?P<topic>)P?VN{COMPLEMENTS}",  # Ne touchez pas les fruits
     f"(?P<topic>)P?V{WORDS}(Ns?|X(c{WORDS})?)P?",  # Pisar el césped está prohibido
 )
-# Im Brandfall Aufzug nicht benutzen
-VERB_FINAL_FRAME = f"(?P<topic>{WORDS}A|{WORDS}(?=P)|s*)P?{WORDS}([NX]{WORDS})?V[NX]?P?(c{WORDS})?"
+# Im Brandfall Aufzug nicht benutzen. The noun of "De winkel sluit om zes uur" is no object.
+VERB_FINAL_FRAME = (
+    f"(?!w+Vc)(?P<topic>{WORDS}A|{WORDS}(?=P)|s*)P?{WORDS}([NX]{WORDS})?V[NX]?P?(c{WORDS})?"
+)
 # 请勿向窗外抛物
 CHINESE_FRAME = f"(?P<topic>{WORDS}A?)(P?[NX]|P|(?<=A)){WORDS}V{COMPLEMENTS}"
-# Two negations, a negated "must", and a clause that is cut off after "with" or "and".
-AMBIGUOUS_PATTERN = re.compile("[NX].*[NX]|A.*N.*V|cP?$")
+# Two negations, a negated "must", a passive, and a clause that is cut off after "with" or "and".
+AMBIGUOUS_PATTERN = re.compile("[NX].*[NX]|A.*N.*V|AA.*V|cP?$")
 # Other languages mark the object of these verbs with an adposition: "pisar na grama".
 TRANSITIVE_VERBS = frozenset({"approach", "enter", "feed", "get on", "lean on", "touch", "walk on"})
 OBJECT_MARKERS = frozenset({"of", "in", "on", "to", "against"})
@@ -46,13 +48,26 @@ OBJECT_MARKERS = frozenset({"of", "in", "on", "to", "against"})
 def arrange_clause(clause: list[Phrase], source: Language, target: Language) -> list[Phrase] | None:
     """Return `clause` with its predicate in the order of `target`, or None if no frame fits."""
     warning, clause = split_warning(remove_redundant_words(clause), source)
-    symbols = encode_roles(clause)
-    if AMBIGUOUS_PATTERN.search(symbols):
+    if is_ambiguous(clause, source):
         return None
-    if "V" not in symbols:
+    if "V" not in encode_roles(clause):
         return [*warning, *arrange_statement(clause, target)]
     command = arrange_command(clause, source, target)
     return command and [*warning, *command]
+
+
+def is_ambiguous(clause: Sequence[Phrase], source: Language) -> bool:
+    symbols = encode_roles(clause)
+    plain_glosses = [phrase.gloss for phrase in clause if phrase.role is Role.PLAIN]
+    return (
+        bool(AMBIGUOUS_PATTERN.search(symbols))
+        # "Los perros no pueden entrar" only starts like "no dogs allowed".
+        or ("A" in symbols and any(gloss.startswith("no ") for gloss in plain_glosses))
+        # "Hunde dürfen nicht in den Laden" leaves out the verb that English needs.
+        or ("V" not in symbols and any(phrase.gloss == "must not" for phrase in clause))
+        # The glossary cannot tell which noun each of several postpositions governs.
+        or (source.has_postpositions and sum(item.role in ADPOSITION_ROLES for item in clause) > 1)
+    )
 
 
 def encode_roles(phrases: Sequence[Phrase]) -> str:
@@ -65,13 +80,14 @@ def is_bare_command(clause: Sequence[Phrase]) -> bool:
 
 
 def remove_redundant_words(clause: Sequence[Phrase]) -> list[Phrase]:
-    """Remove the "is" and the "to" of "it is forbidden to feed"."""
+    """Remove the "is" and the "to" of "it is forbidden to feed", and the "to" of "until to"."""
     roles = [None, *(phrase.role for phrase in clause), None]
 
     def is_redundant(index: int) -> bool:
         if roles[index] in (Role.OF, Role.TO):
             is_prohibition_link = roles[index - 1 : index + 1] == [Role.PROHIBITION, Role.OF]
-            return is_prohibition_link or roles[index + 1] is Role.VERB
+            is_doubled = Role.PREPOSITION in (roles[index - 1], roles[index + 1])
+            return is_prohibition_link or is_doubled or roles[index + 1] is Role.VERB
         return roles[index] is Role.AUXILIARY and Role.PROHIBITION in roles
 
     return [phrase for index, phrase in enumerate(clause, start=1) if not is_redundant(index)]
@@ -98,6 +114,8 @@ def arrange_statement(clause: list[Phrase], target: Language) -> list[Phrase]:
         create_phrase("prohibited", target) if phrase.gloss.endswith("do not") else phrase
         for phrase in clause
     ]
+    if target is ENGLISH and (index := encode_roles(result).find("NA")) >= 0:
+        result[index : index + 2] = result[index + 1], result[index]
     if result[-1].role is Role.NEGATION:
         result.insert(0, result.pop())
     if len(result) > 1 and result[0].gloss == "not" and result[1].role in NOUN_ROLES:

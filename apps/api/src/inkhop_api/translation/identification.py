@@ -6,18 +6,12 @@ about text that the lexicon covers poorly.
 
 import re
 from collections import Counter
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping, Sequence, Set
 from dataclasses import dataclass
-from functools import cached_property
 
 from inkhop_api.language_detection import detect_languages
-from inkhop_api.translation.languages import (
-    CHINESE,
-    JAPANESE,
-    LANGUAGES,
-    Language,
-)
-from inkhop_api.translation.lexicon import CONTENT_ROLES, FOOD_ROLES, PREDICATE_ROLES, Domain
+from inkhop_api.translation.languages import CHINESE, ENGLISH, JAPANESE, LANGUAGES, Language
+from inkhop_api.translation.lexicon import CONTENT_ROLES, FOOD_ROLES, PREDICATE_ROLES, Role
 from inkhop_api.translation.phrase_index import load_phrase_index
 from inkhop_api.translation.segmentation import Segment, split_segments
 from inkhop_api.translation.tokens import (
@@ -33,45 +27,33 @@ MIN_DISH_COVERAGE = 0.5
 SENTENCE_ENDINGS = (".", "!", "?", "。")
 # The coverage by which a language must beat that of the other blocks to be chosen for one block.
 CONTEXT_WEIGHT = 0.3
+MIN_LONE_WORD_PRIOR = 0.3
 MIN_TRUSTED_COVERAGE = 0.45
 MIN_SAMPLE_LENGTH = 25
 # ISO 639-2 for an undetermined language: here, one in a script that the lexicon lacks.
 UNKNOWN_LANGUAGE_CODE = "und"
+LATIN_LANGUAGES = frozenset(LANGUAGES) - {CHINESE, JAPANESE}
 WORD_PATTERN = re.compile(r"[^\W\d_]+")
 KANA_PATTERN = re.compile("[ぁ-ゖァ-ヺ]")
 HAN_PATTERN = re.compile(f"[{HAN_RANGE}]")
 SUPPORTED_LETTER_PATTERN = re.compile(f"[ a-zß-ɏḀ-ỿ{KANA_RANGE}{HAN_RANGE}]")
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class SegmentedBlock:
     text: str
     language: Language
     segments: Sequence[Segment]
     word_count: int
     known_word_count: int
+    # The number of menu senses among the phrases, minus that of sign senses.
+    menu_evidence: int
+    # Whether the block names food, and has no verb, negation or warning.
+    is_dish: bool
 
     @property
     def coverage(self) -> float:
-        return self.known_word_count / max(self.word_count, 1)
-
-    @cached_property
-    def menu_evidence(self) -> int:
-        """The number of menu senses among the phrases, minus that of sign senses."""
-        matches = [segment.match for segment in self.segments if segment.match]
-        domains = [concept.domain for match in matches for concept in match.concepts]
-        return domains.count(Domain.MENU) - domains.count(Domain.SIGNS)
-
-    @cached_property
-    def is_dish(self) -> bool:
-        """Whether the block names food, and has no verb, negation or warning."""
-        matches = [segment.match for segment in self.segments if segment.match]
-        role_sets = [{concept.role for concept in match.concepts} for match in matches]
-        return (
-            self.menu_evidence > 0
-            and any(roles & FOOD_ROLES for roles in role_sets)
-            and not any(roles <= PREDICATE_ROLES for roles in role_sets)
-        )
+        return self.known_word_count / (self.word_count or 1)
 
     @property
     def is_recognized(self) -> bool:
@@ -86,8 +68,9 @@ def segment_blocks(texts: Sequence[str], hint: Language | None = None) -> list[S
     normalized_texts = [normalize_text(text) for text in texts]
     token_lists = [split_tokens(text) for text in normalized_texts]
     priors = estimate_priors([token for tokens in token_lists for token in tokens], hint)
+    ranked_priors = dict(sorted(priors.items(), key=lambda item: -item[1]))
     return [
-        segment_in_best_language(text, tokens, priors)
+        segment_in_best_language(text, tokens, ranked_priors)
         for text, tokens in zip(normalized_texts, token_lists, strict=True)
     ]
 
@@ -108,52 +91,60 @@ def estimate_priors(tokens: Sequence[Token], hint: Language | None) -> dict[Lang
 def segment_in_best_language(
     text: str, tokens: Sequence[Token], priors: Mapping[Language, float]
 ) -> SegmentedBlock:
+    """`priors` is in descending order."""
+
     def score_block(block: SegmentedBlock) -> tuple[float, int]:
         return block.coverage + CONTEXT_WEIGHT * priors[block.language], -len(block.segments)
 
-    languages = sorted(get_script_languages(text), key=lambda language: -priors[language])
-    best_block = segment_in_language(text, tokens, languages[0])
-    for language in languages[1:]:
+    script_languages = get_script_languages(text)
+    first_language, *languages = (language for language in priors if language in script_languages)
+    best_block = segment_in_language(text, tokens, first_language)
+    for language in languages:
         max_score = 1 + CONTEXT_WEIGHT * priors[language]
         if best_block.word_count == 0 or max_score < score_block(best_block)[0]:
             break
-        best_block = max(best_block, segment_in_language(text, tokens, language), key=score_block)
+        block = segment_in_language(text, tokens, language)
+        # One word of a language that the other blocks lack is a coincidence, such as a name.
+        is_expected = language is ENGLISH or priors[language] >= MIN_LONE_WORD_PRIOR
+        if is_expected or block.known_word_count > 1:
+            best_block = max(best_block, block, key=score_block)
     return best_block
 
 
-def get_script_languages(text: str) -> Sequence[Language]:
+def get_script_languages(text: str) -> Set[Language]:
     if KANA_PATTERN.search(text):
-        return [JAPANESE]
-    if HAN_PATTERN.search(text):
-        return [CHINESE, JAPANESE]
-    return [language for language in LANGUAGES if language.word_separator]
+        return {JAPANESE}
+    return {CHINESE, JAPANESE} if HAN_PATTERN.search(text) else LATIN_LANGUAGES
 
 
 def segment_in_language(text: str, tokens: Sequence[Token], language: Language) -> SegmentedBlock:
     segments = split_segments(tokens, load_phrase_index(language))
-    # Function words alone match by coincidence in any language.
-    has_content = any(
-        concept.role in CONTENT_ROLES
-        for segment in segments
-        if segment.match
-        for concept in segment.match.concepts
-    )
-    known_count = sum(len(segment.tokens) for segment in segments if segment.match)
-    word_count = known_count + count_unknown_words(text, segments)
-    return SegmentedBlock(text, language, segments, word_count, known_count if has_content else 0)
-
-
-def count_unknown_words(text: str, segments: Sequence[Segment]) -> int:
-    """A name such as "Saint-Lazare" counts as one word, and the "B" of "Salida B" as none."""
-    count = 0
-    is_within_name = False
+    known_count = unknown_count = menu_evidence = 0
+    roles: set[Role] = set()
+    has_predicate = is_within_name = False
     for segment in segments:
-        word = "" if segment.match else text[segment.tokens[0].start : segment.tokens[0].end]
+        if match := segment.match:
+            known_count += segment.token_count
+            menu_evidence += match.menu_evidence
+            roles |= match.roles
+            has_predicate |= match.roles <= PREDICATE_ROLES
+            is_within_name = False
+            continue
+        # A name such as "Saint-Lazare" counts as one word, and the "B" of "Salida B" as none.
+        word = text[segment.start : segment.end]
         is_label = len(word) == 1 and word.isupper()
-        if word.isalpha() and not is_label and not (is_within_name and word.istitle()):
-            count += 1
+        unknown_count += word.isalpha() and not is_label and not (is_within_name and word.istitle())
         is_within_name = word.istitle()
-    return count
+    return SegmentedBlock(
+        text,
+        language,
+        segments,
+        word_count=known_count + unknown_count,
+        # Function words alone match by coincidence in any language.
+        known_word_count=known_count if roles & CONTENT_ROLES else 0,
+        menu_evidence=menu_evidence,
+        is_dish=menu_evidence > 0 and bool(roles & FOOD_ROLES) and not has_predicate,
+    )
 
 
 def identify_language(blocks: Sequence[SegmentedBlock]) -> str | None:

@@ -1,6 +1,7 @@
 """Assembly of noun phrases in the target's order: "risotto ai funghi" is "mushroom risotto"."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence, Set
+from itertools import product
 
 from inkhop_api.translation.languages import Language
 from inkhop_api.translation.lexicon import ADPOSITION_ROLES, FOOD_ROLES, NOUN_ROLES, Role
@@ -9,50 +10,47 @@ from inkhop_api.translation.phrases import Phrase, create_phrase
 # A longer head is a description, such as "fried eggs over potatoes", and takes no noun in front.
 MAX_HEAD_WORD_COUNT = 2
 OBJECT_ROLES = NOUN_ROLES | {Role.TIME, Role.UNIT, Role.NUMBER, Role.PLAIN, Role.WARNING, None}
-
-PairMerger = Callable[[Phrase, Phrase], Phrase | None]
+# The roles of two adjacent phrases that merge.
+COMPOUND_PAIRS = {*product(FOOD_ROLES, FOOD_ROLES), (Role.NOUN, Role.NOUN)}
+TRAILING_ADJECTIVE_PAIRS = {(role, Role.ADJECTIVE) for role in NOUN_ROLES}
+LEADING_ADJECTIVE_PAIRS = {(Role.ADJECTIVE, role) for role in NOUN_ROLES}
+QUANTITY_PAIRS = {(Role.NUMBER, Role.UNIT)}
 
 
 def build_noun_phrases(phrases: list[Phrase], source: Language, target: Language) -> list[Phrase]:
-    def merge_compound(left: Phrase, right: Phrase) -> Phrase | None:
-        are_foods = left.role in FOOD_ROLES and right.role in FOOD_ROLES
-        is_compound = are_foods or left.role is right.role is Role.NOUN
-        return attach_noun(right, left, target) if is_compound else None
-
-    def merge_trailing_adjective(left: Phrase, right: Phrase) -> Phrase | None:
-        is_modified = left.role in NOUN_ROLES and right.role is Role.ADJECTIVE
-        return attach_adjective(left, right, target) if is_modified else None
-
-    def merge_leading_adjective(left: Phrase, right: Phrase) -> Phrase | None:
-        return merge_trailing_adjective(right, left)
-
-    def merge_quantity(left: Phrase, right: Phrase) -> Phrase | None:
-        is_quantity = left.role is Role.NUMBER and right.role is Role.UNIT
-        return Phrase(target.join_words(left.text, right.text), Role.UNIT) if is_quantity else None
-
     if source.is_head_first:
-        phrases = merge_pairs(phrases, merge_trailing_adjective)
-        phrases = merge_pairs(phrases, merge_leading_adjective)
+        phrases = merge_pairs(phrases, TRAILING_ADJECTIVE_PAIRS, target)
+        phrases = merge_pairs(phrases, LEADING_ADJECTIVE_PAIRS, target)
         phrases = merge_linked_foods(phrases, target)
     else:
         if not source.word_separator:
             # の and 的 follow the modifier, so the two nouns are already in compound order.
             phrases = [phrase for phrase in phrases if phrase.role is not Role.OF]
-        phrases = merge_pairs(phrases, merge_compound)
-        phrases = merge_pairs(phrases, merge_leading_adjective)
-        phrases = merge_pairs(phrases, merge_trailing_adjective)
-    return merge_pairs(phrases, merge_quantity)
+        phrases = merge_pairs(phrases, COMPOUND_PAIRS, target)
+        phrases = merge_pairs(phrases, LEADING_ADJECTIVE_PAIRS, target)
+        phrases = merge_pairs(phrases, TRAILING_ADJECTIVE_PAIRS, target)
+    return merge_pairs(phrases, QUANTITY_PAIRS, target)
 
 
-def merge_pairs(phrases: Sequence[Phrase], merge_pair: PairMerger) -> list[Phrase]:
-    """Replace adjacent phrases by the result of `merge_pair` until no pair merges."""
+def merge_pairs(
+    phrases: Sequence[Phrase], role_pairs: Set[tuple[Role, Role]], target: Language
+) -> list[Phrase]:
+    """Merge adjacent phrases until no two have the roles of one of `role_pairs`."""
     merged_phrases: list[Phrase] = []
     for phrase in phrases:
-        while merged_phrases and (merged := merge_pair(merged_phrases[-1], phrase)):
-            merged_phrases.pop()
-            phrase = merged
+        while merged_phrases and (merged_phrases[-1].role, phrase.role) in role_pairs:
+            phrase = merge_phrases(merged_phrases.pop(), phrase, target)
         merged_phrases.append(phrase)
     return merged_phrases
+
+
+def merge_phrases(left: Phrase, right: Phrase, target: Language) -> Phrase:
+    if right.role is Role.UNIT:
+        return Phrase(target.join_words(left.text, right.text), Role.UNIT)
+    if right.role is Role.ADJECTIVE:
+        return attach_adjective(left, right, target)
+    attach_modifier = attach_adjective if left.role is Role.ADJECTIVE else attach_noun
+    return attach_modifier(right, left, target)
 
 
 def attach_adjective(noun: Phrase, adjective: Phrase, target: Language) -> Phrase:

@@ -1,23 +1,36 @@
 """Look-up of one language's phrases, tolerant of inflection, case and lost accents."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from dataclasses import dataclass
 from functools import cache
 from itertools import accumulate
-from typing import NamedTuple
 
 from inkhop_api.text_folding import fold_text
 from inkhop_api.translation.languages import Language
-from inkhop_api.translation.lexicon import INFLECTED_ROLES, Concept, load_concepts
+from inkhop_api.translation.lexicon import INFLECTED_ROLES, Concept, Domain, Role, load_concepts
 from inkhop_api.translation.tokens import split_tokens
 
 
-class Match(NamedTuple):
+@dataclass(frozen=True, slots=True)
+class Match:
     # The senses of the phrase, the most usual first.
-    concepts: Sequence[Concept]
+    concepts: tuple[Concept, ...]
     # The senses that share its stems: "grigliata" is a noun, and also a form of "grigliato".
-    stem_concepts: Sequence[Concept]
+    stem_concepts: tuple[Concept, ...]
     is_inflected: bool
+    roles: frozenset[Role]
+    # The number of menu senses minus that of sign senses.
+    menu_evidence: int
+
+
+@cache
+def create_match(
+    concepts: tuple[Concept, ...], stem_concepts: tuple[Concept, ...], is_inflected: bool
+) -> Match:
+    roles = frozenset(concept.role for concept in concepts)
+    domains = [concept.domain for concept in concepts]
+    menu_evidence = domains.count(Domain.MENU) - domains.count(Domain.SIGNS)
+    return Match(concepts, stem_concepts, is_inflected, roles, menu_evidence)
 
 
 class PhraseIndex:
@@ -29,9 +42,9 @@ class PhraseIndex:
         self.stems_by_word: dict[str, str] = {}
         self.keys: set[str] = set()
         self.key_prefixes: set[str] = set()
-        self._concepts_by_spelling: dict[str, list[Concept]] = defaultdict(list)
-        self._concepts_by_folded_spelling: dict[str, list[Concept]] = defaultdict(list)
-        self._inflected_concepts_by_key: dict[str, list[Concept]] = defaultdict(list)
+        self._concepts_by_spelling = defaultdict[str, tuple[Concept, ...]](tuple)
+        self._concepts_by_folded_spelling = defaultdict[str, tuple[Concept, ...]](tuple)
+        self._inflected_concepts_by_key = defaultdict[str, tuple[Concept, ...]](tuple)
         # A phrase means the concept that lists it first rather than one that has it as a synonym.
         for concept in load_concepts():
             self._add_phrase(concept.get_text(language), concept)
@@ -50,24 +63,22 @@ class PhraseIndex:
         self.key_prefixes.update(accumulate(units[:-1], self.language.join_words))
 
         spelling = self.language.join_words(*(token.spelling for token in tokens))
-        self._concepts_by_spelling[spelling].append(concept)
-        self._concepts_by_folded_spelling[fold_text(spelling)].append(concept)
+        self._concepts_by_spelling[spelling] += (concept,)
+        self._concepts_by_folded_spelling[fold_text(spelling)] += (concept,)
         if concept.role in INFLECTED_ROLES:
-            self._inflected_concepts_by_key[key].append(concept)
+            self._inflected_concepts_by_key[key] += (concept,)
 
     def get_stem(self, word: str) -> str:
         return self.stems_by_word.get(word) or self.language.stem_word(word)
 
     def find_match(self, key: str, spelling: str) -> Match | None:
         """Match a phrase by `spelling`, else without accents, else by the stems in `key`."""
-        if key not in self.keys:
-            return None
         stem_concepts = self._inflected_concepts_by_key.get(key, ())
         concepts = self._concepts_by_spelling.get(spelling)
         concepts = concepts or self._concepts_by_folded_spelling.get(fold_text(spelling))
         if concepts:
-            return Match(concepts, stem_concepts, is_inflected=False)
-        return Match(stem_concepts, stem_concepts, is_inflected=True) if stem_concepts else None
+            return create_match(concepts, stem_concepts, False)
+        return create_match(stem_concepts, stem_concepts, True) if stem_concepts else None
 
 
 @cache

@@ -2,7 +2,9 @@
 
 import re
 from collections.abc import Sequence
+from functools import cache
 from itertools import groupby, pairwise
+from operator import attrgetter
 from typing import NamedTuple
 
 from inkhop_api.translation.identification import SegmentedBlock
@@ -50,6 +52,8 @@ def create_phrase(english_text: str, target: Language) -> Phrase:
 
 def translate_terms(block: SegmentedBlock, terms: Sequence[Term], target: Language) -> list[Phrase]:
     """Translate the `terms` of `block`, with a boundary at each line break between statements."""
+    if "\n" not in block.text and block.language.word_separator:
+        return translate_statement(block.text, terms, target)
     phrases: list[Phrase] = []
     start = 0
     for index, (left, right) in enumerate(pairwise(terms), start=1):
@@ -79,15 +83,15 @@ def is_wrapped(left: Term, right: Term, language: Language) -> bool:
 
 def translate_statement(text: str, terms: Sequence[Term], target: Language) -> list[Phrase]:
     phrases: list[Phrase] = []
-    for concept, group in groupby(terms, key=lambda term: term.concept):
+    for concept, group in groupby(terms, key=attrgetter("concept")):
         run = list(group)
         if concept is None:
             phrases += copy_source_text(text[run[0].start : run[-1].end])
         # The lexicon has no genders, and menus and signs read well without articles.
         elif concept.role is not Role.ARTICLE:
-            is_counted = any(item.role is Role.NUMBER and item.text != "1" for item in phrases[-1:])
-            is_plural = run[0].is_inflected or (is_counted and concept.role is Role.UNIT)
-            phrases += [translate_concept(concept, target, is_plural=is_plural)] * len(run)
+            is_counted = phrases and phrases[-1].role is Role.NUMBER and phrases[-1].text != "1"
+            is_plural = run[0].is_inflected or (bool(is_counted) and concept.role is Role.UNIT)
+            phrases += [translate_concept(concept, target, is_plural)] * len(run)
     return phrases
 
 
@@ -102,7 +106,8 @@ def copy_source_text(text: str) -> list[Phrase]:
     return [phrase for phrase in phrases if phrase.text]
 
 
-def translate_concept(concept: Concept, target: Language, *, is_plural: bool) -> Phrase:
+@cache
+def translate_concept(concept: Concept, target: Language, is_plural: bool) -> Phrase:
     text, *synonyms = concept.synonyms[target]
     phrase = Phrase(text, concept.role, gloss=concept.get_text(ENGLISH))
     if target is not ENGLISH:

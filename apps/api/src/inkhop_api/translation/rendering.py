@@ -18,9 +18,11 @@ from inkhop_api.translation.senses import select_terms
 
 # A longer clause is prose, which word-for-word translation garbles.
 MAX_CLAUSE_PHRASE_COUNT = 8
+# A block with a full stop is seldom a sign, and needs the grammar that signs leave out.
+MAX_SENTENCE_PHRASE_COUNT = 4
 SPACED_PUNCTUATION = str.maketrans({"、": ",", "。": ".", "・": "/", "¡": None, "¿": None})
-CLOSING_PUNCTUATION = tuple(",.;:!?)]*」】\n")
-OPENING_PUNCTUATION = tuple("([「【\n")
+CLOSING_PUNCTUATION = frozenset(",.;:!?)]*」】\n")
+OPENING_PUNCTUATION = frozenset("([「【\n")
 LINE_START_PATTERN = re.compile(r"^\W*\w", re.MULTILINE)
 
 
@@ -28,25 +30,29 @@ def translate_block(block: SegmentedBlock, target: Language, *, is_menu: bool) -
     """Return the translation, or None if `block` is declined or already in `target`."""
     if not block.is_recognized or block.language is target:
         return None
+    # Outside a menu, a food among unknown words is a coincidence.
+    if block.coverage < 1 and not is_menu:
+        return None
     terms = select_terms(block, is_menu=is_menu)
     concepts = [term.concept for term in terms if term.concept]
     if any(concept.domain is Domain.MEDICINE for concept in concepts):
         return None
-    has_negation = any(concept.is_negative for concept in concepts)
 
     source = block.language
     phrases = build_noun_phrases(translate_terms(block, terms, target), source, target)
+    is_sentence = block.text.endswith((".", "。"))
+    max_phrase_count = MAX_SENTENCE_PHRASE_COUNT if is_sentence else MAX_CLAUSE_PHRASE_COUNT
     result: list[Phrase] = []
     for is_boundary, group in groupby(phrases, key=lambda phrase: phrase.is_boundary):
         clause = list(group)
         if source.has_postpositions:
             clause = swap_adpositions(clause[::-1])[::-1]
         if not (is_boundary or block.is_dish):
-            is_prose = (
-                sum(item.role is not Role.NUMBER for item in clause) > MAX_CLAUSE_PHRASE_COUNT
-            )
+            is_prose = sum(item.role is not Role.NUMBER for item in clause) > max_phrase_count
             # In "No fumar, comer ni beber", the negation also governs the other clause.
-            if is_prose or (has_negation and is_bare_command(clause)):
+            if is_prose or (
+                is_bare_command(clause) and any(concept.is_negative for concept in concepts)
+            ):
                 return None
             if (arranged_clause := arrange_clause(clause, source, target)) is None:
                 return None
@@ -60,13 +66,11 @@ def translate_block(block: SegmentedBlock, target: Language, *, is_menu: bool) -
 def join_text(phrases: Sequence[Phrase], target: Language) -> str:
     text = ""
     for phrase in phrases:
+        addition = phrase.text
         if target.word_separator:
-            addition = phrase.text.translate(SPACED_PUNCTUATION)
-            is_attached = addition.startswith(CLOSING_PUNCTUATION) or text.endswith(
-                OPENING_PUNCTUATION
-            )
+            addition = addition if phrase.gloss else addition.translate(SPACED_PUNCTUATION)
+            is_attached = addition[:1] in CLOSING_PUNCTUATION or text[-1:] in OPENING_PUNCTUATION
         else:
-            addition = phrase.text
             # Adjacent numbers or Latin words would merge without a space.
             is_attached = not (text[-1:].isascii() and addition[0].isascii())
         text += addition if is_attached else f" {addition}"

@@ -1,11 +1,10 @@
 """Division of a block's tokens into the longest phrases that the lexicon knows."""
 
-from collections.abc import Iterator, Sequence, Set
-from functools import cache
-from typing import NamedTuple
+from collections.abc import Sequence, Set
+from dataclasses import dataclass
 
 from inkhop_api.translation.lexicon import CONTENT_ROLES, FOOD_ROLES, Role
-from inkhop_api.translation.phrase_index import Match, PhraseIndex
+from inkhop_api.translation.phrase_index import Match, PhraseIndex, create_match
 from inkhop_api.translation.tokens import Token
 
 MAX_COMPOUND_LENGTH = 40
@@ -21,53 +20,51 @@ INFLECTED_PHRASE_COST = 1.1
 UNKNOWN_TOKEN_COST = 3.0
 
 
-class Segment(NamedTuple):
-    tokens: Sequence[Token]
+@dataclass(slots=True)
+class Segment:
+    start: int
+    end: int
+    token_count: int
     # None for a number, punctuation or an unknown word.
     match: Match | None
 
 
 def split_segments(tokens: Sequence[Token], index: PhraseIndex) -> list[Segment]:
     """Return the segmentation with the fewest unknown tokens and the fewest phrases."""
-    get_stem = cache(index.get_stem)
-    stems = [get_stem(token.folded) for token in tokens]
-    # Entry i describes the cheapest segmentation of tokens[i:].
-    costs = [0.0] * (len(tokens) + 1)
-    first_phrases: dict[int, Segment] = {}
-    for start in reversed(range(len(tokens))):
-        costs[start] = UNKNOWN_TOKEN_COST + costs[start + 1]
-        for end, match in find_phrases(tokens, stems, start, index):
-            cost = (INFLECTED_PHRASE_COST if match.is_inflected else PHRASE_COST) + costs[end]
-            if cost <= costs[start]:
-                costs[start] = cost
-                first_phrases[start] = Segment(tokens[start:end], match)
-
+    first_phrases = find_first_phrases(tokens, index)
     segments: list[Segment] = []
     start = 0
     while start < len(tokens):
-        segment = first_phrases.get(start) or Segment([tokens[start]], None)
-        if segment.match or not index.language.has_compounds:
-            segments.append(segment)
-        else:
-            token = tokens[start]
-            segments += split_compound(token, index) or split_food_suffix(token, index) or [segment]
-        start += len(segment.tokens)
+        token = tokens[start]
+        end, match = first_phrases.get(start, (start + 1, None))
+        parts = None
+        if not match and index.language.has_compounds and token.folded.isalpha():
+            parts = split_compound(token, index) or split_food_suffix(token, index)
+        segments += parts or [Segment(token.start, tokens[end - 1].end, end - start, match)]
+        start = end
     return segments
 
 
-def find_phrases(
-    tokens: Sequence[Token], stems: Sequence[str], start: int, index: PhraseIndex
-) -> Iterator[tuple[int, Match]]:
-    """Yield the end index and the match of each phrase that begins at `start`, shortest first."""
-    separator = index.language.word_separator
-    key, spelling = stems[start], tokens[start].spelling
-    for end in range(start + 1, len(tokens) + 1):
-        if match := index.find_match(key, spelling):
-            yield end, match
-        if key not in index.key_prefixes or end == len(tokens):
-            return
-        key += separator + stems[end]
-        spelling += separator + tokens[end].spelling
+def find_first_phrases(tokens: Sequence[Token], index: PhraseIndex) -> dict[int, tuple[int, Match]]:
+    """Map each `start` to the end and the match that begin the cheapest split of tokens[start:]."""
+    separator, token_count = index.language.word_separator, len(tokens)
+    stems = [index.get_stem(token.folded) for token in tokens]
+    costs = [0.0] * (token_count + 1)
+    first_phrases = {}
+    for start in reversed(range(token_count)):
+        key, spelling, end = stems[start], tokens[start].spelling, start + 1
+        costs[start] = UNKNOWN_TOKEN_COST + costs[end]
+        while True:
+            if key in index.keys and (match := index.find_match(key, spelling)):
+                cost = (INFLECTED_PHRASE_COST if match.is_inflected else PHRASE_COST) + costs[end]
+                if cost <= costs[start]:
+                    costs[start], first_phrases[start] = cost, (end, match)
+            if end == token_count or key not in index.key_prefixes:
+                break
+            key += separator + stems[end]
+            spelling += separator + tokens[end].spelling
+            end += 1
+    return first_phrases
 
 
 def split_compound(
@@ -75,7 +72,7 @@ def split_compound(
 ) -> list[Segment] | None:
     """Return the parts of a compound such as "Kürbiscremesuppe", or None if one is unknown."""
     length = len(token.folded)
-    if length > MAX_COMPOUND_LENGTH or not token.folded.isalpha():
+    if length > MAX_COMPOUND_LENGTH:
         return None
     is_spaced = bool(index.language.word_separator)
     min_length = MIN_SPACED_PART_LENGTH if is_spaced else MIN_KATAKANA_PART_LENGTH
@@ -111,7 +108,7 @@ def split_food_suffix(token: Token, index: PhraseIndex) -> list[Segment] | None:
     for start in range(first_start, length - MIN_FOOD_SUFFIX_LENGTH + 1):
         suffix = match_compound_part(slice_token(token, start, length), index, FOOD_ROLES)
         if suffix:
-            return [Segment([slice_token(token, 0, start)], None), suffix]
+            return [Segment(token.start, token.start + start, 1, None), suffix]
     return None
 
 
@@ -119,11 +116,13 @@ def match_compound_part(
     part: Token, index: PhraseIndex, roles: Set[Role] = CONTENT_ROLES
 ) -> Segment | None:
     # Stemming also removes a linking element, such as the "s" of "Kalbsleber".
-    match = index.find_match(index.get_stem(part.folded), part.spelling)
-    if match is None:
+    key = index.get_stem(part.folded)
+    match = index.find_match(key, part.spelling) if key in index.keys else None
+    if match is None or match.roles.isdisjoint(roles):
         return None
     concepts = tuple(concept for concept in match.concepts if concept.role in roles)
-    return Segment([part], match._replace(concepts=concepts)) if concepts else None
+    match = create_match(concepts, match.stem_concepts, match.is_inflected)
+    return Segment(part.start, part.end, 1, match)
 
 
 def slice_token(token: Token, start: int, end: int) -> Token:

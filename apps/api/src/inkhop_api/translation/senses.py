@@ -2,8 +2,8 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import dataclass
 from itertools import pairwise
-from typing import NamedTuple
 
 from inkhop_api.translation.identification import SegmentedBlock
 from inkhop_api.translation.languages import Language
@@ -30,7 +30,8 @@ LABEL_PATTERN = re.compile(r"[A-Z](?=\d|\s*(?:$|[,:/)]))")
 PRIVATIVE_SUFFIX_PATTERN = re.compile("frei(e[mnrs]?)?|vrije?|free", re.IGNORECASE)
 
 
-class Term(NamedTuple):
+@dataclass(slots=True)
+class Term:
     """A span of a block. Without a concept it is a number, punctuation or an unknown word."""
 
     source_text: str
@@ -54,44 +55,36 @@ def select_terms(block: SegmentedBlock, *, is_menu: bool) -> list[Term]:
     evidence = block.menu_evidence
     excluded_domain = Domain.SIGNS if (evidence > 0 if evidence else is_menu) else Domain.MENU
     terms: list[Term] = []
+    role = None
     for segment in block.segments:
-        start, end = segment.tokens[0].start, segment.tokens[-1].end
-        concept, is_inflected = None, False
-        if (match := segment.match) and not LABEL_PATTERN.match(block.text, start):
-            previous_role = terms[-1].role if terms else None
-            concept = find_adjective_sense(match, previous_role, block.language)
-            concept = concept or select_concept(match.concepts, excluded_domain, previous_role)
-            is_inflected = match.is_inflected
-        verbatim_role = Role.NUMBER if block.text[start].isdigit() else None
-        role = concept.role if concept else verbatim_role
-        terms.append(Term(block.text[start:end], start, end, concept, role, is_inflected))
+        start, end, match = segment.start, segment.end, segment.match
+        text = block.text[start:end]
+        if match and not (len(text) == 1 and LABEL_PATTERN.match(block.text, start)):
+            concept = select_concept(match, excluded_domain, role, block.language)
+            role = concept.role
+            terms.append(Term(text, start, end, concept, role, match.is_inflected))
+        else:
+            role = Role.NUMBER if text[:1].isdigit() else None
+            terms.append(Term(text, start, end, None, role, is_inflected=False))
     # Right to left, so that every article of a name such as "de la Vega" sees the name after it.
     for index in reversed(range(len(terms) - 1)):
-        if terms[index].role in CONTEXT_DEPENDENT_ROLES:
-            concept = resolve_function_word(terms, index)
-            role = concept.role if concept else None
-            terms[index] = terms[index]._replace(concept=concept, role=role)
-    return move_privative_suffixes(terms, block.text)
-
-
-def find_adjective_sense(
-    match: Match, previous_role: Role | None, language: Language
-) -> Concept | None:
-    """Return the adjective that shares the stem of a dish, where it is the likelier sense.
-
-    After a food, "grigliata" is "grilled" and not "grill platter". So is an unlisted inflection.
-    """
-    follows_food = language.is_head_first and previous_role in MODIFIED_ROLES
-    if match.concepts[0].role is not Role.DISH or not (follows_food or match.is_inflected):
-        return None
-    return next((sense for sense in match.stem_concepts if sense.role is Role.ADJECTIVE), None)
+        if (term := terms[index]).role in CONTEXT_DEPENDENT_ROLES:
+            term.concept = resolve_function_word(terms, index)
+            term.role = term.concept.role if term.concept else None
+    has_suffix = PRIVATIVE_SUFFIX_PATTERN.search(block.text)
+    return move_privative_suffixes(terms, block.text) if has_suffix else terms
 
 
 def select_concept(
-    concepts: Sequence[Concept], excluded_domain: Domain, previous_role: Role | None
+    match: Match, excluded_domain: Domain, previous_role: Role | None, language: Language
 ) -> Concept:
-    if len(concepts) == 1:
-        return concepts[0]
+    # After a food, "grigliata" is "grilled" and not "grill platter". So is an unlisted inflection.
+    if match.is_inflected or (language.is_head_first and previous_role in MODIFIED_ROLES):
+        for concept in match.stem_concepts:
+            if concept.role is Role.ADJECTIVE and match.concepts[0].role is Role.DISH:
+                return concept
+    if len(match.concepts) == 1:
+        return match.concepts[0]
 
     def rank_concept(concept: Concept) -> tuple[bool, ...]:
         continues_range = previous_role in RANGE_BOUND_ROLES and concept.role is Role.TO
@@ -102,7 +95,7 @@ def select_concept(
         is_excluded = concept.domain is excluded_domain
         return not is_expected, is_unexpected, is_excluded, concept.role is Role.TO
 
-    return min(concepts, key=rank_concept)
+    return min(match.concepts, key=rank_concept)
 
 
 def resolve_function_word(terms: Sequence[Term], index: int) -> Concept | None:
@@ -120,6 +113,10 @@ def resolve_function_word(terms: Sequence[Term], index: int) -> Concept | None:
     if term.role is Role.TO and index > 0 and terms[index - 1].role in FOOD_ROLES | {None}:
         # "Spaghetti alla Nerano" names a style, not a destination.
         return None if next_term.is_unknown_word else term.concept
+    is_range = index > 0 and terms[index - 1].role in RANGE_BOUND_ROLES
+    if term.role is Role.TO and next_term.role is Role.NUMBER and not is_range:
+        # "Ferme à 19 heures".
+        return get_concept("at")
     if term.role is Role.OF and next_term.role in RANGE_BOUND_ROLES and Role.TO in following_roles:
         return get_concept("from")
     return term.concept
@@ -131,6 +128,6 @@ def move_privative_suffixes(terms: list[Term], text: str) -> list[Term]:
     for index, (noun, suffix) in enumerate(pairwise(terms)):
         is_attached = noun.role in NOUN_ROLES and text[noun.end : suffix.start] in ("", "-")
         if is_attached and PRIVATIVE_SUFFIX_PATTERN.fullmatch(suffix.source_text):
-            without = suffix._replace(concept=get_concept("without"), role=Role.WITHOUT)
-            result[index : index + 2] = without, noun
+            suffix.concept, suffix.role = get_concept("without"), Role.WITHOUT
+            result[index : index + 2] = suffix, noun
     return result

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from typing import NamedTuple
+from dataclasses import dataclass
 
 from inkhop_api.text_folding import fold_text
 
@@ -26,7 +26,8 @@ TOKEN_PATTERN = re.compile(
 )
 
 
-class Token(NamedTuple):
+@dataclass(slots=True)
+class Token:
     # Lower case, with accents, and with "ß" and "œ" spelled out.
     spelling: str
     folded: str
@@ -46,7 +47,9 @@ def split_tokens(text: str) -> list[Token]:
     tokens = []
     for match in TOKEN_PATTERN.finditer(fold_text(text)):
         start, end = match.span("token")
-        spelling = text[start:end].casefold().replace("œ", "oe")
-        folded = spelling if FOREIGN_LETTER_PATTERN.search(spelling) else fold_text(spelling)
+        spelling, folded = text[start:end].casefold(), match["token"]
+        if spelling != folded:
+            spelling = spelling.replace("œ", "oe")
+            folded = spelling if FOREIGN_LETTER_PATTERN.search(spelling) else fold_text(spelling)
         tokens.append(Token(spelling, folded, start, end))
     return tokens
