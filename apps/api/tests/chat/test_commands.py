@@ -67,3 +67,10 @@ def test_a_declined_question_suggests_the_printed_contact(get_reply):
     reply = get_reply("poster", "Can I bring my dog?", recognized_text="hello@pier.example")
 
     assert reply.action == ChatAction(type="email", recipient="hello@pier.example")
+
+
+@pytest.mark.parametrize("question", ["And calls?", "Calls?"])
+def test_a_question_about_a_line_of_a_bill_is_no_command(ask_questions, question):
+    text = "Calls £6.80\nTotal £92.40\nTel 01632 960221"
+
+    assert "“Calls £6.80”" in ask_questions("bill", question, recognized_text=text)

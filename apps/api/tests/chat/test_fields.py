@@ -136,3 +136,9 @@ def test_the_method_of_payment_is_quoted_instead_of_the_total(get_reply):
     reply = get_reply("receipt", "How did I pay?", recognized_text="AMEX ****1009")
 
     assert reply.quotes == ["AMEX ****1009"]
+
+
+def test_a_time_without_a_keyword_is_the_start(get_reply):
+    reply = get_reply("poster", "What time should we get there?", end="2027-03-13T22:00:00")
+
+    assert reply.source_fields == ["start"]

@@ -49,3 +49,16 @@ def test_an_age_does_not_match_the_same_number_in_a_dose(get_reply):
     )
 
     assert warning in reply.quotes
+
+
+def test_a_warning_does_not_answer_what_a_medicine_treats(ask_questions):
+    text = "Do not use if you have a fever.\nRelieves mild toothache."
+
+    answer = ask_questions("medicine", "What does it treat?", recognized_text=text)
+
+    assert answer.startswith("The photo says:\n\n“Relieves mild toothache.”")
+
+
+@pytest.mark.parametrize("question", ["What if I take too many?", "How much does it cost?"])
+def test_the_directions_do_not_answer_another_question(get_reply, question):
+    assert not get_reply("medicine", question).is_answered

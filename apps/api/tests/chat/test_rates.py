@@ -28,3 +28,19 @@ def test_a_follow_up_keeps_the_ticket_type(ask_questions):
     answer = ask_questions("sign", "How much for a child?", "And for two?", body=TICKETS)
 
     assert answer.startswith("2 × £4 is £8.")
+
+
+def test_a_follow_up_about_children_keeps_the_adults(ask_questions):
+    questions = ("How much for 2 adults and a child?", "And with three children?")
+
+    assert ask_questions("sign", *questions, body=TICKETS).startswith("2 × £9 + 3 × £4 is £30.")
+
+
+def test_the_speaker_pays_as_an_adult(ask_questions):
+    answer = ask_questions("sign", "What would me and my two kids pay?", body=TICKETS)
+
+    assert answer.startswith("1 × £9 + 2 × £4 is £17.")
+
+
+def test_a_family_of_unknown_ages_is_not_priced_as_adults(ask_questions):
+    assert "£36" not in ask_questions("sign", "How much for a family of four?", body=TICKETS)

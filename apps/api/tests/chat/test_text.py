@@ -68,3 +68,31 @@ def test_an_unanswerable_question_gets_the_list_of_capabilities(ask_questions):
         "I couldn't find that in the photo.\n\n"
         "You can ask me what you bought, to work out a tip or to split the bill."
     )
+
+
+def test_a_meal_that_the_business_serves_is_not_the_meal_on_the_receipt(get_reply):
+    text = "09/01/2027 12:10\nBrunch Sat & Sun 10am-2pm"
+
+    reply = get_reply("receipt", "When do they do brunch?", recognized_text=text)
+
+    assert reply.quotes == ["Brunch Sat & Sun 10am-2pm"]
+
+
+def test_a_sentence_that_wraps_before_a_capital_is_quoted_whole(get_reply):
+    text = "Please hand the signed consent form in at reception by Friday 7\nMay."
+
+    reply = get_reply("schedule", "What about the consent form?", recognized_text=text)
+
+    assert reply.quotes == [text.replace("\n", " ")]
+
+
+def test_the_signature_is_quoted_with_its_name(ask_questions):
+    text = "Yours sincerely,\nMrs A. Okoro"
+
+    assert "Okoro" in ask_questions("schedule", "Who signed it?", recognized_text=text)
+
+
+def test_an_english_line_gets_no_translation(ask_questions):
+    answer = ask_questions("sign", "Who is Carla?", title="Lost cat", body="Name: Carla")
+
+    assert answer == "The card says:\n\nName: Carla."

@@ -19,7 +19,6 @@ from inkhop_api.chat.intents.prices import answer_price_comparison
 from inkhop_api.chat.intents.rates import answer_rate_question
 from inkhop_api.chat.intents.text import (
     answer_dates_question,
-    answer_definition_question,
     answer_search_question,
     answer_summary_question,
 )
@@ -48,7 +47,6 @@ INTENT_HANDLERS = (
     answer_medicine_question,
     answer_search_question,
     answer_from_default_field,
-    answer_definition_question,
 )
 
 

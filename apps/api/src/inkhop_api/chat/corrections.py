@@ -121,7 +121,7 @@ def find_reworded_sentences(
         (topic, normalize_text(text))
         for topic, texts in texts_by_topic.items()
         for text in texts
-        if topic.value_type in ("place", "prose", "text")
+        if topic.value_type in ("place", "prose", "text") and topic.field_name != "timeZone"
     ]
     printed_text = " ".join(sentence.normalized_text for sentence in sentences)
     field_text = " ".join(value for _, value in values)

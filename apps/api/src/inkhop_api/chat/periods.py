@@ -58,7 +58,10 @@ def read_periods(sentences: Sequence[Sentence]) -> list[Period]:
     for sentence in sentences:
         tokens = list(list_tokens(sentence))
         if has_label(sentence):
-            heading = [sentence] if tokens or len(sentence.text) <= MAX_HEADING_LENGTH else []
+            is_heading = len(sentence.text) <= MAX_HEADING_LENGTH and not sentence.matches(
+                "address"
+            )
+            heading = [sentence] if tokens or is_heading else []
         for token in tokens:
             if not previous_token or starts_period(token, previous_token, periods[-1], sentence):
                 periods.append(Period(list(heading)))

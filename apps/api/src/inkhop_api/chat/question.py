@@ -12,6 +12,7 @@ from inkhop_api.chat.keywords import (
     NUMBER,
     compile_template,
     convert_number_words,
+    get_phrases,
     normalize_text,
 )
 from inkhop_api.chat.schemas import MAX_QUESTION_LENGTH, ChatTurn
@@ -33,7 +34,7 @@ TEMPLATES_BY_ANSWER_TYPE: dict[AnswerType, str] = {
     "count": "<asks_count>",
     "place": "<asks_place>",
     "person": r"^(?:\S+ ){0,2}<asks_person>|<asks_person> <stop_words>",
-    "amount": "<asks_amount>|<amount_endings>$",
+    "amount": "<asks_amount>|<amount_endings>$|^what (?:do|doe|would|will) .* <payment_verbs>$",
 }
 TIME_TYPES = ("clock", "date", "time")
 STOP_LISTS = "|".join(["stop_words", *(f"asks_{name}" for name in TEMPLATES_BY_ANSWER_TYPE)])
@@ -125,7 +126,9 @@ def parse_question(
         source_text = expand_number_follow_up(source_text[:MAX_QUESTION_LENGTH], previous)
         words = normalize_text(source_text).split()
         text = " ".join(correct_spelling(word, known_words) for word in words)
-        return Question(source_text, text, text, subject_words, previous, previous_answer)
+        is_habitual = compile_template("<habit_openers> (?:do |serv |have )?<meals>").search(text)
+        subjects = subject_words - set(get_phrases("meals") if is_habitual else ())
+        return Question(source_text, text, text, subjects, previous, previous_answer)
 
     for turn in history[-RECENT_TURN_COUNT:]:
         if turn.role == "user":

@@ -1,5 +1,7 @@
 """BM25 ranking of the sentences that account for every content word of a question."""
 
+import re
+from collections import Counter
 from collections.abc import Iterator, Sequence, Set
 from dataclasses import dataclass
 from enum import IntEnum
@@ -26,7 +28,12 @@ from inkhop_api.chat.question import (
 from inkhop_api.chat.sentences import Sentence
 
 MAX_RESULT_COUNT = 3
-DURATION_TEMPLATE = rf"{NUMBER} (?:\S+ )?<minutes|hours|days|weeks|long_units>|<durations>"
+# The look-ahead excludes an age.
+DURATION_TEMPLATE = (
+    rf"{NUMBER} (?:\S+ )?<minutes|hours|days|weeks|long_units>(?! <age_endings>)|<durations>"
+)
+UNCOUNTED_TEMPLATE = f"<numbered_labels|currencies> {NUMBER}"
+NAME_PATTERN = re.compile(r"\s[A-ZÀ-Þ]|^\w+$")
 AGE_TEMPLATE = f"{NUMBER}(?= <long_units> old)"
 ALTERNATIVES_TEMPLATE = r"\S+ or (?:<stop_words> )?\S+"
 
@@ -47,6 +54,10 @@ class Term:
     words: Sequence[str]
     synonyms: Set[str]
     role: Literal["content", "generic", "hint"]
+
+    @property
+    def is_light(self) -> bool:
+        return bool(compile_template("<light_verbs>").fullmatch(" ".join(self.words)))
 
     def match_sentence(self, sentence: Sentence) -> MatchLevel:
         if all(contains_phrase(sentence.search_text, word) for word in self.words):
@@ -104,9 +115,10 @@ def has_answer_type(passage: Passage, answer_type: AnswerType | None, *, is_name
             )
         case "count":
             text = normalize_text(" ".join(sentence.undated_text for sentence in passage))
-            return any(
-                map(str.isdigit, compile_template(f"<numbered_labels> {NUMBER}").sub("", text))
-            )
+            return any(map(str.isdigit, compile_template(UNCOUNTED_TEMPLATE).sub("", text)))
+        case "person":
+            is_named = is_named and not passage[-1].text.endswith(",")
+            return is_named or any(NAME_PATTERN.search(sentence.text) for sentence in passage)
         case "amount":
             has_money = any(sentence.amounts for sentence in passage) or matches("<free_of_charge>")
             return has_money or (is_named and (matches("<price_words>") or has_type("count")))
@@ -164,29 +176,16 @@ class SentenceSearch:
         if not answers:
             return []
         scores = self._score_sentences()
-        answers.sort(
-            key=lambda passage: (
-                self._get_priority(passage),
-                sum(scores[sentence] for sentence in passage),
-            ),
-            reverse=True,
-        )
-        signatures = [
-            (self._get_priority(passage), self._get_levels(passage)) for passage in answers
-        ]
-        return [
-            passage
-            for passage, signature in zip(answers, signatures, strict=True)
-            if signature == signatures[0]
-        ]
+        answers.sort(key=lambda passage: sum(map(scores.__getitem__, passage)), reverse=True)
+        priority = max(map(self._get_priority, answers))
+        answers = [passage for passage in answers if self._get_priority(passage) == priority]
+        levels = self._get_levels(answers[0])
+        return [passage for passage in answers if self._get_levels(passage) == levels]
 
     def _score_sentences(self) -> dict[Sentence, float]:
         """A term is one token of each sentence that has a synonym, and two if it is literal."""
         documents = [
-            [
-                *sentence.text.split(),
-                *(term for term, level in levels.items() for _ in range(level)),
-            ]
+            [*sentence.text.split(), *Counter(levels).elements()]
             for sentence, levels in self._levels.items()
         ]
         return dict(zip(self._levels, BM25Plus(documents).get_scores(self._terms), strict=True))
@@ -209,18 +208,19 @@ class SentenceSearch:
         if self._content_terms:
             has_terms = self._content_terms <= terms
         elif answer_type in (None, "person", "place"):
-            has_terms = bool(terms) and 2 * generic_count >= len(self._generic_terms)
+            # The "pay" of "what if I pay late?" does not account for the question.
+            required = {
+                term for term in self._generic_terms if not term.is_light
+            } or self._generic_terms
+            has_terms = bool(terms) and 2 * len(terms & required) >= len(required)
         else:
             has_terms = generic_count > 0 or not self._generic_terms
         if not has_terms and (
             self.has_terms or not answer_type or not self._is_in_previous_answer(passage)
         ):
             return False
-        return has_answer_type(
-            passage,
-            answer_type,
-            is_named=bool(self._content_terms) or (answer_type == "clock" and generic_count > 0),
-        )
+        is_named = bool(self._content_terms) or (answer_type == "clock" and generic_count > 0)
+        return has_answer_type(passage, answer_type, is_named=is_named)
 
     def _are_related(self, first: Sentence, second: Sentence) -> bool:
         """Return whether both have a content term or a time, or `second` is only a value."""
@@ -230,6 +230,9 @@ class SentenceSearch:
             return True
         if not self._levels[first] and self.has_terms:
             return False
+        # The name follows "Yours sincerely,".
+        if first.text.endswith(","):
+            return True
         words = list_content_words(normalize_text(second.undated_text))
         return bool(first.times and second.times) or not any(map(str.isalpha, words))
 

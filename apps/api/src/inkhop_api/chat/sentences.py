@@ -29,6 +29,8 @@ MAX_SENTENCE_COUNT = 1000
 MAX_HEADING_LENGTH = 60
 # The cost of translating a sentence grows quadratically with its length.
 SENTENCE_PART_PATTERN = re.compile(r"\S.{0,999}(?=\s|$)|\S{1,1000}")
+# A long line without final punctuation is wrapped if the next one ends a sentence.
+FULL_LINE_BREAK_PATTERN = re.compile(r"^(\w.{44,}\w)\n(?=\w.*\w\.(?:\s|$))", re.MULTILINE)
 MARKDOWN_PATTERN = re.compile(r"^#+ |(?<=^[-*] )\[[ x]\] ")
 DIGIT_RUN_PATTERN = re.compile(r"(?<![\w.,/-])[+(]{0,2}[0-9](?:[ ().-]{0,2}[0-9]){6,14}(?![\w:/])")
 PHONE_FORMAT_PATTERN = re.compile(r"[+(].*|0[0-9]{1,4} [0-9 ]{6,}|[0-9]{3}[-.][0-9]{3}[-.][0-9]{4}")
@@ -111,6 +113,7 @@ def read_sentences(
     texts: Sequence[str], vocabulary: Vocabulary, *, is_menu: bool = False
 ) -> list[Sentence]:
     """Return the sentences of the lines in `texts`, with translations. A blank line is a break."""
+    texts = FULL_LINE_BREAK_PATTERN.sub(r"\1 ", "\n".join(texts)).split("\n")
     lines = list(lay_out_lines(texts, vocabulary))
     parts = (
         replace(sentence, text=part)

@@ -5,11 +5,7 @@ from dataclasses import dataclass
 from functools import cache, cached_property
 from typing import Literal
 
-from inkhop_api.chat.keywords import (
-    build_alternation,
-    normalize_text,
-    read_data_file,
-)
+from inkhop_api.chat.keywords import build_alternation, get_phrases, normalize_text, read_data_file
 from inkhop_api.chat.question import AnswerType
 from inkhop_api.extraction.fields import CaptureKind
 
@@ -35,7 +31,8 @@ class FieldTopic:
 
     @cached_property
     def any_keyword_template(self) -> str:
-        return build_alternation(map(normalize_text, [*self.keywords, *self.weak_keywords]))
+        days = get_phrases("day_parts") if "time" in self.default_for else []
+        return build_alternation(map(normalize_text, [*self.keywords, *self.weak_keywords, *days]))
 
 
 @cache

@@ -81,11 +81,8 @@ def describe_calculation(
                 answer="How many people are sharing? Try “Split it between 3”.", is_answered=False
             )
         steps.append(describe_split(total, int(count), currency))
-    return (
-        ChatReply(answer=join_paragraphs(*steps), source_fields=sorted(source_fields))
-        if steps
-        else None
-    )
+    answer = join_paragraphs(*steps)
+    return ChatReply(answer=answer, source_fields=sorted(source_fields)) if answer else None
 
 
 def find_service_charge(capture: Capture) -> Decimal | None:

@@ -32,6 +32,7 @@ TEMPLATES_BY_ACTION_TYPE: dict[ChatActionType, str] = {
     "call": "^(?:<command_openers> )*<call>",
     "email": "^(?:<command_openers> )*<email>",
 }
+CONTACT_ACTION_TYPES = ("call", "email")
 # Two spaces are what is left of a removed day or time.
 TASK_PATTERN = re.compile(
     r"\bto (\w.*?)(?: at| on| by)?(?=  | in (?:an? |\d)|[.!?]*$)", re.IGNORECASE
@@ -48,15 +49,21 @@ def answer_command(question: Question, capture: Capture) -> ChatReply | None:
                 is_answered=False,
             )
         return offer_action(reminder, capture)
+    is_bare_question = question.source_text.endswith("?") and not question.matches(
+        "^<command_openers>"
+    )
     for action_type, template in TEMPLATES_BY_ACTION_TYPE.items():
-        if not question.matches(template):
+        # "Calls?" and "Email?" ask about a line of the photo.
+        if not question.matches(template) or (
+            is_bare_question and action_type in CONTACT_ACTION_TYPES
+        ):
             continue
         rest = question.remove_matches(template).remove_matches("<command_words>")
         if not rest.content_words and (action := create_card_action(action_type, capture)):
             return offer_action(action, capture)
         if action_type == "createEvent":
             return offer_named_event(rest, capture)
-        if action_type in ("call", "email") and not rest.content_words:
+        if action_type in CONTACT_ACTION_TYPES and not rest.content_words:
             return decline_question()
     return None
 
@@ -91,22 +98,16 @@ def create_reminder(question: Question, capture: Capture) -> ChatAction | None:
     offset, text = parse_duration(normalize_text(TASK_PATTERN.sub("", rest.source_text)))
     rest = rest.replace_text(text).remove_matches("<create_reminder|command_words>")
     topics = [topic for topic in capture.topics if topic.value_type == "time"]
-    topic = next(
-        (topic for topic in topics if rest.matches(topic.keyword_template)),
-        next(iter(topics), None),
-    )
+    named_topics = [topic for topic in topics if rest.matches(topic.keyword_template)]
+    topic = next(iter(named_topics or topics), None)
 
     day, clock = day or moment.day, moment.clock
     if offset and rest.matches("<before>"):
         if not topic or not (deadline := capture.get_local_time(topic.field_name)):
             return None
-        day, rest = (
-            (deadline - offset).date(),
-            rest.remove_matches(f"<before>|{topic.any_keyword_template}"),
-        )
-        clock = clock or (
-            (deadline - offset).time() if capture.has_clock_time(topic.field_name) else None
-        )
+        start, has_clock = deadline - offset, capture.has_clock_time(topic.field_name)
+        day, clock = start.date(), clock or (start.time() if has_clock else None)
+        rest = rest.remove_matches(f"<before>|{topic.any_keyword_template}")
     elif offset and capture.now and not day:
         start = capture.now + offset
         day, clock = start.date(), start.time() if offset.seconds else clock

@@ -23,6 +23,8 @@ from inkhop_api.chat.sentences import Sentence
 from inkhop_api.extraction.fields import TIME_ZONES
 from inkhop_api.extraction.tickets.airports import load_airports
 
+NIGHTLY_PRICE_TEMPLATE = "<per_night|sums|calculation_words>"
+
 
 class TimePoint(NamedTuple):
     """A time with its zone, and the field or the sentence that it came from."""
@@ -33,30 +35,23 @@ class TimePoint(NamedTuple):
 
 
 def answer_duration_question(question: Question, capture: Capture) -> ChatReply | None:
-    if question.matches_only("<per_night|sums|calculation_words>") and question.matches(
-        "<per_night>"
-    ):
+    if question.matches("<per_night>") and question.matches_only(NIGHTLY_PRICE_TEMPLATE):
         return describe_nightly_price(capture)
     if question.answer_type != "duration":
         return None
+    # "Take off" names a time, although "take" alone does not.
+    rest = question.remove_matches("<asks_duration|lasting>(?! off)")
     parts = [
         part
-        for part in question.remove_matches("<asks_duration|lasting>").split_at(
-            "<interval_links|countdown>"
-        )
+        for part in rest.split_at("<interval_links|countdown>")
         if part.significant_words or not question.subject_words.isdisjoint(part.text.split())
     ]
-    if (
-        len(parts) == 1
-        and question.previous
-        and question.is_follow_up
-        and question.matches("<before|after>")
-    ):
+    is_relative = question.is_follow_up and question.matches("<before|after>")
+    if len(parts) == 1 and question.previous and is_relative:
         parts.append(question.previous)
     if len(parts) == 2:
-        return describe_interval(
-            find_point(parts[0], capture), find_point(parts[1], capture), capture
-        )
+        start, end = (find_point(part, capture) for part in parts)
+        return describe_interval(start, end, capture)
     if question.matches("<countdown>") and len(parts) < 2:
         point = find_point(parts[0] if parts else question.replace_text(""), capture)
         return describe_countdown(point, capture.now, capture) if point and capture.now else None
@@ -66,9 +61,8 @@ def answer_duration_question(question: Question, capture: Capture) -> ChatReply 
         return ChatReply(
             answer=f"It's {format_count(night_count, 'night')}.", source_fields=["start", "end"]
         )
-    return describe_interval(
-        read_field_point("start", capture), read_field_point("end", capture), capture
-    )
+    start, end = read_field_point("start", capture), read_field_point("end", capture)
+    return describe_interval(start, end, capture)
 
 
 def get_time_zone(capture: Capture, *, is_destination: bool = False) -> tzinfo:
@@ -133,11 +127,8 @@ def describe_interval(
         else format_local_time(value, capture.locale, includes_time=has_clock)
         for value in (start, end)
     )
-    note = (
-        ", allowing for the time difference"
-        if has_clock and start.utcoffset() != end.utcoffset()
-        else ""
-    )
+    has_zone_change = has_clock and start.utcoffset() != end.utcoffset()
+    note = ", allowing for the time difference" if has_zone_change else ""
     if not has_clock and last.source == "end":
         duration, note = duration + timedelta(days=1), ", counting both days"
     return cite_points(
@@ -152,9 +143,8 @@ def describe_countdown(point: TimePoint, now: datetime, capture: Capture) -> Cha
     duration_text = format_duration(abs(duration))
     relation = f"is in {duration_text}" if duration.days >= 0 else f"was {duration_text} ago"
     # The request has the phone's clock, but not its zone.
-    note = (
-        ", if you're in that time zone" if point.has_clock and point.value.tzinfo is not UTC else ""
-    )
+    has_zone = point.has_clock and point.value.tzinfo is not UTC
+    note = ", if you're in that time zone" if has_zone else ""
     return cite_points(f"{time_text} {relation if duration else 'is today'}{note}.", point)
 
 
@@ -164,11 +154,8 @@ def count_nights(capture: Capture) -> int:
 
 
 def describe_nightly_price(capture: Capture) -> ChatReply | None:
-    total, night_count, currency = (
-        capture.get_amount("total"),
-        count_nights(capture),
-        capture.currency,
-    )
+    total, currency = capture.get_amount("total"), capture.currency
+    night_count = count_nights(capture)
     if not total or not night_count:
         return None
     price_text = format_amount(round_amount(total / night_count, currency), currency)

@@ -11,7 +11,7 @@ from inkhop_api.chat.intents.text import describe_time_range
 from inkhop_api.chat.moments import Moment, parse_moment
 from inkhop_api.chat.question import Question
 from inkhop_api.chat.schemas import ChatReply
-from inkhop_api.chat.search import has_answer_type, list_terms
+from inkhop_api.chat.search import MatchLevel, has_answer_type, list_terms
 
 ORDINAL_SUFFIX_PATTERN = re.compile("(?<=[0-9])(?:st|nd|rd|th)")
 
@@ -61,7 +61,9 @@ def select_events(question: Question, schedule: list[Event], capture: Capture) -
     rest = rest.replace_text(ORDINAL_SUFFIX_PATTERN.sub("", rest.text))
     is_named = False
     for term in list_terms(rest):
-        matches = [event for event in events if term.match_sentence(event.sentence)]
+        # The synonyms of a generic word, such as "until" for "deadline", are in every entry.
+        min_level = MatchLevel.SYNONYM if term.role == "content" else MatchLevel.LITERAL
+        matches = [event for event in events if term.match_sentence(event.sentence) >= min_level]
         if matches or set(term.words).intersection(rest.content_words):
             events, is_named = matches, True
 

@@ -2,14 +2,11 @@
 
 from inkhop_api.chat.actions import create_card_action
 from inkhop_api.chat.capture import Capture
-from inkhop_api.chat.formatting import join_names
 from inkhop_api.chat.intents.medicine import PHARMACIST_ADVICE
 from inkhop_api.chat.question import Question
 from inkhop_api.chat.replies import decline_question, quote_sentences
 from inkhop_api.chat.schemas import ChatReply
 from inkhop_api.chat.search import SentenceSearch
-
-MAX_SUGGESTED_FIELD_COUNT = 4
 
 
 def answer_greeting(question: Question, capture: Capture) -> ChatReply | None:
@@ -38,7 +35,4 @@ def describe_capabilities(capture: Capture) -> str:
         return "You can ask me what a dish is, what's cheapest or about diets and allergens."
     if capture.has_intent("items"):
         return "You can ask me what you bought, to work out a tip or to split the bill."
-    labels = [topic.label for topic in capture.topics if capture.get_text(topic.field_name)]
-    if capture.has_intent("full_text") or not labels:
-        return "You can ask me what it says or which dates it mentions."
-    return f"You can ask me for the {join_names(labels[:MAX_SUGGESTED_FIELD_COUNT], 'or')}."
+    return "You can ask me about anything that the photo says."

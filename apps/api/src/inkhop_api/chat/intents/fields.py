@@ -15,6 +15,7 @@ from inkhop_api.chat.keywords import compile_template
 from inkhop_api.chat.question import TIME_TYPES, AnswerType, Question
 from inkhop_api.chat.replies import quote_sentences
 from inkhop_api.chat.schemas import ChatAction, ChatActionType, ChatReply
+from inkhop_api.chat.search import SentenceSearch
 from inkhop_api.chat.topics import FieldTopic
 from inkhop_api.chat.values import parse_text
 from inkhop_api.extraction.tickets.airports import load_airports
@@ -28,8 +29,8 @@ ACTION_TYPES_BY_FIELD: dict[str, ChatActionType] = {
 }
 DEADLINE_FIELDS = ("dueDate", "expiryDate")
 PHONE_LABELS = ("mobile", "work", "home")
-# No field holds the method of payment, although "pay" selects the total and the date.
-PAYMENT_METHOD_TEMPLATE = "how (?:did|do|can) (?:i|we) pay"
+# No field holds the method of payment or the payer, although "pay" selects several.
+PAYMENT_DETAILS_TEMPLATE = "<asks_method> (?:be )?<payment_verbs>|who <payment_verbs>"
 
 
 def answer_password_question(question: Question, capture: Capture) -> ChatReply | None:
@@ -50,7 +51,10 @@ def answer_field_question(question: Question, capture: Capture) -> ChatReply | N
     rest = question
     for topic in topics:
         rest = rest.remove_matches(topic.any_keyword_template)
-    if rest.remove_matches("<light_verbs>").significant_words:
+    rest = rest.remove_matches("<light_verbs>")
+    # "When should we get there?" may ask for a printed time, such as that of the doors.
+    has_printed_time = question.answer_type in TIME_TYPES and SentenceSearch(rest, []).has_terms
+    if rest.significant_words or has_printed_time:
         topics = []
     return describe_fields(topics, question, capture) or describe_labelled_phone(question, capture)
 
@@ -73,8 +77,10 @@ def find_topics(
     def find_words(template: str) -> set[str]:
         return set(" ".join(compile_template(template).findall(question.text)).split())
 
-    if question.matches(PAYMENT_METHOD_TEMPLATE):
+    if question.matches(PAYMENT_DETAILS_TEMPLATE):
         return []
+    # The "time" of "what time" is no keyword of the end time.
+    question = question.remove_matches("(?:what|which) (?:time|date)")
     answer_type = "time" if answer_type in TIME_TYPES else answer_type
     value_types = ("place", "text") if answer_type == "person" else (answer_type,)
     topics = [

@@ -43,14 +43,9 @@ def answer_hours_question(question: Question, capture: Capture) -> ChatReply | N
     if not (periods := select_periods(rest, capture, is_parking=is_parking)):
         return None
 
-    if (
-        capture.now
-        and not moment.weekdays
-        and not (question.answer_type or question.matches("<question_words>"))
-    ):
-        moment = Moment(
-            frozenset({capture.now.weekday()}), clock=moment.clock or capture.now.time()
-        )
+    is_yes_or_no = not (question.answer_type or question.matches("<question_words>"))
+    if (now := capture.now) and not moment.weekdays and is_yes_or_no:
+        moment = Moment(frozenset({now.weekday()}), clock=moment.clock or now.time())
     if moment != Moment():
         return describe_moment(moment, periods, capture.locale, is_opening=is_opening)
     exceptions = [period for period in periods if period.is_exception]
@@ -94,9 +89,8 @@ def describe_moment(
             if any(period.includes_moment(weekday, clock) for weekday in weekdays)
         ]
 
-    day_text = (
-        join_names([WEEKDAY_NAMES[weekday] for weekday in weekdays]) if moment.weekdays else None
-    )
+    day_names = [WEEKDAY_NAMES[weekday] for weekday in weekdays]
+    day_text = join_names(day_names) if moment.weekdays else None
     clock_text = format_clock(moment.clock, locale) if moment.clock else None
     moment_text = " at ".join(filter(None, (day_text, clock_text)))
     matches, same_day_periods = select_including(moment.clock), select_including(None)
@@ -116,10 +110,8 @@ def describe_moment(
     if all(period.is_exception for period in periods):
         return quote_periods(periods)
     if matches:
-        return quote_periods(
-            matches,
-            f"It's open on {moment_text}:" if is_opening else f"This applies on {moment_text}:",
-        )
+        verdict = "It's open" if is_opening else "This applies"
+        return quote_periods(matches, f"{verdict} on {moment_text}:")
     verdict = "it looks closed" if is_opening else "this does not apply"
     return quote_periods(
         same_day_periods or periods, f"{moment_text} is outside these hours, so {verdict}:"

@@ -13,7 +13,6 @@ from inkhop_api.chat.formatting import (
     join_paragraphs,
     round_amount,
 )
-from inkhop_api.chat.intents.diets import ALLERGY_ADVICE
 from inkhop_api.chat.mentions import (
     PRICE_TEMPLATE,
     Mention,
@@ -34,6 +33,8 @@ FRAMING_TEMPLATE = (
 def answer_item_question(question: Question, capture: Capture) -> ChatReply | None:
     if not capture.dishes or question.answer_type not in (None, "amount", "count"):
         return None
+    if question.matches("<asks_method>|how mani <people>"):
+        return None
     answer = describe_items(question, capture)
     return ChatReply(answer=answer, source_fields=["items"]) if answer else None
 
@@ -42,14 +43,10 @@ def describe_items(question: Question, capture: Capture) -> str | None:
     rest = question.remove_matches(FRAMING_TEMPLATE)
     if question.matches("<affordability>"):
         rest = rest.remove_matches(PRICE_TEMPLATE)
-    answer_type = (
-        "amount"
-        if question.matches("<sums>") and not question.answer_type
-        else question.thread_answer_type
-    )
-    if rest.matches("<negations|exclusions>"):
-        return None if answer_type else describe_other_dishes(rest, capture)
-    if (mentions := parse_mentions(rest, capture.dishes)) is None:
+    is_sum = question.matches("<sums>") and not question.answer_type
+    answer_type = "amount" if is_sum else question.thread_answer_type
+    mentions = parse_mentions(rest, capture.dishes)
+    if mentions is None or rest.matches("<negations|exclusions>"):
         return None
     antecedents = find_antecedents(question, capture.dishes)
     if mentions and question.previous and question.matches("^<follow_up_openers>.* <additions>"):
@@ -81,24 +78,6 @@ def describe_items(question: Question, capture: Capture) -> str | None:
     if answer_type == "count":
         return format_list(describe_count(dishes), format_dishes(dishes)) if dishes[1:] else None
     return describe_dishes(dishes)
-
-
-def describe_other_dishes(rest: Question, capture: Capture) -> str | None:
-    """List the dishes that do not mention what follows "without"."""
-    parts = [
-        parse_mentions(part, capture.dishes) for part in rest.split_at("<negations|exclusions>")
-    ]
-    if not capture.has_intent("diets") or len(parts) != 2 or parts[0] is None or not parts[1]:
-        return None
-    excluded_dishes = {dish for mention in parts[1] for dish in mention.matches}
-    dishes = [
-        dish for dish in list_dishes(parts[0]) or capture.dishes if dish not in excluded_dishes
-    ]
-    if not dishes:
-        return None
-    return join_paragraphs(
-        format_list("These don't mention it:", format_dishes(dishes)), ALLERGY_ADVICE
-    )
 
 
 def describe_count(dishes: Sequence[Dish]) -> str:
@@ -133,13 +112,11 @@ def describe_price(mentions: Sequence[Mention], *, is_purchase: bool) -> str | N
         return format_list("These are the prices I can see:", format_dishes(dishes))
     total_text = format_amount(total, first.currency)
     if others or mentions[0].quantity not in (None, first.quantity):
-        introduction = (
-            f"It's {total_text} for {join_names([mention.label for mention in mentions])}."
-        )
+        names = join_names([mention.label for mention in mentions])
+        introduction = f"It's {total_text} for {names}."
     elif first.amount and first.quantity > 1:
-        unit_text = format_amount(
-            round_amount(first.amount / first.quantity, first.currency), first.currency
-        )
+        unit_price = round_amount(first.amount / first.quantity, first.currency)
+        unit_text = format_amount(unit_price, first.currency)
         introduction = f"It's {unit_text} each, and {total_text} for {first.quantity}."
     elif len(mentions) == 1:
         introduction = f"It's {total_text}."

@@ -8,7 +8,7 @@ from inkhop_api.chat.keywords import compile_template
 from inkhop_api.chat.question import Question
 from inkhop_api.chat.replies import decline_question, quote_sentences
 from inkhop_api.chat.schemas import ChatReply
-from inkhop_api.chat.search import SentenceSearch
+from inkhop_api.chat.search import MAX_RESULT_COUNT, SentenceSearch
 from inkhop_api.chat.sentences import Sentence
 
 PHARMACIST_ADVICE = "I can only repeat what's printed. If in doubt, ask a pharmacist or doctor."
@@ -22,25 +22,19 @@ def answer_supply_question(question: Question, capture: Capture) -> ChatReply | 
     """Answer how many a pack holds, and how long it lasts at the rate that the user states."""
     if not capture.has_intent("directions") or question.answer_type not in ("count", "duration"):
         return None
-    if question.matches("<pack_contents>") and not find_pack_size(capture):
+    pack = find_pack_size(capture)
+    if question.matches("<pack_contents>") and not pack:
         return decline_question(advice=PHARMACIST_ADVICE)
     rest = question.remove_matches(f"{COUNT}|<supply|twice|per_day>")
-    if (
-        not question.matches("<supply>")
-        or rest.content_words
-        or not (pack := find_pack_size(capture))
-    ):
+    if not pack or not question.matches("<supply>") or rest.content_words:
         return None
     sentence, unit_count = pack
     factors = [int(count) for count in compile_template(COUNT).findall(question.text)]
     factors += [2] if question.matches("<twice>") else []
     if not factors and question.answer_type == "count":
         return quote_sentences([sentence])
-    if (
-        not factors
-        or not question.matches("<per_day>")
-        or question.matches(f"{COUNT} <days|weeks|supply>")
-    ):
+    is_daily_rate = factors and question.matches("<per_day>")
+    if not is_daily_rate or question.matches(f"{COUNT} <days|weeks|supply>"):
         return None
     daily_count = math.prod(factors)
     duration_text = format_count(unit_count // daily_count, "day")
@@ -73,6 +67,12 @@ def find_label_sentences(question: Question, capture: Capture) -> list[Sentence]
         return warnings or [
             sentence for sentence in capture.sentences if sentence.matches("<warnings>")
         ]
+    if question.matches_only("<purpose>"):
+        return [
+            sentence
+            for sentence in capture.sentences
+            if sentence.matches("<indications>") and not sentence.matches("<warnings|negations>")
+        ][:MAX_RESULT_COUNT]
     # A total in milligrams is a dose that the label does not print.
     if question.matches("<strength_units>") and question.matches("<per_day>|[2-9] <dosage_forms>"):
         return []
@@ -82,6 +82,8 @@ def find_label_sentences(question: Question, capture: Capture) -> list[Sentence]
     if search.has_terms and (sentences := search.find_sentences(answer_type)):
         return sentences
     rest = question.remove_matches("<directions|dose_words|light_verbs>|[0-9]+")
-    if question.matches("<directions>") and not rest.significant_words:
+    if question.matches("<directions>") and not (
+        rest.significant_words or question.matches("<not_directions>")
+    ):
         return capture.read_field_sentences("instructions")
     return []

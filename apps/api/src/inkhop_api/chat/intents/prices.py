@@ -34,8 +34,9 @@ def answer_price_comparison(question: Question, capture: Capture) -> ChatReply |
     )
     if mentions is None:
         return None
-    # The limit of "a starter and a main under 25" applies to combinations.
-    if len(mentions) > 1 and comparison.matches(LIMIT_TEMPLATE):
+    # "A starter and a main under 25" and "the cheapest starter and main" are combinations.
+    is_choice = len(list_dishes(mentions)) == len(mentions) or question.matches("or")
+    if len(mentions) > 1 and (comparison.matches(LIMIT_TEMPLATE) or not is_choice):
         return decline_question(advice="Ask me what two dishes cost together.")
     if question.matches("<plural_pronouns>") or (len(mentions) == 1 and question.matches("than")):
         mentions += find_antecedents(question, capture.dishes)
@@ -94,8 +95,6 @@ def describe_limit(
             dishes = [dish for dish in dishes if compare(amounts[dish], limit)]
             conditions.append(f"{list_name.replace('_', ' ')} {format_amount(limit, currency)}")
     condition = " and ".join(conditions)
-    return (
-        format_list(f"{condition[0].upper()}{condition[1:]}:", format_dishes(dishes))
-        if dishes
-        else f"I can't see any {condition}."
-    )
+    if not dishes:
+        return f"I can't see any {condition}."
+    return format_list(f"{condition[0].upper()}{condition[1:]}:", format_dishes(dishes))

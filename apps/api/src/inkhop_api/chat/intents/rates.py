@@ -2,6 +2,7 @@
 
 import math
 import re
+from collections import Counter
 from dataclasses import replace
 from datetime import timedelta
 from decimal import Decimal
@@ -97,38 +98,50 @@ def describe_tariff(duration: timedelta, clauses: Clauses, capture: Capture) -> 
 def list_groups(question: Question) -> list[tuple[int, str]]:
     """Return the counts and nouns of "2 adults and a child". A noun may be empty."""
     text = compile_template("an?(?= <ticket_holders>)").sub("1", question.text)
+    text = compile_template("<speaker>").sub("1 adult", text)
     groups = [(int(count), noun) for count, noun in compile_template(GROUP_TEMPLATE).findall(text)]
     return groups or ([(2, "")] if question.matches("<both>") else [])
+
+
+def find_unit_price(noun: str, rest: Question, clauses: Clauses) -> Sentence | None:
+    # "3 adults" pay the general price if none is printed for adults.
+    is_general = not noun or compile_template("<people|general_tickets>").fullmatch(noun)
+    for text in [noun, "adult", "ticket", ""][not noun :] if is_general else [noun]:
+        search = SentenceSearch(rest.replace_text(f"{rest.text} {text}"), list(clauses))
+        matches = search.find_sentences("amount")
+        if len({clause.amounts[0].value for clause in matches}) == 1:
+            return matches[0]
+    return None
 
 
 def describe_group_price(
     question: Question, clauses: Clauses, capture: Capture
 ) -> ChatReply | None:
-    groups = next(filter(None, map(list_groups, question.thread)), [])
-    if (
-        len(groups) > MAX_GROUP_COUNT
-        or sum(count for count, _ in groups) < 2
-        or question.matches("<under|over>")
-    ):
+    # The members of "a family of 4" pay different prices.
+    if question.matches("<under|over>|famili of"):
         return None
     rest = question.remove_matches(f"{GROUP_TEMPLATE}|an? <ticket_holders>|<both|sums>")
-    total, products, used_clauses = Decimal(), [], []
     holders = (asked.find_match("<ticket_holders>") for asked in question.thread)
     default_noun = next((holder[0] for holder in holders if holder), "")
-    for count, group_noun in groups:
-        noun = group_noun or default_noun
-        # "3 adults" pay the general price if none is printed for adults.
-        is_general = not noun or compile_template("<people|general_tickets>").fullmatch(noun)
-        for text in [noun, "adult", "ticket", ""][not noun :] if is_general else [noun]:
-            search = SentenceSearch(rest.replace_text(f"{rest.text} {text}"), list(clauses))
-            matches = search.find_sentences("amount")
-            if len({clause.amounts[0].value for clause in matches}) == 1:
-                break
-        else:
-            return None
-        price = matches[0].amounts[0].value
-        total += count * price
-        products.append(f"{count} × {format_price(price, matches[0], capture)}")
-        used_clauses.append(matches[0])
-    introduction = f"{' + '.join(products)} is {format_price(total, used_clauses[0], capture)}."
-    return quote_sentences([clauses[clause] for clause in used_clauses], introduction)
+    counts: dict[Sentence, int] = {}
+    for asked in reversed(question.thread):
+        groups = list_groups(asked)[: MAX_GROUP_COUNT + 1]
+        new_counts = Counter[Sentence]()
+        for count, noun in groups:
+            clause = find_unit_price(noun or default_noun, rest, clauses)
+            if not clause or len(groups) > MAX_GROUP_COUNT:
+                return None
+            new_counts[clause] += count
+        # "And with 3 children?" changes one part of a party, and keeps the others.
+        is_change = not groups or len(groups) < len(counts) or asked.matches("<additions>")
+        counts = (counts if is_change else {}) | new_counts
+    if sum(counts.values()) < 2:
+        return None
+    prices = {clause: clause.amounts[0].value for clause in counts}
+    products = [
+        f"{counts[clause]} × {format_price(price, clause, capture)}"
+        for clause, price in prices.items()
+    ]
+    total = sum((counts[clause] * price for clause, price in prices.items()), Decimal())
+    introduction = f"{' + '.join(products)} is {format_price(total, next(iter(counts)), capture)}."
+    return quote_sentences([clauses[clause] for clause in counts], introduction)

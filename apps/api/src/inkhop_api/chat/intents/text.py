@@ -1,4 +1,4 @@
-"""Questions about the text of a capture: a summary, its dates, a printed fact, a word's meaning."""
+"""Questions about the text of a capture: a summary, its dates or a printed fact."""
 
 from collections.abc import Sequence
 from datetime import datetime, time, timedelta
@@ -14,13 +14,11 @@ from inkhop_api.chat.formatting import (
     format_local_time,
 )
 from inkhop_api.chat.intents.fields import format_field
-from inkhop_api.chat.keywords import normalize_text, split_words
 from inkhop_api.chat.question import TIME_TYPES, Question
 from inkhop_api.chat.replies import decline_question, quote_sentences
 from inkhop_api.chat.schemas import ChatAction, ChatReply
 from inkhop_api.chat.search import DURATION_TEMPLATE, SentenceSearch, has_answer_type
 from inkhop_api.chat.sentences import Sentence
-from inkhop_api.chat.text_analysis import analyze_texts
 from inkhop_api.extraction.dates.time_spans import measure_duration_minutes
 from inkhop_api.extraction.values.web_addresses import find_emails
 from inkhop_api.text_folding import fold_text
@@ -55,11 +53,9 @@ def answer_dates_question(question: Question, capture: Capture) -> ChatReply | N
         for sentence in capture.sentences
         if has_answer_type((sentence,), "date", is_named=False)
     ]
-    return (
-        quote_sentences(sentences[:MAX_LISTED_SENTENCE_COUNT])
-        if sentences
-        else decline_question("any dates")
-    )
+    if not sentences:
+        return decline_question("any dates")
+    return quote_sentences(sentences[:MAX_LISTED_SENTENCE_COUNT])
 
 
 def answer_search_question(question: Question, capture: Capture) -> ChatReply | None:
@@ -75,26 +71,19 @@ def answer_search_question(question: Question, capture: Capture) -> ChatReply | 
     )
     if not search.has_terms and (is_covered or answer_type == "count"):
         return None
-    if not (
-        sentences := search.find_sentences(answer_type)
-        or search.find_sentences(question.answer_type)
-    ):
+    sentences = search.find_sentences(answer_type) or search.find_sentences(question.answer_type)
+    if not sentences:
         return None
     if answer_type == "duration":
         return quote_sentences(sentences, describe_time_range(sentences, capture))
-    if (
-        answer_type in TIME_TYPES
-        and len(sentences) == 1
-        and (day := resolve_day(sentences[0], capture))
-    ):
-        day_text = format_local_time(
-            datetime.combine(day, time.min), capture.locale, includes_time=False
-        )
+    sentence, *others = sentences
+    if answer_type in TIME_TYPES and not others and (day := resolve_day(sentence, capture)):
+        midnight = datetime.combine(day, time.min)
+        day_text = format_local_time(midnight, capture.locale, includes_time=False)
         introduction = None if answer_type == "clock" else f"The date given is {day_text}."
-        return quote_sentences(
-            sentences, introduction, action=create_quoted_event(sentences[0], capture)
-        )
-    return quote_sentences(sentences, action=suggest_contact_action(sentences[0]))
+        action = create_quoted_event(sentence, capture)
+        return quote_sentences(sentences, introduction, action=action)
+    return quote_sentences(sentences, action=suggest_contact_action(sentence))
 
 
 def suggest_contact_action(sentence: Sentence) -> ChatAction | None:
@@ -120,24 +109,3 @@ def describe_time_range(sentences: Sequence[Sentence], capture: Capture) -> str 
     start_text, end_text = (format_clock(clock, capture.locale) for clock in times)
     duration = timedelta(minutes=measure_duration_minutes(*times))
     return f"It's {format_duration(duration)} from {start_text} to {end_text}."
-
-
-def answer_definition_question(question: Question, capture: Capture) -> ChatReply | None:
-    """Translate a foreign phrase of the question that the capture does not contain."""
-    if (
-        not capture.has_intent("definitions")
-        or question.answer_type
-        or not question.matches("<definition>")
-    ):
-        return None
-    stems = question.remove_matches("<definition>").content_words
-    phrase = " ".join(
-        word for word in split_words(question.source_text) if normalize_text(word) in stems
-    )
-    [analysis] = analyze_texts([phrase], is_menu=capture.has_intent("diets"))
-    if not analysis.translation or any(term.is_unknown_word for term in analysis.terms):
-        return None
-    bullet = format_bullet(analysis.text, analysis.translation)
-    return ChatReply(
-        answer=format_list("It isn't in the photo, but here's what it means:", [bullet])
-    )

@@ -15,7 +15,7 @@ from inkhop_api.schemas import ApiModel
 
 # The questions that chat answers for only some kinds.
 ChatIntent = Literal[
-    "arithmetic", "definitions", "diets", "directions", "events", "full_text", "items", "password"
+    "arithmetic", "diets", "directions", "events", "full_text", "items", "password"
 ]
 # Returns None if the payload is not in its format.
 BarcodeParser = Callable[[str, CaptureContext], FieldValues | None]

@@ -23,8 +23,10 @@ from inkhop_api.text_folding import fold_text
 
 MAX_CLAIM_TOKEN_COUNT = 5
 
-# The first alternative consumes the period of an abbreviation.
-BOUNDARY_TEMPLATE = r"<medicine.abbreviations>\.|(?P<end>。|[.!?] |(?<=[a-z]{3})\.(?=[a-z]{2}))"
+# The first alternative consumes the period of an abbreviation, and of the initial in "Dr J. Patel".
+BOUNDARY_TEMPLATE = (
+    r"<medicine.abbreviations>(?:\.? [a-z])?\.|(?P<end>。|[.!?] |(?<=[a-z]{3})\.(?=[a-z]{2}))"
+)
 # A verb at the start, or after a lead-in such as "Adults:".
 IMPERATIVE_TEMPLATE = r"(?:^|[:,] ?)<medicine.instruction_verbs>"
 DOSE_TEMPLATE = rf"(?:[0-9½]|<medicine.counts>) ?(?:{FORM}|<medicine.dose_units>)"

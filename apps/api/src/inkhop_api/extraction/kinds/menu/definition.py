@@ -30,5 +30,5 @@ MENU = KindDefinition(
     parse_layout=parse_menu,
     main_fields=("items",),
     action_confidences={"saveNote": 0.6, "translate": 0.3},
-    chat_intents=("definitions", "diets", "items"),
+    chat_intents=("diets", "items"),
 )

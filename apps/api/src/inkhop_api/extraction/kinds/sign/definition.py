@@ -14,5 +14,5 @@ SIGN = KindDefinition(
     may_caption_barcode=True,
     main_fields=("title", "body"),
     action_confidences={"saveNote": 0.6, "translate": 0.3},
-    chat_intents=("definitions", "full_text"),
+    chat_intents=("full_text",),
 )
