@@ -139,8 +139,8 @@ export const actions = {
   },
   translate: {
     available: 'Translate',
-    done: 'Translate again',
-    outdated: 'Translate again',
+    done: 'Retranslate',
+    outdated: 'Retranslate',
     tag: 'Translated',
     created: 'Translated to {{language}}.',
     unchanged: 'Found nothing here to translate to {{language}}.',

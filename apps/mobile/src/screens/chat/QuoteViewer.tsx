@@ -5,6 +5,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { BoundingBox } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { MissingPhoto } from '@/components/MissingPhoto';
 import { toPositionStyle } from '@/components/positionStyle';
@@ -20,6 +21,8 @@ import {
   type Rectangle,
   type Size,
 } from '@/domain/imageGeometry';
+import { removeTilt } from '@/domain/translation/pageTilt';
+import { analyzePage } from '@/domain/translation/textBlocks';
 import { useIsFileMissing } from '@/state/useIsFileMissing';
 import { usePagePhotos } from '@/state/usePages';
 import { radii, spacing } from '@/theme/metrics';
@@ -27,20 +30,44 @@ import { createThemedStyles } from '@/theme/useColors';
 import { DimmedSurroundings } from '../result/linePicker/DimmedSurroundings';
 
 type QuoteProps = { photo: PagePhoto; quote: string };
+type HighlightProps = { photo: PagePhoto; boxes: BoundingBox[]; size: Size; view: Size };
 
-function findHighlight({ photo, quote }: QuoteProps, image: Rectangle): Rectangle | undefined {
-  const boxes = findQuoteBoxes(photo.textLines, quote);
-  if (boxes.length === 0) return undefined;
-  const region = projectRegion(getEnclosingBox(boxes), image);
-  return { ...region, x: region.x - spacing.xs, width: region.width + 2 * spacing.xs };
+function centerRectangle(size: Size, parent: Size): Rectangle {
+  return { ...size, x: (parent.width - size.width) / 2, y: (parent.height - size.height) / 2 };
+}
+
+/** Outlines `boxes` on an upright page, and then turns the outline to the page's tilt. */
+function Highlight({ photo, boxes, size, view }: HighlightProps): ReactNode {
+  const styles = useStyles();
+  const { tiltDegrees } = analyzePage(photo.textLines, size);
+  const { x, y, width, height } = getEnclosingBox(
+    boxes.map((box) => removeTilt(projectRegion(box, { x: 0, y: 0, ...size }), tiltDegrees, size)),
+  );
+  // A square with the view's diagonal as its side dims the whole view at any angle.
+  const side = Math.hypot(view.width, view.height);
+  const layer = centerRectangle({ width: side, height: side }, view);
+  const image = centerRectangle(size, layer);
+  const region = {
+    x: image.x + x - spacing.xs,
+    y: image.y + y - spacing.xs / 2,
+    width: width + 2 * spacing.xs,
+    height: height + spacing.xs,
+  };
+  return (
+    <View style={[toPositionStyle(layer), { transform: [{ rotate: `${tiltDegrees}deg` }] }]}>
+      <DimmedSurroundings size={layer} excludedRegions={[region]} />
+      <View style={[styles.highlight, toPositionStyle(region)]} />
+    </View>
+  );
 }
 
 function HighlightedPhoto({ photo, quote, view }: QuoteProps & { view: Size }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const size = fitSize({ width: photo.imageWidth, height: photo.imageHeight }, view);
-  const image = { ...size, x: (view.width - size.width) / 2, y: (view.height - size.height) / 2 };
-  const region = findHighlight({ photo, quote }, image);
+  const image = centerRectangle(size, view);
+  const boxes = findQuoteBoxes(photo.textLines, quote);
+  const region = boxes.length > 0 ? projectRegion(getEnclosingBox(boxes), image) : undefined;
   return (
     <ZoomView key={`${view.width}x${view.height}`} initialFocus={region && { region, view }}>
       <View style={toPositionStyle(image)}>
@@ -51,12 +78,7 @@ function HighlightedPhoto({ photo, quote, view }: QuoteProps & { view: Size }): 
           style={styles.fill}
         />
       </View>
-      {region && (
-        <>
-          <DimmedSurroundings size={view} excludedRegions={[region]} />
-          <View style={[styles.highlight, toPositionStyle(region)]} />
-        </>
-      )}
+      {region && <Highlight photo={photo} boxes={boxes} size={size} view={view} />}
     </ZoomView>
   );
 }
