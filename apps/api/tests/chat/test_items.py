@@ -88,3 +88,9 @@ def test_a_budget_is_not_read_as_a_quantity(ask_questions):
     answer = ask_questions("menu", "Is 20 euros enough for the bruschetta and the vitello?")
 
     assert answer.startswith("It's €19 for ")
+
+
+def test_the_back_of_an_idiom_does_not_remove_an_item(ask_questions):
+    answer = ask_questions("receipt", "What did the cappuccino set us back?")
+
+    assert answer.startswith("It's €3.40.")

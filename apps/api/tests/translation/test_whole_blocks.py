@@ -70,6 +70,7 @@ def test_a_dose_or_a_symptom_is_declined(translate_line, text):
         ("Wilder Tomatensalat", "Wild tomato salad"),
         ("Wildkräutersalat", "Wild herb salad"),
         ("Tocino de cielo", "Egg yolk custard"),
+        ("Hertenbiefstuk", "Deer steak"),
     ],
 )
 def test_a_dish_neither_loses_nor_gains_meat(translate_line, text, expected):

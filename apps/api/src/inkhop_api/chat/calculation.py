@@ -48,7 +48,7 @@ def parse_calculation(question: Question, capture: Capture) -> Calculation | Non
     base = previous or Calculation()
     calculation = replace(base)
     rest = parse_split(parse_tip(parse_reductions(question, calculation), calculation), calculation)
-    rest = rest.remove_matches("<sums|calculation_words>")
+    rest = rest.remove_matches("<sums|calculation_words|asks_amount>")
     parts = [parse_mentions(part, capture.dishes) for part in rest.split_at("<exclusions|removed>")]
     named_parts = [mentions for mentions in parts if mentions]
     if None in parts or len(named_parts) > 1 or (len(parts) > 1 and not named_parts):

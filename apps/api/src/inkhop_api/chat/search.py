@@ -148,7 +148,7 @@ class SentenceSearch:
 
     def find_sentences(self, answer_type: AnswerType | None) -> list[Sentence]:
         """Return the best sentence and those that match equally, or else the best two in a row."""
-        singles = [(sentence,) for sentence in self._sentences]
+        singles = [(sentence,) for sentence in self._sentences if not sentence.matches("^dear")]
         if passages := self._rank_passages(singles, answer_type):
             best_sentences = [passage[0] for passage in passages[:MAX_RESULT_COUNT]]
             return remove_repetitions(sorted(best_sentences, key=self._sentences.index))

@@ -60,7 +60,7 @@ PORTUGUESE = Language(
 )
 DUTCH = Language(
     "nl",
-    create_stemmer("s?(?:jes?|en|e)?", (r"([a-z])(?=\1)", "")),
+    create_stemmer("s?(?:jes?|en|e)?|(?<=e[lnr])tjes?", (r"([a-z])(?=\1)", "")),
     has_compounds=True,
     is_verb_final=True,
 )

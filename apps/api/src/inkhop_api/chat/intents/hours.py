@@ -38,6 +38,7 @@ def answer_hours_question(question: Question, capture: Capture) -> ChatReply | N
         is_asked("<opening>") or (has_moment and is_asked("<visiting>"))
     )
     rest = rest.remove_matches("<opening|parking|now>" if is_parking else "<opening|visiting|now>")
+    rest = rest.remove_matches("<after>") if moment.clock else rest
     if not (is_parking or is_opening or (has_moment and rest.content_words)):
         return None
     if not (periods := select_periods(rest, capture, is_parking=is_parking)):
