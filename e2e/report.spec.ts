@@ -10,6 +10,20 @@ import { expect, test } from './support/fixtures';
 const RECEIPT_URL = '/generated/samples/receipt.jpg';
 const LONG_TAG = 'Harukaze International Design Week, Osaka and Kyoto, spring';
 
+function listOverflowingTexts(page, selector, containerSelector) {
+  return page.locator(selector).evaluateAll(
+    (elements, container) =>
+      elements
+        .filter((element) => {
+          const box = element.getBoundingClientRect();
+          const bounds = element.closest(container).getBoundingClientRect();
+          return box.right > bounds.right || box.bottom > bounds.bottom;
+        })
+        .map((element) => element.textContent),
+    containerSelector,
+  );
+}
+
 test('a report with long values prints on the announced pages, and nothing overflows', async ({
   app,
   page,
@@ -39,11 +53,7 @@ test('a report with long values prints on the announced pages, and nothing overf
 
   await expect(app.getText(`${countPdfPages(pdf)} pages`)).toBeVisible();
   await expect(reportPage.getByText('<b>Tom & Jerry</b>')).toBeVisible();
-  const overflowingTexts = await reportPage.locator('main, .row b').evaluateAll((elements) =>
-    elements
-      .map((element) => (element.matches('main') ? element : element.closest('div')))
-      .filter((box) => box.scrollHeight > box.clientHeight || box.scrollWidth > box.clientWidth)
-      .map((box) => box.textContent),
-  );
-  expect(overflowingTexts).toEqual([]);
+  expect(await listOverflowingTexts(reportPage, 'main > *', 'main')).toEqual([]);
+  expect(await listOverflowingTexts(reportPage, '.row b', 'div')).toEqual([]);
+  expect(await listOverflowingTexts(reportPage, '.row small', '.row')).toEqual([]);
 });

@@ -16,6 +16,7 @@ const OTHER_EXPENSES = [
   { merchant: '株式会社はるかぜ国際総合デザイン研究所', amount: '12500000.00', currency: 'IDR' },
   { merchant: 'Paperkite Print', amount: '36.50', currency: 'USD', tag: 'Studio' },
   { merchant: '', amount: '2.00' },
+  { merchant: 'Parking', amount: '4.00', category: 'travel' },
 ];
 
 test('Expense report', async ({ app, page }) => {
@@ -23,6 +24,10 @@ test('Expense report', async ({ app, page }) => {
   await seedExpenses(app, [...TRIP, ...OTHER_EXPENSES]);
   await openReport(app);
   await app.saveScreenshots('report-missing-receipts');
+
+  await app.pressButton('Show all 5');
+  await app.getButton('Add a receipt for Parking').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('report-all-missing-receipts');
 
   await page.getByRole('radio', { name: 'Como trip' }).click();
   await app.saveScreenshots('report');

@@ -7,7 +7,7 @@ import { pdfPrinter } from './pdfPrinter';
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 
 const JOB = { name: 'report.pdf', html: '<p>Report</p>', paperSize: { width: 595, height: 842 } };
-const PDF_URI = 'file:///mock/cache/Export/report.pdf';
+const PDF_URI = 'file:///mock/cache/Export/5f2c/report.pdf';
 const PRINTED_URI = 'file:///mock/cache/Print/5f2c.pdf';
 
 beforeEach(() => {

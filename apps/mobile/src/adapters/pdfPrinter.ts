@@ -12,10 +12,12 @@ const TEXT_ZOOM_PERCENT = 100;
 export const pdfPrinter: PdfPrinter = {
   async printToFile({ name, html, paperSize }) {
     const { uri } = await printToFileAsync({ html, ...paperSize, textZoom: TEXT_ZOOM_PERCENT });
-    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
-    directory.create({ idempotent: true });
+    const file = new File(uri);
+    // Each job has its own directory, so that a cancelled one cannot replace a later one's file.
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY, file.name.replace('.pdf', ''));
+    directory.create({ idempotent: true, intermediates: true });
     const destination = new File(directory, name);
-    await new File(uri).move(destination, { overwrite: true });
+    await file.move(destination, { overwrite: true });
     return destination.uri;
   },
 

@@ -15,5 +15,5 @@ test('a share without an image says what Inkhop reads', async () => {
   shareItems([null]);
   await settleApp();
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Inkhop reads only photos and screenshots/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Inkhop reads only images/);
 });

@@ -4,7 +4,7 @@ import type { Unsubscribe } from './system';
 /** Its file stays, under the same `captureId`, until `deleteTemporaryFile` deletes it. */
 export type SharedPhoto = SourcePhoto & { captureId: string };
 
-export type CollectedShares = {
+type CollectedShares = {
   /** Oldest first, with those that a killed app did not import. */
   photos: SharedPhoto[];
   /** The items of a new share that are no images. */

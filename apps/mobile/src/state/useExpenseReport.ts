@@ -15,14 +15,14 @@ type ReportQuery = {
   report: ExpenseReport | undefined;
   /** The tags of all expenses in the filter's range. */
   tags: string[];
-  /** Whether `report` predates the last change of the filter or the data. */
+  /** Whether `report` is still that of the previous filter. */
   isStale: boolean;
 };
 
 export function useExpenseReport(filter: ReportFilter): ReportQuery {
   const runtime = useRuntime();
   const { homeCurrency } = useSettings();
-  const { data, isFetching } = useQuery({
+  const { data, isPlaceholderData } = useQuery({
     ...useDatabaseQueryOptions('expenseReport', filter, homeCurrency),
     async queryFn() {
       const expenses = await listReportExpenses(runtime, filter);
@@ -31,5 +31,5 @@ export function useExpenseReport(filter: ReportFilter): ReportQuery {
     },
     placeholderData: keepPreviousData,
   });
-  return { report: data?.report, tags: data?.tags ?? [], isStale: isFetching };
+  return { report: data?.report, tags: data?.tags ?? [], isStale: isPlaceholderData };
 }

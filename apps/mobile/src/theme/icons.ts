@@ -79,7 +79,7 @@ import soundHigh from 'iconoir/icons/regular/sound-high.svg';
 import soundOff from 'iconoir/icons/regular/sound-off.svg';
 import suitcase from 'iconoir/icons/regular/suitcase.svg';
 import sunLight from 'iconoir/icons/regular/sun-light.svg';
-import table from 'iconoir/icons/regular/table.svg';
+import table from 'iconoir/icons/regular/table-2-columns.svg';
 import taskList from 'iconoir/icons/regular/task-list.svg';
 import text from 'iconoir/icons/regular/text.svg';
 import train from 'iconoir/icons/regular/train.svg';

@@ -24,5 +24,5 @@ test('a photo with small text has its own page', () => {
 });
 
 test('a long photo is cut into sections', () => {
-  expect(layOutPhotos([{ ...PHOTO, width: 320 }])).toEqual([['1.1', '1.2', '1.3']]);
+  expect(layOutPhotos([{ ...PHOTO, width: 400 }])).toEqual([['1.1', '1.2', '1.3']]);
 });

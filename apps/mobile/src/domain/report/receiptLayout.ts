@@ -8,8 +8,8 @@ const QUARTER_PAGE_SIZE_MM = { width: 88, height: 104 };
 /** About 6 pt. */
 const MIN_LINE_HEIGHT_MM = 2;
 const MAX_WHOLE_ASPECT_RATIO = 2.5;
-const MAX_SECTION_ASPECT_RATIO = 1.8;
-/** As a fraction of the photo's width. It exceeds a line's height, so no line is only cut. */
+const MAX_SECTION_ASPECT_RATIO = 1.5;
+/** As a fraction of the photo's width. It exceeds a line's height, so each line is whole once. */
 const SECTION_OVERLAP = 0.12;
 
 /** A photo, or one of the `sectionCount` horizontal sections of a long one. */

@@ -17,9 +17,8 @@ export const capture = {
     needsQuota: 'Your last photo is waiting for a free capture in History.',
   },
   share: {
-    unsupported_one: 'Inkhop reads only photos and screenshots, so 1 shared item was left out.',
-    unsupported_other:
-      'Inkhop reads only photos and screenshots, so {{count}} shared items were left out.',
+    unsupported_one: 'Inkhop reads only images. 1 shared item was left out.',
+    unsupported_other: 'Inkhop reads only images. {{count}} shared items were left out.',
     failed: "Couldn't open what you shared. Save it to your photos, then use Import.",
   },
   camera: {

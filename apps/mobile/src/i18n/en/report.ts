@@ -18,8 +18,8 @@ export const report = {
   preview: 'Preview, {{pages}}',
   empty: {
     title: 'No expenses',
-    message: 'Nothing is logged for {{period}}. Try another period.',
-    messageWithTag: 'Nothing is tagged “{{tag}}” for {{period}}. Try another period or tag.',
+    message: 'Nothing is logged for\n{{period}}.\nTry another period.',
+    messageWithTag: 'Nothing is tagged “{{tag}}” for\n{{period}}.\nTry another period or tag.',
   },
   missingReceipts: {
     title_one: '{{count}} expense has no receipt',

@@ -7,11 +7,16 @@ import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { useAttachReceipt } from '@/components/receipt/useAttachReceipt';
 import type { ReportEntry } from '@/domain/report/expenseReport';
-import { formatDate, formatMoney } from '@/i18n/formatters';
+import { formatAmount, formatDate } from '@/i18n/formatters';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 const COLLAPSED_ENTRY_COUNT = 3;
+
+/** The no-break space keeps the currency beside its amount. */
+function formatTotal({ amount, currency }: ReportEntry): string {
+  return `${formatAmount(amount, currency)}\u00A0${currency}`;
+}
 
 /** Names the expenses without a receipt, and attaches one to each. */
 export function MissingReceipts({ entries }: { entries: ReportEntry[] }): ReactNode {
@@ -19,7 +24,9 @@ export function MissingReceipts({ entries }: { entries: ReportEntry[] }): ReactN
   const styles = useStyles();
   const { attachReceipt, isAttaching, sheet } = useAttachReceipt();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_ENTRY_COUNT);
+  // The button that expands the list is as tall as one more row.
+  const showsAll = isExpanded || entries.length <= COLLAPSED_ENTRY_COUNT + 1;
+  const visibleEntries = showsAll ? entries : entries.slice(0, COLLAPSED_ENTRY_COUNT);
   const onlyEntry = entries.length === 1 ? entries[0] : undefined;
   const getName = ({ merchant }: ReportEntry): string => merchant || t('expenses.unnamed');
 
@@ -44,7 +51,7 @@ export function MissingReceipts({ entries }: { entries: ReportEntry[] }): ReactN
             {getName(entry)}
           </AppText>
           <AppText variant="meta" color="warningText">
-            {formatDate(entry.date, 'd MMM')} · {formatMoney(entry.amount, entry.currency)}
+            {formatDate(entry.date, 'd MMM')} · {formatTotal(entry)}
           </AppText>
         </View>
         {renderAddButton(entry)}
@@ -63,14 +70,14 @@ export function MissingReceipts({ entries }: { entries: ReportEntry[] }): ReactN
           </AppText>
           {onlyEntry && (
             <AppText variant="meta" color="warningText">
-              {getName(onlyEntry)} · {formatMoney(onlyEntry.amount, onlyEntry.currency)}
+              {getName(onlyEntry)} · {formatTotal(onlyEntry)}
             </AppText>
           )}
         </View>
         {onlyEntry && renderAddButton(onlyEntry)}
       </View>
       {!onlyEntry && visibleEntries.map(renderRow)}
-      {visibleEntries.length < entries.length && (
+      {!showsAll && (
         <Pill
           size="chip"
           variant="plain"

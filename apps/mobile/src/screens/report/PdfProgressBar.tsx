@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Pill } from '@/components/Pill';
 import { ProgressRing, Spinner } from '@/components/ProgressRing';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { PdfProgress } from '@/workflows/report/printPdf';
@@ -19,6 +20,7 @@ type PdfProgressBarProps = { progress: PdfProgress; onCancel: () => void };
 export function PdfProgressBar({ progress, onCancel }: PdfProgressBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { completedPhotoCount, photoCount } = progress;
   const isPrinting = completedPhotoCount === photoCount;
   return (
@@ -29,8 +31,8 @@ export function PdfProgressBar({ progress, onCancel }: PdfProgressBarProps): Rea
         <ProgressRing size={RING_SIZE} color="green" fraction={completedPhotoCount / photoCount} />
       )}
       <View accessible role="progressbar" style={styles.texts}>
-        <AppText variant="chip">{t('report.progress.title')}</AppText>
-        <AppText variant="meta" color="textSecondary" isTabular>
+        {!hasLargeText && <AppText variant="chip">{t('report.progress.title')}</AppText>}
+        <AppText variant="metaStrong" color="textSecondary" isTabular>
           {isPrinting
             ? t('report.progress.printing')
             : t('report.progress.photos', { position: completedPhotoCount + 1, total: photoCount })}
@@ -49,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_HEIGHT,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    borderRadius: radii.full,
+    borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LocalDate } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { ChoicePill } from '@/components/ChoicePill';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { ValueRow } from '@/components/ValueRow';
 import { getDatePart, getMonthKey } from '@/domain/localTime';
 import { type DateRange, getMonthDateRange, isSameRange } from '@/domain/report/expenseReport';
@@ -20,6 +21,8 @@ const PRESETS = [
   { name: 'lastMonth', monthOffset: -1 },
 ] as const;
 const BOUNDS = ['startDate', 'endDate'] as const;
+/** On a narrower screen, the three pills fit only without an icon. */
+const MIN_ICON_SCREEN_WIDTH = 390;
 
 type PeriodProps = { range: DateRange; onChange: (range: DateRange) => void };
 
@@ -27,6 +30,7 @@ function DateRangeCard({ range, onChange }: PeriodProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { DatePicker } = useServices();
+  const hasLargeText = useHasLargeText();
   const [openBound, setOpenBound] = useState<keyof DateRange | null>(null);
 
   /** A date beyond the other bound moves that bound with it. */
@@ -38,7 +42,7 @@ function DateRangeCard({ range, onChange }: PeriodProps): ReactNode {
 
   return (
     <Card>
-      <View style={styles.bounds}>
+      <View style={[styles.bounds, !hasLargeText && styles.sideBySide]}>
         {BOUNDS.map((bound) => (
           <ValueRow
             key={bound}
@@ -49,7 +53,11 @@ function DateRangeCard({ range, onChange }: PeriodProps): ReactNode {
             value={formatDate(range[bound], 'd MMM yyyy')}
             aria-expanded={bound === openBound}
             onPress={() => setOpenBound(bound === openBound ? null : bound)}
-            style={[styles.bound, bound === openBound && styles.openBound]}
+            style={[
+              styles.bound,
+              !hasLargeText && styles.half,
+              bound === openBound && styles.openBound,
+            ]}
           />
         ))}
       </View>
@@ -71,6 +79,7 @@ function DateRangeCard({ range, onChange }: PeriodProps): ReactNode {
 export function PeriodPicker({ range, onChange }: PeriodProps): ReactNode {
   const { t } = useTranslation();
   const currentMonthKey = useClock(getMonthKey);
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_ICON_SCREEN_WIDTH;
   const [isPickingDates, setIsPickingDates] = useState(false);
   const presets = PRESETS.map(({ name, monthOffset }) => {
     const presetRange = getMonthDateRange(currentMonthKey, monthOffset);
@@ -97,7 +106,7 @@ export function PeriodPicker({ range, onChange }: PeriodProps): ReactNode {
         ))}
         <ChoicePill
           size="chip"
-          icon="calendar"
+          icon={hasRoomForIcon ? 'calendar' : undefined}
           label={t('report.period.custom')}
           isSelected={isCustom}
           onPress={() => setIsPickingDates(true)}
@@ -111,8 +120,10 @@ export function PeriodPicker({ range, onChange }: PeriodProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bounds: { flexDirection: 'row', gap: spacing.xs, padding: spacing.xs },
-  bound: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.toast },
+  sideBySide: { flexDirection: 'row' },
+  bounds: { gap: spacing.xs, padding: spacing.xs },
+  half: { flex: 1 },
+  bound: { gap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.toast },
   openBound: { backgroundColor: colors.surfaceMuted },
   picker: {
     margin: spacing.xs,

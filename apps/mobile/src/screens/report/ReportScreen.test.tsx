@@ -18,6 +18,16 @@ test('an expense without a receipt is named before sharing', async () => {
   expect(screen.getByRole('button', { name: 'Add a receipt for Luggage storage' })).toBeEnabled();
 });
 
+test('an added receipt joins the report', async () => {
+  const { pressButton } = await renderReport({});
+
+  await pressButton('Add a receipt for Caffè Lumina');
+  await pressButton(/^Take/);
+
+  expect(await screen.findByText('2 pages')).toBeOnTheScreen();
+  expect(screen.queryByText('1 expense has no receipt')).toBeNull();
+});
+
 test('a picked range and a tag select the shared PDF', async () => {
   const { pressButton, pressElement, device } = await renderReport(
     { date: '2026-12-30', tag: 'Como trip' },
@@ -42,7 +52,7 @@ test('an empty period cannot be shared', async () => {
 
   await pressElement('radio', 'Last month');
 
-  expect(screen.getByText(/Nothing is logged for 1–31 December 2026/)).toBeOnTheScreen();
+  expect(screen.getByText(/Nothing is logged for\s1–31 December 2026/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'CSV' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
 });

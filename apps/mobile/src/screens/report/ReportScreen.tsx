@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
 import { SwitchRow } from '@/components/SwitchRow';
 import { hideToast, showToast } from '@/components/toast/toastStore';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import {
   type ExpenseReport,
   getMonthDateRange,
@@ -59,6 +60,7 @@ function OptionsCard({ options, onChange }: OptionsCardProps): ReactNode {
 export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
+  const hasLargeText = useHasLargeText();
   const [range, setRange] = useState(() => getMonthDateRange(route.params.monthKey));
   const [tag, setTag] = useState<string | null>(null);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
@@ -87,7 +89,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactNode {
     <View style={styles.buttons}>
       <Button
         variant="outline"
-        icon="table"
+        icon={hasLargeText ? undefined : 'table'}
         label={t('report.shareCsv')}
         disabled={!document}
         isBusy={csvExport.isPending}
@@ -95,7 +97,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactNode {
         style={styles.csvButton}
       />
       <Button
-        icon="shareIos"
+        icon={hasLargeText ? undefined : 'shareIos'}
         label={t('report.sharePdf')}
         disabled={!document}
         onPress={() => exportDocument('sharePdf')}

@@ -7,6 +7,8 @@ import { Icon } from '@/components/Icon';
 import { Illustration } from '@/components/Illustration';
 import { ScalePressable } from '@/components/ScalePressable';
 import { TintView } from '@/components/TintView';
+import { useHasLargeText } from '@/components/useHasLargeText';
+import { useIsShortScreen } from '@/components/useIsShortScreen';
 import type { ExpenseReport } from '@/domain/report/expenseReport';
 import { formatAmount, formatDateRange } from '@/i18n/formatters';
 import { radii, spacing } from '@/theme/metrics';
@@ -60,15 +62,26 @@ function PageBadge({ label }: { label: string }): ReactNode {
   );
 }
 
-type ReportSummaryProps = { report: ExpenseReport; pageCount: number; onPreview?: () => void };
+type ReportSummaryProps = { report: ExpenseReport; pageCount: number; onPreview: () => void };
 
 export function ReportSummary({ report, pageCount, onPreview }: ReportSummaryProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
   const pages = t('report.pageCount', { count: pageCount });
   return (
-    <TintView tone="green" style={[styles.panel, styles.summary]}>
-      <Totals report={report} />
+    <TintView
+      tone="green"
+      style={[
+        styles.panel,
+        hasLargeText ? styles.stackedSummary : styles.summary,
+        !isShortScreen && styles.tallPanel,
+      ]}
+    >
+      <View style={!hasLargeText && styles.totalsColumn}>
+        <Totals report={report} />
+      </View>
       <ScalePressable aria-label={t('report.preview', { pages })} onPress={onPreview}>
         <PageStack rowCount={report.entries.length} pageCount={pageCount} />
         <PageBadge label={pages} />
@@ -98,15 +111,19 @@ export function EmptyReport({ report }: { report: ExpenseReport }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { flexGrow: 1, alignItems: 'center', marginTop: spacing.xs, borderRadius: radii.panel },
+  panel: { alignItems: 'center', marginTop: spacing.xs, borderRadius: radii.panel },
   summary: { flexDirection: 'row', gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.xl },
+  stackedSummary: { gap: spacing.md, padding: spacing.xl },
+  tallPanel: { minHeight: 272 },
   empty: {
+    flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xs,
     padding: spacing.xl,
     backgroundColor: colors.surfaceMuted,
   },
-  totals: { flex: 1, gap: spacing.xs },
+  totalsColumn: { flex: 1 },
+  totals: { gap: spacing.xs },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   badge: {
     position: 'absolute',

@@ -1,7 +1,8 @@
 import { PHOTOS } from '@dev/fakes/photos';
 import { storeExpenses } from '@dev/testing/expenses';
 import { loadJanuaryReport } from '@dev/testing/report';
-import { startRuntime } from '@dev/testing/runtime';
+import { flushPromises, startRuntime } from '@dev/testing/runtime';
+import { addPage } from '../capture/addPage';
 import { countPages, createReportDocument } from './markup/reportDocument';
 import { printPdf } from './printPdf';
 
@@ -83,15 +84,27 @@ test('a long table repeats its header, on pages whose count is known before prin
 });
 
 test('a very long receipt is printed in sections of its full-size copy', async () => {
-  const longReceipt = { ...PHOTOS.receipt, width: 800, height: 5600 };
+  const longReceipt = { ...PHOTOS.receipt, width: 800, height: 4400 };
   const { printReport, services } = await prepareReport([{}], longReceipt);
   const renderJpeg = jest.spyOn(services.imageEditor, 'renderJpeg');
 
   await printReport();
 
   expect(renderJpeg.mock.calls.map(([, { crop }]) => crop)).toEqual(
-    [0, 1376, 2752, 4128].map((y) => ({ x: 0, y, width: 800, height: 1472 })),
+    [0, 1076, 2152, 3228].map((y) => ({ x: 0, y, width: 800, height: 1172 })),
   );
+});
+
+test('a later page is printed, unless it is blocked', async () => {
+  const { printReport, runtime, imaging, capture } = await prepareReport([{}], PHOTOS.receipt);
+  for (const photo of [PHOTOS.receipt, PHOTOS.paymentCard]) {
+    await addPage(runtime, capture.id, { uri: imaging.createPhoto(photo) });
+  }
+  await flushPromises();
+
+  const { pageTexts } = await printReport();
+
+  expect(pageTexts[1]).toMatch(/Part 1 of 2.*Part 2 of 2/);
 });
 
 test('a receipt whose file is missing counts as none', async () => {

@@ -1,16 +1,20 @@
-/** Trusted markup. A plain string is text, and becomes markup only by being escaped. */
-export type Html = { markup: string };
+/**
+ * Trusted markup. A plain string is text, and becomes markup only by being escaped. The chunks are
+ * joined once, since joining at each level of nesting would copy every image.
+ */
+export type Html = { chunks: string[] };
 
 type HtmlValue = string | number | Html | HtmlValue[];
 
-function toMarkup(value: HtmlValue): string {
-  if (Array.isArray(value)) return value.map(toMarkup).join('');
-  if (typeof value === 'object') return value.markup;
-  return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+function listChunks(value: HtmlValue): string[] {
+  if (Array.isArray(value)) return value.flatMap(listChunks);
+  if (typeof value === 'object') return value.chunks;
+  return [String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)];
 }
 
 /** A template tag that escapes every interpolated string. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  const markups = literals.map((literal, index) => literal + toMarkup(values[index] ?? ''));
-  return { markup: markups.join('') };
+  return {
+    chunks: literals.flatMap((literal, index) => [literal, ...listChunks(values[index] ?? [])]),
+  };
 }

@@ -20,7 +20,7 @@ function renderTile(tile: ReceiptTile, base64: string): Html {
   ];
   const taxText = tax && t('report.pdf.receiptTax', { amount: formatAmount(tax, currency) });
   // Base64 holds no markup, and escaping it would scan megabytes.
-  const source: Html = { markup: `data:image/jpeg;base64,${base64}` };
+  const source: Html = { chunks: ['data:image/jpeg;base64,', base64] };
   return html`<figure class="${isFullPage ? 'full-page' : ''}">
     <figcaption>
       <b class="number">${number}</b>

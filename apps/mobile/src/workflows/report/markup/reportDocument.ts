@@ -90,5 +90,5 @@ export function renderReportHtml(document: ReportDocument, images: TileImages): 
       <body>
         ${pages.map((content, index) => renderPage(content, report.tag, index + 1, pages.length))}
       </body>
-    </html>`.markup;
+    </html>`.chunks.join('');
 }

@@ -69,5 +69,5 @@ export function renderStyleSheet(paperSize: Size): Html {
     .photo { flex: 1; position: relative; background: #eceaee }
     img { position: absolute; width: 100%; height: 100%; object-fit: contain }
   </style>`;
-  return { markup };
+  return { chunks: [markup] };
 }
