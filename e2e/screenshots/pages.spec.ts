@@ -42,7 +42,7 @@ test('the pages of a business card', async ({ app, page }) => {
   await app.saveScreenshots('pages-remove');
 });
 
-test('the pages of a receipt and a booking', async ({ app }) => {
+test('the pages of a receipt and a booking', async ({ app, page }) => {
   await app.launchApp();
   await app.captureCard('receipt');
   await app.saveScreenshots('pages-add-receipt');
@@ -51,6 +51,7 @@ test('the pages of a receipt and a booking', async ({ app }) => {
   await addPage(app, 'bill');
   await app.pressButton(/^Total/);
   await app.pressButton('Pick from photo');
+  await expect(page.getByRole('tab', { name: 'Page 2' })).toBeVisible();
   await app.saveScreenshots('pages-picker');
   await app.pressButton('Close');
   await app.pressButton('Done');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PagePhoto } from '@/domain/capture';
-import { radii, sizes, spacing } from '@/theme/metrics';
+import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -79,6 +79,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surfaceMuted,
   },
   badge: {
@@ -91,6 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.full,
     backgroundColor: colors.surface,
+    boxShadow: shadows.textBlock,
   },
   switcher: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.sm },
   ring: { padding: spacing.xs, borderRadius: radii.input },

@@ -116,7 +116,7 @@ export function rebaseEdits(capture: Capture, newFields: Capture['fields']): Use
   return input;
 }
 
-/** For a card's first reply: adds its phones and emails to those that the user has typed. */
+/** For a card's first reply: adds the entries of its lists to those that the user has typed. */
 export function extendTypedLists(capture: Capture, fields: Capture['fields']): Capture['edits'] {
   const edits = { ...capture.edits };
   for (const descriptor of getKindDescriptors(capture.kind)) {

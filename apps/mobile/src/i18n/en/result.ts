@@ -126,6 +126,6 @@ export const result = {
     title: 'Delete this capture?',
     confirm: 'Delete capture',
     message:
-      'Its photo, details and chat are deleted. Anything you made from it stays, and a note of unreadable writing keeps the photo.',
+      'Its photos, details and chat are deleted. Anything you made from it stays, and a note of unreadable writing keeps the photo.',
   },
 } as const;

@@ -6,8 +6,10 @@ import type { CaptureKind } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/ProgressRing';
-import { ScalePressable } from '@/components/ScalePressable';
+import { ScalePressable, type ScalePressableProps } from '@/components/ScalePressable';
 import { OnTint } from '@/components/TintView';
+import type { ToneName } from '@/theme/colors';
+import type { IconName } from '@/theme/icons';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
@@ -26,6 +28,35 @@ function useChangeMessage(): string {
   return t(`result.kind.${isCounted ? 'freeChange' : 'countedChange'}`);
 }
 
+type HeaderChipProps = Omit<ScalePressableProps, 'children'> & {
+  icon: IconName;
+  tone: ToneName;
+  label: string;
+  isBusy?: boolean;
+};
+
+/** The button in the header that opens the list of kinds. */
+export function HeaderChip({ icon, tone, label, isBusy = false, ...pressableProps }: HeaderChipProps): ReactNode {
+  const backgroundColor = useColors().tones[tone].tint;
+  return (
+    <ScalePressable
+      aria-busy={isBusy}
+      disabled={isBusy}
+      hitSlop={getHitSlop(sizes.chip)}
+      style={[styles.chip, { backgroundColor }]}
+      {...pressableProps}
+    >
+      <OnTint>
+        {isBusy ? <Spinner size={18} color={tone} /> : <Icon name={icon} size={18} color={tone} />}
+        <AppText variant="chip" color={tone}>
+          {label}
+        </AppText>
+        <Icon name="navArrowDown" size={16} color={tone} strokeWidth={2.2} />
+      </OnTint>
+    </ScalePressable>
+  );
+}
+
 type KindChipProps = { kind: CaptureKind; kindChange: KindChange };
 
 export function KindChip({
@@ -35,31 +66,16 @@ export function KindChip({
   const { t } = useTranslation();
   const changeMessage = useChangeMessage();
   const [isPickingKind, setIsPickingKind] = useState(false);
-  const { icon, tone } = getKindAppearance(kind);
-  const backgroundColor = useColors().tones[tone].tint;
 
   return (
     <>
-      <ScalePressable
+      <HeaderChip
+        {...getKindAppearance(kind)}
+        label={t(`kinds.${pendingKind ?? kind}.name`)}
         aria-label={t('result.kind.button', { kind: t(`kinds.${kind}.name`) })}
-        aria-busy={pendingKind !== null}
-        disabled={pendingKind !== null}
-        hitSlop={getHitSlop(sizes.chip)}
+        isBusy={pendingKind !== null}
         onPress={() => setIsPickingKind(true)}
-        style={[styles.chip, { backgroundColor }]}
-      >
-        <OnTint>
-          {pendingKind ? (
-            <Spinner size={18} color={tone} />
-          ) : (
-            <Icon name={icon} size={18} color={tone} />
-          )}
-          <AppText variant="chip" color={tone}>
-            {t(`kinds.${pendingKind ?? kind}.name`)}
-          </AppText>
-          <Icon name="navArrowDown" size={16} color={tone} strokeWidth={2.2} />
-        </OnTint>
-      </ScalePressable>
+      />
       {isPickingKind && (
         <KindSheet
           message={changeMessage}

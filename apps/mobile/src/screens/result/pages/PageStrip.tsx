@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { PageThumbnail } from '@/components/PageThumbnail';
 import { Spinner } from '@/components/ProgressRing';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { Capture } from '@/domain/capture';
 import { canDisplayPhoto } from '@/domain/captureState';
 import { getPageStatus, type PageStatus } from '@/domain/pages/pageStatus';
@@ -27,6 +28,7 @@ type PageStripProps = { laterPages: Capture[]; onOpen: (page?: Capture) => void 
 /** `onOpen` receives no page for the first one. */
 export function PageStrip({ laterPages, onOpen }: PageStripProps): ReactNode {
   const firstImagePath = useCard(({ imagePath }) => imagePath);
+  const isCrowded = useHasLargeText() || laterPages.length > MAX_LABELLED_PAGE_COUNT;
   return (
     <View style={styles.strip}>
       <PageThumbnail pageNumber={1} imagePath={firstImagePath} onPress={() => onOpen()} />
@@ -42,7 +44,7 @@ export function PageStrip({ laterPages, onOpen }: PageStripProps): ReactNode {
           />
         );
       })}
-      <AddPageButton variant="row" hidesLabel={laterPages.length > MAX_LABELLED_PAGE_COUNT} />
+      <AddPageButton variant="row" hidesLabel={isCrowded} />
     </View>
   );
 }

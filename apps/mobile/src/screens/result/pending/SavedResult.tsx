@@ -17,6 +17,7 @@ import { useStackNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/state/RuntimeContext';
 import { spacing } from '@/theme/metrics';
 import { savePhoneText } from '@/workflows/actions/savePhoneText';
+import { HeaderChip } from '../card/KindChip';
 import { MoreButton } from '../card/MoreButton';
 import { SubjectPanel } from '../panels/SubjectPanel';
 import { PhoneText } from './PhoneText';
@@ -33,12 +34,10 @@ function SavedHeader({ text, onFillIn }: { text: string; onFillIn: () => void })
     <HeaderBar>
       <BackButton />
       <View style={styles.chipSlot}>
-        <Pill
-          size="chip"
-          variant="muted"
+        <HeaderChip
           icon="mediaImage"
+          tone="neutral"
           label={t('pending.saved.kind')}
-          labelColor="textSecondary"
           onPress={onFillIn}
         />
       </View>
