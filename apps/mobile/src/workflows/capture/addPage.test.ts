@@ -1,10 +1,10 @@
+import { FIRST_HISTORY_CURSOR, listHistoryPage } from '@/storage/history';
+import { listLaterPages } from '@/storage/pages';
 import { PHOTOS } from '@dev/fakes/photos';
 import { startCard } from '@dev/testing/card';
 import { createUsedQuota } from '@dev/testing/quota';
 import { createReplyText } from '@dev/testing/replyText';
 import { flushPromises } from '@dev/testing/runtime';
-import { FIRST_HISTORY_CURSOR, listHistoryPage } from '@/storage/history';
-import { listLaterPages } from '@/storage/pages';
 import { clearAllData } from '../clearAllData';
 import { addPage } from './addPage';
 import { changeKind } from './changeKind';

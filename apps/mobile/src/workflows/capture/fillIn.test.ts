@@ -1,12 +1,12 @@
-import { PHOTOS } from '@dev/fakes/photos';
-import { createUsedQuota } from '@dev/testing/quota';
-import { createReplyText } from '@dev/testing/replyText';
-import { startRuntime } from '@dev/testing/runtime';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { setDraftText } from '@/domain/fields/editing';
 import { getPageStatus } from '@/domain/pages/pageStatus';
 import { updateCapture } from '@/storage/captures';
 import { findNote } from '@/storage/notes';
+import { PHOTOS } from '@dev/fakes/photos';
+import { createUsedQuota } from '@dev/testing/quota';
+import { createReplyText } from '@dev/testing/replyText';
+import { startRuntime } from '@dev/testing/runtime';
 import { runAction } from '../actions/runAction';
 import { savePhoneText } from '../actions/savePhoneText';
 import { addPage } from './addPage';

@@ -36,7 +36,13 @@ type HeaderChipProps = Omit<ScalePressableProps, 'children'> & {
 };
 
 /** The button in the header that opens the list of kinds. */
-export function HeaderChip({ icon, tone, label, isBusy = false, ...pressableProps }: HeaderChipProps): ReactNode {
+export function HeaderChip({
+  icon,
+  tone,
+  label,
+  isBusy = false,
+  ...pressableProps
+}: HeaderChipProps): ReactNode {
   const backgroundColor = useColors().tones[tone].tint;
   return (
     <ScalePressable

@@ -129,7 +129,13 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
             />
           }
           center={
-            <AppText role="heading" variant="section" color="onCamera">
+            <AppText
+              role="heading"
+              variant="section"
+              color="onCamera"
+              align="center"
+              style={styles.title}
+            >
               {t('result.picker.title')}
             </AppText>
           }
@@ -177,6 +183,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.cameraControl,
     backgroundColor: colors.cameraOverlay,
   },
+  title: { maxWidth: '46%' },
   instruction: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   bar: {
     flexDirection: 'row',

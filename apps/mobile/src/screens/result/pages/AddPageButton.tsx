@@ -50,7 +50,13 @@ export function AddPageButton({ variant, hidesLabel = false }: AddPageButtonProp
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
-  tile: { ...TILE_SIZE, alignSelf: 'center', marginRight: -spacing.sm, borderRadius: radii.toast },
+  tile: {
+    ...TILE_SIZE,
+    alignSelf: 'center',
+    marginRight: -spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.toast,
+  },
   badge: {
     position: 'absolute',
     right: spacing.md,
