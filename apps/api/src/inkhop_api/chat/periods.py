@@ -58,10 +58,8 @@ def read_periods(sentences: Sequence[Sentence]) -> list[Period]:
     for sentence in sentences:
         tokens = list(list_tokens(sentence))
         if has_label(sentence):
-            is_heading = len(sentence.text) <= MAX_HEADING_LENGTH and not sentence.matches(
-                "address"
-            )
-            heading = [sentence] if tokens or is_heading else []
+            is_short = len(sentence.text) <= MAX_HEADING_LENGTH
+            heading = [sentence] if tokens or (is_short and not sentence.matches("address")) else []
         for token in tokens:
             if not previous_token or starts_period(token, previous_token, periods[-1], sentence):
                 periods.append(Period(list(heading)))

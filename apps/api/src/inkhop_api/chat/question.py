@@ -34,7 +34,7 @@ TEMPLATES_BY_ANSWER_TYPE: dict[AnswerType, str] = {
     "count": "<asks_count>",
     "place": "<asks_place>",
     "person": r"^(?:\S+ ){0,2}<asks_person>|<asks_person> <stop_words>",
-    "amount": "<asks_amount>|<amount_endings>$|^what (?:do|doe|would|will) .* <payment_verbs>$",
+    "amount": "<asks_amount>|<amount_endings>$|^<payment_openers> .* <payment_verbs>$",
 }
 TIME_TYPES = ("clock", "date", "time")
 STOP_LISTS = "|".join(["stop_words", *(f"asks_{name}" for name in TEMPLATES_BY_ANSWER_TYPE)])
@@ -126,7 +126,7 @@ def parse_question(
         source_text = expand_number_follow_up(source_text[:MAX_QUESTION_LENGTH], previous)
         words = normalize_text(source_text).split()
         text = " ".join(correct_spelling(word, known_words) for word in words)
-        is_habitual = compile_template("<habit_openers> (?:do |serv |have )?<meals>").search(text)
+        is_habitual = compile_template(r"<habit_openers> (?:\S+ )?<meals>").search(text)
         subjects = subject_words - set(get_phrases("meals") if is_habitual else ())
         return Question(source_text, text, text, subjects, previous, previous_answer)
 

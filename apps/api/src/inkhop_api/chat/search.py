@@ -148,7 +148,7 @@ class SentenceSearch:
 
     def find_sentences(self, answer_type: AnswerType | None) -> list[Sentence]:
         """Return the best sentence and those that match equally, or else the best two in a row."""
-        singles = [(sentence,) for sentence in self._sentences if not sentence.matches("^dear")]
+        singles = [(item,) for item in self._sentences if not item.matches("^<salutations>")]
         if passages := self._rank_passages(singles, answer_type):
             best_sentences = [passage[0] for passage in passages[:MAX_RESULT_COUNT]]
             return remove_repetitions(sorted(best_sentences, key=self._sentences.index))
@@ -209,9 +209,8 @@ class SentenceSearch:
             has_terms = self._content_terms <= terms
         elif answer_type in (None, "person", "place"):
             # The "pay" of "what if I pay late?" does not account for the question.
-            required = {
-                term for term in self._generic_terms if not term.is_light
-            } or self._generic_terms
+            specific_terms = {term for term in self._generic_terms if not term.is_light}
+            required = specific_terms or self._generic_terms
             has_terms = bool(terms) and 2 * len(terms & required) >= len(required)
         else:
             has_terms = generic_count > 0 or not self._generic_terms

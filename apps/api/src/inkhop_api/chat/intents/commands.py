@@ -32,7 +32,6 @@ TEMPLATES_BY_ACTION_TYPE: dict[ChatActionType, str] = {
     "call": "^(?:<command_openers> )*<call>",
     "email": "^(?:<command_openers> )*<email>",
 }
-CONTACT_ACTION_TYPES = ("call", "email")
 # Two spaces are what is left of a removed day or time.
 TASK_PATTERN = re.compile(
     r"\bto (\w.*?)(?: at| on| by)?(?=  | in (?:an? |\d)|[.!?]*$)", re.IGNORECASE
@@ -49,21 +48,18 @@ def answer_command(question: Question, capture: Capture) -> ChatReply | None:
                 is_answered=False,
             )
         return offer_action(reminder, capture)
-    is_bare_question = question.source_text.endswith("?") and not question.matches(
-        "^<command_openers>"
-    )
+    # "Calls?" and "Email?" ask about a line of the photo.
+    is_request = question.matches("^<command_openers>") or not question.source_text.endswith("?")
     for action_type, template in TEMPLATES_BY_ACTION_TYPE.items():
-        # "Calls?" and "Email?" ask about a line of the photo.
-        if not question.matches(template) or (
-            is_bare_question and action_type in CONTACT_ACTION_TYPES
-        ):
+        is_contact = action_type in ("call", "email")
+        if not question.matches(template) or (is_contact and not is_request):
             continue
         rest = question.remove_matches(template).remove_matches("<command_words>")
         if not rest.content_words and (action := create_card_action(action_type, capture)):
             return offer_action(action, capture)
         if action_type == "createEvent":
             return offer_named_event(rest, capture)
-        if action_type in CONTACT_ACTION_TYPES and not rest.content_words:
+        if is_contact and not rest.content_words:
             return decline_question()
     return None
 

@@ -33,7 +33,7 @@ FRAMING_TEMPLATE = (
 def answer_item_question(question: Question, capture: Capture) -> ChatReply | None:
     if not capture.dishes or question.answer_type not in (None, "amount", "count"):
         return None
-    if question.matches("<asks_method>|how mani <people>"):
+    if question.matches("<asks_method>|<asks_count> <people>"):
         return None
     answer = describe_items(question, capture)
     return ChatReply(answer=answer, source_fields=["items"]) if answer else None

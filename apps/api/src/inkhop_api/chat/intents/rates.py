@@ -118,7 +118,7 @@ def describe_group_price(
     question: Question, clauses: Clauses, capture: Capture
 ) -> ChatReply | None:
     # The members of "a family of 4" pay different prices.
-    if question.matches("<under|over>|famili of"):
+    if question.matches("<under|over|mixed_groups>"):
         return None
     rest = question.remove_matches(f"{GROUP_TEMPLATE}|an? <ticket_holders>|<both|sums>")
     holders = (asked.find_match("<ticket_holders>") for asked in question.thread)
