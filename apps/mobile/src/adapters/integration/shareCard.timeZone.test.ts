@@ -51,11 +51,11 @@ test('a business card is shared as a vCard', async () => {
 
 test('"Met at" is the note of a vCard', async () => {
   const { runtime, captureId } = await startCard('businessCard', {}, { sharing });
-  await tagCaptures(runtime, [captureId], 'Fair; hall 2');
+  await tagCaptures(runtime, [captureId], 'Fair, hall 2');
 
   await shareCard(runtime, captureId, 'vCard');
 
-  expect(await readSharedLines()).toContain(String.raw`NOTE:Met at Fair\; hall 2 (2027-01-09)`);
+  expect(await readSharedLines()).toContain(String.raw`NOTE:Met at Fair\, hall 2 (2027-01-09)`);
 });
 
 test('an event is shared as an iCalendar file', async () => {
