@@ -69,7 +69,7 @@ def resolve_day(sentence: Sentence, capture: Capture) -> date | None:
         is_day_first=is_day_first_locale(capture.locale or "en-US"),
         direction="future",
     )
-    return day.value if day and not day.is_ambiguous and day.value.year in VALID_YEARS else None
+    return day.value if day.value and not day.is_uncertain and day.value.year in VALID_YEARS else None
 
 
 def create_quoted_event(sentence: Sentence, capture: Capture) -> ChatAction | None:

@@ -66,3 +66,8 @@ def is_poorly_read(lines: Sequence[Line]) -> bool:
     """Return whether a large share of the characters of `lines` have a low confidence."""
     poorly_read_length = sum(len(line.text) for line in lines if has_low_confidence(line))
     return poorly_read_length > MAX_POORLY_READ_SHARE * sum(len(line.text) for line in lines)
+
+
+def prefer_encoded_values(encoded: FieldValues, printed: FieldValues) -> FieldValues:
+    """A barcode's fields outrank the printed text, which fills what the barcode lacks."""
+    return {**printed, **{name: encoded[name] for name in encoded if get_value(encoded, name)}}

@@ -80,6 +80,11 @@ class Line:
         """Return the height between the lines, in pixels. An overlap is negative."""
         return max(other.top - self.bottom, self.top - other.bottom)
 
+    def measure_distance(self, other: "Line") -> float:
+        """Return the distance between the boxes of the lines, in pixels."""
+        horizontal_gap = max(-self.measure_horizontal_overlap(other), 0)
+        return math.hypot(horizontal_gap, max(self.measure_vertical_gap(other), 0))
+
 
 def join_lines(lines: Sequence[Line]) -> Line:
     """Return the lines of one row as a single line, at the height of the longest of them."""

@@ -9,7 +9,7 @@ from inkhop_api.extraction.barcodes.reader import BarcodeExtraction
 from inkhop_api.extraction.classifier import list_plausible_kinds
 from inkhop_api.extraction.engine import CaptureContext, RawExtraction
 from inkhop_api.extraction.fields import CaptureKind
-from inkhop_api.extraction.kinds.bill.evidence import is_settled
+from inkhop_api.extraction.kinds.bill.definition import is_settled
 from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.layout.page import Layout, build_layout
 from inkhop_api.extraction.layout.rows import group_rows

@@ -20,7 +20,9 @@ def resolve_dates(
 
 
 def read_dates(text, *arguments, **options):
-    return [day.value.isoformat() for day in resolve_dates(text, *arguments, **options) if day]
+    return [
+        day.value.isoformat() for day in resolve_dates(text, *arguments, **options) if day.value
+    ]
 
 
 @pytest.mark.parametrize(
@@ -147,7 +149,7 @@ def test_the_given_order_decides_a_numeric_date(is_day_first, expected):
 
 
 def test_a_date_that_is_plausible_in_both_orders_is_ambiguous():
-    assert resolve_dates("03/04/2027")[0].is_ambiguous
+    assert resolve_dates("03/04/2027")[0].is_uncertain
 
 
 def test_the_weekday_outranks_the_given_order():
@@ -155,7 +157,7 @@ def test_the_weekday_outranks_the_given_order():
 
 
 def test_a_date_that_contradicts_its_weekday_is_ambiguous():
-    assert resolve_dates("Monday 14 May 2027")[0].is_ambiguous
+    assert resolve_dates("Monday 14 May 2027")[0].is_uncertain
 
 
 @pytest.mark.parametrize(

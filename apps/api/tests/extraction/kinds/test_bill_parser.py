@@ -3,7 +3,7 @@ from datetime import datetime
 import pytest
 
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.kinds.bill.parser import parse_bill
+from inkhop_api.extraction.kinds.bill.definition import parse_bill
 from inkhop_api.extraction.layout.page import build_layout
 
 

@@ -67,12 +67,14 @@ class DateSpan:
 
 def find_dates(text: str, vocabulary: Vocabulary) -> list[DateSpan]:
     """Return the dates in `text` from left to right. "14-16 May" gives two."""
-    templates = DATE_TEMPLATES if re.search(r"\d", text) else ()
-    remaining_text = POSSIBLE_MONTH_PATTERN.sub(
-        lambda match: repair_month(match[0], vocabulary), repair_zeros(fold_text(text))
-    )
+    remaining_text, templates = fold_text(text), [SPELLED_DATE_TEMPLATE]
+    if re.search(r"\d", text):
+        templates = [*DATE_TEMPLATES, SPELLED_DATE_TEMPLATE]
+        remaining_text = POSSIBLE_MONTH_PATTERN.sub(
+            lambda match: repair_month(match[0], vocabulary), repair_zeros(remaining_text)
+        )
     spans: list[DateSpan] = []
-    for template in (*templates, SPELLED_DATE_TEMPLATE):
+    for template in templates:
         for match in vocabulary.compile_template(template).finditer(remaining_text):
             spans += create_spans(match, vocabulary)
             remaining_text = mask_spans(remaining_text, [match.span()])

@@ -2,7 +2,7 @@
 
 import re
 from collections import Counter
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import date
 from functools import cached_property
@@ -14,14 +14,10 @@ from inkhop_api.extraction.dates.date_patterns import (
     RANGE_CONNECTOR,
 )
 from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
-from inkhop_api.extraction.dates.resolution import (
-    Direction,
-    ResolvedDate,
-    is_day_first_locale,
-    resolve_date,
-)
+from inkhop_api.extraction.dates.resolution import Direction, is_day_first_locale, resolve_date
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.engine import CaptureContext
+from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.values.country import detect_country
 
@@ -40,7 +36,7 @@ class EventDays:
     first_span: DateSpan
     # The offset at which the whole range ends.
     end: int
-    other_readings: tuple[date, ...] = ()
+    other_readings: Sequence[date | None] = ()
 
 
 def detect_printed_locale(layout: Layout) -> str | None:
@@ -80,12 +76,11 @@ class EventDayReader:
             if spans and (days := self._resolve_range(span, spans[0], folded_text)):
                 spans.pop(0)
                 yield days
-            elif day := self._resolve_day(span):
-                yield EventDays(
-                    day.value, None, day.is_ambiguous, span, span.end, day.other_readings
-                )
+            elif (day := self._resolve_day(span)).value:
+                other_days = day.alternatives[:1] if day.is_uncertain else ()
+                yield EventDays(day.value, None, day.is_uncertain, span, span.end, other_days)
 
-    def _resolve_day(self, span: DateSpan) -> ResolvedDate | None:
+    def _resolve_day(self, span: DateSpan) -> FieldValue[date | None]:
         if span.is_numeric and (index := self._proven_reading_index) is not None:
             span = replace(span, readings=(span.readings[index],), is_numeric=False)
         is_day_first = span.is_numeric and self._is_day_first
@@ -100,17 +95,17 @@ class EventDayReader:
         connector = vocabulary.compile_template(RANGE_GAP_TEMPLATE).fullmatch(gap)
         # OCR drops the thin dash of "16 Jun – 18 Oct 2027".
         has_lost_dash = gap == " " and last_span.has_year and not first_span.has_year
-        if not (connector or has_lost_dash) or not (last := self._resolve_day(last_span)):
+        if not (connector or has_lost_dash) or not (last := self._resolve_day(last_span)).value:
             return None
         # The first day of "30/4 - 2/5/2028" takes its order and its year from the last.
         is_day_first = last.value.day == last_span.readings[0].day
         first = resolve_date(first_span, last.value, is_day_first=is_day_first, direction="past")
-        if not first or first.value >= last.value:
+        if not first.value or first.value >= last.value:
             return None
         # "14 & 15 May" is a range, and "14 & 21 May" is not.
         if connector and connector["list_connector"] and (last.value - first.value).days > 1:
             return None
-        is_ambiguous = last.is_ambiguous or has_lost_dash
+        is_ambiguous = last.is_uncertain or has_lost_dash
         first_day = extend_backwards(first.value, folded_text[: first_span.start])
         return EventDays(first_day, last.value, is_ambiguous, first_span, last_span.end)
 

@@ -2,14 +2,15 @@
 
 from collections.abc import Iterable
 from contextlib import suppress
-from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
 from typing import Literal
 
 from babel import Locale, UnknownLocaleError
 
-from inkhop_api.extraction.dates.date_spans import DateSpan, PartialDate
+from inkhop_api.extraction.dates.date_spans import DateSpan
+from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.values.locale_tags import get_language, get_territory
 
 # The side of the reference date on which a date is expected.
@@ -25,13 +26,14 @@ PLAUSIBLE_DAY_OFFSETS: dict[Direction, range] = {
 # A date without a year that is further ahead may instead have just passed.
 MAX_CERTAIN_DAY_OFFSET = 300
 
-
-@dataclass(frozen=True)
-class ResolvedDate:
-    value: date
-    # True if another reading is also plausible or the printed weekday contradicts `value`.
-    is_ambiguous: bool
-    other_readings: tuple[date, ...] = ()
+READING_WEIGHTS = {
+    "prior": 5.0,
+    "matches_weekday": 12.0,
+    "is_plausible": 5.0,
+    # Below the certain margin, since a date may be printed in the order of another country.
+    "has_other_order": -0.5,
+    "has_other_year": -1.25,
+}
 
 
 @lru_cache(maxsize=256)
@@ -53,51 +55,48 @@ def list_adjacent_years(reference: date) -> range:
     return range(max(reference.year - 1, date.min.year), min(reference.year + 1, date.max.year) + 1)
 
 
-def select_nearest_date(
-    dates: Iterable[date], reference: date, direction: Direction
-) -> date | None:
+def select_nearest_date(dates: Iterable[date], reference: date, direction: Direction) -> date:
     """Return the plausible date nearest to `reference`, or else the nearest one."""
     return min(
         dates,
         key=lambda day: (not is_plausible_date(day, reference, direction), abs(day - reference)),
-        default=None,
     )
 
 
-def list_possible_dates(reading: PartialDate, reference: date) -> list[date]:
-    dates = []
-    for year in [reading.year] if reading.year else list_adjacent_years(reference):
-        with suppress(ValueError):
-            dates.append(date(year, reading.month, reading.day))
-    return dates
+def list_possible_dates(span: DateSpan, reference: date, *, is_day_first: bool) -> list[list[date]]:
+    """Return the dates of each valid reading, that in the local order first.
+
+    A reading without a year gives two dates, the one nearer to `reference` first.
+    """
+    options = []
+    for year, month, day in span.order_readings(is_day_first=is_day_first):
+        dates = []
+        for possible_year in [year] if year else list_adjacent_years(reference):
+            with suppress(ValueError):
+                dates.append(date(possible_year, month, day))
+        options.append(sorted(dates, key=lambda value: abs(value - reference))[:2])
+    return list(filter(None, options))
 
 
 def resolve_date(
     span: DateSpan, reference: date, *, is_day_first: bool, direction: Direction
-) -> ResolvedDate | None:
-    """Return the date that `span` most likely means, or None if no reading of it exists."""
-    readings = span.order_readings(is_day_first=is_day_first)
-    options = [list_possible_dates(reading, reference) for reading in readings]
-    weekday_options = [[day for day in days if day.weekday() == span.weekday] for days in options]
-    if has_matching_weekday := any(weekday_options):
-        options = weekday_options
-
-    dates = [day for days in options if (day := select_nearest_date(days, reference, direction))]
-    if not dates:
-        return None
-    plausible_dates = [day for day in dates if is_plausible_date(day, reference, direction)]
-    value = (plausible_dates or dates)[0]
-    has_wrong_weekday = span.weekday is not None and not has_matching_weekday
-    has_swapped_reading = any(
-        (day.month, day.day) == (value.day, value.month) != (value.month, value.day)
-        for day in plausible_dates or dates
-    )
-    if span.has_year:
-        has_guessed_year = value.year != readings[0].year
-    else:
-        is_far_ahead = (value - reference).days > MAX_CERTAIN_DAY_OFFSET
-        has_guessed_year = not plausible_dates or (is_far_ahead and not has_matching_weekday)
-    if not (has_wrong_weekday or has_swapped_reading or has_guessed_year):
-        return ResolvedDate(value, is_ambiguous=False)
-    nearest_dates = (min(days, key=lambda day: abs(day - reference)) for days in options if days)
-    return ResolvedDate(value, True, tuple(day for day in nearest_dates if day != value)[:1])
+) -> FieldValue[date | None]:
+    """Return the date that `span` most likely means, or no value if no reading of it exists."""
+    candidates = []
+    for index, dates in enumerate(list_possible_dates(span, reference, is_day_first=is_day_first)):
+        likely_year = span.readings[0].year or select_nearest_date(dates, reference, direction).year
+        for day in dates:
+            evidence = {
+                "matches_weekday": day.weekday() == span.weekday,
+                "is_plausible": is_plausible_date(day, reference, direction),
+                "has_other_order": index > 0,
+                "has_other_year": day.year != likely_year,
+            }
+            is_far_ahead = (day - reference).days > MAX_CERTAIN_DAY_OFFSET
+            if span.has_year:
+                is_guess = evidence["has_other_year"]
+            else:
+                is_guess = not evidence["is_plausible"] or (is_far_ahead and span.weekday is None)
+            has_wrong_weekday = span.weekday not in (None, day.weekday())
+            candidates.append(Candidate(day, (), evidence, is_guess=is_guess or has_wrong_weekday))
+    return rank_candidates(candidates, READING_WEIGHTS)

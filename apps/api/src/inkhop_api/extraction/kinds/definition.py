@@ -4,9 +4,8 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from typing import Literal
 
-from inkhop_api.extraction.barcodes.merging import prefer_encoded_values
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValues
+from inkhop_api.extraction.field_values import FieldValues, prefer_encoded_values
 from inkhop_api.extraction.fields import CaptureKind
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence, Weights

@@ -3,7 +3,6 @@
 import re
 
 from inkhop_api.extraction.dates.event_days import EventDayReader
-from inkhop_api.extraction.dates.mentions import find_day_mentions
 from inkhop_api.extraction.dates.relative_days import find_relative_days
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
@@ -12,7 +11,6 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.ranking import Evidence, scale_count
 from inkhop_api.extraction.values.addresses import is_address
-from inkhop_api.extraction.values.money import find_amounts
 from inkhop_api.extraction.values.web_addresses import find_emails, find_websites
 
 MAX_LETTER_COUNTS = {"has_no_legible_text": 2, "has_few_letters": 60, "is_short": 250}
@@ -32,8 +30,7 @@ def collect_page_evidence(layout: Layout, context: CaptureContext) -> Evidence:
     text = layout.folded_text
     letter_count = sum(line.letter_count for line in layout.lines)
     priced_row_count = sum(
-        any(amount.is_formatted_as_money for amount in find_amounts(row.text))
-        for row in layout.rows
+        any(amount.is_formatted_as_money for amount in row.amounts) for row in layout.rows
     )
     largest_text_size = max(map(layout.get_relative_text_size, layout.lines))
     return {
@@ -57,10 +54,11 @@ def collect_date_evidence(layout: Layout, context: CaptureContext) -> Evidence:
     text = remove_status_bar(layout).folded_text
     today = context.captured_at.date()
     time_count = sum(not span.is_bare_number for span in find_times(text, layout.vocabulary))
+    # A date may be split over two rows.
     days = {
-        mention.value.first_day
-        for mention in find_day_mentions(EventDayReader(layout, context))
-        if time_count or not mention.value.first_span.may_be_fraction
+        item.first_day
+        for item in EventDayReader(layout, context).find_days(text.replace("\n", " "))
+        if time_count or not item.first_span.may_be_fraction
     }
     upcoming_day_count = sum((day - today).days in UPCOMING_DAY_OFFSETS for day in days)
     return {

@@ -90,7 +90,9 @@ def group_elements(lines: list[Line]) -> list[Element]:
         has_gap_above = line not in pitches or pitches[line] > min(
             MIN_PARAGRAPH_PITCH_RATIO * typical_pitch, MAX_LINE_PITCH * line.height
         )
-        if not (marker or has_gap_above) and is_wrapped(elements[-1].lines[-1], line, right_margin):
+        if not (marker or has_gap_above) and wraps_at_margin(
+            elements[-1].lines[-1], line, right_margin
+        ):
             elements[-1].text = join_wrapped_text(elements[-1].text, text)
             elements[-1].lines.append(line)
         else:
@@ -156,7 +158,7 @@ def is_prose(line: Line) -> bool:
     return count <= MAX_PROSE_CAPITAL_SHARE * len(line.text)
 
 
-def is_wrapped(upper: Line, lower: Line, right_margin: float) -> bool:
+def wraps_at_margin(upper: Line, lower: Line, right_margin: float) -> bool:
     if upper.text_size > MAX_WRAPPED_SIZE_RATIO * lower.text_size:
         return False
     first_token = WIDE_CHARACTER_PATTERN.sub(" ", lower.text).partition(" ")[0]

@@ -17,6 +17,8 @@ MAX_NEIGHBOR_GAP_IN_LINE_HEIGHTS = 2.5
 
 # One of the `find_line_*` methods of a layout.
 FindNeighbor = Callable[[Line], Line | None]
+# Whether the second line continues the text of the first.
+Continues = Callable[[Line, Line], bool]
 
 
 @dataclass(frozen=True, eq=False)
@@ -96,6 +98,19 @@ class Layout:
         rows = self.rows[max(end - MAX_NEIGHBOR_ROW_COUNT, 0) : end]
         return find_vertical_neighbor(line, reversed(rows))
 
+    def list_label_lines(self, line: Line) -> list[Line]:
+        """Return the lines that may label `line`: the one to its left and the one above it."""
+        return list(filter(None, (self.find_line_left_of(line), self.find_line_above(line))))
+
+    def list_value_lines(self, line: Line) -> list[Line]:
+        """Return the lines that `line` may label: the one to its right and the one below it."""
+        return list(filter(None, (self.find_line_right_of(line), self.find_line_below(line))))
+
+    def has_label(self, line: Line, list_name: str) -> bool:
+        """Return whether a line that may label `line` is only a keyword of `list_name`."""
+        texts = (label.folded_text.strip(" :.") for label in self.list_label_lines(line))
+        return any(map(self.vocabulary.get_pattern(list_name).fullmatch, texts))
+
     def convert_text(self, convert: Callable[[str], str]) -> Self:
         """Return a copy with `convert` applied to the text of each line."""
         rows = [
@@ -104,10 +119,16 @@ class Layout:
         return replace(self, rows=rows)
 
 
-def follow_lines(line: Line, find_neighbor: FindNeighbor, max_count: int) -> list[Line]:
-    """Return the lines that `find_neighbor` reaches from `line`, the nearest first."""
-    neighbor = find_neighbor(line) if max_count else None
-    return [neighbor, *follow_lines(neighbor, find_neighbor, max_count - 1)] if neighbor else []
+def follow_lines(
+    line: Line, find_neighbor: FindNeighbor, max_count: int, continues: Continues = lambda *_: True
+) -> list[Line]:
+    """Return the lines that `find_neighbor` reaches from `line`, while each continues the last."""
+    lines: list[Line] = []
+    while (
+        len(lines) < max_count and (neighbor := find_neighbor(line)) and continues(line, neighbor)
+    ):
+        lines.append(line := neighbor)
+    return lines
 
 
 def find_vertical_neighbor(line: Line, rows: Iterable[Row]) -> Line | None:

@@ -5,7 +5,7 @@ from dataclasses import replace
 from functools import cached_property
 from statistics import fmean
 
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.page import Continues, Layout, follow_lines
 from inkhop_api.extraction.layout.rows import LineGroup, Row
 from inkhop_api.extraction.line import Line, join_lines
 
@@ -35,8 +35,13 @@ def have_similar_size(first: Line, second: Line) -> bool:
     return smaller / larger >= MIN_HEIGHT_RATIO
 
 
-def are_stacked(upper: Line, lower: Line) -> bool:
-    return lower.top - upper.bottom <= MAX_LINE_GAP * min(upper.height, lower.height)
+def are_stacked(first: Line, second: Line) -> bool:
+    return first.measure_vertical_gap(second) <= MAX_LINE_GAP * min(first.height, second.height)
+
+
+def is_wrapped(upper: Line, lower: Line) -> bool:
+    """Return whether position and size make `lower` the continuation of `upper`."""
+    return are_stacked(upper, lower) and have_similar_size(upper, lower)
 
 
 def are_parts_of_one_phrase(left: Line, right: Line) -> bool:
@@ -64,21 +69,21 @@ def merge_adjacent_lines(layout: Layout) -> Layout:
     return replace(layout, rows=rows)
 
 
-def group_paragraphs(layout: Layout, lines: Sequence[Line]) -> list[Paragraph]:
-    """Return `lines`, which are in reading order, as runs of stacked lines of one size."""
+def group_paragraphs(
+    layout: Layout, lines: Sequence[Line], continues: Continues = is_wrapped
+) -> list[Paragraph]:
+    """Return `lines`, which are in reading order, as runs in which each continues the last."""
     ungrouped_lines = dict.fromkeys(lines)
     paragraphs = []
     while ungrouped_lines:
-        run = [next(iter(ungrouped_lines))]
-        while (
-            (lower := layout.find_line_below(run[-1]))
-            and lower in ungrouped_lines
-            and are_stacked(run[-1], lower)
-            and have_similar_size(run[-1], lower)
-            and have_similar_size(run[0], lower)
-        ):
-            run.append(lower)
-        for line in run:
+        first_line = next(iter(ungrouped_lines))
+        lower_lines = follow_lines(
+            first_line,
+            layout.find_line_below,
+            len(lines),
+            lambda upper, lower: lower in ungrouped_lines and continues(upper, lower),
+        )
+        paragraphs.append(Paragraph((first_line, *lower_lines)))
+        for line in paragraphs[-1].lines:
             del ungrouped_lines[line]
-        paragraphs.append(Paragraph(tuple(run)))
     return paragraphs

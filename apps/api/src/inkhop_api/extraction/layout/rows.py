@@ -1,5 +1,6 @@
 """Grouping of lines into rows, also where a curled or tilted page makes the rows slope."""
 
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
@@ -10,6 +11,7 @@ import numpy as np
 
 from inkhop_api.extraction.layout.skew import compute_gaussian
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.money import PrintedAmount, find_amounts
 
 CANDIDATE_SLOPES = np.linspace(-0.15, 0.15, 61)
 # Each line is paired with this many of its successors in vertical order.
@@ -21,6 +23,9 @@ ALIGNMENT_TOLERANCE = 0.25
 SLOPE_WINDOW = 5.0
 # The alignment, averaged over a window, that a slope of 1 must gain over level rows.
 SLOPE_PENALTY = 3.0
+
+# Alone in a box, "1 518.00" is one amount, and not a quantity and a price.
+SPACED_AMOUNT_PATTERN = re.compile(r"[=*]?[0-9]{1,3}(?: [0-9]{3})+(?:\.[0-9]{2})?")
 
 
 @dataclass(frozen=True, eq=False)
@@ -40,6 +45,14 @@ class LineGroup:
 
 class Row(LineGroup):
     """The lines that share a baseline, from left to right."""
+
+    @cached_property
+    def amounts(self) -> list[PrintedAmount]:
+        texts = (
+            line.text.replace(" ", "'") if SPACED_AMOUNT_PATTERN.fullmatch(line.text) else line.text
+            for line in self.lines
+        )
+        return find_amounts(" ".join(texts))
 
     def get_lines_in_span(self, start: int, end: int) -> list[Line]:
         """Return the lines that hold `text[start:end]`."""

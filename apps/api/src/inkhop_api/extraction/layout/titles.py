@@ -6,7 +6,7 @@ from collections.abc import Collection, Iterator, Sequence
 from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
-from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.page import Layout, follow_lines
 from inkhop_api.extraction.layout.paragraphs import Paragraph, are_stacked
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
@@ -74,21 +74,19 @@ def list_title_candidates(
 
 def extend_heading(layout: Layout, line: Line, large_lines: Collection[Line]) -> Paragraph:
     """Return `line` with those of `large_lines` that continue it above and below."""
-    min_size = min(
-        MIN_CONTINUATION_SIZE_RATIO * layout.get_relative_text_size(line), MIN_DISPLAY_SIZE
-    )
+    get_size = layout.get_relative_text_size
+    min_size = min(MIN_CONTINUATION_SIZE_RATIO * get_size(line), MIN_DISPLAY_SIZE)
 
-    def is_continuation(neighbor: Line) -> bool:
-        return neighbor in large_lines and layout.get_relative_text_size(neighbor) >= min_size
+    def continues(last: Line, neighbor: Line) -> bool:
+        return (
+            neighbor in large_lines
+            and get_size(neighbor) >= min_size
+            and are_stacked(last, neighbor)
+        )
 
-    run = [line]
-    for _ in range(MAX_CONTINUATION_LINE_COUNT):
-        upper, lower = layout.find_line_above(run[0]), layout.find_line_below(run[-1])
-        if upper and is_continuation(upper) and are_stacked(upper, run[0]):
-            run.insert(0, upper)
-        if lower and is_continuation(lower) and are_stacked(run[-1], lower):
-            run.append(lower)
-    return Paragraph(tuple(run))
+    upper_lines = follow_lines(line, layout.find_line_above, MAX_CONTINUATION_LINE_COUNT, continues)
+    lower_lines = follow_lines(line, layout.find_line_below, MAX_CONTINUATION_LINE_COUNT, continues)
+    return Paragraph((*reversed(upper_lines), line, *lower_lines))
 
 
 def can_be_title(line: Line) -> bool:

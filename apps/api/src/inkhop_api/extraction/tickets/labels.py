@@ -9,7 +9,7 @@ from inkhop_api.extraction.dates.date_spans import repair_zeros
 from inkhop_api.extraction.layout.page import FindNeighbor, Layout, follow_lines
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.masking import MASK, mask_spans
-from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK_PATTERN
+from inkhop_api.extraction.values.money import CURRENCY_MARK_PATTERN
 
 # The strength of a label that other text separates from the value. An adjacent one has 1.
 INDIRECT_STRENGTH = 0.5

@@ -11,9 +11,13 @@ from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Candidate, rank_candidates, scale_count
 from inkhop_api.extraction.values.country import count_country_votes, get_likely_country
-from inkhop_api.extraction.values.currency_marks import CURRENCIES_BY_MARK, CURRENCY_MARK_PATTERN
 from inkhop_api.extraction.values.locale_tags import get_language, get_territory
-from inkhop_api.extraction.values.money import PrintedAmount, find_amounts, prints_decimals
+from inkhop_api.extraction.values.money import (
+    CURRENCIES_BY_MARK,
+    CURRENCY_MARK_PATTERN,
+    PrintedAmount,
+    prints_decimals,
+)
 from inkhop_api.extraction.vocabulary import Vocabulary
 
 CURRENCY_WEIGHTS = {
@@ -33,7 +37,7 @@ INTERNATIONAL_LANGUAGE = "en"
 
 def extract_currency(layout: Layout, context: CaptureContext) -> FieldValue[str | None]:
     """A currency that marks no amount is a guess, unless two indicators agree on it."""
-    amounts = [(amount, row) for row in layout.rows for amount in find_amounts(row.text)]
+    amounts = [(amount, row) for row in layout.rows for amount in row.amounts]
     has_decimals = prints_decimals(amount for amount, _ in amounts)
     marks = [
         amount.currency_mark

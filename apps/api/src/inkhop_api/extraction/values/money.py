@@ -1,13 +1,32 @@
 """Amounts of money in a line of text."""
 
 import re
+from collections import defaultdict
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
+from typing import Self
 
 from babel.numbers import get_currency_precision
 
-from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK
+from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
+
+
+def load_currencies_by_mark() -> dict[str, list[str]]:
+    currencies_by_mark = defaultdict(list)
+    for currency, marks in read_lists(KEYWORDS_DIRECTORY / "currencies.toml").items():
+        for mark in (currency, *marks):
+            currencies_by_mark[mark].append(currency)
+    return dict(currencies_by_mark)
+
+
+# The symbols, abbreviations and codes that stand for a currency.
+CURRENCIES_BY_MARK = load_currencies_by_mark()
+LETTER_BOUNDARY = "(?<![A-Za-zÀ-ỹ](?=[A-Za-zÀ-ỹ]))"
+MARK_ALTERNATIVES = "|".join(map(re.escape, sorted(CURRENCIES_BY_MARK, key=len, reverse=True)))
+CURRENCY_MARK = f"{LETTER_BOUNDARY}(?:{MARK_ALTERNATIVES}){LETTER_BOUNDARY}"
+CURRENCY_MARK_PATTERN = re.compile(CURRENCY_MARK)
+
 
 UNIT = r"(?:%|(?:[lg]|(?i:[cdm]l|[km]g|oz|lbs?|[ckm]m|[ap]m|k?cal|kwh|м?л|к?г|гр))(?![A-Za-zа-я]))"
 AMOUNT_PATTERN = re.compile(
@@ -63,23 +82,24 @@ class PrintedAmount:
     def is_formatted_as_money(self) -> bool:
         return self.has_decimals or self.has_digit_groups or self.currency_mark is not None
 
+    def apply_precision(self, currency: str | None) -> Self:
+        """Return "4.750" as 4.75 if `currency` has three decimals."""
+        may_be_decimal = currency and self.has_digit_groups and not self.has_decimals
+        if may_be_decimal and get_currency_precision(currency) == THREE_DECIMAL_PRECISION:
+            return replace(self, value=self.value / 1000, has_decimals=True)
+        return self
+
 
 def find_amounts(text: str, currency: str | None = None) -> list[PrintedAmount]:
-    """Return the numbers in `text` that can be money: no dates, times, percentages or measures.
-
-    `currency` decides whether the last three digits of "4.750" are decimals.
-    """
+    """Return the numbers in `text` that can be money: no dates, times, percentages or measures."""
     if not re.search(r"\d", text):
         return []
     matches = AMOUNT_PATTERN.finditer(text.translate(HALF_WIDTH_FORMS))
-    return [parse_amount(match, currency) for match in matches]
+    return [parse_amount(match).apply_precision(currency) for match in matches]
 
 
-def parse_amount(match: re.Match[str], currency: str | None) -> PrintedAmount:
+def parse_amount(match: re.Match[str]) -> PrintedAmount:
     integer, fraction = match["integer"] or "0", match["cents"] or match["other_fraction"]
-    has_three_decimals = currency and get_currency_precision(currency) == THREE_DECIMAL_PRECISION
-    if has_three_decimals and not fraction and not integer.isdigit():
-        integer, fraction = integer[:-4], integer[-3:]
     digits = "".join(filter(str.isdigit, integer))
     # Accountants put a negative amount in parentheses, with its currency mark inside or before.
     text_before, text_after = match.string[: match.start()], match.string[match.end() :]

@@ -14,7 +14,6 @@ from inkhop_api.extraction.kinds.receipt.roles import (
 from inkhop_api.extraction.kinds.receipt.value_labels import read_label
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Candidate, rank_candidates, scale_count
-from inkhop_api.extraction.values.money import find_amounts
 
 AMOUNT_DUE_WEIGHTS = {
     "has_due_label": 5.5,
@@ -33,7 +32,7 @@ def extract_amount_due(
 ) -> FieldValue[Decimal | None]:
     """`total` is that of the bill read as a receipt. A credit balance gives a negative value."""
     all_amounts = (
-        (amount, row) for row in layout.rows for amount in find_amounts(row.text, currency)
+        (amount.apply_precision(currency), row) for row in layout.rows for amount in row.amounts
     )
     amounts = list(islice(all_amounts, MAX_AMOUNT_COUNT))
     value_counts = Counter(amount.value for amount, _ in amounts)

@@ -8,11 +8,15 @@ from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from typing import cast
 
-from inkhop_api.extraction.barcodes.merging import prefer_encoded_values
 from inkhop_api.extraction.dates.resolution import list_adjacent_years, select_nearest_date
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValue, FieldValues, get_value
+from inkhop_api.extraction.field_values import (
+    FieldValue,
+    FieldValues,
+    get_value,
+    prefer_encoded_values,
+)
 from inkhop_api.extraction.kinds.boarding_pass.passenger import format_passenger_name
 from inkhop_api.extraction.kinds.boarding_pass.route import describe_flight, infer_time_zone
 from inkhop_api.extraction.tickets.stops import Route
@@ -116,7 +120,7 @@ def resolve_flight_day(padded_day: str, issue_date: date | None, today: date) ->
     dates = list_dates(day_of_year, list_adjacent_years(issue_date or today))
     if issue_date:
         return next((day for day in dates if day >= add_days(issue_date, -1)), None)
-    return select_nearest_date(dates, today, "future")
+    return select_nearest_date(dates, today, "future") if dates else None
 
 
 def merge_bcbp(encoded: FieldValues, printed: FieldValues) -> FieldValues:

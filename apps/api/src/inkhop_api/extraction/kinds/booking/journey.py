@@ -1,7 +1,7 @@
 """A journey, from its departure to its final arrival."""
 
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, get_value
-from inkhop_api.extraction.kinds.boarding_pass.parser import parse_boarding_pass
+from inkhop_api.extraction.kinds.boarding_pass.definition import parse_boarding_pass
 from inkhop_api.extraction.kinds.booking.details import extract_seat, join_details
 from inkhop_api.extraction.tickets.journey_times import (
     DEPARTURE,

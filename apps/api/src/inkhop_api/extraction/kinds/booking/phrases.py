@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from itertools import chain, islice
 from typing import NamedTuple
 
-from inkhop_api.extraction.layout.paragraphs import are_stacked, have_similar_size
+from inkhop_api.extraction.layout.paragraphs import is_wrapped
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.masking import MASK
 from inkhop_api.extraction.tickets.mentions import Mention
@@ -74,8 +74,7 @@ def find_heading_continuation(ticket: Ticket, line: Line) -> Line | None:
     if not lower or not is_heading_size(line, ticket.layout):
         return None
     is_plain_text = ticket.mask_labels(lower) == lower.text and lower not in ticket.small_print
-    is_same_heading = are_stacked(line, lower) and have_similar_size(line, lower)
-    return lower if is_plain_text and is_same_heading and lower.text != line.text else None
+    return lower if is_plain_text and is_wrapped(line, lower) and lower.text != line.text else None
 
 
 def find_proper_names(ticket: Ticket, line: Line) -> Iterator[Phrase]:

@@ -177,10 +177,8 @@ def is_plain_text(folded_text: str) -> bool:
 
 
 def measure_gap(line: Line, other_line: Line) -> float:
-    """Return the distance between the boxes of two lines, in font sizes of `line`."""
-    horizontal_gap = -line.measure_horizontal_overlap(other_line)
-    vertical_gap = line.measure_vertical_gap(other_line)
-    return (max(horizontal_gap, 0) + max(vertical_gap, 0)) / get_font_size(line)
+    """Return the distance between two lines, in font sizes of `line`."""
+    return line.measure_distance(other_line) / get_font_size(line)
 
 
 def split_tokens(folded_text: str) -> list[str]:

@@ -15,11 +15,14 @@ from inkhop_api.extraction.dates.resolution import (
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
+from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import group_paragraphs
 from inkhop_api.extraction.layout.rows import group_rows
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
+from inkhop_api.extraction.layout.titles import can_be_title
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.vocabulary import Vocabulary
 
 # Fractions of the image's height and width.
@@ -30,11 +33,15 @@ MAX_TIMESTAMP_GAP_MINUTES = 45
 MIN_TIMESTAMP_CLUSTER_SIZE = 3
 MAX_TIMESTAMP_RELATIVE_HEIGHT = 0.9
 MAX_CONTACT_TOKEN_COUNT = 5
+MAX_CONTACT_CANDIDATE_COUNT = 2
+CONTACT_WEIGHTS = {"height": 8.0}
 
 # OCR reads the delivery ticks after a timestamp as a few arbitrary characters.
 TIMESTAMP_PATTERN = re.compile(
     r"(?:[上下]午|午[前後])? ?([0-9]{1,2}):([0-9]{2})(?: ?[ap]\.?m\.?)? ?[^?!.]{0,2}$"
 )
+# The back arrow and the initial in the avatar, which precede the contact's name.
+AVATAR_PATTERN = re.compile(r"^\W*(?:(\w) (?=\1))?")
 # "Delivered", "Read 9:12 PM", "last seen yesterday at 23:05"
 STATUS_TEMPLATE = (
     r"[\W\d]*<chat_screenshot.statuses>(?:\W*(?:<dates.today>|<dates.yesterday>|<weekday>)"
@@ -51,7 +58,7 @@ class Message:
 
 @dataclass(frozen=True)
 class Conversation:
-    contact_line: Line | None
+    contact: FieldValue[str | None]
     messages: list[Message]
 
 
@@ -116,23 +123,24 @@ def read_day_separator(line: Line, vocabulary: Vocabulary, context: CaptureConte
         is_only_date = all(
             vocabulary.has_keyword(token, "weekday") or len(token) <= 2 for token in other_tokens
         )
-        if day and is_only_date and is_plausible_date(day.value, today, "future"):
+        if day.value and is_only_date and is_plausible_date(day.value, today, "future"):
             return day.value
     return None
 
 
-def find_contact_line(lines: Sequence[Line], vocabulary: Vocabulary) -> Line | None:
-    header_lines = [
-        line
+def rank_contacts(layout: Layout, lines: Sequence[Line]) -> FieldValue[str | None]:
+    candidates = [
+        Candidate(
+            AVATAR_PATTERN.sub("", line.text), [line], {"height": layout.get_relative_height(line)}
+        )
         for line in lines
         if line.region.y < MAX_HEADER_TOP
-        and line.letter_count > 1
-        and line.is_mostly_letters
+        and can_be_title(line)
         and len(line.text.split()) <= MAX_CONTACT_TOKEN_COUNT
         and not re.search("[?!]", line.text)
-        and not find_times(line.text, vocabulary)
+        and not find_times(line.text, layout.vocabulary)
     ]
-    return max(header_lines[:2], key=lambda line: line.height, default=None)
+    return rank_candidates(candidates[:MAX_CONTACT_CANDIDATE_COUNT], CONTACT_WEIGHTS)
 
 
 def read_conversation(layout: Layout, context: CaptureContext) -> Conversation:
@@ -154,8 +162,8 @@ def read_conversation(layout: Layout, context: CaptureContext) -> Conversation:
         ):
             days_by_line[line] = sent_on
 
-    contact_line = find_contact_line(list(days_by_line), layout.vocabulary)
-    lines = [line for line in days_by_line if line is not contact_line]
+    contact = rank_contacts(layout, list(days_by_line))
+    lines = [line for line in days_by_line if line not in contact.lines]
     paragraphs = group_paragraphs(replace(layout, rows=group_rows(lines)), lines) if lines else []
     messages = [
         Message(
@@ -165,4 +173,4 @@ def read_conversation(layout: Layout, context: CaptureContext) -> Conversation:
         )
         for paragraph in paragraphs
     ]
-    return Conversation(contact_line, messages)
+    return Conversation(contact, messages)

@@ -2,7 +2,7 @@
 
 import math
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from decimal import Decimal
 
 from babel.numbers import get_currency_precision
@@ -30,9 +30,11 @@ SPACED_CENTS_PATTERN = re.compile(r"^(\D{0,3}[0-9]{1,4}) (?=[0-9]{2}\D{0,4}$)")
 MINOR_UNITS_PATTERN = re.compile(r"(?<![\w.,])([0-9]{2})[p¢](?!\w)")
 
 
-def find_prices(layout: Layout, currency: str | None = None) -> list[Candidate[Decimal]]:
+def find_prices(
+    layout: Layout, lines: Sequence[Line], currency: str | None = None
+) -> list[Candidate[Decimal]]:
     prices: list[Candidate[Decimal]] = []
-    for line in layout.lines:
+    for line in lines:
         text = MINOR_UNITS_PATTERN.sub(r".\1", SPACED_CENTS_PATTERN.sub(r"\1.", line.text))
         amounts = find_amounts(text, currency)[:MAX_PRICES_PER_LINE]
         start = 0
@@ -55,14 +57,10 @@ def read_price(
     """Yield the values that `amount` can mean."""
     vocabulary = layout.vocabulary
     is_whole_line = amount.end - amount.start >= len(line.text.strip(".,* "))
-    neighbors = [layout.find_line_left_of(line), layout.find_line_above(line)]
-    other_pattern = vocabulary.get_pattern("label.other_price_labels")
     evidence = {
         "text_size": max(math.log2(layout.get_relative_height(line)), -1),
-        "is_other_price": bool(other_pattern.search(label))
-        or any(
-            other_pattern.fullmatch(other.folded_text.strip(" :.")) for other in neighbors if other
-        ),
+        "is_other_price": vocabulary.has_keyword(label, "label.other_price_labels")
+        or layout.has_label(line, "label.other_price_labels"),
         "is_unit_price": vocabulary.has_keyword(label, "label.unit_price_labels"),
     }
     may_lack_cents = is_whole_line and not amount.has_decimals

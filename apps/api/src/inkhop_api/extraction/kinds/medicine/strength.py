@@ -82,9 +82,9 @@ def extract_strength(
 def list_phrases(layout: Layout) -> Iterator[Paragraph]:
     """Yield each line, with its unit if a box prints that in another size beside or below it."""
     for line in layout.lines:
-        neighbors = (layout.find_line_right_of(line), layout.find_line_below(line))
-        units = [item for item in neighbors if item and re.match(UNIT, item.folded_text)]
-        yield Paragraph((line, *units[:1]) if line.text[-1].isdigit() else (line,))
+        neighbors = layout.list_value_lines(line) if line.text[-1].isdigit() else []
+        units = [item for item in neighbors if re.match(UNIT, item.folded_text)]
+        yield Paragraph((line, *units[:1]))
 
 
 def format_strength(folded_strength: str) -> str:

@@ -132,7 +132,7 @@ def find_cell_on_left(price_cell: Cell, row: list[Cell], nearby_cells: list[Cell
     line = price_cell.line
     column = [cell for cell in nearby_cells if cell.line.measure_horizontal_overlap(line) > 0]
     is_in_price_column = any(
-        not cell.label and cell is not price_cell and are_adjacent(line, cell.line)
+        not cell.label and cell is not price_cell and are_stacked(line, cell.line)
         for cell in column
     )
     if not is_in_price_column and any(is_in_paragraph(line, cell.line) for cell in column):
@@ -151,12 +151,8 @@ def find_cell_on_left(price_cell: Cell, row: list[Cell], nearby_cells: list[Cell
     )
 
 
-def are_adjacent(first: Line, second: Line) -> bool:
-    return are_stacked(first, second) and are_stacked(second, first)
-
-
 def is_in_paragraph(price_line: Line, text_line: Line) -> bool:
     """Return whether the lines are stacked, and share their left edge or their axis."""
     offsets = (price_line.left - text_line.left, price_line.center_x - text_line.center_x)
     is_aligned = min(map(abs, offsets)) < price_line.height / 2
-    return is_aligned and price_line is not text_line and are_adjacent(price_line, text_line)
+    return is_aligned and price_line is not text_line and are_stacked(price_line, text_line)

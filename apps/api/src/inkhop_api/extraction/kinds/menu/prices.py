@@ -6,8 +6,7 @@ from decimal import Decimal
 from statistics import fmean, median
 
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.values.currency_marks import CURRENCY_MARK_PATTERN
-from inkhop_api.extraction.values.money import find_amounts
+from inkhop_api.extraction.values.money import CURRENCY_MARK_PATTERN, find_amounts
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 

@@ -9,11 +9,15 @@ from vobject.base import VObjectError
 from vobject.icalendar import stringToDurations
 
 from inkhop_api.extraction.barcodes.components import Properties, get_property_text, read_component
-from inkhop_api.extraction.barcodes.merging import prefer_encoded_values
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.dates.time_zones import find_named_zones
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.field_values import FieldValue, FieldValues, get_value
+from inkhop_api.extraction.field_values import (
+    FieldValue,
+    FieldValues,
+    get_value,
+    prefer_encoded_values,
+)
 from inkhop_api.extraction.fields import TIME_ZONES
 
 

@@ -60,7 +60,7 @@ def list_printed_days(reader: EventDayReader) -> Iterator[Candidate[DayRange]]:
             value = DayRange(first_day, days.first_day)
         is_guess = days.is_ambiguous or not is_upcoming
         yield Candidate(value, lines, evidence, is_guess=is_guess, is_verified=has_weekday)
-        for day in days.other_readings:
+        for day in filter(None, days.other_readings):
             yield Candidate(DayRange(day), lines, evidence)
 
 

@@ -8,7 +8,7 @@ from dataclasses import replace
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.poster.segments import SEPARATORS, Segment
 from inkhop_api.extraction.layout.page import FindNeighbor, Layout
-from inkhop_api.extraction.layout.paragraphs import are_stacked, have_similar_size
+from inkhop_api.extraction.layout.paragraphs import is_wrapped
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
 from inkhop_api.extraction.values.addresses import is_address
@@ -105,7 +105,7 @@ def collect_location_evidence(
     name = read_location_name(segment.text, vocabulary)
     folded_name = fold_text(name)
     gaps = [
-        measure_gap(line, date_line) / max(line.height, layout.median_line_height)
+        line.measure_distance(date_line) / max(line.height, layout.median_line_height)
         for date_line in date_lines
     ]
     return {
@@ -126,12 +126,6 @@ def collect_location_evidence(
         "has_untypical_length": replace(line, text=name).column_count not in TYPICAL_COLUMN_COUNTS,
         "is_poorly_read": has_low_confidence(line),
     }
-
-
-def measure_gap(first: Line, second: Line) -> float:
-    """Return the distance between the boxes of two lines, in pixels."""
-    vertical_gap = max(first.measure_vertical_gap(second), 0)
-    return math.hypot(vertical_gap, min(first.measure_horizontal_overlap(second), 0))
 
 
 def list_location_parts(
@@ -174,5 +168,6 @@ def are_one_location(upper: Segment, lower: Segment, vocabulary: Vocabulary) -> 
     is_incomplete = upper.field_name == "location" or any(
         map(vocabulary.get_pattern("poster.venues").fullmatch, texts)
     )
-    is_wrapped = are_stacked(upper.line, lower.line) and have_similar_size(upper.line, lower.line)
-    return is_address(lower.folded_text.partition(",")[0]) or (is_incomplete and is_wrapped)
+    return is_address(lower.folded_text.partition(",")[0]) or (
+        is_incomplete and is_wrapped(upper.line, lower.line)
+    )

@@ -68,8 +68,8 @@ def list_segments(layout: Layout) -> list[Segment]:
 
 def find_value_line(layout: Layout, label_line: Line) -> Line | None:
     """Without a colon, a word such as "Event" may instead be a heading or a table's header."""
-    neighbors = (layout.find_line_right_of(label_line), layout.find_line_below(label_line))
-    line = next((line for line in neighbors if line and not line.folded_text.endswith(":")), None)
+    neighbors = layout.list_value_lines(label_line)
+    line = next((line for line in neighbors if not line.folded_text.endswith(":")), None)
     if not line or ":" in label_line.folded_text:
         return line
     is_header = len(layout.get_row(label_line).lines) > 2

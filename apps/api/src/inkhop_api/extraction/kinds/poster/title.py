@@ -8,7 +8,7 @@ from statistics import fmean
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.poster.location import is_location
 from inkhop_api.extraction.kinds.poster.segments import Segment
-from inkhop_api.extraction.layout.page import FindNeighbor, Layout
+from inkhop_api.extraction.layout.page import Layout, follow_lines
 from inkhop_api.extraction.layout.paragraphs import get_font_size
 from inkhop_api.extraction.layout.titles import is_large
 from inkhop_api.extraction.line import Line
@@ -17,7 +17,7 @@ from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.text_folding import contains_text
 
 MAX_MAIN_LINE_COUNT = 8
-MAX_ADJOINING_LINE_COUNT = 3
+MAX_ADJOINING_COUNT = 3
 TYPICAL_COLUMN_COUNTS = range(5, 70)
 
 TITLE_WEIGHTS = {
@@ -57,9 +57,14 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
         return
     # The title may be in decorative lettering that was misread or not read at all.
     may_be_unread = has_low_confidence(largest_line) or not is_large(largest_line, layout)
+
+    def adjoins(line: Line, neighbor: Line) -> bool:
+        max_gap = (line.height + neighbor.height) / 2
+        return neighbor in undated_lines and line.measure_vertical_gap(neighbor) <= max_gap
+
     for main_line in lines[:MAX_MAIN_LINE_COUNT] + labelled_lines[:1]:
-        upper_lines = list_adjoining_lines(main_line, layout.find_line_above, undated_lines)
-        lower_lines = list_adjoining_lines(main_line, layout.find_line_below, undated_lines)
+        upper_lines = follow_lines(main_line, layout.find_line_above, MAX_ADJOINING_COUNT, adjoins)
+        lower_lines = follow_lines(main_line, layout.find_line_below, MAX_ADJOINING_COUNT, adjoins)
         stack = [*reversed(upper_lines), main_line, *lower_lines]
         main_index = len(upper_lines)
         for start, end in product(range(main_index + 1), range(main_index + 1, len(stack) + 1)):
@@ -81,20 +86,6 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
 
 def is_logo(line: Line) -> bool:
     return has_low_confidence(line) and line.column_count < TYPICAL_COLUMN_COUNTS.start
-
-
-def list_adjoining_lines(
-    line: Line, find_neighbor: FindNeighbor, eligible_lines: set[Line]
-) -> list[Line]:
-    """Return the lines that follow `line` in one direction with gaps of at most a line's height."""
-    lines: list[Line] = []
-    while len(lines) < MAX_ADJOINING_LINE_COUNT and (neighbor := find_neighbor(line)):
-        gap = line.measure_vertical_gap(neighbor)
-        if neighbor not in eligible_lines or gap > (line.height + neighbor.height) / 2:
-            break
-        lines.append(neighbor)
-        line = neighbor
-    return lines
 
 
 def measure_title_similarity(layout: Layout, line: Line, title_log_size: float) -> float:

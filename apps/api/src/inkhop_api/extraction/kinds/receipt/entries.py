@@ -10,7 +10,7 @@ from inkhop_api.extraction.kinds.receipt.roles import SUM_ROLES, Role, classify_
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.values.money import PrintedAmount, find_amounts, prints_decimals
+from inkhop_api.extraction.values.money import PrintedAmount, prints_decimals
 from inkhop_api.extraction.vocabulary import Vocabulary
 
 MAX_AMOUNTS_PER_ROW = 6
@@ -27,8 +27,6 @@ PARTLY_LABELLED_PAYMENTS = (
 MULTIPLIER_PATTERN = re.compile(r"[0-9] ?[^\W\d]{0,4}\.? ?[x×х@] ?$")
 # "$3.459" has three decimals, and no thousands.
 FUEL_PRICE_PATTERN = re.compile(r"(?<![0-9])[0-9]\.[0-9]{3}$")
-# Alone in a box, "1 518.00" is one amount, and not a quantity and a price.
-SPACED_AMOUNT_PATTERN = re.compile(r"[=*]?[0-9]{1,3}(?: [0-9]{3})+(?:\.[0-9]{2})?")
 
 
 @dataclass(frozen=True, eq=False)
@@ -88,21 +86,16 @@ def read_entries(layout: Layout, currency: str | None = None) -> list[Entry]:
 
 
 def find_row_amounts(layout: Layout, currency: str | None) -> dict[Row, list[PrintedAmount]]:
-    numbers_by_row = {row: find_numbers(row, currency) for row in layout.rows}
+    numbers_by_row = {
+        row: [amount.apply_precision(currency) for amount in row.amounts[-MAX_AMOUNTS_PER_ROW:]]
+        for row in layout.rows
+    }
     all_numbers = (number for numbers in numbers_by_row.values() for number in numbers)
     is_amount = is_decimal_amount if prints_decimals(all_numbers) else is_whole_amount
     return {
         row: [number for number in numbers if is_amount(number, row, layout.vocabulary)]
         for row, numbers in numbers_by_row.items()
     }
-
-
-def find_numbers(row: Row, currency: str | None) -> list[PrintedAmount]:
-    text = " ".join(
-        line.text.replace(" ", "'") if SPACED_AMOUNT_PATTERN.fullmatch(line.text) else line.text
-        for line in row.lines
-    )
-    return find_amounts(text, currency)[-MAX_AMOUNTS_PER_ROW:]
 
 
 def is_decimal_amount(number: PrintedAmount, row: Row, vocabulary: Vocabulary) -> bool:

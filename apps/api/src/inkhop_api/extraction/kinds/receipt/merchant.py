@@ -63,6 +63,7 @@ MIN_LOGO_RELATIVE_SIZE = 1.3
 MIN_DISTINCTIVE_BYTE_COUNT = 4
 MIN_NAME_SIMILARITY = 80
 
+CUSTOMER_TEMPLATE = r"^<receipt.customer_labels>|<receipt.customer_labels>\W*$"
 # Several words in lower case, an exclamation, or seven words.
 SENTENCE_PATTERN = re.compile(r"^[a-z]+ [a-z ]+$|[!。]|(?: \S+){6}")
 # "(204810-X)", after the name or at the start of the next line.
@@ -184,12 +185,8 @@ class MerchantReader:
 
     def _is_customer(self, line: Line) -> bool:
         """Return whether a label such as "Bill to" is in `line`, to its left or above it."""
-        neighbors = [self._layout.find_line_left_of(line), self._layout.find_line_above(line)]
-        pattern = self._vocabulary.compile_template(
-            r"^<receipt.customer_labels>|<receipt.customer_labels>\W*$"
-        )
-        texts = [neighbor.folded_text.strip(" :") for neighbor in neighbors if neighbor]
-        return bool(pattern.search(line.folded_text)) or any(map(pattern.fullmatch, texts))
+        is_inline = self._vocabulary.compile_template(CUSTOMER_TEMPLATE).search(line.folded_text)
+        return bool(is_inline) or self._layout.has_label(line, "receipt.customer_labels")
 
     def _is_wrapped(self, upper: Line, lower: Line) -> bool:
         """Return whether one name runs over both lines, as in a logo."""

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import islice
 
-from inkhop_api.extraction.dates.date_spans import DateSpan, find_dates
+from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.event_days import detect_printed_locale
 from inkhop_api.extraction.dates.resolution import is_day_first_locale, list_possible_dates
 from inkhop_api.extraction.dates.time_spans import find_times
@@ -70,19 +70,14 @@ def read_dates(
             if span.may_be_fraction and not (has_time or is_labelled):
                 continue
             lines = row.get_lines_in_span(span.start, span.end)
-            options = list_date_options(span, context.captured_at.date(), is_day_first)
+            options = list_possible_dates(
+                span, context.captured_at.date(), is_day_first=is_day_first
+            )
             is_settled = printed_locale or not span.is_numeric or len(options) == 1
             for values in options:
                 support = (values is options[0]) * (1 if is_settled else PHONE_ORDER_SUPPORT)
                 for value in values:
                     yield DateReading(value, lines, label, span.has_year, has_time, support)
-
-
-def list_date_options(span: DateSpan, today: date, is_day_first: bool) -> list[list[date]]:
-    """Return the dates of each valid reading of `span`, that in the local order first."""
-    readings = span.order_readings(is_day_first=is_day_first)
-    options = (list_possible_dates(reading, today) for reading in readings)
-    return [sorted(days, key=lambda day: abs(day - today))[:2] for days in options if days]
 
 
 def extract_purchase_date(

@@ -6,11 +6,25 @@ from typing_extensions import TypeAliasType
 
 from inkhop_api.extraction.fields import Ssid, Text
 from inkhop_api.extraction.kinds.definition import KindDefinition
-from inkhop_api.extraction.kinds.wifi.evidence import EVIDENCE_WEIGHTS, collect_evidence
 from inkhop_api.extraction.kinds.wifi.parser import parse_wifi
+from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.ranking import Evidence
 from inkhop_api.schemas import ApiModel
 
 WifiSecurity = TypeAliasType("WifiSecurity", Literal["WPA", "WEP", "nopass"])
+
+
+EVIDENCE_WEIGHTS = {
+    "prior": -4.0,
+    "wifi.wifi_terms": 4.5,
+    "wifi.ssid_labels": 2.0,
+    "wifi.password_labels": 3.0,
+    "has_labelled_password": 2.0,
+    "is_short": 1.5,
+    "has_few_letters": 1.5,
+}
+
+LABELLED_PASSWORD_TEMPLATE = r"<wifi.password_labels> ?[:=]"
 
 
 class WifiFields(ApiModel):
@@ -20,6 +34,11 @@ class WifiFields(ApiModel):
     is_hidden: bool = False
     is_wpa3: bool = False
     is_enterprise: bool = False
+
+
+def collect_evidence(layout: Layout) -> Evidence:
+    pattern = layout.vocabulary.compile_template(LABELLED_PASSWORD_TEMPLATE)
+    return {"has_labelled_password": bool(pattern.search(layout.folded_text))}
 
 
 WIFI = KindDefinition(

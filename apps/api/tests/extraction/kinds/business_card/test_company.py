@@ -75,3 +75,24 @@ def test_the_subdomain_of_a_hosted_site_confirms_the_company(extract_card):
     reply = extract_card("# Quillon Studio\nAnna Sample\nOwner\nquillon.wixsite.com")
 
     assert (reply["fields"]["company"], reply["uncertainFields"]) == ("Quillon Studio", [])
+
+
+def test_the_heading_of_a_shop_card_is_the_company(read_card):
+    fields = read_card("# Golden Thimble\n12 Mill Road\n020 7946 0321")
+
+    assert (fields["name"], fields["company"]) == (None, "Golden Thimble")
+
+
+def test_a_company_inferred_from_the_domain_is_uncertain(extract_text):
+    reply = extract_text("## Susan Wrobel\nOwner\nsusan@blue-kestrel.example")
+
+    assert reply["fields"]["company"] == "Blue Kestrel"
+    assert reply["uncertainFields"] == ["company"]
+
+
+def test_the_company_that_matches_the_domain_outranks_a_larger_slogan(read_card):
+    fields = read_card(
+        "## Built to last\n\nSusan Wrobel\nOwner\n\nQuillon\n\nsusan@quillon.example"
+    )
+
+    assert fields["company"] == "Quillon"
