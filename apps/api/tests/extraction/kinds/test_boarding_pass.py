@@ -175,3 +175,16 @@ def test_a_time_without_a_colon_may_have_a_unit(extract_text, printed_time):
     text = f"Flight LH 400\nDate 14 May 2027\nDeparture {printed_time}"
 
     assert extract_text(text, "boardingPass")["fields"]["start"] == "2027-05-14T08:45:00"
+
+
+def test_a_title_marks_the_passenger(extract_text):
+    reply = extract_text("MS ODALYS QUILLON\n\n\n\nLIS - OSL", "boardingPass")
+
+    assert reply["fields"]["passenger"] == "Odalys Quillon"
+
+
+def test_a_flight_number_without_a_label_is_uncertain(extract_text):
+    reply = extract_text("LIS - OSL\nZT 482", "boardingPass")
+
+    assert reply["fields"]["flightNumber"] == "ZT482"
+    assert "flightNumber" in reply["uncertainFields"]

@@ -102,6 +102,10 @@ def test_a_table_is_a_food_expense(extract_text):
         ("Ends 21 Feb 2027\n\n\n\n20 Feb 2027", "2027-02-20T00:00:00"),
         ("New from 1 Feb 2027\n\n\n\nDate 20 Feb 2027 19:00", "2027-02-20T19:00:00"),
         ("The cafe will stay closed from 1 Feb 2027\n20 Feb 2027", "2027-02-20T00:00:00"),
+        (
+            "Hamlet\n20 Feb 2027\nGuided tours also leave from the foyer at 11:00",
+            "2027-02-20T00:00:00",
+        ),
         ("Ticket 1/2\nHamlet", None),
         ("Hamlet\nSat 20 Feb 2027\nDoors 18:30", "2027-02-20T18:30:00"),
         ("Hamlet\nDate: Saturday, F ebruary 20, 2027\nTime: 19.00", "2027-02-20T19:00:00"),
@@ -246,3 +250,28 @@ def test_an_address_far_from_the_venue_joins_the_location_as_a_guess(extract_tex
 
     assert reply["fields"]["location"] == "Trattoria Lucana, 22 Dock Road, Leeds LS1 2AB"
     assert "location" in reply["uncertainFields"]
+
+
+def test_a_ticket_that_is_valid_from_midnight_to_midnight_lasts_all_day(extract_text):
+    assert extract_text("Alder Zoo\n20 Feb 2027 00:00 - 23:59", "booking")["fields"]["allDay"]
+
+
+def test_the_time_of_another_day_is_not_the_start(extract_text):
+    text = "Alder Zoo\nVisit date: 20 Feb 2027\n4 Jan 2027 14:32"
+
+    assert extract_text(text, "booking")["fields"]["start"] == "2027-02-20T00:00:00"
+
+
+def test_an_address_is_not_the_title(extract_text):
+    text = "Hamlet\nVenue: Alder Theatre\n\n\n\n## 12 Mill Lane, Keswick\n20 Feb 2027 19:00"
+
+    assert extract_text(text, "booking")["fields"]["title"] == "Hamlet"
+
+
+def test_the_language_settles_the_order_of_day_and_month(extract_text):
+    reply = extract_text(
+        "Eintrittskarte für die Ausstellung\nDatum: 03.04.2027 19:00 Uhr", "booking"
+    )
+
+    assert reply["fields"]["start"] == "2027-04-03T19:00:00"
+    assert "start" not in reply["uncertainFields"]

@@ -220,3 +220,10 @@ def test_an_abbreviated_stop_is_uncertain(extract_text):
     reply = extract_text("Bus ticket\nFrom: Sev-P.Arm\nTo: Granada\n14/05/2027 10:00", "booking")
 
     assert "location" in reply["uncertainFields"]
+
+
+@pytest.mark.parametrize("row", ["via Olten Bahnhof", "Anna Miller"])
+def test_a_stop_on_the_way_or_a_passenger_is_not_the_origin(extract_text, row):
+    text = f"Train ticket\n14 Feb 2027\n09:02    {row}\n    Aarau\n\n\n\n10:28    Thun"
+
+    assert extract_text(text, "booking")["fields"]["location"] == "Aarau"

@@ -113,6 +113,7 @@ def test_a_check_out_without_a_time_is_uncertain_if_the_check_in_has_one(extract
     ("text", "expected_room"),
     [
         ("Deluxe King", "Deluxe King"),
+        ("Room    412", "412"),
         ("Room    1", None),
         ("You can ask for twin beds when you get there", None),
     ],

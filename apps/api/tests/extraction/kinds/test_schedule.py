@@ -197,3 +197,18 @@ def test_the_numbers_of_a_list_are_no_date(extract_text):
         "2027-03-20T09:30:00",
         "2027-03-20T10:30:00",
     ]
+
+
+def test_each_time_in_a_row_belongs_to_the_day_before_it(extract_text):
+    events = extract_text("Open days\n5 March 10:00, 9 March 14:00", "schedule")["fields"]["events"]
+
+    assert [event["start"] for event in events] == ["2027-03-05T10:00:00", "2027-03-09T14:00:00"]
+
+
+@pytest.mark.parametrize("entry", ["Quiz night - Town Hall", "Quiz night\n           Town Hall"])
+def test_a_location_may_follow_the_title_of_an_entry(extract_text, entry):
+    events = extract_text(f"5 March    {entry}\n9 March    Bake sale", "schedule")["fields"][
+        "events"
+    ]
+
+    assert (events[0]["title"], events[0]["location"]) == ("Quiz night", "Town Hall")

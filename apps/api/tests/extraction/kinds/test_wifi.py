@@ -212,3 +212,10 @@ def test_a_password_that_is_too_short_for_wpa_is_uncertain(extract_text):
 
 def test_a_value_with_an_unknown_label_is_not_the_network_name(extract_text):
     assert extract_text("Password: maple4471\nManager: Ada", "wifi")["fields"]["ssid"] is None
+
+
+def test_the_other_spellings_of_a_network_name_do_not_make_it_uncertain(extract_text):
+    reply = extract_text("Network: Corner Cafe\nPassword: maple-4471", "wifi")
+
+    assert reply["alternatives"]["ssid"] == ["Corner_Cafe", "CornerCafe"]
+    assert "ssid" not in reply["uncertainFields"]

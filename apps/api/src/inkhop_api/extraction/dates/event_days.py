@@ -93,9 +93,7 @@ class EventDayReader:
         gap = folded_text[first_span.end : last_span.start]
         vocabulary = self.layout.vocabulary
         connector = vocabulary.compile_template(RANGE_GAP_TEMPLATE).fullmatch(gap)
-        # OCR drops the thin dash of "16 Jun – 18 Oct 2027".
-        has_lost_dash = gap == " " and last_span.has_year and not first_span.has_year
-        if not (connector or has_lost_dash) or not (last := self._resolve_day(last_span)).value:
+        if not connector or not (last := self._resolve_day(last_span)).value:
             return None
         # The first day of "30/4 - 2/5/2028" takes its order and its year from the last.
         is_day_first = last.value.day == last_span.readings[0].day
@@ -103,11 +101,10 @@ class EventDayReader:
         if not first.value or first.value >= last.value:
             return None
         # "14 & 15 May" is a range, and "14 & 21 May" is not.
-        if connector and connector["list_connector"] and (last.value - first.value).days > 1:
+        if connector["list_connector"] and (last.value - first.value).days > 1:
             return None
-        is_ambiguous = last.is_uncertain or has_lost_dash
         first_day = extend_backwards(first.value, folded_text[: first_span.start])
-        return EventDays(first_day, last.value, is_ambiguous, first_span, last_span.end)
+        return EventDays(first_day, last.value, last.is_uncertain, first_span, last_span.end)
 
 
 def extend_backwards(first_day: date, leading_text: str) -> date:

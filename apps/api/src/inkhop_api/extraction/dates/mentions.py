@@ -10,12 +10,12 @@ from typing import Generic, TypeVar
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.vocabulary import Vocabulary
 
-MAX_MENTION_COUNT = 100
 MIN_COLUMN_GAP_IN_LINE_HEIGHTS = 2
 
 # "22.02" or "19.30" at the start of a line, perhaps after an icon.
@@ -27,7 +27,7 @@ ValueT_co = TypeVar("ValueT_co", covariant=True)
 
 
 @dataclass(frozen=True, eq=False)
-class Mention(Generic[ValueT_co]):
+class RowMention(Generic[ValueT_co]):
     """`value` is printed from `start` to `end` in `row`, which may also be two stacked lines."""
 
     value: ValueT_co
@@ -44,10 +44,10 @@ class Mention(Generic[ValueT_co]):
         return self.row.folded_text[: self.start]
 
 
-def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
-    def read_rows(rows: Sequence[Row]) -> Iterator[Mention[EventDays]]:
+def find_day_mentions(reader: EventDayReader) -> list[RowMention[EventDays]]:
+    def read_rows(rows: Sequence[Row]) -> Iterator[RowMention[EventDays]]:
         mentions = (
-            Mention(days, row, days.first_span.start, days.end)
+            RowMention(days, row, days.first_span.start, days.end)
             for row in rows
             for days in reader.find_days(separate_dated_cells(row, layout.vocabulary))
         )
@@ -59,7 +59,7 @@ def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
     numbers = find_dotted_numbers(layout)
     if not any(map(is_dotted_time, numbers.values())):
         mentions += [
-            Mention(days, Row([line]), days.first_span.start, days.end)
+            RowMention(days, Row([line]), days.first_span.start, days.end)
             for line, number in islice(numbers.items(), MAX_MENTION_COUNT)
             for days in reader.find_days(f"{number[0]}.")
             if line not in dated_lines
@@ -71,7 +71,7 @@ def find_day_mentions(reader: EventDayReader) -> list[Mention[EventDays]]:
         for mention in read_rows(list_stacked_rows(layout))
         if (dated_lines.isdisjoint(mention.lines) and not mention.value.first_span.may_be_fraction)
         or YEAR_PATTERN.fullmatch(mention.lines[-1].text)
-        or (mention.value.last_day and not mention.value.is_ambiguous)
+        or mention.value.last_day
     ]
     return merge_mentions(layout, mentions, stacked_mentions)
 
@@ -98,7 +98,7 @@ def separate_dated_cells(row: Row, vocabulary: Vocabulary) -> str:
     return text
 
 
-def find_time_mentions(layout: Layout) -> list[Mention[TimeSpan]]:
+def find_time_mentions(layout: Layout) -> list[RowMention[TimeSpan]]:
     numbers = find_dotted_numbers(layout)
     are_numbers_times = any(map(is_dotted_time, numbers.values()))
 
@@ -107,9 +107,9 @@ def find_time_mentions(layout: Layout) -> list[Mention[TimeSpan]]:
             return f"{row.text[: number.start(1)]}:{row.text[number.end(1) :]}"
         return row.text
 
-    def read_rows(rows: Sequence[Row]) -> Iterator[Mention[TimeSpan]]:
+    def read_rows(rows: Sequence[Row]) -> Iterator[RowMention[TimeSpan]]:
         mentions = (
-            Mention(span, row, span.start, span.end)
+            RowMention(span, row, span.start, span.end)
             for row in rows
             for span in find_times(get_text(row), layout.vocabulary)
         )
@@ -132,8 +132,10 @@ def list_stacked_rows(layout: Layout) -> list[Row]:
 
 
 def merge_mentions(
-    layout: Layout, row_mentions: list[Mention[ValueT]], stacked_mentions: list[Mention[ValueT]]
-) -> list[Mention[ValueT]]:
+    layout: Layout,
+    row_mentions: list[RowMention[ValueT]],
+    stacked_mentions: list[RowMention[ValueT]],
+) -> list[RowMention[ValueT]]:
     """Return the mentions in reading order. One that spans stacked lines replaces its parts."""
     mentions = [mention for mention in stacked_mentions if mention.lines[1:]]
     stacked_lines = {line for mention in mentions for line in mention.lines}

@@ -1,5 +1,6 @@
 """Reassembly of the headings and paragraphs that OCR splits into words and lines."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 from functools import cached_property
@@ -15,6 +16,8 @@ MAX_CJK_TOKEN_GAP = 2.0
 MAX_LINE_GAP = 0.8
 MIN_HEIGHT_RATIO = 0.75
 MAX_CJK_TOKEN_LENGTH = 3
+MIN_SENTENCE_TOKEN_COUNT = 12
+MIN_SENTENCE_LOWER_CASE_COUNT = 5
 
 
 class Paragraph(LineGroup):
@@ -42,6 +45,12 @@ def are_stacked(first: Line, second: Line) -> bool:
 def is_wrapped(upper: Line, lower: Line) -> bool:
     """Return whether position and size make `lower` the continuation of `upper`."""
     return are_stacked(upper, lower) and have_similar_size(upper, lower)
+
+
+def is_sentence(line: Line) -> bool:
+    tokens = re.findall(r"\b[^\W\d]{2,}\b", line.text)
+    has_sentence_case = sum(map(str.islower, tokens)) >= MIN_SENTENCE_LOWER_CASE_COUNT
+    return has_sentence_case or len(tokens) >= MIN_SENTENCE_TOKEN_COUNT or "。" in line.text
 
 
 def are_parts_of_one_phrase(left: Line, right: Line) -> bool:

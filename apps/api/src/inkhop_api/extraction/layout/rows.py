@@ -54,6 +54,14 @@ class Row(LineGroup):
         )
         return find_amounts(" ".join(texts))
 
+    def locate_offset(self, offset: int) -> tuple[Line, int]:
+        """Return the line at `offset` in `text`, and the offset in that line."""
+        for line in self.lines:
+            if offset < len(line.text):
+                break
+            offset -= len(line.text) + 1
+        return line, max(offset, 0)
+
     def get_lines_in_span(self, start: int, end: int) -> list[Line]:
         """Return the lines that hold `text[start:end]`."""
         return select_lines_in_span(self.lines, [line.text for line in self.lines], start, end)

@@ -8,14 +8,13 @@ from zoneinfo import ZoneInfo
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.field_values import FieldValue, convert_value
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
-from inkhop_api.extraction.tickets.mentions import TimeMention
 from inkhop_api.extraction.tickets.moments import (
     DAY_BOUNDARIES,
     Moment,
     can_be_moment,
     weigh_labels,
 )
-from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
 
 ARRIVAL_WEIGHTS = {
     "prior": -2.0,

@@ -1,6 +1,5 @@
 """The day and the time of one moment on a ticket, such as its departure or its check-out."""
 
-from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, time
@@ -8,40 +7,32 @@ from typing import TypeVar
 
 from inkhop_api.extraction.dates.schedule import combine_day_and_time
 from inkhop_api.extraction.field_values import FieldValue, convert_value
-from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
-from inkhop_api.extraction.tickets.mentions import DayMention, RangeSide, TimeMention
-from inkhop_api.extraction.tickets.ticket import PRINT_WEIGHTS, Ticket
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
+from inkhop_api.extraction.tickets.ticket import DayMention, RangeSide, Ticket, TimeMention
 
 DAY_WEIGHTS = {
-    **PRINT_WEIGHTS,
     "prior": 2.0,
     "has_own_label": 3.0,
     "has_generic_label": 1.5,
     "has_other_label": -2.0,
     "has_unrelated_label": -7.0,
     "is_first": 1.5,
-    "repetitions": 0.5,
+    "is_small_print": -2.0,
     "has_time": 1.0,
-    "is_superseded": -2.0,
     "may_be_fraction": -3.5,
 }
 TIME_WEIGHTS = {
-    **PRINT_WEIGHTS,
     "prior": -2.0,
     "has_own_label": 4.5,
     "has_generic_label": 2.0,
     "has_other_label": -4.5,
     "has_unrelated_label": -8.0,
     "is_first": 2.0,
-    "repetitions": 0.5,
     "day_proximity": 3.5,
     "belongs_to_other_day": -4.0,
-    "is_round": 0.5,
     "is_day_boundary": -5.0,
-    "other_times": -0.5,
 }
 MAX_DAY_DISTANCE = 10
-ROUND_MINUTE_STEP = 5
 # A ticket that is valid for whole days prints these.
 DAY_BOUNDARIES = (time(0, 0), time(23, 59))
 
@@ -62,10 +53,6 @@ def rank_days(
 ) -> FieldValue[DayMention | None]:
     today = ticket.context.captured_at.date()
     timed_lines = {item.day.line for item in ticket.times if item.day}
-    has_later_day = any(
-        day.value > today and not day.may_be_fraction and can_be_moment(ticket, moment, day)
-        for day in days
-    )
     # A day of purchase is never after the capture, and precedes the day of use.
     ordered_days = sorted(days, key=lambda day: (day.value < today, day.may_be_fraction))
     candidates = [
@@ -76,11 +63,11 @@ def rank_days(
                 **evidence,
                 "has_generic_label": day.get_label_strength("tickets.date", "tickets.validity"),
                 "has_time": day.line in timed_lines,
-                "is_superseded": day.value <= today and has_later_day and not is_labelled(evidence),
+                "is_small_print": day.line in ticket.small_print,
                 "may_be_fraction": day.may_be_fraction,
             },
             is_guess=all(other.is_ambiguous for other in days if other == day),
-            is_verified=evidence["repetitions"] > 0,
+            is_verified=days.count(day) > 1,
         )
         for day, evidence in collect_evidence(ticket, moment, ordered_days)
     ]
@@ -110,11 +97,9 @@ def rank_times(
                 * (1 - evidence["has_other_label"]),
                 "day_proximity": measure_proximity(mention),
                 "belongs_to_other_day": belongs_to_other_day(mention),
-                "is_round": mention.value.minute % ROUND_MINUTE_STEP == 0,
                 "is_day_boundary": mention.value in DAY_BOUNDARIES,
-                "other_times": scale_count(len(set(times)) - 1),
             },
-            is_verified=evidence["repetitions"] > 0,
+            is_verified=times.count(mention) > 1,
         )
         for mention, evidence in collect_evidence(
             ticket, moment, sorted(times, key=belongs_to_other_day)
@@ -135,20 +120,8 @@ def collect_evidence(
 ) -> list[tuple[MentionT, Evidence]]:
     """Return the evidence that days and times share, for those on the moment's side of a range."""
     mentions = [item for item in mentions if item.range_side in (None, moment.range_side)]
-    first_mention = next((item for item in mentions if can_be_moment(ticket, moment, item)), None)
-    mention_counts = Counter(mentions)
-    return [
-        (
-            mention,
-            {
-                **weigh_labels(moment, mention),
-                **ticket.collect_print_evidence(mention.line),
-                "is_first": mention is first_mention,
-                "repetitions": scale_count(mention_counts[mention] - 1),
-            },
-        )
-        for mention in mentions
-    ]
+    first = next((item for item in mentions if can_be_moment(ticket, moment, item)), None)
+    return [(item, {**weigh_labels(moment, item), "is_first": item is first}) for item in mentions]
 
 
 def weigh_labels(moment: Moment, mention: DayMention | TimeMention) -> Evidence:

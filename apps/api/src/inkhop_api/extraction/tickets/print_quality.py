@@ -3,22 +3,21 @@
 import re
 
 from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import is_sentence
 from inkhop_api.extraction.line import Line
 from inkhop_api.language_detection import load_keyword_tokens
 from inkhop_api.text_folding import fold_text
 
-MIN_SENTENCE_TOKEN_COUNT = 10
-MIN_SENTENCE_LOWER_CASE_COUNT = 4
-MAX_HEADING_TOKEN_COUNT = 5
 MIN_HEADING_SIZE = 1.4
 
-TOKEN_PATTERN = re.compile(r"[^\W\d]{3,}")
 SPLIT_TOKEN_PATTERN = re.compile(r"\b([A-Z]) ([a-zà-ž]{2,})")
 
 
 def find_small_print(layout: Layout) -> set[Line]:
     """Return the lines of sentences and paragraphs, as opposed to names, labels and values."""
-    sentences = {line for line in layout.lines if is_sentence(line, layout)}
+    sentences = {
+        line for line in layout.lines if is_sentence(line) and not is_heading_size(line, layout)
+    }
     return sentences | {
         line
         for line in layout.lines
@@ -26,13 +25,6 @@ def find_small_print(layout: Layout) -> set[Line]:
         and line.text[0].islower()
         and not re.search("[0-9]{4}", line.text)
     }
-
-
-def is_sentence(line: Line, layout: Layout) -> bool:
-    tokens = TOKEN_PATTERN.findall(line.text)
-    is_heading = len(tokens) <= MAX_HEADING_TOKEN_COUNT and is_heading_size(line, layout)
-    has_sentence_case = sum(map(str.islower, tokens)) >= MIN_SENTENCE_LOWER_CASE_COUNT
-    return len(tokens) >= MIN_SENTENCE_TOKEN_COUNT or (has_sentence_case and not is_heading)
 
 
 def is_heading_size(line: Line, layout: Layout) -> bool:

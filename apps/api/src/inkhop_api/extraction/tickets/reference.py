@@ -5,10 +5,10 @@ from collections.abc import Iterator
 from itertools import islice
 
 from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT, Mention
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
-from inkhop_api.extraction.tickets.mentions import Mention
-from inkhop_api.extraction.tickets.ticket import MAX_MENTION_COUNT, Ticket
+from inkhop_api.extraction.tickets.ticket import Ticket
 
 REFERENCE_WEIGHTS = {
     "prior": -3.5,

@@ -7,13 +7,13 @@ from itertools import islice, pairwise
 from typing import NamedTuple
 
 from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT, Mention
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.masking import MASK, mask_spans
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.tickets.airports import find_city_airports, names_its_zone, tokenize_name
 from inkhop_api.extraction.tickets.journey_times import DESTINATION_LABELS, ORIGIN_LABELS
-from inkhop_api.extraction.tickets.mentions import Mention, TimeMention
-from inkhop_api.extraction.tickets.ticket import MAX_MENTION_COUNT, Ticket
+from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
 from inkhop_api.extraction.values.capitalization import restore_case
 from inkhop_api.extraction.values.person_names import has_frequent_name, has_name_form
 from inkhop_api.text_folding import fold_text
@@ -25,26 +25,22 @@ STOP_WEIGHTS = {
     "has_other_label": -4.0,
     "route_side": 3.0,
     "belongs_to_time": 3.5,
-    "is_in_row_of_time": 1.0,
     "has_expected_position": 1.5,
     "is_intermediate": -4.0,
     "is_station": 2.0,
     "is_city": 1.5,
     "is_keyword": -3.0,
     "is_person": -2.5,
-    "is_sentence": -3.0,
     "is_small_print": -2.0,
     "text_size": 0.5,
 }
 DASH_STRENGTH = 0.5
-MAX_TIME_DISTANCE = 8
 STOP_LABELS = frozenset((*ORIGIN_LABELS, *DESTINATION_LABELS))
 
 # "Frankfurt (Main) Hbf", "St. Pölten", "Aix-en-Provence TGV"
 NAME_PATTERN = re.compile(
     r"\b(?![a-zß-ÿа-я])[^\W\d]++\b(?:(?:[.'’+/-]|\.? ?\(|[.)]? |\))[^\W\d]++\b){0,6}[.)]?"
 )
-LOWER_CASE_TOKEN_PATTERN = re.compile(r"[ '][a-zà-ÿ]{5}")
 ABBREVIATION_PATTERN = re.compile(r"\.|^.{1,3}$")
 ARROW_PATTERN = re.compile(r"[→➔➜➝⇒⟶▶►✈>›»]")
 DASH_PATTERN = re.compile(r" ?[-–—/] ?")
@@ -100,7 +96,8 @@ def collect_name_evidence(ticket: Ticket, name: Mention[str]) -> Evidence:
     )
     is_fare = vocabulary.has_keyword(folded_name, "tickets.fare_terms")
     return {
-        **ticket.collect_print_evidence(name.line),
+        "is_small_print": name.line in ticket.small_print,
+        "text_size": ticket.measure_text_size(name.line),
         "has_other_label": name.has_direct_label("tickets.holder", "booking.vehicle"),
         "is_intermediate": vocabulary.has_keyword(name.line.folded_text[: name.end], "tickets.via"),
         "is_station": is_station,
@@ -109,7 +106,6 @@ def collect_name_evidence(ticket: Ticket, name: Mention[str]) -> Evidence:
         "is_person": not (airports or is_station)
         and has_name_form(name.value)
         and has_frequent_name(name.value),
-        "is_sentence": not airports and bool(LOWER_CASE_TOKEN_PATTERN.search(name.value)),
     }
 
 
@@ -145,7 +141,6 @@ def rank_stops(
                 "has_opposite_label": name.get_label_strength(*opposite_labels),
                 "route_side": (links[index + 1] - links[index]) * (1 if is_origin else -1),
                 "belongs_to_time": name is timed_name,
-                "is_in_row_of_time": bool(time and ticket.are_in_one_row(name, time)),
                 "has_expected_position": any(
                     have_same_city(name.value, stop.value) for stop in known_stops[:1]
                 ),
@@ -162,16 +157,11 @@ def rank_stops(
 def find_name_of_time(
     ticket: Ticket, names: Sequence[Mention[str]], time: TimeMention, other_time: TimeMention | None
 ) -> Mention[str] | None:
-    """Return the first name in a timetable's row, or in another layout the nearest name."""
+    """Return the nearest name, preferably in the row of `time`."""
     row_names = [name for name in names if ticket.are_in_one_row(name, time)]
-    if row_names and other_time and not ticket.are_in_one_row(time, other_time):
-        return row_names[0]
     # A ticket's only time may be printed nearer to either stop.
     eligible_names = row_names or (names if other_time else [])
-    near_names = [
-        item for item in eligible_names if time.measure_distance(item) <= MAX_TIME_DISTANCE
-    ]
-    return min(near_names, key=time.measure_distance, default=None)
+    return min(eligible_names, key=time.measure_distance, default=None)
 
 
 def measure_link(ticket: Ticket, first: Mention[str], second: Mention[str]) -> float:

@@ -3,31 +3,30 @@
 import math
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import replace
+from dataclasses import dataclass, replace
+from datetime import date, time
 from itertools import chain, islice
-from typing import TypeVar
+from typing import Literal
 
-from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
+from inkhop_api.extraction.dates.mentions import RowMention, find_day_mentions
 from inkhop_api.extraction.dates.resolution import MAX_CERTAIN_DAY_OFFSET
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
-from inkhop_api.extraction.layout.page import Layout, follow_lines
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT, LabelReader, Mention
+from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import are_stacked
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.masking import mask_spans
-from inkhop_api.extraction.ranking import Evidence
-from inkhop_api.extraction.tickets.labels import LabelReader
-from inkhop_api.extraction.tickets.mentions import DayMention, Mention, TimeMention
 from inkhop_api.extraction.tickets.print_quality import find_small_print, join_split_keywords
 
-# Bounds the comparisons between mentions. A timetable of a return trip has about twenty times.
-MAX_MENTION_COUNT = 100
+RangeSide = Literal["start", "end"]
+
+
 MAX_ADJACENT_DISTANCE = 2.5
 MAX_TEXT_SIZE = 3
-# The weights of `Ticket.collect_print_evidence`, which a field's table may override.
-PRINT_WEIGHTS = {"is_small_print": -2.0, "text_size": 1.0}
+MAX_LABEL_DISTANCE = 4
 
 TIME_LABELS = (
     "tickets.time",
@@ -62,9 +61,22 @@ DOTTED_NUMBER_PATTERN = re.compile(r"(?<![0-9.,])([0-9]{1,2})\.([0-9]{2})(?![.,]
 COMPACT_TIME_PATTERN = re.compile(
     r"(?<![^ :])([0-9]{2}|[0-9](?=..[AP]))([0-9]{2} ?(?:[AP]M?|(?i:h|hrs?|hours))?)\.?$"
 )
-DAY_NUMBER_PATTERN = re.compile(r"(?:^|[^\W\d],? )[0-9]{1,2}\.?$")
 
-ValueT = TypeVar("ValueT")
+
+@dataclass(frozen=True, eq=False)
+class DayMention(Mention[date]):
+    is_ambiguous: bool
+    may_be_fraction: bool
+    range_side: RangeSide | None = None
+
+
+@dataclass(frozen=True, eq=False)
+class TimeMention(Mention[time]):
+    # True for "7:30", which may also mean 19:30.
+    is_period_ambiguous: bool
+    # The date that is printed in the same row, or directly above or below.
+    day: DayMention | None = None
+    range_side: RangeSide | None = None
 
 
 class Ticket:
@@ -73,16 +85,15 @@ class Ticket:
         self.layout = join_split_keywords(remove_status_bar(layout))
         self.vocabulary = layout.vocabulary
         self.context = context
-        self.label_reader = LabelReader(self.layout, (*COMMON_LABELS, *label_lists))
+        self.label_reader = LabelReader(
+            self.layout, (*COMMON_LABELS, *label_lists), MAX_LABEL_DISTANCE
+        )
+        self.create_mention = self.label_reader.create_mention
         self.small_print = find_small_print(self.layout)
-        self._day_reader = EventDayReader(self.layout, context)
-        days = chain.from_iterable(map(self._find_days, self.layout.lines))
-        self.days = list(islice(days, MAX_MENTION_COUNT))
+        printed_days = find_day_mentions(EventDayReader(self.layout, context))
+        self.days = [day for mention in printed_days for day in self._label_days(mention)]
         times = chain.from_iterable(map(self._find_times, self.layout.lines))
         self.times = list(islice(times, MAX_MENTION_COUNT))
-
-    def create_mention(self, value: ValueT, line: Line, start: int, end: int) -> Mention[ValueT]:
-        return Mention(value, line, start, end, self.label_reader.read_labels(line, start))
 
     def find_mentions(self, pattern: re.Pattern[str]) -> list[Mention[str]]:
         """Return the matches of `pattern` that are not part of a date or a time."""
@@ -123,25 +134,18 @@ class Ticket:
     def measure_text_size(self, line: Line) -> float:
         return math.log2(min(max(self.layout.get_relative_text_size(line), 1), MAX_TEXT_SIZE))
 
-    def collect_print_evidence(self, line: Line) -> Evidence:
-        is_small_print = line in self.small_print
-        return {"is_small_print": is_small_print, "text_size": self.measure_text_size(line)}
-
-    def _find_days(self, line: Line) -> Iterator[DayMention]:
-        readings = (list(self._day_reader.find_days(text)) for text in self._list_date_texts(line))
-        for days in next(filter(None, readings), []):
-            span = days.first_span
-            if span.start >= len(line.text):
-                return
-            labels = self.label_reader.read_labels(line, span.start)
-            position = line, span.start, min(days.end, len(line.text))
-            is_ambiguous = days.is_ambiguous and not self._has_certain_order(days)
-            day = DayMention(days.first_day, *position, labels, is_ambiguous, span.may_be_fraction)
-            if days.last_day:
-                yield replace(day, range_side="start")
-                yield replace(day, value=days.last_day, range_side="end")
-            else:
-                yield day
+    def _label_days(self, mention: RowMention[EventDays]) -> list[DayMention]:
+        days = mention.value
+        item = self.label_reader.create_row_mention(days, mention.row, mention.start, mention.end)
+        position = item.line, item.start, item.end, item.labels
+        is_ambiguous = days.is_ambiguous and not self._has_certain_order(days)
+        day = DayMention(days.first_day, *position, is_ambiguous, days.first_span.may_be_fraction)
+        if not days.last_day:
+            return [day]
+        return [
+            replace(day, range_side="start"),
+            replace(day, value=days.last_day, range_side="end"),
+        ]
 
     def _has_certain_order(self, days: EventDays) -> bool:
         """Return whether the language settles a numeric date. Only English has both orders."""
@@ -149,22 +153,6 @@ class Ticket:
         has_certain_year = span.has_year or 0 <= day_offset <= MAX_CERTAIN_DAY_OFFSET
         is_plain_number = span.is_numeric and span.weekday is None
         return self.layout.language not in (None, "en") and is_plain_number and has_certain_year
-
-    def _list_date_texts(self, line: Line) -> Iterator[str]:
-        """Yield the text of `line`, and then the completions that may make it a date."""
-        text = line.folded_text
-        yield text
-        if DAY_NUMBER_PATTERN.search(text):
-            # Hotels print the month above or below a large day number.
-            for find_next in (self.layout.find_line_below, self.layout.find_line_above):
-                texts = [item.folded_text for item in follow_lines(line, find_next, 2)]
-                if texts and texts[0][0].isalpha() and not find_dates(texts[0], self.vocabulary):
-                    yield " ".join((text, *texts))
-        elif DOTTED_NUMBER_PATTERN.fullmatch(text.split()[0]):
-            mention = self.create_mention(text, line, 0, len(text))
-            row_text = self.layout.get_row(line).text
-            if mention.get_label_strength("tickets.date") or re.search("[0-9]:[0-9]", row_text):
-                yield text.replace(".", "/", 1)
 
     def _find_times(self, line: Line) -> Iterator[TimeMention]:
         if not re.search(r"\d", line.text):
@@ -198,12 +186,7 @@ class Ticket:
         return COMPACT_TIME_PATTERN.sub(restore_colon, text)
 
     def _find_adjacent_day(self, time: TimeMention) -> DayMention | None:
-        days = [
-            day
-            for day in self.days
-            if day.range_side != "end" and time.measure_distance(day) <= MAX_ADJACENT_DISTANCE
-        ]
+        days = [day for day in self.days if time.measure_distance(day) <= MAX_ADJACENT_DISTANCE]
         # In "14.02. 08:30 - 15.02. 06:10", each time belongs to the date before it.
         preceding_days = [day for day in days if day.line is time.line and day.end <= time.start]
-        row_days = [day for day in days if self.are_in_one_row(day, time)]
-        return min(preceding_days or row_days or days, key=time.measure_distance, default=None)
+        return min(preceding_days or days, key=time.measure_distance, default=None)

@@ -80,3 +80,11 @@ def test_a_degree_is_not_part_of_the_name(read_card, degrees):
 @pytest.mark.parametrize("name", ["Tan Wei Meng", "Yo Lin Ma", "Wei Ming TAN"])
 def test_a_family_name_is_not_taken_for_a_degree(read_card, name):
     assert read_card(f"{name}\nSurveyor")["name"] == name
+
+
+def test_a_bilingual_card_gives_the_name_and_the_title_in_its_own_script(read_card):
+    fields = read_card(
+        "営業部長\n山田 太郎\nTaro Yamada\nSales Manager\ntaro.yamada@alder.example"
+    )
+
+    assert (fields["name"], fields["title"]) == ("山田 太郎", "営業部長")

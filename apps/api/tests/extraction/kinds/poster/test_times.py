@@ -88,3 +88,11 @@ def test_a_second_plausible_time_is_an_alternative_of_an_uncertain_start(extract
 )
 def test_a_time_zone_is_read_beside_a_time(read_poster, text, expected_zone):
     assert read_poster(f"# Tax Basics\nMay 14\n{text}")["timeZone"] == expected_zone
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Box office opens 10am\n14 May 2027\n7pm", "10am\nFree\nFood\nMusic\nGames\n14 May 2027, 7pm"],
+)
+def test_a_time_with_another_label_or_far_from_the_date_is_not_the_start(read_poster, text):
+    assert read_poster(text)["start"] == "2027-05-14T19:00:00"

@@ -1,5 +1,7 @@
 """Bills and invoices that ask for payment."""
 
+from itertools import islice
+
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValues
 from inkhop_api.extraction.fields import Amount, CurrencyCode, ExpenseCategory, LocalDate, Text
@@ -9,7 +11,7 @@ from inkhop_api.extraction.kinds.bill.due_date import extract_due_date
 from inkhop_api.extraction.kinds.bill.identifiers import (
     extract_account,
     extract_reference,
-    list_identifiers,
+    find_identifiers,
 )
 from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.receipt.category import infer_category
@@ -21,6 +23,7 @@ from inkhop_api.extraction.kinds.receipt.purchase_date import (
 )
 from inkhop_api.extraction.kinds.receipt.tax import extract_tax
 from inkhop_api.extraction.kinds.receipt.total import extract_total
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Evidence
 from inkhop_api.extraction.values.currency import extract_currency
@@ -42,6 +45,7 @@ EVIDENCE_WEIGHTS = {
     "is_settled": -10.0,
     "is_short": -1.5,
 }
+
 
 # "Due by 14 May", "Terms: 14 days", "Net 30"
 DEADLINE_TEMPLATE = (
@@ -82,21 +86,19 @@ def parse_bill(layout: Layout, context: CaptureContext) -> FieldValues:
     total = extract_total(layout, entries)
     payee = extract_merchant(layout)
     dates = list_date_readings(layout, context, currency)
-    other_dates = [
-        reading for reading in dates if not vocabulary.has_keyword(reading.label, "bill.due_labels")
-    ]
-    issue_date = extract_purchase_date(other_dates, today, vocabulary)
-    identifiers = list_identifiers(layout)
+    other_dates = [reading for reading in dates if "bill.due_labels" not in reading.labels]
+    issue_date = extract_purchase_date(other_dates, today)
+    identifiers = list(islice(find_identifiers(layout), MAX_MENTION_COUNT))
     return {
         "merchant": payee,
         "date": issue_date,
         "due_date": extract_due_date(layout, dates, issue_date, today),
-        "total": extract_amount_due(layout, currency.value, total),
+        "total": extract_amount_due(layout, currency.value, entries, total),
         "currency": currency,
         "tax": extract_tax(layout, entries, total.value),
         # Only the payee's name counts: the water on a water bill is no drink.
         "category": infer_category(payee.value, "", vocabulary),
-        "payment_reference": extract_reference(layout, identifiers),
+        "payment_reference": extract_reference(identifiers),
         "account": extract_account(layout, identifiers),
     }
 

@@ -7,7 +7,7 @@ from datetime import date, timedelta
 
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.kinds.receipt.purchase_date import DateReading
-from inkhop_api.extraction.kinds.receipt.value_labels import read_label
+from inkhop_api.extraction.layout.labels import LabelReader
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
 
@@ -30,17 +30,20 @@ TERM_TEMPLATE = (
 
 
 def extract_due_date(
-    layout: Layout, readings: list[DateReading], issue_date: FieldValue[date | None], today: date
+    layout: Layout,
+    readings: list[DateReading],
+    issue_date: FieldValue[date | None],
+    today: date,
 ) -> FieldValue[date | None]:
     candidates = list(list_term_dates(layout, issue_date))
     for reading in readings:
         term_in_days = (reading.value - (issue_date.value or today)).days
         evidence = {
-            "has_due_label": layout.vocabulary.has_keyword(reading.label, "bill.due_labels"),
+            "has_due_label": "bill.due_labels" in reading.labels,
             "order_support": reading.order_support,
             "has_typical_term": term_in_days in TYPICAL_TERMS_IN_DAYS,
             "is_before_issue": bool(issue_date.value) and term_in_days < 0,
-            "is_discount_deadline": layout.vocabulary.has_keyword(reading.label, "bill.discounts"),
+            "is_discount_deadline": "bill.discounts" in reading.labels,
         }
         candidates.append(Candidate(reading.value, reading.lines, evidence))
     return rank_candidates(candidates, DUE_DATE_WEIGHTS)
@@ -51,15 +54,17 @@ def list_term_dates(
 ) -> Iterator[Candidate[date]]:
     if not issue_date.value:
         return
-    vocabulary = layout.vocabulary
+    vocabulary, label_reader = layout.vocabulary, LabelReader(layout, ["bill.terms"])
     for row in layout.rows:
         terms = list(vocabulary.compile_template(TERM_TEMPLATE).finditer(row.folded_text))
         if not terms:
             continue
         # Of two terms in one line, the shorter earns a discount.
         day_count = max(int(term[1] or term[2] or 0) for term in terms)
-        text = f"{row.folded_text}\n{read_label(layout, row, *terms[0].span())}"
-        if not vocabulary.has_keyword(text, "bill.terms", "bill.due_immediately"):
+        text = row.folded_text
+        lines = row.get_lines_in_span(*terms[0].span())
+        has_label = label_reader.create_row_mention(day_count, row, *terms[0].span()).labels
+        if not (has_label or vocabulary.has_keyword(text, "bill.terms", "bill.due_immediately")):
             continue
         has_discount = vocabulary.has_keyword(text, "bill.discounts")
         evidence = {
@@ -75,5 +80,4 @@ def list_term_dates(
             due_date = issue_date.value + timedelta(day_count)
             if is_end_of_month:
                 due_date = due_date.replace(day=monthrange(due_date.year, due_date.month)[1])
-            lines = row.get_lines_in_span(*terms[0].span())
             yield Candidate(due_date, lines, evidence, is_guess=is_guess)

@@ -2,17 +2,14 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
-from itertools import islice
 
 from stdnum import iban, iso11649
 from stdnum.ch import esr
 
 from inkhop_api.extraction.dates.date_spans import find_dates
 from inkhop_api.extraction.field_values import FieldValue
-from inkhop_api.extraction.kinds.receipt.value_labels import read_label
+from inkhop_api.extraction.layout.labels import LabelReader, Mention
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
 
 ACCOUNT_WEIGHTS = {"is_iban": 6.0, "is_valid_iban": 2.0, "has_label": 2.0, "is_near_bank": 2.0}
@@ -23,7 +20,19 @@ REFERENCE_WEIGHTS = {
     "is_invoice_number": 3.0,
     "is_customer_number": -3.0,
 }
-MAX_IDENTIFIER_COUNT = 200
+# The keyword list of each label in `REFERENCE_WEIGHTS`.
+REFERENCE_LABELS = {
+    "has_reference_label": "bill.references",
+    "has_general_label": "bill.general_references",
+    "is_invoice_number": "bill.invoice_numbers",
+    "is_customer_number": "bill.customer_numbers",
+}
+IDENTIFIER_LABELS = (
+    *REFERENCE_LABELS.values(),
+    "bill.accounts",
+    "tickets.number",
+    "receipt.date_labels",
+)
 MIN_IBAN_LENGTH = 15
 MIN_ACCOUNT_LENGTH = 5
 
@@ -41,30 +50,12 @@ AMOUNT_PATTERN = re.compile(r"[0-9]+\.[0-9]{2}\b")
 MISREAD_DIGITS = str.maketrans("OI", "01")
 
 
-@dataclass(frozen=True)
-class Identifier:
-    text: str
-    line: Line
-    label: str
-
-    @property
-    def compact_text(self) -> str:
-        return self.text.replace(" ", "")
-
-
-def list_identifiers(layout: Layout) -> list[Identifier]:
-    return list(islice(find_identifiers(layout), MAX_IDENTIFIER_COUNT))
-
-
-def find_identifiers(layout: Layout) -> Iterator[Identifier]:
-    for row in layout.rows:
-        offset = 0
-        for line in row.lines:
-            for match in IDENTIFIER_PATTERN.finditer(line.text):
-                if len(match[0]) > 1 and not is_date_or_amount(match[0], layout):
-                    label = read_label(layout, row, offset + match.start(), offset + match.end())
-                    yield Identifier(match[0], line, label)
-            offset += len(line.text) + 1
+def find_identifiers(layout: Layout) -> Iterator[Mention[str]]:
+    label_reader = LabelReader(layout, IDENTIFIER_LABELS)
+    for line in layout.lines:
+        for match in IDENTIFIER_PATTERN.finditer(line.text):
+            if len(match[0]) > 1 and not is_date_or_amount(match[0], layout):
+                yield label_reader.create_mention(match[0], line, *match.span())
 
 
 def is_date_or_amount(text: str, layout: Layout) -> bool:
@@ -74,12 +65,6 @@ def is_date_or_amount(text: str, layout: Layout) -> bool:
     )
 
 
-def has_label(identifier: Identifier, list_name: str, layout: Layout) -> bool:
-    """The keyword may be followed by a few words, as in "Account number:"."""
-    pattern = layout.vocabulary.compile_template(rf"(?m)<bill.{list_name}>[^0-9\n]{{0,20}}$")
-    return bool(pattern.search(identifier.label))
-
-
 def repair_iban(compact_text: str) -> str | None:
     """Return the valid IBAN that starts `compact_text`, in which OCR may have read 0 as O."""
     readings = (compact_text, compact_text[:2] + compact_text[2:].translate(MISREAD_DIGITS))
@@ -87,16 +72,16 @@ def repair_iban(compact_text: str) -> str | None:
     return next((prefix for prefix in prefixes if iban.is_valid(prefix, check_country=False)), None)
 
 
-def extract_account(layout: Layout, identifiers: list[Identifier]) -> FieldValue[str | None]:
+def extract_account(layout: Layout, identifiers: list[Mention[str]]) -> FieldValue[str | None]:
     """Return the payee's bank account, or else the customer's account with the payee."""
     candidates = []
     for identifier in identifiers:
-        text, row_index = identifier.compact_text, layout.get_row_index(identifier.line)
+        text, row_index = identifier.value.replace(" ", ""), layout.get_row_index(identifier.line)
         is_near_bank = any(
             layout.vocabulary.has_keyword(row.folded_text, "bill.bank_details")
             for row in layout.rows[max(row_index - 1, 0) : row_index + 2]
         )
-        is_labelled = has_label(identifier, "accounts", layout)
+        is_labelled = "bill.accounts" in identifier.list_names
         valid_iban = repair_iban(text) if IBAN_PATTERN.fullmatch(text) else None
         is_iban = bool(IBAN_PATTERN.fullmatch(text) and (valid_iban or is_near_bank or is_labelled))
         if not (is_iban or (is_labelled and len(text) >= MIN_ACCOUNT_LENGTH)):
@@ -109,7 +94,7 @@ def extract_account(layout: Layout, identifiers: list[Identifier]) -> FieldValue
         }
         candidates.append(
             Candidate(
-                iban.format(valid_iban or text) if is_iban else identifier.text,
+                iban.format(valid_iban or text) if is_iban else identifier.value,
                 [identifier.line],
                 evidence,
                 is_guess=is_iban and not valid_iban,
@@ -128,24 +113,21 @@ def verify_reference(compact_text: str) -> bool | None:
     return None
 
 
-def extract_reference(layout: Layout, identifiers: list[Identifier]) -> FieldValue[str | None]:
+def extract_reference(identifiers: list[Mention[str]]) -> FieldValue[str | None]:
     """Return the payment reference, or else the invoice number."""
     candidates = []
     for identifier in identifiers:
-        is_valid = verify_reference(identifier.compact_text)
+        is_valid = verify_reference(identifier.value.replace(" ", ""))
         evidence = {
             # Belgian references are printed between plus signs.
-            "is_structured": is_valid is not None or identifier.text.startswith("+++"),
-            "has_reference_label": has_label(identifier, "references", layout),
-            "has_general_label": has_label(identifier, "general_references", layout),
-            "is_invoice_number": has_label(identifier, "invoice_numbers", layout),
-            "is_customer_number": has_label(identifier, "customer_numbers", layout),
+            "is_structured": is_valid is not None or identifier.value.startswith("+++"),
+            **{name: label in identifier.list_names for name, label in REFERENCE_LABELS.items()},
         }
-        is_part_of_date = layout.vocabulary.has_keyword(identifier.label, "receipt.date_labels")
+        is_part_of_date = "receipt.date_labels" in identifier.list_names
         if any(evidence.values()) and not is_part_of_date:
             candidates.append(
                 Candidate(
-                    identifier.text,
+                    identifier.value,
                     [identifier.line],
                     evidence,
                     is_guess=is_valid is False,

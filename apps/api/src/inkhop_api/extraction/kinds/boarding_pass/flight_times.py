@@ -12,7 +12,6 @@ from inkhop_api.extraction.tickets.journey_times import (
     rank_arrival_times,
     resolve_arrival,
 )
-from inkhop_api.extraction.tickets.mentions import TimeMention
 from inkhop_api.extraction.tickets.moments import (
     Moment,
     combine_moment,
@@ -21,7 +20,7 @@ from inkhop_api.extraction.tickets.moments import (
     rank_times,
 )
 from inkhop_api.extraction.tickets.stops import Route
-from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
 
 BOARDING = Moment(("boarding_pass.boarding",), ("boarding_pass.gate_closing", *STOP.own_labels))
 GATE_CLOSING = Moment(("boarding_pass.gate_closing",), STOP.own_labels)

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
+from inkhop_api.extraction.layout.labels import Mention
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.tickets.airports import (
     find_city_airports,
@@ -12,17 +13,14 @@ from inkhop_api.extraction.tickets.airports import (
     tokenize_name,
 )
 from inkhop_api.extraction.tickets.journey_times import DESTINATION_LABELS, ORIGIN_LABELS, STOP
-from inkhop_api.extraction.tickets.mentions import Mention
 from inkhop_api.extraction.tickets.stops import Route, extract_named_route
-from inkhop_api.extraction.tickets.ticket import PRINT_WEIGHTS, Ticket
+from inkhop_api.extraction.tickets.ticket import Ticket
 from inkhop_api.extraction.vocabulary import Vocabulary
 
 AIRPORT_WEIGHTS = {
-    **PRINT_WEIGHTS,
     "prior": -2.5,
     "is_isolated": 3.0,
     "has_printed_city": 3.0,
-    "is_international": 0.5,
     "is_keyword": -4.0,
     "is_connection": -2.0,
     "has_own_label": 2.0,
@@ -43,8 +41,6 @@ def extract_route(ticket: Ticket) -> Route:
     origin = rank_codes(codes, ORIGIN_LABELS, DESTINATION_LABELS, top_codes)
     other_codes = [(item, evidence) for item, evidence in codes if item.value != origin.value]
     destination = rank_codes(other_codes, DESTINATION_LABELS, ORIGIN_LABELS, top_codes[::-1])
-    if origin.value and destination.value:
-        return Route(origin, destination)
     cities = extract_named_route(ticket, None, None)
     return Route(
         origin if origin.value else verify_city(cities.origin, ticket.vocabulary),
@@ -89,11 +85,9 @@ def collect_code_evidence(ticket: Ticket, code: Mention[str]) -> Evidence:
     preceding_name = CODE_PATTERN.split(ticket.mask_labels(line)[: code.start])[-1]
     line_cities = {item.city for item in find_city_airports(preceding_name, ticket.vocabulary)}
     return {
-        **ticket.collect_print_evidence(line),
         "is_isolated": f"({code.value})" in line.text
         or bool(CODE_LINE_PATTERN.fullmatch(line.text)),
         "has_printed_city": is_city_printed or airport.city in line_cities,
-        "is_international": airport.is_international,
         "is_keyword": is_label or code.value.lower() in common_tokens,
     }
 

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.kinds.booking.phrases import Phrase
+from inkhop_api.extraction.layout.labels import Mention
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
-from inkhop_api.extraction.tickets.mentions import Mention
 from inkhop_api.extraction.tickets.ticket import Ticket
 from inkhop_api.extraction.values.capitalization import restore_case
 

@@ -13,7 +13,6 @@ from inkhop_api.extraction.field_values import FieldValue, FieldValues, convert_
 from inkhop_api.extraction.kinds.booking.details import extract_seat
 from inkhop_api.extraction.kinds.booking.names import describe_location, rank_titles, rank_venues
 from inkhop_api.extraction.kinds.booking.phrases import find_phrases
-from inkhop_api.extraction.tickets.mentions import DayMention, TimeMention
 from inkhop_api.extraction.tickets.moments import (
     MentionT,
     Moment,
@@ -21,7 +20,7 @@ from inkhop_api.extraction.tickets.moments import (
     rank_labelled_times,
     rank_times,
 )
-from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.tickets.ticket import DayMention, Ticket, TimeMention
 from inkhop_api.text_folding import fold_text
 
 START = Moment(("booking.start",), ("booking.doors", "booking.end"))

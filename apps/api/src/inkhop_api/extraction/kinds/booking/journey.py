@@ -8,10 +8,9 @@ from inkhop_api.extraction.tickets.journey_times import (
     rank_arrival_times,
     resolve_arrival,
 )
-from inkhop_api.extraction.tickets.mentions import TimeMention
 from inkhop_api.extraction.tickets.moments import combine_moment, rank_days, rank_times
 from inkhop_api.extraction.tickets.stops import extract_named_route
-from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
 
 # A flight's confirmation gives these as its boarding pass does.
 FLIGHT_FIELDS = (

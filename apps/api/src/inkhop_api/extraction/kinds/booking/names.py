@@ -6,11 +6,11 @@ from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.booking.phrases import Phrase
+from inkhop_api.extraction.layout.labels import Mention
 from inkhop_api.extraction.layout.page import follow_lines
 from inkhop_api.extraction.layout.titles import is_large
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates, scale_count
-from inkhop_api.extraction.tickets.mentions import Mention
+from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
 from inkhop_api.extraction.tickets.reference import CODE_LABELS
 from inkhop_api.extraction.tickets.ticket import Ticket
 from inkhop_api.extraction.values.addresses import is_address
@@ -27,9 +27,7 @@ NAME_WEIGHTS = {
     "is_poorly_read": -2.0,
     "is_person": -2.5,
     "has_code": -4.0,
-    "repetitions": 0.5,
     "relative_top": -1.5,
-    "is_wrapped": 1.0,
 }
 VENUE_WEIGHTS = {
     **NAME_WEIGHTS,
@@ -39,7 +37,6 @@ VENUE_WEIGHTS = {
     "has_generic_keyword": 3.0,
     "follows_preposition": 4.0,
     "precedes_address": 5.0,
-    "has_keyword_and_address": -3.5,
     "is_address": 3.5,
     "text_size": 1.0,
 }
@@ -55,12 +52,10 @@ TITLE_WEIGHTS = {
     "text_size": 2.0,
 }
 # An unlabelled venue is certain with two of these, or with one in large type.
-VENUE_INDICATORS = ("has_keyword", "follows_preposition", "precedes_address", "repetitions")
+VENUE_INDICATORS = ("has_keyword", "follows_preposition", "precedes_address")
 MAX_START_DISTANCE = 15
 MAX_DISTANCE_IN_LINES = 2
 MIN_NAME_BYTE_COUNT = 4
-MAX_NAME_LENGTH = 80
-MIN_DISTINCTIVE_NAME_LENGTH = 6
 BOILERPLATE_LISTS = ("booking.headings", "booking.boilerplate", "tickets.fare_terms")
 
 # "Havnestien 8, Oslo", whose street has no keyword.
@@ -92,8 +87,6 @@ def rank_venues(
             "precedes_address": phrase not in addresses
             and bool(find_address(ticket, addresses, phrase.lines[-1], 1)),
         }
-        # The two overlap, and an advertisement for other venues has both.
-        evidence["has_keyword_and_address"] = evidence["has_keyword"] * evidence["precedes_address"]
         indicators = [evidence[name] for name in VENUE_INDICATORS]
         indicators.append(is_large(phrase.mention.line, ticket.layout))
         is_guess = sum(map(bool, indicators)) < 2 and not evidence["has_own_label"]
@@ -154,38 +147,20 @@ def collect_name_evidence(
     has_number = bool(CODE_PATTERN.search(folded_text))
     start_mentions = (Mention(None, line, 0, len(line.text), ()) for line in start_lines)
     start_distance = min(map(mention.measure_distance, start_mentions), default=0)
-    is_distinctive = len(text) >= MIN_DISTINCTIVE_NAME_LENGTH
-    repetition_count = max(ticket.layout.folded_text.count(folded_text) - 1, 0) * is_distinctive
     return {
         "text_size": ticket.measure_text_size(mention.line),
         "has_own_label": has_own_label,
         "has_other_label": has_label and not (has_own_label or has_address),
-        "is_boilerplate": is_boilerplate(ticket, phrase),
-        "is_fragment": is_fragment(text),
+        "is_boilerplate": ticket.vocabulary.has_keyword(folded_text, *BOILERPLATE_LISTS),
+        # The rest of a sentence, or a few letters of a logo.
+        "is_fragment": text[0].islower() or len(text.encode()) < MIN_NAME_BYTE_COUNT,
         "is_poorly_read": has_low_confidence(mention.line),
         "is_person": has_name_form(text) and has_frequent_name(text),
         "has_code": (has_number and not has_address) or has_web_address(folded_text),
         "is_address": has_address,
-        "repetitions": scale_count(repetition_count),
         "start_distance": min(start_distance / MAX_START_DISTANCE, 1),
         "relative_top": ticket.layout.get_relative_top(mention.line),
-        "is_wrapped": len(phrase.lines) > 1,
     }
-
-
-def is_boilerplate(ticket: Ticket, phrase: Phrase) -> bool:
-    """Return whether `phrase` is about the ticket itself, or is a detail such as "Row 8"."""
-    mention = phrase.mention
-    unlabelled_text = ticket.mask_labels(mention.line)[mention.start : mention.end]
-    is_detail = not re.search(r"[^\W\d]{2}", unlabelled_text)
-    return is_detail or ticket.vocabulary.has_keyword(phrase.folded_text, *BOILERPLATE_LISTS)
-
-
-def is_fragment(text: str) -> bool:
-    """Return whether `text` is the rest of a sentence, or a few letters of a logo."""
-    ends_sentence = bool(re.search(r"[a-z]{4}\.$", text))
-    has_name_length = len(text.encode()) >= MIN_NAME_BYTE_COUNT and len(text) <= MAX_NAME_LENGTH
-    return text[0].islower() or ends_sentence or not has_name_length
 
 
 def is_either_contained(first: str, second: str) -> bool:

@@ -5,12 +5,12 @@ from collections.abc import Iterator, Sequence
 from itertools import chain, islice
 from typing import NamedTuple
 
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT, Mention
 from inkhop_api.extraction.layout.paragraphs import is_wrapped
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.masking import MASK
-from inkhop_api.extraction.tickets.mentions import Mention
 from inkhop_api.extraction.tickets.print_quality import is_heading_size
-from inkhop_api.extraction.tickets.ticket import MAX_MENTION_COUNT, Ticket
+from inkhop_api.extraction.tickets.ticket import Ticket
 from inkhop_api.text_folding import fold_text
 
 PUNCTUATION = " ,;:|/*·•-–—>^"
@@ -57,7 +57,7 @@ def find_line_phrases(ticket: Ticket, line: Line) -> Iterator[Phrase]:
     is_labelled = prefix or mention.has_direct_label("booking.venue")
     if not value or (line in ticket.small_print and not is_labelled):
         return
-    if continuation := ticket.find_continuation(mention) or find_heading_continuation(ticket, line):
+    if continuation := find_heading_continuation(ticket, line):
         joined = ticket.create_mention(f"{value} {continuation.text}", line, start, mention.end)
         yield Phrase(joined, [line, continuation], bool(preposition))
     yield Phrase(mention, [line], bool(preposition))

@@ -4,10 +4,10 @@ from decimal import Decimal
 from itertools import islice
 
 from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT, Mention
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
-from inkhop_api.extraction.tickets.mentions import Mention
-from inkhop_api.extraction.tickets.ticket import MAX_MENTION_COUNT, Ticket
+from inkhop_api.extraction.tickets.ticket import Ticket
 from inkhop_api.extraction.values.money import PrintedAmount, find_amounts
 
 PRICE_WEIGHTS = {
@@ -19,7 +19,6 @@ PRICE_WEIGHTS = {
     "has_decimals": 1.0,
     "is_largest": 1.5,
     "is_small_print": -3.0,
-    "text_size": 1.0,
 }
 TOTAL_LABELS = ("booking.total", "receipt.total", "receipt.final_total")
 COMPONENT_LABELS = ("booking.fees", "receipt.subtotal", "receipt.tax", "receipt.discount")
@@ -39,7 +38,7 @@ def extract_total(ticket: Ticket, currency: str | None) -> FieldValue[Decimal | 
         price_strength = mention.get_label_strength("booking.price")
         component_strength = mention.get_label_strength(*COMPONENT_LABELS)
         evidence = {
-            **ticket.collect_print_evidence(mention.line),
+            "is_small_print": mention.line in ticket.small_print,
             "has_total_label": total_strength,
             "has_price_label": max(price_strength - total_strength, 0),
             "has_component_label": component_strength > max(total_strength, price_strength),

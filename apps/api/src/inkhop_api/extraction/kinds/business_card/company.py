@@ -95,8 +95,6 @@ def is_two_line_name(card: Card, upper: Line, lower: Line) -> bool:
     """Return whether the lines are a wrapped name, or a name with its trade or its legal form."""
     if card.has_keyword(upper.folded_text, "legal_forms"):
         return is_generic(card, upper.folded_text)
-    if upper.folded_text in lower.folded_text:
-        return False
     if join_segment(upper, lower).is_cjk:
         return is_generic(card, lower.folded_text)
     smaller_line = min(upper, lower, key=get_font_size)
@@ -107,10 +105,6 @@ def is_two_line_name(card: Card, upper: Line, lower: Line) -> bool:
         return True
     else:
         part, is_same_style = lower, upper.text.isupper() == lower.text.isupper()
-        # Small lines are a list of separate facts if the lower one is a name in itself.
-        has_generic_line = any(is_generic(card, line.folded_text) for line in (upper, lower))
-        if is_confirmed(card, lower.folded_text) and not has_generic_line:
-            return measure_coverage(upper.folded_text, card.domain_names) > 0
     return len(part.text.split()) <= MAX_NAME_PART_TOKEN_COUNT and (
         is_same_style or card.is_organization(part.folded_text)
     )
@@ -160,9 +154,6 @@ def is_abbreviation(card: Card, folded_text: str) -> bool:
 def collect_evidence(card: Card, segment: Segment, name: FieldValue[str | None]) -> Evidence:
     text, token_count = segment.folded_text, len(segment.text.split())
     is_organization = card.is_organization(text)
-    has_title_line = not segment.remainder and any(
-        line in card.title_lines for line in segment.lines
-    )
     return {
         "size_ratio": card.measure_size_ratio(segment),
         "is_large": card.is_large(segment),
@@ -173,7 +164,7 @@ def collect_evidence(card: Card, segment: Segment, name: FieldValue[str | None])
         "has_several_tokens": token_count > 1 and not segment.is_cjk,
         "extra_lines": len(segment.lines) - 1,
         "is_generic": is_generic(card, text),
-        "is_job_title": has_title_line or card.is_job_title(text),
+        "is_job_title": card.is_job_title(text),
         "is_abbreviation": is_abbreviation(card, text),
         "is_department": card.has_keyword(text, "departments"),
         "is_sentence": token_count > MAX_TOKEN_COUNT

@@ -121,9 +121,7 @@ def is_wrapped_name(card: Card, upper: Line, lower: Line) -> bool:
     segment = join_segment(upper, lower)
     if PATRONYMIC_PATTERN.search(segment.folded_text):
         return segment.text.count(" ") == 2
-    if upper.text.isupper() != lower.text.isupper() or segment.is_cjk:
-        return segment.text.count(" ") == 1 and not segment.is_cjk and has_frequent_name(upper.text)
-    return segment.text.count(" ") == 1 or (
+    return (segment.text.count(" ") == 1 and not segment.is_cjk) or (
         have_similar_size(upper, lower)
         and has_name_evidence(card, upper.text)
         and matches_mailbox(card, lower.text)

@@ -3,7 +3,6 @@
 import re
 from collections.abc import Callable, Collection
 
-from email_validator import EmailNotValidError, validate_email
 from rapidfuzz.distance import Levenshtein
 
 from inkhop_api.extraction.field_values import FieldValue, create_field_value
@@ -36,11 +35,7 @@ def extract_web_addresses(layout: Layout) -> tuple[list[FieldValue[str]], FieldV
     email_domain_names = set(map(get_domain_name, emails))
     domain_names = email_domain_names.union(map(get_domain_name, websites))
     email_values = [
-        create_field_value(
-            email,
-            [line],
-            is_uncertain=may_be_misread(email, line, domain_names) or not is_valid_email(email),
-        )
+        create_field_value(email, [line], is_uncertain=may_be_misread(email, line, domain_names))
         for email, line in emails.items()
     ]
     candidates = [
@@ -91,11 +86,3 @@ def may_be_misread(address: str, line: Line, domain_names: Collection[str]) -> b
             for other_name in domain_names
         )
     )
-
-
-def is_valid_email(address: str) -> bool:
-    try:
-        validate_email(address, check_deliverability=False)
-    except EmailNotValidError:
-        return False
-    return True

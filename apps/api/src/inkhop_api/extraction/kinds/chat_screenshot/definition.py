@@ -26,7 +26,7 @@ from inkhop_api.text_folding import fold_text
 EVIDENCE_WEIGHTS = {
     "prior": -3.0,
     "has_status_bar": 3.0,
-    "has_composer": 4.0,
+    "has_composer": 6.0,
     "has_delivery_status": 2.5,
     "has_message_timestamps": 4.0,
     "question_marks": 2.0,

@@ -58,10 +58,6 @@ def collect_evidence(layout: Layout) -> Evidence:
 
 def parse_document(page_layout: Layout, context: CaptureContext) -> FieldValues:
     layout = merge_adjacent_lines(page_layout)
-    if has_list_heading(layout):
-        heading, *items = layout.lines
-        return {"title": rank_titles(layout, [heading]), "body": create_body(layout, items)}
-
     title = rank_titles(
         layout,
         [line for line in layout.lines if is_large(line, layout) or not split_marker(line.text)[0]],

@@ -110,15 +110,12 @@ def find_expiry_dates(layout: Layout, context: CaptureContext) -> Iterator[Candi
 
 
 def find_expiry_texts(layout: Layout) -> Iterator[tuple[str, Line, bool]]:
+    pattern = layout.vocabulary.get_pattern("medicine.expiry_labels")
     for line in layout.lines:
-        if label := layout.vocabulary.get_pattern("medicine.expiry_labels").search(
-            line.folded_text
-        ):
+        if label := pattern.search(line.folded_text):
             yield line.folded_text[label.end() :].lstrip(" .:]】"), line, False
-            if right := layout.find_line_right_of(line):
-                yield right.folded_text.lstrip(" .:"), right, False
-            if lower := layout.find_line_below(line):
-                yield lower.folded_text, lower, True
+            for neighbor in layout.list_value_lines(line):
+                yield neighbor.folded_text.lstrip(" .:"), neighbor, neighbor.top > line.center_y
 
 
 MEDICINE = KindDefinition(

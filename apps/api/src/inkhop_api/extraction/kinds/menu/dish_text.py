@@ -51,7 +51,6 @@ def collect_text_evidence(cell: Cell, vocabulary: Vocabulary) -> Evidence:
     )
     connector = vocabulary.get_pattern("menu.connectors").match(fold_text(cell.label))
     return {
-        "is_upper_case": name.isupper(),
         "capitalized_share": sum(not token.islower() for token in tokens) / max(len(tokens), 1),
         "description_markers": sum(description_markers),
         "starts_with_connector": bool(connector),

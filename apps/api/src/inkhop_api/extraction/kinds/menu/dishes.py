@@ -37,7 +37,6 @@ NAME_WEIGHTS = {
     "space_above": 1.5,
     "distance": -1.0,
     "text_size": 4.0,
-    "is_upper_case": 1.0,
     "capitalized_share": 2.0,
     "description_markers": -1.5,
     "starts_with_connector": -4.0,

@@ -16,7 +16,6 @@ DAY_WEIGHTS = {
     "prior": 3.0,
     "text_size": 1.5,
     "is_upcoming": 2.0,
-    "has_weekday": 1.0,
     "has_date_label": 1.5,
     "has_other_label": -4.5,
     "is_near_other_label": -2.0,
@@ -45,7 +44,6 @@ def list_printed_days(reader: EventDayReader) -> Iterator[Candidate[DayRange]]:
         evidence = {
             "text_size": math.log2(layout.get_relative_height(lines[0])),
             "is_upcoming": is_upcoming,
-            "has_weekday": has_weekday,
             "has_date_label": has_keyword(mention.leading_text, "poster.date_labels"),
             "has_other_label": has_keyword(
                 mention.leading_text, "poster.other_dates", "poster.end_labels"

@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from inkhop_api.extraction.dates.date_patterns import RANGE_CONNECTOR
 from inkhop_api.extraction.dates.event_days import EventDayReader
-from inkhop_api.extraction.dates.mentions import Mention, find_time_mentions
+from inkhop_api.extraction.dates.mentions import RowMention, find_time_mentions
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.line import Line
@@ -61,7 +61,7 @@ def rank_times(reader: EventDayReader, day_line: Line) -> FieldValue[EventTimes 
 
 
 def is_doors_time(
-    mention: Mention[TimeSpan], mentions: Sequence[Mention[TimeSpan]], vocabulary: Vocabulary
+    mention: RowMention[TimeSpan], mentions: Sequence[RowMention[TimeSpan]], vocabulary: Vocabulary
 ) -> bool:
     """The word "doors" may precede or follow its time, which is the earliest in its row."""
     return vocabulary.has_keyword(mention.row.folded_text, "poster.doors") and all(
@@ -72,9 +72,9 @@ def is_doors_time(
 
 
 def group_continuations(
-    mentions: Sequence[Mention[TimeSpan]], vocabulary: Vocabulary
-) -> list[list[Mention[TimeSpan]]]:
-    groups: list[list[Mention[TimeSpan]]] = []
+    mentions: Sequence[RowMention[TimeSpan]], vocabulary: Vocabulary
+) -> list[list[RowMention[TimeSpan]]]:
+    groups: list[list[RowMention[TimeSpan]]] = []
     for mention in mentions:
         if groups and is_continuation(groups[-1][-1], mention, vocabulary):
             groups[-1].append(mention)
@@ -84,7 +84,7 @@ def group_continuations(
 
 
 def is_continuation(
-    first: Mention[TimeSpan], second: Mention[TimeSpan], vocabulary: Vocabulary
+    first: RowMention[TimeSpan], second: RowMention[TimeSpan], vocabulary: Vocabulary
 ) -> bool:
     """Return whether `second` is the next slot of a programme, or follows a dash or "Ends"."""
     if first.value.end_time or second.value.end_time:
@@ -95,7 +95,7 @@ def is_continuation(
     return bool(pattern.match(second.leading_text, first.end))
 
 
-def join_times(group: Sequence[Mention[TimeSpan]], reader: EventDayReader) -> EventTimes:
+def join_times(group: Sequence[RowMention[TimeSpan]], reader: EventDayReader) -> EventTimes:
     first, last = group[0], group[-1]
     if first is last:
         return EventTimes(first.value, None)

@@ -3,7 +3,6 @@
 import math
 import re
 from collections.abc import Mapping, Sequence
-from dataclasses import replace
 
 from inkhop_api.extraction.field_values import FieldValue, has_low_confidence
 from inkhop_api.extraction.kinds.poster.segments import SEPARATORS, Segment
@@ -18,7 +17,6 @@ from inkhop_api.text_folding import contains_text, fold_text
 
 MAX_PART_COUNT = 3
 MAX_LOCATION_MARGIN = 5
-TYPICAL_COLUMN_COUNTS = range(4, 80)
 LOCATION_INDICATORS = (
     "has_label",
     "has_venue_keyword",
@@ -41,7 +39,6 @@ LOCATION_WEIGHTS = {
     "is_credit": -4.0,
     "has_event_keyword": -2.0,
     "is_sentence": -3.0,
-    "has_untypical_length": -3.0,
     "is_poorly_read": -1.0,
 }
 
@@ -123,7 +120,6 @@ def collect_location_evidence(
         ),
         "has_event_keyword": vocabulary.has_keyword(folded_name, "poster.event_terms"),
         "is_sentence": bool(SENTENCE_PATTERN.search(name)),
-        "has_untypical_length": replace(line, text=name).column_count not in TYPICAL_COLUMN_COUNTS,
         "is_poorly_read": has_low_confidence(line),
     }
 

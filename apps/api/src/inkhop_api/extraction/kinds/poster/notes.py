@@ -5,14 +5,12 @@ from collections.abc import Collection, Sequence
 from itertools import accumulate, takewhile
 
 from inkhop_api.extraction.field_values import FieldValue, create_text_value, has_low_confidence
-from inkhop_api.extraction.kinds.poster.segments import is_content
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import Paragraph, group_paragraphs
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.values.web_addresses import has_web_address
 
 MAX_NOTES_LENGTH = 300
-MIN_RELATIVE_TEXT_SIZE = 0.6
 
 # A price or a phone number.
 DETAIL_PATTERN = re.compile(r"[$€£¥] ?[0-9]|[0-9] ?[$€£円원]|[0-9][0-9 ./-]{7}[0-9]")
@@ -40,7 +38,7 @@ def extract_notes(
         if len(paragraph.text) <= MAX_NOTES_LENGTH
     ]
     notes = [paragraph for paragraph in paragraphs if has_detail(layout, paragraph)]
-    notes += [item for item in paragraphs if item not in notes and is_description(layout, item)]
+    notes += [item for item in paragraphs if item not in notes and is_description(item)]
     lengths = accumulate(len(note.text) for note in notes)
     notes = sorted(
         notes[: sum(length <= MAX_NOTES_LENGTH for length in lengths)], key=paragraphs.index
@@ -73,10 +71,5 @@ def has_detail(layout: Layout, paragraph: Paragraph) -> bool:
     )
 
 
-def is_description(layout: Layout, paragraph: Paragraph) -> bool:
-    return any(
-        PHRASE_PATTERN.search(line.text)
-        and is_content(line.text, layout.vocabulary)
-        and layout.get_relative_text_size(line) >= MIN_RELATIVE_TEXT_SIZE
-        for line in paragraph.lines
-    )
+def is_description(paragraph: Paragraph) -> bool:
+    return any(PHRASE_PATTERN.search(line.text) for line in paragraph.lines)

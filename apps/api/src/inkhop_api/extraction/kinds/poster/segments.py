@@ -15,7 +15,6 @@ from inkhop_api.text_folding import fold_text
 
 MAX_LINE_COUNT = 300
 MAX_LINE_LENGTH = 200
-MAX_LABEL_HEIGHT_RATIO = 1.4
 SEPARATORS = " ,:：·•|/-–—>~*`"
 
 # A label ends with its line, with punctuation or, in Chinese, Japanese and Korean, with a space.
@@ -67,13 +66,10 @@ def list_segments(layout: Layout) -> list[Segment]:
 
 
 def find_value_line(layout: Layout, label_line: Line) -> Line | None:
-    """Without a colon, a word such as "Event" may instead be a heading or a table's header."""
-    neighbors = layout.list_value_lines(label_line)
-    line = next((line for line in neighbors if not line.folded_text.endswith(":")), None)
-    if not line or ":" in label_line.folded_text:
-        return line
-    is_header = len(layout.get_row(label_line).lines) > 2
-    return None if is_header or label_line.height > MAX_LABEL_HEIGHT_RATIO * line.height else line
+    """Without a colon, a word such as "Event" may instead be a table's header."""
+    is_header = ":" not in label_line.folded_text and len(layout.get_row(label_line).lines) > 2
+    neighbors = [] if is_header else layout.list_value_lines(label_line)
+    return next((line for line in neighbors if not line.folded_text.endswith(":")), None)
 
 
 def split_at_dates(text: str, vocabulary: Vocabulary) -> list[str]:

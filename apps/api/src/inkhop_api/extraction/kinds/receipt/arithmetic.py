@@ -2,7 +2,6 @@
 
 from decimal import Decimal
 from functools import reduce
-from itertools import takewhile
 
 from inkhop_api.extraction.kinds.receipt.entries import Entry, list_purchase_entries
 from inkhop_api.extraction.kinds.receipt.roles import ADJUSTMENT_ROLES, SUM_ROLES, Role
@@ -30,16 +29,6 @@ def compute_item_totals(entries: list[Entry]) -> set[Decimal]:
     adjustments = [entry for entry in purchases if entry.role in ADJUSTMENT_ROLES]
     purchase_sum = sum((entry.signed_value for entry in adjustments), item_sum)
     return {purchase_sum} | reduce(apply_adjustment, adjustments[:MAX_ADJUSTMENT_COUNT], {item_sum})
-
-
-def compute_adjusted_subtotals(entries: list[Entry]) -> set[Decimal]:
-    """Return each subtotal plus the taxes, charges and discounts directly below it."""
-    totals = set()
-    for index, subtotal in enumerate(entries):
-        if subtotal.role is Role.SUBTOTAL:
-            below = takewhile(lambda entry: entry.role in ADJUSTMENT_ROLES, entries[index + 1 :])
-            totals.add(sum((entry.signed_value for entry in below), subtotal.value))
-    return totals
 
 
 def find_adjusted_sums(entries: list[Entry]) -> list[tuple[Entry, Entry]]:

@@ -93,7 +93,7 @@ def parse_receipt(layout: Layout, context: CaptureContext) -> FieldValues:
     total = extract_total(layout, entries)
     return {
         "merchant": merchant,
-        "date": extract_purchase_date(dates, context.captured_at.date(), layout.vocabulary),
+        "date": extract_purchase_date(dates, context.captured_at.date()),
         "total": total,
         "currency": currency,
         "tax": extract_tax(layout, entries, total.value),

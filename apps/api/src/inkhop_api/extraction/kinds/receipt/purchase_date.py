@@ -11,11 +11,10 @@ from inkhop_api.extraction.dates.resolution import is_day_first_locale, list_pos
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue
-from inkhop_api.extraction.kinds.receipt.value_labels import read_label
+from inkhop_api.extraction.layout.labels import LabelReader
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
-from inkhop_api.extraction.vocabulary import Vocabulary
 
 DATE_WEIGHTS = {
     "has_year": 3.0,
@@ -32,6 +31,12 @@ RECENT_AGES_IN_DAYS = range(-1, 400)
 JUST_ISSUED_AGES_IN_DAYS = range(-1, 10)
 PHONE_ORDER_SUPPORT = 0.5
 MAX_DATE_COUNT = 200
+DATE_LABELS = (
+    "receipt.date_labels",
+    "receipt.other_date_labels",
+    "bill.due_labels",
+    "bill.discounts",
+)
 
 
 @dataclass(frozen=True)
@@ -40,7 +45,8 @@ class DateReading:
 
     value: date
     lines: Sequence[Line]
-    label: str
+    # The keyword lists that label the date.
+    labels: set[str]
     has_year: bool
     has_time: bool
     # 1 if the photo settles this order of day and month, less if only the phone suggests it.
@@ -48,7 +54,9 @@ class DateReading:
 
 
 def list_date_readings(
-    layout: Layout, context: CaptureContext, currency: FieldValue[str | None]
+    layout: Layout,
+    context: CaptureContext,
+    currency: FieldValue[str | None],
 ) -> list[DateReading]:
     # An ISO 4217 code starts with the code of its territory.
     has_currency = currency.value and not currency.is_uncertain
@@ -61,13 +69,13 @@ def read_dates(
     layout: Layout, context: CaptureContext, printed_locale: str | None
 ) -> Iterator[DateReading]:
     is_day_first = is_day_first_locale(printed_locale or context.locale)
+    label_reader = LabelReader(layout, DATE_LABELS)
     for row in layout.rows:
         spans = find_dates(row.text, layout.vocabulary)
         has_time = bool(spans and find_times(row.text, layout.vocabulary))
         for span in spans:
-            label = read_label(layout, row, span.start, span.end)
-            is_labelled = layout.vocabulary.has_keyword(label, "receipt.date_labels")
-            if span.may_be_fraction and not (has_time or is_labelled):
+            labels = label_reader.create_row_mention(span, row, span.start, span.end).list_names
+            if span.may_be_fraction and not (has_time or "receipt.date_labels" in labels):
                 continue
             lines = row.get_lines_in_span(span.start, span.end)
             options = list_possible_dates(
@@ -77,36 +85,30 @@ def read_dates(
             for values in options:
                 support = (values is options[0]) * (1 if is_settled else PHONE_ORDER_SUPPORT)
                 for value in values:
-                    yield DateReading(value, lines, label, span.has_year, has_time, support)
+                    yield DateReading(value, lines, labels, span.has_year, has_time, support)
 
 
-def extract_purchase_date(
-    readings: list[DateReading], today: date, vocabulary: Vocabulary
-) -> FieldValue[date | None]:
+def extract_purchase_date(readings: list[DateReading], today: date) -> FieldValue[date | None]:
     values = [reading.value for reading in readings]
     candidates = []
     for reading in readings:
         age_in_days = (today - reading.value).days
         is_recent = age_in_days in RECENT_AGES_IN_DAYS
-        is_just_issued = age_in_days in JUST_ISSUED_AGES_IN_DAYS
         evidence = {
             "has_year": reading.has_year,
             "has_time": reading.has_time,
-            "has_date_label": vocabulary.has_keyword(reading.label, "receipt.date_labels"),
-            "has_other_label": vocabulary.has_keyword(reading.label, "receipt.other_date_labels"),
+            "has_date_label": "receipt.date_labels" in reading.labels,
+            "has_other_label": "receipt.other_date_labels" in reading.labels,
             "order_support": reading.order_support,
             "is_recent": is_recent,
-            "is_just_issued": is_just_issued,
+            "is_just_issued": age_in_days in JUST_ISSUED_AGES_IN_DAYS,
             "is_future": age_in_days < RECENT_AGES_IN_DAYS.start,
         }
+        is_guess = not is_recent or evidence["has_other_label"] > 0
         is_verified = age_in_days == 0 or values.count(reading.value) > 1
         candidates.append(
             Candidate(
-                reading.value,
-                reading.lines,
-                evidence,
-                is_guess=not is_recent or bool(evidence["has_other_label"]),
-                is_verified=is_verified,
+                reading.value, reading.lines, evidence, is_guess=is_guess, is_verified=is_verified
             )
         )
     return rank_candidates(candidates, DATE_WEIGHTS)

@@ -6,7 +6,6 @@ from decimal import Decimal
 
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.kinds.receipt.arithmetic import (
-    compute_adjusted_subtotals,
     compute_item_totals,
     compute_paid_totals,
     find_adjusted_sums,
@@ -28,7 +27,6 @@ TOTAL_WEIGHTS = {
     "repetitions": 1.0,
     "is_largest": 1.0,
     "text_size": 1.5,
-    "is_unprinted": -0.5,
 }
 
 
@@ -79,10 +77,9 @@ def list_total_candidates(layout: Layout, entries: list[Entry]) -> Iterator[Cand
         is_guess = not is_certain or value != round(value, 2)
         lines = main_entry.amount_lines
         yield Candidate(value, lines, evidence, is_guess=is_guess, is_verified=is_confirmed)
-    # These score below 0, so they are only offered, for a total that is misread or cut off.
-    computed_totals = paid_totals | item_totals | compute_adjusted_subtotals(entries)
-    for value in sorted(computed_totals - entries_by_value.keys(), reverse=True):
-        yield Candidate(value, (), {"is_unprinted": True})
+    # These score 0, so they are only offered, for a total that is misread or cut off.
+    for value in sorted((paid_totals | item_totals) - entries_by_value.keys(), reverse=True):
+        yield Candidate(value, (), {})
 
 
 def group_possible_totals(entries: list[Entry]) -> dict[Decimal, list[Entry]]:

@@ -14,8 +14,9 @@ from inkhop_api.extraction.dates.date_patterns import (
     ORDINAL,
 )
 from inkhop_api.extraction.dates.event_days import EventDayReader, EventDays
-from inkhop_api.extraction.dates.mentions import MAX_MENTION_COUNT, Mention, find_day_mentions
+from inkhop_api.extraction.dates.mentions import RowMention, find_day_mentions
 from inkhop_api.extraction.dates.schedule import DayRange, add_days
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.vocabulary import Vocabulary
 
@@ -36,7 +37,7 @@ class ListedDays:
     is_ambiguous: bool
 
 
-def find_listed_days(reader: EventDayReader) -> list[Mention[ListedDays]]:
+def find_listed_days(reader: EventDayReader) -> list[RowMention[ListedDays]]:
     layout = reader.layout
     mentions = list(find_days_under_months(reader)) or [
         mention
@@ -47,7 +48,7 @@ def find_listed_days(reader: EventDayReader) -> list[Mention[ListedDays]]:
         (item.value.first_day for item in mentions), default=reader.context.captured_at.date()
     )
     listed_days = [
-        Mention(expand_day_list(item, layout.vocabulary), item.row, item.start, item.end)
+        RowMention(expand_day_list(item, layout.vocabulary), item.row, item.start, item.end)
         for item in mentions
     ]
     if not mentions[1:]:
@@ -60,7 +61,7 @@ def find_listed_days(reader: EventDayReader) -> list[Mention[ListedDays]]:
     return listed_days[:MAX_MENTION_COUNT]
 
 
-def find_days_under_months(reader: EventDayReader) -> Iterator[Mention[EventDays]]:
+def find_days_under_months(reader: EventDayReader) -> Iterator[RowMention[EventDays]]:
     """Yield the days of a calendar that names each month once, as a heading."""
     compile_template = reader.layout.vocabulary.compile_template
     month_text = None
@@ -69,19 +70,19 @@ def find_days_under_months(reader: EventDayReader) -> Iterator[Mention[EventDays
             month_text = row.folded_text
         elif month_text and (match := compile_template(BARE_DAYS_TEMPLATE).match(row.folded_text)):
             for days in reader.find_days(f"{match[0]} {month_text}"):
-                yield Mention(days, row, *match.span())
+                yield RowMention(days, row, *match.span())
         elif not month_text and re.fullmatch(DAY, row.lines[0].text):
             # The months are printed under their days.
             return
 
 
-def is_fraction(mention: Mention[EventDays]) -> bool:
+def is_fraction(mention: RowMention[EventDays]) -> bool:
     """Without a weekday, "1/2" is a date only at the start of a cell."""
     starts_cell = mention.row.folded_text.startswith(mention.lines[0].folded_text, mention.start)
     return mention.value.first_span.may_be_fraction and not starts_cell
 
 
-def is_issue_date(mention: Mention[EventDays], layout: Layout) -> bool:
+def is_issue_date(mention: RowMention[EventDays], layout: Layout) -> bool:
     """True for the date of the page itself, which is labelled or precedes a letter's greeting."""
     vocabulary = layout.vocabulary
     greeting = vocabulary.compile_template("(?m)^<schedule.greetings>").search(layout.folded_text)
@@ -92,7 +93,7 @@ def is_issue_date(mention: Mention[EventDays], layout: Layout) -> bool:
     )
 
 
-def is_overall_range(days: ListedDays, other_mentions: Sequence[Mention[ListedDays]]) -> bool:
+def is_overall_range(days: ListedDays, other_mentions: Sequence[RowMention[ListedDays]]) -> bool:
     """True for the dates of a whole conference, which its day headings repeat."""
     first_day, last_day = (
         days.ranges[0].first_day,
@@ -103,7 +104,7 @@ def is_overall_range(days: ListedDays, other_mentions: Sequence[Mention[ListedDa
     return first_day < last_day and contained_day_count > len(other_days) / 2
 
 
-def expand_day_list(mention: Mention[EventDays], vocabulary: Vocabulary) -> ListedDays:
+def expand_day_list(mention: RowMention[EventDays], vocabulary: Vocabulary) -> ListedDays:
     days, text = mention.value, mention.row.folded_text
     compile_template = vocabulary.compile_template
     if days.last_day and not compile_template(LIST_CONNECTOR).search(
@@ -123,7 +124,7 @@ def expand_day_list(mention: Mention[EventDays], vocabulary: Vocabulary) -> List
 
 def find_weekday_headings(
     layout: Layout, first_day: date, *, is_ambiguous: bool
-) -> Iterator[Mention[ListedDays]]:
+) -> Iterator[RowMention[ListedDays]]:
     """Yield the weekdays that start a row, as days of the week that begins on `first_day`."""
     vocabulary = layout.vocabulary
     for row in layout.rows:
@@ -133,4 +134,4 @@ def find_weekday_headings(
             day = add_days(
                 first_day, (vocabulary.parse_number("weekday", match[0]) - first_day.weekday()) % 7
             )
-            yield Mention(ListedDays((DayRange(day),), is_ambiguous), row, *match.span())
+            yield RowMention(ListedDays((DayRange(day),), is_ambiguous), row, *match.span())

@@ -8,7 +8,6 @@ from pydantic import Field
 
 from inkhop_api.extraction.dates.date_patterns import DAY
 from inkhop_api.extraction.dates.event_days import EventDayReader
-from inkhop_api.extraction.dates.mentions import MAX_MENTION_COUNT
 from inkhop_api.extraction.dates.schedule import build_schedule, infer_period
 from inkhop_api.extraction.dates.time_zones import read_time_zone
 from inkhop_api.extraction.engine import CaptureContext
@@ -23,6 +22,7 @@ from inkhop_api.extraction.kinds.schedule.prose_entries import (
     list_prose_paragraphs,
     read_prose_entries,
 )
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.ranking import Evidence, scale_count

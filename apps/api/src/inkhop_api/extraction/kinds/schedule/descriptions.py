@@ -6,7 +6,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from inkhop_api.extraction.dates.mentions import Mention
+from inkhop_api.extraction.dates.mentions import RowMention
 from inkhop_api.extraction.kinds.poster.location import is_location
 from inkhop_api.extraction.kinds.poster.segments import SEPARATORS, list_segments
 from inkhop_api.extraction.layout.page import FindNeighbor, Layout
@@ -26,7 +26,10 @@ class Description(NamedTuple):
 
 class DescriptionReader:
     def __init__(
-        self, layout: Layout, days: Sequence[Mention[object]], times: Sequence[Mention[object]]
+        self,
+        layout: Layout,
+        days: Sequence[RowMention[object]],
+        times: Sequence[RowMention[object]],
     ) -> None:
         self._layout = layout
         self._day_lines = [line for day in days for line in day.lines]
@@ -51,7 +54,7 @@ class DescriptionReader:
             self._count_adjoining_locations(self._find_neighbor) >= len(days) / 2
         )
 
-    def read_description(self, mentions: Sequence[Mention[object]]) -> Description:
+    def read_description(self, mentions: Sequence[RowMention[object]]) -> Description:
         lines = [line for mention in mentions for line in mention.lines]
         cells = list(dict.fromkeys(cell for line in lines for cell in self._list_cells(line)))
         if not cells:

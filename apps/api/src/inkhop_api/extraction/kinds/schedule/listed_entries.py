@@ -5,7 +5,7 @@ from dataclasses import replace
 from itertools import groupby, pairwise
 
 from inkhop_api.extraction.dates.event_days import EventDayReader
-from inkhop_api.extraction.dates.mentions import Mention, find_time_mentions
+from inkhop_api.extraction.dates.mentions import RowMention, find_time_mentions
 from inkhop_api.extraction.dates.schedule import DayRange, move_to_afternoon
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.field_values import FieldValue
@@ -23,11 +23,10 @@ DAY_OF_TIME_WEIGHTS = {
     "vertical_distance": -1.0,
     "horizontal_distance": -1.0,
     "is_below": -7.0,
-    "is_to_the_right": -1.0,
 }
 
-DayMention = Mention[ListedDays]
-TimeMention = Mention[TimeSpan]
+DayMention = RowMention[ListedDays]
+TimeMention = RowMention[TimeSpan]
 
 
 def read_listed_entries(reader: EventDayReader) -> Iterator[Entry]:
@@ -36,7 +35,7 @@ def read_listed_entries(reader: EventDayReader) -> Iterator[Entry]:
     if times and not days:
         # An agenda without a date is presumably today's.
         today = ListedDays((DayRange(reader.context.captured_at.date()),), is_ambiguous=True)
-        days = [Mention(today, times[0].row, times[0].start, times[0].end)]
+        days = [RowMention(today, times[0].row, times[0].start, times[0].end)]
     rankings = {time: rank_days_of_time(layout, time, days) for time in times}
     # One time in a row of its own applies to every day: "All shows start at 8pm".
     is_time_shared = len(times) == 1 and all(day.row is not times[0].row for day in days)
@@ -123,7 +122,6 @@ def rank_days_of_time(
             "vertical_distance": scale_count(abs(line.center_y - time_line.center_y) / line_height),
             "horizontal_distance": scale_count(horizontal_gap / line_height),
             "is_below": line.top > time_line.center_y and day.row is not time.row,
-            "is_to_the_right": line.left > time_line.right,
         }
         candidates.append(Candidate(day, (), evidence))
     return rank_candidates(

@@ -6,19 +6,17 @@ from dataclasses import replace
 from itertools import dropwhile, islice, pairwise
 
 from inkhop_api.extraction.dates.event_days import EventDayReader
-from inkhop_api.extraction.dates.mentions import MAX_MENTION_COUNT
 from inkhop_api.extraction.dates.schedule import DayRange
 from inkhop_api.extraction.dates.time_spans import TimeSpan, find_times
 from inkhop_api.extraction.kinds.poster.location import is_location
 from inkhop_api.extraction.kinds.poster.segments import split_at_dates
 from inkhop_api.extraction.kinds.schedule.entry import Entry
+from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.layout.paragraphs import group_paragraphs
+from inkhop_api.extraction.layout.paragraphs import group_paragraphs, is_sentence
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
-
-MIN_PROSE_TOKEN_COUNT = 4
 
 # The periods of "4 p.m. in" and "St. Mary" end no sentence.
 SENTENCE_END_PATTERN = re.compile(r"(?<!\b[A-Z][a-z])[.!?] (?![a-zа-яα-ω0-9])|。")
@@ -27,16 +25,11 @@ SENTENCE_END_PATTERN = re.compile(r"(?<!\b[A-Z][a-z])[.!?] (?![a-zа-яα-ω0-9]
 def list_prose_paragraphs(layout: Layout) -> Iterator[Row]:
     """Yield the lines of each paragraph from its first one of prose to its last full stop."""
     for paragraph in group_paragraphs(layout, layout.lines):
-        lines = list(dropwhile(lambda line: not is_prose(line.text), paragraph.lines))
+        lines = list(dropwhile(lambda line: not is_sentence(line), paragraph.lines))
         while lines and not lines[-1].text.endswith((".", "!", "。")):
             lines.pop()
         if lines:
             yield Row(lines)
-
-
-def is_prose(text: str) -> bool:
-    lower_case_token_count = sum(token.isalpha() and token.islower() for token in text.split())
-    return lower_case_token_count >= MIN_PROSE_TOKEN_COUNT or "。" in text
 
 
 def read_prose_entries(paragraph: Row, reader: EventDayReader) -> Iterator[Entry]:
