@@ -8,6 +8,8 @@ import pytest
         ("City Parking\n08/01/2027 14:37\nVISA  4.50", "receipt"),
         ("Corner Bistro\nSoup  6.00\nSalad  7.00\nTea  2.00\nCake  4.00", "menu"),
         ("Menu\nStarters\nLeek soup\nMains\nRoast chicken", "menu"),
+        ("Price list\nHaircut  25\nShave  12", "menu"),
+        ("Alder Museum\nAdmission ticket\nAdult  18.00\nTotal  18.00", "booking"),
         ("DÉFENSE DE STATIONNER\nSortie de véhicules", "sign"),
         ("NO PARKING\nPenalty $75", "sign"),
         ("Alder Lane", "sign"),

@@ -65,9 +65,8 @@ def rank_candidates(
         margins[value] < MIN_CERTAIN_MARGIN and not is_equivalent(top_candidate.value, value)
         for value in values[1:]
     )
-    may_be_misread = not top_candidate.is_verified and any(
-        map(has_low_confidence, top_candidate.lines)
-    )
+    has_misread_line = any(map(has_low_confidence, top_candidate.lines))
+    may_be_misread = has_misread_line and not top_candidate.is_verified
     is_uncertain = is_margin_narrow or may_be_misread or top_candidate.is_guess
     return FieldValue(top_candidate.value, top_candidate.lines, is_uncertain, values[1:])
 

@@ -76,6 +76,15 @@ class Vocabulary:
     def has_keyword(self, folded_text: str, *list_names: str) -> bool:
         return any(self.get_pattern(list_name).search(folded_text) for list_name in list_names)
 
+    def is_keyword(self, folded_text: str, *list_names: str) -> bool:
+        return bool(self.get_pattern(*list_names).fullmatch(folded_text))
+
+    def starts_with_keyword(self, folded_text: str, *list_names: str) -> bool:
+        return bool(self.get_pattern(*list_names).match(folded_text))
+
+    def has_match(self, folded_text: str, template: str) -> bool:
+        return bool(self.compile_template(template).search(folded_text))
+
     def count_keywords(self, folded_text: str, *list_names: str) -> int:
         """Return the number of distinct phrases of the lists in `folded_text`."""
         return len(set(self.get_pattern(*list_names).findall(folded_text)))

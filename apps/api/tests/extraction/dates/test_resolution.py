@@ -173,3 +173,7 @@ def test_a_date_that_contradicts_its_weekday_is_ambiguous():
 )
 def test_the_locale_gives_the_day_and_month_order(locale_tag, expected):
     assert is_day_first_locale(locale_tag) is expected
+
+
+def test_a_date_of_last_week_without_a_year_is_certain():
+    assert not resolve_dates("2 January")[0].is_uncertain

@@ -188,3 +188,7 @@ def test_a_flight_number_without_a_label_is_uncertain(extract_text):
 
     assert reply["fields"]["flightNumber"] == "ZT482"
     assert "flightNumber" in reply["uncertainFields"]
+
+
+def test_a_word_of_three_letters_is_not_an_airport(extract_text):
+    assert extract_text("Flight ZT482\nHAVE FUN ABOARD", "boardingPass")["fields"]["origin"] is None

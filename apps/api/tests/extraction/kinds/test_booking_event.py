@@ -106,6 +106,7 @@ def test_a_table_is_a_food_expense(extract_text):
             "Hamlet\n20 Feb 2027\nGuided tours also leave from the foyer at 11:00",
             "2027-02-20T00:00:00",
         ),
+        ("Hamlet\nEnds 21 Feb 2027", None),
         ("Ticket 1/2\nHamlet", None),
         ("Hamlet\nSat 20 Feb 2027\nDoors 18:30", "2027-02-20T18:30:00"),
         ("Hamlet\nDate: Saturday, F ebruary 20, 2027\nTime: 19.00", "2027-02-20T19:00:00"),

@@ -30,9 +30,7 @@ READING_WEIGHTS = {
     "prior": 5.0,
     "matches_weekday": 12.0,
     "is_plausible": 5.0,
-    # Below the certain margin, since a date may be printed in the order of another country.
-    "has_other_order": -0.5,
-    "has_other_year": -1.25,
+    "has_other_year": -1.5,
 }
 
 
@@ -81,15 +79,17 @@ def list_possible_dates(span: DateSpan, reference: date, *, is_day_first: bool) 
 def resolve_date(
     span: DateSpan, reference: date, *, is_day_first: bool, direction: Direction
 ) -> FieldValue[date | None]:
-    """Return the date that `span` most likely means, or no value if no reading of it exists."""
+    """Return the date that `span` most likely means, or no value if no reading of it exists.
+
+    The local order of day and month wins a tie, but only as an uncertain value.
+    """
     candidates = []
-    for index, dates in enumerate(list_possible_dates(span, reference, is_day_first=is_day_first)):
+    for dates in list_possible_dates(span, reference, is_day_first=is_day_first):
         likely_year = span.readings[0].year or select_nearest_date(dates, reference, direction).year
         for day in dates:
             evidence = {
                 "matches_weekday": day.weekday() == span.weekday,
                 "is_plausible": is_plausible_date(day, reference, direction),
-                "has_other_order": index > 0,
                 "has_other_year": day.year != likely_year,
             }
             is_far_ahead = (day - reference).days > MAX_CERTAIN_DAY_OFFSET

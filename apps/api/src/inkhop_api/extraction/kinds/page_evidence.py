@@ -14,7 +14,6 @@ from inkhop_api.extraction.values.addresses import is_address
 from inkhop_api.extraction.values.web_addresses import find_emails, find_websites
 
 MAX_LETTER_COUNTS = {"has_no_legible_text": 2, "has_few_letters": 60, "is_short": 250}
-MIN_LONG_LETTER_COUNT = 700
 MIN_DISPLAY_TEXT_SIZE = 2
 UPCOMING_DAY_OFFSETS = range(1, 300)
 
@@ -35,7 +34,6 @@ def collect_page_evidence(layout: Layout, context: CaptureContext) -> Evidence:
     largest_text_size = max(map(layout.get_relative_text_size, layout.lines))
     return {
         **{name: letter_count <= max_count for name, max_count in MAX_LETTER_COUNTS.items()},
-        "is_long": letter_count >= MIN_LONG_LETTER_COUNT,
         "has_trademark_sign": "®" in text,
         "is_upper_case": layout.text.isupper(),
         "is_poorly_read": is_poorly_read(layout.lines),

@@ -109,7 +109,7 @@ class Layout:
     def has_label(self, line: Line, list_name: str) -> bool:
         """Return whether a line that may label `line` is only a keyword of `list_name`."""
         texts = (label.folded_text.strip(" :.") for label in self.list_label_lines(line))
-        return any(map(self.vocabulary.get_pattern(list_name).fullmatch, texts))
+        return any(self.vocabulary.is_keyword(text, list_name) for text in texts)
 
     def convert_text(self, convert: Callable[[str], str]) -> Self:
         """Return a copy with `convert` applied to the text of each line."""

@@ -14,7 +14,6 @@ REFERENCE_WEIGHTS = {
     "prior": -3.5,
     "has_reference_label": 5.0,
     "has_ticket_label": 2.5,
-    "has_number_label": 1.0,
     "has_other_label": -6.0,
     "has_code_form": 2.0,
     "has_locator_form": 1.0,
@@ -59,7 +58,6 @@ def collect_reference_evidence(mention: Mention[str]) -> Evidence:
     return {
         "has_reference_label": mention.get_label_strength("tickets.reference"),
         "has_ticket_label": mention.get_label_strength("tickets.ticket_number"),
-        "has_number_label": mention.get_label_strength("tickets.number"),
         "has_other_label": mention.has_direct_label("tickets.other_numbers"),
         "has_code_form": bool(CODE_PATTERN.fullmatch(mention.value)),
         "has_locator_form": bool(LOCATOR_PATTERN.fullmatch(mention.value)),

@@ -27,8 +27,7 @@ STOP_WEIGHTS = {
     "belongs_to_time": 3.5,
     "has_expected_position": 1.5,
     "is_intermediate": -4.0,
-    "is_station": 2.0,
-    "is_city": 1.5,
+    "is_known_stop": 1.5,
     "is_keyword": -3.0,
     "is_person": -2.5,
     "is_small_print": -2.0,
@@ -90,7 +89,9 @@ def collect_name_evidence(ticket: Ticket, name: Mention[str]) -> Evidence:
     is_station = vocabulary.has_keyword(folded_name, "tickets.stations")
     airports = find_city_airports(name.value, vocabulary)
     # Many small airfields are named like a person or a common noun.
-    is_large_city = any(airport.is_international or names_its_zone(airport) for airport in airports)
+    is_known_stop = is_station or any(
+        airport.is_international or names_its_zone(airport) for airport in airports
+    )
     has_label = any(
         name.start <= label.start < name.end for label in ticket.label_reader.find_labels(name.line)
     )
@@ -100,9 +101,8 @@ def collect_name_evidence(ticket: Ticket, name: Mention[str]) -> Evidence:
         "text_size": ticket.measure_text_size(name.line),
         "has_other_label": name.has_direct_label("tickets.holder", "booking.vehicle"),
         "is_intermediate": vocabulary.has_keyword(name.line.folded_text[: name.end], "tickets.via"),
-        "is_station": is_station,
-        "is_city": is_large_city,
-        "is_keyword": is_fare or (has_label and not (is_station or is_large_city)),
+        "is_known_stop": is_known_stop,
+        "is_keyword": is_fare or (has_label and not is_known_stop),
         "is_person": not (airports or is_station)
         and has_name_form(name.value)
         and has_frequent_name(name.value),
@@ -127,7 +127,7 @@ def rank_stops(
         if all(STOP_WEIGHTS[key] * strength >= 0 for key, strength in evidence.items())
         and not (excluded_name and have_same_city(name.value, excluded_name))
     ]
-    known_stops = [name for name, item in plausible_stops if item["is_station"] or item["is_city"]]
+    known_stops = [name for name, item in plausible_stops if item["is_known_stop"]]
     plausible_names = [name for name, _ in plausible_stops]
     timed_name = time and find_name_of_time(ticket, plausible_names, time, other_time)
     links = [0, *(measure_link(ticket, *pair) for pair in pairwise(name for name, _ in stops)), 0]
@@ -146,7 +146,7 @@ def rank_stops(
                 ),
             },
             is_guess=bool(ABBREVIATION_PATTERN.search(name.value))
-            and not (evidence["is_city"] or evidence["is_station"]),
+            and not evidence["is_known_stop"],
         )
         for index, (name, evidence) in enumerate(stops)
         if name.value != excluded_name

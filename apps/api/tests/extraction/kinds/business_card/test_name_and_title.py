@@ -82,9 +82,15 @@ def test_a_family_name_is_not_taken_for_a_degree(read_card, name):
     assert read_card(f"{name}\nSurveyor")["name"] == name
 
 
-def test_a_bilingual_card_gives_the_name_and_the_title_in_its_own_script(read_card):
-    fields = read_card(
-        "営業部長\n山田 太郎\nTaro Yamada\nSales Manager\ntaro.yamada@alder.example"
-    )
+def test_a_bilingual_card_gives_the_title_in_the_script_of_the_name(read_card):
+    fields = read_card("営業部長\n# 山田 太郎\nSales Manager\nTaro Yamada")
 
     assert (fields["name"], fields["title"]) == ("山田 太郎", "営業部長")
+
+
+def test_the_romanized_name_on_a_japanese_card_is_uncertain(extract_text):
+    reply = extract_text(
+        "営業部長\n山田 太郎\nTaro Yamada\ntaro.yamada@alder.example", "businessCard"
+    )
+
+    assert "name" in reply["uncertainFields"]

@@ -43,7 +43,6 @@ EVIDENCE_WEIGHTS = {
     "bill.paid": -4.5,
     "has_payment_deadline": 3.0,
     "is_settled": -10.0,
-    "is_short": -1.5,
 }
 
 
@@ -71,12 +70,12 @@ class BillFields(ApiModel):
 
 
 def collect_evidence(layout: Layout) -> Evidence:
-    deadline = layout.vocabulary.compile_template(DEADLINE_TEMPLATE).search(layout.folded_text)
-    return {"has_payment_deadline": bool(deadline), "is_settled": is_settled(layout)}
+    has_deadline = layout.vocabulary.has_match(layout.folded_text, DEADLINE_TEMPLATE)
+    return {"has_payment_deadline": has_deadline, "is_settled": is_settled(layout)}
 
 
 def is_settled(layout: Layout) -> bool:
-    return bool(layout.vocabulary.compile_template(SETTLED_TEMPLATE).search(layout.folded_text))
+    return layout.vocabulary.has_match(layout.folded_text, SETTLED_TEMPLATE)
 
 
 def parse_bill(layout: Layout, context: CaptureContext) -> FieldValues:

@@ -1,7 +1,6 @@
 """The origin and the destination of a flight, and the fields that follow from them."""
 
 import re
-from collections.abc import Iterator
 
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.layout.labels import Mention
@@ -22,11 +21,13 @@ AIRPORT_WEIGHTS = {
     "is_isolated": 3.0,
     "has_printed_city": 3.0,
     "is_keyword": -4.0,
-    "is_connection": -2.0,
     "has_own_label": 2.0,
     "has_opposite_label": -4.0,
     "position": 1.5,
 }
+# The app fills these too, after an edit. A title drops the spaces and the arrow that it ends in.
+FLIGHT_FORMATS = {"title": "{flight} {origin} → {destination}", "location": "{name} ({code})"}
+
 CODE_PATTERN = re.compile(r"(?<![A-ZÀ-Ž0-9])[A-Z]{3}(?![A-Za-zÀ-ž0-9])")
 # OCR reads the aeroplane between two codes as one arbitrary character.
 CODE_LINE_PATTERN = re.compile(
@@ -36,7 +37,11 @@ CODE_LINE_PATTERN = re.compile(
 
 def extract_route(ticket: Ticket) -> Route:
     """Return IATA codes, or the names of the cities for which the pass prints no code."""
-    codes = list(find_airport_codes(ticket))
+    codes = [
+        (code, collect_code_evidence(ticket, code))
+        for code in ticket.find_mentions(CODE_PATTERN)
+        if code.value in load_airports()
+    ]
     top_codes = select_code_pair(codes)
     origin = rank_codes(codes, ORIGIN_LABELS, DESTINATION_LABELS, top_codes)
     other_codes = [(item, evidence) for item, evidence in codes if item.value != origin.value]
@@ -50,18 +55,6 @@ def extract_route(ticket: Ticket) -> Route:
 
 def verify_city(city: FieldValue[str | None], vocabulary: Vocabulary) -> FieldValue[str | None]:
     return city.flag_if(not find_city_airports(city.value or "", vocabulary))
-
-
-def find_airport_codes(ticket: Ticket) -> Iterator[tuple[Mention[str], Evidence]]:
-    """A code that follows two codes with printed cities belongs to a connecting flight."""
-    route: set[str] = set()
-    for code in ticket.find_mentions(CODE_PATTERN):
-        if code.value in load_airports():
-            evidence = collect_code_evidence(ticket, code)
-            is_connection = len(route - {code.value}) > 1
-            if evidence["has_printed_city"] and not is_connection:
-                route.add(code.value)
-            yield code, {**evidence, "is_connection": is_connection}
 
 
 def select_code_pair(codes: list[tuple[Mention[str], Evidence]]) -> list[str]:
@@ -131,11 +124,16 @@ def get_city(stop: FieldValue[str | None]) -> FieldValue[str | None]:
 
 def describe_flight(flight_number: FieldValue[str | None], route: Route) -> FieldValues:
     origin_city, destination_city = map(get_city, route)
-    cities = " → ".join(filter(None, (origin_city.value, destination_city.value)))
+    title = FLIGHT_FORMATS["title"].format(
+        flight=flight_number.value or "",
+        origin=origin_city.value or "",
+        destination=destination_city.value or "",
+    )
     airport = load_airports().get(route.origin.value or "")
-    location = f"{airport.name} ({route.origin.value})" if airport else route.origin.value
+    code = route.origin.value
+    location = FLIGHT_FORMATS["location"].format(name=airport.name, code=code) if airport else code
     return {
-        "title": FieldValue(f"{flight_number.value or ''} {cities}"),
+        "title": FieldValue(" ".join(title.rstrip(" →").split())),
         "flight_number": flight_number,
         "origin": route.origin,
         "destination": route.destination,

@@ -107,8 +107,8 @@ def collect_evidence(layout: Layout) -> Evidence:
         return all(vocabulary.has_keyword(text, list_name) for list_name in list_names)
 
     return {
-        "has_booking_reference": bool(vocabulary.compile_template(REFERENCE_TEMPLATE).search(text)),
-        "has_assigned_seat": bool(vocabulary.compile_template(SEAT_TEMPLATE).search(text)),
+        "has_booking_reference": vocabulary.has_match(text, REFERENCE_TEMPLATE),
+        "has_assigned_seat": vocabulary.has_match(text, SEAT_TEMPLATE),
         "has_row_and_seat": has_keywords("booking.row", "booking.seat"),
         "has_scheduled_time": bool(SCHEDULED_TIME_PATTERN.search(text)),
         "has_flight_and_boarding": has_keywords("boarding_pass.flight", "boarding_pass.boarding"),

@@ -2,11 +2,7 @@
 
 from dataclasses import replace
 
-from inkhop_api.extraction.dates.schedule import (
-    DayRange,
-    build_schedule,
-    infer_period,
-)
+from inkhop_api.extraction.dates.schedule import DayRange, build_schedule, infer_period
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.dates.time_zones import read_time_zone
 from inkhop_api.extraction.field_values import FieldValue, FieldValues, convert_value

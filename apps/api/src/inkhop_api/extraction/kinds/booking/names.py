@@ -48,7 +48,6 @@ TITLE_WEIGHTS = {
     "is_visited": 7.0,
     "precedes_details": 2.0,
     "is_address": -4.0,
-    "is_small_print": -2.5,
     "text_size": 2.0,
 }
 # An unlabelled venue is certain with two of these, or with one in large type.
@@ -118,7 +117,6 @@ def rank_titles(
         names_venue = bool(venue.value and is_either_contained(title, venue.value))
         evidence = {
             **collect_name_evidence(ticket, phrase, "booking.title", start_lines),
-            "is_small_print": phrase.mention.line in ticket.small_print,
             "is_venue": names_venue and not is_visit,
             "is_visited": is_visit and title == venue.value,
             "precedes_details": phrase.lines[-1] in preceding_lines,

@@ -39,7 +39,6 @@ EVIDENCE_WEIGHTS = {
     "business_card.legal_forms": 1.5,
     "is_short": 1.5,
     "has_date": -3.5,
-    "has_time": -1.0,
     "priced_rows": -1.0,
 }
 

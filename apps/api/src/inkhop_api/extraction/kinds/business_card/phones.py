@@ -149,7 +149,7 @@ def collect_evidence(
     phone_label_pattern = vocabulary.compile_template(rf"{PHONE_LABEL}\D{{0,12}}$")
     fax_label = vocabulary.compile_template(FAX_LABEL_TEMPLATE).search(number.label)
     is_shared_with_fax = bool(fax_label and fax_label["shared"])
-    is_identifier = vocabulary.compile_template(IDENTIFIER_LABEL_TEMPLATE).search(number.label)
+    is_identifier = vocabulary.has_match(number.label, IDENTIFIER_LABEL_TEMPLATE)
     digit_count = count_digits(number.text)
     is_in_address = digit_count <= MAX_POSTAL_CODE_DIGIT_COUNT and is_address(line.folded_text)
     is_beside_town = line.letter_count > 1 and POSTAL_CODE_PATTERN.fullmatch(number.text)

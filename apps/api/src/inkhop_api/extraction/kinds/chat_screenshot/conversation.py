@@ -64,8 +64,8 @@ class Conversation:
 
 def is_composer(line: Line, vocabulary: Vocabulary) -> bool:
     hint = line.folded_text.strip(" .…+")
-    return line.region.y > MIN_COMPOSER_TOP and bool(
-        vocabulary.get_pattern("chat_screenshot.composer_hints").fullmatch(hint)
+    return line.region.y > MIN_COMPOSER_TOP and vocabulary.is_keyword(
+        hint, "chat_screenshot.composer_hints"
     )
 
 

@@ -31,7 +31,6 @@ EVIDENCE_WEIGHTS = {
     "has_message_timestamps": 4.0,
     "question_marks": 2.0,
     "chat_screenshot.conversation_terms": 2.5,
-    "is_long": -1.5,
     "has_timestamps_on_screen": 4.0,
 }
 

@@ -21,7 +21,6 @@ EVIDENCE_WEIGHTS = {
     "prior": -3.5,
     "has_prominent_price": 3.0,
     "has_package_size": 2.0,
-    "has_article_number": 1.5,
     "label.price_tag": 1.5,
     "label.product_details": 3.0,
     "is_short": 1.5,
@@ -31,7 +30,6 @@ EVIDENCE_WEIGHTS = {
 }
 
 PACKAGE_SIZE_PATTERN = re.compile(r"[0-9] ?(?:[cm]?l|k?g|gm|oz|lb|ct|pk|pack)\b")
-ARTICLE_NUMBER_PATTERN = re.compile(r"[0-9]{5,6} ?[0-9]{5,7}")
 
 
 # The packaging around a shelf tag has larger print, so size is no evidence.
@@ -50,7 +48,6 @@ def collect_evidence(layout: Layout) -> Evidence:
     return {
         "has_prominent_price": bool(find_prices(layout, prominent_lines)),
         "has_package_size": bool(PACKAGE_SIZE_PATTERN.search(layout.folded_text)),
-        "has_article_number": bool(ARTICLE_NUMBER_PATTERN.search(layout.text)),
     }
 
 

@@ -55,7 +55,7 @@ class Passage:
 
 def is_unfinished(text: str, vocabulary: Vocabulary) -> bool:
     """Return whether `text` ends as no sentence can, as in "do not" or "deje de"."""
-    return bool(vocabulary.compile_template(UNFINISHED_TEMPLATE).search(fold_text(text)))
+    return vocabulary.has_match(fold_text(text), UNFINISHED_TEMPLATE)
 
 
 def group_passages(layout: Layout) -> list[Passage]:
@@ -126,8 +126,7 @@ def split_heading(text: str, vocabulary: Vocabulary) -> tuple[Section | None, st
 
 def is_detail(folded_text: str, vocabulary: Vocabulary) -> bool:
     """Return whether `folded_text` is an entry such as the quantity, the batch or the expiry."""
-    pattern = vocabulary.get_pattern("medicine.details", "medicine.expiry_labels")
-    return bool(pattern.match(folded_text))
+    return vocabulary.starts_with_keyword(folded_text, "medicine.details", "medicine.expiry_labels")
 
 
 def is_unmarked_item(previous: Passage | None, text: str, vocabulary: Vocabulary) -> bool:
@@ -137,14 +136,14 @@ def is_unmarked_item(previous: Passage | None, text: str, vocabulary: Vocabulary
     last_part = fold_text(previous.parts[-1])
     if last_part.endswith(":"):
         return True
-    is_list_heading = vocabulary.get_pattern("medicine.list_headings").fullmatch(last_part)
+    is_list_heading = vocabulary.is_keyword(last_part, "medicine.list_headings")
     follows_item = previous.is_list_item and not (
         is_unfinished(last_part, vocabulary) or SENTENCE_END_PATTERN.search(last_part)
     )
     # In a list that kept its bullets, a line without one is wrapped.
     has_bullet = bool(split_marker(previous.lines[0].text)[0])
-    has_opener = vocabulary.get_pattern("medicine.item_openers").match(fold_text(text))
-    has_verb = vocabulary.get_pattern("medicine.instruction_verbs").match(fold_text(text))
+    has_opener = vocabulary.starts_with_keyword(fold_text(text), "medicine.item_openers")
+    has_verb = vocabulary.starts_with_keyword(fold_text(text), "medicine.instruction_verbs")
     is_same_case = text[0].islower() == previous.parts[0][0].islower()
     return bool(is_list_heading and has_opener) or bool(
         follows_item and not has_bullet and is_same_case and (has_opener or has_verb)
@@ -181,7 +180,7 @@ def continues_despite_capital(upper_text: str, line: Line, vocabulary: Vocabular
     """Judge by its wording a `line` that starts with a capital, a digit or a caseless letter."""
 
     def starts_with(*list_names: str) -> bool:
-        return bool(vocabulary.get_pattern(*list_names).match(line.folded_text))
+        return vocabulary.starts_with_keyword(line.folded_text, *list_names)
 
     if line.text.isupper() and vocabulary.has_keyword(upper_text, "medicine.warning_phrases"):
         # Joining two warnings loses nothing, whereas cutting one may change its meaning.
@@ -209,4 +208,4 @@ def measure_gap(upper: Line, lower: Line) -> float:
 def names_product(folded_text: str, vocabulary: Vocabulary) -> bool:
     """Return whether `folded_text` ends in a strength or a dosage form."""
     template = rf"(?:{STRENGTH_PATTERN.pattern}|{WEAK_STRENGTH_PATTERN.pattern}|{FORM})$"
-    return bool(vocabulary.compile_template(template).search(folded_text))
+    return vocabulary.has_match(folded_text, template)

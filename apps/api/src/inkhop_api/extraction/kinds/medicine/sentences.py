@@ -64,7 +64,7 @@ def list_statements(layout: Layout) -> list[Sentence]:
 def qualifies_direction(sentence: Sentence, section: Section, vocabulary: Vocabulary) -> bool:
     """Return whether `sentence` alters the preceding direction, as "Then take one" does."""
     text = fold_text(sentence.text)
-    if vocabulary.get_pattern("medicine.step_openers").match(text):
+    if vocabulary.starts_with_keyword(text, "medicine.step_openers"):
         return True
     if section == "warnings" or sentence.section == "other" or is_detail(text, vocabulary):
         return False
@@ -97,7 +97,7 @@ def is_list_heading(passage: Passage, vocabulary: Vocabulary) -> bool:
     if text.endswith(":"):
         return True
     is_open = not (passage.is_list_item or SENTENCE_END_PATTERN.search(text))
-    is_warning = vocabulary.compile_template(WARNING_TEMPLATE).search(text)
+    is_warning = vocabulary.has_match(text, WARNING_TEMPLATE)
     return is_open and bool(is_warning or is_unfinished(text, vocabulary))
 
 
@@ -126,11 +126,11 @@ def classify_sentence(sentence: Sentence, vocabulary: Vocabulary) -> Section:
     text = fold_text(sentence.text)
     if is_detail(text, vocabulary) or text.endswith("?"):
         return "other"
-    warning = vocabulary.compile_template(WARNING_TEMPLATE).search(text)
+    warning = vocabulary.has_match(text, WARNING_TEMPLATE)
     # "Take 1 tablet daily, but not with milk" is a direction, since the dose comes first.
     opening = text[: warning.start()] if warning else text
-    has_verb = vocabulary.compile_template(IMPERATIVE_TEMPLATE).search(opening)
-    has_dose = vocabulary.compile_template(DOSE_TEMPLATE).search(opening)
+    has_verb = vocabulary.has_match(opening, IMPERATIVE_TEMPLATE)
+    has_dose = vocabulary.has_match(opening, DOSE_TEMPLATE)
     has_schedule = vocabulary.has_keyword(opening, "medicine.schedules")
     is_whole_clause = not warning or re.search(r"[,;(] ?(\w+ )?$", opening)
     if has_schedule and (
@@ -140,7 +140,7 @@ def classify_sentence(sentence: Sentence, vocabulary: Vocabulary) -> Section:
     is_under_heading = sentence.section in ("directions", "warnings")
     if warning:
         # A bare negation also occurs in claims such as "no added sugar".
-        is_advice = vocabulary.compile_template(ADVICE_TEMPLATE).search(text)
+        is_advice = vocabulary.has_match(text, ADVICE_TEMPLATE)
         is_long = len(text.split()) > MAX_CLAIM_TOKEN_COUNT
         return "warnings" if is_advice or is_long or has_verb or is_under_heading else "other"
     if sentence.section and is_under_heading and (sentence.is_marked or has_schedule or has_dose):

@@ -22,7 +22,7 @@ EVIDENCE_WEIGHTS = {
     "food_terms": 1.5,
     "priced_rows": 1.5,
     "menu.sections": 2.0,
-    "menu.titles": 1.5,
+    "menu.titles": 2.5,
     "menu.recipe_terms": -1.5,
     "number_column_share": 3.5,
 }

@@ -59,7 +59,7 @@ def collect_text_evidence(cell: Cell, vocabulary: Vocabulary) -> Evidence:
 
 def continues_name(name: str, text: str, vocabulary: Vocabulary) -> bool:
     """Return whether `text`, in the line below `name`, is the rest of that name."""
-    is_cut_off = vocabulary.compile_template(r" (?:<menu.connectors>|&)$").search(fold_text(name))
+    is_cut_off = vocabulary.has_match(fold_text(name), r" (?:<menu.connectors>|&)$")
     return bool(is_cut_off) or (name.isupper() and text.isupper() and text.count(" ") <= 1)
 
 

@@ -33,8 +33,6 @@ EVIDENCE_WEIGHTS = {
     "poster.event_terms": 1.5,
     "poster.venues": 1.0,
     "has_display_text": 2.0,
-    "is_long": -2.0,
-    "list_item_share": -2.0,
     "boarding_pass.flight": -1.5,
     "priced_rows": -0.5,
     "prose_share": -1.0,

@@ -107,7 +107,7 @@ def collect_text_evidence(layout: Layout, run: Sequence[Segment]) -> Evidence:
         "has_label": all(segment.field_name == "title" for segment in run),
         "relative_top": layout.get_relative_top(run[0].line),
         "has_event_keyword": vocabulary.has_keyword(text, "poster.event_terms"),
-        "is_only_event_keyword": bool(vocabulary.get_pattern("poster.event_terms").fullmatch(text)),
+        "is_only_event_keyword": vocabulary.is_keyword(text, "poster.event_terms"),
         "follows_introduction": is_introduced,
         "follows_connector": not is_introduced and bool(trailing_connector.search(upper_text)),
         "mixes_case": len({segment.text.isupper() for segment in run}) > 1,

@@ -185,8 +185,8 @@ class MerchantReader:
 
     def _is_customer(self, line: Line) -> bool:
         """Return whether a label such as "Bill to" is in `line`, to its left or above it."""
-        is_inline = self._vocabulary.compile_template(CUSTOMER_TEMPLATE).search(line.folded_text)
-        return bool(is_inline) or self._layout.has_label(line, "receipt.customer_labels")
+        is_inline = self._vocabulary.has_match(line.folded_text, CUSTOMER_TEMPLATE)
+        return is_inline or self._layout.has_label(line, "receipt.customer_labels")
 
     def _is_wrapped(self, upper: Line, lower: Line) -> bool:
         """Return whether one name runs over both lines, as in a logo."""

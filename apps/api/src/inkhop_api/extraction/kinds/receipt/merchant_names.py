@@ -119,7 +119,7 @@ def can_be_name(text: str, line: Line, vocabulary: Vocabulary) -> bool:
     has_number = any(map(str.isdigit, line.text))
     return not (
         len(boilerplate) > (0 if has_number else MAX_BOILERPLATE_SHARE * len(name))
-        or vocabulary.get_pattern(*PARTY_LABEL_LISTS).fullmatch(name)
+        or vocabulary.is_keyword(name, *PARTY_LABEL_LISTS)
         or (is_address(line.folded_text) and not vocabulary.has_keyword(name, LEGAL_FORMS))
         or find_explicit_addresses(name)
         or find_dates(name, vocabulary)

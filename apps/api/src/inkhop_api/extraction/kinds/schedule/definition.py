@@ -38,12 +38,10 @@ EVIDENCE_WEIGHTS = {
     "has_time": 1.0,
     "has_display_text": 3.0,
     "schedule.headings": 3.0,
-    "has_composer": -4.0,
     "poster.event_terms": 1.0,
     "has_date": 0.5,
     "further_timed_dates": 3.5,
     "further_times": 0.5,
-    "has_start_and_end_labels": -3.0,
 }
 
 DATE = (

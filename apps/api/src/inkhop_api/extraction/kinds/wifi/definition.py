@@ -37,8 +37,8 @@ class WifiFields(ApiModel):
 
 
 def collect_evidence(layout: Layout) -> Evidence:
-    pattern = layout.vocabulary.compile_template(LABELLED_PASSWORD_TEMPLATE)
-    return {"has_labelled_password": bool(pattern.search(layout.folded_text))}
+    has_password = layout.vocabulary.has_match(layout.folded_text, LABELLED_PASSWORD_TEMPLATE)
+    return {"has_labelled_password": has_password}
 
 
 WIFI = KindDefinition(

@@ -83,7 +83,7 @@ class Entry:
 def find_labels(line: Line, vocabulary: Vocabulary) -> list[Label]:
     labels: list[Label] = []
     for match in vocabulary.compile_template(LABEL_TEMPLATE).finditer(line.folded_text):
-        if vocabulary.compile_template(COMBINED_LABEL_TEMPLATE).search(match[0]):
+        if vocabulary.has_match(match[0], COMBINED_LABEL_TEMPLATE):
             # Its two values are told apart by their order, as unlabelled ones are.
             return [] if line.text[match.end() :] else [Label("heading", *match.span())]
         roles = (

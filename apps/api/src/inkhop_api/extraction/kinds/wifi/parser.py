@@ -181,7 +181,7 @@ def collect_evidence(layout: Layout, entry: Entry, value: str) -> Evidence:
     return {
         "has_colon": label.has_colon,
         "has_ssid_form": label.role != "password"
-        and bool(vocabulary.compile_template(SSID_FORM_TEMPLATE).search(text)),
+        and vocabulary.has_match(text, SSID_FORM_TEMPLATE),
         "is_prose": " " in value and entry.is_inline and not label.has_colon,
         "is_message": bool(is_message) and not is_explicit,
     }
