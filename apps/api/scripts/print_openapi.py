@@ -9,6 +9,7 @@ from inkhop_api.chat.schemas import MAX_QUESTION_LENGTH, MAX_RECOGNIZED_TEXT_LEN
 from inkhop_api.config import Settings
 from inkhop_api.extraction.actions import rank_actions
 from inkhop_api.extraction.fields import MAX_SSID_BYTES, CaptureKind
+from inkhop_api.extraction.kinds.boarding_pass.route import FLIGHT_FORMATS
 from inkhop_api.extraction.kinds.registry import KINDS
 from inkhop_api.extraction.schemas import MAX_TEXT_LINE_COUNT
 from inkhop_api.main import create_app
@@ -40,6 +41,7 @@ if __name__ == "__main__":
     extensions = {
         "x-limits": LIMITS,
         "x-default-actions": default_actions,
+        "x-flight-formats": FLIGHT_FORMATS,
         "x-glossary-languages": list(LANGUAGES_BY_CODE),
     }
     print(json.dumps(app.openapi() | extensions, indent=2))

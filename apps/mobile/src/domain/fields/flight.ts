@@ -1,5 +1,6 @@
 /** What follows an edited airport. Without such an edit, each function returns the extracted text. */
 import type { Airport } from '@/api/generated';
+import { FLIGHT_FORMATS } from '@/api/generated/constants.gen';
 import { zAirportCode } from '@/api/generated/zod.gen';
 import { hasField } from '../kinds/kindDefinitions';
 import type { FieldId } from './descriptors';
@@ -45,20 +46,29 @@ export function listUnresolvedAirportCodes(source: CardSource): string[] {
   return [...new Set(codes)];
 }
 
-/** Has the form of the server's titles: "ZT482 Lisbon → Oslo". */
+function fillFormat(format: string, values: Record<string, string>): string {
+  return format.replace(/\{(\w+)\}/g, (_, name: string) => values[name] ?? '');
+}
+
+function getCityOrCode(source: CardSource, fieldId: AirportFieldId): string {
+  return findAirport(source, fieldId)?.city || getCode(source, fieldId);
+}
+
 export function deriveFlightTitle(source: CardSource): string {
   if (!isRouteEdited(source)) return getExtractedText(source, 'title');
-  const cities = AIRPORT_FIELD_IDS.map(
-    (fieldId) => findAirport(source, fieldId)?.city || getCode(source, fieldId),
-  );
-  return `${getCode(source, 'flightNumber')} ${cities.filter(Boolean).join(' → ')}`.trim();
+  const title = fillFormat(FLIGHT_FORMATS.title, {
+    flight: getCode(source, 'flightNumber'),
+    origin: getCityOrCode(source, 'origin'),
+    destination: getCityOrCode(source, 'destination'),
+  });
+  return title.replace(/^ +|[ →]+$| (?= )/g, '');
 }
 
 export function deriveFlightLocation(source: CardSource): string {
   if (!isCodeEdited(source, 'origin')) return getExtractedText(source, 'location');
   const code = getCode(source, 'origin');
   const airport = findAirport(source, 'origin');
-  return airport ? `${airport.name} (${code})` : code;
+  return airport ? fillFormat(FLIGHT_FORMATS.location, { name: airport.name, code }) : code;
 }
 
 /** Is empty for an edited airport that has not been looked up: the old zone would be wrong. */

@@ -17,23 +17,23 @@ def load_calendar_names(languages: frozenset[str]) -> dict[str, dict[str, int]]:
     month_first_locales = [
         locale for locale in locales if re.match("[^d]*M", locale.date_formats["long"].pattern)
     ]
-    weekdays = number_names(get_day_names, locales)
-    for name in number_phrases("dates.weekday_abbreviations", languages):
+    weekdays = map_calendar_numbers(get_day_names, locales)
+    for name in map_phrase_numbers("dates.weekday_abbreviations", languages):
         stem = name.removesuffix("s")
         weekdays[name] = next(weekdays[other] for other in weekdays if other.startswith(stem))
-    inflected_weekdays = number_phrases("dates.inflected_weekdays", languages, start=0)
+    inflected_weekdays = map_phrase_numbers("dates.inflected_weekdays", languages, start=0)
     return {
-        "month": number_names(get_month_names, locales),
-        "leading_month": number_names(get_month_names, month_first_locales),
+        "month": map_calendar_numbers(get_month_names, locales),
+        "leading_month": map_calendar_numbers(get_month_names, month_first_locales),
         "weekday": weekdays | inflected_weekdays,
-        "full_weekday": number_names(get_day_names, locales, ["wide"]) | inflected_weekdays,
-        "day_name": number_phrases("dates.day_names", languages),
-        "hour_name": number_phrases("dates.hour_names", languages),
-        "minute_name": number_phrases("dates.minute_names", languages, start=5, step=5),
+        "full_weekday": map_calendar_numbers(get_day_names, locales, ["wide"]) | inflected_weekdays,
+        "day_name": map_phrase_numbers("dates.day_names", languages),
+        "hour_name": map_phrase_numbers("dates.hour_names", languages),
+        "minute_name": map_phrase_numbers("dates.minute_names", languages, start=5, step=5),
     }
 
 
-def number_phrases(
+def map_phrase_numbers(
     list_name: str, languages: frozenset[str], start: int = 1, step: int = 1
 ) -> dict[str, int]:
     """Number each language's list in order. An entry may hold synonyms, separated by "|"."""
@@ -46,7 +46,7 @@ def number_phrases(
     }
 
 
-def number_names(
+def map_calendar_numbers(
     get_names: Callable[..., Mapping[int, str]],
     locales: Iterable[Locale],
     widths: Iterable[str] = ("abbreviated", "wide"),

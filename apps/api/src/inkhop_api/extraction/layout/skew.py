@@ -71,10 +71,10 @@ def estimate_skew_degrees(lines: Sequence[Line]) -> float:
     scores = -shape_errors.mean(axis=1)
 
     # Two lines are aligned if they share a left edge, a right edge, a vertical axis or a row.
-    guides = np.stack([x - widths / 2, x + widths / 2, x, y])
+    axes = np.stack([x - widths / 2, x + widths / 2, x, y])
     tolerances = ALIGNMENT_TOLERANCE_IN_CHARACTER_WIDTHS * character_widths
     for distance in range(1, ALIGNMENT_NEIGHBOR_COUNT + 1):
-        offsets = np.abs(guides[..., distance:] - guides[..., :-distance]).min(axis=0)
+        offsets = np.abs(axes[..., distance:] - axes[..., :-distance]).min(axis=0)
         scores += compute_gaussian(offsets / tolerances[:, distance:]).sum(axis=1) / len(sample)
     scores -= PENALTY_PER_DEGREE * np.abs(CANDIDATE_DEGREES)
     return float(CANDIDATE_DEGREES[scores.argmax()])

@@ -77,7 +77,7 @@ def get_zone_city(time_zone: str) -> tuple[str, ...]:
     return tokenize_name(time_zone.rpartition("/")[2])
 
 
-def names_its_zone(airport: Airport) -> bool:
+def is_zone_city(airport: Airport) -> bool:
     return tokenize_name(airport.city) == get_zone_city(airport.time_zone)
 
 
@@ -100,7 +100,7 @@ def infer_city_time_zone(city_name: str, vocabulary: Vocabulary) -> FieldValue[s
             airport.time_zone,
             (),
             {
-                "is_named_after_city": names_its_zone(airport),
+                "is_named_after_city": is_zone_city(airport),
                 "is_international": airport.is_international,
             },
         )

@@ -8,13 +8,13 @@ from zoneinfo import ZoneInfo
 from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.field_values import FieldValue, convert_value
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
-from inkhop_api.extraction.tickets.moments import (
+from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
+from inkhop_api.extraction.tickets.time_roles import (
     DAY_BOUNDARIES,
-    Moment,
-    can_be_moment,
+    TimeRole,
+    can_have_role,
     weigh_labels,
 )
-from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
 
 ARRIVAL_WEIGHTS = {
     "prior": -2.0,
@@ -32,9 +32,9 @@ ARRIVAL_DAY_OFFSETS = (-1, 0, 1, 2)
 ORIGIN_LABELS = ("tickets.departure", "tickets.origin")
 DESTINATION_LABELS = ("tickets.arrival", "tickets.destination")
 BOARDING_LABELS = ("boarding_pass.boarding", "boarding_pass.gate_closing")
-DEPARTURE = Moment(ORIGIN_LABELS, (*DESTINATION_LABELS, *BOARDING_LABELS))
-ARRIVAL = Moment(DESTINATION_LABELS, (*ORIGIN_LABELS, *BOARDING_LABELS))
-STOP = Moment((*ORIGIN_LABELS, *DESTINATION_LABELS), BOARDING_LABELS)
+DEPARTURE = TimeRole(ORIGIN_LABELS, (*DESTINATION_LABELS, *BOARDING_LABELS))
+ARRIVAL = TimeRole(DESTINATION_LABELS, (*ORIGIN_LABELS, *BOARDING_LABELS))
+STOP = TimeRole((*ORIGIN_LABELS, *DESTINATION_LABELS), BOARDING_LABELS)
 
 
 def rank_arrival_times(
@@ -71,7 +71,7 @@ def list_itinerary(ticket: Ticket, departure: TimeMention) -> list[TimeMention]:
     stop_times = (
         item
         for item in later_times
-        if can_be_moment(ticket, STOP, item) and item.value not in DAY_BOUNDARIES
+        if can_have_role(ticket, STOP, item) and item.value not in DAY_BOUNDARIES
     )
     return remove_durations(list(dict.fromkeys([departure, *stop_times])))
 

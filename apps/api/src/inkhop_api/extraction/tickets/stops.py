@@ -11,7 +11,7 @@ from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT, Mention
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.masking import MASK, mask_spans
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
-from inkhop_api.extraction.tickets.airports import find_city_airports, names_its_zone, tokenize_name
+from inkhop_api.extraction.tickets.airports import find_city_airports, is_zone_city, tokenize_name
 from inkhop_api.extraction.tickets.journey_times import DESTINATION_LABELS, ORIGIN_LABELS
 from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
 from inkhop_api.extraction.values.capitalization import restore_case
@@ -90,7 +90,7 @@ def collect_name_evidence(ticket: Ticket, name: Mention[str]) -> Evidence:
     airports = find_city_airports(name.value, vocabulary)
     # Many small airfields are named like a person or a common noun.
     is_known_stop = is_station or any(
-        airport.is_international or names_its_zone(airport) for airport in airports
+        airport.is_international or is_zone_city(airport) for airport in airports
     )
     has_label = any(
         name.start <= label.start < name.end for label in ticket.label_reader.find_labels(name.line)

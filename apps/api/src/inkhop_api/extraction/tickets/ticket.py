@@ -19,7 +19,7 @@ from inkhop_api.extraction.layout.paragraphs import are_stacked
 from inkhop_api.extraction.layout.screenshots import remove_status_bar
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.masking import mask_spans
-from inkhop_api.extraction.tickets.print_quality import find_small_print, join_split_keywords
+from inkhop_api.extraction.tickets.small_print import find_small_print, join_split_keywords
 
 RangeSide = Literal["start", "end"]
 

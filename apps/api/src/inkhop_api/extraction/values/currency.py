@@ -16,7 +16,7 @@ from inkhop_api.extraction.values.money import (
     CURRENCIES_BY_MARK,
     CURRENCY_MARK_PATTERN,
     PrintedAmount,
-    prints_decimals,
+    uses_decimals,
 )
 from inkhop_api.extraction.vocabulary import Vocabulary
 
@@ -38,7 +38,7 @@ INTERNATIONAL_LANGUAGE = "en"
 def extract_currency(layout: Layout, context: CaptureContext) -> FieldValue[str | None]:
     """A currency that marks no amount is a guess, unless two indicators agree on it."""
     amounts = [(amount, row) for row in layout.rows for amount in row.amounts]
-    has_decimals = prints_decimals(amount for amount, _ in amounts)
+    has_decimals = uses_decimals(amount for amount, _ in amounts)
     marks = [
         amount.currency_mark
         for amount, row in amounts

@@ -84,8 +84,12 @@ class PrintedAmount:
 
     def apply_precision(self, currency: str | None) -> Self:
         """Return "4.750" as 4.75 if `currency` has three decimals."""
-        may_be_decimal = currency and self.has_digit_groups and not self.has_decimals
-        if may_be_decimal and get_currency_precision(currency) == THREE_DECIMAL_PRECISION:
+        may_be_decimal = self.has_digit_groups and not self.has_decimals
+        if (
+            currency
+            and may_be_decimal
+            and get_currency_precision(currency) == THREE_DECIMAL_PRECISION
+        ):
             return replace(self, value=self.value / 1000, has_decimals=True)
         return self
 
@@ -115,7 +119,7 @@ def parse_amount(match: re.Match[str]) -> PrintedAmount:
     )
 
 
-def prints_decimals(amounts: Iterable[PrintedAmount]) -> bool:
+def uses_decimals(amounts: Iterable[PrintedAmount]) -> bool:
     """Return whether the page that holds `amounts` usually prints money with decimals."""
     flags = [amount.has_decimals for amount in amounts if amount.is_formatted_as_money]
     return sum(flags) > MIN_DECIMAL_SHARE * len(flags)

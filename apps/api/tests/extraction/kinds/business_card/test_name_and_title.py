@@ -83,7 +83,7 @@ def test_a_family_name_is_not_taken_for_a_degree(read_card, name):
 
 
 def test_a_bilingual_card_gives_the_title_in_the_script_of_the_name(read_card):
-    fields = read_card("営業部長\n# 山田 太郎\nSales Manager\nTaro Yamada")
+    fields = read_card("Sales Manager\n# 山田 太郎\n\n\n\n営業部長")
 
     assert (fields["name"], fields["title"]) == ("山田 太郎", "営業部長")
 

@@ -12,18 +12,18 @@ from inkhop_api.extraction.tickets.journey_times import (
     rank_arrival_times,
     resolve_arrival,
 )
-from inkhop_api.extraction.tickets.moments import (
-    Moment,
-    combine_moment,
+from inkhop_api.extraction.tickets.stops import Route
+from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
+from inkhop_api.extraction.tickets.time_roles import (
+    TimeRole,
+    combine_mentions,
     rank_days,
     rank_labelled_times,
     rank_times,
 )
-from inkhop_api.extraction.tickets.stops import Route
-from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
 
-BOARDING = Moment(("boarding_pass.boarding",), ("boarding_pass.gate_closing", *STOP.own_labels))
-GATE_CLOSING = Moment(("boarding_pass.gate_closing",), STOP.own_labels)
+BOARDING = TimeRole(("boarding_pass.boarding",), ("boarding_pass.gate_closing", *STOP.own_labels))
+GATE_CLOSING = TimeRole(("boarding_pass.gate_closing",), STOP.own_labels)
 
 
 def extract_flight_times(ticket: Ticket, route: Route) -> FieldValues:
@@ -34,7 +34,7 @@ def extract_flight_times(ticket: Ticket, route: Route) -> FieldValues:
     if not departure.value:
         earlier = boarding if boarding.value else rank_labelled_times(ticket, GATE_CLOSING, None)
         departure = replace(earlier if earlier.value else departure, is_uncertain=True)
-    start = combine_moment(day, departure)
+    start = combine_mentions(day, departure)
     if departure.value and not day.value:
         assumed_start = datetime.combine(ticket.context.captured_at, departure.value.value)
         start = replace(start, value=assumed_start, lines=departure.lines, is_uncertain=True)

@@ -7,9 +7,9 @@ from typing_extensions import TypeAliasType
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.kinds.booking.stay import CHECK_IN, CHECK_OUT
 from inkhop_api.extraction.ranking import Candidate, rank_candidates, scale_count
-from inkhop_api.extraction.tickets.moments import is_labelled, weigh_labels
 from inkhop_api.extraction.tickets.stops import extract_named_route
 from inkhop_api.extraction.tickets.ticket import Ticket
+from inkhop_api.extraction.tickets.time_roles import is_labelled, weigh_labels
 
 BookingType = TypeAliasType("BookingType", Literal["stay", "journey", "event"])
 
@@ -59,7 +59,7 @@ def classify_booking(ticket: Ticket) -> FieldValue[BookingType | None]:
 def departs_after_arrival(ticket: Ticket) -> bool:
     """Hotels and railways both print "Arrival" and "Departure", in opposite orders."""
     arrivals, departures = (
-        [day.value for day in ticket.days if is_labelled(weigh_labels(moment, day))]
-        for moment in (CHECK_IN, CHECK_OUT)
+        [day.value for day in ticket.days if is_labelled(weigh_labels(role, day))]
+        for role in (CHECK_IN, CHECK_OUT)
     )
     return bool(arrivals and departures) and departures[0] > arrivals[0]

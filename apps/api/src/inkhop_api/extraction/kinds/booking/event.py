@@ -9,18 +9,18 @@ from inkhop_api.extraction.field_values import FieldValue, FieldValues, convert_
 from inkhop_api.extraction.kinds.booking.details import extract_seat
 from inkhop_api.extraction.kinds.booking.names import describe_location, rank_titles, rank_venues
 from inkhop_api.extraction.kinds.booking.phrases import find_phrases
-from inkhop_api.extraction.tickets.moments import (
+from inkhop_api.extraction.tickets.ticket import DayMention, Ticket, TimeMention
+from inkhop_api.extraction.tickets.time_roles import (
     MentionT,
-    Moment,
+    TimeRole,
     rank_days,
     rank_labelled_times,
     rank_times,
 )
-from inkhop_api.extraction.tickets.ticket import DayMention, Ticket, TimeMention
 from inkhop_api.text_folding import fold_text
 
-START = Moment(("booking.start",), ("booking.doors", "booking.end"))
-DOORS = Moment(("booking.doors",), ("booking.end",))
+START = TimeRole(("booking.start",), ("booking.doors", "booking.end"))
+DOORS = TimeRole(("booking.doors",), ("booking.end",))
 VENUE_LISTS = ("booking.venues", "booking.attractions")
 
 
@@ -32,18 +32,20 @@ def parse_event(ticket: Ticket) -> FieldValues:
     start_lines = [*day.lines, *clock.lines]
     phrases = find_phrases(ticket)
     venue = rank_venues(ticket, phrases, VENUE_LISTS, start_lines)
-    is_meal = ticket.vocabulary.has_keyword(ticket.layout.folded_text, "booking.tables")
+    is_restaurant = ticket.vocabulary.has_keyword(ticket.layout.folded_text, "booking.tables")
     is_attraction = ticket.vocabulary.has_keyword(
         fold_text(venue.value or ""), "booking.attractions"
     )
-    title = rank_titles(ticket, phrases, venue, start_lines, is_visit=is_meal or is_attraction)
+    title = rank_titles(
+        ticket, phrases, venue, start_lines, is_visit=is_restaurant or is_attraction
+    )
     return {
         "title": title if title.value else replace(venue, alternatives=title.alternatives),
         **extract_schedule(ticket, day, clock),
         "time_zone": read_start_time_zone(ticket, clock.value) if clock.value else None,
         "location": describe_location(ticket, phrases, venue, title.value),
         "seat": extract_seat(ticket),
-        "category": FieldValue("food" if is_meal else "other"),
+        "category": FieldValue("food" if is_restaurant else "other"),
     }
 
 

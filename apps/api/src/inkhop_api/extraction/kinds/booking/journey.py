@@ -8,9 +8,9 @@ from inkhop_api.extraction.tickets.journey_times import (
     rank_arrival_times,
     resolve_arrival,
 )
-from inkhop_api.extraction.tickets.moments import combine_moment, rank_days, rank_times
 from inkhop_api.extraction.tickets.stops import extract_named_route
 from inkhop_api.extraction.tickets.ticket import Ticket, TimeMention
+from inkhop_api.extraction.tickets.time_roles import combine_mentions, rank_days, rank_times
 
 # A flight's confirmation gives these as its boarding pass does.
 FLIGHT_FIELDS = (
@@ -51,7 +51,7 @@ def parse_surface_journey(ticket: Ticket) -> FieldValues:
     if departure.value:
         arrival = rank_arrival_times(ticket, departure.value, includes_connections=True)
     origin, destination = route = extract_named_route(ticket, departure.value, arrival.value)
-    start = combine_moment(day, departure)
+    start = combine_mentions(day, departure)
     return {
         "title": FieldValue(
             " → ".join(stop.value for stop in route if stop.value),

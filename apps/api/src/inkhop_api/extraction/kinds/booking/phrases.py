@@ -9,7 +9,7 @@ from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT, Mention
 from inkhop_api.extraction.layout.paragraphs import is_wrapped
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.masking import MASK
-from inkhop_api.extraction.tickets.print_quality import is_heading_size
+from inkhop_api.extraction.tickets.small_print import is_heading_size
 from inkhop_api.extraction.tickets.ticket import Ticket
 from inkhop_api.text_folding import fold_text
 

@@ -74,8 +74,8 @@ def list_segments(card: Card) -> Iterator[Segment]:
     """Yield names of up to three lines, and those that share a line with a title or an address."""
     for segment in card.segments:
         # One token of an address that matches the domain is a town.
-        may_be_town = segment.text.isalpha() and segment.lines[0] not in card.plain_lines
-        if not segment.remainder or (is_confirmed(card, segment.folded_text) and not may_be_town):
+        may_be_city = segment.text.isalpha() and segment.lines[0] not in card.plain_lines
+        if not segment.remainder or (is_confirmed(card, segment.folded_text) and not may_be_city):
             yield segment
     pairs = [pair for pair in card.stacked_pairs if is_two_line_name(card, *pair)]
     pairs += [

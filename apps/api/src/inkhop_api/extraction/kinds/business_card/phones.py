@@ -152,7 +152,7 @@ def collect_evidence(
     is_identifier = vocabulary.has_match(number.label, IDENTIFIER_LABEL_TEMPLATE)
     digit_count = count_digits(number.text)
     is_in_address = digit_count <= MAX_POSTAL_CODE_DIGIT_COUNT and is_address(line.folded_text)
-    is_beside_town = line.letter_count > 1 and POSTAL_CODE_PATTERN.fullmatch(number.text)
+    is_beside_city = line.letter_count > 1 and POSTAL_CODE_PATTERN.fullmatch(number.text)
     is_ungrouped = (
         number.text.isdigit() if number.label else SEAL_NUMBER_PATTERN.fullmatch(number.text)
     )
@@ -168,7 +168,7 @@ def collect_evidence(
             and JAPAN_PATTERN.search(layout.folded_text)
             and not re.search("tel|phone|電話", number.label)
         ),
-        "may_be_postal_code": bool(is_in_address or is_beside_town) and "+" not in number.text,
+        "may_be_postal_code": bool(is_in_address or is_beside_city) and "+" not in number.text,
         "lacks_grouping": bool(is_ungrouped)
         and any(
             not other.text.lstrip("+").isdigit() and phone_label_pattern.search(other.label)

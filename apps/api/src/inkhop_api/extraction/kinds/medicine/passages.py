@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
-from functools import reduce
+from functools import partial, reduce
 from typing import Literal
 
 from inkhop_api.extraction.kinds.medicine.strength import STRENGTH_PATTERN, WEAK_STRENGTH_PATTERN
@@ -72,7 +72,7 @@ def group_passages(layout: Layout) -> list[Passage]:
         if (
             previous
             and not (is_list_item or starts_section)
-            and continues(previous, replace(line, text=text), vocabulary)
+            and continues_passage(previous, replace(line, text=text), vocabulary)
         ):
             previous.parts.append(text)
             previous.lines.append(line)
@@ -86,7 +86,7 @@ def group_passages(layout: Layout) -> list[Passage]:
             upper = previous.lines[-1]
             is_near = measure_gap(upper, line) <= MAX_WRAP_GAP
             is_label_style = is_near and not SENTENCE_END_PATTERN.search(text)
-            follows_heading |= is_label_style and names_product(upper.folded_text, vocabulary)
+            follows_heading |= is_label_style and ends_with_product(upper.folded_text, vocabulary)
         if body:
             passages.append(Passage([body], [line], section, is_list_item, follows_heading))
             follows_heading = False
@@ -150,7 +150,7 @@ def is_unmarked_item(previous: Passage | None, text: str, vocabulary: Vocabulary
     )
 
 
-def continues(passage: Passage, line: Line, vocabulary: Vocabulary) -> bool:
+def continues_passage(passage: Passage, line: Line, vocabulary: Vocabulary) -> bool:
     """Return whether `line` continues the last sentence of `passage`."""
     upper, upper_text = passage.lines[-1], fold_text(" ".join(passage.parts[-3:]))
     gap = measure_gap(upper, line)
@@ -161,7 +161,7 @@ def continues(passage: Passage, line: Line, vocabulary: Vocabulary) -> bool:
     is_statement = passage.section in ("directions", "warnings") or vocabulary.has_keyword(
         upper_text, *STATEMENT_LISTS, "medicine.negations"
     )
-    if not is_statement and names_product(upper_text, vocabulary):
+    if not is_statement and ends_with_product(upper_text, vocabulary):
         return False
     is_finished = SENTENCE_END_PATTERN.search(upper_text)
     if line.text[0].islower():
@@ -178,14 +178,11 @@ def continues(passage: Passage, line: Line, vocabulary: Vocabulary) -> bool:
 
 def continues_despite_capital(upper_text: str, line: Line, vocabulary: Vocabulary) -> bool:
     """Judge by its wording a `line` that starts with a capital, a digit or a caseless letter."""
-
-    def starts_with(*list_names: str) -> bool:
-        return vocabulary.starts_with_keyword(line.folded_text, *list_names)
-
+    starts_with = partial(vocabulary.starts_with_keyword, line.folded_text)
     if line.text.isupper() and vocabulary.has_keyword(upper_text, "medicine.warning_phrases"):
         # Joining two warnings loses nothing, whereas cutting one may change its meaning.
         return starts_with("medicine.item_openers") or not (
-            starts_with(*OPENER_LISTS) or names_product(line.folded_text, vocabulary)
+            starts_with(*OPENER_LISTS) or ends_with_product(line.folded_text, vocabulary)
         )
     if starts_with(*OPENER_LISTS):
         return False
@@ -205,7 +202,7 @@ def measure_gap(upper: Line, lower: Line) -> float:
     return (lower.top - upper.bottom) / upper.height
 
 
-def names_product(folded_text: str, vocabulary: Vocabulary) -> bool:
+def ends_with_product(folded_text: str, vocabulary: Vocabulary) -> bool:
     """Return whether `folded_text` ends in a strength or a dosage form."""
     template = rf"(?:{STRENGTH_PATTERN.pattern}|{WEAK_STRENGTH_PATTERN.pattern}|{FORM})$"
     return vocabulary.has_match(folded_text, template)

@@ -126,7 +126,7 @@ def classify_sentence(sentence: Sentence, vocabulary: Vocabulary) -> Section:
     text = fold_text(sentence.text)
     if is_detail(text, vocabulary) or text.endswith("?"):
         return "other"
-    warning = vocabulary.has_match(text, WARNING_TEMPLATE)
+    warning = vocabulary.compile_template(WARNING_TEMPLATE).search(text)
     # "Take 1 tablet daily, but not with milk" is a direction, since the dose comes first.
     opening = text[: warning.start()] if warning else text
     has_verb = vocabulary.has_match(opening, IMPERATIVE_TEMPLATE)

@@ -110,16 +110,16 @@ def attach_prices(rows: list[list[Cell]]) -> list[list[Cell]]:
         for cell, next_cell in zip_longest(row, row[1:]):
             if cell.label or not cell.price:
                 continue
-            owner = next_cell if is_price_first else find_cell_on_left(cell, row, nearby_cells)
+            name_cell = next_cell if is_price_first else find_cell_on_left(cell, row, nearby_cells)
             # Among formatted prices, a bare number without a text beside it is a footnote.
-            if owner or (cell.price.is_bare and not are_most_prices_bare):
+            if name_cell or (cell.price.is_bare and not are_most_prices_bare):
                 del prices[cell]
             if (
-                owner
-                and owner.label
-                and (owner not in prices or (owner.price and owner.price.is_bare))
+                name_cell
+                and name_cell.label
+                and (name_cell not in prices or (name_cell.price and name_cell.price.is_bare))
             ):
-                prices[owner] = cell.price
+                prices[name_cell] = cell.price
     priced_rows = (
         [replace(cell, price=prices.get(cell)) for cell in row if cell.label or cell in prices]
         for row in rows

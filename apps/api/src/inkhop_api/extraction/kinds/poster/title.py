@@ -58,13 +58,17 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
     # The title may be in decorative lettering that was misread or not read at all.
     may_be_unread = has_low_confidence(largest_line) or not is_large(largest_line, layout)
 
-    def adjoins(line: Line, neighbor: Line) -> bool:
+    def is_adjacent(line: Line, neighbor: Line) -> bool:
         max_gap = (line.height + neighbor.height) / 2
         return neighbor in undated_lines and line.measure_vertical_gap(neighbor) <= max_gap
 
     for main_line in lines[:MAX_MAIN_LINE_COUNT] + labelled_lines[:1]:
-        upper_lines = follow_lines(main_line, layout.find_line_above, MAX_ADJOINING_COUNT, adjoins)
-        lower_lines = follow_lines(main_line, layout.find_line_below, MAX_ADJOINING_COUNT, adjoins)
+        upper_lines = follow_lines(
+            main_line, layout.find_line_above, MAX_ADJOINING_COUNT, is_adjacent
+        )
+        lower_lines = follow_lines(
+            main_line, layout.find_line_below, MAX_ADJOINING_COUNT, is_adjacent
+        )
         stack = [*reversed(upper_lines), main_line, *lower_lines]
         main_index = len(upper_lines)
         for start, end in product(range(main_index + 1), range(main_index + 1, len(stack) + 1)):

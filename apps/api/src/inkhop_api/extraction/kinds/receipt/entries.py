@@ -10,7 +10,7 @@ from inkhop_api.extraction.kinds.receipt.roles import SUM_ROLES, Role, classify_
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.line import Line
-from inkhop_api.extraction.values.money import PrintedAmount, prints_decimals
+from inkhop_api.extraction.values.money import PrintedAmount, uses_decimals
 from inkhop_api.extraction.vocabulary import Vocabulary
 
 MAX_AMOUNTS_PER_ROW = 6
@@ -91,7 +91,7 @@ def find_row_amounts(layout: Layout, currency: str | None) -> dict[Row, list[Pri
         for row in layout.rows
     }
     all_numbers = (number for numbers in numbers_by_row.values() for number in numbers)
-    is_amount = is_decimal_amount if prints_decimals(all_numbers) else is_whole_amount
+    is_amount = is_decimal_amount if uses_decimals(all_numbers) else is_whole_amount
     return {
         row: [number for number in numbers if is_amount(number, row, layout.vocabulary)]
         for row, numbers in numbers_by_row.items()

@@ -52,7 +52,7 @@ PASSWORD_FORM_PATTERN = re.compile(r"[!-?A-~][!-~]{7,62}")
 # In a sentence, a value ends where its script or the clause does: "maple4471 to get online".
 SENTENCE_TAIL_TEMPLATE = r"(?<=[!-~]{4})(?: ?[ぁ-힣]|[.,]? <wifi.sentence_tails>|[.,] )"
 # Glyphs that many typefaces draw alike, where the neighbouring characters do not decide them.
-LOOK_ALIKE_PATTERN = re.compile(
+HOMOGLYPH_PATTERN = re.compile(
     r"(?<=[0-9])[OIl]|[OI](?=[0-9])|(?<=[A-Z])[01l](?=[A-Z])|(?<=[a-z])(?:I|[01](?=[a-z]))"
 )
 # What each such glyph is if it belongs with its neighbours: digits, capitals or lower case.
@@ -191,7 +191,7 @@ def create_candidates(
     entry: Entry, value: str, spellings: Sequence[str], evidence: Evidence
 ) -> Iterator[Candidate[str]]:
     """Yield `value`, and for a labelled one the `spellings` that OCR may have misread."""
-    respelled_value = LOOK_ALIKE_PATTERN.sub(swap_look_alike, value)
+    respelled_value = HOMOGLYPH_PATTERN.sub(swap_homoglyph, value)
     # A space after a capital or a digit may be an underscore, and a period may end a sentence.
     has_unclear_punctuation = bool(re.search(r"[A-Z0-9] |\.$", value))
     may_be_misread = respelled_value != value or has_unclear_punctuation or not value.isascii()
@@ -202,7 +202,7 @@ def create_candidates(
             yield Candidate(spelling, [entry.line], {**evidence, "is_respelled": True})
 
 
-def swap_look_alike(match: re.Match[str]) -> str:
+def swap_homoglyph(match: re.Match[str]) -> str:
     before, after = match.string[: match.start()][-1:], match.string[match.end() :][:1]
     if before.islower():
         return match[0].translate(AS_DIGIT if match[0] == "O" else AS_LOWER_CASE)

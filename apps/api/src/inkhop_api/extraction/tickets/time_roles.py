@@ -1,4 +1,4 @@
-"""The day and the time of one moment on a ticket, such as its departure or its check-out."""
+"""The day and the time that have one role on a ticket, such as its departure or its check-out."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -40,8 +40,8 @@ MentionT = TypeVar("MentionT", DayMention, TimeMention)
 
 
 @dataclass(frozen=True)
-class Moment:
-    """The keyword lists that label a moment, and those that label the ticket's other moments."""
+class TimeRole:
+    """The keyword lists that label a role, and those that label the ticket's other roles."""
 
     own_labels: tuple[str, ...]
     other_labels: tuple[str, ...]
@@ -49,7 +49,7 @@ class Moment:
 
 
 def rank_days(
-    ticket: Ticket, moment: Moment, days: Sequence[DayMention]
+    ticket: Ticket, role: TimeRole, days: Sequence[DayMention]
 ) -> FieldValue[DayMention | None]:
     today = ticket.context.captured_at.date()
     timed_lines = {item.day.line for item in ticket.times if item.day}
@@ -69,15 +69,15 @@ def rank_days(
             is_guess=all(other.is_ambiguous for other in days if other == day),
             is_verified=days.count(day) > 1,
         )
-        for day, evidence in collect_evidence(ticket, moment, ordered_days)
+        for day, evidence in collect_evidence(ticket, role, ordered_days)
     ]
     return rank_candidates(candidates, DAY_WEIGHTS)
 
 
 def rank_times(
-    ticket: Ticket, moment: Moment, times: Sequence[TimeMention], day: DayMention | None
+    ticket: Ticket, role: TimeRole, times: Sequence[TimeMention], day: DayMention | None
 ) -> FieldValue[TimeMention | None]:
-    """Return the time of `moment` on `day`."""
+    """Return the time of `role` on `day`."""
     day_mentions = [mention for mention in ticket.days if mention == day]
 
     def measure_proximity(mention: TimeMention) -> float:
@@ -102,33 +102,33 @@ def rank_times(
             is_verified=times.count(mention) > 1,
         )
         for mention, evidence in collect_evidence(
-            ticket, moment, sorted(times, key=belongs_to_other_day)
+            ticket, role, sorted(times, key=belongs_to_other_day)
         )
     ]
     return rank_candidates(candidates, TIME_WEIGHTS)
 
 
 def rank_labelled_times(
-    ticket: Ticket, moment: Moment, day: DayMention | None
+    ticket: Ticket, role: TimeRole, day: DayMention | None
 ) -> FieldValue[TimeMention | None]:
-    times = [item for item in ticket.times if item.get_label_strength(*moment.own_labels)]
-    return rank_times(ticket, moment, times, day)
+    times = [item for item in ticket.times if item.get_label_strength(*role.own_labels)]
+    return rank_times(ticket, role, times, day)
 
 
 def collect_evidence(
-    ticket: Ticket, moment: Moment, mentions: Sequence[MentionT]
+    ticket: Ticket, role: TimeRole, mentions: Sequence[MentionT]
 ) -> list[tuple[MentionT, Evidence]]:
-    """Return the evidence that days and times share, for those on the moment's side of a range."""
-    mentions = [item for item in mentions if item.range_side in (None, moment.range_side)]
-    first = next((item for item in mentions if can_be_moment(ticket, moment, item)), None)
-    return [(item, {**weigh_labels(moment, item), "is_first": item is first}) for item in mentions]
+    """Return the evidence that days and times share, for those on the role's side of a range."""
+    mentions = [item for item in mentions if item.range_side in (None, role.range_side)]
+    first = next((item for item in mentions if can_have_role(ticket, role, item)), None)
+    return [(item, {**weigh_labels(role, item), "is_first": item is first}) for item in mentions]
 
 
-def weigh_labels(moment: Moment, mention: DayMention | TimeMention) -> Evidence:
+def weigh_labels(role: TimeRole, mention: DayMention | TimeMention) -> Evidence:
     """Only the strongest labels count, since weaker ones belong to neighboring values."""
     strengths = {
-        "has_own_label": mention.get_label_strength(*moment.own_labels),
-        "has_other_label": mention.get_label_strength(*moment.other_labels),
+        "has_own_label": mention.get_label_strength(*role.own_labels),
+        "has_other_label": mention.get_label_strength(*role.other_labels),
         "has_unrelated_label": mention.get_label_strength("tickets.other_dates"),
     }
     max_strength = max(strengths.values())
@@ -139,13 +139,13 @@ def is_labelled(evidence: Evidence) -> bool:
     return evidence["has_own_label"] > evidence["has_unrelated_label"]
 
 
-def can_be_moment(ticket: Ticket, moment: Moment, mention: DayMention | TimeMention) -> bool:
-    evidence = weigh_labels(moment, mention)
+def can_have_role(ticket: Ticket, role: TimeRole, mention: DayMention | TimeMention) -> bool:
+    evidence = weigh_labels(role, mention)
     has_fitting_labels = is_labelled(evidence) or not any(evidence.values())
     return has_fitting_labels and mention.line not in ticket.small_print
 
 
-def combine_moment(
+def combine_mentions(
     day: FieldValue[DayMention | None], clock: FieldValue[TimeMention | None]
 ) -> FieldValue[datetime | None]:
     return combine_day_and_time(
