@@ -11,10 +11,10 @@ from benchmarks.extraction.scoring import score_reply
 CORPUS_DIRECTORY = Path(__file__).parent / "corpus"
 
 # The present results on corpus/synthetic. Tighten them when a change improves on them.
-MAX_WRONG_FIELD_COUNT = 9
-MAX_UNOFFERED_FIELD_COUNT = 9
-MAX_SILENT_ERROR_COUNT = 3
-MAX_FALSE_FLAG_COUNT = 20
+MAX_WRONG_FIELD_COUNT = 5
+MAX_UNOFFERED_FIELD_COUNT = 5
+MAX_SILENT_ERROR_COUNT = 0
+MAX_FALSE_FLAG_COUNT = 18
 
 
 @pytest.fixture(scope="module")
