@@ -36,6 +36,10 @@ type KindDefinition<Id extends FieldId = FieldId> = {
   guidedFieldIds?: readonly Id[];
   /** The card is of use on the spot, so History never lists it under "To do". */
   isNeverToDo?: true;
+  /** A card in a foreign language translates itself when it opens. */
+  isTranslatedAutomatically?: true;
+  /** A sentence can run from the title into the body, so the printed blocks are translated. */
+  isTranslatedAsPrinted?: true;
   /** The names of an icon and a tone of the theme, which `getKindAppearance` type-checks. */
   appearance: { icon: string; tone: string };
 };
@@ -195,12 +199,15 @@ const DEFINITIONS = {
     addsPages: 'page',
     panel: 'photo',
     isNeverToDo: true,
+    isTranslatedAutomatically: true,
     appearance: { icon: 'cutlery', tone: 'blue' },
   },
   sign: {
     fieldIds: DOCUMENT_FIELD_IDS,
     panel: 'photo',
     isNeverToDo: true,
+    isTranslatedAutomatically: true,
+    isTranslatedAsPrinted: true,
     appearance: { icon: 'infoCircle', tone: 'blue' },
   },
   medicine: {

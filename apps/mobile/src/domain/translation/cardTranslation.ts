@@ -1,7 +1,7 @@
 /** What a card translates, and when. */
 import type { Capture, Translation, TranslationBlock } from '../capture';
 import { getCardFields } from '../fields/cardValues';
-import { hasField } from '../kinds/kindDefinitions';
+import { getKindDefinition, hasField } from '../kinds/kindDefinitions';
 import { listPlainLines } from '../markdown';
 import { analyzePage } from './textBlocks';
 import { listWords } from './textMetrics';
@@ -36,8 +36,10 @@ function listSourceTexts(capture: Capture): (string | null | undefined)[] {
   }
 
   const bodyText = listPlainLines(body ?? '').join('\n');
-  if (kind !== 'sign') return [title, ...bodyText.split(PARAGRAPH_BREAK_PATTERN)];
-  // A sign's sentence may start in the title and end in the body.
+  if (!getKindDefinition(kind).isTranslatedAsPrinted) {
+    return [title, ...bodyText.split(PARAGRAPH_BREAK_PATTERN)];
+  }
+
   const printedBlocks = 'title' in edits || 'body' in edits ? null : listPrintedBlocks(capture);
   return printedBlocks ?? `${title ?? ''}\n${bodyText}`.split(SENTENCE_BREAK_PATTERN);
 }
@@ -69,8 +71,10 @@ export function needsAutomaticTranslation(capture: Capture, defaultTargetLang: s
   const pendingTargetLang = getPendingTargetLang(capture);
   if (sourceLang === (pendingTargetLang ?? defaultTargetLang)) return false;
   if (hasUntranslatedPage(capture, defaultTargetLang)) return true;
-  const isForeignMenuOrSign = (kind === 'menu' || kind === 'sign') && sourceLang !== null;
-  const isRequested = translation ? pendingTargetLang !== null : isForeignMenuOrSign;
+  const { isTranslatedAutomatically = false } = getKindDefinition(kind);
+  const isRequested = translation
+    ? pendingTargetLang !== null
+    : isTranslatedAutomatically && sourceLang !== null;
   return isRequested && listCardBlocks(capture).length > 0;
 }
 
