@@ -36,8 +36,12 @@ export function getMonthPart(date: LocalDate): string {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
-export function getYearPart(date: LocalDate): string {
+function getYearPart(date: LocalDate): string {
   return date.slice(0, 'YYYY'.length);
+}
+
+export function isSameYear(first: LocalDate, second: LocalDate): boolean {
+  return getYearPart(first) === getYearPart(second);
 }
 
 /** Ignores the times of day. Is negative if `end` is on an earlier day than `start`. */

@@ -1,16 +1,11 @@
-import { isSameYear } from 'date-fns/isSameYear';
-import { parseISO } from 'date-fns/parseISO';
-
 import type { LocalDate } from '@/api/generated';
-import { countDaysBetween } from '@/domain/localTime';
+import { countDaysBetween, isSameYear } from '@/domain/localTime';
 import { formatDate } from './formatters';
 import { i18n } from './i18n';
 
 /** Returns "Sat 9 Jan", with the year if that is not the year of `today`. */
 export function formatShortDate(date: LocalDate, today: LocalDate): string {
-  return isSameYear(parseISO(date), parseISO(today))
-    ? formatDate(date, 'EEE d MMM')
-    : formatDate(date);
+  return isSameYear(date, today) ? formatDate(date, 'EEE d MMM') : formatDate(date);
 }
 
 /** Returns "Today", "Yesterday" or the date. */

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate, LocalDateTime } from '@/api/generated';
-import { getDatePart, getMonthPart } from '@/domain/localTime';
+import { getDatePart, getMonthPart, isSameYear } from '@/domain/localTime';
 import { hasMinorUnits } from '@/domain/money';
 import type { DateRange } from '@/domain/report/expenseReport';
 
@@ -27,8 +27,7 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   if (getMonthPart(startDate) === getMonthPart(endDate)) {
     return `${formatDate(startDate, 'd')}–${endText}`;
   }
-  const isSameYear = formatDate(startDate, 'yyyy') === formatDate(endDate, 'yyyy');
-  const startText = formatDate(startDate, isSameYear ? 'd MMM' : 'd MMM yyyy');
+  const startText = formatDate(startDate, isSameYear(startDate, endDate) ? 'd MMM' : 'd MMM yyyy');
   return `${startText} – ${formatDate(endDate, 'd MMM yyyy')}`;
 }
 

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/api/generated';
 import type { AmountValue, KeyValue } from '@/domain/keyValues';
-import { countDaysBetween, getMonthPart, getYearPart } from '@/domain/localTime';
+import { countDaysBetween, getMonthPart, isSameYear } from '@/domain/localTime';
 import { getTimeZoneCity } from '@/domain/timeZones';
 import type { UpcomingItem } from '@/domain/upcomingItems';
 import { formatShortDate } from './dayText';
@@ -15,14 +15,13 @@ function formatAmountValue({ amount, currency }: AmountValue): string {
 
 /** Returns "21 Jan", with the year if that is not the year of `today`. */
 function formatDayAndMonth(date: LocalDate, today: LocalDate): string {
-  return formatDate(date, getYearPart(date) === getYearPart(today) ? 'd MMM' : 'd MMM yyyy');
+  return formatDate(date, isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Returns "Sat 23 Jan", "14–17 Feb" or "30 Jan – 2 Feb". */
 function formatDays(firstDate: LocalDate, lastDate: LocalDate, today: LocalDate): string {
   if (firstDate === lastDate) return formatShortDate(firstDate, today);
-  const startsThisYear = getYearPart(firstDate) === getYearPart(today);
-  const lastDay = formatDate(lastDate, startsThisYear ? 'd MMM' : 'd MMM yyyy');
+  const lastDay = formatDate(lastDate, isSameYear(firstDate, today) ? 'd MMM' : 'd MMM yyyy');
   return getMonthPart(firstDate) === getMonthPart(lastDate)
     ? `${formatDate(firstDate, 'd')}–${lastDay}`
     : `${formatDate(firstDate, 'd MMM')} – ${lastDay}`;

@@ -1,9 +1,6 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
-
 import type { LocalDateTime } from '@/api/generated';
 import { toInstant } from '@/domain/calendarEvent';
-import { toLocalDateTime } from '@/domain/localTime';
+import { countDaysBetween, toLocalDate, toLocalDateTime } from '@/domain/localTime';
 import { getTimeZoneCity } from '@/domain/timeZones';
 import { formatShortDate } from './dayText';
 import { formatTime } from './formatters';
@@ -15,13 +12,13 @@ function isPhoneTime(dueAt: LocalDateTime, timeZone: string): boolean {
 }
 
 function getDayName(dueAt: LocalDateTime, now: Date): 'today' | 'tomorrow' | 'date' {
-  const dayCount = differenceInCalendarDays(parseISO(dueAt), now);
+  const dayCount = countDaysBetween(toLocalDate(now), dueAt);
   if (dayCount === 0) return 'today';
   return dayCount === 1 ? 'tomorrow' : 'date';
 }
 
 function formatParts(dueAt: LocalDateTime, now: Date): { date: string; time: string } {
-  return { date: formatShortDate(dueAt, toLocalDateTime(now)), time: formatTime(dueAt) };
+  return { date: formatShortDate(dueAt, toLocalDate(now)), time: formatTime(dueAt) };
 }
 
 /** Returns a row's value, such as "Today, 20:00". The row's label names the zone. */

@@ -3,9 +3,7 @@ import type { Event } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import { type CalendarEvent, getEventInstants } from '@/domain/calendarEvent';
-import { getDatePart, HOUR_MS } from '@/domain/localTime';
-
-const UTC_DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, getDatePart } from '@/domain/localTime';
 
 type EventTimes = { startDate: Date; endDate: Date; allDay: boolean } & Partial<
   Pick<Event, 'timeZone' | 'endTimeZone'>
@@ -33,7 +31,7 @@ function toAllDayTimes({ start, end }: CalendarEvent): EventTimes {
   return {
     allDay: true,
     startDate: new Date(`${firstDay}T00:00:00Z`),
-    endDate: new Date(Date.parse(`${lastDay}T00:00:00Z`) + UTC_DAY_MS),
+    endDate: new Date(Date.parse(`${lastDay}T00:00:00Z`) + DAY_MS),
     timeZone: 'UTC',
     endTimeZone: 'UTC',
   };

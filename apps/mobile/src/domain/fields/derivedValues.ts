@@ -1,5 +1,11 @@
 /** The values that follow other fields until the user edits them. */
-import { addWallClockDuration, DAY_MS, getDatePart, getWallClockDurationMs } from '../localTime';
+import {
+  addWallClockDays,
+  addWallClockDuration,
+  countDaysBetween,
+  DAY_MS,
+  getWallClockDurationMs,
+} from '../localTime';
 import { deriveCategory } from './booking';
 import type { FieldId } from './descriptors';
 import { deriveCity, deriveFlightLocation, deriveFlightTitle, deriveTimeZone } from './flight';
@@ -21,8 +27,7 @@ function deriveBoardingTime(source: CardSource): string {
   const printedBoardingTime = getExtractedText(source, 'boardingTime');
   const start = getStoredText(source, 'start');
   if (!printedStart || !printedBoardingTime || !start) return printedBoardingTime;
-  const offsetMs = Date.parse(getDatePart(start)) - Date.parse(getDatePart(printedStart));
-  return addWallClockDuration(printedBoardingTime, offsetMs);
+  return addWallClockDays(printedBoardingTime, countDaysBetween(printedStart, start));
 }
 
 /** A typed password shows that a network which was read as open is not. */

@@ -1,17 +1,10 @@
 /** Relates a card's start and end, which a flight has in two time zones. */
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import type { LocalDateTime } from '@/api/generated';
-import { DEFAULT_EVENT_DURATION_MS, toInstant } from '../calendarEvent';
+import { DEFAULT_EVENT_DURATION_MS, toInstant, toZonedDateTime } from '../calendarEvent';
 import { hasField } from '../kinds/kindDefinitions';
-import {
-  addWallClockDuration,
-  countDaysBetween,
-  getDatePart,
-  LOCAL_DATE_TIME_PATTERN,
-} from '../localTime';
+import { addWallClockDuration, countDaysBetween, getDatePart } from '../localTime';
 import { parseTimeZone } from '../timeZones';
 import type { FieldId } from './descriptors';
 import { getDraftText, isSwitchOn } from './drafts';
@@ -34,8 +27,7 @@ function getStartInEndZone(source: CardSource): LocalDateTime {
   const startZone = getFieldTimeZone(source, 'start');
   const endZone = getFieldTimeZone(source, 'end');
   if (!endZone || endZone === startZone) return start;
-  const instant = startZone ? fromZonedTime(start, startZone) : new Date(start);
-  return formatInTimeZone(instant, endZone, LOCAL_DATE_TIME_PATTERN);
+  return toZonedDateTime(toInstant(start, startZone), endZone);
 }
 
 export function isEndBeforeStart(source: CardSource, end: string): boolean {

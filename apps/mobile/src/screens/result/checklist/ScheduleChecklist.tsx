@@ -5,6 +5,7 @@ import type { LocalDate } from '@/api/generated';
 import { Pill } from '@/components/Pill';
 import { type DayGroup, groupEntriesByDay } from '@/domain/checklist/scheduleEditing';
 import { getEntryPath } from '@/domain/checklist/scheduleEntries';
+import { isSameYear, toLocalDate } from '@/domain/localTime';
 import { formatDate } from '@/i18n/formatters';
 import { useServices } from '@/services/ServicesContext';
 import { useClock } from '@/state/useClock';
@@ -25,7 +26,7 @@ export function ScheduleChecklist(): ReactNode {
   const { t } = useTranslation();
   const { createUuid } = useServices();
   const { setActivePath } = useCardEditor();
-  const currentYear = useClock((now) => String(now.getFullYear()));
+  const today = useClock(toLocalDate);
   const activeKey = useActivePath((path) =>
     path?.fieldId === 'events' && path.cell ? path.cell.entryKey : null,
   );
@@ -33,7 +34,7 @@ export function ScheduleChecklist(): ReactNode {
 
   function formatHeading(date: LocalDate | null): string {
     if (!date) return t('checklist.schedule.undated');
-    return formatDate(date, date.startsWith(currentYear) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+    return formatDate(date, isSameYear(date, today) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
   }
 
   return (
