@@ -26,10 +26,13 @@ export function getEnclosingBox(boxes: BoundingBox[]): BoundingBox {
   return { x, y, width: right - x, height: bottom - y };
 }
 
+export function hasHorizontalOverlap(first: Rectangle, second: Rectangle): boolean {
+  return first.x < second.x + second.width && second.x < first.x + first.width;
+}
+
 function isAbove(upper: Rectangle, lower: Rectangle): boolean {
-  const sharesColumn = upper.x < lower.x + lower.width && lower.x < upper.x + upper.width;
   return (
-    sharesColumn &&
+    hasHorizontalOverlap(upper, lower) &&
     upper.y + upper.height / 2 < lower.y &&
     upper.y + upper.height < lower.y + lower.height
   );

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { LocalDateTime } from '@/api/generated';
 import type { Capture } from './capture';
-import { listScheduleEntries } from './checklist/scheduleEntries';
+import { getEntryPath, listScheduleEntries } from './checklist/scheduleEntries';
 import { getBookingType } from './fields/booking';
 import { type CardFields, getCardFields } from './fields/cardValues';
 import type { FieldId } from './fields/descriptors';
@@ -54,7 +54,7 @@ function findScheduleDays(capture: Capture, { events }: CardFields): KeyValue | 
   const lastEntry = entries.at(-1);
   if (!firstEntry || !lastEntry) return null;
   const isUncertain = [firstEntry, lastEntry].some(({ key }) =>
-    isValueUncertain(capture, { fieldId: 'events', cell: { entryKey: key, column: 'start' } }),
+    isValueUncertain(capture, getEntryPath(key, 'start')),
   );
   return toDaysValue(firstEntry.start, lastEntry.start, isUncertain);
 }

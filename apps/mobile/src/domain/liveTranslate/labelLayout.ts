@@ -1,5 +1,10 @@
 /** Positions each translation over its block so that it hides no other label and no other print. */
-import { getAspectFillBounds, type Rectangle, type Size } from '../imageGeometry';
+import {
+  getAspectFillBounds,
+  hasHorizontalOverlap,
+  type Rectangle,
+  type Size,
+} from '../imageGeometry';
 import {
   LABEL_PADDING,
   type LabelShape,
@@ -39,8 +44,7 @@ function hasOverlap(first: Rectangle, second: Rectangle): boolean {
   return (
     first.y < second.y + second.height &&
     second.y < first.y + first.height &&
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width
+    hasHorizontalOverlap(first, second)
   );
 }
 

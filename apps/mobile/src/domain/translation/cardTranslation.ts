@@ -82,3 +82,7 @@ export function needsAutomaticTranslation(capture: Capture, defaultTargetLang: s
 export function isUntranslated({ source, target, isDeclined }: TranslationBlock): boolean {
   return (isDeclined ?? source === target) && listWords(source).length > 0;
 }
+
+export function hasTranslatedBlock(blocks: TranslationBlock[] = []): boolean {
+  return blocks.some(({ source, target }) => source !== target);
+}

@@ -4,7 +4,13 @@
  * from the words which of them end a statement.
  */
 import type { TextLine } from '@/api/generated';
-import { getEnclosingBox, projectRegion, type Rectangle, type Size } from '../imageGeometry';
+import {
+  getEnclosingBox,
+  hasHorizontalOverlap,
+  projectRegion,
+  type Rectangle,
+  type Size,
+} from '../imageGeometry';
 import { estimateTilt, removeTilt } from './pageTilt';
 import { estimateTextWidth, isVerticalLine, type PrintedText } from './textMetrics';
 
@@ -43,9 +49,8 @@ function getCenterY({ readingBox }: Line): number {
 }
 
 function isDirectlyBelow(upper: Line, lower: Line): boolean {
-  const [first, second] = [upper.readingBox, lower.readingBox];
   const pitchEms = (getCenterY(lower) - getCenterY(upper)) / Math.max(upper.emSize, lower.emSize);
-  const sharesColumn = first.x < second.x + second.width && second.x < first.x + first.width;
+  const sharesColumn = hasHorizontalOverlap(upper.readingBox, lower.readingBox);
   return upper.isVertical === lower.isVertical && sharesColumn && pitchEms <= MAX_LINE_PITCH_EMS;
 }
 

@@ -7,6 +7,7 @@ import { batch } from '@/i18n/en/batch';
 import { formatFieldValue } from '@/i18n/fieldText';
 import { formatDate, formatMoney } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
+import { getEntryTitle } from '@/workflows/actions/cardText';
 import { type BatchItem, isOpenItem, type RunnableItem } from '@/workflows/batch/batchItems';
 import type { BatchResult } from '@/workflows/batch/runBatch';
 
@@ -33,13 +34,9 @@ export function getReviewTitle(items: BatchItem[]): string {
   return i18n.t(`batch.titles.${kind ?? 'mixed'}`, { count, defaultValue: title });
 }
 
-function getCardName(capture: Capture): string {
-  return getCardTitle(capture) || i18n.t(`kinds.${capture.kind}.name`);
-}
-
 /** `position` is the photo's number in the batch, from 1. */
 export function getItemTitle(capture: Capture, position: number): string {
-  if (capture.state.status === 'ready') return getCardName(capture);
+  if (capture.state.status === 'ready') return getEntryTitle(capture);
   return isFlagged(capture.state)
     ? i18n.t('history.blockedCapture')
     : i18n.t('batch.photoTitle', { position });
@@ -87,7 +84,7 @@ export function formatSavedItems({ savedItems }: BatchResult): string {
 }
 
 export function formatUnsavedItems(items: BatchItem[]): string {
-  const names = items.slice(0, MAX_NAMED_ITEM_COUNT).map(({ capture }) => getCardName(capture));
+  const names = items.slice(0, MAX_NAMED_ITEM_COUNT).map(({ capture }) => getEntryTitle(capture));
   const count = items.length - names.length;
   const titles = names.join(', ');
   return i18n.t(count > 0 ? 'batch.unsavedMore' : 'batch.unsaved', { titles, count });

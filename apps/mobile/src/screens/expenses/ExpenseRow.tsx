@@ -10,6 +10,7 @@ import { Row } from '@/components/Row';
 import { ScalePressable } from '@/components/ScalePressable';
 import { Tag, TAG_HEIGHT } from '@/components/Tag';
 import { useHasLargeText } from '@/components/useHasLargeText';
+import { getMerchantName } from '@/i18n/expenseText';
 import { formatAmount, formatDate } from '@/i18n/formatters';
 import { useStackNavigation } from '@/navigation/routes';
 import type { ExpenseListItem } from '@/storage/expenses';
@@ -20,7 +21,7 @@ const THUMBNAIL_SIZE = 52;
 
 function ExpenseTexts({ expense }: { expense: ExpenseListItem }): ReactNode {
   const { t } = useTranslation();
-  const { merchant, date, amount, currency, category, tag, receipt } = expense;
+  const { date, amount, currency, category, tag, receipt } = expense;
   const hasLargeText = useHasLargeText();
   const layout = hasLargeText ? stackedLayout : twoLineLayout;
   const maxLineCount = hasLargeText ? 2 : 1;
@@ -28,7 +29,7 @@ function ExpenseTexts({ expense }: { expense: ExpenseListItem }): ReactNode {
     <View style={styles.texts}>
       <View style={layout.line}>
         <AppText variant="bodyStrong" numberOfLines={maxLineCount} style={layout.merchant}>
-          {merchant || t('expenses.unnamed')}
+          {getMerchantName(expense)}
         </AppText>
         <AppText variant="bodyStrong" isTabular style={layout.amount}>
           {formatAmount(amount, currency)}{' '}

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { useAttachReceipt } from '@/components/receipt/useAttachReceipt';
 import type { ReportEntry } from '@/domain/report/expenseReport';
+import { getMerchantName } from '@/i18n/expenseText';
 import { formatAmount, formatDate } from '@/i18n/formatters';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
@@ -28,7 +29,6 @@ export function MissingReceipts({ entries }: { entries: ReportEntry[] }): ReactN
   const showsAll = isExpanded || entries.length <= COLLAPSED_ENTRY_COUNT + 1;
   const visibleEntries = showsAll ? entries : entries.slice(0, COLLAPSED_ENTRY_COUNT);
   const onlyEntry = entries.length === 1 ? entries[0] : undefined;
-  const getName = ({ merchant }: ReportEntry): string => merchant || t('expenses.unnamed');
 
   function renderAddButton(entry: ReportEntry): ReactNode {
     return (
@@ -36,7 +36,7 @@ export function MissingReceipts({ entries }: { entries: ReportEntry[] }): ReactN
         size="chip"
         icon="camera"
         label={t('report.missingReceipts.add')}
-        aria-label={t('report.missingReceipts.addLabel', { merchant: getName(entry) })}
+        aria-label={t('report.missingReceipts.addLabel', { merchant: getMerchantName(entry) })}
         disabled={isAttaching}
         onPress={() => attachReceipt(entry.id)}
       />
@@ -48,7 +48,7 @@ export function MissingReceipts({ entries }: { entries: ReportEntry[] }): ReactN
       <View key={entry.id} style={[styles.row, styles.entryRow]}>
         <View style={styles.texts}>
           <AppText variant="chip" numberOfLines={1}>
-            {getName(entry)}
+            {getMerchantName(entry)}
           </AppText>
           <AppText variant="meta" color="warningText">
             {formatDate(entry.date, 'd MMM')} · {formatTotal(entry)}
@@ -70,7 +70,7 @@ export function MissingReceipts({ entries }: { entries: ReportEntry[] }): ReactN
           </AppText>
           {onlyEntry && (
             <AppText variant="meta" color="warningText">
-              {getName(onlyEntry)} · {formatTotal(onlyEntry)}
+              {getMerchantName(onlyEntry)} · {formatTotal(onlyEntry)}
             </AppText>
           )}
         </View>

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hideToast, showToast } from '@/components/toast/toastStore';
+import { getMerchantName } from '@/i18n/expenseText';
 import { useRuntime } from '@/state/RuntimeContext';
 import type { ReportDocument } from '@/workflows/report/markup/reportDocument';
 import { type PdfProgress, printPdf, UnreadableReceiptError } from '@/workflows/report/printPdf';
@@ -30,8 +31,7 @@ export function usePdfExport(): PdfExport {
 
   function getFailureMessage(error: unknown): string {
     if (!(error instanceof UnreadableReceiptError)) return t('report.pdfFailed');
-    const merchant = error.entry.merchant || t('expenses.unnamed');
-    return t('report.unreadableReceipt', { merchant });
+    return t('report.unreadableReceipt', { merchant: getMerchantName(error.entry) });
   }
 
   const exportPdf: PdfExport['exportPdf'] = async (document, handler) => {

@@ -3,6 +3,7 @@ import type { TranslationBlock } from '@/domain/capture';
 import { getTitleFieldId } from '@/domain/kinds/kindDefinitions';
 import {
   getPendingTargetLang,
+  hasTranslatedBlock,
   isUntranslated,
   listCardBlocks,
 } from '@/domain/translation/cardTranslation';
@@ -20,10 +21,6 @@ import type { WorkflowContext } from '../workflowContext';
 import type { ActionDefinition, WriteResult } from './actionDefinition';
 
 type TranslationInput = { blocks: string[]; targetLang: string };
-
-function hasTranslatedBlock(blocks: TranslationBlock[] = []): boolean {
-  return blocks.some(({ source, target }) => source !== target);
-}
 
 /** A failed request declines every block, which leaves them all to the phone. */
 async function requestTranslation(

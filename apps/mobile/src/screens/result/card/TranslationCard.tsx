@@ -12,7 +12,7 @@ import { showToast } from '@/components/toast/toastStore';
 import type { Capture, TranslationBlock } from '@/domain/capture';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { hasField } from '@/domain/kinds/kindDefinitions';
-import { isUntranslated } from '@/domain/translation/cardTranslation';
+import { hasTranslatedBlock, isUntranslated } from '@/domain/translation/cardTranslation';
 import { unwrapLines } from '@/domain/translation/textBlocks';
 import { getLanguageName } from '@/i18n/languageNames';
 import { useRuntime } from '@/state/RuntimeContext';
@@ -118,7 +118,7 @@ export function TranslationCard(): ReactNode {
   if (!translation?.blocks.length) return null;
 
   const { blocks, targetLang, isApproximate } = translation;
-  const title = blocks.some(({ source, target }) => source !== target)
+  const title = hasTranslatedBlock(blocks)
     ? t('result.translatedTo', { language: getLanguageName(targetLang) })
     : t('result.translation');
   return (

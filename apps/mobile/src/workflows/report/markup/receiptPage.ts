@@ -1,5 +1,6 @@
 import type { ExpenseReport } from '@/domain/report/expenseReport';
 import type { ReceiptTile } from '@/domain/report/receiptLayout';
+import { getMerchantName } from '@/i18n/expenseText';
 import { formatAmount, formatDate, formatDateRange, formatMoney } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 import { type Html, html } from './html';
@@ -11,7 +12,7 @@ export type TileImages = Map<ReceiptTile, string>;
 
 function renderTile(tile: ReceiptTile, base64: string): Html {
   const { entry, isFullPage, partNumber, partCount } = tile;
-  const { number, merchant, date, category, amount, currency, tax } = entry;
+  const { number, date, category, amount, currency, tax } = entry;
   const details = [
     formatDate(date, 'd MMM yyyy'),
     partCount > 1
@@ -25,7 +26,7 @@ function renderTile(tile: ReceiptTile, base64: string): Html {
     <figcaption>
       <b class="number">${number}</b>
       <p class="clipped">
-        <b>${merchant || t('expenses.unnamed')}</b><br /><small>${details.join(' · ')}</small>
+        <b>${getMerchantName(entry)}</b><br /><small>${details.join(' · ')}</small>
       </p>
       <p class="amount">
         <b>${formatMoney(amount, currency)}</b><br /><small>&nbsp;${taxText ?? ''}</small>

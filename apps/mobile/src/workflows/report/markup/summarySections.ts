@@ -11,6 +11,7 @@ import {
 } from '@/domain/report/expenseReport';
 import { type Block, type Section, wrapText } from '@/domain/report/pagination';
 import { estimateTextWidth } from '@/domain/translation/textMetrics';
+import { getMerchantName } from '@/i18n/expenseText';
 import { formatAmount, formatDate, formatDateRange } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 import { type Html, html } from './html';
@@ -123,11 +124,11 @@ function createExpenseTable(input: SummaryInput): Section<Html> {
   const detailWidth = laterWidths.reduce((sum, width) => sum + width, merchantWidth);
 
   function createRows(entry: ReportEntry): Block<Html>[] {
-    const { number, date, merchant, category, currency, amount, tax, tag, note } = entry;
-    const merchantText = merchant || t('expenses.unnamed');
+    const { number, date, category, currency, amount, tax, tag, note } = entry;
+
     const details = [report.tag === null && tag, includesNotes && note].filter(Boolean).join(' · ');
     const lines = [
-      ...wrapText(merchantText, (merchantWidth - COLUMN_GAP) / FONT_SIZE).map(
+      ...wrapText(getMerchantName(entry), (merchantWidth - COLUMN_GAP) / FONT_SIZE).map(
         (line) => html`<p><b>${line}</b></p>`,
       ),
       ...wrapText(details, detailWidth / FONT_SIZE).map(
