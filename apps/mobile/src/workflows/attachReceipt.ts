@@ -77,7 +77,6 @@ function buildLoggedCard(
     kind: 'receipt',
     edits: { merchant, total: amount, currency, date, tax: taxText, category },
     tag,
-    translation: null,
   };
   const reading = logExpenseAction.readInput(card, settings.getState());
   if (!('input' in reading)) throw new Error(`the expense has no valid ${reading.missingFieldId}`);

@@ -207,9 +207,10 @@ async function executeAction(
 /** A request for an action that is still running is cancelled, so a double tap writes once. */
 export async function runExclusively(
   { runningActionKeys }: WorkflowContext,
-  actionKey: string,
+  { captureId, type }: ActionRequest,
   startAction: () => Promise<ActionOutcome>,
 ): Promise<ActionOutcome> {
+  const actionKey = `${captureId}:${type}`;
   if (runningActionKeys.has(actionKey)) return { status: 'cancelled' };
   runningActionKeys.add(actionKey);
   try {
@@ -223,6 +224,5 @@ export function runAction(
   context: WorkflowContext,
   request: ActionRequest,
 ): Promise<ActionOutcome> {
-  const actionKey = `${request.captureId}:${request.type}`;
-  return runExclusively(context, actionKey, () => executeAction(context, request));
+  return runExclusively(context, request, () => executeAction(context, request));
 }

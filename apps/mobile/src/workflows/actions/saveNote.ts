@@ -5,6 +5,7 @@ import { type RawValues, readRawValues } from '@/domain/fields/rawValues';
 import type { Note } from '@/domain/note';
 import { i18n } from '@/i18n/i18n';
 import { findNote, saveNote } from '@/storage/notes';
+import type { WorkflowContext } from '../workflowContext';
 import type { ActionDefinition } from './actionDefinition';
 import {
   formatCardMarkdown,
@@ -23,6 +24,25 @@ function getNoteTitle(capture: Capture): string {
   return isTitleUnreadable ? i18n.t(`kinds.${capture.kind}.name`) : getEntryTitle(capture);
 }
 
+/** Returns the id of the new note. */
+export async function createCaptureNote(
+  { database, services }: WorkflowContext,
+  captureId: string,
+  content: NoteContent,
+): Promise<string> {
+  const id = services.createUuid();
+  const now = services.clock.getNow();
+  await saveNote(database, {
+    ...content,
+    id,
+    captureId,
+    imagePath: null,
+    createdAt: now,
+    updatedAt: now,
+  });
+  return id;
+}
+
 export const saveNoteAction: ActionDefinition<NoteInput, NoteContent> = {
   readInput: (capture) => ({
     input: {
@@ -34,26 +54,18 @@ export const saveNoteAction: ActionDefinition<NoteInput, NoteContent> = {
 
   hasEntry: async ({ database }, id) => (await findNote(database, id)) !== null,
 
-  async writeEntry({ database, services }, { capture, previous }) {
-    const now = services.clock.getNow();
+  async writeEntry(context, { capture, previous }) {
+    const { database, services } = context;
     const output = { title: getNoteTitle(capture), body: formatCardMarkdown(capture) };
     const note = previous && (await findNote(database, previous.targetId));
     if (note && note.title === previous.output?.title && note.body === previous.output.body) {
-      await saveNote(database, { ...note, ...output, updatedAt: now });
+      await saveNote(database, { ...note, ...output, updatedAt: services.clock.getNow() });
       const message = i18n.t('actions.saveNote.updated');
       return { status: 'written', message, targetId: note.id, output };
     }
 
     // A note that the user has edited since is never overwritten.
-    const id = services.createUuid();
-    await saveNote(database, {
-      ...output,
-      id,
-      captureId: capture.id,
-      imagePath: null,
-      createdAt: now,
-      updatedAt: now,
-    });
+    const id = await createCaptureNote(context, capture.id, output);
     const message = i18n.t(`actions.saveNote.${note ? 'createdCopy' : 'created'}`);
     return { status: 'written', message, targetId: id, output };
   },

@@ -124,8 +124,7 @@ export async function runChatAction(
     return { status: 'failed', message: i18n.t('chat.reminderTimePassed') };
   }
   if (command.target === 'entry') {
-    const actionKey = `${capture.id}:${command.type}`;
-    return runExclusively(context, actionKey, () =>
+    return runExclusively(context, { captureId: capture.id, type: command.type }, () =>
       runEntryCommand(context, { ...request, command }),
     );
   }
