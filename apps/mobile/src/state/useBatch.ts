@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { findCaptures } from '@/storage/findCaptures';
+import { findCaptures } from '@/storage/captures';
 import { type BatchItem, toBatchItem } from '@/workflows/batch/batchItems';
 import { hasQuotaForNewPhoto } from '@/workflows/quota';
 import { useDatabaseQueryOptions } from './databaseQueries';

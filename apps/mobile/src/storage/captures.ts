@@ -58,6 +58,14 @@ export function findCapture(database: Database, id: string): Promise<Capture | n
   return database.runQuery((builder) => selectCapture(database, builder, id));
 }
 
+/** Returns those of `ids` that exist, in the order of their insertion. */
+export async function findCaptures(database: Database, ids: string[]): Promise<Capture[]> {
+  const rows = await database.runQuery((builder) =>
+    builder.select().from(captures).where(inArray(captures.id, ids)).orderBy(ROW_ID),
+  );
+  return rows.map((row) => parseCaptureRow(row, database.reportError));
+}
+
 export async function insertCapture(database: Database, capture: Capture): Promise<void> {
   await database.runTransaction('captures', (builder) =>
     builder.insert(captures).values(toRow(capture)),

@@ -2,8 +2,12 @@ import type { Capture } from '@/domain/capture';
 import { isEntitlementActive } from '@/domain/entitlement';
 import { getMonthKey } from '@/domain/localTime';
 import { addCountedCaptures, getRemainingCaptureCount, getUsedCaptureCount } from '@/domain/quota';
-import { findCapture, listCountedCaptureIds, listQueuedCaptures } from '@/storage/captures';
-import { findCaptures } from '@/storage/findCaptures';
+import {
+  findCapture,
+  findCaptures,
+  listCountedCaptureIds,
+  listQueuedCaptures,
+} from '@/storage/captures';
 import type { WorkflowContext } from './workflowContext';
 
 /** Returns Infinity while a plan is active. */

@@ -11,7 +11,7 @@ import { getPipelineState, type PipelineState } from '@/domain/history';
 import type { Settings } from '@/domain/settings';
 import { getFieldText } from '@/i18n/fieldText';
 import { i18n } from '@/i18n/i18n';
-import { findCaptures } from '@/storage/findCaptures';
+import { findCaptures } from '@/storage/captures';
 import { listTickedEventItems } from '../actions/createEvents';
 import { getActionState, readActionInput } from '../actions/runAction';
 import type { WorkflowContext } from '../workflowContext';
