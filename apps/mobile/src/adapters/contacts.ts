@@ -21,7 +21,7 @@ import {
 import { i18n } from '@/i18n/i18n';
 import type { Contacts } from '@/services/nativeApps';
 import { getMeetingStore } from './contactMeetings';
-import { catchNotFound } from './nativeErrors';
+import { catchErrorCode } from './nativeErrors';
 
 const ANDROID_CONTACTS_URI = 'content://com.android.contacts/contacts';
 
@@ -159,7 +159,7 @@ export const contacts: Contacts = {
     }));
   },
 
-  getContact: (id) => catchNotFound(readContact(new Contact(id)), 'ERR_CONTACT_NOT_FOUND'),
+  getContact: (id) => catchErrorCode(readContact(new Contact(id)), 'ERR_CONTACT_NOT_FOUND'),
 
   async createContact(details) {
     const filledKeys = CONTACT_TEXT_KEYS.filter((key) => details[key] !== '');

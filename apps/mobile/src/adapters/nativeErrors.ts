@@ -2,15 +2,15 @@ export function getErrorCode(error: unknown): unknown {
   return error instanceof Object && 'code' in error ? error.code : undefined;
 }
 
-/** Resolves to null if `lookup` rejects with `notFoundCode`. Any other failure still rejects. */
-export async function catchNotFound<T>(
-  lookup: Promise<T>,
-  notFoundCode: string,
-): Promise<T | null> {
+/** Resolves to null if `operation` rejects with `expectedCode`. Any other failure still rejects. */
+export async function catchErrorCode<Result>(
+  operation: Promise<Result>,
+  expectedCode: string,
+): Promise<Result | null> {
   try {
-    return await lookup;
+    return await operation;
   } catch (error) {
-    if (getErrorCode(error) === notFoundCode) return null;
+    if (getErrorCode(error) === expectedCode) return null;
     throw error;
   }
 }

@@ -67,7 +67,7 @@ function listTitleTokens(title: string): string[] {
 }
 
 /** Ignores case and punctuation. */
-export function hasSameWords(firstText: string, secondText: string): boolean {
+export function hasSameTokens(firstText: string, secondText: string): boolean {
   return listTitleTokens(firstText).join(' ') === listTitleTokens(secondText).join(' ');
 }
 

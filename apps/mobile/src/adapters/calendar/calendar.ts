@@ -18,7 +18,7 @@ import { Platform } from 'react-native';
 
 import type { CalendarEvent } from '@/domain/calendarEvent';
 import type { Calendar, EntrySummary } from '@/services/nativeApps';
-import { catchNotFound } from '../nativeErrors';
+import { catchErrorCode } from '../nativeErrors';
 import { toEventTimes } from './eventTimes';
 import { getWritableCalendarId } from './writableCalendar';
 
@@ -76,7 +76,7 @@ export const calendar: Calendar = {
     saveNativeEvent(event, existingId, {
       availability: event.allDay ? Availability.FREE : Availability.BUSY,
     }),
-  hasEvent: async (id) => (await catchNotFound(getEventAsync(id), EVENT_NOT_FOUND_CODE)) !== null,
+  hasEvent: async (id) => (await catchErrorCode(getEventAsync(id), EVENT_NOT_FOUND_CODE)) !== null,
   async openEvent(id) {
     await openEventInCalendarAsync({ id }, { allowsEditing: true, allowsCalendarPreview: true });
   },

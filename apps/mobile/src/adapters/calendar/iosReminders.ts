@@ -18,7 +18,7 @@ import { Linking } from 'react-native';
 import { type Reminder, type ReminderTime, toInstant } from '@/domain/calendarEvent';
 import { LOCAL_DATE_TIME_PATTERN } from '@/domain/localTime';
 import type { EntrySummary, Reminders } from '@/services/nativeApps';
-import { catchNotFound } from '../nativeErrors';
+import { catchErrorCode } from '../nativeErrors';
 
 /** Apple documents no way to open Reminders. This is the scheme that the app registers. */
 const REMINDERS_APP_URL = 'x-apple-reminderkit://';
@@ -86,7 +86,7 @@ export const iosReminders: Reminders = {
     return { destination: 'reminders', id };
   },
   hasReminder: async (id) =>
-    (await catchNotFound(getReminderAsync(id), 'ERR_REMINDER_NOT_FOUND')) !== null,
+    (await catchErrorCode(getReminderAsync(id), 'ERR_REMINDER_NOT_FOUND')) !== null,
   deleteReminder: deleteReminderAsync,
   openReminder: () => Linking.openURL(REMINDERS_APP_URL),
 };

@@ -4,7 +4,7 @@ import type { TranslationTaskRequest } from 'expo-translate-text';
 import { Platform, Share } from 'react-native';
 
 import type { Translator } from '@/services/translator';
-import { catchNotFound } from '../nativeErrors';
+import { catchErrorCode } from '../nativeErrors';
 
 const MIN_IOS_VERSION = 18;
 /** The code of every failure of Apple's framework, an unsupported language included. */
@@ -29,7 +29,7 @@ export const iosTranslator: Translator = {
         targetLangCode: targetLang,
       }),
     );
-    return (await catchNotFound(task, FRAMEWORK_ERROR_CODE))?.translatedTexts ?? null;
+    return (await catchErrorCode(task, FRAMEWORK_ERROR_CODE))?.translatedTexts ?? null;
   },
 
   // Translator apps register with the share sheet.

@@ -45,7 +45,7 @@ export type CardFields = Partial<
 >;
 
 /** Ignores an edit that is left from a kind that had the field. */
-function getKindText(source: CardSource, fieldId: FieldId): string {
+function getOwnFieldText(source: CardSource, fieldId: FieldId): string {
   return hasField(source.kind, fieldId) ? getDraftText(source, { fieldId }) : '';
 }
 
@@ -73,7 +73,7 @@ export function parseValue(source: CardSource, path: FieldPath): ParseResult {
   }
   if (getFieldDescriptor(path.fieldId).type === 'timeZone') return parseTimeZone(text);
   const format = getTextFormat(path);
-  return format ? parseText(format, text, getKindText(source, 'currency')) : { value: text };
+  return format ? parseText(format, text, getOwnFieldText(source, 'currency')) : { value: text };
 }
 
 /** Returns the normalized value at `path`, or the text as it was typed if it is invalid. */

@@ -64,10 +64,10 @@ export function estimateTilt(lines: PrintedText[], imageSize: Size): number {
       samples.map(({ box, emSize }) => ({ ...removeTilt(box, degrees, imageSize), emSize })),
     );
   // One aligned pair scores at most 1.
-  let best = { degrees: 0, score: Math.max(1, scoreTilt(0) * MIN_SCORE_GAIN) };
+  let bestCandidate = { degrees: 0, score: Math.max(1, scoreTilt(0) * MIN_SCORE_GAIN) };
   for (let degrees = -MAX_TILT_DEGREES; degrees <= MAX_TILT_DEGREES; degrees += TILT_STEP_DEGREES) {
     const score = scoreTilt(degrees);
-    if (score > best.score) best = { degrees, score };
+    if (score > bestCandidate.score) bestCandidate = { degrees, score };
   }
-  return best.degrees;
+  return bestCandidate.degrees;
 }

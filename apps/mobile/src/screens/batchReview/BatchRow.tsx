@@ -15,7 +15,7 @@ import type { ColorName } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { BatchGroup, BatchItem } from '@/workflows/batch/batchItems';
-import { getItemTitle, listKeyValues } from './batchText';
+import { getItemTitle, listDetailTexts } from './batchText';
 
 const THUMBNAIL_SIZE = 54;
 const WIDE_THUMBNAIL_WIDTH = 72;
@@ -75,7 +75,7 @@ export function BatchRow({
 
   function getDetail(): string {
     if (reason) return reason;
-    const values = listKeyValues(capture);
+    const values = listDetailTexts(capture);
     if (action && namesAction) {
       const state = action in capture.completedActions ? 'outdated' : 'available';
       return [t(`actions.${action}.${state}`), ...values.slice(0, 1)].join(' · ');

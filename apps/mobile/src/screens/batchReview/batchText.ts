@@ -43,7 +43,7 @@ export function getItemTitle(capture: Capture, position: number): string {
 }
 
 /** Returns the values by which the user can tell that the card was read correctly. */
-export function listKeyValues(capture: Capture): string[] {
+export function listDetailTexts(capture: Capture): string[] {
   const { company, emails, total, currency, date, dueDate } = getCardFields(capture);
   const day = dueDate ?? date;
   const values = [

@@ -1,5 +1,5 @@
 /** Makes one daily reminder for each time of a confirmed dose schedule. */
-import { hasSameWords, isSameEventTitle, type Reminder } from '@/domain/calendarEvent';
+import { hasSameTokens, isSameEventTitle, type Reminder } from '@/domain/calendarEvent';
 import type { Capture } from '@/domain/capture';
 import {
   type DoseSchedule,
@@ -36,7 +36,7 @@ async function listDuplicateIds(
   for (const reminder of doseReminders) {
     for (const { id, title, notes } of await reminders.listRemindersDueAt(reminder)) {
       const hasSameNotes = notes === reminder.notes || isSameEventTitle(notes, reminder.notes);
-      if (hasSameNotes && hasSameWords(title, reminder.title)) ids.push(id);
+      if (hasSameNotes && hasSameTokens(title, reminder.title)) ids.push(id);
     }
   }
   return ids;

@@ -1,5 +1,5 @@
 /** Writes one entry for each ticked item of a checklist, and none twice. */
-import { hasSameWords, isSameEventTitle } from '@/domain/calendarEvent';
+import { hasSameTokens, isSameEventTitle } from '@/domain/calendarEvent';
 import {
   type ChecklistItem,
   getItemStatus,
@@ -42,10 +42,10 @@ export function isChecklistWritten(
  */
 function findDuplicate(candidates: EntrySummary[], input: EntryInput): EntrySummary | undefined {
   return (
-    candidates.find(({ title }) => hasSameWords(title, input.title)) ??
+    candidates.find(({ title }) => hasSameTokens(title, input.title)) ??
     candidates.find(
       ({ title, notes }) =>
-        isSameEventTitle(title, input.title) && notes !== '' && hasSameWords(notes, input.notes),
+        isSameEventTitle(title, input.title) && notes !== '' && hasSameTokens(notes, input.notes),
     )
   );
 }
@@ -66,7 +66,7 @@ async function writeItem<Input extends EntryInput>(
   const unclaimedEntries = candidates.filter(({ id }) => !claimedIds.includes(id));
   const duplicate = findDuplicate(unclaimedEntries, input);
   if (!duplicate) return { effect: 'created', id: await writer.saveEntry(input, null) };
-  const isForeign = !hasSameWords(duplicate.notes, input.notes);
+  const isForeign = !hasSameTokens(duplicate.notes, input.notes);
   return { effect: 'found', id: duplicate.id, isForeign };
 }
 

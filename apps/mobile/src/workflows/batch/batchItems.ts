@@ -56,7 +56,7 @@ function findBlocker(capture: Capture, action: CardAction, settings: Settings): 
 }
 
 /** Returns what the extraction was not sure about, and the user has not confirmed. */
-function findDoubt(capture: Capture): string | null {
+function findUncertainty(capture: Capture): string | null {
   if (capture.readingProblem) return i18n.t(`batch.reasons.${capture.readingProblem}`);
   const uncertainPaths = listFieldPaths(capture).filter((path) => isValueUncertain(capture, path));
   const [field, ...otherFields] = new Set(
@@ -88,7 +88,7 @@ export function toBatchItem(capture: Capture, batch: Batch, settings: Settings):
   const issue = storedIssue?.action === action ? storedIssue : undefined;
   const reason =
     findBlocker(capture, action, settings) ??
-    findDoubt(capture) ??
+    findUncertainty(capture) ??
     (issue?.isRetryable === false ? issue.message : null);
   if (reason) return { ...item, action, group: 'attention', reason };
 

@@ -1,5 +1,5 @@
 /** Runs the action under an answer, with the outcomes of a card's action. */
-import { hasSameWords, type Reminder, toInstant, toZonedDateTime } from '@/domain/calendarEvent';
+import { hasSameTokens, type Reminder, toInstant, toZonedDateTime } from '@/domain/calendarEvent';
 import type { Capture } from '@/domain/capture';
 import type { CardCommand, EntryCommand } from '@/domain/chatAction';
 import type { ChatMessage } from '@/domain/chatMessage';
@@ -51,7 +51,7 @@ async function writeReminder(
   reminder: Reminder,
 ): Promise<WriteResult> {
   const candidates = await reminders.listRemindersDueAt(reminder);
-  const duplicate = candidates.find(({ title }) => hasSameWords(title, reminder.title));
+  const duplicate = candidates.find(({ title }) => hasSameTokens(title, reminder.title));
   if (duplicate) {
     return { status: 'written', message: i18n.t('chat.reminderExists'), targetId: duplicate.id };
   }

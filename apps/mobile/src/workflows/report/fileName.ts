@@ -1,7 +1,7 @@
 import { getMonthPart } from '@/domain/localTime';
 import { getMonthDateRange, isSameRange, type ReportFilter } from '@/domain/report/expenseReport';
 
-const MAX_TAG_LENGTH = 30;
+const MAX_TAG_PREFIX_LENGTH = 30;
 
 /** Returns a name such as "inkhop-expenses-2027-01-como-trip.pdf". */
 export function getReportFileName(
@@ -11,7 +11,7 @@ export function getReportFileName(
   const monthKey = getMonthPart(startDate);
   const isWholeMonth = isSameRange({ startDate, endDate }, getMonthDateRange(monthKey));
   const period = isWholeMonth ? monthKey : `${startDate}-to-${endDate}`;
-  const tagStart = [...(tag ?? '')].slice(0, MAX_TAG_LENGTH).join('');
-  const tagWords = tagStart.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `${['inkhop-expenses', period, ...tagWords].join('-')}.${extension}`;
+  const tagPrefix = [...(tag ?? '')].slice(0, MAX_TAG_PREFIX_LENGTH).join('');
+  const tagTokens = tagPrefix.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${['inkhop-expenses', period, ...tagTokens].join('-')}.${extension}`;
 }

@@ -18,7 +18,7 @@ import { useCardTone } from '../card/CardContext';
 import { useFieldName } from './useFieldDisplay';
 import { useCopyValue } from './useRowGestures';
 
-const ACTION_ICONS: Record<RowAction, IconName> = {
+const ROW_ACTION_ICONS: Record<RowAction, IconName> = {
   call: 'phoneSolid',
   email: 'mailSolid',
   website: 'arrowUpRight',
@@ -53,7 +53,7 @@ export function RowButton({ path, command: { action, target }, value }: RowButto
       style={[styles.button, { backgroundColor }]}
     >
       <OnTint>
-        <Icon name={ACTION_ICONS[action]} size={18} color={tone} />
+        <Icon name={ROW_ACTION_ICONS[action]} size={18} color={tone} />
       </OnTint>
     </ScalePressable>
   );

@@ -14,9 +14,9 @@ import { useCard, useCardTone } from '../card/CardContext';
 import { formatCourseEnd } from '../doses/courseText';
 import { FieldCard } from '../fields/FieldCard';
 
-type SummaryRowProps = { type: CardAction } & Pick<ValueRowProps, 'icon' | 'label' | 'value'>;
+type ReminderSummaryProps = { type: CardAction } & Pick<ValueRowProps, 'icon' | 'label' | 'value'>;
 
-function SummaryRow({ type, ...rowProps }: SummaryRowProps): ReactNode {
+function ReminderSummary({ type, ...rowProps }: ReminderSummaryProps): ReactNode {
   const { startAction, sheets } = useActionFlow(type);
   return (
     <FieldCard>
@@ -54,7 +54,7 @@ export function WrittenReminders(): ReactNode {
   return (
     <>
       {doseSummary && (
-        <SummaryRow
+        <ReminderSummary
           type="createDoseReminders"
           icon="repeat"
           label={t('doses.title')}
@@ -62,7 +62,7 @@ export function WrittenReminders(): ReactNode {
         />
       )}
       {todoSummary && (
-        <SummaryRow
+        <ReminderSummary
           type="createTodoReminders"
           icon="taskList"
           label={t('checklist.todos.title')}
