@@ -11,6 +11,8 @@ type PlanStatus = {
   isUnlimited: boolean;
   planEndDate: LocalDate | null;
   remainingCount: number;
+  /** Whether the plan or the quota allows another capture. */
+  hasQuota: boolean;
   quotaResetDate: LocalDate;
 };
 
@@ -18,10 +20,14 @@ export function usePlanStatus(): PlanStatus {
   const runtime = useRuntime();
   const quota = useStore(runtime.quota);
   const entitlement = useStore(runtime.entitlement);
+  const isUnlimited = useClock((now) => isEntitlementActive(entitlement, now));
+  const remainingCount = useClock((now) => getRemainingCaptureCount(quota, now));
+
   return {
-    isUnlimited: useClock((now) => isEntitlementActive(entitlement, now)),
+    isUnlimited,
     planEndDate: entitlement.expiresAt && toLocalDate(new Date(entitlement.expiresAt)),
-    remainingCount: useClock((now) => getRemainingCaptureCount(quota, now)),
+    remainingCount,
+    hasQuota: isUnlimited || remainingCount > 0,
     quotaResetDate: useClock(getQuotaResetDate),
   };
 }

@@ -12,9 +12,9 @@ import { useOpenUpgrade } from '../upgrade/useOpenUpgrade';
 export function QuotaNotice({ items }: { items: BatchItem[] }): ReactNode {
   const { t } = useTranslation();
   const openUpgrade = useOpenUpgrade();
-  const { isUnlimited, remainingCount } = usePlanStatus();
+  const { hasQuota } = usePlanStatus();
   const count = items.filter(({ capture }) => getPipelineState(capture.state) === 'quota').length;
-  if (count === 0 || isUnlimited || remainingCount > 0) return null;
+  if (count === 0 || hasQuota) return null;
   return (
     <Notice
       isWarning

@@ -37,7 +37,7 @@ function NoticeButton({ pageId, status, onReview }: NoticeButtonProps): ReactNod
   const runtime = useRuntime();
   const handleSaveError = useSaveErrorHandler();
   const openUpgrade = useOpenUpgrade();
-  const { isUnlimited, remainingCount } = usePlanStatus();
+  const { hasQuota } = usePlanStatus();
   const isLaterPage = pageId !== useCaptureId();
   const resumePage = (): void => void resumeCapture(runtime, pageId).catch(handleSaveError);
   const removePage = (): void => void deleteCapture(runtime, pageId).catch(handleSaveError);
@@ -49,7 +49,7 @@ function NoticeButton({ pageId, status, onReview }: NoticeButtonProps): ReactNod
     case 'server':
       return <Pill size="chip" label={t('common.retry')} onPress={resumePage} />;
     case 'quota':
-      return isUnlimited || remainingCount > 0 ? (
+      return hasQuota ? (
         <Pill size="chip" label={t('pending.readNow')} onPress={resumePage} />
       ) : (
         <Pill size="chip" label={t('plan.upgrade')} onPress={openUpgrade} />

@@ -12,8 +12,7 @@ import { FallbackPills, ResumeButton } from './RecoveryControls';
 export function WaitingForQuota({ capture }: { capture: Capture }): ReactNode {
   const { t } = useTranslation();
   const openUpgrade = useOpenUpgrade();
-  const { isUnlimited, remainingCount } = usePlanStatus();
-  const hasQuota = isUnlimited || remainingCount > 0;
+  const { hasQuota } = usePlanStatus();
 
   const footer = hasQuota ? (
     <ResumeButton captureId={capture.id} label={t('pending.readNow')} />
