@@ -101,8 +101,6 @@ export async function createFakeServices(
     translator: createFakeTranslator(device),
     incomingShares,
     pdfPrinter: createFakePdfPrinter(device, imaging),
-    haptics: { playFeedback: () => undefined },
-    keepScreenAwake: () => () => undefined,
     DatePicker: FakeDatePicker,
     billing: createFakeBilling(device),
     crashReporter: { ...consoleCrashReporter },

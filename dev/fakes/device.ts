@@ -8,6 +8,8 @@ import type { PermissionName, PermissionStatus } from '@/services/system';
 
 type BillingOutcome = 'succeed' | 'cancel' | 'fail' | 'expire' | 'unavailable';
 
+type SharedItem = { name: string; content: string };
+
 export type FakeDeviceState = {
   /** A local date and time at which the clock stands still, or null for the real time. */
   fixedTime: string | null;
@@ -34,7 +36,7 @@ export type FakeDeviceState = {
   createdEntryCount: number;
   joinedNetwork: WifiNetwork | null;
   clipboardText: string;
-  sharedItems: { name: string; content: string }[];
+  sharedItems: SharedItem[];
   /** The entry's id, the settings page's name or the link that the app last opened. */
   openedTarget: { id: string } | null;
 };
@@ -84,4 +86,8 @@ export function setPermission(
   status: PermissionStatus,
 ): void {
   device.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: status } }));
+}
+
+export function addSharedItem(device: FakeDevice, item: SharedItem): void {
+  device.setState(({ sharedItems }) => ({ sharedItems: [...sharedItems, item] }));
 }

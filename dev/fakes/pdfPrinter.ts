@@ -1,6 +1,6 @@
 import type { PdfPrinter, PrintJob } from '@/services/pdfPrinter';
 
-import type { FakeDevice } from './device';
+import { addSharedItem, type FakeDevice } from './device';
 import type { FakeImaging } from './imaging';
 
 /** Prints nothing: the content of a shared PDF is its job's markup. */
@@ -15,8 +15,7 @@ export function createFakePdfPrinter(device: FakeDevice, imaging: FakeImaging): 
     async sharePdf(uri) {
       const job = jobsByUri.get(uri);
       if (!job) throw new Error(`${uri} is not a printed file`);
-      const item = { name: job.name, content: job.html };
-      device.setState(({ sharedItems }) => ({ sharedItems: [...sharedItems, item] }));
+      addSharedItem(device, { name: job.name, content: job.html });
     },
     previewPdf: async (uri) => device.setState({ openedTarget: { id: uri } }),
   };

@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 
-import { type FakeDevice, getDeviceTime, setPermission } from './device';
+import { addSharedItem, getDeviceTime, setPermission, type FakeDevice } from './device';
 
 type SystemServices = Pick<
   AppServices,
@@ -12,13 +12,11 @@ type SystemServices = Pick<
   | 'clipboard'
   | 'links'
   | 'sharing'
+  | 'haptics'
+  | 'keepScreenAwake'
 >;
 
 export function createFakeSystem(device: FakeDevice): SystemServices {
-  async function shareItem(item: { name: string; content: string }): Promise<void> {
-    device.setState(({ sharedItems }) => ({ sharedItems: [...sharedItems, item] }));
-  }
-
   return {
     clock: { getNow: () => getDeviceTime(device) },
     connectivity: {
@@ -54,15 +52,17 @@ export function createFakeSystem(device: FakeDevice): SystemServices {
       openSettings: async () => device.setState({ openedTarget: { id: 'appSettings' } }),
     },
     clipboard: { copyText: async (clipboardText) => device.setState({ clipboardText }) },
+    haptics: { playFeedback: () => undefined },
+    keepScreenAwake: () => () => undefined,
     links: {
       openUrl: async (url) => device.setState({ openedTarget: { id: url } }),
       openDirections: async (address) =>
         device.setState({ openedTarget: { id: `map: ${address}` } }),
     },
     sharing: {
-      shareText: ({ title, text }) => shareItem({ name: title, content: text }),
-      shareFile: ({ name, content }) => shareItem({ name, content }),
-      sharePhoto: (uri) => shareItem({ name: 'Photo', content: uri }),
+      shareText: async ({ title, text }) => addSharedItem(device, { name: title, content: text }),
+      shareFile: async ({ name, content }) => addSharedItem(device, { name, content }),
+      sharePhoto: async (uri) => addSharedItem(device, { name: 'Photo', content: uri }),
     },
   };
 }

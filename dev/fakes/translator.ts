@@ -1,6 +1,6 @@
 import type { Translator } from '@/services/translator';
 
-import type { FakeDevice } from './device';
+import { addSharedItem, type FakeDevice } from './device';
 
 export function createFakeTranslator(device: FakeDevice): Translator {
   return {
@@ -10,9 +10,7 @@ export function createFakeTranslator(device: FakeDevice): Translator {
         : null,
 
     async openTranslatorApp(content) {
-      device.setState(({ sharedItems }) => ({
-        sharedItems: [...sharedItems, { name: 'Translator app', content }],
-      }));
+      addSharedItem(device, { name: 'Translator app', content });
       return true;
     },
   };

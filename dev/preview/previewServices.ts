@@ -69,8 +69,6 @@ export async function createPreviewServices(): Promise<AppServices> {
     translator: createFakeTranslator(device),
     incomingShares,
     pdfPrinter: createBrowserPdfPrinter(),
-    haptics: { playFeedback: () => undefined },
-    keepScreenAwake: () => () => undefined,
     DatePicker: BrowserDatePicker,
     billing: createFakeBilling(device),
     crashReporter: consoleCrashReporter,

@@ -35,6 +35,21 @@ function Select<Value extends string>({
   );
 }
 
+type CheckboxProps = { label: string; isChecked: boolean; onChange: (isChecked: boolean) => void };
+
+function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
+  return (
+    <label>
+      {label}
+      <input
+        type="checkbox"
+        checked={isChecked}
+        onChange={({ target }) => onChange(target.checked)}
+      />
+    </label>
+  );
+}
+
 export function DeviceControls(): ReactNode {
   const deviceState = useStore(device);
   const { sample, usesApiStub, fontScale, readsPhotoText, sendsTextLines } = useStore(controls);
@@ -69,54 +84,36 @@ export function DeviceControls(): ReactNode {
           }}
         />
       </label>
-      <label>
-        Airplane mode
-        <input
-          type="checkbox"
-          checked={!deviceState.isOnline}
-          onChange={({ target }) => device.setState({ isOnline: !target.checked })}
-        />
-      </label>
-      <label>
-        On-device speech
-        <input
-          type="checkbox"
-          checked={deviceState.hasSpeechRecognizer}
-          onChange={({ target }) => device.setState({ hasSpeechRecognizer: target.checked })}
-        />
-      </label>
-      <label>
-        System translator
-        <input
-          type="checkbox"
-          checked={deviceState.hasSystemTranslator}
-          onChange={({ target }) => device.setState({ hasSystemTranslator: target.checked })}
-        />
-      </label>
-      <label>
-        Read a photo’s text
-        <input
-          type="checkbox"
-          checked={readsPhotoText}
-          onChange={({ target }) => controls.setState({ readsPhotoText: target.checked })}
-        />
-      </label>
-      <label>
-        Send recognized text
-        <input
-          type="checkbox"
-          checked={sendsTextLines}
-          onChange={({ target }) => controls.setState({ sendsTextLines: target.checked })}
-        />
-      </label>
-      <label>
-        Large text
-        <input
-          type="checkbox"
-          checked={fontScale > 1}
-          onChange={({ target }) => controls.setState({ fontScale: target.checked ? 2 : 1 })}
-        />
-      </label>
+      <Checkbox
+        label="Airplane mode"
+        isChecked={!deviceState.isOnline}
+        onChange={(isChecked) => device.setState({ isOnline: !isChecked })}
+      />
+      <Checkbox
+        label="On-device speech"
+        isChecked={deviceState.hasSpeechRecognizer}
+        onChange={(isChecked) => device.setState({ hasSpeechRecognizer: isChecked })}
+      />
+      <Checkbox
+        label="System translator"
+        isChecked={deviceState.hasSystemTranslator}
+        onChange={(isChecked) => device.setState({ hasSystemTranslator: isChecked })}
+      />
+      <Checkbox
+        label="Read a photo’s text"
+        isChecked={readsPhotoText}
+        onChange={(isChecked) => controls.setState({ readsPhotoText: isChecked })}
+      />
+      <Checkbox
+        label="Send recognized text"
+        isChecked={sendsTextLines}
+        onChange={(isChecked) => controls.setState({ sendsTextLines: isChecked })}
+      />
+      <Checkbox
+        label="Large text"
+        isChecked={fontScale > 1}
+        onChange={(isChecked) => controls.setState({ fontScale: isChecked ? 2 : 1 })}
+      />
       <label>
         Fixed clock
         <input

@@ -5,6 +5,7 @@ import type { CameraViewProps, SourcePhoto, SubjectCutout } from '@/services/ima
 
 import { controls } from '../previewState';
 import { getCutoutUrl, getSampleUrl } from '../samples';
+import { readBlob } from './fileStore';
 
 export async function takeSamplePhoto(): Promise<SourcePhoto> {
   return { uri: getSampleUrl(controls.getState().sample) };
@@ -33,7 +34,7 @@ export function SampleCameraView({
 }
 
 async function getByteCount(uri: string): Promise<number> {
-  return (await (await fetch(uri)).blob()).size;
+  return (await readBlob(uri)).size;
 }
 
 /** A browser cannot cut out a subject, so only the camera's sample gets one: its prepared PNG. */

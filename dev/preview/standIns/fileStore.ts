@@ -7,7 +7,7 @@ const MISSING_FILE_URI = 'data:image/jpeg;base64,';
 /** A browser cannot tell whether an object URL has been revoked. */
 export const deletedTemporaryUris = new Set<string>();
 
-async function readBlob(uri: string): Promise<Blob> {
+export async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 

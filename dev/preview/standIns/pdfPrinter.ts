@@ -1,5 +1,6 @@
 import type { PdfPrinter } from '@/services/pdfPrinter';
 
+import { addSharedItem } from '@dev/fakes/device';
 import { device } from '../previewState';
 
 /** A page cannot write a PDF, so the file is the job's markup, which the browser's dialog prints. */
@@ -12,8 +13,7 @@ export function createBrowserPdfPrinter(): PdfPrinter {
       return URL.createObjectURL(new Blob([html, paperRule], { type: 'text/html' }));
     },
     async sharePdf(uri) {
-      const item = { name: lastName, content: uri };
-      device.setState(({ sharedItems }) => ({ sharedItems: [...sharedItems, item] }));
+      addSharedItem(device, { name: lastName, content: uri });
     },
     previewPdf: async (uri) => void window.open(uri),
   };

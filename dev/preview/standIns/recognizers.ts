@@ -4,6 +4,7 @@ import type { TextLine } from '@/api/generated';
 import type { BarcodeReader, ImageFile, TextRecognizer } from '@/services/imaging';
 
 import { controls } from '../previewState';
+import { readBlob } from './fileStore';
 
 /** Without these local addresses, both libraries download their files from a CDN. */
 const FILES_URL = `${location.origin}/generated/recognizers`;
@@ -65,7 +66,7 @@ export function createBarcodeReader(): BarcodeReader {
   });
   return {
     async readBarcodes(uri) {
-      const barcodes = await readBarcodes(await (await fetch(uri)).blob(), { textMode: 'Plain' });
+      const barcodes = await readBarcodes(await readBlob(uri), { textMode: 'Plain' });
       return barcodes.map(({ text }) => text);
     },
   };
