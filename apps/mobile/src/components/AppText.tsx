@@ -4,7 +4,7 @@ import { Text, type TextProps } from 'react-native';
 import { type TextVariant, typography } from '@/theme/typography';
 import { type ForegroundColor, useForegroundColor } from '@/theme/useColors';
 
-type AppTextProps = TextProps & {
+export type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: ForegroundColor;
   align?: 'left' | 'center' | 'right';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme/metrics';
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The header of a tab: a large title, and `children` at the right end. */
@@ -29,6 +29,10 @@ export function BackButton(): ReactNode {
 
 export function HeaderBar({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.header}>{children}</View>;
+}
+
+export function HeaderTitle(textProps: AppTextProps): ReactNode {
+  return <AppText role="heading" variant="section" align="center" {...textProps} />;
 }
 
 type StackHeaderProps = { left?: ReactNode; center?: ReactNode; right?: ReactNode };

@@ -7,14 +7,13 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/metrics';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ignoreSecondTap } from '../DoubleTapOverlay';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Pill } from '../Pill';
 import { Screen } from '../Screen';
-import { StackHeader } from '../ScreenHeader';
+import { HeaderTitle, StackHeader } from '../ScreenHeader';
 import { hideToast } from '../toast/toastStore';
 import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
 import { useBottomInset } from '../useBottomInset';
@@ -93,16 +92,7 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
 
   return (
     <Screen
-      header={
-        <StackHeader
-          left={<CancelButton />}
-          center={
-            <AppText role="heading" variant="section" align="center">
-              {title}
-            </AppText>
-          }
-        />
-      }
+      header={<StackHeader left={<CancelButton />} center={<HeaderTitle>{title}</HeaderTitle>} />}
       footer={
         <KeyboardStickyView offset={{ opened: bottomInset - spacing.sm }}>
           <Button

@@ -1,17 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { SourcePhoto } from '@/services/imaging';
 import { useServices } from '@/services/ServicesContext';
-import { spacing } from '@/theme/metrics';
 import { AppText } from '../AppText';
-import { Card, DividedList } from '../Card';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { showToast } from '../toast/toastStore';
-import { Sheet } from './Sheet';
+import { MenuSheet } from './MenuSheet';
 
 const SOURCES = [
   { source: 'camera', icon: 'camera' },
@@ -62,30 +59,13 @@ export function PhotoSourceSheet({
   });
 
   return (
-    <Sheet onClose={onClose}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={styles.texts}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-        </View>
-        <Card>
-          <DividedList>
-            {SOURCES.map(({ source, icon }) => (
-              <Row key={source} disabled={isPending} onPress={() => mutate(source)}>
-                <Icon name={icon} />
-                <AppText variant="bodyStrong">{t(`common.photoSource.${source}`)}</AppText>
-              </Row>
-            ))}
-          </DividedList>
-        </Card>
-      </ScrollView>
-    </Sheet>
+    <MenuSheet title={title} message={message} onClose={onClose}>
+      {SOURCES.map(({ source, icon }) => (
+        <Row key={source} disabled={isPending} onPress={() => mutate(source)}>
+          <Icon name={icon} />
+          <AppText variant="bodyStrong">{t(`common.photoSource.${source}`)}</AppText>
+        </Row>
+      ))}
+    </MenuSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  texts: { gap: spacing.xs },
-});

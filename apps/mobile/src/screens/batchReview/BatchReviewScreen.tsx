@@ -2,13 +2,12 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/ScreenHeader';
+import { HeaderTitle, StackHeader } from '@/components/ScreenHeader';
 import { useStackNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/state/RuntimeContext';
 import { useBatchItems } from '@/state/useBatch';
@@ -39,11 +38,7 @@ export function BatchReviewScreen(): ReactNode {
 
   const header = (
     <StackHeader
-      center={
-        <AppText role="heading" variant="section" align="center">
-          {getReviewTitle(items ?? [])}
-        </AppText>
-      }
+      center={<HeaderTitle>{getReviewTitle(items ?? [])}</HeaderTitle>}
       right={<IconButton icon="camera" label={t('batch.addPhotos')} onPress={openCamera} />}
     />
   );

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { Divider } from '@/components/Card';
 import { CheckboxMark } from '@/components/CheckboxMark';
+import { CompletedActionTag } from '@/components/CompletedActionTag';
 import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
@@ -38,11 +39,7 @@ function RowStatus({ item: { group, action, capture } }: { item: BatchItem }): R
     return <Tag variant="warning" icon="warningCircle" label={t('result.check')} />;
   }
   const effect = capture.completedActions[action]?.effect;
-  return effect === 'partlyTranslated' ? (
-    <Tag variant="warning" label={t('actions.effects.partlyTranslated')} />
-  ) : (
-    <Tag variant="success" icon="check" label={t(`history.outcomes.${action}`)} />
-  );
+  return <CompletedActionTag label={t(`history.outcomes.${action}`)} effect={effect} />;
 }
 
 type BatchRowProps = {

@@ -3,12 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { DayPicker } from '@/components/DayPicker';
 import { Icon } from '@/components/Icon';
 import { ValueRow } from '@/components/ValueRow';
 import type { ExpenseFormValues } from '@/domain/expense';
-import { getDatePart } from '@/domain/localTime';
 import { formatDate } from '@/i18n/formatters';
-import { useServices } from '@/services/ServicesContext';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
@@ -16,7 +15,6 @@ import { createThemedStyles } from '@/theme/useColors';
 export function DateRow(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { DatePicker } = useServices();
   const { field } = useController<ExpenseFormValues, 'date'>({ name: 'date' });
   const [isExpanded, setIsExpanded] = useState(false);
   const label = t('expenses.fields.date');
@@ -41,12 +39,7 @@ export function DateRow(): ReactNode {
       />
       {isExpanded && (
         <View style={styles.picker}>
-          <DatePicker
-            label={label}
-            mode="date"
-            value={`${field.value}T12:00:00`}
-            onChange={(dateTime) => field.onChange(getDatePart(dateTime))}
-          />
+          <DayPicker label={label} value={field.value} onChange={field.onChange} />
         </View>
       )}
     </>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
+import { CompletedActionTag } from '@/components/CompletedActionTag';
 import { Icon } from '@/components/Icon';
 import { Tag, type TagProps } from '@/components/Tag';
 import { TintView } from '@/components/TintView';
@@ -82,10 +83,8 @@ function StatusTag({ capture }: { capture: CaptureEntry }): ReactNode {
   if (capture.isToDo) return <Tag variant="outline" label={t('history.toDo')} />;
   const action = findMainCompletedAction(capture);
   if (!action) return null;
-  if (capture.completedActions[action]?.effect === 'partlyTranslated') {
-    return <Tag variant="warning" label={t('actions.effects.partlyTranslated')} />;
-  }
-  return <Tag variant="success" icon="check" label={t(`history.outcomes.${action}`)} />;
+  const effect = capture.completedActions[action]?.effect;
+  return <CompletedActionTag label={t(`history.outcomes.${action}`)} effect={effect} />;
 }
 
 function CardSummary({ capture, today }: { capture: CaptureEntry; today: LocalDate }): ReactNode {

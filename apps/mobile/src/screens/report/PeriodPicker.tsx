@@ -5,12 +5,12 @@ import { useWindowDimensions, View } from 'react-native';
 import type { LocalDate } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { ChoicePill } from '@/components/ChoicePill';
+import { DayPicker } from '@/components/DayPicker';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { ValueRow } from '@/components/ValueRow';
-import { getDatePart, getMonthKey } from '@/domain/localTime';
+import { getMonthKey } from '@/domain/localTime';
 import { type DateRange, getMonthDateRange, isSameRange } from '@/domain/report/expenseReport';
 import { formatDate } from '@/i18n/formatters';
-import { useServices } from '@/services/ServicesContext';
 import { useClock } from '@/state/useClock';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
@@ -29,7 +29,6 @@ type PeriodProps = { range: DateRange; onChange: (range: DateRange) => void };
 function DateRangeCard({ range, onChange }: PeriodProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { DatePicker } = useServices();
   const hasLargeText = useHasLargeText();
   const [openBound, setOpenBound] = useState<keyof DateRange | null>(null);
 
@@ -63,12 +62,11 @@ function DateRangeCard({ range, onChange }: PeriodProps): ReactNode {
       </View>
       {openBound && (
         <View style={styles.picker}>
-          <DatePicker
+          <DayPicker
             key={openBound}
             label={t(`report.period.${openBound}`)}
-            mode="date"
-            value={`${range[openBound]}T12:00:00`}
-            onChange={(dateTime) => changeBound(openBound, getDatePart(dateTime))}
+            value={range[openBound]}
+            onChange={(date) => changeBound(openBound, date)}
           />
         </View>
       )}

@@ -3,12 +3,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card, DividedList } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/ScreenHeader';
+import { HeaderTitle, StackHeader } from '@/components/ScreenHeader';
 import { SwitchRow } from '@/components/SwitchRow';
 import { hideToast, showToast } from '@/components/toast/toastStore';
 import { useHasLargeText } from '@/components/useHasLargeText';
@@ -105,11 +104,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactNode {
       />
     </View>
   );
-  const title = (
-    <AppText role="heading" variant="section" align="center">
-      {t('report.title')}
-    </AppText>
-  );
+  const title = <HeaderTitle>{t('report.title')}</HeaderTitle>;
 
   return (
     <Screen

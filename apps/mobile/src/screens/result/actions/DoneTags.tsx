@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CompletedActionTag } from '@/components/CompletedActionTag';
 import { ScalePressable } from '@/components/ScalePressable';
-import { Tag, TAG_HEIGHT } from '@/components/Tag';
+import { TAG_HEIGHT } from '@/components/Tag';
 import type { CardAction } from '@/domain/completedAction';
 import { getHitSlop, spacing } from '@/theme/metrics';
 import { useCard } from '../card/CardContext';
@@ -17,12 +18,7 @@ function DoneTag({ type }: { type: CardAction }): ReactNode {
   // Running an action that is done opens its entry.
   const mutation = useActionMutation(type);
   const label = record?.effect ? t(`actions.effects.${record.effect}`) : t(`actions.${type}.tag`);
-  const tag =
-    record?.effect === 'partlyTranslated' ? (
-      <Tag label={label} variant="warning" />
-    ) : (
-      <Tag label={label} variant="success" icon="check" />
-    );
+  const tag = <CompletedActionTag label={label} effect={record?.effect} />;
   if (!record?.targetId) return tag;
 
   return (

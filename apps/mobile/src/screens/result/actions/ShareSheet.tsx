@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card, DividedList } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
-import { Sheet } from '@/components/sheets/Sheet';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { showToast } from '@/components/toast/toastStore';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { useRuntime } from '@/state/RuntimeContext';
@@ -72,41 +71,35 @@ export function ShareSheet({ onClose }: { onClose: () => void }): ReactNode {
   });
 
   return (
-    <Sheet onClose={onClose}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="title">
-          {t('actions.share.title')}
-        </AppText>
-        <Card>
-          <DividedList inset={spacing.lg + TILE_SIZE + spacing.md}>
-            {options.map(({ format, captureId, label }) => (
-              <Row
-                key={label}
-                disabled={isPending}
-                onPress={() => mutate({ format, captureId, label })}
-                style={styles.row}
-              >
-                <IconTile icon={FORMAT_ICONS[format]} tone={tone} size={TILE_SIZE} />
-                <View style={styles.texts}>
-                  <AppText variant="bodyStrong">{label}</AppText>
-                  <AppText variant="meta" color={hasPassword ? 'warningText' : 'textSecondary'}>
-                    {hasPassword
-                      ? t('actions.share.includesPassword')
-                      : t(`actions.share.formats.${format}.description`)}
-                  </AppText>
-                </View>
-                <Icon name="navArrowRight" size={18} color="textTertiary" />
-              </Row>
-            ))}
-          </DividedList>
-        </Card>
-      </ScrollView>
-    </Sheet>
+    <MenuSheet
+      title={t('actions.share.title')}
+      onClose={onClose}
+      dividerInset={spacing.lg + TILE_SIZE + spacing.md}
+    >
+      {options.map(({ format, captureId, label }) => (
+        <Row
+          key={label}
+          disabled={isPending}
+          onPress={() => mutate({ format, captureId, label })}
+          style={styles.row}
+        >
+          <IconTile icon={FORMAT_ICONS[format]} tone={tone} size={TILE_SIZE} />
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">{label}</AppText>
+            <AppText variant="meta" color={hasPassword ? 'warningText' : 'textSecondary'}>
+              {hasPassword
+                ? t('actions.share.includesPassword')
+                : t(`actions.share.formats.${format}.description`)}
+            </AppText>
+          </View>
+          <Icon name="navArrowRight" size={18} color="textTertiary" />
+        </Row>
+      ))}
+    </MenuSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   row: { paddingVertical: spacing.md },
   texts: { flex: 1 },
 });
