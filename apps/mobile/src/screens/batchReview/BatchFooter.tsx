@@ -8,6 +8,7 @@ import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import { useStackNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/state/RuntimeContext';
+import { ACTION_ICONS } from '@/theme/actionIcons';
 import { spacing } from '@/theme/metrics';
 import {
   type BatchItem,
@@ -17,7 +18,6 @@ import {
 } from '@/workflows/batch/batchItems';
 import { closeBatch } from '@/workflows/batch/openBatch';
 import { type BatchResult, runBatch } from '@/workflows/batch/runBatch';
-import { ACTION_ICONS } from '../result/actions/ActionButton';
 import { findCommonValue, formatSavedItems, formatUnsavedItems, getRunLabel } from './batchText';
 import { RemainderNote, ResultNote } from './FooterNote';
 

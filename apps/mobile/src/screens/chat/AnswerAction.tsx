@@ -13,13 +13,13 @@ import { i18n } from '@/i18n/i18n';
 import { formatDueLabel } from '@/i18n/reminderText';
 import { useRuntime } from '@/state/RuntimeContext';
 import { useSettings } from '@/state/useSettings';
+import { ACTION_ICONS } from '@/theme/actionIcons';
 import { spacing } from '@/theme/metrics';
 import {
   type ChatActionRequest,
   getChatActionState,
   runChatAction,
 } from '@/workflows/chat/runChatAction';
-import { ACTION_ICONS } from '../result/actions/ActionButton';
 import { ActionPrompt } from '../result/actions/ActionPrompt';
 import { useActionMutation } from '../result/actions/useActionMutation';
 import { CardProvider } from '../result/card/CardContext';

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BoundingBox } from '@/api/generated';
+import { DimmedSurroundings } from '@/components/DimmedSurroundings';
 import { IconButton } from '@/components/IconButton';
 import { MissingPhoto } from '@/components/MissingPhoto';
 import { toPositionStyle } from '@/components/positionStyle';
@@ -27,7 +28,6 @@ import { useIsFileMissing } from '@/state/useIsFileMissing';
 import { usePagePhotos } from '@/state/usePages';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { DimmedSurroundings } from '../result/linePicker/DimmedSurroundings';
 
 type QuoteProps = { photo: PagePhoto; quote: string };
 type HighlightProps = { photo: PagePhoto; boxes: BoundingBox[]; size: Size; view: Size };

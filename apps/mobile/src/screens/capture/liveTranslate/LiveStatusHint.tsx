@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/ProgressRing';
 import type { OverlayStatus } from '@/domain/liveTranslate/overlay';
 import { getLanguageName } from '@/i18n/languageNames';
 import type { IconName } from '@/theme/icons';
-import { radii } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { CameraHint } from '../CameraHint';
 
 /** `labelsOmitted`: the print is too dense for every translation to have a label. */
 export type LiveStatus = OverlayStatus | 'original' | 'freezing' | 'labelsOmitted';
@@ -40,15 +40,29 @@ type LiveStatusHintProps = { status: LiveStatus; targetLang: string };
 
 export function LiveStatusHint({ status, targetLang }: LiveStatusHintProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const language = getLanguageName(targetLang);
   return (
-    <CameraHint
-      message={t(`liveTranslate.status.${status}`, { language })}
-      leading={<StatusIndicator status={status} />}
-    />
+    <View aria-live="polite" style={styles.pill}>
+      <StatusIndicator status={status} />
+      <AppText variant="metaStrong" color="onCamera" align="center">
+        {t(`liveTranslate.status.${status}`, { language })}
+      </AppText>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 36,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.cameraOverlay,
+  },
   dot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.accentFill },
 }));

@@ -4,26 +4,13 @@ import { Button, type ButtonProps } from '@/components/Button';
 import type { Capture } from '@/domain/capture';
 import type { CardAction } from '@/domain/completedAction';
 import { i18n } from '@/i18n/i18n';
-import type { IconName } from '@/theme/icons';
+import { ACTION_ICONS } from '@/theme/actionIcons';
 import { listTickedEventItems } from '@/workflows/actions/createEvents';
 import type { ActionState } from '@/workflows/actions/runAction';
 import { useCard } from '../card/CardContext';
 import { getChecklistButton } from '../checklist/checklistButton';
 import { useActionFlow } from './useActionFlow';
 import { useCardActionState } from './useCardActions';
-
-export const ACTION_ICONS: Record<CardAction, IconName> = {
-  addContact: 'userPlus',
-  createEvent: 'calendarPlus',
-  createEvents: 'calendarPlus',
-  createReminder: 'bell',
-  createDoseReminders: 'repeat',
-  createTodoReminders: 'taskList',
-  logExpense: 'wallet',
-  saveNote: 'notes',
-  joinWifi: 'wifi',
-  translate: 'translate',
-};
 
 type ActionButtonProps = { type: CardAction } & Pick<ButtonProps, 'variant' | 'size' | 'style'>;
 

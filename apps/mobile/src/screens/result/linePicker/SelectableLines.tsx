@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { DimmedSurroundings } from '@/components/DimmedSurroundings';
 import { toPositionStyle } from '@/components/positionStyle';
 import { StoredImage } from '@/components/StoredImage';
 import { useLayoutSize } from '@/components/useLayoutSize';
@@ -16,7 +17,6 @@ import {
 } from '@/domain/imageGeometry';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { DimmedSurroundings } from './DimmedSurroundings';
 
 /** The fraction of the viewport that the photo's text takes up before the user zooms. */
 const TEXT_FRACTION = { width: 0.84, height: 0.88 };
