@@ -12,7 +12,8 @@ import {
 } from '@/workflows/attachReceipt';
 import { PhotoSourceSheet } from '../sheets/PhotoSourceSheet';
 import { PromptIcon, PromptSheet, SheetButton } from '../sheets/PromptSheet';
-import { hideToast, showToast } from '../toast/toastStore';
+import { hideToast } from '../toast/toastStore';
+import { useHapticToast } from '../toast/useHapticToast';
 
 type PhotoRequest = { expenseId: string; photo: SourcePhoto };
 type ReceiptRequest = { expenseId: string; receipt: CheckedReceipt };
@@ -47,13 +48,12 @@ function UnsureSheet({ onAttach, onCancel }: UnsureSheetProps): ReactNode {
 export function useAttachReceipt(): ReceiptAttachment {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { haptics } = runtime.services;
+  const showHapticToast = useHapticToast();
   const [selectedExpenseId, setSelectedExpenseId] = useState<string | null>(null);
   const [unsureRequest, setUnsureRequest] = useState<ReceiptRequest | null>(null);
 
   function showFailure(reason: 'blocked' | 'failed'): void {
-    haptics.playFeedback('warning');
-    showToast({ type: 'error', message: t(`expenses.receipt.${reason}`) });
+    showHapticToast({ type: 'error', message: t(`expenses.receipt.${reason}`) });
   }
 
   const attachment = useMutation({
@@ -61,8 +61,7 @@ export function useAttachReceipt(): ReceiptAttachment {
       attachReceipt(runtime, expenseId, receipt),
     onSuccess(isAttached) {
       if (!isAttached) return;
-      haptics.playFeedback('success');
-      showToast({ type: 'success', message: t('expenses.receipt.attached') });
+      showHapticToast({ type: 'success', message: t('expenses.receipt.attached') });
     },
     onError: () => showFailure('failed'),
   });

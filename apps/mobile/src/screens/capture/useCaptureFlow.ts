@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hideToast, showToast } from '@/components/toast/toastStore';
+import { hideToast } from '@/components/toast/toastStore';
+import { useHapticToast } from '@/components/toast/useHapticToast';
 import type { CaptureMode } from '@/domain/batch';
 import type { Translation } from '@/domain/capture';
 import { useStackNavigation } from '@/navigation/routes';
@@ -29,6 +30,7 @@ export function useCaptureFlow(): CaptureFlow {
   const runtime = useRuntime();
   const navigation = useStackNavigation();
   const openUpgrade = useOpenUpgrade();
+  const showHapticToast = useHapticToast();
   const { haptics, imagePicker } = runtime.services;
   const { prompt, presentOutcome } = useOutcomePresenter();
   const [progressMessage, setProgressMessage] = useState<string | null>(null);
@@ -36,8 +38,7 @@ export function useCaptureFlow(): CaptureFlow {
   const isRunningRef = useRef(false);
 
   function showFailure(message: string): void {
-    haptics.playFeedback('warning');
-    showToast({ type: 'error', message });
+    showHapticToast({ type: 'error', message });
   }
 
   async function runExclusively(task: () => Promise<void>, failureMessage: string): Promise<void> {

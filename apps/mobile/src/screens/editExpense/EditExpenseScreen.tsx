@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
-import { showToast } from '@/components/toast/toastStore';
+import { useHapticToast } from '@/components/toast/useHapticToast';
 import type { Expense, ExpenseDetails, ExpenseFormValues } from '@/domain/expense';
 import { getMonthPart, toLocalDate } from '@/domain/localTime';
 import { formatAmount } from '@/i18n/formatters';
@@ -23,6 +23,7 @@ function NewExpenseForm(): ReactNode {
   const runtime = useRuntime();
   const { database, services } = runtime;
   const navigation = useStackNavigation();
+  const showHapticToast = useHapticToast();
   const currency = useSettings().homeCurrency;
   // Fixed for the life of the draft: a repeated Save writes one expense, and midnight changes no date.
   const [{ id, date }] = useState(() => {
@@ -38,8 +39,10 @@ function NewExpenseForm(): ReactNode {
       screen: 'Expenses',
       params: { monthKey: getMonthPart(details.date) },
     });
-    services.haptics.playFeedback('success');
-    showToast({ type: 'success', message: getLoggedMessage(details, services.clock.getNow()) });
+    showHapticToast({
+      type: 'success',
+      message: getLoggedMessage(details, services.clock.getNow()),
+    });
   }
 
   return (

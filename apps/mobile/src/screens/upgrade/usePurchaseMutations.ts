@@ -2,23 +2,24 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/toast/toastStore';
+import { useHapticToast } from '@/components/toast/useHapticToast';
 import { useRuntime } from '@/state/RuntimeContext';
 import { purchaseProduct, restorePurchases } from '@/workflows/plan';
 
 export function usePurchaseProduct(): UseMutationResult<unknown, Error, string> {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const showHapticToast = useHapticToast();
+
   return useMutation({
     mutationFn: (productId) => purchaseProduct(runtime, productId),
     onSuccess(result) {
       if (result === 'cancelled') return;
-      runtime.services.haptics.playFeedback('success');
       const message = t(result === 'active' ? 'plan.purchased' : 'plan.purchasePending');
-      showToast({ type: 'success', message });
+      showHapticToast({ type: 'success', message });
     },
     onError() {
-      runtime.services.haptics.playFeedback('warning');
-      showToast({ type: 'error', message: t('plan.purchaseFailed') });
+      showHapticToast({ type: 'error', message: t('plan.purchaseFailed') });
     },
   });
 }

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { hideToast, showToast, type ToastAction } from '@/components/toast/toastStore';
+import { useHapticToast } from '@/components/toast/useHapticToast';
 import type { CardAction } from '@/domain/completedAction';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { getErrorMessage } from '@/i18n/apiErrorText';
@@ -29,6 +30,7 @@ export function useActionMutation(type: CardAction, overrides?: ActionOverrides)
   const { setActivePath } = useCardEditor();
   const openEntry = useOpenEntry();
   const copyPassword = useCopyPassword();
+  const showHapticToast = useHapticToast();
   const { haptics } = runtime.services;
 
   function listEntryActions(targetId: string | null): ToastAction[] {
@@ -47,15 +49,13 @@ export function useActionMutation(type: CardAction, overrides?: ActionOverrides)
 
   function showFailure(message: string): void {
     const copy = { label: t('result.password.copy'), onPress: () => void copyPassword() };
-    haptics.playFeedback('warning');
-    showToast({ type: 'error', message, actions: type === 'joinWifi' ? [copy] : [] });
+    showHapticToast({ type: 'error', message, actions: type === 'joinWifi' ? [copy] : [] });
   }
 
   function handleOutcome(outcome: ActionOutcome): void {
     switch (outcome.status) {
       case 'written':
-        haptics.playFeedback('success');
-        showToast({
+        showHapticToast({
           type: 'success',
           message: outcome.message,
           actions: listEntryActions(outcome.targetId),
