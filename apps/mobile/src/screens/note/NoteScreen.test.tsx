@@ -64,6 +64,19 @@ test('the error of a failed Share goes when a retry succeeds', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+test('a failed Share from the toast of a saved note shows an error', async () => {
+  const { captureCard, pressButton, services, user } = await renderApp();
+  spyOnErrorReports(services);
+  jest.spyOn(services.sharing, 'shareText').mockRejectedValueOnce(new Error('no activity'));
+  await captureCard('whiteboard');
+  await pressButton('Save note');
+
+  // The header's button has the same name, but no text.
+  await user.press(screen.getByText('Share'));
+
+  expect(await screen.findByText("Couldn't share this note. Try again.")).toBeOnTheScreen();
+});
+
 test('a saved edit is shown with its time', async () => {
   const { pressButton, typeText, setDeviceState } = await renderNote();
   await setDeviceState({ fixedTime: '2027-01-10T08:30:00' });

@@ -11,14 +11,12 @@ import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
 import { TintView } from '@/components/TintView';
-import { hideToast, showToast } from '@/components/toast/toastStore';
+import { useShareNote } from '@/components/toast/useShareNote';
 import { toLocalDateTime } from '@/domain/localTime';
 import { formatDateTime } from '@/i18n/formatters';
 import { type StackScreenProps, useStackNavigation } from '@/navigation/routes';
-import { useRuntime } from '@/state/RuntimeContext';
 import { useNote } from '@/state/useNote';
 import { radii, spacing } from '@/theme/metrics';
-import { shareNote } from '@/workflows/shareNote';
 import { NotePhoto } from './NotePhoto';
 import { SourceCaptureCard } from './SourceCaptureCard';
 
@@ -41,17 +39,8 @@ function NoteHeader({ noteId }: { noteId: string }): ReactNode {
 
 function NoteActions({ noteId }: { noteId: string }): ReactNode {
   const { t } = useTranslation();
-  const runtime = useRuntime();
+  const shareNote = useShareNote();
   const navigation = useStackNavigation();
-
-  function handleShare(): void {
-    // The error of an earlier attempt must not outlast a retry.
-    hideToast();
-    shareNote(runtime, noteId).catch((error) => {
-      runtime.reportError(error);
-      showToast({ type: 'error', message: t('notes.shareFailed') });
-    });
-  }
 
   return (
     <View style={styles.actions}>
@@ -65,7 +54,7 @@ function NoteActions({ noteId }: { noteId: string }): ReactNode {
       <Button
         icon="shareIos"
         label={t('common.share')}
-        onPress={handleShare}
+        onPress={() => shareNote(noteId)}
         style={styles.action}
       />
     </View>

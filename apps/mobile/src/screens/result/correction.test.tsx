@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { renderCard, settleApp } from '@dev/testing/renderApp';
 
 const textLines = ['Oakland, CA 94607', 'Studio Manager', '42 Kiln Yard', 'M 202 555 0188'].map(
@@ -155,6 +156,17 @@ test('a long press copies a value', async () => {
   await settleApp();
 
   expect(device.getState().clipboardText).toBe('Fernhill Studio');
+});
+
+test('a long press that fails to copy shows an error', async () => {
+  const { user, services } = await renderCard('businessCard');
+  spyOnErrorReports(services);
+  jest.spyOn(services.clipboard, 'copyText').mockRejectedValue(new Error('no clipboard'));
+
+  await user.longPress(getRow(/^Company/));
+  await settleApp();
+
+  expect(screen.getByRole('alert')).toHaveTextContent("Couldn't copy that.");
 });
 
 test('the card says that text may be missing from a dense page', async () => {

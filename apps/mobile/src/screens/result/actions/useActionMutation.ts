@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { hideToast, showToast, type ToastAction } from '@/components/toast/toastStore';
 import { useHapticToast } from '@/components/toast/useHapticToast';
+import { useShareNote } from '@/components/toast/useShareNote';
 import type { CardAction } from '@/domain/completedAction';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { getErrorMessage } from '@/i18n/apiErrorText';
 import { useRuntime } from '@/state/RuntimeContext';
 import type { DuplicateChoice } from '@/workflows/actions/actionDefinition';
 import { type ActionOutcome, runAction } from '@/workflows/actions/runAction';
-import { shareNote } from '@/workflows/shareNote';
 import { useCaptureId, useCardEditor } from '../card/CardContext';
 import { useCopyPassword } from './useCopyPassword';
 import { useOpenEntry } from './useOpenEntry';
@@ -30,6 +30,7 @@ export function useActionMutation(type: CardAction, overrides?: ActionOverrides)
   const { setActivePath } = useCardEditor();
   const openEntry = useOpenEntry();
   const copyPassword = useCopyPassword();
+  const shareNote = useShareNote();
   const showHapticToast = useHapticToast();
   const { haptics } = runtime.services;
 
@@ -42,7 +43,7 @@ export function useActionMutation(type: CardAction, overrides?: ActionOverrides)
     };
     const shareAction = {
       label: t('common.share'),
-      onPress: () => void shareNote(runtime, targetId),
+      onPress: () => shareNote(targetId),
     };
     return type === 'saveNote' ? [shareAction, openAction] : [openAction];
   }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/toast/toastStore';
+import { useCopyText } from '@/components/toast/useCopyText';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { useRuntime } from '@/state/RuntimeContext';
 import { findCapture } from '@/storage/captures';
@@ -8,14 +8,13 @@ import { useCaptureId } from '../card/CardContext';
 
 export function useCopyPassword(): () => Promise<void> {
   const { t } = useTranslation();
-  const { database, services } = useRuntime();
+  const { database } = useRuntime();
+  const copyText = useCopyText();
   const captureId = useCaptureId();
 
   return async () => {
     const capture = await findCapture(database, captureId);
     const password = capture && getCardFields(capture).password;
-    if (!password) return;
-    await services.clipboard.copyText(password);
-    showToast({ type: 'success', message: t('result.password.copied') });
+    if (password) await copyText(password, t('result.password.copied'));
   };
 }

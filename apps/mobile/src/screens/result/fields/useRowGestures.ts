@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RowProps } from '@/components/Row';
-import { showToast } from '@/components/toast/toastStore';
+import { useCopyText } from '@/components/toast/useCopyText';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { useServices } from '@/services/ServicesContext';
 import { useCardEditor } from '../card/CardContext';
@@ -10,12 +10,12 @@ import { useFieldName } from './useFieldDisplay';
 /** Returns a function that copies the text of the value at `path` and says so in a toast. */
 export function useCopyValue(path: FieldPath): (text: string) => Promise<void> {
   const { t } = useTranslation();
-  const { clipboard, haptics } = useServices();
+  const { haptics } = useServices();
+  const copyText = useCopyText();
   const field = useFieldName(path);
-  return async (text) => {
-    await clipboard.copyText(text);
+  return (text) => {
     haptics.playFeedback('light');
-    showToast({ type: 'success', message: t('result.copied', { field }) });
+    return copyText(text, t('result.copied', { field }));
   };
 }
 

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,19 +7,13 @@ import { Card, Divider } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
-import { showToast } from '@/components/toast/toastStore';
-import { useServices } from '@/services/ServicesContext';
+import { useCopyText } from '@/components/toast/useCopyText';
 import { sizes, spacing } from '@/theme/metrics';
 
 /** The text that the phone's own recognizer read. */
 export function PhoneText({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
-  const { mutate: copyText } = useMutation({
-    mutationFn: () => clipboard.copyText(text),
-    onSuccess: () => showToast({ type: 'success', message: t('pending.saved.copied') }),
-    onError: () => showToast({ type: 'error', message: t('result.rowActions.copy.failed') }),
-  });
+  const copyText = useCopyText();
 
   if (text === '') return <Notice icon="smartphoneDevice" title={t('pending.saved.noText')} />;
   return (
@@ -35,7 +28,7 @@ export function PhoneText({ text }: { text: string }): ReactNode {
           variant="muted"
           icon="copy"
           label={t('result.copy')}
-          onPress={() => copyText()}
+          onPress={() => void copyText(text, t('pending.saved.copied'))}
         />
       </View>
       <Divider inset={0} />
