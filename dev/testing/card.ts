@@ -7,7 +7,7 @@ import type { Cell } from '@/domain/fields/fieldPath';
 import type { AppServices } from '@/services/appServices';
 import { updateCapture } from '@/storage/captures';
 import type { DuplicateChoice } from '@/workflows/actions/actionDefinition';
-import { runAction } from '@/workflows/actions/runAction';
+import { getActionState, runAction } from '@/workflows/actions/runAction';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { launchRuntime } from './runtime';
@@ -31,6 +31,8 @@ export async function startCard(
     ...context,
     captureId,
     readCard: () => context.readCapture(captureId),
+    readActionState: async (type: CardAction) =>
+      getActionState(await context.readCapture(captureId), type, runtime.settings.getState()),
     editText: (fieldId: FieldId, text: string, cell?: Cell) =>
       updateCapture(runtime.database, captureId, (capture) =>
         setDraftText(capture, { fieldId, cell }, text),

@@ -23,7 +23,6 @@ export const chat = {
   },
   entrySummary: '{{title}} · {{time}}',
   valueNeeded: 'Nothing was saved. Check the {{field}} on the card first.',
-  reminderExists: 'You already have this reminder.',
   reminderTimePassed: 'That time has passed. Ask again with a new one.',
   question: 'Question',
   placeholder: 'Type, or hold to talk',

@@ -43,10 +43,9 @@ export function MonthSwitcher({ monthKey, onSelect }: MonthSwitcherProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const [isChoosing, setIsChoosing] = useState(false);
-  const boundaryMonthKeys = [
-    useClock(getMonthKey),
-    ...Object.values<string>(useExpenseMonthRange() ?? {}),
-  ];
+  const currentMonthKey = useClock(getMonthKey);
+  const { firstMonthKey = currentMonthKey, lastMonthKey = currentMonthKey } =
+    useExpenseMonthRange() ?? {};
 
   function shiftMonth(monthCount: number): void {
     onSelect(getMonthKey(addMonths(parseISO(monthKey), monthCount)));
@@ -58,7 +57,7 @@ export function MonthSwitcher({ monthKey, onSelect }: MonthSwitcherProps): React
         icon="navArrowLeft"
         label={t('expenses.summary.previousMonth')}
         variant="plain"
-        disabled={boundaryMonthKeys.every((boundaryKey) => monthKey <= boundaryKey)}
+        disabled={monthKey <= firstMonthKey && monthKey <= currentMonthKey}
         onPress={() => shiftMonth(-1)}
       />
       <ScalePressable
@@ -75,7 +74,7 @@ export function MonthSwitcher({ monthKey, onSelect }: MonthSwitcherProps): React
         icon="navArrowRight"
         label={t('expenses.summary.nextMonth')}
         variant="plain"
-        disabled={boundaryMonthKeys.every((boundaryKey) => monthKey >= boundaryKey)}
+        disabled={monthKey >= lastMonthKey && monthKey >= currentMonthKey}
         onPress={() => shiftMonth(1)}
       />
       {isChoosing && (

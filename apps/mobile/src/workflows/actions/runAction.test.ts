@@ -1,10 +1,5 @@
 import { i18n } from '@/i18n/i18n';
 import { startCard } from '@dev/testing/card';
-import { getActionState } from './runAction';
-
-async function readState({ readCard, runtime }, type) {
-  return getActionState(await readCard(), type, runtime.settings.getState());
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -16,7 +11,7 @@ test.each(['createEvent', 'createReminder', 'saveNote'])(
 
     jest.spyOn(i18n, 't').mockReturnValue('Übersetzt');
 
-    expect(await readState(card, type)).toBe('done');
+    expect(await card.readActionState(type)).toBe('done');
   },
 );
 
@@ -30,7 +25,7 @@ test.each([
 
   await card.editText('total', text);
 
-  expect(await readState(card, 'logExpense')).toBe(expected);
+  expect(await card.readActionState('logExpense')).toBe(expected);
 });
 
 test.each(['createReminder', 'saveNote', 'logExpense'])(
@@ -60,7 +55,7 @@ test('an action whose entry was deleted in its own app becomes available again',
   card.device.setState({ events: {} });
 
   expect(await card.pressAction('createEvent')).toEqual({ status: 'entryDeleted' });
-  expect(await readState(card, 'createEvent')).toBe('available');
+  expect(await card.readActionState('createEvent')).toBe('available');
 });
 
 test('an update of a deleted entry creates it again', async () => {

@@ -2,7 +2,6 @@
 import { updateCapture } from '@/storage/captures';
 import { findNote, saveNote } from '@/storage/notes';
 import { startCard } from '@dev/testing/card';
-import { getActionState } from './runAction';
 
 const RECEIPT_NOTE = {
   title: 'Caffè Lumina',
@@ -46,10 +45,6 @@ async function storeRecord({ runtime, captureId }, type, record) {
   }));
 }
 
-async function readState({ readCard, runtime }, type) {
-  return getActionState(await readCard(), type, runtime.settings.getState());
-}
-
 describe.each([
   ['receipt', 'saveNote', RECEIPT_NOTE, 'tax'],
   ['poster', 'createReminder', POSTER_REMINDER, 'location'],
@@ -64,13 +59,13 @@ describe.each([
   });
 
   test('is done', async () => {
-    expect(await readState(card, type)).toBe('done');
+    expect(await card.readActionState(type)).toBe('done');
   });
 
   test.each(['9', ''])(`is outdated once its ${fieldId} is %j`, async (text) => {
     await card.editText(fieldId, text);
 
-    expect(await readState(card, type)).toBe('outdated');
+    expect(await card.readActionState(type)).toBe('outdated');
   });
 });
 
@@ -79,7 +74,7 @@ test('an entry that release 1.0.0 named after its kind is done', async () => {
 
   await storeRecord(card, 'saveNote', { input: { ...RECEIPT_NOTE, title: 'Receipt' } });
 
-  expect(await readState(card, 'saveNote')).toBe('done');
+  expect(await card.readActionState('saveNote')).toBe('done');
 });
 
 test('a note of release 1.0.0 is updated in place', async () => {

@@ -53,7 +53,8 @@ async function writeReminder(
   const candidates = await reminders.listRemindersDueAt(reminder);
   const duplicate = candidates.find(({ title }) => hasSameTokens(title, reminder.title));
   if (duplicate) {
-    return { status: 'written', message: i18n.t('chat.reminderExists'), targetId: duplicate.id };
+    const message = i18n.t('actions.createReminder.found');
+    return { status: 'written', message, targetId: duplicate.id };
   }
 
   const { id, destination } = await reminders.saveReminder(reminder, null);
