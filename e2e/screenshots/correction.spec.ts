@@ -47,7 +47,7 @@ test('a flight without a time zone', async ({ app, page }) => {
   await app.saveScreenshots('edit-time-zone');
 });
 
-test('a doubtful kind and date', async ({ app }) => {
+test('an uncertain kind and date', async ({ app }) => {
   await app.launchApp();
   await app.stubApi({
     kind: 'poster',
@@ -58,7 +58,7 @@ test('a doubtful kind and date', async ({ app }) => {
     },
   });
   await app.captureCard('poster');
-  await app.saveScreenshots('card-doubtful-kind');
+  await app.saveScreenshots('card-uncertain-kind');
 
   await app.pressButton('Blue Hour Jazz');
   await app.pressButton('Next');

@@ -56,9 +56,9 @@ const CURRENCIES_BY_SYMBOL = new Map(
 /** A symbol or a word, with the full stop of an abbreviation. */
 const CURRENCY_MARK = String.raw`[\p{L}\p{Sc}]+(?:(?<=\p{L})\.)?`;
 const CURRENCY_AFFIX_PATTERN = new RegExp(`^${CURRENCY_MARK}|${CURRENCY_MARK}$`, 'gu');
-/** "12€50": the symbol takes the place of the decimal separator. */
+/** "12€50": the symbol replaces the decimal separator. */
 const INFIX_SYMBOL_PATTERN = /^(\d+) ?(\p{Sc}) ?(\d\d)$/u;
-/** "12,-": a dash takes the place of zero minor units. */
+/** "12,-": a dash replaces zero minor units. */
 const DASH_FRACTION_PATTERN = /(?<=\d[.,])[-–—]+$/;
 /** Plain digits, or groups of three (two in the Indian system) with one kind of separator. */
 const NUMBER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d{0,2}))?$/;

@@ -8,7 +8,7 @@ import { Spinner } from '../ProgressRing';
 
 const ICON_SIZE = 20;
 
-/** Takes the place of the thumbnail of an expense that has no receipt. */
+/** Replaces the thumbnail of an expense that has no receipt. */
 export function ReceiptPlaceholder({ size, isBusy }: { size: number; isBusy: boolean }): ReactNode {
   const styles = useStyles();
   return (

@@ -9,7 +9,7 @@ test('an empty field has alternatives too', () => {
   expect(listAlternatives(card, { fieldId: 'total' })).toEqual(['28.40', '2.13']);
 });
 
-test('a chosen alternative gives way to the extracted value', () => {
+test('after an alternative is chosen, the extracted value is offered', () => {
   const card = editCard(createCard('receipt', { alternatives }), 'total', '28.40');
 
   expect(listAlternatives(card, { fieldId: 'total' })).toEqual(['23.40', '2.13']);

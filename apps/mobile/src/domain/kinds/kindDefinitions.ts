@@ -34,7 +34,7 @@ type KindDefinition<Id extends FieldId = FieldId> = {
   addsPages?: 'back' | 'page';
   /** The typed fields that "Fill in now" picks from the photo. The default is the title. */
   guidedFieldIds?: readonly Id[];
-  /** The card is of use on the spot, so History never lists it under "To do". */
+  /** The card is used immediately, so History never lists it under "To do". */
   isNeverToDo?: true;
   /** A card in a foreign language translates itself when it opens. */
   isTranslatedAutomatically?: true;

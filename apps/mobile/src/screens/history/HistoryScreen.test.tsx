@@ -130,7 +130,7 @@ test('the accessibility action deletes a capture after a confirmation', async ()
   expect(screen.getByText('No captures yet — snap something.')).toBeOnTheScreen();
 });
 
-test('a note takes the place of its deleted capture', async () => {
+test('a note replaces its deleted capture', async () => {
   const { pressButton } = await renderHistory(['whiteboard', 'Save note']);
   runDeleteAction(/Spring launch plan/);
 

@@ -57,7 +57,7 @@ test('a picked phone number does not keep the extension of the previous one', as
   expect(screen.getByLabelText('Extension')).toHaveDisplayValue('');
 });
 
-test('a doubtful card offers its other kinds', async () => {
+test('a card of uncertain kind offers the alternative kinds', async () => {
   const { pressButton } = await renderCard('document', { alternativeKinds: ['poster'] });
 
   await pressButton('Poster');

@@ -1,4 +1,4 @@
-/** The only place where an image leaves the phone. */
+/** The only module that sends an image off the phone. */
 import type { ExtractRequest } from '@/api/apiClient';
 import { ApiError } from '@/api/apiError';
 import type { CaptureKind, Extraction, TextLine } from '@/api/generated';
