@@ -116,6 +116,7 @@ export const result = {
     button: 'Kind: {{kind}}',
     title: 'What is this?',
     alternatives: 'Something else?',
+    confirm: "No, it's right",
     freeChange: "We'll read it again. This doesn't use a capture.",
     countedChange: "We'll read the photo as that kind. This uses 1 capture.",
     photoMissing: 'The photo is no longer on this phone. Matching details carry over.',

@@ -5,6 +5,7 @@ import { setPermission } from '@dev/fakes/device';
 import { PHOTOS } from '@dev/fakes/photos';
 import { spyOnErrorReports } from '@dev/testing/errorReports';
 import { flushPromises, startRuntime } from '@dev/testing/runtime';
+import { confirmKind } from '../capture/changeKind';
 import { deleteCapture } from '../capture/deleteCapture';
 import { tagCaptures } from '../capture/tagCaptures';
 import { listBatchItems } from './batchItems';
@@ -57,6 +58,26 @@ describe('review', () => {
     await addPhoto(kind, overrides);
 
     expect(await listStates(runtime)).toEqual([['attention', expectedReason]]);
+  });
+
+  test.each([
+    ['receipt', { uncertainFields: ['items.1'] }],
+    ['poster', { fields: { end: null } }],
+  ])('a %s with %j is ready', async (kind, overrides) => {
+    const { runtime, addPhoto } = await startBatch();
+
+    await addPhoto(kind, overrides);
+
+    expect(await listStates(runtime)).toEqual([['ready', null]]);
+  });
+
+  test('a card whose kind is confirmed is ready', async () => {
+    const { runtime, addPhoto } = await startBatch();
+    const id = await addPhoto('receipt', { alternativeKinds: ['bill'] });
+
+    await confirmKind(runtime, id);
+
+    expect(await listStates(runtime)).toEqual([['ready', null]]);
   });
 
   test('a payment card is listed as blocked and is not uploaded', async () => {
@@ -220,6 +241,34 @@ describe('tag', () => {
     const id = await addCard('Ravi Thandel');
     await setBatchTag(runtime, 'Fair');
     await (end === 'done' ? runAll() : deleteCapture(runtime, id));
+
+    await addCard('June Abernell');
+
+    expect(await listTags(runtime)).toEqual([null]);
+  });
+
+  /** Runs a batch with the tag "Fair", of which a doubtful card remains. */
+  async function runPartialBatch() {
+    const context = await startBatch();
+    const savedId = await context.addCard('Ravi Thandel');
+    await context.addPhoto('businessCard', { uncertainFields: ['name'] });
+    await setBatchTag(context.runtime, 'Fair');
+    await context.runAll();
+    return { ...context, savedId };
+  }
+
+  test('the tag of new photos does not reach a contact that was saved before them', async () => {
+    const { runtime, addPhoto, readCapture, savedId } = await runPartialBatch();
+    await addPhoto('receipt');
+
+    await setBatchTag(runtime, 'Como trip');
+
+    expect((await readCapture(savedId)).tag).toBe('Fair');
+  });
+
+  test("a photo on a later day does not get the tag of a run's remaining cards", async () => {
+    const { runtime, addCard, device } = await runPartialBatch();
+    device.setState({ fixedTime: '2027-01-20T09:00:00' });
 
     await addCard('June Abernell');
 

@@ -6,6 +6,7 @@ import type { CardAction } from '@/domain/completedAction';
 import { parseValue } from '@/domain/fields/cardValues';
 import { listFieldPaths } from '@/domain/fields/drafts';
 import { isValueUncertain } from '@/domain/fields/editing';
+import { isEndAssumed } from '@/domain/fields/eventTimes';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { getPipelineState, type PipelineState } from '@/domain/history';
 import type { Settings } from '@/domain/settings';
@@ -55,10 +56,19 @@ function findBlocker(capture: Capture, action: CardAction, settings: Settings): 
   return i18n.t(`batch.reasons.${key}`, { field: getFieldName(capture, reading.path) });
 }
 
+/** An expense stores no items, and a check of the photo cannot correct an end that it lacks. */
+function needsCheck(capture: Capture, action: CardAction, path: FieldPath): boolean {
+  if (path.fieldId === 'items' && action === 'logExpense') return false;
+  if (path.fieldId === 'end' && isEndAssumed(capture)) return false;
+  return isValueUncertain(capture, path);
+}
+
 /** Returns what the extraction was not sure about, and the user has not confirmed. */
-function findUncertainty(capture: Capture): string | null {
+function findUncertainty(capture: Capture, action: CardAction): string | null {
   if (capture.readingProblem) return i18n.t(`batch.reasons.${capture.readingProblem}`);
-  const uncertainPaths = listFieldPaths(capture).filter((path) => isValueUncertain(capture, path));
+  const uncertainPaths = listFieldPaths(capture).filter((path) =>
+    needsCheck(capture, action, path),
+  );
   const [field, ...otherFields] = new Set(
     uncertainPaths.map((path) => getFieldName(capture, path)),
   );
@@ -88,7 +98,7 @@ export function toBatchItem(capture: Capture, batch: Batch, settings: Settings):
   const issue = storedIssue?.action === action ? storedIssue : undefined;
   const reason =
     findBlocker(capture, action, settings) ??
-    findUncertainty(capture) ??
+    findUncertainty(capture, action) ??
     (issue?.isRetryable === false ? issue.message : null);
   if (reason) return { ...item, action, group: 'attention', reason };
 

@@ -1,11 +1,13 @@
 /** The changes to the one open batch. */
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { EMPTY_BATCH } from '@/domain/batch';
 import type { SourcePhoto } from '@/services/imaging';
 import type { AppRuntime } from '../appRuntime';
 import { storePhoto } from '../capture/storePhoto';
 import { tagCaptures } from '../capture/tagCaptures';
 import type { WorkflowContext } from '../workflowContext';
-import { isOpenItem, listBatchItems } from './batchItems';
+import { type BatchItem, isOpenItem, listBatchItems } from './batchItems';
 
 function resetBatch({ batch }: WorkflowContext): Promise<void> {
   return batch.saveState({ ...EMPTY_BATCH, selectedMode: batch.getState().selectedMode });
@@ -26,6 +28,30 @@ export function closeFinishedBatch(context: WorkflowContext): Promise<void> {
   return context.locks.batch.runExclusive(() => resetFinishedBatch(context));
 }
 
+/** Whether the batch has run, and only photos of earlier days that need a check remain. */
+function isAbandoned(items: BatchItem[], now: Date): boolean {
+  return (
+    items.some(({ group }) => group === 'done') &&
+    items.every(({ group }) => group === 'done' || group === 'attention') &&
+    !items.some(({ capture }) => isSameDay(capture.createdAt, now))
+  );
+}
+
+/** New photos may be of another occasion, so a tag must not pass between them and finished ones. */
+function prepareForNewPhotos(context: WorkflowContext): Promise<void> {
+  const { batch, locks, services } = context;
+  return locks.batch.runExclusive(async () => {
+    if (batch.getState().captureIds.length === 0) return;
+    const items = await listBatchItems(context);
+    const captureIds = items.filter(isOpenItem).map(({ id }) => id);
+    if (captureIds.length === 0 || isAbandoned(items, services.clock.getNow())) {
+      await resetBatch(context);
+    } else if (captureIds.length < items.length) {
+      await batch.saveState({ captureIds });
+    }
+  });
+}
+
 function storeBatchPhoto(context: WorkflowContext, photo: SourcePhoto): Promise<void> {
   const { batch, locks, services } = context;
   const { captureId = services.createUuid() } = photo;
@@ -40,7 +66,7 @@ function storeBatchPhoto(context: WorkflowContext, photo: SourcePhoto): Promise<
 
 /** Resolves once `photo` is stored. The queue checks and extracts it in the background. */
 export async function addPhotoToBatch(runtime: AppRuntime, photo: SourcePhoto): Promise<void> {
-  await closeFinishedBatch(runtime);
+  await prepareForNewPhotos(runtime);
   await storeBatchPhoto(runtime, photo);
   runtime.queue.processNewCaptures();
 }
@@ -54,7 +80,7 @@ export async function addPhotosToBatch(
   photos: SourcePhoto[],
   onProgress?: (index: number) => void,
 ): Promise<{ failedCount: number }> {
-  await closeFinishedBatch(runtime);
+  await prepareForNewPhotos(runtime);
   // In single mode the camera would hide the batch.
   if (runtime.batch.getState().selectedMode === 'single') {
     await runtime.batch.saveState({ selectedMode: null });

@@ -28,6 +28,11 @@ export async function enterDetailsByHand(
   return capture !== null;
 }
 
+/** Removes the extraction's doubt about the card's kind. */
+export async function confirmKind({ database }: WorkflowContext, captureId: string): Promise<void> {
+  await updateCapture(database, captureId, () => ({ alternativeKinds: [] }));
+}
+
 async function canUploadAgain(context: WorkflowContext, capture: Capture): Promise<boolean> {
   return capture.state.sensitivity !== 'certain' && hasImage(context, capture);
 }

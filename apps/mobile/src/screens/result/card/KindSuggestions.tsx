@@ -4,14 +4,20 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Pill } from '@/components/Pill';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import { useRuntime } from '@/state/RuntimeContext';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { spacing } from '@/theme/metrics';
-import { useCard } from './CardContext';
+import { confirmKind } from '@/workflows/capture/changeKind';
+import { useCaptureId, useCard } from './CardContext';
 import type { KindChange } from './useKindChange';
 
 /** The other kinds that the photo may show, if the server was in doubt. */
 export function KindSuggestions({ kindChange }: { kindChange: KindChange }): ReactNode {
   const { t } = useTranslation();
+  const runtime = useRuntime();
+  const captureId = useCaptureId();
+  const handleSaveError = useSaveErrorHandler();
   const kinds = useCard(({ alternativeKinds }) => alternativeKinds) ?? [];
   if (kinds.length === 0) return null;
 
@@ -37,6 +43,12 @@ export function KindSuggestions({ kindChange }: { kindChange: KindChange }): Rea
           onPress={() => kindChange.requestKind(kind)}
         />
       ))}
+      <Pill
+        size="chip"
+        icon="check"
+        label={t('result.kind.confirm')}
+        onPress={() => void confirmKind(runtime, captureId).catch(handleSaveError)}
+      />
     </ScrollView>
   );
 }
