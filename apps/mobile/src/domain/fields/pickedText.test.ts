@@ -1,5 +1,5 @@
 import { createCard } from '@dev/testing/createCard';
-import { getPickedText } from './pickedText';
+import { findLabelledLine, getPickedText } from './pickedText';
 
 const FIRST_ENTRY = { entryKey: '0', column: 'value' };
 
@@ -75,4 +75,14 @@ test('the lines of an address are joined with commas in the order picked', () =>
   const lines = ['Address: 42 Kiln Yard,', 'Oakland, CA 94607'];
 
   expect(pickLines('address', lines)).toBe('42 Kiln Yard, Oakland, CA 94607');
+});
+
+test.each([
+  ['ssid', ['NetBox 7200', 'SSID: Harbour', 'Password: tide-92'], 1],
+  ['ssid', ['SSID: Harbour', 'SSID: Harbour-5G'], null],
+  ['password', ['Password: admin', 'WLAN-Schlüssel 4471 0032'], null],
+  ['password', ['Password:', 'tide-92'], null],
+  ['name', ['Contact us today'], null],
+])('the labelled line of the %s in %j is %s', (fieldId, lines, expectedIndex) => {
+  expect(findLabelledLine(fieldId, lines)).toBe(expectedIndex);
 });

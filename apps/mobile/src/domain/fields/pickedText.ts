@@ -68,6 +68,17 @@ function findWebAddress(lines: string[]): string {
   return tokens.find(toWebUrl) ?? '';
 }
 
+/** Returns the index of the only line that has a value after a label of `fieldId`, or null. */
+export function findLabelledLine(fieldId: FieldId, lines: string[]): number | null {
+  const [index, ...otherIndices] = lines.flatMap((line, lineIndex) =>
+    removeLabel(line, fieldId, '[:：\\s]') === line ? [] : lineIndex,
+  );
+  if (index === undefined || otherIndices.length > 0) return null;
+  // Without a colon, the label may be the first word of a sentence: "Contact us".
+  const line = lines[index] ?? '';
+  return [line, ''].includes(removeLabel(line, fieldId)) ? null : index;
+}
+
 /** `lines` are in the order in which they were picked. Returns "" if they hold no such value. */
 export function getPickedText(source: CardSource, path: FieldPath, lines: string[]): string {
   const { fieldId } = path;

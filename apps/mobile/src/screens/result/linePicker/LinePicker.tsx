@@ -15,7 +15,7 @@ import { StackHeader } from '@/components/ScreenHeader';
 import { useBottomInset } from '@/components/useBottomInset';
 import type { PagePhoto } from '@/domain/capture';
 import { type FieldPath, getValueKey } from '@/domain/fields/fieldPath';
-import { getPickedText } from '@/domain/fields/pickedText';
+import { findLabelledLine, getPickedText } from '@/domain/fields/pickedText';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCard } from '../card/CardContext';
@@ -66,12 +66,19 @@ function SelectionBar({ path, lineCount, text, onUse }: SelectionBarProps): Reac
 
 type SelectedLine = { pageId: string; index: number; text: string };
 
+function selectLabelledLine({ fieldId }: FieldPath, photo?: PagePhoto): SelectedLine[] {
+  if (!photo) return [];
+  const texts = photo.textLines.map(({ text }) => text);
+  const index = findLabelledLine(fieldId, texts);
+  return index === null ? [] : [{ pageId: photo.id, index, text: texts[index] ?? '' }];
+}
+
 type LinePickerProps = {
   path: FieldPath;
   /** The pages that have lines. */
   photos: PagePhoto[];
   onPick: (text: string) => void;
-  /** Adds a Skip button, for a picker that goes through several values. */
+  /** For a picker that goes through several values: adds Skip, and preselects a labelled line. */
   onSkip?: () => void;
   onClose: () => void;
 };
@@ -83,12 +90,13 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.xs);
   const field = useFieldName(path).toLowerCase();
   const capture = useCard((shownCapture) => shownCapture);
-  const [selection, setSelection] = useState<SelectedLine[]>([]);
+  const [userSelection, setSelection] = useState<SelectedLine[] | null>(null);
   const [shownPageId, setShownPageId] = useState(capture?.fieldRegions[getValueKey(path)]?.pageId);
   const photo = photos.find(({ id }) => id === shownPageId) ?? photos[0];
   if (!capture || !photo) return null;
 
   const { id: pageId, textLines } = photo;
+  const selection = userSelection ?? (onSkip ? selectLabelledLine(path, photos[0]) : []);
   const text = getPickedText(
     capture,
     path,
@@ -96,7 +104,9 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
   );
 
   function toggleLine(index: number): void {
-    setSelection((lines) => {
+    setSelection((previousLines) => {
+      // The first tap replaces the preselection.
+      const lines = previousLines ?? [];
       const otherLines = lines.filter((line) => line.pageId !== pageId || line.index !== index);
       if (otherLines.length < lines.length) return otherLines;
       return [...lines, { pageId, index, text: textLines[index]?.text ?? '' }];
@@ -104,8 +114,13 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
   }
 
   function submitText(): void {
-    setSelection([]);
+    setSelection(null);
     onPick(text);
+  }
+
+  function skipValue(): void {
+    setSelection(null);
+    onSkip?.();
   }
 
   return (
@@ -140,11 +155,11 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
             </AppText>
           }
           right={
-            onSkip && selection.length === 0 ? (
+            onSkip && !userSelection?.length ? (
               <Pill
                 label={t('result.picker.skip')}
                 labelColor="onCamera"
-                onPress={onSkip}
+                onPress={skipValue}
                 style={styles.control}
               />
             ) : (
