@@ -99,6 +99,18 @@ test('an image without a copy is counted as unreadable', async () => {
 });
 
 describePlatform('android', () => {
+  test('the images that a killed app was copying are counted as unreadable, once', async () => {
+    receiveShare(['a.jpg', 'b.jpg'].map(createImagePayload));
+    getResolvedSharedPayloadsAsync.mockReturnValue(new Promise(() => undefined));
+    void incomingShares.collectShares();
+    receiveShare([]);
+
+    const firstLaunch = await incomingShares.collectShares();
+    const secondLaunch = await incomingShares.collectShares();
+
+    expect([firstLaunch.unreadableCount, secondLaunch.unreadableCount]).toEqual([2, 0]);
+  });
+
   test('a share that the other app refuses to open is cleared', async () => {
     receiveShare([createImagePayload('a.jpg')]);
     getResolvedSharedPayloadsAsync.mockRejectedValue(new Error('permission denial'));

@@ -16,6 +16,8 @@ import { listNames } from './fileStore';
  * and on Android only in memory. It is in the cache, which is not backed up, but is not swept.
  */
 const INBOX_DIRECTORY = 'Incoming';
+/** Holds the number of images that are being copied, so that the next launch can report them. */
+const COPY_MARKER_NAME = 'copying';
 const INDEX_DIGIT_COUNT = 4;
 /** "<arrival time>-<index>_<capture id><extension>", which sorts in the order of arrival. */
 const FILE_NAME_PATTERN = /^\d+-\d+_([\w-]+)/;
@@ -39,12 +41,35 @@ async function listImageFiles(payloads: SharePayload[]): Promise<File[]> {
 async function moveImages(payloads: SharePayload[], inbox: Directory): Promise<number> {
   const files = (await listImageFiles(payloads)).filter(({ exists }) => exists);
   const arrivalTime = Date.now();
-  inbox.create({ idempotent: true });
   for (const [index, file] of files.entries()) {
     const position = `${arrivalTime}-${String(index).padStart(INDEX_DIGIT_COUNT, '0')}`;
     await file.move(new File(inbox, `${position}_${randomUUID()}${file.extension}`));
   }
   return files.length;
+}
+
+/** Returns how many of the images in `payloads` could not be copied to `inbox`. */
+async function receivePayloads(payloads: SharePayload[], inbox: Directory): Promise<number> {
+  const imageCount = payloads.filter(isImage).length;
+  const marker = new File(inbox, COPY_MARKER_NAME);
+  try {
+    marker.create({ intermediates: true, overwrite: true });
+    marker.write(String(imageCount));
+    return imageCount - (await moveImages(payloads, inbox));
+  } finally {
+    // This also deletes the library's copies. A failed share must not fail again at each launch.
+    clearSharedPayloads();
+    marker.delete();
+  }
+}
+
+/** Returns the number of images in a share that a killed app was copying, once. */
+async function takeInterruptedCount(inbox: Directory): Promise<number> {
+  const marker = new File(inbox, COPY_MARKER_NAME);
+  if (!marker.exists) return 0;
+  const imageCount = Number(await marker.text());
+  marker.delete();
+  return imageCount;
 }
 
 async function listPhotos(inbox: Directory): Promise<SharedPhoto[]> {
@@ -58,14 +83,15 @@ export const incomingShares: IncomingShares = {
   async collectShares() {
     const inbox = new Directory(Paths.cache, INBOX_DIRECTORY);
     const payloads = getSharedPayloads();
-    // Clearing also deletes the library's copies. A failed share must not fail again at each launch.
-    const movedCount =
-      payloads.length > 0 ? await moveImages(payloads, inbox).finally(clearSharedPayloads) : 0;
-    const imageCount = payloads.filter(isImage).length;
+    // On iOS an interrupted share is still in `payloads`.
+    const unreadableCount =
+      payloads.length > 0
+        ? await receivePayloads(payloads, inbox)
+        : await takeInterruptedCount(inbox);
     return {
       photos: await listPhotos(inbox),
-      unsupportedCount: payloads.length - imageCount,
-      unreadableCount: imageCount - movedCount,
+      unsupportedCount: payloads.filter((payload) => !isImage(payload)).length,
+      unreadableCount,
     };
   },
 

@@ -9,7 +9,7 @@ type CollectedShares = {
   photos: SharedPhoto[];
   /** The items of a new share that are no images. */
   unsupportedCount: number;
-  /** The images of a new share that the other app did not hand over. */
+  /** The images of a new share that the other app did not hand over, or that a killed app lost. */
   unreadableCount: number;
 };
 
