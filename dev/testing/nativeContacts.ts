@@ -8,9 +8,10 @@ const TEXT_NAMES = [
   'Suffix',
   'Company',
   'JobTitle',
+  'Nickname',
   'Note',
 ];
-const ENTRY_NAMES = ['Phone', 'Email', 'UrlAddress', 'Address', 'Date'];
+const ENTRY_NAMES = ['Phone', 'Email', 'UrlAddress', 'Address', 'Date', 'ExtraName'];
 const WRITE_METHOD_NAMES = [
   ...TEXT_NAMES.map((name) => `set${name}`),
   ...ENTRY_NAMES.flatMap((name) => [`add${name}`, `delete${name}`]),
@@ -38,6 +39,8 @@ export function mockStoredContact(details) {
   const nativeContact = {
     getDetails: async () => storedDetails,
     getDates: async () => storedDetails.dates ?? [],
+    getNickname: async () => storedDetails.nickname ?? null,
+    getExtraNames: async () => storedDetails.extraNames ?? [],
     getNote: async () => storedDetails.note ?? null,
   };
   for (const name of WRITE_METHOD_NAMES) {

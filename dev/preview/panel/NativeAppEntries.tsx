@@ -70,9 +70,10 @@ function listReminderLines(reminder: Reminder): string[] {
 }
 
 function listContactLines(contact: ContactDetails): string[] {
-  const { company, jobTitle, phones, emails, websites, addresses, meetings } = contact;
+  const { company, jobTitle, phones, emails, websites, addresses, nicknames, meetings } = contact;
   return [
     formatPersonName(contact),
+    ...nicknames.map(({ value }) => value),
     company,
     jobTitle,
     ...phones.map(({ value, label }) => `${value} (${label})`),

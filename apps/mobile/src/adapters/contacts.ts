@@ -21,6 +21,7 @@ import {
 import { i18n } from '@/i18n/i18n';
 import type { Contacts } from '@/services/nativeApps';
 import { getMeetingStore } from './contactMeetings';
+import { getNicknameStore } from './contactNicknames';
 import { catchErrorCode } from './nativeErrors';
 
 const ANDROID_CONTACTS_URI = 'content://com.android.contacts/contacts';
@@ -85,8 +86,13 @@ function readAddress({ street, city, region, postcode, country, label }: NewAddr
   return { value, label: label ?? '' };
 }
 
+function listNicknames({ nicknames }: ContactLists): string[] {
+  return nicknames.map(({ value }) => value);
+}
+
 async function readContact(contact: Contact): Promise<ContactDetails> {
   const details = await contact.getDetails(DETAIL_FIELDS);
+  const nicknames = await getNicknameStore().readNicknames(contact);
   return {
     prefix: details.prefix ?? '',
     givenName: [details.givenName, details.middleName].filter(Boolean).join(' '),
@@ -98,6 +104,7 @@ async function readContact(contact: Contact): Promise<ContactDetails> {
     emails: details.emails.map(readEmail),
     websites: details.urlAddresses.map(readWebsite),
     addresses: details.addresses.map(readAddress),
+    nicknames: nicknames.map((value) => ({ value, label: '' })),
     meetings: await getMeetingStore().readMeetings(contact),
   };
 }
@@ -165,7 +172,14 @@ export const contacts: Contacts = {
     const filledKeys = CONTACT_TEXT_KEYS.filter((key) => details[key] !== '');
     const texts = Object.fromEntries(filledKeys.map((key) => [key, details[key]]));
     const meetings = details.meetings.length > 0 && getMeetingStore().toRecord(details.meetings);
-    const contact = await Contact.create({ ...texts, ...toNativeEntries(details), ...meetings });
+    const nicknames =
+      details.nicknames.length > 0 && getNicknameStore().toRecord(listNicknames(details));
+    const contact = await Contact.create({
+      ...texts,
+      ...toNativeEntries(details),
+      ...nicknames,
+      ...meetings,
+    });
     return contact.id;
   },
 
@@ -176,6 +190,12 @@ export const contacts: Contacts = {
     await setTexts(contact, before, after);
     await addEntries(contact, added);
     await deleteEntries(contact, removed);
+    if (added.nicknames.length + removed.nicknames.length > 0) {
+      await getNicknameStore().updateNicknames(contact, {
+        added: listNicknames(added),
+        removed: listNicknames(removed),
+      });
+    }
     if (added.meetings.length + removed.meetings.length > 0) {
       await getMeetingStore().updateMeetings(contact, {
         added: added.meetings,

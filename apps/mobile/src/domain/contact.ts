@@ -3,7 +3,14 @@ import { isSamePhoneNumber, splitPhoneExtension } from './phoneNumber';
 
 export const CONTACT_NAME_KEYS = ['prefix', 'givenName', 'familyName', 'suffix'] as const;
 export const CONTACT_TEXT_KEYS = [...CONTACT_NAME_KEYS, 'company', 'jobTitle'] as const;
-export const CONTACT_LIST_KEYS = ['phones', 'emails', 'websites', 'addresses', 'meetings'] as const;
+export const CONTACT_LIST_KEYS = [
+  'phones',
+  'emails',
+  'websites',
+  'addresses',
+  'nicknames',
+  'meetings',
+] as const;
 
 export type ContactTextKey = (typeof CONTACT_TEXT_KEYS)[number];
 export type ContactListKey = (typeof CONTACT_LIST_KEYS)[number];
@@ -11,6 +18,7 @@ export type ContactListKey = (typeof CONTACT_LIST_KEYS)[number];
 /**
  * The `value` of an address is a single line. That of a phone includes its extension.
  * The `value` of a meeting is its occasion, and its `label` is its date (YYYY-MM-DD).
+ * The `label` of a nickname is empty.
  */
 export type ContactEntry = { value: string; label: string };
 export type ContactLists = Record<ContactListKey, ContactEntry[]>;
@@ -28,6 +36,7 @@ export function createContactLists(
     emails: listEntries('emails'),
     websites: listEntries('websites'),
     addresses: listEntries('addresses'),
+    nicknames: listEntries('nicknames'),
     meetings: listEntries('meetings'),
   };
 }
@@ -56,6 +65,7 @@ const INSIGNIFICANT_PATTERNS = {
   emails: /\s/g,
   websites: /^\s*(https?:\/\/)?(www\.)?|[\s/]+$/g,
   addresses: /[\s,.]/g,
+  nicknames: /\s/g,
   meetings: /\s/g,
 };
 

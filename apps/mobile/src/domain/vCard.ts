@@ -14,12 +14,13 @@ function getParameters({ label }: ContactEntry): Record<string, string> {
 /** Formats version 3.0, which the contacts apps of both platforms import. */
 export function formatVCard(contact: ContactDetails, note: string): string {
   const { prefix, givenName, familyName, suffix, company, jobTitle } = contact;
-  const { phones, emails, websites, addresses } = contact;
+  const { phones, emails, websites, addresses, nicknames } = contact;
   const properties: Property[] = [
     ['version', {}, 'text', '3.0'],
     ['n', {}, 'text', [familyName, givenName, '', prefix, suffix]],
     ['fn', {}, 'text', formatPersonName(contact) || company],
   ];
+  for (const { value } of nicknames) properties.push(['nickname', {}, 'text', value]);
   if (company) properties.push(['org', {}, 'text', [company]]);
   if (jobTitle) properties.push(['title', {}, 'text', jobTitle]);
   for (const phone of phones) {

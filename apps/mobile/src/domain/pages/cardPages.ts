@@ -2,7 +2,7 @@
 import { type Capture, type CaptureChanges, hasAcceptedReply, type PageReading } from '../capture';
 import { getKindDefinition } from '../kinds/kindDefinitions';
 import { listCardBlocks } from '../translation/cardTranslation';
-import { mergeReadings } from './mergeReadings';
+import { mergeReadings, PAGE_NAMES_KEY } from './mergeReadings';
 import { rebaseEdits } from './rebaseEdits';
 
 export const MAX_PAGE_COUNT = 5;
@@ -15,6 +15,20 @@ export function canAddPage({ kind, state }: Capture, laterPageCount: number): bo
 /** False for a page with a Wi-Fi code, which is ready without having been uploaded. */
 export function isPageMerged(page: Capture): boolean {
   return page.state.status === 'ready' && hasAcceptedReply(page);
+}
+
+function hasLatinLetter(text: string): boolean {
+  return /[a-z]/i.test(text);
+}
+
+/**
+ * Returns `name` as the other side of a bilingual card prints it. A second name in the same script
+ * is more often a branch, a slogan or another person.
+ */
+export function findNameInOtherScript({ alternatives }: Capture, name: string): string | undefined {
+  return alternatives[PAGE_NAMES_KEY]?.find(
+    (pageName) => hasLatinLetter(pageName) !== hasLatinLetter(name),
+  );
 }
 
 function getFirstPageReading(card: Capture): PageReading {

@@ -10,6 +10,9 @@ export const PARAGRAPH_SEPARATOR = '\n\n';
 /** One equal row at a page break can be a second purchase. More are an overlap of the photos. */
 const MIN_OVERLAP_ROW_COUNT = 2;
 
+/** The key in a merged card's `alternatives` of the names that its pages state with certainty. */
+export const PAGE_NAMES_KEY = 'pageNames';
+
 type ExtractedFields = Record<string, unknown>;
 
 /** A `PageReading` whose values are addressed by their names in the API. */
@@ -159,6 +162,12 @@ function mergePage(card: Reading, page: Reading, kind: CaptureKind): void {
   }
 }
 
+function listCertainNames(pages: PageReading[]): string[] {
+  return pages
+    .filter(({ uncertainFields }) => !uncertainFields.includes('name'))
+    .flatMap((page) => getText(toReading(page), 'name') || []);
+}
+
 /** A page that was read as another kind than `kind` contributes only its text. */
 export function mergeReadings(
   kind: CaptureKind,
@@ -166,9 +175,10 @@ export function mergeReadings(
   laterPages: (PageReading & { id: string; kind: CaptureKind })[],
 ): PageReading {
   const card = toReading(firstPage);
-  for (const page of laterPages) {
-    if (page.kind === kind) mergePage(card, toReading(page, page.id), kind);
-  }
+  const sameKindPages = laterPages.filter((page) => page.kind === kind);
+  for (const page of sameKindPages) mergePage(card, toReading(page, page.id), kind);
+  const pageNames = listCertainNames([firstPage, ...sameKindPages]);
+  if (pageNames.length > 0) card.alternatives[PAGE_NAMES_KEY] = pageNames;
   const texts = [firstPage, ...laterPages].map(({ recognizedText }) => recognizedText);
   return {
     fields: card.fields as PageReading['fields'],

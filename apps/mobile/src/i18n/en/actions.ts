@@ -41,6 +41,7 @@ export const actions = {
     nothingNew: 'Nothing is new.',
     removedValue: 'Removes “{{value}}”',
     keptValue: 'Keeps “{{value}}”',
+    nickname: 'Nickname',
     unnamedContact: 'Someone',
     merge: 'Update that contact',
     samePerson: "It's the same person",

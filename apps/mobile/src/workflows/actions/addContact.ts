@@ -18,6 +18,7 @@ import {
 import { getCardFields } from '@/domain/fields/cardValues';
 import { hasField } from '@/domain/kinds/kindDefinitions';
 import { getDatePart } from '@/domain/localTime';
+import { findNameInOtherScript } from '@/domain/pages/cardPages';
 import { formatPersonName, splitPersonName } from '@/domain/personName';
 import { i18n } from '@/i18n/i18n';
 import type { Contacts } from '@/services/nativeApps';
@@ -39,6 +40,7 @@ export function readContact(capture: Capture): ContactDetails | null {
   const { name, company, title, website, address, ...fields } = getCardFields(capture);
   const { phoneDetails, emails = [] } = fields;
   if (!phoneDetails || !(name ?? company ?? phoneDetails[0] ?? emails[0])) return null;
+  const nickname = name && findNameInOtherScript(capture, name);
   return {
     ...splitPersonName(name ?? ''),
     company: company ?? '',
@@ -48,6 +50,7 @@ export function readContact(capture: Capture): ContactDetails | null {
       emails: emails.map((email) => toContactEntry(email)),
       websites: website ? [toContactEntry(website)] : [],
       addresses: address ? [toContactEntry(address)] : [],
+      nicknames: nickname ? [{ value: nickname, label: '' }] : [],
       meetings: capture.tag ? [{ value: capture.tag, label: getDatePart(capture.capturedAt) }] : [],
     }),
   };

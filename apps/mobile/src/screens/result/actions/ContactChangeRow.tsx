@@ -19,6 +19,7 @@ const LABEL_KEYS = {
   emails: 'fields.emails.label',
   websites: 'fields.website.label',
   addresses: 'fields.address.label',
+  nicknames: 'actions.addContact.nickname',
   meetings: 'tags.contact.label',
 } as const satisfies Record<ContactField, string>;
 
