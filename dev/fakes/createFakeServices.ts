@@ -93,6 +93,7 @@ export async function createFakeServices(
         return photo ? { uri: imaging.createPhoto(photo) } : null;
       },
       takePhoto: async () => ({ uri: imaging.createPhoto(photoSources.camera) }),
+      getPendingPhoto: async () => null,
     },
     subjectCutout: { cutOutSubject: async () => null },
     useRecorder: () => recorder,

@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -43,5 +44,10 @@ export const imagePicker: ImagePicker = {
   async takePhoto() {
     const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
     return assets?.[0] ? toSourcePhoto(assets[0]) : null;
+  },
+  async getPendingPhoto() {
+    const result = await getPendingResultAsync();
+    const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+    return asset ? toSourcePhoto(asset) : null;
   },
 };

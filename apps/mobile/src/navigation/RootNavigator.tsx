@@ -49,7 +49,8 @@ function TabNavigator(): ReactNode {
 export function RootNavigator(): ReactNode {
   const { background } = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
-  const initialState = getInitialState(listFormDrafts(useRuntime()));
+  const runtime = useRuntime();
+  const initialState = getInitialState(listFormDrafts(runtime), runtime.recoveredCardId);
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
   useIncomingShares(isReady ? navigationRef : null);

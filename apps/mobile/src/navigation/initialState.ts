@@ -21,12 +21,15 @@ function listFormRoutes({ form, entryId }: FormDraft): StackRoute[] {
   }
 }
 
-/** Reopens the forms that held unsaved input when the app last stopped. */
-export function getInitialState(drafts: FormDraft[]): InitialState | undefined {
-  const [firstDraft] = drafts;
-  if (!firstDraft) return undefined;
-  const tabName: keyof TabRoutes = firstDraft.form === 'note' ? 'History' : 'Expenses';
-  return {
-    routes: [{ name: 'Tabs', params: { screen: tabName } }, ...drafts.flatMap(listFormRoutes)],
-  };
+/** Reopens the forms that held unsaved input when the app last stopped, and a recovered card. */
+export function getInitialState(
+  drafts: FormDraft[],
+  recoveredCardId: string | null,
+): InitialState | undefined {
+  const routes = drafts.flatMap(listFormRoutes);
+  if (recoveredCardId) routes.push({ name: 'Result', params: { captureId: recoveredCardId } });
+  if (routes.length === 0) return undefined;
+  const form = drafts[0]?.form;
+  const tabName: keyof TabRoutes = form && form !== 'note' ? 'Expenses' : 'History';
+  return { routes: [{ name: 'Tabs', params: { screen: tabName } }, ...routes] };
 }

@@ -39,6 +39,8 @@ export type ImagePicker = {
   pickPhoto: () => Promise<SourcePhoto | null>;
   /** Opens the system's camera, which needs the camera permission. Null if the user cancels. */
   takePhoto: () => Promise<SourcePhoto | null>;
+  /** Returns, once, the photo of a camera or picker behind which Android killed the app. */
+  getPendingPhoto: () => Promise<SourcePhoto | null>;
 };
 
 export type RenderOptions = {

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Capture } from '@/domain/capture';
 import type { EditChanges } from '@/domain/fields/editing';
+import { rebaseInput } from '@/domain/pages/rebaseEdits';
 import { rebuildDerivedColumns, saveCardEdits } from '@/storage/captures';
 import type { Database } from '@/storage/database';
 import { getDatabaseQueryKey } from './databaseQueries';
@@ -30,7 +31,7 @@ type EditWriterOptions = {
 };
 
 /**
- * An edit goes into the database's queue at once, as one short statement, and nothing waits for it.
+ * An edit goes into the database's queue at once, as one short transaction, and nothing waits for it.
  * An action reads through the same queue, so it sees the last keystroke.
  */
 export function createEditWriter({
@@ -40,25 +41,26 @@ export function createEditWriter({
   onError,
 }: EditWriterOptions): EditWriter {
   const queryKey = getDatabaseQueryKey('capture', captureId);
-  let unpublishedChanges: EditChanges | null = null;
+  let unpublishedCapture: Capture | null = null;
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getEditedCapture(): Capture | null {
     const cachedCapture = queryClient.getQueryData<Capture | null>(queryKey);
-    return cachedCapture ? { ...cachedCapture, ...unpublishedChanges } : null;
+    if (!cachedCapture || !unpublishedCapture) return cachedCapture ?? null;
+    return { ...cachedCapture, ...rebaseInput(unpublishedCapture, cachedCapture) };
   }
 
   function publishChanges(): void {
-    if (!unpublishedChanges) return;
+    if (!unpublishedCapture) return;
     // A read that is under way may predate the changes. `rebuildDerivedColumns` starts another.
     void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, getEditedCapture() ?? undefined);
-    unpublishedChanges = null;
+    unpublishedCapture = null;
   }
 
   function handleWriteError(error: unknown): void {
     // The card must not go on showing a value that an action would not find.
-    unpublishedChanges = null;
+    unpublishedCapture = null;
     void queryClient.invalidateQueries({ queryKey });
     onError(error);
   }
@@ -66,10 +68,8 @@ export function createEditWriter({
   function saveKeystroke(getChanges: GetChanges): void {
     const capture = getEditedCapture();
     if (!capture) return;
-    unpublishedChanges = { ...unpublishedChanges, ...getChanges(capture) };
-    saveCardEdits(database, { ...capture, ...unpublishedChanges }, capture.edits).catch(
-      handleWriteError,
-    );
+    unpublishedCapture = { ...capture, ...getChanges(capture) };
+    saveCardEdits(database, unpublishedCapture, capture.edits).catch(handleWriteError);
 
     clearTimeout(pauseTimer);
     pauseTimer = setTimeout(() => {

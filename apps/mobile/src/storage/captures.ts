@@ -10,7 +10,14 @@ import {
 } from '@/domain/captureState';
 import { getCardTitle } from '@/domain/fields/cardValues';
 import type { FieldEdits } from '@/domain/fields/descriptors';
-import { parseCaptureRow, parseStateColumns, STATE_COLUMNS, toStateColumns } from './captureRow';
+import { rebaseInput } from '@/domain/pages/rebaseEdits';
+import {
+  IS_FIRST_PAGE,
+  parseCaptureRow,
+  parseStateColumns,
+  STATE_COLUMNS,
+  toStateColumns,
+} from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
 import { DERIVED_VERSION, getDerivedColumns, STALE_DERIVED_VERSION } from './derivedColumns';
 import type { Page } from './paging';
@@ -99,7 +106,8 @@ export function updateCapture(
 }
 
 /**
- * Stores the edits in which `capture` differs from `previousEdits`, without reading the row.
+ * Stores the edits in which `capture` differs from `previousEdits`, and keeps the entries of a
+ * reply that was stored after `capture` was read.
  * The derived columns other than `title` are stale until `rebuildDerivedColumns` runs.
  */
 export async function saveCardEdits(
@@ -107,14 +115,23 @@ export async function saveCardEdits(
   capture: Capture,
   previousEdits: FieldEdits,
 ): Promise<void> {
-  const { id, edits, confirmedFields } = capture;
-  const keys = Object.keys({ ...previousEdits, ...edits }) as (keyof FieldEdits)[];
-  // In a JSON merge patch, null removes the key.
-  const patch = Object.fromEntries(
-    keys.filter((key) => edits[key] !== previousEdits[key]).map((key) => [key, edits[key] ?? null]),
-  );
-  await database.runTransaction('cardEdits', (builder) =>
-    builder
+  const { id } = capture;
+  await database.runTransaction('cardEdits', async (builder) => {
+    const [row] = await builder
+      .select({ kind: captures.kind, fields: captures.fields })
+      .from(captures)
+      .where(eq(captures.id, id));
+    if (!row) return;
+    const fields = row.fields as Capture['fields'];
+    const { edits, confirmedFields } = rebaseInput(capture, { kind: row.kind, fields });
+    const keys = Object.keys({ ...previousEdits, ...edits }) as (keyof FieldEdits)[];
+    // In a JSON merge patch, null removes the key.
+    const patch = Object.fromEntries(
+      keys
+        .filter((key) => edits[key] !== previousEdits[key])
+        .map((key) => [key, edits[key] ?? null]),
+    );
+    await builder
       .update(captures)
       .set({
         edits: sql`json_patch(${captures.edits}, ${JSON.stringify(patch)})`,
@@ -122,8 +139,8 @@ export async function saveCardEdits(
         title: getCardTitle(capture),
         derivedVersion: STALE_DERIVED_VERSION,
       })
-      .where(eq(captures.id, id)),
-  );
+      .where(eq(captures.id, id));
+  });
 }
 
 export async function rebuildDerivedColumns(database: Database, id: string): Promise<void> {
@@ -192,6 +209,12 @@ export function listPendingCaptureIds(
   reason: PendingReason,
 ): Promise<string[]> {
   return listCaptureIds(database, eq(captures.pendingReason, reason));
+}
+
+/** A card's later pages are read with it, and are not counted. */
+export async function countCapturesWaitingForQuota(database: Database): Promise<number> {
+  const condition = and(eq(captures.pendingReason, 'quota'), IS_FIRST_PAGE);
+  return (await listCaptureIds(database, condition)).length;
 }
 
 /** Oldest first. Includes the captures whose check or extraction was interrupted. */

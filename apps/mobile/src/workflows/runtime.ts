@@ -4,6 +4,7 @@ import type { AppRuntime } from './appRuntime';
 import { reconcileAllFiles } from './capture/captureFiles';
 import { createCaptureQueue } from './capture/captureQueue';
 import { deleteExpiredCaptures } from './capture/deleteCapture';
+import { recoverInterruptedPage } from './capture/interruptedPage';
 import { refreshEntitlement, watchPlanExpiry } from './plan';
 import { syncQuota } from './quota';
 import { openWorkflowContext } from './workflowContext';
@@ -13,7 +14,11 @@ const EXPIRY_SWEEP_INTERVAL_MS = 60_000;
 export async function openRuntime(services: AppServices): Promise<AppRuntime> {
   const context = await openWorkflowContext(services);
   await syncQuota(context);
-  return { ...context, queue: createCaptureQueue(context) };
+  const recoveredCardId = await recoverInterruptedPage(context).catch((error: unknown) => {
+    context.reportError(error);
+    return null;
+  });
+  return { ...context, queue: createCaptureQueue(context), recoveredCardId };
 }
 
 /** Starts the work that runs without the user. Returns a function that stops it. */

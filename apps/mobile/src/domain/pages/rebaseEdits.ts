@@ -18,7 +18,7 @@ function listParagraphs(text: string): string[] {
   return text === '' ? [] : text.split(PARAGRAPH_SEPARATOR);
 }
 
-function rebaseText(editedText: string, oldText: string, newText: string): string {
+export function rebaseText(editedText: string, oldText: string, newText: string): string {
   const [oldParagraphs, newParagraphs] = [listParagraphs(oldText), listParagraphs(newText)];
   const keptParagraphs = listParagraphs(editedText).filter(
     (paragraph) => newParagraphs.includes(paragraph) || !oldParagraphs.includes(paragraph),
@@ -127,4 +127,17 @@ export function extendTypedLists(capture: Capture, fields: Capture['fields']): C
     edits[id] = rebaseList(descriptor, draft, [[], entries]);
   }
   return edits;
+}
+
+/** Returns the input of `capture` for `current`, a version of it that a reply may have changed. */
+export function rebaseInput(
+  capture: Capture,
+  current: Pick<Capture, 'kind' | 'fields'>,
+): UserInput {
+  const { kind, fields, edits, confirmedFields } = capture;
+  if (kind !== current.kind || JSON.stringify(fields) === JSON.stringify(current.fields)) {
+    return { edits, confirmedFields };
+  }
+  if (fields === null) return { edits: extendTypedLists(capture, current.fields), confirmedFields };
+  return rebaseEdits(capture, current.fields);
 }

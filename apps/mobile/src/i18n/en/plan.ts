@@ -14,6 +14,8 @@ export const plan = {
   headline: 'Capture without limits',
   exhausted: "You've used all {{limit}} free captures.\nMore on {{date}}.",
   notExhausted: 'You have {{remainingCount}} of {{limit}} free captures\nleft this month.',
+  reserved_one: 'Your last free capture goes to\na photo that is still to be read.',
+  reserved_other: 'Your last {{count}} free captures go to\nphotos that are still to be read.',
   waitingPhotos_one: 'Your photo is saved in History.',
   waitingPhotos_other: 'Your {{count}} waiting photos are saved in History.',
   benefits: { unlimited: 'Unlimited captures', cancel: 'Cancel any time' },

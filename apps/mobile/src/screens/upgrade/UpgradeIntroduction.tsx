@@ -12,8 +12,9 @@ import { MONTHLY_CAPTURE_LIMIT } from '@/domain/quota';
 import { formatDate } from '@/i18n/formatters';
 import { useDatabaseQueryOptions } from '@/state/databaseQueries';
 import { useRuntime } from '@/state/RuntimeContext';
+import { useHasQuotaForNewPhoto } from '@/state/useBatch';
 import { usePlanStatus } from '@/state/usePlanStatus';
-import { listPendingCaptureIds } from '@/storage/captures';
+import { countCapturesWaitingForQuota } from '@/storage/captures';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
@@ -23,12 +24,15 @@ function useQuotaMessage(): string {
   const { t } = useTranslation();
   const { database } = useRuntime();
   const { remainingCount, quotaResetDate } = usePlanStatus();
+  const hasQuotaForNewPhoto = useHasQuotaForNewPhoto();
   const { data: waitingCount = 0 } = useQuery({
     ...useDatabaseQueryOptions('waitingForQuotaCount'),
-    queryFn: async () => (await listPendingCaptureIds(database, 'quota')).length,
+    queryFn: () => countCapturesWaitingForQuota(database),
   });
 
   const limit = MONTHLY_CAPTURE_LIMIT;
+  if (remainingCount > 0 && !hasQuotaForNewPhoto)
+    return t('plan.reserved', { count: remainingCount });
   if (remainingCount > 0) return t('plan.notExhausted', { remainingCount, limit });
   const message = t('plan.exhausted', { limit, date: formatDate(quotaResetDate, 'd MMMM') });
   return waitingCount > 0

@@ -1,3 +1,5 @@
+import { setDraftText } from '@/domain/fields/editing';
+import { saveCardEdits } from '@/storage/captures';
 import { FIRST_HISTORY_CURSOR, listHistoryPage } from '@/storage/history';
 import { listLaterPages } from '@/storage/pages';
 import { PHOTOS } from '@dev/fakes/photos';
@@ -53,6 +55,22 @@ test.each(['', '佐藤', 'hanako'])('History finds one capture for "%s"', async 
   await addPhoto();
 
   expect(await searchHistory(query)).toEqual([captureId]);
+});
+
+test("an edit of a card that predates a page's reply keeps that page's entries", async () => {
+  const { addPhoto, readCard, runtime, apiStub } = await startFront();
+  const staleCard = await readCard();
+  apiStub.setState({ overrides: { fields: { emails: ['studio@example.com'] } } });
+  await addPhoto();
+  const path = { fieldId: 'emails', cell: { entryKey: '0', column: 'value' } };
+
+  const changes = setDraftText(staleCard, path, 'maya@example.com');
+  await saveCardEdits(runtime.database, { ...staleCard, ...changes }, staleCard.edits);
+
+  expect((await readCard()).edits.emails.map(({ values }) => values.value)).toEqual([
+    'maya@example.com',
+    'studio@example.com',
+  ]);
 });
 
 test('a page uses no capture', async () => {

@@ -1,7 +1,7 @@
 import { getCardFields } from '@/domain/fields/cardValues';
 import { setDraftText } from '@/domain/fields/editing';
 import { getPageStatus } from '@/domain/pages/pageStatus';
-import { updateCapture } from '@/storage/captures';
+import { countCapturesWaitingForQuota, updateCapture } from '@/storage/captures';
 import { findNote } from '@/storage/notes';
 import { PHOTOS } from '@dev/fakes/photos';
 import { createUsedQuota } from '@dev/testing/quota';
@@ -158,4 +158,14 @@ test('the text of a flagged photo is not saved', async () => {
   const { id } = await processPhoto(PHOTOS.membershipCard);
 
   expect(await savePhoneText(runtime, id)).toEqual({ status: 'cancelled' });
+});
+
+test('a card and its page count as one capture that waits for the quota', async () => {
+  const { runtime, captureId, imaging, reconnect } = await startFilledInCard();
+  await addPage(runtime, captureId, { uri: imaging.createPhoto(PHOTOS.receipt) });
+  await runtime.quota.saveState(createUsedQuota(15));
+
+  await reconnect();
+
+  expect(await countCapturesWaitingForQuota(runtime.database)).toBe(1);
 });

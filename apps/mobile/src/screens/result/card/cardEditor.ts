@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { hideToast } from '@/components/toast/toastStore';
-import type { EditChanges } from '@/domain/fields/editing';
+import type { Capture } from '@/domain/capture';
 import { type FieldPath, isSameRow } from '@/domain/fields/fieldPath';
 import { fillEmptyDate, isDateField } from '@/domain/fields/pickerValue';
+import { rebaseInput } from '@/domain/pages/rebaseEdits';
 import type { Clock } from '@/services/system';
 import type { EditWriter } from '@/state/cardEdits';
 
@@ -22,12 +23,12 @@ export function createCardEditor(
   clock: Clock,
 ): CardEditor {
   const activePathStore = createStore<FieldPath | null>(() => null);
-  let undoChanges: EditChanges = {};
+  let captureBeforeEditing: Capture | null = null;
 
   function stepToPath(path: FieldPath | null): void {
     const capture = getEditedCapture();
     if (capture && path && !isSameRow(activePathStore.getState(), path)) {
-      undoChanges = { edits: capture.edits, confirmedFields: capture.confirmedFields };
+      captureBeforeEditing = capture;
       hideToast();
     }
     publishChanges();
@@ -46,7 +47,7 @@ export function createCardEditor(
       }
     },
     cancelEditing() {
-      saveChanges(() => undoChanges);
+      saveChanges((capture) => rebaseInput(captureBeforeEditing ?? capture, capture));
       stepToPath(null);
     },
   };

@@ -39,3 +39,18 @@ test('with camera access off, Add page offers the settings', async () => {
 
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
+
+test('a back that is taken while Android kills the app joins its card at launch', async () => {
+  const app = await renderCard('businessCard', { fields: { website: null } });
+  const { imagePicker } = app.services;
+  app.apiStub.setState({ overrides: {} });
+  jest.spyOn(imagePicker, 'takePhoto').mockReturnValue(new Promise(() => undefined));
+  await app.pressButton('Add back');
+  await app.pressButton('Take a photo');
+  const photo = { uri: app.imaging.createPhoto(PHOTOS.receipt) };
+  jest.spyOn(imagePicker, 'getPendingPhoto').mockResolvedValueOnce(photo);
+
+  await app.restartApp();
+
+  expect(await screen.findByText('fernhill.example.com')).toBeOnTheScreen();
+});

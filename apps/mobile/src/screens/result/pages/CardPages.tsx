@@ -17,6 +17,7 @@ import { useRuntime } from '@/state/RuntimeContext';
 import { useLaterPages } from '@/state/usePages';
 import { addPage } from '@/workflows/capture/addPage';
 import { deleteCapture } from '@/workflows/capture/deleteCapture';
+import { savePageTarget } from '@/workflows/capture/interruptedPage';
 import { useCaptureId, useCard, useCardEditor } from '../card/CardContext';
 import { KindPanel } from '../panels/KindPanel';
 import { PageOfferContext } from './AddPageButton';
@@ -49,6 +50,12 @@ export function CardPages({ kind }: { kind: CaptureKind }): ReactNode {
   function openSourceSheet(): void {
     setActivePath(null);
     setIsChoosingSource(true);
+    savePageTarget(runtime, captureId).catch(runtime.reportError);
+  }
+
+  function closeSourceSheet(): void {
+    setIsChoosingSource(false);
+    savePageTarget(runtime, null).catch(runtime.reportError);
   }
 
   function openPage(page?: Capture): void {
@@ -82,7 +89,7 @@ export function CardPages({ kind }: { kind: CaptureKind }): ReactNode {
           title={label}
           message={t('pages.addMessage', { count: MAX_PAGE_COUNT })}
           onPhoto={submitPhoto}
-          onClose={() => setIsChoosingSource(false)}
+          onClose={closeSourceSheet}
         />
       )}
       {promptPageId && (
