@@ -55,6 +55,14 @@ test("a receipt's photo survives the orphan sweep", async () => {
   expect(await services.fileStore.listFiles()).toEqual([imagePath]);
 });
 
+test('a very long receipt keeps its full-size copy for the report', async () => {
+  const { attachPhoto, services } = await startWithExpense();
+
+  const card = await attachPhoto({ width: 600, height: 6000, texts: ['Total 23.40'] });
+
+  expect(await services.fileStore.listFiles()).toEqual([card.imagePath, card.tileSourcePath]);
+});
+
 test("Clear all data deletes a receipt's photo", async () => {
   const { runtime, attachPhoto, services } = await startWithExpense();
   await attachPhoto();

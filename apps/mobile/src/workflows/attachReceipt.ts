@@ -6,18 +6,19 @@ import { type Expense, isZeroAmount } from '@/domain/expense';
 import { toLocalDateTime } from '@/domain/localTime';
 import { needsTiling } from '@/domain/tiling';
 import type { ImageFile, SourcePhoto } from '@/services/imaging';
-import { CAPTURES_DIRECTORY } from '@/services/persistence';
 import { insertCapture } from '@/storage/captures';
 import { findExpense, updateExpense } from '@/storage/expenses';
 import { logExpenseAction } from './actions/logExpense';
 import { addCutoutInBackground } from './capture/cutout';
 import { inspectPhoto } from './capture/inspectPhoto';
-import { MAX_LONG_EDGE_PX, NEW_CAPTURE_DEFAULTS } from './capture/storePhoto';
+import { getImagePaths, MAX_LONG_EDGE_PX, NEW_CAPTURE_DEFAULTS } from './capture/storePhoto';
 import type { WorkflowContext } from './workflowContext';
 
 /** `image` is a temporary file. An `unsure` photo is attached only if the user agrees. */
 export type CheckedReceipt = {
   image: ImageFile;
+  /** The temporary full-size copy of a very tall photo, from which the report is printed. */
+  fullSizeUri: string | null;
   takenAt?: LocalDateTime;
   sensitivity: 'clear' | 'unsure';
   textLines: TextLine[];
@@ -40,27 +41,36 @@ export async function checkReceipt(
       return null;
     }
     const { takenAt } = photo;
-    return { image, takenAt, sensitivity, textLines: sensitivity === 'clear' ? textLines : [] };
+    const fullSizeUri = tileSourceUri && (await imageEditor.renderJpeg(tileSourceUri, {})).uri;
+    return {
+      image,
+      fullSizeUri,
+      takenAt,
+      sensitivity,
+      textLines: sensitivity === 'clear' ? textLines : [],
+    };
   } finally {
     await fileStore.deleteTemporaryFile(photo.uri);
   }
 }
 
-export function discardReceipt(
+export async function discardReceipt(
   { services }: WorkflowContext,
-  { image }: CheckedReceipt,
+  { image, fullSizeUri }: CheckedReceipt,
 ): Promise<void> {
-  return services.fileStore.deleteTemporaryFile(image.uri);
+  await services.fileStore.deleteTemporaryFile(image.uri);
+  if (fullSizeUri) await services.fileStore.deleteTemporaryFile(fullSizeUri);
 }
 
 /** Returns a receipt's card that holds the values of `expense`, and counts as logged. */
 function buildLoggedCard(
   { services, settings }: WorkflowContext,
-  { image, takenAt, sensitivity, textLines }: CheckedReceipt,
+  { image, fullSizeUri, takenAt, sensitivity, textLines }: CheckedReceipt,
   { id: targetId, merchant, amount, currency, date, tax, category, tag }: Expense,
 ): Capture {
   const id = services.createUuid();
   const createdAt = services.clock.getNow();
+  const { imagePath, tileSourcePath } = getImagePaths(id);
   // A card has no tax of zero.
   const taxText = tax === null || isZeroAmount(tax) ? '' : tax;
   const card: Capture = {
@@ -68,10 +78,10 @@ function buildLoggedCard(
     id,
     createdAt,
     capturedAt: takenAt ?? toLocalDateTime(createdAt),
-    imagePath: `${CAPTURES_DIRECTORY}/${id}.jpg`,
+    imagePath,
     imageWidth: image.width,
     imageHeight: image.height,
-    tileSourcePath: null,
+    tileSourcePath: fullSizeUri && tileSourcePath,
     state: { status: 'ready', sensitivity },
     textLines,
     kind: 'receipt',
@@ -99,6 +109,9 @@ export function attachReceipt(
     }
     const card = buildLoggedCard(context, receipt, expense);
     await services.fileStore.storeTemporaryFile(receipt.image.uri, card.imagePath);
+    if (receipt.fullSizeUri && card.tileSourcePath) {
+      await services.fileStore.storeTemporaryFile(receipt.fullSizeUri, card.tileSourcePath);
+    }
     await insertCapture(database, card);
     await updateExpense(database, expenseId, { captureId: card.id });
     addCutoutInBackground(context, card);

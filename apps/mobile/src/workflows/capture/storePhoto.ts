@@ -23,6 +23,11 @@ export const NEW_CAPTURE_DEFAULTS = {
   translation: null,
 } satisfies Partial<Capture>;
 
+export function getImagePaths(captureId: string): { imagePath: string; tileSourcePath: string } {
+  const basePath = `${CAPTURES_DIRECTORY}/${captureId}`;
+  return { imagePath: `${basePath}.jpg`, tileSourcePath: `${basePath}-full.jpg` };
+}
+
 /** Normalizes `photo`, stores it as an unchecked capture and returns the capture's id. */
 export function storePhoto(
   { services, database, locks }: WorkflowContext,
@@ -32,8 +37,7 @@ export function storePhoto(
   const { fileStore, imageEditor } = services;
   const id = photo.captureId ?? services.createUuid();
   const createdAt = services.clock.getNow();
-  const imagePath = `${CAPTURES_DIRECTORY}/${id}.jpg`;
-  const tileSourcePath = `${CAPTURES_DIRECTORY}/${id}-full.jpg`;
+  const { imagePath, tileSourcePath } = getImagePaths(id);
 
   return locks.files.runExclusive(async () => {
     try {
