@@ -83,6 +83,14 @@ test('a long table repeats its header, on pages whose count is known before prin
   ]);
 });
 
+test('the signatures are never alone on a page', async () => {
+  const { printReport } = await prepareReport(Array(16).fill({}));
+
+  const { pageTexts } = await printReport();
+
+  expect(pageTexts[1]).toMatch(/Totals by category .* Submitted by/);
+});
+
 test('a very long receipt is printed in sections of its full-size copy', async () => {
   const longReceipt = { ...PHOTOS.receipt, width: 800, height: 4400 };
   const { printReport, services } = await prepareReport([{}], longReceipt);

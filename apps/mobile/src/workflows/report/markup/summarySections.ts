@@ -217,16 +217,26 @@ function createSignatures(): Section<Html> {
   return { header: NO_HEADER, rows: [createBlock(SIGNATURES_HEIGHT, content)] };
 }
 
+/** Keeps `sections` on one page, so they must be short. */
+function joinSections(sections: Section<Html>[]): Section<Html> {
+  const blocks = sections.flatMap(({ header, rows }) => [header, ...rows]);
+  const height = blocks.reduce((sum, block) => sum + block.height, 0);
+  const content = html`${blocks.map((block) => block.content)}`;
+  return { header: NO_HEADER, rows: [{ height, content }] };
+}
+
 export function listSummarySections(input: SummaryInput): Section<Html>[] {
   const { report, contentWidth } = input;
+  const categoryTables = splitIntoChunks(report.currencyTotals, MAX_CATEGORY_CURRENCY_COUNT).map(
+    (totals) => createCategoryTable(totals, contentWidth),
+  );
   return [
     createHeading(input),
     createExpenseTable(input),
     createCurrencyTable(input),
     createFootnote(report),
-    ...splitIntoChunks(report.currencyTotals, MAX_CATEGORY_CURRENCY_COUNT).map((totals) =>
-      createCategoryTable(totals, contentWidth),
-    ),
-    createSignatures(),
+    ...categoryTables.slice(0, -1),
+    // Nobody signs an otherwise empty page.
+    joinSections([...categoryTables.slice(-1), createSignatures()]),
   ];
 }
