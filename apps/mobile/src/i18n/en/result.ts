@@ -128,5 +128,7 @@ export const result = {
     confirm: 'Delete capture',
     message:
       'Its photos, details and chat are deleted. Anything you made from it stays, and a note of unreadable writing keeps the photo.',
+    receiptMessage:
+      'Its photos, details and chat are deleted. The expense stays, but your reports will have no receipt for it.',
   },
 } as const;

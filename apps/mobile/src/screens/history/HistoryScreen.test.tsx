@@ -130,6 +130,14 @@ test('the accessibility action deletes a capture after a confirmation', async ()
   expect(screen.getByText('No captures yet — snap something.')).toBeOnTheScreen();
 });
 
+test('deleting a logged capture warns that its expense loses the receipt', async () => {
+  await renderHistory(['receipt', 'Log expense']);
+
+  runDeleteAction(/Caffè Lumina/);
+
+  expect(await screen.findByText(/your reports will have no receipt/)).toBeOnTheScreen();
+});
+
 test('a note replaces its deleted capture', async () => {
   const { pressButton } = await renderHistory(['whiteboard', 'Save note']);
   runDeleteAction(/Spring launch plan/);
