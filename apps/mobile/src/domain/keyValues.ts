@@ -1,14 +1,14 @@
 /** The values by which a list tells one card from another. */
 import { z } from 'zod';
 
-import type { LocalDateTime } from '@/api/generated';
+import type { LocalDate, LocalDateTime } from '@/api/generated';
 import type { Capture } from './capture';
 import { getEntryPath, listScheduleEntries } from './checklist/scheduleEntries';
 import { getBookingType } from './fields/booking';
 import { type CardFields, getCardFields } from './fields/cardValues';
 import type { FieldId } from './fields/descriptors';
 import { isValueUncertain } from './fields/editing';
-import { DAY_MS, getDatePart, getWallClockDurationMs } from './localTime';
+import { addWallClockDays, DAY_MS, getDatePart, getWallClockDurationMs } from './localTime';
 
 /** `isUncertain`: the card flags the value. */
 const valueSchema = z.object({ isUncertain: z.boolean() });
@@ -87,4 +87,14 @@ export function listKeyValues(capture: Capture): KeyValue[] {
   return [findEventDays, findScheduleDays, findAmount, findDueDate, findCompany].flatMap(
     (findValue) => findValue(capture, fields) ?? [],
   );
+}
+
+/**
+ * Returns the day after a card's event, on which the event may still be running in the phone's time
+ * zone. Returns null for a card without an event, and for a flagged date, which may be misread.
+ */
+export function getLastToDoDate(keyValues: KeyValue[]): LocalDate | null {
+  const days = keyValues.find((value) => value.type === 'days');
+  if (!days || days.isUncertain) return null;
+  return getDatePart(addWallClockDays(`${days.lastDate}T00:00:00`, 1));
 }

@@ -43,6 +43,13 @@ export function listSearchTerms(text: string): string[] {
   return normalizeSearchText(text).match(/\S+/g) ?? [];
 }
 
+/** Adds the stored spelling of a number that is typed like "312-555-0142" or "1204,50". */
+export function listTermSpellings(term: string): string[] {
+  if (/^\d+,\d{1,2}$/.test(term)) return [term, term.replace(',', '.')];
+  if (/^[(+]*\d[\d()/-]*$/.test(term)) return [...new Set([term, term.replace(/[()/-]/g, '')])];
+  return [term];
+}
+
 /** A search matches each of its terms by itself, so every word needs to be stored only once. */
 export function buildSearchText(values: string[]): string {
   return [...new Set(listSearchTerms(values.join(' ')))].join(' ');

@@ -15,8 +15,9 @@ import { type PagedRows, usePagedRows } from './usePagedRows';
 
 export function useHistoryEntries(filter: HistoryFilter): PagedRows<HistoryEntry> {
   const { database } = useRuntime();
-  return usePagedRows(['history', filter], FIRST_HISTORY_CURSOR, (cursor) =>
-    listHistoryPage(database, filter, cursor),
+  const today = useClock(toLocalDate);
+  return usePagedRows(['history', filter, today], FIRST_HISTORY_CURSOR, (cursor) =>
+    listHistoryPage(database, filter, today, cursor),
   );
 }
 

@@ -59,6 +59,7 @@ test.each(['', 'bakery'])('History lists a corrupt capture for the query %j', as
   const page = await listHistoryPage(
     runtime.database,
     { scope: 'all', query },
+    '2027-01-09',
     FIRST_HISTORY_CURSOR,
   );
 

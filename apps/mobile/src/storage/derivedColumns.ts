@@ -6,7 +6,7 @@ import { getCardTitle, getDisplayValue } from '@/domain/fields/cardValues';
 import { getFieldDescriptor } from '@/domain/fields/descriptors';
 import { listFieldPaths } from '@/domain/fields/drafts';
 import { type FieldPath, getTextFormat } from '@/domain/fields/fieldPath';
-import { listKeyValues } from '@/domain/keyValues';
+import { getLastToDoDate, listKeyValues } from '@/domain/keyValues';
 import { buildSearchText } from '@/domain/searchText';
 import { formatFieldValue } from '@/i18n/fieldText';
 import { formatDate, formatTime } from '@/i18n/formatters';
@@ -14,12 +14,19 @@ import { i18n } from '@/i18n/i18n';
 import type { captures } from './schema';
 
 /** Increase it when a rule or a searchable string changes. Launch then rebuilds the older rows. */
-export const DERIVED_VERSION = 1;
+export const DERIVED_VERSION = 2;
 export const STALE_DERIVED_VERSION = 0;
 
 type DerivedColumns = Pick<
   typeof captures.$inferSelect,
-  'title' | 'searchText' | 'isToDo' | 'keyValues' | 'agenda' | 'lastAgendaDate' | 'derivedVersion'
+  | 'title'
+  | 'searchText'
+  | 'isToDo'
+  | 'lastToDoDate'
+  | 'keyValues'
+  | 'agenda'
+  | 'lastAgendaDate'
+  | 'derivedVersion'
 >;
 
 function removeSeparators(text: string): string {
@@ -56,11 +63,13 @@ function listSearchValues(capture: Capture): string[] {
 export function getDerivedColumns(capture: Capture): DerivedColumns {
   const hasCard = capture.state.status === 'ready' && !capture.parentId;
   const agenda = hasCard ? listAgendaItems(capture) : [];
+  const keyValues = hasCard ? listKeyValues(capture) : [];
   return {
     title: getCardTitle(capture),
     searchText: buildSearchText(listSearchValues(capture)),
     isToDo: hasCard && isToDo(capture),
-    keyValues: hasCard ? listKeyValues(capture) : [],
+    lastToDoDate: getLastToDoDate(keyValues),
+    keyValues,
     agenda,
     lastAgendaDate: getLastAgendaDate(agenda),
     derivedVersion: DERIVED_VERSION,

@@ -11,10 +11,15 @@ async function startHistory() {
   const { database, services } = context.runtime;
 
   /** Returns the titles of each page. */
-  async function listPages(filter) {
+  async function listPages(filter, today = '2027-01-09') {
     const pages = [];
     for (let cursor = FIRST_HISTORY_CURSOR; cursor !== null;) {
-      const page = await listHistoryPage(database, { scope: 'all', query: '', ...filter }, cursor);
+      const page = await listHistoryPage(
+        database,
+        { scope: 'all', query: '', ...filter },
+        today,
+        cursor,
+      );
       pages.push(page.rows.map(({ title }) => title));
       cursor = page.nextCursor;
     }
@@ -25,7 +30,7 @@ async function startHistory() {
     ...context,
     database,
     listPages,
-    listTitles: async (filter) => (await listPages(filter)).flat(),
+    listTitles: async (filter, today?) => (await listPages(filter, today)).flat(),
     addCard(kind, overrides = {}) {
       context.apiStub.setState({ kind, overrides });
       return context.processPhoto();
@@ -109,10 +114,12 @@ test.each([
 test.each([
   ['1,204.50', 'receipt', { total: '1204.50' }],
   ['1204.50', 'receipt', { total: '1204.50' }],
+  ['1204,50', 'receipt', { total: '1204.50' }],
   ['22 Feb', 'poster', { start: '2027-02-22T19:30:00' }],
   ['Monday February 22', 'bill', { dueDate: '2027-02-22' }],
   ['22 Jan', 'schedule', {}],
   ['3125550142', 'businessCard', { phones: ['+1 312-555-0142'] }],
+  ['(312) 555-0142', 'businessCard', { phones: ['+1 312 555 0142'] }],
   ['55779911', 'bill', { account: '5577 9911' }],
   ['boarding pass', 'boardingPass', {}],
   ['wifi', 'wifi', {}],
@@ -212,6 +219,28 @@ test('a card leaves the scope "toDo" when its main action has run', async () => 
   expect(await listTitles({ scope: 'toDo' })).toEqual(['Blue Hour Jazz']);
 });
 
+test.each([
+  ['2027-01-24', 1],
+  ['2027-01-25', 0],
+])('on %s, the scope "toDo" has %d event of 23 January', async (today, expectedCount) => {
+  const { database, addCard, listTitles } = await startHistory();
+  await addCard('poster');
+
+  expect(await listTitles({ scope: 'toDo' }, today)).toHaveLength(expectedCount);
+  expect((await readHistoryOverview(database, today)).toDoCount).toBe(expectedCount);
+});
+
+test.each([
+  ['an overdue bill', 'bill', {}],
+  ['a running exhibition', 'poster', { fields: { end: '2027-06-30T18:00:00' } }],
+  ['a past event whose date is flagged', 'poster', { uncertainFields: ['start'] }],
+])('%s stays in the scope "toDo"', async (_, kind, overrides) => {
+  const { addCard, listTitles } = await startHistory();
+  await addCard(kind, overrides);
+
+  expect(await listTitles({ scope: 'toDo' }, '2027-06-01')).toHaveLength(1);
+});
+
 test('the overview counts the cards that are left to do', async () => {
   const { database, addCard, processPhoto } = await startHistory();
   await addCard('poster');
@@ -253,6 +282,6 @@ test('search finds an edit that was being typed when the app was killed', async 
   const { runtime } = await restartRuntime();
 
   const filter = { scope: 'all', query: 'quayside' } as const;
-  const page = await listHistoryPage(runtime.database, filter, FIRST_HISTORY_CURSOR);
+  const page = await listHistoryPage(runtime.database, filter, '2027-01-09', FIRST_HISTORY_CURSOR);
   expect(page.rows).toHaveLength(1);
 });

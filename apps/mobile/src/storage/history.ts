@@ -1,4 +1,4 @@
-import { and, type Column, count, desc, eq, gte, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, count, desc, eq, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CaptureKind, LocalDate } from '@/api/generated';
 import { zCaptureKind } from '@/api/generated/zod.gen';
@@ -12,7 +12,7 @@ import {
   type NoteEntry,
 } from '@/domain/history';
 import { keyValuesSchema } from '@/domain/keyValues';
-import { listSearchTerms } from '@/domain/searchText';
+import { listSearchTerms, listTermSpellings } from '@/domain/searchText';
 import { type CaptureAgenda, getMinAgendaDate } from '@/domain/upcomingItems';
 import { IS_FIRST_PAGE, parseStateColumns, STATE_COLUMNS } from './captureRow';
 import { type Database, type QueryBuilder, ROW_ID } from './database';
@@ -45,7 +45,9 @@ function matchesQuery(searchText: Column, query: string): SQL | undefined {
   // Beside a word, a short number must match a whole number: "2 Feb" does not find "14 Feb 2027".
   const shortNumbers = /\p{L}/u.test(query) ? terms.filter((term) => /^\d\d?$/.test(term)) : [];
   return and(
-    ...terms.map((term) => sql`instr(${searchText}, ${term}) > 0`),
+    ...terms.map((term) =>
+      or(...listTermSpellings(term).map((spelling) => sql`instr(${searchText}, ${spelling}) > 0`)),
+    ),
     ...shortNumbers.map((term) => sql`' ' || ${searchText} || ' ' glob ${`*[^0-9]${term}[^0-9]*`}`),
   );
 }
@@ -55,14 +57,23 @@ function hasKind(kind: CaptureKind | SQL): SQL | undefined {
   return and(eq(captures.kind, kind), eq(captures.status, 'ready'), IS_FIRST_PAGE);
 }
 
-function isInScope(scope: Exclude<HistoryFilter['scope'], 'notes'>): SQL | undefined {
+function isToDoOn(today: LocalDate): SQL {
+  const { isToDo, lastToDoDate } = captures;
+  return sql`(${eq(isToDo, true)} and ${or(isNull(lastToDoDate), gte(lastToDoDate, today))})`;
+}
+
+function isInScope(
+  scope: Exclude<HistoryFilter['scope'], 'notes'>,
+  today: LocalDate,
+): SQL | undefined {
   if (scope === 'all') return IS_FIRST_PAGE;
-  return scope === 'toDo' ? eq(captures.isToDo, true) : hasKind(scope);
+  return scope === 'toDo' ? isToDoOn(today) : hasKind(scope);
 }
 
 async function selectCaptureEntries(
   builder: QueryBuilder,
   { scope, query }: HistoryFilter,
+  today: LocalDate,
   offset: number,
 ): Promise<CaptureEntry[]> {
   if (scope === 'notes') return [];
@@ -77,11 +88,11 @@ async function selectCaptureEntries(
       cutoutPath: captures.cutoutPath,
       completedActions: captures.completedActions,
       keyValues: captures.keyValues,
-      isToDo: captures.isToDo,
+      isToDo: isToDoOn(today).mapWith(Boolean),
     })
     .from(captures)
     // The match comes first, because the scope's columns are at the end of a long row.
-    .where(and(matchesQuery(captures.searchText, query), isInScope(scope)))
+    .where(and(matchesQuery(captures.searchText, query), isInScope(scope, today)))
     .orderBy(desc(captures.createdAt), desc(ROW_ID))
     .limit(PAGE_SIZE)
     .offset(offset);
@@ -123,11 +134,12 @@ async function selectNoteEntries(
 export function listHistoryPage(
   database: Database,
   filter: HistoryFilter,
+  today: LocalDate,
   { captureOffset, noteOffset }: HistoryCursor,
 ): Promise<Page<HistoryEntry, HistoryCursor>> {
   return database.runQuery(async (builder) => {
     const noteEntries = await selectNoteEntries(builder, filter, noteOffset);
-    const captureEntries = await selectCaptureEntries(builder, filter, captureOffset);
+    const captureEntries = await selectCaptureEntries(builder, filter, today, captureOffset);
     const entries = [...noteEntries, ...captureEntries]
       .sort((first, second) => second.createdAt.getTime() - first.createdAt.getTime())
       .slice(0, PAGE_SIZE);
@@ -156,11 +168,11 @@ async function selectCapturedKinds(builder: QueryBuilder): Promise<CaptureKind[]
   return rows.map((row) => row.kind);
 }
 
-async function selectToDoCount(builder: QueryBuilder): Promise<number> {
+async function selectToDoCount(builder: QueryBuilder, today: LocalDate): Promise<number> {
   const toDoRows = builder
     .select({ isToDo: captures.isToDo })
     .from(captures)
-    .where(isInScope('toDo'))
+    .where(isToDoOn(today))
     .limit(MAX_TO_DO_COUNT + 1);
   const [row] = await builder.select({ count: count() }).from(toDoRows.as('to_do_rows'));
   return row?.count ?? 0;
@@ -189,7 +201,7 @@ export function readHistoryOverview(
       hasCaptures: captureRows.length > 0,
       hasNotes: noteRows.length > 0,
       kinds: await selectCapturedKinds(builder),
-      toDoCount: await selectToDoCount(builder),
+      toDoCount: await selectToDoCount(builder, today),
       agendas: await selectAgendas(builder, today),
     };
   });

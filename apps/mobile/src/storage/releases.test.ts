@@ -106,7 +106,7 @@ test('History finds a card by the name of its kind, and shows its key value', as
   const { database } = await openRelease();
 
   const filter = { scope: 'all', query: 'receipt' } as const;
-  const { rows } = await listHistoryPage(database, filter, FIRST_HISTORY_CURSOR);
+  const { rows } = await listHistoryPage(database, filter, '2027-01-09', FIRST_HISTORY_CURSOR);
 
   expect(rows).toMatchObject([{ keyValues: [{ amount: '25.40', currency: 'EUR' }] }]);
 });

@@ -69,6 +69,7 @@ export const captures = sqliteTable(
     tag: text(),
     // derivedColumns.ts computes these from the other columns on every write.
     isToDo: integer({ mode: 'boolean' }).notNull().default(false),
+    lastToDoDate: text(),
     keyValues: json(),
     agenda: json(),
     lastAgendaDate: text(),
@@ -80,7 +81,7 @@ export const captures = sqliteTable(
     index('captures_kind_created_at').on(table.kind, table.createdAt),
     index('captures_status').on(table.status),
     index('captures_pending_reason').on(table.pendingReason),
-    index('captures_is_to_do_created_at').on(table.isToDo, table.createdAt),
+    index('captures_to_do').on(table.isToDo, table.createdAt, table.lastToDoDate),
     index('captures_last_agenda_date').on(table.lastAgendaDate),
     index('captures_derived_version').on(table.derivedVersion),
     index('captures_counted_month_key').on(table.countedMonthKey),

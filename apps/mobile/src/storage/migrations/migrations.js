@@ -10,6 +10,7 @@ import m0005 from './0005_tax_and_tag.sql';
 import m0006 from './0006_history_columns.sql';
 import m0007 from './0007_pending_reason_index.sql';
 import m0008 from './0008_search_index.sql';
+import m0009 from './0009_last_to_do_date.sql';
 
   export default {
     journal,
@@ -22,7 +23,8 @@ m0004,
 m0005,
 m0006,
 m0007,
-m0008
+m0008,
+m0009
     }
   }
   

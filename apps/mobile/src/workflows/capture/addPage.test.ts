@@ -31,7 +31,12 @@ async function startFront() {
     },
     async searchHistory(query) {
       const filter = { scope: 'all', query };
-      const { rows } = await listHistoryPage(runtime.database, filter, FIRST_HISTORY_CURSOR);
+      const { rows } = await listHistoryPage(
+        runtime.database,
+        filter,
+        '2027-01-09',
+        FIRST_HISTORY_CURSOR,
+      );
       return rows.map(({ id }) => id);
     },
   };
