@@ -69,7 +69,8 @@ def resolve_day(sentence: Sentence, capture: Capture) -> date | None:
         is_day_first=is_day_first_locale(capture.locale or "en-US"),
         direction="future",
     )
-    return day.value if day.value and not day.is_uncertain and day.value.year in VALID_YEARS else None
+    is_valid = day.value and not day.is_uncertain and day.value.year in VALID_YEARS
+    return day.value if is_valid else None
 
 
 def create_quoted_event(sentence: Sentence, capture: Capture) -> ChatAction | None:

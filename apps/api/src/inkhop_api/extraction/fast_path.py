@@ -51,12 +51,10 @@ def parse_text_lines(extraction_input: ExtractionInput) -> PhoneExtraction | Non
     if not (lines := convert_text_lines(extraction_input.text_lines, image_size)):
         return None
     extraction = parse_lines(lines, context, kind_hint)
-    kind = KINDS[extraction.kind]
-    # Decoding the image takes longer than parsing, so other kinds are not searched for a barcode.
-    if (kind.barcode_parsers or kind.may_caption_barcode) and (
-        barcode := read_barcode_extraction(decode_jpeg(extraction_input.jpeg_bytes, "L"), context)
-    ):
-        extraction = parse_with_barcode(lines, barcode, context, kind_hint)
+    if format_names := KINDS[extraction.kind].searched_barcode_formats:
+        image = decode_jpeg(extraction_input.jpeg_bytes, "L")
+        if barcode := read_barcode_extraction(image, context, format_names):
+            extraction = parse_with_barcode(lines, barcode, context, kind_hint)
     is_well_read = not is_poorly_read(lines) and has_certain_orientation(lines)
     return PhoneExtraction(extraction, is_well_read)
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from PIL.Image import Image
 
-from inkhop_api.extraction.barcodes.search import find_barcode_payloads
+from inkhop_api.extraction.barcodes.search import ALL_FORMATS, find_barcode_payloads
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValues
 from inkhop_api.extraction.fields import CaptureKind
@@ -28,7 +28,9 @@ def parse_payload(payload: str, context: CaptureContext) -> BarcodeExtraction | 
     return None
 
 
-def read_barcode_extraction(image: Image, context: CaptureContext) -> BarcodeExtraction | None:
+def read_barcode_extraction(
+    image: Image, context: CaptureContext, format_names: str = ALL_FORMATS
+) -> BarcodeExtraction | None:
     """Return the fields of the first barcode in `image` that holds a pass, contact or event."""
-    payloads = find_barcode_payloads(image)
+    payloads = find_barcode_payloads(image, format_names)
     return next(filter(None, (parse_payload(payload, context) for payload in payloads)), None)

@@ -8,7 +8,9 @@ from itertools import product
 import zxingcpp
 from PIL.Image import Image
 
-BARCODE_FORMATS = zxingcpp.barcode_formats_from_str("QRCode,PDF417,Aztec,DataMatrix")
+ALL_FORMATS = "QRCode,PDF417,Aztec,DataMatrix"
+# The search for this format alone takes a seventh of the time.
+QR_FORMAT = "QRCode"
 SEARCH_CPU_BUDGET_SECONDS = 0.5
 MAX_CPU_SECONDS_PER_PIXEL = 1e-7
 # One search cannot be interrupted, and on noise its time grows faster than the area. A tile holds
@@ -22,10 +24,11 @@ def estimate_search_seconds(image: Image) -> float:
     return min(MAX_CPU_SECONDS_PER_PIXEL * image.width * image.height, SEARCH_CPU_BUDGET_SECONDS)
 
 
-def find_barcode_payloads(image: Image) -> Iterator[str]:
+def find_barcode_payloads(image: Image, format_names: str = ALL_FORMATS) -> Iterator[str]:
+    formats = zxingcpp.barcode_formats_from_str(format_names)
     deadline = time.thread_time() + SEARCH_CPU_BUDGET_SECONDS
     for view in _generate_views(image.convert("L")):
-        barcodes = zxingcpp.read_barcodes(view, BARCODE_FORMATS, text_mode=zxingcpp.TextMode.Plain)
+        barcodes = zxingcpp.read_barcodes(view, formats, text_mode=zxingcpp.TextMode.Plain)
         yield from (barcode.text for barcode in barcodes)
         if time.thread_time() >= deadline:
             return

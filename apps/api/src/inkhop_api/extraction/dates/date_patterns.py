@@ -30,8 +30,9 @@ CJK_LAST_DAY = (
 SPELLED_DATE_TEMPLATE = "(?P<day><day_name>) <dates.date_connectors> (?P<month><month>)"
 # Where two patterns match the same text, the earlier one wins.
 DATE_TEMPLATES = (
-    # 2027年5月14日, 令和9年5月14日, 5월 14일, 5月14日(金)~16日
-    rf"(?:{ERA}? ?(?P<year>[0-9]{{1,4}}|元) ?[年년] ?)?(?<![0-9])(?P<month>{MONTH}) ?[月월] ?"
+    # 2027年5月14日, 令和9年5月14日, 5월 14일, 5月14日(金)~16日. The lookahead only saves time.
+    rf"(?=[0-9元{''.join(ERA_OFFSETS)}])(?:{ERA}? ?(?P<year>[0-9]{{1,4}}|元) ?[年년] ?)?"
+    rf"(?<![0-9])(?P<month>{MONTH}) ?[月월] ?"
     rf"(?P<day>{DAY})(?: ?[日号일]|(?![0-9])){CJK_LAST_DAY}",
     # R9.5.14
     rf"{ERA}(?P<year>[0-9]{{1,2}})[./](?P<month>{MONTH})[./](?P<day>{DAY})(?![0-9])",

@@ -34,8 +34,8 @@ class KindDefinition:
     parse_layout: Callable[[Layout, CaptureContext], FieldValues]
     barcode_parsers: tuple[BarcodeParser, ...] = ()
     merge_barcode: Callable[[FieldValues, FieldValues], FieldValues] = prefer_encoded_values
-    # A barcode with little text beside it is first classified as such a kind.
-    may_caption_barcode: bool = False
+    # The formats to search the image for if the phone's text lines give this kind.
+    searched_barcode_formats: str | None = None
 
     # The phone's text lines replace the server's OCR only if they fill one of `main_fields`, leave
     # none of `cross_checked_fields` uncertain, and fill none of `verbatim_fields`, which a phone's

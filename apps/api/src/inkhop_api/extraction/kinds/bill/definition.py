@@ -2,6 +2,7 @@
 
 from itertools import islice
 
+from inkhop_api.extraction.barcodes.search import QR_FORMAT
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValues
 from inkhop_api.extraction.fields import Amount, CurrencyCode, ExpenseCategory, LocalDate, Text
@@ -110,6 +111,7 @@ BILL = KindDefinition(
     collect_evidence=collect_evidence,
     parse_layout=parse_bill,
     barcode_parsers=(parse_epc_code, parse_swiss_code),
+    searched_barcode_formats=QR_FORMAT,
     main_fields=("total",),
     cross_checked_fields=("total", "account"),
     action_confidences={"createReminder": 0.95, "logExpense": 0.7},

@@ -2,6 +2,7 @@
 
 import re
 
+from inkhop_api.extraction.barcodes.search import ALL_FORMATS
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.fields import EventFields, LocalDateTime, Text, TimeZone
@@ -121,6 +122,7 @@ BOARDING_PASS = KindDefinition(
     parse_layout=parse_boarding_pass,
     barcode_parsers=(parse_bcbp,),
     merge_barcode=merge_bcbp,
+    searched_barcode_formats=ALL_FORMATS,
     main_fields=("start",),
     action_confidences={"createEvent": 0.96, "createReminder": 0.5},
 )

@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 from typing_extensions import TypeAliasType
 
+from inkhop_api.extraction.barcodes.search import QR_FORMAT
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue, FieldValues
 from inkhop_api.extraction.fields import MAX_LIST_LENGTH, EmailAddress, PhoneNumber, Text
@@ -119,6 +120,7 @@ BUSINESS_CARD = KindDefinition(
     evidence_weights=EVIDENCE_WEIGHTS,
     parse_layout=parse_business_card,
     barcode_parsers=(parse_vcard, parse_mecard),
+    searched_barcode_formats=QR_FORMAT,
     main_fields=("phones", "emails"),
     action_confidences={"addContact": 0.96, "createReminder": 0.45},
 )

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 
+from inkhop_api.extraction.barcodes.search import ALL_FORMATS
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValues
 from inkhop_api.extraction.fields import Amount, CurrencyCode, DocumentFields
@@ -91,7 +92,8 @@ LABEL = KindDefinition(
     evidence_weights=EVIDENCE_WEIGHTS,
     collect_evidence=collect_evidence,
     parse_layout=parse_label,
-    may_caption_barcode=True,
+    # The text may be only the caption of a barcode.
+    searched_barcode_formats=ALL_FORMATS,
     main_fields=("title", "price"),
     cross_checked_fields=("price",),
     action_confidences={"saveNote": 0.7, "logExpense": 0.6},

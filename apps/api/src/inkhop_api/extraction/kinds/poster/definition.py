@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from inkhop_api.extraction.barcodes.search import QR_FORMAT
 from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.schedule import DayRange, add_days, build_schedule, infer_period
 from inkhop_api.extraction.dates.time_spans import TimeSpan
@@ -99,6 +100,7 @@ POSTER = KindDefinition(
     parse_layout=parse_poster,
     barcode_parsers=(parse_vevent,),
     merge_barcode=merge_vevent,
+    searched_barcode_formats=QR_FORMAT,
     main_fields=("start",),
     action_confidences={"createEvent": 0.95, "createReminder": 0.5},
 )

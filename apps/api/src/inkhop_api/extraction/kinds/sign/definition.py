@@ -1,5 +1,6 @@
 """Signs."""
 
+from inkhop_api.extraction.barcodes.search import ALL_FORMATS
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValues, create_text_value
 from inkhop_api.extraction.fields import DocumentFields
@@ -68,7 +69,8 @@ SIGN = KindDefinition(
     field_model=DocumentFields,
     evidence_weights=EVIDENCE_WEIGHTS,
     parse_layout=parse_sign,
-    may_caption_barcode=True,
+    # The text may be only the caption of a barcode.
+    searched_barcode_formats=ALL_FORMATS,
     main_fields=("title", "body"),
     action_confidences={"saveNote": 0.6, "translate": 0.3},
     chat_intents=("full_text",),
