@@ -58,6 +58,10 @@ class DateSpan:
         """True for "1/2", which without a weekday is also a fraction or a page number."""
         return self.is_numeric and not self.has_year and self.weekday is None
 
+    @property
+    def has_two_orders(self) -> bool:
+        return self.is_numeric and all(reading.month <= 12 for reading in self.readings[:2])
+
     def order_readings(self, *, is_day_first: bool) -> tuple[PartialDate, ...]:
         """Return the readings, starting with the one in the local order of day and month."""
         if is_day_first or not self.is_numeric:

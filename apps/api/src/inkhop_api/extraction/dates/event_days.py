@@ -19,7 +19,6 @@ from inkhop_api.extraction.dates.schedule import add_days
 from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.layout.page import Layout
-from inkhop_api.extraction.values.country import detect_country
 
 RANGE_GAP_TEMPLATE = (
     rf"{ORDINAL}(?: ?<weekday>\.?)?{BRACKETED_WEEKDAY}"
@@ -41,8 +40,8 @@ class EventDays:
 
 def detect_printed_locale(layout: Layout) -> str | None:
     """Return a locale that orders day and month as `layout` does. English has both orders."""
-    if country := detect_country(layout.folded_text):
-        return f"und-{country}"
+    if layout.country:
+        return f"und-{layout.country}"
     return None if layout.language == "en" else layout.language
 
 
@@ -81,9 +80,9 @@ class EventDayReader:
                 yield EventDays(day.value, None, day.is_uncertain, span, span.end, other_days)
 
     def _resolve_day(self, span: DateSpan) -> FieldValue[date | None]:
-        if span.is_numeric and (index := self._proven_reading_index) is not None:
+        if span.has_two_orders and (index := self._proven_reading_index) is not None:
             span = replace(span, readings=(span.readings[index],), is_numeric=False)
-        is_day_first = span.is_numeric and self._is_day_first
+        is_day_first = span.has_two_orders and self._is_day_first
         today = self.context.captured_at.date()
         return resolve_date(span, today, is_day_first=is_day_first, direction=self.direction)
 

@@ -13,7 +13,6 @@ from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
-from inkhop_api.extraction.values.country import detect_country
 from inkhop_api.extraction.vocabulary import build_phrase_pattern
 from inkhop_api.text_folding import fold_text
 
@@ -52,10 +51,10 @@ def list_zone_candidates(layout: Layout, row: Row) -> Iterator[Candidate[str]]:
         if is_homonym and not leading_text.endswith(("m", "m.")):
             continue
         if is_labelled or len(leading_text) in time_ends:
-            zones = list_zones(match)
-            country = detect_country(layout.folded_text) if zones[1:] else ""
-            for zone in zones:
-                evidence = {"is_in_printed_country": COUNTRIES_BY_ZONE.get(zone, "?") == country}
+            for zone in list_zones(match):
+                evidence = {
+                    "is_in_printed_country": COUNTRIES_BY_ZONE.get(zone, "?") == layout.country
+                }
                 yield Candidate(zone, row.get_lines_in_span(*match.span()), evidence)
             # Further zones in the row belong to conversions of the first time.
             return

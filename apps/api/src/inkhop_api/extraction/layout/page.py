@@ -1,5 +1,6 @@
 """Recognized lines, arranged into rows in reading order, with geometric look-ups."""
 
+from collections import Counter
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
@@ -9,6 +10,7 @@ from typing import Self
 from inkhop_api.extraction.field_values import has_low_confidence
 from inkhop_api.extraction.layout.rows import Row, group_rows
 from inkhop_api.extraction.line import Line
+from inkhop_api.extraction.values.country import count_country_votes
 from inkhop_api.extraction.vocabulary import Vocabulary, load_vocabulary
 from inkhop_api.language_detection import detect_languages
 
@@ -41,6 +43,15 @@ class Layout:
     @cached_property
     def folded_text(self) -> str:
         return "\n".join(row.folded_text for row in self.rows)
+
+    @cached_property
+    def country_votes(self) -> Counter[str]:
+        """The number of addresses and identifiers that point to each ISO 3166 code."""
+        return count_country_votes(self.folded_text)
+
+    @property
+    def country(self) -> str | None:
+        return max(self.country_votes, key=self.country_votes.__getitem__, default=None)
 
     @cached_property
     def median_line_height(self) -> float:

@@ -47,12 +47,6 @@ ADDRESS_ENDING_PATTERN = re.compile(
 )
 
 
-def detect_country(folded_text: str) -> str | None:
-    """Return the ISO 3166 code that the addresses and identifiers in `folded_text` point to."""
-    votes = count_country_votes(folded_text)
-    return votes.most_common(1)[0][0] if votes else None
-
-
 def count_country_votes(folded_text: str) -> Counter[str]:
     codes = find_country_codes(folded_text)
     return Counter(code for code in codes if code and code in phonenumbers.SUPPORTED_REGIONS)

@@ -10,7 +10,7 @@ from inkhop_api.extraction.engine import CaptureContext
 from inkhop_api.extraction.field_values import FieldValue
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.ranking import Candidate, rank_candidates, scale_count
-from inkhop_api.extraction.values.country import count_country_votes, get_likely_country
+from inkhop_api.extraction.values.country import get_likely_country
 from inkhop_api.extraction.values.locale_tags import get_language, get_territory
 from inkhop_api.extraction.values.money import (
     CURRENCIES_BY_MARK,
@@ -47,7 +47,7 @@ def extract_currency(layout: Layout, context: CaptureContext) -> FieldValue[str 
     mark_counts = count_marked_currencies(marks)
     default_currencies = {CURRENCIES_BY_MARK[mark][0] for mark in marks}
     mention_counts = count_marked_currencies(CURRENCY_MARK_PATTERN.findall(layout.text))
-    countries = list(count_country_votes(layout.folded_text).elements())
+    countries = list(layout.country_votes.elements())
     votes = Counter(list_currencies(countries))
     phone_country = get_phone_country(context.locale)
     phone_currencies = list_currencies([phone_country])

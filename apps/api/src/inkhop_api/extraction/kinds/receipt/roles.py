@@ -35,7 +35,7 @@ class Role(StrEnum):
     UNKNOWN = auto()
 
 
-LABELLED_ROLES: list[Role] = [role for role in Role if role not in (Role.ITEM, Role.UNKNOWN)]
+LISTS_BY_ROLE = {role: f"receipt.{role}" for role in Role if role not in (Role.ITEM, Role.UNKNOWN)}
 TOTAL_ROLES = (Role.TOTAL, Role.FINAL_TOTAL)
 SUM_ROLES = (Role.SUBTOTAL, *TOTAL_ROLES)
 ADJUSTMENT_ROLES = (Role.TAX, Role.DISCOUNT, Role.ROUNDING, Role.SURCHARGE)
@@ -43,10 +43,13 @@ ADJUSTMENT_ROLES = (Role.TAX, Role.DISCOUNT, Role.ROUNDING, Role.SURCHARGE)
 
 def classify_label(folded_label: str, vocabulary: Vocabulary) -> Role:
     label = repair_label(folded_label[:MAX_LABEL_LENGTH], vocabulary)
+    # Most rows have no keyword, which one search shows.
+    if not vocabulary.get_pattern(*LISTS_BY_ROLE.values()).search(label):
+        return Role.UNKNOWN
     offsets = {
         role: match.start()
-        for role in LABELLED_ROLES
-        if (match := vocabulary.get_pattern(f"receipt.{role}").search(label))
+        for role, list_name in LISTS_BY_ROLE.items()
+        if (match := vocabulary.get_pattern(list_name).search(label))
     }
     role = next(iter(offsets), Role.UNKNOWN)
     # A count may share its row with the subtotal, as in "Total qty 5  Subtotal 9.00".
@@ -69,7 +72,7 @@ def list_tokens(phrases: frozenset[str]) -> list[str]:
 
 def repair_label(label: str, vocabulary: Vocabulary) -> str:
     """Join spaced letters, and restore a word for "total" in which one character is misread."""
-    keywords = list_tokens(vocabulary.get_phrases(*(f"receipt.{role}" for role in SUM_ROLES)))
+    keywords = list_tokens(vocabulary.get_phrases(*map(LISTS_BY_ROLE.get, SUM_ROLES)))
 
     def correct_token(match: re.Match[str]) -> str:
         nearest = process.extractOne(match[0], keywords, scorer=Hamming.distance, score_cutoff=1)
