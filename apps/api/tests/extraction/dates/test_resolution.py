@@ -177,3 +177,8 @@ def test_the_locale_gives_the_day_and_month_order(locale_tag, expected):
 
 def test_a_date_of_last_week_without_a_year_is_certain():
     assert not resolve_dates("2 January")[0].is_uncertain
+
+
+@pytest.mark.parametrize("text", ["14 Sept", "Sept. 14, 2027"])
+def test_september_has_an_abbreviation_of_four_letters(text):
+    assert read_dates(text, vocabulary=load_vocabulary(frozenset())) == ["2027-09-14"]

@@ -192,3 +192,15 @@ def test_a_flight_number_without_a_label_is_uncertain(extract_text):
 
 def test_a_word_of_three_letters_is_not_an_airport(extract_text):
     assert extract_text("Flight ZT482\nHAVE FUN ABOARD", "boardingPass")["fields"]["origin"] is None
+
+
+def test_a_boarding_time_on_an_assumed_day_is_uncertain(extract_text):
+    reply = extract_text("LIS - OSL\nBoarding 07:30\nDeparts 08:20", "boardingPass")
+
+    assert "boardingTime" in reply["uncertainFields"]
+
+
+def test_the_order_of_the_codes_outweighs_one_printed_city(extract_text):
+    fields = extract_text("Flight   LIS   - OSL\n\n\n\nOslo", "boardingPass")["fields"]
+
+    assert (fields["origin"], fields["destination"]) == ("LIS", "OSL")

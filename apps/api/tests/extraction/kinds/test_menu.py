@@ -150,3 +150,15 @@ def test_a_column_of_weights_is_not_the_prices(read_dishes):
     text = "Блюдо      Выход   Цена\n\n\nПельмени   200     450"
 
     assert read_dishes(text) == [("Пельмени", None, "450.00")]
+
+
+def test_a_price_far_above_the_others_is_uncertain(extract_text):
+    reply = extract_text("Leek soup  6,50 €\nFish pie  900 €\nPlum tart  5,00 €", "menu")
+
+    assert reply["uncertainFields"] == ["items.1"]
+
+
+def test_the_numbers_of_a_numbered_menu_are_not_part_of_the_names(read_dishes):
+    dishes = read_dishes("1 Leek soup  6.50\n2 Fish pie  14.00\n3 Plum tart  5.00")
+
+    assert [name for name, *_ in dishes] == ["Leek soup", "Fish pie", "Plum tart"]

@@ -10,6 +10,9 @@ from babel.dates import get_day_names, get_month_names
 from inkhop_api.extraction.keyword_files import load_keyword_lists
 from inkhop_api.text_folding import fold_text
 
+# Babel's English has only "Sep".
+EXTRA_MONTHS = {"sept": 9}
+
 
 def load_calendar_names(languages: frozenset[str]) -> dict[str, dict[str, int]]:
     """Return numbers by list name and folded name. Weekdays are numbered as by `date.weekday()`."""
@@ -23,8 +26,8 @@ def load_calendar_names(languages: frozenset[str]) -> dict[str, dict[str, int]]:
         weekdays[name] = next(weekdays[other] for other in weekdays if other.startswith(stem))
     inflected_weekdays = map_phrase_numbers("dates.inflected_weekdays", languages, start=0)
     return {
-        "month": map_calendar_numbers(get_month_names, locales),
-        "leading_month": map_calendar_numbers(get_month_names, month_first_locales),
+        "month": map_calendar_numbers(get_month_names, locales) | EXTRA_MONTHS,
+        "leading_month": map_calendar_numbers(get_month_names, month_first_locales) | EXTRA_MONTHS,
         "weekday": weekdays | inflected_weekdays,
         "full_weekday": map_calendar_numbers(get_day_names, locales, ["wide"]) | inflected_weekdays,
         "day_name": map_phrase_numbers("dates.day_names", languages),

@@ -80,3 +80,9 @@ def test_the_caption_of_a_post_is_left_out_of_the_notes(read_poster):
     )
 
     assert fields["notes"] == "Bring your dancing shoes"
+
+
+def test_the_label_of_a_neighboring_column_is_not_the_location(read_poster):
+    text = "# Art Night\nVENUE           DATE           TIME\nMenara Alder    14 May 2027    7pm"
+
+    assert read_poster(text)["location"] == "Menara Alder"

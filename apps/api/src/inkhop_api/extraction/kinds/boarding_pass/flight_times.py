@@ -48,7 +48,9 @@ def extract_flight_times(ticket: Ticket, route: Route) -> FieldValues:
         "start": start,
         "end": end,
         "all_day": FieldValue(bool(day.value and not departure.value)),
-        "boarding_time": resolve_boarding(start.value, boarding),
+        "boarding_time": resolve_boarding(
+            start.value, boarding.flag_if(day.is_uncertain or not day.value)
+        ),
         "time_zone": origin_zone,
         "destination_time_zone": destination_zone,
     }

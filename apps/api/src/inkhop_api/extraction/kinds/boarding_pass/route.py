@@ -23,7 +23,7 @@ AIRPORT_WEIGHTS = {
     "is_keyword": -4.0,
     "has_own_label": 2.0,
     "has_opposite_label": -4.0,
-    "position": 1.5,
+    "position": 2.0,
 }
 # The app fills these too, after an edit. A title drops the spaces and the arrow that it ends in.
 FLIGHT_FORMATS = {"title": "{flight} {origin} → {destination}", "location": "{name} ({code})"}
@@ -100,7 +100,7 @@ def rank_codes(
             {
                 **evidence,
                 "has_own_label": code.get_label_strength(*own_labels),
-                "has_opposite_label": code.has_direct_label(*opposite_labels)
+                "has_opposite_label": code.get_label_strength(*opposite_labels) == 1
                 and not code.has_direct_label(*own_labels),
                 "position": positions.get(code.value, 0),
             },

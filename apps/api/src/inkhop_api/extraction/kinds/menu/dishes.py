@@ -1,6 +1,7 @@
 """Grouping of a menu's cells into dishes with a name, a description and a price."""
 
 import math
+import re
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import replace
@@ -17,7 +18,7 @@ from inkhop_api.extraction.kinds.menu.dish_text import (
     split_name,
 )
 from inkhop_api.extraction.kinds.menu.food_terms import count_food_terms
-from inkhop_api.extraction.kinds.menu.prices import has_text
+from inkhop_api.extraction.kinds.menu.prices import MAX_PRICE_RATIO, has_text
 from inkhop_api.extraction.layout.columns import split_blocks
 from inkhop_api.extraction.layout.page import FindNeighbor, Layout
 from inkhop_api.extraction.layout.paragraphs import are_stacked, have_similar_size
@@ -70,6 +71,11 @@ class DishReader:
         self._vocabulary = layout.vocabulary
         self._layout = replace(layout, rows=[Row([cell.line for cell in row]) for row in cell_rows])
         self._cells = {cell.line: cell for row in cell_rows for cell in row}
+        prices = [cell.price.value for cell in self._cells.values() if cell.price]
+        # A higher price has probably lost its decimal point.
+        self._max_certain_price = MAX_PRICE_RATIO * median(prices or [0])
+        labels = [cell.label for cell in self._cells.values() if cell.price and cell.label]
+        self._is_numbered = sum(label[0].isdigit() for label in labels) > max(len(labels) / 2, 1)
         self._headings = {
             cell for cell in self._cells.values() if is_heading(cell.label, layout.vocabulary)
         }
@@ -206,6 +212,7 @@ class DishReader:
             and continues_name(text, texts[0], self._vocabulary)
         ):
             text = f"{text} {texts.pop(0)}"
+        text = re.sub("^[0-9]{1,3} ", "", text) if self._is_numbered else text
         name, remark = split_name(text, self._vocabulary)
         price, lines = priced_cell.price, [name_cell.line]
         is_street = (not price or price.is_bare) and is_address(fold_text(name))
@@ -220,7 +227,9 @@ class DishReader:
         }
         # A currency symbol lowers the confidence of a line whose digits are read well.
         may_be_misread = price and (
-            price.is_misread or (price.is_bare and has_low_confidence(price.line))
+            price.is_misread
+            or price.value > self._max_certain_price
+            or (price.is_bare and has_low_confidence(price.line))
         )
         value = create_field_value(dish, lines, is_uncertain=is_uncertain or bool(may_be_misread))
         yield replace(value, lines=[*lines, price.line]) if price else value

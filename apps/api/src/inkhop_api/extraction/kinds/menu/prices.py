@@ -12,7 +12,7 @@ from inkhop_api.text_folding import fold_text
 
 MAX_PRICES_PER_LINE = 6
 MIN_BARE_PRICE_SHARE = 0.2
-MAX_BARE_PRICE_RATIO = 12
+MAX_PRICE_RATIO = 12
 
 # "S4" for "$4", and "CI2" for "€12".
 MISREAD_PRICE_PATTERN = re.compile(r"(?<= )[SC](?=[IO]?[0-9]|IO)[0-9IO]{1,2}(?:\.[0-9]{1,2})?$")
@@ -85,7 +85,7 @@ def select_plausible_prices(prices: list[MenuPrice]) -> set[MenuPrice]:
     def is_plausible(price: MenuPrice) -> bool:
         ratio = max(price.value / typical_value, typical_value / price.value)
         if price.is_bare:
-            return ratio <= MAX_BARE_PRICE_RATIO and (are_bare_prices_common or not price.start)
-        return ratio <= MAX_BARE_PRICE_RATIO**2
+            return ratio <= MAX_PRICE_RATIO and (are_bare_prices_common or not price.start)
+        return ratio <= MAX_PRICE_RATIO**2
 
     return set(filter(is_plausible, prices))

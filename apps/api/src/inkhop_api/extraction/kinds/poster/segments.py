@@ -66,9 +66,10 @@ def list_segments(layout: Layout) -> list[Segment]:
 
 
 def find_value_line(layout: Layout, label_line: Line) -> Line | None:
-    """Without a colon, a word such as "Event" may instead be a table's header."""
-    is_header = ":" not in label_line.folded_text and len(layout.get_row(label_line).lines) > 2
-    neighbors = [] if is_header else layout.list_value_lines(label_line)
+    """In a row of several labels without colons, each value is below its label."""
+    if ":" not in label_line.folded_text and len(layout.get_row(label_line).lines) > 2:
+        return layout.find_line_below(label_line)
+    neighbors = layout.list_value_lines(label_line)
     return next((line for line in neighbors if not line.folded_text.endswith(":")), None)
 
 
