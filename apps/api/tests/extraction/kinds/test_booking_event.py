@@ -276,3 +276,11 @@ def test_the_language_settles_the_order_of_day_and_month(extract_text):
 
     assert reply["fields"]["start"] == "2027-04-03T19:00:00"
     assert "start" not in reply["uncertainFields"]
+
+
+def test_a_time_and_a_price_with_a_period_are_not_dates(extract_text):
+    fields = extract_text("Hamlet\n20 Feb 2027\nTime     19.10\nTotal    12.05", "booking")[
+        "fields"
+    ]
+
+    assert (fields["start"], fields["total"]) == ("2027-02-20T19:10:00", "12.05")

@@ -230,6 +230,6 @@ def test_a_stop_on_the_way_or_a_passenger_is_not_the_origin(extract_text, row):
 
 
 def test_a_city_in_the_small_print_is_not_the_destination(extract_text):
-    text = "Train ticket\n14 Feb 2027 09:02\nFrom: Aarau\n\n\n\nHamburg is not covered by this fare"
+    text = "Train ticket\n14 Feb 2027 09:02\nFrom: Aarau\n\n\n\nThis fare is not valid to Hamburg"
 
     assert extract_text(text, "booking")["fields"]["destination"] is None

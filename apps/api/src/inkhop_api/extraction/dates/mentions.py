@@ -44,7 +44,11 @@ class RowMention(Generic[ValueT_co]):
         return self.row.folded_text[: self.start]
 
 
-def find_day_mentions(reader: EventDayReader) -> list[RowMention[EventDays]]:
+def find_day_mentions(
+    reader: EventDayReader, *, joins_cells: bool = True
+) -> list[RowMention[EventDays]]:
+    """If `joins_cells`, a date may span the lines of a row."""
+
     def read_rows(rows: Sequence[Row]) -> Iterator[RowMention[EventDays]]:
         mentions = (
             RowMention(days, row, days.first_span.start, days.end)
@@ -54,7 +58,9 @@ def find_day_mentions(reader: EventDayReader) -> list[RowMention[EventDays]]:
         return islice(mentions, MAX_MENTION_COUNT)
 
     layout = reader.layout
-    mentions = list(read_rows(layout.rows))
+    mentions = list(
+        read_rows(layout.rows if joins_cells else [Row([line]) for line in layout.lines])
+    )
     dated_lines = {line for mention in mentions for line in mention.lines}
     numbers = find_dotted_numbers(layout)
     if not any(map(is_dotted_time, numbers.values())):

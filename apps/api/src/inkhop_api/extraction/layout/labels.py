@@ -138,18 +138,19 @@ class LabelReader:
 
     def _find_headings(self, line: Line) -> list[Label]:
         """Return the labels that other lines give to `line`."""
-        layout = self._layout
-        row_labels = self._find_heading(line, layout.find_line_left_of)
-        other_labels = self._find_heading(line, layout.find_line_above)
-        # A large figure may have a caption.
-        lower = layout.find_line_below(line)
-        if lower and lower.text_size < line.text_size and not have_similar_size(line, lower):
-            other_labels = other_labels or weaken_labels(
-                self._find_heading(line, layout.find_line_below)
-            )
+        column_labels = self._find_heading(line, self._layout.find_line_above)
         # In a list of labels and values, the line above belongs to another value.
-        is_in_list = any(has_value_on_right(label.line, layout) for label in other_labels)
-        return [*row_labels, *(weaken_labels(other_labels) if is_in_list else other_labels)]
+        if any(has_value_on_right(label.line, self._layout) for label in column_labels):
+            column_labels = weaken_labels(column_labels)
+        row_labels = self._find_heading(line, self._layout.find_line_left_of)
+        return [*row_labels, *(column_labels or self._find_caption(line))]
+
+    def _find_caption(self, line: Line) -> list[Label]:
+        """Return the labels in the smaller line below a large figure."""
+        lower = self._layout.find_line_below(line)
+        if not lower or lower.text_size > line.text_size or have_similar_size(line, lower):
+            return []
+        return weaken_labels(self.find_labels(lower)) if can_be_heading(lower) else []
 
     def _find_labels(self, line: Line) -> list[Label]:
         labels: list[Label] = []

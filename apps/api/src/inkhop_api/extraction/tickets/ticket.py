@@ -23,7 +23,6 @@ from inkhop_api.extraction.tickets.small_print import find_small_print, join_spl
 
 RangeSide = Literal["start", "end"]
 
-
 MAX_ADJACENT_DISTANCE = 2.5
 MAX_TEXT_SIZE = 3
 MAX_LABEL_DISTANCE = 4
@@ -90,7 +89,8 @@ class Ticket:
         )
         self.create_mention = self.label_reader.create_mention
         self.small_print = find_small_print(self.layout)
-        printed_days = find_day_mentions(EventDayReader(self.layout, context))
+        # The number in the cell beside a date is a seat or a gate, and not its year.
+        printed_days = find_day_mentions(EventDayReader(self.layout, context), joins_cells=False)
         self.days = [day for mention in printed_days for day in self._label_days(mention)]
         times = chain.from_iterable(map(self._find_times, self.layout.lines))
         self.times = list(islice(times, MAX_MENTION_COUNT))
@@ -137,6 +137,13 @@ class Ticket:
     def _label_days(self, mention: RowMention[EventDays]) -> list[DayMention]:
         days = mention.value
         item = self.label_reader.create_row_mention(days, mention.row, mention.start, mention.end)
+        row_text = self.layout.get_row(item.line).text
+        # Alone, "19.10" is also a time or a price.
+        has_date_context = item.get_label_strength("tickets.date") or re.search(
+            "[0-9]:[0-9]", row_text
+        )
+        if DOTTED_NUMBER_PATTERN.fullmatch(item.line.text.split()[0]) and not has_date_context:
+            return []
         position = item.line, item.start, item.end, item.labels
         is_ambiguous = days.is_ambiguous and not self._has_certain_order(days)
         day = DayMention(days.first_day, *position, is_ambiguous, days.first_span.may_be_fraction)

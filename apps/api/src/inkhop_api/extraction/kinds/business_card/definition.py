@@ -36,7 +36,6 @@ EVIDENCE_WEIGHTS = {
     "has_email": 4.0,
     "has_website": 1.0,
     "has_address": 3.0,
-    "business_card.phone_labels": 0.5,
     "business_card.legal_forms": 1.5,
     "is_short": 1.5,
     "has_date": -3.5,
