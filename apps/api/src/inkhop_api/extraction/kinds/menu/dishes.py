@@ -5,6 +5,7 @@ import re
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import replace
+from decimal import Decimal
 from itertools import takewhile
 from statistics import median
 
@@ -73,7 +74,7 @@ class DishReader:
         self._cells = {cell.line: cell for row in cell_rows for cell in row}
         prices = [cell.price.value for cell in self._cells.values() if cell.price]
         # A higher price has probably lost its decimal point.
-        self._max_certain_price = MAX_PRICE_RATIO * median(prices or [0])
+        self._max_certain_price = MAX_PRICE_RATIO * median(prices or [Decimal(0)])
         labels = [cell.label for cell in self._cells.values() if cell.price and cell.label]
         self._is_numbered = sum(label[0].isdigit() for label in labels) > max(len(labels) / 2, 1)
         self._headings = {

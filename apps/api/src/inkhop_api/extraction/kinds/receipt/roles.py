@@ -35,7 +35,9 @@ class Role(StrEnum):
     UNKNOWN = auto()
 
 
-LISTS_BY_ROLE = {role: f"receipt.{role}" for role in Role if role not in (Role.ITEM, Role.UNKNOWN)}
+LISTS_BY_ROLE: dict[Role, str] = {
+    role: f"receipt.{role}" for role in Role if role not in (Role.ITEM, Role.UNKNOWN)
+}
 TOTAL_ROLES = (Role.TOTAL, Role.FINAL_TOTAL)
 SUM_ROLES = (Role.SUBTOTAL, *TOTAL_ROLES)
 ADJUSTMENT_ROLES = (Role.TAX, Role.DISCOUNT, Role.ROUNDING, Role.SURCHARGE)
@@ -72,7 +74,7 @@ def list_tokens(phrases: frozenset[str]) -> list[str]:
 
 def repair_label(label: str, vocabulary: Vocabulary) -> str:
     """Join spaced letters, and restore a word for "total" in which one character is misread."""
-    keywords = list_tokens(vocabulary.get_phrases(*map(LISTS_BY_ROLE.get, SUM_ROLES)))
+    keywords = list_tokens(vocabulary.get_phrases(*(LISTS_BY_ROLE[role] for role in SUM_ROLES)))
 
     def correct_token(match: re.Match[str]) -> str:
         nearest = process.extractOne(match[0], keywords, scorer=Hamming.distance, score_cutoff=1)
