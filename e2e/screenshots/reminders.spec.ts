@@ -34,8 +34,7 @@ test('a schedule', async ({ app, page }) => {
 
   await app.pressButton('Add start');
   await app.pressButton('Done');
-  // The failed write is reported to the console, which would fail the test.
-  await page.evaluate(() => void (console.error = () => undefined));
+  await app.ignoreErrorReports();
   await app.setDeviceState({ rejectedEventTitles: ['Welcome dinner'] });
   await page.getByRole('checkbox', { name: 'Colour workshop' }).click();
   await app.pressButton('Add 3 events');
@@ -45,6 +44,21 @@ test('a schedule', async ({ app, page }) => {
   await app.pressButton('Add 1 event');
   await app.getButton('Events added').scrollIntoViewIfNeeded();
   await app.saveScreenshots('schedule-added');
+});
+
+test('a schedule without ticks', async ({ app, page }) => {
+  await captureStubbedCard(app, 'schedule', { kind: 'schedule' });
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.uncheck();
+  await app.getButton('Open photo').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('schedule-unticked');
+});
+
+test('a schedule without dates', async ({ app }) => {
+  await captureStubbedCard(app, 'schedule', {
+    kind: 'schedule',
+    overrides: { fields: { events: [] } },
+  });
+  await app.saveScreenshots('schedule-empty');
 });
 
 test('a to-do list', async ({ app, page }) => {

@@ -150,6 +150,20 @@ export class PreviewApp {
     }, changes);
   }
 
+  async executeSql(statement: string) {
+    await this.page.evaluate(async (sql) => {
+      const connection = await window.preview.openSqlConnection();
+      await connection.executeStatement(sql, []);
+    }, statement);
+  }
+
+  /** The preview's crash reporter logs to the console, which fails a test. Lasts over reloads. */
+  async ignoreErrorReports() {
+    const muteConsoleErrors = () => void (console.error = () => undefined);
+    await this.page.addInitScript(muteConsoleErrors);
+    await this.page.evaluate(muteConsoleErrors);
+  }
+
   async setFontScale(fontScale: number) {
     await this.page.evaluate((state) => window.preview.controls.setState(state), { fontScale });
   }

@@ -1,8 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { radii, shadows } from '@/theme/metrics';
+import { radii, shadows, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { useHasLargeText } from './useHasLargeText';
 
 /** Lines up with the text of a row that starts with an icon. */
 const DEFAULT_DIVIDER_INSET = 48;
@@ -12,7 +13,9 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
 }
 
 export function Divider({ inset = DEFAULT_DIVIDER_INSET }: { inset?: number }): ReactNode {
-  return <View style={[useStyles().divider, { marginLeft: inset }]} />;
+  // In large text, a row's value starts below its icon.
+  const marginLeft = useHasLargeText() ? Math.min(inset, spacing.lg) : inset;
+  return <View style={[useStyles().divider, { marginLeft }]} />;
 }
 
 /** Puts a divider between each two of its children. */

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
+import { spacing } from '@/theme/metrics';
+import { getRowValueVariant } from '@/theme/typography';
 import type { ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
+import { useHasLargeText } from './useHasLargeText';
 
 export type ValueRowProps = Omit<RowProps, 'children'> & {
   icon?: IconName;
@@ -22,9 +25,11 @@ export type ValueRowProps = Omit<RowProps, 'children'> & {
   error?: string;
   /** The right end of the row. */
   accessory?: ReactNode;
+  /** The width to keep free at the right end, for buttons that lie over the row. */
+  reservedWidth?: number;
 };
 
-/** A labelled value that is pressed to change it. */
+/** A labelled value that is pressed to change it. In large text the value takes the full width. */
 export function ValueRow({
   icon,
   iconColor = 'textSecondary',
@@ -36,40 +41,52 @@ export function ValueRow({
   hint,
   error,
   accessory,
+  reservedWidth = 0,
   ...rowProps
 }: ValueRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const hasLabel = value !== '' || isLabelPersistent;
+  const details = (
+    <>
+      {hasLabel && (
+        <AppText
+          variant={getRowValueVariant(value, fontScale)}
+          color={value ? 'textPrimary' : 'textTertiary'}
+          numberOfLines={maxLineCount}
+        >
+          {value || placeholder}
+        </AppText>
+      )}
+      {hint !== undefined && (
+        <AppText variant="caption" color="warningText">
+          {hint}
+        </AppText>
+      )}
+      <ErrorText message={error} />
+    </>
+  );
+
   return (
     <Row {...rowProps}>
-      {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
-        {value === '' && !isLabelPersistent ? (
-          <AppText color="textTertiary">{placeholder}</AppText>
-        ) : (
-          <>
-            <AppText variant="caption" color="textTertiary">
-              {label}
+        <View style={[styles.line, { paddingRight: reservedWidth }]}>
+          {icon && <Icon name={icon} color={iconColor} />}
+          <View style={styles.texts}>
+            <AppText variant={hasLabel ? 'caption' : 'body'} color="textTertiary">
+              {hasLabel ? label : placeholder}
             </AppText>
-            <AppText
-              variant="bodyStrong"
-              color={value ? 'textPrimary' : 'textTertiary'}
-              numberOfLines={maxLineCount}
-            >
-              {value || placeholder}
-            </AppText>
-          </>
-        )}
-        {hint !== undefined && (
-          <AppText variant="caption" color="warningText">
-            {hint}
-          </AppText>
-        )}
-        <ErrorText message={error} />
+            {!hasLargeText && details}
+          </View>
+          {accessory}
+        </View>
+        {hasLargeText && details}
       </View>
-      {accessory}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });

@@ -1,6 +1,15 @@
 /** Sizes in points and durations in milliseconds. */
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  gutter: 20,
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export const radii = {
   panel: 32,

@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { ScalePressable } from '@/components/ScalePressable';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
@@ -23,6 +24,7 @@ type KindSheetProps = {
 export function KindSheet({ message, selectedKind, onSelect, onClose }: KindSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   function selectKind(kind: CaptureKind): void {
     onClose();
@@ -38,7 +40,11 @@ export function KindSheet({ message, selectedKind, onSelect, onClose }: KindShee
             role="radio"
             aria-checked={kind === selectedKind}
             onPress={() => selectKind(kind)}
-            style={[styles.option, kind === selectedKind && styles.selectedOption]}
+            style={[
+              styles.option,
+              hasLargeText && styles.fullWidthOption,
+              kind === selectedKind && styles.selectedOption,
+            ]}
           >
             <IconTile {...getKindAppearance(kind)} />
             <AppText variant="chip">{t(`kinds.${kind}.name`)}</AppText>
@@ -64,5 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  fullWidthOption: { flexBasis: '100%' },
   selectedOption: { borderColor: colors.primaryFill },
 }));

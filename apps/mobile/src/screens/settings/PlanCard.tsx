@@ -8,6 +8,7 @@ import { Illustration } from '@/components/Illustration';
 import { Pill } from '@/components/Pill';
 import { Tag } from '@/components/Tag';
 import { TintView } from '@/components/TintView';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { MONTHLY_CAPTURE_LIMIT } from '@/domain/quota';
 import { formatDate } from '@/i18n/formatters';
 import { usePlanStatus } from '@/state/usePlanStatus';
@@ -51,15 +52,18 @@ export function PlanCard(): ReactNode {
   const styles = useStyles();
   const openUpgrade = useOpenUpgrade();
   const { isUnlimited, planEndDate } = usePlanStatus();
+  const hasLargeText = useHasLargeText();
   const restore = useRestorePurchases();
 
   return (
     <Card>
       <TintView tone={isUnlimited ? 'green' : 'pink'} style={styles.summary}>
-        <View style={styles.heading}>
-          <View style={styles.appIcon}>
-            <Illustration name="appIcon" height={APP_ICON_SIZE} />
-          </View>
+        <View style={hasLargeText ? styles.stackedHeading : styles.heading}>
+          {!hasLargeText && (
+            <View style={styles.appIcon}>
+              <Illustration name="appIcon" height={APP_ICON_SIZE} />
+            </View>
+          )}
           <View style={styles.planName}>
             <AppText variant="section">{t(isUnlimited ? 'plan.unlimited' : 'plan.free')}</AppText>
             {isUnlimited && planEndDate !== null && (
@@ -95,8 +99,9 @@ export function PlanCard(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   summary: { gap: spacing.lg, padding: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedHeading: { alignItems: 'flex-start', gap: spacing.sm },
   appIcon: { width: APP_ICON_SIZE, overflow: 'hidden', borderRadius: radii.tile },
-  planName: { flex: 1 },
+  planName: { flexGrow: 1, flexShrink: 1 },
   upgradeButton: { paddingHorizontal: spacing.gutter },
   meter: { gap: spacing.sm },
   segments: { flexDirection: 'row', gap: spacing.xs },

@@ -52,11 +52,11 @@ export function SettingRow({
   return (
     <Row aria-busy={isBusy} disabled={isBusy} onPress={onPress}>
       <IconTile icon={icon} tone={tone} />
-      <AppText variant="bodyStrong" style={styles.label}>
-        {label}
-      </AppText>
-      <View style={styles.accessory}>
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{label}</AppText>
         {value !== undefined && <AppText color="textTertiary">{value}</AppText>}
+      </View>
+      <View style={styles.accessory}>
         {isBusy ? (
           <Spinner size={18} />
         ) : (
@@ -70,6 +70,14 @@ export function SettingRow({
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   sectionTitle: { paddingLeft: spacing.xs },
-  label: { flex: 1 },
-  accessory: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '45%' },
+  // A value that does not fit beside the label moves below it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  accessory: { marginLeft: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/Pill';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useStackNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme/metrics';
 import { useCaptureId, useCardEditor } from '../card/CardContext';
@@ -10,15 +11,19 @@ import { ActionButton } from './ActionButton';
 import { MainButton } from './MainButton';
 import { useCardActions } from './useCardActions';
 
-/** The primary action and the two pills that fit beside Ask. */
-const ACTION_BAR_CAPACITY = 3;
+/** The primary action and the pills that fit in one line with Ask. */
+const ACTION_BAR_CAPACITY = { regular: 3, largeText: 2 };
+
+function useActionBarCapacity(): number {
+  return ACTION_BAR_CAPACITY[useHasLargeText() ? 'largeText' : 'regular'];
+}
 
 export function ActionBar(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const captureId = useCaptureId();
   const { setActivePath } = useCardEditor();
-  const [primaryAction, ...secondaryActions] = useCardActions().slice(0, ACTION_BAR_CAPACITY);
+  const [primaryAction, ...secondaryActions] = useCardActions().slice(0, useActionBarCapacity());
 
   function openChat(): void {
     setActivePath(null);
@@ -40,7 +45,7 @@ export function ActionBar(): ReactNode {
 
 /** The actions that do not fit in the bar, shown at the end of the card. */
 export function FurtherActions(): ReactNode {
-  const actions = useCardActions().slice(ACTION_BAR_CAPACITY);
+  const actions = useCardActions().slice(useActionBarCapacity());
   if (actions.length === 0) return null;
   return (
     <View style={styles.pills}>

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { BackButton, HeaderBar, StackHeader } from '@/components/ScreenHeader';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { FieldId } from '@/domain/fields/descriptors';
 import { spacing } from '@/theme/metrics';
 import { ShareButton } from '../actions/ShareButton';
@@ -16,11 +18,24 @@ function EditorHeader({ fieldId }: { fieldId: FieldId }): ReactNode {
   const { t } = useTranslation();
   const { cancelEditing } = useCardEditor();
   const field = useFieldName({ fieldId }).toLowerCase();
+  const hasLargeText = useHasLargeText();
+  const cancelProps = { label: t('common.cancel'), onPress: cancelEditing };
   return (
     <StackHeader
-      left={<Pill label={t('common.cancel')} onPress={cancelEditing} style={styles.cancelButton} />}
+      left={
+        hasLargeText ? (
+          <IconButton icon="xmark" {...cancelProps} />
+        ) : (
+          <Pill {...cancelProps} style={styles.cancelButton} />
+        )
+      }
       center={
-        <AppText role="heading" variant="section" align="center" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="section"
+          align="center"
+          style={!hasLargeText && styles.title}
+        >
           {t('result.editor.title', { field })}
         </AppText>
       }

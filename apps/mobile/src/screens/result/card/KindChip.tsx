@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { CaptureKind } from '@/api/generated';
 import { AppText } from '@/components/AppText';
@@ -16,6 +16,10 @@ import { useColors } from '@/theme/useColors';
 import { KindSheet } from '../KindSheet';
 import { useCard, useIsPhotoMissing } from './CardContext';
 import type { KindChange } from './useKindChange';
+
+/** In points: everything in the header but the chip's label, and an average character of it. */
+const HEADER_CHROME_WIDTH = 262;
+const CHARACTER_WIDTH = 7.2;
 
 /** Describes what a change of kind will do with this card's photo. */
 function useChangeMessage(): string {
@@ -44,6 +48,8 @@ export function HeaderChip({
   ...pressableProps
 }: HeaderChipProps): ReactNode {
   const backgroundColor = useColors().tones[tone].tint;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = label.length * CHARACTER_WIDTH * fontScale <= width - HEADER_CHROME_WIDTH;
   return (
     <ScalePressable
       aria-busy={isBusy}
@@ -53,8 +59,9 @@ export function HeaderChip({
       {...pressableProps}
     >
       <OnTint>
-        {isBusy ? <Spinner size={18} color={tone} /> : <Icon name={icon} size={18} color={tone} />}
-        <AppText variant="chip" color={tone}>
+        {isBusy && <Spinner size={18} color={tone} />}
+        {!isBusy && hasRoomForIcon && <Icon name={icon} size={18} color={tone} />}
+        <AppText variant="chip" color={tone} numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </AppText>
         <Icon name="navArrowDown" size={16} color={tone} strokeWidth={2.2} />

@@ -10,6 +10,7 @@ import { ErrorText } from '@/components/ErrorText';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Tag } from '@/components/Tag';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { type ItemStatus, setItemTicked } from '@/domain/checklist/checklistItem';
 import { spacing } from '@/theme/metrics';
 import { useCardEditor } from '../card/CardContext';
@@ -44,24 +45,31 @@ export function ChecklistGroup({ heading, children }: ChecklistGroupProps): Reac
   );
 }
 
-function ItemTexts({ title, detail, isTicked, hint, error }: ItemDisplay): ReactNode {
+/** The item's texts, with `children` beside them, or below them in large text. */
+function ItemContent({ item, children }: { item: ItemDisplay; children: ReactNode }): ReactNode {
+  const { title, detail, isTicked, hint, error } = item;
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.texts}>
-      <AppText variant="bodyStrong" color={isTicked ? 'textPrimary' : 'textTertiary'}>
-        {title}
-      </AppText>
-      {detail !== '' && (
-        <AppText variant="meta" color="textTertiary">
-          {detail}
+    <>
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" color={isTicked ? 'textPrimary' : 'textTertiary'}>
+          {title}
         </AppText>
-      )}
-      {hint !== undefined && (
-        <AppText variant="caption" color="warningText">
-          {hint}
-        </AppText>
-      )}
-      <ErrorText message={error} />
-    </View>
+        {detail !== '' && (
+          <AppText variant="meta" color="textTertiary">
+            {detail}
+          </AppText>
+        )}
+        {hint !== undefined && (
+          <AppText variant="caption" color="warningText">
+            {hint}
+          </AppText>
+        )}
+        <ErrorText message={error} />
+        {hasLargeText && <View style={styles.tagsBelow}>{children}</View>}
+      </View>
+      {!hasLargeText && <View style={styles.accessories}>{children}</View>}
+    </>
   );
 }
 
@@ -82,6 +90,7 @@ type ChecklistRowProps = { item: ItemDisplay; onEdit?: () => void };
 export function ChecklistRow({ item, onEdit }: ChecklistRowProps): ReactNode {
   const { itemKey, title, isTicked, status, isUncertain } = item;
   const { saveChanges } = useCardEditor();
+  const hasLargeText = useHasLargeText();
   const checkboxProps = {
     role: 'checkbox',
     'aria-checked': isTicked,
@@ -92,8 +101,9 @@ export function ChecklistRow({ item, onEdit }: ChecklistRowProps): ReactNode {
     return (
       <Row {...checkboxProps}>
         <CheckboxMark isChecked={isTicked} />
-        <ItemTexts {...item} />
-        <StatusTag status={status} />
+        <ItemContent item={item}>
+          <StatusTag status={status} />
+        </ItemContent>
       </Row>
     );
   }
@@ -104,11 +114,10 @@ export function ChecklistRow({ item, onEdit }: ChecklistRowProps): ReactNode {
         <CheckboxMark isChecked={isTicked} />
       </Row>
       <Row onPress={onEdit} style={styles.editButton}>
-        <ItemTexts {...item} />
-        <View style={styles.accessories}>
+        <ItemContent item={item}>
           <StatusTag status={status} />
-          {isUncertain ? <CheckTag /> : status === 'new' && chevron}
-        </View>
+          {isUncertain ? <CheckTag /> : status === 'new' && !hasLargeText && chevron}
+        </ItemContent>
       </Row>
     </View>
   );
@@ -121,5 +130,6 @@ const styles = StyleSheet.create({
   checkbox: { paddingRight: spacing.sm },
   editButton: { flex: 1, paddingLeft: spacing.xs, gap: spacing.sm },
   texts: { flex: 1 },
+  tagsBelow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   accessories: { alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tag } from '@/components/Tag';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { ValueRow, type ValueRowProps } from '@/components/ValueRow';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { getRowCommand } from '@/domain/fields/rowCommand';
@@ -28,6 +29,7 @@ export type FieldRowProps = Partial<ValueRowProps> & {
 /** Shows the value at `path`, with the button that acts on it. */
 export function FieldRow({ path, accessory, extraButton, ...overrides }: FieldRowProps): ReactNode {
   const tone = useCardTone();
+  const hasLargeText = useHasLargeText();
   const icon = useFieldIcon(path.fieldId);
   const { isUncertain, ...display } = useFieldDisplay(path);
   const gestures = useRowGestures(path, display.value);
@@ -44,13 +46,11 @@ export function FieldRow({ path, accessory, extraButton, ...overrides }: FieldRo
         icon={icon}
         iconColor={tone}
         accessory={isUncertain ? <CheckTag /> : accessory}
-        style={[
-          styles.container,
-          { paddingRight: spacing.lg + buttonCount * (sizes.rowButton + spacing.xs) },
-        ]}
+        reservedWidth={buttonCount * (sizes.rowButton + spacing.xs)}
+        style={styles.container}
         {...overrides}
       />
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, hasLargeText && styles.buttonsBesideLabel]}>
         {extraButton}
         {command && <RowButton path={path} command={command} value={display.value} />}
       </View>
@@ -69,4 +69,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  buttonsBesideLabel: { top: spacing.xs, bottom: 'auto' },
 });

@@ -5,6 +5,7 @@ import { DividedList } from '@/components/Card';
 import type { Column, FieldId } from '@/domain/fields/descriptors';
 import { getListEntries } from '@/domain/fields/drafts';
 import { listEntryKeys } from '@/domain/fields/focusOrder';
+import { spacing } from '@/theme/metrics';
 import { useActivePath, useCard } from '../card/CardContext';
 import { FIELD_ICONS } from './fieldIcons';
 import { SummaryRow } from './SummaryRow';
@@ -55,7 +56,7 @@ export function TableField({ fieldId, columns }: TableFieldProps): ReactNode {
   const hasSummary = fieldId === 'items' && hasEntries && !isEditing;
 
   return (
-    <DividedList>
+    <DividedList inset={spacing.lg}>
       {hasSummary && (
         <TableSummary
           fieldId={fieldId}

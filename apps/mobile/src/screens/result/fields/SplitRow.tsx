@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { DividedList } from '@/components/Card';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { Capture } from '@/domain/capture';
 import { parseValue } from '@/domain/fields/cardValues';
 import type { FieldId } from '@/domain/fields/descriptors';
@@ -30,6 +31,7 @@ function fitsInHalfRow(capture: Capture, fieldId: FieldId, maxLength: number): b
 /** A text field and its partner, side by side while both are short, and stacked otherwise. */
 export function SplitRow({ fieldIds }: { fieldIds: [FieldId, FieldId] }): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { width, fontScale } = useWindowDimensions();
   const maxLength = (width - ROW_CHROME_WIDTH) / 2 / (CHARACTER_WIDTH * fontScale);
   const editedFieldId = useEditorPath()?.fieldId;
@@ -40,7 +42,7 @@ export function SplitRow({ fieldIds }: { fieldIds: [FieldId, FieldId] }): ReactN
   const rightPath = { fieldId: fieldIds[1] };
   const isRightPicked = !isEditedInCard(rightPath.fieldId);
 
-  if (!isSplit) {
+  if (!isSplit || hasLargeText) {
     return (
       <DividedList>
         <ValueField path={leftPath} />

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ErrorText } from '@/components/ErrorText';
 import { Row } from '@/components/Row';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { Column, ColumnName, FieldId } from '@/domain/fields/descriptors';
 import { getDraftText } from '@/domain/fields/drafts';
 import type { FieldPath } from '@/domain/fields/fieldPath';
-import { radii, spacing } from '@/theme/metrics';
-import { useForegroundColor } from '@/theme/useColors';
-import { useActivePath, useCard, useCardTone } from '../card/CardContext';
+import { spacing } from '@/theme/metrics';
+import { useActivePath, useCard } from '../card/CardContext';
 import { EditorPanel } from '../editor/EditorPanel';
 import { TextEditor } from '../editor/TextEditor';
 import { CheckTag, FieldRow } from './FieldRow';
@@ -26,7 +26,7 @@ function useTranslatedText(text: string): string {
 }
 
 function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }): ReactNode {
-  const bulletColor = useForegroundColor(useCardTone());
+  const hasLargeText = useHasLargeText();
   const name = useFieldDisplay(getPath('name'));
   const amount = useFieldDisplay(getPath(isDish ? 'price' : 'amount'));
   const currency = useCard((capture) => getDraftText(capture, { fieldId: 'currency' }));
@@ -37,24 +37,25 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
   if (!name.value && !amount.value && !description) return <FieldRow path={getPath('name')} />;
 
   return (
-    <Row {...gestures}>
-      <View style={[styles.bullet, { backgroundColor: bulletColor }]} />
-      <View style={styles.texts}>
+    <Row {...gestures} style={styles.row}>
+      <View style={!hasLargeText && styles.line}>
         <AppText variant="bodyStrong">{translatedName}</AppText>
-        {details.length > 0 && (
-          <AppText variant="meta" color="textTertiary">
-            {details.join('\n')}
-          </AppText>
-        )}
-        <ErrorText message={amount.error} />
-      </View>
-      <View style={styles.amount}>
-        <AppText variant="bodyStrong" isTabular>
+        <AppText variant="bodyStrong" isTabular style={styles.amount}>
           {amount.value}
           {isDish && amount.value !== '' && !amount.error && currency ? (
             <AppText variant="caption" color="textTertiary">{` ${currency}`}</AppText>
           ) : null}
         </AppText>
+      </View>
+      <View style={hasLargeText ? styles.stack : styles.line}>
+        <View style={styles.details}>
+          {details.length > 0 && (
+            <AppText variant="meta" color="textTertiary">
+              {details.join('\n')}
+            </AppText>
+          )}
+          <ErrorText message={amount.error} />
+        </View>
         {name.isUncertain && <CheckTag />}
       </View>
     </Row>
@@ -80,7 +81,20 @@ export function TableEntry({ fieldId, entryKey, columns }: TableEntryProps): Rea
 }
 
 const styles = StyleSheet.create({
-  bullet: { width: 6, height: 6, margin: 7, borderRadius: radii.full },
-  texts: { flex: 1 },
-  amount: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '40%' },
+  row: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.md,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  stack: { alignItems: 'flex-start', gap: spacing.xs },
+  amount: { flexShrink: 0 },
+  details: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -5,6 +5,7 @@ import type { CaptureKind } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { ErrorText } from '@/components/ErrorText';
 import { Row } from '@/components/Row';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { isSamePath } from '@/domain/fields/fieldPath';
 import { getKindDefinition, getTitleFieldId } from '@/domain/kinds/kindDefinitions';
 import { radii, sizes, spacing } from '@/theme/metrics';
@@ -23,6 +24,7 @@ export function TitleField({ kind }: { kind: CaptureKind }): ReactNode {
   const path = { fieldId: getTitleFieldId(kind) };
   const isActive = useActivePath((activePath) => isSamePath(activePath, path));
   const { label, placeholder, value, isUncertain, error } = useFieldDisplay(path);
+  const hasLargeText = useHasLargeText();
   const gestures = useRowGestures(path, value);
 
   if (isActive) {
@@ -35,7 +37,11 @@ export function TitleField({ kind }: { kind: CaptureKind }): ReactNode {
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
-        <Row accessibilityHint={label} {...gestures} style={styles.row}>
+        <Row
+          accessibilityHint={label}
+          {...gestures}
+          style={[styles.row, hasLargeText && styles.wrappingRow]}
+        >
           <View style={styles.texts}>
             <AppText
               variant={value.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
@@ -71,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
   },
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
   texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -39,7 +39,12 @@ export function AddPageButton({ variant, hidesLabel = false }: AddPageButtonProp
     >
       <Icon name="plus" size={variant === 'badge' ? 16 : 22} color={tone} strokeWidth={2} />
       {!hidesLabel && (
-        <AppText variant="metaStrong" color={tone} align="center">
+        <AppText
+          variant="metaStrong"
+          color={tone}
+          align="center"
+          style={variant === 'badge' && styles.badgeLabel}
+        >
           {offer.label}
         </AppText>
       )}
@@ -63,10 +68,10 @@ const styles = StyleSheet.create({
     bottom: spacing.md,
     flexDirection: 'row',
     minHeight: spacing.xxl,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
     boxShadow: shadows.textBlock,
   },
+  badgeLabel: { marginRight: spacing.xs },
   row: { flex: 1, flexDirection: 'row', minHeight: sizes.row, borderRadius: radii.input },
 });

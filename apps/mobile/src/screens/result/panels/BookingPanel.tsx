@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LocalDateTime } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { getBookingType } from '@/domain/fields/booking';
 import { isSwitchOn } from '@/domain/fields/drafts';
@@ -122,6 +123,7 @@ function IntervalLength({ type }: { type: IntervalType }): ReactNode {
 /** The photo above both ends of a stay or a journey, with its length between them. */
 function IntervalPanel({ type }: { type: IntervalType }): ReactNode {
   const minHeight = SUBJECT_HEIGHT[useIsShortScreen() ? 'shortScreen' : 'regular'];
+  const hasLargeText = useHasLargeText();
   return (
     <TintedPanel style={styles.intervalPanel}>
       <View style={[styles.photoRow, { minHeight }]}>
@@ -129,11 +131,13 @@ function IntervalPanel({ type }: { type: IntervalType }): ReactNode {
         <AddPageButton variant="tile" />
       </View>
       <View style={styles.endpoints}>
-        <View style={styles.connector}>
-          <Connector>
-            <IntervalLength type={type} />
-          </Connector>
-        </View>
+        {!hasLargeText && (
+          <View style={styles.connector}>
+            <Connector>
+              <IntervalLength type={type} />
+            </Connector>
+          </View>
+        )}
         <EndpointField type={type} fieldId="start" />
         <EndpointField type={type} fieldId="end" />
       </View>

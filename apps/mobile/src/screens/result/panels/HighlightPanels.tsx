@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { type CardFields, getCardFields } from '@/domain/fields/cardValues';
 import { formatAmount, formatDate } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
+import { useClock } from '@/state/useClock';
 import { useCard, useCardTone } from '../card/CardContext';
 import { PanelColumn, SubjectPanel } from './SubjectPanel';
 import { getValueVariant } from './valueVariant';
@@ -42,12 +43,12 @@ function getAmountHighlight({ total, price, currency }: CardFields): Highlight |
   };
 }
 
-function getDayHighlight({ start }: CardFields): Highlight | null {
+function getDayHighlight({ start }: CardFields, currentYear: string): Highlight | null {
   if (!start) return null;
   return {
     overline: formatDate(start, 'EEEE'),
     value: formatDate(start, 'd'),
-    detail: formatDate(start, 'MMMM'),
+    detail: formatDate(start, start.startsWith(currentYear) ? 'MMMM' : 'MMMM yyyy'),
   };
 }
 
@@ -56,5 +57,6 @@ export function AmountPanel(): ReactNode {
 }
 
 export function DayPanel(): ReactNode {
-  return <HighlightPanel getHighlight={getDayHighlight} />;
+  const currentYear = useClock((now) => String(now.getFullYear()));
+  return <HighlightPanel getHighlight={(fields) => getDayHighlight(fields, currentYear)} />;
 }

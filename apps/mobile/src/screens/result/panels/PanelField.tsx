@@ -103,7 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
   placeholder: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs / 2,
+    gap: spacing.xxs,
     minHeight: MIN_FIELD_HEIGHT,
   },
   // The tag's fill is close to the amber tint.

@@ -6,6 +6,7 @@ import type { Capture } from '@/domain/capture';
 import { countItemsByStatus } from '@/domain/checklist/checklistItem';
 import { i18n } from '@/i18n/i18n';
 import { formatDayRange } from '@/i18n/scheduleText';
+import { spacing } from '@/theme/metrics';
 import { listEventItems, listTickedEventItems } from '@/workflows/actions/createEvents';
 import { useCard, useCardTone } from '../card/CardContext';
 import { SubjectPanel } from './SubjectPanel';
@@ -53,5 +54,5 @@ export function SchedulePanel(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  texts: { justifyContent: 'center', gap: 2, width: '66%' },
+  texts: { justifyContent: 'center', gap: spacing.xxs, maxWidth: '68%' },
 });

@@ -83,13 +83,16 @@ export function SubjectPanel({ isCompact = false, children }: SubjectPanelProps)
   const styles = useStyles();
   const hasHighlight = children !== undefined;
   const tallScreenLayout = hasHighlight ? 'withHighlight' : 'regular';
-  const minHeight =
-    MIN_PANEL_HEIGHT[useIsShortScreen() || isCompact ? 'shortScreen' : tallScreenLayout];
+  const isShortScreen = useIsShortScreen();
+  const minHeight = MIN_PANEL_HEIGHT[isShortScreen || isCompact ? 'shortScreen' : tallScreenLayout];
   return (
-    <TintedPanel style={[styles.row, { minHeight }]}>
+    <TintedPanel style={[styles.row, hasHighlight && styles.highlightRow, { minHeight }]}>
       {children}
       <Subject tilt={hasHighlight ? '5deg' : '-4deg'} />
-      <AddPageButton variant={hasHighlight ? 'badge' : 'tile'} />
+      <AddPageButton
+        variant={hasHighlight ? 'badge' : 'tile'}
+        hidesLabel={hasHighlight && isShortScreen}
+      />
     </TintedPanel>
   );
 }
@@ -103,7 +106,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.panel,
   },
   row: { flexGrow: 1, flexDirection: 'row' },
-  column: { justifyContent: 'center', minWidth: '36%', maxWidth: '60%', marginRight: spacing.xs },
+  // The subject is tilted, so its corner reaches into the gap.
+  highlightRow: { gap: spacing.xl },
+  column: { justifyContent: 'center', minWidth: '36%', maxWidth: '60%' },
   subject: { flex: 1 },
   bounds: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   photoFrame: {

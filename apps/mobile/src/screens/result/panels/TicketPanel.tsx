@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { MissingPhoto } from '@/components/MissingPhoto';
 import { ScalePressable } from '@/components/ScalePressable';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { getDraftText } from '@/domain/fields/drafts';
 import { getNightCount, hasTime } from '@/domain/fields/eventTimes';
 import { AIRPORT_FIELD_IDS } from '@/domain/fields/flight';
@@ -106,7 +107,7 @@ function Route(): ReactNode {
   const hasDepartureTime = useCard((capture) => hasTime(capture, 'start'));
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         <PanelField
           fieldId="flightNumber"
           renderValue={(flightNumber) => (
@@ -198,12 +199,13 @@ export function TicketPanel(): ReactNode {
   const styles = useStyles();
   const tone = useCardTone();
   const isPhotoMissing = useIsPhotoMissing();
+  const hasLargeText = useHasLargeText();
   return (
     <TintedPanel>
       <Route />
       <MissingTimeZoneNotice />
       <Perforation />
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         <PanelField
           fieldId="boardingTime"
           overline={t('result.panel.boards')}
@@ -228,9 +230,11 @@ export function TicketPanel(): ReactNode {
         ) : (
           <>
             <ShowAtGateButton />
-            <View style={THUMBNAIL_SIZE}>
-              <Subject tilt="5deg" />
-            </View>
+            {!hasLargeText && (
+              <View style={THUMBNAIL_SIZE}>
+                <Subject tilt="5deg" />
+              </View>
+            )}
           </>
         )}
       </View>
@@ -243,8 +247,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
+  wrappingRow: { flexWrap: 'wrap' },
   airports: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.md },
   airplane: { transform: [{ rotate: '90deg' }] },
   perforation: {
