@@ -9,10 +9,11 @@ function createScaleRule(
   { style, maxScale }: (typeof typography)[keyof typeof typography],
   fontScale: number,
 ): string {
-  const { fontFamily, fontSize = 0, lineHeight = 0, textTransform } = style;
+  const { fontFamily, fontSize = 0, lineHeight = 0, letterSpacing, textTransform } = style;
   const selectors = [
     `[style*="${fontFamily}"]`,
     `[style*="font-size: ${fontSize}px"]`,
+    letterSpacing ? `[style*="letter-spacing: ${letterSpacing}px"]` : '',
     textTransform ? `[style*="${textTransform}"]` : '',
   ];
   const scale = Math.min(fontScale, maxScale);

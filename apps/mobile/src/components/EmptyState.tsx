@@ -6,6 +6,7 @@ import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Illustration, type IllustrationName } from './Illustration';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsShortScreen } from './useIsShortScreen';
 
 const ILLUSTRATION_HEIGHT = { regular: 210, short: 104 };
@@ -28,6 +29,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { tones } = useColors();
+  const hasLargeText = useHasLargeText();
   const illustrationHeight = ILLUSTRATION_HEIGHT[useIsShortScreen() ? 'short' : 'regular'];
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -49,7 +51,12 @@ export function EmptyState({
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center" style={styles.message}>
+      <AppText
+        variant={hasLargeText ? 'small' : 'body'}
+        color="textSecondary"
+        align="center"
+        style={styles.message}
+      >
         {message}
       </AppText>
       <View style={styles.actions}>{children}</View>

@@ -5,6 +5,7 @@ import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
+import { useHasLargeText } from './useHasLargeText';
 
 type InputBoxProps = {
   label: string;
@@ -12,6 +13,7 @@ type InputBoxProps = {
   /** Draws the box as a row of a card: without a border until it is focused. */
   isInCard?: boolean;
   error?: string;
+  /** An icon. Large text needs its width. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** The input or the picker. */
@@ -29,6 +31,7 @@ export function InputBox({
   children,
 }: InputBoxProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View
       style={[
@@ -38,7 +41,7 @@ export function InputBox({
         error !== undefined && styles.invalidBox,
       ]}
     >
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.content}>
         <AppText aria-hidden variant="caption" color="textTertiary">
           {label}

@@ -6,6 +6,7 @@ import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useHasLargeText } from './useHasLargeText';
 
 type NoticeProps = {
   icon: IconName;
@@ -23,18 +24,20 @@ export function Notice({
   isWarning = false,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.notice, isWarning && styles.warning]}>
-      <Icon name={icon} color={isWarning ? 'warningText' : 'textSecondary'} />
+      {!hasLargeText && <Icon name={icon} color={isWarning ? 'warningText' : 'textSecondary'} />}
       <View style={styles.texts}>
-        <AppText variant="chip">{title}</AppText>
+        <AppText variant="smallStrong">{title}</AppText>
         {message !== undefined && (
           <AppText variant="meta" color="textSecondary">
             {message}
           </AppText>
         )}
+        {hasLargeText && action && <View style={styles.actionBelow}>{action}</View>}
       </View>
-      {action}
+      {!hasLargeText && action}
     </View>
   );
 }
@@ -51,4 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   warning: { backgroundColor: colors.warningTint },
   texts: { flex: 1 },
+  actionBelow: { alignItems: 'flex-start', marginTop: spacing.sm },
 }));

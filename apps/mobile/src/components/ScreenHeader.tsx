@@ -57,7 +57,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xs,
   },
-  tabHeader: { flexWrap: 'wrap', alignContent: 'center' },
+  tabHeader: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   side: { flex: 1, flexDirection: 'row', minWidth: sizes.headerButton },
   rightSide: { justifyContent: 'flex-end' },
 });

@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/theme/useColors';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useHasLargeText } from './useHasLargeText';
 
 type SearchInputProps = { label: string; value: string; onChangeText: (text: string) => void };
 
@@ -22,7 +23,7 @@ export function SearchInput({ label, value, onChangeText }: SearchInputProps): R
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
-        variant="body"
+        variant={useHasLargeText() ? 'small' : 'body'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -51,5 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget },
+  input: { flex: 1, minHeight: sizes.touchTarget, marginRight: spacing.md },
 }));

@@ -44,6 +44,8 @@ export const typography = {
   body: defineVariant('content', 500, { fontSize: 16, lineHeight: 24 }),
   longBody: defineVariant('content', 400, { fontSize: 16, lineHeight: 24 }),
   chip: defineVariant('control', 600, { fontSize: 14, lineHeight: 20, letterSpacing: -0.1 }),
+  headerLabel: defineVariant('heading', 600, { fontSize: 14, lineHeight: 20, letterSpacing: -0.2 }),
+  smallStrong: defineVariant('content', 600, { fontSize: 14, lineHeight: 20 }),
   small: defineVariant('content', 500, { fontSize: 14, lineHeight: 20 }),
   meta: defineVariant('content', 500, { fontSize: 13, lineHeight: 18 }),
   metaStrong: defineVariant('control', 600, { fontSize: 13, lineHeight: 18 }),

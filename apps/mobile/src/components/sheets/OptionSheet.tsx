@@ -92,12 +92,14 @@ export function OptionSheet({
                 value === selectedValue && { backgroundColor: colors.tones.pink.panel },
               ]}
             >
-              <AppText variant="bodyStrong" style={styles.label}>
-                {label}
-              </AppText>
-              <AppText variant="small" color="textSecondary" style={styles.description}>
-                {description}
-              </AppText>
+              <View style={styles.texts}>
+                <AppText variant="bodyStrong" style={styles.label}>
+                  {label}
+                </AppText>
+                <AppText variant="small" color="textSecondary">
+                  {description}
+                </AppText>
+              </View>
               {value === selectedValue && (
                 <Icon name="check" color="accentText" strokeWidth={2.4} />
               )}
@@ -113,7 +115,13 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   row: { borderRadius: radii.input },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   label: { minWidth: 40 },
-  description: { flex: 1 },
   emptyMessage: { padding: spacing.xl },
 });

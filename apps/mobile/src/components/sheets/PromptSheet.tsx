@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { OnTint } from '../TintView';
+import { useHasLargeText } from '../useHasLargeText';
 import { Sheet } from './Sheet';
 
 type PromptSheetProps = {
@@ -28,6 +29,7 @@ export function PromptSheet({
   children,
 }: PromptSheetProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Sheet onClose={onClose}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -36,7 +38,12 @@ export function PromptSheet({
           <AppText role="heading" variant="title" align="center" style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="small" color="textSecondary" align="center" style={styles.message}>
+          <AppText
+            variant="small"
+            color="textSecondary"
+            align="center"
+            style={!hasLargeText && styles.message}
+          >
             {message}
           </AppText>
         </View>
@@ -50,6 +57,8 @@ type PromptIconProps = { name: IconName; isDestructive?: boolean };
 
 export function PromptIcon({ name, isDestructive = false }: PromptIconProps): ReactNode {
   const styles = useStyles();
+  // Large text needs the icon's height to keep the choices in view.
+  if (useHasLargeText()) return null;
   return (
     <View style={[styles.iconCircle, isDestructive && styles.destructiveIconCircle]}>
       {isDestructive ? (

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { Skeleton } from '@/components/Skeleton';
 import { Tag } from '@/components/Tag';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { getMonthlyPrice, getSavingPercent, type Product } from '@/domain/product';
 import { formatPrice } from '@/i18n/formatters';
 import { radii, spacing } from '@/theme/metrics';
@@ -30,6 +31,15 @@ function ProductOption({
   const { t } = useTranslation();
   const styles = useStyles();
   const { period, price, currency } = product;
+  const hasLargeText = useHasLargeText();
+  const priceTexts = (
+    <>
+      <AppText variant="section">{formatPrice(price, currency)}</AppText>
+      <AppText variant="meta" color="textSecondary">
+        {t(`plan.${period}.unit`)}
+      </AppText>
+    </>
+  );
   return (
     <ScalePressable
       role="radio"
@@ -41,22 +51,18 @@ function ProductOption({
         {isSelected && <Icon name="check" size={16} color="onPrimary" strokeWidth={2.8} />}
       </View>
       <View style={styles.description}>
-        <View style={styles.name}>
+        <View style={styles.line}>
           <AppText variant="section">{t(`plan.${period}.name`)}</AppText>
           {savingPercent > 0 && (
             <Tag label={t('plan.saving', { percent: savingPercent })} variant="highlight" />
           )}
         </View>
+        {hasLargeText && <View style={styles.line}>{priceTexts}</View>}
         <AppText variant="meta" color="textSecondary">
           {t(`plan.${period}.detail`, { price: formatPrice(getMonthlyPrice(product), currency) })}
         </AppText>
       </View>
-      <View>
-        <AppText variant="section">{formatPrice(price, currency)}</AppText>
-        <AppText variant="meta" color="textSecondary" align="right">
-          {t(`plan.${period}.unit`)}
-        </AppText>
-      </View>
+      {!hasLargeText && <View style={styles.price}>{priceTexts}</View>}
     </ScalePressable>
   );
 }
@@ -115,6 +121,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlBorder,
   },
   selectedRadio: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
+  price: { alignItems: 'flex-end' },
   description: { flex: 1 },
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }));

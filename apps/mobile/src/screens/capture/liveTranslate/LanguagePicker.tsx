@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { LanguageSheet } from '@/components/sheets/LanguageSheet';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { getLanguageName } from '@/i18n/languageNames';
 import type { LanguagePair } from '@/services/translator';
 import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
@@ -29,6 +30,7 @@ export function LanguagePicker({
 }: LanguagePickerProps): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'liveTranslate.languages' });
   const styles = useStyles();
+  const labelVariant = useHasLargeText() ? 'headerLabel' : 'bodyStrong';
   const [openSheet, setOpenSheet] = useState<'source' | 'target' | null>(null);
   const displayedSourceLang = sourceLang ?? detectedLang;
   const sourceName = displayedSourceLang ? getLanguageName(displayedSourceLang) : t('automatic');
@@ -42,7 +44,7 @@ export function LanguagePicker({
         onPress={() => setOpenSheet('source')}
         style={[styles.half, styles.sourceHalf]}
       >
-        <AppText variant="bodyStrong" color="onCamera" numberOfLines={1}>
+        <AppText variant={labelVariant} color="onCamera" numberOfLines={1}>
           {sourceName}
         </AppText>
         <Icon name="arrowRight" size={18} color="accentFill" strokeWidth={2.2} />
@@ -53,7 +55,7 @@ export function LanguagePicker({
         onPress={() => setOpenSheet('target')}
         style={[styles.half, styles.targetHalf]}
       >
-        <AppText variant="bodyStrong" color="onCamera" numberOfLines={1}>
+        <AppText variant={labelVariant} color="onCamera" numberOfLines={1}>
           {targetName}
         </AppText>
         <Icon name="navArrowDown" size={18} color="onCamera" strokeWidth={2.2} />

@@ -12,6 +12,7 @@ import type { ToneName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
+import { typography } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 import { KindSheet } from '../KindSheet';
 import { useCard, useIsPhotoMissing } from './CardContext';
@@ -49,7 +50,8 @@ export function HeaderChip({
 }: HeaderChipProps): ReactNode {
   const backgroundColor = useColors().tones[tone].tint;
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcon = label.length * CHARACTER_WIDTH * fontScale <= width - HEADER_CHROME_WIDTH;
+  const textScale = Math.min(fontScale, typography.headerLabel.maxScale);
+  const hasRoomForIcon = label.length * CHARACTER_WIDTH * textScale <= width - HEADER_CHROME_WIDTH;
   return (
     <ScalePressable
       aria-busy={isBusy}
@@ -61,7 +63,7 @@ export function HeaderChip({
       <OnTint>
         {isBusy && <Spinner size={18} color={tone} />}
         {!isBusy && hasRoomForIcon && <Icon name={icon} size={18} color={tone} />}
-        <AppText variant="chip" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="headerLabel" color={tone} numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </AppText>
         <Icon name="navArrowDown" size={16} color={tone} strokeWidth={2.2} />

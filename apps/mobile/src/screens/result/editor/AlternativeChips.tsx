@@ -75,6 +75,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.toast,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   difference: { textDecorationLine: 'underline' },
