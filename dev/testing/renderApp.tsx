@@ -1,6 +1,6 @@
 /** Renders the whole app on the fakes, for tests that act as a user. */
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import type { CaptureKind } from '@/api/generated';
 import { createApp } from '@/App';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/components/DoubleTapGuard';
@@ -14,6 +14,8 @@ const SETTLE_STEP_COUNT = 4;
 const SETTLE_STEP_MS = 10;
 
 jest.useFakeTimers();
+// React Native's mock has a fontScale of 2, which selects the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 /** Advances the timers, and renders what results from them and from pending promises. */
 export async function advanceTime(durationMs: number) {
