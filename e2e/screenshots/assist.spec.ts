@@ -106,6 +106,7 @@ test('a typed chat with long values', async ({ app, page }) => {
   await app.captureCard('receipt');
   await app.pressButton(/Lumina/i);
   await page.getByRole('textbox').fill('株式会社はるかぜ食堂 東京駅八重洲北口店');
+  await app.pressButton('Done');
   await app.pressButton('Ask');
   await app.setPermissions({ microphone: 'denied' });
   await app.saveScreenshots('chat-microphone-denied');
