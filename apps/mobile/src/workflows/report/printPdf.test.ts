@@ -84,7 +84,8 @@ test('a long table repeats its header, on pages whose count is known before prin
 });
 
 test('the signatures are never alone on a page', async () => {
-  const { printReport } = await prepareReport(Array(16).fill({}));
+  // With 18 rows, an A4 page has room for the totals, but not for the signatures.
+  const { printReport } = await prepareReport(Array(18).fill({}));
 
   const { pageTexts } = await printReport();
 
