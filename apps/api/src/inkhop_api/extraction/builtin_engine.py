@@ -14,8 +14,8 @@ from inkhop_api.extraction.image import decode_jpeg
 from inkhop_api.extraction.ocr.recognizer import TextRecognizer
 from inkhop_api.extraction.parsing import parse_lines, parse_with_barcode, preload_parser_data
 
-# For all that precedes the parsing of the OCR's lines. A whole request may take 5 s.
-CPU_BUDGET_SECONDS = 4
+# A request may take 5 CPU seconds. This is what remains beside finding the lines and parsing them.
+CPU_BUDGET_SECONDS = 3.4
 
 
 class BuiltinExtractionEngine:
@@ -55,7 +55,7 @@ class BuiltinExtractionEngine:
         spent_seconds += time.thread_time() - start_time
         ocr_budget_seconds = CPU_BUDGET_SECONDS - estimate_search_seconds(image) - spent_seconds
         barcode_search = self._barcode_executor.submit(read_barcode_extraction, image, context)
-        text = self._recognizer.recognize_text(image, cpu_budget_seconds=ocr_budget_seconds)
+        text = self._recognizer.recognize_text(image, budget_seconds=ocr_budget_seconds)
         if barcode := barcode_search.result():
             extraction = parse_with_barcode(text.lines, barcode, context, kind_hint)
         elif text.lines:

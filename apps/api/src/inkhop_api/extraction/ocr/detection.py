@@ -1,6 +1,7 @@
 """Finds lines of text with the PP-OCRv4 detector, a Differentiable Binarization network."""
 
 import math
+from concurrent.futures import Executor
 from dataclasses import replace
 from statistics import median
 
@@ -35,8 +36,9 @@ MAX_KERNEL_COUNT = 1000
 
 
 class TextDetector:
-    def __init__(self, *, thread_count: int) -> None:
-        self._session = load_model(DETECTION_MODEL, thread_count=thread_count)
+    def __init__(self, executor: Executor) -> None:
+        self._executor = executor
+        self._session = load_model(DETECTION_MODEL)
 
     def detect_boxes(self, pixels: MatLike) -> list[TextBox]:
         """Return a box for each line. Its angle may be a half turn off the reading direction."""
@@ -69,21 +71,27 @@ class TextDetector:
         input_size = np.maximum(np.round(size * scale / INPUT_STRIDE), 1).astype(int) * INPUT_STRIDE
         interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
         network_input = cv2.resize(pixels, input_size.tolist(), interpolation=interpolation)
-        outlines = _find_kernel_outlines(self._predict_probabilities(network_input))
+        outlines = _find_kernel_outlines(self._predict_probabilities(network_input, self._executor))
         return fit_line_boxes([outline * (size / input_size) for outline in outlines])
 
-    def _predict_probabilities(self, network_input: MatLike) -> MatLike:
-        """Return each pixel's probability of text. A large input is halved, to bound memory."""
+    def _predict_probabilities(
+        self, network_input: MatLike, executor: Executor | None = None
+    ) -> MatLike:
+        """Return each pixel's probability of text. A large input is halved, to bound memory.
+
+        The halves run in parallel on `executor`, and their own halves in turn.
+        """
         height, width = network_input.shape[:2]
         if height * width <= MAX_TILE_PIXEL_COUNT:
             return run_model(self._session, network_input).reshape(height, width)
         axis, length = (0, height) if height >= width else (1, width)
         middle = length // (2 * INPUT_STRIDE) * INPUT_STRIDE
-        first, second = (
-            self._predict_probabilities(network_input.take(indexes, axis))
-            for indexes in (range(middle + TILE_OVERLAP), range(middle - TILE_OVERLAP, length))
-        )
-        halves = [first.take(range(middle), axis), np.delete(second, range(TILE_OVERLAP), axis)]
+        tiles = [
+            np.split(network_input, [middle + TILE_OVERLAP], axis)[0],
+            np.split(network_input, [middle - TILE_OVERLAP], axis)[1],
+        ]
+        first, second = (executor.map if executor else map)(self._predict_probabilities, tiles)
+        halves = [np.split(first, [middle], axis)[0], np.split(second, [TILE_OVERLAP], axis)[1]]
         return np.concatenate(halves, axis)
 
 
@@ -98,7 +106,7 @@ def _find_kernel_outlines(probabilities: MatLike) -> list[Points]:
     mask = (probabilities > MIN_PIXEL_PROBABILITY).astype(np.uint8)
     # Growing the mask right and down puts the contour's coordinates on the outer pixel edges.
     contours, _ = cv2.findContours(
-        cv2.dilate(mask, np.ones((2, 2))), cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE
+        cv2.dilate(mask, np.ones((2, 2))), cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE
     )
     outlines = []
     for contour in sorted(contours, key=cv2.contourArea, reverse=True)[:MAX_KERNEL_COUNT]:

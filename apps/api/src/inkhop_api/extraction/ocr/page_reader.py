@@ -1,42 +1,60 @@
-"""Reads the lines of one photo in parallel, within a budget of CPU time."""
+"""Reads the lines of one photo in parallel, within a budget of work.
 
-import time
-from collections.abc import Callable, Sequence
+Work is estimated from the sizes of the networks' inputs, in CPU seconds of the machine in
+docs/benchmarks.md. It is not timed, so a photo gives the same text on a slow or busy host.
+"""
+
+from collections.abc import Callable
 from concurrent.futures import Executor
 from functools import partial
 
 from cv2.typing import MatLike
 
 from inkhop_api.extraction.ocr.reading import Reading
-from inkhop_api.extraction.ocr.text_box import TextBox
+from inkhop_api.extraction.ocr.text_box import TextBox, limit_total_length
+
+# The work of a network's run that does not depend on the size of its input.
+RUN_OVERHEAD_SECONDS = 0.0015
+# For each line height of length, if a reader runs twice on the line.
+MAX_SECONDS_PER_LENGTH = 0.007
+# What the first readings leave to the optional ones, so that a dense page's title has its accents.
+OPTIONAL_RESERVE_SECONDS = 0.2
 
 Readings = dict[TextBox, Reading]
-ReadLine = Callable[[MatLike, TextBox], Reading]
+ReadLine = Callable[["PageReader", TextBox], Reading]
 
 
 class PageReader:
-    def __init__(self, pixels: MatLike, executor: Executor, *, cpu_budget_seconds: float) -> None:
+    def __init__(self, pixels: MatLike, executor: Executor, *, budget_seconds: float) -> None:
         self.pixels = pixels
         self.has_skipped_text = False
         self._executor = executor
-        self._cpu_budget_seconds = cpu_budget_seconds
-        self._cpu_seconds_by_line: list[float] = []
+        self._budget_seconds = budget_seconds
+        self._seconds_by_run: list[float] = []
+
+    def record_work(self, seconds: float) -> None:
+        """Charge one run of a network to the budget."""
+        self._seconds_by_run.append(RUN_OVERHEAD_SECONDS + seconds)
 
     def read_boxes(
-        self, read_line: ReadLine, boxes: Sequence[TextBox], *, is_optional: bool = False
+        self, read_line: ReadLine, boxes: list[TextBox], *, is_optional: bool = False
     ) -> Readings:
-        """Read `boxes` in order until the budget is spent. An optional reading adds no text."""
-        results = self._executor.map(partial(self._read_within_budget, read_line), boxes)
-        readings = {box: reading for box, reading in zip(boxes, results, strict=True) if reading}
-        if len(readings) < len(boxes) and not is_optional:
-            self.has_skipped_text = True
+        """Read the prefix of `boxes` that the budget allows. An optional reading adds no text."""
+        limit_seconds = self._budget_seconds - (0 if is_optional else OPTIONAL_RESERVE_SECONDS)
+        readings: Readings = {}
+        while unread_boxes := boxes[len(readings) :]:
+            remaining_seconds = limit_seconds - sum(self._seconds_by_run)
+            if remaining_seconds <= 0:
+                self.has_skipped_text |= not is_optional
+                break
+            batch = limit_total_length(unread_boxes, remaining_seconds / MAX_SECONDS_PER_LENGTH)
+            readings |= self._read_batch(read_line, batch)
         return readings
 
-    def _read_within_budget(self, read_line: ReadLine, box: TextBox) -> Reading | None:
-        if sum(self._cpu_seconds_by_line) >= self._cpu_budget_seconds:
-            return None
-        # Unlike the process's time or the clock's, a thread's time excludes other requests.
-        start_time = time.thread_time()
-        reading = read_line(self.pixels, box)
-        self._cpu_seconds_by_line.append(time.thread_time() - start_time)
-        return reading
+    def _read_batch(self, read_line: ReadLine, boxes: list[TextBox]) -> Readings:
+        """The longest lines start first, so that the threads finish together."""
+        queue = sorted(boxes, key=lambda box: box.aspect_ratio, reverse=True)
+        readings = dict(
+            zip(queue, self._executor.map(partial(read_line, self), queue), strict=True)
+        )
+        return {box: readings[box] for box in boxes}

@@ -1,13 +1,14 @@
 """The text that a recognizer read from one line."""
 
 import re
+from collections.abc import Iterable
 from dataclasses import dataclass
 from statistics import fmean
 
 # PP-OCRv4 underrates spaces, so the threshold is far below one half.
 MIN_SPACE_PROBABILITY = 0.1
-# The gaps beside the at sign of an address, and above an underscore, are as wide as spaces.
-FALSE_SPACE_PATTERN = re.compile(r"(?<=\w) ?(@(?= ?[\w-]+\.[a-zA-Z]{2})|_(?= ?\w)) ?")
+# The gap above an underscore is as wide as a space, which would change a network's name.
+FALSE_SPACE_PATTERN = re.compile(r"(?<=\w) ?_ ?(?=\w)")
 CLIPPED_LONG_VOWEL_PATTERN = re.compile("(?<=[ァ-ヺ])-$")
 # Raising confidences to this power keeps many uncertain characters from outscoring a few good ones.
 SCORE_EXPONENT = 4
@@ -43,7 +44,7 @@ class Reading:
             f" {character.value}" if character.starts_token else character.value
             for character in self.characters
         )
-        return FALSE_SPACE_PATTERN.sub(r"\1", CLIPPED_LONG_VOWEL_PATTERN.sub("ー", text.lstrip()))
+        return FALSE_SPACE_PATTERN.sub("_", CLIPPED_LONG_VOWEL_PATTERN.sub("ー", text.lstrip()))
 
     @property
     def has_han(self) -> bool:
@@ -70,3 +71,7 @@ class Reading:
         return "".join(
             item.value if item.confidence >= min_confidence else " " for item in self.characters
         )
+
+
+def sum_scores(readings: Iterable[Reading]) -> float:
+    return sum(reading.score for reading in readings)

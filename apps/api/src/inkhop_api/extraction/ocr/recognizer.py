@@ -1,10 +1,8 @@
 """The OCR pipeline: PP-OCRv4 finds the lines, and it and Tesseract read them."""
 
 import math
-import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
-from statistics import median
 
 import numpy as np
 from PIL.Image import Image
@@ -18,8 +16,9 @@ from inkhop_api.extraction.ocr.merging import merge_by_character, merge_by_token
 from inkhop_api.extraction.ocr.paddle_reader import PaddleReader
 from inkhop_api.extraction.ocr.page_reader import PageReader, Readings
 from inkhop_api.extraction.ocr.problems import find_reading_problem
+from inkhop_api.extraction.ocr.reading import sum_scores
 from inkhop_api.extraction.ocr.refinement import refine_latin_readings
-from inkhop_api.extraction.ocr.scripts import identify_script
+from inkhop_api.extraction.ocr.scripts import identify_script, measure_unread_share
 from inkhop_api.extraction.ocr.tesseract_reader import load_tesseract_readers
 from inkhop_api.extraction.ocr.text_box import (
     TextBox,
@@ -35,21 +34,16 @@ MAX_IMAGE_SIDE = 32_000
 # More pixels only take memory: the detector sees far fewer.
 MAX_PIXEL_COUNT = 6_000_000
 
-# The detector's input is bounded. More than this is spin-waiting on a busy host, which must not
-# use up the budget for reading.
-MAX_DETECTION_SECONDS = 2.4
-
 # Lengths are in line heights. A sample of the largest lines decides script and orientation.
 MIN_SAMPLE_LENGTH = 40
 MAX_SAMPLE_LENGTH = 120
 # PP-OCRv4 drops letters from a longer line, and takes more time for it than Tesseract does.
 MIN_PROSE_LINE_LENGTH = 25
-# On a page with more text in short lines, Tesseract, which is faster, reads the smallest first.
-MAX_PADDLE_LENGTH = 350
 # PP-OCRv4 reads a line of prose only if Tesseract is less confident than this.
 MIN_FINAL_CONFIDENCE = 0.9
 
-MIN_UPRIGHT_CONFIDENCE = 0.93
+# PP-OCRv4 reads almost nothing of inverted text.
+MIN_INVERTED_UNREAD_SHARE = 0.5
 # A page with more lines is a receipt or a document, and is not searched for display text.
 MAX_DISPLAY_PAGE_LINE_COUNT = 35
 
@@ -63,16 +57,16 @@ class RecognizedText:
 class TextRecognizer:
     def __init__(self) -> None:
         self._executor = ThreadPoolExecutor(THREAD_COUNT)
-        self._detector = TextDetector(thread_count=THREAD_COUNT)
+        self._detector = TextDetector(self._executor)
         self._paddle_reader = PaddleReader()
         self._tesseract_readers = load_tesseract_readers(thread_count=THREAD_COUNT)
 
-    def recognize_text(
-        self, image: Image, *, cpu_budget_seconds: float = math.inf
-    ) -> RecognizedText:
-        """Read the RGB `image`, whose text may be skewed, sideways or inverted."""
+    def recognize_text(self, image: Image, *, budget_seconds: float = math.inf) -> RecognizedText:
+        """Read the RGB `image`, whose text may be skewed, sideways or inverted.
+
+        `budget_seconds` bounds the work of reading. That of detection is bounded by its input sizes.
+        """
         pixels = np.asarray(_limit_size(image))
-        start_time = time.thread_time()
         boxes = self._detector.detect_boxes(pixels)
         quarter_turn_count = int(is_vertical(estimate_text_angle(boxes)))
         if quarter_turn_count:
@@ -80,13 +74,7 @@ class TextRecognizer:
             pixels = np.ascontiguousarray(np.rot90(pixels))
             boxes = self._detector.detect_boxes(pixels)
         boxes = self._detector.detect_small_text(pixels, boxes)
-        # The network's other threads work at most as long as this one.
-        detection_seconds = min(
-            THREAD_COUNT * (time.thread_time() - start_time), MAX_DETECTION_SECONDS
-        )
-        page = PageReader(
-            pixels, self._executor, cpu_budget_seconds=cpu_budget_seconds - detection_seconds
-        )
+        page = PageReader(pixels, self._executor, budget_seconds=budget_seconds)
         readings = self._read_page(page, boxes)
         lines = build_lines(readings, np.array(pixels.shape[1::-1]), quarter_turn_count)
         problem = "incomplete" if page.has_skipped_text else find_reading_problem(readings)
@@ -97,10 +85,12 @@ class TextRecognizer:
         sample = self._read_with_paddle(page, _select_sample(boxes))
         # The script comes first: in one that PP-OCRv4 lacks, both orientations read as noise.
         script_model = identify_script(page, sample, self._tesseract_readers)
-        if script_model is None and self._is_upside_down(page, sample):
-            boxes = [box.reverse_direction() for box in boxes]
-            sample = self._read_with_paddle(page, boxes[: len(sample)])
-            script_model = identify_script(page, sample, self._tesseract_readers)
+        if script_model is None and measure_unread_share(sample) >= MIN_INVERTED_UNREAD_SHARE:
+            reversed_boxes = [box.reverse_direction() for box in boxes]
+            reversed_sample = self._read_with_paddle(page, reversed_boxes[: len(sample)])
+            script_model = identify_script(page, reversed_sample, self._tesseract_readers)
+            if script_model or sum_scores(reversed_sample.values()) > sum_scores(sample.values()):
+                boxes, sample = reversed_boxes, reversed_sample
         boxes = [*sample, *boxes[len(sample) :]]
         if script_model is None:
             return self._read_latin_or_chinese(page, boxes, sample)
@@ -110,33 +100,23 @@ class TextRecognizer:
     def _read_latin_or_chinese(
         self, page: PageReader, boxes: list[TextBox], sample: Readings
     ) -> Readings:
-        """Every line is read once before any is read again, in case the CPU budget runs out."""
+        """Short lines hold most fields, so they come first, in case the budget runs out."""
         is_chinese = any(reading.has_han for reading in sample.values())
-        short_boxes = [box for box in boxes if not _is_prose(box)]
-        paddle_boxes = boxes if is_chinese else limit_total_length(short_boxes, MAX_PADDLE_LENGTH)
-        tesseract_boxes = [box for box in boxes if box not in paddle_boxes]
+        prose_boxes = [box for box in boxes if _is_prose(box) and not is_chinese]
+        paddle_boxes = [box for box in boxes if box not in prose_boxes]
         readings = {box: sample[box] for box in sample if box in paddle_boxes}
-        readings |= self._read_with_paddle(page, [box for box in paddle_boxes if box not in sample])
+        display_detection = None
         if len(boxes) <= MAX_DISPLAY_PAGE_LINE_COUNT:
-            display_boxes = self._detector.detect_display_boxes(page.pixels)
-            display_boxes = select_unread_boxes(display_boxes, readings, tesseract_boxes)
+            display_detection = self._executor.submit(
+                self._detector.detect_display_boxes, page.pixels
+            )
+        readings |= self._read_with_paddle(page, [box for box in paddle_boxes if box not in sample])
+        if display_detection:
+            display_boxes = select_unread_boxes(display_detection.result(), readings, prose_boxes)
             readings = replace_fragments(readings, self._read_with_paddle(page, display_boxes))
-        tesseract_readings = page.read_boxes(self._tesseract_readers["Latin"], tesseract_boxes)
+        prose_readings = page.read_boxes(self._tesseract_readers["Latin"], prose_boxes)
         readings = refine_latin_readings(page, readings, self._tesseract_readers["Latin"])
-        return readings | self._merge_paddle_readings(page, "Latin", tesseract_readings, sample)
-
-    def _is_upside_down(self, page: PageReader, sample: Readings) -> bool:
-        level_boxes = [box for box in sample if not is_vertical(box.angle)]
-        level_boxes.sort(key=lambda box: box.width, reverse=True)
-        boxes = limit_total_length(level_boxes, MIN_SAMPLE_LENGTH)
-        confidences = [sample[box].mean_confidence for box in boxes]
-        if not boxes or median(confidences) >= MIN_UPRIGHT_CONFIDENCE:
-            return False
-        reversed_sample = self._read_with_paddle(page, [box.reverse_direction() for box in boxes])
-        if identify_script(page, reversed_sample, self._tesseract_readers):
-            return True
-        reversed_score = sum(reading.score for reading in reversed_sample.values())
-        return reversed_score > sum(sample[box].score for box in boxes)
+        return readings | self._merge_paddle_readings(page, "Latin", prose_readings, sample)
 
     def _read_with_paddle(self, page: PageReader, boxes: list[TextBox]) -> Readings:
         """A vertical line may run either way, so its box is reversed if that reads better."""

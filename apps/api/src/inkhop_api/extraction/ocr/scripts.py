@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from inkhop_api.extraction.ocr.language_data import TesseractModel
 from inkhop_api.extraction.ocr.page_reader import PageReader, Readings
-from inkhop_api.extraction.ocr.reading import Reading
+from inkhop_api.extraction.ocr.reading import Reading, sum_scores
 from inkhop_api.extraction.ocr.tesseract_reader import TesseractReaders
 from inkhop_api.extraction.ocr.text_box import TextBox, limit_total_length
 
@@ -20,10 +20,11 @@ TOKEN_PATTERNS: dict[TesseractModel, re.Pattern[str]] = {
 # PP-OCRv4 reads these scripts as uncertain Latin, and drops the letters of the others.
 LATIN_LOOKALIKE_MODELS = ("rus", "ell")
 MAX_LOOKALIKE_CONFIDENCE = 0.8
+# In characters for each line height of length.
+MAX_DROPPED_LINE_DENSITY = 1.2
 MIN_LOOKALIKE_GAIN = 1.1
 MIN_LETTER_CONFIDENCE = 0.9
 MIN_TOKEN_SHARE = 0.2
-MIN_CONCLUSIVE_TOKEN_SHARE = 0.3
 # What tells Ukrainian from Russian. These make up 7% of its letters.
 UKRAINIAN_PATTERN = re.compile("[іїєґ]", re.IGNORECASE)
 MIN_UKRAINIAN_SHARE = 0.02
@@ -61,17 +62,12 @@ def identify_script(
     probes = {model: read_probe(model, probe_boxes[model], PROBE_LENGTH) for model in probe_boxes}
     shares = {model: _measure_match_share(probes[model], TOKEN_PATTERNS[model]) for model in probes}
     top_model, share = max(shares.items(), key=lambda item: item[1])
-    if 0 < share < MIN_CONCLUSIVE_TOKEN_SHARE:
-        # On a blurred photo few lines read well, so the better half of a longer probe decides.
-        probe = read_probe(top_model, probe_boxes[top_model], LONG_PROBE_LENGTH)
-        probe.sort(key=lambda reading: reading.mean_confidence)
-        share = _measure_match_share(probe[len(probe) // 2 :], TOKEN_PATTERNS[top_model])
     if share < MIN_TOKEN_SHARE:
         return None
     if top_model in LATIN_LOOKALIKE_MODELS:
         # These models also turn Latin capitals into words, though less well than the Latin one.
         latin_probe = read_probe("Latin", probe_boxes[top_model], PROBE_LENGTH)
-        if _sum_scores(probes[top_model]) < MIN_LOOKALIKE_GAIN * _sum_scores(latin_probe):
+        if sum_scores(probes[top_model]) < MIN_LOOKALIKE_GAIN * sum_scores(latin_probe):
             return None
     if top_model == "rus":
         probe = read_probe("ukr", probe_boxes["rus"], LONG_PROBE_LENGTH)
@@ -80,14 +76,19 @@ def identify_script(
     return top_model
 
 
+def measure_unread_share(readings: Readings) -> float:
+    """Return the share of the lines' length that PP-OCRv4 left out or read with doubt."""
+    unread_length = sum(_measure_unread_length(box, readings[box]) for box in readings)
+    return unread_length / sum(box.aspect_ratio for box in readings) if readings else 0
+
+
 def _measure_unread_length(box: TextBox, reading: Reading) -> float:
     expected_count = max(len(reading.characters), MIN_CHARACTERS_PER_LENGTH * box.aspect_ratio)
     return box.aspect_ratio * (1 - reading.score / expected_count)
 
 
 def _is_poorly_read(readings: Readings) -> bool:
-    unread_length = sum(_measure_unread_length(box, readings[box]) for box in readings)
-    return unread_length > MIN_UNREAD_SHARE * sum(box.aspect_ratio for box in readings)
+    return measure_unread_share(readings) > MIN_UNREAD_SHARE
 
 
 def _select_probe_boxes(model: TesseractModel, sample: Readings) -> list[TextBox]:
@@ -97,12 +98,13 @@ def _select_probe_boxes(model: TesseractModel, sample: Readings) -> list[TextBox
         boxes = [box for box in boxes if sample[box].min_confidence < MAX_LOOKALIKE_CONFIDENCE]
         boxes.sort(key=lambda box: sum(map(str.isalpha, sample[box].text)), reverse=True)
     else:
+        boxes = [
+            box
+            for box in boxes
+            if len(sample[box].characters) < MAX_DROPPED_LINE_DENSITY * box.aspect_ratio
+        ]
         boxes.sort(key=lambda box: _measure_unread_length(box, sample[box]), reverse=True)
     return [replace(box, width=min(box.width, MAX_PROBE_LINE_LENGTH * box.height)) for box in boxes]
-
-
-def _sum_scores(readings: list[Reading]) -> float:
-    return sum(reading.score for reading in readings)
 
 
 def _is_japanese(reading: Reading) -> bool:
