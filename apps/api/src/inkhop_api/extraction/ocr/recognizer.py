@@ -64,7 +64,7 @@ class TextRecognizer:
     def recognize_text(self, image: Image, *, budget_seconds: float = math.inf) -> RecognizedText:
         """Read the RGB `image`, whose text may be skewed, sideways or inverted.
 
-        `budget_seconds` bounds the work of reading. That of detection is bounded by its input sizes.
+        `budget_seconds` bounds the work of reading. Fixed input sizes bound that of detection.
         """
         pixels = np.asarray(_limit_size(image))
         boxes = self._detector.detect_boxes(pixels)
