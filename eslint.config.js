@@ -19,6 +19,21 @@ const HANDLERS_WITHOUT_ERROR = [
   'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
 ].map((selector) => ({ selector, message: 'Rethrow the error, or pass it to reportError.' }));
 
+const STYLE_OBJECT = `:matches(${[
+  'CallExpression[callee.object.name="StyleSheet"]',
+  'CallExpression[callee.name="createThemedStyles"]',
+  'JSXAttribute[name.name=/[sS]tyle$/]',
+]})`;
+const METRIC_KEY =
+  '/^(gap|.+Gap|padding.*|margin.*|.+Radius|inset|top|right|bottom|left|width|height|(min|max)(Width|Height))$/';
+const NONZERO_NUMBER = 'Literal[raw=/^[1-9]/]';
+
+const METRIC_LITERALS = [
+  `${STYLE_OBJECT} Property[key.name=${METRIC_KEY}] > ${NONZERO_NUMBER}`,
+  `${STYLE_OBJECT} Property[key.name=${METRIC_KEY}] > UnaryExpression > ${NONZERO_NUMBER}`,
+  `JSXAttribute[name.name="size"] > JSXExpressionContainer > ${NONZERO_NUMBER}`,
+].map((selector) => ({ selector, message: 'Use a value of theme/metrics, or a named constant.' }));
+
 /** From top to bottom. A directory may import from its own layer and from those below it. */
 const LAYERS = [
   ['screens', 'navigation'],
@@ -93,7 +108,7 @@ module.exports = defineConfig([
   {
     files: [`${SOURCE_DIRECTORY}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-syntax': ['error', ...HANDLERS_WITHOUT_ERROR] },
+    rules: { 'no-restricted-syntax': ['error', ...HANDLERS_WITHOUT_ERROR, ...METRIC_LITERALS] },
   },
   {
     files: ['**/*.js'],

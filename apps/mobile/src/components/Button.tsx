@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
-import { DISABLED_OPACITY, getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, getHitSlop, iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles, type ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -22,10 +22,10 @@ const LABEL_COLORS = {
 } satisfies Record<string, ColorName>;
 
 const SIZES = {
-  large: { minHeight: 58, iconSize: 22, textVariant: 'button' },
-  medium: { minHeight: 50, iconSize: 22, textVariant: 'button' },
-  pill: { minHeight: 44, iconSize: 18, textVariant: 'chip' },
-  chip: { minHeight: 38, iconSize: 18, textVariant: 'chip' },
+  large: { minHeight: sizes.button.large, iconSize: iconSizes.button, textVariant: 'button' },
+  medium: { minHeight: sizes.button.medium, iconSize: iconSizes.button, textVariant: 'button' },
+  pill: { minHeight: sizes.button.pill, iconSize: iconSizes.pill, textVariant: 'chip' },
+  chip: { minHeight: sizes.chip, iconSize: iconSizes.pill, textVariant: 'chip' },
 } as const;
 
 export type ButtonProps = Omit<ScalePressableProps, 'children'> & {
@@ -86,8 +86,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 7,
-    paddingHorizontal: 14,
+    gap: spacing.iconGap,
+    paddingHorizontal: spacing.controlPadding,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,

@@ -5,6 +5,7 @@ import type { Capture } from '@/domain/capture';
 import { canDisplayPhoto } from '@/domain/captureState';
 import type { ToneName } from '@/theme/colors';
 import { getKindAppearance } from '@/theme/kindAppearance';
+import { iconSizes } from '@/theme/metrics';
 import { CutoutSticker } from './CutoutSticker';
 import { Icon } from './Icon';
 import { StoredImage } from './StoredImage';
@@ -30,11 +31,11 @@ function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): 
   const handleError = (): void => setMissingPath(path);
 
   if (!canDisplayPhoto(capture.state) && !isBlurred) {
-    return <Icon name="shieldCheck" size={26} color="neutral" />;
+    return <Icon name="shieldCheck" size={iconSizes.large} color="neutral" />;
   }
   if (path === missingPath) {
     const { icon, tone } = getKindAppearance(capture.kind);
-    return <Icon name={icon} size={26} color={tone} />;
+    return <Icon name={icon} size={iconSizes.large} color={tone} />;
   }
   // A photo without a cutout is fitted whole too, and gets the same outline.
   return hasCard ? (

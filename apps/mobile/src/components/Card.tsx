@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useHasLargeText } from './useHasLargeText';
 
@@ -45,5 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  divider: { height: 1, backgroundColor: colors.divider },
+  divider: { height: sizes.hairline, backgroundColor: colors.divider },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { radii } from '@/theme/metrics';
+import { iconSizes, radii } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { Icon } from './Icon';
 
@@ -12,7 +12,9 @@ export function CheckboxMark({ isChecked }: { isChecked: boolean }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.circle, isChecked && styles.checked]}>
-      {isChecked && <Icon name="check" size={15} color="onPrimary" strokeWidth={2.6} />}
+      {isChecked && (
+        <Icon name="check" size={iconSizes.small} color="onPrimary" strokeWidth={2.6} />
+      )}
     </View>
   );
 }

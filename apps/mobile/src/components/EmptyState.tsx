@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/theme/colors';
-import { radii, spacing } from '@/theme/metrics';
+import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   artwork: { alignSelf: 'stretch', alignItems: 'center' },
   circle: { position: 'absolute', height: '100%', borderRadius: radii.full },
-  title: { maxWidth: 280, marginTop: spacing.xs },
-  message: { maxWidth: 290 },
+  title: { maxWidth: sizes.centeredTitle, marginTop: spacing.xs },
+  message: { maxWidth: sizes.centeredMessage },
   actions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm, marginTop: spacing.md },
 });

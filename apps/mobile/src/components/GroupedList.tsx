@@ -75,5 +75,5 @@ export function GroupedList<Row extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
-  heading: { paddingHorizontal: spacing.gutter, paddingTop: 14, paddingBottom: spacing.xs },
+  heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

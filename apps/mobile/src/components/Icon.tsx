@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { type IconName, icons } from '@/theme/icons';
+import { iconSizes } from '@/theme/metrics';
 import { type ForegroundColor, useForegroundColor } from '@/theme/useColors';
 
 type IconProps = {
@@ -15,7 +16,7 @@ type IconProps = {
 
 export function Icon({
   name,
-  size = 20,
+  size = iconSizes.row,
   color = 'textPrimary',
   strokeWidth = 1.8,
   isFilled = false,

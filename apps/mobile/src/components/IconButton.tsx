@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
-import { DISABLED_OPACITY, getHitSlop, radii, sizes } from '@/theme/metrics';
+import { DISABLED_OPACITY, getHitSlop, iconSizes, radii, sizes } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { Icon } from './Icon';
 import { ScalePressable, type ScalePressableProps } from './ScalePressable';
@@ -48,7 +48,7 @@ export function IconButton({
     >
       <Icon
         name={icon}
-        size={variant === 'plain' ? 20 : 22}
+        size={variant === 'plain' ? iconSizes.row : iconSizes.button}
         color={ICON_COLORS[variant]}
         strokeWidth={strokeWidth}
       />

@@ -7,9 +7,11 @@ import { radii } from '@/theme/metrics';
 import { Icon } from './Icon';
 import { TintView } from './TintView';
 
+const DEFAULT_SIZE = 34;
+
 type IconTileProps = { icon: IconName; tone: ToneName; size?: number };
 
-export function IconTile({ icon, tone, size = 34 }: IconTileProps): ReactNode {
+export function IconTile({ icon, tone, size = DEFAULT_SIZE }: IconTileProps): ReactNode {
   return (
     <TintView tone={tone} style={[styles.tile, { width: size, height: size }]}>
       <Icon name={icon} color={tone} />

@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 import { useHasLargeText } from './useHasLargeText';
 
+const FOCUS_RING_INSET = 3;
+
 type InputBoxProps = {
   label: string;
   isFocused: boolean;
@@ -59,8 +61,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 62,
-    paddingHorizontal: 14,
+    minHeight: sizes.input,
+    paddingHorizontal: spacing.controlPadding,
     paddingVertical: spacing.sm,
     borderRadius: radii.input,
     borderWidth: 1.5,
@@ -69,7 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   cardRow: {
     minHeight: sizes.touchTarget,
-    margin: 3,
+    margin: FOCUS_RING_INSET,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.card - spacing.xs,

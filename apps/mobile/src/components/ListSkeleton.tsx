@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/theme/metrics';
+import { radii, sizes, spacing } from '@/theme/metrics';
 import { Skeleton } from './Skeleton';
 
 const TITLE_WIDTHS = ['62%', '48%', '70%', '55%', '42%'] as const;
@@ -12,13 +12,17 @@ export function ListSkeleton(): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('history.loading')} style={styles.list}>
-      <Skeleton width="100%" height={50} borderRadius={radii.card} />
+      <Skeleton width="100%" height={sizes.touchTarget} borderRadius={radii.card} />
       {TITLE_WIDTHS.map((titleWidth) => (
         <View key={titleWidth} style={styles.row}>
-          <Skeleton width={62} height={62} borderRadius={radii.thumbnail} />
+          <Skeleton
+            width={sizes.historyThumbnail}
+            height={sizes.historyThumbnail}
+            borderRadius={radii.thumbnail}
+          />
           <View style={styles.texts}>
-            <Skeleton width={titleWidth} height={16} />
-            <Skeleton width="34%" height={12} />
+            <Skeleton width={titleWidth} height={spacing.lg} />
+            <Skeleton width="34%" height={spacing.md} />
           </View>
         </View>
       ))}
@@ -28,6 +32,6 @@ export function ListSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flex: 1, gap: spacing.md, overflow: 'hidden', paddingHorizontal: spacing.gutter },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.sm },
 });

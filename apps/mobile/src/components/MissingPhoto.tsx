@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme/metrics';
+import { iconSizes, spacing } from '@/theme/metrics';
 import type { ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,7 +12,7 @@ export function MissingPhoto({ color }: { color: ForegroundColor }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.area}>
-      <Icon name="mediaImage" size={40} color={color} />
+      <Icon name="mediaImage" size={iconSizes.placeholder} color={color} />
       <AppText variant="meta" color={color} align="center">
         {t('result.photoMissing')}
       </AppText>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PagePhoto } from '@/domain/capture';
-import { radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { iconSizes, radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -36,7 +36,7 @@ export function PageThumbnail({
       {imagePath ? (
         <StoredImage path={imagePath} style={StyleSheet.absoluteFill} />
       ) : (
-        <Icon name="shieldCheck" size={24} color="textSecondary" />
+        <Icon name="shieldCheck" size={iconSizes.tab} color="textSecondary" />
       )}
       <View style={styles.badge}>{badge ?? <AppText variant="tag">{pageNumber}</AppText>}</View>
     </ScalePressable>

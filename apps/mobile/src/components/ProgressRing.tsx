@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Circle, Svg } from 'react-native-svg';
 
-import { motion } from '@/theme/metrics';
+import { iconSizes, motion } from '@/theme/metrics';
 import { type ForegroundColor, useForegroundColor } from '@/theme/useColors';
 
 const CIRCLE = { cx: 12, cy: 12, r: 9.5, strokeWidth: 3.6, fill: 'none' };
@@ -19,7 +19,7 @@ type RingProps = { size?: number; color?: ForegroundColor };
 
 export function ProgressRing({
   fraction,
-  size = 20,
+  size = iconSizes.row,
   color = 'accentText',
 }: RingProps & { fraction: number }): ReactNode {
   const stroke = useForegroundColor(color);
@@ -39,7 +39,7 @@ export function ProgressRing({
   );
 }
 
-export function Spinner({ size = 20, color }: RingProps): ReactNode {
+export function Spinner({ size = iconSizes.row, color }: RingProps): ReactNode {
   const degrees = useSharedValue(0);
   useEffect(() => {
     const fullTurn = withTiming(360, { duration: motion.spinnerMs, easing: Easing.linear });

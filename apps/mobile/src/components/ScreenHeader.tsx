@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    minHeight: 60,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xs,
   },

@@ -45,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.itemGap,
     paddingLeft: spacing.lg,
     borderRadius: radii.full,
     borderWidth: 1,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -35,7 +35,7 @@ export function Tag({ label, variant, icon, maxLineCount }: TagProps): ReactNode
   const border = variant === 'outline' && { borderWidth: OUTLINE_WIDTH, borderColor: colors[text] };
   return (
     <View style={[styles.tag, { backgroundColor: colors[fill] }, border]}>
-      {icon && <Icon name={icon} size={14} color={text} strokeWidth={2.2} />}
+      {icon && <Icon name={icon} size={iconSizes.tag} color={text} strokeWidth={2.2} />}
       <AppText variant="tag" color={text} numberOfLines={maxLineCount} style={styles.label}>
         {label}
       </AppText>

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TagPurpose } from '@/domain/tag';
+import { iconSizes } from '@/theme/metrics';
 import { Icon } from './Icon';
 import { TagSheet } from './sheets/TagSheet';
 import { ValueRow, type ValueRowProps } from './ValueRow';
@@ -25,7 +26,7 @@ export function TagRow({ purpose, value, onChange, ...rowProps }: TagRowProps): 
         label={t(`tags.${purpose}.label`)}
         value={value ?? ''}
         placeholder={t(`tags.${purpose}.add`)}
-        accessory={<Icon name="editPencil" size={18} color="textTertiary" />}
+        accessory={<Icon name="editPencil" size={iconSizes.pill} color="textTertiary" />}
         onPress={() => setIsEditing(true)}
         {...rowProps}
       />

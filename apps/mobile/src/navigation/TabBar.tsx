@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { useBottomInset } from '@/components/useBottomInset';
 import type { IconName } from '@/theme/icons';
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { iconSizes, radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { TabRoutes } from './routes';
 
@@ -46,7 +46,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
             onPress={selectTab}
             style={[styles.tab, key === focusedKey && styles.focusedTab]}
           >
-            <Icon name={TAB_ICONS[tabName]} size={24} color={color} />
+            <Icon name={TAB_ICONS[tabName]} size={iconSizes.tab} color={color} />
             <AppText variant="tab" color={color} numberOfLines={1}>
               {t(`common.tabs.${tabName}`)}
             </AppText>
@@ -60,9 +60,9 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
-    minHeight: 68,
+    minHeight: sizes.tabBar,
     marginHorizontal: spacing.lg,
-    padding: 5,
+    padding: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.divider,
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: spacing.xxs,
     borderRadius: radii.full,
   },
   focusedTab: { backgroundColor: colors.accentTint },

@@ -9,6 +9,12 @@ export const spacing = {
   gutter: 20,
   xl: 24,
   xxl: 32,
+  /** Between an icon and its label. */
+  iconGap: 6,
+  /** Between the cards or controls of a stack or a row. */
+  itemGap: 10,
+  /** At both ends of a button, an input or a toast. */
+  controlPadding: 14,
 } as const;
 
 export const radii = {
@@ -24,15 +30,38 @@ export const radii = {
 } as const;
 
 export const sizes = {
+  hairline: 1,
   touchTarget: 48,
+  header: 60,
+  tabBar: 68,
+  button: { large: 58, medium: 50, pill: 44 },
+  input: 62,
   headerButton: 44,
   row: 56,
   chip: 38,
   rowButton: 36,
   shutter: 84,
   countBadge: 22,
+  checkMark: 24,
+  historyRow: 74,
   historyThumbnail: 62,
+  inlineThumbnail: 44,
+  resultPanel: 175,
+  /** The widths at which centred text wraps. */
+  centeredTitle: 300,
+  centeredMessage: 290,
   upcomingCard: { minWidth: 136, maxWidth: 280 },
+} as const;
+
+export const iconSizes = {
+  tag: 14,
+  small: 16,
+  pill: 18,
+  row: 20,
+  button: 22,
+  tab: 24,
+  large: 28,
+  placeholder: 44,
 } as const;
 
 export const shadows = {

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { Pressable, type TextInput, type TextInputProps } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
+import { iconSizes } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
 import { AppTextInput } from '../AppTextInput';
 import { Icon } from '../Icon';
@@ -40,7 +41,7 @@ export function FormInput({
         error={error}
         isInCard={rowIcon !== undefined}
         leading={rowIcon && <Icon name={rowIcon} color="textSecondary" />}
-        trailing={rowIcon && <Icon name="editPencil" size={18} color="textTertiary" />}
+        trailing={rowIcon && <Icon name="editPencil" size={iconSizes.pill} color="textTertiary" />}
       >
         <AppTextInput
           ref={inputRef}

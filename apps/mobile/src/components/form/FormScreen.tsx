@@ -127,7 +127,7 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
 
 const styles = StyleSheet.create({
   content: {
-    gap: 14,
+    gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,

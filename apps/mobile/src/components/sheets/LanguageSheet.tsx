@@ -59,7 +59,7 @@ export function LanguageSheet({ leadingOptions = [], ...props }: LanguageSheetPr
         style={styles.skeletons}
       >
         {SKELETON_WIDTHS.map((width) => (
-          <Skeleton key={width} width={width} height={24} />
+          <Skeleton key={width} width={width} height={spacing.xl} />
         ))}
       </View>
     );

@@ -11,6 +11,8 @@ import { Row } from '../Row';
 import { SearchInput } from '../SearchInput';
 import { Sheet } from './Sheet';
 
+const MIN_LABEL_WIDTH = 40;
+
 export type Option = {
   value: string;
   label: string;
@@ -122,6 +124,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  label: { minWidth: 40 },
+  label: { minWidth: MIN_LABEL_WIDTH },
   emptyMessage: { padding: spacing.xl },
 });

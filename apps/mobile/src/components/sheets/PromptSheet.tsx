@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
@@ -62,10 +62,10 @@ export function PromptIcon({ name, isDestructive = false }: PromptIconProps): Re
   return (
     <View style={[styles.iconCircle, isDestructive && styles.destructiveIconCircle]}>
       {isDestructive ? (
-        <Icon name={name} size={28} color="errorText" />
+        <Icon name={name} size={iconSizes.large} color="errorText" />
       ) : (
         <OnTint>
-          <Icon name={name} size={28} color="accentText" />
+          <Icon name={name} size={iconSizes.large} color="accentText" />
         </OnTint>
       )}
     </View>
@@ -80,11 +80,11 @@ export function SheetButton(props: Pick<ButtonProps, 'label' | 'onPress'>): Reac
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   texts: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.lg },
-  title: { maxWidth: 330, marginTop: spacing.sm },
-  message: { maxWidth: 270 },
+  title: { marginTop: spacing.sm },
+  message: { maxWidth: sizes.centeredMessage },
   iconCircle: {
     marginTop: spacing.sm,
-    padding: 18,
+    padding: spacing.lg,
     borderRadius: radii.full,
     backgroundColor: colors.accentTint,
   },

@@ -10,6 +10,7 @@ import { EnterView } from '../EnterView';
 import { useBottomInset } from '../useBottomInset';
 
 const RISE_DISTANCE = 48;
+const HANDLE_SIZE = { width: 42, height: 4 };
 
 type SheetProps = {
   /** Called for the scrim, Android's back button and the screen reader's escape gesture. */
@@ -63,8 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   handle: {
     alignSelf: 'center',
-    width: 42,
-    height: 4,
+    ...HANDLE_SIZE,
     marginTop: spacing.sm,
     marginBottom: spacing.md,
     borderRadius: radii.full,

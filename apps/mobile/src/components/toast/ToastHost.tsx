@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { iconSizes, radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { AppText } from '../AppText';
 import { CheckMark } from '../CheckMark';
@@ -42,7 +42,7 @@ export function ToastHost({ isOverlay }: ToastHostProps): ReactNode {
         {toast.type === 'success' ? (
           <CheckMark />
         ) : (
-          <Icon name="warningCircle" size={24} color="toastAction" />
+          <Icon name="warningCircle" size={iconSizes.tab} color="toastAction" />
         )}
         <AppText variant="chip" color="onPrimary">
           {toast.message}
@@ -58,7 +58,9 @@ export function ToastHost({ isOverlay }: ToastHostProps): ReactNode {
             <AppText variant="chip" color="toastAction">
               {action.label}
             </AppText>
-            {action.opensEntry && <Icon name="arrowUpRight" size={14} color="toastAction" />}
+            {action.opensEntry && (
+              <Icon name="arrowUpRight" size={iconSizes.tag} color="toastAction" />
+            )}
           </ScalePressable>
         ))}
       </View>
@@ -77,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
     minHeight: sizes.row,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.controlPadding,
     borderRadius: radii.toast,
     backgroundColor: colors.primaryFill,
     boxShadow: shadows.floating,
@@ -88,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexBasis: '50%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.itemGap,
     paddingVertical: spacing.sm,
   },
   actions: { flexDirection: 'row', gap: spacing.md },

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
 import type { IconName } from '@/theme/icons';
-import { DISABLED_OPACITY, radii, sizes, spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 type SideButtonProps = { icon: IconName; label: string; disabled: boolean; onPress: () => void };
@@ -20,7 +20,7 @@ export function SideButton({ icon, label, disabled, onPress }: SideButtonProps):
       style={[styles.sideButton, disabled && styles.disabled]}
     >
       <View style={styles.sideCircle}>
-        <Icon name={icon} size={24} />
+        <Icon name={icon} size={iconSizes.tab} />
       </View>
       <AppText variant="tab" color="textSecondary" align="center">
         {label}

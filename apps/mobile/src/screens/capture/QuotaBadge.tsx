@@ -8,7 +8,7 @@ import { ScalePressable } from '@/components/ScalePressable';
 import { MONTHLY_CAPTURE_LIMIT } from '@/domain/quota';
 import { useStackNavigation } from '@/navigation/routes';
 import { usePlanStatus } from '@/state/usePlanStatus';
-import { getHitSlop, radii } from '@/theme/metrics';
+import { getHitSlop, iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useOpenUpgrade } from '../upgrade/useOpenUpgrade';
 
@@ -38,7 +38,7 @@ export function QuotaBadge(): ReactNode {
         <Icon name="infinite" color="accentText" strokeWidth={2.2} />
       ) : (
         <ProgressRing
-          size={19}
+          size={iconSizes.pill}
           fraction={remainingCount / MONTHLY_CAPTURE_LIMIT}
           color={isLow ? 'warningText' : 'accentText'}
         />
@@ -56,10 +56,10 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.iconGap,
     minHeight: BADGE_HEIGHT,
-    paddingLeft: 9,
-    paddingRight: 12,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.divider,

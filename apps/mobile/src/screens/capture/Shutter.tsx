@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
-import { DISABLED_OPACITY, radii, sizes, spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 type ShutterProps = {
@@ -25,7 +25,7 @@ export function Shutter({ disabled, isLocked = false, onPress }: ShutterProps): 
       style={[styles.ring, disabled && styles.disabled]}
     >
       <View style={[styles.disc, isLocked && styles.lockedDisc]}>
-        {isLocked && <Icon name="lock" size={28} color="textSecondary" />}
+        {isLocked && <Icon name="lock" size={iconSizes.large} color="textSecondary" />}
       </View>
     </ScalePressable>
   );

@@ -10,7 +10,7 @@ import type { ChatMessage } from '@/domain/chatMessage';
 import { listAnswerParts, listSourceFieldIds } from '@/domain/chatSources';
 import { getFieldText } from '@/i18n/fieldText';
 import { getKindAppearance } from '@/theme/kindAppearance';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, spacing } from '@/theme/metrics';
 import { AnswerAction } from './AnswerAction';
 import { QuoteCard } from './QuoteCard';
 
@@ -25,7 +25,7 @@ function DeclinedText({ text }: { text: string }): ReactNode {
   return (
     <View accessible style={styles.declined}>
       <View style={styles.heading}>
-        <Icon name="helpCircle" size={22} color="textSecondary" />
+        <Icon name="helpCircle" size={iconSizes.button} color="textSecondary" />
         <AppText variant="bodyStrong">{heading}</AppText>
       </View>
       {remainder !== '' && <Markdown text={remainder} color="textSecondary" />}

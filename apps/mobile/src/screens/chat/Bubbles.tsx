@@ -9,7 +9,7 @@ import { Pill } from '@/components/Pill';
 import { Spinner } from '@/components/ProgressRing';
 import type { Question } from '@/domain/chatMessage';
 import { getErrorMessage } from '@/i18n/apiErrorText';
-import { DISABLED_OPACITY, radii, spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { AnswerContent, type AnswerProps } from './AnswerContent';
 
@@ -20,7 +20,7 @@ function VoiceLabel({ label }: { label: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Icon name="voice" size={18} color="toastAction" />
+      <Icon name="voice" size={iconSizes.pill} color="toastAction" />
       <AppText variant="tab" color="toastAction">
         {label}
       </AppText>
@@ -73,7 +73,7 @@ export function PendingBubble({ step }: { step: 'transcribing' | 'answering' }):
   const role = step === 'transcribing' ? 'user' : 'assistant';
   return (
     <EnterView accessible aria-live="polite" style={[styles.bubble, styles[role], styles.row]}>
-      <Spinner size={16} color={role === 'user' ? 'toastAction' : 'accentText'} />
+      <Spinner size={iconSizes.small} color={role === 'user' ? 'toastAction' : 'accentText'} />
       <AppText color={role === 'user' ? 'onPrimary' : 'textSecondary'}>{t(`chat.${step}`)}</AppText>
     </EnterView>
   );
@@ -90,7 +90,7 @@ export function ErrorBubble({ error, onRetry }: ErrorBubbleProps): ReactNode {
     <EnterView style={[styles.bubble, styles.assistant, styles.error]}>
       <View accessible role="alert">
         <View style={styles.row}>
-          <Icon name="warningCircle" size={18} color="errorText" />
+          <Icon name="warningCircle" size={iconSizes.pill} color="errorText" />
           <AppText variant="bodyStrong" color="errorText">
             {title}
           </AppText>
@@ -113,7 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   user: {
     alignSelf: 'flex-end',
-    marginTop: 10,
+    marginTop: spacing.md,
     borderBottomRightRadius: SENDER_CORNER_RADIUS,
     backgroundColor: colors.primaryFill,
   },
@@ -126,7 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   error: {
     alignItems: 'flex-start',
-    gap: 10,
+    gap: spacing.itemGap,
     borderColor: colors.errorTint,
     backgroundColor: colors.errorTint,
   },
@@ -134,6 +134,6 @@ const useStyles = createThemedStyles((colors) => ({
   cancelling: { opacity: DISABLED_OPACITY },
   liveText: { maxHeight: LIVE_TEXT_MAX_HEIGHT, justifyContent: 'flex-end', overflow: 'hidden' },
   unshrinkable: { flexShrink: 0 },
-  errorMessage: { marginTop: 2 },
+  errorMessage: { marginTop: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

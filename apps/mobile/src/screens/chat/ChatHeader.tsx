@@ -60,9 +60,9 @@ const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.itemGap,
     paddingHorizontal: spacing.gutter,
-    paddingTop: 6,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     borderBottomWidth: 1,
     borderColor: colors.divider,

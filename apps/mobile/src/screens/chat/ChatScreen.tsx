@@ -10,7 +10,7 @@ import type { Capture } from '@/domain/capture';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
 import { useChatThread } from '@/state/useChatThread';
-import { spacing } from '@/theme/metrics';
+import { getHitSlop, sizes, spacing } from '@/theme/metrics';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './Composer';
 import { EmptyThread } from './EmptyThread';
@@ -74,5 +74,9 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   suggestionRow: { flexGrow: 0, flexShrink: 0 },
   // The vertical padding holds the pills' hit slop, which cannot extend beyond their parent.
-  suggestionRowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 5 },
+  suggestionRowContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: getHitSlop(sizes.chip),
+  },
 });

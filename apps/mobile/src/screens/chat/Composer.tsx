@@ -19,6 +19,9 @@ import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingBar } from './RecordingBar';
 import type { VoiceInput } from './useVoiceInput';
 
+const MAX_INPUT_HEIGHT = 128;
+const INPUT_PADDING = 15;
+
 type ComposerProps = { captureId: string; thread: ChatThread; voiceInput: VoiceInput };
 
 export function Composer({ captureId, thread, voiceInput }: ComposerProps): ReactNode {
@@ -101,13 +104,13 @@ export function Composer({ captureId, thread, voiceInput }: ComposerProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.itemGap },
   inputContainer: { flex: 1 },
   input: {
     minHeight: sizes.row,
-    maxHeight: 128,
+    maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: 15,
+    paddingVertical: INPUT_PADDING,
     borderRadius: sizes.row / 2,
     borderWidth: 1,
     borderColor: colors.divider,

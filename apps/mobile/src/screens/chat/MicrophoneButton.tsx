@@ -4,7 +4,7 @@ import { type GestureResponderEvent, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
-import { DISABLED_OPACITY, motion, radii, sizes } from '@/theme/metrics';
+import { DISABLED_OPACITY, iconSizes, motion, radii, sizes } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { RecordingDecision } from '@/workflows/chat/voiceQuestion';
 import type { VoiceInput } from './useVoiceInput';
@@ -68,7 +68,7 @@ export function MicrophoneButton({
       onResponderTerminate={() => endRecording('cancel')}
     >
       <Animated.View style={[styles.circle, disabled && styles.disabled, scaleStyle]}>
-        <Icon name="microphone" size={26} color="onAccent" strokeWidth={2} />
+        <Icon name="microphone" size={iconSizes.large} color="onAccent" strokeWidth={2} />
       </Animated.View>
     </View>
   );

@@ -8,7 +8,7 @@ import { ScalePressable } from '@/components/ScalePressable';
 import { OnTint } from '@/components/TintView';
 import type { Capture } from '@/domain/capture';
 import { getKindAppearance } from '@/theme/kindAppearance';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { QuoteViewer } from './QuoteViewer';
 
@@ -27,11 +27,11 @@ export function QuoteCard({ capture, quote }: { capture: Capture; quote: string 
       >
         <OnTint>
           <View style={styles.header}>
-            <Icon name="quote" size={16} color={tone} />
+            <Icon name="quote" size={iconSizes.small} color={tone} />
             <AppText variant="metaStrong" color={tone} style={styles.label}>
               {t('chat.fromPhoto')}
             </AppText>
-            <Icon name="expand" size={16} color={tone} />
+            <Icon name="expand" size={iconSizes.small} color={tone} />
           </View>
           <AppText>{t('chat.quote', { quote })}</AppText>
         </OnTint>

@@ -6,7 +6,7 @@ import { API_LIMITS } from '@/api/generated/constants.gen';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { radii, sizes, spacing } from '@/theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { RecordingDecision } from '@/workflows/chat/voiceQuestion';
 import type { VoiceInput } from './useVoiceInput';
@@ -15,6 +15,7 @@ const SAMPLE_INTERVAL_MS = 100;
 const LEVEL_COUNT = 32;
 const LEVEL_BAR_HEIGHT = { min: 3, max: 26 };
 const COUNTDOWN_SECONDS = 5;
+const LEVEL_BAR_WIDTH = 3;
 
 /** The elapsed time, and the recent input levels as bars. */
 function RecordingMeter({ getLevel }: Pick<VoiceInput, 'getLevel'>): ReactNode {
@@ -75,7 +76,11 @@ export function RecordingBar({ voiceInput, holdDecision }: RecordingBarProps): R
       <RecordingMeter getLevel={voiceInput.getLevel} />
       {holdDecision ? (
         <View style={styles.hint}>
-          <Icon name={isCancelling ? 'trash' : 'navArrowLeft'} size={16} color={hintColor} />
+          <Icon
+            name={isCancelling ? 'trash' : 'navArrowLeft'}
+            size={iconSizes.small}
+            color={hintColor}
+          />
           <AppText variant="metaStrong" color={hintColor}>
             {t(isCancelling ? 'chat.recording.releaseToCancel' : 'chat.recording.slideToCancel')}
           </AppText>
@@ -111,9 +116,13 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: 2,
+    gap: spacing.xxs,
     overflow: 'hidden',
   },
-  levelBar: { width: 3, borderRadius: radii.full, backgroundColor: colors.accentText },
+  levelBar: {
+    width: LEVEL_BAR_WIDTH,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentText,
+  },
   hint: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { ReceiptPlaceholder } from '@/components/receipt/ReceiptPlaceholder';
 import { useAttachReceipt } from '@/components/receipt/useAttachReceipt';
 import { Row } from '@/components/Row';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, sizes, spacing } from '@/theme/metrics';
 
 export function AddReceiptRow({ expenseId }: { expenseId: string }): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function AddReceiptRow({ expenseId }: { expenseId: string }): ReactNode {
   return (
     <Card>
       <Row disabled={isAttaching} onPress={() => attachReceipt(expenseId)} style={styles.row}>
-        <ReceiptPlaceholder size={44} isBusy={isAttaching} />
+        <ReceiptPlaceholder size={sizes.inlineThumbnail} isBusy={isAttaching} />
         <View style={styles.texts}>
           <AppText variant="caption" color="warningText">
             {t('expenses.receipt.missing')}
@@ -25,7 +25,7 @@ export function AddReceiptRow({ expenseId }: { expenseId: string }): ReactNode {
             {t(`expenses.receipt.${isAttaching ? 'checking' : 'add'}`)}
           </AppText>
         </View>
-        <Icon name="plus" size={18} color="textSecondary" />
+        <Icon name="plus" size={iconSizes.pill} color="textSecondary" />
       </Row>
       {sheet}
     </Card>

@@ -13,7 +13,7 @@ import { useHasLargeText } from '@/components/useHasLargeText';
 import type { ExpenseFormValues } from '@/domain/expense';
 import { parseAmount } from '@/domain/money';
 import { categoryAppearance } from '@/theme/categoryAppearance';
-import { radii, sizes, spacing } from '@/theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 
@@ -83,7 +83,7 @@ export function AmountPanel({ autoFocus }: { autoFocus: boolean }): ReactNode {
             <AppText aria-hidden variant={variant} numberOfLines={1} style={styles.invisibleText}>
               {value || PLACEHOLDER}
             </AppText>
-            {variant !== 'section' && <Icon name="editPencil" size={18} color={tone} />}
+            {variant !== 'section' && <Icon name="editPencil" size={iconSizes.pill} color={tone} />}
             <AppTextInput
               ref={ref}
               label={t('expenses.fields.amount')}
@@ -109,7 +109,12 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedControls: { gap: spacing.sm },
   amount: { flexGrow: 1, flexShrink: 1 },
-  inputLine: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.touchTarget },
+  inputLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.itemGap,
+    minHeight: sizes.touchTarget,
+  },
   invisibleText: { opacity: 0 },
   currency: { flexDirection: 'row-reverse' },
 });

@@ -37,7 +37,7 @@ export function CategoryPicker(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 10, marginVertical: spacing.sm },
+  section: { gap: spacing.itemGap, marginVertical: spacing.sm },
   heading: { marginLeft: spacing.xs },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: { minWidth: '31.5%', paddingHorizontal: spacing.sm },

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { ValueRow } from '@/components/ValueRow';
 import type { ExpenseFormValues } from '@/domain/expense';
 import { formatDate } from '@/i18n/formatters';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 /** Shows the date, and expands to the platform's picker. */
@@ -32,7 +32,11 @@ export function DateRow(): ReactNode {
         value={formatDate(field.value)}
         placeholder={label}
         accessory={
-          <Icon name={isExpanded ? 'navArrowUp' : 'editPencil'} size={18} color="textTertiary" />
+          <Icon
+            name={isExpanded ? 'navArrowUp' : 'editPencil'}
+            size={iconSizes.pill}
+            color="textTertiary"
+          />
         }
         aria-expanded={isExpanded}
         onPress={togglePicker}

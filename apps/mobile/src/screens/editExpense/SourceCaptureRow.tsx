@@ -13,7 +13,7 @@ import { formatTime } from '@/i18n/formatters';
 import { useStackNavigation } from '@/navigation/routes';
 import { useCapture } from '@/state/useCapture';
 import { useClock } from '@/state/useClock';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, sizes, spacing } from '@/theme/metrics';
 
 export function SourceCaptureRow({ captureId }: { captureId: string }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function SourceCaptureRow({ captureId }: { captureId: string }): ReactNod
   return (
     <Card>
       <Row onPress={() => navigation.navigate('Result', { captureId })} style={styles.row}>
-        <CaptureThumbnail capture={capture} size={44} />
+        <CaptureThumbnail capture={capture} size={sizes.inlineThumbnail} />
         <View style={styles.texts}>
           <AppText variant="caption" color="textTertiary">
             {t('common.fromCapture')}
@@ -36,7 +36,7 @@ export function SourceCaptureRow({ captureId }: { captureId: string }): ReactNod
             {t(`kinds.${capture.kind}.name`)} · {day}, {time}
           </AppText>
         </View>
-        <Icon name="navArrowRight" size={18} color="textSecondary" />
+        <Icon name="navArrowRight" size={iconSizes.pill} color="textSecondary" />
       </Row>
     </Card>
   );

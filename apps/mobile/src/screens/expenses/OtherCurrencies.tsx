@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import type { CurrencySummary } from '@/domain/expenseSummary';
 import { formatAmount, formatMoney } from '@/i18n/formatters';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 type OtherCurrenciesProps = { summaries: CurrencySummary[]; onSelect: (currency: string) => void };
@@ -31,7 +31,7 @@ export function OtherCurrencies({ summaries, onSelect }: OtherCurrenciesProps): 
               {currency}
             </AppText>
           </AppText>
-          <Icon name="navArrowRight" size={18} color="textSecondary" />
+          <Icon name="navArrowRight" size={iconSizes.pill} color="textSecondary" />
         </Row>
       ))}
     </View>
@@ -40,7 +40,7 @@ export function OtherCurrencies({ summaries, onSelect }: OtherCurrenciesProps): 
 
 const useStyles = createThemedStyles((colors) => ({
   // The margin moves the left border of each line's first cell out of the card.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -sizes.hairline },
   cell: {
     flexGrow: 1,
     justifyContent: 'space-between',

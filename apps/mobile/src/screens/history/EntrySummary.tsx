@@ -25,7 +25,7 @@ import { listPlainLines } from '@/domain/markdown';
 import { formatTime } from '@/i18n/formatters';
 import { formatKeyValue } from '@/i18n/historyText';
 import { useClock } from '@/state/useClock';
-import { radii, sizes, spacing } from '@/theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { KeyValueText } from './KeyValueText';
 
 const PIPELINE_TAGS: Record<PipelineState, Omit<TagProps, 'label'>> = {
@@ -165,7 +165,7 @@ function NoteSummary({ note }: { note: NoteEntry }): ReactNode {
   return (
     <>
       <TintView tone="amber" style={styles.noteTile}>
-        <Icon name="notes" size={26} color="amber" />
+        <Icon name="notes" size={iconSizes.large} color="amber" />
       </TintView>
       <EntryTexts title={note.title || t('notes.untitled')}>
         <DetailLine parts={[t('notes.note'), formatEntryTime(note), ...previewLines]} />

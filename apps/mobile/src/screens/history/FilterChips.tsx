@@ -10,7 +10,9 @@ import { MAX_TO_DO_COUNT } from '@/storage/history';
 import type { ToneName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 import { getKindAppearance } from '@/theme/kindAppearance';
-import { spacing } from '@/theme/metrics';
+import { getHitSlop, sizes, spacing } from '@/theme/metrics';
+
+const MIN_CHIP_WIDTH = 54;
 
 type Scope = HistoryFilter['scope'];
 
@@ -69,6 +71,11 @@ export function FilterChips({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: 10, paddingBottom: 5 },
-  chip: { minWidth: 54 },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: getHitSlop(sizes.chip),
+  },
+  chip: { minWidth: MIN_CHIP_WIDTH },
 });

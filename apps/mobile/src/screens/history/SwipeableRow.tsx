@@ -8,8 +8,11 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { ScalePressable } from '@/components/ScalePressable';
-import { radii, spacing } from '@/theme/metrics';
+import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+
+const ROW_PADDING = (sizes.historyRow - sizes.historyThumbnail) / 2;
+const DELETE_BUTTON_WIDTH = 76;
 
 export type SwipeableRowRef = RefObject<SwipeableMethods | null>;
 
@@ -90,18 +93,18 @@ export function SwipeableRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    gap: 14,
-    minHeight: 74,
+    gap: spacing.md,
+    minHeight: sizes.historyRow,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: 6,
+    paddingVertical: ROW_PADDING,
     backgroundColor: colors.background,
   },
   deleteButton: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    minWidth: 76,
-    marginVertical: 6,
+    gap: spacing.xxs,
+    minWidth: DELETE_BUTTON_WIDTH,
+    marginVertical: ROW_PADDING,
     marginRight: spacing.gutter,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.errorTint,

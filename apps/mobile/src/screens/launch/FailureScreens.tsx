@@ -8,6 +8,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { createThemedStyles } from '@/theme/useColors';
 
+const MIN_BUTTON_WIDTH = 204;
+
 type FailureScreenProps = {
   title: string;
   message: string;
@@ -59,5 +61,5 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  button: { minWidth: 204 },
+  button: { minWidth: MIN_BUTTON_WIDTH },
 }));

@@ -14,6 +14,8 @@ import { updateNote } from '@/storage/notes';
 import { spacing } from '@/theme/metrics';
 import { getBodyVariant } from '@/theme/typography';
 
+const MIN_BODY_HEIGHT = 220;
+
 export function EditNoteScreen({ route, navigation }: StackScreenProps<'EditNote'>): ReactNode {
   const { t } = useTranslation();
   const { database, services } = useRuntime();
@@ -59,6 +61,6 @@ export function EditNoteScreen({ route, navigation }: StackScreenProps<'EditNote
 }
 
 const styles = StyleSheet.create({
-  body: { minHeight: 220, verticalAlign: 'top' },
+  body: { minHeight: MIN_BODY_HEIGHT, verticalAlign: 'top' },
   hint: { paddingHorizontal: spacing.xs },
 });

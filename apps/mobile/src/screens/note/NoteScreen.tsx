@@ -16,7 +16,7 @@ import { toLocalDateTime } from '@/domain/localTime';
 import { formatDateTime } from '@/i18n/formatters';
 import { type StackScreenProps, useStackNavigation } from '@/navigation/routes';
 import { useNote } from '@/state/useNote';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { NotePhoto } from './NotePhoto';
 import { SourceCaptureCard } from './SourceCaptureCard';
 
@@ -26,7 +26,7 @@ function NoteHeader({ noteId }: { noteId: string }): ReactNode {
     <StackHeader
       center={
         <TintView tone="amber" style={styles.chip}>
-          <Icon name="notes" size={18} color="amber" />
+          <Icon name="notes" size={iconSizes.pill} color="amber" />
           <AppText variant="chip" color="amber">
             {t('notes.note')}
           </AppText>
@@ -94,15 +94,15 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    minHeight: 38,
-    paddingHorizontal: 14,
+    gap: spacing.iconGap,
+    minHeight: sizes.chip,
+    paddingHorizontal: spacing.controlPadding,
     borderRadius: radii.full,
   },
   content: {
-    gap: 14,
+    gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
-    paddingTop: 10,
+    paddingTop: spacing.md,
     paddingBottom: spacing.xl,
   },
   titles: { gap: spacing.xs },

@@ -11,13 +11,14 @@ import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsShortScreen } from '@/components/useIsShortScreen';
 import type { ExpenseReport } from '@/domain/report/expenseReport';
 import { formatAmount, formatDateRange } from '@/i18n/formatters';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { PageStack } from './PageStack';
 
 const MAX_FULL_SIZE_TOTAL_LENGTH = '9,999.99'.length;
 const MAX_FULL_SIZE_TOTAL_COUNT = 3;
 const EMPTY_ILLUSTRATION_HEIGHT = 104;
+const TALL_PANEL_HEIGHT = 272;
 
 function Totals({ report }: { report: ExpenseReport }): ReactNode {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ function Totals({ report }: { report: ExpenseReport }): ReactNode {
 function PageBadge({ label }: { label: string }): ReactNode {
   return (
     <View style={useStyles().badge}>
-      <Icon name="eye" size={16} color="onPrimary" />
+      <Icon name="eye" size={iconSizes.small} color="onPrimary" />
       <AppText variant="tag" color="onPrimary">
         {label}
       </AppText>
@@ -114,7 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
   panel: { alignItems: 'center', marginTop: spacing.xs, borderRadius: radii.panel },
   summary: { flexDirection: 'row', gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.xl },
   stackedSummary: { gap: spacing.md, padding: spacing.xl },
-  tallPanel: { minHeight: 272 },
+  tallPanel: { minHeight: TALL_PANEL_HEIGHT },
   empty: {
     flexGrow: 1,
     justifyContent: 'center',

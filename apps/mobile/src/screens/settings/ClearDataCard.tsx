@@ -11,6 +11,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { showToast } from '@/components/toast/toastStore';
 import { resetDatabaseQueries } from '@/state/databaseQueries';
 import { useRuntime } from '@/state/RuntimeContext';
+import { iconSizes } from '@/theme/metrics';
 import { clearAllData } from '@/workflows/clearAllData';
 
 export function ClearDataCard(): ReactNode {
@@ -32,7 +33,7 @@ export function ClearDataCard(): ReactNode {
         <AppText variant="bodyStrong" color="errorText">
           {t('settings.clear.label')}
         </AppText>
-        {clearing.isPending && <Spinner size={18} />}
+        {clearing.isPending && <Spinner size={iconSizes.pill} />}
       </Row>
       {isConfirming && (
         <ConfirmSheet

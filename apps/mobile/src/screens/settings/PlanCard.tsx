@@ -19,6 +19,7 @@ import { useRestorePurchases } from '../upgrade/usePurchaseMutations';
 import { SettingRow } from './SettingRow';
 
 const APP_ICON_SIZE = 44;
+const SEGMENT_HEIGHT = 8;
 
 /** One segment for each free capture. */
 function QuotaMeter(): ReactNode {
@@ -105,7 +106,12 @@ const useStyles = createThemedStyles((colors) => ({
   upgradeButton: { paddingHorizontal: spacing.gutter },
   meter: { gap: spacing.sm },
   segments: { flexDirection: 'row', gap: spacing.xs },
-  segment: { flex: 1, height: 8, borderRadius: radii.full, backgroundColor: colors.surface },
+  segment: {
+    flex: 1,
+    height: SEGMENT_HEIGHT,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
   remainingSegment: { backgroundColor: colors.accentText },
   meterTexts: {
     flexDirection: 'row',

@@ -9,7 +9,7 @@ import { Spinner } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import type { ToneName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, spacing } from '@/theme/metrics';
 
 const DIVIDER_INSET = 62;
 
@@ -58,9 +58,9 @@ export function SettingRow({
       </View>
       <View style={styles.accessory}>
         {isBusy ? (
-          <Spinner size={18} />
+          <Spinner size={iconSizes.pill} />
         ) : (
-          <Icon name="navArrowRight" size={18} color="textSecondary" />
+          <Icon name="navArrowRight" size={iconSizes.pill} color="textSecondary" />
         )}
       </View>
     </Row>

@@ -94,5 +94,5 @@ export function SettingsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 18, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });

@@ -10,7 +10,7 @@ import { Tag } from '@/components/Tag';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { getMonthlyPrice, getSavingPercent, type Product } from '@/domain/product';
 import { formatPrice } from '@/i18n/formatters';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 const OPTION_HEIGHT = 76;
@@ -48,7 +48,9 @@ function ProductOption({
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       <View style={[styles.radio, isSelected && styles.selectedRadio]}>
-        {isSelected && <Icon name="check" size={16} color="onPrimary" strokeWidth={2.8} />}
+        {isSelected && (
+          <Icon name="check" size={iconSizes.small} color="onPrimary" strokeWidth={2.8} />
+        )}
       </View>
       <View style={styles.description}>
         <View style={styles.line}>
@@ -97,7 +99,7 @@ export function ProductListSkeleton(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  list: { gap: 10 },
+  list: { gap: spacing.itemGap },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -112,8 +114,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedOption: { borderColor: colors.primaryFill },
   radio: {
-    width: 24,
-    height: 24,
+    width: sizes.checkMark,
+    height: sizes.checkMark,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

@@ -19,6 +19,7 @@ import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 const ILLUSTRATION_HEIGHT = { regular: 180, short: 88 };
+const MAX_HEADLINE_WIDTH = 240;
 
 function useQuotaMessage(): string {
   const { t } = useTranslation();
@@ -89,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentTint,
   },
   texts: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  largeHeadline: { maxWidth: 240 },
+  largeHeadline: { maxWidth: MAX_HEADLINE_WIDTH },
   benefits: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -97,5 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.lg,
     rowGap: spacing.sm,
   },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.iconGap },
 }));

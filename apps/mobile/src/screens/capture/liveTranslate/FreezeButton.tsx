@@ -11,6 +11,7 @@ import { radii, shadows, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 const ICON_SIZE = 26;
+const BUTTON_SIZE = { minWidth: 190, minHeight: 62 };
 
 type FreezeButtonProps = { isBusy: boolean; onPress: () => void };
 
@@ -50,8 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    minWidth: 190,
-    minHeight: 62,
+    ...BUTTON_SIZE,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,

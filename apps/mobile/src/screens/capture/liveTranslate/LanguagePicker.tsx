@@ -9,7 +9,7 @@ import { LanguageSheet } from '@/components/sheets/LanguageSheet';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { getLanguageName } from '@/i18n/languageNames';
 import type { LanguagePair } from '@/services/translator';
-import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
+import { getHitSlop, iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 
 const AUTOMATIC_DETECTION = 'auto';
@@ -47,7 +47,7 @@ export function LanguagePicker({
         <AppText variant={labelVariant} color="onCamera" numberOfLines={1}>
           {sourceName}
         </AppText>
-        <Icon name="arrowRight" size={18} color="accentFill" strokeWidth={2.2} />
+        <Icon name="arrowRight" size={iconSizes.pill} color="accentFill" strokeWidth={2.2} />
       </ScalePressable>
       <ScalePressable
         aria-label={t('targetButton', { language: targetName })}
@@ -58,7 +58,7 @@ export function LanguagePicker({
         <AppText variant={labelVariant} color="onCamera" numberOfLines={1}>
           {targetName}
         </AppText>
-        <Icon name="navArrowDown" size={18} color="onCamera" strokeWidth={2.2} />
+        <Icon name="navArrowDown" size={iconSizes.pill} color="onCamera" strokeWidth={2.2} />
       </ScalePressable>
       {openSheet === 'source' && (
         <LanguageSheet
@@ -92,9 +92,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.iconGap,
     minHeight: sizes.headerButton,
   },
   sourceHalf: { paddingLeft: spacing.lg },
-  targetHalf: { paddingLeft: 6, paddingRight: spacing.md },
+  targetHalf: { paddingLeft: spacing.sm, paddingRight: spacing.md },
 }));

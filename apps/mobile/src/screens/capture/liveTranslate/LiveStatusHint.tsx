@@ -8,8 +8,11 @@ import { Spinner } from '@/components/ProgressRing';
 import type { OverlayStatus } from '@/domain/liveTranslate/overlay';
 import { getLanguageName } from '@/i18n/languageNames';
 import type { IconName } from '@/theme/icons';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+
+const MIN_HINT_HEIGHT = 36;
+const DOT_SIZE = 8;
 
 /** `labelsOmitted`: the print is too dense for every translation to have a label. */
 export type LiveStatus = OverlayStatus | 'original' | 'freezing' | 'labelsOmitted';
@@ -30,10 +33,10 @@ const STATUS_ICONS: Partial<Record<LiveStatus, IconName>> = {
 function StatusIndicator({ status }: { status: LiveStatus }): ReactNode {
   const styles = useStyles();
   const icon = STATUS_ICONS[status];
-  if (icon) return <Icon name={icon} size={16} color="onCamera" />;
+  if (icon) return <Icon name={icon} size={iconSizes.small} color="onCamera" />;
   if (status === 'unstable') return <View style={styles.dot} />;
   const isWaiting = status === 'translating' || status === 'freezing';
-  return isWaiting && <Spinner size={16} color="onCamera" />;
+  return isWaiting && <Spinner size={iconSizes.small} color="onCamera" />;
 }
 
 type LiveStatusHintProps = { status: LiveStatus; targetLang: string };
@@ -57,12 +60,17 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 36,
+    minHeight: MIN_HINT_HEIGHT,
     maxWidth: '100%',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.controlPadding,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
     backgroundColor: colors.cameraOverlay,
   },
-  dot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.accentFill },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentFill,
+  },
 }));

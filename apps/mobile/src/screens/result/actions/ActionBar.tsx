@@ -57,7 +57,7 @@ export function FurtherActions(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 10 },
+  bar: { gap: spacing.itemGap },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pill: { flexGrow: 1, gap: 5, paddingHorizontal: 6 },
+  pill: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -13,7 +13,7 @@ import { getCardFields } from '@/domain/fields/cardValues';
 import { useRuntime } from '@/state/RuntimeContext';
 import { usePagePhotos } from '@/state/usePages';
 import type { IconName } from '@/theme/icons';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, spacing } from '@/theme/metrics';
 import { listShareFormats, shareCard, type ShareFormat } from '@/workflows/actions/shareCard';
 import {
   useCaptureId,
@@ -92,7 +92,7 @@ export function ShareSheet({ onClose }: { onClose: () => void }): ReactNode {
                 : t(`actions.share.formats.${format}.description`)}
             </AppText>
           </View>
-          <Icon name="navArrowRight" size={18} color="textTertiary" />
+          <Icon name="navArrowRight" size={iconSizes.pill} color="textTertiary" />
         </Row>
       ))}
     </MenuSheet>

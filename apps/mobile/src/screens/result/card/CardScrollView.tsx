@@ -77,5 +77,5 @@ export function CardScrollView({ children }: { children: ReactNode }): ReactNode
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   growing: { flexGrow: 1 },
-  content: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  content: { gap: spacing.itemGap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

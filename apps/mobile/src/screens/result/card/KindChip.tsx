@@ -11,7 +11,7 @@ import { OnTint } from '@/components/TintView';
 import type { ToneName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 import { getKindAppearance } from '@/theme/kindAppearance';
-import { getHitSlop, radii, sizes, spacing } from '@/theme/metrics';
+import { getHitSlop, iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { typography } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 import { KindSheet } from '../KindSheet';
@@ -61,12 +61,12 @@ export function HeaderChip({
       {...pressableProps}
     >
       <OnTint>
-        {isBusy && <Spinner size={18} color={tone} />}
-        {!isBusy && hasRoomForIcon && <Icon name={icon} size={18} color={tone} />}
+        {isBusy && <Spinner size={iconSizes.pill} color={tone} />}
+        {!isBusy && hasRoomForIcon && <Icon name={icon} size={iconSizes.pill} color={tone} />}
         <AppText variant="headerLabel" color={tone} numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </AppText>
-        <Icon name="navArrowDown" size={16} color={tone} strokeWidth={2.2} />
+        <Icon name="navArrowDown" size={iconSizes.small} color={tone} strokeWidth={2.2} />
       </OnTint>
     </ScalePressable>
   );
@@ -108,10 +108,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    gap: 5,
+    gap: spacing.xs,
     minHeight: sizes.chip,
     paddingLeft: spacing.md,
-    paddingRight: 10,
+    paddingRight: spacing.sm,
     borderRadius: radii.full,
   },
 });

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { getCardLayout } from '@/domain/kinds/cardLayout';
 import { hasField } from '@/domain/kinds/kindDefinitions';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, spacing } from '@/theme/metrics';
 import { ActionBar, FurtherActions } from '../actions/ActionBar';
 import { DoneTags } from '../actions/DoneTags';
 import { ScheduleChecklist } from '../checklist/ScheduleChecklist';
@@ -42,7 +42,7 @@ function EditHint(): ReactNode {
   if (hasConfirmedFields || isEditing) return null;
   return (
     <View style={styles.hint}>
-      <Icon name="editPencil" size={15} color="textTertiary" />
+      <Icon name="editPencil" size={iconSizes.small} color="textTertiary" />
       <AppText variant="meta" color="textTertiary">
         {t('result.editHint')}
       </AppText>

@@ -16,7 +16,7 @@ import { hasTranslatedBlock, isUntranslated } from '@/domain/translation/cardTra
 import { unwrapLines } from '@/domain/translation/textBlocks';
 import { getLanguageName } from '@/i18n/languageNames';
 import { useRuntime } from '@/state/RuntimeContext';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, sizes, spacing } from '@/theme/metrics';
 import { useCard, useCardTone } from './CardContext';
 import { useAutomaticTranslation } from './useAutomaticTranslation';
 
@@ -55,7 +55,7 @@ function UntranslatedNotice({ blocks }: { blocks: TranslationBlock[] }): ReactNo
   return (
     <View style={styles.notice}>
       <View style={styles.noticeLine}>
-        <Icon name="warningCircle" size={18} color="warningText" />
+        <Icon name="warningCircle" size={iconSizes.pill} color="warningText" />
         <AppText variant="metaStrong" color="warningText" style={styles.grow}>
           {texts.length === blocks.length
             ? t('noneTranslated')
@@ -110,7 +110,7 @@ export function TranslationCard(): ReactNode {
     return (
       <Card>
         <Header title={t('translationCard.translating')}>
-          <Spinner size={18} color="textTertiary" />
+          <Spinner size={iconSizes.pill} color="textTertiary" />
         </Header>
       </Card>
     );
@@ -141,11 +141,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 48,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
   },
   grow: { flex: 1 },
   notice: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   noticeLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  row: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

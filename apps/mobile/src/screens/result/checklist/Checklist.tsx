@@ -12,7 +12,7 @@ import { Row } from '@/components/Row';
 import { Tag } from '@/components/Tag';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { type ItemStatus, setItemTicked } from '@/domain/checklist/checklistItem';
-import { spacing } from '@/theme/metrics';
+import { iconSizes, spacing } from '@/theme/metrics';
 import { useCardEditor } from '../card/CardContext';
 import { FieldCard } from '../fields/FieldCard';
 import { CheckTag } from '../fields/FieldRow';
@@ -107,7 +107,7 @@ export function ChecklistRow({ item, onEdit }: ChecklistRowProps): ReactNode {
       </Row>
     );
   }
-  const chevron = <Icon name="navArrowRight" size={18} color="textSecondary" />;
+  const chevron = <Icon name="navArrowRight" size={iconSizes.pill} color="textSecondary" />;
   return (
     <View style={styles.splitRow}>
       <Row {...checkboxProps} aria-label={title} style={styles.checkbox}>

@@ -18,7 +18,7 @@ import {
 } from '@/domain/doses/doseSchedule';
 import { toLocalDateTime } from '@/domain/localTime';
 import { formatDueLabel } from '@/i18n/reminderText';
-import { sizes, spacing } from '@/theme/metrics';
+import { iconSizes, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { useCardTone } from '../card/CardContext';
 import { TimeChips } from '../reminder/TimeChips';
@@ -58,7 +58,11 @@ export function FirstDoseRow({ schedule, now, onChange }: CourseRowProps<DosePos
         placeholder={label}
         value={formatDueLabel(firstDoseAt, null, now)}
         accessory={
-          <Icon name={isOpen ? 'navArrowUp' : 'navArrowDown'} size={18} color="textSecondary" />
+          <Icon
+            name={isOpen ? 'navArrowUp' : 'navArrowDown'}
+            size={iconSizes.pill}
+            color="textSecondary"
+          />
         }
         onPress={() => setIsOpen(!isOpen)}
       />

@@ -20,7 +20,7 @@ import {
 import { listRemainingSeries } from '@/domain/doses/doseSchedule';
 import { getCardFields } from '@/domain/fields/cardValues';
 import { useCurrentMinute } from '@/state/useClock';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { getEntryTitle } from '@/workflows/actions/cardText';
 import { type ReviewProps, ReviewSheet } from '../actions/ReviewSheet';
 import { useCard, useCardEditor, useCardTone } from '../card/CardContext';
@@ -43,7 +43,7 @@ function LabelQuotation({ directions }: { directions: string }): ReactNode {
   return (
     <TintView tone={tone} style={styles.quotation}>
       <View style={styles.source}>
-        <Icon name="quote" size={18} color={tone} />
+        <Icon name="quote" size={iconSizes.pill} color={tone} />
         <AppText variant="metaStrong" color={tone}>
           {directions ? t('doses.labelSays', { medicine }) : medicine}
         </AppText>

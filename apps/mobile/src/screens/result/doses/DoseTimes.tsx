@@ -11,7 +11,7 @@ import { ScalePressable } from '@/components/ScalePressable';
 import { hasRepeatedTime } from '@/domain/doses/doseDraft';
 import { formatTime } from '@/i18n/formatters';
 import { useServices } from '@/services/ServicesContext';
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { iconSizes, radii, shadows, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCardTone } from '../card/CardContext';
 import { EditorButtons } from '../editor/EditorPanel';
@@ -43,14 +43,18 @@ function TimeTile({ time, isWide, isOpen, onPress }: TimeTileProps): ReactNode {
       style={[styles.tile, isWide && styles.wideTile, isOpen && styles.openTile]}
     >
       <View style={styles.tileLabel}>
-        <Icon name={icon} size={16} color={useCardTone()} />
+        <Icon name={icon} size={iconSizes.small} color={useCardTone()} />
         <AppText variant="caption" color="textTertiary">
           {t(`doses.dayParts.${name}`)}
         </AppText>
       </View>
       <View style={styles.tileValue}>
         <AppText variant="section">{time}</AppText>
-        <Icon name={isOpen ? 'navArrowUp' : 'navArrowDown'} size={16} color="textSecondary" />
+        <Icon
+          name={isOpen ? 'navArrowUp' : 'navArrowDown'}
+          size={iconSizes.small}
+          color="textSecondary"
+        />
       </View>
     </ScalePressable>
   );

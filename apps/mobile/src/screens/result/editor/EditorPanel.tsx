@@ -7,7 +7,7 @@ import type { FieldId } from '@/domain/fields/descriptors';
 import { removeListEntry } from '@/domain/fields/editing';
 import type { Cell, FieldPath } from '@/domain/fields/fieldPath';
 import { useServices } from '@/services/ServicesContext';
-import { radii, spacing } from '@/theme/metrics';
+import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { useCardEditor, useCardTone } from '../card/CardContext';
 import { useScrollToEditor } from '../card/CardScrollView';
@@ -64,7 +64,7 @@ export function EditorPanel({ path, children }: EditorPanelProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The negative margin covers the dividers above and below.
-  backdrop: { zIndex: 1, marginVertical: -1 },
-  panel: { gap: 10, padding: spacing.md, borderRadius: radii.card },
+  backdrop: { zIndex: 1, marginVertical: -sizes.hairline },
+  panel: { gap: spacing.itemGap, padding: spacing.md, borderRadius: radii.card },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -60,13 +60,13 @@ const useStyles = createThemedStyles((colors) => ({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 6,
+    paddingLeft: spacing.sm,
     paddingRight: spacing.lg,
-    paddingVertical: 6,
+    paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  doneButton: { marginLeft: 'auto', paddingHorizontal: 18 },
+  doneButton: { marginLeft: 'auto', paddingHorizontal: spacing.lg },
 }));

@@ -13,7 +13,7 @@ import { frameRegion } from '@/domain/imageGeometry';
 import { useStackNavigation } from '@/navigation/routes';
 import { useIsFileMissing } from '@/state/useIsFileMissing';
 import { usePagePhotos } from '@/state/usePages';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone } from '../card/CardContext';
 
@@ -21,6 +21,7 @@ const CROP_HEIGHT = 98;
 /** The fraction of the crop that the region may take up. The rest shows its surroundings. */
 const REGION_FRACTION = { width: 0.82, height: 0.6 };
 const HIGHLIGHT_SIDE_PADDING = 8;
+const OUTLINE_WIDTH = 3;
 
 /** The part of the photo that the value at `path` was read from. Pressing it opens the photo. */
 export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
@@ -45,7 +46,7 @@ export function SourceCrop({ path }: { path: FieldPath }): ReactNode {
         <AppText variant="chip" color={tone} style={styles.heading}>
           {t('result.editor.source')}
         </AppText>
-        <Icon name="expand" size={16} color={tone} strokeWidth={2.2} />
+        <Icon name="expand" size={iconSizes.small} color={tone} strokeWidth={2.2} />
       </View>
       <View style={styles.border}>
         <View onLayout={handleLayout} style={styles.viewport}>
@@ -71,10 +72,14 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.xs,
-    paddingBottom: 10,
+    paddingBottom: spacing.md,
   },
   heading: { flex: 1 },
-  border: { padding: 3, borderRadius: radii.input, backgroundColor: colors.cutoutOutline },
+  border: {
+    padding: OUTLINE_WIDTH,
+    borderRadius: radii.input,
+    backgroundColor: colors.cutoutOutline,
+  },
   viewport: {
     height: CROP_HEIGHT,
     overflow: 'hidden',

@@ -28,6 +28,11 @@ export function BodyRow({ path }: { path: FieldPath }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs, paddingVertical: 14 },
+  row: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

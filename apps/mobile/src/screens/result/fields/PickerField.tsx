@@ -8,6 +8,7 @@ import { getDraftText } from '@/domain/fields/drafts';
 import { setDraftText } from '@/domain/fields/editing';
 import { type FieldPath, isSamePath } from '@/domain/fields/fieldPath';
 import { getOptionLabel } from '@/i18n/fieldText';
+import { iconSizes } from '@/theme/metrics';
 import { useActivePath, useCard, useCardEditor } from '../card/CardContext';
 import { AlternativeChips } from '../editor/AlternativeChips';
 import { TimeZoneSheet } from '../editor/TimeZoneSheet';
@@ -41,7 +42,9 @@ export function PickerField({ path, ...rowProps }: FieldRowProps): ReactNode {
   const isActive = useActivePath((activePath) => isSamePath(activePath, path));
   // In a split row, the placeholder needs the chevron's width.
   const hasValue = useCard((capture) => getDraftText(capture, path) !== '');
-  const chevron = hasValue && <Icon name="navArrowDown" size={18} color="textSecondary" />;
+  const chevron = hasValue && (
+    <Icon name="navArrowDown" size={iconSizes.pill} color="textSecondary" />
+  );
   return (
     <>
       <FieldRow path={path} accessory={chevron} {...rowProps} />

@@ -12,7 +12,7 @@ import type { FieldPath } from '@/domain/fields/fieldPath';
 import type { RowCommand } from '@/domain/fields/rowCommand';
 import { useServices } from '@/services/ServicesContext';
 import type { IconName } from '@/theme/icons';
-import { getHitSlop, radii, sizes } from '@/theme/metrics';
+import { getHitSlop, iconSizes, radii, sizes } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import { useCardTone } from '../card/CardContext';
 import { useFieldName } from './useFieldDisplay';
@@ -53,7 +53,7 @@ export function RowButton({ path, command: { action, target }, value }: RowButto
       style={[styles.button, { backgroundColor }]}
     >
       <OnTint>
-        <Icon name={ROW_ACTION_ICONS[action]} size={18} color={tone} />
+        <Icon name={ROW_ACTION_ICONS[action]} size={iconSizes.pill} color={tone} />
       </OnTint>
     </ScalePressable>
   );

@@ -9,6 +9,7 @@ import type { FieldId } from '@/domain/fields/descriptors';
 import { isValueUncertain } from '@/domain/fields/editing';
 import { isEditedInCard } from '@/domain/fields/focusOrder';
 import { formatFieldValue } from '@/i18n/fieldText';
+import { sizes } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCard, useEditorPath } from '../card/CardContext';
 import { FieldRow } from './FieldRow';
@@ -68,6 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
   // Aligned at the top, so that both labels share a baseline if one value wraps.
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   left: { flex: 1 },
-  divider: { alignSelf: 'stretch', width: 1, backgroundColor: colors.divider },
+  divider: { alignSelf: 'stretch', width: sizes.hairline, backgroundColor: colors.divider },
   right: { width: '47%' },
 }));

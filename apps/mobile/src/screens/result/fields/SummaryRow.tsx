@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/Icon';
 import { ValueRow } from '@/components/ValueRow';
 import type { IconName } from '@/theme/icons';
+import { iconSizes } from '@/theme/metrics';
 import { useCardTone } from '../card/CardContext';
 
 type SummaryRowProps = {
@@ -32,7 +33,11 @@ export function SummaryRow({
       value={values.join(', ')}
       maxLineCount={1}
       accessory={
-        <Icon name={isExpanded ? 'navArrowUp' : 'navArrowDown'} size={18} color="textSecondary" />
+        <Icon
+          name={isExpanded ? 'navArrowUp' : 'navArrowDown'}
+          size={iconSizes.pill}
+          color="textSecondary"
+        />
       }
       onPress={onPress}
     />

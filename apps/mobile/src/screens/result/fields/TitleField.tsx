@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
-    marginVertical: -5,
+    marginVertical: -spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
   },

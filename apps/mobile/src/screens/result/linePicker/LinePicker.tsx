@@ -16,7 +16,7 @@ import { useBottomInset } from '@/components/useBottomInset';
 import type { PagePhoto } from '@/domain/capture';
 import { type FieldPath, getValueKey } from '@/domain/fields/fieldPath';
 import { findLabelledLine, getPickedText } from '@/domain/fields/pickedText';
-import { radii, sizes, spacing } from '@/theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCard } from '../card/CardContext';
 import { useFieldIcon } from '../fields/fieldIcons';
@@ -38,7 +38,7 @@ function SelectionBar({ path, lineCount, text, onUse }: SelectionBarProps): Reac
     <View style={[styles.bar, { paddingBottom: useBottomInset() + spacing.sm }]}>
       <View aria-live="polite" style={styles.texts}>
         <View style={styles.heading}>
-          <Icon name={icon} size={16} color="accentFill" />
+          <Icon name={icon} size={iconSizes.small} color="accentFill" />
           <AppText variant="metaStrong" color="accentFill">
             {t('result.picker.selection', { field, count: lineCount })}
           </AppText>

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
-import { getHitSlop, radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { getHitSlop, iconSizes, radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { useColors, useForegroundColor } from '@/theme/useColors';
 import { useCardTone } from '../card/CardContext';
 
@@ -37,7 +37,12 @@ export function AddPageButton({ variant, hidesLabel = false }: AddPageButtonProp
       onPress={offer.onPress}
       style={[styles.button, styles[variant], outline]}
     >
-      <Icon name="plus" size={variant === 'badge' ? 16 : 22} color={tone} strokeWidth={2} />
+      <Icon
+        name="plus"
+        size={variant === 'badge' ? iconSizes.small : iconSizes.button}
+        color={tone}
+        strokeWidth={2}
+      />
       {!hidesLabel && (
         <AppText
           variant="metaStrong"

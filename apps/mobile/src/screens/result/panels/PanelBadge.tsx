@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import type { IconName } from '@/theme/icons';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCardTone } from '../card/CardContext';
 
@@ -15,7 +15,7 @@ export function PanelBadge({ icon, label, isUrgent = false }: PanelBadgeProps): 
   const tone = useCardTone();
   return (
     <View style={useStyles().badge}>
-      {icon && <Icon name={icon} size={16} color={isUrgent ? 'errorText' : tone} />}
+      {icon && <Icon name={icon} size={iconSizes.small} color={isUrgent ? 'errorText' : tone} />}
       <AppText variant="chip" color={isUrgent ? 'errorText' : 'textPrimary'}>
         {label}
       </AppText>

@@ -13,7 +13,7 @@ import type { FieldPath } from '@/domain/fields/fieldPath';
 import { isEditedInCard } from '@/domain/fields/focusOrder';
 import { isDateField } from '@/domain/fields/pickerValue';
 import { formatFieldValue } from '@/i18n/fieldText';
-import { getHitSlop, radii, spacing } from '@/theme/metrics';
+import { getHitSlop, iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useActivePath, useCard, useCardTone } from '../card/CardContext';
 import { CheckTag } from '../fields/FieldRow';
@@ -77,7 +77,7 @@ export function PanelField({
         </>
       ) : (
         <View style={styles.placeholder}>
-          <Icon name="plus" size={16} color={tone} />
+          <Icon name="plus" size={iconSizes.small} color={tone} />
           <AppText variant="chip" color={tone}>
             {overline ? t('result.panel.add') : display.placeholder}
           </AppText>

@@ -11,13 +11,13 @@ import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { fitSize } from '@/domain/imageGeometry';
 import { useStackNavigation } from '@/navigation/routes';
-import { radii, shadows, spacing } from '@/theme/metrics';
+import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
 import { AddPageButton } from '../pages/AddPageButton';
 
 const OUTLINE_WIDTH = 4;
-const MIN_PANEL_HEIGHT = { regular: 175, withHighlight: 208, shortScreen: 148 };
+const MIN_PANEL_HEIGHT = { regular: sizes.resultPanel, withHighlight: 208, shortScreen: 148 };
 
 /** The cutout, or else the photo with the same outline. Pressing it opens the photo. */
 export function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {

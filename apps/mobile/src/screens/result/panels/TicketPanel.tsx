@@ -18,7 +18,7 @@ import { formatShortDate } from '@/i18n/dayText';
 import { formatDate, formatTime } from '@/i18n/formatters';
 import { useStackNavigation } from '@/navigation/routes';
 import { useClock } from '@/state/useClock';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, spacing } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCaptureId, useCard, useCardTone, useIsPhotoMissing } from '../card/CardContext';
@@ -126,7 +126,7 @@ function Route(): ReactNode {
         <AirportField fieldId="origin" />
         <Connector>
           <View style={styles.airplane}>
-            <Icon name="airplane" size={28} color={tone} strokeWidth={1} isFilled />
+            <Icon name="airplane" size={iconSizes.large} color={tone} strokeWidth={1} isFilled />
           </View>
         </Connector>
         <AirportField fieldId="destination" />
@@ -183,7 +183,7 @@ function ShowAtGateButton(): ReactNode {
       onPress={() => navigation.navigate('Photo', { captureId })}
       style={styles.gateButton}
     >
-      <Icon name="expand" size={24} color={tone} />
+      <Icon name="expand" size={iconSizes.tab} color={tone} />
       <View style={styles.gateButtonTexts}>
         <AppText variant="bodyStrong">{t('result.panel.showAtGate')}</AppText>
         <AppText variant="caption" color="textTertiary">

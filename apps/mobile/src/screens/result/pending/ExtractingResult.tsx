@@ -11,7 +11,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import type { Capture } from '@/domain/capture';
 import { useRuntime } from '@/state/RuntimeContext';
-import { sizes, spacing } from '@/theme/metrics';
+import { iconSizes, sizes, spacing } from '@/theme/metrics';
 import { cancelExtraction } from '@/workflows/capture/userDecisions';
 import { PendingLayout } from './PendingLayout';
 
@@ -22,8 +22,8 @@ function Stage({ label, isStarted, isDone }: StageProps): ReactNode {
   return (
     <View style={styles.stage}>
       {isDone && <CheckMark />}
-      {isRunning && <Spinner size={24} />}
-      {!isStarted && <ProgressRing size={24} fraction={0} color="textTertiary" />}
+      {isRunning && <Spinner size={iconSizes.tab} />}
+      {!isStarted && <ProgressRing size={iconSizes.tab} fraction={0} color="textTertiary" />}
       <AppText
         variant={isRunning ? 'bodyStrong' : 'body'}
         color={isRunning ? 'textPrimary' : 'textSecondary'}
@@ -37,10 +37,10 @@ function Stage({ label, isStarted, isDone }: StageProps): ReactNode {
 function SkeletonRow({ valueWidth }: { valueWidth: number }): ReactNode {
   return (
     <View style={styles.skeletonRow}>
-      <Skeleton width={20} height={20} />
+      <Skeleton width={iconSizes.row} height={iconSizes.row} />
       <View style={styles.skeletonTexts}>
-        <Skeleton width={valueWidth / 3} height={8} />
-        <Skeleton width={valueWidth} height={12} />
+        <Skeleton width={valueWidth / 3} height={spacing.sm} />
+        <Skeleton width={valueWidth} height={spacing.md} />
       </View>
     </View>
   );

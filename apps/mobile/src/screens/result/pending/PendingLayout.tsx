@@ -12,14 +12,15 @@ import { StoredImage } from '@/components/StoredImage';
 import type { Capture } from '@/domain/capture';
 import { canDisplayPhoto } from '@/domain/captureState';
 import { useIsFileMissing } from '@/state/useIsFileMissing';
-import { radii, spacing } from '@/theme/metrics';
+import { iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { ScanLine } from './ScanLine';
 
 function PhotoContent({ capture: { state, imagePath } }: { capture: Capture }): ReactNode {
   const isImageMissing = useIsFileMissing(imagePath);
   if (isImageMissing) return <MissingPhoto color="neutral" />;
-  if (!canDisplayPhoto(state)) return <Icon name="shieldCheck" size={48} color="neutral" />;
+  if (!canDisplayPhoto(state))
+    return <Icon name="shieldCheck" size={iconSizes.placeholder} color="neutral" />;
   return <StoredImage path={imagePath} style={StyleSheet.absoluteFill} />;
 }
 
@@ -75,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   photo: {
     flex: 1,
-    minHeight: 175,
+    minHeight: sizes.resultPanel,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -83,5 +84,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tones.neutral.panel,
   },
   footer: { gap: spacing.sm },
-  texts: { gap: spacing.xs, marginTop: 6, paddingHorizontal: spacing.xs },
+  texts: { gap: spacing.xs, marginTop: spacing.sm, paddingHorizontal: spacing.xs },
 }));

@@ -18,6 +18,7 @@ import { formatTime } from '@/i18n/formatters';
 import { formatDueLabel } from '@/i18n/reminderText';
 import { useServices } from '@/services/ServicesContext';
 import { useCurrentMinute } from '@/state/useClock';
+import { iconSizes } from '@/theme/metrics';
 import { useCard, useCardEditor, useCardTone } from '../card/CardContext';
 import { useFieldDisplay } from '../fields/useFieldDisplay';
 import { TimeChips } from './TimeChips';
@@ -64,7 +65,7 @@ export function ReminderTimeRow({
         placeholder={placeholder}
         value={dueAt ? formatDueLabel(dueAt, timeZone, now) : ''}
         error={isPast && !isWritten ? t('reminders.pastTime') : undefined}
-        accessory={<Icon name="navArrowDown" size={18} color="textSecondary" />}
+        accessory={<Icon name="navArrowDown" size={iconSizes.pill} color="textSecondary" />}
         onPress={openEditor}
       />
       <TimeChips

@@ -9,6 +9,7 @@ import type { CardAction } from '@/domain/completedAction';
 import { getWrittenDoseSchedule } from '@/domain/doses/doseDraft';
 import { i18n } from '@/i18n/i18n';
 import { useCurrentMinute } from '@/state/useClock';
+import { iconSizes } from '@/theme/metrics';
 import { useActionFlow } from '../actions/useActionFlow';
 import { useCard, useCardTone } from '../card/CardContext';
 import { formatCourseEnd } from '../doses/courseText';
@@ -24,7 +25,7 @@ function ReminderSummary({ type, ...rowProps }: ReminderSummaryProps): ReactNode
         {...rowProps}
         iconColor={useCardTone()}
         placeholder={rowProps.label}
-        accessory={<Icon name="navArrowRight" size={18} color="textSecondary" />}
+        accessory={<Icon name="navArrowRight" size={iconSizes.pill} color="textSecondary" />}
         onPress={startAction}
       />
       {sheets}
