@@ -58,9 +58,8 @@ def find_day_mentions(
         return islice(mentions, MAX_MENTION_COUNT)
 
     layout = reader.layout
-    mentions = list(
-        read_rows(layout.rows if joins_cells else [Row([line]) for line in layout.lines])
-    )
+    rows = layout.rows if joins_cells else [Row([line]) for line in layout.lines]
+    mentions = list(read_rows(rows))
     dated_lines = {line for mention in mentions for line in mention.lines}
     numbers = find_dotted_numbers(layout)
     if not any(map(is_dotted_time, numbers.values())):

@@ -135,10 +135,11 @@ def follow_lines(
 ) -> list[Line]:
     """Return the lines that `find_neighbor` reaches from `line`, while each continues the last."""
     lines: list[Line] = []
-    while (
-        len(lines) < max_count and (neighbor := find_neighbor(line)) and continues(line, neighbor)
-    ):
-        lines.append(line := neighbor)
+    while len(lines) < max_count and (neighbor := find_neighbor(line)):
+        if not continues(line, neighbor):
+            break
+        lines.append(neighbor)
+        line = neighbor
     return lines
 
 

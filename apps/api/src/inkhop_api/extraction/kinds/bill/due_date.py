@@ -30,10 +30,7 @@ TERM_TEMPLATE = (
 
 
 def extract_due_date(
-    layout: Layout,
-    readings: list[DateReading],
-    issue_date: FieldValue[date | None],
-    today: date,
+    layout: Layout, readings: list[DateReading], issue_date: FieldValue[date | None], today: date
 ) -> FieldValue[date | None]:
     candidates = list(list_term_dates(layout, issue_date))
     for reading in readings:

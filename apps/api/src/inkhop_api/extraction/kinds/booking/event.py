@@ -53,9 +53,8 @@ def extract_schedule(
     ticket: Ticket, day: FieldValue[DayMention | None], clock: FieldValue[TimeMention | None]
 ) -> FieldValues:
     def read_days(first: DayMention) -> DayRange:
-        last = (
-            None if first.get_label_strength("tickets.validity") else find_end(ticket.days, first)
-        )
+        is_validity = first.get_label_strength("tickets.validity")
+        last = None if is_validity else find_end(ticket.days, first)
         return DayRange(first.value, last.value if last else None)
 
     def read_times(first: TimeMention) -> TimeSpan:

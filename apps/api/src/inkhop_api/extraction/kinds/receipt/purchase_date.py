@@ -54,9 +54,7 @@ class DateReading:
 
 
 def list_date_readings(
-    layout: Layout,
-    context: CaptureContext,
-    currency: FieldValue[str | None],
+    layout: Layout, context: CaptureContext, currency: FieldValue[str | None]
 ) -> list[DateReading]:
     # An ISO 4217 code starts with the code of its territory.
     has_currency = currency.value and not currency.is_uncertain
@@ -104,7 +102,7 @@ def extract_purchase_date(readings: list[DateReading], today: date) -> FieldValu
             "is_just_issued": age_in_days in JUST_ISSUED_AGES_IN_DAYS,
             "is_future": age_in_days < RECENT_AGES_IN_DAYS.start,
         }
-        is_guess = not is_recent or evidence["has_other_label"] > 0
+        is_guess = not is_recent or "receipt.other_date_labels" in reading.labels
         is_verified = age_in_days == 0 or values.count(reading.value) > 1
         candidates.append(
             Candidate(
