@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { type JsxAST, parse, SvgAst } from 'react-native-svg';
 
 import { type IconName, icons } from '@/theme/icons';
 import { iconSizes } from '@/theme/metrics';
@@ -14,7 +14,13 @@ type IconProps = {
   isFilled?: boolean;
 };
 
-export function Icon({
+const parsedIcons: Partial<Record<IconName, JsxAST | null>> = {};
+
+function getParsedIcon(name: IconName): JsxAST | null {
+  return (parsedIcons[name] ??= parse(icons[name]));
+}
+
+export const Icon = memo(function Icon({
   name,
   size = iconSizes.row,
   color = 'textPrimary',
@@ -24,14 +30,16 @@ export function Icon({
   const foregroundColor = useForegroundColor(color);
   return (
     <View aria-hidden>
-      <SvgXml
-        xml={icons[name]}
-        width={size}
-        height={size}
-        color={foregroundColor}
-        fill={isFilled ? foregroundColor : 'none'}
-        strokeWidth={strokeWidth}
+      <SvgAst
+        ast={getParsedIcon(name)}
+        override={{
+          width: size,
+          height: size,
+          color: foregroundColor,
+          fill: isFilled ? foregroundColor : 'none',
+          strokeWidth,
+        }}
       />
     </View>
   );
-}
+});

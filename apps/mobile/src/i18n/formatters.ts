@@ -6,6 +6,13 @@ import { getDatePart, getMonthPart, isSameYear } from '@/domain/localTime';
 import { hasMinorUnits } from '@/domain/money';
 import type { DateRange } from '@/domain/report/expenseReport';
 
+// `toLocaleString` would construct a format for each amount, which is slow.
+const INTEGER_FORMAT = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+const DECIMAL_FORMAT = new Intl.NumberFormat('en', {
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
+
 /** Formats the day of a local date or date-time, by default as "Sat 9 Jan 2027". */
 export function formatDate(date: LocalDate | LocalDateTime, pattern = 'EEE d MMM yyyy'): string {
   return format(parseISO(getDatePart(date)), pattern);
@@ -38,11 +45,8 @@ export function formatMonth(monthKey: string): string {
 /** Formats a decimal string as "1,204.50", or as "8,400" in a currency without minor units. */
 export function formatAmount(amount: string, currency?: string | null): string {
   const value = Number(amount);
-  const fractionDigits = hasMinorUnits(currency) || !Number.isInteger(value) ? 2 : 0;
-  return value.toLocaleString('en', {
-    minimumFractionDigits: fractionDigits,
-    maximumFractionDigits: fractionDigits,
-  });
+  const hasFraction = hasMinorUnits(currency) || !Number.isInteger(value);
+  return (hasFraction ? DECIMAL_FORMAT : INTEGER_FORMAT).format(value);
 }
 
 export function formatMoney(amount: string, currency: string): string {

@@ -3,5 +3,6 @@ import type { KindText } from './en/kinds';
 import { i18n } from './i18n';
 
 export function getKindText(kind: CaptureKind): KindText {
-  return i18n.t(`kinds.${kind}`, { returnObjects: true });
+  // `t` with `returnObjects` would translate and copy every nested string, for each row of a card.
+  return i18n.getResource(i18n.language, 'translation', `kinds.${kind}`);
 }
