@@ -8,6 +8,7 @@ import { getKindAppearance } from '@/theme/kindAppearance';
 import { iconSizes } from '@/theme/metrics';
 import { CutoutSticker } from './CutoutSticker';
 import { Icon } from './Icon';
+import { memoByValue } from './memoByValue';
 import { StoredImage } from './StoredImage';
 import { TintView } from './TintView';
 
@@ -50,7 +51,7 @@ function ThumbnailContent({ capture }: Pick<CaptureThumbnailProps, 'capture'>): 
   );
 }
 
-export function CaptureThumbnail({
+export const CaptureThumbnail = memoByValue(function CaptureThumbnail({
   capture,
   size,
   width = size,
@@ -62,7 +63,7 @@ export function CaptureThumbnail({
       <ThumbnailContent capture={capture} />
     </TintView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },

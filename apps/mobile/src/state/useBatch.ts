@@ -31,9 +31,10 @@ export function useHasQuotaForNewPhoto(): boolean {
   const runtime = useRuntime();
   const { isUnlimited, remainingCount } = usePlanStatus();
   const { data = true } = useQuery({
-    ...useDatabaseQueryOptions('hasQuotaForNewPhoto', isUnlimited, remainingCount),
+    ...useDatabaseQueryOptions('hasQuotaForNewPhoto', remainingCount),
     queryFn: () => hasQuotaForNewPhoto(runtime),
     placeholderData: keepPreviousData,
+    enabled: !isUnlimited,
   });
-  return data;
+  return isUnlimited || data;
 }

@@ -3,21 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
-import { useStackNavigation } from '@/navigation/routes';
-import { useRuntime } from '@/state/RuntimeContext';
 import { spacing } from '@/theme/metrics';
 import { BATCH_GROUPS, type BatchGroup, type BatchItem } from '@/workflows/batch/batchItems';
-import { toggleBatchItem } from '@/workflows/batch/openBatch';
 import { BatchRow } from './BatchRow';
 import { QuotaNotice } from './QuotaNotice';
 import { TagBanner } from './TagBanner';
 
 export function BatchList({ items }: { items: BatchItem[] }): ReactNode {
   const { t } = useTranslation();
-  const runtime = useRuntime();
-  const navigation = useStackNavigation();
-  const handleSaveError = useSaveErrorHandler();
   const listRef = useRef<SectionList<BatchItem, { key: BatchGroup }>>(null);
 
   const listGroupItems = (key: BatchGroup): BatchItem[] =>
@@ -59,8 +52,6 @@ export function BatchList({ items }: { items: BatchItem[] }): ReactNode {
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
           namesAction={hasMixedActions && item.group === 'ready'}
-          onOpen={() => navigation.navigate('Result', { captureId: item.id })}
-          onToggle={() => void toggleBatchItem(runtime, item.id).catch(handleSaveError)}
         />
       )}
     />

@@ -8,14 +8,19 @@ import { Divider } from '@/components/Card';
 import { CheckboxMark } from '@/components/CheckboxMark';
 import { CompletedActionTag } from '@/components/CompletedActionTag';
 import { Icon } from '@/components/Icon';
+import { memoByValue } from '@/components/memoByValue';
 import { Spinner } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import { Tag } from '@/components/Tag';
+import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import { useHasLargeText } from '@/components/useHasLargeText';
+import { useStackNavigation } from '@/navigation/routes';
+import { useRuntime } from '@/state/RuntimeContext';
 import type { ColorName } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { BatchGroup, BatchItem } from '@/workflows/batch/batchItems';
+import { toggleBatchItem } from '@/workflows/batch/openBatch';
 import { getItemTitle, listDetailTexts } from './batchText';
 
 const THUMBNAIL_SIZE = 54;
@@ -50,22 +55,21 @@ type BatchRowProps = {
   isLast: boolean;
   /** Says what the button will do with the card, for a batch of several kinds. */
   namesAction: boolean;
-  onOpen: () => void;
-  onToggle: () => void;
 };
 
 /** The rows of a group join up as one card. */
-export function BatchRow({
+export const BatchRow = memoByValue(function BatchRow({
   item,
   position,
   isFirst,
   isLast,
   namesAction,
-  onOpen,
-  onToggle,
 }: BatchRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const runtime = useRuntime();
+  const navigation = useStackNavigation();
+  const handleSaveError = useSaveErrorHandler();
   const { capture, group, action, reason, isTicked } = item;
   const thumbnailWidth = useHasLargeText() ? THUMBNAIL_SIZE : WIDE_THUMBNAIL_WIDTH;
   const title = getItemTitle(capture, position);
@@ -84,7 +88,10 @@ export function BatchRow({
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider inset={thumbnailWidth + 2 * spacing.md} />}
       <View style={styles.controls}>
-        <Row onPress={onOpen} style={[styles.row, isTicked !== null && styles.tickableRow]}>
+        <Row
+          onPress={() => navigation.navigate('Result', { captureId: item.id })}
+          style={[styles.row, isTicked !== null && styles.tickableRow]}
+        >
           <CaptureThumbnail capture={capture} size={THUMBNAIL_SIZE} width={thumbnailWidth} />
           <View style={styles.texts}>
             <AppText variant="bodyStrong" numberOfLines={2}>
@@ -105,7 +112,7 @@ export function BatchRow({
             role="checkbox"
             aria-checked={isTicked}
             aria-label={t('batch.include', { title })}
-            onPress={onToggle}
+            onPress={() => void toggleBatchItem(runtime, item.id).catch(handleSaveError)}
             style={({ pressed }) => [styles.checkbox, pressed && styles.pressed]}
           >
             <CheckboxMark isChecked={isTicked} />
@@ -114,7 +121,7 @@ export function BatchRow({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { Divider } from '@/components/Card';
+import { memoByValue } from '@/components/memoByValue';
 import { ReceiptPlaceholder } from '@/components/receipt/ReceiptPlaceholder';
 import { Row } from '@/components/Row';
 import { ScalePressable } from '@/components/ScalePressable';
@@ -66,10 +67,14 @@ type ExpenseRowProps = {
   expense: ExpenseListItem;
   /** The expense to which a receipt is being attached. */
   busyExpenseId: string | null;
-  onAddReceipt: () => void;
+  onAddReceipt: (expenseId: string) => void;
 };
 
-export function ExpenseRow({ expense, busyExpenseId, onAddReceipt }: ExpenseRowProps): ReactNode {
+export const ExpenseRow = memoByValue(function ExpenseRow({
+  expense,
+  busyExpenseId,
+  onAddReceipt,
+}: ExpenseRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { id, category, receipt } = expense;
@@ -87,7 +92,7 @@ export function ExpenseRow({ expense, busyExpenseId, onAddReceipt }: ExpenseRowP
         <ScalePressable
           aria-label={t('expenses.receipt.add')}
           disabled={busyExpenseId !== null}
-          onPress={onAddReceipt}
+          onPress={() => onAddReceipt(id)}
           style={styles.addReceipt}
         >
           <ReceiptPlaceholder size={THUMBNAIL_SIZE} isBusy={busyExpenseId === id} />
@@ -98,7 +103,7 @@ export function ExpenseRow({ expense, busyExpenseId, onAddReceipt }: ExpenseRowP
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.gutter },

@@ -89,7 +89,7 @@ export function ExpensesScreen({
           <ExpenseRow
             expense={expense}
             busyExpenseId={busyExpenseId}
-            onAddReceipt={() => attachReceipt(expense.id)}
+            onAddReceipt={attachReceipt}
           />
         )}
         onEndReached={loadNextPage}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { memoByValue } from '@/components/memoByValue';
 import { ScalePressable } from '@/components/ScalePressable';
 import { TintView } from '@/components/TintView';
 import { useHasLargeText } from '@/components/useHasLargeText';
@@ -49,7 +50,11 @@ function UpcomingCard({ item, today }: { item: UpcomingItem; today: LocalDate })
 }
 
 /** Renders nothing while no item is upcoming. */
-export function ComingUp({ agendas }: { agendas: CaptureAgenda[] }): ReactNode {
+export const ComingUp = memoByValue(function ComingUp({
+  agendas,
+}: {
+  agendas: CaptureAgenda[];
+}): ReactNode {
   const { t } = useTranslation();
   const now = useCurrentMinute();
   const items = listUpcomingItems(agendas, now);
@@ -71,7 +76,7 @@ export function ComingUp({ agendas }: { agendas: CaptureAgenda[] }): ReactNode {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.sm },

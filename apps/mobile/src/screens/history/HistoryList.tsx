@@ -1,14 +1,13 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
 
 import { GroupedList } from '@/components/GroupedList';
 import { DeleteSheet } from '@/components/sheets/DeleteSheet';
 import type { HistoryEntry, HistoryFilter } from '@/domain/history';
 import { toLocalDate } from '@/domain/localTime';
 import { formatRelativeDay } from '@/i18n/dayText';
-import { useStackNavigation } from '@/navigation/routes';
 import { useClock } from '@/state/useClock';
-import { EntrySummary } from './EntrySummary';
-import { SwipeableRow, type SwipeableRowRef } from './SwipeableRow';
+import { HistoryRow } from './HistoryRow';
+import type { SwipeableRowRef } from './SwipeableRow';
 
 type HistoryListProps = {
   entries: HistoryEntry[];
@@ -23,20 +22,14 @@ export function HistoryList({
   header,
   onEndReached,
 }: HistoryListProps): ReactNode {
-  const navigation = useStackNavigation();
   const today = useClock(toLocalDate);
   const [entryToDelete, setEntryToDelete] = useState<HistoryEntry | null>(null);
   const swipedRowRef = useRef<SwipeableRowRef>(null);
 
-  function closeOtherSwipedRow(row: SwipeableRowRef): void {
+  const closeOtherSwipedRow = useCallback((row: SwipeableRowRef) => {
     if (swipedRowRef.current !== row) swipedRowRef.current?.current?.close();
     swipedRowRef.current = row;
-  }
-
-  function openEntry({ type, id }: HistoryEntry): void {
-    if (type === 'capture') navigation.navigate('Result', { captureId: id });
-    else navigation.navigate('Note', { noteId: id });
-  }
+  }, []);
 
   return (
     <>
@@ -45,14 +38,12 @@ export function HistoryList({
         getGroupKey={({ createdAt }) => toLocalDate(createdAt)}
         formatHeading={(date) => formatRelativeDay(date, today)}
         renderRow={(entry) => (
-          <SwipeableRow
-            entryId={entry.id}
-            onPress={() => openEntry(entry)}
-            onDelete={() => setEntryToDelete(entry)}
+          <HistoryRow
+            entry={entry}
+            today={today}
+            onDelete={setEntryToDelete}
             onSwipeStart={closeOtherSwipedRow}
-          >
-            <EntrySummary entry={entry} today={today} />
-          </SwipeableRow>
+          />
         )}
         header={header}
         onEndReached={onEndReached}
