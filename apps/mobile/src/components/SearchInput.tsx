@@ -14,16 +14,17 @@ type SearchInputProps = { label: string; value: string; onChangeText: (text: str
 export function SearchInput({ label, value, onChangeText }: SearchInputProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.box}>
       <Icon name="search" color="textSecondary" />
       <AppTextInput
         role="searchbox"
         label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? t('common.search') : label}
         value={value}
         onChangeText={onChangeText}
-        variant={useHasLargeText() ? 'small' : 'body'}
+        variant={hasLargeText ? 'small' : 'body'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -12,6 +12,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   share: 'Share',
+  search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'No matches. Try another spelling.',
   searchCurrencies: 'Search currencies',
