@@ -7,8 +7,8 @@ import { useSettings } from '@/state/useSettings';
 import { OptionSheet, type OptionSheetProps } from './OptionSheet';
 
 const COMMON_CURRENCY_CODES = ['EUR', 'USD', 'GBP', 'JPY'];
-/** ISO 4217 also lists metals, funds and test codes, all starting with X except these currencies. */
-const NON_CURRENCY_PATTERN = /^X(?!AF|CD|CG|OF|PF)/;
+/** ISO 4217 also lists funds, metals and test codes. Only five codes with an X are currencies. */
+const NON_CURRENCY_PATTERN = /^(BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|X(?!AF|CD|CG|OF|PF))/;
 
 type CurrencySheetProps = Omit<OptionSheetProps, 'options' | 'searchLabel'>;
 

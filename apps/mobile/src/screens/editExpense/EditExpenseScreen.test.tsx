@@ -66,6 +66,15 @@ test.each(['japan', '¥'])('the currency search finds JPY for %j', async (query)
   expect(screen.getByRole('radio', { name: /^JPY/ })).toBeOnTheScreen();
 });
 
+test("the currency search does not offer a country's fund codes", async () => {
+  const { typeText, pressButton } = await renderNewExpenseForm();
+  await pressButton('Currency: EUR');
+
+  await typeText('Search currencies', 'switzerland');
+
+  expect(screen.getByRole('radio', { name: /^CH/ })).toHaveTextContent(/CHF/);
+});
+
 test('a recent tag is set with one tap', async () => {
   const { pressButton } = await renderStoredExpenseForm({ tag: 'Como trip' });
   await pressButton('Cancel');
