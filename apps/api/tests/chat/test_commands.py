@@ -34,6 +34,7 @@ def test_a_requested_action_is_offered(get_reply, kind, question, expected):
         ("Remind me at 9am", (None, "2027-01-10T09:00", False)),
         ("Remind me on 1 March", (None, "2027-03-01T00:00", True)),
         ("Remind me an hour before it starts", (None, "2027-03-13T18:30", False)),
+        ("Remind me to iron a shirt the day before", ("Iron a shirt", "2027-03-12T19:30", False)),
         ("Remind me to buy tickets on Monday at 6pm", ("Buy tickets", "2027-01-11T18:00", False)),
     ],
 )
@@ -48,6 +49,60 @@ def test_an_action_without_its_value_is_not_offered(get_reply, question):
     reply = get_reply("menu", question, local_time=LOCAL_TIME)
 
     assert (reply.is_answered, reply.action) == (False, None)
+
+
+@pytest.mark.parametrize(
+    "question",
+    ["Remind me at 8 every morning", "Remind me daily at 8am", "Remind me every Friday at 6pm"],
+)
+def test_a_repeating_reminder_is_not_offered_as_a_single_one(get_reply, question):
+    assert get_reply("medicine", question, local_time=LOCAL_TIME).action is None
+
+
+@pytest.mark.parametrize("question", ["Add this to my calendar", "Put the due date in my calendar"])
+def test_the_due_date_of_a_bill_is_offered_as_an_event(get_reply, question):
+    assert get_reply("bill", question, local_time=LOCAL_TIME).action == ChatAction(
+        type="createEvent",
+        title="Due date: Alder Valley Water",
+        start="2027-01-26T00:00",
+        all_day=True,
+    )
+
+
+def test_a_date_that_has_passed_is_not_offered_as_an_event(get_reply):
+    assert (
+        get_reply("bill", "Add this to my calendar", local_time="2027-02-01T12:00").action is None
+    )
+
+
+def test_an_event_has_the_requested_time(get_reply):
+    question = "Meet her on Tuesday at 10am, add it to my calendar"
+
+    reply = get_reply("businessCard", question, local_time=LOCAL_TIME)
+
+    assert reply.action == ChatAction(type="createEvent", start="2027-01-12T10:00")
+
+
+def test_the_number_on_a_medicine_label_is_offered_for_a_call(get_reply):
+    text = "Alder Pharmacy\n(415) 555-0142\nIbuprofen 200 mg"
+
+    reply = get_reply("medicine", "Call the pharmacy", recognized_text=text)
+
+    assert reply.action == ChatAction(type="call", recipient="(415) 555-0142")
+
+
+def test_a_reminder_about_the_check_out_is_not_offered_for_the_check_in(get_reply):
+    reply = get_reply(
+        "booking", "Remind me about check-out", bookingType="stay", end="2027-02-16T11:00:00"
+    )
+
+    assert reply.action is None
+
+
+def test_a_number_with_a_slash_is_offered_for_a_call(get_reply):
+    reply = get_reply("menu", "Call them", recognized_text="Tel.: 0221/55 50 14 20")
+
+    assert reply.action == ChatAction(type="call", recipient="0221/55 50 14 20")
 
 
 def test_a_quoted_date_suggests_an_event(get_reply):

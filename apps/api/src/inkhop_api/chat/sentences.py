@@ -32,7 +32,7 @@ SENTENCE_PART_PATTERN = re.compile(r"\S.{0,999}(?=\s|$)|\S{1,1000}")
 # A long line without final punctuation is wrapped if the next one ends a sentence.
 FULL_LINE_BREAK_PATTERN = re.compile(r"^(\w.{44,}\w)\n(?=\w.*\w\.(?:\s|$))", re.MULTILINE)
 MARKDOWN_PATTERN = re.compile(r"^#+ |(?<=^[-*] )\[[ x]\] ")
-DIGIT_RUN_PATTERN = re.compile(r"(?<![\w.,/-])[+(]{0,2}[0-9](?:[ ().-]{0,2}[0-9]){6,14}(?![\w:/])")
+DIGIT_RUN_PATTERN = re.compile(r"(?<![\w.,/-])[+(]{0,2}[0-9](?:[ ()./-]{0,2}[0-9]){6,14}(?![\w:/])")
 PHONE_FORMAT_PATTERN = re.compile(r"[+(].*|0[0-9]{1,4} [0-9 ]{6,}|[0-9]{3}[-.][0-9]{3}[-.][0-9]{4}")
 # Plain text has no geometry, so its lines are laid out in one column, all of one size.
 LINE_WIDTH = 100_000
