@@ -132,8 +132,8 @@ export function isUploadable(
 }
 
 /** A photo that may show a payment card or an ID is not displayed unless the user asks. */
-export function canDisplayPhoto(state: CaptureState): boolean {
-  return isUploadable(state.sensitivity) || state.status === 'ready';
+export function canDisplayPhoto({ status, sensitivity }: CaptureState): boolean {
+  return isUploadable(sensitivity) || (status === 'ready' && sensitivity !== 'certain');
 }
 
 /** Returns null if `event` does not apply in `state`, as with a reply that arrives after Cancel. */

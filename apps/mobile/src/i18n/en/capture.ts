@@ -60,7 +60,7 @@ export const capture = {
       confirm: 'Upload again',
     },
     blockedKindChange:
-      "Looks like a payment card or ID. It was uploaded, but our server kept nothing and its text is erased. This didn't use a capture.",
+      "Looks like a payment card or ID. It was uploaded, but our server kept nothing. The photo and its text are deleted, and this didn't use a capture.",
     discard: 'Discard',
     tapToShow: 'Tap to show',
     showPhoto: 'Show photo',

@@ -120,7 +120,6 @@ export const result = {
     freeChange: "We'll read it again. This doesn't use a capture.",
     countedChange: "We'll read the photo as that kind. This uses 1 capture.",
     photoMissing: 'The photo is no longer on this phone. Matching details carry over.',
-    photoBlocked: "This looks like a payment card or ID, so we won't upload it again.",
     byHand: "Pick a kind, then type the details. This doesn't use a capture.",
   },
   deletion: {

@@ -14,7 +14,7 @@ async function addCutout(context: WorkflowContext, capture: Capture): Promise<vo
     await fileStore.storeTemporaryFile(cutoutUri, cutoutPath);
     // The capture may have been deleted, or flagged by its reply, in the meantime.
     const updatedCapture = await updateCapture(context.database, capture.id, ({ state }) =>
-      isFlagged(state) ? {} : { cutoutPath },
+      isFlagged(state) || state.sensitivity === 'certain' ? {} : { cutoutPath },
     );
     if (!updatedCapture?.cutoutPath) await fileStore.deleteFile(cutoutPath);
   });

@@ -138,6 +138,18 @@ describe('a change of kind', () => {
     });
   });
 
+  test('whose reply shows a payment card deletes the photo', async () => {
+    const { services } = await changeWifiCardKind(PHOTOS.paymentCard);
+
+    expect(await services.fileStore.listFiles()).toEqual([]);
+  });
+
+  test('whose reply may show an ID keeps the photo', async () => {
+    const { services, id } = await changeWifiCardKind(PHOTOS.membershipCard);
+
+    expect(await services.fileStore.listFiles()).toContain(`captures/${id}.jpg`);
+  });
+
   test('does not upload a photo again whose reply showed a payment card', async () => {
     const { runtime, apiStub, id } = await changeWifiCardKind(PHOTOS.paymentCard);
     await allowUpload(runtime, id);

@@ -11,6 +11,7 @@ import { findCapture, transitionCapture } from '@/storage/captures';
 import { acceptReply } from '@/storage/pages';
 import { syncQuota } from '../quota';
 import type { WorkflowContext } from '../workflowContext';
+import { listFilePaths } from './captureFiles';
 import { applyQuarantineEvent } from './quarantine';
 
 /** The reply was discarded because it shows, or may show, a payment card or an ID. */
@@ -38,13 +39,18 @@ async function discardReply(
 ): Promise<void> {
   const event = { type: 'flag', sensitivity, now: context.services.clock.getNow() } as const;
   // The user may have filled in the card during the request.
-  const state = (await findCapture(context.database, captureId))?.state;
-  if (state?.status !== 'ready') return applyQuarantineEvent(context, captureId, event);
-  // A card keeps its values, which the user may have typed. After a change of kind, the user is
-  // asked about an unsure reply instead.
-  if (sensitivity === 'certain' || isQueued(state)) {
+  const capture = await findCapture(context.database, captureId);
+  if (capture?.state.status !== 'ready') return applyQuarantineEvent(context, captureId, event);
+  // After a change of kind, the user is asked about an unsure reply instead.
+  if (sensitivity === 'unsure' && !isQueued(capture.state)) return;
+
+  // A card keeps its values, which the user may have typed. It never expires, so a blocked photo
+  // is deleted now.
+  await context.locks.files.runExclusive(async () => {
+    const blockedPaths = sensitivity === 'certain' ? listFilePaths(capture) : [];
+    for (const path of blockedPaths) await context.services.fileStore.deleteFile(path);
     await transitionCapture(context.database, captureId, event, eraseFirstPageText);
-  }
+  });
 }
 
 function eraseFirstPageText({ firstPageReading, recognizedText }: Capture): CaptureChanges {

@@ -51,8 +51,10 @@ export function useCardTone(): ToneName {
   return useCard(({ kind }) => getKindAppearance(kind).tone) ?? 'neutral';
 }
 
+/** A blocked photo is deleted while its card is open, after the file was looked up. */
 export function useIsPhotoMissing(): boolean {
-  return useIsFileMissing(useCard(({ imagePath }) => imagePath) ?? '');
+  const isBlocked = useCard(({ state }) => state.sensitivity === 'certain') ?? false;
+  return useIsFileMissing(useCard(({ imagePath }) => imagePath) ?? '') || isBlocked;
 }
 
 export function useCardEditor(): CardEditor {

@@ -26,10 +26,8 @@ const CHARACTER_WIDTH = 7.2;
 function useChangeMessage(): string {
   const { t } = useTranslation();
   const isPhotoMissing = useIsPhotoMissing();
-  const isBlocked = useCard(({ state }) => state.sensitivity === 'certain');
   const isCounted = useCard(({ countedMonthKey }) => countedMonthKey !== null);
   if (isPhotoMissing) return t('result.kind.photoMissing');
-  if (isBlocked) return t('result.kind.photoBlocked');
   return t(`result.kind.${isCounted ? 'freeChange' : 'countedChange'}`);
 }
 

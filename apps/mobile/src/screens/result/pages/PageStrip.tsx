@@ -27,7 +27,9 @@ type PageStripProps = { laterPages: Capture[]; onOpen: (page?: Capture) => void 
 
 /** `onOpen` receives no page for the first one. */
 export function PageStrip({ laterPages, onOpen }: PageStripProps): ReactNode {
-  const firstImagePath = useCard(({ imagePath }) => imagePath);
+  const firstImagePath = useCard(({ state, imagePath }) =>
+    canDisplayPhoto(state) ? imagePath : null,
+  );
   const isCrowded = useHasLargeText() || laterPages.length > MAX_LABELLED_PAGE_COUNT;
   return (
     <View style={styles.strip}>
