@@ -24,6 +24,12 @@ test('an untranslated block is marked and counted, and the card is not called tr
   expect(await screen.findByText('Partly translated')).toBeOnTheScreen();
 });
 
+test("a dish's untranslated text is shown only in the dish's row", async () => {
+  await renderPartlyTranslatedMenu();
+
+  expect(screen.getAllByText(/capperi e limone/)).toHaveLength(1);
+});
+
 test('the untranslated text can be handed to a translator app', async () => {
   const { device, pressButton } = await renderPartlyTranslatedMenu();
 

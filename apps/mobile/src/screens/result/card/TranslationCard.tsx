@@ -20,13 +20,11 @@ import { iconSizes, sizes, spacing } from '@/theme/metrics';
 import { useCard, useCardTone } from './CardContext';
 import { useAutomaticTranslation } from './useAutomaticTranslation';
 
-/** A menu shows its translated blocks in the rows of its dishes instead. */
+/** A menu shows its blocks in the rows of its dishes instead. */
 function listVisibleBlocks(capture: Capture): TranslationBlock[] {
   const dishes = hasField(capture.kind, 'dishes') ? (getCardFields(capture).items ?? []) : [];
   const dishTexts = dishes.flatMap(({ name, description }) => [name, description]);
-  return (capture.translation?.blocks ?? []).filter(
-    (block) => isUntranslated(block) || !dishTexts.includes(block.source),
-  );
+  return (capture.translation?.blocks ?? []).filter(({ source }) => !dishTexts.includes(source));
 }
 
 function Header({ title, children }: { title: string; children: ReactNode }): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +9,7 @@ import { useHasLargeText } from '@/components/useHasLargeText';
 import type { Column, ColumnName, FieldId } from '@/domain/fields/descriptors';
 import { getDraftText } from '@/domain/fields/drafts';
 import type { FieldPath } from '@/domain/fields/fieldPath';
+import { isUntranslated } from '@/domain/translation/cardTranslation';
 import { spacing } from '@/theme/metrics';
 import { useActivePath, useCard } from '../card/CardContext';
 import { EditorPanel } from '../editor/EditorPanel';
@@ -25,13 +27,27 @@ function useTranslatedText(text: string): string {
   return block?.target ?? text;
 }
 
+function UntranslatedMark({ texts }: { texts: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const hasUntranslatedText = useCard(({ translation }) =>
+    translation?.blocks.some((block) => texts.includes(block.source) && isUntranslated(block)),
+  );
+  if (!hasUntranslatedText) return null;
+  return (
+    <AppText variant="metaStrong" color="warningText">
+      {t('translationCard.untranslated')}
+    </AppText>
+  );
+}
+
 function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }): ReactNode {
   const hasLargeText = useHasLargeText();
   const name = useFieldDisplay(getPath('name'));
   const amount = useFieldDisplay(getPath(isDish ? 'price' : 'amount'));
   const currency = useCard((capture) => getDraftText(capture, { fieldId: 'currency' }));
   const translatedName = useTranslatedText(name.value);
-  const description = useTranslatedText(useFieldDisplay(getPath('description')).value);
+  const sourceDescription = useFieldDisplay(getPath('description')).value;
+  const description = useTranslatedText(sourceDescription);
   const details = [translatedName !== name.value && name.value, description].filter(Boolean);
   const gestures = useRowGestures(getPath('name'), `${name.value} ${amount.value}`.trim());
   if (!name.value && !amount.value && !description) return <FieldRow path={getPath('name')} />;
@@ -54,7 +70,8 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
               {details.join('\n')}
             </AppText>
           )}
-          <ErrorText message={amount.error} />
+          {isDish && <UntranslatedMark texts={[name.value, sourceDescription]} />}
+      <ErrorText message={amount.error} />
         </View>
         {name.isUncertain && <CheckTag />}
       </View>
