@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { ignoreSecondTap } from '../DoubleTapOverlay';
 import { EnterView } from '../EnterView';
 import { useBottomInset } from '../useBottomInset';
 
@@ -26,6 +27,8 @@ export function Sheet({ onClose, isTall = false, children }: SheetProps): ReactN
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + spacing.xxl;
   const paddingBottom = useBottomInset();
+  // Closing uncovers the screen's controls under the finger.
+  useEffect(() => ignoreSecondTap, []);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop }]}>
