@@ -6,10 +6,10 @@ import { renderApp, settleApp } from './renderApp';
 export const SPOKEN_QUESTION = 'Which dishes are vegetarian?';
 export const SPOKEN_ANSWER = 'Stub answer to: Which dishes are vegetarian?';
 
-export async function openChat(microphone = 'granted') {
+export async function openChat(microphone = 'granted', uncertainFields: string[] = []) {
   const permissions = { ...INITIAL_DEVICE_STATE.permissions, microphone };
   const app = await renderApp({ device: { permissions } });
-  await app.captureCard('receipt');
+  await app.captureCard('receipt', { uncertainFields });
   await app.pressButton('Ask');
   return {
     ...app,

@@ -3,6 +3,8 @@ import type { BoundingBox, TextLine } from '@/api/generated';
 import type { Capture } from './capture';
 import type { ChatMessage } from './chatMessage';
 import { type FieldId, getFieldDescriptor } from './fields/descriptors';
+import { listFieldPaths } from './fields/drafts';
+import { isValueUncertain } from './fields/editing';
 import { getKindDefinition } from './kinds/kindDefinitions';
 import { normalizeSearchText } from './searchText';
 
@@ -67,8 +69,16 @@ export function listAnswerParts(capture: Capture, { text, details }: ChatMessage
   return parts;
 }
 
-export function listSourceFieldIds({ kind }: Capture, { details }: ChatMessage): FieldId[] {
+export function listSourceFieldIds({ kind }: Capture, sourceFields: string[]): FieldId[] {
   return getKindDefinition(kind).fieldIds.filter((fieldId) =>
-    details.sourceFields.includes(getFieldDescriptor(fieldId).apiName),
+    sourceFields.includes(getFieldDescriptor(fieldId).apiName),
+  );
+}
+
+/** Returns the source fields that hold a value which the card flags. */
+export function listUncertainSourceFieldIds(capture: Capture, sourceFields: string[]): FieldId[] {
+  const uncertainPaths = listFieldPaths(capture).filter((path) => isValueUncertain(capture, path));
+  return listSourceFieldIds(capture, sourceFields).filter((fieldId) =>
+    uncertainPaths.some((path) => path.fieldId === fieldId),
   );
 }

@@ -1,5 +1,9 @@
 /** `available`, `done` and `outdated` label an action's button in each state. */
 export const actions = {
+  flaggedCode: {
+    invalidIban: '{{text}} (not a valid IBAN: compare it with the bill)',
+    uncertain: '{{text}} (may be misread: compare it with the photo)',
+  },
   openInApp: 'Open in app',
   openFailed: "Couldn't open that app. The entry is saved there.",
   entryDeleted: 'That entry has been deleted. You can add it again.',

@@ -13,6 +13,7 @@ export const chat = {
   answerFailedMessage: 'Your question is saved. Try again.',
   fromPhoto: 'From your photo',
   fromCard: 'From your card: {{fields}}',
+  uncertainFields: 'May be misread: {{fields}}. Compare with the photo.',
   quote: '“{{quote}}”',
   quoteHint: 'Opens the photo at this text',
   /** Each replaces the label that the card gives the action. */

@@ -49,6 +49,8 @@ export const checklist = {
   todos: {
     title: 'To-dos',
     edit: 'Edit the list',
+    undatedHint: "They won't ring unless you add a time, even if their text names a day.",
+    datedHint: 'They all ring at this time, even if their text names another day.',
     addedCount: '{{count}} of {{total}} added as reminders',
     share_one: 'Send 1 to-do to an app',
     share_other: 'Send {{count}} to-dos to an app',

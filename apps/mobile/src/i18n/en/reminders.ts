@@ -42,6 +42,7 @@ export const reminders = {
     otherZone: '{{date}} at {{time}}, {{city}} time',
   },
   rings: 'Rings {{time}}.',
+  neverRings: 'No time is set, so nothing will ring.',
   pastTime: 'That reminder time has passed. Pick a later one.',
 } as const;
 

@@ -8,6 +8,7 @@ import { Markdown } from '@/components/Markdown';
 import type { Capture } from '@/domain/capture';
 import type { ChatMessage } from '@/domain/chatMessage';
 import { listAnswerParts, listSourceFieldIds } from '@/domain/chatSources';
+import { getAnswerWarning } from '@/i18n/chatText';
 import { getFieldText } from '@/i18n/fieldText';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { iconSizes, spacing } from '@/theme/metrics';
@@ -35,14 +36,23 @@ function DeclinedText({ text }: { text: string }): ReactNode {
 
 function SourceFields({ capture, message }: AnswerProps): ReactNode {
   const { t } = useTranslation();
-  const labels = listSourceFieldIds(capture, message).map(
+  const { sourceFields } = message.details;
+  const labels = listSourceFieldIds(capture, sourceFields).map(
     (fieldId) => getFieldText(capture, { fieldId }).label,
   );
   if (labels.length === 0) return null;
+  const warning = getAnswerWarning(capture, sourceFields);
   return (
-    <AppText variant="metaStrong" color={getKindAppearance(capture.kind).tone}>
-      {t('chat.fromCard', { fields: labels.join(', ') })}
-    </AppText>
+    <View>
+      <AppText variant="metaStrong" color={getKindAppearance(capture.kind).tone}>
+        {t('chat.fromCard', { fields: labels.join(', ') })}
+      </AppText>
+      {warning !== '' && (
+        <AppText variant="metaStrong" color="warningText">
+          {warning}
+        </AppText>
+      )}
+    </View>
   );
 }
 

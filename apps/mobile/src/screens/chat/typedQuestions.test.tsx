@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { openChat } from '@dev/testing/chat';
+import { openChat, speakQuestion } from '@dev/testing/chat';
 import { advanceTime, settleApp } from '@dev/testing/renderApp';
 
 describe('typing', () => {
@@ -103,6 +103,17 @@ describe('an answer', () => {
     await pressButton('What did I buy?');
 
     expect(screen.getByText('From your card: Total')).toBeOnTheScreen();
+  });
+
+  test('warns, also aloud, of a value that the card flags', async () => {
+    const { apiStub, speakText } = await openChat('granted', ['total']);
+    apiStub.setState({ chatReply: { sourceFields: ['total'] } });
+    const warning = 'May be misread: Total. Compare with the photo.';
+
+    await speakQuestion();
+
+    expect(screen.getByText(warning)).toBeOnTheScreen();
+    expect(speakText).toHaveBeenCalledWith(expect.stringContaining(warning), 'en');
   });
 
   test('shows its action as done, also after leaving the screen', async () => {

@@ -3,6 +3,7 @@ import type { Capture } from '@/domain/capture';
 import { listScheduleEntries } from '@/domain/checklist/scheduleEntries';
 import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { type FieldId, getFieldDescriptor } from '@/domain/fields/descriptors';
+import { hasInvalidIban, isValueUncertain } from '@/domain/fields/editing';
 import { listRawValues } from '@/domain/fields/rawValues';
 import { getKindDefinition } from '@/domain/kinds/kindDefinitions';
 import { formatFieldValue, getFieldText } from '@/i18n/fieldText';
@@ -19,12 +20,21 @@ export function listDetailFieldIds({ kind }: Capture): FieldId[] {
   return getKindDefinition(kind).fieldIds.slice(1);
 }
 
+/** A code is copied from an entry as from the card, so the card's warning goes with it. */
+function appendCodeWarning(capture: Capture, fieldId: FieldId, text: string): string {
+  const isCode = getFieldDescriptor(fieldId).rowAction === 'copy';
+  if (!isCode || !isValueUncertain(capture, { fieldId })) return text;
+  const problem = hasInvalidIban(capture, { fieldId }) ? 'invalidIban' : 'uncertain';
+  return i18n.t(`actions.flaggedCode.${problem}`, { text });
+}
+
 /** Returns one text for a filled field, and one for each entry of a list or table. */
 function listFieldTexts(capture: Capture, fieldId: FieldId): string[] {
   if (fieldId === 'phones') return getCardFields(capture).phoneDetails?.map(formatPhone) ?? [];
   if (fieldId === 'events') return listScheduleEntries(capture).map(formatEntryLine);
   if ('columns' in getFieldDescriptor(fieldId)) return listRawValues(capture, fieldId);
-  return [formatFieldValue(capture, { fieldId })].filter(Boolean);
+  const text = formatFieldValue(capture, { fieldId });
+  return text ? [appendCodeWarning(capture, fieldId, text)] : [];
 }
 
 function getLabel(capture: Capture, fieldId: FieldId): string {

@@ -56,6 +56,7 @@ test.each([
 });
 
 test.each([
+  ['businessCard', {}, 'No time is set, so nothing will ring.'],
   ['chatScreenshot', {}, 'Rings tomorrow at 18:30.'],
   ['boardingPass', { timeZone: 'Asia/Tehran' }, 'Rings Sun 14 Feb at 06:40, Tehran time.'],
 ])('the message for a %s says when the reminder rings', async (kind, fields, expectedText) => {
@@ -102,4 +103,25 @@ test('a bill that differs only in its reference gets its own reminder', async ()
   await pressAction('createReminder');
 
   expect(Object.keys(device.getState().reminders)).toHaveLength(2);
+});
+
+test.each([
+  ['GB82 WEST 1234 5698 7654 32', 'Account: GB82 WEST 1234 5698 7654 32'],
+  [
+    'GB82 WEST 1234 5698 7654 33',
+    'Account: GB82 WEST 1234 5698 7654 33 (not a valid IBAN: compare it with the bill)',
+  ],
+])('the notes give the account %s as %j', async (account, expectedLine) => {
+  const { notes } = await createReminder(await startCard('bill', { account }));
+
+  expect(notes.split('\n')).toContain(expectedLine);
+});
+
+test('the notes warn of a flagged reference', async () => {
+  const card = await startCard('bill', { paymentReference: 'TW10000001' });
+  await card.saveChanges(() => ({ uncertainFields: ['paymentReference'] }));
+
+  expect((await createReminder(card)).notes).toContain(
+    'Reference: TW10000001 (may be misread: compare it with the photo)',
+  );
 });

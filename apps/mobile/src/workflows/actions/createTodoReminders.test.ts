@@ -27,7 +27,9 @@ test('a second photo of the list adds only its new item', async () => {
 
   const outcome = await runAction(card.runtime, { captureId, type });
 
-  expect(outcome.message).toBe('Added 1 reminder. 2 reminders were already there.');
+  expect(outcome.message).toBe(
+    'Added 1 reminder. 2 reminders were already there. No time is set, so nothing will ring.',
+  );
 });
 
 test('a time that is picked later updates the reminders', async () => {

@@ -27,6 +27,6 @@ export function appendRingTime(
   { dueAt, timeZone }: ReminderTime,
   now: Date,
 ): string {
-  if (dueAt === null) return message;
+  if (dueAt === null) return `${message} ${i18n.t('reminders.neverRings')}`;
   return `${message} ${i18n.t('reminders.rings', { time: formatDuePhrase(dueAt, timeZone, now) })}`;
 }

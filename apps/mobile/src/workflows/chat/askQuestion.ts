@@ -3,11 +3,13 @@ import { omitCardValues } from '@/domain/chatAction';
 import { listExchanges, type Question } from '@/domain/chatMessage';
 import { buildChatRequest } from '@/domain/chatRequest';
 import { toLocalDateTime } from '@/domain/localTime';
+import { getAnswerWarning } from '@/i18n/chatText';
 import { findCapture } from '@/storage/captures';
 import { insertChatMessage, listChatMessages, type NewChatMessage } from '@/storage/chatMessages';
 import { assertOnline } from '../assertOnline';
 import type { WorkflowContext } from '../workflowContext';
 
+/** `answer` is followed by a warning if it uses a value that the card flags. */
 export type AnsweredQuestion = { question: Question; answer: string };
 
 async function saveMessage(
@@ -55,5 +57,6 @@ export async function answerQuestion(
     text: answer,
     details: { ...sources, action: action && omitCardValues(capture, action) },
   });
-  return { question: exchange.question, answer };
+  const warning = getAnswerWarning(capture, sources.sourceFields ?? []);
+  return { question: exchange.question, answer: warning ? `${answer}\n\n${warning}` : answer };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
 import type { ButtonProps } from '@/components/Button';
 import { Pill } from '@/components/Pill';
 import type { Capture } from '@/domain/capture';
@@ -78,6 +79,9 @@ export function TodoSheet({ onConfirm, onClose }: ReviewProps): ReactNode {
       <FieldCard>
         <ReminderTimeRow dueAt={dueAt} onOpenEditor={onClose} />
       </FieldCard>
+      <AppText variant="meta" color="textSecondary" align="center">
+        {t(dueAt ? 'checklist.todos.datedHint' : 'checklist.todos.undatedHint')}
+      </AppText>
     </ReviewSheet>
   );
 }
