@@ -71,7 +71,7 @@ function EntryRow({ getPath, isDish }: { getPath: GetCellPath; isDish: boolean }
             </AppText>
           )}
           {isDish && <UntranslatedMark texts={[name.value, sourceDescription]} />}
-      <ErrorText message={amount.error} />
+          <ErrorText message={amount.error} />
         </View>
         {name.isUncertain && <CheckTag />}
       </View>
