@@ -41,6 +41,10 @@ def test_a_cedilla_and_a_tilde_are_read(recognize):
     assert "Dra. Conceição dos Arvoredos" in lines
 
 
+def test_a_sharp_s_is_read(recognize):
+    assert list(recognize(Image.open(PHOTOS_DIRECTORY / "sharp-s.jpg"))) == ["Weiß Optik"]
+
+
 def test_every_price_keeps_its_euro_sign(recognize, open_sample):
     lines = recognize(open_sample("menu.jpg"))
 

@@ -1,5 +1,6 @@
 """Reads one line with Tesseract, which has the accents, signs and scripts that PP-OCRv4 lacks."""
 
+import re
 import unicodedata
 from dataclasses import replace
 from queue import SimpleQueue
@@ -17,6 +18,9 @@ from inkhop_api.extraction.ocr.text_box import TextBox, crop_box
 
 # Tesseract rates even misread symbols above 85%. This is the factor that it applies for words.
 UNCERTAINTY_FACTOR = 7
+# It doubts a right ß, which it confuses with R, but seldom writes a wrong one after a vowel.
+SHARP_S_PATTERN = re.compile("[aeiouäöü]ß")
+MIN_SHARP_S_CONFIDENCE = 0.85
 # The detector's box around capitals cuts off their accents and underscores.
 BOX_HEIGHT_FACTOR = 1.15
 WHITE_LEVEL_SHARE = 0.85
@@ -101,11 +105,14 @@ def load_tesseract_readers(*, thread_count: int) -> TesseractReaders:
 
 def _convert_symbol(symbol: PyResultIterator, width: int, corrections: dict[str, str]) -> Character:
     value = unicodedata.normalize("NFC", symbol.GetUTF8Text(RIL.SYMBOL))
+    confidence = max(1 - UNCERTAINTY_FACTOR * (1 - symbol.Confidence(RIL.SYMBOL) / 100), 0)
+    if value == "ß" and SHARP_S_PATTERN.search(symbol.GetUTF8Text(RIL.WORD)):
+        confidence = max(confidence, MIN_SHARP_S_CONFIDENCE)
     # The boxes of single symbols are unreliable, so each is placed in the gap before its word.
     token_left = symbol.BoundingBox(RIL.WORD)[0] - TOKEN_GAP / 2
     return Character(
         value=corrections.get(value, value),
-        confidence=max(1 - UNCERTAINTY_FACTOR * (1 - symbol.Confidence(RIL.SYMBOL) / 100), 0),
+        confidence=confidence,
         space_probability=float(symbol.IsAtBeginningOf(RIL.WORD) and symbol.BlanksBeforeWord() > 0),
         position=(token_left - HORIZONTAL_MARGIN) / (width - 2 * HORIZONTAL_MARGIN),
     )
