@@ -39,6 +39,8 @@ MIN_SAMPLE_LENGTH = 40
 MAX_SAMPLE_LENGTH = 120
 # PP-OCRv4 drops letters from a longer line, and takes more time for it than Tesseract does.
 MIN_PROSE_LINE_LENGTH = 25
+# On a page with more text in short lines, Tesseract, which is faster, reads the smallest first.
+MAX_PADDLE_LENGTH = 350
 # PP-OCRv4 reads a line of prose only if Tesseract is less confident than this.
 MIN_FINAL_CONFIDENCE = 0.9
 
@@ -102,8 +104,9 @@ class TextRecognizer:
     ) -> Readings:
         """Short lines hold most fields, so they come first, in case the budget runs out."""
         is_chinese = any(reading.has_han for reading in sample.values())
-        prose_boxes = [box for box in boxes if _is_prose(box) and not is_chinese]
-        paddle_boxes = [box for box in boxes if box not in prose_boxes]
+        short_boxes = [box for box in boxes if not _is_prose(box)]
+        paddle_boxes = boxes if is_chinese else limit_total_length(short_boxes, MAX_PADDLE_LENGTH)
+        tesseract_boxes = [box for box in boxes if box not in paddle_boxes]
         readings = {box: sample[box] for box in sample if box in paddle_boxes}
         display_detection = None
         if len(boxes) <= MAX_DISPLAY_PAGE_LINE_COUNT:
@@ -112,11 +115,11 @@ class TextRecognizer:
             )
         readings |= self._read_with_paddle(page, [box for box in paddle_boxes if box not in sample])
         if display_detection:
-            display_boxes = select_unread_boxes(display_detection.result(), readings, prose_boxes)
+            display_boxes = select_unread_boxes(display_detection.result(), readings, tesseract_boxes)
             readings = replace_fragments(readings, self._read_with_paddle(page, display_boxes))
-        prose_readings = page.read_boxes(self._tesseract_readers["Latin"], prose_boxes)
+        tesseract_readings = page.read_boxes(self._tesseract_readers["Latin"], tesseract_boxes)
         readings = refine_latin_readings(page, readings, self._tesseract_readers["Latin"])
-        return readings | self._merge_paddle_readings(page, "Latin", prose_readings, sample)
+        return readings | self._merge_paddle_readings(page, "Latin", tesseract_readings, sample)
 
     def _read_with_paddle(self, page: PageReader, boxes: list[TextBox]) -> Readings:
         """A vertical line may run either way, so its box is reversed if that reads better."""
