@@ -115,7 +115,9 @@ class TextRecognizer:
             )
         readings |= self._read_with_paddle(page, [box for box in paddle_boxes if box not in sample])
         if display_detection:
-            display_boxes = select_unread_boxes(display_detection.result(), readings, tesseract_boxes)
+            display_boxes = select_unread_boxes(
+                display_detection.result(), readings, tesseract_boxes
+            )
             readings = replace_fragments(readings, self._read_with_paddle(page, display_boxes))
         tesseract_readings = page.read_boxes(self._tesseract_readers["Latin"], tesseract_boxes)
         readings = refine_latin_readings(page, readings, self._tesseract_readers["Latin"])
