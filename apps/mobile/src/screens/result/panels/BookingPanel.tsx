@@ -10,6 +10,7 @@ import { useIsShortScreen } from '@/components/useIsShortScreen';
 import { getBookingType } from '@/domain/fields/booking';
 import { isSwitchOn } from '@/domain/fields/drafts';
 import { getDurationMinutes, getNightCount } from '@/domain/fields/eventTimes';
+import { isSameYear, toLocalDate } from '@/domain/localTime';
 import { formatDate, formatTime } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 import { useClock } from '@/state/useClock';
@@ -61,12 +62,11 @@ function formatEndpoint(
 /** Shows the year of `date` unless it is the current year. */
 function OtherYear({ date }: { date: LocalDateTime }): ReactNode {
   const tone = useCardTone();
-  const year = formatDate(date, 'yyyy');
-  const isCurrentYear = useClock((now) => String(now.getFullYear()) === year);
-  if (isCurrentYear) return null;
+  const today = useClock(toLocalDate);
+  if (isSameYear(date, today)) return null;
   return (
     <AppText variant="metaStrong" color={tone}>
-      {year}
+      {formatDate(date, 'yyyy')}
     </AppText>
   );
 }

@@ -1,8 +1,10 @@
 /** The panels that show one fact beside the photo, or the photo alone while that fact is missing. */
 import type { ReactNode } from 'react';
 
+import type { LocalDate } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { type CardFields, getCardFields } from '@/domain/fields/cardValues';
+import { isSameYear, toLocalDate } from '@/domain/localTime';
 import { formatAmount, formatDate } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 import { useClock } from '@/state/useClock';
@@ -43,12 +45,12 @@ function getAmountHighlight({ total, price, currency }: CardFields): Highlight |
   };
 }
 
-function getDayHighlight({ start }: CardFields, currentYear: string): Highlight | null {
+function getDayHighlight({ start }: CardFields, today: LocalDate): Highlight | null {
   if (!start) return null;
   return {
     overline: formatDate(start, 'EEEE'),
     value: formatDate(start, 'd'),
-    detail: formatDate(start, start.startsWith(currentYear) ? 'MMMM' : 'MMMM yyyy'),
+    detail: formatDate(start, isSameYear(start, today) ? 'MMMM' : 'MMMM yyyy'),
   };
 }
 
@@ -57,6 +59,6 @@ export function AmountPanel(): ReactNode {
 }
 
 export function DayPanel(): ReactNode {
-  const currentYear = useClock((now) => String(now.getFullYear()));
-  return <HighlightPanel getHighlight={(fields) => getDayHighlight(fields, currentYear)} />;
+  const today = useClock(toLocalDate);
+  return <HighlightPanel getHighlight={(fields) => getDayHighlight(fields, today)} />;
 }
