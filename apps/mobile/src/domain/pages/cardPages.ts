@@ -55,7 +55,7 @@ function omitRemovedBlocks(card: Capture, newCard: Capture): Capture['translatio
   return blocks.length > 0 ? { ...translation, blocks } : null;
 }
 
-/** `mergePages` for a page that is new or gone, which the edits and the translation follow. */
+/** `mergePages` for a page that was added or removed, which the edits and the translation follow. */
 export function mergeChangedPages(card: Capture, laterPages: Capture[]): CaptureChanges {
   const reading = mergePages(card, laterPages);
   const changes = { ...reading, ...rebaseEdits(card, reading.fields ?? null) };

@@ -18,7 +18,7 @@ async function startBatch(deviceState?) {
   const app = await startRuntime(deviceState);
   const { runtime, apiStub, imaging } = app;
 
-  /** Returns the id of the capture, whose reply is the canned card of `kind` without any doubt. */
+  /** Returns the id of the capture, whose reply is the canned card of `kind` without flags. */
   async function addPhoto(kind, overrides = {}, photo = PHOTOS.receipt) {
     apiStub.setState({ kind, overrides: { uncertainFields: [], ...overrides } });
     await addPhotoToBatch(runtime, { uri: imaging.createPhoto(photo) });
@@ -89,7 +89,7 @@ describe('review', () => {
     expect(apiStub.requests).toEqual([]);
   });
 
-  test('a card becomes ready once its doubtful value is confirmed', async () => {
+  test('a card becomes ready once its flagged value is confirmed', async () => {
     const { runtime, addPhoto } = await startBatch();
     const id = await addPhoto('businessCard', { uncertainFields: ['address'] });
 
@@ -121,7 +121,7 @@ describe('run', () => {
     expect(actions).toEqual(['addContact', 'logExpense', 'createEvent']);
   });
 
-  test('unticked and doubtful cards are left out', async () => {
+  test('unticked and flagged cards are left out', async () => {
     const { runtime, addCard, addPhoto, runAll, listContactNames } = await startBatch();
     await toggleBatchItem(runtime, await addCard('Ravi Thandel'));
     await addPhoto('businessCard', { uncertainFields: ['address'] });
@@ -247,7 +247,7 @@ describe('tag', () => {
     expect(await listTags(runtime)).toEqual([null]);
   });
 
-  /** Runs a batch with the tag "Fair", of which a doubtful card remains. */
+  /** Runs a batch with the tag "Fair", of which a flagged card remains. */
   async function runPartialBatch() {
     const context = await startBatch();
     const savedId = await context.addCard('Ravi Thandel');

@@ -28,7 +28,7 @@ export async function enterDetailsByHand(
   return capture !== null;
 }
 
-/** Removes the extraction's doubt about the card's kind. */
+/** Clears `alternativeKinds`, which marks the card's kind as uncertain. */
 export async function confirmKind({ database }: WorkflowContext, captureId: string): Promise<void> {
   await updateCapture(database, captureId, () => ({ alternativeKinds: [] }));
 }

@@ -12,7 +12,7 @@ import { confirmKind } from '@/workflows/capture/changeKind';
 import { useCaptureId, useCard } from './CardContext';
 import type { KindChange } from './useKindChange';
 
-/** The other kinds that the photo may show, if the server was in doubt. */
+/** The other kinds that the photo may show, if the server was uncertain. */
 export function KindSuggestions({ kindChange }: { kindChange: KindChange }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
