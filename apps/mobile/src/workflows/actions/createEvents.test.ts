@@ -2,7 +2,7 @@ import { zScheduleFields } from '@/api/generated/zod.gen';
 import { buildChatRequest } from '@/domain/chatRequest';
 import { setItemTicked } from '@/domain/checklist/checklistItem';
 import { setEntryStart } from '@/domain/checklist/scheduleEditing';
-import { buildCaptureSearchText } from '@/domain/searchText';
+import { getDerivedColumns } from '@/storage/derivedColumns';
 import { findNote } from '@/storage/notes';
 import { startCard } from '@dev/testing/card';
 import { spyOnErrorReports } from '@dev/testing/errorReports';
@@ -200,7 +200,7 @@ describe('an edited entry', () => {
   });
 
   test('can be searched for', () => {
-    expect(buildCaptureSearchText(capture)).toContain('keynote');
+    expect(getDerivedColumns(capture).searchText).toContain('keynote');
   });
 
   test("is sent to chat in the API's format", () => {
