@@ -19,7 +19,7 @@ def test_the_fused_network_computes_what_the_bundled_one_does(read_sample, file_
     first_line = decode_jpeg(read_sample("sign.jpg")).crop((180, 630, 1030, 760))
     pixels = np.asarray(first_line.resize(input_size))
 
-    actual = run_model(load_model(file_name), pixels)
+    actual = run_model(load_model(file_name, thread_count=1), pixels)
 
     expected = run_model(InferenceSession(get_model_path(file_name)), pixels)
     np.testing.assert_allclose(actual, expected, atol=1e-3)

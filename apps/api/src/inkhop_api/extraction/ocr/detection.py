@@ -1,7 +1,6 @@
 """Finds lines of text with the PP-OCRv4 detector, a Differentiable Binarization network."""
 
 import math
-from concurrent.futures import Executor
 from dataclasses import replace
 from statistics import median
 
@@ -36,9 +35,8 @@ MAX_KERNEL_COUNT = 1000
 
 
 class TextDetector:
-    def __init__(self, executor: Executor) -> None:
-        self._executor = executor
-        self._session = load_model(DETECTION_MODEL)
+    def __init__(self, *, thread_count: int) -> None:
+        self._session = load_model(DETECTION_MODEL, thread_count=thread_count)
 
     def detect_boxes(self, pixels: MatLike) -> list[TextBox]:
         """Return a box for each line. Its angle may be a half turn off the reading direction."""
@@ -71,26 +69,19 @@ class TextDetector:
         input_size = np.maximum(np.round(size * scale / INPUT_STRIDE), 1).astype(int) * INPUT_STRIDE
         interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
         network_input = cv2.resize(pixels, input_size.tolist(), interpolation=interpolation)
-        outlines = _find_kernel_outlines(self._predict_probabilities(network_input, self._executor))
+        outlines = _find_kernel_outlines(self._predict_probabilities(network_input))
         return fit_line_boxes([outline * (size / input_size) for outline in outlines])
 
-    def _predict_probabilities(
-        self, network_input: MatLike, executor: Executor | None = None
-    ) -> MatLike:
-        """Return each pixel's probability of text. A large input is halved, to bound memory.
-
-        The halves run in parallel on `executor`, and their own halves in turn.
-        """
+    def _predict_probabilities(self, network_input: MatLike) -> MatLike:
+        """Return each pixel's probability of text. A large input is halved, to bound memory."""
         height, width = network_input.shape[:2]
         if height * width <= MAX_TILE_PIXEL_COUNT:
             return run_model(self._session, network_input).reshape(height, width)
         axis, length = (0, height) if height >= width else (1, width)
         middle = length // (2 * INPUT_STRIDE) * INPUT_STRIDE
-        tiles = [
-            np.split(network_input, [middle + TILE_OVERLAP], axis)[0],
-            np.split(network_input, [middle - TILE_OVERLAP], axis)[1],
-        ]
-        first, second = (executor.map if executor else map)(self._predict_probabilities, tiles)
+        first_tile = np.split(network_input, [middle + TILE_OVERLAP], axis)[0]
+        second_tile = np.split(network_input, [middle - TILE_OVERLAP], axis)[1]
+        first, second = map(self._predict_probabilities, (first_tile, second_tile))
         halves = [np.split(first, [middle], axis)[0], np.split(second, [TILE_OVERLAP], axis)[1]]
         return np.concatenate(halves, axis)
 

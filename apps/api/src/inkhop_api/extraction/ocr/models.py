@@ -30,19 +30,20 @@ def get_model_path(file_name: str) -> str:
 
 @cache
 def _register_shared_arena() -> None:
-    """An arena keeps its peak size. The networks mostly run in turn, so one serves both."""
+    """An arena keeps its peak size. The networks run in turn, so one arena serves both."""
     memory = OrtMemoryInfo("Cpu", OrtAllocatorType.ORT_ARENA_ALLOCATOR, 0, OrtMemType.DEFAULT)
     create_and_register_allocator(memory, OrtArenaCfg({"initial_chunk_size_bytes": ARENA_BYTES}))
 
 
-def load_model(file_name: str) -> InferenceSession:
+def load_model(file_name: str, *, thread_count: int) -> InferenceSession:
     _register_shared_arena()
     options = SessionOptions()
     options.add_session_config_entry("session.use_env_allocators", "1")
-    # Tiles and lines run in parallel, which is faster than splitting each operator.
-    options.intra_op_num_threads = 1
+    options.intra_op_num_threads = thread_count
     # A memory pattern is cached for each input shape, and almost every input has a new shape.
     options.enable_mem_pattern = False
+    # Idle threads would otherwise busy-wait on the cores that the next stage needs.
+    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     model = onnx.load(get_model_path(file_name))
     fuse_operators(model)
     return InferenceSession(model.SerializeToString(), options, ["CPUExecutionProvider"])

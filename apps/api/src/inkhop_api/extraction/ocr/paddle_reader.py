@@ -30,7 +30,7 @@ FULL_WIDTH_TO_ASCII = {code + 0xFEE0: code for code in range(ord("!"), ord("~") 
 
 class PaddleReader:
     def __init__(self) -> None:
-        self._session = load_model(RECOGNITION_MODEL)
+        self._session = load_model(RECOGNITION_MODEL, thread_count=1)
         alphabet = self._session.get_modelmeta().custom_metadata_map["character"]
         self._labels = ["", *alphabet.translate(FULL_WIDTH_TO_ASCII).splitlines(), " "]
         self._accent_indexes = [self._labels.index(label) for label in ACCENT_LABELS]

@@ -59,7 +59,7 @@ class RecognizedText:
 class TextRecognizer:
     def __init__(self) -> None:
         self._executor = ThreadPoolExecutor(THREAD_COUNT)
-        self._detector = TextDetector(self._executor)
+        self._detector = TextDetector(thread_count=THREAD_COUNT)
         self._paddle_reader = PaddleReader()
         self._tesseract_readers = load_tesseract_readers(thread_count=THREAD_COUNT)
 
@@ -108,16 +108,10 @@ class TextRecognizer:
         paddle_boxes = boxes if is_chinese else limit_total_length(short_boxes, MAX_PADDLE_LENGTH)
         tesseract_boxes = [box for box in boxes if box not in paddle_boxes]
         readings = {box: sample[box] for box in sample if box in paddle_boxes}
-        display_detection = None
-        if len(boxes) <= MAX_DISPLAY_PAGE_LINE_COUNT:
-            display_detection = self._executor.submit(
-                self._detector.detect_display_boxes, page.pixels
-            )
         readings |= self._read_with_paddle(page, [box for box in paddle_boxes if box not in sample])
-        if display_detection:
-            display_boxes = select_unread_boxes(
-                display_detection.result(), readings, tesseract_boxes
-            )
+        if len(boxes) <= MAX_DISPLAY_PAGE_LINE_COUNT:
+            display_boxes = self._detector.detect_display_boxes(page.pixels)
+            display_boxes = select_unread_boxes(display_boxes, readings, tesseract_boxes)
             readings = replace_fragments(readings, self._read_with_paddle(page, display_boxes))
         tesseract_readings = page.read_boxes(self._tesseract_readers["Latin"], tesseract_boxes)
         readings = refine_latin_readings(page, readings, self._tesseract_readers["Latin"])

@@ -20,7 +20,7 @@ TOKEN_PATTERNS: dict[TesseractModel, re.Pattern[str]] = {
 # PP-OCRv4 reads these scripts as uncertain Latin, and drops the letters of the others.
 LATIN_LOOKALIKE_MODELS = ("rus", "ell")
 MAX_LOOKALIKE_CONFIDENCE = 0.8
-# In characters for each line height of length.
+# A line with more characters for each line height of length has not lost its letters.
 MAX_DROPPED_LINE_DENSITY = 1.2
 MIN_LOOKALIKE_GAIN = 1.1
 MIN_LETTER_CONFIDENCE = 0.9
@@ -98,11 +98,8 @@ def _select_probe_boxes(model: TesseractModel, sample: Readings) -> list[TextBox
         boxes = [box for box in boxes if sample[box].min_confidence < MAX_LOOKALIKE_CONFIDENCE]
         boxes.sort(key=lambda box: sum(map(str.isalpha, sample[box].text)), reverse=True)
     else:
-        boxes = [
-            box
-            for box in boxes
-            if len(sample[box].characters) < MAX_DROPPED_LINE_DENSITY * box.aspect_ratio
-        ]
+        densities = {box: len(sample[box].characters) / box.aspect_ratio for box in boxes}
+        boxes = [box for box in boxes if densities[box] < MAX_DROPPED_LINE_DENSITY]
         boxes.sort(key=lambda box: _measure_unread_length(box, sample[box]), reverse=True)
     return [replace(box, width=min(box.width, MAX_PROBE_LINE_LENGTH * box.height)) for box in boxes]
 
