@@ -1,12 +1,11 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BoundingBox } from '@/api/generated';
 import { DimmedSurroundings } from '@/components/DimmedSurroundings';
+import { FullScreenModal } from '@/components/FullScreenModal';
 import { IconButton } from '@/components/IconButton';
 import { MissingPhoto } from '@/components/MissingPhoto';
 import { toPositionStyle } from '@/components/positionStyle';
@@ -96,28 +95,19 @@ export function QuoteViewer({ captureId, quote, onClose }: QuoteViewerProps): Re
     photos.find(({ textLines }) => findQuoteBoxes(textLines, quote).length > 0) ?? photos[0];
   const isMissing = useIsFileMissing(photo?.imagePath ?? '');
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      {/* On Android, a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView onLayout={handleLayout} style={styles.screen}>
-        <StatusBar style="light" />
-        {photo && isMissing && <MissingPhoto color="onCamera" />}
-        {!isMissing && view && photo && (
-          <HighlightedPhoto key={photo.id} photo={photo} quote={quote} view={view} />
-        )}
-        <IconButton
-          icon="xmark"
-          label={t('common.close')}
-          variant="camera"
-          onPress={onClose}
-          style={[styles.closeButton, { top }]}
-        />
-      </GestureHandlerRootView>
-    </Modal>
+    <FullScreenModal onClose={onClose} onLayout={handleLayout} style={styles.screen}>
+      {photo && isMissing && <MissingPhoto color="onCamera" />}
+      {!isMissing && view && photo && (
+        <HighlightedPhoto key={photo.id} photo={photo} quote={quote} view={view} />
+      )}
+      <IconButton
+        icon="xmark"
+        label={t('common.close')}
+        variant="camera"
+        onPress={onClose}
+        style={[styles.closeButton, { top }]}
+      />
+    </FullScreenModal>
   );
 }
 

@@ -1,12 +1,11 @@
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FullScreenModal } from '@/components/FullScreenModal';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { PageSwitcher } from '@/components/PageThumbnail';
@@ -90,7 +89,7 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.xs);
   const field = useFieldName(path).toLowerCase();
   const capture = useCard((shownCapture) => shownCapture);
-  const [userSelection, setSelection] = useState<SelectedLine[] | null>(null);
+  const [userSelection, setUserSelection] = useState<SelectedLine[] | null>(null);
   const [shownPageId, setShownPageId] = useState(capture?.fieldRegions[getValueKey(path)]?.pageId);
   const photo = photos.find(({ id }) => id === shownPageId) ?? photos[0];
   if (!capture || !photo) return null;
@@ -104,7 +103,7 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
   );
 
   function toggleLine(index: number): void {
-    setSelection((previousLines) => {
+    setUserSelection((previousLines) => {
       // The first tap replaces the preselection.
       const lines = previousLines ?? [];
       const otherLines = lines.filter((line) => line.pageId !== pageId || line.index !== index);
@@ -114,80 +113,71 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
   }
 
   function submitText(): void {
-    setSelection(null);
+    setUserSelection(null);
     onPick(text);
   }
 
   function skipValue(): void {
-    setSelection(null);
+    setUserSelection(null);
     onSkip?.();
   }
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      {/* On Android, a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.screen, { paddingTop }]}>
-        <StatusBar style="light" />
-        <StackHeader
-          left={
-            <IconButton
-              icon="xmark"
-              label={t('common.close')}
-              variant="camera"
-              onPress={onClose}
+    <FullScreenModal onClose={onClose} style={[styles.screen, { paddingTop }]}>
+      <StackHeader
+        left={
+          <IconButton
+            icon="xmark"
+            label={t('common.close')}
+            variant="camera"
+            onPress={onClose}
+            style={styles.control}
+          />
+        }
+        center={
+          <AppText
+            role="heading"
+            variant="section"
+            color="onCamera"
+            align="center"
+            style={styles.title}
+          >
+            {t('result.picker.title')}
+          </AppText>
+        }
+        right={
+          onSkip && !userSelection?.length ? (
+            <Pill
+              label={t('result.picker.skip')}
+              labelColor="onCamera"
+              onPress={skipValue}
               style={styles.control}
             />
-          }
-          center={
-            <AppText
-              role="heading"
-              variant="section"
-              color="onCamera"
-              align="center"
-              style={styles.title}
-            >
-              {t('result.picker.title')}
-            </AppText>
-          }
-          right={
-            onSkip && !userSelection?.length ? (
-              <Pill
-                label={t('result.picker.skip')}
-                labelColor="onCamera"
-                onPress={skipValue}
-                style={styles.control}
-              />
-            ) : (
-              <Pill
-                label={t('result.editor.clear')}
-                aria-label={t('result.picker.clear')}
-                labelColor="onCamera"
-                disabled={selection.length === 0}
-                onPress={() => setSelection([])}
-                style={styles.control}
-              />
-            )
-          }
-        />
-        <AppText variant="small" color="onCamera" align="center" style={styles.instruction}>
-          {t('result.picker.instruction', { field })}
-        </AppText>
-        <SelectableLines
-          key={pageId}
-          photo={photo}
-          // A line of another page keeps its position in the order, under an index that no line has.
-          selectedIndices={selection.map((line) => (line.pageId === pageId ? line.index : -1))}
-          onToggle={toggleLine}
-        />
-        <PageSwitcher photos={photos} selectedId={pageId} onSelect={setShownPageId} />
-        <SelectionBar path={path} lineCount={selection.length} text={text} onUse={submitText} />
-      </GestureHandlerRootView>
-    </Modal>
+          ) : (
+            <Pill
+              label={t('result.editor.clear')}
+              aria-label={t('result.picker.clear')}
+              labelColor="onCamera"
+              disabled={selection.length === 0}
+              onPress={() => setUserSelection([])}
+              style={styles.control}
+            />
+          )
+        }
+      />
+      <AppText variant="small" color="onCamera" align="center" style={styles.instruction}>
+        {t('result.picker.instruction', { field })}
+      </AppText>
+      <SelectableLines
+        key={pageId}
+        photo={photo}
+        // A line of another page keeps its position in the order, under an index that no line has.
+        selectedIndices={selection.map((line) => (line.pageId === pageId ? line.index : -1))}
+        onToggle={toggleLine}
+      />
+      <PageSwitcher photos={photos} selectedId={pageId} onSelect={setShownPageId} />
+      <SelectionBar path={path} lineCount={selection.length} text={text} onUse={submitText} />
+    </FullScreenModal>
   );
 }
 
