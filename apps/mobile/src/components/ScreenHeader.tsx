@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '@/theme/metrics';
 import { AppText, type AppTextProps } from './AppText';
 import { IconButton } from './IconButton';
+import { Pill } from './Pill';
+import { useHasLargeText } from './useHasLargeText';
 
 /** The header of a tab: a large title, and `children` at the right end. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
@@ -24,6 +26,19 @@ export function BackButton(): ReactNode {
   const navigation = useNavigation();
   return (
     <IconButton icon="navArrowLeft" label={t('common.back')} onPress={() => navigation.goBack()} />
+  );
+}
+
+type CancelButtonProps = { onPress: () => void; pillStyle?: StyleProp<ViewStyle> };
+
+/** An icon in large text, where the label would leave no room for the title. */
+export function CancelButton({ onPress, pillStyle }: CancelButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const buttonProps = { label: t('common.cancel'), onPress };
+  return useHasLargeText() ? (
+    <IconButton icon="xmark" {...buttonProps} />
+  ) : (
+    <Pill {...buttonProps} style={pillStyle} />
   );
 }
 

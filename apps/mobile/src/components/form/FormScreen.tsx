@@ -9,15 +9,12 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { spacing } from '@/theme/metrics';
 import { Button } from '../Button';
 import { ignoreSecondTap } from '../DoubleTapOverlay';
-import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
-import { Pill } from '../Pill';
 import { Screen } from '../Screen';
-import { HeaderTitle, StackHeader } from '../ScreenHeader';
+import { CancelButton, HeaderTitle, StackHeader } from '../ScreenHeader';
 import { hideToast } from '../toast/toastStore';
 import { useSaveErrorHandler } from '../toast/useSaveErrorHandler';
 import { useBottomInset } from '../useBottomInset';
-import { useHasLargeText } from '../useHasLargeText';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
 import { type DraftTarget, useFormDraft } from './useFormDraft';
 
@@ -39,18 +36,6 @@ export type FormScreenProps<Values extends FieldValues, Output = Values> = {
   children?: ReactNode;
 };
 
-/** In large text, the label would leave no room for the title. */
-function CancelButton(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const buttonProps = { label: t('common.cancel'), onPress: () => navigation.goBack() };
-  return useHasLargeText() ? (
-    <IconButton icon="xmark" {...buttonProps} />
-  ) : (
-    <Pill {...buttonProps} />
-  );
-}
-
 /** A scrolling form with Cancel at the top, and Save at the bottom or above the keyboard. */
 export function FormScreen<Values extends FieldValues, Output = Values>({
   title,
@@ -62,6 +47,7 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
   children,
 }: FormScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const form = useForm<Values, unknown, Output>({
     values,
@@ -92,7 +78,12 @@ export function FormScreen<Values extends FieldValues, Output = Values>({
 
   return (
     <Screen
-      header={<StackHeader left={<CancelButton />} center={<HeaderTitle>{title}</HeaderTitle>} />}
+      header={
+        <StackHeader
+          left={<CancelButton onPress={() => navigation.goBack()} />}
+          center={<HeaderTitle>{title}</HeaderTitle>}
+        />
+      }
       footer={
         <KeyboardStickyView offset={{ opened: bottomInset - spacing.sm }}>
           <Button

@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
-import { Pill } from '@/components/Pill';
-import { BackButton, HeaderBar, StackHeader } from '@/components/ScreenHeader';
+import {
+  BackButton,
+  CancelButton,
+  HeaderBar,
+  HeaderTitle,
+  StackHeader,
+} from '@/components/ScreenHeader';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import type { FieldId } from '@/domain/fields/descriptors';
 import { spacing } from '@/theme/metrics';
@@ -19,25 +22,14 @@ function EditorHeader({ fieldId }: { fieldId: FieldId }): ReactNode {
   const { cancelEditing } = useCardEditor();
   const field = useFieldName({ fieldId }).toLowerCase();
   const hasLargeText = useHasLargeText();
-  const cancelProps = { label: t('common.cancel'), onPress: cancelEditing };
+
   return (
     <StackHeader
-      left={
-        hasLargeText ? (
-          <IconButton icon="xmark" {...cancelProps} />
-        ) : (
-          <Pill {...cancelProps} style={styles.cancelButton} />
-        )
-      }
+      left={<CancelButton onPress={cancelEditing} pillStyle={styles.cancelButton} />}
       center={
-        <AppText
-          role="heading"
-          variant="section"
-          align="center"
-          style={!hasLargeText && styles.title}
-        >
+        <HeaderTitle style={!hasLargeText && styles.title}>
           {t('result.editor.title', { field })}
-        </AppText>
+        </HeaderTitle>
       }
       right={<MoreButton />}
     />
