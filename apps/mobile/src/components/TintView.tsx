@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import type { ToneName } from '@/theme/colors';
 import { IsOnTintContext, useColors } from '@/theme/useColors';
+import { ScalePressable, type ScalePressableProps } from './ScalePressable';
 
 /** Gives its children the colours for a tint that the caller draws, such as a pressable's. */
 export function OnTint({ children }: { children: ReactNode }): ReactNode {
@@ -15,6 +16,18 @@ export function TintView({ tone, style, ...viewProps }: ViewProps & { tone: Tone
   return (
     <OnTint>
       <View style={[{ backgroundColor }, style]} {...viewProps} />
+    </OnTint>
+  );
+}
+
+type TintPressableProps = ScalePressableProps & { tone: ToneName };
+
+/** A `TintView` that is a button. */
+export function TintPressable({ tone, style, ...pressableProps }: TintPressableProps): ReactNode {
+  const backgroundColor = useColors().tones[tone].tint;
+  return (
+    <OnTint>
+      <ScalePressable style={[{ backgroundColor }, style]} {...pressableProps} />
     </OnTint>
   );
 }

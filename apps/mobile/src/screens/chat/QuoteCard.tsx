@@ -4,38 +4,34 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { ScalePressable } from '@/components/ScalePressable';
-import { OnTint } from '@/components/TintView';
+import { TintPressable } from '@/components/TintView';
 import type { Capture } from '@/domain/capture';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { iconSizes, radii, spacing } from '@/theme/metrics';
-import { useColors } from '@/theme/useColors';
 import { QuoteViewer } from './QuoteViewer';
 
 /** A sentence of the photo. Pressing it opens the photo at that sentence. */
 export function QuoteCard({ capture, quote }: { capture: Capture; quote: string }): ReactNode {
   const { t } = useTranslation();
   const { tone } = getKindAppearance(capture.kind);
-  const backgroundColor = useColors().tones[tone].tint;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View>
-      <ScalePressable
+      <TintPressable
+        tone={tone}
         accessibilityHint={t('chat.quoteHint')}
         onPress={() => setIsOpen(true)}
-        style={[styles.card, { backgroundColor }]}
+        style={styles.card}
       >
-        <OnTint>
-          <View style={styles.header}>
-            <Icon name="quote" size={iconSizes.small} color={tone} />
-            <AppText variant="metaStrong" color={tone} style={styles.label}>
-              {t('chat.fromPhoto')}
-            </AppText>
-            <Icon name="expand" size={iconSizes.small} color={tone} />
-          </View>
-          <AppText>{t('chat.quote', { quote })}</AppText>
-        </OnTint>
-      </ScalePressable>
+        <View style={styles.header}>
+          <Icon name="quote" size={iconSizes.small} color={tone} />
+          <AppText variant="metaStrong" color={tone} style={styles.label}>
+            {t('chat.fromPhoto')}
+          </AppText>
+          <Icon name="expand" size={iconSizes.small} color={tone} />
+        </View>
+        <AppText>{t('chat.quote', { quote })}</AppText>
+      </TintPressable>
       {isOpen && (
         <QuoteViewer captureId={capture.id} quote={quote} onClose={() => setIsOpen(false)} />
       )}

@@ -6,8 +6,7 @@ import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { FullPhoto } from '@/components/FullPhoto';
 import { Icon } from '@/components/Icon';
-import { ScalePressable } from '@/components/ScalePressable';
-import { OnTint } from '@/components/TintView';
+import { TintPressable } from '@/components/TintView';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { isTextUnreadable } from '@/domain/capture';
 import { useStackNavigation } from '@/navigation/routes';
@@ -15,7 +14,6 @@ import { useCapture } from '@/state/useCapture';
 import { useIsFileMissing } from '@/state/useIsFileMissing';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { radii, spacing } from '@/theme/metrics';
-import { useColors } from '@/theme/useColors';
 
 const THUMBNAIL = { size: 96, width: 128 };
 const SMALL_THUMBNAIL = { size: 64 };
@@ -23,7 +21,6 @@ const SMALL_THUMBNAIL = { size: 64 };
 export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { tones } = useColors();
   const capture = useCapture(captureId, (storedCapture) => storedCapture);
   const isImageMissing = useIsFileMissing(capture?.imagePath ?? '');
   const hasLargeText = useHasLargeText();
@@ -37,21 +34,20 @@ export function SourceCaptureCard({ captureId }: { captureId: string }): ReactNo
 
   const { tone } = getKindAppearance(capture.kind);
   return (
-    <ScalePressable
+    <TintPressable
+      tone={tone}
       onPress={() => navigation.navigate('Result', { captureId }, { pop: true })}
-      style={[styles.card, { backgroundColor: tones[tone].tint }]}
+      style={styles.card}
     >
       <CaptureThumbnail capture={capture} {...(hasLargeText ? SMALL_THUMBNAIL : THUMBNAIL)} />
-      <OnTint>
-        <View style={styles.texts}>
-          <AppText variant="caption" color={tone}>
-            {t('common.fromCapture')}
-          </AppText>
-          <AppText variant="bodyStrong">{t(`kinds.${capture.kind}.name`)}</AppText>
-        </View>
-        <Icon name="navArrowRight" color={tone} />
-      </OnTint>
-    </ScalePressable>
+      <View style={styles.texts}>
+        <AppText variant="caption" color={tone}>
+          {t('common.fromCapture')}
+        </AppText>
+        <AppText variant="bodyStrong">{t(`kinds.${capture.kind}.name`)}</AppText>
+      </View>
+      <Icon name="navArrowRight" color={tone} />
+    </TintPressable>
   );
 }
 

@@ -6,14 +6,13 @@ import type { CaptureKind } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/ProgressRing';
-import { ScalePressable, type ScalePressableProps } from '@/components/ScalePressable';
-import { OnTint } from '@/components/TintView';
+import type { ScalePressableProps } from '@/components/ScalePressable';
+import { TintPressable } from '@/components/TintView';
 import type { ToneName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 import { getKindAppearance } from '@/theme/kindAppearance';
 import { getHitSlop, iconSizes, radii, sizes, spacing } from '@/theme/metrics';
 import { typography } from '@/theme/typography';
-import { useColors } from '@/theme/useColors';
 import { KindSheet } from '../KindSheet';
 import { useCard, useIsPhotoMissing } from './CardContext';
 import type { KindChange } from './useKindChange';
@@ -46,27 +45,25 @@ export function HeaderChip({
   isBusy = false,
   ...pressableProps
 }: HeaderChipProps): ReactNode {
-  const backgroundColor = useColors().tones[tone].tint;
   const { width, fontScale } = useWindowDimensions();
   const textScale = Math.min(fontScale, typography.headerLabel.maxScale);
   const hasRoomForIcon = label.length * CHARACTER_WIDTH * textScale <= width - HEADER_CHROME_WIDTH;
   return (
-    <ScalePressable
+    <TintPressable
+      tone={tone}
       aria-busy={isBusy}
       disabled={isBusy}
       hitSlop={getHitSlop(sizes.chip)}
-      style={[styles.chip, { backgroundColor }]}
+      style={styles.chip}
       {...pressableProps}
     >
-      <OnTint>
-        {isBusy && <Spinner size={iconSizes.pill} color={tone} />}
-        {!isBusy && hasRoomForIcon && <Icon name={icon} size={iconSizes.pill} color={tone} />}
-        <AppText variant="headerLabel" color={tone} numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </AppText>
-        <Icon name="navArrowDown" size={iconSizes.small} color={tone} strokeWidth={2.2} />
-      </OnTint>
-    </ScalePressable>
+      {isBusy && <Spinner size={iconSizes.pill} color={tone} />}
+      {!isBusy && hasRoomForIcon && <Icon name={icon} size={iconSizes.pill} color={tone} />}
+      <AppText variant="headerLabel" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </AppText>
+      <Icon name="navArrowDown" size={iconSizes.small} color={tone} strokeWidth={2.2} />
+    </TintPressable>
   );
 }
 

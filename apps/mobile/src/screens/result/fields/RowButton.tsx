@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { ScalePressable } from '@/components/ScalePressable';
-import { OnTint } from '@/components/TintView';
+import { TintPressable } from '@/components/TintView';
 import { showToast } from '@/components/toast/toastStore';
 import type { RowAction } from '@/domain/fields/descriptors';
 import type { FieldPath } from '@/domain/fields/fieldPath';
@@ -13,7 +12,6 @@ import type { RowCommand } from '@/domain/fields/rowCommand';
 import { useServices } from '@/services/ServicesContext';
 import type { IconName } from '@/theme/icons';
 import { getHitSlop, iconSizes, radii, sizes } from '@/theme/metrics';
-import { useColors } from '@/theme/useColors';
 import { useCardTone } from '../card/CardContext';
 import { useFieldName } from './useFieldDisplay';
 import { useCopyValue } from './useRowGestures';
@@ -33,7 +31,6 @@ export function RowButton({ path, command: { action, target }, value }: RowButto
   const { t } = useTranslation();
   const { links } = useServices();
   const tone = useCardTone();
-  const backgroundColor = useColors().tones[tone].tint;
   const field = useFieldName(path).toLowerCase();
   const copyValue = useCopyValue(path);
 
@@ -46,16 +43,15 @@ export function RowButton({ path, command: { action, target }, value }: RowButto
   });
 
   return (
-    <ScalePressable
+    <TintPressable
+      tone={tone}
       aria-label={t(`result.rowActions.${action}.label`, { value, field })}
       hitSlop={getHitSlop(sizes.rowButton)}
       onPress={() => runCommand()}
-      style={[styles.button, { backgroundColor }]}
+      style={styles.button}
     >
-      <OnTint>
-        <Icon name={ROW_ACTION_ICONS[action]} size={iconSizes.pill} color={tone} />
-      </OnTint>
-    </ScalePressable>
+      <Icon name={ROW_ACTION_ICONS[action]} size={iconSizes.pill} color={tone} />
+    </TintPressable>
   );
 }
 
