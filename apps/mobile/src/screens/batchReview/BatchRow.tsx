@@ -6,12 +6,12 @@ import { AppText } from '@/components/AppText';
 import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { Divider } from '@/components/Card';
 import { CheckboxMark } from '@/components/CheckboxMark';
+import { CheckTag } from '@/components/CheckTag';
 import { CompletedActionTag } from '@/components/CompletedActionTag';
 import { Icon } from '@/components/Icon';
 import { memoByValue } from '@/components/memoByValue';
 import { Spinner } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
-import { Tag } from '@/components/Tag';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { useStackNavigation } from '@/navigation/routes';
@@ -40,9 +40,7 @@ function RowStatus({ item: { group, action, capture } }: { item: BatchItem }): R
   if (group === 'reading') return <Spinner />;
   // With large text a tag would leave the title no width. The group's heading says the same.
   if (!action || hasLargeText) return <Icon name="navArrowRight" color="textSecondary" />;
-  if (group !== 'done') {
-    return <Tag variant="warning" icon="warningCircle" label={t('result.check')} />;
-  }
+  if (group !== 'done') return <CheckTag />;
   const effect = capture.completedActions[action]?.effect;
   return <CompletedActionTag label={t(`history.outcomes.${action}`)} effect={effect} />;
 }

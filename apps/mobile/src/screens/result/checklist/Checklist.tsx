@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { DividedList } from '@/components/Card';
 import { CheckboxMark } from '@/components/CheckboxMark';
+import { CheckTag } from '@/components/CheckTag';
 import { ErrorText } from '@/components/ErrorText';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
@@ -15,7 +16,6 @@ import { type ItemStatus, setItemTicked } from '@/domain/checklist/checklistItem
 import { iconSizes, spacing } from '@/theme/metrics';
 import { useCardEditor } from '../card/CardContext';
 import { FieldCard } from '../fields/FieldCard';
-import { CheckTag } from '../fields/FieldRow';
 
 export type ItemDisplay = {
   itemKey: string;

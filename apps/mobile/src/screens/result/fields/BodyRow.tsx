@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CheckTag } from '@/components/CheckTag';
 import { Markdown } from '@/components/Markdown';
 import { Row } from '@/components/Row';
 import type { FieldPath } from '@/domain/fields/fieldPath';
 import { spacing } from '@/theme/metrics';
-import { CheckTag, FieldRow } from './FieldRow';
+import { FieldRow } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';
 import { useRowGestures } from './useRowGestures';
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Tag } from '@/components/Tag';
+import { CheckTag } from '@/components/CheckTag';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { ValueRow, type ValueRowProps } from '@/components/ValueRow';
 import type { FieldPath } from '@/domain/fields/fieldPath';
@@ -13,12 +12,6 @@ import { useFieldIcon } from './fieldIcons';
 import { RowButton } from './RowButton';
 import { useFieldDisplay } from './useFieldDisplay';
 import { useRowGestures } from './useRowGestures';
-
-/** Marks a guess that the user has not confirmed. */
-export function CheckTag(): ReactNode {
-  const { t } = useTranslation();
-  return <Tag icon="warningCircle" label={t('result.check')} variant="warning" />;
-}
 
 export type FieldRowProps = Partial<ValueRowProps> & {
   path: FieldPath;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CheckTag } from '@/components/CheckTag';
 import { ErrorText } from '@/components/ErrorText';
 import { Row } from '@/components/Row';
 import { useHasLargeText } from '@/components/useHasLargeText';
@@ -14,7 +15,7 @@ import { spacing } from '@/theme/metrics';
 import { useActivePath, useCard } from '../card/CardContext';
 import { EditorPanel } from '../editor/EditorPanel';
 import { TextEditor } from '../editor/TextEditor';
-import { CheckTag, FieldRow } from './FieldRow';
+import { FieldRow } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';
 import { useRowGestures } from './useRowGestures';
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CaptureKind } from '@/api/generated';
 import { AppText } from '@/components/AppText';
+import { CheckTag } from '@/components/CheckTag';
 import { ErrorText } from '@/components/ErrorText';
 import { Row } from '@/components/Row';
 import { useHasLargeText } from '@/components/useHasLargeText';
@@ -13,7 +14,6 @@ import { DoneTags } from '../actions/DoneTags';
 import { useActivePath } from '../card/CardContext';
 import { CopyButton } from './CopyButton';
 import { FieldCard } from './FieldCard';
-import { CheckTag } from './FieldRow';
 import { useFieldDisplay } from './useFieldDisplay';
 import { useRowGestures } from './useRowGestures';
 import { ValueField } from './ValueField';

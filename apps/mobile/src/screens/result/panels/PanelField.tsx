@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CheckTag } from '@/components/CheckTag';
 import { ErrorText } from '@/components/ErrorText';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
@@ -16,7 +17,6 @@ import { formatFieldValue } from '@/i18n/fieldText';
 import { getHitSlop, iconSizes, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useActivePath, useCard, useCardTone } from '../card/CardContext';
-import { CheckTag } from '../fields/FieldRow';
 import { PickerSheet } from '../fields/PickerField';
 import { useFieldDisplay } from '../fields/useFieldDisplay';
 import { useRowGestures } from '../fields/useRowGestures';
