@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
-import { AppText } from './AppText';
+import { GroupHeading } from './GroupHeading';
 
 type GroupedListProps<Row> = {
   rows: Row[];
@@ -47,11 +47,7 @@ export function GroupedList<Row extends { id: string }>({
 
   function renderItem({ item }: { item: Row | string }): ReactElement {
     if (typeof item !== 'string') return renderRow(item);
-    return (
-      <AppText role="heading" variant="overline" color="textTertiary" style={styles.heading}>
-        {formatHeading(item)}
-      </AppText>
-    );
+    return <GroupHeading style={styles.heading}>{formatHeading(item)}</GroupHeading>;
   }
 
   return (

@@ -9,6 +9,7 @@ import { spacing } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { Button } from '../Button';
+import { GroupHeading } from '../GroupHeading';
 import { InputBox } from '../InputBox';
 import { Pill } from '../Pill';
 import { Sheet } from './Sheet';
@@ -72,9 +73,7 @@ export function TagSheet({ purpose, value, onChange, onClose }: TagSheetProps): 
         </InputBox>
         {suggestions.length > 0 && (
           <View style={styles.recent}>
-            <AppText role="heading" variant="overline" color="textTertiary">
-              {t('tags.recent')}
-            </AppText>
+            <GroupHeading>{t('tags.recent')}</GroupHeading>
             <View style={styles.suggestions}>
               {suggestions.map((tag) => (
                 <Pill

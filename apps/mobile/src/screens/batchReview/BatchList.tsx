@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { GroupHeading } from '@/components/GroupHeading';
 import { spacing } from '@/theme/metrics';
 import { BATCH_GROUPS, type BatchGroup, type BatchItem } from '@/workflows/batch/batchItems';
 import { BatchRow } from './BatchRow';
@@ -41,9 +41,9 @@ export function BatchList({ items }: { items: BatchItem[] }): ReactNode {
         </View>
       }
       renderSectionHeader={({ section: { key, data } }) => (
-        <AppText role="heading" variant="overline" color="textTertiary" style={styles.heading}>
+        <GroupHeading style={styles.heading}>
           {t(`batch.groups.${key}`, { count: data.length })}
-        </AppText>
+        </GroupHeading>
       )}
       renderItem={({ item, index, section }) => (
         <BatchRow

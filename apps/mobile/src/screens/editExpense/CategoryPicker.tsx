@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { zExpenseCategory } from '@/api/generated/zod.gen';
-import { AppText } from '@/components/AppText';
 import { ChoicePill } from '@/components/ChoicePill';
+import { GroupHeading } from '@/components/GroupHeading';
 import type { ExpenseFormValues } from '@/domain/expense';
 import { categoryAppearance } from '@/theme/categoryAppearance';
 import { spacing } from '@/theme/metrics';
@@ -16,9 +16,7 @@ export function CategoryPicker(): ReactNode {
   const label = t('expenses.fields.category');
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="overline" color="textTertiary" style={styles.heading}>
-        {label}
-      </AppText>
+      <GroupHeading style={styles.heading}>{label}</GroupHeading>
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {zExpenseCategory.options.map((category) => (
           <ChoicePill

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '@/api/generated';
 import { AppText } from '@/components/AppText';
+import { GroupHeading } from '@/components/GroupHeading';
 import { Icon } from '@/components/Icon';
 import { memoByValue } from '@/components/memoByValue';
 import { ScalePressable } from '@/components/ScalePressable';
@@ -61,9 +62,7 @@ export const ComingUp = memoByValue(function ComingUp({
   if (items.length === 0) return null;
   return (
     <>
-      <AppText role="heading" variant="overline" color="textTertiary" style={styles.heading}>
-        {t('history.upcoming.heading')}
-      </AppText>
+      <GroupHeading style={styles.heading}>{t('history.upcoming.heading')}</GroupHeading>
       <FlashList
         horizontal
         data={items}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card, DividedList } from '@/components/Card';
+import { GroupHeading } from '@/components/GroupHeading';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Spinner } from '@/components/ProgressRing';
@@ -22,9 +23,7 @@ export function SettingsSection({
 }): ReactNode {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="overline" color="textTertiary" style={styles.sectionTitle}>
-        {title}
-      </AppText>
+      <GroupHeading style={styles.sectionTitle}>{title}</GroupHeading>
       <Card>
         <DividedList inset={DIVIDER_INSET}>{children}</DividedList>
       </Card>

@@ -8,6 +8,7 @@ import { DividedList } from '@/components/Card';
 import { CheckboxMark } from '@/components/CheckboxMark';
 import { CheckTag } from '@/components/CheckTag';
 import { ErrorText } from '@/components/ErrorText';
+import { GroupHeading } from '@/components/GroupHeading';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Tag } from '@/components/Tag';
@@ -33,11 +34,7 @@ type ChecklistGroupProps = { heading: string; children: ReactNode };
 export function ChecklistGroup({ heading, children }: ChecklistGroupProps): ReactNode {
   return (
     <View style={styles.group}>
-      {heading !== '' && (
-        <AppText role="heading" variant="overline" color="textTertiary" style={styles.heading}>
-          {heading}
-        </AppText>
-      )}
+      {heading !== '' && <GroupHeading style={styles.heading}>{heading}</GroupHeading>}
       <FieldCard>
         <DividedList>{children}</DividedList>
       </FieldCard>
