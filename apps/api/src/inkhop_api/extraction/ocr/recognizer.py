@@ -35,8 +35,7 @@ MAX_IMAGE_SIDE = 32_000
 MAX_PIXEL_COUNT = 6_000_000
 
 # Lengths are in line heights. A sample of the largest lines decides script and orientation.
-MIN_SAMPLE_LENGTH = 40
-MAX_SAMPLE_LENGTH = 120
+SAMPLE_LENGTH = 120
 # PP-OCRv4 drops letters from a longer line, and takes more time for it than Tesseract does.
 MIN_PROSE_LINE_LENGTH = 25
 # On a page with more text in short lines, Tesseract, which is faster, reads the smallest first.
@@ -84,7 +83,7 @@ class TextRecognizer:
 
     def _read_page(self, page: PageReader, boxes: list[TextBox]) -> Readings:
         boxes = sorted(boxes, key=_get_reading_priority)
-        sample = self._read_with_paddle(page, _select_sample(boxes))
+        sample = self._read_with_paddle(page, limit_total_length(boxes, SAMPLE_LENGTH))
         # The script comes first: in one that PP-OCRv4 lacks, both orientations read as noise.
         script_model = identify_script(page, sample, self._tesseract_readers)
         if script_model is None and measure_unread_share(sample) >= MIN_INVERTED_UNREAD_SHARE:
@@ -153,13 +152,6 @@ def _is_prose(box: TextBox) -> bool:
 def _get_reading_priority(box: TextBox) -> tuple[bool, float]:
     """Short lines come first, by size. Prose follows from the top, so a cut leaves no gaps."""
     return (True, box.center[1]) if _is_prose(box) else (False, -box.height)
-
-
-def _select_sample(boxes: list[TextBox]) -> list[TextBox]:
-    """Return a prefix of `boxes`, which end with the prose. One line of that is enough."""
-    short_length = sum(box.aspect_ratio for box in boxes if not _is_prose(box))
-    length = min(max(short_length + 1, MIN_SAMPLE_LENGTH), MAX_SAMPLE_LENGTH)
-    return limit_total_length(boxes, length)
 
 
 def _limit_size(image: Image) -> Image:
