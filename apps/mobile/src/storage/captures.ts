@@ -149,7 +149,7 @@ export async function rebuildDerivedColumns(database: Database, id: string): Pro
 
 /**
  * Rebuilds the rows that an earlier release stored, or that were being edited when the app was
- * killed, newest first. Other queries run between the batches.
+ * killed, newest first. After each batch, other queries take precedence.
  */
 export async function rebuildStaleDerivedColumns(database: Database): Promise<void> {
   const staleRows = await database.runQuery((builder) =>
@@ -160,16 +160,16 @@ export async function rebuildStaleDerivedColumns(database: Database): Promise<vo
       .orderBy(desc(captures.derivedVersion), desc(ROW_ID)),
   );
   while (staleRows.length > 0) {
-    const batch = staleRows.splice(0, REBUILD_BATCH_SIZE);
+    const ids = staleRows.splice(0, REBUILD_BATCH_SIZE).map(({ id }) => id);
     // A refresh after every batch would cancel each screen's query before it had finished.
     const scope = staleRows.length > 0 ? 'none' : 'captures';
     await database.runTransaction(scope, async (builder) => {
-      for (const { id } of batch) {
-        const capture = await selectCapture(database, builder, id);
-        if (!capture) continue;
-        await builder.update(captures).set(getDerivedColumns(capture)).where(eq(captures.id, id));
+      for (const row of await builder.select().from(captures).where(inArray(captures.id, ids))) {
+        const columns = getDerivedColumns(parseCaptureRow(row, database.reportError));
+        await builder.update(captures).set(columns).where(eq(captures.id, row.id));
       }
     });
+    if (staleRows.length > 0) await database.waitUntilIdle();
   }
 }
 

@@ -22,10 +22,15 @@ export type Database = {
     scope: WriteScope,
     write: (builder: QueryBuilder) => PromiseLike<Result>,
   ) => Promise<Result>;
+  /** Resolves after a pause in the reads and writes. Long background work waits for one at each step. */
+  waitUntilIdle: () => Promise<void>;
   subscribeToWrites: (listener: (scope: WriteScope) => void) => Unsubscribe;
   /** Receives the errors that a read recovers from, such as a corrupt cell. */
   reportError: (error: unknown) => void;
 };
+
+/** Longer than the gap between two queries of one user action. */
+const IDLE_DURATION_MS = 20;
 
 /** Orders rows that have the same timestamp by their insertion. */
 export const ROW_ID = sql<number>`rowid`;
@@ -72,15 +77,30 @@ export async function openDatabase(
 
   const mutex = new Mutex();
   const writeListeners = new Set<(scope: WriteScope) => void>();
+  let taskCount = 0;
+
+  function runTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    taskCount += 1;
+    return mutex.runExclusive(task);
+  }
+
+  async function waitUntilIdle(): Promise<void> {
+    await mutex.waitForUnlock();
+    const previousTaskCount = taskCount;
+    await new Promise((resolve) => setTimeout(resolve, IDLE_DURATION_MS));
+    if (taskCount !== previousTaskCount) return waitUntilIdle();
+  }
+
   return {
-    runQuery: (query) => mutex.runExclusive(async () => query(orm)),
+    runQuery: (query) => runTask(async () => query(orm)),
     async runTransaction(scope, write) {
-      const result = await mutex.runExclusive(() =>
+      const result = await runTask(() =>
         orm.transaction(async (transaction) => write(transaction)),
       );
       writeListeners.forEach((listener) => listener(scope));
       return result;
     },
+    waitUntilIdle,
     subscribeToWrites(listener) {
       writeListeners.add(listener);
       return () => writeListeners.delete(listener);

@@ -269,7 +269,10 @@ test('launch rebuilds the stale rows beyond its first batch', async () => {
   const connection = await services.openSqlConnection();
   await connection.executeStatement('UPDATE captures SET derivedVersion = 0, isToDo = 0', []);
 
+  jest.useFakeTimers();
   const { runtime } = await restartRuntime();
+  await jest.advanceTimersByTimeAsync(1000);
+  jest.useRealTimers();
 
   expect((await readHistoryOverview(runtime.database, '2027-01-09')).toDoCount).toBe(45);
 });
