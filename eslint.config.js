@@ -5,7 +5,13 @@ const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
 const SOURCE_DIRECTORY = 'apps/mobile/src';
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'benchmarks/report.spec.ts', 'dev/testing/**', 'e2e/**'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'benchmarks/report.spec.ts',
+  'benchmarks/responseTimes/**',
+  'dev/testing/**',
+  'e2e/**',
+];
 
 const BUILTINS_MISSING_IN_HERMES = [
   { property: 'toSorted' },

@@ -26,7 +26,8 @@ function startApi(host: string): ChildProcess {
 }
 
 function startMetro(workspace: string): ChildProcess {
-  return spawn('expo', ['start', `--port=${METRO_PORT}`], {
+  const buildOptions = process.env.PREVIEW_BUILD === 'production' ? ['--no-dev', '--minify'] : [];
+  return spawn('expo', ['start', `--port=${METRO_PORT}`, ...buildOptions], {
     cwd: `dev/${workspace}`,
     stdio: 'inherit',
     env: {

@@ -4,6 +4,7 @@ import { createApp } from '@/App';
 import { exposePhotoCheck } from './exposePhotoCheck';
 import { renderControlPanel } from './panel/ControlPanel';
 import { createPreviewServices } from './previewServices';
+import { exposeServices } from './previewState';
 import { simulateFontScale } from './standIns/fontScale';
 import './preview.css';
 
@@ -11,5 +12,6 @@ simulateFontScale();
 renderControlPanel();
 void createPreviewServices().then((services) => {
   exposePhotoCheck(services);
+  exposeServices(services);
   registerRootComponent(createApp(services));
 });

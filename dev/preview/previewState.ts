@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { openSqlConnection } from '@/adapters/sqlConnection';
+import type { AppServices } from '@/services/appServices';
 
 import { createApiStub } from '../api-stub/apiStub';
 import { createFakeDevice } from '../fakes/device';
+import { importDatabase } from './importDatabase';
 import type { SampleName } from './samples';
 
 type Controls = {
@@ -36,4 +38,9 @@ persistStore('preview.apiStub', apiStub);
 persistStore('preview.controls', controls);
 
 // End-to-end tests and the browser console reach the simulated phone through this global.
-Object.assign(window, { preview: { device, apiStub, controls, openSqlConnection } });
+const preview = { device, apiStub, controls, openSqlConnection, importDatabase };
+Object.assign(window, { preview });
+
+export function exposeServices(services: AppServices): void {
+  Object.assign(preview, { services });
+}
