@@ -70,7 +70,9 @@ function listReminderLines(reminder: Reminder): string[] {
 }
 
 function listContactLines(contact: ContactDetails): string[] {
-  const { company, jobTitle, phones, emails, websites, addresses, nicknames, meetings } = contact;
+  const { company, jobTitle, phones, emails, websites, addresses } = contact;
+  // A contact that release 1.0.0 left in the browser's storage has neither.
+  const { nicknames = [], meetings = [] } = contact;
   return [
     formatPersonName(contact),
     ...nicknames.map(({ value }) => value),

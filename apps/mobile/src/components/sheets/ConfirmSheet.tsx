@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/theme/icons';
 import { Button } from '../Button';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { PromptIcon, PromptSheet, SheetButton } from './PromptSheet';
 
 type ConfirmSheetProps = {
@@ -39,11 +40,13 @@ export function ConfirmSheet({
 
   return (
     <PromptSheet artwork={artwork} onClose={onClose} {...texts}>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        onPress={handleConfirm}
-      />
+      <DoubleTapGuard>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={handleConfirm}
+        />
+      </DoubleTapGuard>
       {children}
       <SheetButton label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
     </PromptSheet>

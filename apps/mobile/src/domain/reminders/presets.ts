@@ -24,9 +24,14 @@ const LEADS = {
   atStart: { minuteCount: 0 },
 };
 
+function getNextDaytimeHour(now: Date): Date {
+  const nextHour = getNextFullHour(now);
+  return nextHour.getHours() < MORNING_HOUR ? setHours(nextHour, MORNING_HOUR) : nextHour;
+}
+
 /** Relative to the current time, in the phone's zone. */
 const DELAYS = {
-  nextHour: getNextFullHour,
+  nextHour: getNextDaytimeHour,
   tonight: (now: Date) => setHours(startOfDay(now), EVENING_HOUR),
   tomorrow: (now: Date) => setHours(startOfDay(addDays(now, 1)), MORNING_HOUR),
   nextWeek: (now: Date) => setHours(startOfDay(addDays(now, 7)), MORNING_HOUR),

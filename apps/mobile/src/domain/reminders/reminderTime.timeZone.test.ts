@@ -21,6 +21,7 @@ test.each([
   ['schedule', '2027-01-21T12:00:00', '2027-01-21T17:00:00'],
   ['bill', '2027-01-19T12:00:00', '2027-01-19T20:00:00'],
   ['bill', '2027-01-21T20:10:00', '2027-01-21T21:00:00'],
+  ['bill', '2027-01-22T23:50:00', '2027-01-23T09:00:00'],
   ['boardingPass', '2027-02-14T07:00:00Z', '2027-02-14T08:40:00'],
 ])('the default time of a %s at %s is %s, not a past one', (kind, now, expectedTime) => {
   expect(getReminderTime(createCard(kind), new Date(now))).toBe(expectedTime);

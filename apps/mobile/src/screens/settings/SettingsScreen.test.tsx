@@ -56,3 +56,13 @@ test('clearing all data empties History after a confirmation', async () => {
 
   expect(screen.getByText('No captures yet — snap something.')).toBeOnTheScreen();
 });
+
+test('the second tap of a double tap on "Clear all data" does not confirm it', async () => {
+  const { openTab, user } = await renderApp();
+  await openTab('Settings');
+
+  await user.press(screen.getByRole('button', { name: 'Clear all data' }));
+  await user.press(screen.getByRole('button', { name: 'Clear everything' }));
+
+  expect(screen.getByText('Clear all data?')).toBeOnTheScreen();
+});
