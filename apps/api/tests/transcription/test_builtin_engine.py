@@ -14,9 +14,9 @@ async def test_a_deadline_does_not_kill_the_recognizer_process(question_samples)
     engine = BuiltinTranscriptionEngine()
     process_id = await to_process.run_sync(os.getpid)
     with pytest.raises(TimeoutError):
-        await asyncio.wait_for(engine.transcribe_speech(question_samples, None), timeout=0.05)
+        await asyncio.wait_for(engine.transcribe_speech(question_samples), timeout=0.05)
 
-    await engine.transcribe_speech(question_samples, None)
+    await engine.transcribe_speech(question_samples)
 
     assert await to_process.run_sync(os.getpid) == process_id
 

@@ -9,8 +9,6 @@ from inkhop_api.chat.sentences import Sentence
 from inkhop_api.chat.values import VALID_YEARS
 from inkhop_api.extraction.actions import REQUIRED_FIELDS, rank_actions
 from inkhop_api.extraction.dates.resolution import is_day_first_locale, resolve_date
-from inkhop_api.extraction.values.web_addresses import find_emails
-from inkhop_api.text_folding import fold_text
 
 MAX_TITLE_LENGTH = 60
 PURPOSES: dict[ChatActionType, str] = {
@@ -40,15 +38,13 @@ def create_card_action(action_type: ChatActionType, capture: Capture) -> ChatAct
 
 def list_phone_numbers(capture: Capture) -> list[str]:
     return capture.get_texts("phones") or [
-        sentence.phone_number
-        for sentence in capture.sentences
-        if sentence.phone_number and not sentence.matches("^<fax>")
+        number for sentence in capture.sentences if (number := sentence.voice_number)
     ]
 
 
 def list_emails(capture: Capture) -> list[str]:
     return capture.get_texts("emails") or [
-        email for sentence in capture.sentences for email in find_emails(fold_text(sentence.text))
+        email for sentence in capture.sentences for email in sentence.emails
     ]
 
 
@@ -83,8 +79,8 @@ def create_quoted_event(sentence: Sentence, capture: Capture) -> ChatAction | No
 
 
 def describe_action(action: ChatAction, locale: str | None) -> str:
-    words = ["Tap below to", PURPOSES[action.type], action.recipient]
+    parts = ["Tap below to", PURPOSES[action.type], action.recipient]
     if action.start:
         start = datetime.fromisoformat(action.start)
-        words += ["for", format_local_time(start, locale, includes_time=not action.all_day)]
-    return f"{' '.join(filter(None, words))}."
+        parts += ["for", format_local_time(start, locale, includes_time=not action.all_day)]
+    return f"{' '.join(filter(None, parts))}."

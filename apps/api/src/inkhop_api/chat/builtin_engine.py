@@ -71,5 +71,5 @@ def build_reply(request: ChatRequest) -> ChatReply:
 def list_known_words(capture: Capture) -> set[str]:
     """Return the words to correct misspellings to. More would turn "contract" into "contact"."""
     keywords = [keyword for topic in capture.topics for keyword in topic.keywords]
-    words = normalize_text(", ".join([*keywords, *get_phrases("often_misspelled")])).split()
-    return capture.subject_words.union(words, *(dish.name_words for dish in capture.dishes))
+    stems = normalize_text(", ".join([*keywords, *get_phrases("often_misspelled")])).split()
+    return capture.subject_words.union(stems, *(dish.name_stems for dish in capture.dishes))

@@ -115,8 +115,8 @@ def count_people(question: Question) -> Decimal | None:
     """Return 3 for "between 3" and for "me and 2 friends", and None for "with my friends"."""
     companions = compile_template(COMPANION_TEMPLATE).findall(question.text)
     if companions and question.matches(f"<speaker>|with (?:<stop_words> )?{COMPANION_TEMPLATE}"):
-        words = split_words(question.source_text)
-        if all(count or f"{noun}s" not in words for count, noun in companions):
+        tokens = split_words(question.source_text)
+        if all(count or f"{noun}s" not in tokens for count, noun in companions):
             return sum((parse_number(count or "1") for count, _ in companions), Decimal(1))
     counts = {
         "".join(groups) for groups in compile_template(PERSON_COUNT_TEMPLATE).findall(question.text)

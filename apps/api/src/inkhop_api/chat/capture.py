@@ -91,8 +91,8 @@ class Capture:
                 get_currency_symbol(code, "en"),
             ]
         phrases = [self.title, *get_subjects(self.kind), *currency_names]
-        words = list_significant_words(normalize_text(", ".join(phrases)))
-        return {word for word in words if not word[0].isdigit()}
+        stems = list_significant_words(normalize_text(", ".join(phrases)))
+        return {word for word in stems if not word[0].isdigit()}
 
     @cached_property
     def lines(self) -> list[str]:

@@ -52,11 +52,11 @@ class Dish:
         return normalize_text(f"{name} {self.name.english_text}")
 
     @cached_property
-    def name_words(self) -> set[str]:
+    def name_stems(self) -> set[str]:
         return set(self.normalized_name.split())
 
     @cached_property
-    def category_words(self) -> set[str]:
+    def category_stems(self) -> set[str]:
         tags = {tag for term in self.name.terms for tag in term.tags}
         categories = [self.section, "drink" if self.is_drink else "food", *(tags & CATEGORY_TAGS)]
         if "dessert" in tags and not tags & ANIMAL_TAGS and not self.is_drink:
@@ -64,9 +64,9 @@ class Dish:
         return set(normalize_text(" ".join(categories)).split())
 
     @cached_property
-    def words(self) -> set[str]:
+    def stems(self) -> set[str]:
         description = normalize_text(f"{self.description.text} {self.description.english_text}")
-        return self.name_words | self.category_words | set(description.split())
+        return self.name_stems | self.category_stems | set(description.split())
 
 
 def read_dishes(

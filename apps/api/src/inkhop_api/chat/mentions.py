@@ -17,19 +17,19 @@ PRICE_TEMPLATE = f"(?<=[€$£¥] ){NUMBER}|{NUMBER}(?= <currencies|currency_sla
 
 @dataclass
 class Mention:
-    # The dishes that have all of `words` in their name, their category or their description.
+    # The dishes that have all of `stems` in their name, their category or their description.
     matches: list[Dish]
-    words: set[str] = field(default_factory=set)
+    stems: set[str] = field(default_factory=set)
     quantity: int | None = None
 
     @property
     def dishes(self) -> list[Dish]:
-        """The matches that have the most of `words` in their name, and then in their category."""
+        """The matches that have the most of `stems` in their name, and then in their category."""
         ranks = {
             dish: (
-                len(self.words & dish.name_words),
-                len(self.words & dish.category_words),
-                dish.name_words == self.words,
+                len(self.stems & dish.name_stems),
+                len(self.stems & dish.category_stems),
+                dish.name_stems == self.stems,
             )
             for dish in self.matches
         }
@@ -74,7 +74,7 @@ def parse_mentions(question: Question, dishes: Sequence[Dish]) -> list[Mention] 
         elif word in matched_words and (matches := find_dishes(word, dishes)):
             if is_continued and (shared := set(matches).intersection(mentions[-1].matches)):
                 mentions[-1].matches = [dish for dish in matches if dish in shared]
-                mentions[-1].words.add(word)
+                mentions[-1].stems.add(word)
             else:
                 mentions.append(Mention(matches, {word}, quantity))
                 quantity, is_continued = None, True
@@ -83,7 +83,7 @@ def parse_mentions(question: Question, dishes: Sequence[Dish]) -> list[Mention] 
     mentions = [
         mention
         for mention in mentions
-        if mention.words & naming_words or (mention.quantity or 0) > 1
+        if mention.stems & naming_words or (mention.quantity or 0) > 1
     ]
     if quantity in (None, 1):
         return mentions
@@ -104,8 +104,8 @@ def is_quantity(word: str, next_word: str, dishes: Sequence[Dish]) -> bool:
 
 def find_dishes(word: str, dishes: Sequence[Dish]) -> list[Dish]:
     synonyms = load_synonyms().get(word, set())
-    matches = [dish for dish in dishes if word in dish.words]
-    return matches or [dish for dish in dishes if not synonyms.isdisjoint(dish.words)]
+    matches = [dish for dish in dishes if word in dish.stems]
+    return matches or [dish for dish in dishes if not synonyms.isdisjoint(dish.stems)]
 
 
 def find_antecedents(question: Question, dishes: Sequence[Dish]) -> list[Mention]:

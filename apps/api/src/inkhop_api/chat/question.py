@@ -111,8 +111,8 @@ class Question:
         text = " ".join(normalized_text.replace(REMOVED_WORD, "").split())
         return replace(self, text=text, full_text=text)
 
-    def _select_remaining(self, words: Sequence[str]) -> list[str]:
-        selected_words = set(words) - self.subject_words
+    def _select_remaining(self, stems: Sequence[str]) -> list[str]:
+        selected_words = set(stems) - self.subject_words
         return [word for word in self.text.split() if word in selected_words]
 
 
@@ -124,8 +124,8 @@ def parse_question(
 
     def create_question(source_text: str) -> Question:
         source_text = expand_number_follow_up(source_text[:MAX_QUESTION_LENGTH], previous)
-        words = normalize_text(source_text).split()
-        text = " ".join(correct_spelling(word, known_words) for word in words)
+        stems = normalize_text(source_text).split()
+        text = " ".join(correct_spelling(word, known_words) for word in stems)
         is_habitual = compile_template(r"<habit_openers> (?:\S+ )?<meals>").search(text)
         subjects = subject_words - set(get_phrases("meals") if is_habitual else ())
         return Question(source_text, text, text, subjects, previous, previous_answer)

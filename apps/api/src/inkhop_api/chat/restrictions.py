@@ -84,8 +84,8 @@ def classify_for_restriction(dish: Dish, restriction: Restriction) -> Verdict:
     if conflicts:
         return Verdict.UNSUITABLE
     # A dish whose filling varies, tagged "meat?", may hold any allergen.
-    doubtful_tags = {"meat?", *(f"{tag}?" for tag in restriction.excluded_tags)}
-    if any(term.tags & doubtful_tags or is_unrecognized(term) for term in terms):
+    uncertain_tags = {"meat?", *(f"{tag}?" for tag in restriction.excluded_tags)}
+    if any(term.tags & uncertain_tags or is_unrecognized(term) for term in terms):
         return Verdict.UNKNOWN
     return Verdict.LIKELY if has_main_ingredient(terms) else Verdict.UNKNOWN
 

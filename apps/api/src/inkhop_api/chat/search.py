@@ -51,16 +51,16 @@ class MatchLevel(IntEnum):
 class Term:
     """A word or a phrase of a question. A "hint" affects only the ranking."""
 
-    words: Sequence[str]
+    stems: Sequence[str]
     synonyms: Set[str]
     role: Literal["content", "generic", "hint"]
 
     @property
     def is_light(self) -> bool:
-        return bool(compile_template("<light_verbs>").fullmatch(" ".join(self.words)))
+        return bool(compile_template("<light_verbs>").fullmatch(" ".join(self.stems)))
 
     def match_sentence(self, sentence: Sentence) -> MatchLevel:
-        if all(contains_phrase(sentence.search_text, word) for word in self.words):
+        if all(contains_phrase(sentence.search_text, word) for word in self.stems):
             return MatchLevel.LITERAL
         has_synonym = any(contains_phrase(sentence.search_text, phrase) for phrase in self.synonyms)
         return MatchLevel.SYNONYM if has_synonym else MatchLevel.NONE
@@ -80,13 +80,13 @@ def list_terms(question: Question) -> Iterator[Term]:
     # The 4 of "my 4 year old" must not rank "every 4 hours" above "not for children under 6".
     text = question.remove_matches(AGE_TEMPLATE).text
     for phrase in dict.fromkeys(compile_template(build_term_template()).findall(text)):
-        words, synonyms = phrase.split(), load_synonyms().get(phrase, set())
-        if content_words.intersection(words):
-            yield Term(list_significant_words(phrase) or words, synonyms, "content")
-        elif phrase in generic_words or len(words) > 1:
+        stems, synonyms = phrase.split(), load_synonyms().get(phrase, set())
+        if content_words.intersection(stems):
+            yield Term(list_significant_words(phrase) or stems, synonyms, "content")
+        elif phrase in generic_words or len(stems) > 1:
             yield Term([phrase], synonyms, "generic")
         elif phrase in hint_words or synonyms:
-            yield Term(words, synonyms, "hint")
+            yield Term(stems, synonyms, "hint")
 
 
 def has_answer_type(passage: Passage, answer_type: AnswerType | None, *, is_named: bool) -> bool:
@@ -232,8 +232,8 @@ class SentenceSearch:
         # The name follows "Yours sincerely,".
         if first.text.endswith(","):
             return True
-        words = list_content_words(normalize_text(second.undated_text))
-        return bool(first.times and second.times) or not any(map(str.isalpha, words))
+        stems = list_content_words(normalize_text(second.undated_text))
+        return bool(first.times and second.times) or not any(map(str.isalpha, stems))
 
 
 def remove_repetitions(sentences: Sequence[Sentence]) -> list[Sentence]:

@@ -58,11 +58,10 @@ class Sentence:
     @cached_property
     def search_text(self) -> str:
         """The normalized text and context, with a name for each type of value in the text."""
-        folded_text = fold_text(self.text)
         values_by_name = {
             "address": is_address(fold_text(self.undated_text)),
-            "email address": find_emails(folded_text),
-            "website": find_websites(folded_text),
+            "email address": self.emails,
+            "website": find_websites(fold_text(self.text)),
             "telephone number": self.phone_number,
             "until": any(span.end_time for span in self.time_spans),
         }
@@ -104,6 +103,14 @@ class Sentence:
             if has_label or PHONE_FORMAT_PATTERN.fullmatch(match[0]):
                 return match[0]
         return None
+
+    @property
+    def voice_number(self) -> str | None:
+        return self.phone_number if self.phone_number and not self.matches("^<fax>") else None
+
+    @property
+    def emails(self) -> list[str]:
+        return find_emails(fold_text(self.text))
 
     def matches(self, template: str) -> bool:
         return bool(compile_template(template).search(self.search_text))

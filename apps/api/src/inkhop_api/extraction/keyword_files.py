@@ -8,8 +8,9 @@ KEYWORDS_DIRECTORY = Path(__file__).parent / "keywords"
 
 
 @cache
-def read_lists(path: Path) -> dict[str, list[str]]:
-    return tomllib.loads(path.read_text(encoding="utf-8"))
+def read_lists(path: Path | str) -> dict[str, list[str]]:
+    """A relative `path` is in `KEYWORDS_DIRECTORY`."""
+    return tomllib.loads((KEYWORDS_DIRECTORY / path).read_text(encoding="utf-8"))
 
 
 @cache

@@ -85,6 +85,9 @@ class Vocabulary:
     def has_match(self, folded_text: str, template: str) -> bool:
         return bool(self.compile_template(template).search(folded_text))
 
+    def has_full_match(self, folded_text: str, template: str) -> bool:
+        return bool(self.compile_template(template).fullmatch(folded_text))
+
     def count_keywords(self, folded_text: str, *list_names: str) -> int:
         """Return the number of distinct phrases of the lists in `folded_text`."""
         return len(set(self.get_pattern(*list_names).findall(folded_text)))

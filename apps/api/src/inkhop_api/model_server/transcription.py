@@ -22,5 +22,5 @@ class ModelTranscriptionEngine:
     def __init__(self, client: ModelClient) -> None:
         self._client = client
 
-    async def transcribe_speech(self, samples: Samples, locale: str | None) -> Transcript:
+    async def transcribe_speech(self, samples: Samples) -> Transcript:
         return Transcript(await self._client.transcribe_wav(encode_wav(samples)))

@@ -18,7 +18,7 @@ class BuiltinTranscriptionEngine:
     def __init__(self) -> None:
         self._process_slot = Semaphore(1)
 
-    async def transcribe_speech(self, samples: Samples, locale: str | None) -> Transcript:
+    async def transcribe_speech(self, samples: Samples) -> Transcript:
         if self._process_slot.statistics().tasks_waiting >= MAX_WAITING_JOB_COUNT:
             raise create_busy_error("the job queue is full")
         await self._process_slot.acquire()

@@ -34,6 +34,7 @@ class TranscribeReply(ApiModel):
 async def transcribe_audio(
     engines: EnginesDependency,
     audio: Annotated[UploadFile, File()],
+    # Part of the API, although neither engine reads it.
     locale: Annotated[LocaleTag | None, Form()] = None,
 ) -> TranscribeReply:
     """Transcribe a spoken question from an M4A, WebM or WAV file."""
@@ -43,7 +44,7 @@ async def transcribe_audio(
         text, is_uncertain, is_truncated = (
             Transcript("")
             if speech is None
-            else await engines.transcription.transcribe_speech(speech, locale)
+            else await engines.transcription.transcribe_speech(speech)
         )
     if not any(character.isalnum() for character in text):
         raise InvalidInputError("no_speech_found", "audio contains no speech")

@@ -23,21 +23,21 @@ SYMBOLS: dict[Role | None, str] = {
     **dict.fromkeys(CONNECTIVE_ROLES, "c"),
 }
 DEFAULT_SYMBOL = "w"
-WORDS = "[swc#]*"
+TERMS = "[swc#]*"
 COMPLEMENTS = "[swc#V]*P?"
 
 # A command is written as its `topic`, then "please", the negation, the verb and the remainder.
 COMMAND_FRAMES = (
     f"(?P<topic>[swc#A]*)P?[NX]?P?V{COMPLEMENTS}",  # En caso de incendio no use el ascensor
     f"(?P<topic>)P?VN{COMPLEMENTS}",  # Ne touchez pas les fruits
-    f"(?P<topic>)P?V{WORDS}(Ns?|X(c{WORDS})?)P?",  # Pisar el césped está prohibido
+    f"(?P<topic>)P?V{TERMS}(Ns?|X(c{TERMS})?)P?",  # Pisar el césped está prohibido
 )
 # Im Brandfall Aufzug nicht benutzen. The noun of "De winkel sluit om zes uur" is no object.
 VERB_FINAL_FRAME = (
-    f"(?!w+Vc)(?P<topic>{WORDS}A|{WORDS}(?=P)|s*)P?{WORDS}([NX]{WORDS})?V[NX]?P?(c{WORDS})?"
+    f"(?!w+Vc)(?P<topic>{TERMS}A|{TERMS}(?=P)|s*)P?{TERMS}([NX]{TERMS})?V[NX]?P?(c{TERMS})?"
 )
 # 请勿向窗外抛物
-CHINESE_FRAME = f"(?P<topic>{WORDS}A?)(P?[NX]|P|(?<=A)){WORDS}V{COMPLEMENTS}"
+CHINESE_FRAME = f"(?P<topic>{TERMS}A?)(P?[NX]|P|(?<=A)){TERMS}V{COMPLEMENTS}"
 # Two negations, a negated "must", a passive, and a clause that is cut off after "with" or "and".
 AMBIGUOUS_PATTERN = re.compile("[NX].*[NX]|A.*N.*V|AA.*V|cP?$")
 # Other languages mark the object of these verbs with an adposition: "pisar na grama".

@@ -79,9 +79,9 @@ def estimate_priors(tokens: Sequence[Token], hint: Language | None) -> dict[Lang
     """Score each language from 0 to 1 by the letters of `tokens` that its vocabulary covers."""
     if hint:
         return {language: float(language is hint) for language in LANGUAGES}
-    words = {token.folded for token in tokens if token.folded.isalpha()}
+    folded_tokens = {token.folded for token in tokens if token.folded.isalpha()}
     letter_counts = {
-        language: sum(map(len, load_phrase_index(language).stems_by_word.keys() & words))
+        language: sum(map(len, load_phrase_index(language).stems_by_word.keys() & folded_tokens))
         for language in LANGUAGES
     }
     max_letter_count = max(*letter_counts.values(), 1)

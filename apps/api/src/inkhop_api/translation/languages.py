@@ -26,8 +26,8 @@ class Language:
     def is_head_first(self) -> bool:
         return self.modifier_link is not None
 
-    def join_words(self, *words: str) -> str:
-        return self.word_separator.join(words)
+    def join_words(self, *texts: str) -> str:
+        return self.word_separator.join(texts)
 
 
 def create_stemmer(suffix_pattern: str, *substitutions: tuple[str, str]) -> Callable[[str], str]:

@@ -21,6 +21,7 @@ from inkhop_api.chat.schemas import ChatAction, ChatActionType, ChatReply
 from inkhop_api.chat.search import SentenceSearch
 from inkhop_api.chat.sentences import Sentence
 from inkhop_api.chat.topics import FieldTopic
+from inkhop_api.extraction.values.capitalization import capitalize_initial
 from inkhop_api.extraction.vocabulary import COMMON_VOCABULARY
 
 TEMPLATES_BY_ACTION_TYPE: dict[ChatActionType, str] = {
@@ -134,7 +135,7 @@ def create_reminder(question: Question, capture: Capture) -> ChatAction | None:
     """Return None if the requested time is not understood, repeats or has passed."""
     moment, rest = parse_requested_moment(question, capture)
     task = TASK_PATTERN.search(rest.source_text)
-    title = task[1][0].upper() + task[1][1:] if task else None
+    title = capitalize_initial(task[1]) if task else None
     offset, text = parse_duration(normalize_text(TASK_PATTERN.sub("", rest.source_text)))
     rest = rest.replace_text(text).remove_matches("<create_reminder|command_words>")
     if len(moment.weekdays) > 1 or rest.matches("<repetitions>"):

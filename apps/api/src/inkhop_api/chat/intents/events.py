@@ -64,7 +64,7 @@ def select_events(question: Question, schedule: list[Event], capture: Capture) -
         # The synonyms of a generic word, such as "until" for "deadline", are in every entry.
         min_level = MatchLevel.SYNONYM if term.role == "content" else MatchLevel.LITERAL
         matches = [event for event in events if term.match_sentence(event.sentence) >= min_level]
-        if matches or set(term.words).intersection(rest.content_words):
+        if matches or set(term.stems).intersection(rest.content_words):
             events, is_named = matches, True
 
     if is_relative:

@@ -74,7 +74,7 @@ def find_topics(
 ) -> list[FieldTopic]:
     """Return the topics of `answer_type` whose keywords account for `question`."""
 
-    def find_words(template: str) -> set[str]:
+    def find_stems(template: str) -> set[str]:
         return set(" ".join(compile_template(template).findall(question.text)).split())
 
     if question.matches(PAYMENT_DETAILS_TEMPLATE):
@@ -86,24 +86,24 @@ def find_topics(
     topics = [
         topic for topic in capture.topics if not answer_type or topic.value_type in value_types
     ]
-    matches = {topic: find_words(topic.keyword_template) for topic in topics}
+    matches = {topic: find_stems(topic.keyword_template) for topic in topics}
     # "Email address" does not also ask for the address.
     named_topics = [
         topic
-        for topic, words in matches.items()
-        if words and not any(words < other_words for other_words in matches.values())
+        for topic, stems in matches.items()
+        if stems and not any(stems < other_stems for other_stems in matches.values())
     ]
     if named_topics:
-        matched_words = (find_words(topic.any_keyword_template) for topic in named_topics)
-        return [] if set(question.content_words).difference(*matched_words) else named_topics
+        matched_stems = (find_stems(topic.any_keyword_template) for topic in named_topics)
+        return [] if set(question.content_words).difference(*matched_stems) else named_topics
 
-    word_counts = {}
+    ranks = {}
     for topic in topics:
-        words = find_words(topic.any_keyword_template)
+        stems = find_stems(topic.any_keyword_template)
         is_default = answer_type in topic.default_for
-        if (words or is_default) and words.issuperset(question.significant_words):
-            word_counts[topic] = (len(words), is_default)
-    return [topic for topic, count in word_counts.items() if count == max(word_counts.values())]
+        if (stems or is_default) and stems.issuperset(question.significant_words):
+            ranks[topic] = (len(stems), is_default)
+    return [topic for topic, rank in ranks.items() if rank == max(ranks.values())]
 
 
 def describe_fields(

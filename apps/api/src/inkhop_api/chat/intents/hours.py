@@ -58,7 +58,7 @@ def select_periods(rest: Question, capture: Capture, *, is_parking: bool) -> lis
     """Return the periods that have the content words of `rest`, or else the general ones."""
     periods = read_periods(capture.sentences)
     if rest.content_words:
-        terms = [term for term in list_terms(rest) if set(term.words) & set(rest.content_words)]
+        terms = [term for term in list_terms(rest) if set(term.stems) & set(rest.content_words)]
         return [
             period
             for period in periods

@@ -14,6 +14,7 @@ from inkhop_api.chat.question import Question
 from inkhop_api.chat.replies import decline_question
 from inkhop_api.chat.restrictions import classify_dish, parse_restrictions
 from inkhop_api.chat.schemas import ChatReply
+from inkhop_api.extraction.values.capitalization import capitalize_initial
 
 COMPARISON_TEMPLATE = "<lowest_price|highest_price|price_difference>"
 LIMIT_TEMPLATE = f"<under|up_to|over> (?:[€$£¥] )?({NUMBER})"
@@ -97,4 +98,4 @@ def describe_limit(
     condition = " and ".join(conditions)
     if not dishes:
         return f"I can't see any {condition}."
-    return format_list(f"{condition[0].upper()}{condition[1:]}:", format_dishes(dishes))
+    return format_list(f"{capitalize_initial(condition)}:", format_dishes(dishes))

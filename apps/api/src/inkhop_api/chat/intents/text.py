@@ -20,8 +20,6 @@ from inkhop_api.chat.schemas import ChatAction, ChatReply
 from inkhop_api.chat.search import DURATION_TEMPLATE, SentenceSearch, has_answer_type
 from inkhop_api.chat.sentences import Sentence
 from inkhop_api.extraction.dates.time_spans import measure_duration_minutes
-from inkhop_api.extraction.values.web_addresses import find_emails
-from inkhop_api.text_folding import fold_text
 
 MAX_LISTED_SENTENCE_COUNT = 15
 
@@ -87,10 +85,9 @@ def answer_search_question(question: Question, capture: Capture) -> ChatReply | 
 
 
 def suggest_contact_action(sentence: Sentence) -> ChatAction | None:
-    if sentence.phone_number and not sentence.matches("^<fax>"):
-        return ChatAction(type="call", recipient=sentence.phone_number)
-    emails = find_emails(fold_text(sentence.text))
-    return ChatAction(type="email", recipient=emails[0]) if emails else None
+    if sentence.voice_number:
+        return ChatAction(type="call", recipient=sentence.voice_number)
+    return ChatAction(type="email", recipient=sentence.emails[0]) if sentence.emails else None
 
 
 def describe_time_range(sentences: Sequence[Sentence], capture: Capture) -> str | None:

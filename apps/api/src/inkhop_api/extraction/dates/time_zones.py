@@ -9,7 +9,7 @@ from babel.core import get_global
 
 from inkhop_api.extraction.dates.time_spans import find_times
 from inkhop_api.extraction.field_values import FieldValue
-from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
+from inkhop_api.extraction.keyword_files import read_lists
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.rows import Row
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
@@ -22,7 +22,7 @@ TIME_ZONE_WEIGHTS = {
 }
 
 COUNTRIES_BY_ZONE: dict[str, str] = dict(get_global("zone_territories"))
-NAMES_BY_ZONE = read_lists(KEYWORDS_DIRECTORY / "time_zones.toml")
+NAMES_BY_ZONE = read_lists("time_zones.toml")
 ZONE_NAME = build_phrase_pattern(
     fold_text(name) for names in NAMES_BY_ZONE.values() for name in names
 )

@@ -7,6 +7,7 @@ from itertools import groupby, pairwise
 
 from inkhop_api.extraction.layout.columns import split_blocks
 from inkhop_api.extraction.layout.page import Layout
+from inkhop_api.extraction.layout.paragraphs import group_runs
 from inkhop_api.extraction.line import WIDE_CHARACTER_PATTERN, Line, join_lines
 
 # Distances in line heights.
@@ -132,14 +133,13 @@ def split_marker(text: str) -> tuple[str, str]:
     return "", text
 
 
+def share_left_edge(upper: Line, lower: Line) -> bool:
+    return abs(lower.left - upper.left) <= MAX_LEFT_EDGE_OFFSET * lower.height
+
+
 def find_indented_lines(lines: list[Line]) -> set[Line]:
     """Return the runs of equally indented lines, which are lists whose bullets OCR dropped."""
-    runs = [lines[:1]]
-    for upper, lower in pairwise(lines):
-        if abs(lower.left - upper.left) <= MAX_LEFT_EDGE_OFFSET * lower.height:
-            runs[-1].append(lower)
-        else:
-            runs.append([lower])
+    runs = group_runs(lines, share_left_edge)
     min_indent, max_indent = LIST_INDENT_RANGE
     return {
         line

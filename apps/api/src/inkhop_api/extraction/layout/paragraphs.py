@@ -1,10 +1,11 @@
 """Reassembly of the headings and paragraphs that OCR splits into words and lines."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import replace
 from functools import cached_property
 from statistics import fmean
+from typing import TypeVar
 
 from inkhop_api.extraction.layout.page import Continues, Layout, follow_lines
 from inkhop_api.extraction.layout.rows import LineGroup, Row
@@ -18,6 +19,9 @@ MIN_HEIGHT_RATIO = 0.75
 MAX_CJK_TOKEN_LENGTH = 3
 MIN_SENTENCE_TOKEN_COUNT = 12
 MIN_SENTENCE_LOWER_CASE_COUNT = 5
+
+
+ItemT = TypeVar("ItemT")
 
 
 class Paragraph(LineGroup):
@@ -64,16 +68,24 @@ def are_parts_of_one_phrase(left: Line, right: Line) -> bool:
     return right.left - left.right <= max_gap and have_similar_size(left, right) and not is_vertical
 
 
+def group_runs(
+    items: Iterable[ItemT], continues: Callable[[ItemT, ItemT], bool]
+) -> list[list[ItemT]]:
+    """Return `items` as runs in which each item continues the one before it."""
+    runs: list[list[ItemT]] = []
+    for item in items:
+        if runs and continues(runs[-1][-1], item):
+            runs[-1].append(item)
+        else:
+            runs.append([item])
+    return runs
+
+
 def merge_adjacent_lines(layout: Layout) -> Layout:
     """Return `layout` with the close, equally sized lines of each row joined."""
     rows = []
     for row in layout.rows:
-        phrases = [[row.lines[0]]]
-        for line in row.lines[1:]:
-            if are_parts_of_one_phrase(phrases[-1][-1], line):
-                phrases[-1].append(line)
-            else:
-                phrases.append([line])
+        phrases = group_runs(row.lines, are_parts_of_one_phrase)
         rows.append(Row([join_lines(tokens) if tokens[1:] else tokens[0] for tokens in phrases]))
     return replace(layout, rows=rows)
 

@@ -9,11 +9,12 @@ import airportsdata
 from babel import Locale
 
 from inkhop_api.extraction.field_values import FieldValue
-from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
+from inkhop_api.extraction.keyword_files import read_lists
 from inkhop_api.extraction.ranking import Candidate, rank_candidates
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
+CITY_NAMES_BY_CODE = read_lists("airport_cities.toml")
 CITY_ZONE_WEIGHTS = {
     "prior": 0.5,
     "is_named_after_city": 3.0,
@@ -29,11 +30,6 @@ class Airport(NamedTuple):
 
 
 @cache
-def load_city_names() -> dict[str, list[str]]:
-    return read_lists(KEYWORDS_DIRECTORY / "airport_cities.toml")
-
-
-@cache
 def load_airports() -> dict[str, Airport]:
     """Return the airports by IATA code."""
     return {
@@ -41,7 +37,7 @@ def load_airports() -> dict[str, Airport]:
             record["name"],
             record["city"],
             record["tz"],
-            is_international="International" in record["name"] or code in load_city_names(),
+            is_international="International" in record["name"] or code in CITY_NAMES_BY_CODE,
         )
         for code, record in airportsdata.load("IATA").items()
     }
@@ -58,7 +54,7 @@ def load_airports_by_city() -> dict[tuple[str, ...], list[Airport]]:
         airports_by_city[tokenize_name(airport.city)].append(airport)
     return airports_by_city | {
         tokenize_name(name): [load_airports()[code]]
-        for code, names in load_city_names().items()
+        for code, names in CITY_NAMES_BY_CODE.items()
         for name in names
     }
 

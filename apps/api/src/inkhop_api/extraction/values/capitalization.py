@@ -14,6 +14,10 @@ ORDINAL_PATTERN = re.compile(r"[0-9]+(?:st|nd|rd|th)")
 CODE_PATTERN = re.compile(r"(?!(?:st|rd|dr|mrs?|ltd|blvd)$)[b-df-hj-np-tv-xz]+|.*[0-9].*")
 
 
+def capitalize_initial(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
 def restore_case(text: str) -> str:
     """Return `text` in title case if it is all capitals, and otherwise unchanged."""
     has_only_capitals = all(character.isupper() for character in text if character.isalpha())

@@ -8,7 +8,7 @@ import phonenumbers
 from babel import Locale
 from babel.core import get_global
 
-from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
+from inkhop_api.extraction.keyword_files import read_lists
 from inkhop_api.extraction.values.locale_tags import get_territory
 from inkhop_api.extraction.values.web_addresses import find_explicit_addresses, get_top_level_domain
 from inkhop_api.text_folding import fold_text
@@ -16,7 +16,7 @@ from inkhop_api.text_folding import fold_text
 # Each marker ends in an empty group that is named after its country.
 MARKERS = "|".join(
     f"(?:{marker})(?P<{country}{index}>)"
-    for country, markers in read_lists(KEYWORDS_DIRECTORY / "countries.toml").items()
+    for country, markers in read_lists("countries.toml").items()
     for index, marker in enumerate(markers)
 )
 MARKER_PATTERN = re.compile(rf"(?<![a-zα-ωа-џ0-9])(?:{MARKERS})(?![a-zα-ωа-џ0-9])", re.MULTILINE)
@@ -29,7 +29,7 @@ COUNTRIES_BY_PLACE_NAME = {
     **{fold_text(name): country for country, name in Locale("en").territories.items()},
     **{
         fold_text(name): country
-        for country, names in read_lists(KEYWORDS_DIRECTORY / "places.toml").items()
+        for country, names in read_lists("places.toml").items()
         for name in names
     },
 }

@@ -9,12 +9,12 @@ from typing import Self
 
 from babel.numbers import get_currency_precision
 
-from inkhop_api.extraction.keyword_files import KEYWORDS_DIRECTORY, read_lists
+from inkhop_api.extraction.keyword_files import read_lists
 
 
 def load_currencies_by_mark() -> dict[str, list[str]]:
     currencies_by_mark = defaultdict(list)
-    for currency, marks in read_lists(KEYWORDS_DIRECTORY / "currencies.toml").items():
+    for currency, marks in read_lists("currencies.toml").items():
         for mark in (currency, *marks):
             currencies_by_mark[mark].append(currency)
     return dict(currencies_by_mark)

@@ -19,14 +19,14 @@ def split_payload(payload: str, line_count: int) -> list[str]:
     return (lines + [""] * line_count)[:line_count]
 
 
-def parse_epc_code(payload: str, _context: CaptureContext) -> FieldValues | None:
+def parse_epc_code(payload: str, context: CaptureContext) -> FieldValues | None:
     tag, *_, payee, account, amount, _, reference, message = split_payload(payload, EPC_LINE_COUNT)
     if tag != "BCD" or not account:
         return None
     return create_field_values(payee, account, amount[3:], amount[:3], reference or message)
 
 
-def parse_swiss_code(payload: str, _context: CaptureContext) -> FieldValues | None:
+def parse_swiss_code(payload: str, context: CaptureContext) -> FieldValues | None:
     lines = split_payload(payload, SWISS_LINE_COUNT)
     tag, _, _, account, _, payee, *_, reference, message = lines
     if tag != "SPC" or not account:

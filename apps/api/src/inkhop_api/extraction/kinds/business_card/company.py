@@ -128,7 +128,7 @@ def is_confirmed(card: Card, folded_text: str) -> bool:
 
 
 def is_generic(card: Card, folded_text: str) -> bool:
-    return bool(card.vocabulary.compile_template(GENERIC_TEMPLATE).fullmatch(folded_text))
+    return card.vocabulary.has_full_match(folded_text, GENERIC_TEMPLATE)
 
 
 def is_misread(card: Card, segment: Segment) -> bool:

@@ -30,11 +30,10 @@ WRAP_TEMPLATE = rf"(?:[,/-]|{CONNECTOR}|<business_card.title_modifiers>)\n|\n{CO
 def extract_job_title(
     card: Card, name: FieldValue[str | None], company: FieldValue[str | None]
 ) -> FieldValue[str | None]:
-    wrap_pattern = card.vocabulary.compile_template(WRAP_TEMPLATE)
     wrapped_segments = [
         join_segment(upper, lower)
         for upper, lower in card.stacked_pairs
-        if wrap_pattern.search(f"{upper.folded_text}\n{lower.folded_text}")
+        if card.vocabulary.has_match(f"{upper.folded_text}\n{lower.folded_text}", WRAP_TEMPLATE)
     ]
     inline_segments = [item for item in split_at_job_titles(card) if item.lines == name.lines]
     candidates = [

@@ -179,8 +179,7 @@ def collect_evidence(
 
 def read_label(number: PrintedNumber, layout: Layout) -> str | None:
     for name in LABEL_NAMES:
-        pattern = layout.vocabulary.compile_template(rf"<business_card.{name}_labels>\D{{0,12}}$")
-        if pattern.search(number.label):
+        if layout.vocabulary.has_match(number.label, rf"<business_card.{name}_labels>\D{{0,12}}$"):
             return name
     return None
 

@@ -70,8 +70,7 @@ def is_composer(line: Line, vocabulary: Vocabulary) -> bool:
 
 
 def is_status(line: Line, vocabulary: Vocabulary) -> bool:
-    pattern = vocabulary.compile_template(STATUS_TEMPLATE)
-    return bool(pattern.fullmatch(line.folded_text))
+    return vocabulary.has_full_match(line.folded_text, STATUS_TEMPLATE)
 
 
 def find_timestamp_offsets(layout: Layout) -> dict[Line, int]:

@@ -41,6 +41,7 @@ MIN_LARGE_WRITING_HEIGHT_FRACTION = 0.03
 
 # "To do", "Weekend to-do list" or "Tasks for Monday", but not "What to do in a fire".
 LIST_HEADING_TEMPLATE = r"(?!what|how)(?:\S+ ){0,2}<document.list_headings>(?: \S+){0,2}\W{0,3}"
+TASK_TEMPLATE = r"^\W{0,4}<document.task_verbs>|<document.final_task_verbs>$"
 
 
 def collect_evidence(layout: Layout) -> Evidence:
@@ -73,20 +74,14 @@ def parse_document(page_layout: Layout, context: CaptureContext) -> FieldValues:
 
 
 def has_list_heading(layout: Layout) -> bool:
-    pattern = layout.vocabulary.compile_template(LIST_HEADING_TEMPLATE)
     line = layout.lines[0]
-    return (
-        bool(pattern.fullmatch(line.folded_text))
-        and can_be_title(line)
-        and not is_task(line, layout)
-    )
+    is_heading = layout.vocabulary.has_full_match(line.folded_text, LIST_HEADING_TEMPLATE)
+    return is_heading and can_be_title(line) and not is_task(line, layout)
 
 
 def is_task(line: Line, layout: Layout) -> bool:
-    pattern = layout.vocabulary.compile_template(
-        r"^\W{0,4}<document.task_verbs>|<document.final_task_verbs>$"
-    )
-    return bool(pattern.search(line.folded_text)) and not line.text.endswith(".")
+    has_verb = layout.vocabulary.has_match(line.folded_text, TASK_TEMPLATE)
+    return has_verb and not line.text.endswith(".")
 
 
 def is_task_list(layout: Layout) -> bool:

@@ -20,6 +20,7 @@ from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import merge_adjacent_lines
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, Evidence, rank_candidates
+from inkhop_api.extraction.values.capitalization import capitalize_initial
 from inkhop_api.schemas import ApiModel
 
 EVIDENCE_WEIGHTS = {
@@ -67,7 +68,7 @@ def parse_medicine(pack_layout: Layout, context: CaptureContext) -> FieldValues:
         "strength": extract_strength(layout, name.lines, statement_lines),
         "instructions": join_directions(statements),
         "warnings": [
-            create_field_value(statement.text[0].upper() + statement.text[1:], statement.lines)
+            create_field_value(capitalize_initial(statement.text), statement.lines)
             for statement in statements
             if statement.section == "warnings" and statement.is_whole
         ],

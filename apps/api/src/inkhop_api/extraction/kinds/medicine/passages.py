@@ -145,7 +145,7 @@ def is_unmarked_item(previous: Passage | None, text: str, vocabulary: Vocabulary
     has_opener = vocabulary.starts_with_keyword(fold_text(text), "medicine.item_openers")
     has_verb = vocabulary.starts_with_keyword(fold_text(text), "medicine.instruction_verbs")
     is_same_case = text[0].islower() == previous.parts[0][0].islower()
-    return bool(is_list_heading and has_opener) or bool(
+    return (is_list_heading and has_opener) or (
         follows_item and not has_bullet and is_same_case and (has_opener or has_verb)
     )
 

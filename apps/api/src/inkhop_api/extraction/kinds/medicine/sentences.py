@@ -98,7 +98,7 @@ def is_list_heading(passage: Passage, vocabulary: Vocabulary) -> bool:
         return True
     is_open = not (passage.is_list_item or SENTENCE_END_PATTERN.search(text))
     is_warning = vocabulary.has_match(text, WARNING_TEMPLATE)
-    return is_open and bool(is_warning or is_unfinished(text, vocabulary))
+    return is_open and (is_warning or is_unfinished(text, vocabulary))
 
 
 def split_sentences(passage: Passage, vocabulary: Vocabulary) -> Iterator[Sentence]:

@@ -49,18 +49,18 @@ def collect_text_evidence(cell: Cell, vocabulary: Vocabulary) -> Evidence:
         len(tokens) > MAX_NAME_TOKEN_COUNT,
         bool(SENTENCE_END_PATTERN.search(cell.line.text)),
     )
-    connector = vocabulary.get_pattern("menu.connectors").match(fold_text(cell.label))
+    has_connector = vocabulary.starts_with_keyword(fold_text(cell.label), "menu.connectors")
     return {
         "capitalized_share": sum(not token.islower() for token in tokens) / max(len(tokens), 1),
         "description_markers": sum(description_markers),
-        "starts_with_connector": bool(connector),
+        "starts_with_connector": has_connector,
     }
 
 
 def continues_name(name: str, text: str, vocabulary: Vocabulary) -> bool:
     """Return whether `text`, in the line below `name`, is the rest of that name."""
     is_cut_off = vocabulary.has_match(fold_text(name), r" (?:<menu.connectors>|&)$")
-    return bool(is_cut_off) or (name.isupper() and text.isupper() and text.count(" ") <= 1)
+    return is_cut_off or (name.isupper() and text.isupper() and text.count(" ") <= 1)
 
 
 def split_name(text: str, vocabulary: Vocabulary) -> tuple[str, str]:

@@ -94,7 +94,7 @@ def is_daily(days: DayRange, span: TimeSpan) -> bool:
 
 POSTER = KindDefinition(
     name="poster",
-    description="A poster, an invitation or a ticket for one event",
+    description="A poster or an invitation for one event",
     field_model=EventFields,
     evidence_weights=EVIDENCE_WEIGHTS,
     parse_layout=parse_poster,

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
+from functools import partial
 from typing import NamedTuple
 
 from inkhop_api.extraction.dates.date_patterns import RANGE_CONNECTOR
@@ -10,6 +11,7 @@ from inkhop_api.extraction.dates.event_days import EventDayReader
 from inkhop_api.extraction.dates.mentions import RowMention, find_time_mentions
 from inkhop_api.extraction.dates.time_spans import TimeSpan
 from inkhop_api.extraction.field_values import FieldValue
+from inkhop_api.extraction.layout.paragraphs import group_runs
 from inkhop_api.extraction.line import Line
 from inkhop_api.extraction.ranking import Candidate, rank_candidates, scale_count
 from inkhop_api.extraction.vocabulary import Vocabulary
@@ -36,7 +38,7 @@ def rank_times(reader: EventDayReader, day_line: Line) -> FieldValue[EventTimes 
     layout, vocabulary = reader.layout, reader.layout.vocabulary
     mentions = find_time_mentions(layout)
     candidates = []
-    for group in group_continuations(mentions, vocabulary):
+    for group in group_runs(mentions, partial(is_continuation, vocabulary=vocabulary)):
         first, times = group[0], join_times(group, reader)
         row_count = abs(layout.get_row_index(first.lines[0]) - layout.get_row_index(day_line))
         evidence = {
@@ -69,18 +71,6 @@ def is_doors_time(
         for other in mentions
         if other.row is mention.row
     )
-
-
-def group_continuations(
-    mentions: Sequence[RowMention[TimeSpan]], vocabulary: Vocabulary
-) -> list[list[RowMention[TimeSpan]]]:
-    groups: list[list[RowMention[TimeSpan]]] = []
-    for mention in mentions:
-        if groups and is_continuation(groups[-1][-1], mention, vocabulary):
-            groups[-1].append(mention)
-        else:
-            groups.append([mention])
-    return groups
 
 
 def is_continuation(

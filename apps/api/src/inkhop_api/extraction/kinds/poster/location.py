@@ -162,7 +162,7 @@ def are_one_location(upper: Segment, lower: Segment, vocabulary: Vocabulary) -> 
     if lower.field_name or lower.is_beside_date or ":" in lower.line.folded_text:
         return False
     is_incomplete = upper.field_name == "location" or any(
-        map(vocabulary.get_pattern("poster.venues").fullmatch, texts)
+        vocabulary.is_keyword(text, "poster.venues") for text in texts
     )
     return is_address(lower.folded_text.partition(",")[0]) or (
         is_incomplete and is_wrapped(upper.line, lower.line)

@@ -51,8 +51,8 @@ def extract_notes(
 
 def list_lines_before_caption(layout: Layout, assigned_lines: Collection[Line]) -> list[Line]:
     """In a screenshot of a social network, a caption may follow the last of `assigned_lines`."""
-    control_pattern = layout.vocabulary.get_pattern("poster.app_controls")
-    if not any(control_pattern.fullmatch(line.folded_text) for line in layout.lines):
+    texts = (line.folded_text for line in layout.lines)
+    if not any(layout.vocabulary.is_keyword(text, "poster.app_controls") for text in texts):
         return layout.lines
     bottom = max((line.bottom for line in assigned_lines), default=0)
     return list(takewhile(lambda line: line.top < bottom or not starts_caption(line), layout.lines))

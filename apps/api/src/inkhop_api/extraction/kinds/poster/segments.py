@@ -88,7 +88,6 @@ def split_at_dates(text: str, vocabulary: Vocabulary) -> list[str]:
 def is_content(text: str, vocabulary: Vocabulary) -> bool:
     """False for a web address, a lone weekday, and a button of the app that shows the poster."""
     folded_text = fold_text(text)
-    pattern = vocabulary.compile_template(NON_CONTENT_TEMPLATE)
     return sum(map(str.isalpha, text)) > 1 and not (
-        has_web_address(folded_text) or pattern.fullmatch(folded_text)
+        has_web_address(folded_text) or vocabulary.has_full_match(folded_text, NON_CONTENT_TEMPLATE)
     )

@@ -104,7 +104,7 @@ def parse_receipt(layout: Layout, context: CaptureContext) -> FieldValues:
 
 RECEIPT = KindDefinition(
     name="receipt",
-    description="A receipt or an invoice",
+    description="A receipt, or an invoice that has been paid",
     field_model=ReceiptFields,
     evidence_weights=EVIDENCE_WEIGHTS,
     collect_evidence=collect_evidence,

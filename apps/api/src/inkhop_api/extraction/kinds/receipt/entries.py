@@ -103,8 +103,8 @@ def is_decimal_amount(number: PrintedAmount, row: Row, vocabulary: Vocabulary) -
     if number.has_decimals or (number.currency_mark and not number.currency_mark.isupper()):
         return number.has_decimals or not FUEL_PRICE_PATTERN.search(row.text, 0, number.end)
     label = row.folded_text[: number.start].strip(" :")
-    total_pattern = vocabulary.get_pattern("receipt.total", "receipt.final_total")
-    return number.end == len(row.text) and bool(total_pattern.fullmatch(label))
+    is_total = vocabulary.is_keyword(label, "receipt.total", "receipt.final_total")
+    return is_total and number.end == len(row.text)
 
 
 def is_whole_amount(number: PrintedAmount, row: Row, vocabulary: Vocabulary) -> bool:

@@ -28,6 +28,7 @@ MIN_PART_LENGTH = 4
 MAX_BOILERPLATE_SHARE = 0.4
 
 INTRODUCTION_TEMPLATE = r"<receipt.greetings>|^\W?<receipt.merchant_labels> ?[:\]]"
+HEADING_TEMPLATE = r"(?:<receipt.greetings>|<receipt.merchant_labels>)\W*$"
 # A leading tax identifier, or a branch, an address or a registration number and all that follows.
 IDENTIFIER_PATTERN = re.compile(
     r"^\w+:? ?[0-9][0-9./-]{9,} "
@@ -87,12 +88,10 @@ def list_source_lines(layout: Layout) -> list[Line]:
 
 def is_introduced(line: Line, layout: Layout) -> bool:
     """Return whether a greeting or a label such as "Sold by" precedes the name in `line`."""
-    compile_template, upper = layout.vocabulary.compile_template, layout.find_line_above(line)
-    heading_pattern = compile_template(r"(?:<receipt.greetings>|<receipt.merchant_labels>)\W*$")
-    return bool(
-        compile_template(INTRODUCTION_TEMPLATE).search(line.folded_text)
-        or (upper and heading_pattern.search(upper.folded_text))
-    )
+    if layout.vocabulary.has_match(line.folded_text, INTRODUCTION_TEMPLATE):
+        return True
+    upper = layout.find_line_above(line)
+    return upper is not None and layout.vocabulary.has_match(upper.folded_text, HEADING_TEMPLATE)
 
 
 def read_name(line: Line, vocabulary: Vocabulary) -> str:

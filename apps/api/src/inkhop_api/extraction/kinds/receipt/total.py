@@ -96,7 +96,7 @@ def group_possible_totals(entries: list[Entry]) -> dict[Decimal, list[Entry]]:
 def is_refund(layout: Layout, entries: list[Entry]) -> bool:
     header_rows = layout.rows[: layout.rows.index(entries[0].row)] if entries else []
     headings = (row.folded_text.strip("*-=#<>[] ") for row in header_rows)
-    if any(map(layout.vocabulary.get_pattern("receipt.refund").fullmatch, headings)):
+    if any(layout.vocabulary.is_keyword(heading, "receipt.refund") for heading in headings):
         return True
     totals = [entry for entry in entries if entry.role in TOTAL_ROLES and entry.value]
     refunds = {entry.value for entry in entries if entry.role is Role.REFUND and entry.value}

@@ -25,6 +25,7 @@ LIST_SEPARATOR = f"(?:, ?|{LIST_CONNECTOR})(?:<weekday>[ .]{{0,2}})?"
 LEADING_DAYS_TEMPLATE = f"{NUMBER_START}(?:{DAY}{ORDINAL}{LIST_SEPARATOR}){{1,9}}$"
 TRAILING_DAYS_TEMPLATE = f"(?:{LIST_SEPARATOR}{DAY}{NOT_A_TIME}{ORDINAL}(?! ?[-/]| <month>)){{1,9}}"
 MONTH_HEADING_TEMPLATE = "<month>(?: 20[0-9]{2})?"
+WEEKDAY_HEADING_TEMPLATE = r"<full_weekday>|<weekday>(?=\W*(?:[0-9]|$))"
 BARE_DAYS_TEMPLATE = (
     rf"(?:<weekday>\W{{0,2}})?{DAY}{NOT_A_TIME}{ORDINAL}(?: ?- ?{DAY}{NOT_A_TIME}{ORDINAL})?"
     r"(?=\W+(?!<month>)\w)"
@@ -63,12 +64,13 @@ def find_listed_days(reader: EventDayReader) -> list[RowMention[ListedDays]]:
 
 def find_days_under_months(reader: EventDayReader) -> Iterator[RowMention[EventDays]]:
     """Yield the days of a calendar that names each month once, as a heading."""
-    compile_template = reader.layout.vocabulary.compile_template
+    vocabulary = reader.layout.vocabulary
+    days_pattern = vocabulary.compile_template(BARE_DAYS_TEMPLATE)
     month_text = None
     for row in reader.layout.rows:
-        if compile_template(MONTH_HEADING_TEMPLATE).fullmatch(row.folded_text):
+        if vocabulary.has_full_match(row.folded_text, MONTH_HEADING_TEMPLATE):
             month_text = row.folded_text
-        elif month_text and (match := compile_template(BARE_DAYS_TEMPLATE).match(row.folded_text)):
+        elif month_text and (match := days_pattern.match(row.folded_text)):
             for days in reader.find_days(f"{match[0]} {month_text}"):
                 yield RowMention(days, row, *match.span())
         elif not month_text and re.fullmatch(DAY, row.lines[0].text):
@@ -95,10 +97,8 @@ def is_issue_date(mention: RowMention[EventDays], layout: Layout) -> bool:
 
 def is_overall_range(days: ListedDays, other_mentions: Sequence[RowMention[ListedDays]]) -> bool:
     """True for the dates of a whole conference, which its day headings repeat."""
-    first_day, last_day = (
-        days.ranges[0].first_day,
-        days.ranges[-1].last_day or days.ranges[-1].first_day,
-    )
+    first_day = days.ranges[0].first_day
+    last_day = days.ranges[-1].last_day or days.ranges[-1].first_day
     other_days = {mention.value.ranges[0].first_day for mention in other_mentions}
     contained_day_count = sum(first_day <= day <= last_day for day in other_days)
     return first_day < last_day and contained_day_count > len(other_days) / 2
@@ -128,10 +128,7 @@ def find_weekday_headings(
     """Yield the weekdays that start a row, as days of the week that begins on `first_day`."""
     vocabulary = layout.vocabulary
     for row in layout.rows:
-        if match := vocabulary.compile_template(
-            "<full_weekday>|<weekday>(?=\\W*(?:[0-9]|$))"
-        ).match(row.folded_text):
-            day = add_days(
-                first_day, (vocabulary.parse_number("weekday", match[0]) - first_day.weekday()) % 7
-            )
+        if match := vocabulary.compile_template(WEEKDAY_HEADING_TEMPLATE).match(row.folded_text):
+            weekday = vocabulary.parse_number("weekday", match[0])
+            day = add_days(first_day, (weekday - first_day.weekday()) % 7)
             yield RowMention(ListedDays((DayRange(day),), is_ambiguous), row, *match.span())

@@ -15,6 +15,7 @@ from inkhop_api.extraction.layout.labels import MAX_MENTION_COUNT
 from inkhop_api.extraction.layout.page import Layout
 from inkhop_api.extraction.layout.paragraphs import group_paragraphs, is_sentence
 from inkhop_api.extraction.layout.rows import Row
+from inkhop_api.extraction.values.capitalization import capitalize_initial
 from inkhop_api.extraction.vocabulary import Vocabulary
 from inkhop_api.text_folding import fold_text
 
@@ -90,7 +91,3 @@ def read_subject(sentence: str, vocabulary: Vocabulary) -> tuple[str | None, str
         else:
             titles.append(capitalize_initial(part[subject.start(1) : subject.end(1)]))
     return next(iter(titles), None), next(iter(locations), None)
-
-
-def capitalize_initial(text: str) -> str:
-    return text[:1].upper() + text[1:]

@@ -1,4 +1,4 @@
-"""Router stickers and Wi-Fi signs."""
+"""The name, the password and the security of a network."""
 
 import re
 from collections.abc import Iterator, Sequence
