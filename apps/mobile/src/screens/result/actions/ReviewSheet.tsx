@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
-import { DOUBLE_TAP_INTERVAL_MS, DoubleTapGuard } from '@/components/DoubleTapGuard';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { spacing } from '@/theme/metrics';
@@ -27,15 +27,6 @@ export function ReviewSheet({
   children,
 }: ReviewSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const confirmReview = useEffectEvent(onConfirm);
-
-  // The sheet outlasts a double tap, whose second tap would run the card's action under the button.
-  useEffect(() => {
-    if (!isConfirming) return undefined;
-    const timer = setTimeout(() => confirmReview(), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [isConfirming]);
 
   return (
     <Sheet onClose={onClose}>
@@ -48,12 +39,7 @@ export function ReviewSheet({
       <ScrollView keyboardShouldPersistTaps="handled">
         <DoubleTapGuard style={styles.content}>{children}</DoubleTapGuard>
       </ScrollView>
-      <Button
-        {...button}
-        isBusy={isConfirming}
-        onPress={() => setIsConfirming(true)}
-        style={styles.button}
-      />
+      <Button {...button} onPress={onConfirm} style={styles.button} />
     </Sheet>
   );
 }
