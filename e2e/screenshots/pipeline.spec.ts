@@ -74,6 +74,7 @@ test('a corrupt row and missing images', async ({ app, page }) => {
   await app.stubApi({ kind: 'receipt' });
   await app.captureCard('receipt');
   await app.executeSql("UPDATE captures SET edits = '{'");
+  await app.ignoreErrorReports();
   await page.reload();
   await app.openTab('History');
   await app.pressButton(/Caffè Lumina/);

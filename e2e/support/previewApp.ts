@@ -171,8 +171,10 @@ export class PreviewApp {
   /** Writes screenshots/<name>/<width>-<theme>.png for three phone sizes, both themes and large text. */
   async saveScreenshots(name: string) {
     for (const { width, height, colorScheme, fontScale } of SCREENSHOT_VARIANTS) {
-      await this.page.setViewportSize({ width, height });
+      // React Native for Web misses a change of theme in the same frame as a resize.
       await this.page.emulateMedia({ colorScheme });
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+      await this.page.setViewportSize({ width, height });
       await this.setFontScale(fontScale);
       await this.page.waitForTimeout(ANIMATION_DURATION_MS);
       await this.page.screenshot({

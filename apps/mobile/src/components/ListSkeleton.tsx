@@ -7,12 +7,17 @@ import { Skeleton } from './Skeleton';
 
 const TITLE_WIDTHS = ['62%', '48%', '70%', '55%', '42%'] as const;
 
+type ListSkeletonProps = {
+  /** The height of the search field or the summary above the rows. */
+  headerHeight?: number;
+};
+
 /** Stands in for a tab's list until its first page has loaded. */
-export function ListSkeleton(): ReactNode {
+export function ListSkeleton({ headerHeight = sizes.touchTarget }: ListSkeletonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('history.loading')} style={styles.list}>
-      <Skeleton width="100%" height={sizes.touchTarget} borderRadius={radii.card} />
+      <Skeleton width="100%" height={headerHeight} borderRadius={radii.card} />
       {TITLE_WIDTHS.map((titleWidth) => (
         <View key={titleWidth} style={styles.row}>
           <Skeleton

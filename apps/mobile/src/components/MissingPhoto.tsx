@@ -13,7 +13,7 @@ export function MissingPhoto({ color }: { color: ForegroundColor }): ReactNode {
   return (
     <View style={styles.area}>
       <Icon name="mediaImage" size={iconSizes.placeholder} color={color} />
-      <AppText variant="meta" color={color} align="center">
+      <AppText variant="metaStrong" color={color} align="center">
         {t('result.photoMissing')}
       </AppText>
     </View>

@@ -3,13 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
-import { getRowValueVariant } from '@/theme/typography';
 import type { ForegroundColor } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 import { useHasLargeText } from './useHasLargeText';
+import { typesetValue } from './valueTypesetting';
+
+/** In points: the screen's width that a value cannot use, and an average character of an email. */
+const ROW_CHROME_WIDTH = { regular: 146, largeText: 74 };
+const CHARACTER_WIDTH = 9.2;
 
 export type ValueRowProps = Omit<RowProps, 'children'> & {
   icon?: IconName;
@@ -44,18 +48,21 @@ export function ValueRow({
   reservedWidth = 0,
   ...rowProps
 }: ValueRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
+  const valueWidth = width - ROW_CHROME_WIDTH[hasLargeText ? 'largeText' : 'regular'];
+  const { text, variant } = typesetValue(value, valueWidth / (CHARACTER_WIDTH * fontScale));
   const hasLabel = value !== '' || isLabelPersistent;
   const details = (
     <>
       {hasLabel && (
         <AppText
-          variant={getRowValueVariant(value, fontScale)}
+          aria-label={value || placeholder}
+          variant={variant}
           color={value ? 'textPrimary' : 'textTertiary'}
           numberOfLines={maxLineCount}
         >
-          {value || placeholder}
+          {text || placeholder}
         </AppText>
       )}
       {hint !== undefined && (

@@ -64,17 +64,6 @@ export type TextVariant = keyof typeof typography;
 
 const MAX_SHORT_BODY_LENGTH = 400;
 
-const MAX_STRONG_VALUE_LENGTH = 100;
-/** The characters in one line of a row's value, on a narrow phone at the default text size. */
-const VALUE_LINE_LENGTH = 22;
-
-/** Notes are set in the regular weight, and a long email or code in a size that keeps it whole. */
-export function getRowValueVariant(value: string, fontScale: number): TextVariant {
-  if (value.length > MAX_STRONG_VALUE_LENGTH) return 'longBody';
-  const isUnbreakable = /^[!-~]+$/.test(value);
-  return isUnbreakable && value.length * fontScale > VALUE_LINE_LENGTH ? 'chip' : 'bodyStrong';
-}
-
 /** Several paragraphs are easier to read in the regular weight. */
 export function getBodyVariant(text: string): TextVariant {
   return text.length > MAX_SHORT_BODY_LENGTH ? 'longBody' : 'body';

@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   overlay: { position: 'absolute', top: '45%', left: 0, right: 0 },
   message: {
     flexGrow: 1,
-    flexBasis: '50%',
+    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.itemGap,

@@ -39,6 +39,8 @@ export const checklist = {
     tickedCount_one: '1 ticked',
     tickedCount_other: '{{count}} ticked',
     addedCount: '{{count}} in your calendar',
+    emptyTitle: 'No dates yet',
+    emptyMessage: 'Add one, or retake the photo from closer.',
     undated: 'No date yet',
     untitled: 'New event',
     allDay: 'All day',

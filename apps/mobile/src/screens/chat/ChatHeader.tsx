@@ -7,6 +7,7 @@ import { CaptureThumbnail } from '@/components/CaptureThumbnail';
 import { IconButton } from '@/components/IconButton';
 import { BackButton } from '@/components/ScreenHeader';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { Capture } from '@/domain/capture';
 import { getLanguageName } from '@/i18n/languageNames';
 import { useRuntime } from '@/state/RuntimeContext';
@@ -36,16 +37,21 @@ function SpeakerToggle(): ReactNode {
 export function ChatHeader({ capture }: { capture: Capture }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const kind = t(`kinds.${capture.kind}.name`);
   return (
     <View style={styles.header}>
       <BackButton />
-      <CaptureThumbnail capture={capture} size={sizes.headerButton} />
+      {!hasLargeText && <CaptureThumbnail capture={capture} size={sizes.headerButton} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="section" numberOfLines={1}>
           {getEntryTitle(capture)}
         </AppText>
-        <AppText variant="meta" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant={hasLargeText ? 'metaStrong' : 'meta'}
+          color="textSecondary"
+          numberOfLines={1}
+        >
           {capture.sourceLang
             ? t('chat.subtitle', { kind, language: getLanguageName(capture.sourceLang) })
             : kind}

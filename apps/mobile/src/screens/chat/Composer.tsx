@@ -7,7 +7,6 @@ import { AppTextInput } from '@/components/AppTextInput';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
 import { useSaveErrorHandler } from '@/components/toast/useSaveErrorHandler';
-import { useHasLargeText } from '@/components/useHasLargeText';
 import { useChatDraft } from '@/state/useChatDraft';
 import type { ChatThread } from '@/state/useChatThread';
 import { sizes, spacing } from '@/theme/metrics';
@@ -27,7 +26,6 @@ type ComposerProps = { captureId: string; thread: ChatThread; voiceInput: VoiceI
 export function Composer({ captureId, thread, voiceInput }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
   const handleSaveError = useSaveErrorHandler();
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useChatDraft(captureId);
@@ -67,7 +65,7 @@ export function Composer({ captureId, thread, voiceInput }: ComposerProps): Reac
             ref={inputRef}
             label={t('chat.question')}
             placeholder={t(isDenied ? 'chat.typingOnlyPlaceholder' : 'chat.placeholder')}
-            variant={hasLargeText ? 'small' : 'body'}
+            variant="body"
             value={draft}
             onChangeText={setDraft}
             onFocus={voiceInput.clearProblem}

@@ -22,6 +22,8 @@ import { ExpenseRow } from './ExpenseRow';
 import { ReportButton } from './ReportButton';
 import { SummaryCard } from './SummaryCard';
 
+const SUMMARY_SKELETON_HEIGHT = 220;
+
 function EmptyExpenses({ onAddExpense }: { onAddExpense: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -66,7 +68,11 @@ export function ExpensesScreen({
   if (!monthRange || !summary || !expenses) {
     return (
       <Screen header={<TabHeader title={title} />}>
-        {monthRange === null ? <EmptyExpenses onAddExpense={addExpense} /> : <ListSkeleton />}
+        {monthRange === null ? (
+          <EmptyExpenses onAddExpense={addExpense} />
+        ) : (
+          <ListSkeleton headerHeight={SUMMARY_SKELETON_HEIGHT} />
+        )}
       </Screen>
     );
   }

@@ -80,7 +80,7 @@ export function ReportSummary({ report, pageCount, onPreview }: ReportSummaryPro
         !isShortScreen && styles.tallPanel,
       ]}
     >
-      <View style={!hasLargeText && styles.totalsColumn}>
+      <View style={hasLargeText ? styles.totalsBlock : styles.totalsColumn}>
         <Totals report={report} />
       </View>
       <ScalePressable aria-label={t('report.preview', { pages })} onPress={onPreview}>
@@ -124,6 +124,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   totalsColumn: { flex: 1 },
+  totalsBlock: { alignSelf: 'stretch' },
   totals: { gap: spacing.xs },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   badge: {

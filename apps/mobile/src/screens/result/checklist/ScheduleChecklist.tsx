@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/api/generated';
+import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { type DayGroup, groupEntriesByDay } from '@/domain/checklist/scheduleEditing';
 import { getEntryPath } from '@/domain/checklist/scheduleEntries';
@@ -39,6 +40,13 @@ export function ScheduleChecklist(): ReactNode {
 
   return (
     <>
+      {groups.length === 0 && (
+        <Notice
+          icon="calendarPlus"
+          title={t('checklist.schedule.emptyTitle')}
+          message={t('checklist.schedule.emptyMessage')}
+        />
+      )}
       {groups.map(({ date, entryKeys }) => (
         <ChecklistGroup key={date ?? 'undated'} heading={formatHeading(date)}>
           {entryKeys.map((key) =>

@@ -9,7 +9,7 @@ import type { FieldId } from '@/domain/fields/descriptors';
 import { isValueUncertain } from '@/domain/fields/editing';
 import { isEditedInCard } from '@/domain/fields/focusOrder';
 import { formatFieldValue } from '@/i18n/fieldText';
-import { sizes } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { useCard, useEditorPath } from '../card/CardContext';
 import { FieldRow } from './FieldRow';
@@ -55,7 +55,7 @@ export function SplitRow({ fieldIds }: { fieldIds: [FieldId, FieldId] }): ReactN
   return (
     <View style={styles.row}>
       <View style={styles.left}>
-        <FieldRow path={leftPath} />
+        <FieldRow path={leftPath} style={styles.leftRow} />
       </View>
       <View style={styles.divider} />
       <View style={styles.right}>
@@ -69,6 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
   // Aligned at the top, so that both labels share a baseline if one value wraps.
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   left: { flex: 1 },
+  leftRow: { paddingRight: spacing.sm },
   divider: { alignSelf: 'stretch', width: sizes.hairline, backgroundColor: colors.divider },
   right: { width: '47%' },
 }));

@@ -12,6 +12,7 @@ import { PageSwitcher } from '@/components/PageThumbnail';
 import { Pill } from '@/components/Pill';
 import { StackHeader } from '@/components/ScreenHeader';
 import { useBottomInset } from '@/components/useBottomInset';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import type { PagePhoto } from '@/domain/capture';
 import { type FieldPath, getValueKey } from '@/domain/fields/fieldPath';
 import { findLabelledLine, getPickedText } from '@/domain/fields/pickedText';
@@ -30,6 +31,8 @@ function SelectionBar({ path, lineCount, text, onUse }: SelectionBarProps): Reac
   const styles = useStyles();
   const field = useFieldName(path);
   const icon = useFieldIcon(path.fieldId);
+  const hasLargeText = useHasLargeText();
+  const valueVariant = text ? 'bodyStrong' : 'small';
   const emptyMessage = t(`result.picker.${lineCount > 0 ? 'noValue' : 'noSelection'}`, {
     field: field.toLowerCase(),
   });
@@ -43,7 +46,7 @@ function SelectionBar({ path, lineCount, text, onUse }: SelectionBarProps): Reac
           </AppText>
         </View>
         <AppText
-          variant={text ? 'bodyStrong' : 'small'}
+          variant={hasLargeText ? 'chip' : valueVariant}
           color="onCamera"
           numberOfLines={2}
           style={styles.value}
@@ -86,6 +89,7 @@ type LinePickerProps = {
 export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.xs);
   const field = useFieldName(path).toLowerCase();
   const capture = useCard((shownCapture) => shownCapture);
@@ -137,7 +141,7 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
         center={
           <AppText
             role="heading"
-            variant="section"
+            variant={hasLargeText ? 'headerLabel' : 'section'}
             color="onCamera"
             align="center"
             style={styles.title}
@@ -165,7 +169,12 @@ export function LinePicker({ path, photos, onPick, onSkip, onClose }: LinePicker
           )
         }
       />
-      <AppText variant="small" color="onCamera" align="center" style={styles.instruction}>
+      <AppText
+        variant={hasLargeText ? 'chip' : 'small'}
+        color="onCamera"
+        align="center"
+        style={styles.instruction}
+      >
         {t('result.picker.instruction', { field })}
       </AppText>
       <SelectableLines

@@ -62,7 +62,7 @@ export function PanelField({
       style={[styles.field, { alignItems: FLEX_ALIGNMENTS[align] }]}
     >
       {overline !== undefined && (
-        <AppText variant="overline" color={tone}>
+        <AppText variant="overline" color={tone} align={align}>
           {overline}
         </AppText>
       )}

@@ -18,6 +18,8 @@ import { AddPageButton } from '../pages/AddPageButton';
 
 const OUTLINE_WIDTH = 4;
 const MIN_PANEL_HEIGHT = { regular: sizes.resultPanel, withHighlight: 208, shortScreen: 148 };
+/** In a taller panel, the corners of a tilted photo would reach its edges. */
+const MAX_PHOTO_PANEL_HEIGHT = 380;
 
 /** The cutout, or else the photo with the same outline. Pressing it opens the photo. */
 export function Subject({ tilt }: { tilt: `${number}deg` }): ReactNode {
@@ -86,7 +88,9 @@ export function SubjectPanel({ isCompact = false, children }: SubjectPanelProps)
   const isShortScreen = useIsShortScreen();
   const minHeight = MIN_PANEL_HEIGHT[isShortScreen || isCompact ? 'shortScreen' : tallScreenLayout];
   return (
-    <TintedPanel style={[styles.row, hasHighlight && styles.highlightRow, { minHeight }]}>
+    <TintedPanel
+      style={[styles.row, hasHighlight ? styles.highlightRow : styles.photoRow, { minHeight }]}
+    >
       {children}
       <Subject tilt={hasHighlight ? '5deg' : '-4deg'} />
       <AddPageButton
@@ -108,6 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexGrow: 1, flexDirection: 'row' },
   // The subject is tilted, so its corner reaches into the gap.
   highlightRow: { gap: spacing.xl },
+  photoRow: { maxHeight: MAX_PHOTO_PANEL_HEIGHT },
   column: { justifyContent: 'center', minWidth: '36%', maxWidth: '60%' },
   subject: { flex: 1 },
   bounds: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },

@@ -35,9 +35,11 @@ const MAX_LARGE_VALUE_LENGTH = 5;
 /** Both codes have one size. The largest does not fit with a wide letter, as in WAW. */
 function useCodeVariant(): TextVariant {
   const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const hasWideLetter = useCard((capture) =>
     AIRPORT_FIELD_IDS.some((fieldId) => /[MW]/i.test(getDraftText(capture, { fieldId }))),
   );
+  if (hasWideLetter && hasLargeText) return 'screenTitle';
   return hasWideLetter || width / fontScale < MIN_LARGE_CODE_SCREEN_WIDTH ? 'total' : 'airportCode';
 }
 

@@ -8,19 +8,25 @@ import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { useCopyText } from '@/components/toast/useCopyText';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { sizes, spacing } from '@/theme/metrics';
 
 /** The text that the phone's own recognizer read. */
 export function PhoneText({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
   const copyText = useCopyText();
+  const hasLargeText = useHasLargeText();
 
   if (text === '') return <Notice icon="smartphoneDevice" title={t('pending.saved.noText')} />;
   return (
     <Card>
       <View style={styles.header}>
         <Icon name="smartphoneDevice" color="textSecondary" />
-        <AppText role="heading" variant="bodyStrong" style={styles.heading}>
+        <AppText
+          role="heading"
+          variant={hasLargeText ? 'chip' : 'bodyStrong'}
+          style={styles.heading}
+        >
           {t('result.notices.readOnPhone')}
         </AppText>
         <Pill

@@ -49,6 +49,6 @@ export function FallbackPills({ onEnterDetails }: { onEnterDetails: () => void }
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', gap: spacing.sm },
-  pill: { flex: 1 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pill: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -152,6 +152,6 @@ const styles = StyleSheet.create({
   },
   status: { flexDirection: 'row' },
   footer: { gap: spacing.sm },
-  pills: { flexDirection: 'row', gap: spacing.sm },
-  pill: { flex: 1 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pill: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });
