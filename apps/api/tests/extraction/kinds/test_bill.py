@@ -73,6 +73,19 @@ def test_a_utility_bill_gives_every_payment_detail(extract_text):
     }
 
 
+def test_a_payee_is_flagged_if_the_website_belongs_to_another_name(extract_text):
+    reply = extract_text(f"{INVOICE}    Birch Joinery\n    www.birchjoinery.com")
+
+    assert "merchant" in reply["uncertainFields"]
+    assert reply["alternatives"]["merchant"][0] == "Birch Joinery"
+
+
+def test_a_payee_with_its_own_website_is_not_flagged(extract_text):
+    reply = extract_text(f"{INVOICE}    www.alder-tools.com")
+
+    assert "merchant" not in reply["uncertainFields"]
+
+
 def test_the_reminder_is_offered_before_the_expense(extract_text):
     actions = extract_text(WATER_BILL)["suggestedActions"]
 

@@ -86,3 +86,9 @@ def test_the_label_of_a_neighboring_column_is_not_the_location(read_poster):
     text = "# Art Night\nVENUE           DATE           TIME\nMenara Alder    14 May 2027    7pm"
 
     assert read_poster(text)["location"] == "Menara Alder"
+
+
+def test_a_title_is_flagged_if_a_connector_stands_beside_it(extract_text):
+    reply = extract_text("# of    Lanterns\nSaturday 23 January, 19:30\nPier Hall", "poster")
+
+    assert (reply["fields"]["title"], "title" in reply["uncertainFields"]) == ("Lanterns", True)

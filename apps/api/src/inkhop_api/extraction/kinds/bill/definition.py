@@ -14,10 +14,10 @@ from inkhop_api.extraction.kinds.bill.identifiers import (
     extract_reference,
     find_identifiers,
 )
+from inkhop_api.extraction.kinds.bill.payee import extract_payee
 from inkhop_api.extraction.kinds.definition import KindDefinition
 from inkhop_api.extraction.kinds.receipt.category import infer_category
 from inkhop_api.extraction.kinds.receipt.entries import read_entries
-from inkhop_api.extraction.kinds.receipt.merchant import extract_merchant
 from inkhop_api.extraction.kinds.receipt.purchase_date import (
     extract_purchase_date,
     list_date_readings,
@@ -84,7 +84,7 @@ def parse_bill(layout: Layout, context: CaptureContext) -> FieldValues:
     currency = extract_currency(layout, context)
     entries = read_entries(layout, currency.value)
     total = extract_total(layout, entries)
-    payee = extract_merchant(layout)
+    payee = extract_payee(layout)
     dates = list_date_readings(layout, context, currency)
     other_dates = [reading for reading in dates if "bill.due_labels" not in reading.labels]
     issue_date = extract_purchase_date(other_dates, today)

@@ -84,12 +84,21 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
                 **collect_text_evidence(layout, run),
             }
             text = restore_case(" ".join(segment.text for segment in run)).removesuffix(".")
-            is_guess = may_be_unread and not evidence["has_label"]
+            is_incomplete = any(is_beside_connector(layout, line) for line in stack[start:end])
+            is_guess = (may_be_unread or is_incomplete) and not evidence["has_label"]
             yield Candidate(text, stack[start:end], evidence, is_guess=is_guess)
 
 
 def is_logo(line: Line) -> bool:
     return has_low_confidence(line) and line.column_count < TYPICAL_COLUMN_COUNTS.start
+
+
+def is_beside_connector(layout: Layout, line: Line) -> bool:
+    """Staggered lettering sets a word such as "of" in a smaller size beside the rest."""
+    left_line = layout.find_line_left_of(line)
+    return bool(
+        left_line and layout.vocabulary.is_keyword(left_line.folded_text, "poster.connectors")
+    )
 
 
 def measure_title_similarity(layout: Layout, line: Line, title_log_size: float) -> float:
