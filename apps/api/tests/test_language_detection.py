@@ -41,6 +41,12 @@ def test_one_foreign_keyword_does_not_add_its_language():
     assert "sv" not in detect_languages(text).possible
 
 
+def test_an_abbreviation_is_no_evidence_of_a_second_language():
+    text = "Corner Diner\nMoms Meatloaf 4.00\nMed Fries 2.00\nTotal 6.00"
+
+    assert detect_languages(text).possible == {"en"}
+
+
 def test_a_bilingual_text_has_both_languages():
     text = "Merci de votre visite, à bientôt\nMontant à payer\nZwischensumme\nRückgeld"
 

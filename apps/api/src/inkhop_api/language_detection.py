@@ -22,6 +22,8 @@ MIN_MAIN_PROBABILITY = 0.5
 MIN_POSSIBLE_PROBABILITY = 0.1
 # One such token is often a coincidence, as the Swedish "moms" is on an English receipt.
 MIN_SECOND_LANGUAGE_KEYWORD_COUNT = 2
+# A shorter token is often an abbreviation, as the Danish "med" is in "Med Fries".
+MIN_DISTINCTIVE_BYTE_COUNT = 4
 # Each language lengthens every keyword pattern, and so the time to compile and to match it.
 MAX_POSSIBLE_LANGUAGE_COUNT = 5
 
@@ -77,7 +79,10 @@ def detect_languages(text: str) -> DetectedLanguages:
     possible |= {code for code in keywords if probabilities[code] >= MIN_POSSIBLE_PROBABILITY}
     for code in sorted(keywords, key=lambda code: -len(keywords[code])):
         own_keywords = keywords[code].difference(*(keywords.get(known, ()) for known in possible))
-        if len(own_keywords) >= MIN_SECOND_LANGUAGE_KEYWORD_COUNT:
+        long_keyword_count = sum(
+            len(keyword.encode()) >= MIN_DISTINCTIVE_BYTE_COUNT for keyword in own_keywords
+        )
+        if long_keyword_count >= MIN_SECOND_LANGUAGE_KEYWORD_COUNT:
             possible.add(code)
 
     main = max(probabilities, key=lambda code: probabilities[code])
