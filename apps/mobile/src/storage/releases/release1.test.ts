@@ -1,44 +1,21 @@
 /** Opens the data that release 1.0.0 stored. Every later release must pass these tests. */
-import { readFileSync } from 'node:fs';
-
 import { listExchanges } from '@/domain/chatMessage';
 import { getCardFields, getCardTitle } from '@/domain/fields/cardValues';
 import { getRemainingCaptureCount } from '@/domain/quota';
 import { getActionState } from '@/workflows/actions/runAction';
-import { createFakeServices } from '@dev/fakes/createFakeServices';
-import { createInMemorySqlConnection } from '@dev/fakes/storage';
-import storedItems from '@dev/testing/releases/1.0.0/storedItems.json';
-import { launchRuntime } from '@dev/testing/runtime';
-import { findCapture } from './captures';
-import { listChatMessages } from './chatMessages';
-import { ROW_ID } from './database';
-import { findExpense } from './expenses';
-import { FIRST_HISTORY_CURSOR, listHistoryPage, readHistoryOverview } from './history';
-import { findNote } from './notes';
-import { captures } from './schema';
+import { openRelease } from '@dev/testing/openRelease';
+import { findCapture } from '../captures';
+import { listChatMessages } from '../chatMessages';
+import { findExpense } from '../expenses';
+import { FIRST_HISTORY_CURSOR, listHistoryPage, readHistoryOverview } from '../history';
+import { findNote } from '../notes';
 
-const DATABASE_PATH = `${__dirname}/../../../../dev/testing/releases/1.0.0/inkhop.db`;
 const UNDECIDED_ID = 'f7fe5739-6be0-42b9-8787-93f4986e6c2f';
 
-async function openRelease() {
-  const fakes = await createFakeServices({ isOnline: false });
-  const connection = await createInMemorySqlConnection(readFileSync(DATABASE_PATH));
-  fakes.services.openSqlConnection = async () => connection;
-  Object.entries(storedItems).forEach(([key, value]) => fakes.storedItems.set(key, value));
-  await fakes.services.fileStore.storeTemporaryFile(
-    fakes.imaging.createPhoto({}),
-    `captures/${UNDECIDED_ID}.jpg`,
-  );
-  const { runtime } = await launchRuntime(fakes);
-  const idRows = await runtime.database.runQuery((builder) =>
-    builder.select({ id: captures.id }).from(captures).orderBy(ROW_ID),
-  );
-  const rows = await Promise.all(idRows.map(({ id }) => findCapture(runtime.database, id)));
-  return { ...runtime, rows, findCard: (kind) => rows.find((row) => row.kind === kind) };
-}
+const openFirstRelease = () => openRelease('1.0.0', [`captures/${UNDECIDED_ID}.jpg`]);
 
 test('every capture has its title, or its status', async () => {
-  const { rows } = await openRelease();
+  const { rows } = await openFirstRelease();
 
   expect(
     rows.map((row) => getCardTitle(row) || row.state.pendingReason || row.state.status),
@@ -63,14 +40,14 @@ test('every capture has its title, or its status', async () => {
 });
 
 test('the undecided photo leaves the backups, with its text', async () => {
-  const { database, services } = await openRelease();
+  const { database, services } = await openFirstRelease();
 
   expect(await services.fileStore.listFiles()).toEqual([`blocked/${UNDECIDED_ID}.jpg`]);
   expect((await findCapture(database, UNDECIDED_ID)).textLines).toEqual([]);
 });
 
 test('the edits apply', async () => {
-  const { findCard } = await openRelease();
+  const { findCard } = await openFirstRelease();
 
   expect(getCardFields(findCard('receipt')).total).toBe('25.40');
   expect(getCardFields(findCard('businessCard')).phones).toEqual([
@@ -80,7 +57,7 @@ test('the edits apply', async () => {
 });
 
 test('each of the seven actions is still done', async () => {
-  const { rows, settings } = await openRelease();
+  const { rows, settings } = await openFirstRelease();
 
   const states = rows.flatMap((row) =>
     Object.keys(row.completedActions).map((type) => getActionState(row, type, settings.getState())),
@@ -90,7 +67,7 @@ test('each of the seven actions is still done', async () => {
 });
 
 test('the expense is linked to its receipt', async () => {
-  const { database, findCard } = await openRelease();
+  const { database, findCard } = await openFirstRelease();
   const { id, completedActions } = findCard('receipt');
 
   expect(await findExpense(database, completedActions.logExpense.targetId)).toMatchObject({
@@ -103,7 +80,7 @@ test('the expense is linked to its receipt', async () => {
 });
 
 test('History finds a card by the name of its kind, and shows its key value', async () => {
-  const { database } = await openRelease();
+  const { database } = await openFirstRelease();
 
   const filter = { scope: 'all', query: 'receipt' } as const;
   const { rows } = await listHistoryPage(database, filter, '2027-01-09', FIRST_HISTORY_CURSOR);
@@ -112,7 +89,7 @@ test('History finds a card by the name of its kind, and shows its key value', as
 });
 
 test('History has the agendas of the events', async () => {
-  const { database } = await openRelease();
+  const { database } = await openFirstRelease();
 
   const { agendas } = await readHistoryOverview(database, '2027-01-09');
 
@@ -120,7 +97,7 @@ test('History has the agendas of the events', async () => {
 });
 
 test('the note has its body', async () => {
-  const { database, findCard } = await openRelease();
+  const { database, findCard } = await openFirstRelease();
 
   const note = await findNote(database, findCard('whiteboard').completedActions.saveNote.targetId);
 
@@ -128,7 +105,7 @@ test('the note has its body', async () => {
 });
 
 test('the menu has its translation and its chat', async () => {
-  const { database, findCard } = await openRelease();
+  const { database, findCard } = await openFirstRelease();
   const { id, translation } = findCard('menu');
 
   expect(translation.blocks[0]).toEqual({
@@ -141,7 +118,7 @@ test('the menu has its translation and its chat', async () => {
 });
 
 test('the settings, the quota and the plan are kept', async () => {
-  const { settings, quota, entitlement, services } = await openRelease();
+  const { settings, quota, entitlement, services } = await openFirstRelease();
 
   expect(settings.getState()).toMatchObject({
     installId: '0b0f6d1c-6a51-4c0e-9d0a-3f1e5b7c2a90',
