@@ -2,6 +2,8 @@
  * An edit replaces a whole list or text, and would hide what a later page adds to it. So the
  * entries and paragraphs that a page adds or removes are applied to the edit too.
  */
+import isDeepEqual from 'fast-deep-equal';
+
 import type { Capture } from '../capture';
 import type { FieldDescriptor, ListEntry } from '../fields/descriptors';
 import { getListEntries } from '../fields/drafts';
@@ -135,7 +137,7 @@ export function rebaseInput(
   current: Pick<Capture, 'kind' | 'fields'>,
 ): UserInput {
   const { kind, fields, edits, confirmedFields } = capture;
-  if (kind !== current.kind || JSON.stringify(fields) === JSON.stringify(current.fields)) {
+  if (kind !== current.kind || isDeepEqual(fields, current.fields)) {
     return { edits, confirmedFields };
   }
   if (fields === null) return { edits: extendTypedLists(capture, current.fields), confirmedFields };

@@ -17,7 +17,7 @@ test('an edit survives a restart without Done being pressed', async () => {
   expect(screen.getByText('Moss')).toBeOnTheScreen();
 });
 
-test('a keystroke re-renders its own row only', async () => {
+test('a keystroke re-renders its input, and no row', async () => {
   const { pressButton, typeText } = await renderCard('businessCard');
   await pressButton(/^Company/);
   await typeText('Company', 'M');
@@ -27,7 +27,8 @@ test('a keystroke re-renders its own row only', async () => {
   fireEvent.changeText(screen.getByLabelText('Company'), 'Mo');
   await settleApp();
 
-  expect(new Set(renderSpy.mock.calls.map(([path]) => path.fieldId))).toEqual(new Set(['company']));
+  expect(screen.getByLabelText('Company')).toHaveDisplayValue('Mo');
+  expect(renderSpy).not.toHaveBeenCalled();
 });
 
 test('an edit is shown while the database is busy', async () => {

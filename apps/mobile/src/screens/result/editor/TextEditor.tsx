@@ -18,26 +18,30 @@ import { PickFromPhotoButton } from './PickFromPhotoButton';
 import { useDraft } from './useDraft';
 import { useFieldNavigation } from './useFieldNavigation';
 
-export function TextEditor({ path, format }: { path: FieldPath; format: TextFormat }): ReactNode {
+type TextEditorProps = { path: FieldPath; format: TextFormat };
+
+type DraftInputProps = TextEditorProps & {
+  label: string;
+  error: string | undefined;
+  icon: ReactNode;
+  onSubmit: () => void;
+};
+
+/** The only part of a card that a keystroke renders. */
+function DraftInput({ path, format, label, error, icon, onSubmit }: DraftInputProps): ReactNode {
   const { t } = useTranslation();
-  const tone = useCardTone();
   const inputRef = useRef<TextInput>(null);
   const { setActivePath } = useCardEditor();
   const isActive = useActivePath((activePath) => isSamePath(activePath, path));
-  const { nextPath, confirmAndMoveTo } = useFieldNavigation(path);
-  const { label, error, hint } = useFieldDisplay(path);
   const { text, isTyping, typeText, replaceText } = useDraft(path);
   // A body uses the full width, and has too much text to clear with one tap.
   const isBody = format === 'markdown';
-  const fieldIcon = useFieldIcon(path.fieldId);
-  const icon = (path.cell && COLUMN_ICONS[path.cell.column]) ?? fieldIcon;
 
   useEffect(() => {
     if (isActive) inputRef.current?.focus();
   }, [isActive]);
 
   // These keep their identity, so that a keystroke renders the input alone.
-  const leadingIcon = useMemo(() => <Icon name={icon} color={tone} />, [icon, tone]);
   const clearButton = useMemo(
     () => (
       <IconButton
@@ -66,8 +70,8 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
         label={label}
         isFocused={isActive}
         // A half-typed value is not a mistake yet.
-        error={isTyping ? undefined : (error ?? hint)}
-        leading={!isBody && leadingIcon}
+        error={isTyping ? undefined : error}
+        leading={!isBody && icon}
         trailing={!isBody && isActive && text !== '' && clearButton}
       >
         <AppTextInput
@@ -79,11 +83,29 @@ export function TextEditor({ path, format }: { path: FieldPath; format: TextForm
           scrollEnabled={false}
           onChangeText={typeText}
           onFocus={() => setActivePath(path)}
-          onSubmitEditing={() => confirmAndMoveTo(nextPath)}
+          onSubmitEditing={onSubmit}
         />
       </InputBox>
       {isActive && suggestions}
     </>
+  );
+}
+
+export function TextEditor({ path, format }: TextEditorProps): ReactNode {
+  const tone = useCardTone();
+  const { nextPath, confirmAndMoveTo } = useFieldNavigation(path);
+  const { label, error, hint } = useFieldDisplay(path);
+  const fieldIcon = useFieldIcon(path.fieldId);
+  const iconName = (path.cell && COLUMN_ICONS[path.cell.column]) ?? fieldIcon;
+  return (
+    <DraftInput
+      path={path}
+      format={format}
+      label={label}
+      error={error ?? hint}
+      icon={<Icon name={iconName} color={tone} />}
+      onSubmit={() => confirmAndMoveTo(nextPath)}
+    />
   );
 }
 
