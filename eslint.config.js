@@ -7,7 +7,7 @@ const typescriptEslint = require('typescript-eslint');
 const SOURCE_DIRECTORY = 'apps/mobile/src';
 const TEST_FILES = [
   '**/*.test.{ts,tsx}',
-  'benchmarks/report.spec.ts',
+  'benchmarks/*.spec.ts',
   'benchmarks/responseTimes/**',
   'dev/testing/**',
   'e2e/**',
