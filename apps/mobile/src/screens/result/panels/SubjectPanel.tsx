@@ -112,7 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexGrow: 1, flexDirection: 'row' },
   // The subject is tilted, so its corner reaches into the gap.
   highlightRow: { gap: spacing.xl },
-  photoRow: { maxHeight: MAX_PHOTO_PANEL_HEIGHT },
+  photoRow: { gap: spacing.lg, maxHeight: MAX_PHOTO_PANEL_HEIGHT },
   column: { justifyContent: 'center', minWidth: '36%', maxWidth: '60%' },
   subject: { flex: 1 },
   bounds: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
