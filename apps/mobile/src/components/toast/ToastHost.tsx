@@ -9,6 +9,7 @@ import { CheckMark } from '../CheckMark';
 import { EnterView } from '../EnterView';
 import { Icon } from '../Icon';
 import { ScalePressable } from '../ScalePressable';
+import { useHasLargeText } from '../useHasLargeText';
 import { hideToast, type ToastAction, useToastStore } from './toastStore';
 
 const VISIBLE_DURATION_MS = 6000;
@@ -21,6 +22,7 @@ type ToastHostProps = {
 /** Draws the current toast. It takes space in the layout, so that it covers no control. */
 export function ToastHost({ isOverlay }: ToastHostProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   const toast = useToastStore((state) => (isFocused ? state.toast : null));
 
@@ -38,7 +40,11 @@ export function ToastHost({ isOverlay }: ToastHostProps): ReactNode {
   if (!toast) return null;
   return (
     <EnterView key={toast.message} style={[styles.toast, isOverlay && styles.overlay]}>
-      <Pressable role="alert" onPress={hideToast} style={styles.message}>
+      <Pressable
+        role="alert"
+        onPress={hideToast}
+        style={[styles.message, hasLargeText && styles.fullWidthMessage]}
+      >
         {toast.type === 'success' ? (
           <CheckMark />
         ) : (
@@ -93,6 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.itemGap,
     paddingVertical: spacing.sm,
   },
+  fullWidthMessage: { flexBasis: '100%' },
   actions: { flexDirection: 'row', gap: spacing.md },
   action: {
     flexDirection: 'row',
