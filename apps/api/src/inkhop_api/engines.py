@@ -14,7 +14,7 @@ from inkhop_api.config import Job, Settings
 from inkhop_api.extraction.builtin_engine import BuiltinExtractionEngine
 from inkhop_api.extraction.engine import ExtractionEngine
 from inkhop_api.model_server.chat import ModelChatEngine
-from inkhop_api.model_server.client import ModelClient, open_model_client
+from inkhop_api.model_server.client import ModelClient
 from inkhop_api.model_server.extraction import ModelExtractionEngine
 from inkhop_api.model_server.transcription import ModelTranscriptionEngine
 from inkhop_api.model_server.translation import ModelTranslationEngine
@@ -46,6 +46,9 @@ async def open_engines(settings: Settings) -> AsyncIterator[Engines]:
         create_model_engine: Callable[[ModelClient], EngineT],
     ) -> EngineT:
         if server := settings.get_model_server(job):
+            # The openai package takes 20 MB, so only a process that uses it imports it.
+            from inkhop_api.model_server.openai_client import open_model_client
+
             client = await exit_stack.enter_async_context(open_model_client(server))
             return create_model_engine(client)
         return create_builtin_engine()
