@@ -30,3 +30,9 @@ def test_a_valid_iban_outranks_a_misread_copy(read_field):
     rows = ("IBAN DE89 3704 0044 0532 0180 00", "IBAN DE89 3704 0044 0532 0130 00")
 
     assert read_field("account", *rows) == "DE89 3704 0044 0532 0130 00"
+
+
+def test_arrears_are_not_the_amount_due(read_field):
+    rows = ("Outstanding arrears  41.80", "Energy charges  120.00", "Net payable  161.80")
+
+    assert read_field("total", *rows) == "161.80"

@@ -284,3 +284,9 @@ def test_a_time_and_a_price_with_a_period_are_not_dates(extract_text):
     ]
 
     assert (fields["start"], fields["total"]) == ("2027-02-20T19:10:00", "12.05")
+
+
+def test_a_reference_that_starts_with_a_split_label_is_uncertain(extract_text):
+    reply = extract_text("RESERVATION NUM BER K7RM4P", "booking")
+
+    assert "bookingReference" in reply["uncertainFields"]

@@ -32,6 +32,8 @@ CODE_PATTERN = re.compile(r"(?=.*[0-9]).{5,}|[A-Z]{6}")
 LOCATOR_PATTERN = re.compile(r"(?=.*[0-9])(?=.*[A-Z])[A-Z0-9-]{6,16}")
 PRICE_PATTERN = re.compile(r"[0-9]+\.[0-9]{2}(?: [A-Z]{3})?")
 TRAILING_TEXT_PATTERN = re.compile(r"(?<=\S{5})(?: [A-Z]{3,}\b.*)")
+# Two words before a code are the rest of a label that OCR split, as in "NUM BER K7RM4P".
+LEADING_TOKENS_PATTERN = re.compile(r"[A-Z]+ [A-Z]+ ")
 MAX_LOCATOR_LENGTH = 10
 
 
@@ -43,7 +45,8 @@ def extract_reference(ticket: Ticket) -> FieldValue[str | None]:
             mention.value,
             [mention.line],
             collect_reference_evidence(mention),
-            is_guess=not mention.has_direct_label(*CODE_LABELS),
+            is_guess=not mention.has_direct_label(*CODE_LABELS)
+            or bool(LEADING_TOKENS_PATTERN.match(mention.value)),
             is_verified=mentions.count(mention) > 1,
         )
         for mention in mentions

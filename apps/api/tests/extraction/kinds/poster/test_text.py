@@ -92,3 +92,9 @@ def test_a_title_is_flagged_if_a_connector_stands_beside_it(extract_text):
     reply = extract_text("# of    Lanterns\nSaturday 23 January, 19:30\nPier Hall", "poster")
 
     assert (reply["fields"]["title"], "title" in reply["uncertainFields"]) == ("Lanterns", True)
+
+
+def test_one_word_of_stacked_lettering_is_an_uncertain_title(extract_text):
+    text = "# LANTERN\n## Party\n\nSaturday 23 January, 19:30\nPier Hall\nAll ages\nFree\nBring a friend"
+
+    assert "title" in extract_text(text, "poster")["uncertainFields"]

@@ -84,7 +84,13 @@ def list_title_candidates(layout: Layout, segments: Sequence[Segment]) -> Iterat
                 **collect_text_evidence(layout, run),
             }
             text = restore_case(" ".join(segment.text for segment in run)).removesuffix(".")
-            is_incomplete = any(is_beside_connector(layout, line) for line in stack[start:end])
+            # Stacked lettering sets each word of a title in a size of its own.
+            is_lone_token = " " not in text and any(
+                is_large(line, layout) for line in omitted_lines
+            )
+            is_incomplete = is_lone_token or any(
+                is_beside_connector(layout, line) for line in stack[start:end]
+            )
             is_guess = (may_be_unread or is_incomplete) and not evidence["has_label"]
             yield Candidate(text, stack[start:end], evidence, is_guess=is_guess)
 
