@@ -95,6 +95,7 @@ def test_a_title_is_flagged_if_a_connector_stands_beside_it(extract_text):
 
 
 def test_one_word_of_stacked_lettering_is_an_uncertain_title(extract_text):
-    text = "# LANTERN\n## Party\n\nSaturday 23 January, 19:30\nPier Hall\nAll ages\nFree\nBring a friend"
+    details = "Saturday 23 January, 19:30\nPier Hall\nAll ages\nFree\nBring a friend"
+    text = f"# LANTERN\n## Party\n\n{details}"
 
     assert "title" in extract_text(text, "poster")["uncertainFields"]
