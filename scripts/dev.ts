@@ -19,6 +19,7 @@ function startApi(host: string): ChildProcess {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       RATE_LIMIT_SECRET: randomBytes(32).toString('hex'),
+      MALLOC_ARENA_MAX: '2',
       CORS_ORIGINS: `http://localhost:${METRO_PORT},http://127.0.0.1:${METRO_PORT}`,
       ...process.env,
     },
