@@ -22,9 +22,8 @@ test('a database of a newer release', async ({ app, page }) => {
 test('the error boundary', async ({ app }) => {
   await app.launchApp();
   await app.ignoreErrorReports();
-  // Settings throws when it formats the quota's reset date.
-  await app.setDeviceState({ fixedTime: 'invalid' });
-  await app.openTab('Settings');
+  // At the clock's next tick, the quota's reset date is beyond the range of a Date.
+  await app.setDeviceState({ fixedTime: '275760-09-12T00:00' });
   await expect(app.getText('Something went wrong')).toBeVisible();
   await app.saveScreenshots('crash');
 });

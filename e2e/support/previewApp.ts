@@ -15,6 +15,7 @@ const SCREENSHOT_VARIANTS = [
   { width: 360, height: 640, colorScheme: 'light', fontScale: 2 },
 ] as const;
 const ANIMATION_DURATION_MS = 450;
+const THEME_CHANGE_DURATION_MS = 150;
 
 type LaunchOptions = {
   device?: Partial<FakeDeviceState>;
@@ -171,12 +172,12 @@ export class PreviewApp {
   /** Writes screenshots/<name>/<width>-<theme>.png for three phone sizes, both themes and large text. */
   async saveScreenshots(name: string) {
     for (const { width, height, colorScheme, fontScale } of SCREENSHOT_VARIANTS) {
-      // React Native for Web misses a change of theme in the same frame as a resize.
-      await this.page.emulateMedia({ colorScheme });
-      await this.page.evaluate(() => new Promise(requestAnimationFrame));
       await this.page.setViewportSize({ width, height });
       await this.setFontScale(fontScale);
       await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+      // React Native for Web misses a change of theme that coincides with a render.
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(THEME_CHANGE_DURATION_MS);
       await this.page.screenshot({
         path: `screenshots/${name}/${width}-${colorScheme}${fontScale > 1 ? '-large' : ''}.png`,
         style: '.panel-handle { display: none }',
